@@ -6,14 +6,27 @@ from uuid import uuid4
 
 import anyio
 import asyncpg
+import hypothesis
 import pytest
-from httpx import ASGITransport, AsyncClient
+from httpx import ASGITransport
 from sqlalchemy import make_url
 
+from tests.support.api import Api
+from tests.support.environment import SECRET_SETTINGS
+from tilia.database import Base
 from tilia.main import create_app
 from tilia.settings import Settings
 
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/postgres")
+
+hypothesis.settings.register_profile(
+    "deterministic",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("deterministic")
 
 
 def build_database_url(database_name):
@@ -43,16 +56,58 @@ async def database_url():
         await connection.close()
 
 
-@pytest.fixture
-def settings(database_url):
-    return Settings(database_url=database_url)
+@pytest.fixture(scope="session")
+async def connection(database_url):
+    """A direct connection, for inspecting and backdating rows."""
+    connection = await asyncpg.connect(database_url)
+    yield connection
+    await connection.close()
 
 
 @pytest.fixture
-async def client(settings):
-    app = create_app(settings)
-    async with (
-        app.router.lifespan_context(app),
-        AsyncClient(transport=ASGITransport(app), base_url="http://tilia.test") as client,
-    ):
-        yield client
+async def empty_database_url(database_url, connection):
+    tables = reversed(Base.metadata.sorted_tables)
+    await connection.execute(";".join(f"DELETE FROM {table.name}" for table in tables))
+    return database_url
+
+
+@pytest.fixture
+def setting_values(request, empty_database_url):
+    marker = request.node.get_closest_marker("settings")
+    return {
+        **SECRET_SETTINGS,
+        "database_url": empty_database_url,
+        **(marker.kwargs if marker else {}),
+    }
+
+
+@pytest.fixture
+async def app(setting_values):
+    app = create_app(Settings(**setting_values))
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+def api(app):
+    return Api(ASGITransport(app), "http://tilia.test")
+
+
+@pytest.fixture
+def client(api):
+    return api.anonymous
+
+
+@pytest.fixture
+def backoffice(api):
+    return api.backoffice
+
+
+@pytest.fixture
+async def holder(api):
+    return await api.create_policyholder()
+
+
+@pytest.fixture
+async def other_holder(api):
+    return await api.create_policyholder()

@@ -2,16 +2,22 @@
 
 from collections.abc import AsyncIterator
 from datetime import datetime
+from enum import StrEnum
 from typing import Annotated
 
-from fastapi import Depends
-from fastapi.requests import HTTPConnection
-from sqlalchemy import DateTime, MetaData, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
-from sqlalchemy.orm import DeclarativeBase, registry
+from fastapi import Depends, Request
+from sqlalchemy import DateTime, Enum, MetaData, Text, func, make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from tilia.settings import DatabaseSettings
 
+CONNECT_TIMEOUT_SECONDS = 10
 NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
     "uq": "uq_%(table_name)s_%(column_0_N_name)s",
@@ -20,23 +26,53 @@ NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
 }
 
+InsertTimestamp = Annotated[datetime, mapped_column(server_default=func.now())]
+
+
+def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
 
 class Base(DeclarativeBase):
     registry = registry(
         metadata=MetaData(naming_convention=NAMING_CONVENTION),
-        type_annotation_map={datetime: DateTime(timezone=True)},
+        type_annotation_map={
+            str: Text(),
+            datetime: DateTime(timezone=True),
+            StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=list_enum_values),
+        },
     )
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    url = make_url(str(settings.database_url)).set(drivername="postgresql+asyncpg")
-    # hide_parameters keeps personal data out of logged exceptions.
-    return create_async_engine(url, hide_parameters=True)
+    return create_async_engine(
+        make_url(str(settings.database_url)).set(drivername="postgresql+asyncpg"),
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        pool_size=settings.database_pool_size,
+        # An overflow connection is closed after one use, which costs more than waiting.
+        max_overflow=0,
+        # Keeps personal data out of logged exceptions.
+        hide_parameters=True,
+    )
 
 
-async def get_database_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+class Database:
+    """One connection pool with two kinds of session."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = create_database_engine(settings)
+        self.open_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        # Autocommit saves the BEGIN and ROLLBACK round trips of a session that only reads.
+        self.open_read_session = async_sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        )
+
+
+async def get_database_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield a session that rolls back unless a service commits it."""
-    async with connection.app.state.session_factory() as session:
+    database: Database = request.app.state.database
+    is_read = request.method in {"GET", "HEAD"}
+    async with database.open_read_session() if is_read else database.open_session() as session:
         yield session
 
 

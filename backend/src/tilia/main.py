@@ -3,17 +3,31 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import APIRouter, FastAPI
+from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
-from sqlalchemy.ext.asyncio import async_sessionmaker
 
-from tilia.database import create_database_engine
-from tilia.errors import register_error_handlers
-from tilia.health.router import router as health_router
+from tilia.accounts import router as accounts
+from tilia.contracts import router as contracts
+from tilia.database import Database
+from tilia.encryption import Cipher
+from tilia.error_handlers import register_error_handlers
+from tilia.errors import describe_errors
+from tilia.health import router as health
+from tilia.middleware import BodyLimitMiddleware, SecurityHeadersMiddleware
+from tilia.registration import router as registration
+from tilia.sessions import router as sessions
 from tilia.settings import Settings
 
-ROUTERS: list[APIRouter] = [health_router]
+ROUTERS = [
+    health.router,
+    registration.router,
+    sessions.router,
+    accounts.router,
+    contracts.backoffice_router,
+    accounts.backoffice_router,
+    registration.backoffice_router,
+]
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -22,10 +36,11 @@ def get_operation_id(route: APIRoute) -> str:
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    engine = create_database_engine(app.state.settings)
-    app.state.session_factory = async_sessionmaker(engine, expire_on_commit=False)
+    settings: Settings = app.state.settings
+    app.state.database = database = Database(settings)
+    app.state.cipher = Cipher(settings.encryption_key)
     yield
-    await engine.dispose()
+    await database.engine.dispose()
 
 
 def create_api() -> FastAPI:
@@ -36,6 +51,8 @@ def create_api() -> FastAPI:
         lifespan=manage_resources,
         generate_unique_id_function=get_operation_id,
         openapi_url=None,
+        redirect_slashes=False,
+        responses=describe_errors(413, 422, 503),
     )
     register_error_handlers(app)
     for router in ROUTERS:
@@ -47,6 +64,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
     app = create_api()
     app.state.settings = settings
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
@@ -54,4 +72,5 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         allow_headers=["*"],
         expose_headers=["ETag", "Retry-After"],
     )
+    app.add_middleware(SecurityHeadersMiddleware)
     return app

@@ -1,6 +1,11 @@
-"""The base class of request and response bodies."""
+"""The base class of request and response bodies, and the field types that features share."""
 
-from pydantic import BaseModel, ConfigDict
+import re
+import unicodedata
+from datetime import date
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
 
@@ -8,3 +13,30 @@ class Schema(BaseModel):
     """Fields are snake_case in Python and camelCase in JSON."""
 
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+
+
+def normalize_text(text: str) -> str:
+    # PostgreSQL cannot store or compare a NUL character.
+    if "\0" in text:
+        raise ValueError("must not contain a NUL character")
+    return unicodedata.normalize("NFC", text)
+
+
+def check_date_format(value: object) -> object:
+    """Pydantic alone also reads a number as a Unix timestamp."""
+    if isinstance(value, date):
+        return value
+    if isinstance(value, str) and re.fullmatch(r"\d{4}-\d{2}-\d{2}", value.strip()):
+        return value.strip()
+    raise ValueError("must have the format YYYY-MM-DD")
+
+
+def limit_length(max_length: int, min_length: int = 1) -> StringConstraints:
+    """Limit the length that remains without surrounding whitespace."""
+    return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
+
+
+NormalizedText = AfterValidator(normalize_text)
+ShortText = Annotated[str, limit_length(100), NormalizedText]
+Postcode = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^\s*[0-9]{5}\s*$")]
+CalendarDate = Annotated[date, BeforeValidator(check_date_format)]

@@ -1,16 +1,43 @@
 """Configuration, read from environment variables. Secrets have no defaults."""
 
-from pydantic import PostgresDsn
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from pydantic import Base64Bytes, Field, PositiveInt, PostgresDsn, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class DatabaseSettings(BaseSettings):
     """The subset of the settings that migrations need."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
-    database_url: PostgresDsn
+    database_url: PostgresDsn = Field(repr=False)
+    database_pool_size: PositiveInt = 10
 
 
 class Settings(DatabaseSettings):
+    encryption_key: Base64Bytes = Field(repr=False)
+    jwt_secret: SecretStr = Field(min_length=32)
+    backoffice_api_key: SecretStr = Field(min_length=16)
     cors_origins: list[str] = []
+
+    throttle_identifier_limit: PositiveInt = 10
+    throttle_address_limit: PositiveInt = 100
+    throttle_window_seconds: PositiveInt = 900
+
+    @field_validator("encryption_key")
+    @classmethod
+    def check_key_length(cls, key: bytes) -> bytes:
+        if len(key) != 32:
+            raise ValueError(f"must encode 32 bytes, but encodes {len(key)}")
+        return key
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]

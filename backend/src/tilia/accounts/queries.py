@@ -1,0 +1,30 @@
+"""Account lookups that several features share."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from tilia.accounts.models import AccountRow
+
+
+def select_accounts() -> Select[AccountRow]:
+    """Select accounts with their contracts loaded."""
+    return select(AccountRow).join(AccountRow.contract).options(contains_eager(AccountRow.contract))
+
+
+async def load_account(session: AsyncSession, account_id: UUID) -> AccountRow:
+    return (await session.scalars(select_accounts().where(AccountRow.id == account_id))).one()
+
+
+async def load_account_for_update(session: AsyncSession, account_id: UUID) -> AccountRow:
+    """Reload the account and hold its row lock until the transaction ends."""
+    accounts = await session.scalars(
+        select_accounts()
+        .where(AccountRow.id == account_id)
+        # FOR NO KEY UPDATE does not block inserts that reference the account.
+        .with_for_update(of=AccountRow, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return accounts.one()

@@ -1,0 +1,61 @@
+from fastapi import APIRouter
+
+from tilia.accounts import service
+from tilia.accounts.schemas import (
+    Account,
+    AccountStatusUpdate,
+    AccountUpdate,
+    ChangePasswordRequest,
+)
+from tilia.backoffice import create_backoffice_router
+from tilia.contracts.schemas import PolicyNumberPath
+from tilia.database import DatabaseSession
+from tilia.errors import describe_errors
+from tilia.sessions.dependencies import CurrentPrincipal
+from tilia.throttling.service import RequestThrottle
+
+router = APIRouter(tags=["account"], responses=describe_errors(401))
+backoffice_router = create_backoffice_router()
+
+
+@router.get("/account")
+async def get_account(principal: CurrentPrincipal, session: DatabaseSession) -> Account:
+    return await service.get_account(session, principal.account_id)
+
+
+@router.patch("/account")
+async def update_account(
+    body: AccountUpdate, principal: CurrentPrincipal, session: DatabaseSession
+) -> Account:
+    """Set the language of e-mails."""
+    return await service.set_language(session, principal.account_id, body.language)
+
+
+@router.post("/account/password", status_code=204, responses=describe_errors(403, 429))
+async def change_password(
+    body: ChangePasswordRequest,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    throttle: RequestThrottle,
+) -> None:
+    """Change the password and revoke all other sessions."""
+    await service.change_password(session, throttle, principal, body)
+
+
+@backoffice_router.get("/accounts/{policyNumber}", responses=describe_errors(404))
+async def get_backoffice_account(
+    policy_number: PolicyNumberPath, session: DatabaseSession
+) -> Account:
+    return await service.get_account_by_policy_number(session, policy_number)
+
+
+@backoffice_router.patch("/accounts/{policyNumber}", responses=describe_errors(404))
+async def update_account_status(
+    policy_number: PolicyNumberPath, body: AccountStatusUpdate, session: DatabaseSession
+) -> Account:
+    """Lock an account, which revokes its sessions, or unlock it.
+
+    An unlocked account that was never activated returns to `lettered`.
+    """
+    account = await service.get_account_by_policy_number(session, policy_number)
+    return await service.set_status(session, account.id, body.status)

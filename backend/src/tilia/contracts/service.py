@@ -1,0 +1,32 @@
+from sqlalchemy import ColumnElement
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.contracts.models import ContractRow, ContractType
+from tilia.contracts.schemas import Contract, ContractRequest
+from tilia.errors import ErrorCode, InvalidInputError
+from tilia.normalization import normalize_identifier
+
+
+def match_policy_number(policy_number: str) -> ColumnElement[bool]:
+    return ContractRow.normalized_policy_number == normalize_identifier(policy_number)
+
+
+def check_contract_type(contract: ContractRow) -> None:
+    if contract.contract_type == ContractType.ABROAD_ONLY:
+        raise InvalidInputError(
+            ErrorCode.ABROAD_ONLY, "The app is not available for contractType=abroadOnly"
+        )
+
+
+async def save_contract(
+    session: AsyncSession, policy_number: str, request: ContractRequest
+) -> Contract:
+    values = {**request.model_dump(), "policy_number": policy_number}
+    await session.execute(
+        insert(ContractRow)
+        .values(normalized_policy_number=normalize_identifier(policy_number), **values)
+        .on_conflict_do_update(index_elements=[ContractRow.normalized_policy_number], set_=values)
+    )
+    await session.commit()
+    return Contract.model_validate(values)

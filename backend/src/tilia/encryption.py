@@ -1,0 +1,64 @@
+"""Encryption at rest and keyed digests, both derived from ENCRYPTION_KEY."""
+
+import hmac
+import os
+from typing import Annotated
+from uuid import UUID
+
+from cryptography.hazmat.primitives.ciphers.aead import AESGCM
+from cryptography.hazmat.primitives.hashes import SHA256
+from cryptography.hazmat.primitives.kdf.hkdf import HKDF
+from fastapi import Depends, Request
+
+FORMAT_VERSION = b"\x01"
+NONCE_BYTE_COUNT = 12
+HEADER_BYTE_COUNT = len(FORMAT_VERSION) + NONCE_BYTE_COUNT
+
+
+def derive_key(master_key: bytes, purpose: bytes) -> bytes:
+    return HKDF(SHA256(), length=32, salt=None, info=purpose).derive(master_key)
+
+
+class Cipher:
+    """AES-256-GCM in the format `version | nonce | ciphertext | tag`.
+
+    `owner_id` is authenticated, so a ciphertext copied to another row or file fails to decrypt.
+    """
+
+    def __init__(self, master_key: bytes) -> None:
+        self._aes_gcm = AESGCM(derive_key(master_key, b"encryption"))
+        self._digest_key = derive_key(master_key, b"digest")
+
+    def encrypt_bytes(self, plaintext: bytes, owner_id: UUID) -> bytes:
+        nonce = os.urandom(NONCE_BYTE_COUNT)
+        return FORMAT_VERSION + nonce + self._aes_gcm.encrypt(nonce, plaintext, owner_id.bytes)
+
+    def decrypt_bytes(self, encrypted: bytes, owner_id: UUID) -> bytes:
+        if not encrypted.startswith(FORMAT_VERSION):
+            raise ValueError(f"Unsupported format version={encrypted[:1]!r} of owner_id={owner_id}")
+        nonce = encrypted[len(FORMAT_VERSION) : HEADER_BYTE_COUNT]
+        return self._aes_gcm.decrypt(nonce, encrypted[HEADER_BYTE_COUNT:], owner_id.bytes)
+
+    def encrypt_text(self, text: str, owner_id: UUID) -> bytes:
+        return self.encrypt_bytes(text.encode(), owner_id)
+
+    def decrypt_text(self, encrypted: bytes, owner_id: UUID) -> str:
+        return self.decrypt_bytes(encrypted, owner_id).decode()
+
+    def encrypt_optional_text(self, text: str | None, owner_id: UUID) -> bytes | None:
+        return self.encrypt_text(text, owner_id) if text else None
+
+    def decrypt_optional_text(self, encrypted: bytes | None, owner_id: UUID) -> str | None:
+        return self.decrypt_text(encrypted, owner_id) if encrypted else None
+
+    def compute_digest(self, text: str) -> bytes:
+        """Return an HMAC, so that a database dump alone allows no offline guessing."""
+        return hmac.digest(self._digest_key, text.encode(), "sha256")
+
+
+async def get_cipher(request: Request) -> Cipher:
+    cipher: Cipher = request.app.state.cipher
+    return cipher
+
+
+AppCipher = Annotated[Cipher, Depends(get_cipher)]

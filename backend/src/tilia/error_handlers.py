@@ -1,0 +1,103 @@
+"""Maps every exception to a `{code, detail}` response."""
+
+import logging
+from collections.abc import Mapping
+from http import HTTPStatus
+
+import asyncpg
+import sqlalchemy.exc
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
+
+from tilia.errors import ApiError, ErrorCode, ErrorResponse
+from tilia.middleware import SECURITY_HEADERS
+
+logger = logging.getLogger(__name__)
+
+MAX_REPORTED_ERROR_COUNT = 10
+ROUTING_ERROR_CODES: dict[int, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
+}
+# SQLAlchemy passes the errors of a failed connection attempt through unwrapped.
+INFRASTRUCTURE_ERRORS = (
+    OSError,
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+    asyncpg.InternalClientError,
+    sqlalchemy.exc.DBAPIError,
+    sqlalchemy.exc.TimeoutError,
+)
+
+
+def build_error_response(
+    status: int, code: ErrorCode, detail: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    return JSONResponse(ErrorResponse(code=code, detail=detail).model_dump(), status, headers)
+
+
+def build_validation_response(detail: str) -> JSONResponse:
+    return build_error_response(
+        HTTPStatus.UNPROCESSABLE_ENTITY, ErrorCode.VALIDATION_FAILED, detail
+    )
+
+
+async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    return build_error_response(error.status, error.code, error.detail, error.headers)
+
+
+async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+    """Name each field and its rule. The input is left out, since it may be a credential."""
+    return build_validation_response(
+        "; ".join(
+            f"{'.'.join(map(str, item['loc']))}: {item['msg']}"
+            for item in error.errors()[:MAX_REPORTED_ERROR_COUNT]
+        )
+    )
+
+
+async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
+    """Handle what the framework raises: an unknown route or method, or an unparsable body."""
+    # FastAPI wraps any exception that is raised while it reads a body, such as the size limit.
+    if isinstance(error.__cause__, ApiError):
+        return await handle_api_error(request, error.__cause__)
+    if code := ROUTING_ERROR_CODES.get(error.status_code):
+        return build_error_response(error.status_code, code, error.detail, error.headers)
+    return build_validation_response(f"body: {error.detail}")
+
+
+async def handle_client_disconnect(_request: Request, _error: Exception) -> JSONResponse:
+    """An interrupted upload is routine on mobile networks and is not logged as a failure."""
+    return build_validation_response("body: The connection closed before the body was complete")
+
+
+async def handle_infrastructure_error(request: Request, error: Exception) -> JSONResponse:
+    logger.error("%s %s failed", request.method, request.url.path, exc_info=error)
+    return build_error_response(
+        HTTPStatus.SERVICE_UNAVAILABLE,
+        ErrorCode.SERVICE_UNAVAILABLE,
+        "The database or the file storage is unavailable",
+    )
+
+
+async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    # This handler runs outside all middleware, so it sets the headers itself.
+    return build_error_response(
+        HTTPStatus.INTERNAL_SERVER_ERROR,
+        ErrorCode.INTERNAL_ERROR,
+        "An unexpected error occurred; the server log has the traceback",
+        SECURITY_HEADERS,
+    )
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(ApiError)(handle_api_error)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(HTTPException)(handle_http_exception)
+    app.exception_handler(ClientDisconnect)(handle_client_disconnect)
+    for error_class in INFRASTRUCTURE_ERRORS:
+        app.exception_handler(error_class)(handle_infrastructure_error)
+    app.exception_handler(Exception)(handle_unexpected_error)

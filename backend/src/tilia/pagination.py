@@ -1,0 +1,76 @@
+"""Keyset pagination: every page costs one index range scan, however deep it is."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from types import GenericAlias
+from typing import Annotated, Any, Generic, TypeVar
+
+from fastapi import Query
+from pydantic import Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Row, Select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from tilia.errors import ErrorCode, InvalidInputError
+from tilia.schemas import Schema
+
+ItemT = TypeVar("ItemT")
+
+
+class PageRequest(Schema):
+    cursor: str | None = Field(None, max_length=200)
+    limit: int = Field(50, ge=1, le=100)
+
+
+PageQuery = Annotated[PageRequest, Query()]
+
+
+class Page(Schema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class RowPage:
+    items: Sequence[dict[str, Any]]
+    next_cursor: str | None
+
+
+class Keyset:
+    """A unique sort order. A paginated query must select all of its columns."""
+
+    def __init__(self, *columns: InstrumentedAttribute[Any], descending: bool) -> None:
+        self._columns = columns
+        self._descending = descending
+        self._order = [column.desc() if descending else column.asc() for column in columns]
+        value_types = tuple(column.type.python_type for column in columns)
+        cursor_type: Any = GenericAlias(tuple, value_types)
+        self._cursor_adapter = TypeAdapter[tuple[Any, ...]](cursor_type)
+
+    async def fetch_page(
+        self, session: AsyncSession, query: Select[*tuple[Any, ...]], request: PageRequest
+    ) -> RowPage:
+        if request.cursor:
+            key, last_key = tuple_(*self._columns), self._decode_cursor(request.cursor)
+            query = query.where(key < last_key if self._descending else key > last_key)
+        result = await session.execute(query.order_by(*self._order).limit(request.limit + 1))
+        rows = result.all()
+        has_next_page = len(rows) > request.limit
+        return RowPage(
+            items=[row._asdict() for row in rows[: request.limit]],
+            next_cursor=self._encode_cursor(rows[request.limit - 1]) if has_next_page else None,
+        )
+
+    def _encode_cursor(self, row: Row[*tuple[Any, ...]]) -> str:
+        values = [getattr(row, column.key) for column in self._columns]
+        return urlsafe_b64encode(to_json(values)).decode()
+
+    def _decode_cursor(self, cursor: str) -> tuple[Any, ...]:
+        try:
+            return self._cursor_adapter.validate_json(urlsafe_b64decode(cursor))
+        except ValueError as error:
+            raise InvalidInputError(
+                ErrorCode.VALIDATION_FAILED, "cursor: must be a nextCursor value of this list"
+            ) from error

@@ -1,0 +1,82 @@
+"""The queue of letters that the back office prints and posts."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.accounts.models import AccountRow, AccountStatus
+from tilia.contracts.models import ContractRow
+from tilia.contracts.service import match_policy_number
+from tilia.encryption import Cipher
+from tilia.errors import NotFoundError
+from tilia.normalization import normalize_identifier
+from tilia.pagination import Keyset
+from tilia.registration.codes import generate_activation_code
+from tilia.registration.models import LetterRow
+from tilia.registration.schemas import Letter, LetterFilter, LetterPage
+
+ACTIVATION_CODE_LIFETIME = timedelta(days=30)
+OLDEST_FIRST = Keyset(LetterRow.queued_at, LetterRow.id, descending=False)
+
+
+async def queue_letter(session: AsyncSession, cipher: Cipher, account: AccountRow) -> LetterRow:
+    """Replace the account's letter, and with it the pending code, in the caller's transaction."""
+    await session.execute(delete(LetterRow).where(LetterRow.account_id == account.id))
+    letter_id = uuid4()
+    activation_code = generate_activation_code()
+    letter = LetterRow(
+        id=letter_id,
+        account_id=account.id,
+        code_digest=cipher.compute_digest(normalize_identifier(activation_code)),
+        encrypted_code=cipher.encrypt_text(activation_code, letter_id),
+        expires_at=func.now() + ACTIVATION_CODE_LIFETIME,
+    )
+    session.add(letter)
+    if account.status == AccountStatus.REGISTERED:
+        account.status = AccountStatus.LETTERED
+    return letter
+
+
+async def list_pending_letters(
+    session: AsyncSession, cipher: Cipher, filters: LetterFilter
+) -> LetterPage:
+    query = (
+        select(
+            LetterRow.id,
+            LetterRow.encrypted_code,
+            LetterRow.queued_at,
+            LetterRow.expires_at,
+            AccountRow.user_id,
+            ContractRow.policy_number,
+            ContractRow.given_name,
+            ContractRow.surname,
+            ContractRow.street,
+            ContractRow.postcode,
+            ContractRow.city,
+        )
+        .join_from(LetterRow, AccountRow)
+        .join(AccountRow.contract)
+        .where(LetterRow.encrypted_code.is_not(None), LetterRow.expires_at > func.now())
+    )
+    if filters.policy_number:
+        query = query.where(match_policy_number(filters.policy_number))
+    page = await OLDEST_FIRST.fetch_page(session, query, filters)
+    letters = [
+        Letter(**row, activation_code=cipher.decrypt_text(row["encrypted_code"], row["id"]))
+        for row in page.items
+    ]
+    return LetterPage(items=letters, next_cursor=page.next_cursor)
+
+
+async def dispatch_letter(session: AsyncSession, letter_id: UUID) -> None:
+    updated_id = await session.scalar(
+        update(LetterRow)
+        .where(LetterRow.id == letter_id)
+        .values(encrypted_code=None)
+        .returning(LetterRow.id)
+    )
+    if updated_id is None:
+        raise NotFoundError(f"No letter has id={letter_id}")
+    await session.commit()

@@ -1,0 +1,118 @@
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from pydantic import SecretStr
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.accounts.models import AccountRow, AccountStatus
+from tilia.accounts.passwords import hash_password
+from tilia.accounts.queries import load_account_for_update
+from tilia.contracts.models import ContractRow
+from tilia.contracts.service import check_contract_type, match_policy_number
+from tilia.encryption import Cipher
+from tilia.errors import ErrorCode, InvalidInputError, UnauthorizedError
+from tilia.normalization import normalize_identifier, normalize_spelling
+from tilia.registration.codes import generate_user_id
+from tilia.registration.letters import queue_letter
+from tilia.registration.models import LetterRow
+from tilia.registration.schemas import ActivateRequest, RegisterRequest, Registration
+from tilia.sessions.schemas import SessionTokens
+from tilia.sessions.service import revoke_sessions, start_session
+from tilia.throttling.service import Throttle
+
+MIN_LETTER_INTERVAL = timedelta(hours=24)
+
+
+async def register_account(
+    session: AsyncSession, cipher: Cipher, throttle: Throttle, request: RegisterRequest
+) -> Registration:
+    await throttle.record_attempt("register", normalize_identifier(request.policy_number))
+    contract = await find_contract(session, request)
+    check_contract_type(contract)
+    account = await load_account_for_update(session, await ensure_account(session, contract.id))
+
+    letter = await session.scalar(select(LetterRow).where(LetterRow.account_id == account.id))
+    if letter and datetime.now(UTC) - letter.queued_at < MIN_LETTER_INTERVAL:
+        return Registration(letter_queued_at=letter.queued_at, is_new_letter=False)
+    letter = await queue_letter(session, cipher, account)
+    await session.commit()
+    return Registration(letter_queued_at=letter.queued_at, is_new_letter=True)
+
+
+async def find_contract(session: AsyncSession, request: RegisterRequest) -> ContractRow:
+    contract = await session.scalar(
+        select(ContractRow).where(
+            match_policy_number(request.policy_number),
+            ContractRow.birth_date == request.birth_date,
+            ContractRow.postcode == request.postcode,
+        )
+    )
+    if not contract or normalize_spelling(contract.surname) != normalize_spelling(request.surname):
+        raise InvalidInputError(ErrorCode.CONTRACT_NOT_FOUND, "No contract matches all four fields")
+    return contract
+
+
+async def ensure_account(session: AsyncSession, contract_id: UUID) -> UUID:
+    """Return the id of the contract's account, creating the account if there is none."""
+    query = select(AccountRow.id).where(AccountRow.contract_id == contract_id)
+    # The insert does nothing after a concurrent registration or when the user ID is taken.
+    while (account_id := await session.scalar(query)) is None:
+        await session.execute(
+            insert(AccountRow)
+            .values(contract_id=contract_id, user_id=generate_user_id())
+            .on_conflict_do_nothing()
+        )
+    return account_id
+
+
+async def activate_account(
+    session: AsyncSession,
+    cipher: Cipher,
+    secret: SecretStr,
+    throttle: Throttle,
+    request: ActivateRequest,
+) -> SessionTokens:
+    await throttle.record_attempt("activate", request.user_id)
+    password_hash = await hash_password(request.password)
+
+    account = await consume_activation_code(session, cipher, request)
+    await revoke_sessions(session, account.id)
+    tokens = start_session(session, secret, account)
+    account.password_hash = password_hash
+    account.status = AccountStatus.ACTIVE
+    # Guesses at a forgotten password must not block the new one.
+    await throttle.reset_attempts("login", account.user_id)
+    await session.commit()
+    return tokens
+
+
+async def consume_activation_code(
+    session: AsyncSession, cipher: Cipher, request: ActivateRequest
+) -> AccountRow:
+    """The account's row lock lets only one of several concurrent requests find the code."""
+    mismatch = UnauthorizedError(
+        ErrorCode.INVALID_ACTIVATION_CODE, "userId and activationCode do not match"
+    )
+    account_id = await session.scalar(
+        select(AccountRow.id).where(AccountRow.user_id == request.user_id)
+    )
+    if account_id is None:
+        raise mismatch
+    account = await load_account_for_update(session, account_id)
+    letter = await session.scalar(
+        select(LetterRow).where(
+            LetterRow.account_id == account_id,
+            LetterRow.code_digest == cipher.compute_digest(request.activation_code),
+        )
+    )
+    if letter is None:
+        raise mismatch
+    if letter.expires_at <= datetime.now(UTC):
+        raise UnauthorizedError(
+            ErrorCode.ACTIVATION_CODE_EXPIRED, f"activationCode expired at {letter.expires_at}"
+        )
+    letter.code_digest = None
+    letter.encrypted_code = None
+    return account

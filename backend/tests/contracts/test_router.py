@@ -1,0 +1,31 @@
+import pytest
+
+from tests.support.api import build_contract, read_error, read_json
+
+
+async def test_updated_contract_appears_in_the_account(api, holder):
+    await api.save_contract(holder.policy_number, city="Leipzig")
+
+    assert read_json(await holder.client.get("/account"))["city"] == "Leipzig"
+
+
+async def test_policy_number_identifies_the_contract_in_any_grouping(api, holder):
+    await api.save_contract(holder.policy_number.replace("-", " ").lower(), city="Leipzig")
+
+    assert read_json(await holder.client.get("/account"))["city"] == "Leipzig"
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"contractType": "supplementary", "telemedEligible": True},
+        {"contractType": "abroadOnly", "telemedEligible": True},
+        {"surname": " "},
+        {"city": "Dres\0den"},
+        {"birthDate": 0},
+    ],
+)
+async def test_invalid_contract_is_refused(backoffice, overrides):
+    response = await backoffice.put("/backoffice/contracts/KV1", json=build_contract(**overrides))
+
+    assert read_error(response) == (422, "validation_failed")

@@ -1,0 +1,34 @@
+import pytest
+
+from tests.support.api import read_error
+
+
+@pytest.mark.parametrize("path", ["/health", "/account", "/unknown"])
+async def test_response_forbids_caching(client, path):
+    response = await client.get(path)
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
+async def test_oversized_json_is_refused(api):
+    assert read_error(await api.log_in("A" * 100_000)) == (413, "request_too_large")
+
+
+async def test_unbounded_chunked_body_is_refused(client):
+    async def generate_chunks():
+        while True:
+            yield b" " * 1024
+
+    response = await client.post("/login", content=generate_chunks())
+
+    assert read_error(response) == (413, "request_too_large")
+
+
+@pytest.mark.settings(cors_origins=["https://app.test"])
+@pytest.mark.parametrize(
+    ("origin", "is_allowed"), [("https://app.test", True), ("https://other.test", False)]
+)
+async def test_cors_allows_only_configured_origins(client, origin, is_allowed):
+    response = await client.get("/account", headers={"Origin": origin})
+
+    assert ("Access-Control-Allow-Origin" in response.headers) == is_allowed

@@ -1,0 +1,89 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+from httpx import ASGITransport
+
+from tests.support.api import Api, build_contract, read_error
+from tests.support.database import backdate_column
+
+
+async def attempt_registration(api, identifier):
+    return await api.register_account(build_contract(policyNumber=identifier))
+
+
+async def attempt_activation(api, identifier):
+    return await api.activate_account({"userId": identifier, "activationCode": "WRONG"})
+
+
+async def attempt_login(api, identifier):
+    return await api.log_in(identifier, "wrong")
+
+
+ATTEMPT_FUNCTIONS = [attempt_registration, attempt_activation, attempt_login]
+
+
+@pytest.fixture
+def other_address_api(app, api):
+    return Api(ASGITransport(app, client=("127.0.0.2", 1234)), api.base_url)
+
+
+@pytest.mark.settings(throttle_identifier_limit=1, throttle_window_seconds=600)
+@pytest.mark.parametrize("send_attempt", ATTEMPT_FUNCTIONS)
+async def test_identifier_limit_spans_spellings_and_addresses(api, other_address_api, send_attempt):
+    await send_attempt(api, "AC34")
+
+    response = await send_attempt(other_address_api, "ac-34")
+
+    assert read_error(response) == (429, "too_many_attempts")
+    assert 0 < int(response.headers["Retry-After"]) <= 600
+
+
+@pytest.mark.settings(throttle_address_limit=1)
+@pytest.mark.parametrize("send_attempt", ATTEMPT_FUNCTIONS)
+async def test_address_limit_spans_identifiers(api, send_attempt):
+    await send_attempt(api, "FIRST")
+
+    assert read_error(await send_attempt(api, "SECOND")) == (429, "too_many_attempts")
+
+
+@pytest.mark.settings(throttle_address_limit=1, throttle_identifier_limit=1)
+async def test_blocked_address_does_not_block_the_account(api, other_address_api, holder):
+    await attempt_login(api, "FIRST")
+    await attempt_login(api, holder.user_id)
+
+    assert (await other_address_api.log_in(holder.user_id)).status_code == 200
+
+
+@pytest.mark.settings(throttle_identifier_limit=2)
+async def test_concurrent_attempts_do_not_exceed_the_limit(api):
+    responses = await asyncio.gather(*(attempt_login(api, "AC34") for _ in range(5)))
+
+    assert sorted(response.status_code for response in responses) == [401, 401, 429, 429, 429]
+
+
+@pytest.mark.settings(throttle_identifier_limit=1, throttle_window_seconds=600)
+async def test_blocked_attempts_do_not_extend_the_window(api, holder, connection):
+    for _ in range(2):
+        await attempt_login(api, holder.user_id)
+        await backdate_column(connection, "throttle_counters", "expires_at", timedelta(seconds=300))
+
+    assert (await api.log_in(holder.user_id)).status_code == 200
+
+
+@pytest.mark.settings(throttle_identifier_limit=2)
+async def test_successful_login_resets_the_identifier_counter(api, holder):
+    await attempt_login(api, holder.user_id)
+    await api.log_in(holder.user_id)
+
+    assert (await api.log_in(holder.user_id)).status_code == 200
+
+
+@pytest.mark.settings(throttle_identifier_limit=1)
+async def test_activation_resets_the_login_counter(api):
+    letter = await api.request_letter(await api.save_contract())
+    await attempt_login(api, letter["userId"])
+
+    await api.activate_account(letter)
+
+    assert (await api.log_in(letter["userId"])).status_code == 200
