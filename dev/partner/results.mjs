@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import { getBerlinDate } from './time.mjs';
+
+const PRESCRIPTION_VALIDITY_DAYS = 90;
+
+export const DOCTOR_NAME = 'Dr. Aylin Demir';
+
+export const TEXTS = {
+  en: {
+    specialty: 'General medicine',
+    advice:
+      'Viral throat infection. Rest and drink plenty. See a doctor in person if the fever lasts more than three days.',
+    referral:
+      'Your symptoms need a physical examination. Please visit a practice near you today or tomorrow.',
+    videoTitle: 'Breathing exercise',
+    form: 'Film-coated tablets',
+    instructions: 'One tablet up to three times a day, with food.',
+  },
+  de: {
+    specialty: 'Allgemeinmedizin',
+    advice:
+      'Viraler Racheninfekt. Schonen Sie sich und trinken Sie viel. Gehen Sie in eine Praxis, wenn das Fieber länger als drei Tage anhält.',
+    referral:
+      'Ihre Beschwerden erfordern eine körperliche Untersuchung. Bitte gehen Sie heute oder morgen in eine Praxis in Ihrer Nähe.',
+    videoTitle: 'Atemübung',
+    form: 'Filmtabletten',
+    instructions: 'Bis zu dreimal täglich eine Tablette zu einer Mahlzeit.',
+  },
+};
+
+function buildPrescription(texts, outcome, issuedAt) {
+  return {
+    id: randomUUID(),
+    medication: 'Ibuprofen',
+    strength: '600 mg',
+    form: texts.form,
+    instructions: texts.instructions,
+    issuedAt,
+    validUntil: getBerlinDate(outcome === 'expiredPrescription' ? -1 : PRESCRIPTION_VALIDITY_DAYS),
+  };
+}
+
+/** Returns the fields that a visit gains when its call ends with `outcome`. */
+export function buildVisitResult(outcome, language) {
+  const texts = TEXTS[language];
+  const endedAt = new Date().toISOString();
+  if (outcome === 'referral') {
+    return { status: 'referredInPerson', endedAt, summary: texts.referral };
+  }
+  return {
+    status: 'completed',
+    endedAt,
+    summary: texts.advice,
+    prescriptions: outcome === 'noPrescription' ? [] : [buildPrescription(texts, outcome, endedAt)],
+  };
+}
