@@ -1,0 +1,70 @@
+import pg from 'pg';
+
+import { UsageError } from './UsageError.mjs';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const MAINTENANCE_DATABASE = 'postgres';
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+function parseDatabaseUrl(databaseUrl) {
+  const url = URL.parse(databaseUrl);
+  if (!url?.protocol.startsWith('postgres') || url.pathname.length < 2) {
+    throw new UsageError(
+      'DATABASE_URL must have the form postgresql://user:password@host:port/database.',
+    );
+  }
+  return url;
+}
+
+function getDatabaseName(databaseUrl) {
+  return decodeURIComponent(parseDatabaseUrl(databaseUrl).pathname.slice(1));
+}
+
+export function replaceDatabaseName(databaseUrl, databaseName) {
+  const url = parseDatabaseUrl(databaseUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+/** Calls `callback` with a connected pg client, and disconnects afterwards. */
+export async function withDatabaseClient(databaseUrl, callback) {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect().catch((error) => {
+      throw new UsageError(
+        `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). Start it, or set DATABASE_URL=postgresql://user:password@host:port/tilia.`,
+      );
+    });
+    return await callback(client);
+  } finally {
+    await client.end();
+  }
+}
+
+function withMaintenanceClient(databaseUrl, callback) {
+  return withDatabaseClient(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE), callback);
+}
+
+export async function createDatabaseIfMissing(databaseUrl) {
+  const name = getDatabaseName(databaseUrl);
+  await withMaintenanceClient(databaseUrl, async (client) => {
+    const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [name]);
+    if (rowCount > 0) return;
+    await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`).catch((error) => {
+      if (error.code !== INSUFFICIENT_PRIVILEGE) throw error;
+      throw new UsageError(
+        `The PostgreSQL role "${client.user}" may not create the database "${name}". Grant it CREATEDB, or name another role in DATABASE_URL.`,
+      );
+    });
+  });
+}
+
+export async function dropDatabase(databaseUrl) {
+  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await withMaintenanceClient(databaseUrl, (client) =>
+    client.query(`DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`),
+  );
+}

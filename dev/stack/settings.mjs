@@ -1,0 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+
+/** Returns the values of dev/backend.env, overridden by environment variables of the same name. */
+export function loadBackendSettings() {
+  const defaults = parseEnv(readFileSync(new URL('../backend.env', import.meta.url), 'utf8'));
+  return Object.fromEntries(
+    Object.entries(defaults).map(([name, value]) => [name, process.env[name] || value]),
+  );
+}
