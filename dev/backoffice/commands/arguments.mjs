@@ -1,0 +1,15 @@
+import path from 'node:path';
+
+import { Argument } from 'commander';
+
+/** The argument is variadic, so that a policy number with spaces needs no quotes. */
+export function createPolicyNumberArgument() {
+  return new Argument('<policy-number...>', 'such as KV 4821 0937').argParser((word, previous) =>
+    previous ? `${previous} ${word}` : word,
+  );
+}
+
+/** npm runs scripts in the project's root, and passes the user's directory as INIT_CWD. */
+export function resolveUserPath(userPath) {
+  return path.resolve(process.env.INIT_CWD ?? '.', userPath);
+}

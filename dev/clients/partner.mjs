@@ -1,0 +1,13 @@
+import { createHttpClient } from './http.mjs';
+
+/** Controls the partner stand-in. dev/partner/scenario.mjs describes the scenario's fields. */
+export function createPartnerClient({ partnerUrl, partnerApiKey }) {
+  const http = createHttpClient(partnerUrl, partnerApiKey);
+  return {
+    updateScenario: (changes) => http.patch('/control/scenario', changes),
+    /** Returns every visit request that reached the partner since the last reset. */
+    listVisitRequests: () => http.listItems('/control/visit-requests'),
+    /** Restores the default scenario and frees all slots. */
+    reset: () => http.post('/control/reset'),
+  };
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildFormData, createHttpClient } from './http.mjs';
+import { createMailClient } from './mail.mjs';
+import { createBackofficeClient } from '../backoffice/client.mjs';
+
+/** Registers the holder of an existing contract, and returns the letter with the access data. */
+export async function registerPolicyholder(endpoints, contract) {
+  const { policyNumber, surname, birthDate, postcode } = contract;
+  await createHttpClient(endpoints.apiUrl).post('/register', {
+    policyNumber,
+    surname,
+    birthDate,
+    postcode,
+  });
+  const [letter] = await createBackofficeClient(endpoints).listLetters(policyNumber);
+  return letter;
+}
+
+/** Uses the letter's access data, and returns the tokens of the first session. */
+export function activateAccount(endpoints, { userId, activationCode }, password) {
+  return createHttpClient(endpoints.apiUrl).post('/activate', { userId, activationCode, password });
+}
+
+/** Acts as a signed-in policyholder, through the routes that the app uses. */
+export function createPolicyholderClient(endpoints, accessToken) {
+  const api = createHttpClient(endpoints.apiUrl, accessToken);
+  const mail = createMailClient(endpoints);
+
+  function sendSubmission({ id = randomUUID(), type = 'invoice', foreign = false, note, files }) {
+    const fileNames = files.map((file) => (file.mimeType === 'application/pdf' ? file.name : ''));
+    return api.post(
+      '/submissions',
+      buildFormData({ id, type, foreign, note, fileNames, pages: files }),
+    );
+  }
+
+  /** Switches the mailbox on and confirms `email`, whose inbox is empty afterwards. */
+  async function enableMailbox(email) {
+    await mail.deleteMessages(email);
+    await api.patch('/mailbox', { enabled: true, email });
+    const confirmationUrl = new URL(await mail.waitForConfirmationUrl(email));
+    await api.post(confirmationUrl.pathname, confirmationUrl.searchParams);
+    await mail.deleteMessages(email);
+  }
+
+  return { accessToken, api, sendSubmission, enableMailbox };
+}
