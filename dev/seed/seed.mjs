@@ -1,0 +1,74 @@
+// Every step can be repeated, so the next start completes an interrupted seed.
+import {
+  FULL_ACCOUNT,
+  PASSWORD,
+  SUPPLEMENTARY_ACCOUNT,
+  UNREGISTERED_CONTRACTS,
+} from './contracts.mjs';
+import { seedStatements } from './statements.mjs';
+import { seedSubmissions } from './submissions.mjs';
+import { createBackofficeClient } from '../backoffice/client.mjs';
+import { createHttpClient } from '../clients/http.mjs';
+import {
+  activateAccount,
+  createPolicyholderClient,
+  registerPolicyholder,
+} from '../clients/policyholder.mjs';
+import { withDatabaseClient } from '../stack/database.mjs';
+
+// An empty schema marks a completed seed. Unlike a table, Alembic ignores it.
+const MARKER_SCHEMA = 'seed_completed';
+
+async function seedAccount(endpoints, database, { contract, userId, email }) {
+  await createBackofficeClient(endpoints).putContract(contract);
+  const letter = await registerPolicyholder(endpoints, contract);
+  if (letter) {
+    // The API generates a random user ID, but the logins in dev/README.md are fixed.
+    await database.query(
+      "UPDATE accounts SET user_id = $2, created_at = now() - interval '1 year' WHERE user_id = $1",
+      [letter.userId, userId],
+    );
+    await activateAccount(endpoints, { ...letter, userId }, PASSWORD);
+  }
+  // A letter from today would block a new one, which account recovery needs, for 24 hours.
+  await database.query(
+    'UPDATE letters SET queued_at = created_at FROM accounts WHERE accounts.id = account_id AND user_id = $1',
+    [userId],
+  );
+  const { accessToken } = await createHttpClient(endpoints.apiUrl).post('/login', {
+    userId,
+    password: PASSWORD,
+  });
+  return { ...contract, ...createPolicyholderClient(endpoints, accessToken), email };
+}
+
+/** Gives `policyholder` a year of submissions and statements, and a mailbox at its `email`. */
+export function seedHistory(endpoints, policyholder) {
+  return withDatabaseClient(endpoints.databaseUrl, async (database) => {
+    const clients = { backoffice: createBackofficeClient(endpoints), database, policyholder };
+    const submissions = await seedSubmissions(clients);
+    const { emailVerified } = await policyholder.api.patch('/mailbox', {
+      notifyOnStatement: false,
+    });
+    if (!emailVerified) await policyholder.enableMailbox(policyholder.email);
+    await seedStatements(clients, submissions);
+    await policyholder.api.patch('/mailbox', { notifyOnStatement: true });
+  });
+}
+
+/** Seeds the development database once. Later calls keep whatever was changed since. */
+export function seedDatabase(endpoints) {
+  return withDatabaseClient(endpoints.databaseUrl, async (database) => {
+    const { rowCount } = await database.query('SELECT FROM pg_namespace WHERE nspname = $1', [
+      MARKER_SCHEMA,
+    ]);
+    if (rowCount > 0) return;
+
+    console.log('Adding sample data…');
+    const backoffice = createBackofficeClient(endpoints);
+    for (const contract of UNREGISTERED_CONTRACTS) await backoffice.putContract(contract);
+    await seedAccount(endpoints, database, SUPPLEMENTARY_ACCOUNT);
+    await seedHistory(endpoints, await seedAccount(endpoints, database, FULL_ACCOUNT));
+    await database.query(`CREATE SCHEMA ${MARKER_SCHEMA}`);
+  });
+}
