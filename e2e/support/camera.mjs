@@ -1,0 +1,18 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { createInvoiceJpeg } from './files.mjs';
+import { renderDeskPhoto, renderPortrait } from '../../dev/documents/photos.mjs';
+
+const RENDERERS = {
+  invoice: async () => renderDeskPhoto((await createInvoiceJpeg()).buffer),
+  portrait: renderPortrait,
+};
+
+/** Returns the Chromium argument that replaces the fake camera's test pattern with a still image. */
+export async function createCameraArgument(cameraImage, { project, workerIndex }) {
+  const filePath = path.join(project.outputDir, `camera-${workerIndex}.mjpeg`);
+  await mkdir(project.outputDir, { recursive: true });
+  await writeFile(filePath, await RENDERERS[cameraImage]());
+  return `--use-file-for-fake-video-capture=${filePath}`;
+}

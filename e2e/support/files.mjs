@@ -1,0 +1,45 @@
+// Each function returns `{name, mimeType, buffer}`, which a file chooser's `setFiles` and
+// `sendSubmission` accept. No two results have the same bytes.
+import { randomBytes, randomInt } from 'node:crypto';
+
+import { PDFDocument } from 'pdf-lib';
+
+import { renderJpeg, renderPdf } from '../../dev/documents/drawing.mjs';
+import { buildInvoicePages } from '../../dev/documents/invoice.mjs';
+import { ROWS_PER_PAGE } from '../../dev/documents/layout.mjs';
+import { FULL_ACCOUNT } from '../../dev/seed/contracts.mjs';
+import { PHYSIOTHERAPIST } from '../../dev/seed/providers.mjs';
+
+const MEBIBYTE = 1024 * 1024;
+
+function buildPages(pageCount) {
+  const { contract } = FULL_ACCOUNT;
+  return buildInvoicePages({
+    contract,
+    provider: PHYSIOTHERAPIST,
+    patientName: `${contract.givenName} ${contract.surname}`,
+    number: String(randomInt(1e8, 1e9)),
+    date: new Date(),
+    items: Array.from({ length: pageCount * ROWS_PER_PAGE }, (_, index) => [
+      '21201',
+      `Manuelle Therapie, ${index + 1}. Termin`,
+      3850,
+    ]),
+  });
+}
+
+export async function createInvoicePdf({ pageCount = 1, name = 'invoice.pdf' } = {}) {
+  return renderPdf(buildPages(pageCount), name);
+}
+
+export async function createInvoiceJpeg({ name = 'invoice.jpg' } = {}) {
+  return renderJpeg(buildPages(1)[0], name);
+}
+
+/** Returns a valid one-page PDF of slightly more than `byteCount` bytes. */
+export async function createOversizedPdf({ byteCount = 25 * MEBIBYTE, name = 'scan.pdf' } = {}) {
+  const file = await createInvoicePdf({ name });
+  const document = await PDFDocument.load(file.buffer);
+  document.context.register(document.context.stream(randomBytes(byteCount)));
+  return { ...file, buffer: Buffer.from(await document.save()) };
+}

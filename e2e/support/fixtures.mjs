@@ -1,0 +1,120 @@
+// The `test` that every spec imports. dev/README.md describes its fixtures.
+/* eslint no-empty-pattern: [error, { allowObjectPatternsAsParameters: true }] */
+import { randomInt } from 'node:crypto';
+
+import { test as baseTest } from '@playwright/test';
+
+import { createCameraArgument } from './camera.mjs';
+import { captureScreen } from './captureScreen.mjs';
+import { createInvoiceJpeg, createInvoicePdf, createOversizedPdf } from './files.mjs';
+import { installPreview } from './preview.mjs';
+import { createBackofficeClient } from '../../dev/backoffice/client.mjs';
+import { createMailClient } from '../../dev/clients/mail.mjs';
+import { createPartnerClient } from '../../dev/clients/partner.mjs';
+import {
+  activateAccount,
+  createPolicyholderClient,
+  registerPolicyholder,
+} from '../../dev/clients/policyholder.mjs';
+import { FULL_ACCOUNT, PASSWORD } from '../../dev/seed/contracts.mjs';
+import { seedHistory } from '../../dev/seed/seed.mjs';
+
+export { expect } from '@playwright/test';
+
+// Calls and redemptions stay open until the test ends them, however slow the machine is.
+const TEST_SCENARIO = { callSeconds: 3600, redemptionSeconds: 3600 };
+
+const generateDigits = () => randomInt(1000, 10_000);
+
+export const test = baseTest.extend({
+  cameraImage: [null, { option: true, scope: 'worker' }],
+
+  launchOptions: async ({ launchOptions, cameraImage }, provide, workerInfo) => {
+    const cameraArguments = cameraImage
+      ? [await createCameraArgument(cameraImage, workerInfo)]
+      : [];
+    await provide({ ...launchOptions, args: [...launchOptions.args, ...cameraArguments] });
+  },
+
+  endpoints: async ({}, provide, testInfo) => {
+    await provide(JSON.parse(process.env.TILIA_STACK_ENDPOINTS)[testInfo.parallelIndex]);
+  },
+
+  context: async ({ context, baseURL, endpoints }, provide) => {
+    await installPreview(context, { baseURL, apiUrl: endpoints.apiUrl });
+    await provide(context);
+  },
+
+  createDevice: async ({ browser, baseURL, endpoints }, provide) => {
+    const contexts = [];
+    await provide(async (options) => {
+      // The test runner applies the project's options to every new context.
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      await installPreview(context, { baseURL, apiUrl: endpoints.apiUrl });
+      return { context, page: await context.newPage() };
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+
+  backoffice: async ({ endpoints }, provide) => {
+    await provide(createBackofficeClient(endpoints));
+  },
+
+  mail: async ({ endpoints }, provide) => {
+    await provide(createMailClient(endpoints));
+  },
+
+  partner: [
+    async ({ endpoints }, provide) => {
+      const partner = createPartnerClient(endpoints);
+      await partner.reset();
+      await partner.updateScenario(TEST_SCENARIO);
+      await provide(partner);
+    },
+    { auto: true },
+  ],
+
+  createContract: async ({ backoffice }, provide) => {
+    await provide(async ({ contractType = 'full', ...overrides } = {}) => {
+      const contract = {
+        ...FULL_ACCOUNT.contract,
+        policyNumber: `KV ${generateDigits()} ${generateDigits()}`,
+        contractType,
+        telemedEligible: contractType === 'full',
+        ...overrides,
+      };
+      await backoffice.putContract(contract);
+      return contract;
+    });
+  },
+
+  createPolicyholder: async ({ endpoints, createContract }, provide) => {
+    await provide(async (overrides) => {
+      const contract = await createContract(overrides);
+      const letter = await registerPolicyholder(endpoints, contract);
+      const { accessToken } = await activateAccount(endpoints, letter, PASSWORD);
+      return {
+        ...contract,
+        ...createPolicyholderClient(endpoints, accessToken),
+        userId: letter.userId,
+        password: PASSWORD,
+        email: `hanna.${generateDigits()}${generateDigits()}@example.org`,
+      };
+    });
+  },
+
+  createSeededPolicyholder: async ({ endpoints, createPolicyholder }, provide) => {
+    await provide(async (overrides) => {
+      const policyholder = await createPolicyholder(overrides);
+      await seedHistory(endpoints, policyholder);
+      return policyholder;
+    });
+  },
+
+  files: { createInvoicePdf, createInvoiceJpeg, createOversizedPdf },
+
+  captureScreen: async ({}, provide) => {
+    await provide(captureScreen);
+  },
+});

@@ -1,0 +1,66 @@
+import { execFile } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import { DATA_DIRECTORY, resolvePackageBinary, ROOT_DIRECTORY } from '../../dev/stack/paths.mjs';
+
+const EXPORT_DIRECTORY = path.join(DATA_DIRECTORY, 'preview');
+const FINGERPRINT_PATH = path.join(EXPORT_DIRECTORY, 'fingerprint');
+const UNBUNDLED_NAME_PATTERN = /^(\..*|node_modules|dist|ios|android)$|\.(test\.js|mjs|md)$/;
+
+function listSourceFiles(directory) {
+  return readdirSync(directory, { withFileTypes: true })
+    .filter((entry) => !UNBUNDLED_NAME_PATTERN.test(entry.name))
+    .flatMap((entry) => {
+      const entryPath = path.join(directory, entry.name);
+      return entry.isDirectory() ? listSourceFiles(entryPath) : entryPath;
+    });
+}
+
+function computeFingerprint() {
+  const filePaths = [
+    path.join(ROOT_DIRECTORY, 'package-lock.json'),
+    ...listSourceFiles(path.join(ROOT_DIRECTORY, 'mobile')),
+    ...listSourceFiles(path.join(ROOT_DIRECTORY, 'dev')),
+  ];
+  const hash = createHash('sha256');
+  for (const filePath of filePaths) hash.update(filePath).update(readFileSync(filePath));
+  return hash.digest('hex');
+}
+
+/** Bundles dev/preview, unless the last export was made from the same source files. */
+export async function exportPreview() {
+  const fingerprint = computeFingerprint();
+  if (existsSync(FINGERPRINT_PATH) && readFileSync(FINGERPRINT_PATH, 'utf8') === fingerprint)
+    return;
+
+  console.log('Bundling the preview…');
+  await promisify(execFile)(
+    process.execPath,
+    [
+      [resolvePackageBinary('expo'), 'export', 'dev/preview', '--platform', 'web'],
+      ['--no-minify', '--output-dir', EXPORT_DIRECTORY],
+    ].flat(),
+    { cwd: ROOT_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+  );
+  writeFileSync(FINGERPRINT_PATH, fingerprint);
+}
+
+/**
+ * Serves the export to `context` from disk. Unlike a web server, this also works while the context
+ * is offline, as an installed app starts in airplane mode.
+ */
+export async function installPreview(context, { baseURL, apiUrl }) {
+  // A page served from disk has no loopback address, so Chromium asks before it may call one.
+  await context.grantPermissions(['local-network-access']);
+  await context.addInitScript((url) => {
+    globalThis.TILIA_API_URL = url;
+  }, apiUrl);
+  await context.route(`${baseURL}/**`, (route) => {
+    const pathname = decodeURIComponent(new URL(route.request().url()).pathname);
+    const filePath = path.join(EXPORT_DIRECTORY, pathname === '/' ? 'index.html' : pathname);
+    return route.fulfill(existsSync(filePath) ? { path: filePath } : { status: 404 });
+  });
+}
