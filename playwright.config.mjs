@@ -4,6 +4,7 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const SAFE_AREA_INSETS = { top: 47, bottom: 20 };
 
 function findChromium() {
   return process.env.PATH.split(path.delimiter)
@@ -59,8 +60,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
-    defineScreenshotProject('light', { colorScheme: 'light' }),
-    defineScreenshotProject('dark', { colorScheme: 'dark' }),
+    defineScreenshotProject('light', { colorScheme: 'light', safeAreaInsets: SAFE_AREA_INSETS }),
+    defineScreenshotProject('dark', { colorScheme: 'dark', safeAreaInsets: SAFE_AREA_INSETS }),
     defineScreenshotProject('german-320', {
       locale: 'de-DE',
       viewport: { width: 320, height: 640 },

@@ -17,13 +17,21 @@ export async function registerPolicyholder(endpoints, contract) {
   return letter;
 }
 
-/** Uses the letter's access data, and returns the tokens of the first session. */
-export function activateAccount(endpoints, { userId, activationCode }, password) {
-  return createHttpClient(endpoints.apiUrl).post('/activate', { userId, activationCode, password });
+/** Uses the letter's access data, and returns a signed-in client. */
+export async function activateAccount(endpoints, { userId, activationCode }, password) {
+  const http = createHttpClient(endpoints.apiUrl);
+  const { accessToken } = await http.post('/activate', { userId, activationCode, password });
+  return createPolicyholderClient(endpoints, accessToken);
+}
+
+export async function signInPolicyholder(endpoints, userId, password) {
+  const http = createHttpClient(endpoints.apiUrl);
+  const { accessToken } = await http.post('/login', { userId, password });
+  return createPolicyholderClient(endpoints, accessToken);
 }
 
 /** Acts as a signed-in policyholder, through the routes that the app uses. */
-export function createPolicyholderClient(endpoints, accessToken) {
+function createPolicyholderClient(endpoints, accessToken) {
   const api = createHttpClient(endpoints.apiUrl, accessToken);
   const mail = createMailClient(endpoints);
 

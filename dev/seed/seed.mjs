@@ -8,11 +8,10 @@ import {
 import { seedStatements } from './statements.mjs';
 import { seedSubmissions } from './submissions.mjs';
 import { createBackofficeClient } from '../backoffice/client.mjs';
-import { createHttpClient } from '../clients/http.mjs';
 import {
   activateAccount,
-  createPolicyholderClient,
   registerPolicyholder,
+  signInPolicyholder,
 } from '../clients/policyholder.mjs';
 import { withDatabaseClient } from '../stack/database.mjs';
 
@@ -35,11 +34,7 @@ async function seedAccount(endpoints, database, { contract, userId, email }) {
     'UPDATE letters SET queued_at = created_at FROM accounts WHERE accounts.id = account_id AND user_id = $1',
     [userId],
   );
-  const { accessToken } = await createHttpClient(endpoints.apiUrl).post('/login', {
-    userId,
-    password: PASSWORD,
-  });
-  return { ...contract, ...createPolicyholderClient(endpoints, accessToken), email };
+  return { ...contract, ...(await signInPolicyholder(endpoints, userId, PASSWORD)), email };
 }
 
 /** Gives `policyholder` a year of submissions and statements, and a mailbox at its `email`. */

@@ -7,11 +7,13 @@ import { expect, test } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths.mjs';
 
 const MAX_CAPTURE_COUNT = 6;
+const RENDERING_PDF_SELECTOR = 'div[aria-busy="true"]';
 const FAILING_IMPACTS = ['serious', 'critical'];
 
 // Animations that run in JavaScript have ended when two captures are equal. A camera image never
 // settles, hence the limit.
 async function takeStableScreenshot(page) {
+  await expect(page.locator(RENDERING_PDF_SELECTOR)).toHaveCount(0);
   await page.evaluate(() =>
     Promise.allSettled([
       document.fonts.ready,

@@ -11,11 +11,7 @@ import { installPreview } from './preview.mjs';
 import { createBackofficeClient } from '../../dev/backoffice/client.mjs';
 import { createMailClient } from '../../dev/clients/mail.mjs';
 import { createPartnerClient } from '../../dev/clients/partner.mjs';
-import {
-  activateAccount,
-  createPolicyholderClient,
-  registerPolicyholder,
-} from '../../dev/clients/policyholder.mjs';
+import { activateAccount, registerPolicyholder } from '../../dev/clients/policyholder.mjs';
 import { FULL_ACCOUNT, PASSWORD } from '../../dev/seed/contracts.mjs';
 import { seedHistory } from '../../dev/seed/seed.mjs';
 
@@ -26,7 +22,14 @@ const TEST_SCENARIO = { callSeconds: 3600, redemptionSeconds: 3600 };
 
 const generateDigits = () => randomInt(1000, 10_000);
 
+async function emulateSafeArea(page, insets) {
+  if (!insets) return;
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
 export const test = baseTest.extend({
+  safeAreaInsets: [null, { option: true }],
   cameraImage: [null, { option: true, scope: 'worker' }],
 
   launchOptions: async ({ launchOptions, cameraImage }, provide, workerInfo) => {
@@ -45,14 +48,21 @@ export const test = baseTest.extend({
     await provide(context);
   },
 
-  createDevice: async ({ browser, baseURL, endpoints }, provide) => {
+  page: async ({ page, safeAreaInsets }, provide) => {
+    await emulateSafeArea(page, safeAreaInsets);
+    await provide(page);
+  },
+
+  createDevice: async ({ browser, baseURL, endpoints, safeAreaInsets }, provide) => {
     const contexts = [];
     await provide(async (options) => {
       // The test runner applies the project's options to every new context.
       const context = await browser.newContext(options);
       contexts.push(context);
       await installPreview(context, { baseURL, apiUrl: endpoints.apiUrl });
-      return { context, page: await context.newPage() };
+      const page = await context.newPage();
+      await emulateSafeArea(page, safeAreaInsets);
+      return { context, page };
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
@@ -93,10 +103,10 @@ export const test = baseTest.extend({
     await provide(async (overrides) => {
       const contract = await createContract(overrides);
       const letter = await registerPolicyholder(endpoints, contract);
-      const { accessToken } = await activateAccount(endpoints, letter, PASSWORD);
+      const client = await activateAccount(endpoints, letter, PASSWORD);
       return {
         ...contract,
-        ...createPolicyholderClient(endpoints, accessToken),
+        ...client,
         userId: letter.userId,
         password: PASSWORD,
         email: `hanna.${generateDigits()}${generateDigits()}@example.org`,

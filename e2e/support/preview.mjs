@@ -40,10 +40,13 @@ export async function exportPreview() {
   await promisify(execFile)(
     process.execPath,
     [
-      [resolvePackageBinary('expo'), 'export', 'dev/preview', '--platform', 'web'],
+      [resolvePackageBinary('expo'), 'export', '--platform', 'web'],
       ['--no-minify', '--output-dir', EXPORT_DIRECTORY],
     ].flat(),
-    { cwd: ROOT_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    {
+      cwd: path.join(ROOT_DIRECTORY, 'dev/preview'),
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
   );
   writeFileSync(FINGERPRINT_PATH, fingerprint);
 }
