@@ -60,7 +60,14 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.mjs', '**/*.config.js', 'e2e/**', 'mobile/test/**', '**/*.test.js'],
+    files: [
+      '**/*.mjs',
+      '**/*.config.js',
+      'e2e/**',
+      'mobile/config/**',
+      'mobile/test/**',
+      '**/*.test.js',
+    ],
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
   },
   {

@@ -1,0 +1,82 @@
+const path = require('node:path');
+
+const { version } = require('../package.json');
+const insurer = require('./insurer.json');
+const englishLocale = require('./locales/en.json');
+const { light, dark } = require('../src/constants/colors.json');
+
+const APPLICATION_ID = 'app.tilia.mobile';
+
+// The Firebase plugins fail the prebuild without the Google services files.
+function getFirebasePlugins() {
+  if (!process.env.GOOGLE_SERVICES_JSON && !process.env.GOOGLE_SERVICES_PLIST) return [];
+  return [
+    ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+    '@react-native-firebase/crashlytics',
+  ];
+}
+
+/** Builds the Expo configuration, with asset paths relative to `projectDirectory`. */
+function createAppConfig({ apiUrl, projectDirectory }) {
+  const resolvePath = (filePath) =>
+    `./${path.relative(projectDirectory, path.join(__dirname, '..', filePath))}`;
+
+  return {
+    name: 'Tilia',
+    slug: 'tilia',
+    scheme: 'tilia',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: resolvePath('assets/icon.png'),
+    locales: {
+      en: resolvePath('config/locales/en.json'),
+      de: resolvePath('config/locales/de.json'),
+    },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
+      infoPlist: { CFBundleAllowMixedLocalizations: true, ...englishLocale.ios },
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
+    android: {
+      package: APPLICATION_ID,
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: resolvePath('assets/adaptive-icon.png'),
+        monochromeImage: resolvePath('assets/adaptive-icon.png'),
+        backgroundColor: light.brand,
+      },
+      permissions: ['CAMERA', 'RECORD_AUDIO', 'MODIFY_AUDIO_SETTINGS', 'SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: [
+        'android.permission.READ_MEDIA_IMAGES',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+      ['expo-localization', { supportedLocales: ['en', 'de'] }],
+      [
+        'expo-notifications',
+        { icon: resolvePath('assets/notification-icon.png'), color: light.brand },
+      ],
+      [
+        'expo-splash-screen',
+        {
+          image: resolvePath('assets/splash-light.png'),
+          imageWidth: 120,
+          backgroundColor: light.background,
+          dark: { image: resolvePath('assets/splash-dark.png'), backgroundColor: dark.background },
+        },
+      ],
+      ...getFirebasePlugins(),
+    ],
+    extra: { apiUrl, ...insurer },
+  };
+}
+
+module.exports = { createAppConfig };

@@ -1,0 +1,8 @@
+/** Every keystore entry. The keystore cannot list its keys, so erasing iterates over these. */
+export const SECRET_NAMES = {
+  deviceKey: 'tilia.deviceKey',
+  refreshToken: 'tilia.refreshToken',
+  pinHash: 'tilia.pinHash',
+  pinAttempts: 'tilia.pinAttempts',
+  syncKey: 'tilia.syncKey',
+};

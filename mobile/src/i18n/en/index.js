@@ -1,0 +1,11 @@
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as help } from './help.json';
+export { default as mailbox } from './mailbox.json';
+export { default as media } from './media.json';
+export { default as profile } from './profile.json';
+export { default as record } from './record.json';
+export { default as reminders } from './reminders.json';
+export { default as submissions } from './submissions.json';
+export { default as sync } from './sync.json';
+export { default as visits } from './visits.json';

@@ -1,0 +1,17 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns the local calendar date of `date` as `YYYY-MM-DD`. */
+export function toCalendarDate(date) {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** Returns the local time of `date` as `HH:mm`. */
+export function toClockTime(date) {
+  return format(date, 'HH:mm');
+}
+
+/** Returns the instant of `calendarDate` and `clockTime` in the phone's time zone. */
+export function toLocalDate(calendarDate, clockTime = '00:00') {
+  return parseISO(`${calendarDate}T${clockTime}`);
+}
