@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { appState } from './appState';
+import { biometrics } from './biometrics';
+import { readConfig } from './config';
+import { createCrashReporter } from './crashReporter';
+import { crypto } from './crypto';
+import { createDatabase } from './database';
+import { DatePicker } from './DatePicker';
+import { deviceIntegrity } from './deviceIntegrity';
+import { createFiles } from './files';
+import { imageEditor } from './imageEditor';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { PdfView } from './PdfView';
+import { printer } from './printer';
+import { createPushGateway } from './pushGateway';
+import { RoomView } from './RoomView';
+import { screenPrivacy } from './screenPrivacy';
+import { secureStore } from './secureStore';
+import { sharing } from './sharing';
+import { systemSettings } from './systemSettings';
+
+export function createNativeAdapters() {
+  return {
+    appState,
+    biometrics,
+    config: readConfig(),
+    crashReporter: createCrashReporter(),
+    createPushGateway,
+    crypto,
+    database: createDatabase(),
+    deviceIntegrity,
+    files: createFiles(),
+    // Expo's fetch rejects `{uri}` form parts and reports no upload progress.
+    httpTransport: 'xhr',
+    imageEditor,
+    network: createNetwork(),
+    notifications: createNotifications(),
+    preferenceStorage: AsyncStorage,
+    printer,
+    screenPrivacy,
+    secureStore,
+    sharing,
+    systemSettings,
+    DatePicker,
+    PdfView,
+    RoomView,
+  };
+}

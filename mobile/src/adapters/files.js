@@ -1,0 +1,58 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+// The cache subdirectories in which the camera, the pickers and the printer leave plaintext.
+const LIBRARY_CACHE_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'Print'];
+
+function createDirectory(directory) {
+  directory.create({ intermediates: true, idempotent: true });
+  return directory;
+}
+
+function deleteIfPresent(entry) {
+  if (entry.exists) entry.delete();
+}
+
+/** Stored files are encrypted and addressed by id. Temporary files are addressed by URI. */
+export function createFiles() {
+  const storedDirectory = new Directory(Paths.document, 'files');
+  const temporaryDirectory = new Directory(Paths.cache, 'plaintext');
+
+  // A directory per file keeps `name` intact for the share sheet.
+  function createTemporaryFile(name, bytes) {
+    const file = new File(createDirectory(new Directory(temporaryDirectory, randomUUID())), name);
+    file.write(bytes);
+    return file;
+  }
+
+  return {
+    async writeStoredFile(id, bytes) {
+      // write() is not atomic, so the file gets its name only once it is complete.
+      const partialFile = new File(createDirectory(storedDirectory), `${id}.partial`);
+      partialFile.write(bytes);
+      await partialFile.move(new File(storedDirectory, id));
+    },
+    readStoredFile: async (id) => new File(storedDirectory, id).bytes(),
+    deleteStoredFile: async (id) => deleteIfPresent(new File(storedDirectory, id)),
+    listStoredFileIds: async () =>
+      createDirectory(storedDirectory)
+        .list()
+        .map((file) => file.name),
+
+    writeTemporaryFile: async ({ name, bytes }) => createTemporaryFile(name, bytes).uri,
+    readTemporaryFile: async (uri) => new File(uri).bytes(),
+    getTemporaryFileSize: async (uri) => new File(uri).size,
+    deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
+    async clearTemporaryFiles() {
+      deleteIfPresent(temporaryDirectory);
+      for (const name of LIBRARY_CACHE_DIRECTORY_NAMES)
+        deleteIfPresent(new Directory(Paths.cache, name));
+    },
+
+    async createFormDataPart({ uri, name, mediaType }) {
+      // On iOS, a request with a missing file never settles.
+      if (!new File(uri).exists) throw new Error(`The upload file name=${name} does not exist`);
+      return { uri, name, type: mediaType };
+    },
+  };
+}

@@ -1,0 +1,129 @@
+import axios from 'axios';
+
+import { ApiError, toApiError } from './ApiError';
+import { zSessionTokens } from './generated/schemas';
+import { SECRET_NAMES } from '../constants/secretNames';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+const DOWNLOAD_TIMEOUT_MS = 300_000;
+
+/** The app's only HTTP client. Each request function takes an axios request configuration. */
+export function createApiClient({ apiUrl, httpTransport, secrets }) {
+  // No default Content-Type: axios would serialise FormData as JSON.
+  const httpClient = axios.create({
+    baseURL: apiUrl,
+    adapter: httpTransport,
+    timeout: REQUEST_TIMEOUT_MS,
+  });
+  const refusalListeners = new Set();
+  let accessToken = null;
+  let pendingRefresh = null;
+
+  async function requestPublic(config) {
+    try {
+      return await httpClient.request(config);
+    } catch (error) {
+      throw toApiError(error);
+    }
+  }
+
+  async function setTokens(tokens) {
+    await secrets.setItem(SECRET_NAMES.refreshToken, tokens.refreshToken);
+    accessToken = tokens.accessToken;
+  }
+
+  async function clearTokens() {
+    accessToken = null;
+    await secrets.deleteItem(SECRET_NAMES.refreshToken);
+  }
+
+  // A sign-out or a new sign-in during a refresh makes that refresh's outcome obsolete.
+  async function assertCurrentSession(refreshToken) {
+    if (!refreshToken || refreshToken !== (await secrets.getItem(SECRET_NAMES.refreshToken))) {
+      throw new ApiError({
+        code: 'invalid_token',
+        status: 401,
+        message: 'refreshToken is missing or was replaced',
+      });
+    }
+  }
+
+  async function refreshTokens() {
+    const refreshToken = await secrets.getItem(SECRET_NAMES.refreshToken);
+    await assertCurrentSession(refreshToken);
+    try {
+      const response = await requestPublic({
+        method: 'post',
+        url: '/session/refresh',
+        data: { refreshToken },
+      });
+      await assertCurrentSession(refreshToken);
+      await setTokens(zSessionTokens.parse(response.data));
+      return accessToken;
+    } catch (error) {
+      await assertCurrentSession(refreshToken);
+      if (error.status === 401) {
+        await clearTokens();
+        refusalListeners.forEach((listener) => listener());
+      }
+      throw error;
+    }
+  }
+
+  /** Returns a token other than `rejectedToken`. Concurrent callers share one refresh. */
+  async function getAccessToken({ rejectedToken } = {}) {
+    if (accessToken && accessToken !== rejectedToken) return accessToken;
+    pendingRefresh ??= refreshTokens().finally(() => {
+      pendingRefresh = null;
+    });
+    return pendingRefresh;
+  }
+
+  function requestWithToken(config, token) {
+    return requestPublic({
+      ...config,
+      headers: { ...config.headers, Authorization: `Bearer ${token}` },
+    });
+  }
+
+  async function request(config) {
+    const token = await getAccessToken();
+    try {
+      return await requestWithToken(config, token);
+    } catch (error) {
+      if (error.status !== 401) throw error;
+      return requestWithToken(config, await getAccessToken({ rejectedToken: token }));
+    }
+  }
+
+  async function requestJson(responseSchema, config) {
+    const response = await request(config);
+    return responseSchema.parse(response.data);
+  }
+
+  async function downloadBytes(url) {
+    const response = await request({
+      url,
+      responseType: 'arraybuffer',
+      timeout: DOWNLOAD_TIMEOUT_MS,
+    });
+    return new Uint8Array(response.data);
+  }
+
+  function subscribeToSessionRefusal(listener) {
+    refusalListeners.add(listener);
+    return () => refusalListeners.delete(listener);
+  }
+
+  return {
+    request,
+    requestJson,
+    requestPublic,
+    requestWithToken,
+    downloadBytes,
+    getAccessToken,
+    setTokens,
+    clearTokens,
+    subscribeToSessionRefusal,
+  };
+}

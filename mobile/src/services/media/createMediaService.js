@@ -1,0 +1,56 @@
+import { createDownloadCache } from './downloadCache';
+import { FILE_EXTENSIONS } from '../../constants/mediaTypes';
+
+// On Android the receiving app may still be reading the file when the share sheet closes.
+const SHARED_FILE_RETENTION_MS = 60_000;
+
+/**
+ * Opens and shares files. A `file` is an attachment, or `{ url, mediaType }` for a file that the
+ * API serves at the path `url`.
+ */
+export function createMediaService({ api, crashReporter, files, sharing, storage }) {
+  const downloadCache = createDownloadCache({ api, storage, crashReporter });
+  const deletionTimeoutIds = [];
+
+  const readBytes = (file) =>
+    file.url ? downloadCache.readBytes(file.url) : storage.readFile(file);
+
+  /** Returns the URI of a plaintext copy. `baseName` becomes part of a path: never the user's text. */
+  async function createPlaintextCopy(file, baseName = 'document') {
+    const name = `${baseName}.${FILE_EXTENSIONS[file.mediaType]}`;
+    return files.writeTemporaryFile({ name, bytes: await readBytes(file) });
+  }
+
+  const deletePlaintextCopy = (uri) =>
+    files
+      .deleteTemporaryFile(uri)
+      .catch((error) => crashReporter.recordError('plaintext_deletion', error));
+
+  /** Opens the share sheet for the temporary file at `uri`, and deletes that file afterwards. */
+  async function sharePlaintextCopy({ uri, mediaType }) {
+    try {
+      await sharing.shareFile({ uri, mediaType });
+    } finally {
+      deletionTimeoutIds.push(setTimeout(() => deletePlaintextCopy(uri), SHARED_FILE_RETENTION_MS));
+    }
+  }
+
+  async function shareFile(file, baseName) {
+    await sharePlaintextCopy({
+      uri: await createPlaintextCopy(file, baseName),
+      mediaType: file.mediaType,
+    });
+  }
+
+  // The next launch deletes whatever copies remain.
+  const start = () => [() => deletionTimeoutIds.forEach((timeoutId) => clearTimeout(timeoutId))];
+
+  return {
+    start,
+    readBytes,
+    createPlaintextCopy,
+    deletePlaintextCopy,
+    sharePlaintextCopy,
+    shareFile,
+  };
+}
