@@ -1,0 +1,49 @@
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const OUTLINE_FRAME = { borderWidth: 1, borderColor: '$inputBorder' };
+const PILL_FRAME = { minHeight: '$target', borderRadius: '$round', paddingVertical: '$sm' };
+
+const VARIANTS = {
+  primary: { color: '$background', backgroundColor: '$text' },
+  /** Only for a binding action: send, consent, redeem. */
+  accent: { color: '$onAccent', backgroundColor: '$accent' },
+  outline: { color: '$text', ...OUTLINE_FRAME },
+  danger: { color: '$danger', ...OUTLINE_FRAME },
+  link: {
+    color: '$brand',
+    minHeight: '$target',
+    minWidth: '$target',
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+  },
+  hero: { color: '$heroEnd', backgroundColor: '$onHero', ...PILL_FRAME },
+  heroMuted: { color: '$onHero', backgroundColor: '$heroOverlay', ...PILL_FRAME },
+};
+
+/** While `isBusy`, the button shows progress and ignores presses. */
+export function Button({ label, icon, variant = 'primary', isBusy = false, onPress, ...props }) {
+  const { color, ...frameProps } = VARIANTS[variant];
+  return (
+    <Touchable label={label} aria-busy={isBusy} onPress={isBusy ? undefined : onPress} {...props}>
+      <Row
+        justifyContent="center"
+        gap="$sm"
+        minHeight="$button"
+        paddingHorizontal="$lg"
+        paddingVertical="$md"
+        borderRadius="$button"
+        {...frameProps}
+      >
+        {isBusy && <Spinner color={color} />}
+        {!isBusy && icon && <Icon icon={icon} color={color} size={19} />}
+        <Text variant="bodyStrong" color={color} textAlign="center" flexShrink={1}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}

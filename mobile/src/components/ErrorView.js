@@ -1,0 +1,26 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyView } from './EmptyView';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { getErrorMessage } from '../utils/getErrorMessage';
+
+/** Takes the place of content that failed to load. */
+export function ErrorView({ error, onRetry, children }) {
+  const { t } = useTranslation();
+  const isNetworkError = error?.code === 'network_unreachable';
+  const message = getErrorMessage(error, t);
+  useAnnouncement(message);
+  return (
+    <EmptyView
+      icon={isNetworkError ? CloudOff : CircleAlert}
+      tone={isNetworkError ? 'warning' : 'accent'}
+      title={t(isNetworkError ? 'common.noConnection' : 'common.loadFailed')}
+      message={message}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    >
+      {children}
+    </EmptyView>
+  );
+}

@@ -1,0 +1,50 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+
+/**
+ * A row of a card. It starts with `icon` in a tile or with any `leading` element. `badge` follows
+ * the text and moves below it in a compact layout. `trailing` replaces a pressable row's chevron,
+ * and `trailing={null}` removes it. Remaining props go to the `Touchable`.
+ */
+export function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  titleProps,
+  subtitle,
+  badge,
+  trailing,
+  onPress,
+  ...props
+}) {
+  const isCompact = useIsCompactLayout();
+  const hasChevron = onPress && trailing === undefined;
+  const content = (
+    <Row gap="$md" minHeight={62} paddingVertical={10}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column flex={1}>
+        <Text variant="bodyStrong" {...titleProps}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {isCompact && badge ? <Row marginTop="$xs">{badge}</Row> : null}
+      </Column>
+      {!isCompact && badge}
+      {hasChevron ? <Icon icon={ChevronRight} color="$textMuted" size={18} /> : trailing}
+    </Row>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
+}

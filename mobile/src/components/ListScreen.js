@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+
+import { Center, Column } from './layout';
+import { ScreenFrame } from './ScreenFrame';
+import { Spinner } from './Spinner';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+
+// Scroll anchoring would hide rows that are inserted at the top.
+const SCROLL_ANCHORING = { disabled: true };
+
+const getItemId = (item) => item.id;
+
+/**
+ * A screen around a virtualized list. `listHeader`, `emptyView` and `listFooter` scroll with it.
+ * `paginatedQuery` loads its next page near the end. Remaining props go to `FlashList`.
+ */
+export function ListScreen({
+  header,
+  footer,
+  listHeader,
+  emptyView,
+  listFooter,
+  paginatedQuery,
+  onRefresh,
+  ...props
+}) {
+  const refreshControl = useRefreshControl(onRefresh);
+
+  function loadNextPage() {
+    if (paginatedQuery?.hasNextPage && !paginatedQuery.isFetchingNextPage)
+      paginatedQuery.fetchNextPage();
+  }
+
+  return (
+    <ScreenFrame header={header} footer={footer}>
+      <FlashList
+        keyExtractor={getItemId}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={refreshControl}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={
+          <Column gap="$card" paddingTop={header ? '$xs' : '$lg'} paddingBottom="$card">
+            {listHeader}
+          </Column>
+        }
+        ListEmptyComponent={emptyView}
+        ListFooterComponent={
+          paginatedQuery?.isFetchingNextPage ? (
+            <Center padding="$lg">
+              <Spinner />
+            </Center>
+          ) : (
+            <Column gap="$card" paddingTop="$card">
+              {listFooter}
+            </Column>
+          )
+        }
+        {...props}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: 20, paddingBottom: 16 } });

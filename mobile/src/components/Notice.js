@@ -1,0 +1,51 @@
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { TONES } from '../constants/tones';
+
+/** A tinted message. `actions` are `{ label, onPress }` and appear as underlined links. */
+export function Notice({ tone = 'brand', icon, title, message, actions = [], children, ...props }) {
+  const { color, backgroundColor } = TONES[tone];
+  return (
+    <Row
+      alignItems="flex-start"
+      gap="$md"
+      padding="$card"
+      borderRadius="$button"
+      backgroundColor={backgroundColor}
+      {...props}
+    >
+      <Icon icon={icon} color={color} />
+      <Column flex={1} gap={2}>
+        {title ? (
+          <Text variant="captionStrong" fontSize={15} color={color}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant="caption" color="$text">
+            {message}
+          </Text>
+        ) : null}
+        {children}
+        {actions.length > 0 && (
+          <Row flexWrap="wrap" columnGap="$screen" marginTop={-4} marginBottom={-12}>
+            {actions.map(({ label, onPress }) => (
+              <Touchable key={label} style={{ flexShrink: 1 }} onPress={onPress}>
+                <Text
+                  variant="captionStrong"
+                  textDecorationLine="underline"
+                  minWidth="$target"
+                  paddingVertical="$md"
+                >
+                  {label}
+                </Text>
+              </Touchable>
+            ))}
+          </Row>
+        )}
+      </Column>
+    </Row>
+  );
+}

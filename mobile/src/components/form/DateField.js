@@ -1,0 +1,71 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DatePickerDialog } from './DatePickerDialog';
+import { useFieldContext } from './formContext';
+import { PickerInput } from './PickerInput';
+import { useFormatters } from '../../hooks/useFormatters';
+import { toCalendarDate, toLocalDate } from '../../utils/dates';
+
+// Without explicit bounds, Android's picker does not go back before 1970.
+const EARLIEST_DATE = '1900-01-01';
+const LATEST_DATE = '2099-12-31';
+
+function clampDate(date, minimumDate, maximumDate) {
+  if (date < minimumDate) return minimumDate;
+  return date > maximumDate ? maximumDate : date;
+}
+
+/** The value, the bounds and `initialDate` are `YYYY-MM-DD` strings. An empty value is null. */
+export function DateField({
+  label,
+  hint,
+  minimumDate,
+  maximumDate,
+  initialDate,
+  isClearable = false,
+}) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const field = useFieldContext();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { value } = field.state;
+  const lowerBound = minimumDate ?? EARLIEST_DATE;
+  const upperBound = maximumDate ?? LATEST_DATE;
+  const pickerDate = clampDate(
+    value ?? initialDate ?? toCalendarDate(new Date()),
+    lowerBound,
+    upperBound,
+  );
+
+  function changeValue(nextValue) {
+    field.handleChange(nextValue);
+    field.handleBlur();
+  }
+
+  return (
+    <>
+      <PickerInput
+        label={label}
+        hint={hint}
+        text={value && formatDate(value)}
+        placeholder={t('common.chooseDate')}
+        icon={Calendar}
+        onPress={() => setIsPickerOpen(true)}
+        onClear={isClearable ? () => changeValue(null) : undefined}
+      />
+      {isPickerOpen && (
+        <DatePickerDialog
+          mode="date"
+          title={label}
+          initialDate={toLocalDate(pickerDate, '12:00')}
+          minimumDate={toLocalDate(lowerBound)}
+          maximumDate={toLocalDate(upperBound, '23:59')}
+          onConfirm={(date) => changeValue(toCalendarDate(date))}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

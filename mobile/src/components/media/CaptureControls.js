@@ -1,0 +1,60 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Center, Row } from '../layout';
+import { Spinner } from '../Spinner';
+import { Touchable } from '../Touchable';
+
+function Shutter({ isBusy, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable label={t('media.shutter')} {...props}>
+      <Center width={80} height={80} borderRadius="$round" borderWidth={3} borderColor="$page">
+        <Center width={66} height={66} borderRadius="$round" backgroundColor="$page">
+          {isBusy && <Spinner color="$heroEnd" />}
+        </Center>
+      </Center>
+    </Touchable>
+  );
+}
+
+export function CaptureControls({ picker, isShutterDisabled, doneLabel, onShutter, onDone }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="$sm" paddingHorizontal="$lg" paddingVertical="$md">
+      <Row flex={1} gap="$sm">
+        <IconButton
+          variant="muted"
+          icon={ImageIcon}
+          label={t('media.choosePhotos')}
+          onPress={picker.pickPhotos}
+        />
+        <IconButton
+          variant="muted"
+          icon={Paperclip}
+          label={t('media.attachPdf')}
+          onPress={picker.pickPdfs}
+        />
+      </Row>
+      <Shutter
+        isBusy={picker.isBusy}
+        isDisabled={isShutterDisabled || picker.isBusy}
+        onPress={onShutter}
+      />
+      <Row flex={1} justifyContent="flex-end">
+        {onDone && (
+          <Button
+            variant="hero"
+            label={doneLabel}
+            isDisabled={picker.isBusy}
+            style={{ flexShrink: 1 }}
+            onPress={onDone}
+          />
+        )}
+      </Row>
+    </Row>
+  );
+}

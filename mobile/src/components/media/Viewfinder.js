@@ -1,0 +1,122 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Theme } from '@tamagui/core';
+import { CameraView } from 'expo-camera';
+import { impactAsync } from 'expo-haptics';
+import { StatusBar } from 'expo-status-bar';
+import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AttachmentFailures } from './AttachmentFailures';
+import { CaptureControls } from './CaptureControls';
+import { EdgeGuide } from './EdgeGuide';
+import { FileThumbnail } from './FileThumbnail';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../layout';
+import { ScreenHeader } from '../ScreenHeader';
+import { Text } from '../Text';
+
+const VISIBLE_THUMBNAIL_COUNT = 5;
+
+function LiveCamera({ onReadyChange, ...props }) {
+  useEffect(() => () => onReadyChange(false), [onReadyChange]);
+  return (
+    <>
+      <StatusBar style="light" />
+      <CameraView
+        facing="back"
+        responsiveOrientationWhenOrientationLocked
+        style={StyleSheet.absoluteFill}
+        onCameraReady={() => onReadyChange(true)}
+        {...props}
+      />
+    </>
+  );
+}
+
+export function Viewfinder({
+  title,
+  picker,
+  attachments,
+  isFull,
+  doneLabel,
+  onDone,
+  onClose,
+  onMountError,
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [camera, setCamera] = useState(null);
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const [isFlashOn, setIsFlashOn] = useState(false);
+
+  function takePhoto() {
+    impactAsync();
+    picker.takePhoto(camera);
+  }
+
+  const flashButton = (
+    <IconButton
+      role="switch"
+      aria-checked={isFlashOn}
+      icon={isFlashOn ? Zap : ZapOff}
+      label={t('media.flash')}
+      onPress={() => setIsFlashOn(!isFlashOn)}
+    />
+  );
+
+  return (
+    <Theme name="dark">
+      <Column flex={1} backgroundColor="$background">
+        {isFocused && (
+          <LiveCamera
+            ref={setCamera}
+            flash={isFlashOn ? 'on' : 'off'}
+            onReadyChange={setIsCameraReady}
+            onMountError={onMountError}
+          />
+        )}
+        <Column paddingTop={insets.top} backgroundColor="$scrim">
+          <ScreenHeader
+            navigationType="close"
+            title={title}
+            actions={flashButton}
+            onNavigate={onClose}
+          />
+        </Column>
+        <Column
+          flex={1}
+          marginVertical="$lg"
+          marginHorizontal={32}
+          padding="$md"
+          gap="$sm"
+          overflow="hidden"
+        >
+          <EdgeGuide />
+          <AttachmentFailures failures={picker.failures} />
+        </Column>
+        <Column gap="$sm" paddingTop="$md" paddingBottom={insets.bottom} backgroundColor="$scrim">
+          <Text variant="caption" color="$text" textAlign="center" paddingHorizontal="$screen">
+            {t('media.edgeGuideHint')}
+          </Text>
+          <Row gap="$sm" height={62} paddingHorizontal="$screen">
+            {attachments.slice(-VISIBLE_THUMBNAIL_COUNT).map((attachment) => (
+              <FileThumbnail key={attachment.id} file={attachment} width={44} />
+            ))}
+          </Row>
+          <CaptureControls
+            picker={picker}
+            isShutterDisabled={!isCameraReady || isFull}
+            doneLabel={doneLabel}
+            onShutter={takePhoto}
+            onDone={onDone}
+          />
+        </Column>
+      </Column>
+    </Theme>
+  );
+}

@@ -1,0 +1,3 @@
+export function useUnreadStatementCount() {
+  return 0;
+}

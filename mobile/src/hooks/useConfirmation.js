@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+export const ConfirmationContext = createContext(null);
+
+/**
+ * Returns `requestConfirmation({ title, message, confirmLabel, cancelLabel?, variant? })`, which
+ * asks in a bottom sheet and resolves to the user's answer. `variant` defaults to 'danger'.
+ */
+export function useConfirmation() {
+  return useContext(ConfirmationContext);
+}

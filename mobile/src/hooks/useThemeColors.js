@@ -1,0 +1,8 @@
+import { useThemeName } from '@tamagui/core';
+
+import colors from '../constants/colors.json';
+
+/** Returns the current theme's color values, for components that take no Tamagui tokens. */
+export function useThemeColors() {
+  return colors[useThemeName()];
+}

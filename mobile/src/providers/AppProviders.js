@@ -1,0 +1,26 @@
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ServerStateProvider } from './ServerStateProvider';
+import { ThemeProvider } from './ThemeProvider';
+import { ServicesContext } from '../hooks/useServices';
+
+export function AppProviders({ services, children }) {
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={services.localization.i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ThemeProvider>
+                <ServerStateProvider>{children}</ServerStateProvider>
+              </ThemeProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}
