@@ -1,0 +1,3 @@
+export function SessionNotice() {
+  return null;
+}

@@ -1,0 +1,47 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { Greeting } from './Greeting';
+import { Column } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useSession } from '../../hooks/useSession';
+import { SessionNotice } from '../auth/SessionNotice';
+import { MailboxSuggestion } from '../mailbox/MailboxSuggestion';
+import { MailboxTile } from '../mailbox/MailboxTile';
+import { RecordTile } from '../record/RecordTile';
+import { DueTodaySection } from '../reminders/DueTodaySection';
+import { SubmissionNotices } from '../submissions/SubmissionNotices';
+import { SubmitCard } from '../submissions/SubmitCard';
+import { SyncSuggestion } from '../sync/SyncSuggestion';
+import { OpenVisitCards } from '../visits/OpenVisitCards';
+import { VisitTile } from '../visits/VisitTile';
+
+export function HomeScreen() {
+  const queryClient = useQueryClient();
+  const isCompact = useIsCompactLayout();
+  const { account, isSignedIn } = useSession();
+  const canVisitDoctor = isSignedIn && account.telemedEligible;
+
+  return (
+    <Screen onRefresh={() => queryClient.invalidateQueries()}>
+      <Greeting name={account?.givenName} />
+      <Column gap={10}>
+        {canVisitDoctor && <OpenVisitCards />}
+        {isSignedIn ? <SubmitCard /> : <SessionNotice />}
+        <Column flexDirection={isCompact ? 'column' : 'row'} gap="$sm">
+          {isSignedIn && <MailboxTile />}
+          <RecordTile />
+          {canVisitDoctor && <VisitTile />}
+        </Column>
+      </Column>
+      <DueTodaySection />
+      {isSignedIn && (
+        <>
+          <SubmissionNotices />
+          <SyncSuggestion />
+          <MailboxSuggestion />
+        </>
+      )}
+    </Screen>
+  );
+}

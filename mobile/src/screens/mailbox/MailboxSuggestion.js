@@ -1,0 +1,3 @@
+export function MailboxSuggestion() {
+  return null;
+}

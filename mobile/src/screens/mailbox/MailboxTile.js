@@ -1,0 +1,3 @@
+export function MailboxTile() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecordTile() {
+  return null;
+}

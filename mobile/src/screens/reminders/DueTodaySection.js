@@ -1,0 +1,3 @@
+export function DueTodaySection() {
+  return null;
+}

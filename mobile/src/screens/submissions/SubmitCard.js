@@ -1,0 +1,3 @@
+export function SubmitCard() {
+  return null;
+}

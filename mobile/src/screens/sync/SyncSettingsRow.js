@@ -1,0 +1,3 @@
+export function SyncSettingsRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SyncSuggestion() {
+  return null;
+}

@@ -1,0 +1,59 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyView } from '../../components/EmptyView';
+import { ErrorView } from '../../components/ErrorView';
+import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useServices } from '../../hooks/useServices';
+import { SheetProvider } from '../../providers/SheetProvider';
+
+const UNDECRYPTABLE_DATA_CODES = ['device_key_missing', 'storage_unreadable'];
+
+function RestoreOffer({ onRetry }) {
+  const { t } = useTranslation();
+  const { lifecycle } = useServices();
+  const requestConfirmation = useConfirmation();
+  const erasure = useAction(lifecycle.eraseLocalData);
+
+  async function confirmErasure() {
+    const isConfirmed = await requestConfirmation({
+      title: t('common.unreadableData.confirmTitle'),
+      message: t('common.unreadableData.confirmMessage'),
+      confirmLabel: t('common.unreadableData.confirm'),
+    });
+    if (isConfirmed) erasure.mutate();
+  }
+
+  return (
+    <EmptyView
+      icon={KeyRound}
+      tone="warning"
+      title={t('common.unreadableData.title')}
+      message={t('common.unreadableData.message')}
+      action={{
+        label: t('common.unreadableData.restore'),
+        isBusy: erasure.isPending,
+        onPress: confirmErasure,
+      }}
+    >
+      <Button variant="link" label={t('common.retry')} onPress={onRetry} />
+    </EmptyView>
+  );
+}
+
+export function LaunchErrorScreen({ error, onRetry }) {
+  return (
+    <SheetProvider>
+      <Screen>
+        {UNDECRYPTABLE_DATA_CODES.includes(error.code) ? (
+          <RestoreOffer onRetry={onRetry} />
+        ) : (
+          <ErrorView error={error} onRetry={onRetry} />
+        )}
+      </Screen>
+    </SheetProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export function VisitTile() {
+  return null;
+}

@@ -1,0 +1,19 @@
+export function buildAccount(overrides) {
+  return {
+    id: '6f1c1c1e-7a52-4c57-9a55-0d6a3b1f4e01',
+    userId: 'TESTUSER',
+    policyNumber: 'KV 1000 2000',
+    givenName: 'Erika',
+    surname: 'Mustermann',
+    birthDate: '1984-06-14',
+    street: 'Lindenstraße 1',
+    postcode: '01097',
+    city: 'Dresden',
+    contractType: 'full',
+    telemedEligible: true,
+    status: 'active',
+    language: 'en',
+    createdAt: '2026-01-05T09:00:00Z',
+    ...overrides,
+  };
+}
