@@ -1,0 +1,6 @@
+const { createAppConfig } = require('@tilia/mobile/config/createAppConfig');
+
+module.exports = createAppConfig({
+  apiUrl: process.env.TILIA_API_URL,
+  projectDirectory: __dirname,
+});

@@ -1,0 +1,5 @@
+export const secureStore = {
+  getItem: async (name) => localStorage.getItem(name),
+  setItem: async (name, value) => localStorage.setItem(name, value),
+  deleteItem: async (name) => localStorage.removeItem(name),
+};

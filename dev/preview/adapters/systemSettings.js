@@ -1,0 +1,9 @@
+import { showSystemBanner } from '../showSystemBanner';
+
+export const systemSettings = {
+  getLanguages: () => navigator.languages.map((languageTag) => languageTag.split('-')[0]),
+  openAppSettings: async () =>
+    showSystemBanner({ title: 'Preview', body: 'A phone opens the app’s system settings here.' }),
+  openExactAlarmSettings: async () =>
+    showSystemBanner({ title: 'Preview', body: 'Android opens “Alarms & reminders” here.' }),
+};

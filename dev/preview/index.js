@@ -1,0 +1,13 @@
+import { App } from '@tilia/mobile/src/App';
+import { registerRootComponent } from 'expo';
+
+import { createPreviewAdapters } from './createPreviewAdapters';
+import { PhoneFrame } from './PhoneFrame';
+
+const adapters = createPreviewAdapters();
+
+registerRootComponent(() => (
+  <PhoneFrame>
+    <App adapters={adapters} />
+  </PhoneFrame>
+));
