@@ -13,10 +13,14 @@ from sqlalchemy import make_url
 
 from tests.support.api import Api
 from tests.support.environment import SECRET_SETTINGS
+from tests.support.mailbox import EMAIL_ADDRESS, confirm_email, update_mailbox
+from tests.support.smtp import SmtpServer
 from tilia.database import Base
+from tilia.emails.delivery import deliver_emails
 from tilia.main import create_app
 from tilia.settings import Settings
 
+BASE_URL = "http://tilia.test"
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/postgres")
 
 hypothesis.settings.register_profile(
@@ -72,11 +76,32 @@ async def empty_database_url(database_url, connection):
 
 
 @pytest.fixture
-def setting_values(request, empty_database_url):
+def storage_directory(tmp_path):
+    return tmp_path / "storage"
+
+
+@pytest.fixture
+async def smtp_server():
+    server = SmtpServer()
+    async with server.serve_connections():
+        yield server
+
+
+@pytest.fixture
+def setting_values(request, empty_database_url, storage_directory, smtp_server):
     marker = request.node.get_closest_marker("settings")
     return {
         **SECRET_SETTINGS,
         "database_url": empty_database_url,
+        "storage_directory": storage_directory,
+        "public_url": BASE_URL,
+        "smtp_host": "127.0.0.1",
+        "smtp_port": smtp_server.port,
+        "smtp_security": "none",
+        "mail_sender": "Tilia <service@example.com>",
+        # Tests run the jobs themselves.
+        "outbox_interval_seconds": 3600,
+        "cleanup_interval_seconds": 3600,
         **(marker.kwargs if marker else {}),
     }
 
@@ -90,7 +115,7 @@ async def app(setting_values):
 
 @pytest.fixture
 def api(app):
-    return Api(ASGITransport(app), "http://tilia.test")
+    return Api(ASGITransport(app), BASE_URL)
 
 
 @pytest.fixture
@@ -111,3 +136,22 @@ async def holder(api):
 @pytest.fixture
 async def other_holder(api):
     return await api.create_policyholder()
+
+
+@pytest.fixture
+def flush_outbox(app, smtp_server):
+    async def flush_outbox():
+        """Run the delivery job, and return the messages that arrived since the last call."""
+        await deliver_emails(app.state.database, app.state.cipher, app.state.settings)
+        return smtp_server.pop_messages()
+
+    return flush_outbox
+
+
+@pytest.fixture
+async def mailbox_holder(holder, flush_outbox):
+    """`holder`, with the mailbox on and EMAIL_ADDRESS confirmed."""
+    await update_mailbox(holder, enabled=True, email=EMAIL_ADDRESS)
+    [message] = await flush_outbox()
+    await confirm_email(holder.client, message)
+    return holder

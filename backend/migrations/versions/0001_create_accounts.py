@@ -132,13 +132,7 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.drop_index(
-        op.f("ix_letters_queued_at_id"),
-        table_name="letters",
-        postgresql_where=sa.text("encrypted_code IS NOT NULL"),
-    )
     op.drop_table("letters")
-    op.drop_index(op.f("ix_device_sessions_account_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
     op.drop_table("accounts")
     op.drop_table("throttle_counters")

@@ -63,9 +63,8 @@ class Database:
         self.engine = create_database_engine(settings)
         self.open_session = async_sessionmaker(self.engine, expire_on_commit=False)
         # Autocommit saves the BEGIN and ROLLBACK round trips of a session that only reads.
-        self.open_read_session = async_sessionmaker(
-            self.engine.execution_options(isolation_level="AUTOCOMMIT")
-        )
+        self.read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.open_read_session = async_sessionmaker(self.read_engine)
 
 
 async def get_database_session(request: Request) -> AsyncIterator[AsyncSession]:

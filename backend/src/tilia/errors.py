@@ -36,7 +36,6 @@ class ErrorCode(StrEnum):
     TOO_MANY_PAGES = auto()
     SUBMISSION_TOO_LARGE = auto()
 
-    EMAIL_REQUIRED = auto()
     NO_PENDING_EMAIL = auto()
     UNKNOWN_SUBMISSION = auto()
 

@@ -1,46 +1,47 @@
 """The application factory: `uvicorn tilia.main:create_app --factory`."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 
 from tilia.accounts import router as accounts
 from tilia.contracts import router as contracts
-from tilia.database import Database
-from tilia.encryption import Cipher
 from tilia.error_handlers import register_error_handlers
 from tilia.errors import describe_errors
+from tilia.events import router as events
 from tilia.health import router as health
+from tilia.lifespan import manage_resources
+from tilia.logs import configure_logging
+from tilia.mailbox import router as mailbox
 from tilia.middleware import BodyLimitMiddleware, SecurityHeadersMiddleware
 from tilia.registration import router as registration
 from tilia.sessions import router as sessions
 from tilia.settings import Settings
+from tilia.statements import router as statements
+from tilia.submissions import router as submissions
+from tilia.sync import router as sync
 
 ROUTERS = [
     health.router,
     registration.router,
     sessions.router,
     accounts.router,
+    submissions.router,
+    statements.router,
+    mailbox.router,
+    mailbox.confirmation_router,
+    events.router,
+    sync.router,
     contracts.backoffice_router,
     accounts.backoffice_router,
     registration.backoffice_router,
+    submissions.backoffice_router,
+    statements.backoffice_router,
 ]
 
 
 def get_operation_id(route: APIRoute) -> str:
     return route.name
-
-
-@asynccontextmanager
-async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    settings: Settings = app.state.settings
-    app.state.database = database = Database(settings)
-    app.state.cipher = Cipher(settings.encryption_key)
-    yield
-    await database.engine.dispose()
 
 
 def create_api() -> FastAPI:
@@ -62,6 +63,7 @@ def create_api() -> FastAPI:
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
+    configure_logging()
     app = create_api()
     app.state.settings = settings
     app.add_middleware(BodyLimitMiddleware)

@@ -41,3 +41,8 @@ def normalize_spelling(text: str) -> str:
     """Map the usual spellings of a surname or title to one form: `Größer` equals `GROESSER`."""
     composed = unicodedata.normalize("NFKC", text).casefold()
     return extract_alphanumerics(composed.translate(TRANSLITERATIONS))
+
+
+def build_search_text(text: str) -> str:
+    """Index both spellings of an umlaut, so that `ubersicht` and `uebersicht` find `Übersicht`."""
+    return f"{normalize_spelling(text)} {extract_alphanumerics(text.casefold())}"

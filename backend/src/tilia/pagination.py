@@ -3,6 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 
@@ -69,8 +70,11 @@ class Keyset:
 
     def _decode_cursor(self, cursor: str) -> tuple[Any, ...]:
         try:
-            return self._cursor_adapter.validate_json(urlsafe_b64decode(cursor))
-        except ValueError as error:
+            values = self._cursor_adapter.validate_json(urlsafe_b64decode(cursor))
+            return tuple(
+                value.astimezone(UTC) if isinstance(value, datetime) else value for value in values
+            )
+        except (ValueError, OverflowError) as error:
             raise InvalidInputError(
                 ErrorCode.VALIDATION_FAILED, "cursor: must be a nextCursor value of this list"
             ) from error

@@ -1,10 +1,21 @@
 """Configuration, read from environment variables. Secrets have no defaults."""
 
-from typing import Annotated
+from pathlib import Path
+from typing import Annotated, Literal
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Base64Bytes, Field, PositiveInt, PostgresDsn, SecretStr, field_validator
+from pydantic import (
+    Base64Bytes,
+    Field,
+    HttpUrl,
+    NameEmail,
+    PositiveFloat,
+    PositiveInt,
+    PostgresDsn,
+    SecretStr,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -21,11 +32,23 @@ class Settings(DatabaseSettings):
     encryption_key: Base64Bytes = Field(repr=False)
     jwt_secret: SecretStr = Field(min_length=32)
     backoffice_api_key: SecretStr = Field(min_length=16)
+    storage_directory: Path
+    public_url: HttpUrl
     cors_origins: list[str] = []
 
     throttle_identifier_limit: PositiveInt = 10
     throttle_address_limit: PositiveInt = 100
     throttle_window_seconds: PositiveInt = 900
+
+    smtp_host: str
+    smtp_port: int = Field(587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: NameEmail
+
+    outbox_interval_seconds: PositiveFloat = 5
+    cleanup_interval_seconds: PositiveFloat = 600
 
     @field_validator("encryption_key")
     @classmethod

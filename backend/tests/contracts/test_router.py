@@ -29,3 +29,9 @@ async def test_invalid_contract_is_refused(backoffice, overrides):
     response = await backoffice.put("/backoffice/contracts/KV1", json=build_contract(**overrides))
 
     assert read_error(response) == (422, "validation_failed")
+
+
+async def test_saved_contract_can_be_read(api):
+    contract = await api.save_contract("KV-1")
+
+    assert read_json(await api.backoffice.get("/backoffice/contracts/kv1")) == contract

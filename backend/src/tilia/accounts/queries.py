@@ -2,11 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from tilia.accounts.models import AccountRow
+from tilia.accounts.models import AccountRow, AccountStatus
+from tilia.contracts.models import ContractRow, ContractType
+
+HAS_APP_ACCESS = and_(
+    AccountRow.status == AccountStatus.ACTIVE,
+    ContractRow.contract_type != ContractType.ABROAD_ONLY,
+)
 
 
 def select_accounts() -> Select[AccountRow]:

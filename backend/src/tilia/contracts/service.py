@@ -1,10 +1,10 @@
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.contracts.models import ContractRow, ContractType
 from tilia.contracts.schemas import Contract, ContractRequest
-from tilia.errors import ErrorCode, InvalidInputError
+from tilia.errors import ErrorCode, InvalidInputError, NotFoundError
 from tilia.normalization import normalize_identifier
 
 
@@ -17,6 +17,13 @@ def check_contract_type(contract: ContractRow) -> None:
         raise InvalidInputError(
             ErrorCode.ABROAD_ONLY, "The app is not available for contractType=abroadOnly"
         )
+
+
+async def load_contract(session: AsyncSession, policy_number: str) -> ContractRow:
+    contract = await session.scalar(select(ContractRow).where(match_policy_number(policy_number)))
+    if contract is None:
+        raise NotFoundError("No contract has this policyNumber")
+    return contract
 
 
 async def save_contract(

@@ -13,6 +13,7 @@ from tilia.contracts.models import ContractRow
 from tilia.contracts.service import check_contract_type, match_policy_number
 from tilia.encryption import Cipher
 from tilia.errors import ErrorCode, InvalidInputError, UnauthorizedError
+from tilia.mailbox.models import MailboxRow
 from tilia.normalization import normalize_identifier, normalize_spelling
 from tilia.registration.codes import generate_user_id
 from tilia.registration.letters import queue_letter
@@ -55,7 +56,7 @@ async def find_contract(session: AsyncSession, request: RegisterRequest) -> Cont
 
 
 async def ensure_account(session: AsyncSession, contract_id: UUID) -> UUID:
-    """Return the id of the contract's account, creating the account if there is none."""
+    """Return the id of the contract's account, creating it and its mailbox if needed."""
     query = select(AccountRow.id).where(AccountRow.contract_id == contract_id)
     # The insert does nothing after a concurrent registration or when the user ID is taken.
     while (account_id := await session.scalar(query)) is None:
@@ -64,6 +65,7 @@ async def ensure_account(session: AsyncSession, contract_id: UUID) -> UUID:
             .values(contract_id=contract_id, user_id=generate_user_id())
             .on_conflict_do_nothing()
         )
+    await session.execute(insert(MailboxRow).values(account_id=account_id).on_conflict_do_nothing())
     return account_id
 
 

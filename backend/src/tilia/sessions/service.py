@@ -8,10 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.models import AccountRow, AccountStatus
 from tilia.accounts.passwords import verify_password
-from tilia.accounts.queries import load_account_for_update
-from tilia.contracts.models import ContractRow, ContractType
+from tilia.accounts.queries import HAS_APP_ACCESS, load_account_for_update
+from tilia.contracts.models import ContractRow
 from tilia.contracts.service import check_contract_type
+from tilia.database import Database
 from tilia.errors import ErrorCode, ForbiddenError, UnauthorizedError
+from tilia.events.service import publish_revocation
 from tilia.sessions.models import DeviceSessionRow
 from tilia.sessions.schemas import LoginRequest, SessionTokens
 from tilia.sessions.tokens import (
@@ -27,9 +29,8 @@ SESSION_IDLE_LIFETIME = timedelta(days=180)
 IS_SESSION_VALID = and_(
     DeviceSessionRow.expires_at > func.now(),
     DeviceSessionRow.account_id == AccountRow.id,
-    AccountRow.status == AccountStatus.ACTIVE,
     AccountRow.contract_id == ContractRow.id,
-    ContractRow.contract_type != ContractType.ABROAD_ONLY,
+    HAS_APP_ACCESS,
 )
 # Built once, because it runs on every authenticated request.
 VALID_SESSION_QUERY = select(DeviceSessionRow.id).where(
@@ -37,8 +38,13 @@ VALID_SESSION_QUERY = select(DeviceSessionRow.id).where(
 )
 
 
-async def check_session(session: AsyncSession, principal: Principal) -> None:
-    if not await session.scalar(VALID_SESSION_QUERY, {"session_id": principal.session_id}):
+async def check_session(database: Database, principal: Principal) -> None:
+    """Use a connection of its own, so that none is held during an upload or a partner call."""
+    async with database.read_engine.connect() as connection:
+        is_valid = await connection.scalar(
+            VALID_SESSION_QUERY, {"session_id": principal.session_id}
+        )
+    if not is_valid:
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The session is revoked or expired")
 
 
@@ -119,6 +125,7 @@ async def end_session(session: AsyncSession, principal: Principal) -> None:
     await session.execute(
         delete(DeviceSessionRow).where(DeviceSessionRow.id == principal.session_id)
     )
+    await publish_revocation(session, principal.account_id)
     await session.commit()
 
 
@@ -132,3 +139,4 @@ async def revoke_sessions(
             DeviceSessionRow.id.is_distinct_from(except_session_id),
         )
     )
+    await publish_revocation(session, account_id)

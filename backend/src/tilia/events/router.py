@@ -1,0 +1,68 @@
+import asyncio
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from fastapi.websockets import WebSocketState
+from pydantic import ValidationError
+
+from tilia.database import Database
+from tilia.error_handlers import INFRASTRUCTURE_ERRORS
+from tilia.errors import UnauthorizedError
+from tilia.events.listener import EventListener, Subscription
+from tilia.events.schemas import SubscribeRequest
+from tilia.sessions.service import check_session
+from tilia.sessions.tokens import Principal, decode_access_token
+from tilia.settings import AppSettings, Settings
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+UNAUTHORIZED_CLOSE_CODE = 4401
+
+router = APIRouter()
+
+
+@router.websocket("/events")
+async def stream_events(websocket: WebSocket, settings: AppSettings) -> None:
+    """Any close code other than 4401 tells the client to reconnect and refetch."""
+    await websocket.accept()
+    close_code = status.WS_1013_TRY_AGAIN_LATER
+    with suppress(WebSocketDisconnect, *INFRASTRUCTURE_ERRORS):
+        try:
+            await forward_events(websocket, await receive_principal(websocket, settings))
+        except (UnauthorizedError, ValidationError):
+            close_code = UNAUTHORIZED_CLOSE_CODE
+    if is_connected(websocket):
+        with suppress(WebSocketDisconnect):
+            await websocket.close(close_code)
+
+
+def is_connected(websocket: WebSocket) -> bool:
+    return websocket.client_state == websocket.application_state == WebSocketState.CONNECTED
+
+
+async def receive_principal(websocket: WebSocket, settings: Settings) -> Principal:
+    async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
+        message = await websocket.receive()
+    request = SubscribeRequest.model_validate_json(message.get("text") or "")
+    return decode_access_token(request.access_token, settings.jwt_secret)
+
+
+async def forward_events(websocket: WebSocket, principal: Principal) -> None:
+    database: Database = websocket.app.state.database
+    listener: EventListener = websocket.app.state.event_listener
+    async with listener.open_subscription(principal.account_id) as subscription:
+        await check_session(database, principal)
+        await websocket.send_json({"type": "ready"})
+        disconnect_task = asyncio.create_task(end_on_disconnect(websocket, subscription))
+        try:
+            while notification := await subscription.get():
+                await check_session(database, principal)
+                if notification.event and is_connected(websocket):
+                    await websocket.send_text(notification.event.model_dump_json())
+        finally:
+            disconnect_task.cancel()
+
+
+async def end_on_disconnect(websocket: WebSocket, subscription: Subscription) -> None:
+    while is_connected(websocket):
+        await websocket.receive()
+    subscription.put_nowait(None)

@@ -1,0 +1,39 @@
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import Field
+
+from tilia.schemas import Schema
+
+
+class EventType(StrEnum):
+    STATEMENT_POSTED = "statementPosted"
+    STATEMENT_READ = "statementRead"
+    SUBMISSION_UPDATED = "submissionUpdated"
+    MAILBOX_UPDATED = "mailboxUpdated"
+    SYNC_UPDATED = "syncUpdated"
+    VISIT_UPDATED = "visitUpdated"
+    DOCTOR_READY = "doctorReady"
+    VISIT_ENDED = "visitEnded"
+    PRESCRIPTION_ISSUED = "prescriptionIssued"
+    PRESCRIPTION_UPDATED = "prescriptionUpdated"
+
+
+class Event(Schema):
+    """A server message on the WebSocket `/events`, sent after `{"type": "ready"}`."""
+
+    type: EventType
+    id: UUID = Field(description="The changed resource; the account for mailbox and sync events.")
+
+
+class SubscribeRequest(Schema):
+    """The client's first message on the WebSocket `/events`."""
+
+    access_token: str
+
+
+class Notification(Schema):
+    """The payload of a NOTIFY. Without an event, it announces revoked sessions."""
+
+    account_id: UUID
+    event: Event | None

@@ -1,0 +1,49 @@
+"""Keeps the storage and the database consistent across crashes.
+
+A key is recorded as orphaned before its file is written, and the transaction that references
+the file removes that record. Clean-up deletes recorded keys only and never scans the storage,
+so a server that is pointed at an empty database destroys no file.
+"""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.files.models import OrphanedFileRow
+from tilia.files.storage import FileStorage
+
+ORPHAN_GRACE_PERIOD = timedelta(hours=1)
+
+
+async def reserve_file_keys(session: AsyncSession, key_count: int) -> list[UUID]:
+    """Commit new keys as orphaned. Pass them to `retain_files` once their files are written."""
+    keys = [uuid4() for _ in range(key_count)]
+    release_files(session, keys)
+    await session.commit()
+    return keys
+
+
+async def retain_files(session: AsyncSession, keys: Sequence[UUID]) -> None:
+    """Exempt the files from clean-up, as part of the caller's transaction."""
+    await session.execute(delete(OrphanedFileRow).where(OrphanedFileRow.key.in_(keys)))
+
+
+def release_files(session: AsyncSession, keys: Sequence[UUID]) -> None:
+    """Schedule the files for clean-up, as part of the caller's transaction."""
+    expires_at = datetime.now(UTC) + ORPHAN_GRACE_PERIOD
+    session.add_all(OrphanedFileRow(key=key, expires_at=expires_at) for key in keys)
+
+
+async def delete_orphaned_files(session: AsyncSession, storage: FileStorage) -> None:
+    orphans = await session.scalars(
+        select(OrphanedFileRow)
+        .where(OrphanedFileRow.expires_at <= func.now())
+        .with_for_update(skip_locked=True)
+    )
+    for orphan in orphans:
+        await storage.delete_file(orphan.key)
+        await session.delete(orphan)
+    await session.commit()

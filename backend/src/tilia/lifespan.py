@@ -1,0 +1,39 @@
+"""Creates a worker's long-lived resources, and runs its background jobs."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from fastapi import FastAPI
+
+from tilia.cleanup import delete_expired_data
+from tilia.database import Database
+from tilia.emails.delivery import deliver_emails
+from tilia.encryption import Cipher
+from tilia.events.listener import EventListener
+from tilia.files.storage import FileStorage
+from tilia.settings import Settings
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
+    app.state.database = database = Database(settings)
+    app.state.cipher = cipher = Cipher(settings.encryption_key)
+    app.state.storage = storage = FileStorage(settings.storage_directory, cipher)
+    app.state.event_listener = listener = EventListener(str(settings.database_url))
+
+    # Without a grace time, a run that a busy event loop delays is late rather than skipped.
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, arguments, interval_seconds in [
+        (deliver_emails, [database, cipher, settings], settings.outbox_interval_seconds),
+        (delete_expired_data, [database, storage], settings.cleanup_interval_seconds),
+    ]:
+        scheduler.add_job(job, "interval", arguments, seconds=interval_seconds)
+
+    async with listener.run_in_background():
+        scheduler.start()
+        yield
+        scheduler.shutdown()
+    await database.engine.dispose()

@@ -1,0 +1,55 @@
+from datetime import date
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tilia.accounts.models import AccountRow
+from tilia.contracts.models import ContractRow
+from tilia.database import Base, InsertTimestamp
+from tilia.submissions.models import SubmissionRow
+
+
+class DeliveryChannel(StrEnum):
+    MAILBOX = auto()
+    POST = auto()
+
+
+class StatementDeliveryRow(Base):
+    """The answer to the back office, kept so that a repeated id gets the same one."""
+
+    __tablename__ = "statement_deliveries"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    contract_id: Mapped[UUID] = mapped_column(ForeignKey(ContractRow.id))
+    delivery: Mapped[DeliveryChannel]
+
+
+class StatementRow(Base):
+    __tablename__ = "statements"
+    __table_args__ = (Index(None, "account_id", "issued_at", "posted_at", "id"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    account_id: Mapped[UUID] = mapped_column(ForeignKey(AccountRow.id))
+    title: Mapped[str]
+    search_text: Mapped[str]
+    issued_at: Mapped[date]
+    posted_at: Mapped[InsertTimestamp]
+    file_key: Mapped[UUID]
+    read: Mapped[bool] = mapped_column(default=False)
+    # The sums of the immutable items, stored so that lists need no join.
+    invoiced_cents: Mapped[int | None] = mapped_column(BigInteger)
+    reimbursed_cents: Mapped[int | None] = mapped_column(BigInteger)
+
+    items: Mapped[list["ReimbursementItemRow"]] = relationship(lazy="raise")
+
+
+class ReimbursementItemRow(Base):
+    __tablename__ = "reimbursement_items"
+
+    statement_id: Mapped[UUID] = mapped_column(ForeignKey(StatementRow.id), primary_key=True)
+    index: Mapped[int] = mapped_column(primary_key=True)
+    submission_id: Mapped[UUID | None] = mapped_column(ForeignKey(SubmissionRow.id), index=True)
+    invoiced_cents: Mapped[int]
+    reimbursed_cents: Mapped[int]

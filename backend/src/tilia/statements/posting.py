@@ -1,0 +1,116 @@
+"""Takes a statement from the back office and delivers it to the mailbox if that is on."""
+
+import asyncio
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.accounts.models import AccountRow
+from tilia.accounts.queries import HAS_APP_ACCESS
+from tilia.contracts.service import load_contract
+from tilia.emails.models import EmailKind
+from tilia.emails.outbox import queue_notice
+from tilia.errors import ConflictError, ErrorCode, InvalidInputError
+from tilia.events.schemas import EventType
+from tilia.events.service import publish_event
+from tilia.files.inspection import MediaType, inspect_file
+from tilia.files.service import reserve_file_keys, retain_files
+from tilia.files.storage import FileStorage
+from tilia.mailbox.models import MailboxRow
+from tilia.normalization import build_search_text
+from tilia.statements.models import (
+    DeliveryChannel,
+    ReimbursementItemRow,
+    StatementDeliveryRow,
+    StatementRow,
+)
+from tilia.statements.schemas import ReimbursementItem, StatementDelivery, StatementForm
+from tilia.submissions.models import SubmissionRow
+
+
+async def post_statement(
+    session: AsyncSession, storage: FileStorage, form: StatementForm
+) -> StatementDelivery:
+    content = await form.file.read()
+    if (await asyncio.to_thread(inspect_file, content)).media_type != MediaType.PDF:
+        raise InvalidInputError(ErrorCode.UNSUPPORTED_FILE_TYPE, "file must be a PDF")
+    contract = await load_contract(session, form.policy_number)
+    await check_submission_ids(session, contract.id, form.reimbursement_items or [])
+    [file_key] = await reserve_file_keys(session, 1)
+
+    account_id = await find_receiving_account(session, contract.id)
+    channel = DeliveryChannel.MAILBOX if account_id else DeliveryChannel.POST
+    inserted_id = await session.scalar(
+        insert(StatementDeliveryRow)
+        .values(id=form.id, contract_id=contract.id, delivery=channel)
+        .on_conflict_do_nothing()
+        .returning(StatementDeliveryRow.id)
+    )
+    if inserted_id is None:
+        return await get_first_delivery(session, contract.id, form.id)
+    if account_id:
+        await storage.write_file(file_key, content)
+        await retain_files(session, [file_key])
+        session.add(build_statement_row(form, account_id, file_key))
+        await queue_notice(session, account_id, EmailKind.STATEMENT_NOTICE)
+        await publish_event(session, account_id, EventType.STATEMENT_POSTED, form.id)
+    await session.commit()
+    return StatementDelivery(id=form.id, delivery=channel)
+
+
+async def check_submission_ids(
+    session: AsyncSession, contract_id: UUID, items: list[ReimbursementItem]
+) -> None:
+    linked_ids = {item.submission_id for item in items if item.submission_id}
+    known_ids = await session.scalars(
+        select(SubmissionRow.id)
+        .join(AccountRow)
+        .where(SubmissionRow.id.in_(linked_ids), AccountRow.contract_id == contract_id)
+    )
+    if unknown_ids := linked_ids.difference(known_ids):
+        raise InvalidInputError(
+            ErrorCode.UNKNOWN_SUBMISSION,
+            f"submissionId={min(unknown_ids)} is not a submission of policyNumber",
+        )
+
+
+async def find_receiving_account(session: AsyncSession, contract_id: UUID) -> UUID | None:
+    """Find the account that can read its mailbox. The lock keeps the mailbox on until commit."""
+    return await session.scalar(
+        select(MailboxRow.account_id)
+        .join(AccountRow)
+        .join(AccountRow.contract)
+        .where(AccountRow.contract_id == contract_id, MailboxRow.enabled, HAS_APP_ACCESS)
+        .with_for_update(of=MailboxRow, read=True)
+    )
+
+
+async def get_first_delivery(
+    session: AsyncSession, contract_id: UUID, statement_id: UUID
+) -> StatementDelivery:
+    delivery = await session.get_one(StatementDeliveryRow, statement_id)
+    if delivery.contract_id != contract_id:
+        raise ConflictError(
+            ErrorCode.ID_CONFLICT, f"id={statement_id} belongs to another policyNumber"
+        )
+    return StatementDelivery.model_validate(delivery)
+
+
+def build_statement_row(form: StatementForm, account_id: UUID, file_key: UUID) -> StatementRow:
+    items = form.reimbursement_items or []
+    return StatementRow(
+        id=form.id,
+        account_id=account_id,
+        title=form.title,
+        search_text=build_search_text(form.title),
+        issued_at=form.issued_at,
+        file_key=file_key,
+        invoiced_cents=sum(item.invoiced_cents for item in items) if items else None,
+        reimbursed_cents=sum(item.reimbursed_cents for item in items) if items else None,
+        items=[
+            ReimbursementItemRow(index=index, **item.model_dump())
+            for index, item in enumerate(items)
+        ],
+    )

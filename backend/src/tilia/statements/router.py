@@ -1,0 +1,107 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Request, Response
+
+from tilia.backoffice import create_backoffice_router
+from tilia.database import DatabaseSession
+from tilia.errors import ErrorCode, describe_errors
+from tilia.files.inspection import MAX_PDF_BYTE_COUNT, MediaType
+from tilia.files.storage import AppStorage
+from tilia.files.transfer import (
+    FORM_OVERHEAD_BYTE_COUNT,
+    build_download,
+    describe_download,
+    describe_form,
+    read_form,
+    validate_form,
+)
+from tilia.middleware import BodyLimit
+from tilia.sessions.dependencies import CurrentPrincipal
+from tilia.statements import posting, service
+from tilia.statements.schemas import (
+    Statement,
+    StatementDelivery,
+    StatementFilter,
+    StatementForm,
+    StatementPage,
+    StatementSearchRequest,
+    StatementSummary,
+    StatementUpdate,
+)
+
+UPLOAD_LIMIT = BodyLimit(MAX_PDF_BYTE_COUNT + FORM_OVERHEAD_BYTE_COUNT, ErrorCode.PDF_TOO_LARGE)
+
+router = APIRouter(tags=["statements"], responses=describe_errors(401))
+backoffice_router = create_backoffice_router()
+
+
+@router.get("/statements")
+async def list_statements(
+    filters: Annotated[StatementFilter, Query()],
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+) -> StatementPage:
+    """List the account's statements, newest first."""
+    return await service.list_statements(session, principal.account_id, filters)
+
+
+@router.post("/statements/search")
+async def search_statements(
+    body: StatementSearchRequest, principal: CurrentPrincipal, session: DatabaseSession
+) -> StatementPage:
+    """List the statements whose title contains every word. POST keeps the words out of URLs."""
+    return await service.list_statements(session, principal.account_id, body, body.query)
+
+
+@router.get("/statements/summary")
+async def get_statement_summary(
+    principal: CurrentPrincipal, session: DatabaseSession
+) -> StatementSummary:
+    return await service.get_summary(session, principal.account_id)
+
+
+@router.get("/statements/{id}", responses=describe_errors(404))
+async def get_statement(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
+) -> Statement:
+    return Statement.model_validate(await service.load_statement(session, principal.account_id, id))
+
+
+@router.patch("/statements/{id}", responses=describe_errors(404))
+async def update_statement(
+    id: UUID, body: StatementUpdate, principal: CurrentPrincipal, session: DatabaseSession
+) -> Statement:
+    statement = await service.load_statement(session, principal.account_id, id)
+    await service.set_read_state(session, statement, body.read)
+    return Statement.model_validate(statement)
+
+
+@router.get(
+    "/statements/{id}/file",
+    response_class=Response,
+    responses=describe_download(MediaType.PDF) | describe_errors(404),
+)
+async def download_statement_file(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession, storage: AppStorage
+) -> Response:
+    statement = await service.load_statement(session, principal.account_id, id)
+    return build_download(await storage.read_file(statement.file_key), MediaType.PDF)
+
+
+@backoffice_router.post(
+    "/statements",
+    status_code=201,
+    responses=describe_errors(404, 409),
+    openapi_extra=describe_form(StatementForm),
+)
+async def post_statement(
+    request: Request, session: DatabaseSession, storage: AppStorage
+) -> StatementDelivery:
+    """Deliver a statement. With `delivery: post` it is not stored and must go out on paper.
+
+    A repeated `id` gets the first answer and has no further effect.
+    """
+    async with read_form(request, UPLOAD_LIMIT) as form_data:
+        form = validate_form(StatementForm, form_data)
+        return await posting.post_statement(session, storage, form)

@@ -1,0 +1,100 @@
+"""A policyholder's view of their statements."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import extract, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.errors import NotFoundError
+from tilia.events.schemas import EventType
+from tilia.events.service import publish_event
+from tilia.normalization import normalize_spelling
+from tilia.pagination import Keyset
+from tilia.statements.models import ReimbursementItemRow, StatementRow
+from tilia.statements.schemas import (
+    Reimbursement,
+    StatementFilter,
+    StatementPage,
+    StatementSummary,
+    YearTotals,
+)
+
+NEWEST_FIRST = Keyset(
+    StatementRow.issued_at, StatementRow.posted_at, StatementRow.id, descending=True
+)
+LIST_QUERY = select(
+    StatementRow.id,
+    StatementRow.title,
+    StatementRow.issued_at,
+    StatementRow.posted_at,
+    StatementRow.read,
+    StatementRow.invoiced_cents,
+    StatementRow.reimbursed_cents,
+)
+
+
+async def list_statements(
+    session: AsyncSession, account_id: UUID, filters: StatementFilter, search_text: str = ""
+) -> StatementPage:
+    query = LIST_QUERY.where(StatementRow.account_id == account_id)
+    if year := filters.year:
+        query = query.where(StatementRow.issued_at.between(date(year, 1, 1), date(year, 12, 31)))
+    for word in search_text.split():
+        query = query.where(StatementRow.search_text.contains(normalize_spelling(word)))
+    return StatementPage.model_validate(await NEWEST_FIRST.fetch_page(session, query, filters))
+
+
+async def get_summary(session: AsyncSession, account_id: UUID) -> StatementSummary:
+    year = extract("year", StatementRow.issued_at).label("year")
+    result = await session.execute(
+        select(
+            year,
+            func.count().filter(~StatementRow.read).label("unread_count"),
+            func.coalesce(func.sum(StatementRow.invoiced_cents), 0).label("invoiced_cents"),
+            func.coalesce(func.sum(StatementRow.reimbursed_cents), 0).label("reimbursed_cents"),
+        )
+        .where(StatementRow.account_id == account_id)
+        .group_by(year)
+        .order_by(year.desc())
+    )
+    rows = result.all()
+    return StatementSummary(
+        unread_count=sum(row.unread_count for row in rows),
+        years=[YearTotals.model_validate(row) for row in rows],
+    )
+
+
+async def load_statement(
+    session: AsyncSession, account_id: UUID, statement_id: UUID
+) -> StatementRow:
+    statement = await session.scalar(
+        select(StatementRow).filter_by(id=statement_id, account_id=account_id)
+    )
+    if statement is None:
+        raise NotFoundError(f"No statement has id={statement_id}")
+    return statement
+
+
+async def set_read_state(session: AsyncSession, statement: StatementRow, is_read: bool) -> None:
+    if statement.read != is_read:
+        statement.read = is_read
+        await publish_event(session, statement.account_id, EventType.STATEMENT_READ, statement.id)
+        await session.commit()
+
+
+async def find_reimbursement(session: AsyncSession, submission_id: UUID) -> Reimbursement | None:
+    result = await session.execute(
+        select(
+            func.sum(ReimbursementItemRow.invoiced_cents).over().label("invoiced_cents"),
+            func.sum(ReimbursementItemRow.reimbursed_cents).over().label("reimbursed_cents"),
+            ReimbursementItemRow.statement_id,
+            StatementRow.posted_at,
+        )
+        .join_from(ReimbursementItemRow, StatementRow)
+        .where(ReimbursementItemRow.submission_id == submission_id)
+        .order_by(StatementRow.posted_at.desc())
+        .limit(1)
+    )
+    row = result.one_or_none()
+    return Reimbursement.model_validate(row) if row else None

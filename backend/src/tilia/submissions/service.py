@@ -1,0 +1,126 @@
+"""A policyholder's view of their submissions."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from tilia.encryption import Cipher
+from tilia.errors import NotFoundError
+from tilia.pagination import Keyset
+from tilia.statements.service import find_reimbursement
+from tilia.submissions.models import SubmissionFileRow, SubmissionRow, SubmissionStatus
+from tilia.submissions.schemas import (
+    Duplicate,
+    StatusChange,
+    Submission,
+    SubmissionDetail,
+    SubmissionFile,
+    SubmissionFilter,
+    SubmissionPage,
+    SubmissionUpdate,
+)
+
+NEWEST_FIRST = Keyset(SubmissionRow.created_at, SubmissionRow.id, descending=True)
+LIST_QUERY = select(
+    SubmissionRow.id,
+    SubmissionRow.reference,
+    SubmissionRow.type,
+    SubmissionRow.foreign.label("foreign"),
+    SubmissionRow.page_count,
+    SubmissionRow.status,
+    SubmissionRow.reject_reason,
+    SubmissionRow.created_at,
+    SubmissionRow.created_at.label("sent_at"),
+    SubmissionRow.original_posted,
+    SubmissionRow.needs_attention,
+)
+
+
+async def list_submissions(
+    session: AsyncSession, account_id: UUID, filters: SubmissionFilter
+) -> SubmissionPage:
+    query = LIST_QUERY.where(SubmissionRow.account_id == account_id)
+    if filters.status:
+        query = query.where(SubmissionRow.status == filters.status)
+    if filters.needs_attention is not None:
+        query = query.where(SubmissionRow.needs_attention == filters.needs_attention)
+    return SubmissionPage.model_validate(await NEWEST_FIRST.fetch_page(session, query, filters))
+
+
+async def load_submission(
+    session: AsyncSession, submission_id: UUID, *conditions: ColumnElement[bool]
+) -> SubmissionRow:
+    submissions = await session.scalars(
+        select(SubmissionRow)
+        .where(SubmissionRow.id == submission_id, *conditions)
+        .options(joinedload(SubmissionRow.files))
+    )
+    submission = submissions.unique().one_or_none()
+    if submission is None:
+        raise NotFoundError(f"No submission has id={submission_id}")
+    return submission
+
+
+async def load_own_submission(
+    session: AsyncSession, account_id: UUID, submission_id: UUID
+) -> SubmissionRow:
+    return await load_submission(session, submission_id, SubmissionRow.account_id == account_id)
+
+
+def get_file(submission: SubmissionRow, index: int) -> SubmissionFileRow:
+    if index >= len(submission.files):
+        raise NotFoundError(f"index must be less than file_count={len(submission.files)}")
+    return submission.files[index]
+
+
+async def build_detail(
+    session: AsyncSession, cipher: Cipher, submission: SubmissionRow
+) -> SubmissionDetail:
+    history = [StatusChange(status=SubmissionStatus.SENT, occurred_at=submission.sent_at)]
+    if submission.decided_at:
+        history.append(StatusChange(status=submission.status, occurred_at=submission.decided_at))
+    return SubmissionDetail(
+        **Submission.model_validate(submission).model_dump(),
+        note=cipher.decrypt_optional_text(submission.encrypted_note, submission.id),
+        files=[
+            SubmissionFile(
+                index=file.index,
+                name=cipher.decrypt_optional_text(file.encrypted_name, submission.id),
+                media_type=file.media_type,
+                page_count=file.page_count,
+                byte_count=file.byte_count,
+            )
+            for file in submission.files
+        ],
+        history=history,
+        reimbursement=await find_reimbursement(session, submission.id),
+    )
+
+
+async def update_submission(
+    session: AsyncSession, submission: SubmissionRow, changes: SubmissionUpdate
+) -> None:
+    if changes.original_posted is not None:
+        submission.original_posted = changes.original_posted
+    # Dismissing in advance would hide a later rejection.
+    if changes.dismissed is not None and submission.status == SubmissionStatus.REJECTED:
+        submission.dismissed = changes.dismissed
+    await session.commit()
+    await session.refresh(submission, ["needs_attention"])
+
+
+async def find_duplicate(
+    session: AsyncSession, cipher: Cipher, account_id: UUID, sha256: str
+) -> Duplicate:
+    sent_at = await session.scalar(
+        select(func.max(SubmissionRow.created_at))
+        .join(SubmissionRow.files)
+        .where(
+            SubmissionRow.account_id == account_id,
+            SubmissionRow.status != SubmissionStatus.REJECTED,
+            SubmissionFileRow.content_digest == cipher.compute_digest(sha256),
+        )
+    )
+    return Duplicate(sent_at=sent_at)

@@ -1,0 +1,25 @@
+"""Renders e-mails and web pages from `templates/` with the texts in `locales/`."""
+
+import tomllib
+from importlib.resources import files
+
+from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+
+from tilia.accounts.models import Language
+
+TRANSLATIONS = {
+    language: tomllib.loads((files("tilia") / "locales" / f"{language}.toml").read_text("utf-8"))
+    for language in Language
+}
+ENVIRONMENT = Environment(
+    loader=PackageLoader("tilia"),
+    autoescape=select_autoescape(["html.jinja"]),
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+
+
+def render_template(name: str, language: Language, **context: object) -> str:
+    template = ENVIRONMENT.get_template(f"{name}.jinja")
+    return template.render(language=language, texts=TRANSLATIONS[language], **context)

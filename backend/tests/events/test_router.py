@@ -1,0 +1,92 @@
+import asyncio
+import json
+import socket
+
+import pytest
+import uvicorn
+
+from tests.support.api import read_json
+from tests.support.events import (
+    connect_socket,
+    open_event_stream,
+    receive_close_code,
+    receive_event,
+)
+from tests.support.mailbox import post_statement, update_mailbox
+from tests.support.submissions import RECEIPT, create_submission, decide_submission
+from tests.support.sync import create_blob
+
+
+@pytest.fixture
+async def base_url(app):
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        task = asyncio.create_task(server.serve([server_socket]))
+        yield f"http://127.0.0.1:{server_socket.getsockname()[1]}"
+        server.should_exit = True
+        await task
+
+
+@pytest.fixture
+async def stream(base_url, mailbox_holder):
+    async with open_event_stream(base_url, mailbox_holder) as stream:
+        yield stream
+
+
+async def test_posted_statement_is_announced(api, holder, stream):
+    statement = read_json(await post_statement(api, holder.policy_number))
+
+    assert await receive_event(stream) == {"type": "statementPosted", "id": statement["id"]}
+
+
+async def test_decided_submission_is_announced(api, holder, stream):
+    submission = await create_submission(holder)
+
+    await decide_submission(api, submission, RECEIPT)
+
+    assert await receive_event(stream) == {"type": "submissionUpdated", "id": submission["id"]}
+
+
+async def test_event_of_another_account_is_not_delivered(holder, other_holder, stream):
+    await update_mailbox(other_holder, enabled=True)
+    await create_blob(holder)
+
+    assert (await receive_event(stream))["type"] == "syncUpdated"
+
+
+async def test_sign_out_closes_the_stream(holder, stream):
+    await holder.client.delete("/session")
+
+    assert await receive_close_code(stream) == 4401
+
+
+async def test_lock_closes_the_stream(api, holder, stream):
+    await api.set_account_status(holder.contract, "locked")
+
+    assert await receive_close_code(stream) == 4401
+
+
+async def test_sign_out_of_another_device_keeps_the_stream(api, holder, stream):
+    other_device = await api.add_device(holder)
+    await other_device.client.delete("/session")
+
+    await create_blob(holder)
+
+    assert (await receive_event(stream))["type"] == "syncUpdated"
+
+
+async def test_revoked_session_cannot_subscribe(base_url, holder):
+    await holder.client.delete("/session")
+
+    async with connect_socket(base_url) as stream:
+        await stream.send(json.dumps({"accessToken": holder.access_token}))
+
+        assert await receive_close_code(stream) == 4401
+
+
+@pytest.mark.parametrize("message", ['{"accessToken": "invalid"}', "{}", "{", b"\xff"])
+async def test_invalid_first_message_closes_the_stream(base_url, message):
+    async with connect_socket(base_url) as stream:
+        await stream.send(message)
+
+        assert await receive_close_code(stream) == 4401

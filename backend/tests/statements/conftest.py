@@ -1,0 +1,12 @@
+import pytest
+
+from tests.support.api import read_json
+from tests.support.mailbox import post_statement
+
+
+@pytest.fixture
+def create_statement(api, mailbox_holder):
+    async def create_statement(**options):
+        return read_json(await post_statement(api, mailbox_holder.policy_number, **options))
+
+    return create_statement

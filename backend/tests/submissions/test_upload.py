@@ -1,0 +1,156 @@
+import asyncio
+import re
+from uuid import uuid4
+
+import pytest
+
+from tests.support.api import read_error, read_ids, read_json
+from tests.support.database import dump_database
+from tests.support.documents import JPEG, PDF, PNG, build_pdf, list_stored_files, pad_file
+from tests.support.submissions import create_submission, upload_submission
+from tilia.files.inspection import MEBIBYTE
+
+
+async def test_new_submission_is_sent_and_has_a_reference(holder):
+    submission = await create_submission(holder)
+
+    assert submission["status"] == "sent"
+    assert re.fullmatch(r"S-\d{2}-\d{6}", submission["reference"])
+
+
+async def test_page_count_includes_the_pages_inside_pdfs(holder):
+    submission = await create_submission(holder, [JPEG, build_pdf(19)])
+
+    assert submission["pageCount"] == 20
+
+
+@pytest.mark.parametrize(
+    ("index", "media_type"), [(0, "image/png"), (1, "application/pdf"), (2, "image/jpeg")]
+)
+async def test_files_keep_their_order_and_content(holder, index, media_type):
+    pages = [PNG, PDF, JPEG]
+    submission = await create_submission(holder, pages)
+
+    response = await holder.client.get(f"/submissions/{submission['id']}/files/{index}")
+
+    assert (response.content, response.headers["Content-Type"]) == (pages[index], media_type)
+
+
+async def test_file_name_is_returned_intact(holder):
+    file_names = ["Dr. Weiß 03/2027.PDF", ""]
+
+    submission = await create_submission(holder, [PDF, JPEG], fileNames=file_names)
+
+    assert [file["name"] for file in submission["files"]] == ["Dr. Weiß 03/2027.PDF", None]
+
+
+async def test_file_name_is_not_part_of_the_storage_path(holder, storage_directory):
+    await create_submission(holder, [PDF], fileNames=["../Dr. Weiß 03/2027.PDF"])
+
+    [path] = list_stored_files(storage_directory)
+    assert re.fullmatch("[0-9a-f/]+", path.relative_to(storage_directory).as_posix())
+
+
+async def test_stored_file_is_encrypted(holder, storage_directory):
+    await create_submission(holder, [PDF])
+
+    [path] = list_stored_files(storage_directory)
+    assert b"%PDF" not in path.read_bytes()
+
+
+async def test_note_and_file_name_are_encrypted(holder, connection):
+    await create_submission(holder, [PDF], note="Oncology", fileNames=["Oncology.pdf"])
+
+    assert b"Oncology" not in await dump_database(connection)
+
+
+async def test_line_break_counts_as_one_character_of_the_note(holder):
+    submission = await create_submission(holder, note="ä" * 498 + "\r\n😀")
+
+    assert submission["note"] == "ä" * 498 + "\n😀"
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"note": "a" * 501},
+        {"type": "letter"},
+        {"id": "1"},
+        {"pages": []},
+        {"fileNames": ["a", "b"]},
+    ],
+    ids=lambda fields: next(iter(fields)),
+)
+async def test_invalid_field_is_refused(holder, fields):
+    assert read_error(await upload_submission(holder, **fields)) == (422, "validation_failed")
+
+
+@pytest.mark.parametrize(
+    "pages", [[JPEG] * 21, [build_pdf(21)], [build_pdf(20), JPEG]], ids=["photos", "PDF", "mixed"]
+)
+async def test_21_pages_are_refused(holder, pages):
+    assert read_error(await upload_submission(holder, pages)) == (422, "too_many_pages")
+
+
+async def test_25_mb_pdf_is_refused(holder):
+    response = await upload_submission(holder, [pad_file(PDF, 25_000_000)])
+
+    assert read_error(response) == (422, "pdf_too_large")
+
+
+@pytest.mark.parametrize("excess_byte_count", [len(JPEG), MEBIBYTE])
+async def test_more_than_60_mib_are_refused(holder, excess_byte_count):
+    pages = [pad_file(PDF, 20 * MEBIBYTE)] * 3 + [pad_file(JPEG, excess_byte_count)]
+
+    assert read_error(await upload_submission(holder, pages)) == (413, "submission_too_large")
+
+
+async def test_one_invalid_file_refuses_the_whole_submission(holder):
+    response = await upload_submission(holder, [JPEG, PDF[:-30]])
+
+    assert response.json()["detail"].startswith("pages.1:")
+    assert read_ids(await holder.client.get("/submissions")) == []
+
+
+async def test_repeated_id_returns_the_first_submission_before_validation(holder):
+    submission = await create_submission(holder)
+
+    response = await upload_submission(holder, [b"invalid"], id=submission["id"], type="invalid")
+
+    assert read_json(response) == submission
+
+
+async def test_concurrent_retries_create_one_submission(holder):
+    submission_id = str(uuid4())
+
+    results = await asyncio.gather(*(create_submission(holder, id=submission_id) for _ in range(4)))
+
+    assert len({submission["reference"] for submission in results}) == 1
+
+
+async def test_id_of_another_account_reveals_no_submission(holder, other_holder):
+    submission = await create_submission(holder)
+
+    response = await upload_submission(other_holder, id=submission["id"])
+
+    assert read_error(response) == (409, "id_conflict")
+
+
+@pytest.mark.parametrize(
+    ("headers", "expected_status"),
+    [({"Authorization": ""}, 401), ({"Content-Length": str(100 * MEBIBYTE)}, 413)],
+)
+async def test_request_is_refused_before_its_body_is_read(holder, headers, expected_status):
+    chunks = [b"--boundary"]
+
+    async def generate_body():
+        yield chunks.pop()
+
+    response = await holder.client.post(
+        "/submissions",
+        content=generate_body(),
+        headers={"Content-Type": "multipart/form-data; boundary=boundary", **headers},
+    )
+
+    assert response.status_code == expected_status
+    assert chunks == [b"--boundary"]

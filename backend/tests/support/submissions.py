@@ -1,0 +1,27 @@
+from uuid import uuid4
+
+from tests.support.api import read_json
+from tests.support.documents import JPEG
+
+REJECTION = {"status": "rejected", "rejectReason": "Page 2 is unreadable"}
+RECEIPT = {"status": "received"}
+
+
+async def upload_submission(holder, pages=(JPEG,), **fields):
+    return await holder.client.post(
+        "/submissions",
+        data={"id": str(uuid4()), "type": "invoice", **fields},
+        files=[("pages", ("page", content)) for content in pages],
+    )
+
+
+async def create_submission(holder, pages=(JPEG,), **fields):
+    return read_json(await upload_submission(holder, pages, **fields))
+
+
+async def get_submission(holder, submission):
+    return read_json(await holder.client.get(f"/submissions/{submission['id']}"))
+
+
+async def decide_submission(api, submission, decision):
+    return await api.backoffice.patch(f"/backoffice/submissions/{submission['id']}", json=decision)

@@ -1,0 +1,97 @@
+import asyncio
+
+import pytest
+
+from tests.support.api import read_error, read_json
+from tests.support.sync import create_blob, replace_blob
+from tilia.files.inspection import MEBIBYTE
+
+pytestmark = pytest.mark.usefixtures("etag")
+
+
+async def upload_attachment(holder, attachment_id, content=b"x"):
+    return await holder.client.put(f"/sync/attachments/{attachment_id}", content=content)
+
+
+async def list_attachment_ids(holder):
+    return read_json(await holder.client.get("/sync/attachments"))["ids"]
+
+
+async def fill_quota(holder, connection, free_byte_count):
+    await upload_attachment(holder, "large")
+    byte_count = (2048 - 16) * MEBIBYTE - free_byte_count
+    await connection.execute("UPDATE sync_attachments SET byte_count = $1", byte_count)
+
+
+async def test_repeated_id_keeps_the_first_content(holder):
+    await upload_attachment(holder, "a", b"first")
+
+    assert (await upload_attachment(holder, "a", b"second")).status_code == 204
+    assert (await holder.client.get("/sync/attachments/a")).content == b"first"
+
+
+async def test_accounts_have_separate_id_spaces(holder, other_holder):
+    await upload_attachment(holder, "a", b"own")
+    await create_blob(other_holder)
+
+    await upload_attachment(other_holder, "a", b"other")
+    await other_holder.client.delete("/sync/attachments/a")
+
+    assert (await holder.client.get("/sync/attachments/a")).content == b"own"
+
+
+async def test_list_is_sent_only_after_a_change(holder):
+    headers = {"If-None-Match": (await holder.client.get("/sync/attachments")).headers["ETag"]}
+    assert (await holder.client.get("/sync/attachments", headers=headers)).status_code == 304
+
+    await upload_attachment(holder, "a")
+
+    response = await holder.client.get("/sync/attachments", headers=headers)
+    assert read_json(response) == {"ids": ["a"]}
+
+
+async def test_delete_removes_one_attachment(holder):
+    await upload_attachment(holder, "a")
+    await upload_attachment(holder, "b")
+
+    await holder.client.delete("/sync/attachments/a")
+
+    assert await list_attachment_ids(holder) == ["b"]
+
+
+async def test_deleting_the_blob_removes_the_attachments(holder):
+    await upload_attachment(holder, "a")
+
+    await holder.client.delete("/sync/blob")
+
+    assert await list_attachment_ids(holder) == []
+
+
+async def test_upload_requires_a_blob(other_holder):
+    assert read_error(await upload_attachment(other_holder, "a")) == (404, "not_found")
+
+
+async def test_oversized_attachment_is_refused(holder):
+    response = await upload_attachment(holder, "a", bytes(21 * MEBIBYTE + 1))
+
+    assert read_error(response) == (413, "sync_attachment_too_large")
+
+
+async def test_full_account_refuses_an_attachment(holder, connection):
+    await fill_quota(holder, connection, free_byte_count=0)
+
+    assert read_error(await upload_attachment(holder, "a")) == (413, "sync_quota_exceeded")
+
+
+async def test_full_account_accepts_a_larger_blob(holder, connection, etag):
+    await fill_quota(holder, connection, free_byte_count=0)
+
+    assert (await replace_blob(holder, etag, bytes(MEBIBYTE))).status_code == 204
+
+
+async def test_concurrent_uploads_do_not_exceed_the_quota(holder, connection):
+    await fill_quota(holder, connection, free_byte_count=1)
+
+    responses = await asyncio.gather(*(upload_attachment(holder, name) for name in "abc"))
+
+    assert sorted(response.status_code for response in responses) == [204, 413, 413]
