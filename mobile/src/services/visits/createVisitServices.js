@@ -1,3 +1,5 @@
-export function createVisitServices() {
-  return {};
+import { createScheduledVisits } from './createScheduledVisits';
+
+export function createVisitServices(dependencies) {
+  return { scheduledVisits: createScheduledVisits(dependencies) };
 }

@@ -1,0 +1,41 @@
+import { createStore } from 'zustand/vanilla';
+
+const ROW = { collection: 'visits', id: 'scheduled' };
+
+/** A visit needs a reminder while its slot is booked and its waiting room has not opened. */
+const isScheduled = (visit) => visit.status === 'requested' && visit.slotAt !== null;
+
+const toScheduledVisits = (visits) =>
+  visits.filter(isScheduled).map(({ id, slotAt }) => ({ id, slotAt }));
+
+/** Keeps the booked slots on the device, so that their reminders work offline and while locked. */
+export function createScheduledVisits({ storage, crashReporter }) {
+  const store = createStore(() => ({
+    /** @type {{ id: string, slotAt: string }[]} */
+    visits: [],
+  }));
+
+  async function load() {
+    store.setState({ visits: (await storage.readRow(ROW.collection, ROW.id)) ?? [] });
+  }
+
+  async function saveVisits(unsortedVisits) {
+    const visits = [...unsortedVisits].sort((left, right) => left.id.localeCompare(right.id));
+    // Each change reschedules every notification, and most polls bring no change.
+    if (JSON.stringify(visits) === JSON.stringify(store.getState().visits)) return;
+    store.setState({ visits });
+    // The server holds the booking, so a failed write must not report the booking as failed.
+    await storage
+      .commit({ puts: [{ ...ROW, value: visits }] })
+      .catch((error) => crashReporter.recordError('scheduled_visits_write', error));
+  }
+
+  const replaceVisits = (openVisits) => saveVisits(toScheduledVisits(openVisits));
+
+  function updateVisit(visit) {
+    const otherVisits = store.getState().visits.filter(({ id }) => id !== visit.id);
+    return saveVisits([...otherVisits, ...toScheduledVisits([visit])]);
+  }
+
+  return { store, load, replaceVisits, updateVisit };
+}
