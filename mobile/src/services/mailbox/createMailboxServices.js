@@ -1,3 +1,5 @@
-export function createMailboxServices() {
-  return {};
+import { createLiveUpdates } from './createLiveUpdates';
+
+export function createMailboxServices(dependencies) {
+  return { liveUpdates: createLiveUpdates(dependencies) };
 }
