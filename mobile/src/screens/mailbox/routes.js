@@ -1,1 +1,3 @@
 export const MAILBOX_ROUTES = [];
+
+export const NOTIFICATION_ROUTES = [];
