@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { TONES } from '../constants/tones';
 
-/** A tinted message. `actions` are `{ label, onPress }` and appear as underlined links. */
+/** A tinted message. `actions` are `{ label, isBusy?, onPress }` and appear as underlined links. */
 export function Notice({ tone = 'brand', icon, title, message, actions = [], children, ...props }) {
   const { color, backgroundColor } = TONES[tone];
   return (
@@ -31,8 +31,8 @@ export function Notice({ tone = 'brand', icon, title, message, actions = [], chi
         {children}
         {actions.length > 0 && (
           <Row flexWrap="wrap" columnGap="$screen" marginTop={-4} marginBottom={-12}>
-            {actions.map(({ label, onPress }) => (
-              <Touchable key={label} style={{ flexShrink: 1 }} onPress={onPress}>
+            {actions.map(({ label, isBusy, onPress }) => (
+              <Touchable key={label} style={{ flexShrink: 1 }} isDisabled={isBusy} onPress={onPress}>
                 <Text
                   variant="captionStrong"
                   textDecorationLine="underline"

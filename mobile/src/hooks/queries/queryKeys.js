@@ -5,7 +5,9 @@
 export const queryKeys = {
   submissions: {
     all: ['submissions'],
-    list: (filter) => ['submissions', 'list', filter],
+    lists: ['submissions', 'list'],
+    list: (params) => ['submissions', 'list', params],
+    duplicate: (sha256) => ['submissions', 'duplicate', sha256],
     detail: (id) => ['submissions', 'detail', id],
   },
   mailbox: {
