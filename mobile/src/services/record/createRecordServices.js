@@ -1,3 +1,5 @@
-export function createRecordServices() {
-  return {};
+import { createRecordService } from './createRecordService';
+
+export function createRecordServices(dependencies) {
+  return { record: createRecordService(dependencies) };
 }

@@ -1,0 +1,111 @@
+import { AppError } from '../../utils/AppError';
+import { forEachInSlices } from '../../utils/forEachInSlices';
+import {
+  createEntry,
+  listReferencedEntryIds,
+  listVersionFileIds,
+} from '../../utils/record/versions';
+
+const RECORD_FORMAT_VERSION = 1;
+const SUPERSEDED_IDS_PER_ROW = 100;
+
+const HEADER_ROW = { collection: 'record', id: 'header' };
+const SCHEDULE_COLLECTION = 'recordSchedule';
+const DOSE_LOG_COLLECTION = 'recordLog';
+const DEFAULT_COLLECTION = 'recordEntries';
+const SUPERSEDED_IDS_COLLECTION = 'recordSupersededIds';
+const COLLECTIONS_BY_KIND = {
+  person: SCHEDULE_COLLECTION,
+  reminder: SCHEDULE_COLLECTION,
+  doseLog: DOSE_LOG_COLLECTION,
+};
+
+const getRowKey = ({ id, kind }) => ({
+  collection: COLLECTIONS_BY_KIND[kind] ?? DEFAULT_COLLECTION,
+  id,
+});
+
+const buildEntryRow = (entry) => ({
+  ...getRowKey(entry),
+  value: entry.versions,
+  fileIds: listVersionFileIds(entry.versions),
+});
+
+function buildSupersededIdRows(supersededIds) {
+  const rows = [];
+  for (let index = 0; index < supersededIds.length; index += SUPERSEDED_IDS_PER_ROW) {
+    const ids = supersededIds.slice(index, index + SUPERSEDED_IDS_PER_ROW);
+    rows.push({ collection: SUPERSEDED_IDS_COLLECTION, id: ids[0], value: ids });
+  }
+  return rows;
+}
+
+/** Maps the record to encrypted rows: one for each entry, holding its versions. */
+export function createRecordRepository({ storage }) {
+  async function readEditCount() {
+    const header = await storage.readRow(HEADER_ROW.collection, HEADER_ROW.id);
+    if (header?.formatVersion > RECORD_FORMAT_VERSION) {
+      throw new AppError(
+        'storage_format_newer',
+        `formatVersion=${header.formatVersion} exceeds RECORD_FORMAT_VERSION=${RECORD_FORMAT_VERSION}`,
+      );
+    }
+    return header?.editCount ?? 0;
+  }
+
+  async function readCollection(collection) {
+    const entries = [];
+    const rows = await storage.readRows(collection);
+    await forEachInSlices(rows, (versions) => entries.push(createEntry(versions)));
+    return entries;
+  }
+
+  async function readEntries(collection, entryIds) {
+    const rows = await Promise.all(entryIds.map((id) => storage.readRow(collection, id)));
+    return rows.filter(Boolean).map(createEntry);
+  }
+
+  const readReferencedEntries = (entries) =>
+    readEntries(DEFAULT_COLLECTION, [...new Set(entries.flatMap(listReferencedEntryIds))]);
+
+  /** Reads people, reminders, the entries that they refer to, and the log from `firstLogDate` on. */
+  async function readScheduleEntries(firstLogDate) {
+    const peopleAndReminders = await readCollection(SCHEDULE_COLLECTION);
+    const reminderTargets = await readReferencedEntries(peopleAndReminders);
+    const planMedicines = await readReferencedEntries(reminderTargets);
+    const logIds = await storage.listRowIds(DOSE_LOG_COLLECTION);
+    const recentLogIds = logIds.filter((id) => id >= firstLogDate);
+    const recentLog = await readEntries(DOSE_LOG_COLLECTION, recentLogIds);
+    return [...peopleAndReminders, ...reminderTargets, ...planMedicines, ...recentLog];
+  }
+
+  /** Reads every entry that `readScheduleEntries` may have left out. */
+  async function readRemainingEntries(firstLogDate) {
+    const log = await readCollection(DOSE_LOG_COLLECTION);
+    const olderLog = log.filter((entry) => entry.id < firstLogDate);
+    return olderLog.concat(await readCollection(DEFAULT_COLLECTION));
+  }
+
+  const readSupersededIds = async () => (await storage.readRows(SUPERSEDED_IDS_COLLECTION)).flat();
+
+  /** Writes the changes and `otherRows` in one transaction. */
+  function writeChanges({ savedEntries, deletedEntries, supersededIds, editCount }, otherRows) {
+    return storage.commit({
+      puts: [
+        ...savedEntries.map(buildEntryRow),
+        ...buildSupersededIdRows(supersededIds),
+        { ...HEADER_ROW, value: { formatVersion: RECORD_FORMAT_VERSION, editCount } },
+        ...(otherRows?.puts ?? []),
+      ],
+      deletes: [...deletedEntries.map(getRowKey), ...(otherRows?.deletes ?? [])],
+    });
+  }
+
+  return {
+    readEditCount,
+    readScheduleEntries,
+    readRemainingEntries,
+    readSupersededIds,
+    writeChanges,
+  };
+}

@@ -1,0 +1,234 @@
+import {
+  addEntry,
+  buildAttachment,
+  buildPlanItem,
+  buildVersion,
+  editEntry,
+  getEntry,
+  storeAttachment,
+} from '../../../test/factories/record';
+import { launchSignedInServices, restartServices } from '../../../test/launchServices';
+import { SELF_PERSON_ID } from '../../utils/record/entries';
+
+const SELF = { kind: 'person', id: SELF_PERSON_ID };
+
+let services;
+
+beforeEach(async () => {
+  services = await launchSignedInServices();
+});
+
+const mergeVersions = (versions, supersededIds = []) =>
+  services.record.commitMerge((snapshot) => ({
+    versions: [...snapshot.versions, ...versions].filter(({ id }) => !supersededIds.includes(id)),
+    supersededIds: [...snapshot.supersededIds, ...supersededIds],
+  }));
+
+const editElsewhere = (entry, fields) =>
+  mergeVersions(
+    [buildVersion(entry.kind, { ...entry.value, ...fields }, { entryId: entry.id })],
+    entry.shownVersionIds,
+  );
+
+const listStrengths = (medicine) => medicine.versions.map(({ value }) => value.strength).sort();
+
+const failNextWrite = () =>
+  jest.spyOn(services.adapters.database, 'writeRows').mockRejectedValueOnce(new Error('disk full'));
+
+describe('saving', () => {
+  it('keeps the record across a restart', async () => {
+    await editEntry(services, await addEntry(services, 'medicine'), { strength: '20 mg' });
+    const snapshot = await services.record.getSnapshot();
+
+    const { record } = await restartServices(services);
+
+    expect(await record.getSnapshot()).toEqual(snapshot);
+  });
+
+  it('supersedes the version that the editor opened', async () => {
+    const medicine = await addEntry(services, 'medicine');
+
+    const editedMedicine = await editEntry(services, medicine, { strength: '20 mg' });
+
+    expect(listStrengths(editedMedicine)).toEqual(['20 mg']);
+    expect((await services.record.getSnapshot()).supersededIds).toEqual(medicine.shownVersionIds);
+  });
+
+  it('keeps a version that arrived while the editor was open', async () => {
+    const medicine = await addEntry(services, 'medicine');
+    await editElsewhere(medicine, { strength: '5 mg' });
+
+    const editedMedicine = await editEntry(services, medicine, { strength: '20 mg' });
+
+    expect(editedMedicine.isConflicted).toBe(true);
+    expect(listStrengths(editedMedicine)).toEqual(['20 mg', '5 mg']);
+  });
+
+  it('restores an entry that was deleted while the editor was open', async () => {
+    const medicine = await addEntry(services, 'medicine');
+    await mergeVersions([], medicine.shownVersionIds);
+
+    const editedMedicine = await editEntry(services, medicine, { strength: '20 mg' });
+
+    expect(listStrengths(editedMedicine)).toEqual(['20 mg']);
+  });
+
+  it('adds no version for an unchanged value', async () => {
+    const medicine = await addEntry(services, 'medicine');
+
+    expect(await editEntry(services, medicine, {})).toBe(medicine);
+  });
+
+  it('rejects an entry whose person does not exist', async () => {
+    await expect(addEntry(services, 'medicine', { personId: 'deleted' })).rejects.toMatchObject({
+      code: 'record_reference_missing',
+    });
+  });
+
+  it('keeps the previous state when the write fails', async () => {
+    const medicine = await addEntry(services, 'medicine');
+    const snapshot = await services.record.getSnapshot();
+    failNextWrite();
+
+    await expect(editEntry(services, medicine, { strength: '20 mg' })).rejects.toMatchObject({
+      code: 'storage_write_failed',
+    });
+
+    expect(await services.record.getSnapshot()).toEqual(snapshot);
+  });
+
+  it('leaves no name, medicine or file content in the raw rows and files', async () => {
+    const person = await addEntry(services, 'person', { name: 'Wilhelmine', allergies: 'Peanuts' });
+    await addEntry(services, 'medicine', { personId: person.id, name: 'Budesonide' });
+    const attachment = await storeAttachment(services, 'Diagnosis', { name: 'Pulmonology.pdf' });
+    await addEntry(services, 'document', { title: 'Spirometry', attachments: [attachment] });
+
+    const { database, files } = services.adapters;
+    const rawText = [
+      ...[...database.rows.values()].flatMap(({ payload, ...keys }) => [
+        JSON.stringify(keys),
+        payload,
+      ]),
+      ...[...files.storedFiles].flat(),
+    ]
+      .map((content) => Buffer.from(content).toString('latin1'))
+      .join('\n');
+
+    expect(rawText).toContain(attachment.id);
+    expect(rawText).not.toMatch(/Wilhelmine|Peanuts|Budesonide|Diagnosis|Pulmonology|Spirometry/);
+  });
+});
+
+describe('self', () => {
+  it('is prefilled from the contract without a stored version', () => {
+    expect(getEntry(services, SELF)).toMatchObject({
+      value: { name: 'Erika Mustermann', birthDate: '1984-06-14', relation: 'self' },
+      versions: [],
+    });
+  });
+
+  it('takes the edit of another phone without a conflict', async () => {
+    await editElsewhere(getEntry(services, SELF), { allergies: 'Penicillin' });
+
+    expect([...services.record.store.getState().entries.person.values()]).toMatchObject([
+      { value: { allergies: 'Penicillin' }, isConflicted: false },
+    ]);
+  });
+
+  it('keeps its edit across a restart', async () => {
+    await editEntry(services, getEntry(services, SELF), { name: 'Erika' });
+
+    const restartedServices = await restartServices(services);
+    await restartedServices.record.waitUntilLoaded();
+
+    expect(getEntry(restartedServices, SELF).value.name).toBe('Erika');
+  });
+});
+
+describe('deleting a person', () => {
+  let person;
+
+  beforeEach(async () => {
+    person = await addEntry(services, 'person');
+    const personId = person.id;
+    const medicine = await addEntry(services, 'medicine', { personId });
+    await addEntry(services, 'plan', {
+      personId,
+      items: [buildPlanItem({ medicineId: medicine.id })],
+    });
+    await addEntry(services, 'document', {
+      personId,
+      attachments: [await storeAttachment(services)],
+    });
+  });
+
+  it('deletes their entries and files', async () => {
+    await services.record.deleteEntries('person', [person.id]);
+
+    expect((await services.record.getSnapshot()).versions).toEqual([]);
+    expect(services.adapters.files.storedFiles.size).toBe(0);
+  });
+
+  it('deletes nothing when the write fails', async () => {
+    failNextWrite();
+
+    await expect(services.record.deleteEntries('person', [person.id])).rejects.toThrow();
+
+    const { record } = await restartServices(services);
+    expect((await record.getSnapshot()).versions).toHaveLength(4);
+    expect(services.adapters.files.storedFiles.size).toBe(1);
+  });
+});
+
+describe('resolving a conflict', () => {
+  it('replaces all opened versions with a new version of the chosen value', async () => {
+    const original = await addEntry(services, 'medicine');
+    await editElsewhere(original, { strength: '5 mg' });
+    const conflicted = await editEntry(services, original, { strength: '20 mg' });
+    const chosenVersion = conflicted.versions[1];
+
+    await services.record.resolveConflict(conflicted, chosenVersion);
+
+    const { versions } = getEntry(services, original);
+    expect(versions).toMatchObject([{ value: chosenVersion.value }]);
+    expect(versions[0].id).not.toBe(chosenVersion.id);
+  });
+});
+
+describe('merging', () => {
+  it('keeps an edit that starts during the merge', async () => {
+    let pendingSave;
+
+    await services.record.commitMerge(async (snapshot) => {
+      pendingSave = addEntry(services, 'medicine');
+      await new Promise(setImmediate);
+      return { ...snapshot, versions: [buildVersion('vaccination')] };
+    });
+    await pendingSave;
+
+    const { versions } = await services.record.getSnapshot();
+    expect(versions.map((version) => version.kind)).toEqual(['vaccination', 'medicine']);
+  });
+
+  it('signals an edit but not a merge', async () => {
+    const listener = jest.fn();
+    services.record.subscribeToEdits(listener);
+
+    await addEntry(services, 'medicine');
+    await mergeVersions([buildVersion('vaccination')]);
+
+    expect(listener.mock.calls).toEqual([[{ kind: 'medicine' }]]);
+    expect(services.record.store.getState().editCount).toBe(1);
+  });
+
+  it('lists a merged attachment as missing until its file is saved', async () => {
+    const attachment = buildAttachment();
+    const listMissingFileIds = () => [...services.record.store.getState().missingFileIds];
+
+    await mergeVersions([buildVersion('document', { attachments: [attachment] })]);
+    expect(listMissingFileIds()).toEqual([attachment.id]);
+
+    await services.record.saveMissingFile(attachment.id, new Uint8Array(40));
+    expect(listMissingFileIds()).toEqual([]);
+  });
+});

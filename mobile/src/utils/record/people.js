@@ -1,0 +1,23 @@
+import { SELF_PERSON_ID } from './entries';
+
+export const RELATIONS = ['self', 'partner', 'child', 'other'];
+
+/** Stands in for the policyholder until their first edit, so that a new phone causes no conflict. */
+export function createPrefilledSelf({ givenName, surname, birthDate }) {
+  return {
+    id: SELF_PERSON_ID,
+    kind: 'person',
+    value: { name: `${givenName} ${surname}`, birthDate, relation: 'self', allergies: null },
+    versions: [],
+    shownVersionIds: [],
+    isConflicted: false,
+  };
+}
+
+const getSortKey = ({ id, value }) =>
+  `${RELATIONS.indexOf(value.relation)}/${value.birthDate}/${id}`;
+
+/** Sorts by relation, then the oldest first. */
+export function sortPeople(people) {
+  return [...people].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+}

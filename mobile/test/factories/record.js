@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+
+import { EMPTY_ENTRIES, SELF_PERSON_ID, updateEntries } from '../../src/utils/record/entries';
+import { createEntry } from '../../src/utils/record/versions';
+
+const SAVED_AT = '2027-01-05T09:00:00.000Z';
+
+/** An attachment whose file is not stored. */
+export function buildAttachment(overrides) {
+  return {
+    id: randomUUID(),
+    key: 'a2V5',
+    byteCount: 1000,
+    mediaType: 'application/pdf',
+    name: 'Letter.pdf',
+    pageCount: 1,
+    sha256: null,
+    thumbnail: null,
+    ...overrides,
+  };
+}
+
+export async function storeAttachment({ storage }, content = 'file content', overrides = {}) {
+  const storedFile = await storage.writeFile(new TextEncoder().encode(content));
+  return buildAttachment({ ...storedFile, ...overrides });
+}
+
+export function buildPlanItem({ times = ['08:00'], ...overrides } = {}) {
+  return {
+    id: randomUUID(),
+    medicineId: randomUUID(),
+    dose: '1 tablet',
+    times: times.map((time) => ({ id: randomUUID(), time })),
+    ...overrides,
+  };
+}
+
+const OWN_ENTRY = { personId: SELF_PERSON_ID, attachments: [] };
+const VALUE_BUILDERS = {
+  person: () => ({ name: 'Mila', birthDate: '2017-05-03', relation: 'child', allergies: null }),
+  vaccination: () => ({
+    ...OWN_ENTRY,
+    vaccine: 'Tetanus',
+    dose: null,
+    date: '2020-03-02',
+    nextDue: null,
+  }),
+  medicine: () => ({
+    ...OWN_ENTRY,
+    name: 'Cetirizine',
+    strength: '10 mg',
+    form: 'tablet',
+    notes: null,
+  }),
+  plan: () => ({ ...OWN_ENTRY, items: [buildPlanItem()], validFrom: '2020-11-02', validTo: null }),
+  document: () => ({
+    ...OWN_ENTRY,
+    kind: 'doctorLetter',
+    title: 'Lung function test',
+    date: '2020-11-02',
+    attachments: [buildAttachment()],
+  }),
+};
+
+export function buildValue(kind, fields) {
+  return { ...VALUE_BUILDERS[kind]?.(), ...fields };
+}
+
+export function buildVersion(kind, fields, overrides) {
+  return {
+    id: randomUUID(),
+    entryId: randomUUID(),
+    kind,
+    value: buildValue(kind, fields),
+    createdAt: SAVED_AT,
+    savedAt: SAVED_AT,
+    ...overrides,
+  };
+}
+
+export function buildEntry(kind, fields, entryId = randomUUID()) {
+  return createEntry([buildVersion(kind, fields, { entryId })]);
+}
+
+/** Returns `savedEntries` in the shape of the record store's `entries`. */
+export function buildEntries(savedEntries) {
+  return updateEntries(EMPTY_ENTRIES, { savedEntries });
+}
+
+export function getEntry({ record }, { kind, id }) {
+  return record.store.getState().entries[kind].get(id);
+}
+
+/** Saves a new entry through the record service and returns it. */
+export async function addEntry(services, kind, fields, entryId) {
+  const id = await services.record.saveEntry({ kind, entryId, value: buildValue(kind, fields) });
+  return getEntry(services, { kind, id });
+}
+
+/** Saves `fields` over `openedEntry`, as its editor would, and returns the resulting entry. */
+export async function editEntry(services, openedEntry, fields) {
+  await services.record.saveEntry({
+    kind: openedEntry.kind,
+    entryId: openedEntry.id,
+    value: { ...openedEntry.value, ...fields },
+    openedVersionIds: openedEntry.shownVersionIds,
+  });
+  return getEntry(services, openedEntry);
+}
