@@ -79,6 +79,14 @@ export function createRecordRepository({ storage }) {
     return [...peopleAndReminders, ...reminderTargets, ...planMedicines, ...recentLog];
   }
 
+  async function deleteLogBefore(date) {
+    const logIds = await storage.listRowIds(DOSE_LOG_COLLECTION);
+    const deletes = logIds
+      .filter((id) => id < date)
+      .map((id) => getRowKey({ id, kind: 'doseLog' }));
+    if (deletes.length > 0) await storage.commit({ deletes });
+  }
+
   /** Reads every entry that `readScheduleEntries` may have left out. */
   async function readRemainingEntries(firstLogDate) {
     const log = await readCollection(DOSE_LOG_COLLECTION);
@@ -104,6 +112,7 @@ export function createRecordRepository({ storage }) {
   return {
     readEditCount,
     readScheduleEntries,
+    deleteLogBefore,
     readRemainingEntries,
     readSupersededIds,
     writeChanges,

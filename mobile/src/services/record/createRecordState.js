@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createRecordRepository } from './createRecordRepository';
 import { toCalendarDate } from '../../utils/dates';
+import { getFirstRetainedDate } from '../../utils/record/doseLogExpiry';
 import { listEntryChanges } from '../../utils/record/edits';
 import { EMPTY_ENTRIES, listEntries, updateEntries } from '../../utils/record/entries';
 import { listVersionFileIds } from '../../utils/record/versions';
@@ -46,6 +47,10 @@ export function createRecordState({ storage, crashReporter }) {
   }
 
   async function loadRemainder() {
+    // The record must open on a full disk too.
+    await repository
+      .deleteLogBefore(getFirstRetainedDate(Date.now()))
+      .catch((error) => crashReporter.recordError('dose_log_expiry', error));
     const remainingEntries = await repository.readRemainingEntries(firstLogDate);
     supersededIds = await repository.readSupersededIds();
     const missingFileIds = new Set(

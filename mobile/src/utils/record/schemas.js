@@ -27,7 +27,7 @@ const planItem = z.object({
   id: z.string(),
   medicineId: entryId,
   dose: requiredText,
-  times: z.array(z.object({ id: z.string(), time: z.iso.time({ precision: -1 }) })),
+  times: z.array(z.object({ id: z.int(), time: z.iso.time({ precision: -1 }) })),
 });
 
 /** The value of each kind of entry. Reminders and the dose log have their schemas elsewhere. */
