@@ -1,0 +1,81 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldFrame, InputFrame } from './FieldFrame';
+import { useFieldContext } from './formContext';
+import { TimePickerDialog } from './TimePickerDialog';
+import { useFieldError } from './useFieldError';
+import { createDoseTime, putDoseTime, removeDoseTime } from '../../utils/reminders/doseTimes';
+import { MAX_DOSE_TIME_COUNT } from '../../utils/reminders/schemas';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+function TimeInput({ time, onEdit, onRemove }) {
+  const { t } = useTranslation();
+  return (
+    <InputFrame gap={0} paddingHorizontal={0}>
+      <Touchable label={t('reminders.times.change', { time })} onPress={onEdit}>
+        <Text variant="figure" padding="$card" paddingRight={onRemove ? 0 : '$card'}>
+          {time}
+        </Text>
+      </Touchable>
+      {onRemove && (
+        <IconButton icon={X} label={t('reminders.times.remove', { time })} onPress={onRemove} />
+      )}
+    </InputFrame>
+  );
+}
+
+/** Times of day. The value matches `doseTimesSchema` and stays sorted. */
+export function DoseTimesField({ label }) {
+  const { t } = useTranslation();
+  const field = useFieldContext();
+  const error = useFieldError();
+  const [editedTime, setEditedTime] = useState(null);
+  const times = field.state.value;
+
+  function changeTimes(nextTimes) {
+    field.handleChange(nextTimes);
+    field.handleBlur();
+  }
+
+  return (
+    <FieldFrame label={label} error={error}>
+      <Row flexWrap="wrap" gap="$sm">
+        {times.map((doseTime) => (
+          <TimeInput
+            key={doseTime.id}
+            time={doseTime.time}
+            onEdit={() => setEditedTime(doseTime)}
+            onRemove={
+              times.length > 1 ? () => changeTimes(removeDoseTime(times, doseTime.id)) : null
+            }
+          />
+        ))}
+        {times.length < MAX_DOSE_TIME_COUNT && (
+          <Column paddingHorizontal="$xs" flexShrink={1}>
+            <Button
+              variant="link"
+              icon={Plus}
+              label={t('reminders.times.add')}
+              onPress={() => setEditedTime(createDoseTime(times))}
+            />
+          </Column>
+        )}
+      </Row>
+      {editedTime && (
+        <TimePickerDialog
+          title={t('common.chooseTime')}
+          initialTime={editedTime.time}
+          onConfirm={(time) => changeTimes(putDoseTime(times, { id: editedTime.id, time }))}
+          onClose={() => setEditedTime(null)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
