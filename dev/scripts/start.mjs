@@ -1,4 +1,5 @@
 // Runs the development stack until Ctrl-C, or until one of its processes exits.
+import { readdirSync } from 'node:fs';
 import os from 'node:os';
 
 import { Argument, program } from 'commander';
@@ -58,6 +59,14 @@ function printSummary(target, stack, previewUrl) {
   console.log(lines.join('\n'));
 }
 
+// A second checkout finds the first one's database, but not its files.
+function warnAboutMissingFiles(storageDirectory) {
+  if (readdirSync(storageDirectory).length > 0) return;
+  console.warn(
+    `The database refers to files that are not in ${storageDirectory}, so documents will not open. To start afresh, run: npm run dev -- --reset`,
+  );
+}
+
 async function waitForServiceExit(service) {
   // Metro reads Ctrl-C from the terminal as a key, and then exits with 0.
   if ((await service.waitForExit()) !== 0) {
@@ -87,6 +96,7 @@ async function runStack(target, { reset }) {
     await seedDatabase(stack.endpoints);
     await metro?.start();
     printSummary(target, stack, previewUrls[0]);
+    warnAboutMissingFiles(stack.settings.STORAGE_DIRECTORY);
     const services = [...Object.values(stack.services), metro].filter(Boolean);
     await Promise.race(services.map(waitForServiceExit));
   }

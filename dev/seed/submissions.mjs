@@ -49,7 +49,14 @@ async function backdateSubmission(database, id, daysAgo) {
   const minutes = (daysAgo * 7) % 60;
   const sentAt = set(subDays(new Date(), daysAgo), { hours: 18, minutes });
   const decidedAt = set(subDays(new Date(), daysAgo - 1), { hours: 8, minutes: 59 - minutes });
-  await database.query('BACKDATE', [id, sentAt, decidedAt]);
+  await database.query(
+    `UPDATE submissions
+     SET created_at = $2,
+         decided_at = CASE WHEN decided_at IS NOT NULL THEN $3::timestamptz END,
+         reference = overlay(reference PLACING to_char($2::timestamptz, 'YY') FROM 3)
+     WHERE id = $1`,
+    [id, sentAt, decidedAt],
+  );
 }
 
 /** Sends SUBMISSIONS in order, and returns them with their ids. */
