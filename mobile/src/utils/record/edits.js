@@ -47,7 +47,7 @@ export function buildSave(entries, { kind, entryId, value, openedVersionIds }) {
 
   const openedVersions = entry.versions.filter(({ id }) => openedVersionIds.includes(id));
   const unchangedVersion = openedVersions.find((version) => areValuesEqual(version.value, value));
-  const { createdAt } = entry.versions[0];
+  const createdAt = entry.versions[0]?.createdAt;
   // An unchanged value gets no new version, which could conflict with an edit on another phone.
   return buildReplacement(entries, entry, {
     newVersions: unchangedVersion ? [] : [{ entryId, kind, value, createdAt }],
