@@ -1,3 +1,5 @@
+import { useStatementSummary } from './useStatements';
+
 export function useUnreadStatementCount() {
-  return 0;
+  return useStatementSummary().data?.unreadCount ?? 0;
 }

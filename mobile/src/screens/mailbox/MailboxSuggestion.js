@@ -1,3 +1,34 @@
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMailboxActivation } from './useMailboxActivation';
+import { Notice } from '../../components/Notice';
+import { useMailbox } from '../../hooks/queries/useMailbox';
+import { useFlag } from '../../hooks/useFlag';
+
+/** Suggests the mailbox on Home until the user declines or has had it on. */
 export function MailboxSuggestion() {
-  return null;
+  const { t } = useTranslation();
+  const { data: mailbox } = useMailbox();
+  const { activateMailbox, isActivating } = useMailboxActivation();
+  const [isDismissed, setIsDismissed] = useFlag('mailboxSuggestionDismissed');
+  const isEnabled = mailbox?.enabled;
+
+  useEffect(() => {
+    if (isEnabled && !isDismissed) setIsDismissed(true);
+  }, [isEnabled, isDismissed, setIsDismissed]);
+
+  if (!mailbox || isEnabled || isDismissed) return null;
+  return (
+    <Notice
+      icon={MailOpen}
+      title={t('mailbox.suggestion.title')}
+      message={t('mailbox.suggestion.message')}
+      actions={[
+        { label: t('mailbox.suggestion.accept'), isBusy: isActivating, onPress: activateMailbox },
+        { label: t('mailbox.suggestion.decline'), onPress: () => setIsDismissed(true) },
+      ]}
+    />
+  );
 }

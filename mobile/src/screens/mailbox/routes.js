@@ -1,3 +1,16 @@
-export const MAILBOX_ROUTES = [];
+import { EmailFormScreen } from './EmailFormScreen';
+import { EmailStatusScreen } from './EmailStatusScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { StatementScreen } from './StatementScreen';
+import { StatementSearchScreen } from './StatementSearchScreen';
 
-export const NOTIFICATION_ROUTES = [];
+export const MAILBOX_ROUTES = [
+  { name: 'Statement', component: StatementScreen },
+  { name: 'StatementSearch', component: StatementSearchScreen, options: { animation: 'fade' } },
+  { name: 'EmailForm', component: EmailFormScreen },
+  { name: 'EmailStatus', component: EmailStatusScreen },
+];
+
+export const NOTIFICATION_ROUTES = [
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+];

@@ -1,5 +1,14 @@
 import { createLiveUpdates } from './createLiveUpdates';
+import { createMailboxService } from './createMailboxService';
+import { createReadReceiptQueue } from './createReadReceiptQueue';
+import { createStatementService } from './createStatementService';
 
 export function createMailboxServices(dependencies) {
-  return { liveUpdates: createLiveUpdates(dependencies) };
+  const liveUpdates = createLiveUpdates(dependencies);
+  return {
+    liveUpdates,
+    mailbox: createMailboxService(dependencies),
+    statements: createStatementService(dependencies),
+    readReceiptQueue: createReadReceiptQueue({ ...dependencies, liveUpdates }),
+  };
 }

@@ -1,0 +1,79 @@
+import { useSelector } from '@tanstack/react-form';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { Headline } from '../../components/Headline';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useMailbox, useMailboxMutation } from '../../hooks/queries/useMailbox';
+import { useServices } from '../../hooks/useServices';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { createEmailFormSchema } from '../../utils/createEmailFormSchema';
+
+/** Takes a new address. With `isActivation`, it switches the mailbox on as well. */
+export function EmailFormScreen({ navigation, route }) {
+  const { isActivation = false, initialEmail = '' } = route.params ?? {};
+  const { t } = useTranslation();
+  const currentEmail = useMailbox().data?.email;
+  const update = useMailboxMutation(useServices().mailbox.updateMailbox, { onError: undefined });
+  const form = useSchemaForm({
+    schema: createEmailFormSchema(currentEmail),
+    defaultValues: { email: initialEmail },
+    onSubmit: submitEmail,
+  });
+  const isDefaultValue = useSelector(form.store, (state) => state.isDefaultValue);
+  const allowLeaving = useUnsavedChangesGuard(!isDefaultValue);
+  const addressMode = currentEmail ? 'change' : 'add';
+  const keyPrefix = `mailbox.emailForm.${isActivation ? 'activate' : addressMode}`;
+
+  function showStatus() {
+    allowLeaving();
+    navigation.replace('EmailStatus', { isActivation });
+  }
+
+  function submitEmail({ email }) {
+    // A second request would invalidate the first one's link.
+    if (update.isPending) return;
+    update.mutate(isActivation ? { email, enabled: true } : { email }, { onSuccess: showStatus });
+  }
+
+  return (
+    <form.AppForm>
+      <Screen
+        header={<ScreenHeader />}
+        footer={
+          <form.SubmitButton
+            label={t(isActivation ? `${keyPrefix}.submit` : 'mailbox.emailForm.submit')}
+            isBusy={update.isPending}
+          />
+        }
+      >
+        <Headline
+          title={t(`${keyPrefix}.title`)}
+          accent={t(`${keyPrefix}.titleAccent`)}
+          subtitle={t(`${keyPrefix}.subtitle`, { email: currentEmail })}
+        />
+        <form.AppField name="email">
+          {(field) => (
+            <field.TextField
+              autoFocus
+              label={t(currentEmail ? 'mailbox.emailForm.newLabel' : 'mailbox.emailAddress')}
+              hint={t('mailbox.emailForm.hint')}
+              inputMode="email"
+              autoComplete="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+              returnKeyType="send"
+              onSubmitEditing={() => form.handleSubmit()}
+            />
+          )}
+        </form.AppField>
+        <ErrorNotice error={update.error} />
+        <Notice icon={ShieldCheck} message={t('mailbox.emailForm.privacy')} />
+      </Screen>
+    </form.AppForm>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ReimbursementFigures } from './ReimbursementFigures';
+import { ChipGroup } from '../../components/Chip';
+import { Column } from '../../components/layout';
+import { useFormatters } from '../../hooks/useFormatters';
+import { joinLabels } from '../../utils/joinLabels';
+import { roundTotals } from '../../utils/statements';
+
+/** The year filter, and the figures of `yearTotals`, which is the selected one of `years`. */
+export function YearOverview({ years, yearTotals, onSelectYear }) {
+  const { t } = useTranslation();
+  const { formatRoundedMoney } = useFormatters();
+
+  // The newest year is listed by default; an unread statement of another year needs a pointer.
+  const options = years.map(({ year, unreadCount }, index) => ({
+    value: year,
+    label: joinLabels(
+      year,
+      index > 0 && unreadCount > 0 && t('mailbox.newCount', { count: unreadCount }),
+    ),
+  }));
+
+  return (
+    <>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.edgeToEdge}>
+        <Column paddingHorizontal="$screen">
+          <ChipGroup
+            label={t('mailbox.year')}
+            options={options}
+            value={yearTotals.year}
+            onChange={onSelectYear}
+          />
+        </Column>
+      </ScrollView>
+      {yearTotals.invoicedCents > 0 && (
+        <ReimbursementFigures
+          amounts={roundTotals(yearTotals)}
+          formatAmount={formatRoundedMoney}
+          fontSize={25}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -20 } });

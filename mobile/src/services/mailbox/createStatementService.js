@@ -1,0 +1,19 @@
+import { zStatement, zStatementPage, zStatementSummary } from '../../api/generated/schemas';
+import { MEDIA_TYPES } from '../../constants/mediaTypes';
+
+export function createStatementService({ api }) {
+  return {
+    fetchSummary: () => api.requestJson(zStatementSummary, { url: '/statements/summary' }),
+    fetchStatement: (id) => api.requestJson(zStatement, { url: `/statements/${id}` }),
+    listStatements: ({ year, cursor }) =>
+      api.requestJson(zStatementPage, { url: '/statements', params: { year, cursor } }),
+    searchStatements: ({ query, cursor }) =>
+      api.requestJson(zStatementPage, {
+        method: 'post',
+        url: '/statements/search',
+        data: { query, cursor },
+      }),
+    /** Returns the statement's PDF as a `file` of the media service. */
+    getFile: (id) => ({ url: `/statements/${id}/file`, mediaType: MEDIA_TYPES.pdf }),
+  };
+}
