@@ -32,6 +32,7 @@ export function createPreviewAdapters() {
     database,
     files,
     httpTransport: 'xhr',
+    binaryHttpTransport: 'fetch',
     imageEditor,
     network,
     notifications: createNotifications(),

@@ -32,8 +32,9 @@ export function createNativeAdapters() {
     database: createDatabase(),
     deviceIntegrity,
     files: createFiles(),
-    // Expo's fetch rejects `{uri}` form parts and reports no upload progress.
+    // Expo's fetch rejects `{uri}` form parts, and XHR passes bytes through base64 in JavaScript.
     httpTransport: 'xhr',
+    binaryHttpTransport: 'fetch',
     imageEditor,
     network: createNetwork(),
     notifications: createNotifications(),

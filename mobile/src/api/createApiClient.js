@@ -5,10 +5,10 @@ import { zSessionTokens } from './generated/schemas';
 import { SECRET_NAMES } from '../constants/secretNames';
 
 const REQUEST_TIMEOUT_MS = 20_000;
-const DOWNLOAD_TIMEOUT_MS = 300_000;
+const TRANSFER_TIMEOUT_MS = 300_000;
 
 /** The app's only HTTP client. Each request function takes an axios request configuration. */
-export function createApiClient({ apiUrl, httpTransport, secrets }) {
+export function createApiClient({ apiUrl, httpTransport, binaryHttpTransport, secrets }) {
   // No default Content-Type: axios would serialise FormData as JSON.
   const httpClient = axios.create({
     baseURL: apiUrl,
@@ -101,12 +101,32 @@ export function createApiClient({ apiUrl, httpTransport, secrets }) {
     return responseSchema.parse(response.data);
   }
 
-  async function downloadBytes(url) {
-    const response = await request({
-      url,
-      responseType: 'arraybuffer',
-      timeout: DOWNLOAD_TIMEOUT_MS,
+  /** For a request or response body of bytes. The response's `data` is an ArrayBuffer. */
+  async function requestBinary({ timeout = TRANSFER_TIMEOUT_MS, ...config }) {
+    // On Android, Expo's fetch never settles if the connection drops during the response body.
+    let timeoutId;
+    const deadline = new Promise((_resolve, reject) => {
+      const message = `No complete response within timeout=${timeout} ms`;
+      timeoutId = setTimeout(
+        () => reject(new ApiError({ code: 'network_unreachable', message })),
+        timeout,
+      );
     });
+    const response = request({
+      ...config,
+      timeout,
+      adapter: binaryHttpTransport,
+      responseType: 'arraybuffer',
+    });
+    try {
+      return await Promise.race([response, deadline]);
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  }
+
+  async function downloadBytes(url) {
+    const response = await requestBinary({ url });
     return new Uint8Array(response.data);
   }
 
@@ -117,6 +137,7 @@ export function createApiClient({ apiUrl, httpTransport, secrets }) {
 
   return {
     request,
+    requestBinary,
     requestJson,
     requestPublic,
     requestWithToken,

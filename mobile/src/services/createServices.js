@@ -19,9 +19,12 @@ import { createVisitServices } from './visits/createVisitServices';
 import { createApiClient } from '../api/createApiClient';
 
 function createCoreServices(adapters) {
-  const { config, httpTransport } = adapters;
   const storage = createStorage(adapters);
-  const api = createApiClient({ apiUrl: config.apiUrl, httpTransport, secrets: storage.secrets });
+  const api = createApiClient({
+    ...adapters,
+    apiUrl: adapters.config.apiUrl,
+    secrets: storage.secrets,
+  });
   const pdfInspection = createPdfInspection();
   const deviceStatus = createDeviceStatus(adapters);
   const preferences = createPreferenceService(adapters);

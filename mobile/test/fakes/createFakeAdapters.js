@@ -56,6 +56,7 @@ export function createFakeAdapters(overrides) {
     database: createFakeDatabase(),
     files,
     httpTransport: server.adapter(),
+    binaryHttpTransport: server.adapter(),
     imageEditor: { encodeImage: jest.fn(copyImage) },
     network: createFakeSignal(true),
     notifications: createFakeNotifications(),

@@ -2,6 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import nacl from 'tweetnacl';
 
 import { AppError } from '../../utils/AppError';
+import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 
 const { nonceLength } = nacl.secretbox;
 
@@ -10,10 +11,14 @@ export function createRowCipher({ crypto, deviceKey }) {
   const textEncoder = new TextEncoder();
   const textDecoder = new TextDecoder();
 
-  async function encryptValue(value) {
-    const nonce = await crypto.getRandomBytes(nonceLength);
+  function encryptValue(value, nonce) {
     const plaintext = textEncoder.encode(JSON.stringify(value));
     return concatBytes(nonce, nacl.secretbox(plaintext, nonce, deviceKey));
+  }
+
+  async function encryptValues(values) {
+    const nonces = await Promise.all(values.map(() => crypto.getRandomBytes(nonceLength)));
+    return mapWithoutBlocking(values, (value, index) => encryptValue(value, nonces[index]));
   }
 
   function decryptValue(payload) {
@@ -29,5 +34,5 @@ export function createRowCipher({ crypto, deviceKey }) {
     return JSON.parse(textDecoder.decode(plaintext));
   }
 
-  return { encryptValue, decryptValue };
+  return { encryptValues, decryptValue };
 }

@@ -4,11 +4,9 @@ import { Mutex } from 'async-mutex';
 import { createFileReferenceIndex } from './createFileReferenceIndex';
 import { deleteSecrets, openDeviceCipher } from './openDeviceCipher';
 import { AppError } from '../../utils/AppError';
+import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 
 const FILE_KEY_LENGTH = 32;
-const MAX_TASK_DURATION_MS = 16;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /**
  * @typedef {{ id: string, key: string, byteCount: number }} StoredFile
@@ -60,17 +58,7 @@ export function createStorage({ crypto, database, files, secureStore }) {
 
   /** Returns the values of a collection in no particular order, without blocking the UI. */
   async function readRows(collection) {
-    const payloads = await database.readRows(collection);
-    const values = [];
-    let taskStartMs = performance.now();
-    for (const payload of payloads) {
-      values.push(cipher.decryptValue(payload));
-      if (performance.now() - taskStartMs > MAX_TASK_DURATION_MS) {
-        await yieldToEventLoop();
-        taskStartMs = performance.now();
-      }
-    }
-    return values;
+    return mapWithoutBlocking(await database.readRows(collection), cipher.decryptValue);
   }
 
   /**
@@ -80,14 +68,13 @@ export function createStorage({ crypto, database, files, secureStore }) {
    */
   function commit({ puts = [], deletes = [] }) {
     return runWrite(async () => {
-      const encryptedPuts = await Promise.all(
-        puts.map(async ({ collection, id, value, fileIds = [] }) => ({
-          collection,
-          id,
-          fileIds,
-          payload: await cipher.encryptValue(value),
-        })),
-      );
+      const payloads = await cipher.encryptValues(puts.map((put) => put.value));
+      const encryptedPuts = puts.map(({ collection, id, fileIds = [] }, index) => ({
+        collection,
+        id,
+        fileIds,
+        payload: payloads[index],
+      }));
       await database.writeRows({ puts: encryptedPuts, deletes });
       const deletedRows = deletes.map(({ collection, id }) => ({ collection, id }));
       await deleteFiles(fileReferences.updateRows([...deletedRows, ...encryptedPuts]));

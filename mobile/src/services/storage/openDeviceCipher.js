@@ -18,7 +18,7 @@ async function initializeStorage({ crypto, database, secureStore }) {
   const deviceKey = await crypto.getRandomBytes(nacl.secretbox.keyLength);
   await secureStore.setItem(SECRET_NAMES.deviceKey, base64.encode(deviceKey));
   const cipher = createRowCipher({ crypto, deviceKey });
-  const payload = await cipher.encryptValue({ version: STORAGE_FORMAT_VERSION });
+  const [payload] = await cipher.encryptValues([{ version: STORAGE_FORMAT_VERSION }]);
   await database.writeRows({ puts: [{ ...FORMAT_ROW, payload, fileIds: [] }], deletes: [] });
   return cipher;
 }
