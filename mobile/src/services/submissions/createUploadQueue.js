@@ -1,0 +1,100 @@
+import { createStore } from 'zustand/vanilla';
+
+import { getSubmissionFileUrl } from './createSubmissionApi';
+import { AppError } from '../../utils/AppError';
+import { getAttachmentFileIds } from '../../utils/attachments';
+import { countPages } from '../../utils/submissions';
+import { buildDownloadRow } from '../media/downloadCache';
+
+const COLLECTION = 'uploadQueue';
+
+const buildRow = (submission) => ({
+  collection: COLLECTION,
+  id: submission.id,
+  value: submission,
+  fileIds: getAttachmentFileIds(submission.files),
+});
+
+/**
+ * The submissions that the server's list does not show yet. Their status is 'queued', 'uploading'
+ * (never stored, so that a kill requeues), 'sent', or 'rejected' with a `rejectCode`.
+ */
+export function createUploadQueue({ storage }) {
+  const store = createStore(() => ({ submissions: [], uploadProgress: 0 }));
+
+  const updateSubmissions = (update) =>
+    store.setState(({ submissions }) => ({ submissions: update(submissions) }));
+
+  function updateInMemory(id, changes) {
+    updateSubmissions((submissions) =>
+      submissions.map((submission) =>
+        submission.id === id ? { ...submission, ...changes } : submission,
+      ),
+    );
+  }
+
+  async function saveChanges(submission, changes, furtherPuts = []) {
+    await storage.commit({ puts: [buildRow({ ...submission, ...changes }), ...furtherPuts] });
+    updateInMemory(submission.id, changes);
+  }
+
+  async function load() {
+    const submissions = await storage.readRows(COLLECTION);
+    submissions.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
+    store.setState({ submissions });
+  }
+
+  /** Queues `draft` and, in the same transaction, deletes `draftRow` and the submission it replaces. */
+  async function enqueueDraft(draft, draftRow) {
+    const submission = {
+      ...draft,
+      pageCount: countPages(draft.files),
+      status: 'queued',
+      createdAt: new Date().toISOString(),
+    };
+    const replacedRows = draft.replacesId ? [{ collection: COLLECTION, id: draft.replacesId }] : [];
+    await storage.commit({ puts: [buildRow(submission)], deletes: [draftRow, ...replacedRows] });
+    updateSubmissions((submissions) => [
+      ...submissions.filter(({ id }) => id !== draft.replacesId),
+      submission,
+    ]);
+  }
+
+  /** Also keeps the pages as cached downloads, so that they still open offline. */
+  function markSent(submission, { reference, sentAt }) {
+    const downloadRows = submission.files.map((file, index) =>
+      buildDownloadRow(getSubmissionFileUrl(submission.id, index), file),
+    );
+    return saveChanges(submission, { status: 'sent', reference, sentAt }, downloadRows);
+  }
+
+  const markRejected = (submission, rejectCode) =>
+    saveChanges(submission, { status: 'rejected', rejectCode });
+
+  async function removeSubmission(id) {
+    await storage.commit({ deletes: [{ collection: COLLECTION, id }] });
+    updateSubmissions((submissions) => submissions.filter((submission) => submission.id !== id));
+  }
+
+  /** Deletes a submission for the user, unless its upload began while they were confirming. */
+  async function cancelSubmission(id) {
+    const status = store.getState().submissions.find((submission) => submission.id === id)?.status;
+    if (status !== 'queued' && status !== 'rejected') {
+      throw new AppError('submission_in_transit', `The submission id=${id} has status=${status}`);
+    }
+    await removeSubmission(id);
+  }
+
+  return {
+    store,
+    load,
+    enqueueDraft,
+    markUploading: ({ id }) => updateInMemory(id, { status: 'uploading' }),
+    markQueued: ({ id }) => updateInMemory(id, { status: 'queued' }),
+    markSent,
+    markRejected,
+    setUploadProgress: (uploadProgress) => store.setState({ uploadProgress }),
+    removeSubmission,
+    cancelSubmission,
+  };
+}

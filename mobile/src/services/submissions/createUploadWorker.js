@@ -1,0 +1,112 @@
+import { AppError } from '../../utils/AppError';
+import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
+
+const isRejection = (error) => error.isPermanent || error.code === 'file_unreadable';
+
+/** Works through the upload queue one submission at a time, behind the lock screen too. */
+export function createUploadWorker({
+  crashReporter,
+  deviceStatus,
+  session,
+  uploader,
+  uploadQueue,
+}) {
+  // Each submission backs off on its own, so that a failing one does not block the others.
+  const failureCounts = new Map();
+  const retryTimeoutIds = new Map();
+  let abortController = null;
+  let isStarted = false;
+  let isProcessing = false;
+
+  function findNextSubmission() {
+    if (
+      !isStarted ||
+      !deviceStatus.store.getState().isOnline ||
+      session.store.getState().status !== 'signedIn'
+    )
+      return null;
+    return uploadQueue.store
+      .getState()
+      .submissions.find(({ id, status }) => status === 'queued' && !retryTimeoutIds.has(id));
+  }
+
+  async function uploadSubmission(submission) {
+    abortController = new AbortController();
+    uploadQueue.setUploadProgress(0);
+    uploadQueue.markUploading(submission);
+    try {
+      const response = await uploader.uploadSubmission(submission, {
+        abortController,
+        onProgress: uploadQueue.setUploadProgress,
+      });
+      await uploadQueue.markSent(submission, response);
+    } catch (error) {
+      uploadQueue.markQueued(submission);
+      if (!isRejection(error)) throw error;
+      await uploadQueue.markRejected(submission, error.code ?? null);
+    }
+  }
+
+  function scheduleRetry({ id }, error) {
+    const failureCount = failureCounts.get(id) ?? 0;
+    failureCounts.set(id, failureCount + 1);
+    const delayMs = Math.max(getRetryDelayMs(failureCount), error.retryAfterMs ?? 0);
+    const timeoutId = setTimeout(() => {
+      retryTimeoutIds.delete(id);
+      processQueue();
+    }, delayMs);
+    retryTimeoutIds.set(id, timeoutId);
+  }
+
+  async function processQueue() {
+    if (isProcessing) return;
+    isProcessing = true;
+    for (let submission = findNextSubmission(); submission; submission = findNextSubmission()) {
+      try {
+        await uploadSubmission(submission);
+      } catch (error) {
+        if (!(error instanceof AppError)) crashReporter.recordError('upload', error);
+        if (isStarted) scheduleRetry(submission, error);
+      }
+    }
+    isProcessing = false;
+  }
+
+  function cancelRetries() {
+    retryTimeoutIds.forEach((timeoutId) => clearTimeout(timeoutId));
+    retryTimeoutIds.clear();
+    failureCounts.clear();
+  }
+
+  function retryNow() {
+    cancelRetries();
+    processQueue();
+  }
+
+  function handleDeviceStatus({ isOnline, isForeground }, previousStatus) {
+    // A request on a lost connection would hang until it stalls, and delay the retry.
+    if (!isOnline) abortController?.abort();
+    else if (!previousStatus.isOnline || (isForeground && !previousStatus.isForeground)) retryNow();
+  }
+
+  function stop() {
+    isStarted = false;
+    cancelRetries();
+    abortController?.abort();
+  }
+
+  function start() {
+    isStarted = true;
+    processQueue();
+    return [
+      stop,
+      uploadQueue.store.subscribe(processQueue),
+      deviceStatus.store.subscribe(handleDeviceStatus),
+      session.store.subscribe((state, previousState) => {
+        if (state.status !== previousState.status) retryNow();
+      }),
+    ];
+  }
+
+  return { start, retryNow };
+}
