@@ -24,7 +24,6 @@ const IMPORT_ZONES = [
   {
     target: toSourcePaths('api', 'services', 'store', 'utils'),
     from: toSourcePaths('components', 'hooks', 'navigation', 'providers', 'screens'),
-    except: ['./queries/queryKeys.js'],
   },
   { target: toSourcePaths('api', 'utils'), from: toSourcePaths('services', 'store') },
 ];

@@ -1,4 +1,4 @@
-import { MAILBOX_ROUTES } from '../screens/mailbox/routes';
+import { MAILBOX_ROUTES, NOTIFICATION_ROUTES } from '../screens/mailbox/routes';
 import { RECORD_ROUTES } from '../screens/record/routes';
 import { REMINDER_ROUTES } from '../screens/reminders/routes';
 import { SUBMISSION_ROUTES } from '../screens/submissions/routes';
@@ -11,6 +11,7 @@ export const LOCAL_ROUTES = [
   { name: 'Viewer', component: ViewerScreen, options: { animation: 'fade' } },
   ...RECORD_ROUTES,
   ...REMINDER_ROUTES,
+  ...NOTIFICATION_ROUTES,
 ];
 
 /** Stack screens that need a session as well. */

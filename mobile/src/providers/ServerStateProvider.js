@@ -2,6 +2,8 @@ import { QueryClientProvider, focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { useLiveInvalidation } from '../hooks/queries/useLiveInvalidation';
+import { useSentSubmissionCleanup } from '../hooks/queries/useSentSubmissionCleanup';
 import { useServices } from '../hooks/useServices';
 
 /** Stale queries refetch whenever the server becomes available again. */
@@ -10,6 +12,8 @@ export function ServerStateProvider({ children }) {
   const isAvailable = useStore(serverAccess.store, (state) => state.isAvailable);
 
   useEffect(() => focusManager.setFocused(isAvailable), [isAvailable]);
+  useLiveInvalidation();
+  useSentSubmissionCleanup();
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -28,8 +28,11 @@ export const queryKeys = {
   },
   prescriptions: {
     all: ['prescriptions'],
-    list: ['prescriptions', 'list'],
+    list: (filter) => ['prescriptions', 'list', filter],
     detail: (id) => ['prescriptions', 'detail', id],
+  },
+  sync: {
+    hasBlob: ['sync', 'hasBlob'],
   },
   pharmacies: {
     search: (searchText) => ['pharmacies', 'search', searchText],

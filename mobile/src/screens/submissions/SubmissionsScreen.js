@@ -1,3 +1,108 @@
-export function SubmissionsScreen() {
-  return null;
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DraftNotice } from './DraftNotice';
+import { SubmissionListItem } from './SubmissionListItem';
+import { UnsentNotice } from './UnsentNotice';
+import { useSubmitFlow } from './useSubmitFlow';
+import { ChipGroup } from '../../components/Chip';
+import { EmptyView } from '../../components/EmptyView';
+import { ErrorView } from '../../components/ErrorView';
+import { IconButton } from '../../components/IconButton';
+import { ListScreen } from '../../components/ListScreen';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { ListSkeleton } from '../../components/Skeleton';
+import { TabHeader } from '../../components/TabHeader';
+import { SUBMISSION_FILTERS } from '../../constants/submissions';
+import { useLocalSubmissions, useSubmissions } from '../../hooks/queries/useSubmissions';
+import { isUnsent } from '../../utils/submissions';
+
+export function SubmissionsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const filter = route.params?.filter ?? 'all';
+  const { query, submissions, hasServerData } = useSubmissions(filter);
+  const unsentCount = useLocalSubmissions().filter(isUnsent).length;
+  const { startSubmission, draftSheet } = useSubmitFlow();
+  const listRef = useRef(null);
+
+  // Sending and filtering set the parameters, and their result is at the top.
+  useEffect(() => {
+    listRef.current.scrollToTop();
+  }, [route.params]);
+
+  const setFilter = (nextFilter) => navigation.setParams({ filter: nextFilter });
+  const startWithCamera = () => startSubmission('camera');
+  const filterOptions = Object.keys(SUBMISSION_FILTERS).map((value) => ({
+    value,
+    label: t(`submissions.filters.${value}`),
+  }));
+
+  function renderEmptyView() {
+    if (query.isPending) return <ListSkeleton />;
+    if (!hasServerData) return <ErrorView error={query.error} onRetry={query.refetch} />;
+    const action =
+      filter === 'all'
+        ? { label: t('submissions.card.title'), onPress: startWithCamera }
+        : {
+            label: t('submissions.empty.showAll'),
+            variant: 'outline',
+            onPress: () => setFilter('all'),
+          };
+    return (
+      <EmptyView
+        icon={ReceiptText}
+        title={t(`submissions.empty.${filter}.title`)}
+        message={t(`submissions.empty.${filter}.message`)}
+        action={action}
+      />
+    );
+  }
+
+  const listHeader = (
+    <>
+      <TabHeader
+        title={t('common.tabs.Submissions')}
+        action={
+          <IconButton
+            variant="primary"
+            icon={Plus}
+            label={t('submissions.new')}
+            onPress={startWithCamera}
+          />
+        }
+      />
+      {unsentCount > 0 && <UnsentNotice count={unsentCount} />}
+      {unsentCount === 0 && (hasServerData || submissions.length > 0) && (
+        <OfflineNotice query={query} />
+      )}
+      <DraftNotice />
+      <ChipGroup
+        label={t('submissions.filterLabel')}
+        options={filterOptions}
+        value={filter}
+        onChange={setFilter}
+      />
+      {draftSheet}
+    </>
+  );
+
+  return (
+    <ListScreen
+      ref={listRef}
+      listHeader={listHeader}
+      emptyView={renderEmptyView()}
+      data={submissions}
+      renderItem={({ item, index }) => (
+        <SubmissionListItem
+          submission={item}
+          previousSubmission={submissions[index - 1]}
+          nextSubmission={submissions[index + 1]}
+        />
+      )}
+      paginatedQuery={query}
+      onRefresh={query.refetch}
+    />
+  );
 }

@@ -1,3 +1,39 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useTranslation } from 'react-i18next';
+
+import { useSubmitFlow } from './useSubmitFlow';
+import { Button } from '../../components/Button';
+import { HeroCard } from '../../components/HeroCard';
+import { Row } from '../../components/layout';
+import { Text } from '../../components/Text';
+
 export function SubmitCard() {
-  return null;
+  const { t } = useTranslation();
+  const { startSubmission, draftSheet } = useSubmitFlow();
+  return (
+    <HeroCard>
+      <Text role="heading" aria-level={2} variant="heading" fontSize={23} color="$onHero">
+        {t('submissions.card.title')}
+      </Text>
+      <Text variant="caption" color="$onHeroMuted">
+        {t('submissions.card.subtitle')}
+      </Text>
+      <Row flexWrap="wrap" gap="$sm" marginTop="$card">
+        <Button
+          variant="hero"
+          icon={Camera}
+          label={t('media.takePhoto')}
+          onPress={() => startSubmission('camera')}
+        />
+        <Button
+          variant="heroMuted"
+          icon={Paperclip}
+          label={t('media.attachPdf')}
+          onPress={() => startSubmission('pdf')}
+        />
+      </Row>
+      {draftSheet}
+    </HeroCard>
+  );
 }

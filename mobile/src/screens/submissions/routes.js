@@ -1,1 +1,13 @@
-export const SUBMISSION_ROUTES = [];
+import { SubmissionDetailScreen } from './SubmissionDetailScreen';
+import { SubmitCaptureScreen } from './SubmitCaptureScreen';
+import { SubmitPageScreen } from './SubmitPageScreen';
+import { SubmitReviewScreen } from './SubmitReviewScreen';
+import { SubmitTypeScreen } from './SubmitTypeScreen';
+
+export const SUBMISSION_ROUTES = [
+  { name: 'SubmitType', component: SubmitTypeScreen, options: { animation: 'slide_from_bottom' } },
+  { name: 'SubmitCapture', component: SubmitCaptureScreen, options: { animation: 'fade' } },
+  { name: 'SubmitReview', component: SubmitReviewScreen },
+  { name: 'SubmitPage', component: SubmitPageScreen, options: { animation: 'fade' } },
+  { name: 'SubmissionDetail', component: SubmissionDetailScreen },
+];

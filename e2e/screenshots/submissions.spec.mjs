@@ -1,0 +1,138 @@
+import { signIn } from '../support/app.mjs';
+import { chooseFiles, openTab, pressButton } from '../support/controls.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { draftPdf, getSubmissionRows, photographPages } from '../support/submissions.mjs';
+import { translate } from '../support/translate.mjs';
+
+test.use({ cameraImage: 'invoice' });
+
+const waitForText = (page, key, values) =>
+  expect(page.getByText(translate(key, values)).filter({ visible: true }).last()).toBeVisible();
+
+test('submitting', async ({ page, context, createSeededPolicyholder, files, captureScreen }) => {
+  await signIn(page, await createSeededPolicyholder());
+  await pressButton(page, 'media.takePhoto');
+  await page.getByRole('switch').click();
+  await waitForText(page, 'submissions.foreign.beforeSending');
+  await captureScreen(page, 'submit-type');
+
+  await pressButton(page, 'common.continue');
+  await photographPages(page, 2);
+  await captureScreen(page, 'submit-capture');
+
+  await pressButton(page, 'submissions.capture.review', { pageCount: 2 });
+  await page.getByRole('textbox').fill('Emil’s ear infection on holiday in Bolzano.');
+  await page.getByRole('heading').click();
+  await captureScreen(page, 'submit-review');
+
+  await pressButton(page, 'submissions.page.label', { pageRange: 2 });
+  await expect(page.getByRole('img').first()).toBeAttached();
+  await captureScreen(page, 'submit-page');
+
+  await pressButton(page, 'submissions.page.remove');
+  await captureScreen(page, 'submit-page-removal');
+
+  await pressButton(page, 'common.cancel');
+  await pressButton(page, 'common.close');
+  await pressButton(page, 'submissions.page.add');
+  await captureScreen(page, 'submit-review-sources');
+
+  await chooseFiles(page, 'media.attachPdf', await files.createInvoicePdf({ pageCount: 19 }));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'submit-review-refusal');
+
+  await context.setOffline(true);
+  await pressButton(page, 'submissions.review.send');
+  await getSubmissionRows(page, 'queued').click();
+  await captureScreen(page, 'submission-queued');
+
+  await pressButton(page, 'common.back');
+  await openTab(page, 'Home');
+  await page.getByText(translate('submissions.foreign.markPosted')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-submission-notices');
+});
+
+test('browsing', async ({ page, context, createSeededPolicyholder, files, captureScreen }) => {
+  await signIn(page, await createSeededPolicyholder());
+  await openTab(page, 'Submissions');
+  await expect(getSubmissionRows(page, 'sent').first()).toBeVisible();
+  await captureScreen(page, 'submissions-list');
+
+  await page.getByRole('radio', { name: translate('submissions.filters.rejected') }).click();
+  await getSubmissionRows(page, 'rejected').first().click();
+  await waitForText(page, 'submissions.rejection.resend');
+  await expect(page.locator('img:visible').first()).toBeAttached();
+  await captureScreen(page, 'submission-rejected');
+
+  await pressButton(page, 'common.back');
+  await page.getByRole('radio', { name: translate('submissions.filters.received') }).click();
+  await getSubmissionRows(page, 'received').nth(2).click();
+  await waitForText(page, 'submissions.reimbursement.openStatement');
+  await expect(page.locator('img:visible, canvas:visible').first()).toBeAttached();
+  await captureScreen(page, 'submission-reimbursed');
+
+  await page
+    .getByRole('button', { name: / 1$|\.pdf$/ })
+    .first()
+    .click();
+  await expect(page.locator('img:visible, canvas:visible').first()).toBeAttached();
+  await captureScreen(page, 'submission-viewer');
+
+  await pressButton(page, 'common.close');
+  await pressButton(page, 'common.back');
+  await openTab(page, 'Home');
+  await draftPdf(page, await files.createInvoicePdf({ pageCount: 2 }));
+  await context.setOffline(true);
+  await pressButton(page, 'submissions.review.send');
+  await expect(getSubmissionRows(page, 'queued')).toBeVisible();
+  await captureScreen(page, 'submissions-offline');
+});
+
+test('a first submission', async ({ page, createPolicyholder, files, captureScreen }) => {
+  const heldRoutes = [];
+  await page.route('**/submissions', (route) => heldRoutes.push(route));
+  await signIn(page, await createPolicyholder());
+  await openTab(page, 'Submissions');
+  await captureScreen(page, 'submissions-loading');
+
+  await Promise.all(heldRoutes.splice(0).map((route) => route.abort()));
+  await waitForText(page, 'common.noConnection');
+  await captureScreen(page, 'submissions-error');
+
+  await page.unroute('**/submissions');
+  await pressButton(page, 'common.retry');
+  await waitForText(page, 'submissions.empty.all.title');
+  await captureScreen(page, 'submissions-empty');
+
+  const pdf = await files.createInvoicePdf({ pageCount: 2, name: 'Dr. Weiß 03-2027.pdf' });
+  await openTab(page, 'Home');
+  await draftPdf(page, pdf);
+  await page.route('**/submissions', (route) => heldRoutes.push(route), { times: 1 });
+  await pressButton(page, 'submissions.review.send');
+  await expect(getSubmissionRows(page, 'uploading')).toBeVisible();
+  await captureScreen(page, 'submissions-uploading');
+
+  await heldRoutes[0].continue();
+  await expect(getSubmissionRows(page, 'sent')).toBeVisible();
+  await openTab(page, 'Home');
+  await draftPdf(page, pdf);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'submit-review-duplicate');
+
+  await pressButton(page, 'common.back');
+  await pressButton(page, 'common.close');
+  await pressButton(page, 'media.takePhoto');
+  await captureScreen(page, 'home-draft-choice');
+});
+
+test.describe('without the camera', () => {
+  test.use({ permissions: [] });
+
+  test('capturing', async ({ page, createPolicyholder, captureScreen }) => {
+    await signIn(page, await createPolicyholder());
+    await pressButton(page, 'media.takePhoto');
+    await pressButton(page, 'common.continue');
+    await waitForText(page, 'media.cameraDenied.title');
+    await captureScreen(page, 'submit-capture-denied');
+  });
+});

@@ -1,0 +1,41 @@
+import { expect } from '@playwright/test';
+
+import { chooseFiles, pressButton } from './controls.mjs';
+import { translate } from './translate.mjs';
+
+/** On the capture screen of an empty draft. */
+export async function photographPages(page, pageCount) {
+  for (let count = 1; count <= pageCount; count += 1) {
+    await pressButton(page, 'media.shutter');
+    await expect(
+      page.getByText(translate('submissions.capture.review', { pageCount: count })),
+    ).toBeVisible();
+  }
+}
+
+/** From Home to the review screen. */
+export async function draftPhotos(page, pageCount) {
+  await pressButton(page, 'media.takePhoto');
+  await pressButton(page, 'common.continue');
+  await photographPages(page, pageCount);
+  await pressButton(page, 'submissions.capture.review', { pageCount });
+}
+
+/** From Home to the review screen, if the app accepts `file`. */
+export async function draftPdf(page, file) {
+  await pressButton(page, 'media.attachPdf');
+  await chooseFiles(page, 'common.continue', file);
+}
+
+/** On the review screen. `sourceKey` is 'media.attachPdf' or 'media.choosePhotos'. */
+export async function addFiles(page, sourceKey, files) {
+  await pressButton(page, 'submissions.page.add');
+  await chooseFiles(page, sourceKey, files);
+}
+
+/** The rows of the Submissions list that have `status`. */
+export function getSubmissionRows(page, status) {
+  return page.getByRole('button', {
+    name: new RegExp(`${translate(`submissions.statuses.${status}`)}$`),
+  });
+}

@@ -1,0 +1,130 @@
+import { notificationAsync } from 'expo-haptics';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import { DuplicateWarnings } from './DuplicateWarnings';
+import { ForeignInvoiceNotice } from './ForeignInvoiceNotice';
+import { PageGrid } from './PageGrid';
+import { TYPE_ICONS } from './presentation';
+import { zSubmissionForm } from '../../api/generated/schemas';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FooterNote } from '../../components/FooterNote';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { Headline } from '../../components/Headline';
+import { ListRow } from '../../components/ListRow';
+import { AttachmentFailures } from '../../components/media/AttachmentFailures';
+import { AttachmentSourceSheet } from '../../components/media/AttachmentSourceSheet';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { MAX_NOTE_LENGTH } from '../../constants/submissions';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
+import { usePagePicker, useSubmissionDraft } from '../../hooks/useSubmissionDraft';
+import { joinLabels } from '../../utils/joinLabels';
+import { countBytes } from '../../utils/submissions';
+
+const REVIEW_SCHEMA = zSubmissionForm.pick({ note: true });
+
+function DraftSummary({ draft, onChangeType }) {
+  const { t } = useTranslation();
+  const { formatByteCount } = useFormatters();
+  return (
+    <Card paddingVertical={0}>
+      <ListRow
+        icon={TYPE_ICONS[draft.type]}
+        title={joinLabels(
+          t(`submissions.types.${draft.type}`),
+          draft.foreign && t('submissions.foreign.label'),
+        )}
+        subtitle={joinLabels(
+          t('media.pageCount', { count: draft.pageCount }),
+          draft.pageCount > 0 && formatByteCount(countBytes(draft.files)),
+        )}
+        badge={<Button variant="link" label={t('common.change')} onPress={onChangeType} />}
+      />
+    </Card>
+  );
+}
+
+export function SubmitReviewScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { submissionDraft } = useServices();
+  const draft = useSubmissionDraft();
+  const picker = usePagePicker();
+  const scrollRef = useAnimatedRef();
+  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+  const noteChange = useAction(submissionDraft.setNote);
+  const send = useAction(submissionDraft.sendDraft, {
+    onSuccess() {
+      notificationAsync();
+      navigation.popTo('Tabs', { screen: 'Submissions', params: { filter: 'all' } });
+    },
+  });
+  const form = useSchemaForm({
+    schema: REVIEW_SCHEMA,
+    defaultValues: { note: draft.note },
+    onSubmit: send.mutate,
+  });
+  const isEmpty = draft.pageCount === 0;
+
+  const footer = (
+    <>
+      <form.SubmitButton
+        variant="accent"
+        icon={Send}
+        label={t('submissions.review.send')}
+        isBusy={send.isPending}
+        isDisabled={isEmpty || picker.isBusy}
+      />
+      <FooterNote>{t('submissions.review.offlineHint')}</FooterNote>
+    </>
+  );
+
+  return (
+    <form.AppForm>
+      <Screen
+        header={<ScreenHeader title={t('submissions.new')} step={3} stepCount={3} />}
+        footer={footer}
+        scrollRef={scrollRef}
+      >
+        <Headline
+          title={t('submissions.review.title')}
+          accent={t('submissions.review.titleAccent')}
+          subtitle={t(isEmpty ? 'submissions.review.emptyHint' : 'submissions.review.hint')}
+        />
+        <AttachmentFailures failures={picker.failures} />
+        <DuplicateWarnings files={draft.files} />
+        <PageGrid
+          scrollRef={scrollRef}
+          isAdding={picker.isBusy}
+          onAdd={() => setIsSourceSheetOpen(true)}
+        />
+        <DraftSummary draft={draft} onChangeType={() => navigation.popTo('SubmitType')} />
+        <form.AppField
+          name="note"
+          listeners={{ onChange: ({ value }) => noteChange.mutate(value) }}
+        >
+          {(field) => (
+            <field.TextField
+              label={t('submissions.review.note')}
+              multiline
+              characterLimit={MAX_NOTE_LENGTH}
+            />
+          )}
+        </form.AppField>
+        {draft.foreign && <ForeignInvoiceNotice />}
+      </Screen>
+      <AttachmentSourceSheet
+        isOpen={isSourceSheetOpen}
+        title={t('submissions.page.add')}
+        picker={picker}
+        onOpenCamera={() => navigation.navigate('SubmitCapture')}
+        onClose={() => setIsSourceSheetOpen(false)}
+      />
+    </form.AppForm>
+  );
+}

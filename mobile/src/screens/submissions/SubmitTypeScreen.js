@@ -1,0 +1,91 @@
+import Globe from 'lucide-react-native/icons/globe';
+import { useTranslation } from 'react-i18next';
+
+import { ForeignInvoiceNotice } from './ForeignInvoiceNotice';
+import { TYPE_ICONS } from './presentation';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Headline } from '../../components/Headline';
+import { Column } from '../../components/layout';
+import { AttachmentFailures } from '../../components/media/AttachmentFailures';
+import { RadioRow } from '../../components/RadioRow';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SwitchRow } from '../../components/Switch';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+import { usePagePicker, useSubmissionDraft } from '../../hooks/useSubmissionDraft';
+
+const SELECTED_CARD = {
+  borderWidth: 2,
+  borderColor: '$brand',
+  paddingHorizontal: 13,
+  paddingVertical: 0,
+};
+
+function TypeOption({ type, isSelected, onSelect }) {
+  const { t } = useTranslation();
+  return (
+    <Card paddingVertical={1} {...(isSelected && SELECTED_CARD)}>
+      <RadioRow
+        icon={TYPE_ICONS[type]}
+        title={t(`submissions.types.${type}`)}
+        subtitle={t(`submissions.typeHints.${type}`)}
+        isSelected={isSelected}
+        onPress={() => onSelect(type)}
+      />
+    </Card>
+  );
+}
+
+export function SubmitTypeScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { submissionDraft } = useServices();
+  const draft = useSubmissionDraft();
+  const picker = usePagePicker();
+  const typeChange = useAction(submissionDraft.setType);
+  const foreignChange = useAction(submissionDraft.setForeign);
+
+  async function openNextStep() {
+    if (draft.pageCount > 0) navigation.navigate('SubmitReview');
+    else if (route.params?.source !== 'pdf') navigation.navigate('SubmitCapture');
+    else if (await picker.pickPdfs()) navigation.navigate('SubmitReview');
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader navigationType="close" title={t('submissions.new')} step={1} stepCount={3} />
+      }
+      footer={<Button label={t('common.continue')} isBusy={picker.isBusy} onPress={openNextStep} />}
+    >
+      <Headline title={t('submissions.type.title')} accent={t('submissions.type.titleAccent')} />
+      <AttachmentFailures failures={picker.failures} />
+      <Column role="radiogroup" aria-label={t('submissions.type.label')} gap="$sm">
+        {Object.keys(TYPE_ICONS).map((type) => (
+          <TypeOption
+            key={type}
+            type={type}
+            isSelected={type === draft.type}
+            onSelect={typeChange.mutate}
+          />
+        ))}
+      </Column>
+      {draft.type !== 'contractDoc' && (
+        <Column gap="$sm">
+          <Card paddingVertical={1}>
+            <SwitchRow
+              icon={Globe}
+              tone="info"
+              title={t('submissions.foreign.switch')}
+              subtitle={t('submissions.foreign.switchHint')}
+              isOn={draft.foreign}
+              onChange={foreignChange.mutate}
+            />
+          </Card>
+          {draft.foreign && <ForeignInvoiceNotice />}
+        </Column>
+      )}
+    </Screen>
+  );
+}
