@@ -2,6 +2,7 @@
 
 import os
 import sys
+from datetime import timedelta
 from uuid import uuid4
 
 import anyio
@@ -11,10 +12,14 @@ import pytest
 from httpx import ASGITransport
 from sqlalchemy import make_url
 
-from tests.support.api import Api
-from tests.support.environment import SECRET_SETTINGS
+from tests.support.api import Api, read_json
+from tests.support.database import backdate_column
+from tests.support.environment import PARTNER_API_KEY, SECRET_SETTINGS
 from tests.support.mailbox import EMAIL_ADDRESS, confirm_email, update_mailbox
+from tests.support.partner import PartnerMock
+from tests.support.servers import serve_in_thread
 from tests.support.smtp import SmtpServer
+from tests.support.visits import COMPLETED_REPORT, request_visit, run_visit_poll
 from tilia.database import Base
 from tilia.emails.delivery import deliver_emails
 from tilia.main import create_app
@@ -87,8 +92,21 @@ async def smtp_server():
         yield server
 
 
+@pytest.fixture(scope="session")
+def partner_server():
+    partner = PartnerMock()
+    with serve_in_thread(partner.app) as partner.url:
+        yield partner
+
+
 @pytest.fixture
-def setting_values(request, empty_database_url, storage_directory, smtp_server):
+def partner(partner_server):
+    yield partner_server
+    partner_server.reset_state()
+
+
+@pytest.fixture
+def setting_values(request, empty_database_url, storage_directory, smtp_server, partner):
     marker = request.node.get_closest_marker("settings")
     return {
         **SECRET_SETTINGS,
@@ -99,8 +117,11 @@ def setting_values(request, empty_database_url, storage_directory, smtp_server):
         "smtp_port": smtp_server.port,
         "smtp_security": "none",
         "mail_sender": "Tilia <service@example.com>",
+        "partner_url": partner.url,
+        "partner_api_key": PARTNER_API_KEY,
         # Tests run the jobs themselves.
         "outbox_interval_seconds": 3600,
+        "partner_poll_interval_seconds": 3600,
         "cleanup_interval_seconds": 3600,
         **(marker.kwargs if marker else {}),
     }
@@ -155,3 +176,26 @@ async def mailbox_holder(holder, flush_outbox):
     [message] = await flush_outbox()
     await confirm_email(holder.client, message)
     return holder
+
+
+@pytest.fixture
+async def visit(holder):
+    return read_json(await request_visit(holder))
+
+
+@pytest.fixture
+def report_visit(app, partner, connection, visit):
+    async def report_visit(changes):
+        """Change `visit` at the partner, and run the poll of the next interval."""
+        partner.visits[visit["id"]].update(changes)
+        await backdate_column(connection, "visits", "next_poll_at", timedelta(hours=1))
+        await run_visit_poll(app)
+
+    return report_visit
+
+
+@pytest.fixture
+async def prescription(holder, report_visit):
+    await report_visit(COMPLETED_REPORT)
+    [prescription] = read_json(await holder.client.get("/prescriptions"))["items"]
+    return prescription

@@ -2,13 +2,16 @@
 
 import hmac
 import os
-from typing import Annotated
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from cryptography.hazmat.primitives.hashes import SHA256
 from cryptography.hazmat.primitives.kdf.hkdf import HKDF
 from fastapi import Depends, Request
+from pydantic import BaseModel
+
+ModelT = TypeVar("ModelT", bound=BaseModel)
 
 FORMAT_VERSION = b"\x01"
 NONCE_BYTE_COUNT = 12
@@ -50,6 +53,12 @@ class Cipher:
 
     def decrypt_optional_text(self, encrypted: bytes | None, owner_id: UUID) -> str | None:
         return self.decrypt_text(encrypted, owner_id) if encrypted else None
+
+    def encrypt_model(self, model: BaseModel, owner_id: UUID) -> bytes:
+        return self.encrypt_text(model.model_dump_json(), owner_id)
+
+    def decrypt_model(self, model_class: type[ModelT], encrypted: bytes, owner_id: UUID) -> ModelT:
+        return model_class.model_validate_json(self.decrypt_bytes(encrypted, owner_id))
 
     def compute_digest(self, text: str) -> bytes:
         """Return an HMAC, so that a database dump alone allows no offline guessing."""

@@ -14,12 +14,14 @@ from tilia.lifespan import manage_resources
 from tilia.logs import configure_logging
 from tilia.mailbox import router as mailbox
 from tilia.middleware import BodyLimitMiddleware, SecurityHeadersMiddleware
+from tilia.prescriptions import router as prescriptions
 from tilia.registration import router as registration
 from tilia.sessions import router as sessions
 from tilia.settings import Settings
 from tilia.statements import router as statements
 from tilia.submissions import router as submissions
 from tilia.sync import router as sync
+from tilia.visits import router as visits
 
 ROUTERS = [
     health.router,
@@ -32,6 +34,8 @@ ROUTERS = [
     mailbox.confirmation_router,
     events.router,
     sync.router,
+    visits.router,
+    prescriptions.router,
     contracts.backoffice_router,
     accounts.backoffice_router,
     registration.backoffice_router,

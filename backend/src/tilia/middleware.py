@@ -33,7 +33,7 @@ def set_body_limit(request: Request, limit: BodyLimit) -> None:
 
 @dataclass
 class BodyLimitMiddleware:
-    """Starlette's RequestBodyLimitMiddleware always answers in plain text, without a code."""
+    """Replaces FastAPI's `max_body_size`, whose 413 is plain text without an error code."""
 
     app: ASGIApp
 

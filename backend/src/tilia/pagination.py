@@ -5,9 +5,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from types import GenericAlias
-from typing import Annotated, Any, Generic, TypeVar
+from typing import Any, Generic, TypeVar
 
-from fastapi import Query
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Row, Select, tuple_
@@ -25,9 +24,6 @@ class PageRequest(Schema):
     limit: int = Field(50, ge=1, le=100)
 
 
-PageQuery = Annotated[PageRequest, Query()]
-
-
 class Page(Schema, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
@@ -43,7 +39,7 @@ class Keyset:
     """A unique sort order. A paginated query must select all of its columns."""
 
     def __init__(self, *columns: InstrumentedAttribute[Any], descending: bool) -> None:
-        self._columns = columns
+        self.columns = columns
         self._descending = descending
         self._order = [column.desc() if descending else column.asc() for column in columns]
         value_types = tuple(column.type.python_type for column in columns)
@@ -54,7 +50,7 @@ class Keyset:
         self, session: AsyncSession, query: Select[*tuple[Any, ...]], request: PageRequest
     ) -> RowPage:
         if request.cursor:
-            key, last_key = tuple_(*self._columns), self._decode_cursor(request.cursor)
+            key, last_key = tuple_(*self.columns), self._decode_cursor(request.cursor)
             query = query.where(key < last_key if self._descending else key > last_key)
         result = await session.execute(query.order_by(*self._order).limit(request.limit + 1))
         rows = result.all()
@@ -65,7 +61,7 @@ class Keyset:
         )
 
     def _encode_cursor(self, row: Row[*tuple[Any, ...]]) -> str:
-        values = [getattr(row, column.key) for column in self._columns]
+        values = [getattr(row, column.key) for column in self.columns]
         return urlsafe_b64encode(to_json(values)).decode()
 
     def _decode_cursor(self, cursor: str) -> tuple[Any, ...]:

@@ -12,7 +12,13 @@ from pydantic.alias_generators import to_camel
 class Schema(BaseModel):
     """Fields are snake_case in Python and camelCase in JSON."""
 
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        # Keeps personal data out of logged validation errors.
+        hide_input_in_errors=True,
+    )
 
 
 def normalize_text(text: str) -> str:

@@ -47,6 +47,13 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     mail_sender: NameEmail
 
+    partner_url: HttpUrl
+    partner_api_key: SecretStr
+    partner_timeout_seconds: PositiveFloat = 8
+    partner_poll_interval_seconds: PositiveFloat = 3
+    partner_booking_poll_interval_seconds: PositiveFloat = 300
+
+    event_heartbeat_interval_seconds: PositiveFloat = 20
     outbox_interval_seconds: PositiveFloat = 5
     cleanup_interval_seconds: PositiveFloat = 600
 

@@ -90,3 +90,8 @@ async def test_invalid_first_message_closes_the_stream(base_url, message):
         await stream.send(message)
 
         assert await receive_close_code(stream) == 4401
+
+
+@pytest.mark.settings(event_heartbeat_interval_seconds=0.01)
+async def test_idle_stream_sends_heartbeats(stream):
+    assert await receive_event(stream) == {"type": "heartbeat"}

@@ -78,8 +78,8 @@ async def test_summary_sums_each_year(holder, create_statement):
     await create_statement(issuedAt="2027-01-02", items=[ITEM])
 
     assert read_json(await holder.client.get("/statements/summary"))["years"] == [
-        {"year": 2027, "invoicedCents": 37100, "reimbursedCents": 29680},
-        {"year": 2026, "invoicedCents": 0, "reimbursedCents": 0},
+        {"year": 2027, "unreadCount": 2, "invoicedCents": 37100, "reimbursedCents": 29680},
+        {"year": 2026, "unreadCount": 1, "invoicedCents": 0, "reimbursedCents": 0},
     ]
 
 

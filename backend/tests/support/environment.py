@@ -4,6 +4,7 @@ import secrets
 from base64 import b64encode
 
 BACKOFFICE_API_KEY = secrets.token_hex(16)
+PARTNER_API_KEY = secrets.token_hex(16)
 JWT_SECRET = secrets.token_hex(32)
 SECRET_SETTINGS = {
     "backoffice_api_key": BACKOFFICE_API_KEY,

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.contracts.models import ContractRow, ContractType
 from tilia.contracts.schemas import Contract, ContractRequest
-from tilia.errors import ErrorCode, InvalidInputError, NotFoundError
+from tilia.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from tilia.normalization import normalize_identifier
 
 
@@ -16,6 +16,13 @@ def check_contract_type(contract: ContractRow) -> None:
     if contract.contract_type == ContractType.ABROAD_ONLY:
         raise InvalidInputError(
             ErrorCode.ABROAD_ONLY, "The app is not available for contractType=abroadOnly"
+        )
+
+
+def check_telemed_eligibility(contract: ContractRow) -> None:
+    if not contract.telemed_eligible:
+        raise ForbiddenError(
+            ErrorCode.TELEMED_NOT_ELIGIBLE, "The contract has telemedEligible=false"
         )
 
 

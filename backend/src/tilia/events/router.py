@@ -27,7 +27,8 @@ async def stream_events(websocket: WebSocket, settings: AppSettings) -> None:
     close_code = status.WS_1013_TRY_AGAIN_LATER
     with suppress(WebSocketDisconnect, *INFRASTRUCTURE_ERRORS):
         try:
-            await forward_events(websocket, await receive_principal(websocket, settings))
+            principal = await receive_principal(websocket, settings)
+            await forward_events(websocket, settings, principal)
         except (UnauthorizedError, ValidationError):
             close_code = UNAUTHORIZED_CLOSE_CODE
     if is_connected(websocket):
@@ -46,23 +47,34 @@ async def receive_principal(websocket: WebSocket, settings: Settings) -> Princip
     return decode_access_token(request.access_token, settings.jwt_secret)
 
 
-async def forward_events(websocket: WebSocket, principal: Principal) -> None:
+async def forward_events(websocket: WebSocket, settings: Settings, principal: Principal) -> None:
     database: Database = websocket.app.state.database
     listener: EventListener = websocket.app.state.event_listener
     async with listener.open_subscription(principal.account_id) as subscription:
         await check_session(database, principal)
         await websocket.send_json({"type": "ready"})
-        disconnect_task = asyncio.create_task(end_on_disconnect(websocket, subscription))
+        monitor_task = asyncio.create_task(monitor_connection(websocket, settings, subscription))
         try:
             while notification := await subscription.get():
                 await check_session(database, principal)
                 if notification.event and is_connected(websocket):
                     await websocket.send_text(notification.event.model_dump_json())
         finally:
-            disconnect_task.cancel()
+            monitor_task.cancel()
 
 
-async def end_on_disconnect(websocket: WebSocket, subscription: Subscription) -> None:
-    while is_connected(websocket):
-        await websocket.receive()
+async def monitor_connection(
+    websocket: WebSocket, settings: Settings, subscription: Subscription
+) -> None:
+    """Send heartbeats until the client disconnects, then end the subscription.
+
+    JavaScript clients cannot observe ping frames, so they need a message to detect a dead peer.
+    """
+    with suppress(WebSocketDisconnect):
+        while is_connected(websocket):
+            try:
+                async with asyncio.timeout(settings.event_heartbeat_interval_seconds):
+                    await websocket.receive()
+            except TimeoutError:
+                await websocket.send_json({"type": "heartbeat"})
     subscription.put_nowait(None)

@@ -20,7 +20,7 @@ class EventType(StrEnum):
 
 
 class Event(Schema):
-    """A server message on the WebSocket `/events`, sent after `{"type": "ready"}`."""
+    """A message on the WebSocket `/events`, beside the id-less types `ready` and `heartbeat`."""
 
     type: EventType
     id: UUID = Field(description="The changed resource; the account for mailbox and sync events.")

@@ -69,6 +69,7 @@ class StatementUpdate(Schema):
 
 class YearTotals(Schema):
     year: int
+    unread_count: int
     invoiced_cents: int
     reimbursed_cents: int
 

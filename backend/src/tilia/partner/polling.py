@@ -1,0 +1,55 @@
+"""Polls the partner for rows that can still change, each once per interval across workers."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+from datetime import datetime, timedelta
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tilia.database import Base, Database
+from tilia.errors import ApiError
+
+MAX_CONCURRENT_POLL_COUNT = 8
+# A row falls due slightly early, so that timer jitter cannot make it miss the next run.
+DUE_INTERVAL_FRACTION = 0.8
+
+
+class PolledRow(Base):
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+    # NULL while no change is expected from the partner.
+    next_poll_at: Mapped[datetime | None] = mapped_column(index=True)
+
+
+RowT = TypeVar("RowT", bound=PolledRow)
+
+
+async def poll_due_rows(
+    database: Database,
+    model: type[RowT],
+    interval_seconds: float,
+    poll_row: Callable[[RowT], Awaitable[None]],
+) -> None:
+    due_ids = select(model.id).where(model.next_poll_at <= func.now())
+    delay = timedelta(seconds=interval_seconds * DUE_INTERVAL_FRACTION)
+    async with database.open_session.begin() as session:
+        result = await session.scalars(
+            update(model)
+            .where(model.id.in_(due_ids.with_for_update(skip_locked=True)))
+            .values(next_poll_at=func.now() + delay)
+            .returning(model)
+        )
+        claimed_rows = iter(result.all())
+
+    async def poll_remaining_rows() -> None:
+        for row in claimed_rows:
+            # The client has logged the failure, and the next run retries the row.
+            with suppress(ApiError):
+                await poll_row(row)
+
+    await asyncio.gather(*(poll_remaining_rows() for _ in range(MAX_CONCURRENT_POLL_COUNT)))

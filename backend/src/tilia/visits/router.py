@@ -1,0 +1,66 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from tilia.database import DatabaseSession
+from tilia.encryption import AppCipher
+from tilia.errors import describe_errors
+from tilia.partner.client import AppPartner
+from tilia.partner.schemas import SlotList
+from tilia.sessions.dependencies import CurrentPrincipal
+from tilia.visits import service
+from tilia.visits.schemas import VisitDetail, VisitFilter, VisitPage, VisitRequest
+
+router = APIRouter(tags=["visits"], responses=describe_errors(401))
+
+
+@router.get("/visits/slots", responses=describe_errors(403))
+async def list_slots(
+    principal: CurrentPrincipal, session: DatabaseSession, partner: AppPartner
+) -> SlotList:
+    return await service.list_slots(session, partner, principal.account_id)
+
+
+@router.post("/visits", status_code=201, responses=describe_errors(403, 409))
+async def request_visit(
+    body: VisitRequest,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    cipher: AppCipher,
+    partner: AppPartner,
+) -> VisitDetail:
+    """Record the consent, then join the queue or book a slot. Repeating an `id` is safe."""
+    await service.request_visit(session, cipher, partner, principal.account_id, body)
+    return await service.get_visit(session, cipher, principal.account_id, body.id)
+
+
+@router.get("/visits")
+async def list_visits(
+    filters: Annotated[VisitFilter, Query()],
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    cipher: AppCipher,
+) -> VisitPage:
+    """List the account's visits, newest request first."""
+    return await service.list_visits(session, cipher, principal.account_id, filters)
+
+
+@router.get("/visits/{id}", responses=describe_errors(404))
+async def get_visit(
+    id: UUID, principal: CurrentPrincipal, session: DatabaseSession, cipher: AppCipher
+) -> VisitDetail:
+    return await service.get_visit(session, cipher, principal.account_id, id)
+
+
+@router.post("/visits/{id}/cancel", responses=describe_errors(404, 409))
+async def cancel_visit(
+    id: UUID,
+    principal: CurrentPrincipal,
+    session: DatabaseSession,
+    cipher: AppCipher,
+    partner: AppPartner,
+) -> VisitDetail:
+    """Cancel a visit whose call has not started."""
+    await service.cancel_visit(session, cipher, partner, principal.account_id, id)
+    return await service.get_visit(session, cipher, principal.account_id, id)

@@ -1,0 +1,133 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.accounts.models import AccountRow
+from tilia.accounts.queries import load_account
+from tilia.contracts.service import check_telemed_eligibility
+from tilia.encryption import Cipher
+from tilia.errors import ConflictError, ErrorCode, NotFoundError
+from tilia.pagination import Keyset
+from tilia.partner.client import PartnerClient
+from tilia.partner.schemas import PartnerVisitRequest, Patient, SlotList, VisitContent, VisitMode
+from tilia.prescriptions.service import list_visit_prescriptions
+from tilia.visits.models import OPEN_STATUSES, VisitConsentRow, VisitRow
+from tilia.visits.schemas import Visit, VisitDetail, VisitFilter, VisitPage, VisitRequest
+from tilia.visits.tracking import apply_report, extract_content
+
+NEWEST_FIRST = Keyset(VisitRow.created_at, VisitRow.id, descending=True)
+
+
+async def list_slots(session: AsyncSession, partner: PartnerClient, account_id: UUID) -> SlotList:
+    account = await load_account(session, account_id)
+    check_telemed_eligibility(account.contract)
+    await session.close()
+    return await partner.list_slots()
+
+
+async def request_visit(
+    session: AsyncSession,
+    cipher: Cipher,
+    partner: PartnerClient,
+    account_id: UUID,
+    request: VisitRequest,
+) -> None:
+    if await session.scalar(select(VisitRow.id).filter_by(id=request.id, account_id=account_id)):
+        return
+    account = await load_account(session, account_id)
+    check_telemed_eligibility(account.contract)
+    await record_consent(session, account_id, request)
+
+    report = await partner.create_visit(build_partner_request(account, request), str(request.id))
+    await session.execute(
+        insert(VisitRow)
+        .values(
+            id=request.id,
+            account_id=account_id,
+            partner_id=report.id,
+            encrypted_symptoms=cipher.encrypt_text(request.symptoms, request.id),
+            encrypted_content=cipher.encrypt_model(extract_content(report), request.id),
+            next_poll_at=func.now(),
+        )
+        .on_conflict_do_nothing()
+    )
+    await apply_report(session, cipher, request.id, report)
+    await session.commit()
+
+
+async def record_consent(session: AsyncSession, account_id: UUID, request: VisitRequest) -> None:
+    await session.execute(
+        insert(VisitConsentRow)
+        .values(visit_id=request.id, account_id=account_id, version=request.consent_version)
+        .on_conflict_do_nothing()
+    )
+    consent = await session.get_one(VisitConsentRow, request.id)
+    if consent.account_id != account_id:
+        raise ConflictError(ErrorCode.ID_CONFLICT, f"id={request.id} is not available")
+    await session.commit()
+
+
+def build_partner_request(account: AccountRow, request: VisitRequest) -> PartnerVisitRequest:
+    return PartnerVisitRequest(
+        mode=request.mode,
+        slot_at=request.slot_at,
+        symptoms=request.symptoms,
+        language=account.language,
+        patient=Patient.model_validate(account.contract),
+    )
+
+
+async def cancel_visit(
+    session: AsyncSession, cipher: Cipher, partner: PartnerClient, account_id: UUID, visit_id: UUID
+) -> None:
+    visit = await load_visit(session, account_id, visit_id)
+    await session.close()
+    report = await partner.cancel_visit(visit.partner_id)
+    await apply_report(session, cipher, visit_id, report)
+    await session.commit()
+
+
+async def list_visits(
+    session: AsyncSession, cipher: Cipher, account_id: UUID, filters: VisitFilter
+) -> VisitPage:
+    query = select(VisitRow, *NEWEST_FIRST.columns).where(VisitRow.account_id == account_id)
+    if filters.open is not None:
+        is_open = VisitRow.status.in_(OPEN_STATUSES)
+        query = query.where(is_open if filters.open else ~is_open)
+    page = await NEWEST_FIRST.fetch_page(session, query, filters)
+    visits = [build_visit(cipher, row["VisitRow"]) for row in page.items]
+    return VisitPage(items=visits, next_cursor=page.next_cursor)
+
+
+async def get_visit(
+    session: AsyncSession, cipher: Cipher, account_id: UUID, visit_id: UUID
+) -> VisitDetail:
+    visit = build_visit(cipher, await load_visit(session, account_id, visit_id))
+    prescriptions = await list_visit_prescriptions(session, cipher, visit_id)
+    consent = await session.get_one(VisitConsentRow, visit_id)
+    return VisitDetail(
+        **dict(visit), consented_at=consent.consented_at, prescriptions=prescriptions
+    )
+
+
+async def load_visit(session: AsyncSession, account_id: UUID, visit_id: UUID) -> VisitRow:
+    visit = await session.scalar(select(VisitRow).filter_by(id=visit_id, account_id=account_id))
+    if visit is None:
+        raise NotFoundError(f"No visit has id={visit_id}")
+    return visit
+
+
+def build_visit(cipher: Cipher, visit: VisitRow) -> Visit:
+    return Visit(
+        **dict(cipher.decrypt_model(VisitContent, visit.encrypted_content, visit.id)),
+        id=visit.id,
+        mode=VisitMode.SCHEDULED if visit.slot_at else VisitMode.NOW,
+        status=visit.status,
+        symptoms=cipher.decrypt_text(visit.encrypted_symptoms, visit.id),
+        created_at=visit.created_at,
+        slot_at=visit.slot_at,
+        started_at=visit.started_at,
+        ended_at=visit.ended_at,
+    )

@@ -1,0 +1,163 @@
+import asyncio
+
+import pytest
+
+from tests.support.api import read_error, read_ids, read_json
+from tests.support.database import dump_database
+from tests.support.partner import PHARMACY, build_refusal
+from tests.support.visits import DELIVERY_REQUEST, PHARMACY_REQUEST, get_visit
+from tilia.prescriptions.tracking import expire_prescriptions, poll_redemptions
+
+
+@pytest.fixture
+def redeem_prescription(holder, prescription):
+    path = f"/prescriptions/{prescription['id']}/redeem"
+    return lambda body: holder.client.post(path, json=body)
+
+
+async def get_prescription(holder, prescription):
+    return read_json(await holder.client.get(f"/prescriptions/{prescription['id']}"))
+
+
+async def set_remaining_days(connection, day_count):
+    await connection.execute(
+        "UPDATE prescriptions SET valid_until = timezone('Europe/Berlin', now())::date + $1::int",
+        day_count,
+    )
+
+
+async def test_completed_visit_has_an_open_prescription(holder, visit, prescription):
+    assert (prescription["medication"], prescription["redemption"]) == ("Ibuprofen", "open")
+    assert (await get_visit(holder, visit))["prescriptions"] == [prescription]
+
+
+async def test_list_filters_by_redemption_status(holder, prescription):
+    assert read_ids(await holder.client.get("/prescriptions?redemption=open")) == [
+        prescription["id"]
+    ]
+    assert read_ids(await holder.client.get("/prescriptions?redemption=redeemed")) == []
+
+
+@pytest.mark.usefixtures("prescription")
+async def test_pharmacies_stay_searchable_after_eligibility_ends(api, holder):
+    await api.save_contract(holder.policy_number, telemedEligible=False)
+
+    response = await holder.client.post("/pharmacies/search", json={"query": "01097"})
+
+    assert read_json(response) == {"items": [PHARMACY]}
+
+
+async def test_pharmacy_redemption_stores_the_pharmacy(redeem_prescription):
+    result = read_json(await redeem_prescription(PHARMACY_REQUEST))
+
+    assert (result["redemption"], result["pharmacy"]) == ("pharmacy", PHARMACY)
+
+
+async def test_delivery_stores_the_address(redeem_prescription):
+    result = read_json(await redeem_prescription(DELIVERY_REQUEST))
+
+    assert result["redemption"] == "delivery"
+    assert result["deliveryAddress"] == DELIVERY_REQUEST["deliveryAddress"]
+
+
+async def test_delivery_address_is_encrypted(connection, redeem_prescription):
+    await redeem_prescription(DELIVERY_REQUEST)
+
+    assert b"Elbweg" not in await dump_database(connection)
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_code"),
+    [
+        ({"method": "pharmacy"}, "validation_failed"),
+        ({"method": "delivery"}, "validation_failed"),
+        ({"method": "pharmacy", "pharmacyId": "unknown"}, "unknown_pharmacy"),
+    ],
+)
+async def test_invalid_destination_is_refused(redeem_prescription, body, expected_code):
+    assert read_error(await redeem_prescription(body)) == (422, expected_code)
+
+
+@pytest.mark.parametrize("second_body", [PHARMACY_REQUEST, DELIVERY_REQUEST])
+async def test_concurrent_redemptions_succeed_once(redeem_prescription, second_body):
+    responses = await asyncio.gather(*map(redeem_prescription, [PHARMACY_REQUEST, second_body]))
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+async def test_another_choice_succeeds_after_an_outage(partner, redeem_prescription):
+    partner.fixed_response = build_refusal("unavailable", 503)
+    await redeem_prescription(PHARMACY_REQUEST)
+    partner.fixed_response = None
+
+    assert read_json(await redeem_prescription(DELIVERY_REQUEST))["redemption"] == "delivery"
+
+
+async def test_retry_succeeds_after_a_lost_partner_response(partner, redeem_prescription):
+    partner.loses_responses = True
+    await redeem_prescription(DELIVERY_REQUEST)
+    partner.loses_responses = False
+
+    assert read_json(await redeem_prescription(DELIVERY_REQUEST))["redemption"] == "delivery"
+
+
+async def test_another_choice_after_a_lost_response_reveals_the_accepted_one(
+    holder, partner, prescription, redeem_prescription
+):
+    partner.loses_responses = True
+    await redeem_prescription(DELIVERY_REQUEST)
+    partner.loses_responses = False
+
+    response = await redeem_prescription(PHARMACY_REQUEST)
+
+    assert read_error(response) == (409, "prescription_already_redeemed")
+    assert (await get_prescription(holder, prescription))["redemption"] == "delivery"
+
+
+async def test_lease_of_a_crashed_worker_expires(connection, redeem_prescription):
+    await connection.execute("UPDATE prescriptions SET lease_expires_at = now() - interval '1s'")
+
+    assert (await redeem_prescription(DELIVERY_REQUEST)).status_code == 200
+
+
+async def test_expired_prescription_cannot_be_redeemed(connection, redeem_prescription):
+    await set_remaining_days(connection, -1)
+
+    assert read_error(await redeem_prescription(DELIVERY_REQUEST)) == (409, "prescription_expired")
+
+
+@pytest.mark.parametrize(("day_count", "expected_status"), [(0, "open"), (-1, "expired")])
+async def test_job_expires_a_prescription_after_its_last_day(
+    app, holder, connection, prescription, day_count, expected_status
+):
+    await set_remaining_days(connection, day_count)
+
+    await expire_prescriptions(app.state.database)
+
+    assert (await get_prescription(holder, prescription))["redemption"] == expected_status
+
+
+async def test_accepted_redemption_does_not_expire(
+    app, holder, connection, prescription, redeem_prescription
+):
+    await redeem_prescription(DELIVERY_REQUEST)
+    await set_remaining_days(connection, -1)
+
+    await expire_prescriptions(app.state.database)
+
+    assert (await get_prescription(holder, prescription))["redemption"] == "delivery"
+
+
+@pytest.mark.parametrize(
+    ("partner_status", "expected_status"), [("accepted", "delivery"), ("redeemed", "redeemed")]
+)
+async def test_poll_follows_the_handover(
+    app, holder, partner, prescription, redeem_prescription, partner_status, expected_status
+):
+    await redeem_prescription(DELIVERY_REQUEST)
+    [redemption] = partner.redemptions.values()
+    redemption["status"] = partner_status
+
+    await poll_redemptions(app.state.database, app.state.partner, app.state.settings)
+
+    assert (await get_prescription(holder, prescription))["redemption"] == expected_status

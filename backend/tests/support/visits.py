@@ -1,0 +1,49 @@
+from uuid import uuid4
+
+from tests.support.api import read_json
+from tests.support.partner import PHARMACY
+from tilia.visits.tracking import poll_visits
+
+PRESCRIPTION = {
+    "id": "prescription-1",
+    "medication": "Ibuprofen",
+    "strength": "600 mg",
+    "form": None,
+    "instructions": None,
+    "issuedAt": "2027-01-13T07:27:02Z",
+    "validUntil": "2099-04-13",
+}
+IN_CALL_REPORT = {
+    "status": "inCall",
+    "doctor": {"name": "Dr. Aylin Demir", "specialty": "General medicine"},
+    "roomUrl": "https://partner.example/rooms/1",
+    "startedAt": "2027-01-13T07:16:10Z",
+}
+COMPLETED_REPORT = {
+    "status": "completed",
+    "summary": "Viral infection",
+    "prescriptions": [PRESCRIPTION],
+}
+PHARMACY_REQUEST = {"method": "pharmacy", "pharmacyId": PHARMACY["id"]}
+DELIVERY_REQUEST = {
+    "method": "delivery",
+    "deliveryAddress": {
+        "name": "Hanna Größer",
+        "street": "Elbweg 3",
+        "postcode": "01097",
+        "city": "Dresden",
+    },
+}
+
+
+async def request_visit(holder, **fields):
+    body = {"id": str(uuid4()), "mode": "now", "symptoms": "Sore throat", "consentVersion": 1}
+    return await holder.client.post("/visits", json=body | fields)
+
+
+async def get_visit(holder, visit):
+    return read_json(await holder.client.get(f"/visits/{visit['id']}"))
+
+
+async def run_visit_poll(app):
+    await poll_visits(app.state.database, app.state.cipher, app.state.partner, app.state.settings)
