@@ -5,6 +5,10 @@ import { translate } from './translate.mjs';
 
 /** On the capture screen of an empty draft. */
 export async function photographPages(page, pageCount) {
+  // In a browser, expo-camera reports readiness before the video has its first frame.
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
   for (let count = 1; count <= pageCount; count += 1) {
     await pressButton(page, 'media.shutter');
     await expect(

@@ -13,8 +13,8 @@ import { createServices } from './services/createServices';
 
 SplashScreen.preventAutoHideAsync();
 
-function AppInstance({ adapters, onRestart }) {
-  const [services] = useState(() => createServices(adapters));
+function AppInstance({ adapters, pendingSignIn, onRestart, children }) {
+  const [services] = useState(() => createServices(adapters, { pendingSignIn }));
   const { status, error } = useStore(services.lifecycle.store);
 
   useEffect(() => {
@@ -23,9 +23,9 @@ function AppInstance({ adapters, onRestart }) {
   }, [services]);
 
   useEffect(() => {
-    if (status === 'erased') onRestart();
+    if (status === 'erased') onRestart(services.lifecycle.store.getState().pendingSignIn);
     if (status !== 'loading') SplashScreen.hide();
-  }, [status, onRestart]);
+  }, [services, status, onRestart]);
 
   return (
     <AppProviders services={services}>
@@ -34,21 +34,26 @@ function AppInstance({ adapters, onRestart }) {
         onError={(renderError) => adapters.crashReporter.recordError('render', renderError)}
       >
         {status === 'ready' && <AppNavigation />}
+        {status === 'ready' && children}
         {status === 'failed' && <LaunchErrorScreen error={error} onRetry={onRestart} />}
       </ErrorBoundary>
     </AppProviders>
   );
 }
 
-export function App({ adapters }) {
+/** `children` render beside the screens, with access to the services. */
+export function App({ adapters, children }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const [restartCount, setRestartCount] = useState(0);
+  const [instance, setInstance] = useState({ key: 0 });
   if (!areFontsLoaded && !fontError) return null;
   return (
     <AppInstance
-      key={restartCount}
+      key={instance.key}
       adapters={adapters}
-      onRestart={() => setRestartCount(restartCount + 1)}
-    />
+      pendingSignIn={instance.pendingSignIn}
+      onRestart={(pendingSignIn) => setInstance({ key: instance.key + 1, pendingSignIn })}
+    >
+      {children}
+    </AppInstance>
   );
 }

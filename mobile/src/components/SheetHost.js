@@ -5,16 +5,16 @@ const SheetHostContext = createContext(null);
 
 /**
  * Renders sheets above its children. A native Modal would also cover the lock screen and escape
- * the app switcher's blur.
+ * the app switcher's blur. While `isSuspended`, open sheets are kept but not shown.
  */
-export function SheetHost({ children }) {
+export function SheetHost({ isSuspended, children }) {
   const [sheets, setSheets] = useState({});
   const setSheet = useCallback((id, element) => {
     setSheets(({ [id]: _previous, ...others }) =>
       element ? { ...others, [id]: element } : others,
     );
   }, []);
-  const openSheets = Object.entries(sheets);
+  const openSheets = isSuspended ? [] : Object.entries(sheets);
 
   return (
     <SheetHostContext value={setSheet}>

@@ -2,6 +2,8 @@ import { Text as TamaguiText, styled } from '@tamagui/core';
 
 export const Text = styled(TamaguiText, {
   color: '$text',
+  position: 'relative',
+  textAlign: 'left',
   variants: {
     variant: {
       display: { fontFamily: '$serif', fontSize: 36, lineHeight: 42, letterSpacing: -0.6 },

@@ -1,16 +1,17 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { Card } from './Card';
 import { ListRow } from './ListRow';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const VISIBILITY_MS = { success: 3000, info: 6000, error: 6000 };
 
 function ToastCard({ toast, icon, tone }) {
+  useAnnouncement(toast.isVisible && toast.text1);
   if (!toast.isVisible) return null;
   return (
     <Card
@@ -45,7 +46,6 @@ export function showToast({ type = 'success', title, message, onPress }) {
     onPress();
   }
 
-  AccessibilityInfo.announceForAccessibility(title);
   Toast.show({
     type,
     text1: title,

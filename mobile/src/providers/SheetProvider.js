@@ -8,7 +8,7 @@ import { Text } from '../components/Text';
 import { ConfirmationContext } from '../hooks/useConfirmation';
 
 /** Hosts the bottom sheets and confirmations of its children. */
-export function SheetProvider({ children }) {
+export function SheetProvider({ isSuspended = false, children }) {
   const { t } = useTranslation();
   const [request, setRequest] = useState(null);
   const requestConfirmation = useCallback(
@@ -23,7 +23,7 @@ export function SheetProvider({ children }) {
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      <SheetHost>
+      <SheetHost isSuspended={isSuspended}>
         {children}
         {request && (
           <BottomSheet isOpen title={request.title} onClose={() => resolveRequest(false)}>

@@ -31,12 +31,15 @@ export function createLifecycle({ services, storage, files, crashReporter }) {
     cleanupFunctions.splice(0).forEach((cleanUp) => cleanUp());
   }
 
-  /** Deletes all local data. `App` then replaces the services, so none keeps data in memory. */
-  async function eraseLocalData() {
+  /**
+   * Deletes all local data. `App` then replaces the services, so none keeps data in memory, and
+   * hands `pendingSignIn` to the new ones.
+   */
+  async function eraseLocalData({ pendingSignIn } = {}) {
     await storage.erase();
     stop();
     await Promise.allSettled(services.map(async (service) => service.erase?.()));
-    store.setState({ status: 'erased' });
+    store.setState({ status: 'erased', pendingSignIn });
   }
 
   return { store, launch, stop, eraseLocalData };

@@ -59,10 +59,10 @@ const SERVICE_FACTORIES = [
   createReminderServices,
 ];
 
-export function createServices(adapters) {
+export function createServices(adapters, { pendingSignIn } = {}) {
   const services = {};
   for (const createAreaServices of SERVICE_FACTORIES) {
-    Object.assign(services, createAreaServices({ ...adapters, ...services }));
+    Object.assign(services, createAreaServices({ ...adapters, ...services, pendingSignIn }));
   }
   const lifecycle = createLifecycle({
     ...adapters,

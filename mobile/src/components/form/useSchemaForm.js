@@ -1,4 +1,6 @@
 import { createFormHook } from '@tanstack/react-form';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { ChoiceField } from './ChoiceField';
 import { DateField } from './DateField';
@@ -17,8 +19,16 @@ const { useAppForm } = createFormHook({
 
 /** A form validated by a zod `schema`. `onSubmit` receives the schema's parsed output. */
 export function useSchemaForm({ schema, onSubmit, ...options }) {
+  const errorsRef = useRef(undefined);
+
+  // Unchanged errors keep their identity, so typing in one field renders no other field.
+  function validateValues({ formApi }) {
+    errorsRef.current = replaceEqualDeep(errorsRef.current, formApi.parseValuesWithSchema(schema));
+    return errorsRef.current;
+  }
+
   return useAppForm({
-    validators: { onChange: schema },
+    validators: { onChange: validateValues },
     canSubmitWhenInvalid: true,
     onSubmit: ({ value }) => onSubmit(schema.parse(value)),
     ...options,
