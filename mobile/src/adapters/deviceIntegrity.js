@@ -1,1 +1,5 @@
-export const deviceIntegrity = {};
+import { isRootedExperimentalAsync } from 'expo-device';
+
+export const deviceIntegrity = {
+  isRooted: () => isRootedExperimentalAsync(),
+};

@@ -1,26 +1,40 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useThemeName } from '@tamagui/core';
+import { useEffect } from 'react';
 
+import { AccessOverlay } from './AccessOverlay';
+import { ProtectedContent } from './ProtectedContent';
 import { RootNavigator } from './RootNavigator';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { PdfInspector } from '../components/media/PdfInspector';
 import { ToastHost } from '../components/ToastHost';
-import { useThemeColors } from '../hooks/useThemeColors';
+import { useLock } from '../hooks/useLock';
+import { useServices } from '../hooks/useServices';
 import { SheetProvider } from '../providers/SheetProvider';
 
 export function AppNavigation() {
-  const colors = useThemeColors();
-  const theme = {
-    ...DefaultTheme,
-    dark: useThemeName() === 'dark',
-    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
-  };
+  const { crashReporter, screenPrivacy } = useServices().adapters;
+  const { status, hasBeenUnlocked } = useLock();
+  const isUnlocked = status === 'unlocked';
+
+  useEffect(() => {
+    screenPrivacy
+      .hideAppSwitcherPreview()
+      .catch((error) => crashReporter.recordError('screen_privacy', error));
+  }, [crashReporter, screenPrivacy]);
+
   return (
-    <NavigationContainer theme={theme}>
-      <PdfInspector />
-      <SheetProvider>
-        <RootNavigator />
-      </SheetProvider>
-      <ToastHost />
-    </NavigationContainer>
+    <>
+      {hasBeenUnlocked && (
+        <ProtectedContent isHidden={!isUnlocked}>
+          <ThemedNavigationContainer>
+            <PdfInspector />
+            <SheetProvider isSuspended={!isUnlocked}>
+              <RootNavigator />
+            </SheetProvider>
+            {isUnlocked && <ToastHost />}
+          </ThemedNavigationContainer>
+        </ProtectedContent>
+      )}
+      {!isUnlocked && <AccessOverlay key={status} lockStatus={status} />}
+    </>
   );
 }

@@ -1,64 +1,73 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { zLoginRequest } from '../../api/generated/schemas';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { AccessFormScreen } from './AccessFormScreen';
+import { IdentifierField } from './IdentifierField';
+import { PasswordField } from './PasswordField';
+import { SignInReasonNotice } from './SignInReasonNotice';
+import { useRecoveryActions } from './useRecoveryActions';
+import { Button } from '../../components/Button';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { Headline } from '../../components/Headline';
-import { Logo } from '../../components/Logo';
-import { Screen } from '../../components/Screen';
+import { Column } from '../../components/layout';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { useSignIn } from '../../hooks/useSignIn';
+import { signInSchema } from '../../utils/accessSchemas';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const { session } = useServices();
+  const { auth } = useServices();
+  const { status, account } = useSession();
+  // After a sign-out, the next person to hold the phone learns nothing about its account.
+  const [knownUserId] = useState(status === 'signedOut' ? '' : account.userId);
+  const { supportAction, newLetterAction } = useRecoveryActions();
   const passwordRef = useRef(null);
-  const signIn = useMutation({ mutationFn: session.signIn });
+  const signIn = useSignIn(auth.requestSignIn);
   const form = useSchemaForm({
-    schema: zLoginRequest,
-    defaultValues: { userId: '', password: '' },
-    onSubmit: signIn.mutate,
+    schema: signInSchema,
+    defaultValues: { userId: knownUserId, password: '' },
+    onSubmit: (credentials) => !signIn.isPending && signIn.mutate(credentials),
   });
 
   return (
-    <form.AppForm>
-      <Screen
-        footer={<form.SubmitButton label={t('auth.signIn.submit')} isBusy={signIn.isPending} />}
-      >
-        <Logo size={48} />
-        <Headline
-          title={t('auth.signIn.title')}
-          accent={t('auth.signIn.titleAccent')}
-          subtitle={t('auth.signIn.subtitle')}
+    <AccessFormScreen
+      form={form}
+      mutation={signIn}
+      textKey="auth.signIn"
+      submitLabel={t('auth.signIn.submit')}
+      errorActions={{ account_locked: [supportAction] }}
+    >
+      <SignInReasonNotice />
+      <form.AppField name="userId">
+        {() => (
+          <IdentifierField
+            label={t('auth.userId')}
+            autoComplete="username"
+            nextFieldRef={passwordRef}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="password">
+        {() => (
+          <PasswordField
+            ref={passwordRef}
+            label={t('auth.password')}
+            onSubmitEditing={() => form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+      <Column>
+        <Button
+          variant="link"
+          label={t('auth.signIn.forgotten')}
+          onPress={newLetterAction.onPress}
         />
-        <form.AppField name="userId">
-          {(field) => (
-            <field.TextField
-              label={t('auth.userId')}
-              autoCapitalize="characters"
-              autoComplete="username"
-              autoCorrect={false}
-              returnKeyType="next"
-              onSubmitEditing={() => passwordRef.current.focus()}
-            />
-          )}
-        </form.AppField>
-        <form.AppField name="password">
-          {(field) => (
-            <field.TextField
-              ref={passwordRef}
-              label={t('auth.password')}
-              secureTextEntry
-              autoCapitalize="none"
-              autoComplete="current-password"
-              returnKeyType="go"
-              onSubmitEditing={() => form.handleSubmit()}
-            />
-          )}
-        </form.AppField>
-        <ErrorNotice error={signIn.error} />
-      </Screen>
-    </form.AppForm>
+        <Button
+          variant="link"
+          label={t('auth.signIn.activate')}
+          onPress={() => navigation.navigate('Activate')}
+        />
+      </Column>
+    </AccessFormScreen>
   );
 }

@@ -1,3 +1,89 @@
-export function ProfileScreen() {
-  return null;
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Headset from 'lucide-react-native/icons/headset';
+import Languages from 'lucide-react-native/icons/languages';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { AccountSection } from './AccountSection';
+import { ContractCard } from './ContractCard';
+import { CardList } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { TabHeader } from '../../components/TabHeader';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useBiometrics } from '../../hooks/useBiometrics';
+import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { SessionNotice } from '../auth/SessionNotice';
+import { MailboxSettingsSection } from '../mailbox/MailboxSettingsSection';
+import { NotificationSettingsRow } from '../mailbox/NotificationSettingsRow';
+import { SyncSettingsRow } from '../sync/SyncSettingsRow';
+
+export function ProfileScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { version } = useServices().adapters.config;
+  const { account, isSignedIn } = useSession();
+  const biometrics = useBiometrics();
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.Profile')} />
+      {isSignedIn ? (
+        <>
+          <Touchable onPress={() => navigation.navigate('Contract')}>
+            <ContractCard account={account} hasChevron />
+          </Touchable>
+          <MailboxSettingsSection />
+        </>
+      ) : (
+        <SessionNotice />
+      )}
+      <Section variant="overline" title={t('profile.thisPhone')}>
+        <CardList>
+          {isSignedIn && <SyncSettingsRow />}
+          <NotificationSettingsRow />
+          <ListRow
+            icon={biometrics.icon}
+            tone="info"
+            title={t('profile.security.title')}
+            onPress={() => navigation.navigate('Security')}
+          />
+          <ListRow
+            icon={Languages}
+            tone="info"
+            title={t('profile.appearance.title')}
+            onPress={() => navigation.navigate('Appearance')}
+          />
+          <ListRow
+            icon={ShieldCheck}
+            tone="info"
+            title={t('profile.privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </CardList>
+      </Section>
+      <Section variant="overline" title={t('profile.help')}>
+        <CardList>
+          <ListRow
+            icon={CircleQuestionMark}
+            tone="warning"
+            title={t('help.faq.link')}
+            onPress={() => navigation.navigate('Faq')}
+          />
+          <ListRow
+            icon={Headset}
+            tone="warning"
+            title={t('help.support.link')}
+            onPress={() => navigation.navigate('Support')}
+          />
+        </CardList>
+      </Section>
+      <AccountSection />
+      <Text variant="small" textAlign="center">
+        {t('profile.version', { version })}
+      </Text>
+    </Screen>
+  );
 }

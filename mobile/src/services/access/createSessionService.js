@@ -2,38 +2,114 @@ import { createStore } from 'zustand/vanilla';
 
 import { zAccount, zSessionTokens } from '../../api/generated/schemas';
 import { SECRET_NAMES } from '../../constants/secretNames';
+import { AppError } from '../../utils/AppError';
 
 const ACCOUNT_ROW = { collection: 'session', id: 'account' };
+const SIGN_OUT_ROW = { collection: 'session', id: 'signOut' };
+const REVOCATION_REQUEST = { method: 'delete', url: '/session', timeout: 5000 };
 
-export function createSessionService({ api, storage }) {
+/**
+ * @typedef {import('zod').infer<typeof zAccount>} Account
+ * @typedef {{ account: Account, tokens: import('zod').infer<typeof zSessionTokens> }} PendingSignIn
+ *   A server session of which nothing is stored on the phone yet.
+ */
+
+/** The server session, and the account that owns the local data. */
+export function createSessionService({ api, storage, deviceIntegrity }) {
   const store = createStore(() => ({
-    /** @type {'signedOut' | 'signedIn' | 'refused'} */
+    /** @type {'signedOut' | 'signedIn' | 'refused' | 'blocked'} 'blocked' on a rooted phone. */
     status: 'signedOut',
-    /** @type {import('zod').infer<typeof zAccount> | null} */
+    /** @type {Account | null} */
     account: null,
+    /** The sign-ins since launch. */
+    signInCount: 0,
   }));
 
-  async function load() {
-    const account = await storage.readRow(ACCOUNT_ROW.collection, ACCOUNT_ROW.id);
-    const refreshToken = await storage.secrets.getItem(SECRET_NAMES.refreshToken);
-    store.setState({ account, status: account && refreshToken ? 'signedIn' : 'signedOut' });
+  const readRow = ({ collection, id }) => storage.readRow(collection, id);
+
+  async function readStatus(account) {
+    if (await deviceIntegrity.isRooted()) return 'blocked';
+    if (!account || (await readRow(SIGN_OUT_ROW))) return 'signedOut';
+    return (await storage.secrets.getItem(SECRET_NAMES.refreshToken)) ? 'signedIn' : 'refused';
   }
 
-  const start = () => [api.subscribeToSessionRefusal(() => store.setState({ status: 'refused' }))];
+  async function restoreState() {
+    const account = await readRow(ACCOUNT_ROW);
+    const status = await readStatus(account);
+    if (status === 'blocked') await api.clearTokens();
+    store.setState({ account, status });
+  }
 
-  async function signIn(credentials) {
-    const loginResponse = await api.requestPublic({
-      method: 'post',
-      url: '/login',
-      data: credentials,
-    });
-    const tokens = zSessionTokens.parse(loginResponse.data);
-    const accountResponse = await api.requestWithToken({ url: '/account' }, tokens.accessToken);
-    const account = zAccount.parse(accountResponse.data);
-    await storage.commit({ puts: [{ ...ACCOUNT_ROW, value: account }] });
+  const start = () => [
+    api.subscribeToSessionRefusal(() => {
+      if (store.getState().status === 'signedIn') store.setState({ status: 'refused' });
+    }),
+  ];
+
+  async function postCredentials(url, data) {
+    if (store.getState().status === 'blocked') {
+      throw new AppError('device_rooted', `POST ${url} is blocked on a rooted device`);
+    }
+    const response = await api.requestPublic({ method: 'post', url, data });
+    return response.data;
+  }
+
+  /** @returns {Promise<PendingSignIn>} */
+  async function requestSession(url, credentials) {
+    const tokens = zSessionTokens.parse(await postCredentials(url, credentials));
+    const response = await api.requestWithToken({ url: '/account' }, tokens.accessToken);
+    return { account: zAccount.parse(response.data), tokens };
+  }
+
+  /** @param {PendingSignIn} pendingSignIn */
+  async function saveSession({ account, tokens }) {
+    await storage.commit({ puts: [{ ...ACCOUNT_ROW, value: account }], deletes: [SIGN_OUT_ROW] });
     await api.setTokens(tokens);
-    store.setState({ account, status: 'signedIn' });
+    store.setState(({ signInCount }) => ({
+      account,
+      status: 'signedIn',
+      signInCount: signInCount + 1,
+    }));
   }
 
-  return { store, load, start, signIn };
+  async function saveAccount(account) {
+    await storage.commit({ puts: [{ ...ACCOUNT_ROW, value: account }] });
+    store.setState({ account });
+  }
+
+  async function clearSession() {
+    await api.clearTokens();
+    store.setState({ status: 'signedOut' });
+    await storage.commit({ puts: [{ ...SIGN_OUT_ROW, value: true }] });
+  }
+
+  // A revocation may fail offline. The phone discards the tokens, so the session expires unused.
+  async function revokeSession() {
+    if (store.getState().status !== 'signedIn') return;
+    await Promise.allSettled([api.request(REVOCATION_REQUEST)]);
+  }
+
+  async function revokePendingSession({ tokens }) {
+    await Promise.allSettled([api.requestWithToken(REVOCATION_REQUEST, tokens.accessToken)]);
+  }
+
+  /** Whether a sign-in can prove ownership of the local data. */
+  function canOwnerSignIn() {
+    const { account, status } = store.getState();
+    return account !== null && status !== 'blocked';
+  }
+
+  return {
+    store,
+    start,
+    restoreState,
+    postCredentials,
+    requestSession,
+    saveSession,
+    saveAccount,
+    clearSession,
+    revokeSession,
+    revokePendingSession,
+    canOwnerSignIn,
+  };
 }

@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmation } from './useConfirmation';
+import { useServices } from './useServices';
+
+/**
+ * A mutation that signs in through `requestSession(credentials)`. If the phone holds another
+ * account's data, the user first confirms its deletion.
+ */
+export function useSignIn(requestSession) {
+  const { t } = useTranslation();
+  const { auth, lifecycle } = useServices();
+  const requestConfirmation = useConfirmation();
+
+  async function signIn(credentials) {
+    const pendingSignIn = await requestSession(credentials);
+    if (!auth.hasForeignData(pendingSignIn.account)) return auth.completeSignIn(pendingSignIn);
+
+    const isConfirmed = await requestConfirmation({
+      title: t('auth.otherAccount.title'),
+      message: t('auth.otherAccount.message'),
+      confirmLabel: t('auth.otherAccount.confirm'),
+    });
+    return isConfirmed
+      ? lifecycle.eraseLocalData({ pendingSignIn })
+      : auth.cancelSignIn(pendingSignIn);
+  }
+
+  return useMutation({ mutationFn: signIn });
+}

@@ -1,0 +1,43 @@
+import { useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+
+import { TranslatedHeadline } from './TranslatedHeadline';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+/**
+ * The screen around a `form` that sends credentials through `mutation`. `errorActions` maps an
+ * error code to the actions that its notice offers.
+ */
+export function AccessFormScreen({
+  form,
+  mutation,
+  textKey,
+  submitLabel,
+  errorActions = {},
+  children,
+}) {
+  const scrollRef = useRef(null);
+  const { error, isPending } = mutation;
+
+  useEffect(() => {
+    if (!error) return;
+    Keyboard.dismiss();
+    scrollRef.current.scrollTo({ y: 0 });
+  }, [error]);
+
+  return (
+    <form.AppForm>
+      <Screen
+        scrollRef={scrollRef}
+        header={<ScreenHeader />}
+        footer={<form.SubmitButton label={submitLabel} isBusy={isPending} />}
+      >
+        <TranslatedHeadline textKey={textKey} />
+        <ErrorNotice error={error} actions={errorActions[error?.code]} />
+        {children}
+      </Screen>
+    </form.AppForm>
+  );
+}

@@ -1,0 +1,80 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccessFormScreen } from './AccessFormScreen';
+import { IdentifierField } from './IdentifierField';
+import { NewPasswordField } from './NewPasswordField';
+import { useFormGuard } from './useFormGuard';
+import { useRecoveryActions } from './useRecoveryActions';
+import { Button } from '../../components/Button';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { Column } from '../../components/layout';
+import { useServices } from '../../hooks/useServices';
+import { useSignIn } from '../../hooks/useSignIn';
+import { activationSchema } from '../../utils/accessSchemas';
+
+export function ActivateScreen() {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const { supportAction, newLetterAction, signInAction } = useRecoveryActions();
+  const codeRef = useRef(null);
+  const passwordRef = useRef(null);
+  const activation = useSignIn(auth.requestActivation);
+  const form = useSchemaForm({
+    schema: activationSchema,
+    defaultValues: { userId: '', activationCode: '', password: '' },
+    onSubmit: (accessData) => !activation.isPending && activation.mutate(accessData),
+  });
+  useFormGuard(form);
+
+  return (
+    <AccessFormScreen
+      form={form}
+      mutation={activation}
+      textKey="auth.activate"
+      submitLabel={t('auth.activate.submit')}
+      errorActions={{
+        invalid_activation_code: [signInAction],
+        activation_code_expired: [newLetterAction],
+        account_locked: [supportAction],
+      }}
+    >
+      <form.AppField name="userId">
+        {() => (
+          <IdentifierField
+            label={t('auth.userId')}
+            autoComplete="username"
+            nextFieldRef={codeRef}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="activationCode">
+        {() => (
+          <IdentifierField
+            ref={codeRef}
+            label={t('auth.activate.code')}
+            hint={t('auth.activate.codeHint')}
+            nextFieldRef={passwordRef}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="password">
+        {() => (
+          <NewPasswordField
+            ref={passwordRef}
+            label={t('auth.newPassword')}
+            onSubmitEditing={() => form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+      <Column>
+        <Button
+          variant="link"
+          label={t('auth.activate.lostLetter')}
+          onPress={newLetterAction.onPress}
+        />
+        <Button variant="link" label={t('auth.activate.signIn')} onPress={signInAction.onPress} />
+      </Column>
+    </AccessFormScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+
+import { DeleteLocalDataButton } from './DeleteLocalDataButton';
+import { IllustratedScreen } from './IllustratedScreen';
+import { TranslatedHeadline } from './TranslatedHeadline';
+import { useRecoveryActions } from './useRecoveryActions';
+import { Button } from '../../components/Button';
+import { ScreenHeader } from '../../components/ScreenHeader';
+
+/** For a rooted phone, and for data that no account owns. */
+export function ForgottenPinScreen() {
+  const { supportAction } = useRecoveryActions();
+  return (
+    <IllustratedScreen
+      icon={KeyRound}
+      tone="warning"
+      header={<ScreenHeader />}
+      footer={
+        <>
+          <DeleteLocalDataButton />
+          <Button variant="link" {...supportAction} />
+        </>
+      }
+    >
+      <TranslatedHeadline isCentered textKey="auth.forgottenPin" />
+    </IllustratedScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CodeInput } from '../../components/CodeInput';
+import { Column } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { PIN_LENGTH } from '../../constants/accessLimits';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+
+/** Awaits `onComplete(pin)` after the last digit, then empties the cells and shows any error. */
+export function PinEntry({ onComplete }) {
+  const { t } = useTranslation();
+  const inputRef = useRef(null);
+  const attempt = useMutation({
+    mutationFn: async (pin) => onComplete(pin),
+    onError: () => void notificationAsync(NotificationFeedbackType.Error),
+    onSettled: () => inputRef.current?.clear(),
+  });
+  const errorMessage = attempt.error && getErrorMessage(attempt.error, t);
+  useAnnouncement(errorMessage);
+
+  function handleChangeText(pin) {
+    if (pin.length === PIN_LENGTH && !attempt.isPending) attempt.mutate(pin);
+    else if (pin.length > 0 && attempt.isError) attempt.reset();
+  }
+
+  return (
+    <Column gap={10}>
+      <CodeInput
+        ref={inputRef}
+        label={t('auth.pin.label')}
+        length={PIN_LENGTH}
+        isInvalid={attempt.isError}
+        keyboardType="number-pad"
+        secureTextEntry
+        autoFocus
+        onChangeText={handleChangeText}
+      />
+      <Column minHeight={20}>
+        {errorMessage ? (
+          <Text role="alert" variant="caption" color="$danger" textAlign="center">
+            {errorMessage}
+          </Text>
+        ) : null}
+      </Column>
+    </Column>
+  );
+}

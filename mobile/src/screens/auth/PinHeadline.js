@@ -1,0 +1,15 @@
+import { TranslatedHeadline } from './TranslatedHeadline';
+import { Column } from '../../components/layout';
+import { Logo } from '../../components/Logo';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+
+/** A compact layout omits the logo, so that the cells fit above the keypad. */
+export function PinHeadline({ textKey }) {
+  const isCompact = useIsCompactLayout();
+  return (
+    <Column gap="$md" marginTop={isCompact ? 0 : '$xl'} marginBottom="$md">
+      {!isCompact && <Logo size={54} alignSelf="center" />}
+      <TranslatedHeadline isCentered textKey={textKey} />
+    </Column>
+  );
+}

@@ -1,0 +1,8 @@
+import { useSelector } from '@tanstack/react-form';
+
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+
+/** Asks before the input of `form` is lost, and returns the guard's `allowLeaving`. */
+export function useFormGuard(form) {
+  return useUnsavedChangesGuard(useSelector(form.store, (state) => !state.isDefaultValue));
+}

@@ -1,0 +1,121 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import FolderHeart from 'lucide-react-native/icons/folder-heart';
+import Headset from 'lucide-react-native/icons/headset';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import Mailbox from 'lucide-react-native/icons/mailbox';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Search from 'lucide-react-native/icons/search';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Video from 'lucide-react-native/icons/video';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FaqEntry } from './FaqEntry';
+import { CardList } from '../../components/Card';
+import { EmptyView } from '../../components/EmptyView';
+import { Headline } from '../../components/Headline';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { Section } from '../../components/Section';
+import { listFaqTopics, searchFaqTopics } from '../../utils/faq';
+import { useRecoveryActions } from '../auth/useRecoveryActions';
+
+const TOPIC_TILES = {
+  start: { icon: Mailbox, tone: 'brand' },
+  access: { icon: KeyRound, tone: 'info' },
+  submissions: { icon: ReceiptText, tone: 'brand' },
+  mailbox: { icon: Mail, tone: 'accent' },
+  record: { icon: FolderHeart, tone: 'brand' },
+  reminders: { icon: AlarmClock, tone: 'warning' },
+  sync: { icon: RefreshCw, tone: 'info' },
+  visits: { icon: Video, tone: 'info' },
+  privacy: { icon: ShieldCheck, tone: 'neutral' },
+};
+
+function EntryList({ entries }) {
+  return (
+    <CardList>
+      {entries.map(({ id, question, answer }) => (
+        <FaqEntry key={id} question={question} answer={answer} />
+      ))}
+    </CardList>
+  );
+}
+
+function SupportNotice() {
+  const { t } = useTranslation();
+  const { supportAction } = useRecoveryActions();
+  return (
+    <Notice
+      icon={Headset}
+      title={t('help.faq.moreHelp')}
+      message={t('help.faq.moreHelpHint')}
+      actions={[supportAction]}
+    />
+  );
+}
+
+function SearchResults({ topics }) {
+  const { t } = useTranslation();
+  if (topics.length === 0) {
+    return (
+      <EmptyView
+        icon={Search}
+        title={t('help.faq.noResults')}
+        message={t('help.faq.noResultsHint')}
+      />
+    );
+  }
+  return topics.map(({ id, title, entries }) => (
+    <Section key={id} variant="overline" title={title}>
+      <EntryList entries={entries} />
+    </Section>
+  ));
+}
+
+export function FaqScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim());
+  const topics = listFaqTopics(t);
+
+  return (
+    <Screen header={<ScreenHeader />}>
+      <Headline title={t('help.faq.title')} accent={t('help.faq.titleAccent')} />
+      <SearchField label={t('help.faq.search')} value={searchText} onChangeText={setSearchText} />
+      {query ? (
+        <SearchResults topics={searchFaqTopics(topics, query)} />
+      ) : (
+        <CardList>
+          {topics.map(({ id, title, summary }) => (
+            <ListRow
+              key={id}
+              {...TOPIC_TILES[id]}
+              title={title}
+              subtitle={summary}
+              onPress={() => navigation.navigate('FaqTopic', { topicId: id })}
+            />
+          ))}
+        </CardList>
+      )}
+      <SupportNotice />
+    </Screen>
+  );
+}
+
+export function FaqTopicScreen({ route }) {
+  const { t } = useTranslation();
+  const topic = listFaqTopics(t).find(({ id }) => id === route.params.topicId);
+  return (
+    <Screen header={<ScreenHeader />}>
+      <Headline overline={t('help.faq.link')} title={topic.title} />
+      <EntryList entries={topic.entries} />
+      <SupportNotice />
+    </Screen>
+  );
+}

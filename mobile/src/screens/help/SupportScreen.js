@@ -1,0 +1,71 @@
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import Copy from 'lucide-react-native/icons/copy';
+import Mail from 'lucide-react-native/icons/mail';
+import Mailbox from 'lucide-react-native/icons/mailbox';
+import Phone from 'lucide-react-native/icons/phone';
+import Siren from 'lucide-react-native/icons/siren';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardList } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../hooks/useServices';
+import { TranslatedHeadline } from '../auth/TranslatedHeadline';
+
+export function SupportScreen() {
+  const { t } = useTranslation();
+  const { supportPhone, supportEmail, postalAddress, version } = useServices().adapters.config;
+  const [copyMessage, setCopyMessage] = useState(null);
+  useAnnouncement(copyMessage);
+  const subject = encodeURIComponent(t('help.support.emailSubject', { version }));
+
+  // openURL rejects on a phone that has no app for the URL's scheme.
+  async function openContact(url, contact) {
+    try {
+      await openURL(url);
+    } catch {
+      await setStringAsync(contact);
+      setCopyMessage(t('help.support.copied', { contact }));
+    }
+  }
+
+  return (
+    <Screen header={<ScreenHeader />}>
+      <TranslatedHeadline textKey="help.support" />
+      <CardList>
+        <ListRow
+          icon={Phone}
+          title={t('help.support.call')}
+          subtitle={supportPhone}
+          onPress={() => openContact(`tel:${supportPhone.replace(/[^+\d]/g, '')}`, supportPhone)}
+        />
+        <ListRow
+          icon={Mail}
+          title={t('help.support.email')}
+          subtitle={supportEmail}
+          onPress={() => openContact(`mailto:${supportEmail}?subject=${subject}`, supportEmail)}
+        />
+        <ListRow
+          icon={Mailbox}
+          tone="neutral"
+          title={t('help.support.post')}
+          subtitle={postalAddress.join('\n')}
+        />
+      </CardList>
+      {copyMessage ? <Notice tone="info" icon={Copy} message={copyMessage} /> : null}
+      <Text variant="caption">{t('help.support.safetyHint')}</Text>
+      <Notice
+        tone="accent"
+        icon={Siren}
+        title={t('help.support.emergency')}
+        message={t('help.support.emergencyHint')}
+      />
+    </Screen>
+  );
+}

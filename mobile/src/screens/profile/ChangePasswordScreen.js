@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { showToast } from '../../components/ToastHost';
+import { useServices } from '../../hooks/useServices';
+import { passwordChangeSchema } from '../../utils/accessSchemas';
+import { AccessFormScreen } from '../auth/AccessFormScreen';
+import { NewPasswordField } from '../auth/NewPasswordField';
+import { PasswordField } from '../auth/PasswordField';
+import { useFormGuard } from '../auth/useFormGuard';
+
+export function ChangePasswordScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const newPasswordRef = useRef(null);
+  const passwordChange = useMutation({ mutationFn: auth.changePassword });
+  const form = useSchemaForm({
+    schema: passwordChangeSchema,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    onSubmit: (passwords) =>
+      !passwordChange.isPending && passwordChange.mutate(passwords, { onSuccess: handleSuccess }),
+  });
+  const allowLeaving = useFormGuard(form);
+
+  function handleSuccess() {
+    showToast({
+      title: t('profile.changePassword.success'),
+      message: t('profile.changePassword.successHint'),
+    });
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function startRecovery() {
+    allowLeaving();
+    navigation.replace('Register', { isRecovery: true });
+  }
+
+  return (
+    <AccessFormScreen
+      form={form}
+      mutation={passwordChange}
+      textKey="profile.changePassword"
+      submitLabel={t('profile.changePassword.label')}
+    >
+      <form.AppField name="currentPassword">
+        {() => (
+          <PasswordField
+            label={t('profile.changePassword.current')}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => newPasswordRef.current.focus()}
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="newPassword">
+        {() => (
+          <NewPasswordField
+            ref={newPasswordRef}
+            label={t('auth.newPassword')}
+            onSubmitEditing={() => form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+      <Button
+        variant="link"
+        label={t('profile.changePassword.forgotten')}
+        onPress={startRecovery}
+      />
+    </AccessFormScreen>
+  );
+}

@@ -1,0 +1,18 @@
+import { AppearanceScreen } from './AppearanceScreen';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { ChangePinScreen } from './ChangePinScreen';
+import { ContractScreen } from './ContractScreen';
+import { PrivacyScreen } from './PrivacyScreen';
+import { SecurityScreen } from './SecurityScreen';
+
+export const SETTINGS_ROUTES = [
+  { name: 'Security', component: SecurityScreen },
+  { name: 'ChangePin', component: ChangePinScreen },
+  { name: 'Appearance', component: AppearanceScreen },
+  { name: 'Privacy', component: PrivacyScreen },
+];
+
+export const ACCOUNT_ROUTES = [
+  { name: 'Contract', component: ContractScreen },
+  { name: 'ChangePassword', component: ChangePasswordScreen },
+];

@@ -1,0 +1,42 @@
+import { Mutex } from 'async-mutex';
+
+import { ApiError } from '../../api/ApiError';
+import { zAccount } from '../../api/generated/schemas';
+
+/** Keeps the stored account current, and the language of its e-mails equal to the app's. */
+function createAccountRefresh({ api, crashReporter, localization, serverAccess, session }) {
+  const { i18n } = localization;
+  const refreshMutex = new Mutex();
+
+  async function fetchAccount() {
+    const account = await api.requestJson(zAccount, { url: '/account' });
+    const { language } = i18n;
+    if (account.language === language) return account;
+    return api.requestJson(zAccount, { method: 'patch', url: '/account', data: { language } });
+  }
+
+  // A failed refresh is repeated when the server next becomes available.
+  const refreshAccount = () =>
+    refreshMutex.runExclusive(async () => {
+      if (!serverAccess.store.getState().isAvailable) return;
+      try {
+        await session.saveAccount(await fetchAccount());
+      } catch (error) {
+        if (!(error instanceof ApiError)) crashReporter.recordError('account_refresh', error);
+      }
+    });
+
+  function start() {
+    i18n.on('languageChanged', refreshAccount);
+    return [
+      serverAccess.store.subscribe(refreshAccount),
+      () => i18n.off('languageChanged', refreshAccount),
+    ];
+  }
+
+  return { start, refreshAccount };
+}
+
+export function createAccountServices(dependencies) {
+  return { accountRefresh: createAccountRefresh(dependencies) };
+}

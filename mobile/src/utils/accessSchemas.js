@@ -1,0 +1,67 @@
+import * as z from 'zod';
+
+import {
+  zActivateRequest,
+  zChangePasswordRequest,
+  zLoginRequest,
+  zRegisterRequest,
+} from '../api/generated/schemas';
+
+const USER_ID_LENGTH = 8;
+const ACTIVATION_CODE_LENGTH = 12;
+
+const serverPasswordSchema = zActivateRequest.shape.password;
+
+const isAcceptedBy = (schema) => (value) => schema.safeParse(value).success;
+const trimInput = (schema) => z.string().trim().pipe(schema);
+
+// Catching an incomplete code here saves one of the server's throttled attempts.
+function requireCharacterCount(schema, expectedCount, messageKey) {
+  const countCharacters = (text) => text.normalize('NFKD').replace(/[^a-z0-9]/gi, '').length;
+  return trimInput(schema).refine((text) => countCharacters(text) === expectedCount, messageKey);
+}
+
+const userIdSchema = requireCharacterCount(
+  zLoginRequest.shape.userId,
+  USER_ID_LENGTH,
+  'auth.validation.userId',
+);
+
+const newPasswordSchema = z
+  .string()
+  .max(serverPasswordSchema.maxLength)
+  .refine(isAcceptedBy(serverPasswordSchema), 'auth.validation.password');
+
+export const registrationSchema = zRegisterRequest.extend({
+  policyNumber: trimInput(zRegisterRequest.shape.policyNumber),
+  surname: trimInput(zRegisterRequest.shape.surname),
+  postcode: z
+    .string()
+    .trim()
+    .refine(isAcceptedBy(zRegisterRequest.shape.postcode), 'auth.validation.postcode'),
+});
+
+export const activationSchema = zActivateRequest.extend({
+  userId: userIdSchema,
+  activationCode: requireCharacterCount(
+    zActivateRequest.shape.activationCode,
+    ACTIVATION_CODE_LENGTH,
+    'auth.validation.activationCode',
+  ),
+  password: newPasswordSchema,
+});
+
+export const signInSchema = zLoginRequest.extend({ userId: userIdSchema });
+
+export const passwordChangeSchema = zChangePasswordRequest.extend({
+  newPassword: newPasswordSchema,
+});
+
+/** The server's password rule as the items of a checklist. */
+export function checkPasswordRules(password) {
+  return [
+    { name: 'length', isMet: [...password].length >= serverPasswordSchema.minLength },
+    { name: 'letter', isMet: /[A-Za-zÀ-ÖØ-öø-\u1FFF\u3041-\uD7A3]/.test(password) },
+    { name: 'digit', isMet: /[0-9]/.test(password) },
+  ];
+}

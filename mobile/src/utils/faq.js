@@ -1,0 +1,31 @@
+import { normalizeSearchText } from './normalizeSearchText';
+
+const listWithIds = (valuesById) =>
+  Object.entries(valuesById).map(([id, value]) => ({ id, ...value }));
+
+/** Returns the translated topics, each `{ id, title, summary, entries: [{ id, question, answer }] }`. */
+export function listFaqTopics(t) {
+  return listWithIds(t('help.faq.topics', { returnObjects: true })).map((topic) => ({
+    ...topic,
+    entries: listWithIds(topic.entries),
+  }));
+}
+
+/** Keeps the entries that contain every word of `query`, and the topics that still have one. */
+export function searchFaqTopics(topics, query) {
+  const words = normalizeSearchText(query).split(/[\s?!.,]+/);
+
+  function matchesQuery(...texts) {
+    const text = normalizeSearchText(texts.join(' '));
+    return words.every((word) => text.includes(word));
+  }
+
+  return topics
+    .map((topic) => ({
+      ...topic,
+      entries: topic.entries.filter(({ question, answer }) =>
+        matchesQuery(topic.title, question, answer),
+      ),
+    }))
+    .filter((topic) => topic.entries.length > 0);
+}
