@@ -3,10 +3,10 @@ import { useServices } from './useServices';
 
 /** Returns `{ permission, request }` as `usePermission` does. */
 export function useNotificationPermission() {
-  const { notifications } = useServices().adapters;
+  const { adapters, notificationScheduler } = useServices();
   return usePermission({
     name: 'notification',
-    getPermission: notifications.getPermission,
-    requestPermission: notifications.requestPermission,
+    getPermission: adapters.notifications.getPermission,
+    requestPermission: notificationScheduler.requestPermission,
   });
 }

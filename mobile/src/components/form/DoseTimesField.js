@@ -20,13 +20,11 @@ function TimeInput({ time, onEdit, onRemove }) {
   return (
     <InputFrame gap={0} paddingHorizontal={0}>
       <Touchable label={t('reminders.times.change', { time })} onPress={onEdit}>
-        <Text variant="figure" padding="$card" paddingRight={onRemove ? 0 : '$card'}>
+        <Text variant="figure" padding="$card" paddingRight={0}>
           {time}
         </Text>
       </Touchable>
-      {onRemove && (
-        <IconButton icon={X} label={t('reminders.times.remove', { time })} onPress={onRemove} />
-      )}
+      <IconButton icon={X} label={t('reminders.times.remove', { time })} onPress={onRemove} />
     </InputFrame>
   );
 }
@@ -52,9 +50,7 @@ export function DoseTimesField({ label }) {
             key={doseTime.id}
             time={doseTime.time}
             onEdit={() => setEditedTime(doseTime)}
-            onRemove={
-              times.length > 1 ? () => changeTimes(removeDoseTime(times, doseTime.id)) : null
-            }
+            onRemove={() => changeTimes(removeDoseTime(times, doseTime.id))}
           />
         ))}
         {times.length < MAX_DOSE_TIME_COUNT && (

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { toLocalDate } from '../dates';
+
 export const MAX_DOSE_TIME_COUNT = 12;
 const MAX_TEXT_LENGTH = 100;
 
@@ -10,7 +12,6 @@ const textSchema = z.string().trim().max(MAX_TEXT_LENGTH);
 /** The `id` of a time survives edits, because the dose log refers to it. */
 export const doseTimesSchema = z
   .array(z.object({ id: z.int(), time: clockTimeSchema }))
-  .min(1, 'reminders.validation.timeRequired')
   .max(MAX_DOSE_TIME_COUNT)
   .refine(
     (times) => new Set(times.map(({ time }) => time)).size === times.length,
@@ -19,9 +20,10 @@ export const doseTimesSchema = z
 
 export const medicationReminderFormSchema = z
   .object({
-    medicineId: z.string(),
+    personId: z.string(),
+    refId: z.string('reminders.validation.medicineRequired'),
     dose: textSchema,
-    times: doseTimesSchema,
+    times: doseTimesSchema.min(1, 'reminders.validation.timeRequired'),
     /** 0 is Sunday, as in `Date.getDay`. */
     weekdays: z.array(z.int().min(0).max(6)).min(1, 'reminders.validation.weekdayRequired'),
     startDate: calendarDateSchema,
@@ -33,8 +35,9 @@ export const medicationReminderFormSchema = z
     message: 'reminders.validation.endBeforeStart',
   });
 
-export const vaccinationReminderFormSchema = z.object({
+const appointmentSchema = z.object({
   personId: z.string(),
+  refId: z.string().nullable(),
   vaccine: textSchema.min(1),
   date: calendarDateSchema,
   time: clockTimeSchema,
@@ -42,29 +45,37 @@ export const vaccinationReminderFormSchema = z.object({
   isActive: z.boolean(),
 });
 
-/** `activeSince` is the day of the last activation. Earlier days have no unanswered doses. */
+export const vaccinationReminderFormSchema = appointmentSchema.refine(
+  ({ date, time, isActive }) => !isActive || toLocalDate(date, time) > new Date(),
+  { path: ['time'], message: 'reminders.validation.appointmentInPast' },
+);
+
+/**
+ * `refId` is the id of the medicine, plan or vaccination. Days before `activeSince` have no
+ * unanswered doses.
+ */
 export const reminderSchema = z.discriminatedUnion('type', [
   medicationReminderFormSchema.safeExtend({
     type: z.literal('medication'),
-    personId: z.string(),
     activeSince: calendarDateSchema,
   }),
   z.object({
     type: z.literal('planItem'),
     personId: z.string(),
-    planId: z.string(),
+    refId: z.string(),
     planItemId: z.string(),
     isActive: z.boolean(),
     activeSince: calendarDateSchema,
   }),
-  vaccinationReminderFormSchema.extend({
+  appointmentSchema.extend({
     type: z.literal('vaccination'),
-    vaccinationId: z.string().nullable(),
   }),
 ]);
 
-/** One mark of one dose. `time` and `dose` are copies, so that later edits leave the log intact. */
+/** One mark of one dose. It copies the dose's details, so it survives any change of the reminder. */
 export const doseLogSchema = z.object({
+  personId: z.string(),
+  medicineId: z.string(),
   reminderId: z.string(),
   date: calendarDateSchema,
   timeId: z.int(),

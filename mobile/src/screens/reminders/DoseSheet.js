@@ -1,0 +1,124 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
+import Minus from 'lucide-react-native/icons/minus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Row } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRecordStore } from '../../hooks/useRecord';
+import { useReminderLabels } from '../../hooks/useReminders';
+import { joinLabels } from '../../utils/joinLabels';
+import { isEarlyDose, listSnoozeDates } from '../../utils/reminders/agenda';
+import { findLastTakenMark, isAnswered } from '../../utils/reminders/doses';
+
+const MARK_NOTICES = {
+  taken: { tone: 'brand', icon: Check },
+  skipped: { tone: 'neutral', icon: Minus },
+  snoozed: { tone: 'warning', icon: Clock },
+};
+
+function MarkNotice({ mark }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const time = formatDateTime(mark.snoozedUntil ?? mark.markedAt);
+  return (
+    <Notice
+      {...MARK_NOTICES[mark.status]}
+      message={t(`reminders.dose.marked.${mark.status}`, { time })}
+    />
+  );
+}
+
+function LastDoseNotice({ dose, now }) {
+  const { t } = useTranslation();
+  const labels = useReminderLabels();
+  const lastMark = useRecordStore((state) => findLastTakenMark(state.entries, dose.medicineId));
+  const message =
+    lastMark &&
+    t('reminders.dose.lastTaken', {
+      day: labels.formatDay(lastMark.date),
+      time: labels.getTakenTime(lastMark) ?? lastMark.time,
+    });
+  if (isEarlyDose(dose, now)) {
+    const title = t('reminders.dose.notDue', { time: dose.time });
+    return <Notice tone="warning" icon={Clock} title={title} message={message} />;
+  }
+  return message ? <Notice tone="neutral" icon={History} message={message} /> : null;
+}
+
+function SnoozeChoices({ dose, now, onChoose }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  return (
+    <Section title={t('reminders.dose.snooze')} variant="overline">
+      <Row flexWrap="wrap" columnGap="$sm">
+        {listSnoozeDates(dose, now).map((date, index) => (
+          <Chip
+            key={index}
+            text={formatTime(date)}
+            label={`${t('reminders.dose.snooze')} ${formatTime(date)}`}
+            onPress={() => onChoose(date)}
+          />
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+export function DoseSheet({ dose, now, actions, onClose }) {
+  const { t } = useTranslation();
+  const labels = useReminderLabels();
+  const { status, mark } = dose;
+  const isOpenDose = !isAnswered(dose);
+  const hasCurrentMark = status === mark?.status;
+  const closeAndRun = (action) => (argument) => {
+    onClose();
+    action(argument);
+  };
+
+  return (
+    <BottomSheet isOpen title={labels.getMedicineName(dose.medicineId)} onClose={onClose}>
+      <Text color="$textMuted" marginTop={-4}>
+        {joinLabels(
+          labels.getPersonName(dose.personId),
+          dose.dose,
+          `${labels.formatDay(dose.date)} ${dose.time}`,
+        )}
+      </Text>
+      {hasCurrentMark ? <MarkNotice mark={mark} /> : <LastDoseNotice dose={dose} now={now} />}
+      {status !== 'taken' && (
+        <Button
+          icon={Check}
+          label={t('reminders.dose.take')}
+          onPress={closeAndRun(actions.takeDose)}
+        />
+      )}
+      {isOpenDose && (
+        <Button
+          variant="outline"
+          label={t('reminders.dose.skip')}
+          onPress={closeAndRun(actions.skipDose)}
+        />
+      )}
+      {hasCurrentMark && (
+        <Button
+          variant="outline"
+          icon={Undo2}
+          label={t('reminders.dose.undo')}
+          onPress={closeAndRun(actions.undoMark)}
+        />
+      )}
+      {isOpenDose && status !== 'unrecorded' && (
+        <SnoozeChoices dose={dose} now={now} onChoose={closeAndRun(actions.snoozeDose)} />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+
+import { MedicineField } from './MedicineField';
+import { OverlapNotice } from './OverlapNotice';
+import { PersonField } from './PersonField';
+import { ReminderEditorFrame } from './ReminderEditorFrame';
+import { ReminderEditorGate } from './ReminderEditorGate';
+import { useReminderEditor } from './useReminderEditor';
+import { WeekdaysField } from './WeekdaysField';
+import { DoseTimesField } from '../../components/form/DoseTimesField';
+import { usePeople } from '../../hooks/useRecord';
+import { useReminderLabels, useToday } from '../../hooks/useReminders';
+import { joinLabels } from '../../utils/joinLabels';
+import { WEEKDAYS } from '../../utils/reminders/calendar';
+import { createDoseTime } from '../../utils/reminders/doseTimes';
+import { medicationReminderFormSchema } from '../../utils/reminders/schemas';
+
+function MedicationReminderEditor({ reminderId, personId, medicineId }) {
+  const { t } = useTranslation();
+  const labels = useReminderLabels();
+  const today = useToday();
+  const [firstPerson] = usePeople();
+  const editor = useReminderEditor({
+    reminderId,
+    type: 'medication',
+    schema: medicationReminderFormSchema,
+    newValues: {
+      personId: personId ?? firstPerson.id,
+      refId: medicineId ?? null,
+      dose: '',
+      times: [createDoseTime([])],
+      weekdays: WEEKDAYS,
+      startDate: today,
+      endDate: null,
+      isActive: true,
+    },
+  });
+  const { form, openedValues } = editor;
+  // The dose log refers to the reminder, so its medicine never changes.
+  const isMedicineFixed = openedValues.refId !== null;
+  const headlineProps = {
+    title: t('reminders.editor.medication.title'),
+    accent: t('reminders.editor.medication.accent'),
+    subtitle:
+      isMedicineFixed &&
+      joinLabels(
+        labels.getPersonName(openedValues.personId),
+        labels.getMedicineName(openedValues.refId),
+      ),
+  };
+  const clearMedicine = () => form.setFieldValue('refId', null);
+
+  return (
+    <ReminderEditorFrame editor={editor} headlineProps={headlineProps}>
+      {!isMedicineFixed && (
+        <>
+          <form.AppField name="personId" listeners={{ onChange: clearMedicine }}>
+            {() => <PersonField />}
+          </form.AppField>
+          <form.AppField name="refId">{() => <MedicineField />}</form.AppField>
+        </>
+      )}
+      <form.Subscribe selector={(state) => state.values}>
+        {(value) => <OverlapNotice reminder={{ id: reminderId, value }} />}
+      </form.Subscribe>
+      <form.AppField name="times">
+        {() => <DoseTimesField label={t('reminders.fields.times')} />}
+      </form.AppField>
+      <form.AppField name="weekdays">
+        {() => <WeekdaysField label={t('reminders.fields.weekdays')} />}
+      </form.AppField>
+      <form.AppField name="dose">
+        {(field) => (
+          <field.TextField
+            label={t('reminders.fields.dose')}
+            placeholder={t('reminders.editor.dosePlaceholder')}
+            autoCapitalize="none"
+            returnKeyType="done"
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="startDate">
+        {(field) => <field.DateField label={t('reminders.fields.startDate')} />}
+      </form.AppField>
+      <form.AppField name="endDate">
+        {(field) => <field.DateField label={t('reminders.fields.endDate')} isClearable />}
+      </form.AppField>
+    </ReminderEditorFrame>
+  );
+}
+
+/** Takes `reminderId` to edit, or optionally `personId` and `medicineId` to add. */
+export function MedicationReminderEditorScreen({ route }) {
+  return (
+    <ReminderEditorGate>
+      <MedicationReminderEditor {...route.params} />
+    </ReminderEditorGate>
+  );
+}

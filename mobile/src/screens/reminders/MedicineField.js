@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from '@tanstack/react-form';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { useFieldContext } from '../../components/form/formContext';
+import { PickerInput } from '../../components/form/PickerInput';
+import { SelectField } from '../../components/form/SelectField';
+import { Column, Row } from '../../components/layout';
+import { useEntries } from '../../hooks/useRecord';
+import { useReminderLabels } from '../../hooks/useReminders';
+
+/** Chooses a medicine of the form's person. One that the user adds from here is selected. */
+export function MedicineField() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const labels = useReminderLabels();
+  const field = useFieldContext();
+  const personId = useSelector(field.form.store, (state) => state.values.personId);
+  const medicines = useEntries('medicine', personId);
+  const idsBeforeAdding = useRef(null);
+
+  useEffect(() => {
+    const knownIds = idsBeforeAdding.current?.[personId];
+    const addedMedicine = knownIds && medicines.find(({ id }) => !knownIds.includes(id));
+    if (!addedMedicine) return;
+    idsBeforeAdding.current = null;
+    field.handleChange(addedMedicine.id);
+  }, [field, medicines, personId]);
+
+  function addMedicine() {
+    idsBeforeAdding.current = { [personId]: medicines.map(({ id }) => id) };
+    navigation.navigate('MedicineEditor', { personId });
+  }
+
+  const label = t('reminders.fields.medicine');
+  const addLabel = t('reminders.editor.newMedicine');
+  if (medicines.length === 0) {
+    return <PickerInput label={label} placeholder={addLabel} icon={Plus} onPress={addMedicine} />;
+  }
+  const options = medicines
+    .map(({ id, value }) => ({
+      value: id,
+      label: labels.getMedicineName(id),
+      subtitle: value.form,
+    }))
+    .sort((first, second) => first.label.localeCompare(second.label));
+  return (
+    <Column>
+      <SelectField label={label} options={options} />
+      <Row marginBottom={-8}>
+        <Button variant="link" icon={Plus} label={addLabel} onPress={addMedicine} />
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useRecordStatus } from '../../hooks/useRecord';
+
+/** Takes the place of doses whose part of the record is still loading or failed to load. */
+export function PendingAgenda() {
+  const { t } = useTranslation();
+  const { error, retryLoad } = useRecordStatus();
+  if (!error) return <ListSkeleton rowCount={2} />;
+  return <ErrorNotice error={error} actions={[{ label: t('common.retry'), onPress: retryLoad }]} />;
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { usePeople } from '../../hooks/useRecord';
+import { useReminderLabels } from '../../hooks/useReminders';
+
+export function PersonField() {
+  const { t } = useTranslation();
+  const labels = useReminderLabels();
+  const options = usePeople().map(({ id }) => ({ value: id, label: labels.getPersonName(id) }));
+  return <ChoiceField label={t('reminders.fields.person')} options={options} />;
+}

@@ -1,0 +1,49 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+
+import { useReminderSwitch } from './useSaveReminder';
+import { Row } from '../../components/layout';
+import { StatusChip } from '../../components/StatusChip';
+import { Touchable } from '../../components/Touchable';
+import { useRecordStore } from '../../hooks/useRecord';
+import { useReminderLabels, useToday } from '../../hooks/useReminders';
+import {
+  getPlanItemReminderId,
+  hasEndedBefore,
+  resolveSchedule,
+} from '../../utils/reminders/schedules';
+
+/** Switches the item's reminder, which the first tap creates. An item that is never due has none. */
+export function PlanItemReminderChip({ planId, itemId, personId }) {
+  const { t } = useTranslation();
+  const labels = useReminderLabels();
+  const today = useToday();
+  const entries = useRecordStore((state) => state.entries);
+  const id = getPlanItemReminderId(itemId);
+  const reminder = entries.reminder.get(id) ?? {
+    id,
+    value: { type: 'planItem', personId, refId: planId, planItemId: itemId, isActive: false },
+  };
+  const setActive = useReminderSwitch(reminder);
+  const schedule = resolveSchedule(entries, reminder);
+  if (!schedule || schedule.times.length === 0 || hasEndedBefore(schedule, today)) return null;
+
+  const { isActive, medicineId } = schedule;
+  return (
+    <Touchable
+      role="switch"
+      label={t('reminders.plan.switch', { medicine: labels.getMedicineName(medicineId) })}
+      aria-checked={isActive}
+      onPress={() => setActive(!isActive)}
+    >
+      <Row minHeight="$target">
+        {isActive ? (
+          <StatusChip tone="brand" icon={Bell} label={t('reminders.plan.on')} />
+        ) : (
+          <StatusChip tone="neutral" icon={BellOff} label={t('reminders.off')} />
+        )}
+      </Row>
+    </Touchable>
+  );
+}

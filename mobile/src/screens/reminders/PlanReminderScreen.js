@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActiveSwitchCard } from './ActiveSwitchCard';
+import { DeleteReminderButton } from './DeleteReminderButton';
+import { OverlapNotice } from './OverlapNotice';
+import { useReminderSwitch } from './useSaveReminder';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { Headline } from '../../components/Headline';
+import { ConflictNotice } from '../../components/record/ConflictNotice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRecordStore } from '../../hooks/useRecord';
+import { useReminderLabels } from '../../hooks/useReminders';
+import { resolveSchedule } from '../../utils/reminders/schedules';
+
+/** The reminder of a plan item. Its times and validity can be changed only in the plan. */
+export function PlanReminderScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const labels = useReminderLabels();
+  const entries = useRecordStore((state) => state.entries);
+  const reminder = entries.reminder.get(route.params.reminderId);
+  const setActive = useReminderSwitch(reminder);
+  const schedule = reminder && resolveSchedule(entries, reminder);
+  if (!schedule) {
+    return (
+      <Screen header={<ScreenHeader />}>
+        <Headline title={t('reminders.deletion.done')} />
+      </Screen>
+    );
+  }
+
+  const start = formatDate(schedule.startDate);
+  const period = schedule.endDate
+    ? t('reminders.plan.range', { start, end: formatDate(schedule.endDate) })
+    : t('reminders.schedule.from', { day: start });
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          actions={<DeleteReminderButton reminder={reminder} onDeleted={navigation.goBack} />}
+        />
+      }
+      footer={
+        <Button
+          variant="outline"
+          label={t('reminders.plan.open')}
+          onPress={() => navigation.navigate('PlanDetail', { entryId: reminder.value.refId })}
+        />
+      }
+    >
+      <Headline
+        overline={labels.getPersonName(schedule.personId)}
+        title={labels.getMedicineName(schedule.medicineId)}
+        subtitle={t('reminders.plan.explanation')}
+      />
+      <ConflictNotice entry={reminder} describeValue={labels.listFields} />
+      <OverlapNotice reminder={reminder} />
+      <CardList>
+        <DetailRow label={t('reminders.fields.times')} value={labels.formatTimes(schedule)} />
+        <DetailRow label={t('reminders.plan.dose')} value={schedule.dose} />
+        <DetailRow label={t('reminders.plan.period')} value={period} />
+      </CardList>
+      <ActiveSwitchCard isActive={schedule.isActive} onChange={setActive} />
+    </Screen>
+  );
+}

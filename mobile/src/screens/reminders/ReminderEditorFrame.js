@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActiveSwitchCard } from './ActiveSwitchCard';
+import { DeleteReminderButton } from './DeleteReminderButton';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Headline } from '../../components/Headline';
+import { ConflictNotice } from '../../components/record/ConflictNotice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useReminderLabels } from '../../hooks/useReminders';
+
+/** The screen around the fields of an `editor` from `useReminderEditor`. */
+export function ReminderEditorFrame({ editor, headlineProps, children }) {
+  const { t } = useTranslation();
+  const labels = useReminderLabels();
+  const { form, reminder, saving, closeEditor } = editor;
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          navigationType="close"
+          actions={reminder && <DeleteReminderButton reminder={reminder} onDeleted={closeEditor} />}
+        />
+      }
+      footer={
+        <form.AppForm>
+          <ErrorNotice error={saving.error} />
+          <form.SubmitButton label={t('common.save')} isBusy={saving.isPending} />
+        </form.AppForm>
+      }
+    >
+      <Headline {...headlineProps} />
+      <ConflictNotice entry={reminder} describeValue={labels.listFields} />
+      {children}
+      <form.AppField name="isActive">
+        {(field) => <ActiveSwitchCard isActive={field.state.value} onChange={field.handleChange} />}
+      </form.AppField>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useTranslation } from 'react-i18next';
+
+import { PendingRecordScreen } from './PendingRecordScreen';
+import { EmptyView } from '../../components/EmptyView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { usePeople, useRecordStatus } from '../../hooks/useRecord';
+
+/** Renders an editor once the record has loaded and holds somebody to remind. */
+export function ReminderEditorGate({ children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isLoaded } = useRecordStatus();
+  const people = usePeople();
+  if (!isLoaded) return <PendingRecordScreen />;
+  if (people.length > 0) return children;
+  return (
+    <Screen header={<ScreenHeader navigationType="close" />}>
+      <EmptyView
+        icon={UserPlus}
+        title={t('reminders.noPeople.title')}
+        message={t('reminders.noPeople.message')}
+        action={{
+          label: t('reminders.noPeople.action'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Record' }),
+        }}
+      />
+    </Screen>
+  );
+}

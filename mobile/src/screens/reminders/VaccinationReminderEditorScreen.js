@@ -1,0 +1,85 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+
+import { PersonField } from './PersonField';
+import { ReminderEditorFrame } from './ReminderEditorFrame';
+import { ReminderEditorGate } from './ReminderEditorGate';
+import { useReminderEditor } from './useReminderEditor';
+import { Notice } from '../../components/Notice';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { usePeople } from '../../hooks/useRecord';
+import { useReminderLabels, useToday } from '../../hooks/useReminders';
+import { isWithinLeadTime } from '../../utils/reminders/schedules';
+import { vaccinationReminderFormSchema } from '../../utils/reminders/schemas';
+
+const LEAD_MINUTES = [0, 30, 60, 3 * 60, 24 * 60, 7 * 24 * 60];
+const DEFAULT_LEAD_MINUTES = 60;
+const DEFAULT_TIME = '09:00';
+
+function LeadTimeNotice({ appointment }) {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  if (!appointment.date || !isWithinLeadTime(appointment, now)) return null;
+  return <Notice tone="warning" icon={Clock} message={t('reminders.editor.leadTimePassed')} />;
+}
+
+function VaccinationReminderEditor({ reminderId, vaccination }) {
+  const { t } = useTranslation();
+  const labels = useReminderLabels();
+  const today = useToday();
+  const [firstPerson] = usePeople();
+  const editor = useReminderEditor({
+    reminderId,
+    type: 'vaccination',
+    schema: vaccinationReminderFormSchema,
+    newValues: {
+      personId: vaccination?.personId ?? firstPerson.id,
+      refId: vaccination?.id ?? null,
+      vaccine: vaccination?.vaccine ?? '',
+      date: vaccination?.nextDue > today ? vaccination.nextDue : null,
+      time: DEFAULT_TIME,
+      leadMinutes: DEFAULT_LEAD_MINUTES,
+      isActive: true,
+    },
+  });
+  const { form, openedValues } = editor;
+  const isPersonFixed = Boolean(reminderId ?? vaccination);
+  const headlineProps = {
+    title: t('reminders.editor.vaccination.title'),
+    accent: t('reminders.editor.vaccination.accent'),
+    subtitle: isPersonFixed && labels.getPersonName(openedValues.personId),
+  };
+  const leadOptions = LEAD_MINUTES.map((value) => ({ value, label: labels.formatLeadTime(value) }));
+
+  return (
+    <ReminderEditorFrame editor={editor} headlineProps={headlineProps}>
+      {!isPersonFixed && <form.AppField name="personId">{() => <PersonField />}</form.AppField>}
+      <form.AppField name="vaccine">
+        {(field) => <field.TextField label={t('reminders.fields.vaccine')} returnKeyType="done" />}
+      </form.AppField>
+      <form.AppField name="date">
+        {(field) => <field.DateField label={t('reminders.fields.date')} minimumDate={today} />}
+      </form.AppField>
+      <form.AppField name="time">
+        {(field) => <field.TimeField label={t('reminders.fields.time')} />}
+      </form.AppField>
+      <form.AppField name="leadMinutes">
+        {(field) => (
+          <field.ChoiceField label={t('reminders.fields.leadMinutes')} options={leadOptions} />
+        )}
+      </form.AppField>
+      <form.Subscribe selector={(state) => state.values}>
+        {(appointment) => <LeadTimeNotice appointment={appointment} />}
+      </form.Subscribe>
+    </ReminderEditorFrame>
+  );
+}
+
+/** Takes `reminderId` to edit, or optionally the `vaccination` whose next dose it is to add. */
+export function VaccinationReminderEditorScreen({ route }) {
+  return (
+    <ReminderEditorGate>
+      <VaccinationReminderEditor {...route.params} />
+    </ReminderEditorGate>
+  );
+}

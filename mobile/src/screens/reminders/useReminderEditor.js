@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from '@tanstack/react-form';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveReminder } from './useSaveReminder';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { showToast } from '../../components/ToastHost';
+import { useEntry } from '../../hooks/useRecord';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+
+/** The form of the reminder `reminderId`, or of a new one of `type` that starts with `newValues`. */
+export function useReminderEditor({ reminderId, type, schema, newValues }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saveReminder = useSaveReminder();
+  const reminder = useEntry('reminder', reminderId);
+  const [openedReminder, setOpenedReminder] = useState(
+    reminder ?? { value: { ...newValues, type } },
+  );
+
+  const saving = useMutation({
+    async mutationFn(fields) {
+      const isSaved = await saveReminder({ ...openedReminder, value: { ...fields, type } });
+      if (!isSaved) return;
+      showToast({ title: t('reminders.editor.saved') });
+      closeEditor();
+    },
+  });
+  const form = useSchemaForm({
+    schema,
+    defaultValues: openedReminder.value,
+    onSubmit: saving.mutate,
+  });
+  const isTouched = useSelector(form.store, (state) => state.isTouched);
+  const hasChanges = useSelector(form.store, (state) => !state.isDefaultValue);
+  const allowLeaving = useUnsavedChangesGuard(hasChanges);
+
+  function closeEditor() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  // An untouched form follows a sync or a resolved conflict. Otherwise both versions survive.
+  if (reminder && reminder !== openedReminder && !isTouched) setOpenedReminder(reminder);
+
+  return { form, openedValues: openedReminder.value, reminder, saving, closeEditor };
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import { useExactAlarmSetting } from './useExactAlarmSetting';
+import { useAction } from '../../hooks/useAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useReminderLabels } from '../../hooks/useReminders';
+import { useServices } from '../../hooks/useServices';
+import { toCalendarDate } from '../../utils/dates';
+import { findOverlappingSchedule } from '../../utils/reminders/schedules';
+
+function usePermissionPrompts() {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const { request } = useNotificationPermission();
+  const exactAlarmSetting = useExactAlarmSetting();
+
+  return useAction(async () => {
+    const { granted } = await request.mutateAsync();
+    if (!granted || !exactAlarmSetting.isPending) return;
+    const isConfirmed = await requestConfirmation({
+      title: t('reminders.exactAlarm.title'),
+      message: t('reminders.exactAlarm.message'),
+      confirmLabel: t('common.openSettings'),
+      cancelLabel: t('common.notNow'),
+      variant: 'primary',
+    });
+    if (isConfirmed) exactAlarmSetting.openSetting();
+  });
+}
+
+/**
+ * Returns `saveReminder(reminder)`, which warns of an overlap first and asks for the system's
+ * permissions afterwards. It resolves to false if the user decides against saving.
+ */
+export function useSaveReminder() {
+  const { t } = useTranslation();
+  const { record, reminders } = useServices();
+  const labels = useReminderLabels();
+  const requestConfirmation = useConfirmation();
+  const permissionPrompts = usePermissionPrompts();
+
+  async function confirmOverlap(reminder) {
+    const { entries } = record.store.getState();
+    const schedule = findOverlappingSchedule(entries, reminder, toCalendarDate(new Date()));
+    if (!schedule) return true;
+    return requestConfirmation({
+      title: t('reminders.overlap.title'),
+      message: t('reminders.overlap.message', { times: labels.formatTimes(schedule) }),
+      confirmLabel: t('reminders.overlap.confirm'),
+    });
+  }
+
+  return async function saveReminder(reminder) {
+    if (!(await confirmOverlap(reminder))) return false;
+    await reminders.saveReminder(reminder);
+    if (reminder.value.isActive) permissionPrompts.mutate();
+    return true;
+  };
+}
+
+/** Returns `setActive(isActive)` for a reminder entry. It ignores calls while one is saving. */
+export function useReminderSwitch(reminder) {
+  const saveReminder = useSaveReminder();
+  const { mutate, isPending } = useAction((isActive) =>
+    saveReminder({ ...reminder, value: { ...reminder.value, isActive } }),
+  );
+  return function setActive(isActive) {
+    if (!isPending) mutate(isActive);
+  };
+}

@@ -1,0 +1,38 @@
+import { toCalendarDate } from '../../utils/dates';
+import { getActiveSince } from '../../utils/reminders/schedules';
+import { doseLogSchema, reminderSchema } from '../../utils/reminders/schemas';
+
+/** Reminders and the dose log, which are entries of the health record. */
+export function createReminderService({ crypto, record }) {
+  /** Takes a record entry with its new `value`. A new reminder needs only the `value`. */
+  async function saveReminder({ id, value, shownVersionIds }) {
+    const previousValue = record.store.getState().entries.reminder.get(id)?.value;
+    const activeSince = getActiveSince(previousValue, value, toCalendarDate(new Date()));
+    return record.saveEntry({
+      kind: 'reminder',
+      entryId: id,
+      value: reminderSchema.parse({ ...value, activeSince }),
+      openedVersionIds: shownVersionIds,
+    });
+  }
+
+  // Each mark is a new entry, so marks from two phones never conflict.
+  async function addMark(dose, { status, snoozedUntil = null }) {
+    const markedAt = new Date().toISOString();
+    await record.saveEntry({
+      kind: 'doseLog',
+      entryId: `${dose.date}/${crypto.createUuid()}`,
+      value: doseLogSchema.parse({ ...dose, status, markedAt, snoozedUntil }),
+    });
+  }
+
+  return {
+    saveReminder,
+    deleteReminder: (reminderId) => record.deleteEntries('reminder', [reminderId]),
+    /** `status` is 'taken' or 'skipped'. */
+    markDose: (dose, status) => addMark(dose, { status }),
+    snoozeDose: (dose, untilDate) =>
+      addMark(dose, { status: 'snoozed', snoozedUntil: untilDate.toISOString() }),
+    undoMark: (dose) => record.deleteEntries('doseLog', dose.markIds),
+  };
+}

@@ -1,0 +1,86 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInHours } from 'date-fns/differenceInHours';
+
+import { addCalendarDays } from './calendar';
+import { isAnswered, listDoses, listMarks } from './doses';
+import { listActiveAppointments, listActiveSchedules } from './schedules';
+import { toCalendarDate, toLocalDate } from '../dates';
+
+export const LOG_DAY_COUNT = 30;
+const CARRY_OVER_HOURS = 6;
+const EARLY_DOSE_HOURS = 2;
+const MINUTE_MS = 60_000;
+const SNOOZE_MINUTES = [10, 30, 60, 120];
+
+const getSortKey = ({ date, time, key }) => `${date}/${time}/${key}`;
+
+/** Returns when the dose is due, which a snooze postpones. */
+function getDueDate({ date, time, mark }) {
+  return mark?.status === 'snoozed' ? new Date(mark.snoozedUntil) : toLocalDate(date, time);
+}
+
+/** True while marking the dose as taken is more likely a tap on the wrong row. */
+export function isEarlyDose({ date, time }, now) {
+  return differenceInHours(toLocalDate(date, time), now) >= EARLY_DOSE_HOURS;
+}
+
+/** Returns the instants to which the dose can be snoozed. None is before its scheduled time. */
+export function listSnoozeDates({ date, time }, now) {
+  // startOfMinute would go back an hour in the hour that repeats when daylight saving ends.
+  const minuteTimestamp = now - (now % MINUTE_MS);
+  const startTimestamp = Math.max(toLocalDate(date, time), minuteTimestamp);
+  return SNOOZE_MINUTES.map((minutes) => addMinutes(startTimestamp, minutes));
+}
+
+const isCurrentDose = (dose, { now, today }) =>
+  dose.date >= today || differenceInHours(now, getDueDate(dose)) < CARRY_OVER_HOURS;
+
+/** @returns {'taken' | 'skipped' | 'snoozed' | 'upcoming' | 'due' | 'unrecorded'} */
+function getDoseStatus(dose, { now, today }) {
+  if (isAnswered(dose)) return dose.mark.status;
+  if (getDueDate(dose) > now) return dose.mark ? 'snoozed' : 'upcoming';
+  return isCurrentDose(dose, { now, today }) ? 'due' : 'unrecorded';
+}
+
+function listDoseItems(entries, { date, now, today }) {
+  const schedules = listActiveSchedules(entries).filter(
+    ({ activeSince }) => date >= today || date >= activeSince,
+  );
+  return listDoses({ schedules, marks: listMarks(entries, date) }, date)
+    .filter(({ medicineId }) => entries.medicine.has(medicineId))
+    .map((dose) => ({ ...dose, type: 'dose', status: getDoseStatus(dose, { now, today }) }));
+}
+
+/** A dose that was open at midnight stays in view, or today's would be marked in its place. */
+function listCarriedOverItems(entries, { now, today }) {
+  const wasOpenAtMidnight = (dose) =>
+    !isAnswered(dose) || toCalendarDate(new Date(dose.mark.markedAt)) === today;
+  return listDoseItems(entries, { date: addCalendarDays(today, -1), now, today }).filter(
+    (dose) => isCurrentDose(dose, { now, today }) && wasOpenAtMidnight(dose),
+  );
+}
+
+function listAppointmentItems(entries, date) {
+  return listActiveAppointments(entries)
+    .filter((appointment) => appointment.date === date)
+    .map((appointment) => ({ ...appointment, type: 'appointment', key: appointment.reminderId }));
+}
+
+/** Returns the family's doses and appointments of the local `date`, in order of time. */
+export function listAgenda(entries, { date, now }) {
+  const today = toCalendarDate(now);
+  return [
+    ...(date === today ? listCarriedOverItems(entries, { now, today }) : []),
+    ...listDoseItems(entries, { date, now, today }),
+    ...listAppointmentItems(entries, date),
+  ].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+/** Shortens `items` towards `maxCount`: answered doses go first, and due ones never. */
+export function truncateAgenda(items, maxCount) {
+  const answeredItems = items.filter((item) => item.type === 'dose' && isAnswered(item));
+  const laterItems = items.filter((item) => item.status !== 'due' && !answeredItems.includes(item));
+  const excessCount = Math.max(0, items.length - maxCount);
+  const omittedItems = [...answeredItems, ...laterItems.reverse()].slice(0, excessCount);
+  return items.filter((item) => !omittedItems.includes(item));
+}
