@@ -31,7 +31,7 @@ export function createBackofficeClient({ apiUrl, backofficeApiKey }) {
       reimbursementItems: JSON.stringify(
         reimbursementItems.map(({ description, ...item }) => item),
       ),
-      file: file ?? createStatementPdf({ contract, title, issuedAt, reimbursementItems }),
+      file: file ?? createStatementPdf({ contract, issuedAt, reimbursementItems }),
     });
     return http.post(buildPath('statements'), formData);
   }

@@ -11,9 +11,9 @@ export const ROWS_PER_PAGE = 8;
 
 export const INSURER = {
   name: 'Tilia Krankenversicherung',
-  subtitle: 'Leistungsservice',
-  street: 'Postfach 10 04 20',
-  locality: '04004 Leipzig',
+  subtitle: 'Private Kranken- und Zusatzversicherung',
+  street: 'Leistungsabteilung',
+  locality: '01054 Dresden',
   color: COLORS.brand,
 };
 

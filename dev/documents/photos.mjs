@@ -1,7 +1,7 @@
 // What the fake camera shows in screenshots, as JPEG bytes.
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 
-const WIDTH = 960;
+const WIDTH = 720;
 const HEIGHT = 1280;
 
 function renderPhoto(backgroundColor, drawSubject) {
@@ -24,8 +24,10 @@ function fillEllipse(context, color, centerY, radiusX, radiusY) {
 export async function renderDeskPhoto(pageJpeg) {
   const pageImage = await loadImage(pageJpeg);
   return renderPhoto('#4A3F35', (context) => {
+    // This places the page inside the capture screen's edge guide.
+    context.translate(0, -100);
     context.rotate(-0.02);
-    context.scale(0.6, 0.6);
+    context.scale(0.42, 0.42);
     context.drawImage(pageImage, -pageImage.width / 2, -pageImage.height / 2);
   });
 }

@@ -36,12 +36,12 @@ function buildPages(letterhead, items) {
   });
 }
 
-export function createStatementPdf({ contract, title, issuedAt, reimbursementItems }) {
+export function createStatementPdf({ contract, issuedAt, reimbursementItems }) {
   const letterhead = {
     sender: INSURER,
     recipient: getHolderAddress(contract),
     details: { Versicherungsnummer: contract.policyNumber, Datum: formatDate(parseISO(issuedAt)) },
-    title,
+    title: 'Leistungsabrechnung',
   };
   return renderPdf(buildPages(letterhead, reimbursementItems), 'statement.pdf');
 }

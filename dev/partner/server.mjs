@@ -8,6 +8,11 @@ import { loadState, saveState } from './state.mjs';
 
 const state = loadState(process.env.STATE_PATH);
 
+function saveStateAndExit() {
+  saveState(process.env.STATE_PATH, state);
+  process.exit();
+}
+
 function saveStateAfterResponse(_request, response, next) {
   response.on('close', () => saveState(process.env.STATE_PATH, state));
   next();
@@ -39,3 +44,6 @@ express()
   .use(createApiRouter(state, process.env.PUBLIC_URL))
   .use(handleError)
   .listen(Number(process.env.PORT), process.env.HOST);
+
+// A signal can arrive between a response and its close event.
+process.on('SIGINT', saveStateAndExit).on('SIGTERM', saveStateAndExit);

@@ -50,6 +50,7 @@ export function createVisit(state, idempotencyKey, body) {
     prescriptions: [],
   };
   state.visits.push(visit);
+  advanceVisit(state, visit);
   return visit;
 }
 

@@ -9,6 +9,7 @@ import { seedDatabase } from '../seed/seed.mjs';
 import { DATA_DIRECTORY, resolvePackageBinary, ROOT_DIRECTORY } from '../stack/paths.mjs';
 import { assertPortFree, getConfiguredPorts, LOOPBACK_ADDRESS } from '../stack/ports.mjs';
 import { createService } from '../stack/service.mjs';
+import { EXPO_ENVIRONMENT } from '../stack/settings.mjs';
 import { createStack } from '../stack/stack.mjs';
 import { UsageError } from '../stack/UsageError.mjs';
 
@@ -32,15 +33,17 @@ function findLanAddress() {
 
 function createMetroService(target, ports, lanAddress) {
   const apiUrl = `http://${lanAddress ?? 'localhost'}:${ports.api}`;
+  const addressVariables = lanAddress
+    ? { TILIA_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress }
+    : { EXPO_PUBLIC_TILIA_API_URL: apiUrl };
   return createService({
     name: 'Metro',
     command: process.execPath,
     args: [resolvePackageBinary('expo'), 'start', ...EXPO_ARGUMENTS[target], '--port', ports.metro],
     cwd: ROOT_DIRECTORY,
-    env: lanAddress
-      ? { TILIA_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress }
-      : { EXPO_PUBLIC_TILIA_API_URL: apiUrl },
-    stdin: 'inherit',
+    env: { ...EXPO_ENVIRONMENT, ...addressVariables },
+    // Expo's terminal interface shows the QR code that a phone scans.
+    isInteractive: target === 'phone',
     healthUrl: `http://${LOOPBACK_ADDRESS}:${ports.metro}/status`,
   });
 }
@@ -50,7 +53,9 @@ function printSummary(target, stack, previewUrl) {
     '',
     'Tilia is running. Press Ctrl-C to stop it.',
     '',
-    ...(target === 'preview' ? [`  App preview  ${previewUrl}`] : []),
+    ...(target === 'preview'
+      ? [`  App preview  ${previewUrl} (the first load takes a minute or two)`]
+      : []),
     `  API          ${stack.settings.PUBLIC_URL}`,
     `  E-mail       ${stack.endpoints.mailUrl}`,
     '',
@@ -108,7 +113,8 @@ async function runStack(target, { reset }) {
   try {
     await Promise.race([runServices(), signalPromise]);
   } finally {
-    await Promise.all([metro?.stop(), stack.stop()]);
+    await stack.stop();
+    await metro?.stop();
   }
 }
 

@@ -76,7 +76,10 @@ export const SUBMISSIONS = [
     provider: PHYSIOTHERAPIST,
     patient: 'Jonas',
     reimbursementRate: 0.8,
-    note: 'Physiotherapy for Jonas after his knee injury.',
+    note: {
+      en: 'Physiotherapy for Jonas after his knee injury.',
+      de: 'Physiotherapie für Jonas nach seiner Knieverletzung.',
+    },
     items: buildTherapyItems(6),
   },
   {
@@ -84,7 +87,10 @@ export const SUBMISSIONS = [
     provider: ITALIAN_PRACTICE,
     patient: 'Mila',
     foreign: true,
-    note: 'Mila had an earache on holiday in South Tyrol.',
+    note: {
+      en: 'Mila had an earache on holiday in South Tyrol.',
+      de: 'Mila hatte im Urlaub in Südtirol Ohrenschmerzen.',
+    },
     items: [
       ['1', 'Visita medica · Untersuchung', 7000],
       ['2', 'Otoscopia · Ohrspiegelung', 2500],
@@ -124,7 +130,7 @@ export const SUBMISSIONS = [
     type: 'contractDoc',
     fileFormat: 'pdf',
     title: 'Änderung der Bankverbindung',
-    note: 'Our new bank account.',
+    note: { en: 'Our new bank account.', de: 'Unsere neue Bankverbindung.' },
     lines: [
       'Sehr geehrte Damen und Herren,',
       '',
@@ -138,7 +144,7 @@ export const SUBMISSIONS = [
     daysAgo: 25,
     provider: PHYSIOTHERAPIST,
     status: 'rejected',
-    rejectReason: 'Page 2 is unreadable',
+    rejectReason: { en: 'Page 2 is unreadable', de: 'Seite 2 ist nicht lesbar' },
     blurredPageIndex: 1,
     items: buildTherapyItems(5),
   },
@@ -160,7 +166,10 @@ export const SUBMISSIONS = [
     provider: AUSTRIAN_PRACTICE,
     patient: 'Mila',
     foreign: true,
-    note: 'Mila sprained her wrist on holiday.',
+    note: {
+      en: 'Mila sprained her wrist on holiday.',
+      de: 'Mila hat sich im Urlaub das Handgelenk verstaucht.',
+    },
     items: [
       ['1', 'Erstordination', 9500],
       ['2', 'Röntgen Handgelenk, zwei Ebenen', 8400],
@@ -191,6 +200,8 @@ export const SUBMISSIONS = [
     ],
   },
 ].map((submission) => ({ ...SUBMISSION_DEFAULTS, ...submission }));
+
+export const STATEMENT_TITLE = { en: 'Benefit statement', de: 'Leistungsabrechnung' };
 
 // A statement settles the invoices and prescriptions received since the previous one.
 export const STATEMENTS = [

@@ -38,15 +38,16 @@ async function seedAccount(endpoints, database, { contract, userId, email }) {
 }
 
 /** Gives `policyholder` a year of submissions and statements, and a mailbox at its `email`. */
-export function seedHistory(endpoints, policyholder) {
+export function seedHistory(endpoints, policyholder, language = 'en') {
   return withDatabaseClient(endpoints.databaseUrl, async (database) => {
-    const clients = { backoffice: createBackofficeClient(endpoints), database, policyholder };
-    const submissions = await seedSubmissions(clients);
+    const backoffice = createBackofficeClient(endpoints);
+    const seedContext = { backoffice, database, policyholder, language };
+    const submissions = await seedSubmissions(seedContext);
     const { emailVerified } = await policyholder.api.patch('/mailbox', {
       notifyOnStatement: false,
     });
     if (!emailVerified) await policyholder.enableMailbox(policyholder.email);
-    await seedStatements(clients, submissions);
+    await seedStatements(seedContext, submissions);
     await policyholder.api.patch('/mailbox', { notifyOnStatement: true });
   });
 }

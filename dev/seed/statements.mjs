@@ -3,7 +3,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 
-import { STATEMENTS } from './history.mjs';
+import { STATEMENT_TITLE, STATEMENTS } from './history.mjs';
 import { deriveId } from './ids.mjs';
 import { sumItemCents } from '../documents/invoice.mjs';
 
@@ -11,11 +11,11 @@ function getPostedAt({ daysAgo }) {
   return set(subDays(new Date(), daysAgo), { hours: 9, minutes: 25 });
 }
 
-function buildTitle(statement) {
+function buildTitle(statement, language) {
   const statementsOfYear = STATEMENTS.filter((other) =>
     isSameYear(getPostedAt(other), getPostedAt(statement)),
   );
-  return `Benefit statement ${statementsOfYear.indexOf(statement) + 1}`;
+  return `${STATEMENT_TITLE[language]} ${statementsOfYear.indexOf(statement) + 1}`;
 }
 
 function isSettledBy(statement, submission) {
@@ -37,14 +37,17 @@ function buildReimbursementItem({ id, provider, items, reimbursementRate }) {
   };
 }
 
-export async function seedStatements({ backoffice, database, policyholder }, submissions) {
+export async function seedStatements(
+  { backoffice, database, policyholder, language },
+  submissions,
+) {
   for (const [index, statement] of STATEMENTS.entries()) {
     const id = deriveId(policyholder.policyNumber, 'statement', index);
     const postedAt = getPostedAt(statement);
     await backoffice.postStatement({
       id,
       policyNumber: policyholder.policyNumber,
-      title: buildTitle(statement),
+      title: buildTitle(statement, language),
       issuedAt: format(postedAt, 'yyyy-MM-dd'),
       reimbursementItems: submissions
         .filter((submission) => isSettledBy(statement, submission))

@@ -60,11 +60,12 @@ async function backdateSubmission(database, id, daysAgo) {
 }
 
 /** Sends SUBMISSIONS in order, and returns them with their ids. */
-export async function seedSubmissions({ backoffice, database, policyholder }) {
+export async function seedSubmissions({ backoffice, database, policyholder, language }) {
   const submissions = await Promise.all(
     SUBMISSIONS.map(async (submission, index) => ({
       ...submission,
       id: deriveId(policyholder.policyNumber, 'submission', index),
+      note: submission.note?.[language],
       files: await renderFiles(policyholder, submission),
     })),
   );
@@ -72,7 +73,7 @@ export async function seedSubmissions({ backoffice, database, policyholder }) {
     const { id, status, rejectReason, foreign, daysAgo } = submission;
     await policyholder.sendSubmission(submission);
     if (status === 'received') await backoffice.receiveSubmission(id);
-    if (status === 'rejected') await backoffice.rejectSubmission(id, rejectReason);
+    if (status === 'rejected') await backoffice.rejectSubmission(id, rejectReason[language]);
     if (foreign) await policyholder.api.patch(`/submissions/${id}`, { originalPosted: true });
     await backdateSubmission(database, id, daysAgo);
   }

@@ -16,7 +16,7 @@ async function isHealthy(healthUrl) {
 }
 
 /** Manages one server process, which can be stopped and started again on the same port. */
-export function createService({ name, command, args, healthUrl, cwd, env, stdin = 'ignore' }) {
+export function createService({ name, command, args, healthUrl, cwd, env, isInteractive = false }) {
   let child;
   let exitPromise;
 
@@ -33,8 +33,9 @@ export function createService({ name, command, args, healthUrl, cwd, env, stdin 
       child = spawn(command, args.map(String), {
         cwd,
         env: { ...process.env, ...env },
-        stdio: [stdin, 'inherit', 'inherit'],
+        stdio: isInteractive ? 'inherit' : ['ignore', 'pipe', 'inherit'],
       });
+      child.stdout?.on('data', (chunk) => process.stdout.write(chunk));
       exitPromise = once(child, 'exit');
       await waitUntil(() => !isRunning() || isHealthy(healthUrl), {
         description: `${name} at ${healthUrl}`,

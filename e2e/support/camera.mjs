@@ -16,3 +16,12 @@ export async function createCameraArgument(cameraImage, { project, workerIndex }
   await writeFile(filePath, await RENDERERS[cameraImage]());
   return `--use-file-for-fake-video-capture=${filePath}`;
 }
+
+/** In a browser, expo-camera takes any webcam for a front camera and mirrors its image. */
+export function disableCameraMirroring(page) {
+  return page.addInitScript(() => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync('video { transform: none !important; }');
+    document.adoptedStyleSheets.push(styleSheet);
+  });
+}

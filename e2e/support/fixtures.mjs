@@ -4,7 +4,7 @@ import { randomInt } from 'node:crypto';
 
 import { test as baseTest } from '@playwright/test';
 
-import { createCameraArgument } from './camera.mjs';
+import { createCameraArgument, disableCameraMirroring } from './camera.mjs';
 import { captureScreen } from './captureScreen.mjs';
 import { createInvoiceJpeg, createInvoicePdf, createOversizedPdf } from './files.mjs';
 import { installPreview } from './preview.mjs';
@@ -48,7 +48,8 @@ export const test = baseTest.extend({
     await provide(context);
   },
 
-  page: async ({ page, safeAreaInsets }, provide) => {
+  page: async ({ page, cameraImage, safeAreaInsets }, provide) => {
+    if (cameraImage === 'invoice') await disableCameraMirroring(page);
     await emulateSafeArea(page, safeAreaInsets);
     await provide(page);
   },
@@ -114,10 +115,10 @@ export const test = baseTest.extend({
     });
   },
 
-  createSeededPolicyholder: async ({ endpoints, createPolicyholder }, provide) => {
+  createSeededPolicyholder: async ({ endpoints, createPolicyholder, locale }, provide) => {
     await provide(async (overrides) => {
       const policyholder = await createPolicyholder(overrides);
-      await seedHistory(endpoints, policyholder);
+      await seedHistory(endpoints, policyholder, new Intl.Locale(locale).language);
       return policyholder;
     });
   },

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { DATA_DIRECTORY, resolvePackageBinary, ROOT_DIRECTORY } from '../../dev/stack/paths.mjs';
+import { EXPO_ENVIRONMENT } from '../../dev/stack/settings.mjs';
 
 const EXPORT_DIRECTORY = path.join(DATA_DIRECTORY, 'preview');
 const FINGERPRINT_PATH = path.join(EXPORT_DIRECTORY, 'fingerprint');
@@ -45,7 +46,7 @@ export async function exportPreview() {
     ].flat(),
     {
       cwd: path.join(ROOT_DIRECTORY, 'dev/preview'),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, ...EXPO_ENVIRONMENT },
     },
   );
   writeFileSync(FINGERPRINT_PATH, fingerprint);
