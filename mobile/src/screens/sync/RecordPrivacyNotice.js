@@ -1,3 +1,19 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useTranslation } from 'react-i18next';
+
+import { useSyncSummary } from './useSyncSummary';
+import { Notice } from '../../components/Notice';
+
 export function RecordPrivacyNotice() {
-  return null;
+  const { t } = useTranslation();
+  const { lastSyncTime } = useSyncSummary();
+  return (
+    <Notice
+      icon={LockKeyhole}
+      title={t('sync.privacy.title')}
+      message={t(lastSyncTime ? 'sync.privacy.syncedMessage' : 'sync.privacy.message', {
+        time: lastSyncTime,
+      })}
+    />
+  );
 }

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+
+import { Center, Row } from '../../components/layout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { splitIntoGroups } from '../../utils/syncKey';
+
+/** The key's groups on a `HeroCard`. Both callbacks receive a group and its index. */
+export function KeyGrid({ syncKey, getLabel, renderGroup }) {
+  const flexBasis = useIsCompactLayout() ? '40%' : '28%';
+  return (
+    <Row flexWrap="wrap" gap="$sm">
+      {splitIntoGroups(syncKey).map((group, index) => (
+        <View
+          key={index}
+          accessible
+          role="img"
+          aria-label={getLabel?.(group, index)}
+          style={{ flexBasis, flexGrow: 1 }}
+        >
+          <Center minHeight="$button" borderRadius="$input" backgroundColor="$heroInset">
+            {renderGroup(group, index)}
+          </Center>
+        </View>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,64 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import { FactList } from './FactList';
+import { SyncHeader } from './SyncHeader';
+import { Button } from '../../components/Button';
+import { Headline } from '../../components/Headline';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useSyncState } from '../../hooks/useSyncState';
+
+const COPY_REENCRYPTED_FACT = { name: 'copyReencrypted', icon: CloudUpload, tone: 'warning' };
+const COPY_DELETED_FACT = { name: 'copyDeleted', icon: Trash, tone: 'danger' };
+const PHONE_FACTS = [
+  { name: 'phoneKept', icon: Smartphone, tone: 'brand' },
+  { name: 'otherPhones', icon: Users, tone: 'info' },
+];
+
+export function LostKeyScreen({ navigation }) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const { isEnabled, isPaused } = useSyncState();
+  const canReadBlob = isEnabled && !isPaused;
+
+  async function startFresh() {
+    const isConfirmed =
+      canReadBlob ||
+      (await requestConfirmation({
+        title: t('sync.lostKey.confirmTitle'),
+        message: t('sync.lostKey.confirmMessage'),
+        confirmLabel: t('sync.lostKey.confirm'),
+      }));
+    if (isConfirmed) {
+      navigation.navigate('SyncSetup', { command: canReadBlob ? 'rotateKey' : 'resetBlob' });
+    }
+  }
+
+  return (
+    <Screen
+      header={<SyncHeader step={1} />}
+      footer={<Button label={t('sync.lostKey.startFresh')} onPress={startFresh} />}
+    >
+      <Headline
+        title={t('sync.lostKey.title')}
+        accent={t('sync.lostKey.titleAccent')}
+        subtitle={t('sync.lostKey.subtitle')}
+      />
+      <FactList facts={[canReadBlob ? COPY_REENCRYPTED_FACT : COPY_DELETED_FACT, ...PHONE_FACTS]} />
+      {!canReadBlob && (
+        <Notice
+          tone="warning"
+          icon={KeyRound}
+          title={t('sync.lostKey.otherPhoneTitle')}
+          message={t('sync.lostKey.otherPhoneMessage')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { useMutation } from '@tanstack/react-query';
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import * as z from 'zod';
+
+import { SyncHeader } from './SyncHeader';
+import { useOpenSyncOverview } from './useOpenSyncOverview';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { Headline } from '../../components/Headline';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/ToastHost';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../hooks/useServices';
+import { syncKeySchema } from '../../utils/syncKey';
+
+const restoreSchema = z.object({ syncKey: syncKeySchema });
+const PROGRESS_BY_PHASE = { downloading: 0.15, decrypting: 0.45, saving: 0.8 };
+
+function RestoreProgress({ phase }) {
+  const { t } = useTranslation();
+  const label = t(`sync.restore.phases.${phase}`);
+  useAnnouncement(label);
+  return (
+    <Card gap="$md">
+      <Text variant="bodyStrong">{label}</Text>
+      <ProgressBar label={label} progress={PROGRESS_BY_PHASE[phase]} />
+    </Card>
+  );
+}
+
+function RestoreError({ error }) {
+  const { t } = useTranslation();
+  const mismatchText = error.code === 'sync_key_mismatch' && {
+    title: t('errors.sync_key_mismatch'),
+    message: t('sync.restore.mismatchHint'),
+  };
+  return <ErrorNotice error={error} {...mismatchText} />;
+}
+
+export function RestoreScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { sync } = useServices();
+  const openOverview = useOpenSyncOverview();
+  const [phase, setPhase] = useState('downloading');
+  const restoration = useMutation({
+    mutationFn: ({ syncKey }) => sync.restore(syncKey, { onPhaseChange: setPhase }),
+    onMutate: () => Keyboard.dismiss(),
+    onSuccess: () => showToast({ title: t('sync.restore.success') }),
+  });
+  const form = useSchemaForm({
+    schema: restoreSchema,
+    defaultValues: { syncKey: '' },
+    onSubmit: (values) => restoration.mutate(values, { onSuccess: openOverview }),
+  });
+
+  return (
+    <form.AppForm>
+      <Screen
+        header={<SyncHeader />}
+        footer={
+          <form.SubmitButton label={t('sync.restore.submit')} isBusy={restoration.isPending} />
+        }
+      >
+        <Headline
+          title={t('sync.restore.title')}
+          accent={t('sync.restore.titleAccent')}
+          subtitle={t('sync.restore.subtitle')}
+        />
+        <form.AppField name="syncKey">
+          {(field) => (
+            <field.TextField
+              label={t('sync.restore.label')}
+              hint={t('sync.restore.hint')}
+              autoFocus
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+              spellCheck={false}
+              editable={!restoration.isPending}
+              returnKeyType="go"
+              onSubmitEditing={() => form.handleSubmit()}
+            />
+          )}
+        </form.AppField>
+        {restoration.isIdle && <Notice icon={Info} message={t('sync.restore.keepsEntries')} />}
+        {restoration.isPending && <RestoreProgress phase={phase} />}
+        {restoration.isError && <RestoreError error={restoration.error} />}
+        {!restoration.isPending && (
+          <Button
+            variant="link"
+            label={t(
+              restoration.error?.code === 'sync_blob_damaged'
+                ? 'sync.lostKey.startFresh'
+                : 'sync.lostKey.action',
+            )}
+            onPress={() => navigation.navigate('SyncLostKey')}
+          />
+        )}
+      </Screen>
+    </form.AppForm>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { FooterNote } from '../../components/FooterNote';
+import { RadioRow } from '../../components/RadioRow';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/ToastHost';
+import { queryKeys } from '../../hooks/queries/queryKeys';
+import { useRecordStore } from '../../hooks/useRecord';
+import { useServices } from '../../hooks/useServices';
+
+const CHOICES = ['keep', 'delete'];
+
+export function SwitchOffSheet({ isOpen, isPaused, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { sync } = useServices();
+  const hasMissingFiles = useRecordStore((record) => record.missingFileIds.size > 0);
+  const [choice, setChoice] = useState('keep');
+  // A paused phone cannot read the cloud copy, so it cannot save what only that copy holds.
+  const shouldDeleteBlob = choice === 'delete' && !isPaused;
+  const deactivation = useMutation({
+    mutationFn: () => sync.disable({ shouldDeleteBlob }),
+    onSuccess() {
+      queryClient.resetQueries({ queryKey: queryKeys.sync.hasBlob });
+      showToast({ title: t('sync.switchOff.success') });
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  return (
+    <BottomSheet isOpen={isOpen} title={t('sync.switchOff.title')} onClose={onClose}>
+      <Text color="$textMuted">{t('sync.switchOff.message')}</Text>
+      {!isPaused && (
+        <CardList role="radiogroup" aria-label={t('sync.switchOff.title')}>
+          {CHOICES.map((name) => (
+            <RadioRow
+              key={name}
+              title={t(`sync.switchOff.${name}.title`)}
+              subtitle={t(`sync.switchOff.${name}.message`)}
+              isSelected={choice === name}
+              onPress={() => setChoice(name)}
+            />
+          ))}
+        </CardList>
+      )}
+      <ErrorNotice error={deactivation.error} />
+      <Button
+        variant={shouldDeleteBlob ? 'danger' : 'primary'}
+        label={t(`sync.switchOff.${shouldDeleteBlob ? 'delete' : 'keep'}.submit`)}
+        isBusy={deactivation.isPending}
+        onPress={() => deactivation.mutate()}
+      />
+      {!isPaused && hasMissingFiles && (
+        <FooterNote>{t('sync.switchOff.downloadsFirst')}</FooterNote>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import { useTranslation } from 'react-i18next';
+
+import { PausedSyncNotice } from './PausedSyncNotice';
+import { useRestoreOffer } from './useRestoreOffer';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Notice } from '../../components/Notice';
+import { useSyncState } from '../../hooks/useSyncState';
+import { isTransientError } from '../../utils/getSyncStatus';
+
+/** What Home says first: that a record can be restored, or that sync needs the user. */
+export function SyncAlert() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isOffered, declineOffer } = useRestoreOffer();
+  const { status, isPaused, error } = useSyncState();
+  const actions = [{ label: t('sync.open'), onPress: () => navigation.navigate('Sync') }];
+
+  if (isOffered) {
+    return (
+      <Notice
+        tone="info"
+        icon={CloudDownload}
+        title={t('sync.offer.title')}
+        message={t('sync.offer.message')}
+        actions={[
+          { label: t('sync.restore.action'), onPress: () => navigation.navigate('SyncRestore') },
+          { label: t('common.notNow'), onPress: declineOffer },
+        ]}
+      />
+    );
+  }
+  if (isPaused) return <PausedSyncNotice status={status} actions={actions} />;
+  if (status !== 'failed' || isTransientError(error)) return null;
+  return <ErrorNotice error={error} title={t('sync.status.failed')} actions={actions} />;
+}

@@ -1,0 +1,70 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Printer from 'lucide-react-native/icons/printer';
+import { useTranslation } from 'react-i18next';
+
+import { KeyGrid } from './KeyGrid';
+import { Button } from '../../components/Button';
+import { HeroCard } from '../../components/HeroCard';
+import { Row } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/ToastHost';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
+import { buildSyncKeyHtml } from '../../utils/buildSyncKeyHtml';
+import { formatSyncKey } from '../../utils/syncKey';
+
+const renderGroup = (group) => (
+  <Text
+    variant="bodyStrong"
+    color="$onHero"
+    fontSize={20}
+    lineHeight={28}
+    letterSpacing={2.5}
+    maxFontSizeMultiplier={1.3}
+  >
+    {group}
+  </Text>
+);
+
+export function SyncKeyCard({ syncKey }) {
+  const { t, i18n } = useTranslation();
+  const { adapters, sync } = useServices();
+  const { formatDate } = useFormatters();
+
+  const printing = useAction(async () => {
+    const fingerprint = await sync.computeFingerprint(syncKey);
+    const date = formatDate(new Date());
+    await adapters.printer.printHtml(
+      buildSyncKeyHtml({ syncKey, fingerprint, date, language: i18n.language, t }),
+    );
+  });
+  const copying = useAction(() => setStringAsync(formatSyncKey(syncKey)), {
+    onSuccess: () => showToast({ title: t('sync.key.copied'), message: t('sync.key.copiedHint') }),
+  });
+  // The spaces make a screen reader spell the group.
+  const getLabel = (group, index) =>
+    t('sync.key.group', { number: index + 1, characters: [...group].join(' ') });
+
+  return (
+    <HeroCard gap="$lg">
+      <KeyGrid syncKey={syncKey} getLabel={getLabel} renderGroup={renderGroup} />
+      <Row flexWrap="wrap" gap="$sm">
+        <Button
+          variant="hero"
+          icon={Printer}
+          label={t('sync.key.print')}
+          isBusy={printing.isPending}
+          onPress={() => printing.mutate()}
+        />
+        <Button
+          variant="heroMuted"
+          icon={Copy}
+          label={t('sync.key.copy')}
+          onPress={() => copying.mutate()}
+        />
+      </Row>
+    </HeroCard>
+  );
+}

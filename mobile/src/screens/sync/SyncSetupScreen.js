@@ -1,0 +1,40 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { KeyConfirmationStep } from './KeyConfirmationStep';
+import { KeyDisplayStep } from './KeyDisplayStep';
+import { useOpenSyncOverview } from './useOpenSyncOverview';
+import { showToast } from '../../components/ToastHost';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+
+/**
+ * Both steps share one route, so that the key stays out of the navigation state. The parameter
+ * `command` names what happens with the confirmed key: 'enable', 'rotateKey' or 'resetBlob'.
+ */
+export function SyncSetupScreen({ route }) {
+  const { t } = useTranslation();
+  const { sync } = useServices();
+  const openOverview = useOpenSyncOverview();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { data: syncKey, mutate: generateKey } = useAction(sync.generateSyncKey);
+  const activation = useMutation({
+    mutationFn: () => sync[route.params.command](syncKey),
+    onSuccess: () => showToast({ title: t('sync.confirmation.success') }),
+  });
+  const returnToKey = () => setIsConfirming(false);
+
+  useEffect(() => generateKey(), [generateKey]);
+  usePreventRemove(isConfirming && !activation.isSuccess, returnToKey);
+  useEffect(() => {
+    if (activation.isSuccess) openOverview();
+  }, [activation.isSuccess, openOverview]);
+
+  return isConfirming ? (
+    <KeyConfirmationStep syncKey={syncKey} activation={activation} onBack={returnToKey} />
+  ) : (
+    <KeyDisplayStep syncKey={syncKey} onContinue={() => setIsConfirming(true)} />
+  );
+}

@@ -1,0 +1,86 @@
+import { argon2idAsync } from '@noble/hashes/argon2.js';
+import { bytesToHex, concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { base64 } from '@scure/base';
+import nacl from 'tweetnacl';
+
+import { decodeBody, encodeBody } from './blobBody';
+import {
+  HEADER_LENGTH,
+  SALT_LENGTH,
+  createDamagedBlobError,
+  decodeHeader,
+  encodeHeader,
+} from './blobHeader';
+import { AppError } from '../../utils/AppError';
+import { SYNC_KEY_BYTE_COUNT, encodeSyncKey } from '../../utils/syncKey';
+
+const { keyLength, nonceLength } = nacl.secretbox;
+const FINGERPRINT_BYTE_COUNT = 3;
+// The sync key's 120 random bits carry the security, so the cost suits an interpreter without a JIT.
+const KDF_COST = { memoryKib: 4096, iterationCount: 1, parallelism: 1 };
+
+/** @typedef {{ key: string, kdfParameters: import('./blobHeader').KdfParameters }} DerivedKey */
+
+/** @returns {Promise<DerivedKey>} */
+async function deriveKey(syncKey, kdfParameters) {
+  const key = await argon2idAsync(utf8ToBytes(syncKey), base64.decode(kdfParameters.salt), {
+    m: kdfParameters.memoryKib,
+    t: kdfParameters.iterationCount,
+    p: kdfParameters.parallelism,
+    dkLen: keyLength,
+  });
+  return { key: base64.encode(key), kdfParameters };
+}
+
+/** The sync key and the blob's encryption, as docs/security.md describes them. */
+export function createBlobCipher({ crypto }) {
+  const generateSyncKey = async () =>
+    encodeSyncKey(await crypto.getRandomBytes(SYNC_KEY_BYTE_COUNT));
+
+  async function computeFingerprint(syncKey) {
+    const digest = await crypto.computeSha256(utf8ToBytes(syncKey));
+    return bytesToHex(digest.slice(0, FINGERPRINT_BYTE_COUNT)).toUpperCase();
+  }
+
+  async function deriveNewKey(syncKey) {
+    const salt = base64.encode(await crypto.getRandomBytes(SALT_LENGTH));
+    return deriveKey(syncKey, { ...KDF_COST, salt });
+  }
+
+  async function deriveKeyForBlob(syncKey, blob) {
+    const { kdfParameters } = await decodeHeader(blob.slice(0, HEADER_LENGTH), crypto);
+    return deriveKey(syncKey, kdfParameters);
+  }
+
+  async function encryptRecord(record, { key, kdfParameters }) {
+    const dataKey = await crypto.getRandomBytes(keyLength);
+    const nonce = await crypto.getRandomBytes(nonceLength);
+    const sealedDataKey = nacl.secretbox(dataKey, nonce, base64.decode(key));
+    const header = await encodeHeader({ kdfParameters, nonce, sealedDataKey }, crypto);
+    return concatBytes(header, await crypto.encryptBytes(await encodeBody(record), dataKey, header));
+  }
+
+  async function decryptRecord(blob, { key }) {
+    const header = blob.slice(0, HEADER_LENGTH);
+    const { nonce, sealedDataKey } = await decodeHeader(header, crypto);
+    const dataKey = nacl.secretbox.open(sealedDataKey, nonce, base64.decode(key));
+    if (!dataKey) {
+      throw new AppError('sync_key_mismatch', 'The derived key does not open sealedDataKey');
+    }
+    const body = await crypto
+      .decryptBytes(blob.slice(HEADER_LENGTH), dataKey.slice(), header)
+      .catch((cause) => {
+        throw createDamagedBlobError('The body fails authentication under dataKey', cause);
+      });
+    return decodeBody(body);
+  }
+
+  return {
+    generateSyncKey,
+    computeFingerprint,
+    deriveNewKey,
+    deriveKeyForBlob,
+    encryptRecord,
+    decryptRecord,
+  };
+}

@@ -1,0 +1,92 @@
+import { createMissingBlobError } from './createBlobSync';
+import { buildTrackingRows } from './createFileTracker';
+import { DISABLED_BLOB_STATE } from './createSyncState';
+import { isPausingError } from '../../utils/getSyncStatus';
+import { listVersionFileIds } from '../../utils/record/versions';
+
+const ENABLED_BLOB_STATE = { ...DISABLED_BLOB_STATE, isEnabled: true };
+
+/** What the user can decide about sync. Each `syncKey` is normalized. */
+export function createSyncCommands({
+  blobCipher,
+  blobSync,
+  fileSync,
+  fileTracker,
+  record,
+  storage,
+  syncApi,
+  syncScheduler: { runCommand },
+  syncState,
+}) {
+  const saveKey = async (syncKey, derivedKey) =>
+    syncState.saveKey({ derivedKey, fingerprint: await blobCipher.computeFingerprint(syncKey) });
+
+  async function enable(syncKey) {
+    await saveKey(syncKey, await blobCipher.deriveNewKey(syncKey));
+    await syncState.saveBlobState({ ...ENABLED_BLOB_STATE, canReplaceBlob: true });
+  }
+
+  async function restore(syncKey, { onPhaseChange } = {}) {
+    onPhaseChange?.('downloading');
+    const blob = await syncApi.downloadBlob(null);
+    if (!blob) throw createMissingBlobError();
+
+    onPhaseChange?.('decrypting');
+    const derivedKey = await blobCipher.deriveKeyForBlob(syncKey, blob.bytes);
+    const remote = await blobCipher.decryptRecord(blob.bytes, derivedKey);
+
+    onPhaseChange?.('saving');
+    await saveKey(syncKey, derivedKey);
+    await blobSync.mergeRemote(remote, {
+      blobState: ENABLED_BLOB_STATE,
+      puts: buildTrackingRows(listVersionFileIds(remote.versions)),
+    });
+  }
+
+  async function rotateKey(syncKey) {
+    const derivedKey = await blobCipher.deriveNewKey(syncKey);
+    try {
+      await blobSync.syncBlob(derivedKey);
+      await saveKey(syncKey, derivedKey);
+    } catch (error) {
+      if (error.code !== 'sync_key_mismatch') throw error;
+      // An earlier attempt, whose response was lost, has already uploaded the blob under syncKey.
+      await restore(syncKey);
+    }
+  }
+
+  async function resetBlob(syncKey) {
+    await record.waitUntilLoaded();
+    await syncApi.deleteBlob();
+    await enable(syncKey);
+  }
+
+  async function disable({ shouldDeleteBlob }, assertActive) {
+    const hasPendingDownloads =
+      record.store.getState().missingFileIds.size > 0 &&
+      !isPausingError(syncState.store.getState().blobError);
+    if (shouldDeleteBlob) {
+      await blobSync.pullBlob();
+      await fileSync.downloadMissingFiles(assertActive);
+      await syncApi.deleteBlob();
+    } else if (hasPendingDownloads) {
+      await fileSync.downloadMissingFiles(assertActive);
+    }
+    const deletes = await fileTracker.listRowKeys();
+    await syncState.saveBlobState(DISABLED_BLOB_STATE, ({ puts }) =>
+      storage.commit({ puts, deletes }),
+    );
+    await syncState.deleteKey();
+  }
+
+  return {
+    enable: (syncKey) => runCommand(() => enable(syncKey)),
+    restore: (syncKey, options) => runCommand(() => restore(syncKey, options)),
+    /** Encrypts the blob, which this phone can read, under a new key. */
+    rotateKey: (syncKey) => runCommand(() => rotateKey(syncKey)),
+    /** Deletes a blob that this phone cannot read, and starts again under a new key. */
+    resetBlob: (syncKey) => runCommand(() => resetBlob(syncKey)),
+    uploadAgain: () => runCommand(() => syncState.saveBlobState({ canReplaceBlob: true })),
+    disable: (options) => runCommand((assertActive) => disable(options, assertActive)),
+  };
+}

@@ -1,0 +1,120 @@
+import { Mutex } from 'async-mutex';
+
+import { AppError } from '../../utils/AppError';
+import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
+import { isTransientError } from '../../utils/getSyncStatus';
+
+const EDIT_DEBOUNCE_MS = 2000;
+const SYNC_EVENT_TYPES = ['syncUpdated', 'ready'];
+
+/** Returns a function that queues `task` on `mutex`. Calls made before it starts share one run. */
+function coalesceCalls(mutex, task) {
+  let queuedRun = null;
+  return () =>
+    (queuedRun ??= mutex.runExclusive(() => {
+      queuedRun = null;
+      return task();
+    }));
+}
+
+/**
+ * Decides when to sync. The blob and the files have a queue each, so that a marked dose never
+ * waits for an X-ray.
+ */
+export function createSyncScheduler({
+  blobSync,
+  crashReporter,
+  fileSync,
+  liveUpdates,
+  record,
+  serverAccess,
+  syncState: { store },
+}) {
+  const blobMutex = new Mutex();
+  const fileMutex = new Mutex();
+  let isStarted = false;
+  let waitingCommandCount = 0;
+  let failureCount = 0;
+  let timeoutId;
+
+  const isServerAvailable = () => isStarted && serverAccess.store.getState().isAvailable;
+  const canSync = () => isServerAvailable() && store.getState().isEnabled;
+  const canSyncFiles = () => canSync() && waitingCommandCount === 0;
+
+  const createAssertion = (isActive) => () => {
+    if (!isActive()) throw new AppError('sync_interrupted', 'The file transfer was interrupted');
+  };
+
+  function scheduleSync(delayMs) {
+    clearTimeout(timeoutId);
+    if (canSync()) timeoutId = setTimeout(syncNow, delayMs);
+  }
+
+  /** Runs `task` and returns the error to show, or null. */
+  async function captureError(task) {
+    try {
+      await task();
+      return null;
+    } catch (error) {
+      if (error.code === 'sync_interrupted') return null;
+      if (!(error instanceof AppError)) crashReporter.recordError('sync', error);
+      if (isTransientError(error)) scheduleSync(getRetryDelayMs(failureCount));
+      failureCount += 1;
+      return error;
+    }
+  }
+
+  const requestFileSync = coalesceCalls(fileMutex, async () => {
+    let fileError = null;
+    if (canSyncFiles() && fileSync.isCheckDue()) {
+      store.setState({ isSyncingFiles: true });
+      fileError = await captureError(() => fileSync.syncFiles(createAssertion(canSyncFiles)));
+    }
+    if (!fileError) failureCount = 0;
+    store.setState({ isSyncingFiles: false, fileError });
+  });
+
+  /** Resolves once the blob has synced or failed. The files follow in the background. */
+  const syncNow = coalesceCalls(blobMutex, async () => {
+    if (!canSync()) return;
+    clearTimeout(timeoutId);
+    store.setState({ isSyncingBlob: true });
+    const blobError = await captureError(blobSync.syncBlob);
+    if (!blobError) requestFileSync();
+    store.setState({ isSyncingBlob: false, blobError });
+  });
+
+  /** Runs `command(assertActive)` while nothing syncs, and starts a sync afterwards. */
+  async function runCommand(command) {
+    waitingCommandCount += 1;
+    try {
+      await blobMutex.runExclusive(() =>
+        fileMutex.runExclusive(async () => {
+          await command(createAssertion(isServerAvailable));
+          store.setState({ blobError: null, fileError: null, awaitedFileCount: 0 });
+        }),
+      );
+    } finally {
+      waitingCommandCount -= 1;
+      syncNow();
+    }
+  }
+
+  function start() {
+    isStarted = true;
+    syncNow();
+    return [
+      serverAccess.store.subscribe(syncNow),
+      liveUpdates.subscribe(({ type }) => SYNC_EVENT_TYPES.includes(type) && syncNow()),
+      record.subscribeToEdits(({ kind }) =>
+        kind === 'doseLog' ? syncNow() : scheduleSync(EDIT_DEBOUNCE_MS),
+      ),
+      () => {
+        isStarted = false;
+        clearTimeout(timeoutId);
+      },
+    ];
+  }
+
+  return { start, syncNow, runCommand };
+}

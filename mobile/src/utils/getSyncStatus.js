@@ -1,0 +1,29 @@
+/** Errors after which syncing needs a decision from the user. */
+const PAUSED_STATUS_BY_ERROR_CODE = {
+  sync_blob_missing: 'blobMissing',
+  sync_blob_damaged: 'blobDamaged',
+  sync_key_mismatch: 'keyChanged',
+};
+
+export const isPausingError = (error) => Boolean(PAUSED_STATUS_BY_ERROR_CODE[error?.code]);
+
+/** Whether the same request can succeed later. A 412 means that other phones kept writing first. */
+export const isTransientError = (error) => error.isPermanent === false || error.status === 412;
+
+export const isPausedStatus = (status) =>
+  Object.values(PAUSED_STATUS_BY_ERROR_CODE).includes(status);
+
+export const areFilesSynced = ({ revision, fileCheck }) => revision !== null && fileCheck?.revision === revision;
+
+/** Reduces the sync store's `state` to the one status that the user sees. */
+export function getSyncStatus({ isSignedIn, isOnline, pendingChangeCount, ...state }) {
+  if (!state.isEnabled) return 'off';
+  if (!isSignedIn) return 'signedOut';
+  if (isPausingError(state.blobError)) return PAUSED_STATUS_BY_ERROR_CODE[state.blobError.code];
+  if (!isOnline) return 'offline';
+  if (state.blobError || state.fileError) return 'failed';
+  if (state.isSyncingBlob || state.isSyncingFiles) return 'syncing';
+  if (pendingChangeCount > 0) return 'pending';
+  if (state.awaitedFileCount > 0) return 'waitingForFiles';
+  return areFilesSynced(state) ? 'synced' : 'pending';
+}
