@@ -13,7 +13,8 @@ export const isTransientError = (error) => error.isPermanent === false || error.
 export const isPausedStatus = (status) =>
   Object.values(PAUSED_STATUS_BY_ERROR_CODE).includes(status);
 
-export const areFilesSynced = ({ revision, fileCheck }) => revision !== null && fileCheck?.revision === revision;
+export const areFilesSynced = ({ revision, fileCheck }) =>
+  revision !== null && fileCheck?.revision === revision;
 
 /** Reduces the sync store's `state` to the one status that the user sees. */
 export function getSyncStatus({ isSignedIn, isOnline, pendingChangeCount, ...state }) {

@@ -6,5 +6,10 @@ import { useServices } from '../useServices';
 /** Whether the account has a cloud copy. Another phone can change that at any time. */
 export function useHasSyncBlob(options) {
   const { sync } = useServices();
-  return useQuery({ queryKey: queryKeys.sync.hasBlob, queryFn: sync.hasBlob, staleTime: 0, ...options });
+  return useQuery({
+    queryKey: queryKeys.sync.hasBlob,
+    queryFn: sync.hasBlob,
+    staleTime: 0,
+    ...options,
+  });
 }

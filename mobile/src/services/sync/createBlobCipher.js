@@ -57,7 +57,10 @@ export function createBlobCipher({ crypto }) {
     const nonce = await crypto.getRandomBytes(nonceLength);
     const sealedDataKey = nacl.secretbox(dataKey, nonce, base64.decode(key));
     const header = await encodeHeader({ kdfParameters, nonce, sealedDataKey }, crypto);
-    return concatBytes(header, await crypto.encryptBytes(await encodeBody(record), dataKey, header));
+    return concatBytes(
+      header,
+      await crypto.encryptBytes(await encodeBody(record), dataKey, header),
+    );
   }
 
   async function decryptRecord(blob, { key }) {

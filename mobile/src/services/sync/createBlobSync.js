@@ -52,7 +52,8 @@ export function createBlobSync({ blobCipher, crypto, record, syncApi, syncState 
   async function attemptSync(newKey) {
     const { revision, snapshot, isAhead } = await pullBlob();
     const bytes =
-      (isAhead || newKey) && (await blobCipher.encryptRecord(snapshot, newKey ?? syncState.getKey()));
+      (isAhead || newKey) &&
+      (await blobCipher.encryptRecord(snapshot, newKey ?? syncState.getKey()));
     await syncState.saveBlobState({
       revision: bytes ? await syncApi.uploadBlob(bytes, revision) : revision,
       // An edit made during the upload has a higher editCount, so it stays pending.

@@ -101,7 +101,8 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
 
     const awaitedFiles = missingFiles.filter(isMissing);
     store.setState({ awaitedFileCount: countAttachments(awaitedFiles) });
-    if (awaitedFiles.length === 0) await syncState.saveFileCheck({ revision, checkedAt: Date.now() });
+    if (awaitedFiles.length === 0)
+      await syncState.saveFileCheck({ revision, checkedAt: Date.now() });
   }
 
   /** Downloads every intact file that the server has and this phone lacks. */

@@ -39,7 +39,9 @@ export function createSyncApi({ api }) {
 
   /** Replaces `expectedRevision`, or creates the blob if that is null. Returns the new revision. */
   async function uploadBlob(bytes, expectedRevision) {
-    const condition = expectedRevision ? { 'If-Match': expectedRevision } : { 'If-None-Match': '*' };
+    const condition = expectedRevision
+      ? { 'If-Match': expectedRevision }
+      : { 'If-None-Match': '*' };
     const response = await api.requestBinary({
       method: 'put',
       url: BLOB_URL,
@@ -51,7 +53,9 @@ export function createSyncApi({ api }) {
   }
 
   async function listAttachmentIds() {
-    const response = await api.request(buildConditionalRequest(ATTACHMENTS_URL, attachmentList.etag));
+    const response = await api.request(
+      buildConditionalRequest(ATTACHMENTS_URL, attachmentList.etag),
+    );
     if (response.status === 200) {
       attachmentList = { etag: response.headers.etag, ...zSyncAttachmentList.parse(response.data) };
     }
