@@ -100,6 +100,12 @@ export function createSyncScheduler({
     }
   }
 
+  async function waitUntilIdle() {
+    while (blobMutex.isLocked() || fileMutex.isLocked()) {
+      await Promise.all([blobMutex.waitForUnlock(), fileMutex.waitForUnlock()]);
+    }
+  }
+
   function start() {
     isStarted = true;
     syncNow();
@@ -116,5 +122,5 @@ export function createSyncScheduler({
     ];
   }
 
-  return { start, syncNow, runCommand };
+  return { start, syncNow, waitUntilIdle, runCommand };
 }

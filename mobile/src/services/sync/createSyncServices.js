@@ -23,6 +23,7 @@ export function createSyncServices(services) {
       load: syncState.load,
       start: syncScheduler.start,
       syncNow: syncScheduler.syncNow,
+      waitUntilIdle: syncScheduler.waitUntilIdle,
       hasBlob: syncApi.hasBlob,
       generateSyncKey: blobCipher.generateSyncKey,
       computeFingerprint: blobCipher.computeFingerprint,

@@ -1,0 +1,186 @@
+import { addEntry, editEntry, getEntry } from '../../../test/factories/record';
+import { dropResponse } from '../../../test/fakes/syncServer';
+import { restartServices } from '../../../test/launchServices';
+import {
+  addDoseMark,
+  getStatus,
+  launchSyncedDevice,
+  listFieldValues,
+  syncDevices,
+} from '../../../test/syncDevices';
+
+jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
+
+let deviceA;
+let deviceB;
+let syncServer;
+
+beforeEach(async () => {
+  deviceA = await launchSyncedDevice();
+  ({ syncServer } = deviceA);
+  deviceB = await launchSyncedDevice(syncServer);
+});
+afterEach(() => jest.restoreAllMocks());
+
+const addMedicine = (device, name) => addEntry(device, 'medicine', { name });
+const listMedicines = (device) => listFieldValues(device, 'medicine');
+
+async function addSyncedMedicine(name) {
+  const medicine = await addMedicine(deviceA, name);
+  await syncDevices(deviceA, deviceB);
+  return medicine;
+}
+
+it('gives both phones the entries that each added offline', async () => {
+  const devices = [deviceA, deviceB];
+  devices.forEach(({ adapters }) => adapters.network.emit(false));
+  await addEntry(deviceA, 'vaccination', { vaccine: 'Measles' });
+  await addMedicine(deviceB, 'Ibuprofen');
+
+  devices.forEach(({ adapters }) => adapters.network.emit(true));
+  await syncDevices(deviceA, deviceB, deviceA);
+
+  for (const device of devices) {
+    expect(listFieldValues(device, 'vaccination', 'vaccine')).toEqual(['Measles']);
+    expect(listMedicines(device)).toEqual(['Ibuprofen']);
+  }
+});
+
+it('costs one 304 for an unchanged record, also after a restart', async () => {
+  await addSyncedMedicine('Ibuprofen');
+  deviceB.connection.requests.length = 0;
+
+  await (await restartServices(deviceB)).sync.waitUntilIdle();
+
+  expect(deviceB.connection.requests).toEqual(['GET /sync/blob 304']);
+});
+
+it('uploads nothing after it only received changes', async () => {
+  await addSyncedMedicine('Ibuprofen');
+
+  expect(deviceB.connection.requests).not.toContainEqual(expect.stringContaining('PUT'));
+});
+
+it('shows the same version of a conflict on both phones', async () => {
+  const medicine = await addSyncedMedicine('Ibuprofen');
+  await editEntry(deviceA, medicine, { strength: '200 mg' });
+  await editEntry(deviceB, medicine, { strength: '400 mg' });
+
+  await syncDevices(deviceA, deviceB, deviceA);
+
+  expect(getEntry(deviceA, medicine).isConflicted).toBe(true);
+  expect(getEntry(deviceA, medicine)).toEqual(getEntry(deviceB, medicine));
+});
+
+it('shows no conflict for equal concurrent edits', async () => {
+  const medicine = await addSyncedMedicine('Ibuprofen');
+  await editEntry(deviceA, medicine, { strength: '200 mg' });
+  await editEntry(deviceB, medicine, { strength: '200 mg' });
+
+  await syncDevices(deviceA, deviceB);
+
+  expect(getEntry(deviceB, medicine).isConflicted).toBe(false);
+});
+
+it('merges again after a 412 response', async () => {
+  await addMedicine(deviceA, 'Ibuprofen');
+  await addMedicine(deviceB, 'Salbutamol');
+  deviceA.connection.interceptOnce('PUT /sync/blob', async (respond) => {
+    await syncDevices(deviceB);
+    return respond();
+  });
+
+  await syncDevices(deviceA, deviceB);
+
+  expect(deviceA.connection.requests).toContain('PUT /sync/blob 412');
+  expect(listMedicines(deviceB)).toEqual(['Ibuprofen', 'Salbutamol']);
+});
+
+it.each(['GET', 'PUT'])('syncs an edit made during the %s request', async (method) => {
+  await addMedicine(deviceB, 'Budesonide');
+  await syncDevices(deviceB);
+  await addMedicine(deviceA, 'Ibuprofen');
+  deviceA.connection.interceptOnce(`${method} /sync/blob`, async (respond) => {
+    await addMedicine(deviceA, 'Salbutamol');
+    return respond();
+  });
+
+  await syncDevices(deviceA, deviceA, deviceB);
+
+  expect(listMedicines(deviceB)).toEqual(['Budesonide', 'Ibuprofen', 'Salbutamol']);
+});
+
+it('does not upload again after a lost response', async () => {
+  await addMedicine(deviceA, 'Ibuprofen');
+  deviceA.connection.interceptOnce('PUT /sync/blob', dropResponse);
+  await syncDevices(deviceA);
+  const { blob } = syncServer;
+
+  await syncDevices(deviceA);
+
+  expect(syncServer.blob).toBe(blob);
+  expect(getStatus(deviceA)).toBe('synced');
+});
+
+it('keeps its entries and repairs the blob when the server answers with an older one', async () => {
+  const deletedMedicine = await addSyncedMedicine('Budesonide');
+  const rollBack = syncServer.createBackup();
+  await deviceA.record.deleteEntries('medicine', [deletedMedicine.id]);
+  await addSyncedMedicine('Ibuprofen');
+  rollBack();
+
+  await syncDevices(deviceB);
+
+  expect(listMedicines(deviceB)).toEqual(['Ibuprofen']);
+  expect(listMedicines(await launchSyncedDevice(syncServer))).toEqual(['Ibuprofen']);
+});
+
+describe.each([
+  ['blobMissing', () => (syncServer.blob = null)],
+  ['blobDamaged', () => syncServer.setBlob(syncServer.blob.bytes.slice(0, -1))],
+])('with the status %s', (expectedStatus, breakBlob) => {
+  beforeEach(async () => {
+    await addSyncedMedicine('Ibuprofen');
+    breakBlob();
+  });
+
+  it('keeps its entries and uploads nothing', async () => {
+    const { blob } = syncServer;
+
+    await syncDevices(deviceB);
+
+    expect(getStatus(deviceB)).toBe(expectedStatus);
+    expect(listMedicines(deviceB)).toEqual(['Ibuprofen']);
+    expect(syncServer.blob).toBe(blob);
+  });
+
+  it('uploads once the user agrees', async () => {
+    await deviceB.sync.uploadAgain();
+    await deviceB.sync.waitUntilIdle();
+
+    expect(listMedicines(await launchSyncedDevice(syncServer))).toEqual(['Ibuprofen']);
+  });
+});
+
+it('uploads nothing from a record that failed to load', async () => {
+  const medicine = await addMedicine(deviceA, 'Ibuprofen');
+  deviceA.adapters.database.rows.get(`recordEntries/${medicine.id}`).payload.fill(0);
+  const { blob } = syncServer;
+
+  const restartedDevice = await restartServices(deviceA);
+  await syncDevices(restartedDevice);
+
+  expect(restartedDevice.sync.store.getState().blobError.code).toBe('storage_unreadable');
+  expect(syncServer.blob).toBe(blob);
+});
+
+it('drops an expired dose mark without a superseded id', async () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-12T09:00Z'));
+  await addDoseMark(deviceA, '2027-01-12');
+  await syncDevices(deviceA);
+  now.mockReturnValue(Date.parse('2027-03-12T09:00Z'));
+
+  await syncDevices(deviceB);
+
+  expect(await deviceB.record.getSnapshot()).toMatchObject({ versions: [], supersededIds: [] });
+});

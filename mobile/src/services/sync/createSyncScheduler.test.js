@@ -1,0 +1,77 @@
+import { addEntry } from '../../../test/factories/record';
+import { addDoseMark, getStatus, launchSyncedDevice } from '../../../test/syncDevices';
+import { toCalendarDate } from '../../utils/dates';
+
+jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
+
+const UPLOAD_REQUEST = 'PUT /sync/blob 204';
+
+let device;
+let requests;
+
+beforeEach(async () => {
+  device = await launchSyncedDevice();
+  ({ requests } = device.connection);
+  requests.length = 0;
+  jest.useFakeTimers();
+});
+afterEach(() => jest.useRealTimers());
+
+it('uploads a series of edits once', async () => {
+  await addEntry(device, 'medicine');
+  await jest.advanceTimersByTimeAsync(1500);
+  await addEntry(device, 'vaccination');
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(requests.filter((line) => line === UPLOAD_REQUEST)).toHaveLength(1);
+});
+
+it('uploads a marked dose at once', async () => {
+  await addDoseMark(device, toCalendarDate(new Date()));
+
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect(requests).toContain(UPLOAD_REQUEST);
+});
+
+it.each(['appState', 'network'])('syncs only after the %s signal returns', async (signalName) => {
+  device.adapters[signalName].emit(false);
+  await addEntry(device, 'medicine');
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(requests).toEqual([]);
+
+  device.adapters[signalName].emit(true);
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect(requests).toContain(UPLOAD_REQUEST);
+});
+
+it('syncs when the server announces a change', async () => {
+  device.adapters.pushGateway.emit({ type: 'syncUpdated' });
+
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect(requests).toEqual(['GET /sync/blob 304']);
+});
+
+it.each([
+  [503, 'synced'],
+  [413, 'failed'],
+])('ends a minute after a %i response with the status %s', async (httpStatus, expectedStatus) => {
+  device.connection.interceptOnce('PUT /sync/blob', () => [httpStatus]);
+  await addEntry(device, 'medicine');
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(getStatus(device)).toBe(expectedStatus);
+});
+
+it('sends nothing while sync is off', async () => {
+  await device.sync.disable({ shouldDeleteBlob: false });
+  await addEntry(device, 'medicine');
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(requests).toEqual([]);
+});
