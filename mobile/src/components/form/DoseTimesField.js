@@ -30,7 +30,7 @@ function TimeInput({ time, onEdit, onRemove }) {
 }
 
 /** Times of day. The value matches `doseTimesSchema` and stays sorted. */
-export function DoseTimesField({ label }) {
+export function DoseTimesField({ label, hint }) {
   const { t } = useTranslation();
   const field = useFieldContext();
   const error = useFieldError();
@@ -43,7 +43,7 @@ export function DoseTimesField({ label }) {
   }
 
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <Row flexWrap="wrap" gap="$sm">
         {times.map((doseTime) => (
           <TimeInput

@@ -32,7 +32,7 @@ export function MedicineField() {
 
   function addMedicine() {
     idsBeforeAdding.current = { [personId]: medicines.map(({ id }) => id) };
-    navigation.navigate('MedicineEditor', { personId });
+    navigation.navigate('MedicineEditor', { personId, shouldReturn: true });
   }
 
   const label = t('reminders.fields.medicine');

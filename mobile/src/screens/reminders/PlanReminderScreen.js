@@ -48,7 +48,9 @@ export function PlanReminderScreen({ navigation, route }) {
         <Button
           variant="outline"
           label={t('reminders.plan.open')}
-          onPress={() => navigation.navigate('PlanDetail', { entryId: reminder.value.refId })}
+          onPress={() =>
+            navigation.navigate('Entry', { kind: 'plan', entryId: reminder.value.refId })
+          }
         />
       }
     >
