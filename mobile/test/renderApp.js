@@ -1,9 +1,7 @@
-import { act, configure, render, userEvent } from '@testing-library/react-native';
+import { act, render, userEvent } from '@testing-library/react-native';
 
 import { AppNavigation } from '../src/navigation/AppNavigation';
 import { AppProviders } from '../src/providers/AppProviders';
-
-configure({ asyncUtilTimeout: 10_000 });
 
 /** Renders the whole app on launched `services` and returns the user-event instance. */
 export async function renderApp(services) {

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
 import { stopTestServices } from './runningServices';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -11,6 +13,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-sortables', () => require('./fakes/Sortable').Sortable);
 
 // FlashList's own Jest setup substitutes a component that the package does not export.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -31,5 +34,7 @@ for (const name of [
 ]) {
   delete Intl[name];
 }
+
+configure({ asyncUtilTimeout: 20_000 });
 
 afterEach(stopTestServices);

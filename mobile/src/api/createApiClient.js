@@ -66,7 +66,13 @@ export function createApiClient({ apiUrl, httpTransport, binaryHttpTransport, se
         await clearTokens();
         refusalListeners.forEach((listener) => listener());
       }
-      throw error;
+      // A proxy's 4xx for the refresh says nothing about the request that waits for it.
+      throw error.isPermanent
+        ? new ApiError({
+            code: 'service_unavailable',
+            message: `The refresh failed with status=${error.status}`,
+          })
+        : error;
     }
   }
 

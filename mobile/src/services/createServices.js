@@ -17,6 +17,7 @@ import { createSubmissionServices } from './submissions/createSubmissionServices
 import { createSyncServices } from './sync/createSyncServices';
 import { createVisitServices } from './visits/createVisitServices';
 import { createApiClient } from '../api/createApiClient';
+import { createAccountServices } from './access/createAccountServices';
 
 function createCoreServices(adapters) {
   const storage = createStorage(adapters);
@@ -51,6 +52,7 @@ const SERVICE_FACTORIES = [
   createCoreServices,
   createAccessServices,
   createServerStateServices,
+  createAccountServices,
   createSubmissionServices,
   createMailboxServices,
   createVisitServices,

@@ -1,0 +1,49 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+
+import { App } from './App';
+import { createFakeAdapters } from '../test/fakes/createFakeAdapters';
+import { launchSignedInServices } from '../test/launchServices';
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+afterEach(() => jest.restoreAllMocks());
+
+it('offers Retry when the database cannot be opened', async () => {
+  const adapters = createFakeAdapters();
+  jest.spyOn(adapters.database, 'readRow').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  render(<App adapters={adapters} />);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+it('leads to sign-in for a restore when rows exist but the keystore has no key', async () => {
+  const { adapters, lifecycle } = await launchSignedInServices();
+  lifecycle.stop();
+  adapters.secureStore.items.clear();
+  render(<App adapters={adapters} />);
+
+  await pressButton('Sign in and restore');
+  await pressButton('Remove and sign in');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+it('reports a render error and offers a new start', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const adapters = createFakeAdapters();
+  const error = new Error('Render failed');
+  function FailingComponent() {
+    throw error;
+  }
+
+  render(
+    <App adapters={adapters}>
+      <FailingComponent />
+    </App>,
+  );
+
+  expect(await screen.findByRole('button', { name: 'Start again' })).toBeVisible();
+  expect(adapters.crashReporter.recordError).toHaveBeenCalledWith('render', error);
+});

@@ -1,0 +1,34 @@
+import { render } from '@testing-library/react-native';
+import Pdf from 'react-native-pdf';
+
+import { PdfView } from './PdfView';
+
+jest.mock('react-native-pdf', () => jest.fn());
+
+function renderNativeProps(props) {
+  render(<PdfView uri="file:///document.pdf" {...props} />);
+  return Pdf.mock.lastCall[0];
+}
+
+it('turns off the default that trusts all certificates', () => {
+  expect(renderNativeProps().trustAllCerts).toBe(false);
+});
+
+it('reports the page count', () => {
+  const onLoad = jest.fn();
+
+  renderNativeProps({ onLoad }).onLoadComplete(4, '/document.pdf');
+
+  expect(onLoad).toHaveBeenCalledWith(4);
+});
+
+it.each([
+  ['Password required or incorrect password.', 'pdf_password_protected'],
+  ['Load pdf failed. path=/document.pdf', 'pdf_damaged'],
+])('maps "%s" to %s', (message, code) => {
+  const onError = jest.fn();
+
+  renderNativeProps({ onError }).onError(new Error(message));
+
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code }));
+});

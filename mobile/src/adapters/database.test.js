@@ -1,0 +1,87 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import initSqlJs from 'sql.js';
+
+import { createDatabase } from './database';
+
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+const ROW = { collection: 'notes', id: 'first', fileIds: [], payload: new Uint8Array([0, 1, 255]) };
+
+/** The part of expo-sqlite's connection that the adapter uses, on a real SQLite engine. */
+async function openMemoryConnection() {
+  const sqlite = new (await initSqlJs()).Database();
+  return {
+    execAsync: async (sql) => sqlite.exec(sql),
+    runAsync: async (sql, parameters) => sqlite.run(sql, parameters),
+    async getAllAsync(sql, parameters) {
+      const statement = sqlite.prepare(sql, parameters);
+      const rows = [];
+      while (statement.step()) rows.push(statement.getAsObject());
+      return rows;
+    },
+    async withTransactionAsync(task) {
+      sqlite.exec('BEGIN');
+      try {
+        await task();
+        sqlite.exec('COMMIT');
+      } catch (error) {
+        sqlite.exec('ROLLBACK');
+        throw error;
+      }
+    },
+  };
+}
+
+let database;
+
+beforeEach(async () => {
+  openDatabaseAsync.mockImplementation(openMemoryConnection);
+  database = createDatabase();
+  await database.writeRows({
+    puts: [ROW, { ...ROW, collection: 'drafts', fileIds: ['file-1'] }],
+    deletes: [],
+  });
+});
+
+it("reads a collection's payloads", async () => {
+  expect(await database.readRows('notes')).toEqual([ROW.payload]);
+});
+
+it('returns null for a missing row', async () => {
+  expect(await database.readRow('notes', 'second')).toBeNull();
+});
+
+it('replaces a row with the same collection and id', async () => {
+  await database.writeRows({ puts: [{ ...ROW, payload: new Uint8Array([7]) }], deletes: [] });
+
+  expect(await database.readRows('notes')).toEqual([new Uint8Array([7])]);
+});
+
+it('lists only the rows that refer to files', async () => {
+  expect(await database.readFileReferences()).toEqual([
+    { collection: 'drafts', id: 'first', fileIds: ['file-1'] },
+  ]);
+});
+
+it('never shows the changes of a failing transaction', async () => {
+  const failingWrite = database.writeRows({
+    deletes: [ROW],
+    puts: [
+      { ...ROW, id: 'second' },
+      { ...ROW, id: 'third', payload: null },
+    ],
+  });
+  const concurrentRead = database.listRowIds('notes');
+
+  await expect(failingWrite).rejects.toThrow('NOT NULL');
+
+  expect(await concurrentRead).toEqual(['first']);
+});
+
+it('deletes the rows of every collection', async () => {
+  await database.deleteAllRows();
+
+  expect([...(await database.readRows('notes')), ...(await database.readRows('drafts'))]).toEqual(
+    [],
+  );
+});

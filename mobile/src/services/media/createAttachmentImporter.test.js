@@ -1,0 +1,87 @@
+import { buildPdfBytes } from '../../../test/fakes/PdfView';
+import { launchServices } from '../../../test/launchServices';
+import { MAX_PDF_BYTE_COUNT, MEBIBYTE, PHOTO_PROFILES } from '../../constants/attachmentLimits';
+
+let services;
+
+const writeTemporaryFile = (bytes) =>
+  services.adapters.files.writeTemporaryFile({ name: 'source', bytes });
+
+async function importPhoto(mediaType = 'image/jpeg') {
+  const uri = await writeTemporaryFile(new Uint8Array(10));
+  return services.attachmentImporter.importPhoto({ uri, mediaType }, PHOTO_PROFILES.document);
+}
+
+const importPdf = async (bytes) =>
+  services.attachmentImporter.importPdf({ uri: await writeTemporaryFile(bytes), name: 'a.pdf' });
+
+function mockEncodedSize(getByteCount) {
+  services.adapters.imageEditor.encodeImage.mockImplementation(async (_uri, encoding) => ({
+    uri: await writeTemporaryFile(new Uint8Array(getByteCount(encoding))),
+  }));
+}
+
+beforeEach(async () => {
+  services = await launchServices();
+  jest.spyOn(services.pdfInspection, 'countPages').mockResolvedValue(3);
+});
+
+describe('importPhoto', () => {
+  it('compresses further until the photo fits 2 MiB', async () => {
+    mockEncodedSize(({ quality }) => (quality >= 0.8 ? 2 * MEBIBYTE + 1 : 2 * MEBIBYTE));
+
+    expect(await importPhoto()).toMatchObject({ byteCount: 2 * MEBIBYTE });
+  });
+
+  it('refuses a photo that no encoding fits', async () => {
+    mockEncodedSize(() => 3 * MEBIBYTE);
+
+    await expect(importPhoto()).rejects.toMatchObject({ code: 'photo_too_large' });
+  });
+
+  it.each([
+    ['image/png', 'image/png'],
+    ['image/heic', 'image/jpeg'],
+  ])('stores a small %s as %s', async (sourceMediaType, expectedMediaType) => {
+    expect(await importPhoto(sourceMediaType)).toMatchObject({ mediaType: expectedMediaType });
+  });
+
+  it('refuses an image that cannot be decoded', async () => {
+    services.adapters.imageEditor.encodeImage.mockRejectedValue(new Error('Decoding failed'));
+
+    await expect(importPhoto()).rejects.toMatchObject({ code: 'image_damaged' });
+  });
+
+  it('leaves no plaintext file', async () => {
+    await importPhoto();
+
+    expect(services.adapters.files.temporaryFiles.size).toBe(0);
+  });
+});
+
+describe('importPdf', () => {
+  it('records the page count that the viewer reports', async () => {
+    expect(await importPdf(buildPdfBytes())).toMatchObject({ pageCount: 3 });
+  });
+
+  it('accepts exactly 20 MiB, with padding after the end marker', async () => {
+    const bytes = new Uint8Array(MAX_PDF_BYTE_COUNT);
+    bytes.set(buildPdfBytes(), MAX_PDF_BYTE_COUNT - 4096);
+
+    expect(await importPdf(bytes)).toMatchObject({ byteCount: MAX_PDF_BYTE_COUNT });
+  });
+
+  it.each([
+    ['one byte over 20 MiB', 'pdf_too_large', () => new Uint8Array(MAX_PDF_BYTE_COUNT + 1)],
+    ['a truncated file', 'pdf_damaged', () => buildPdfBytes().subarray(0, -4)],
+    ['an empty file', 'pdf_damaged', () => new Uint8Array()],
+  ])('refuses %s with %s', async (_name, code, createBytes) => {
+    await expect(importPdf(createBytes())).rejects.toMatchObject({ code });
+  });
+
+  it('leaves no plaintext file of a refused PDF', async () => {
+    await expect(importPdf(new Uint8Array())).rejects.toThrow('%%EOF');
+
+    expect(services.adapters.files.temporaryFiles.size).toBe(0);
+  });
+});

@@ -1,0 +1,225 @@
+import {
+  addDraftFile,
+  buildSubmission,
+  queueSubmission,
+} from '../../../test/factories/submissions';
+import {
+  launchServices,
+  launchSignedInServices,
+  restartServices,
+} from '../../../test/launchServices';
+
+const MINUTE_MS = 60_000;
+
+let services;
+let adapters;
+
+const onUpload = () => adapters.server.onPost('/submissions');
+const acceptUpload = ({ data }) => [201, buildSubmission({ id: data.get('id') })];
+const hangUntilAborted = ({ signal }) =>
+  new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('Aborted'))),
+  );
+const listUploads = () =>
+  adapters.server.history.post.filter(({ url }) => url === '/submissions').map(({ data }) => data);
+const getQueue = () => services.uploadQueue.store.getState().submissions;
+const listStatuses = () => getQueue().map(({ status }) => status);
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+
+beforeEach(async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  services = await launchSignedInServices();
+  ({ adapters } = services);
+});
+
+afterEach(() => jest.useRealTimers());
+
+it("takes the reference from the server's answer", async () => {
+  onUpload().reply(acceptUpload);
+
+  await queueSubmission(services);
+  await advanceTime();
+
+  expect(getQueue()).toMatchObject([{ status: 'sent', reference: 'S-27-004183' }]);
+});
+
+it('is uploading, not sent, until the server answers', async () => {
+  onUpload().reply(hangUntilAborted);
+
+  await queueSubmission(services);
+  await advanceTime();
+
+  expect(listStatuses()).toEqual(['uploading']);
+});
+
+it('leaves no plaintext copy after an upload', async () => {
+  onUpload().reply(acceptUpload);
+
+  await queueSubmission(services);
+  await advanceTime();
+
+  expect(adapters.files.temporaryFiles.size).toBe(0);
+});
+
+it.each([401, 408, 429, 500, 503])(
+  'requeues the submission after a %i response',
+  async (status) => {
+    onUpload().reply(status);
+
+    await queueSubmission(services);
+    await advanceTime();
+
+    expect(listStatuses()).toEqual(['queued']);
+  },
+);
+
+it('rejects the submission with the code of a 422 response and keeps its pages', async () => {
+  onUpload().reply(422, { code: 'pdf_damaged', detail: 'index=0' });
+
+  await queueSubmission(services);
+  await advanceTime(5 * MINUTE_MS);
+
+  expect(getQueue()).toMatchObject([{ status: 'rejected', rejectCode: 'pdf_damaged' }]);
+  expect(await services.storage.listFileIds()).toHaveLength(1);
+});
+
+it('retries with the same id after a lost response', async () => {
+  onUpload().timeoutOnce();
+  onUpload().replyOnce(acceptUpload);
+
+  await queueSubmission(services);
+  await advanceTime(MINUTE_MS);
+
+  const [{ id }] = getQueue();
+  expect(listUploads().map((formData) => formData.get('id'))).toEqual([id, id]);
+});
+
+it('backs off while the server fails', async () => {
+  onUpload().reply(503);
+
+  await queueSubmission(services);
+  await advanceTime(MINUTE_MS);
+
+  expect([6, 7]).toContain(listUploads().length);
+});
+
+it('waits for Retry-After', async () => {
+  onUpload().reply(429, {}, { 'retry-after': '120' });
+
+  await queueSubmission(services);
+  await advanceTime(MINUTE_MS);
+
+  expect(listUploads()).toHaveLength(1);
+});
+
+it.each(['network', 'appState'])(
+  'retries at once when %s becomes available again',
+  async (adapterName) => {
+    onUpload().replyOnce(429, {}, { 'retry-after': '600' });
+    onUpload().replyOnce(acceptUpload);
+    await queueSubmission(services);
+    await advanceTime();
+
+    adapters[adapterName].emit(false);
+    adapters[adapterName].emit(true);
+    await advanceTime();
+
+    expect(listStatuses()).toEqual(['sent']);
+  },
+);
+
+it('aborts and retries a stalled upload', async () => {
+  onUpload().replyOnce(hangUntilAborted);
+  onUpload().replyOnce(acceptUpload);
+
+  await queueSubmission(services);
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(listStatuses()).toEqual(['sent']);
+});
+
+it('sends later submissions while an earlier one keeps failing', async () => {
+  onUpload().reply((request) =>
+    request.data.getAll('pages').length === 2 ? [500] : acceptUpload(request),
+  );
+
+  await queueSubmission(services, ['first', 'second']);
+  await queueSubmission(services);
+  await advanceTime();
+
+  expect(listStatuses()).toEqual(['queued', 'sent']);
+});
+
+it('sends after 20 offline minutes with an expired access token', async () => {
+  onUpload().replyOnce(401);
+  onUpload().replyOnce(acceptUpload);
+  adapters.network.emit(false);
+  await queueSubmission(services);
+  await advanceTime(20 * MINUTE_MS);
+
+  adapters.network.emit(true);
+  await advanceTime();
+
+  expect(listStatuses()).toEqual(['sent']);
+});
+
+it('uploads the pages in order after the cache directory was cleared and the app restarted', async () => {
+  onUpload().reply(acceptUpload);
+  adapters.network.emit(false);
+  await queueSubmission(services, ['first', 'second', 'third']);
+  adapters.files.temporaryFiles.clear();
+
+  services = await restartServices(services);
+  adapters.network.emit(true);
+  await advanceTime();
+
+  const pages = listUploads()[0].getAll('pages');
+  expect(await Promise.all(pages.map((page) => page.text()))).toEqual(['first', 'second', 'third']);
+});
+
+it('resumes an upload of 20 pages of 2 MB after a kill, before the unlock', async () => {
+  onUpload().replyOnce(() => new Promise(() => {}));
+  onUpload().replyOnce(acceptUpload);
+  await queueSubmission(services, Array(20).fill('x'.repeat(2_000_000)));
+  await advanceTime();
+  const [{ id }] = getQueue();
+
+  services.lifecycle.stop();
+  services = await launchServices(adapters);
+  await advanceTime();
+
+  expect(getQueue()).toMatchObject([{ id, status: 'sent' }]);
+  expect(
+    listUploads().map((formData) => [formData.get('id'), formData.getAll('pages').length]),
+  ).toEqual([
+    [id, 20],
+    [id, 20],
+  ]);
+});
+
+it("sends a PDF's name as text and keeps it out of every path", async () => {
+  const writeTemporaryFile = jest.spyOn(adapters.files, 'writeTemporaryFile');
+  onUpload().reply(acceptUpload);
+  await addDraftFile(services, 'pdf', {
+    mediaType: 'application/pdf',
+    name: 'Dr. Weiß 03/2027.PDF',
+  });
+
+  await queueSubmission(services, []);
+  await advanceTime();
+
+  const [formData] = listUploads();
+  expect(formData.get('fileNames')).toBe('Dr. Weiß 03/2027.PDF');
+  expect(formData.get('pages').name).toBe('page-1.pdf');
+  expect(writeTemporaryFile.mock.calls.map(([{ name }]) => name)).toEqual(['document.pdf']);
+});
+
+it('refuses to cancel a submission that is uploading', async () => {
+  onUpload().reply(hangUntilAborted);
+  await queueSubmission(services);
+  await advanceTime();
+
+  await expect(services.uploadQueue.cancelSubmission(getQueue()[0].id)).rejects.toMatchObject({
+    code: 'submission_in_transit',
+  });
+});

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+/** A submission as the server lists it, with the fields of its detail too. */
+export function buildSubmission(overrides) {
+  const sentAt = overrides?.createdAt ?? '2027-01-04T17:42:00Z';
+  return {
+    id: randomUUID(),
+    reference: 'S-27-004183',
+    type: 'invoice',
+    foreign: false,
+    pageCount: 1,
+    status: 'sent',
+    rejectReason: null,
+    createdAt: sentAt,
+    sentAt,
+    originalPosted: false,
+    needsAttention: false,
+    note: null,
+    files: [{ index: 0, name: null, mediaType: 'image/jpeg', pageCount: 1, byteCount: 3 }],
+    history: [{ status: 'sent', occurredAt: sentAt }],
+    reimbursement: null,
+    ...overrides,
+  };
+}
+
+/** Makes the mock server list `submissions` and serve their details and files. */
+export function serveSubmissions({ adapters: { server } }, submissions) {
+  server.onGet('/submissions').reply(({ params: { cursor, ...filters } }) => {
+    const items = submissions.filter((item) =>
+      Object.entries(filters).every(([name, value]) => item[name] === value),
+    );
+    return [200, { items, nextCursor: null }];
+  });
+  for (const submission of submissions)
+    server.onGet(`/submissions/${submission.id}`).reply(() => [200, submission]);
+  server.onGet(/\/submissions\/.+\/files\/\d+/).reply(200, new Uint8Array([1, 2, 3]).buffer);
+}
+
+/** Adds a photo, whose content is `text`, to the draft. `overrides` can make it a PDF. */
+export async function addDraftFile({ storage, submissionDraft }, text = 'page', overrides = {}) {
+  const storedFile = await storage.writeFile(new TextEncoder().encode(text));
+  const file = {
+    ...storedFile,
+    mediaType: 'image/jpeg',
+    name: null,
+    pageCount: 1,
+    sha256: null,
+    thumbnail: null,
+    ...overrides,
+  };
+  await submissionDraft.addFile(file);
+  return file;
+}
+
+export async function queueSubmission(services, pageTexts = ['page']) {
+  for (const text of pageTexts) await addDraftFile(services, text);
+  await services.submissionDraft.sendDraft({ note: '' });
+}
