@@ -1,12 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { isVisitScheduled } from '../../utils/visits';
+
 const ROW = { collection: 'visits', id: 'scheduled' };
 
-/** A visit needs a reminder while its slot is booked and its waiting room has not opened. */
-const isScheduled = (visit) => visit.status === 'requested' && visit.slotAt !== null;
-
 const toScheduledVisits = (visits) =>
-  visits.filter(isScheduled).map(({ id, slotAt }) => ({ id, slotAt }));
+  visits.filter(isVisitScheduled).map(({ id, slotAt }) => ({ id, slotAt }));
 
 /** Keeps the booked slots on the device, so that their reminders work offline and while locked. */
 export function createScheduledVisits({ storage, crashReporter }) {

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from '@tanstack/react-form';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { zVisitRequest } from '../../../api/generated/schemas';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { useBookVisit } from '../../../hooks/queries/useVisits';
+import { useServices } from '../../../hooks/useServices';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+
+export const MAX_SYMPTOMS_LENGTH = zVisitRequest.shape.symptoms.maxLength;
+
+const symptomsSchema = z.object({ symptoms: z.string().trim().pipe(zVisitRequest.shape.symptoms) });
+
+const isSlotError = (error) => error?.code === 'slot_unavailable';
+
+/** The state that the steps of one booking share. Nothing is sent before `sendRequest`. */
+export function useBooking() {
+  const navigation = useNavigation();
+  const { crypto } = useServices().adapters;
+  // Every attempt has the same id, so a retry after a lost response books no second visit.
+  const [id] = useState(() => crypto.createUuid());
+  const [mode, setMode] = useState('now');
+  const [selectedSlot, selectSlot] = useState(null);
+  const [consentRequest, setConsentRequest] = useState(null);
+  const mutation = useBookVisit();
+
+  const form = useSchemaForm({
+    schema: symptomsSchema,
+    defaultValues: { symptoms: '' },
+    onSubmit({ symptoms }) {
+      mutation.reset();
+      setConsentRequest({ id, mode, slotAt: mode === 'scheduled' ? selectedSlot : null, symptoms });
+    },
+  });
+  const hasSymptoms = useSelector(form.store, (state) => state.values.symptoms.trim() !== '');
+  const allowLeaving = useUnsavedChangesGuard(hasSymptoms);
+
+  function sendRequest({ onSlotTaken }) {
+    mutation.mutate(consentRequest, {
+      onError(error) {
+        if (!isSlotError(error)) return;
+        selectSlot(null);
+        setConsentRequest(null);
+        onSlotTaken();
+      },
+    });
+  }
+
+  function openVisit(visitId) {
+    setConsentRequest(null);
+    allowLeaving();
+    navigation.replace('Visit', { id: visitId });
+  }
+
+  return {
+    mode,
+    setMode,
+    selectedSlot,
+    selectSlot,
+    form,
+    consentRequest,
+    declineConsent: () => setConsentRequest(null),
+    mutation,
+    slotError: isSlotError(mutation.error) && !selectedSlot ? mutation.error : null,
+    sendRequest,
+    openVisit,
+  };
+}

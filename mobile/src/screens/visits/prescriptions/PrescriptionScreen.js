@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+
+import { PrescriptionActions } from './PrescriptionActions';
+import { REDEMPTION_STYLES } from './RedemptionChip';
+import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/Card';
+import { DetailRow } from '../../../components/DetailRow';
+import { Headline } from '../../../components/Headline';
+import { Notice } from '../../../components/Notice';
+import { OfflineNotice } from '../../../components/OfflineNotice';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { usePrescription } from '../../../hooks/queries/usePrescriptions';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { formatStreetAddress } from '../../../utils/visits';
+import { PendingDetailScreen } from '../PendingDetailScreen';
+
+const formatRecipient = (address) => address && `${address.name}\n${formatStreetAddress(address)}`;
+
+function PrescriptionDetails({ prescription }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const details = {
+    pharmacy: formatRecipient(prescription.pharmacy),
+    deliveryAddress: formatRecipient(prescription.deliveryAddress),
+    instructions: prescription.instructions,
+    validUntil: formatDate(prescription.validUntil),
+  };
+  return (
+    <CardList>
+      {Object.entries(details)
+        .filter(([, value]) => value)
+        .map(([name, value]) => (
+          <DetailRow key={name} label={t(`visits.prescription.${name}`)} value={value} />
+        ))}
+    </CardList>
+  );
+}
+
+export function PrescriptionScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const query = usePrescription(route.params.id);
+  const header = <ScreenHeader title={t('visits.prescription.title')} />;
+  const prescription = query.data;
+  if (!prescription) return <PendingDetailScreen header={header} query={query} />;
+  const { redemption, issuedAt, visitId } = prescription;
+
+  return (
+    <Screen header={header} onRefresh={query.refetch}>
+      <OfflineNotice query={query} />
+      <Headline
+        overline={t('visits.prescription.issuedOnDate', { date: formatShortDate(issuedAt) })}
+        title={prescription.medication}
+        accent={prescription.strength}
+        subtitle={prescription.form}
+      />
+      <Notice
+        title={t(`visits.redemption.${redemption}.title`)}
+        message={t(`visits.redemption.${redemption}.message`)}
+        {...REDEMPTION_STYLES[redemption]}
+      />
+      <PrescriptionDetails prescription={prescription} />
+      <PrescriptionActions prescription={prescription} />
+      <Button
+        variant="link"
+        label={t('visits.prescription.viewVisit')}
+        onPress={() => navigation.navigate('Visit', { id: visitId }, { pop: true })}
+      />
+    </Screen>
+  );
+}

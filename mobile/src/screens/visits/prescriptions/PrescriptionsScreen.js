@@ -1,0 +1,28 @@
+import Pill from 'lucide-react-native/icons/pill';
+import { useTranslation } from 'react-i18next';
+
+import { PrescriptionRow } from './PrescriptionRow';
+import { EmptyView } from '../../../components/EmptyView';
+import { usePrescriptions } from '../../../hooks/queries/usePrescriptions';
+import { QueryListScreen } from '../QueryListScreen';
+
+export function PrescriptionsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = usePrescriptions();
+  return (
+    <QueryListScreen
+      title={t('visits.prescriptions.title')}
+      query={query}
+      renderRow={(prescription) => <PrescriptionRow prescription={prescription} />}
+      emptyView={
+        <EmptyView
+          icon={Pill}
+          tone="accent"
+          title={t('visits.prescriptions.emptyTitle')}
+          message={t('visits.prescriptions.emptyMessage')}
+          action={{ label: t('visits.seeDoctor'), onPress: () => navigation.popTo('BookVisit') }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { useCancelVisit } from '../../../hooks/queries/useVisits';
+import { useConfirmation } from '../../../hooks/useConfirmation';
+import { isVisitScheduled } from '../../../utils/visits';
+
+export function CancelVisitButton({ visit }) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const cancellation = useCancelVisit();
+
+  async function confirmCancellation() {
+    const isConfirmed = await requestConfirmation({
+      title: t('visits.cancel.title'),
+      message: t(isVisitScheduled(visit) ? 'visits.cancel.slotMessage' : 'visits.cancel.queueMessage'),
+      confirmLabel: t('visits.cancel.confirm'),
+      cancelLabel: t('visits.cancel.keep'),
+    });
+    if (isConfirmed) cancellation.mutate(visit.id);
+  }
+
+  return (
+    <Button
+      variant="danger"
+      label={t('visits.cancel.action')}
+      isBusy={cancellation.isPending}
+      onPress={confirmCancellation}
+    />
+  );
+}

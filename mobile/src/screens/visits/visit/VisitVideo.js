@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEvent } from 'expo';
+import { VideoView, useVideoPlayer } from 'expo-video';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { Column } from '../../../components/layout';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+
+export function VisitVideo({ url, title }) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const player = useVideoPlayer({ uri: url });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
+
+  return (
+    <Card paddingHorizontal={0} paddingVertical={0} overflow="hidden">
+      <Column aspectRatio={16 / 9} backgroundColor="$surfaceMuted">
+        <VideoView
+          player={player}
+          aria-label={title}
+          fullscreenOptions={{ enable: true }}
+          // Android's default surface ignores the card's rounded corners.
+          surfaceType="textureView"
+          style={styles.video}
+        />
+      </Column>
+      <Column gap="$sm" padding="$card">
+        <Text variant="bodyStrong">{title}</Text>
+        {status === 'error' && (
+          <Notice
+            tone="warning"
+            icon={VideoOff}
+            message={t('visits.summary.videoFailed')}
+            actions={[{ label: t('common.retry'), onPress: () => player.replaceAsync({ uri: url }) }]}
+          />
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });

@@ -1,0 +1,59 @@
+import { zSlotList, zVisitDetail, zVisitPage } from '../../api/generated/schemas';
+import { AppError } from '../../utils/AppError';
+import { isAllowedPartnerUrl } from '../../utils/webUrls';
+
+// The version of the text under `visits.consent`. The server stores it with the time of consent.
+const CONSENT_VERSION = 1;
+
+export function createVisitService({ api, config, scheduledVisits }) {
+  const fetchVisit = (id) => api.requestJson(zVisitDetail, { url: `/visits/${id}` });
+  const fetchPage = (params) => api.requestJson(zVisitPage, { url: '/visits', params });
+
+  async function listSlots() {
+    const { items } = await api.requestJson(zSlotList, { url: '/visits/slots' });
+    return items.map((slot) => slot.startsAt);
+  }
+
+  async function listOpenVisits() {
+    const openVisits = [];
+    let cursor;
+    do {
+      const page = await fetchPage({ open: true, cursor });
+      openVisits.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+    await scheduledVisits.replaceVisits(openVisits);
+    return openVisits;
+  }
+
+  /** Leaves out `roomUrl`, so that a cached visit can never open a room. */
+  function sanitizeVisit({ roomUrl, media, ...visit }) {
+    return { ...visit, media: media.filter(({ url }) => isAllowedPartnerUrl(url, config.apiUrl)) };
+  }
+
+  async function getRoomUrl(id) {
+    const { status, roomUrl } = await fetchVisit(id);
+    if (status !== 'inCall') throw new AppError('call_ended', `The visit has status=${status}`);
+    if (!isAllowedPartnerUrl(roomUrl, config.apiUrl)) {
+      throw new AppError('room_insecure', 'roomUrl is not an HTTPS URL');
+    }
+    return roomUrl;
+  }
+
+  async function changeVisit(url, data) {
+    const visit = await api.requestJson(zVisitDetail, { method: 'post', url, data });
+    await scheduledVisits.updateVisit(visit);
+    return sanitizeVisit(visit);
+  }
+
+  return {
+    listSlots,
+    listOpenVisits,
+    listPastVisits: (cursor) => fetchPage({ open: false, cursor }),
+    getVisit: async (id) => sanitizeVisit(await fetchVisit(id)),
+    getRoomUrl,
+    /** Call this only after the user's consent. A repeated `request.id` returns the first visit. */
+    bookVisit: (request) => changeVisit('/visits', { ...request, consentVersion: CONSENT_VERSION }),
+    cancelVisit: (id) => changeVisit(`/visits/${id}/cancel`),
+  };
+}
