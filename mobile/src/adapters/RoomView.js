@@ -8,10 +8,13 @@ import { isSameOrigin } from '../utils/webUrls';
 // The library matches this list by prefix and opens every rejected URL in another app.
 const ORIGIN_WHITELIST = ['*'];
 
-/** Shows the partner's room at `url`, and no page of any other origin. */
+/** Shows the partner's room at the validated `url`, and no page of any other origin. */
 export function RoomView({ url, label, onLoad, onError }) {
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) return null;
+
+  // A new WebView or frame starts at about:blank, which has no content of its own.
+  const isRoomUrl = (pageUrl) => pageUrl === 'about:blank' || isSameOrigin(pageUrl, url);
 
   function closeRoom(message) {
     setHasFailed(true);
@@ -21,7 +24,7 @@ export function RoomView({ url, label, onLoad, onError }) {
   // Android allows a navigation that JavaScript has not answered within 250 ms, and then grants
   // the camera and the microphone to whichever origin asks.
   function checkNavigation(navigation) {
-    if (!isSameOrigin(navigation.url, url)) closeRoom('The WebView left the origin of the room');
+    if (!isRoomUrl(navigation.url)) closeRoom('The WebView left the origin of the room');
   }
 
   return (
@@ -30,7 +33,7 @@ export function RoomView({ url, label, onLoad, onError }) {
       aria-label={label}
       style={styles.webView}
       originWhitelist={ORIGIN_WHITELIST}
-      onShouldStartLoadWithRequest={(request) => isSameOrigin(request.url, url)}
+      onShouldStartLoadWithRequest={(request) => isRoomUrl(request.url)}
       onNavigationStateChange={checkNavigation}
       // Without a handler, Android loads a new window's URL in a hidden, unrestricted WebView.
       onOpenWindow={() => {}}

@@ -7,7 +7,16 @@ const CONSENT_VERSION = 1;
 
 export function createVisitService({ api, config, scheduledVisits }) {
   const fetchVisit = (id) => api.requestJson(zVisitDetail, { url: `/visits/${id}` });
-  const fetchPage = (params) => api.requestJson(zVisitPage, { url: '/visits', params });
+
+  /** Leaves out `roomUrl`, so that a cached visit can never open a room. */
+  function sanitizeVisit({ roomUrl, media, ...visit }) {
+    return { ...visit, media: media.filter(({ url }) => isAllowedPartnerUrl(url, config.apiUrl)) };
+  }
+
+  async function fetchPage(params) {
+    const page = await api.requestJson(zVisitPage, { url: '/visits', params });
+    return { ...page, items: page.items.map(sanitizeVisit) };
+  }
 
   async function listSlots() {
     const { items } = await api.requestJson(zSlotList, { url: '/visits/slots' });
@@ -24,11 +33,6 @@ export function createVisitService({ api, config, scheduledVisits }) {
     } while (cursor);
     await scheduledVisits.replaceVisits(openVisits);
     return openVisits;
-  }
-
-  /** Leaves out `roomUrl`, so that a cached visit can never open a room. */
-  function sanitizeVisit({ roomUrl, media, ...visit }) {
-    return { ...visit, media: media.filter(({ url }) => isAllowedPartnerUrl(url, config.apiUrl)) };
   }
 
   async function getRoomUrl(id) {

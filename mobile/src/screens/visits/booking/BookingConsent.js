@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { BookingConfirmation } from './BookingConfirmation';
-import { Button } from '../../../components/Button';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import { ErrorNotice } from '../../../components/ErrorNotice';
@@ -38,7 +38,10 @@ export function BookingConsent({ booking, onSlotTaken }) {
           label={t('visits.videoVisit')}
           value={slotAt ? formatSlot(slotAt) : t('visits.consent.now')}
         />
-        <DetailRow label={t('visits.consent.recipientLabel')} value={t('visits.consent.recipient')} />
+        <DetailRow
+          label={t('visits.consent.recipientLabel')}
+          value={t('visits.consent.recipient')}
+        />
         <DetailRow label={t('visits.consent.sharedLabel')} value={t('visits.consent.shared')} />
         <DetailRow label={t('visits.consent.privateLabel')} value={t('visits.consent.private')} />
       </CardList>

@@ -43,7 +43,9 @@ export function SymptomsScreen({ navigation, booking }) {
   return (
     <form.AppForm>
       <Screen
-        header={<ScreenHeader title={t('visits.title')} step={consentRequest ? 3 : 2} stepCount={3} />}
+        header={
+          <ScreenHeader title={t('visits.title')} step={consentRequest ? 3 : 2} stepCount={3} />
+        }
         footer={
           <>
             <form.SubmitButton label={t('visits.symptoms.submit')} />

@@ -26,7 +26,9 @@ function ContinueButton({ booking, onPress }) {
   const { mode, selectedSlot, openVisit } = booking;
 
   if (mode === 'now' && activeVisit) {
-    return <Button label={t('visits.time.returnToVisit')} onPress={() => openVisit(activeVisit.id)} />;
+    return (
+      <Button label={t('visits.time.returnToVisit')} onPress={() => openVisit(activeVisit.id)} />
+    );
   }
   if (mode === 'now') return <Button label={t('common.continue')} onPress={onPress} />;
   if (!selectedSlot) return <Button label={t('common.chooseTime')} isDisabled />;
@@ -38,8 +40,12 @@ export function TimeScreen({ navigation, booking }) {
   const { t } = useTranslation();
   return (
     <Screen
-      header={<ScreenHeader navigationType="close" title={t('visits.title')} step={1} stepCount={3} />}
-      footer={<ContinueButton booking={booking} onPress={() => navigation.navigate('VisitSymptoms')} />}
+      header={
+        <ScreenHeader navigationType="close" title={t('visits.title')} step={1} stepCount={3} />
+      }
+      footer={
+        <ContinueButton booking={booking} onPress={() => navigation.navigate('VisitSymptoms')} />
+      }
     >
       <Headline title={t('visits.time.title')} accent={t('visits.time.titleAccent')} />
       <Notice

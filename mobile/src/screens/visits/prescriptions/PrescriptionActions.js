@@ -51,7 +51,9 @@ export function PrescriptionActions({ prescription, children }) {
       <ActionRow
         icon={FolderHeart}
         title={t('visits.prescription.addToMedicines')}
-        onPress={() => navigation.navigate('MedicineEditor', { prefill: toMedicineFields(prescription) })}
+        onPress={() =>
+          navigation.navigate('MedicineEditor', { prefill: toMedicineFields(prescription) })
+        }
       />
     </CardList>
   );

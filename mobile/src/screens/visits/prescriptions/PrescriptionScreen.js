@@ -8,12 +8,12 @@ import { DetailRow } from '../../../components/DetailRow';
 import { Headline } from '../../../components/Headline';
 import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
+import { PendingScreen } from '../../../components/PendingScreen';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { usePrescription } from '../../../hooks/queries/usePrescriptions';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { formatStreetAddress } from '../../../utils/visits';
-import { PendingDetailScreen } from '../PendingDetailScreen';
 
 const formatRecipient = (address) => address && `${address.name}\n${formatStreetAddress(address)}`;
 
@@ -43,7 +43,7 @@ export function PrescriptionScreen({ navigation, route }) {
   const query = usePrescription(route.params.id);
   const header = <ScreenHeader title={t('visits.prescription.title')} />;
   const prescription = query.data;
-  if (!prescription) return <PendingDetailScreen header={header} query={query} />;
+  if (!prescription) return <PendingScreen header={header} query={query} />;
   const { redemption, issuedAt, visitId } = prescription;
 
   return (

@@ -18,6 +18,9 @@ export const REDEMPTION_STYLES = {
 export function RedemptionChip({ redemption }) {
   const { t } = useTranslation();
   return (
-    <StatusChip label={t(`visits.redemption.${redemption}.label`)} {...REDEMPTION_STYLES[redemption]} />
+    <StatusChip
+      label={t(`visits.redemption.${redemption}.label`)}
+      {...REDEMPTION_STYLES[redemption]}
+    />
   );
 }

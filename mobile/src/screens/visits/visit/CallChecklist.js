@@ -41,7 +41,9 @@ function PermissionRow({ name, icon, permission, request }) {
       tone={isMissing ? 'accent' : 'brand'}
       title={title}
       subtitle={isMissing && t(`visits.checks.${name}.missing`)}
-      badge={permission && <PermissionStatus title={title} permission={permission} request={request} />}
+      badge={
+        permission && <PermissionStatus title={title} permission={permission} request={request} />
+      }
     />
   );
 }

@@ -13,7 +13,9 @@ export function CancelVisitButton({ visit }) {
   async function confirmCancellation() {
     const isConfirmed = await requestConfirmation({
       title: t('visits.cancel.title'),
-      message: t(isVisitScheduled(visit) ? 'visits.cancel.slotMessage' : 'visits.cancel.queueMessage'),
+      message: t(
+        isVisitScheduled(visit) ? 'visits.cancel.slotMessage' : 'visits.cancel.queueMessage',
+      ),
       confirmLabel: t('visits.cancel.confirm'),
       cancelLabel: t('visits.cancel.keep'),
     });

@@ -11,7 +11,6 @@ import { Column, Overlay } from '../../../components/layout';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useIdleLockSuspension } from '../../../hooks/useIdleLockSuspension';
 import { useServices } from '../../../hooks/useServices';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 
@@ -21,7 +20,6 @@ function Room({ url, onError }) {
   const [isLoaded, setIsLoaded] = useState(false);
   // A call involves no touches.
   useScreenWakeLock();
-  useIdleLockSuspension();
 
   return (
     <Column flex={1}>
@@ -34,7 +32,12 @@ function Room({ url, onError }) {
         />
       ) : null}
       {!isLoaded && (
-        <Overlay alignItems="center" justifyContent="center" gap="$md" backgroundColor="$background">
+        <Overlay
+          alignItems="center"
+          justifyContent="center"
+          gap="$md"
+          backgroundColor="$background"
+        >
           <Spinner />
           <Text color="$textMuted" textAlign="center">
             {t('visits.call.connecting')}
@@ -67,7 +70,11 @@ function ConnectionFailure({ error, onReconnect }) {
 /** One attempt to join the call, with a room URL that the server has just confirmed. */
 export function RoomConnection({ visitId, onReconnect }) {
   const { visits } = useServices();
-  const { mutate: requestUrl, data: url, error: requestError } = useMutation({ mutationFn: visits.getRoomUrl });
+  const {
+    mutate: requestUrl,
+    data: url,
+    error: requestError,
+  } = useMutation({ mutationFn: visits.getRoomUrl });
   const [roomError, setRoomError] = useState(null);
   const error = requestError ?? roomError;
 

@@ -6,6 +6,11 @@ import { ListRow } from '../../../components/ListRow';
 export function SymptomsRow({ symptoms }) {
   const { t } = useTranslation();
   return (
-    <ListRow icon={NotebookPen} tone="info" title={t('visits.symptoms.label')} subtitle={symptoms} />
+    <ListRow
+      icon={NotebookPen}
+      tone="info"
+      title={t('visits.symptoms.label')}
+      subtitle={symptoms}
+    />
   );
 }

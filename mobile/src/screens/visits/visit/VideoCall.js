@@ -35,7 +35,9 @@ export function VideoCall({ visit }) {
     <ScreenHeader
       navigationType="minimize"
       title={t('visits.call.title')}
-      actions={<IconButton icon={RefreshCw} label={t('visits.call.reconnect')} onPress={reconnectRoom} />}
+      actions={
+        <IconButton icon={RefreshCw} label={t('visits.call.reconnect')} onPress={reconnectRoom} />
+      }
     />
   );
 

@@ -5,10 +5,10 @@ import { ScheduledVisit } from './ScheduledVisit';
 import { VideoCall } from './VideoCall';
 import { VisitSummary } from './VisitSummary';
 import { WaitingRoom } from './WaitingRoom';
+import { PendingScreen } from '../../../components/PendingScreen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useVisit } from '../../../hooks/queries/useVisits';
 import { isVisitScheduled } from '../../../utils/visits';
-import { PendingDetailScreen } from '../PendingDetailScreen';
 
 const VIEWS_BY_STATUS = {
   requested: WaitingRoom,
@@ -27,7 +27,7 @@ export function VisitScreen({ route }) {
 
   if (!visit) {
     const header = <ScreenHeader navigationType="close" title={t('visits.title')} />;
-    return <PendingDetailScreen header={header} query={query} />;
+    return <PendingScreen header={header} query={query} />;
   }
   const StatusView = isVisitScheduled(visit) ? ScheduledVisit : VIEWS_BY_STATUS[visit.status];
   return <StatusView key={visit.id} visit={visit} query={query} />;

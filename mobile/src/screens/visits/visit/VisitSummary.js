@@ -27,7 +27,9 @@ function SummaryHeadline({ visit }) {
   const title = t(`visits.summary.${visit.status}.title`);
   const accent = t(`visits.summary.${visit.status}.accent`);
   const duration =
-    visit.startedAt && visit.endedAt && t('visits.summary.duration', { count: getCallMinutes(visit) });
+    visit.startedAt &&
+    visit.endedAt &&
+    t('visits.summary.duration', { count: getCallMinutes(visit) });
   useAnnouncement(`${title} ${accent}`);
   return (
     <Headline

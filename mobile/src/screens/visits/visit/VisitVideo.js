@@ -40,7 +40,9 @@ export function VisitVideo({ url, title }) {
             tone="warning"
             icon={VideoOff}
             message={t('visits.summary.videoFailed')}
-            actions={[{ label: t('common.retry'), onPress: () => player.replaceAsync({ uri: url }) }]}
+            actions={[
+              { label: t('common.retry'), onPress: () => player.replaceAsync({ uri: url }) },
+            ]}
           />
         )}
       </Column>

@@ -1,0 +1,206 @@
+import { signIn } from '../support/app.mjs';
+import { pressButton } from '../support/controls.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { translate } from '../support/translate.mjs';
+import {
+  SYMPTOMS,
+  continueToConsent,
+  continueToSymptoms,
+  createVisit,
+  getRoom,
+  getSlots,
+  getSymptomsInput,
+  hangUp,
+  openBooking,
+  selectLastSlot,
+} from '../support/visits.mjs';
+
+test.use({ cameraImage: 'portrait' });
+
+const waitForText = (page, key) =>
+  expect(page.getByText(translate(key)).filter({ visible: true }).first()).toBeVisible();
+
+/** Delays the requests to `url` until the returned function is called. */
+async function holdRequests(page, url) {
+  let releaseRequests;
+  const release = new Promise((resolve) => {
+    releaseRequests = resolve;
+  });
+  await page.route(url, (route) => release.then(() => route.fallback()));
+  return releaseRequests;
+}
+
+test('scheduled visit', async ({ page, partner, createPolicyholder, captureScreen }) => {
+  await signIn(page, await createPolicyholder());
+  await openBooking(page);
+  await captureScreen(page, 'visits-time-now');
+  await pressButton(page, 'visits.past.title');
+  await waitForText(page, 'visits.past.emptyTitle');
+  await captureScreen(page, 'visits-past-empty');
+  await pressButton(page, 'visits.seeDoctor');
+  await pressButton(page, 'visits.prescriptions.title');
+  await waitForText(page, 'visits.prescriptions.emptyTitle');
+  await captureScreen(page, 'visits-prescriptions-empty');
+  await pressButton(page, 'visits.seeDoctor');
+
+  await partner.updateScenario({ outcome: 'outage' });
+  const releaseSlots = await holdRequests(page, '**/visits/slots');
+  await page.getByRole('radio', { name: translate('visits.mode.scheduled') }).click();
+  await captureScreen(page, 'visits-time-loading');
+  releaseSlots();
+  await waitForText(page, 'common.retry');
+  await captureScreen(page, 'visits-time-outage');
+  await partner.updateScenario({ outcome: 'slotTaken' });
+  await pressButton(page, 'common.retry');
+  await selectLastSlot(page);
+  await captureScreen(page, 'visits-time-schedule');
+
+  await continueToSymptoms(page);
+  await pressButton(page, 'visits.symptoms.submit');
+  await captureScreen(page, 'visits-symptoms-invalid');
+  await getSymptomsInput(page).fill(SYMPTOMS);
+  await captureScreen(page, 'visits-symptoms-filled');
+  await pressButton(page, 'visits.symptoms.submit');
+  await captureScreen(page, 'visits-consent-default');
+  await pressButton(page, 'visits.consent.agree.scheduled');
+  await expect(getSlots(page).last()).toBeVisible();
+  await captureScreen(page, 'visits-time-slot-taken');
+
+  await getSlots(page).first().click();
+  await continueToConsent(page);
+  await partner.updateScenario({ outcome: 'outage' });
+  await pressButton(page, 'visits.consent.agree.scheduled');
+  await waitForText(page, 'visits.errors.partner_unavailable');
+  await captureScreen(page, 'visits-consent-outage');
+  await partner.updateScenario({ outcome: 'prescription' });
+  await pressButton(page, 'visits.consent.agree.scheduled');
+  await waitForText(page, 'visits.confirmation.title');
+  await captureScreen(page, 'visits-consent-success');
+
+  await pressButton(page, 'visits.confirmation.continue.scheduled');
+  await captureScreen(page, 'visits-scheduled-default');
+  await pressButton(page, 'common.done');
+  await captureScreen(page, 'visits-home-scheduled');
+  await page.getByRole('button', { name: translate('visits.videoVisit') }).click();
+  await pressButton(page, 'visits.cancel.action');
+  await captureScreen(page, 'visits-scheduled-cancel');
+  await pressButton(page, 'visits.cancel.confirm');
+  await waitForText(page, 'visits.cancelled.title');
+  await captureScreen(page, 'visits-cancelled-default');
+});
+
+test('visit now', async ({ page, context, partner, createPolicyholder, captureScreen }) => {
+  const policyholder = await createPolicyholder();
+  await partner.updateScenario({ waitSeconds: 3600 });
+  await createVisit(policyholder, 'waiting');
+  await signIn(page, policyholder);
+  await pressButton(page, 'visits.home.waiting.action');
+  await waitForText(page, 'visits.checks.ready');
+  await captureScreen(page, 'visits-waiting-default');
+  await context.setOffline(true);
+  await waitForText(page, 'visits.waiting.offline');
+  await captureScreen(page, 'visits-waiting-offline');
+  await context.setOffline(false);
+
+  await partner.updateScenario({ waitSeconds: 0 });
+  await expect(getRoom(page).getByText('Dr. Aylin Demir')).toBeVisible();
+  await captureScreen(page, 'visits-call-default');
+  await pressButton(page, 'common.minimize');
+  await captureScreen(page, 'visits-call-leave');
+  await pressButton(page, 'visits.call.leave.confirm');
+  await captureScreen(page, 'visits-home-call');
+  await context.setOffline(true);
+  await pressButton(page, 'visits.home.inCall.action');
+  await waitForText(page, 'visits.call.failed');
+  await captureScreen(page, 'visits-call-offline');
+  await context.setOffline(false);
+  await pressButton(page, 'visits.call.rejoin');
+  await hangUp(page);
+
+  await waitForText(page, 'visits.prescription.addToMedicines');
+  await captureScreen(page, 'visits-summary-default');
+  await page.getByText(SYMPTOMS).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'visits-summary-video');
+  await pressButton(page, 'visits.prescription.deliver');
+  await captureScreen(page, 'visits-delivery-default');
+  const postcodeInput = page.getByLabel(translate('visits.delivery.postcode'));
+  await postcodeInput.fill('1097');
+  await pressButton(page, 'visits.delivery.submit');
+  await captureScreen(page, 'visits-delivery-invalid');
+  await postcodeInput.fill('01099');
+  await pressButton(page, 'visits.delivery.submit');
+  await waitForText(page, 'visits.redemption.delivery.title');
+  await captureScreen(page, 'visits-prescription-delivery');
+});
+
+test('history and pharmacies', async ({
+  page,
+  context,
+  partner,
+  createPolicyholder,
+  captureScreen,
+}) => {
+  const policyholder = await createPolicyholder();
+  for (const outcome of ['expiredPrescription', 'referral', 'prescription']) {
+    await partner.updateScenario({ outcome, waitSeconds: 0, callSeconds: 0 });
+    await createVisit(policyholder, outcome === 'referral' ? 'referredInPerson' : 'completed');
+  }
+  await signIn(page, policyholder);
+  await waitForText(page, 'visits.redemption.open.label');
+  await captureScreen(page, 'visits-home-prescription');
+  await openBooking(page);
+
+  await context.setOffline(true);
+  await pressButton(page, 'visits.past.title');
+  await waitForText(page, 'common.noConnection');
+  await captureScreen(page, 'visits-past-error');
+  await context.setOffline(false);
+  await waitForText(page, 'visits.status.referredInPerson');
+  await captureScreen(page, 'visits-past-default');
+  await page.getByRole('button', { name: translate('visits.status.referredInPerson') }).click();
+  await waitForText(page, 'visits.summary.referralTitle');
+  await captureScreen(page, 'visits-summary-referral');
+  await pressButton(page, 'common.done');
+  await pressButton(page, 'common.back');
+
+  await pressButton(page, 'visits.prescriptions.title');
+  await waitForText(page, 'visits.redemption.expired.label');
+  await captureScreen(page, 'visits-prescriptions-default');
+  await page.getByRole('button', { name: 'Ibuprofen' }).last().click();
+  await waitForText(page, 'visits.redemption.expired.title');
+  await captureScreen(page, 'visits-prescription-expired');
+  await pressButton(page, 'common.back');
+  await page.getByRole('button', { name: 'Ibuprofen' }).first().click();
+  await waitForText(page, 'visits.redemption.open.title');
+  await captureScreen(page, 'visits-prescription-open');
+
+  await pressButton(page, 'visits.prescription.redeemAtPharmacy');
+  await page.getByRole('radio', { name: 'Linden-Apotheke' }).click();
+  await captureScreen(page, 'visits-pharmacies-selected');
+  await page.getByRole('searchbox').fill('Görlitz');
+  await waitForText(page, 'visits.pharmacy.emptyTitle');
+  await captureScreen(page, 'visits-pharmacies-empty');
+  await pressButton(page, 'visits.pharmacy.showAll');
+  await pressButton(page, 'visits.pharmacy.submit', { name: 'Linden-Apotheke' });
+  await waitForText(page, 'visits.redemption.pharmacy.title');
+  await captureScreen(page, 'visits-prescription-pharmacy');
+});
+
+test.describe('without permissions', () => {
+  test.use({ permissions: [] });
+
+  test('waiting room and call', async ({ page, partner, createPolicyholder, captureScreen }) => {
+    const policyholder = await createPolicyholder();
+    await partner.updateScenario({ waitSeconds: 3600 });
+    await createVisit(policyholder, 'waiting');
+    await signIn(page, policyholder);
+    await waitForText(page, 'visits.home.waiting.title');
+    await captureScreen(page, 'visits-home-waiting');
+    await pressButton(page, 'visits.home.waiting.action');
+    await waitForText(page, 'visits.checks.microphone.missing');
+    await captureScreen(page, 'visits-waiting-denied');
+    await partner.updateScenario({ waitSeconds: 0 });
+    await expect(getRoom(page).getByText('Dr. Aylin Demir')).toBeVisible();
+    await captureScreen(page, 'visits-call-denied');
+  });
+});

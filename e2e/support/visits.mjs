@@ -1,0 +1,57 @@
+// Steps of a doctor visit, in every project's language.
+import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
+
+import { pressButton } from './controls.mjs';
+import { translate } from './translate.mjs';
+
+export const SYMPTOMS = 'Sore throat since Sunday, 38.2 °C';
+
+export const getSymptomsInput = (page) =>
+  page.getByRole('textbox', { name: translate('visits.symptoms.label') });
+
+export const getSlots = (page) =>
+  page.getByRole('radiogroup', { name: translate('visits.time.slotsLabel') }).getByRole('radio');
+
+export const getRoom = (page) => page.getByTitle(translate('visits.call.room')).contentFrame();
+
+export async function openBooking(page) {
+  await page.getByRole('button', { name: translate('visits.title') }).click();
+}
+
+/** Selects the last slot of the week, which is never imminent, and returns its time as `HH:mm`. */
+export async function selectLastSlot(page) {
+  await page.getByRole('radio', { name: translate('visits.mode.scheduled') }).click();
+  const days = page.getByRole('radiogroup', { name: translate('common.chooseDate') });
+  await days.getByRole('radio', { disabled: false }).last().click();
+  await getSlots(page).last().click();
+  return getSlots(page).last().innerText();
+}
+
+export async function continueToSymptoms(page) {
+  await page.getByRole('button', { name: translate('common.continue') }).click();
+}
+
+export async function continueToConsent(page) {
+  await continueToSymptoms(page);
+  await getSymptomsInput(page).fill(SYMPTOMS);
+  await pressButton(page, 'visits.symptoms.submit');
+}
+
+export async function hangUp(page) {
+  await getRoom(page).locator('#hang-up').click();
+}
+
+/** Books a visit through the API and waits until the partner's scenario brings it to `status`. */
+export async function createVisit({ api }, status) {
+  const id = randomUUID();
+  await api.post('/visits', {
+    id,
+    mode: 'now',
+    slotAt: null,
+    symptoms: SYMPTOMS,
+    consentVersion: 1,
+  });
+  await expect.poll(async () => (await api.get(`/visits/${id}`)).status).toBe(status);
+}

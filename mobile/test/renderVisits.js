@@ -1,0 +1,64 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakeAdapters } from './fakes/createFakeAdapters';
+import { launchSignedInServices } from './launchServices';
+import { renderApp } from './renderApp';
+import { isVisitFinal } from '../src/utils/visits';
+
+const NOW = new Date('2027-01-12T08:00:00Z');
+
+const toPageResponse = (items) => [200, { items, nextCursor: null }];
+
+function toDetailResponse(items, url) {
+  const item = items.find(({ id }) => url.endsWith(id));
+  return item ? [200, item] : [404, { code: 'not_found', detail: url }];
+}
+
+function mockReadRoutes(server, state) {
+  server
+    .onGet('/visits/slots')
+    .reply(() => [200, { items: state.slots.map((startsAt) => ({ startsAt })) }]);
+  server
+    .onGet('/visits')
+    .reply(({ params }) =>
+      toPageResponse(state.visits.filter((visit) => isVisitFinal(visit) !== params.open)),
+    );
+  server.onGet(/^\/visits\//).reply(({ url }) => toDetailResponse(state.visits, url));
+  server
+    .onGet('/prescriptions')
+    .reply(({ params }) =>
+      toPageResponse(
+        state.prescriptions.filter(
+          (item) => !params.redemption || item.redemption === params.redemption,
+        ),
+      ),
+    );
+  server.onGet(/^\/prescriptions\//).reply(({ url }) => toDetailResponse(state.prescriptions, url));
+}
+
+/**
+ * Renders Home on 12 January 2027 at 09:00, under fake timers. The server's read routes answer from
+ * the returned `serverState`, which a test may change.
+ */
+export async function renderVisits(initialState) {
+  jest.useFakeTimers({ now: NOW, advanceTimers: true });
+  const serverState = { slots: [], visits: [], prescriptions: [], ...initialState };
+  const adapters = createFakeAdapters();
+  mockReadRoutes(adapters.server, serverState);
+  const services = await launchSignedInServices({ adapters });
+  const user = await renderApp(services);
+
+  return {
+    ...adapters,
+    services,
+    serverState,
+    user,
+    pressButton: async (name) => user.press(await screen.findByRole('button', { name })),
+    pressRadio: async (name) => user.press(await screen.findByRole('radio', { name })),
+    advanceTime: (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs)),
+    getPostedBodies: (url) =>
+      adapters.server.history.post
+        .filter((request) => request.url === url)
+        .map(({ data }) => JSON.parse(data)),
+  };
+}
