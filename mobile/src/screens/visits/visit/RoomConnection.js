@@ -11,6 +11,7 @@ import { Column, Overlay } from '../../../components/layout';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIdleLockSuspension } from '../../../hooks/useIdleLockSuspension';
 import { useServices } from '../../../hooks/useServices';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 
@@ -20,6 +21,7 @@ function Room({ url, onError }) {
   const [isLoaded, setIsLoaded] = useState(false);
   // A call involves no touches.
   useScreenWakeLock();
+  useIdleLockSuspension();
 
   return (
     <Column flex={1}>

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { Theme } from '@tamagui/core';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
@@ -11,17 +11,18 @@ import { ScreenFrame } from '../../../components/ScreenFrame';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useConfirmation } from '../../../hooks/useConfirmation';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 
 export function VideoCall({ visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const requestConfirmation = useConfirmation();
   const [attemptCount, setAttemptCount] = useState(0);
   const reconnectRoom = () => setAttemptCount(attemptCount + 1);
   useAnnouncement(t('visits.home.inCall.title'));
 
-  usePreventRemove(isFocused, async ({ data }) => {
+  usePreventRemove(isVisible, async ({ data }) => {
     const isConfirmed = await requestConfirmation({
       title: t('visits.call.leave.title'),
       message: t('visits.call.leave.message'),
@@ -46,7 +47,7 @@ export function VideoCall({ visit }) {
       <ScreenFrame header={header}>
         <CallNotices />
         {/* The camera and the microphone must not run behind another screen. */}
-        {isFocused && (
+        {isVisible && (
           <RoomConnection key={attemptCount} visitId={visit.id} onReconnect={reconnectRoom} />
         )}
       </ScreenFrame>

@@ -11,6 +11,7 @@ import {
   buildVisitInCall,
 } from '../../../../test/factories/visits';
 import { renderVisits } from '../../../../test/renderVisits';
+import { IDLE_TIMEOUT_MS } from '../../../constants/accessLimits';
 import { ACTIVE_POLL_INTERVAL_MS } from '../../../constants/pollIntervals';
 
 jest.mock('expo-keep-awake');
@@ -130,9 +131,17 @@ describe('video call', () => {
   it('stays unlocked for longer than the idle timeout', async () => {
     const { services, advanceTime } = await joinCall();
 
-    await advanceTime(16 * 60_000);
+    await advanceTime(IDLE_TIMEOUT_MS);
 
     expect(services.lock.store.getState().status).toBe('unlocked');
+  });
+
+  it('closes the room while the app is locked', async () => {
+    const { services, room } = await joinCall();
+
+    await act(async () => services.lock.lockApp());
+
+    expect(room).not.toBeOnTheScreen();
   });
 
   it('reopens the room after it failed', async () => {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { VideoView, useVideoPlayer } from 'expo-video';
 import VideoOff from 'lucide-react-native/icons/video-off';
@@ -10,16 +9,17 @@ import { Card } from '../../../components/Card';
 import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 
 export function VisitVideo({ url, title }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const player = useVideoPlayer({ uri: url });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
   useEffect(() => {
-    if (!isFocused) player.pause();
-  }, [isFocused, player]);
+    if (!isVisible) player.pause();
+  }, [isVisible, player]);
 
   return (
     <Card paddingHorizontal={0} paddingVertical={0} overflow="hidden">
