@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+
+import { addMedicationReminder, listTodaysAgenda } from '../../../test/factories/reminders';
+import { launchSignedInServices, restartServices } from '../../../test/launchServices';
+import { renderApp } from '../../../test/renderApp';
+
+let services;
+
+const getCheckbox = () => screen.getByRole('checkbox', { name: /^Taken: Cetirizine 10 mg/ });
+const getButton = (name) => screen.getByRole('button', { name });
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-12T08:04'), advanceTimers: true });
+  services = await launchSignedInServices();
+});
+
+afterEach(() => jest.useRealTimers());
+
+it('says so when nothing is due', async () => {
+  await renderApp(services);
+
+  expect(await screen.findByText('Nothing is due today')).toBeOnTheScreen();
+});
+
+it('marks a due dose as taken with one tap', async () => {
+  await addMedicationReminder(services);
+  const user = await renderApp(services);
+
+  await user.press(getCheckbox());
+
+  expect(await screen.findByText(/^Erika · taken 08:0\d$/)).toBeOnTheScreen();
+  expect(getCheckbox()).toBeChecked();
+});
+
+it('asks before it marks a dose that is hours away', async () => {
+  await addMedicationReminder(services, { times: ['20:00'] });
+  const user = await renderApp(services);
+
+  await user.press(getCheckbox());
+
+  expect(screen.getByText('Not due until 20:00')).toBeOnTheScreen();
+  expect(listTodaysAgenda(services)).toMatchObject([{ status: 'upcoming' }]);
+});
+
+it.each([
+  ['Skip this dose', 'Erika · skipped'],
+  ['Snooze until 09:30', 'snoozed until 09:30'],
+])('after "%s" shows "%s"', async (actionName, expectedText) => {
+  await addMedicationReminder(services, { times: ['09:00'] });
+  const user = await renderApp(services);
+
+  await user.press(getButton(/Cetirizine 10 mg/));
+  await user.press(getButton(actionName));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('makes a taken dose due again with Undo', async () => {
+  await addMedicationReminder(services);
+  await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
+  const user = await renderApp(services);
+
+  await user.press(getCheckbox());
+  await user.press(getButton('Undo'));
+
+  expect(await screen.findByText('due')).toBeOnTheScreen();
+});
+
+it('leaves the dose due and says why when the mark cannot be saved', async () => {
+  await addMedicationReminder(services);
+  const user = await renderApp(services);
+  jest.spyOn(services.adapters.database, 'writeRows').mockRejectedValue(new Error('Disk full'));
+
+  await user.press(getCheckbox());
+
+  expect(await screen.findByText(/This couldn’t be saved/)).toBeOnTheScreen();
+  expect(getCheckbox()).not.toBeChecked();
+});
+
+it('shows an error in place of an empty list when the record cannot be read', async () => {
+  const reminder = await addMedicationReminder(services);
+  const rows = [...services.adapters.database.rows.values()];
+  rows.find(({ id }) => id === reminder.id).payload.fill(0, 1);
+
+  await renderApp(await restartServices(services));
+
+  expect(await screen.findByText(/Some data on this phone can’t be read/)).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing is due today')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,51 @@
+import { findOverlappingSchedule, getActiveSince } from './schedules';
+import { buildEntries, buildEntry } from '../../../test/factories/record';
+import { buildMedicationReminder } from '../../../test/factories/reminders';
+
+const TODAY = '2027-01-12';
+
+describe('findOverlappingSchedule', () => {
+  function findOverlap(existingFields, fields, id) {
+    const existing = buildEntry('reminder', buildMedicationReminder(existingFields), 'existing');
+    const reminder = { id, value: buildMedicationReminder(fields) };
+    return findOverlappingSchedule(buildEntries([existing]), reminder, TODAY);
+  }
+
+  it.each([
+    ['at another time of day', {}, { times: ['20:00'] }],
+    ['on one common weekday', { weekdays: [1, 3] }, { weekdays: [3, 5] }],
+    ['on one common date', { endDate: '2027-02-01' }, { startDate: '2027-02-01' }],
+  ])('finds a reminder of the same medicine %s', (_name, existingFields, fields) => {
+    expect(findOverlap(existingFields, fields)).toMatchObject({ reminderId: 'existing' });
+  });
+
+  it.each([
+    ['is for another medicine', { refId: 'medicine-2' }, {}],
+    ['is switched off', { isActive: false }, {}],
+    ['has ended', { endDate: '2027-01-11' }, {}],
+    ['is for other weekdays', { weekdays: [1, 3] }, { weekdays: [2, 4] }],
+    ['ends before the start', { endDate: '2027-01-31' }, { startDate: '2027-02-01' }],
+    ['ends before the common weekday', { endDate: '2027-01-13' }, { weekdays: [5] }],
+  ])('ignores a reminder that %s', (_name, existingFields, fields) => {
+    expect(findOverlap(existingFields, fields)).toBeUndefined();
+  });
+
+  it('ignores the stored version of the reminder itself', () => {
+    expect(findOverlap({}, {}, 'existing')).toBeUndefined();
+  });
+});
+
+describe('getActiveSince', () => {
+  it.each([
+    ['a changed time', {}, { times: ['09:00'] }, '2027-01-01'],
+    ['an added time', {}, { times: ['08:00', '20:00'] }, TODAY],
+    ['an added weekday', { weekdays: [1] }, { weekdays: [1, 2] }, TODAY],
+    ['switching on', { isActive: false }, {}, TODAY],
+  ])('returns the right day after %s', (_name, previousFields, fields, expectedDate) => {
+    const previousValue = buildMedicationReminder(previousFields);
+
+    expect(getActiveSince(previousValue, buildMedicationReminder(fields), TODAY)).toBe(
+      expectedDate,
+    );
+  });
+});

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+
+import { addEntry, getEntry } from './record';
+import { toCalendarDate } from '../../src/utils/dates';
+import { SELF_PERSON_ID } from '../../src/utils/record/entries';
+import { listAgenda } from '../../src/utils/reminders/agenda';
+import { WEEKDAYS } from '../../src/utils/reminders/calendar';
+
+/** `times` are `HH:mm` strings, whose indexes become their ids. */
+export function buildMedicationReminder({ times = ['08:00'], ...overrides } = {}) {
+  return {
+    type: 'medication',
+    personId: SELF_PERSON_ID,
+    refId: 'medicine-1',
+    dose: '1 tablet',
+    times: times.map((time, id) => ({ id, time })),
+    weekdays: WEEKDAYS,
+    startDate: '2027-01-01',
+    endDate: null,
+    isActive: true,
+    activeSince: '2027-01-01',
+    ...overrides,
+  };
+}
+
+export function buildVaccinationReminder(overrides) {
+  return {
+    type: 'vaccination',
+    personId: SELF_PERSON_ID,
+    refId: null,
+    vaccine: 'TBE',
+    date: '2027-01-12',
+    time: '15:30',
+    leadMinutes: 60,
+    isActive: true,
+    ...overrides,
+  };
+}
+
+export function buildSchedule(overrides) {
+  return {
+    reminderId: randomUUID(),
+    medicineId: randomUUID(),
+    ...buildMedicationReminder(overrides),
+  };
+}
+
+export function buildMark(overrides) {
+  return {
+    personId: SELF_PERSON_ID,
+    medicineId: 'medicine-1',
+    reminderId: 'reminder-1',
+    date: '2027-01-12',
+    timeId: 0,
+    time: '08:00',
+    dose: '1 tablet',
+    status: 'taken',
+    markedAt: '2027-01-12T07:04:00.000Z',
+    snoozedUntil: null,
+    ...overrides,
+  };
+}
+
+/** Saves a reminder through the service and returns its entry. */
+export async function addReminder(services, value) {
+  const id = await services.reminders.saveReminder({ value });
+  return getEntry(services, { kind: 'reminder', id });
+}
+
+/** Saves a medicine with a reminder and returns the reminder's entry. */
+export async function addMedicationReminder(services, overrides) {
+  const medicine = await addEntry(services, 'medicine');
+  return addReminder(services, buildMedicationReminder({ refId: medicine.id, ...overrides }));
+}
+
+export function listTodaysAgenda({ record }) {
+  const now = new Date();
+  return listAgenda(record.store.getState().entries, { date: toCalendarDate(now), now });
+}
