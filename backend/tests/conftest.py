@@ -2,6 +2,7 @@
 
 import os
 import sys
+from contextlib import AsyncExitStack
 from datetime import timedelta
 from uuid import uuid4
 
@@ -10,23 +11,23 @@ import asyncpg
 import hypothesis
 import pytest
 from httpx import ASGITransport
-from sqlalchemy import make_url
 
 from tests.support.api import Api, read_json
-from tests.support.database import backdate_column
+from tests.support.database import backdate_column, build_database_url
 from tests.support.environment import PARTNER_API_KEY, SECRET_SETTINGS
 from tests.support.mailbox import EMAIL_ADDRESS, confirm_email, update_mailbox
 from tests.support.partner import PartnerMock
+from tests.support.process import run_server
 from tests.support.servers import serve_in_thread
 from tests.support.smtp import SmtpServer
 from tests.support.visits import COMPLETED_REPORT, request_visit, run_visit_poll
 from tilia.database import Base
 from tilia.emails.delivery import deliver_emails
-from tilia.main import create_app
+from tilia.lifespan import manage_resources
+from tilia.main import create_api
 from tilia.settings import Settings
 
 BASE_URL = "http://tilia.test"
-SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/postgres")
 
 hypothesis.settings.register_profile(
     "deterministic",
@@ -36,10 +37,6 @@ hypothesis.settings.register_profile(
     suppress_health_check=[hypothesis.HealthCheck.too_slow],
 )
 hypothesis.settings.load_profile("deterministic")
-
-
-def build_database_url(database_name):
-    return make_url(SERVER_URL).set(database=database_name).render_as_string(hide_password=False)
 
 
 @pytest.fixture(scope="session")
@@ -119,6 +116,8 @@ def setting_values(request, empty_database_url, storage_directory, smtp_server, 
         "mail_sender": "Tilia <service@example.com>",
         "partner_url": partner.url,
         "partner_api_key": PARTNER_API_KEY,
+        "event_heartbeat_interval_seconds": 3600,
+        "partner_timeout_seconds": 60,
         # Tests run the jobs themselves.
         "outbox_interval_seconds": 3600,
         "partner_poll_interval_seconds": 3600,
@@ -127,11 +126,24 @@ def setting_values(request, empty_database_url, storage_directory, smtp_server, 
     }
 
 
+@pytest.fixture(scope="session")
+def shared_app():
+    """Building the routes is slow, so tests share them. Each test runs its own lifespan."""
+    return create_api()
+
+
 @pytest.fixture
-async def app(setting_values):
-    app = create_app(Settings(**setting_values))
-    async with app.router.lifespan_context(app):
-        yield app
+async def app(shared_app, setting_values):
+    shared_app.state.settings = Settings(**setting_values)
+    async with manage_resources(shared_app):
+        yield shared_app
+
+
+@pytest.fixture
+async def start_server(setting_values, tmp_path):
+    """Start a real server process, whose background jobs run on their own."""
+    async with AsyncExitStack() as stack:
+        yield lambda: stack.enter_async_context(run_server(setting_values, tmp_path / "server.log"))
 
 
 @pytest.fixture

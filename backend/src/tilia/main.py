@@ -1,5 +1,7 @@
 """The application factory: `uvicorn tilia.main:create_app --factory`."""
 
+from collections.abc import Sequence
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
@@ -48,8 +50,8 @@ def get_operation_id(route: APIRoute) -> str:
     return route.name
 
 
-def create_api() -> FastAPI:
-    """Create the routes without settings, which suffices for the OpenAPI export."""
+def create_api(cors_origins: Sequence[str] = ()) -> FastAPI:
+    """Create the application without settings, which suffices for the OpenAPI export."""
     app = FastAPI(
         title="Tilia API",
         version="1.0.0",
@@ -59,24 +61,24 @@ def create_api() -> FastAPI:
         redirect_slashes=False,
         responses=describe_errors(413, 422, 503),
     )
-    register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
-    return app
-
-
-def create_app(settings: Settings | None = None) -> FastAPI:
-    settings = settings or Settings()
-    configure_logging()
-    app = create_api()
-    app.state.settings = settings
+    register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         CORSMiddleware,
-        allow_origins=settings.cors_origins,
+        allow_origins=cors_origins,
         allow_methods=["*"],
         allow_headers=["*"],
         expose_headers=["ETag", "Retry-After"],
     )
     app.add_middleware(SecurityHeadersMiddleware)
+    return app
+
+
+def create_app() -> FastAPI:
+    configure_logging()
+    settings = Settings()
+    app = create_api(settings.cors_origins)
+    app.state.settings = settings
     return app

@@ -1,6 +1,5 @@
 import asyncio
 import json
-import socket
 
 import pytest
 import uvicorn
@@ -13,6 +12,7 @@ from tests.support.events import (
     receive_event,
 )
 from tests.support.mailbox import post_statement, update_mailbox
+from tests.support.servers import open_loopback_socket
 from tests.support.submissions import RECEIPT, create_submission, decide_submission
 from tests.support.sync import create_blob
 
@@ -20,9 +20,9 @@ from tests.support.sync import create_blob
 @pytest.fixture
 async def base_url(app):
     server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+    with open_loopback_socket() as (server_socket, url):
         task = asyncio.create_task(server.serve([server_socket]))
-        yield f"http://127.0.0.1:{server_socket.getsockname()[1]}"
+        yield url
         server.should_exit = True
         await task
 

@@ -1,4 +1,14 @@
+import os
+
+from sqlalchemy import make_url
+
 from tilia.database import Base
+
+SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/postgres")
+
+
+def build_database_url(database_name):
+    return make_url(SERVER_URL).set(database=database_name).render_as_string(hide_password=False)
 
 
 async def dump_database(connection):

@@ -25,3 +25,10 @@ async def get_submission(holder, submission):
 
 async def decide_submission(api, submission, decision):
     return await api.backoffice.patch(f"/backoffice/submissions/{submission['id']}", json=decision)
+
+
+async def download_pages(holder, submission):
+    path = f"/submissions/{submission['id']}/files"
+    return [
+        (await holder.client.get(f"{path}/{file['index']}")).content for file in submission["files"]
+    ]

@@ -35,6 +35,7 @@ logger = logging.getLogger(__name__)
 
 ResponseT = TypeVar("ResponseT", bound=Schema)
 
+SSL_CONTEXT = httpx.create_ssl_context()
 REFUSALS: dict[str, tuple[type[ApiError], ErrorCode]] = {
     "slot_unavailable": (ConflictError, ErrorCode.SLOT_UNAVAILABLE),
     "visit_not_cancellable": (ConflictError, ErrorCode.VISIT_NOT_CANCELLABLE),
@@ -60,6 +61,7 @@ class PartnerClient:
             base_url=str(settings.partner_url),
             headers={"Authorization": f"Bearer {settings.partner_api_key.get_secret_value()}"},
             timeout=self._timeout_seconds,
+            verify=SSL_CONTEXT,
         )
 
     async def aclose(self) -> None:

@@ -1,0 +1,88 @@
+from uuid import uuid4
+
+from tests.support.mailbox import EMAIL_ADDRESS
+from tests.support.visits import PHARMACY_REQUEST
+from tilia.openapi import build_openapi_document
+
+ROUTES = {
+    (method.upper(), path)
+    for path, operations in build_openapi_document()["paths"].items()
+    for method in operations
+}
+PUBLIC_ROUTES = {
+    ("GET", "/health"),
+    ("POST", "/register"),
+    ("POST", "/activate"),
+    ("POST", "/login"),
+    ("POST", "/session/refresh"),
+    ("GET", "/mailbox/confirm"),
+    ("POST", "/mailbox/confirm"),
+}
+BACKOFFICE_ROUTES = {(method, path) for method, path in ROUTES if path.startswith("/backoffice/")}
+ACCOUNT_ROUTES = ROUTES - PUBLIC_ROUTES - BACKOFFICE_ROUTES
+RESOURCE_ROUTES = {(method, path) for method, path in ACCOUNT_ROUTES if "{id}" in path}
+# Every resource route accepts this body, so no validation error can mask a missing check.
+VALID_BODY = {"read": True, **PHARMACY_REQUEST}
+
+
+async def collect_statuses(client, routes, resource_ids=None):
+    statuses = {}
+    for method, path in routes:
+        resource_id = resource_ids[path.partition("/{id}")[0]] if resource_ids else uuid4()
+        url = path.format(id=resource_id, index=0, policyNumber="KV1")
+        statuses[method, path] = (await client.request(method, url, json=VALID_BODY)).status_code
+    return statuses
+
+
+async def test_routes_refuse_a_missing_token(client):
+    routes = ROUTES - PUBLIC_ROUTES
+
+    assert await collect_statuses(client, routes) == dict.fromkeys(routes, 401)
+
+
+async def test_account_routes_refuse_the_backoffice_key(backoffice):
+    assert await collect_statuses(backoffice, ACCOUNT_ROUTES) == dict.fromkeys(ACCOUNT_ROUTES, 401)
+
+
+async def test_backoffice_routes_refuse_an_access_token(holder):
+    statuses = await collect_statuses(holder.client, BACKOFFICE_ROUTES)
+
+    assert statuses == dict.fromkeys(BACKOFFICE_ROUTES, 401)
+
+
+async def test_account_routes_refuse_a_revoked_session(holder):
+    await holder.client.delete("/session")
+
+    statuses = await collect_statuses(holder.client, ACCOUNT_ROUTES)
+
+    assert statuses == dict.fromkeys(ACCOUNT_ROUTES, 401)
+
+
+async def test_resources_are_found_only_by_their_account(holder, other_holder, resource_ids):
+    # Deleting an attachment is idempotent and answers 204 for any id.
+    routes = RESOURCE_ROUTES - {("DELETE", "/sync/attachments/{id}")}
+
+    other_statuses = await collect_statuses(other_holder.client, routes, resource_ids)
+    owner_statuses = await collect_statuses(holder.client, routes, resource_ids)
+
+    assert other_statuses == dict.fromkeys(routes, 404)
+    assert 404 not in owner_statuses.values()
+
+
+async def test_routes_without_an_id_show_nothing_of_another_account(
+    holder, other_holder, resource_ids
+):
+    private_values = [*resource_ids.values(), holder.user_id, EMAIL_ADDRESS, "ciphertext"]
+    paths = [path for method, path in ACCOUNT_ROUTES - RESOURCE_ROUTES if method == "GET"]
+
+    responses = [await other_holder.client.get(path) for path in paths]
+    responses.append(await other_holder.client.post("/statements/search", json={"query": ""}))
+
+    for response in responses:
+        assert not any(value in response.text for value in private_values), response.url
+
+
+def test_backoffice_has_no_route_to_visits_prescriptions_or_sync_data():
+    collections = {path.split("/")[2] for _, path in BACKOFFICE_ROUTES}
+
+    assert collections == {"accounts", "contracts", "letters", "statements", "submissions"}

@@ -1,0 +1,103 @@
+import asyncio
+from uuid import uuid4
+
+from tests.support.api import read_error, read_ids, read_json
+from tests.support.documents import JPEG
+from tests.support.events import open_event_stream, receive_close_code, receive_event
+from tests.support.mailbox import post_statement, update_mailbox
+from tests.support.partner import build_refusal
+from tests.support.servers import wait_until
+from tests.support.submissions import create_submission, download_pages, upload_submission
+from tests.support.visits import COMPLETED_REPORT, request_visit
+
+
+async def terminate_server_connections(connection):
+    """Cut the connections to this run's own database, and no others."""
+    await connection.execute(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()"
+    )
+
+
+async def test_uploads_survive_cut_database_connections(holder, connection):
+    submission_ids = [str(uuid4()) for _ in range(20)]
+    status_codes = []
+
+    async def upload_with_retries(submission_id):
+        while True:
+            response = await upload_submission(holder, id=submission_id)
+            status_codes.append(response.status_code)
+            if response.status_code != 503:
+                return read_json(response)
+
+    uploads = asyncio.gather(*map(upload_with_retries, submission_ids))
+    for success_count in (0, 1, 5):
+        await wait_until(lambda count=success_count: status_codes.count(201) >= count)
+        await terminate_server_connections(connection)
+    await uploads
+    # Repeating the uploads also replaces any connection that the last cut left in the pool.
+    submissions = await asyncio.gather(*map(upload_with_retries, submission_ids))
+
+    assert set(status_codes) == {201, 503}
+    assert sorted(read_ids(await holder.client.get("/submissions"))) == sorted(submission_ids)
+    for submission in submissions:
+        assert await download_pages(holder, submission) == [JPEG]
+
+
+async def test_event_listener_recovers_from_a_cut_connection(server, holder, connection):
+    async def is_healthy():
+        return (await holder.client.get("/health")).is_success
+
+    async with open_event_stream(server.url, holder) as stream:
+        await terminate_server_connections(connection)
+        assert await receive_close_code(stream) == 1013
+    await wait_until(is_healthy)
+
+    async with open_event_stream(server.url, holder) as stream:
+        await update_mailbox(holder, enabled=True)
+
+        assert (await receive_event(stream))["type"] == "mailboxUpdated"
+
+
+async def test_retry_succeeds_after_a_failed_storage_write(holder, storage_directory):
+    submission_id = str(uuid4())
+    # A file in the directory's place fails every write, also for the root user.
+    storage_directory.touch()
+    response = await upload_submission(holder, id=submission_id)
+    assert read_error(response) == (503, "service_unavailable")
+
+    storage_directory.unlink()
+
+    submission = await create_submission(holder, id=submission_id)
+    assert await download_pages(holder, submission) == [JPEG]
+
+
+async def test_two_workers_send_each_notice_once_after_an_smtp_outage(
+    api, mailbox_holder, start_server, smtp_server, flush_outbox
+):
+    await start_server()
+    smtp_server.is_available = False
+    for _ in range(10):
+        await post_statement(api, mailbox_holder.policy_number)
+    await wait_until(lambda: smtp_server.dropped_connection_count >= 2)
+
+    smtp_server.is_available = True
+
+    message_ids = [message["Message-ID"] for message in await flush_outbox()]
+    assert len(message_ids) == len(set(message_ids)) == 10
+
+
+async def test_visit_that_ends_during_a_partner_outage_is_reported_afterwards(
+    server, holder, partner
+):
+    visit = read_json(await request_visit(holder))
+    partner.fixed_response = build_refusal("unavailable", 503)
+    partner.request_bodies.clear()
+    await wait_until(lambda: len(partner.request_bodies) >= 2)
+    partner.visits[visit["id"]].update(COMPLETED_REPORT)
+
+    async with open_event_stream(server.url, holder) as stream:
+        partner.fixed_response = None
+
+        assert await receive_event(stream) == {"type": "visitEnded", "id": visit["id"]}
+    assert len(read_ids(await holder.client.get("/prescriptions"))) == 1

@@ -1,0 +1,74 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.support.database import backdate_column, count_rows
+from tests.support.documents import JPEG, list_stored_files
+from tests.support.mailbox import post_statement
+from tests.support.submissions import create_submission, upload_submission
+from tests.support.sync import create_blob
+from tilia.cleanup import delete_expired_data
+
+
+@pytest.fixture
+def run_cleanup_after(app, connection):
+    async def run_cleanup_after(elapsed_time):
+        for table in ("orphaned_files", "device_sessions", "throttle_counters", "letters"):
+            await backdate_column(connection, table, "expires_at", elapsed_time)
+        await delete_expired_data(app.state.database, app.state.storage)
+
+    return run_cleanup_after
+
+
+@pytest.mark.parametrize(("minute_count", "expected_file_count"), [(30, 1), (61, 0)])
+async def test_file_of_a_refused_upload_is_deleted_after_an_hour(
+    holder, storage_directory, run_cleanup_after, minute_count, expected_file_count
+):
+    await upload_submission(holder, [JPEG, b"invalid"])
+
+    await run_cleanup_after(timedelta(minutes=minute_count))
+
+    assert len(list_stored_files(storage_directory)) == expected_file_count
+
+
+@pytest.mark.parametrize("path", ["/sync/attachments/a", "/sync/blob"])
+async def test_file_of_a_deleted_attachment_is_deleted(
+    holder, storage_directory, run_cleanup_after, path
+):
+    await create_blob(holder)
+    (await holder.client.put("/sync/attachments/a", content=b"ciphertext")).raise_for_status()
+    await holder.client.delete(path)
+
+    await run_cleanup_after(timedelta(days=1))
+
+    assert list_stored_files(storage_directory) == []
+
+
+async def test_referenced_files_are_kept(api, mailbox_holder, storage_directory, run_cleanup_after):
+    await create_submission(mailbox_holder)
+    await post_statement(api, mailbox_holder.policy_number)
+    await create_blob(mailbox_holder)
+    await mailbox_holder.client.put("/sync/attachments/a", content=b"ciphertext")
+
+    await run_cleanup_after(timedelta(days=365))
+
+    assert len(list_stored_files(storage_directory)) == 3
+
+
+@pytest.mark.usefixtures("holder")
+@pytest.mark.parametrize("table", ["device_sessions", "throttle_counters"])
+@pytest.mark.parametrize(("day_count", "is_kept"), [(0, True), (365, False)])
+async def test_rows_are_kept_until_they_expire(
+    connection, run_cleanup_after, table, day_count, is_kept
+):
+    await run_cleanup_after(timedelta(days=day_count))
+
+    assert (await count_rows(connection, table) > 0) == is_kept
+
+
+async def test_code_of_an_expired_letter_is_erased(api, connection, run_cleanup_after):
+    await api.request_letter(await api.save_contract())
+
+    await run_cleanup_after(timedelta(days=30))
+
+    assert await connection.fetchval("SELECT encrypted_code IS NULL FROM letters")
