@@ -34,6 +34,44 @@ test('a repeated idempotency key returns the same visit after a restart', async 
   }
 });
 
+function requestVisit(api, fields) {
+  return api.post('/visits', {
+    id: randomUUID(),
+    mode: 'now',
+    symptoms: 'Sore throat',
+    consentVersion: 1,
+    ...fields,
+  });
+}
+
+const EXPECTED_VISITS = {
+  prescription: { status: 'completed', prescriptions: [{ redemption: 'open' }] },
+  noPrescription: { status: 'completed', prescriptions: [] },
+  referral: { status: 'referredInPerson', prescriptions: [] },
+  expiredPrescription: { status: 'completed', prescriptions: [{ redemption: 'expired' }] },
+};
+
+for (const [outcome, expectedVisit] of Object.entries(EXPECTED_VISITS)) {
+  test(`the API reports the outcome ${outcome}`, async ({ partner, createPolicyholder }) => {
+    const { api } = await createPolicyholder();
+    await partner.updateScenario({ outcome, waitSeconds: 1, callSeconds: 0 });
+
+    const { id } = await requestVisit(api);
+
+    await expect.poll(() => api.get(`/visits/${id}`)).toMatchObject(expectedVisit);
+  });
+}
+
+test('the API reports the outcome slotTaken', async ({ partner, createPolicyholder }) => {
+  const { api } = await createPolicyholder();
+  const slots = await api.listItems('/visits/slots');
+  await partner.updateScenario({ outcome: 'slotTaken' });
+
+  const booking = requestVisit(api, { mode: 'scheduled', slotAt: slots.at(-1).startsAt });
+
+  await expect(booking).rejects.toMatchObject({ code: 'slot_unavailable' });
+});
+
 test.describe('the room', () => {
   test.beforeEach(async ({ page, request, endpoints, partner }) => {
     await partner.updateScenario({ waitSeconds: 0 });
