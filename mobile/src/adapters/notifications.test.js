@@ -3,26 +3,22 @@ import { Platform } from 'react-native';
 
 import { createNotifications } from './notifications';
 
-jest.mock('expo-notifications', () => {
-  const { AndroidImportance, SchedulableTriggerInputTypes } =
-    jest.requireActual('expo-notifications');
-  return {
-    AndroidImportance,
-    SchedulableTriggerInputTypes,
-    addNotificationResponseReceivedListener: jest.fn(),
-    cancelAllScheduledNotificationsAsync: jest.fn(),
-    cancelScheduledNotificationAsync: jest.fn(),
-    clearLastNotificationResponse: jest.fn(),
-    dismissAllNotificationsAsync: jest.fn(),
-    getAllScheduledNotificationsAsync: jest.fn(async () => []),
-    getLastNotificationResponse: jest.fn(() => null),
-    getPermissionsAsync: jest.fn(),
-    requestPermissionsAsync: jest.fn(),
-    scheduleNotificationAsync: jest.fn(),
-    setNotificationChannelAsync: jest.fn(),
-    setNotificationHandler: jest.fn(),
-  };
-});
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DAILY: 'daily', WEEKLY: 'weekly', DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(async () => []),
+  getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const [[foregroundHandler]] = Notifications.setNotificationHandler.mock.calls;
 const FUTURE_TIMESTAMP = Date.parse('2099-01-12T07:00:00Z');
