@@ -12,6 +12,7 @@ import { RecordTile } from '../record/RecordTile';
 import { DueTodaySection } from '../reminders/DueTodaySection';
 import { SubmissionNotices } from '../submissions/SubmissionNotices';
 import { SubmitCard } from '../submissions/SubmitCard';
+import { SyncAlert } from '../sync/SyncAlert';
 import { SyncSuggestion } from '../sync/SyncSuggestion';
 import { OpenVisitCards } from '../visits/OpenVisitCards';
 import { VisitTile } from '../visits/VisitTile';
@@ -25,6 +26,7 @@ export function HomeScreen() {
   return (
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
       <Greeting name={account?.givenName} />
+      {isSignedIn && <SyncAlert />}
       <Column gap={10}>
         {canVisitDoctor && <OpenVisitCards />}
         {isSignedIn ? <SubmitCard /> : <SessionNotice />}
