@@ -1,7 +1,7 @@
 // What the fake camera shows in screenshots, as JPEG bytes.
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 
-const WIDTH = 720;
+const WIDTH = 900;
 const HEIGHT = 1280;
 
 function renderPhoto(backgroundColor, drawSubject) {
@@ -28,6 +28,7 @@ export async function renderDeskPhoto(pageJpeg) {
     context.translate(0, -100);
     context.rotate(-0.02);
     context.scale(0.42, 0.42);
+    context.imageSmoothingQuality = 'high';
     context.drawImage(pageImage, -pageImage.width / 2, -pageImage.height / 2);
   });
 }

@@ -6,6 +6,9 @@ import { UsageError } from './UsageError.mjs';
 
 const execFileAsync = promisify(execFile);
 
+// Container images often disable the bytecode cache, which adds seconds to every start.
+export const PYTHON_ENVIRONMENT = { PYTHONDONTWRITEBYTECODE: '' };
+
 const PRINT_EXECUTABLE = 'import sys, tilia, uvicorn; print(sys.executable)';
 
 /** Returns the interpreter of the Poetry environment that holds the server's packages. */
@@ -29,7 +32,7 @@ export async function runAlembic(pythonPath, databaseUrl, args) {
   try {
     await execFileAsync(pythonPath, ['-m', 'alembic', ...args], {
       cwd: BACKEND_DIRECTORY,
-      env: { ...process.env, DATABASE_URL: databaseUrl },
+      env: { ...process.env, ...PYTHON_ENVIRONMENT, DATABASE_URL: databaseUrl },
     });
   } catch (error) {
     // Migrations import the whole server, so they are the first to miss a newly added package.

@@ -7,7 +7,7 @@ import path from 'node:path';
 import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './database.mjs';
 import { BACKEND_DIRECTORY, resolvePackageBinary, ROOT_DIRECTORY } from './paths.mjs';
 import { assertPortFree, findFreePorts, LOOPBACK_ADDRESS } from './ports.mjs';
-import { findBackendPython, runAlembic } from './python.mjs';
+import { findBackendPython, PYTHON_ENVIRONMENT, runAlembic } from './python.mjs';
 import { createService } from './service.mjs';
 import { loadBackendSettings } from './settings.mjs';
 
@@ -70,7 +70,7 @@ export async function createStack(options) {
         ['--host', listenAddress, '--port', ports.api, '--workers', workerCount],
       ].flat(),
       cwd: BACKEND_DIRECTORY,
-      env: settings,
+      env: { ...PYTHON_ENVIRONMENT, ...settings },
       healthUrl: `${endpoints.apiUrl}/health`,
     }),
     mail: createService({

@@ -8,6 +8,7 @@ import { ROOT_DIRECTORY } from '../../dev/stack/paths.mjs';
 
 const MAX_CAPTURE_COUNT = 6;
 const RENDERING_PDF_SELECTOR = 'div[aria-busy="true"]';
+const MODAL_SELECTOR = '[aria-modal="true"]';
 const FAILING_IMPACTS = ['serious', 'critical'];
 
 // Animations that run in JavaScript have ended when two captures are equal. A camera image never
@@ -30,9 +31,10 @@ async function takeStableScreenshot(page) {
 }
 
 async function findAccessibilityViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
+  // The screen behind an open sheet is dimmed on purpose.
+  if ((await page.locator(MODAL_SELECTOR).count()) > 0) axe.include(MODAL_SELECTOR);
+  const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
