@@ -3,7 +3,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from './useServices';
+import { listEntries } from '../utils/record/entries';
 import { sortPeople } from '../utils/record/people';
+import { getSection, LISTED_KINDS, SECTION_KINDS, sortEntries } from '../utils/record/sections';
 
 export function useRecordStore(selector) {
   return useStore(useServices().record.store, selector);
@@ -27,6 +29,13 @@ export function useEntry(kind, entryId) {
   return useRecordStore((state) => state.entries[kind].get(entryId));
 }
 
+/** Returns undefined until the whole record is loaded, for a screen that also shows other entries. */
+export function useLoadedEntry(kind, entryId) {
+  return useRecordStore(({ entries, isLoaded }) =>
+    isLoaded ? entries[kind].get(entryId) : undefined,
+  );
+}
+
 /** Returns the entries of `kind` in no particular order: one person's, or else the family's. */
 export function useEntries(kind, personId) {
   const entriesById = useRecordStore((state) => state.entries[kind]);
@@ -34,6 +43,24 @@ export function useEntries(kind, personId) {
     () =>
       [...entriesById.values()].filter((entry) => !personId || entry.value.personId === personId),
     [entriesById, personId],
+  );
+}
+
+/** Returns one of a person's lists, sorted. */
+export function useSectionEntries(section, personId) {
+  const entries = useEntries(SECTION_KINDS[section], personId);
+  return useMemo(
+    () => sortEntries(entries.filter((entry) => getSection(entry) === section)),
+    [entries, section],
+  );
+}
+
+/** Returns the entries of all of a person's lists, in no particular order. */
+export function usePersonEntries(personId) {
+  const entries = useRecordStore((state) => state.entries);
+  return useMemo(
+    () => listEntries(entries, LISTED_KINDS).filter(({ value }) => value.personId === personId),
+    [entries, personId],
   );
 }
 

@@ -1,3 +1,108 @@
+import FolderHeart from 'lucide-react-native/icons/folder-heart';
+import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PersonCard } from './PersonCard';
+import { ConflictSummary, DraftNotices } from './RecordNotices';
+import { SearchResultRow } from './SearchResultRow';
+import { useRecordNavigation } from './useRecordNavigation';
+import { Button } from '../../components/Button';
+import { CardListItem } from '../../components/Card';
+import { EmptyView } from '../../components/EmptyView';
+import { ErrorView } from '../../components/ErrorView';
+import { IconButton } from '../../components/IconButton';
+import { ListScreen } from '../../components/ListScreen';
+import { SearchField } from '../../components/SearchField';
+import { ListSkeleton } from '../../components/Skeleton';
+import { TabHeader } from '../../components/TabHeader';
+import { usePeople, useRecordStatus } from '../../hooks/useRecord';
+import { useRecordSearch } from '../../hooks/useRecordSearch';
+import { SELF_PERSON_ID } from '../../utils/record/entries';
+import { RecordPrivacyNotice } from '../sync/RecordPrivacyNotice';
+
+function EmptyRecordView({ isSearching }) {
+  const { t } = useTranslation();
+  const { openNewEditor } = useRecordNavigation();
+  const { isLoaded, error, retryLoad } = useRecordStatus();
+  if (error) return <ErrorView error={error} onRetry={retryLoad} />;
+  if (!isLoaded) return <ListSkeleton />;
+  if (isSearching) {
+    return (
+      <EmptyView
+        icon={Search}
+        tone="neutral"
+        title={t('record.search.emptyTitle')}
+        message={t('record.search.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyView
+      icon={FolderHeart}
+      title={t('record.self.title')}
+      message={t('record.self.message')}
+      action={{
+        label: t('record.self.add'),
+        onPress: () => openNewEditor('person', { entryId: SELF_PERSON_ID }),
+      }}
+    />
+  );
+}
+
 export function PeopleScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { openNewEditor } = useRecordNavigation();
+  const { isLoaded } = useRecordStatus();
+  const people = usePeople();
+  const [query, setQuery] = useState('');
+  const matches = useRecordSearch(query);
+  const hasPeople = isLoaded && people.length > 0;
+  const isOverview = hasPeople && !matches;
+  const addPersonProps = {
+    icon: UserPlus,
+    label: t('record.sections.person.add'),
+    onPress: () => openNewEditor('person'),
+  };
+
+  const renderItem = ({ item, index }) =>
+    matches ? (
+      <CardListItem isFirst={index === 0} isLast={index === matches.length - 1}>
+        <SearchResultRow entry={item} />
+      </CardListItem>
+    ) : (
+      <PersonCard person={item} />
+    );
+
+  return (
+    <ListScreen
+      data={isLoaded ? (matches ?? people) : []}
+      renderItem={renderItem}
+      listHeader={
+        <>
+          <TabHeader
+            title={t('record.title')}
+            action={hasPeople && <IconButton variant="primary" {...addPersonProps} />}
+          />
+          {hasPeople && (
+            <SearchField label={t('record.search.label')} value={query} onChangeText={setQuery} />
+          )}
+          {isOverview && <ConflictSummary />}
+          {isOverview && <DraftNotices />}
+        </>
+      }
+      emptyView={<EmptyRecordView isSearching={Boolean(matches)} />}
+      listFooter={
+        isOverview && (
+          <>
+            {people.length === 1 && (
+              <Button variant="outline" {...addPersonProps} label={t('record.addFamily')} />
+            )}
+            <RecordPrivacyNotice />
+          </>
+        )
+      }
+    />
+  );
 }

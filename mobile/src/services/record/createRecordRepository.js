@@ -1,5 +1,5 @@
 import { AppError } from '../../utils/AppError';
-import { forEachInSlices } from '../../utils/forEachInSlices';
+import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 import {
   createEntry,
   listReferencedEntryIds,
@@ -54,10 +54,7 @@ export function createRecordRepository({ storage }) {
   }
 
   async function readCollection(collection) {
-    const entries = [];
-    const rows = await storage.readRows(collection);
-    await forEachInSlices(rows, (versions) => entries.push(createEntry(versions)));
-    return entries;
+    return mapWithoutBlocking(await storage.readRows(collection), createEntry);
   }
 
   async function readEntries(collection, entryIds) {

@@ -73,10 +73,10 @@ export function createRecordService({ crypto, crashReporter, session, storage })
   }
 
   /** Also deletes the entries, plan items and files that depend on the given entries. */
-  function deleteEntries(kind, entryIds) {
+  function deleteEntries(kind, entryIds, otherRows) {
     const buildEdit = (entries) =>
       buildDeletion(entries, entryIds.map((id) => entries[kind].get(id)).filter(Boolean));
-    return applyEdit({ kind, entryIds, buildEdit });
+    return applyEdit({ kind, entryIds, buildEdit, otherRows });
   }
 
   function resolveConflict(openedEntry, chosenVersion) {

@@ -1,4 +1,5 @@
 import { SELF_PERSON_ID } from './entries';
+import { sortByKey } from '../sortByKey';
 
 export const RELATIONS = ['self', 'partner', 'child', 'other'];
 
@@ -19,5 +20,5 @@ const getSortKey = ({ id, value }) =>
 
 /** Sorts by relation, then the oldest first. */
 export function sortPeople(people) {
-  return [...people].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+  return sortByKey(people, getSortKey);
 }

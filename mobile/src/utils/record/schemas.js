@@ -1,14 +1,19 @@
 import * as z from 'zod';
 
 import { RELATIONS } from './people';
+import { doseTimesSchema } from '../reminders/schemas';
 
+export const MAX_ATTACHMENT_COUNT = 30;
 const MAX_NAME_LENGTH = 100;
 const MAX_NOTES_LENGTH = 1000;
 
 const requiredText = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 const entryId = z.string().min(1);
 const calendarDate = z.iso.date();
-const attachments = z.array(z.looseObject({ id: z.string() })).default([]);
+const attachments = z
+  .array(z.looseObject({ id: z.string() }))
+  .max(MAX_ATTACHMENT_COUNT)
+  .default([]);
 
 /** Stores a field that is missing or left empty as null. */
 const makeOptional = (schema) =>
@@ -27,7 +32,7 @@ const planItem = z.object({
   id: z.string(),
   medicineId: entryId,
   dose: requiredText,
-  times: z.array(z.object({ id: z.int(), time: z.iso.time({ precision: -1 }) })),
+  times: doseTimesSchema,
 });
 
 /** The value of each kind of entry. Reminders and the dose log have their schemas elsewhere. */

@@ -1,0 +1,67 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EntryRow } from './EntryRow';
+import { SECTION_APPEARANCE } from './sectionAppearance';
+import { UnavailableEntryScreen } from './UnavailableEntryScreen';
+import { useRecordNavigation } from './useRecordNavigation';
+import { Button } from '../../components/Button';
+import { CardListItem } from '../../components/Card';
+import { EmptyView } from '../../components/EmptyView';
+import { Headline } from '../../components/Headline';
+import { ListScreen } from '../../components/ListScreen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useNearDueDates } from '../../hooks/useNearDueDates';
+import { useLoadedEntry, useSectionEntries } from '../../hooks/useRecord';
+
+/** Returns `{ id, entry, dueDate }` for each entry. Due vaccinations come first, however old. */
+function useRows(section, personId) {
+  const entries = useSectionEntries(section, personId);
+  const dueDates = useNearDueDates(personId);
+  return useMemo(() => {
+    const dueDatesById = new Map(dueDates.map((dueDate) => [dueDate.entryId, dueDate]));
+    const rows = entries.map((entry) => ({
+      id: entry.id,
+      entry,
+      dueDate: dueDatesById.get(entry.id),
+    }));
+    return [...rows.filter((row) => row.dueDate), ...rows.filter((row) => !row.dueDate)];
+  }, [entries, dueDates]);
+}
+
+export function EntryListScreen({ route }) {
+  const { t } = useTranslation();
+  const { personId, section } = route.params;
+  const { openNewEditor } = useRecordNavigation();
+  const person = useLoadedEntry('person', personId);
+  const rows = useRows(section, personId);
+  if (!person) return <UnavailableEntryScreen />;
+
+  const addButtonProps = {
+    icon: Plus,
+    label: t(`record.sections.${section}.add`),
+    onPress: () => openNewEditor(section, { personId }),
+  };
+  return (
+    <ListScreen
+      header={<ScreenHeader title={person.value.name} />}
+      footer={rows.length > 0 && <Button {...addButtonProps} />}
+      listHeader={<Headline title={t(`record.sections.${section}.title`)} />}
+      data={rows}
+      renderItem={({ item, index }) => (
+        <CardListItem isFirst={index === 0} isLast={index === rows.length - 1}>
+          <EntryRow entry={item.entry} dueDate={item.dueDate} />
+        </CardListItem>
+      )}
+      emptyView={
+        <EmptyView
+          {...SECTION_APPEARANCE[section]}
+          title={t(`record.sections.${section}.emptyTitle`)}
+          message={t(`record.sections.${section}.emptyMessage`)}
+          action={addButtonProps}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EntryConflictNotice } from './details/EntryConflictNotice';
+import { PersonAvatar } from './PersonAvatar';
+import { RecentEntries } from './RecentEntries';
+import { SECTION_APPEARANCE } from './sectionAppearance';
+import { SectionRow } from './SectionRow';
+import { UnavailableEntryScreen } from './UnavailableEntryScreen';
+import { useRecordNavigation } from './useRecordNavigation';
+import { ActionSheet } from '../../components/ActionSheet';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { Headline } from '../../components/Headline';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLoadedEntry } from '../../hooks/useRecord';
+import { useServices } from '../../hooks/useServices';
+import { joinLabels } from '../../utils/joinLabels';
+import { SECTIONS } from '../../utils/record/sections';
+
+function PersonHeading({ person }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { name, relation, birthDate } = person.value;
+  return (
+    <Row gap="$lg" marginBottom="$xs">
+      <PersonAvatar person={person} size={68} />
+      <Column flex={1} gap={2}>
+        <Headline title={name} />
+        <Text variant="caption">
+          {joinLabels(
+            t(`record.relations.${relation}`),
+            t('record.born', { date: formatDate(birthDate) }),
+          )}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+export function PersonScreen({ route }) {
+  const { t } = useTranslation();
+  const { personId } = route.params;
+  const { openEditor, openNewEditor } = useRecordNavigation();
+  const person = useLoadedEntry('person', personId);
+  const sharing = useAction(useServices().recordSharing.sharePdf);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!person) return <UnavailableEntryScreen />;
+
+  const { allergies } = person.value;
+  const headerActions = (
+    <>
+      <IconButton
+        icon={Share}
+        label={t('record.sharePdf')}
+        isBusy={sharing.isPending}
+        onPress={() => sharing.mutate(person)}
+      />
+      <IconButton icon={Pencil} label={t('common.edit')} onPress={() => openEditor(person)} />
+    </>
+  );
+  return (
+    <Screen
+      header={<ScreenHeader actions={headerActions} />}
+      footer={
+        <Button icon={Plus} label={t('record.addEntry')} onPress={() => setIsSheetOpen(true)} />
+      }
+    >
+      <PersonHeading person={person} />
+      <EntryConflictNotice entry={person} />
+      {allergies ? (
+        <Notice
+          tone="accent"
+          icon={TriangleAlert}
+          title={t('record.fields.allergies')}
+          message={allergies}
+        />
+      ) : null}
+      <CardList>
+        {SECTIONS.map((section) => (
+          <SectionRow key={section} personId={personId} section={section} />
+        ))}
+      </CardList>
+      <RecentEntries personId={personId} />
+      <ActionSheet
+        isOpen={isSheetOpen}
+        title={t('record.addEntry')}
+        actions={SECTIONS.map((section) => ({
+          ...SECTION_APPEARANCE[section],
+          title: t(`record.sections.${section}.one`),
+          onPress: () => openNewEditor(section, { personId }),
+        }))}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useEntryTitle } from './useEntryTitle';
+import { useRecordNavigation } from './useRecordNavigation';
+import { CardList } from '../../components/Card';
+import { DateColumn } from '../../components/DateColumn';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { usePersonEntries } from '../../hooks/useRecord';
+import { joinLabels } from '../../utils/joinLabels';
+import { describeAttachments } from '../../utils/record/describeFields';
+import { getSection, listRecentlyAdded } from '../../utils/record/sections';
+
+const RECENT_ENTRY_COUNT = 3;
+
+function RecentEntryRow({ entry }) {
+  const { t } = useTranslation();
+  const { openEntry } = useRecordNavigation();
+  return (
+    <ListRow
+      leading={<DateColumn date={entry.versions[0].createdAt} />}
+      title={useEntryTitle(entry)}
+      subtitle={joinLabels(
+        t(`record.sections.${getSection(entry)}.one`),
+        describeAttachments(entry.value.attachments, t),
+      )}
+      onPress={() => openEntry(entry)}
+    />
+  );
+}
+
+export function RecentEntries({ personId }) {
+  const { t } = useTranslation();
+  const entries = usePersonEntries(personId);
+  const recentEntries = useMemo(() => listRecentlyAdded(entries, RECENT_ENTRY_COUNT), [entries]);
+  if (recentEntries.length === 0) return null;
+  return (
+    <Section title={t('record.recentlyAdded')}>
+      <CardList>
+        {recentEntries.map((entry) => (
+          <RecentEntryRow key={entry.id} entry={entry} />
+        ))}
+      </CardList>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { PersonAvatar } from './PersonAvatar';
+import { SECTION_APPEARANCE } from './sectionAppearance';
+import { useEntryTitle } from './useEntryTitle';
+import { useRecordNavigation } from './useRecordNavigation';
+import { ListRow } from '../../components/ListRow';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useEntry } from '../../hooks/useRecord';
+import { joinLabels } from '../../utils/joinLabels';
+import { getEntryDate, getSection } from '../../utils/record/sections';
+
+export function SearchResultRow({ entry }) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const { openEntry } = useRecordNavigation();
+  const person = useEntry('person', entry.value.personId);
+  const rowProps = { title: useEntryTitle(entry), onPress: () => openEntry(entry) };
+
+  if (entry.kind === 'person') {
+    return (
+      <ListRow
+        {...rowProps}
+        leading={<PersonAvatar person={entry} size={40} />}
+        subtitle={joinLabels(t(`record.relations.${entry.value.relation}`), entry.value.allergies)}
+      />
+    );
+  }
+  const section = getSection(entry);
+  const date = getEntryDate(entry);
+  return (
+    <ListRow
+      {...rowProps}
+      {...SECTION_APPEARANCE[section]}
+      subtitle={joinLabels(
+        person?.value.name,
+        t(`record.sections.${section}.one`),
+        date && formatShortDate(date),
+      )}
+    />
+  );
+}

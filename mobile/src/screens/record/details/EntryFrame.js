@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+
+import { EntryConflictNotice } from './EntryConflictNotice';
+import { Headline } from '../../../components/Headline';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { Section } from '../../../components/Section';
+import { useEntry } from '../../../hooks/useRecord';
+import { getEntryName, getSection } from '../../../utils/record/sections';
+import { AttachmentGrid } from '../AttachmentGrid';
+import { DeleteEntryButton } from '../DeleteEntryButton';
+import { useRecordNavigation } from '../useRecordNavigation';
+
+/** What the detail screens of all kinds share. `headline` overrides props of the `Headline`. */
+export function EntryFrame({ entry, headline, attachmentWidth, footer, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openEditor } = useRecordNavigation();
+  const { personId, attachments } = entry.value;
+  const person = useEntry('person', personId);
+  const sectionLabel = t(`record.sections.${getSection(entry)}.one`);
+  const title = getEntryName(entry) ?? sectionLabel;
+  const editButton = (
+    <IconButton icon={Pencil} label={t('common.edit')} onPress={() => openEditor(entry)} />
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title={person?.value.name} actions={editButton} />}
+      footer={footer}
+    >
+      <Headline overline={sectionLabel} title={title} {...headline} />
+      <EntryConflictNotice entry={entry} />
+      {children}
+      {attachments.length > 0 && (
+        <Section title={t('record.fields.attachments')}>
+          <AttachmentGrid attachments={attachments} title={title} tileWidth={attachmentWidth} />
+        </Section>
+      )}
+      <DeleteEntryButton entry={entry} onDeleted={navigation.goBack} />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { EntryFrame } from './EntryFrame';
+import { FieldCard } from './FieldCard';
+import { CardList } from '../../../components/Card';
+import { Section } from '../../../components/Section';
+import { useSectionEntries } from '../../../hooks/useRecord';
+import { useToday } from '../../../hooks/useToday';
+import { getPlanStatus } from '../../../utils/record/plans';
+import { MedicineReminders } from '../../reminders/MedicineReminders';
+import { EntryRow } from '../EntryRow';
+
+export function MedicineDetail({ entry }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { personId } = entry.value;
+  const plans = useSectionEntries('plan', personId).filter(
+    ({ value }) =>
+      getPlanStatus(value, today) !== 'ended' &&
+      value.items.some((item) => item.medicineId === entry.id),
+  );
+  return (
+    <EntryFrame entry={entry}>
+      <FieldCard entry={entry} fieldNames={['strength', 'form', 'notes']} />
+      <MedicineReminders medicineId={entry.id} personId={personId} />
+      {plans.length > 0 && (
+        <Section title={t('record.sections.plan.title')}>
+          <CardList>
+            {plans.map((plan) => (
+              <EntryRow key={plan.id} entry={plan} />
+            ))}
+          </CardList>
+        </Section>
+      )}
+    </EntryFrame>
+  );
+}

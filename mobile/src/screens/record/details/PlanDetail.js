@@ -1,0 +1,51 @@
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+
+import { EntryFrame } from './EntryFrame';
+import { PlanItemCard } from './PlanItemCard';
+import { Button } from '../../../components/Button';
+import { Column, Row } from '../../../components/layout';
+import { useAction } from '../../../hooks/useAction';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useServices } from '../../../hooks/useServices';
+import { useToday } from '../../../hooks/useToday';
+import { describeValidity, getPlanStatus } from '../../../utils/record/plans';
+import { PlanStatusChip } from '../PlanStatusChip';
+
+export function PlanDetail({ entry }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const sharing = useAction(useServices().recordSharing.sharePdf);
+  const status = getPlanStatus(entry.value, today);
+  return (
+    <EntryFrame
+      entry={entry}
+      headline={{
+        overline: describeValidity(entry.value, { t, formatDate, today }),
+        title: t('record.plan.headline'),
+        accent: t('record.plan.headlineAccent'),
+      }}
+      footer={
+        <Button
+          variant="outline"
+          icon={Share}
+          label={t('record.sharePdf')}
+          isBusy={sharing.isPending}
+          onPress={() => sharing.mutate(entry)}
+        />
+      }
+    >
+      {status !== 'current' && (
+        <Row>
+          <PlanStatusChip plan={entry} />
+        </Row>
+      )}
+      <Column gap="$sm">
+        {entry.value.items.map((item) => (
+          <PlanItemCard key={item.id} plan={entry} item={item} />
+        ))}
+      </Column>
+    </EntryFrame>
+  );
+}

@@ -1,0 +1,77 @@
+import Hand from 'lucide-react-native/icons/hand';
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/layout';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useRecordStore } from '../../../hooks/useRecord';
+import { joinLabels } from '../../../utils/joinLabels';
+import { getItemMedicine } from '../../../utils/record/plans';
+import { PlanItemReminderChip } from '../../reminders/PlanItemReminderChip';
+import { SECTION_APPEARANCE } from '../sectionAppearance';
+
+const DAY_PERIODS = [
+  { endTime: '05:00', icon: Moon },
+  { endTime: '11:00', icon: Sunrise },
+  { endTime: '17:00', icon: Sun },
+  { endTime: '20:00', icon: Sunset },
+  { endTime: '24:00', icon: Moon },
+];
+
+const getTimeIcon = (time) => DAY_PERIODS.find(({ endTime }) => time < endTime).icon;
+
+function DoseTile({ icon, title, dose }) {
+  const isCompact = useIsCompactLayout();
+  return (
+    <Column width={isCompact ? '100%' : '50%'} padding="$xs">
+      <Row
+        flexGrow={1}
+        gap={10}
+        paddingHorizontal="$md"
+        paddingVertical={10}
+        borderRadius="$input"
+        backgroundColor="$background"
+      >
+        <Icon icon={icon} />
+        <Column flex={1}>
+          <Text variant="figure">{title}</Text>
+          <Text variant="caption">{dose}</Text>
+        </Column>
+      </Row>
+    </Column>
+  );
+}
+
+export function PlanItemCard({ plan, item }) {
+  const { t } = useTranslation();
+  const medicinesById = useRecordStore((state) => state.entries.medicine);
+  const { name, strength, form } = getItemMedicine(item, medicinesById, t);
+
+  return (
+    <Card paddingTop={2} paddingBottom={10}>
+      <ListRow
+        {...SECTION_APPEARANCE.medicine}
+        title={name}
+        subtitle={joinLabels(strength, form)}
+        badge={
+          <PlanItemReminderChip planId={plan.id} itemId={item.id} personId={plan.value.personId} />
+        }
+      />
+      <Row flexWrap="wrap" alignItems="stretch" marginHorizontal={-4} marginTop={-4}>
+        {item.times.map(({ id, time }) => (
+          <DoseTile key={id} icon={getTimeIcon(time)} title={time} dose={item.dose} />
+        ))}
+        {item.times.length === 0 && (
+          <DoseTile icon={Hand} title={t('record.plan.asNeeded')} dose={item.dose} />
+        )}
+      </Row>
+    </Card>
+  );
+}

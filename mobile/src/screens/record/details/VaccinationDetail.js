@@ -1,0 +1,47 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { EntryFrame } from './EntryFrame';
+import { FieldCard } from './FieldCard';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/layout';
+import { StatusChip } from '../../../components/StatusChip';
+import { useNearDueDates } from '../../../hooks/useNearDueDates';
+import { useEntries } from '../../../hooks/useRecord';
+import { listVaccineSeries } from '../../../utils/record/vaccinations';
+import { VaccinationReminders } from '../../reminders/VaccinationReminders';
+import { DueChip } from '../DueChip';
+import { useRecordNavigation } from '../useRecordNavigation';
+
+export function VaccinationDetail({ entry }) {
+  const { t } = useTranslation();
+  const { openNewEditor } = useRecordNavigation();
+  const { personId, vaccine } = entry.value;
+  const dueDate = useNearDueDates(personId).find(({ entryId }) => entryId === entry.id);
+  const vaccinations = useEntries('vaccination', personId);
+  const isLatestDose = listVaccineSeries(vaccinations).some(({ latest }) => latest === entry);
+  const nextDoseButton = (
+    <Button
+      icon={Plus}
+      label={t('record.vaccination.addNextDose')}
+      onPress={() => openNewEditor('vaccination', { personId, prefill: { vaccine } })}
+    />
+  );
+  return (
+    <EntryFrame entry={entry} footer={isLatestDose && nextDoseButton}>
+      {dueDate && (
+        <Row>
+          <DueChip status={dueDate.status} />
+        </Row>
+      )}
+      {!isLatestDose && (
+        <Row>
+          <StatusChip tone="brand" icon={Check} label={t('record.vaccination.hasLaterDose')} />
+        </Row>
+      )}
+      <FieldCard entry={entry} fieldNames={['dose', 'date', 'nextDue']} />
+      {isLatestDose && <VaccinationReminders vaccination={{ id: entry.id, ...entry.value }} />}
+    </EntryFrame>
+  );
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useRecordStore } from '../../../hooks/useRecord';
+import { describeFields } from '../../../utils/record/describeFields';
+
+/** Returns a function that lists the fields of a value of `kind` in the user's language. */
+export function useDescribeFields(kind) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const medicinesById = useRecordStore((state) => state.entries.medicine);
+  return (value) => describeFields(kind, value, { t, formatDate, medicinesById });
+}

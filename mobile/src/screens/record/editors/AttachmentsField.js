@@ -1,0 +1,56 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { FieldFrame } from '../../../components/form/FieldFrame';
+import { useFieldContext } from '../../../components/form/formContext';
+import { useFieldError } from '../../../components/form/useFieldError';
+import { Column } from '../../../components/layout';
+import { AttachmentFailures } from '../../../components/media/AttachmentFailures';
+import { AttachmentSourceSheet } from '../../../components/media/AttachmentSourceSheet';
+import { SECTION_KINDS } from '../../../utils/record/sections';
+import { AttachmentGrid } from '../AttachmentGrid';
+
+export function AttachmentsField({ section, picker, onOpenCamera }) {
+  const { t } = useTranslation();
+  const field = useFieldContext();
+  const error = useFieldError();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const attachments = field.state.value;
+  const isRequired = SECTION_KINDS[section] === 'document';
+  return (
+    <FieldFrame
+      label={t(isRequired ? 'record.fields.attachments' : 'record.optionalFields.attachments')}
+      hint={t(`record.sections.${section}.attachmentHint`)}
+      error={error}
+    >
+      <Column gap="$md" marginTop="$xs">
+        {attachments.length > 0 && (
+          <AttachmentGrid
+            attachments={attachments}
+            title={t(`record.sections.${section}.one`)}
+            onRemove={({ id }) =>
+              field.handleChange(attachments.filter((other) => other.id !== id))
+            }
+          />
+        )}
+        <AttachmentFailures failures={picker.failures} />
+        <Button
+          variant="outline"
+          icon={Paperclip}
+          label={t('record.attachments.add')}
+          isBusy={picker.isBusy}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </Column>
+      <AttachmentSourceSheet
+        isOpen={isSheetOpen}
+        title={t('record.attachments.add')}
+        picker={picker}
+        onOpenCamera={onOpenCamera}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,63 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { EditorForm } from './EditorForm';
+import { PendingRecordScreen } from '../../../components/record/PendingRecordScreen';
+import { useRecordStatus } from '../../../hooks/useRecord';
+import { useServices } from '../../../hooks/useServices';
+import { SECTION_KINDS } from '../../../utils/record/sections';
+
+/** A text input needs an empty string where the entry has null. */
+function toFormValues(emptyValues, value) {
+  return Object.fromEntries(
+    Object.entries(emptyValues).map(([name, emptyValue]) => [name, value?.[name] ?? emptyValue]),
+  );
+}
+
+function LoadedEntryEditor({ section, emptyValues, ...props }) {
+  const { record, recordDrafts, adapters } = useServices();
+  const route = useRoute();
+  const { entryId, personId, prefill } = route.params ?? {};
+  const kind = SECTION_KINDS[section] ?? section;
+  const draftRoute = { name: route.name, params: { entryId, personId, prefill } };
+
+  // The editor keeps the entry as it was on opening, so that a merge cannot change the form.
+  const [openedEntry] = useState(() => record.store.getState().entries[kind].get(entryId));
+  const [initialValues] = useState(() => toFormValues(emptyValues, openedEntry?.value ?? prefill));
+  const createDraft = () => ({
+    id: adapters.crypto.createUuid(),
+    route: draftRoute,
+    section,
+    values: initialValues,
+    openedVersionIds: openedEntry?.shownVersionIds ?? [],
+    isChanged: false,
+  });
+  const [draft, setDraft] = useState(() => recordDrafts.findDraft(draftRoute) ?? createDraft());
+
+  function discardRestoredDraft() {
+    recordDrafts.deleteDraft(draft.id);
+    setDraft(createDraft());
+  }
+
+  return (
+    <EditorForm
+      key={draft.id}
+      kind={kind}
+      draft={draft}
+      initialValues={initialValues}
+      isNew={!openedEntry}
+      onDiscardRestoredDraft={discardRestoredDraft}
+      {...props}
+    />
+  );
+}
+
+/**
+ * The frame of every editor. It reads `entryId`, `personId` and `prefill` from the route, restores
+ * the route's draft, and calls `children(form)` for the fields. `emptyValues` names all fields.
+ * `onSaved(entryId)` replaces the default navigation after saving.
+ */
+export function EntryEditor(props) {
+  const { isLoaded } = useRecordStatus();
+  return isLoaded ? <LoadedEntryEditor {...props} /> : <PendingRecordScreen />;
+}

@@ -1,0 +1,43 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '../../../hooks/useServices';
+
+/**
+ * A mutation that saves the form's value and then leaves the editor. A new entry opens, unless the
+ * route has the parameter `shouldReturn`.
+ */
+export function useEntrySubmission({ kind, draft, isNew, onSaved }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shouldReturn = useRoute().params?.shouldReturn ?? !isNew;
+  const { recordDrafts } = useServices();
+  const { id: draftId, route, openedVersionIds } = draft;
+  const submission = useMutation({
+    mutationFn: (value) =>
+      recordDrafts.submitDraft(draftId, {
+        kind,
+        entryId: route.params.entryId,
+        value,
+        openedVersionIds,
+      }),
+  });
+
+  const leaveEditor = useEffectEvent((entryId) => {
+    AccessibilityInfo.announceForAccessibility(t('record.saved'));
+    if (onSaved) onSaved(entryId);
+    else if (shouldReturn) navigation.goBack();
+    else if (kind === 'person') navigation.replace('Person', { personId: entryId });
+    else navigation.replace('Entry', { kind, entryId });
+  });
+
+  // An effect runs only after the guard against unsaved changes has seen the success.
+  useEffect(() => {
+    if (submission.data) leaveEditor(submission.data);
+  }, [submission.data]);
+
+  return submission;
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRecordStore } from '../../hooks/useRecord';
+import { getItemMedicine } from '../../utils/record/plans';
+import { abbreviateNames, getEntryName } from '../../utils/record/sections';
+
+/** Returns the entry's name or, for a plan, the names of its medicines. */
+export function useEntryTitle(entry) {
+  const { t } = useTranslation();
+  return useRecordStore(({ entries }) =>
+    entry.kind === 'plan'
+      ? abbreviateNames(
+          entry.value.items.map((item) => getItemMedicine(item, entries.medicine, t).name),
+        )
+      : getEntryName(entry),
+  );
+}

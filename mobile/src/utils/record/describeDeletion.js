@@ -1,0 +1,28 @@
+import { buildDeletion, listEntryChanges } from './edits';
+import { getSection, SECTIONS } from './sections';
+
+/** Returns the text of the question before a deletion, which names what goes with `entry`. */
+export function describeDeletion(entries, entry, t) {
+  const { savedEntries, deletedEntries } = listEntryChanges(
+    entries,
+    buildDeletion(entries, [entry]),
+  );
+  const dependentEntries = deletedEntries.filter(({ id }) => id !== entry.id);
+  const countDependents = (section) =>
+    dependentEntries.filter((dependent) => getSection(dependent) === section).length;
+  const counts = {
+    ...Object.fromEntries(SECTIONS.map((section) => [section, countDependents(section)])),
+    planItem: savedEntries
+      .flatMap((plan) => entries.plan.get(plan.id).value.items)
+      .filter((item) => item.medicineId === entry.id).length,
+    reminder: countDependents('reminder'),
+    file: deletedEntries.flatMap(({ value }) => value.attachments ?? []).length,
+  };
+  const lines = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => `• ${t(`record.counts.${name}`, { count })}`);
+  const warning = t('record.deletion.permanent');
+  return lines.length > 0
+    ? [t('record.deletion.includes'), ...lines, '', warning].join('\n')
+    : warning;
+}

@@ -1,0 +1,20 @@
+/** @returns {'upcoming' | 'current' | 'ended'} */
+export function getPlanStatus({ validFrom, validTo }, today) {
+  if (validFrom > today) return 'upcoming';
+  return validTo && validTo < today ? 'ended' : 'current';
+}
+
+export function describeValidity(plan, { t, formatDate, today }) {
+  const from = formatDate(plan.validFrom);
+  if (plan.validTo) return t('record.plan.period', { from, to: formatDate(plan.validTo) });
+  return t(plan.validFrom > today ? 'record.plan.from' : 'record.plan.since', { from });
+}
+
+export function describeTimes(times, t) {
+  return times.map(({ time }) => time).join(', ') || t('record.plan.asNeeded');
+}
+
+/** A draft can outlive one of its medicines. */
+export function getItemMedicine(item, medicinesById, t) {
+  return medicinesById.get(item.medicineId)?.value ?? { name: t('record.plan.deletedMedicine') };
+}
