@@ -9,7 +9,8 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useRecordStatus } from '../../hooks/useRecord';
-import { useAgenda, useReminders, useToday } from '../../hooks/useReminders';
+import { useAgenda, useReminders } from '../../hooks/useReminders';
+import { useToday } from '../../hooks/useToday';
 import { truncateAgenda } from '../../utils/reminders/agenda';
 import { DoseSyncNotice } from '../sync/DoseSyncNotice';
 

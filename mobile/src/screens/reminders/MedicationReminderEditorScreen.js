@@ -9,7 +9,8 @@ import { useReminderEditor } from './useReminderEditor';
 import { WeekdaysField } from './WeekdaysField';
 import { DoseTimesField } from '../../components/form/DoseTimesField';
 import { usePeople } from '../../hooks/useRecord';
-import { useReminderLabels, useToday } from '../../hooks/useReminders';
+import { useReminderLabels } from '../../hooks/useReminders';
+import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
 import { WEEKDAYS } from '../../utils/reminders/calendar';
 import { createDoseTime } from '../../utils/reminders/doseTimes';
@@ -73,7 +74,7 @@ function MedicationReminderEditor({ reminderId, personId, medicineId }) {
         {(field) => (
           <field.TextField
             label={t('reminders.fields.dose')}
-            placeholder={t('reminders.editor.dosePlaceholder')}
+            placeholder={t('record.hints.dose')}
             autoCapitalize="none"
             returnKeyType="done"
           />

@@ -36,7 +36,7 @@ export function MedicineField() {
   }
 
   const label = t('reminders.fields.medicine');
-  const addLabel = t('reminders.editor.newMedicine');
+  const addLabel = t('record.sections.medicine.add');
   if (medicines.length === 0) {
     return <PickerInput label={label} placeholder={addLabel} icon={Plus} onPress={addMedicine} />;
   }

@@ -7,7 +7,8 @@ import { Row } from '../../components/layout';
 import { StatusChip } from '../../components/StatusChip';
 import { Touchable } from '../../components/Touchable';
 import { useRecordStore } from '../../hooks/useRecord';
-import { useReminderLabels, useToday } from '../../hooks/useReminders';
+import { useReminderLabels } from '../../hooks/useReminders';
+import { useToday } from '../../hooks/useToday';
 import {
   getPlanItemReminderId,
   hasEndedBefore,

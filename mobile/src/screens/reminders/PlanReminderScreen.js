@@ -15,6 +15,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRecordStore } from '../../hooks/useRecord';
 import { useReminderLabels } from '../../hooks/useReminders';
 import { resolveSchedule } from '../../utils/reminders/schedules';
+import { UnavailableEntryScreen } from '../record/UnavailableEntryScreen';
 
 /** The reminder of a plan item. Its times and validity can be changed only in the plan. */
 export function PlanReminderScreen({ navigation, route }) {
@@ -25,18 +26,12 @@ export function PlanReminderScreen({ navigation, route }) {
   const reminder = entries.reminder.get(route.params.reminderId);
   const setActive = useReminderSwitch(reminder);
   const schedule = reminder && resolveSchedule(entries, reminder);
-  if (!schedule) {
-    return (
-      <Screen header={<ScreenHeader />}>
-        <Headline title={t('reminders.deletion.done')} />
-      </Screen>
-    );
-  }
+  if (!schedule) return <UnavailableEntryScreen />;
 
-  const start = formatDate(schedule.startDate);
+  const from = formatDate(schedule.startDate);
   const period = schedule.endDate
-    ? t('reminders.plan.range', { start, end: formatDate(schedule.endDate) })
-    : t('reminders.schedule.from', { day: start });
+    ? t('record.plan.period', { from, to: formatDate(schedule.endDate) })
+    : t('record.plan.from', { from });
   return (
     <Screen
       header={
@@ -63,7 +58,7 @@ export function PlanReminderScreen({ navigation, route }) {
       <OverlapNotice reminder={reminder} />
       <CardList>
         <DetailRow label={t('reminders.fields.times')} value={labels.formatTimes(schedule)} />
-        <DetailRow label={t('reminders.plan.dose')} value={schedule.dose} />
+        <DetailRow label={t('record.fields.dose')} value={schedule.dose} />
         <DetailRow label={t('reminders.plan.period')} value={period} />
       </CardList>
       <ActiveSwitchCard isActive={schedule.isActive} onChange={setActive} />

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
-import { PendingRecordScreen } from './PendingRecordScreen';
 import { EmptyView } from '../../components/EmptyView';
+import { PendingRecordScreen } from '../../components/record/PendingRecordScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePeople, useRecordStatus } from '../../hooks/useRecord';

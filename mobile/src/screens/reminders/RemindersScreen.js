@@ -7,7 +7,6 @@ import { DaySection } from './DaySection';
 import { DeliveryNotice } from './DeliveryNotice';
 import { ExactAlarmRow } from './ExactAlarmRow';
 import { NewReminderSheet } from './NewReminderSheet';
-import { PendingRecordScreen } from './PendingRecordScreen';
 import { ReminderRow } from './ReminderRow';
 import { WeekPicker } from './WeekPicker';
 import { Button } from '../../components/Button';
@@ -17,10 +16,12 @@ import { Headline } from '../../components/Headline';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
+import { PendingRecordScreen } from '../../components/record/PendingRecordScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { useRecordStatus, useRecordStore } from '../../hooks/useRecord';
-import { useReminders, useToday } from '../../hooks/useReminders';
+import { useReminders } from '../../hooks/useReminders';
+import { useToday } from '../../hooks/useToday';
 import { DoseSyncNotice } from '../sync/DoseSyncNotice';
 
 export function RemindersScreen({ navigation, route }) {

@@ -8,9 +8,11 @@ import { useReminderEditor } from './useReminderEditor';
 import { Notice } from '../../components/Notice';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { usePeople } from '../../hooks/useRecord';
-import { useReminderLabels, useToday } from '../../hooks/useReminders';
+import { useReminderLabels } from '../../hooks/useReminders';
+import { useToday } from '../../hooks/useToday';
 import { isWithinLeadTime } from '../../utils/reminders/schedules';
 import { vaccinationReminderFormSchema } from '../../utils/reminders/schemas';
+import { SuggestedTextField } from '../record/editors/SuggestedTextField';
 
 const LEAD_MINUTES = [0, 30, 60, 3 * 60, 24 * 60, 7 * 24 * 60];
 const DEFAULT_LEAD_MINUTES = 60;
@@ -55,7 +57,7 @@ function VaccinationReminderEditor({ reminderId, vaccination }) {
     <ReminderEditorFrame editor={editor} headlineProps={headlineProps}>
       {!isPersonFixed && <form.AppField name="personId">{() => <PersonField />}</form.AppField>}
       <form.AppField name="vaccine">
-        {(field) => <field.TextField label={t('reminders.fields.vaccine')} returnKeyType="done" />}
+        {() => <SuggestedTextField label={t('reminders.fields.vaccine')} />}
       </form.AppField>
       <form.AppField name="date">
         {(field) => <field.DateField label={t('reminders.fields.date')} minimumDate={today} />}

@@ -5,6 +5,7 @@ import { addCalendarDays } from './calendar';
 import { isAnswered, listDoses, listMarks } from './doses';
 import { listActiveAppointments, listActiveSchedules } from './schedules';
 import { toCalendarDate, toLocalDate } from '../dates';
+import { sortByKey } from '../sortByKey';
 
 export const LOG_DAY_COUNT = 30;
 const CARRY_OVER_HOURS = 6;
@@ -69,11 +70,12 @@ function listAppointmentItems(entries, date) {
 /** Returns the family's doses and appointments of the local `date`, in order of time. */
 export function listAgenda(entries, { date, now }) {
   const today = toCalendarDate(now);
-  return [
+  const items = [
     ...(date === today ? listCarriedOverItems(entries, { now, today }) : []),
     ...listDoseItems(entries, { date, now, today }),
     ...listAppointmentItems(entries, date),
-  ].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+  ];
+  return sortByKey(items, getSortKey);
 }
 
 /** Shortens `items` towards `maxCount`: answered doses go first, and due ones never. */

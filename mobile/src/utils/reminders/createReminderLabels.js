@@ -2,6 +2,7 @@ import { WEEKDAYS, addCalendarDays, listWeekDates } from './calendar';
 import { hasEndedBefore, resolveSchedule } from './schedules';
 import { toCalendarDate } from '../dates';
 import { joinLabels } from '../joinLabels';
+import { formatMedicineName } from '../record/sections';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -23,7 +24,7 @@ export function createReminderLabels({ t, formatters, entries, today }) {
 
   function getMedicineName(medicineId) {
     const medicine = entries.medicine.get(medicineId)?.value;
-    return [medicine?.name, medicine?.strength].filter(Boolean).join(' ');
+    return medicine ? formatMedicineName(medicine) : t('record.plan.deletedMedicine');
   }
 
   function formatDay(date) {

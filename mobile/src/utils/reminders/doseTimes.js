@@ -1,7 +1,6 @@
-const SUGGESTED_TIMES = ['08:00', '20:00', '13:00', '22:00'];
+import { sortByKey } from '../sortByKey';
 
-const sortByTime = (times) =>
-  [...times].sort((first, second) => first.time.localeCompare(second.time));
+const SUGGESTED_TIMES = ['08:00', '20:00', '13:00', '22:00'];
 
 /**
  * A new time takes the lowest unused id. Removing a time and adding another therefore equals
@@ -21,5 +20,5 @@ export function removeDoseTime(times, timeId) {
 
 /** Adds `doseTime`, or replaces the time with its id. */
 export function putDoseTime(times, doseTime) {
-  return sortByTime([...removeDoseTime(times, doseTime.id), doseTime]);
+  return sortByKey([...removeDoseTime(times, doseTime.id), doseTime], ({ time }) => time);
 }

@@ -1,4 +1,5 @@
 import { filterSchedulesByDate } from './schedules';
+import { sortByKey } from '../sortByKey';
 
 // If two phones mark one dose differently, showing it as taken prevents a second dose.
 const STATUS_PRIORITIES = { taken: 0, skipped: 1, snoozed: 2 };
@@ -78,8 +79,8 @@ export function listDoses({ schedules, marks }, date) {
 
 /** Returns the mark of the medicine's latest taken dose, whichever reminder it belongs to. */
 export function findLastTakenMark(entries, medicineId) {
-  return [...entries.doseLog.values()]
+  const takenMarks = [...entries.doseLog.values()]
     .map(({ value }) => value)
-    .filter((mark) => mark.medicineId === medicineId && mark.status === 'taken')
-    .sort((first, second) => (first.date + first.time < second.date + second.time ? 1 : -1))[0];
+    .filter((mark) => mark.medicineId === medicineId && mark.status === 'taken');
+  return sortByKey(takenMarks, ({ date, time }) => `${date}/${time}`).pop();
 }

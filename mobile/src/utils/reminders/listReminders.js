@@ -1,16 +1,27 @@
 import { hasEndedBefore, resolveSchedule } from './schedules';
+import { sortByKey } from '../sortByKey';
 
-function getSortKey({ reminder, schedule }, today) {
-  const { id, value } = reminder;
-  if (!schedule) return `${value.date < today ? 3 : 0}/${value.date}/${value.time}/${id}`;
-  return `${hasEndedBefore(schedule, today) ? 2 : 1}/${schedule.times[0]?.time}/${id}`;
+const GROUP_ORDER = { appointment: 0, medicine: 1, endedMedicine: 2, pastAppointment: 3 };
+
+function getAppointmentSortKey({ date, time }, today) {
+  const group = date < today ? GROUP_ORDER.pastAppointment : GROUP_ORDER.appointment;
+  return `${group}/${date}/${time}`;
 }
 
-/** Returns the reminder entries: appointments, then medicines by time, then those that are over. */
+function getScheduleSortKey(schedule, today) {
+  const group = hasEndedBefore(schedule, today) ? GROUP_ORDER.endedMedicine : GROUP_ORDER.medicine;
+  return `${group}/${schedule.times[0]?.time}/${schedule.reminderId}`;
+}
+
+/** Returns the reminder entries in display order, without those whose plan item is gone. */
 export function listReminders(entries, today) {
-  return [...entries.reminder.values()]
-    .map((reminder) => ({ reminder, schedule: resolveSchedule(entries, reminder) }))
-    .filter(({ reminder, schedule }) => schedule || reminder.value.type === 'vaccination')
-    .sort((first, second) => (getSortKey(first, today) < getSortKey(second, today) ? -1 : 1))
-    .map(({ reminder }) => reminder);
+  const isAppointment = ({ value }) => value.type === 'vaccination';
+  const reminders = [...entries.reminder.values()].filter(
+    (reminder) => isAppointment(reminder) || resolveSchedule(entries, reminder),
+  );
+  return sortByKey(reminders, (reminder) =>
+    isAppointment(reminder)
+      ? getAppointmentSortKey(reminder.value, today)
+      : getScheduleSortKey(resolveSchedule(entries, reminder), today),
+  );
 }
