@@ -121,7 +121,7 @@ async function runStack(target, { reset }) {
 try {
   await program
     .addArgument(new Argument('<target>').choices(['preview', 'backend', 'phone']))
-    .option('--reset', 'delete the development database and its files first')
+    .option('--reset', 'delete the database at DATABASE_URL and its files first')
     .action(runStack)
     .parseAsync();
   // An interrupted start-up must not continue in the background.
