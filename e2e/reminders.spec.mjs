@@ -1,0 +1,73 @@
+import { fillField, restartApp, signIn, unlockApp } from './support/app.mjs';
+import { openTab, pickDateOrTime, pressButton } from './support/controls.mjs';
+import { expect, test } from './support/fixtures.mjs';
+import { listScheduledNotifications } from './support/notifications.mjs';
+
+const START_TIME = '2027-01-12T09:41:10+01:00';
+const NEXT_MINUTE = '2027-01-12T09:42:00+01:00';
+
+const getNotification = (page) =>
+  page.getByRole('status').filter({ hasText: 'Medication reminder' });
+const getDoseCheckbox = (page) =>
+  page.getByRole('checkbox', { name: 'Taken: Budesonide for Mila at 09:42' });
+
+async function addChild(page) {
+  await openTab(page, 'Record');
+  await pressButton(page, 'record.sections.person.add');
+  await fillField(page, 'record.fields.name', 'Mila');
+  await pickDateOrTime(page, 'Date of birth', '2017-05-03');
+  await pressButton(page, 'common.save');
+}
+
+async function addMedicine(page) {
+  await page.getByRole('button', { name: 'Medicines' }).click();
+  await pressButton(page, 'record.sections.medicine.add');
+  await fillField(page, 'record.fields.name', 'Budesonide');
+  await pressButton(page, 'common.save');
+}
+
+async function addReminder(page, time) {
+  await page.getByRole('button', { name: 'Add reminder' }).click();
+  await pickDateOrTime(page, 'Change 08:00', time);
+  await pressButton(page, 'common.save');
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(1);
+}
+
+test.beforeEach(async ({ page, context, createPolicyholder }) => {
+  await page.clock.setFixedTime(START_TIME);
+  await signIn(page, await createPolicyholder());
+  await context.setOffline(true);
+  await addChild(page);
+  await addMedicine(page);
+  await addReminder(page, '09:42');
+});
+
+test('a child’s reminder for the next minute fires offline', async ({ page }) => {
+  await expect(getNotification(page)).toBeHidden();
+
+  await page.clock.setFixedTime(NEXT_MINUTE);
+
+  await expect(getNotification(page)).toBeVisible();
+  await expect(getNotification(page)).not.toContainText(/Mila|Budesonide/);
+});
+
+test('a tapped notification opens the due list after the unlock', async ({ page }) => {
+  await page.reload();
+  await page.clock.setFixedTime(NEXT_MINUTE);
+
+  await getNotification(page).click();
+  await unlockApp(page);
+
+  await expect(page.getByRole('heading', { name: 'Reminders', exact: true })).toBeVisible();
+  await expect(getDoseCheckbox(page)).not.toBeChecked();
+});
+
+test('a taken dose stays taken after a restart', async ({ page }) => {
+  await restartApp(page);
+  await getDoseCheckbox(page).click();
+  await expect(getDoseCheckbox(page)).toBeChecked();
+
+  await restartApp(page);
+
+  await expect(getDoseCheckbox(page)).toBeChecked();
+});
