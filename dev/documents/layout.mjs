@@ -46,7 +46,7 @@ export function getHolderAddress(contract) {
 }
 
 /** Draws everything of a business letter but its body. `details` maps labels to values. */
-export function drawLetterhead(context, { sender, recipient, details, title }) {
+function drawLetterhead(context, { sender, recipient, details, title }) {
   const caption = { size: 8, color: COLORS.muted };
   const senderLine = [sender.name, sender.street, sender.locality].join(' · ');
   drawText(context, sender.name, PAGE.left, 74, { size: 21, font: 'heading', color: sender.color });
