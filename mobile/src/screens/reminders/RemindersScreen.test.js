@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addEntry, getEntry } from '../../../test/factories/record';
+import { addEntry, editEntry, getEntry } from '../../../test/factories/record';
 import { addMedicationReminder, listTodaysAgenda } from '../../../test/factories/reminders';
 import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
@@ -124,6 +124,30 @@ describe('a medication reminder', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Please choose a medicine.')).toBeOnTheScreen();
+  });
+
+  it('selects a medicine that is added from its editor', async () => {
+    await openNewReminder(/^Medication/);
+    await pressButton('Medicine: Add medicine');
+    await user.paste(await screen.findByLabelText('Name'), 'Ibuprofen');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Medicine: Ibuprofen' })).toBeOnTheScreen();
+  });
+
+  it('shows the chosen version after a conflict is resolved', async () => {
+    const reminder = await addMedicationReminder(services);
+    await editEntry(services, reminder, { times: [{ id: 0, time: '09:00' }] });
+    jest.advanceTimersByTime(1000);
+    await editEntry(services, reminder, { times: [{ id: 0, time: '10:00' }] });
+    await openReminders();
+    await pressButton(/daily 10:00/);
+    await pressButton('Compare and choose');
+
+    await user.press(screen.getAllByRole('button', { name: 'Keep this version' })[1]);
+
+    expect(await screen.findByRole('button', { name: 'Change 09:00' })).toBeOnTheScreen();
   });
 
   it('keeps the id of a time that is changed', async () => {
