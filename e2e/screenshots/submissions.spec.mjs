@@ -48,6 +48,7 @@ test('submitting', async ({ page, context, createSeededPolicyholder, files, capt
 
   await pressButton(page, 'common.back');
   await openTab(page, 'Home');
+  await context.setOffline(false);
   await page.getByText(translate('submissions.foreign.markPosted')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'home-submission-notices');
 });

@@ -20,6 +20,8 @@ function getFirebasePlugins() {
 function createAppConfig({ apiUrl, projectDirectory }) {
   const resolvePath = (filePath) =>
     `./${path.relative(projectDirectory, path.join(__dirname, '..', filePath))}`;
+  // Only a development build has an http:// address.
+  const allowsCleartext = apiUrl.startsWith('http://');
 
   return {
     name: 'Tilia',
@@ -37,7 +39,14 @@ function createAppConfig({ apiUrl, projectDirectory }) {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
-      infoPlist: { CFBundleAllowMixedLocalizations: true, ...englishLocale.ios },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: false,
+          NSAllowsLocalNetworking: allowsCleartext,
+        },
+        ...englishLocale.ios,
+      },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
@@ -51,6 +60,8 @@ function createAppConfig({ apiUrl, projectDirectory }) {
       },
       permissions: ['CAMERA', 'RECORD_AUDIO', 'MODIFY_AUDIO_SETTINGS', 'SCHEDULE_EXACT_ALARM'],
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
         'android.permission.READ_MEDIA_IMAGES',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -58,7 +69,10 @@ function createAppConfig({ apiUrl, projectDirectory }) {
       ],
     },
     plugins: [
-      ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+      [
+        'expo-build-properties',
+        { ios: { useFrameworks: 'static' }, android: { usesCleartextTraffic: allowsCleartext } },
+      ],
       ['expo-localization', { supportedLocales: ['en', 'de'] }],
       [
         'expo-notifications',

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { Image } from 'react-native';
 
 import { stopTestServices } from './runningServices';
 
@@ -24,8 +24,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
-// jest-expo mocks this with callbacks, but React Native expects a promise.
-NativeModules.ImageLoader.getSize = async () => [600, 800];
+// jest-expo's ImageLoader mock takes callbacks, but React Native expects a promise from it.
+Image.getSize = (_uri, onSuccess) => onSuccess(600, 800);
 
 // Hermes has only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.
 for (const name of [

@@ -1,36 +1,11 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import initSqlJs from 'sql.js';
 
 import { createDatabase } from './database';
+import { openMemoryConnection } from '../../test/fakes/sqliteConnection';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 const ROW = { collection: 'notes', id: 'first', fileIds: [], payload: new Uint8Array([0, 1, 255]) };
-
-/** The part of expo-sqlite's connection that the adapter uses, on a real SQLite engine. */
-async function openMemoryConnection() {
-  const sqlite = new (await initSqlJs()).Database();
-  return {
-    execAsync: async (sql) => sqlite.exec(sql),
-    runAsync: async (sql, parameters) => sqlite.run(sql, parameters),
-    async getAllAsync(sql, parameters) {
-      const statement = sqlite.prepare(sql, parameters);
-      const rows = [];
-      while (statement.step()) rows.push(statement.getAsObject());
-      return rows;
-    },
-    async withTransactionAsync(task) {
-      sqlite.exec('BEGIN');
-      try {
-        await task();
-        sqlite.exec('COMMIT');
-      } catch (error) {
-        sqlite.exec('ROLLBACK');
-        throw error;
-      }
-    },
-  };
-}
 
 let database;
 

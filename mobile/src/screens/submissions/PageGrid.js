@@ -12,6 +12,9 @@ import { usePageRemoval, useSubmissionDraft } from '../../hooks/useSubmissionDra
 
 const COLUMN_COUNT = 3;
 const GAP = 14;
+const DRAG_DELAY_MS = 200;
+// A long-press handler keeps the end of a drag from counting as a press.
+const DRAGGABLE_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress() {} };
 const ADD_TILE = { id: 'add' };
 
 /** The draft's pages. Holding a page drags it; its own screen has buttons for the same. */
@@ -37,6 +40,7 @@ export function PageGrid({ scrollRef, isAdding, onAdd }) {
     return (
       <Sortable.Handle>
         <PageTile
+          {...DRAGGABLE_PROPS}
           file={file}
           width={tileWidth}
           label={label}
@@ -52,6 +56,7 @@ export function PageGrid({ scrollRef, isAdding, onAdd }) {
     <View onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}>
       <Sortable.Grid
         customHandle
+        dragActivationDelay={DRAG_DELAY_MS}
         columns={COLUMN_COUNT}
         columnGap={GAP}
         rowGap={GAP}

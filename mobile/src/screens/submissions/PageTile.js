@@ -18,11 +18,11 @@ const BADGE_PROPS = {
 };
 
 /** A page's thumbnail with its number. A PDF also shows its name. */
-export function PageTile({ file, width, label, pageRange, onOpen, onRemove }) {
+export function PageTile({ file, width, label, pageRange, onOpen, onRemove, ...props }) {
   const { t } = useTranslation();
   return (
     <Column width={width}>
-      <Touchable label={label} onPress={onOpen}>
+      <Touchable label={label} onPress={onOpen} {...props}>
         <Column>
           <FileThumbnail file={file} width={width} />
           {pageRange ? (

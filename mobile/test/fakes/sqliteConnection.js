@@ -1,0 +1,26 @@
+import initSqlJs from 'sql.js';
+
+/** The part of expo-sqlite's connection that the app uses, on a real SQLite engine in memory. */
+export async function openMemoryConnection() {
+  const sqlite = new (await initSqlJs()).Database();
+  return {
+    execAsync: async (sql) => sqlite.exec(sql),
+    runAsync: async (sql, parameters) => sqlite.run(sql, parameters),
+    async getAllAsync(sql, parameters) {
+      const statement = sqlite.prepare(sql, parameters);
+      const rows = [];
+      while (statement.step()) rows.push(statement.getAsObject());
+      return rows;
+    },
+    async withTransactionAsync(task) {
+      sqlite.exec('BEGIN');
+      try {
+        await task();
+        sqlite.exec('COMMIT');
+      } catch (error) {
+        sqlite.exec('ROLLBACK');
+        throw error;
+      }
+    },
+  };
+}
