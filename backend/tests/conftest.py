@@ -44,6 +44,16 @@ def anyio_backend():
     return "asyncio"
 
 
+@pytest.fixture(scope="session", autouse=True)
+def bytecode_cache(tmp_path_factory):
+    """Under PYTHONDONTWRITEBYTECODE, each child process would compile every dependency again."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        if sys.dont_write_bytecode:
+            monkeypatch.setenv("PYTHONDONTWRITEBYTECODE", "")
+            monkeypatch.setenv("PYTHONPYCACHEPREFIX", str(tmp_path_factory.mktemp("bytecode")))
+        yield
+
+
 @pytest.fixture(scope="session")
 async def database_url():
     database_name = f"tilia_test_{uuid4().hex}"
