@@ -1,4 +1,5 @@
 import { addEntry, storeAttachment } from './factories/record';
+import { buildMark } from './factories/reminders';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { createFakeSyncServer } from './fakes/syncServer';
 import { launchSignedInServices } from './launchServices';
@@ -54,15 +55,5 @@ export async function readDocument({ storage }, { value }) {
 }
 
 export function addDoseMark(device, date) {
-  const mark = {
-    reminderId: 'reminder',
-    date,
-    timeId: 1,
-    time: '08:00',
-    dose: '1 tablet',
-    status: 'taken',
-    markedAt: `${date}T07:00:00Z`,
-    snoozedUntil: null,
-  };
-  return addEntry(device, 'doseLog', mark, `${date}/mark`);
+  return addEntry(device, 'doseLog', buildMark({ date }), `${date}/mark`);
 }

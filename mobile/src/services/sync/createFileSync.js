@@ -24,7 +24,14 @@ const countAttachments = (files) => files.filter((file) => !file.isThumbnail).le
  */
 export function createFileSync({ crypto, fileTracker, record, storage, syncApi, syncState }) {
   const { store } = syncState;
-  const isMissing = (file) => record.store.getState().missingFileIds.has(file.id);
+
+  async function partitionFiles(files) {
+    const storedIds = new Set(await storage.listFileIds());
+    return {
+      localFiles: files.filter(({ id }) => storedIds.has(id)),
+      missingFiles: files.filter(({ id }) => !storedIds.has(id)),
+    };
+  }
 
   async function uploadFile({ id }) {
     await syncApi.uploadAttachment(id, await storage.readEncryptedFile(id));
@@ -88,9 +95,8 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
     const { revision, syncedEditCount } = store.getState();
     const { versions, editCount } = await record.getSnapshot();
     const files = listFiles(versions);
-    const missingFiles = files.filter(isMissing);
-    const localFiles = files.filter((file) => !isMissing(file));
     const deletedIds = await fileTracker.trackFiles(files.map((file) => file.id));
+    const { localFiles, missingFiles } = await partitionFiles(files);
     const remoteIds = new Set(await syncApi.listAttachmentIds());
     const isRemote = (file) => remoteIds.has(file.id);
 
@@ -99,7 +105,10 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
     const uploads = localFiles.filter((file) => !isRemote(file));
     await transferFiles({ uploads, downloads: missingFiles.filter(isRemote) }, assertActive);
 
-    const awaitedFiles = missingFiles.filter(isMissing);
+    const { missingFileIds } = record.store.getState();
+    const awaitedFiles = missingFiles.filter(
+      (file) => !isRemote(file) || missingFileIds.has(file.id),
+    );
     store.setState({ awaitedFileCount: countAttachments(awaitedFiles) });
     if (awaitedFiles.length === 0)
       await syncState.saveFileCheck({ revision, checkedAt: Date.now() });
@@ -108,8 +117,9 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
   /** Downloads every intact file that the server has and this phone lacks. */
   async function downloadMissingFiles(assertActive) {
     const { versions } = await record.getSnapshot();
+    const { missingFiles } = await partitionFiles(listFiles(versions));
     try {
-      await transferFiles({ downloads: listFiles(versions).filter(isMissing) }, assertActive);
+      await transferFiles({ downloads: missingFiles }, assertActive);
     } catch (error) {
       if (error.code !== 'sync_file_damaged') throw error;
     }

@@ -4,7 +4,7 @@ import { AppError } from '../../utils/AppError';
 import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
 import { isTransientError } from '../../utils/getSyncStatus';
 
-const EDIT_DEBOUNCE_MS = 2000;
+const EDIT_DEBOUNCE_MS = 1000;
 const SYNC_EVENT_TYPES = ['syncUpdated', 'ready'];
 
 /** Returns a function that queues `task` on `mutex`. Calls made before it starts share one run. */
