@@ -15,6 +15,7 @@ import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { printer } from './printer';
 import { createPushGateway } from './pushGateway';
+import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
 import { RoomView } from './RoomView';
 import { screenPrivacy } from './screenPrivacy';
 import { secureStore } from './secureStore';
@@ -22,6 +23,7 @@ import { sharing } from './sharing';
 import { systemSettings } from './systemSettings';
 
 export function createNativeAdapters() {
+  reloadOnTimeZoneChange(appState);
   return {
     appState,
     biometrics,
