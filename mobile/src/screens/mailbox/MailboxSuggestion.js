@@ -1,5 +1,4 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMailboxActivation } from './useMailboxActivation';
@@ -7,19 +6,17 @@ import { Notice } from '../../components/Notice';
 import { useMailbox } from '../../hooks/queries/useMailbox';
 import { useFlag } from '../../hooks/useFlag';
 
-/** Suggests the mailbox on Home until the user declines or has had it on. */
+/** Suggests the mailbox on Home until the user declines or sets it up. */
 export function MailboxSuggestion() {
   const { t } = useTranslation();
   const { data: mailbox } = useMailbox();
   const { activateMailbox, isActivating } = useMailboxActivation();
   const [isDismissed, setIsDismissed] = useFlag('mailboxSuggestionDismissed');
-  const isEnabled = mailbox?.enabled;
 
-  useEffect(() => {
-    if (isEnabled && !isDismissed) setIsDismissed(true);
-  }, [isEnabled, isDismissed, setIsDismissed]);
-
-  if (!mailbox || isEnabled || isDismissed) return null;
+  // A mailbox that is off but has an address was switched off on purpose, on any phone.
+  if (!mailbox || mailbox.enabled || mailbox.email || mailbox.pendingEmail || isDismissed) {
+    return null;
+  }
   return (
     <Notice
       icon={MailOpen}

@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildStatement } from '../../test/factories/mailbox';
+import { renderMailboxApp } from '../../test/renderMailboxApp';
+
+const ITEM_ID = '0b0e7f0c-5d0a-4c53-8f5e-3a1d2c4b6e01';
+
+it.each([
+  ['statementPosted', /A new statement has arrived/, '/statements'],
+  ['submissionUpdated', /A submission has a new status/, '/submissions'],
+  ['doctorReady', /Your doctor is ready/, '/visits'],
+  ['visitEnded', /Your visit has ended/, '/visits'],
+  ['prescriptionIssued', /You have a new prescription/, '/prescriptions'],
+  ['prescriptionUpdated', /A prescription has a new status/, '/prescriptions'],
+])('opens the item of a %s event from its toast', async (type, toastTitle, listUrl) => {
+  const { services, emitEvent, pressButton } = await renderMailboxApp({ tabName: 'Home' });
+  await emitEvent({ type, id: ITEM_ID });
+
+  await pressButton(toastTitle);
+
+  const requestedUrls = services.adapters.server.history.get.map(({ url }) => url);
+  expect(requestedUrls).toContain(`${listUrl}/${ITEM_ID}`);
+});
+
+it('shows no toast for the item that is already open', async () => {
+  const { emitEvent, pressButton } = await renderMailboxApp({
+    statements: [buildStatement({ id: ITEM_ID })],
+  });
+  await pressButton(/Benefit statement 1/);
+
+  await emitEvent({ type: 'statementPosted', id: ITEM_ID });
+
+  expect(screen.queryByText('A new statement has arrived')).toBeNull();
+});

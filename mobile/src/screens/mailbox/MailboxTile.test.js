@@ -1,0 +1,14 @@
+import { screen } from '@testing-library/react-native';
+
+import { UNUSED_MAILBOX, buildStatement } from '../../../test/factories/mailbox';
+import { renderMailboxApp } from '../../../test/renderMailboxApp';
+
+it.each([
+  ['2 unread', { statements: [buildStatement(), buildStatement()] }],
+  ['Nothing new', { statements: [buildStatement({ read: true })] }],
+  ['Switched off', { mailbox: UNUSED_MAILBOX }],
+])('shows the subtitle "%s"', async (subtitle, serverState) => {
+  await renderMailboxApp({ tabName: 'Home', ...serverState });
+
+  expect(await screen.findByText(subtitle)).toBeVisible();
+});

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+
+export function buildMailbox(overrides) {
+  return {
+    enabled: true,
+    email: 'erika@example.org',
+    emailVerified: true,
+    pendingEmail: null,
+    notifyOnStatement: true,
+    notifyOnRejection: true,
+    ...overrides,
+  };
+}
+
+/** The settings of a new account. */
+export const UNUSED_MAILBOX = { enabled: false, email: null, emailVerified: false };
+
+export function buildStatement(overrides) {
+  return {
+    id: randomUUID(),
+    title: 'Benefit statement 1',
+    issuedAt: '2027-01-04',
+    postedAt: '2027-01-04T08:25:00Z',
+    read: false,
+    invoicedCents: 18_550,
+    reimbursedCents: 14_840,
+    ...overrides,
+  };
+}
