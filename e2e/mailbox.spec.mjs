@@ -96,7 +96,7 @@ test('opens a rejected submission from its toast', async ({ page, backoffice, fi
   await signInWithLiveUpdates(page);
   await backoffice.rejectSubmission(id, 'Page 2 is unreadable');
 
-  await page.getByRole('button', { name: 'A submission has a new status' }).click();
+  await page.getByRole('button', { name: 'A submission was rejected' }).click();
 
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
   await expect(page.getByText('Page 2 is unreadable').last()).toBeVisible();

@@ -15,30 +15,33 @@ const ROUTE_NAMES = {
   prescriptionUpdated: 'Prescription',
 };
 
+const isItemOnTop = (navigation, id) => navigation.getState().routes.at(-1).params?.id === id;
+
+function openItem(navigation, routeName, id) {
+  const { routes } = navigation.getState();
+  // An existing screen is reused, since a second one for the same visit would join its call twice.
+  if (routes.some(({ params }) => params?.id === id))
+    navigation.navigate(routeName, { id }, { pop: true });
+  else navigation.push(routeName, { id });
+}
+
 /** Announces the server's events in a toast that opens the changed item. */
 export function useLiveUpdateToasts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { liveUpdates } = useServices();
+  const { liveUpdates, submissionApi } = useServices();
 
-  const announceEvent = useEffectEvent(({ type, id }) => {
+  const announceEvent = useEffectEvent(async ({ type, id }) => {
     const routeName = ROUTE_NAMES[type];
-
-    function isItemOpen() {
-      const { routes, index } = navigation.getState();
-      return routes[index].params?.id === id;
-    }
-
-    function openItem() {
-      if (!isItemOpen()) navigation.push(routeName, { id });
-    }
-
-    if (!routeName || isItemOpen()) return;
+    if (!routeName || isItemOnTop(navigation, id)) return;
+    // An event carries no status. If this request fails, the title says only that it changed.
+    const submission =
+      type === 'submissionUpdated' ? await submissionApi.getSubmission(id).catch(() => null) : null;
     showToast({
       type: 'info',
-      title: t(`mailbox.events.${type}.title`),
-      message: t(`mailbox.events.${type}.message`),
-      onPress: openItem,
+      title: t(`mailbox.events.${type}.title`, { context: submission?.status }),
+      message: t(`mailbox.events.${type}.message`, { context: submission?.status }),
+      onPress: () => openItem(navigation, routeName, id),
     });
   });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildStatement } from '../../test/factories/mailbox';
+import { buildSubmission } from '../../test/factories/submission';
 import { renderMailboxApp } from '../../test/renderMailboxApp';
 
 const ITEM_ID = '0b0e7f0c-5d0a-4c53-8f5e-3a1d2c4b6e01';
@@ -31,4 +32,18 @@ it('shows no toast for the item that is already open', async () => {
   await emitEvent({ type: 'statementPosted', id: ITEM_ID });
 
   expect(screen.queryByText('A new statement has arrived')).toBeNull();
+});
+
+it.each([
+  ['received', 'Your insurer received a submission'],
+  ['rejected', 'A submission was rejected'],
+])('names the status of a %s submission', async (status, expectedTitle) => {
+  const { services, emitEvent } = await renderMailboxApp({ tabName: 'Home' });
+  services.adapters.server
+    .onGet(`/submissions/${ITEM_ID}`)
+    .reply(200, buildSubmission({ id: ITEM_ID, status }));
+
+  await emitEvent({ type: 'submissionUpdated', id: ITEM_ID });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });

@@ -4,14 +4,27 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivateButton } from './ActivateButton';
 import { EmptyView } from '../../components/EmptyView';
+import { useSubmitFlow } from '../submissions/useSubmitFlow';
 
 export function EmptyMailboxView({ mailbox }) {
   const { t } = useTranslation();
-  return mailbox.enabled ? (
-    <EmptyView icon={Inbox} title={t('mailbox.empty.title')} message={t('mailbox.empty.message')} />
-  ) : (
-    <EmptyView icon={MailOpen} title={t('mailbox.off.title')} message={t('mailbox.off.message')}>
-      <ActivateButton />
+  const { startSubmission, draftSheet } = useSubmitFlow();
+
+  if (!mailbox.enabled) {
+    return (
+      <EmptyView icon={MailOpen} title={t('mailbox.off.title')} message={t('mailbox.off.message')}>
+        <ActivateButton />
+      </EmptyView>
+    );
+  }
+  return (
+    <EmptyView
+      icon={Inbox}
+      title={t('mailbox.empty.title')}
+      message={t('mailbox.empty.message')}
+      action={{ label: t('mailbox.empty.action'), onPress: () => startSubmission('camera') }}
+    >
+      {draftSheet}
     </EmptyView>
   );
 }

@@ -3,9 +3,10 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
 import { EmptyView } from '../../components/EmptyView';
 import { Column, Row } from '../../components/layout';
-import { Text } from '../../components/Text';
 import { showToast } from '../../components/ToastHost';
 import { useMailboxMutation } from '../../hooks/queries/useMailbox';
 import { useServices } from '../../hooks/useServices';
@@ -30,11 +31,12 @@ export function PendingEmailView({ mailbox: { email, pendingEmail } }) {
       icon={Send}
       tone="info"
       title={t('mailbox.pending.title')}
-      message={t('mailbox.pending.message', { email: pendingEmail })}
+      message={t('mailbox.pending.message')}
     >
-      <Text variant="caption" textAlign="center">
-        {email ? t('mailbox.pending.oldAddress', { email }) : t('mailbox.pending.noAddress')}
-      </Text>
+      <CardList>
+        <DetailRow label={t('mailbox.settings.pending')} value={pendingEmail} />
+        {email ? <DetailRow label={t('mailbox.pending.oldAddress')} value={email} /> : null}
+      </CardList>
       <Column gap="$sm">
         <Button
           variant="outline"
