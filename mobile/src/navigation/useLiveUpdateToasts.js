@@ -15,7 +15,11 @@ const ROUTE_NAMES = {
   prescriptionUpdated: 'Prescription',
 };
 
-const isItemOnTop = (navigation, id) => navigation.getState().routes.at(-1).params?.id === id;
+function isShownOnScreen(navigation, { type, id }) {
+  const { name, params } = navigation.getState().routes.at(-1);
+  // A visit's summary lists its prescriptions.
+  return params?.id === id || (name === 'Visit' && type === 'prescriptionIssued');
+}
 
 function openItem(navigation, routeName, id) {
   const { routes } = navigation.getState();
@@ -33,7 +37,7 @@ export function useLiveUpdateToasts() {
 
   const announceEvent = useEffectEvent(async ({ type, id }) => {
     const routeName = ROUTE_NAMES[type];
-    if (!routeName || isItemOnTop(navigation, id)) return;
+    if (!routeName || isShownOnScreen(navigation, { type, id })) return;
     // An event carries no status. If this request fails, the title says only that it changed.
     const submission =
       type === 'submissionUpdated' ? await submissionApi.getSubmission(id).catch(() => null) : null;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildStatement } from '../../test/factories/mailbox';
-import { buildSubmission } from '../../test/factories/submission';
+import { buildSubmission } from '../../test/factories/submissions';
 import { renderMailboxApp } from '../../test/renderMailboxApp';
 
 const ITEM_ID = '0b0e7f0c-5d0a-4c53-8f5e-3a1d2c4b6e01';
@@ -46,4 +46,14 @@ it.each([
   await emitEvent({ type: 'submissionUpdated', id: ITEM_ID });
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+it('shows no toast for a new prescription while a visit is open', async () => {
+  const { emitEvent, pressButton } = await renderMailboxApp({ tabName: 'Home' });
+  await emitEvent({ type: 'visitEnded', id: ITEM_ID });
+  await pressButton(/Your visit has ended/);
+
+  await emitEvent({ type: 'prescriptionIssued', id: 'prescription-id' });
+
+  expect(screen.queryByText('You have a new prescription')).toBeNull();
 });
