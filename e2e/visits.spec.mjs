@@ -236,7 +236,7 @@ test('a prescription is redeemed at a pharmacy found by postcode', async ({
   await pressButton(page, 'visits.pharmacy.submit', { name: 'Auwald-Apotheke' });
 
   await expect(page.getByText('Sent to the pharmacy')).toBeVisible();
-  await expect(page.getByText('Karl-Heine-Straße 40, 04229 Leipzig')).toBeVisible();
+  await expect(page.getByText('Karl-Heine-Straße 40 04229 Leipzig')).toBeVisible();
 });
 
 test.describe('in another time zone', () => {

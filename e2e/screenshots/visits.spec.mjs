@@ -146,7 +146,7 @@ test('history and pharmacies', async ({
     await createVisit(policyholder, outcome === 'referral' ? 'referredInPerson' : 'completed');
   }
   await signIn(page, policyholder);
-  await waitForText(page, 'visits.redemption.open.label');
+  await waitForText(page, 'visits.home.openPrescriptions_one');
   await captureScreen(page, 'visits-home-prescription');
   await openBooking(page);
 

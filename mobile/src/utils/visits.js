@@ -33,7 +33,7 @@ export function getPrescriptionTitle({ medication, strength }) {
 }
 
 export function formatStreetAddress({ street, postcode, city }) {
-  return `${street}, ${postcode} ${city}`;
+  return `${street}\n${postcode} ${city}`;
 }
 
 export function getFullName({ givenName, surname }) {

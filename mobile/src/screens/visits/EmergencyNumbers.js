@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
@@ -20,26 +21,39 @@ async function dialNumber(phoneNumber) {
   }
 }
 
-function PhoneLink({ phoneNumber, labelKey, color }) {
+function PhoneLink({ phoneNumber, service, color }) {
   const { t } = useTranslation();
   const dial = useAction(dialNumber);
   return (
-    <Touchable role="link" onPress={() => dial.mutate(phoneNumber)}>
-      <Row gap={10} minHeight="$target">
+    <Touchable role="link" style={styles.link} onPress={() => dial.mutate(phoneNumber)}>
+      <Row
+        gap={10}
+        paddingHorizontal="$md"
+        paddingVertical="$sm"
+        borderRadius="$button"
+        borderWidth={1}
+        borderColor="$border"
+      >
         <Icon icon={Phone} color={color} size={18} />
-        <Text variant="captionStrong" color={color} flex={1}>
-          {t(labelKey, { phoneNumber })}
-        </Text>
+        <Column flexShrink={1}>
+          <Text variant="small">{service}</Text>
+          <Text variant="captionStrong" color={color}>
+            {t('visits.emergency.call', { phoneNumber })}
+          </Text>
+        </Column>
       </Row>
     </Touchable>
   );
 }
 
 export function EmergencyNumbers() {
+  const { t } = useTranslation();
   return (
-    <Column>
-      <PhoneLink phoneNumber="112" labelKey="visits.emergency.ambulance" color="$danger" />
-      <PhoneLink phoneNumber="116117" labelKey="visits.emergency.onCall" color="$text" />
-    </Column>
+    <Row flexWrap="wrap" gap="$sm">
+      <PhoneLink phoneNumber="112" service={t('visits.emergency.ambulance')} color="$danger" />
+      <PhoneLink phoneNumber="116117" service={t('visits.emergency.onCall')} color="$text" />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ link: { flexGrow: 1, flexShrink: 1, minWidth: '45%' } });

@@ -4,14 +4,14 @@ import Pill from 'lucide-react-native/icons/pill';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 
-import { PrescriptionRow } from './prescriptions/PrescriptionRow';
 import { useSlotFormatter } from './useSlotFormatter';
 import { Button } from '../../components/Button';
 import { Card, CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { usePrescriptions } from '../../hooks/queries/usePrescriptions';
 import { useOpenVisits } from '../../hooks/queries/useVisits';
-import { isVisitActive, isVisitScheduled } from '../../utils/visits';
+import { joinLabels } from '../../utils/joinLabels';
+import { getPrescriptionTitle, isVisitActive, isVisitScheduled } from '../../utils/visits';
 
 function ActiveVisitCard({ visit }) {
   const { t } = useTranslation();
@@ -51,14 +51,19 @@ function ScheduledVisitRow({ visit }) {
 function OpenPrescriptionsRow({ prescriptions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (prescriptions.length === 1) return <PrescriptionRow prescription={prescriptions[0]} />;
+
+  function openPrescriptions() {
+    if (prescriptions.length > 1) navigation.navigate('Prescriptions');
+    else navigation.navigate('Prescription', { id: prescriptions[0].id });
+  }
+
   return (
     <ListRow
       icon={Pill}
       tone="accent"
-      title={t('visits.home.openPrescriptions', { prescriptionCount: prescriptions.length })}
-      subtitle={t('visits.home.openPrescriptionsSubtitle')}
-      onPress={() => navigation.navigate('Prescriptions')}
+      title={t('visits.home.openPrescriptions', { count: prescriptions.length })}
+      subtitle={joinLabels(...prescriptions.map(getPrescriptionTitle))}
+      onPress={openPrescriptions}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { isThisYear } from 'date-fns/isThisYear';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +9,27 @@ import { EmptyView } from '../../components/EmptyView';
 import { ListRow } from '../../components/ListRow';
 import { usePastVisits } from '../../hooks/queries/useVisits';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinLabels } from '../../utils/joinLabels';
 import { getVisitTime } from '../../utils/visits';
+
+function PastVisitRow({ visit, onPress }) {
+  const { formatPattern } = useFormatters();
+  const time = getVisitTime(visit);
+  return (
+    <ListRow
+      leading={<DateColumn date={time} />}
+      title={visit.symptoms}
+      titleProps={{ numberOfLines: 2 }}
+      subtitle={joinLabels(!isThisYear(time) && formatPattern(time, 'yyyy'), visit.doctor?.name)}
+      badge={<VisitStatusChip status={visit.status} />}
+      trailing={null}
+      onPress={onPress}
+    />
+  );
+}
 
 export function PastVisitsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
   const query = usePastVisits();
 
   return (
@@ -20,12 +37,8 @@ export function PastVisitsScreen({ navigation }) {
       title={t('visits.past.title')}
       query={query}
       renderRow={(visit) => (
-        <ListRow
-          leading={<DateColumn date={getVisitTime(visit)} />}
-          title={visit.doctor?.name ?? t('visits.videoVisit')}
-          subtitle={formatDateTime(getVisitTime(visit))}
-          badge={<VisitStatusChip status={visit.status} />}
-          trailing={null}
+        <PastVisitRow
+          visit={visit}
           onPress={() => navigation.navigate('Visit', { id: visit.id })}
         />
       )}

@@ -1,5 +1,6 @@
 import { CardListItem } from '../../components/Card';
 import { ErrorView } from '../../components/ErrorView';
+import { Headline } from '../../components/Headline';
 import { ListScreen } from '../../components/ListScreen';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -19,8 +20,13 @@ export function QueryListScreen({ title, query, emptyView, renderRow, ...props }
   const items = query.data ?? [];
   return (
     <ListScreen
-      header={<ScreenHeader title={title} />}
-      listHeader={query.data && <OfflineNotice query={query} />}
+      header={<ScreenHeader />}
+      listHeader={
+        <>
+          <Headline title={title} />
+          {query.data && <OfflineNotice query={query} />}
+        </>
+      }
       data={items}
       renderItem={({ item, index }) => (
         <CardListItem isFirst={index === 0} isLast={index === items.length - 1}>

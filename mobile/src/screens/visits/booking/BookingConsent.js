@@ -7,21 +7,29 @@ import { CardList } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Text } from '../../../components/Text';
+import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
+import { isVisitScheduled } from '../../../utils/visits';
 import { useSlotFormatter } from '../useSlotFormatter';
 
 /** The last step of a booking: who receives which data, and the binding button. */
 export function BookingConsent({ booking, onSlotTaken }) {
   const { t } = useTranslation();
   const formatSlot = useSlotFormatter();
+  const notificationPermission = useNotificationPermission();
   const { consentRequest, mutation } = booking;
   const { mode, slotAt } = consentRequest;
+
+  function openBookedVisit() {
+    if (isVisitScheduled(mutation.data)) notificationPermission.request.mutate();
+    booking.openVisit(mutation.data.id);
+  }
 
   if (mutation.isSuccess) {
     return (
       <BookingConfirmation
         visit={mutation.data}
         request={consentRequest}
-        onContinue={() => booking.openVisit(mutation.data.id)}
+        onContinue={openBookedVisit}
       />
     );
   }

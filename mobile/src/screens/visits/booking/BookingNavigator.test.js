@@ -2,9 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { buildScheduledVisit, buildVisit } from '../../../../test/factories/visits';
+import { NOTIFICATION_PERMISSIONS } from '../../../../test/fakes/notifications';
 import { renderVisits } from '../../../../test/renderVisits';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
+jest.mock('expo-camera', () => ({
+  Camera: {
+    getCameraPermissionsAsync: async () => ({ granted: true }),
+    getMicrophonePermissionsAsync: async () => ({ granted: true }),
+  },
+}));
 
 const SLOTS = ['2027-01-13T15:30:00Z', '2027-01-13T16:15:00Z'];
 const OUTAGE = { code: 'partner_unavailable', detail: 'The partner timed out' };
@@ -144,6 +151,18 @@ describe('consent', () => {
     await screen.findByRole('heading', { name: 'Consent given' });
     const [firstRequest, secondRequest] = getPostedBodies('/visits');
     expect(secondRequest.id).toBe(firstRequest.id);
+  });
+
+  it('requests the notification permission for the reminder of a booked slot', async () => {
+    const { server, notifications, pressButton } = await openConsentForSlot();
+    notifications.permission = NOTIFICATION_PERMISSIONS.undetermined;
+    server.onPost('/visits').reply(201, buildScheduledVisit());
+
+    await pressButton('Agree and book');
+    await pressButton('View appointment');
+
+    await screen.findByRole('heading', { name: 'See you at 16:30' });
+    expect(notifications.permission.granted).toBe(true);
   });
 
   it('says when the server kept an earlier attempt with another slot', async () => {

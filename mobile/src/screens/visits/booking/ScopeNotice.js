@@ -9,7 +9,7 @@ import { EmergencyNumbers } from '../EmergencyNumbers';
 export function ScopeNotice() {
   const { t } = useTranslation();
   return (
-    <Column marginBottom={-8}>
+    <Column gap={10}>
       <Row alignItems="flex-start" gap={10}>
         <Icon icon={Info} color="$textMuted" size={18} />
         <Text variant="caption" flex={1}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
@@ -38,6 +39,7 @@ function SymptomSuggestions({ text, onChange }) {
 export function SymptomsScreen({ navigation, booking }) {
   const { t } = useTranslation();
   const { account } = useSession();
+  const isFocused = useIsFocused();
   const { form, consentRequest } = booking;
 
   return (
@@ -74,7 +76,7 @@ export function SymptomsScreen({ navigation, booking }) {
           message={t('visits.symptoms.patientMessage')}
         />
       </Screen>
-      {consentRequest && (
+      {consentRequest && isFocused && (
         <BookingConsent booking={booking} onSlotTaken={() => navigation.popTo('VisitTime')} />
       )}
     </form.AppForm>

@@ -12,6 +12,7 @@ import { FooterNote } from '../../../components/FooterNote';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { Text } from '../../../components/Text';
 import { useSession } from '../../../hooks/useSession';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { getFullName } from '../../../utils/visits';
@@ -70,7 +71,6 @@ export function DeliveryScreen({ route }) {
           prescriptionId={route.params.id}
           title={t('visits.delivery.title')}
           accent={t('visits.delivery.titleAccent')}
-          subtitle={t('visits.delivery.subtitle')}
         />
         {FIELDS.map(({ name, ...inputProps }, index) => (
           <form.AppField key={name} name={name}>
@@ -89,6 +89,7 @@ export function DeliveryScreen({ route }) {
             )}
           </form.AppField>
         ))}
+        <Text variant="caption">{t('visits.delivery.addressNote')}</Text>
       </Screen>
     </form.AppForm>
   );

@@ -11,6 +11,7 @@ import { EmptyView } from '../../../components/EmptyView';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { FooterNote } from '../../../components/FooterNote';
 import { RadioRow } from '../../../components/RadioRow';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SearchField } from '../../../components/SearchField';
 import { usePharmacySearch } from '../../../hooks/queries/usePrescriptions';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
@@ -47,7 +48,7 @@ export function PharmacyPickerScreen({ route }) {
 
   return (
     <QueryListScreen
-      title={t('visits.pharmacy.header')}
+      header={<ScreenHeader title={t('visits.pharmacy.header')} />}
       query={query}
       footer={footer}
       listHeader={

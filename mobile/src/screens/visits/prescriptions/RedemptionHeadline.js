@@ -4,13 +4,13 @@ import { Headline } from '../../../components/Headline';
 import { usePrescription } from '../../../hooks/queries/usePrescriptions';
 import { getPrescriptionTitle } from '../../../utils/visits';
 
-/** A `Headline` whose overline names the prescription that is being redeemed. */
+/** Names the prescription in the subtitle, because an uppercase overline turns "µg" into "MG". */
 export function RedemptionHeadline({ prescriptionId, ...props }) {
   const { t } = useTranslation();
   const { data: prescription } = usePrescription(prescriptionId);
   return (
     <Headline
-      overline={prescription ? getPrescriptionTitle(prescription) : t('visits.prescription.title')}
+      subtitle={prescription ? getPrescriptionTitle(prescription) : t('visits.prescription.title')}
       {...props}
     />
   );

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { useScreenWakeLock } from './useScreenWakeLock';
+import { ScreenWakeLock } from './ScreenWakeLock';
 import { EmptyView } from '../../../components/EmptyView';
 import { Column, Overlay } from '../../../components/layout';
 import { Spinner } from '../../../components/Spinner';
@@ -20,11 +20,11 @@ function Room({ url, onError }) {
   const { RoomView } = useServices().adapters;
   const [isLoaded, setIsLoaded] = useState(false);
   // A call involves no touches.
-  useScreenWakeLock();
   useIdleLockSuspension();
 
   return (
     <Column flex={1}>
+      <ScreenWakeLock />
       {url ? (
         <RoomView
           url={url}

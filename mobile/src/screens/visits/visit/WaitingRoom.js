@@ -10,7 +10,7 @@ import Animated, {
 
 import { CallChecklist } from './CallChecklist';
 import { CancelVisitButton } from './CancelVisitButton';
-import { useScreenWakeLock } from './useScreenWakeLock';
+import { ScreenWakeLock } from './ScreenWakeLock';
 import { Headline } from '../../../components/Headline';
 import { Illustration } from '../../../components/Illustration';
 import { OfflineNotice } from '../../../components/OfflineNotice';
@@ -18,6 +18,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { EmergencyNumbers } from '../EmergencyNumbers';
 
 function WaitingIllustration() {
@@ -43,11 +44,11 @@ function getQueueKey(queuePosition) {
 
 export function WaitingRoom({ visit, query }) {
   const { t } = useTranslation();
+  const isVisible = useIsScreenVisible();
   const { queuePosition, estimatedWaitMinutes } = visit;
   const title = t(`${getQueueKey(queuePosition)}.title`);
   const accent = t(`${getQueueKey(queuePosition)}.accent`, { queuePosition });
   useAnnouncement(`${title} ${accent}`);
-  useScreenWakeLock();
 
   return (
     <Screen
@@ -55,6 +56,7 @@ export function WaitingRoom({ visit, query }) {
       footer={<CancelVisitButton visit={visit} />}
       onRefresh={query.refetch}
     >
+      {isVisible && <ScreenWakeLock />}
       <OfflineNotice query={query} message={t('visits.waiting.offline')} />
       <WaitingIllustration />
       <Headline

@@ -1,6 +1,8 @@
 import { useKeepAwake } from 'expo-keep-awake';
 
-export function useScreenWakeLock() {
+/** Keeps the screen awake while it is mounted. */
+export function ScreenWakeLock() {
   // Releasing the lock rejects when Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
 }
