@@ -1,0 +1,34 @@
+// knip evaluates mobile/app.config.js, which requires an API address.
+process.env.TILIA_API_URL = 'https://api.tilia.example';
+
+module.exports = {
+  ignore: ['mobile/src/api/generated/**'],
+  ignoreBinaries: ['poetry'],
+  workspaces: {
+    '.': {
+      entry: ['e2e/**/*.spec.mjs', 'load-test/*/run.mjs'],
+      project: ['e2e/**', 'load-test/**'],
+      // Pins the version that npm installs for the libraries' peer dependencies.
+      ignoreDependencies: ['react-dom'],
+    },
+    mobile: {
+      entry: ['test/TimeZoneEnvironment.js'],
+      // Jest resolves a docblock's path from its root directory, not from the test file.
+      ignoreUnresolved: ['./test/TimeZoneEnvironment.js'],
+    },
+    dev: {
+      entry: [
+        'app.config.js',
+        'preview/index.js',
+        'partner/server.mjs',
+        'partner/room/room.js',
+        'partner/generateVideo.mjs',
+        'scripts/checkMigrations.mjs',
+      ],
+      // The config plugins are dependencies of the mobile workspace.
+      expo: false,
+      // Started as a process.
+      ignoreDependencies: ['maildev'],
+    },
+  },
+};
