@@ -3,11 +3,14 @@ import { registerRootComponent } from 'expo';
 
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { PhoneFrame } from './PhoneFrame';
+import { SampleRecord } from './sampleRecord/SampleRecord';
 
 const adapters = createPreviewAdapters();
 
 registerRootComponent(() => (
   <PhoneFrame>
-    <App adapters={adapters} />
+    <App adapters={adapters}>
+      <SampleRecord />
+    </App>
   </PhoneFrame>
 ));

@@ -1,4 +1,5 @@
 import { files } from './files';
+import { renderHtmlToPdf } from '../rendering';
 
 export const printer = {
   /** Prints from a hidden frame with the title "Print". */
@@ -12,7 +13,6 @@ export const printer = {
     document.body.append(frame);
   },
 
-  /** A page cannot write a PDF, so the file holds the HTML that the phone would convert. */
-  createPdf: (html) =>
-    files.writeTemporaryFile({ name: 'print.html', bytes: new TextEncoder().encode(html) }),
+  createPdf: async (html) =>
+    files.writeTemporaryFile({ name: 'print.pdf', bytes: await renderHtmlToPdf(html) }),
 };

@@ -1,0 +1,89 @@
+import { deriveBytes, deriveUuid } from './derive';
+import { listDocuments } from './documents';
+import { listFamilyEntries } from './family';
+import { listReminderEntries } from './reminders';
+
+const FLAG_NAME = 'hasSampleRecord';
+
+function buildVersion({ kind, id, value, savedOn }, revision = 'original') {
+  const savedAt = new Date(`${savedOn}T07:30`).toISOString();
+  return {
+    id: deriveUuid(`${id}/${revision}`),
+    entryId: id,
+    kind,
+    value,
+    createdAt: savedAt,
+    savedAt,
+  };
+}
+
+async function encryptFile(crypto, label, bytes) {
+  const key = deriveBytes(`key/${label}`);
+  return {
+    file: {
+      id: deriveUuid(label),
+      key: btoa(String.fromCharCode(...key)),
+      byteCount: bytes.length,
+    },
+    ciphertext: await crypto.encryptBytes(bytes, key),
+  };
+}
+
+async function buildDocument(crypto, { attachment, render, renderThumbnail, ...document }) {
+  const original = await encryptFile(crypto, `${document.id}/file`, await render());
+  const thumbnail =
+    renderThumbnail &&
+    (await encryptFile(crypto, `${document.id}/thumbnail`, await renderThumbnail()));
+  const attachments = [
+    {
+      ...original.file,
+      ...attachment,
+      pageCount: 1,
+      sha256: null,
+      thumbnail: thumbnail?.file ?? null,
+    },
+  ];
+  return {
+    ...document,
+    value: { ...document.value, attachments },
+    files: [original, thumbnail].filter(Boolean),
+  };
+}
+
+function buildConflictingVersion(entries) {
+  const medicine = entries.find(({ value }) => value.name === 'Cetirizine');
+  const value = { ...medicine.value, strength: '10 mg/ml', form: 'drops' };
+  return buildVersion({ ...medicine, value }, 'other phone');
+}
+
+/**
+ * Adds the sample family once. Ids and keys are the same in every browser, so two of them merge
+ * without duplicates. `isMidSync` adds a conflict and leaves out the files.
+ */
+export async function addSampleRecord({ adapters, flags, record }, { isMidSync = false } = {}) {
+  if (flags.store.getState()[FLAG_NAME]) return;
+  const documents = await Promise.all(
+    listDocuments().map((document) => buildDocument(adapters.crypto, document)),
+  );
+  const familyEntries = listFamilyEntries();
+  const sampleVersions = [
+    ...familyEntries,
+    ...documents,
+    ...listReminderEntries(familyEntries),
+  ].map((entry) => buildVersion(entry));
+  if (isMidSync) sampleVersions.push(buildConflictingVersion(familyEntries));
+
+  await record.commitMerge(({ versions, supersededIds }) => {
+    const knownIds = new Set([...versions.map(({ id }) => id), ...supersededIds]);
+    return {
+      versions: [...versions, ...sampleVersions.filter(({ id }) => !knownIds.has(id))],
+      supersededIds,
+    };
+  });
+  const { missingFileIds } = record.store.getState();
+  for (const { file, ciphertext } of documents.flatMap(({ files }) => files)) {
+    if (!isMidSync && missingFileIds.has(file.id))
+      await record.saveMissingFile(file.id, ciphertext);
+  }
+  await flags.setFlag(FLAG_NAME, true);
+}

@@ -1,0 +1,137 @@
+import { restartApp, signIn } from '../support/app.mjs';
+import { chooseFiles, openTab, pressButton } from '../support/controls.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import {
+  fillField,
+  openPerson,
+  openSection,
+  pressRow,
+  signInWithSampleRecord,
+} from '../support/record.mjs';
+import { translate } from '../support/translate.mjs';
+
+const SAMPLE_ROWS = {
+  vaccination: 'Tetanus',
+  medicine: 'Budesonide',
+  plan: 'Budesonide',
+  doctorLetter: 'Lung function test',
+  xray: 'Left wrist',
+};
+
+test('people and search', async ({ page, createPolicyholder, captureScreen }) => {
+  await signInWithSampleRecord(page, await createPolicyholder());
+  await openTab(page, 'Record');
+  await captureScreen(page, 'record-people');
+  await page.getByRole('searchbox').fill('tet');
+  await captureScreen(page, 'record-search-results');
+  await page.getByRole('searchbox').fill('insulin');
+  await captureScreen(page, 'record-search-empty');
+  await pressButton(page, 'common.clearSearch');
+
+  await openPerson(page, 'Mila');
+  await captureScreen(page, 'record-person');
+  await pressButton(page, 'record.addEntry');
+  await captureScreen(page, 'record-person-add');
+  await pressButton(page, 'common.close');
+  await pressButton(page, 'common.edit');
+  await captureScreen(page, 'record-person-editor');
+  await pressButton(page, 'record.sections.person.delete');
+  await captureScreen(page, 'record-person-delete');
+  await pressButton(page, 'common.delete');
+
+  await openPerson(page, 'Jonas');
+  await openSection(page, 'vaccination');
+  await captureScreen(page, 'record-vaccination-list-overdue');
+  await pressRow(page, 'Tetanus');
+  await captureScreen(page, 'record-vaccination-detail-overdue');
+});
+
+for (const [section, rowText] of Object.entries(SAMPLE_ROWS)) {
+  test(`${section} list, detail and editor`, async ({
+    page,
+    createPolicyholder,
+    captureScreen,
+  }) => {
+    await signInWithSampleRecord(page, await createPolicyholder());
+    await openPerson(page, 'Mila');
+    await openSection(page, section);
+    await captureScreen(page, `record-${section}-list`);
+    await pressRow(page, rowText);
+    await captureScreen(page, `record-${section}-detail`);
+    await pressButton(page, 'common.edit');
+    await captureScreen(page, `record-${section}-editor`);
+  });
+}
+
+test('a new record', async ({ page, createPolicyholder, captureScreen, files }) => {
+  await signIn(page, await createPolicyholder());
+  await openTab(page, 'Record');
+  await captureScreen(page, 'record-people-new');
+  await openPerson(page, 'Hanna');
+  await captureScreen(page, 'record-person-empty');
+  await openSection(page, 'doctorLetter');
+  await captureScreen(page, 'record-list-empty');
+  await pressButton(page, 'record.sections.doctorLetter.add');
+  await pressButton(page, 'common.save');
+  await captureScreen(page, 'record-editor-invalid');
+
+  await fillField(page, 'record.fields.title', 'Physiotherapy report');
+  await pressButton(page, 'record.attachments.add');
+  await pressButton(page, 'media.takePhoto');
+  await pressButton(page, 'media.shutter');
+  await chooseFiles(page, 'media.attachPdf', [
+    await files.createInvoicePdf({ name: 'Bericht.pdf', pageCount: 2 }),
+  ]);
+  await captureScreen(page, 'record-editor-camera');
+  await pressButton(page, 'common.done');
+
+  await restartApp(page);
+  await openTab(page, 'Record');
+  await captureScreen(page, 'record-people-draft');
+  await pressButton(page, 'common.continue');
+  await captureScreen(page, 'record-editor-draft');
+});
+
+test('a conflict and files on their way', async ({ page, createPolicyholder, captureScreen }) => {
+  await signInWithSampleRecord(page, await createPolicyholder(), { isMidSync: true });
+  await openTab(page, 'Record');
+  await captureScreen(page, 'record-people-conflict');
+  await pressButton(page, 'record.conflict.review');
+  await captureScreen(page, 'record-detail-conflict');
+  await pressButton(page, 'record.conflict.compare');
+  await captureScreen(page, 'record-conflict-chooser');
+  await pressRow(page, translate('record.conflict.keep'));
+  await pressButton(page, 'common.back');
+
+  await openPerson(page, 'Mila');
+  await openSection(page, 'xray');
+  await captureScreen(page, 'record-list-pending-files');
+  await pressRow(page, 'Left wrist');
+  await captureScreen(page, 'record-detail-pending-file');
+});
+
+// Runs in the page.
+function addDamagedRow() {
+  return new Promise((resolve) => {
+    indexedDB.open('tilia-rows').onsuccess = ({ target }) => {
+      const transaction = target.result.transaction('rows', 'readwrite');
+      const row = {
+        collection: 'recordEntries',
+        id: 'damaged',
+        fileIds: [],
+        payload: new Uint8Array(64),
+      };
+      transaction.objectStore('rows').put(row, [row.collection, row.id]);
+      transaction.oncomplete = () => resolve();
+    };
+  });
+}
+
+test('an unreadable record', async ({ page, createPolicyholder, captureScreen }) => {
+  await signIn(page, await createPolicyholder());
+  await page.evaluate(addDamagedRow);
+  await restartApp(page);
+  await openTab(page, 'Record');
+  await expect(page.getByRole('heading', { name: translate('common.loadFailed') })).toBeVisible();
+  await captureScreen(page, 'record-people-error');
+});
