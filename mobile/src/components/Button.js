@@ -5,6 +5,12 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const OUTLINE_FRAME = { borderWidth: 1, borderColor: '$inputBorder' };
+const LINK_FRAME = {
+  minHeight: '$target',
+  minWidth: '$target',
+  paddingHorizontal: 0,
+  paddingVertical: 0,
+};
 const PILL_FRAME = { minHeight: '$target', borderRadius: '$round', paddingVertical: '$sm' };
 
 const VARIANTS = {
@@ -13,13 +19,8 @@ const VARIANTS = {
   accent: { color: '$onAccent', backgroundColor: '$accent' },
   outline: { color: '$text', ...OUTLINE_FRAME },
   danger: { color: '$danger', ...OUTLINE_FRAME },
-  link: {
-    color: '$brand',
-    minHeight: '$target',
-    minWidth: '$target',
-    paddingHorizontal: 0,
-    paddingVertical: 0,
-  },
+  link: { color: '$brand', ...LINK_FRAME },
+  dangerLink: { color: '$danger', ...LINK_FRAME },
   hero: { color: '$heroEnd', backgroundColor: '$onHero', ...PILL_FRAME },
   heroMuted: { color: '$onHero', backgroundColor: '$heroOverlay', ...PILL_FRAME },
 };

@@ -9,8 +9,8 @@ import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
 /**
  * A row of a card. It starts with `icon` in a tile or with any `leading` element. `badge` follows
- * the text and moves below it in a compact layout. `trailing` replaces a pressable row's chevron,
- * and `trailing={null}` removes it. Remaining props go to the `Touchable`.
+ * the text, or stands below it in a compact layout or with `isBadgeBelow`. `trailing` replaces a
+ * pressable row's chevron, and `trailing={null}` removes it. Remaining props go to the `Touchable`.
  */
 export function ListRow({
   icon,
@@ -20,11 +20,12 @@ export function ListRow({
   titleProps,
   subtitle,
   badge,
+  isBadgeBelow = false,
   trailing,
   onPress,
   ...props
 }) {
-  const isCompact = useIsCompactLayout();
+  const isStacked = useIsCompactLayout() || isBadgeBelow;
   const hasChevron = onPress && trailing === undefined;
   const content = (
     <Row gap="$md" minHeight={62} paddingVertical={10}>
@@ -34,9 +35,9 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        {isCompact && badge ? <Row marginTop="$xs">{badge}</Row> : null}
+        {isStacked && badge ? <Row marginTop="$xs">{badge}</Row> : null}
       </Column>
-      {!isCompact && badge}
+      {!isStacked && badge}
       {hasChevron ? <Icon icon={ChevronRight} color="$textMuted" size={18} /> : trailing}
     </Row>
   );
