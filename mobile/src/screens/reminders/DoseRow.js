@@ -25,10 +25,11 @@ function DoseCaption({ dose, today }) {
   if (isAnswered(dose)) return joinLabels(personName, labels.formatDoseStatus(dose));
   if (dose.status === 'upcoming') return joinLabels(personName, dose.dose);
 
+  const amount = dose.status === 'due' && dose.dose;
   const isCarriedOver = dose.status !== 'unrecorded' && dose.date < today;
   return (
     <>
-      {`${joinLabels(personName, dose.dose, isCarriedOver && labels.formatDay(dose.date))} · `}
+      {`${joinLabels(personName, amount, isCarriedOver && labels.formatDay(dose.date))} · `}
       <Text variant="captionStrong" color={STATUS_COLORS[dose.status]}>
         {labels.formatDoseStatus(dose)}
       </Text>

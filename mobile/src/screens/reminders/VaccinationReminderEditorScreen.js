@@ -67,7 +67,7 @@ function VaccinationReminderEditor({ reminderId, vaccination }) {
       </form.AppField>
       <form.AppField name="leadMinutes">
         {(field) => (
-          <field.ChoiceField label={t('reminders.fields.leadMinutes')} options={leadOptions} />
+          <field.SelectField label={t('reminders.fields.leadMinutes')} options={leadOptions} />
         )}
       </form.AppField>
       <form.Subscribe selector={(state) => state.values}>

@@ -10,6 +10,7 @@ import { sortByKey } from '../sortByKey';
 export const LOG_DAY_COUNT = 30;
 const CARRY_OVER_HOURS = 6;
 const EARLY_DOSE_HOURS = 2;
+const PAST_STATUSES = ['taken', 'skipped', 'unrecorded'];
 const MINUTE_MS = 60_000;
 const SNOOZE_MINUTES = [10, 30, 60, 120];
 
@@ -61,6 +62,19 @@ function listCarriedOverItems(entries, { now, today }) {
   );
 }
 
+/** A dose stops being due when the next one of its reminder is, so that nobody gives both. */
+function expireSupersededDoses(doses, now) {
+  const isSupersededBy = (dose, { reminderId, date, time }) =>
+    reminderId === dose.reminderId &&
+    getDueDate(dose) < toLocalDate(date, time) &&
+    toLocalDate(date, time) <= now;
+  return doses.map((dose) =>
+    dose.status === 'due' && doses.some((otherDose) => isSupersededBy(dose, otherDose))
+      ? { ...dose, status: 'unrecorded' }
+      : dose,
+  );
+}
+
 function listAppointmentItems(entries, date) {
   return listActiveAppointments(entries)
     .filter((appointment) => appointment.date === date)
@@ -70,19 +84,21 @@ function listAppointmentItems(entries, date) {
 /** Returns the family's doses and appointments of the local `date`, in order of time. */
 export function listAgenda(entries, { date, now }) {
   const today = toCalendarDate(now);
-  const items = [
+  const doses = [
     ...(date === today ? listCarriedOverItems(entries, { now, today }) : []),
     ...listDoseItems(entries, { date, now, today }),
-    ...listAppointmentItems(entries, date),
   ];
-  return sortByKey(items, getSortKey);
+  const doseItems = expireSupersededDoses(doses, now).filter(
+    (dose) => dose.date === date || dose.status !== 'unrecorded',
+  );
+  return sortByKey([...doseItems, ...listAppointmentItems(entries, date)], getSortKey);
 }
 
-/** Shortens `items` towards `maxCount`: answered doses go first, and due ones never. */
+/** Shortens `items` towards `maxCount`: past doses go first, and due ones never. */
 export function truncateAgenda(items, maxCount) {
-  const answeredItems = items.filter((item) => item.type === 'dose' && isAnswered(item));
-  const laterItems = items.filter((item) => item.status !== 'due' && !answeredItems.includes(item));
+  const pastItems = items.filter(({ status }) => PAST_STATUSES.includes(status));
+  const laterItems = items.filter((item) => item.status !== 'due' && !pastItems.includes(item));
   const excessCount = Math.max(0, items.length - maxCount);
-  const omittedItems = [...answeredItems, ...laterItems.reverse()].slice(0, excessCount);
+  const omittedItems = [...pastItems, ...laterItems.reverse()].slice(0, excessCount);
   return items.filter((item) => !omittedItems.includes(item));
 }

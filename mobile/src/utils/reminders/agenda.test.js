@@ -34,6 +34,12 @@ describe('today', () => {
     ]);
   });
 
+  it('never shows two doses of one reminder as due', () => {
+    const items = listItems([buildReminderEntry({ times: ['08:00', '20:00'] })], { time: '20:00' });
+
+    expect(items).toMatchObject([{ status: 'unrecorded' }, { status: 'due' }]);
+  });
+
   it.each([
     ['is switched off', { isActive: false }],
     ['starts tomorrow', { startDate: '2027-01-13' }],
@@ -172,7 +178,8 @@ describe('truncateAgenda', () => {
     ['never omits a due dose', 1, ['09:00', '10:00']],
   ])('%s', (_name, maxCount, expectedTimes) => {
     const items = listItems([
-      buildReminderEntry({ times: ['08:00', '09:00', '10:00', '18:00', '20:00'] }),
+      buildReminderEntry({ times: ['08:00', '09:00', '20:00'] }),
+      buildReminderEntry({ times: ['10:00', '18:00'] }, 'reminder-2'),
       buildMarkEntry(),
     ]);
 

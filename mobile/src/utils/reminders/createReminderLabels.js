@@ -40,9 +40,10 @@ export function createReminderLabels({ t, formatters, entries, today }) {
 
   function formatWeekdays(weekdays) {
     if (weekdays.length === WEEKDAYS.length) return t('reminders.schedule.daily');
-    return WEEKDAYS.filter((weekday) => weekdays.includes(weekday))
-      .map((weekday) => formatWeekday(weekday, 'ccc'))
-      .join(', ');
+    const indexes = weekdays.map((weekday) => WEEKDAYS.indexOf(weekday)).sort();
+    const names = indexes.map((index) => formatWeekday(WEEKDAYS[index], 'ccc'));
+    const isRange = names.length > 2 && Math.max(...indexes) - indexes[0] === names.length - 1;
+    return isRange ? `${names[0]}–${names[names.length - 1]}` : names.join(', ');
   }
 
   function formatTimes({ weekdays, times }) {
@@ -84,7 +85,10 @@ export function createReminderLabels({ t, formatters, entries, today }) {
   function describeReminder(reminder) {
     const { type, vaccine, date, time, leadMinutes } = reminder.value;
     if (type === 'vaccination') {
-      const summary = joinLabels(`${formatDay(date)} ${time}`, formatLeadTime(leadMinutes));
+      const summary = joinLabels(
+        `${formatDay(date)} ${time}`,
+        leadMinutes > 0 && formatLeadTime(leadMinutes),
+      );
       return { title: t('reminders.appointment.title', { vaccine }), summary };
     }
     const schedule = resolveSchedule(entries, reminder);

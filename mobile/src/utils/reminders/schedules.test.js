@@ -37,11 +37,11 @@ describe('findOverlappingSchedule', () => {
 
 describe('getActiveSince', () => {
   it.each([
-    ['a changed time', {}, { times: ['09:00'] }, '2027-01-01'],
-    ['an added time', {}, { times: ['08:00', '20:00'] }, TODAY],
-    ['an added weekday', { weekdays: [1] }, { weekdays: [1, 2] }, TODAY],
-    ['switching on', { isActive: false }, {}, TODAY],
-  ])('returns the right day after %s', (_name, previousFields, fields, expectedDate) => {
+    ['a changed time', '2027-01-01', {}, { times: ['09:00'] }],
+    ['an added time', TODAY, {}, { times: ['08:00', '20:00'] }],
+    ['an added weekday', TODAY, { weekdays: [1] }, { weekdays: [1, 2] }],
+    ['switching on', TODAY, { isActive: false }, {}],
+  ])('after %s returns %s', (_name, expectedDate, previousFields, fields) => {
     const previousValue = buildMedicationReminder(previousFields);
 
     expect(getActiveSince(previousValue, buildMedicationReminder(fields), TODAY)).toBe(

@@ -1,0 +1,145 @@
+import { devices } from '@playwright/test';
+
+import { fillField, restartApp, signIn } from '../support/app.mjs';
+import { captureScreen } from '../support/captureScreen.mjs';
+import { openTab, pickDateOrTime, pressButton } from '../support/controls.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { setNotificationPermission } from '../support/notifications.mjs';
+import { translate } from '../support/translate.mjs';
+
+const pressRow = (page, name) => page.getByRole('button', { name }).first().click();
+
+async function openNewReminder(page, type) {
+  await pressButton(page, 'reminders.add');
+  await pressRow(page, translate(`reminders.new.${type}.subtitle`));
+}
+
+async function enterMedicine(page, name, strength) {
+  await pressRow(page, translate('record.sections.medicine.add'));
+  await fillField(page, 'record.fields.name', name);
+  await fillField(page, 'record.optionalFields.strength', strength);
+  await pressButton(page, 'common.save');
+}
+
+async function enterMedicationReminder(page) {
+  await enterMedicine(page, 'Budesonide', '200 µg');
+  await pickDateOrTime(page, translate('reminders.times.change', { time: '08:00' }), '07:00');
+  await pickDateOrTime(page, translate('reminders.times.add'), '19:00');
+  await fillField(page, 'reminders.fields.dose', '2 puffs');
+}
+
+async function saveReminder(page) {
+  await pressButton(page, 'common.save');
+  await expect(page.getByText(translate('reminders.editor.privacy'))).toBeHidden();
+  await expect(page.getByText(translate('reminders.editor.saved'))).toBeHidden();
+}
+
+async function addPlan(page) {
+  await openTab(page, 'Record');
+  await pressRow(page, translate('record.relations.self'));
+  await pressRow(page, translate('record.sections.plan.title'));
+  await pressButton(page, 'record.sections.plan.add');
+  await enterMedicine(page, 'Levothyroxine', '50 µg');
+  await fillField(page, 'record.fields.dose', '1 tablet');
+  await pickDateOrTime(page, translate('reminders.times.add'), '08:00');
+  await pressButton(page, 'common.save');
+}
+
+test.beforeEach(async ({ page, createPolicyholder }) => {
+  await page.clock.setSystemTime('2027-01-12T09:41:00+01:00');
+  await signIn(page, await createPolicyholder());
+});
+
+test('reminder editors', async ({ page }) => {
+  await captureScreen(page, 'reminders-home-empty');
+  await pressButton(page, 'reminders.all');
+  await captureScreen(page, 'reminders-list-empty');
+  await pressButton(page, 'reminders.add');
+  await captureScreen(page, 'reminders-list-choose-type');
+  await pressRow(page, translate('reminders.new.medication.subtitle'));
+  await pressButton(page, 'common.save');
+  await captureScreen(page, 'reminders-medication-invalid');
+  await enterMedicationReminder(page);
+  await page.getByRole('checkbox').last().click();
+  await captureScreen(page, 'reminders-medication-filled');
+  await saveReminder(page);
+
+  await openNewReminder(page, 'medication');
+  await pressRow(page, `${translate('reminders.fields.medicine')}: ${translate('common.choose')}`);
+  await page.getByRole('radio', { name: 'Budesonide' }).click();
+  await captureScreen(page, 'reminders-medication-overlap');
+  await pressButton(page, 'common.save');
+  await captureScreen(page, 'reminders-medication-confirm-overlap');
+  await pressButton(page, 'reminders.overlap.confirm');
+
+  await openNewReminder(page, 'vaccination');
+  await captureScreen(page, 'reminders-vaccination-new');
+  await fillField(page, 'reminders.fields.vaccine', 'TBE');
+  await pickDateOrTime(page, translate('common.chooseDate'), '2027-01-12');
+  await pickDateOrTime(page, '09:00', '10:30');
+  await captureScreen(page, 'reminders-vaccination-lead-time-passed');
+  await saveReminder(page);
+  await page.getByRole('switch').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reminders-list-overlap');
+
+  await pressRow(page, '07:00, 19:00');
+  await captureScreen(page, 'reminders-medication-edit');
+  await pressButton(page, 'reminders.deletion.action');
+  await captureScreen(page, 'reminders-medication-confirm-deletion');
+});
+
+test('doses', async ({ page }) => {
+  await addPlan(page);
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('switch')).toBeChecked();
+  await captureScreen(page, 'reminders-plan-item-on');
+  await restartApp(page);
+  await pressButton(page, 'reminders.all');
+  await pressRow(page, translate('reminders.schedule.daily'));
+  await captureScreen(page, 'reminders-plan-reminder');
+  await pressButton(page, 'common.back');
+  await openNewReminder(page, 'medication');
+  await enterMedicationReminder(page);
+  await saveReminder(page);
+
+  await page.getByRole('checkbox', { name: '07:00' }).click();
+  await expect(page.getByRole('checkbox', { name: '07:00' })).toBeChecked();
+  await captureScreen(page, 'reminders-list-today');
+  for (const [time, state] of Object.entries({ '07:00': 'taken', '19:00': 'early' })) {
+    await page.getByRole('checkbox', { name: time }).click();
+    await captureScreen(page, `reminders-dose-${state}`);
+    await pressButton(page, 'common.close');
+  }
+  await pressRow(page, 'Levothyroxine');
+  await captureScreen(page, 'reminders-dose-due');
+  await pressRow(page, translate('reminders.dose.snooze'));
+  await page.getByRole('checkbox', { name: '19:00' }).click();
+  await pressButton(page, 'reminders.dose.skip');
+  await captureScreen(page, 'reminders-list-snoozed-and-skipped');
+
+  await page.clock.setSystemTime('2027-01-13T07:20:00+01:00');
+  await restartApp(page);
+  await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reminders-home-due');
+  await setNotificationPermission(page, 'denied');
+  await pressButton(page, 'reminders.all');
+  await captureScreen(page, 'reminders-list-permission-denied');
+  await page.getByRole('radio', { name: '12' }).click();
+  await captureScreen(page, 'reminders-list-log');
+  await pressButton(page, 'reminders.agenda.previousWeek');
+  await captureScreen(page, 'reminders-list-empty-log');
+});
+
+test.describe('on Android', () => {
+  test.use({ userAgent: devices['Pixel 7'].userAgent });
+
+  test('exact alarms', async ({ page }) => {
+    await pressButton(page, 'reminders.all');
+    await openNewReminder(page, 'medication');
+    await enterMedicationReminder(page);
+    await saveReminder(page);
+    await captureScreen(page, 'reminders-exact-alarm-prompt');
+    await pressButton(page, 'common.notNow');
+    await captureScreen(page, 'reminders-list-exact-alarm');
+  });
+});
