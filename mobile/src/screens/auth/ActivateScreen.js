@@ -13,10 +13,10 @@ import { useServices } from '../../hooks/useServices';
 import { useSignIn } from '../../hooks/useSignIn';
 import { activationSchema } from '../../utils/accessSchemas';
 
-export function ActivateScreen() {
+export function ActivateScreen({ navigation }) {
   const { t } = useTranslation();
   const { auth } = useServices();
-  const { supportAction, newLetterAction, signInAction } = useRecoveryActions();
+  const { supportAction, newLetterAction } = useRecoveryActions();
   const codeRef = useRef(null);
   const passwordRef = useRef(null);
   const activation = useSignIn(auth.requestActivation);
@@ -25,7 +25,12 @@ export function ActivateScreen() {
     defaultValues: { userId: '', activationCode: '', password: '' },
     onSubmit: (accessData) => !activation.isPending && activation.mutate(accessData),
   });
-  useFormGuard(form);
+  const allowLeaving = useFormGuard(form);
+
+  function openSignIn() {
+    allowLeaving();
+    navigation.popTo('SignIn');
+  }
 
   return (
     <AccessFormScreen
@@ -34,7 +39,7 @@ export function ActivateScreen() {
       textKey="auth.activate"
       submitLabel={t('auth.activate.submit')}
       errorActions={{
-        invalid_activation_code: [signInAction],
+        invalid_activation_code: [newLetterAction],
         activation_code_expired: [newLetterAction],
         account_locked: [supportAction],
       }}
@@ -73,7 +78,7 @@ export function ActivateScreen() {
           label={t('auth.activate.lostLetter')}
           onPress={newLetterAction.onPress}
         />
-        <Button variant="link" label={t('auth.activate.signIn')} onPress={signInAction.onPress} />
+        <Button variant="link" label={t('auth.activate.signIn')} onPress={openSignIn} />
       </Column>
     </AccessFormScreen>
   );

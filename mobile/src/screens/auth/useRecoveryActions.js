@@ -14,9 +14,5 @@ export function useRecoveryActions() {
       label: t('auth.requestNewLetter'),
       onPress: () => navigation.navigate('Register', { isRecovery: true }),
     },
-    signInAction: {
-      label: t('auth.signInWithPassword'),
-      onPress: () => navigation.popTo('SignIn'),
-    },
   };
 }

@@ -5,6 +5,22 @@ import { zRegistration } from '../../api/generated/schemas';
  * previous services erased another account's data.
  */
 export function createAuthService({ api, session, lock, biometricUnlock, pendingSignIn }) {
+  let hasInterruptedActivation = false;
+
+  const requestSignIn = (credentials) => session.requestSession('/login', credentials);
+
+  // An activation whose response was lost has used up the code and set the password.
+  async function requestActivation(accessData) {
+    try {
+      return await session.requestSession('/activate', accessData);
+    } catch (error) {
+      if (error.code === 'network_unreachable' || error.status >= 500) hasInterruptedActivation = true;
+      if (error.code !== 'invalid_activation_code' || !hasInterruptedActivation) throw error;
+      const { userId, password } = accessData;
+      return requestSignIn({ userId, password }).catch(() => Promise.reject(error));
+    }
+  }
+
   /** Whether the phone holds data that `account` has not proved to be its own. */
   function hasForeignData(account) {
     const owner = session.store.getState().account;
@@ -37,7 +53,8 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
 
   async function signOut() {
     await session.revokeSession();
-    await Promise.all([session.clearSession(), lock.removePin()]);
+    await session.clearSession();
+    await lock.removePin();
   }
 
   async function load() {
@@ -50,8 +67,8 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
     load,
     requestLetter: async (details) =>
       zRegistration.parse(await session.postCredentials('/register', details)),
-    requestActivation: (accessData) => session.requestSession('/activate', accessData),
-    requestSignIn: (credentials) => session.requestSession('/login', credentials),
+    requestActivation,
+    requestSignIn,
     hasForeignData,
     completeSignIn,
     cancelSignIn: session.revokePendingSession,

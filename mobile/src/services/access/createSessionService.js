@@ -79,8 +79,8 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
 
   async function clearSession() {
     await api.clearTokens();
-    store.setState({ status: 'signedOut' });
     await storage.commit({ puts: [{ ...SIGN_OUT_ROW, value: true }] });
+    store.setState({ status: 'signedOut' });
   }
 
   // A revocation may fail offline. The phone discards the tokens, so the session expires unused.

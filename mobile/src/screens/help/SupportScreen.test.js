@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+
+import { pressButton } from '../../../test/accessActions';
+import { launchServices } from '../../../test/launchServices';
+import { renderApp } from '../../../test/renderApp';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+
+let user;
+
+beforeEach(async () => {
+  user = await renderApp(await launchServices());
+  await pressButton(user, 'Help and FAQ');
+  await pressButton(user, 'Contact support');
+});
+
+it.each([
+  [/Call us/, 'tel:+493023125000'],
+  [/Write an e-mail/, 'mailto:service@tilia.example?subject=Question%20about%20Tilia%201.0.0'],
+])('opens the configured contact for %s', async (rowName, expectedUrl) => {
+  await pressButton(user, rowName);
+
+  expect(openURL).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+it('copies the address on a phone without a mail app', async () => {
+  openURL.mockRejectedValueOnce(new Error('No activity handles the URL'));
+
+  await pressButton(user, /Write an e-mail/);
+
+  expect(await screen.findByText(/we copied service@tilia.example/)).toBeVisible();
+  expect(setStringAsync).toHaveBeenCalledWith('service@tilia.example');
+});
