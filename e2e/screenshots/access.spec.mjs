@@ -1,8 +1,16 @@
 import {
+  WRONG_PIN,
+  enterWrongPins,
+  submitActivation,
+  submitRegistration,
+} from '../support/access.mjs';
+import {
   PIN,
   enterPin,
   expectHome,
+  expectText,
   getHeadline,
+  pressRow,
   setUpPin,
   signIn,
   submitCredentials,
@@ -10,19 +18,6 @@ import {
 } from '../support/app.mjs';
 import { openTab, pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { submitActivation, submitRegistration } from '../support/registration.mjs';
-import { translate } from '../support/translate.mjs';
-
-const WRONG_PIN = '135790';
-
-const expectText = (page, key, values) =>
-  expect(page.getByText(translate(key, values)).filter({ visible: true }).first()).toBeVisible();
-
-const pressRow = (page, key) => page.getByRole('button', { name: translate(key) }).click();
-
-async function enterWrongPins(page, attemptCount) {
-  for (let index = 0; index < attemptCount; index += 1) await enterPin(page, 'auth.unlock', WRONG_PIN);
-}
 
 test('registration and activation', async ({ page, captureScreen, createContract, backoffice }) => {
   const contract = await createContract();

@@ -18,6 +18,16 @@ export async function fillField(page, key, value) {
   await page.getByRole('textbox', { name: translate(key), exact: true }).fill(value);
 }
 
+/** Presses the row whose title or subtitle is the translation of `key`. */
+export async function pressRow(page, key) {
+  await page.getByRole('button', { name: translate(key) }).click();
+}
+
+export async function expectText(page, key, values) {
+  const matches = page.getByText(translate(key, values)).filter({ visible: true });
+  await expect(matches.first()).toBeVisible();
+}
+
 export async function expectHome(page) {
   await expect(page.getByRole('tab', { name: translate('common.tabs.Home') })).toBeVisible();
 }

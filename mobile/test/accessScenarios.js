@@ -43,7 +43,9 @@ export async function launchRootedServices() {
 }
 
 export function submitWrongPins({ lock }, attemptCount) {
-  return Promise.allSettled(Array.from({ length: attemptCount }, () => lock.unlockWithPin(WRONG_PIN)));
+  return Promise.allSettled(
+    Array.from({ length: attemptCount }, () => lock.unlockWithPin(WRONG_PIN)),
+  );
 }
 
 export async function refuseSession({ adapters, accountRefresh }) {

@@ -1,4 +1,10 @@
-import { AuthenticationType, SecurityLevel, authenticateAsync, getEnrolledLevelAsync, supportedAuthenticationTypesAsync } from 'expo-local-authentication';
+import {
+  AuthenticationType,
+  SecurityLevel,
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  supportedAuthenticationTypesAsync,
+} from 'expo-local-authentication';
 import { Platform } from 'react-native';
 
 import { biometrics } from './biometrics';
@@ -25,7 +31,9 @@ it.each([
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.BIOMETRIC_STRONG);
   supportedAuthenticationTypesAsync.mockResolvedValue([AuthenticationType[type]]);
 
-  expect(await biometrics.getMethod()).toBe(Platform.select({ ios: iosMethod, android: 'biometrics' }));
+  expect(await biometrics.getMethod()).toBe(
+    Platform.select({ ios: iosMethod, android: 'biometrics' }),
+  );
 });
 
 it('accepts neither weak biometrics nor the passcode', async () => {
@@ -34,7 +42,11 @@ it('accepts neither weak biometrics nor the passcode', async () => {
   await biometrics.authenticateUser(PROMPT);
 
   expect(authenticateAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ ...PROMPT, disableDeviceFallback: true, biometricsSecurityLevel: 'strong' }),
+    expect.objectContaining({
+      ...PROMPT,
+      disableDeviceFallback: true,
+      biometricsSecurityLevel: 'strong',
+    }),
   );
 });
 

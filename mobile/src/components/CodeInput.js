@@ -18,7 +18,11 @@ export function CodeInput({ label, length, isInvalid = false, onChangeText, ...p
       tintColor={isInvalid ? colors.danger : colors.brand}
       offTintColor={isInvalid ? colors.danger : colors.inputBorder}
       containerStyle={styles.row}
-      textInputStyle={[styles.cell, { color: colors.text, backgroundColor: colors.surface }]}
+      textInputStyle={[
+        styles.cell,
+        props.secureTextEntry && styles.maskedCell,
+        { color: colors.text, backgroundColor: colors.surface },
+      ]}
       {...props}
     />
   );
@@ -26,6 +30,7 @@ export function CodeInput({ label, length, isInvalid = false, onChangeText, ...p
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: 8 },
+  maskedCell: { fontSize: 36 },
   cell: {
     flex: 1,
     minWidth: 0,

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from './useConfirmation';
 import { useServices } from './useServices';
+import { useSyncState } from './useSyncState';
 
 /** Runs `mutationFn` after the confirmation under `textKey`, which warns of unsent submissions. */
-function useSessionEnd({ textKey, variant, mutationFn }) {
+function useSessionEnd({ textKey, variant, warning, mutationFn }) {
   const { t } = useTranslation();
   const { uploadQueue } = useServices();
   const requestConfirmation = useConfirmation();
@@ -13,11 +14,14 @@ function useSessionEnd({ textKey, variant, mutationFn }) {
 
   async function confirmAndRun() {
     const unsentCount = uploadQueue.store.getState().submissions.length;
-    const paragraphs = [t(`${textKey}.message`)];
-    if (unsentCount > 0) paragraphs.unshift(t(`${textKey}.unsent`, { count: unsentCount }));
+    const paragraphs = [
+      unsentCount > 0 && t(`${textKey}.unsent`, { count: unsentCount }),
+      warning,
+      t(`${textKey}.message`),
+    ];
     const isConfirmed = await requestConfirmation({
       title: t(`${textKey}.title`),
-      message: paragraphs.join('\n\n'),
+      message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: t(`${textKey}.confirm`),
       variant,
     });
@@ -37,7 +41,9 @@ export function useSignOut() {
 }
 
 export function useLocalDataDeletion() {
+  const { t } = useTranslation();
   const { lifecycle, session } = useServices();
+  const sync = useSyncState();
 
   async function deleteLocalData() {
     await session.revokeSession();
@@ -47,6 +53,7 @@ export function useLocalDataDeletion() {
   return useSessionEnd({
     textKey: 'profile.deleteData',
     variant: 'danger',
+    warning: sync.isEnabled && sync.status !== 'synced' && t('profile.deleteData.unsynced'),
     mutationFn: deleteLocalData,
   });
 }

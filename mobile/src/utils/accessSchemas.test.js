@@ -4,9 +4,12 @@ import { activationSchema, checkPasswordRules, registrationSchema } from './acce
 
 const { activationCode, password, userId } = activationSchema.shape;
 
-it.each(['ACDE-FHJK-MNPR', 'acdefhjkmnpr', ' acde fhjk mnpr\n', 'ACDE–FHJK–MNPR'])('accepts the activation code %j', (code) => {
-  expect(activationCode.safeParse(code).success).toBe(true);
-});
+it.each(['ACDE-FHJK-MNPR', 'acdefhjkmnpr', ' acde fhjk mnpr\n', 'ACDE–FHJK–MNPR'])(
+  'accepts the activation code %j',
+  (code) => {
+    expect(activationCode.safeParse(code).success).toBe(true);
+  },
+);
 
 it.each([
   ['an activation code', activationCode, 'ACDE-FHJK-MNP', 'auth.validation.activationCode'],
@@ -24,7 +27,11 @@ it('keeps the spaces around a password', () => {
 });
 
 it('completes the checklist for exactly the passwords that the form accepts', () => {
-  const passwords = fc.string({ unit: fc.constantFrom(...'aß7Я -×!😀'), maxLength: 14, size: 'max' });
+  const passwords = fc.string({
+    unit: fc.constantFrom(...'aß7Я -×!😀'),
+    maxLength: 14,
+    size: 'max',
+  });
 
   fc.assert(
     fc.property(passwords, (value) => {

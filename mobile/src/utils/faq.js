@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './normalizeSearchText';
+import { normalizeText } from './normalizeText';
 
 const listWithIds = (valuesById) =>
   Object.entries(valuesById).map(([id, value]) => ({ id, ...value }));
@@ -13,10 +13,10 @@ export function listFaqTopics(t) {
 
 /** Keeps the entries that contain every word of `query`, and the topics that still have one. */
 export function searchFaqTopics(topics, query) {
-  const words = normalizeSearchText(query).split(/[\s?!.,]+/);
+  const words = normalizeText(query).split(/[\s?!.,]+/);
 
   function matchesQuery(...texts) {
-    const text = normalizeSearchText(texts.join(' '));
+    const text = normalizeText(texts.join(' '));
     return words.every((word) => text.includes(word));
   }
 

@@ -5,7 +5,9 @@ import { resources } from '../i18n/resources';
 
 async function searchEntryIds(language, query) {
   const t = await createInstance().init({ resources, lng: language, nsSeparator: false });
-  return searchFaqTopics(listFaqTopics(t), query).flatMap((topic) => topic.entries.map((entry) => `${topic.id}.${entry.id}`));
+  return searchFaqTopics(listFaqTopics(t), query).flatMap((topic) =>
+    topic.entries.map((entry) => `${topic.id}.${entry.id}`),
+  );
 }
 
 it.each([

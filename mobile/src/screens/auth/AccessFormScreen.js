@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { TranslatedHeadline } from './TranslatedHeadline';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { Column } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 
@@ -34,7 +35,9 @@ export function AccessFormScreen({
         header={<ScreenHeader />}
         footer={<form.SubmitButton label={submitLabel} isBusy={isPending} />}
       >
-        <TranslatedHeadline textKey={textKey} />
+        <Column marginBottom="$sm">
+          <TranslatedHeadline textKey={textKey} />
+        </Column>
         <ErrorNotice error={error} actions={errorActions[error?.code]} />
         {children}
       </Screen>

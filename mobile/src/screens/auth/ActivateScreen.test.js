@@ -15,7 +15,11 @@ async function openActivation(adapters) {
 }
 
 async function submitActivation({ user }) {
-  await fillFields(user, { 'User ID': 'test user', 'Activation code': 'acde fhjk mnpr', 'New password': 'linden leaf 27' });
+  await fillFields(user, {
+    'User ID': 'test user',
+    'Activation code': 'acde fhjk mnpr',
+    'New password': 'linden leaf 27',
+  });
   await pressButton(user, 'Activate');
 }
 

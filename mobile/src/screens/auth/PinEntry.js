@@ -14,6 +14,7 @@ import { getErrorMessage } from '../../utils/getErrorMessage';
 export function PinEntry({ onComplete }) {
   const { t } = useTranslation();
   const inputRef = useRef(null);
+  const entry = useRef({ digitCount: 0, isFocusMoveExpected: false });
   const attempt = useMutation({
     mutationFn: async (pin) => onComplete(pin),
     onError: () => void notificationAsync(NotificationFeedbackType.Error),
@@ -22,7 +23,15 @@ export function PinEntry({ onComplete }) {
   const errorMessage = attempt.error && getErrorMessage(attempt.error, t);
   useAnnouncement(errorMessage);
 
+  // The library throws on Backspace after a skipped cell, so choosing a cell restarts the entry.
+  function handleFocus() {
+    const { digitCount, isFocusMoveExpected } = entry.current;
+    entry.current.isFocusMoveExpected = false;
+    if (digitCount > 0 && !isFocusMoveExpected) inputRef.current.clear();
+  }
+
   function handleChangeText(pin) {
+    entry.current = { digitCount: pin.length, isFocusMoveExpected: true };
     if (pin.length === PIN_LENGTH && !attempt.isPending) attempt.mutate(pin);
     else if (pin.length > 0 && attempt.isError) attempt.reset();
   }
@@ -37,6 +46,7 @@ export function PinEntry({ onComplete }) {
         keyboardType="number-pad"
         secureTextEntry
         autoFocus
+        onFocus={handleFocus}
         onChangeText={handleChangeText}
       />
       <Column minHeight={20}>

@@ -14,21 +14,27 @@ async function submitRegistration({ response = [200, LETTER], postcode = '01097'
   server.onPost('/register').reply(...response);
   const user = await renderApp(services);
   await pressButton(user, 'Register');
-  await fillFields(user, { 'Policy number': 'kv-1000 2000', Surname: 'GROESSER ', Postcode: postcode });
+  await fillFields(user, {
+    'Policy number': 'kv-1000 2000',
+    Surname: 'GROESSER ',
+    Postcode: postcode,
+  });
   await pickDateOrTime(user, /Date of birth/, '1984-06-14');
   await pressButton(user, 'Request access data');
   return server.history.post;
 }
 
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T00:30'), advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
 
 it('sends the picked day and the leading zero of the postcode, also at 00:30', async () => {
-  jest.useFakeTimers({ now: new Date('2027-01-12T00:30'), advanceTimers: true });
-
   const requests = await submitRegistration();
 
   await findHeading(LETTER_HEADING);
-  expect(JSON.parse(requests[0].data)).toMatchObject({ birthDate: '1984-06-14', postcode: '01097' });
+  expect(JSON.parse(requests[0].data)).toMatchObject({
+    birthDate: '1984-06-14',
+    postcode: '01097',
+  });
 });
 
 it('refuses a postcode of four digits without a request', async () => {

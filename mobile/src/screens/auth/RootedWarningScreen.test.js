@@ -1,7 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterPin, pressButton } from '../../../test/accessActions';
-import { launchRootedServices, relaunchAsRooted, submitWrongPins } from '../../../test/accessScenarios';
+import {
+  launchRootedServices,
+  relaunchAsRooted,
+  submitWrongPins,
+} from '../../../test/accessScenarios';
 import { launchServices, launchSignedInServices } from '../../../test/launchServices';
 import { renderApp } from '../../../test/renderApp';
 import { TEST_PIN } from '../../../test/signInTestAccount';

@@ -1,7 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { enterPin, findHeading, pressButton, submitCredentials } from '../../../test/accessActions';
-import { OTHER_ACCOUNT, launchLockedServices, refuseSession, relaunchServices } from '../../../test/accessScenarios';
+import {
+  OTHER_ACCOUNT,
+  launchLockedServices,
+  refuseSession,
+  relaunchServices,
+} from '../../../test/accessScenarios';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { renderApp } from '../../../test/renderApp';
 import { TEST_PIN, mockAccountRoutes } from '../../../test/signInTestAccount';
@@ -47,7 +52,12 @@ describe('another account', () => {
 
     await pressButton(user, 'Delete and sign in');
 
-    await waitFor(() => expect(lifecycle.store.getState()).toMatchObject({ status: 'erased', pendingSignIn: { account: OTHER_ACCOUNT } }));
+    await waitFor(() =>
+      expect(lifecycle.store.getState()).toMatchObject({
+        status: 'erased',
+        pendingSignIn: { account: OTHER_ACCOUNT },
+      }),
+    );
   });
 
   it('loses its session and changes nothing when it declines', async () => {

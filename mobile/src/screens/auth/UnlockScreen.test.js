@@ -2,7 +2,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { enterPin, findHeading } from '../../../test/accessActions';
-import { WRONG_PIN, launchFaceIdServices, launchLockedServices, submitWrongPins } from '../../../test/accessScenarios';
+import {
+  WRONG_PIN,
+  launchFaceIdServices,
+  launchLockedServices,
+  submitWrongPins,
+} from '../../../test/accessScenarios';
 import { renderApp } from '../../../test/renderApp';
 
 it('announces a wrong PIN with the remaining attempts', async () => {
@@ -10,7 +15,11 @@ it('announces a wrong PIN with the remaining attempts', async () => {
 
   await enterPin('Welcome back', WRONG_PIN);
 
-  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Wrong PIN. 4 attempts left.'));
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Wrong PIN. 4 attempts left.',
+    ),
+  );
 });
 
 it('asks for a sign-in after the fifth wrong PIN', async () => {
@@ -26,20 +35,25 @@ it('asks for a sign-in after the fifth wrong PIN', async () => {
 it.each([
   ['succeeds', true, /^Good/],
   ['is cancelled', false, 'Welcome back'],
-])('prompts once when Face ID %s while the app becomes active again', async (_outcome, isRecognised, expectedHeading) => {
-  const services = await launchFaceIdServices();
-  const { appState, biometrics } = services.adapters;
-  let resolvePrompt;
-  biometrics.authenticateUser.mockReturnValue(new Promise((resolve) => (resolvePrompt = resolve)));
-  await renderApp(services);
+])(
+  'prompts once when Face ID %s while the app becomes active again',
+  async (_outcome, isRecognised, expectedHeading) => {
+    const services = await launchFaceIdServices();
+    const { appState, biometrics } = services.adapters;
+    let resolvePrompt;
+    biometrics.authenticateUser.mockReturnValue(
+      new Promise((resolve) => (resolvePrompt = resolve)),
+    );
+    await renderApp(services);
 
-  await act(async () => appState.emit(false));
-  await act(async () => resolvePrompt(isRecognised));
-  await act(async () => appState.emit(true));
+    await act(async () => appState.emit(false));
+    await act(async () => resolvePrompt(isRecognised));
+    await act(async () => appState.emit(true));
 
-  expect(await findHeading(expectedHeading)).toBeVisible();
-  expect(biometrics.authenticateUser).toHaveBeenCalledTimes(1);
-});
+    expect(await findHeading(expectedHeading)).toBeVisible();
+    expect(biometrics.authenticateUser).toHaveBeenCalledTimes(1);
+  },
+);
 
 it('shows no prompt while the app is in the background', async () => {
   const services = await launchFaceIdServices();

@@ -18,6 +18,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { TranslatedHeadline } from '../auth/TranslatedHeadline';
 
+const EMERGENCY_NUMBERS = ['112', '116117'];
+
 export function SupportScreen() {
   const { t } = useTranslation();
   const { supportPhone, supportEmail, postalAddress, version } = useServices().adapters.config;
@@ -35,6 +37,8 @@ export function SupportScreen() {
     }
   }
 
+  const callNumber = (number) => openContact(`tel:${number.replace(/[^+\d]/g, '')}`, number);
+
   return (
     <Screen header={<ScreenHeader />}>
       <TranslatedHeadline textKey="help.support" />
@@ -43,7 +47,7 @@ export function SupportScreen() {
           icon={Phone}
           title={t('help.support.call')}
           subtitle={supportPhone}
-          onPress={() => openContact(`tel:${supportPhone.replace(/[^+\d]/g, '')}`, supportPhone)}
+          onPress={() => callNumber(supportPhone)}
         />
         <ListRow
           icon={Mail}
@@ -65,6 +69,10 @@ export function SupportScreen() {
         icon={Siren}
         title={t('help.support.emergency')}
         message={t('help.support.emergencyHint')}
+        actions={EMERGENCY_NUMBERS.map((number) => ({
+          label: t('help.support.callNumber', { number }),
+          onPress: () => callNumber(number),
+        }))}
       />
     </Screen>
   );

@@ -28,8 +28,16 @@ it.each([
   [[403, { code: 'wrong_password' }], 'Your current password is wrong.'],
 ])('reports the response %j to a password change', async (response, expectedText) => {
   const { adapters, user } = await openProfile([/Change password/]);
-  adapters.server.onPost('/account/password', { currentPassword: 'old password 1', newPassword: 'new password 2' }).reply(...response);
-  await fillFields(user, { 'Current password': 'old password 1', 'New password': 'new password 2' });
+  adapters.server
+    .onPost('/account/password', {
+      currentPassword: 'old password 1',
+      newPassword: 'new password 2',
+    })
+    .reply(...response);
+  await fillFields(user, {
+    'Current password': 'old password 1',
+    'New password': 'new password 2',
+  });
 
   await pressButton(user, 'Change password');
 
@@ -44,7 +52,7 @@ it('changes the PIN', async () => {
   await enterPin('Repeat your PIN', NEW_PIN);
 
   await screen.findByText('Your PIN has been changed');
-  await act(async () => await expect(lock.verifyPin(NEW_PIN)).resolves.toBeUndefined());
+  await act(() => expect(lock.verifyPin(NEW_PIN)).resolves.toBeUndefined());
 });
 
 it('counts a wrong current PIN as an attempt', async () => {
@@ -93,16 +101,31 @@ it('enables crash reports on consent', async () => {
   expect(adapters.crashReporter.setEnabled).toHaveBeenLastCalledWith(true);
 });
 
-it.each(['Sign out', 'Delete local data'])('warns of unsent submissions before "%s"', async (rowName) => {
-  const { adapters, uploadQueue, user } = await openProfile([]);
+it.each(['Sign out', 'Delete local data'])(
+  'warns of unsent submissions before "%s"',
+  async (rowName) => {
+    const { adapters, uploadQueue, user } = await openProfile([]);
+    await act(async () => {
+      adapters.network.emit(false);
+      uploadQueue.store.setState({ submissions: [{ id: 'unsent', status: 'queued' }] });
+    });
+
+    await pressButton(user, rowName);
+
+    expect(await screen.findByText(/1 submission hasn’t been sent yet/)).toBeOnTheScreen();
+  },
+);
+
+it('warns before a deletion that the cloud copy may be incomplete', async () => {
+  const { adapters, sync, user } = await openProfile([]);
   await act(async () => {
     adapters.network.emit(false);
-    uploadQueue.store.setState({ submissions: [{ id: 'unsent', status: 'queued' }] });
+    sync.store.setState({ isEnabled: true });
   });
 
-  await pressButton(user, rowName);
+  await pressButton(user, 'Delete local data');
 
-  expect(await screen.findByText(/1 submission hasn’t been sent yet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/may not be in your cloud copy yet/)).toBeOnTheScreen();
 });
 
 it('returns to Welcome after a sign-out', async () => {

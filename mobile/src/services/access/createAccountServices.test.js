@@ -45,7 +45,9 @@ it('sends no request while the app is locked', async () => {
 
 it('tells the server a changed language', async () => {
   const services = await launchSignedInServices();
-  services.adapters.server.onPatch('/account', { language: 'de' }).reply(200, buildAccount({ language: 'de' }));
+  services.adapters.server
+    .onPatch('/account', { language: 'de' })
+    .reply(200, buildAccount({ language: 'de' }));
 
   services.preferences.store.setState({ language: 'de' });
 

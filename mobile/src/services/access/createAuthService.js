@@ -14,7 +14,8 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
     try {
       return await session.requestSession('/activate', accessData);
     } catch (error) {
-      if (error.code === 'network_unreachable' || error.status >= 500) hasInterruptedActivation = true;
+      if (error.code === 'network_unreachable' || error.status >= 500)
+        hasInterruptedActivation = true;
       if (error.code !== 'invalid_activation_code' || !hasInterruptedActivation) throw error;
       const { userId, password } = accessData;
       return requestSignIn({ userId, password }).catch(() => Promise.reject(error));

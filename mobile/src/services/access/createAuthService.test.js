@@ -1,6 +1,22 @@
-import { OTHER_ACCOUNT, launchLockedServices, launchRootedServices, refuseSession, relaunchAsRooted, relaunchServices, submitWrongPins } from '../../../test/accessScenarios';
-import { launchServices, launchSignedInServices, restartServices } from '../../../test/launchServices';
-import { TEST_CREDENTIALS, mockAccountRoutes, unlockTestDevice } from '../../../test/signInTestAccount';
+import {
+  OTHER_ACCOUNT,
+  launchLockedServices,
+  launchRootedServices,
+  refuseSession,
+  relaunchAsRooted,
+  relaunchServices,
+  submitWrongPins,
+} from '../../../test/accessScenarios';
+import {
+  launchServices,
+  launchSignedInServices,
+  restartServices,
+} from '../../../test/launchServices';
+import {
+  TEST_CREDENTIALS,
+  mockAccountRoutes,
+  unlockTestDevice,
+} from '../../../test/signInTestAccount';
 import { SECRET_NAMES } from '../../constants/secretNames';
 
 const ACCESS_DATA = { ...TEST_CREDENTIALS, activationCode: 'ACDE-FHJK-MNPR' };
@@ -74,7 +90,9 @@ it('revokes the session of a cancelled sign-in', async () => {
 
   await auth.cancelSignIn({ tokens: { accessToken: 'other-token' } });
 
-  expect(adapters.server.history.delete).toMatchObject([{ url: '/session', headers: { Authorization: 'Bearer other-token' } }]);
+  expect(adapters.server.history.delete).toMatchObject([
+    { url: '/session', headers: { Authorization: 'Bearer other-token' } },
+  ]);
 });
 
 it('revokes the session that a new sign-in replaces', async () => {
@@ -91,12 +109,15 @@ describe('an activation with a used code', () => {
     services = await launchServices();
     mockAccountRoutes(services.adapters.server);
   });
-  const mockUsedCode = () => services.adapters.server.onPost('/activate').reply(401, { code: 'invalid_activation_code' });
+  const mockUsedCode = () =>
+    services.adapters.server.onPost('/activate').reply(401, { code: 'invalid_activation_code' });
 
   it('is refused', async () => {
     mockUsedCode();
 
-    await expect(services.auth.requestActivation(ACCESS_DATA)).rejects.toMatchObject({ code: 'invalid_activation_code' });
+    await expect(services.auth.requestActivation(ACCESS_DATA)).rejects.toMatchObject({
+      code: 'invalid_activation_code',
+    });
   });
 
   it('signs in with the password if the first response was lost', async () => {
@@ -129,7 +150,10 @@ describe('a sign-out', () => {
   it('survives a restart', async () => {
     const services = await relaunchServices(await launchSignedOutServices());
 
-    expect([getSessionStatus(services), getLockStatus(services)]).toEqual(['signedOut', 'signInRequired']);
+    expect([getSessionStatus(services), getLockStatus(services)]).toEqual([
+      'signedOut',
+      'signInRequired',
+    ]);
   });
 });
 

@@ -1,4 +1,8 @@
-import { createFaceIdAdapters, launchFaceIdServices, submitWrongPins } from '../../../test/accessScenarios';
+import {
+  createFaceIdAdapters,
+  launchFaceIdServices,
+  submitWrongPins,
+} from '../../../test/accessScenarios';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { signInTestAccount } from '../../../test/signInTestAccount';
 
@@ -11,7 +15,10 @@ it('unlocks and resets the attempt count', async () => {
   const services = await launchFaceIdServices();
   await submitWrongPins(services, 3);
 
-  expect(await attemptUnlock(services)).toMatchObject({ status: 'unlocked', failedAttemptCount: 0 });
+  expect(await attemptUnlock(services)).toMatchObject({
+    status: 'unlocked',
+    failedAttemptCount: 0,
+  });
 });
 
 it('stays locked when the user is not recognised', async () => {

@@ -35,11 +35,14 @@ it.each([
   [14, 'unlocked'],
   [16, 'locked'],
   [-60, 'locked'],
-])('after the clock moves by %d minutes in the background the app is %s', (minutes, expectedStatus) => {
-  simulateBackground(minutes);
+])(
+  'after the clock moves by %d minutes in the background the app is %s',
+  (minutes, expectedStatus) => {
+    simulateBackground(minutes);
 
-  expect(getStatus()).toBe(expectedStatus);
-});
+    expect(getStatus()).toBe(expectedStatus);
+  },
+);
 
 it('measures the idle time from the last activity', () => {
   advanceMinutes(14);

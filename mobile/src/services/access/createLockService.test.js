@@ -1,4 +1,11 @@
-import { WRONG_PIN, launchLockedServices, launchRootedServices, relaunchAsRooted, relaunchServices, submitWrongPins } from '../../../test/accessScenarios';
+import {
+  WRONG_PIN,
+  launchLockedServices,
+  launchRootedServices,
+  relaunchAsRooted,
+  relaunchServices,
+  submitWrongPins,
+} from '../../../test/accessScenarios';
 import { launchServices, launchSignedInServices } from '../../../test/launchServices';
 import { TEST_PIN } from '../../../test/signInTestAccount';
 import { SECRET_NAMES } from '../../constants/secretNames';
@@ -49,7 +56,10 @@ describe('the attempt count', () => {
     await submitWrongPins(services, 2);
     const { lock } = await relaunchServices(services);
 
-    await expect(lock.unlockWithPin(WRONG_PIN)).rejects.toMatchObject({ code: 'wrong_pin', values: { count: 2 } });
+    await expect(lock.unlockWithPin(WRONG_PIN)).rejects.toMatchObject({
+      code: 'wrong_pin',
+      values: { count: 2 },
+    });
   });
 
   it('is reset by a correct fifth PIN', async () => {
@@ -64,7 +74,9 @@ describe('the attempt count', () => {
 
   it('includes an attempt that is interrupted before the comparison', async () => {
     const services = await launchLockedServices();
-    jest.spyOn(services.adapters.crypto, 'computeSha256').mockRejectedValueOnce(new Error('Killed'));
+    jest
+      .spyOn(services.adapters.crypto, 'computeSha256')
+      .mockRejectedValueOnce(new Error('Killed'));
 
     await submitWrongPins(services, 1);
 
@@ -76,7 +88,9 @@ describe('the attempt count', () => {
     const services = await launchLockedServices();
     jest.spyOn(services.adapters.secureStore, 'setItem').mockRejectedValueOnce(new Error('Full'));
 
-    await expect(services.lock.unlockWithPin(TEST_PIN)).rejects.toMatchObject({ code: 'storage_write_failed' });
+    await expect(services.lock.unlockWithPin(TEST_PIN)).rejects.toMatchObject({
+      code: 'storage_write_failed',
+    });
   });
 });
 
@@ -96,7 +110,9 @@ describe('after five wrong PINs', () => {
   });
 
   it('refuses the correct PIN', async () => {
-    await expect(services.lock.unlockWithPin(TEST_PIN)).rejects.toMatchObject({ code: 'pin_blocked' });
+    await expect(services.lock.unlockWithPin(TEST_PIN)).rejects.toMatchObject({
+      code: 'pin_blocked',
+    });
   });
 
   it('asks for the PIN again once the phone is rooted and cannot sign in', async () => {
@@ -113,7 +129,9 @@ describe('after five wrong PINs on a rooted phone', () => {
   });
 
   it('refuses the correct PIN during the delay', async () => {
-    await expect(services.lock.unlockWithPin(TEST_PIN)).rejects.toMatchObject({ code: 'pin_blocked' });
+    await expect(services.lock.unlockWithPin(TEST_PIN)).rejects.toMatchObject({
+      code: 'pin_blocked',
+    });
   });
 
   it('accepts the correct PIN after the delay', async () => {
@@ -132,13 +150,16 @@ describe('after five wrong PINs on a rooted phone', () => {
     expect(services.lock.getRemainingDelayMs()).toBeGreaterThan(30_000);
   });
 
-  it.each([-86_400_000, 86_400_000])('keeps the delay when the clock is set by %d ms', (offsetMs) => {
-    const expectedDelayMs = services.lock.getRemainingDelayMs();
+  it.each([-86_400_000, 86_400_000])(
+    'keeps the delay when the clock is set by %d ms',
+    (offsetMs) => {
+      const expectedDelayMs = services.lock.getRemainingDelayMs();
 
-    jest.setSystemTime(Date.now() + offsetMs);
+      jest.setSystemTime(Date.now() + offsetMs);
 
-    expect(services.lock.getRemainingDelayMs()).toBe(expectedDelayMs);
-  });
+      expect(services.lock.getRemainingDelayMs()).toBe(expectedDelayMs);
+    },
+  );
 
   it('keeps the delay after a restart', async () => {
     const { lock } = await relaunchServices(services);
