@@ -3,6 +3,8 @@ import { QueryClient } from '@tanstack/react-query';
 
 const COLLECTION = 'cachedQueries';
 const STALE_TIME_MS = 30_000;
+// A mutation's variables can hold a password.
+const MUTATION_GC_TIME_MS = 1000;
 
 /** A query with `meta: { isPersisted: true }` is kept in an encrypted row and opens offline. */
 export function createQueryClient({ storage, serverAccess, crashReporter }) {
@@ -35,7 +37,7 @@ export function createQueryClient({ storage, serverAccess, crashReporter }) {
         staleTime: STALE_TIME_MS,
         retry: shouldRetry,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
   });
 }

@@ -14,6 +14,7 @@ import { AttachmentFailures } from './AttachmentFailures';
 import { CaptureControls } from './CaptureControls';
 import { EdgeGuide } from './EdgeGuide';
 import { FileThumbnail } from './FileThumbnail';
+import { useLock } from '../../hooks/useLock';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../layout';
 import { ScreenHeader } from '../ScreenHeader';
@@ -50,6 +51,7 @@ export function Viewfinder({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isUnlocked = useLock().status === 'unlocked';
   const [camera, setCamera] = useState(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [isFlashOn, setIsFlashOn] = useState(false);
@@ -72,7 +74,7 @@ export function Viewfinder({
   return (
     <Theme name="dark">
       <Column flex={1} backgroundColor="$background">
-        {isFocused && (
+        {isFocused && isUnlocked && (
           <LiveCamera
             ref={setCamera}
             flash={isFlashOn ? 'on' : 'off'}
