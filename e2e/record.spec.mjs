@@ -65,7 +65,7 @@ test('a draft with its file comes back after a kill', async ({
     'Blood test',
     await files.createInvoicePdf({ name: 'lab.pdf', pageCount: 2 }),
   );
-  await pressRow(page, 'lab.pdf 2 pages');
+  await pressRow(page, 'lab.pdf');
   await expect(page.getByText('Page 1 of 2')).toBeVisible();
 
   await restartApp(page);
@@ -73,7 +73,7 @@ test('a draft with its file comes back after a kill', async ({
   await pressButton(page, 'common.continue');
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Blood test');
-  await pressRow(page, 'lab.pdf 2 pages');
+  await pressRow(page, 'lab.pdf');
   await expect(page.getByText('Page 1 of 2')).toBeVisible();
 });
 

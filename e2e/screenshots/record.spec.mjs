@@ -28,6 +28,17 @@ test('people and search', async ({ page, createPolicyholder, captureScreen }) =>
   await captureScreen(page, 'record-search-empty');
   await pressButton(page, 'common.clearSearch');
 
+  await openPerson(page, 'Jonas');
+  await openSection(page, 'vaccination');
+  await captureScreen(page, 'record-vaccination-list-overdue');
+  await pressRow(page, 'Tetanus');
+  await captureScreen(page, 'record-vaccination-detail-overdue');
+  await pressButton(page, 'common.back');
+  await pressButton(page, 'record.sections.vaccination.add');
+  await captureScreen(page, 'record-vaccination-editor-new');
+  await pressButton(page, 'common.close');
+  await pressButton(page, 'common.back');
+
   await openPerson(page, 'Mila');
   await captureScreen(page, 'record-person');
   await pressButton(page, 'record.addEntry');
@@ -37,13 +48,6 @@ test('people and search', async ({ page, createPolicyholder, captureScreen }) =>
   await captureScreen(page, 'record-person-editor');
   await pressButton(page, 'record.sections.person.delete');
   await captureScreen(page, 'record-person-delete');
-  await pressButton(page, 'common.delete');
-
-  await openPerson(page, 'Jonas');
-  await openSection(page, 'vaccination');
-  await captureScreen(page, 'record-vaccination-list-overdue');
-  await pressRow(page, 'Tetanus');
-  await captureScreen(page, 'record-vaccination-detail-overdue');
 });
 
 for (const [section, rowText] of Object.entries(SAMPLE_ROWS)) {
@@ -79,11 +83,15 @@ test('a new record', async ({ page, createPolicyholder, captureScreen, files }) 
   await pressButton(page, 'record.attachments.add');
   await pressButton(page, 'media.takePhoto');
   await pressButton(page, 'media.shutter');
-  await chooseFiles(page, 'media.attachPdf', [
-    await files.createInvoicePdf({ name: 'Bericht.pdf', pageCount: 2 }),
-  ]);
   await captureScreen(page, 'record-editor-camera');
   await pressButton(page, 'common.done');
+  await pressButton(page, 'record.attachments.add');
+  await chooseFiles(page, 'media.attachPdf', [
+    await files.createInvoicePdf({ name: 'Bericht.pdf', pageCount: 2 }),
+    await files.createOversizedPdf(),
+  ]);
+  await expect(page.getByText('scan.pdf')).toBeVisible();
+  await captureScreen(page, 'record-editor-file-refused');
 
   await restartApp(page);
   await openTab(page, 'Record');

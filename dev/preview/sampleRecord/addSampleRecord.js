@@ -1,4 +1,4 @@
-import { deriveBytes, deriveUuid } from './derive';
+import { deriveBytes, deriveUuid, getRelativeDate } from './derive';
 import { listDocuments } from './documents';
 import { listFamilyEntries } from './family';
 import { listReminderEntries } from './reminders';
@@ -53,7 +53,10 @@ async function buildDocument(crypto, { attachment, render, renderThumbnail, ...d
 function buildConflictingVersion(entries) {
   const medicine = entries.find(({ value }) => value.name === 'Cetirizine');
   const value = { ...medicine.value, strength: '10 mg/ml', form: 'drops' };
-  return buildVersion({ ...medicine, value }, 'other phone');
+  return buildVersion(
+    { ...medicine, value, savedOn: getRelativeDate({ days: -1 }) },
+    'other phone',
+  );
 }
 
 /**

@@ -2,7 +2,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Column } from '../../components/layout';
 import { showToast } from '../../components/ToastHost';
 import { useAction } from '../../hooks/useAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
@@ -33,14 +32,12 @@ export function DeleteEntryButton({ entry, onDeleted }) {
   }
 
   return (
-    <Column marginTop="auto" paddingTop="$md">
-      <Button
-        variant="danger"
-        icon={Trash}
-        label={t(`record.sections.${section}.delete`)}
-        isBusy={deletion.isPending}
-        onPress={confirmDeletion}
-      />
-    </Column>
+    <Button
+      variant="dangerLink"
+      icon={Trash}
+      label={t(`record.sections.${section}.delete`)}
+      isBusy={deletion.isPending}
+      onPress={confirmDeletion}
+    />
   );
 }

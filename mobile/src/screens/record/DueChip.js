@@ -2,19 +2,21 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '../../components/StatusChip';
+import { useFormatters } from '../../hooks/useFormatters';
 
-/** `status` is 'overdue', 'dueToday' or 'dueSoon'. */
-export function DueChip({ status, overdueCount = 0 }) {
+const STATUS_TONES = {
+  overdue: 'accent',
+  dueToday: 'warning',
+  dueSoon: 'warning',
+  dueLater: 'neutral',
+};
+
+export function DueChip({ dueDate: { status, nextDue }, overdueCount = 0 }) {
   const { t } = useTranslation();
-  return (
-    <StatusChip
-      icon={Syringe}
-      tone={status === 'overdue' ? 'accent' : 'warning'}
-      label={
-        overdueCount > 0
-          ? t('record.due.overdueCount', { count: overdueCount })
-          : t(`record.due.${status}`)
-      }
-    />
-  );
+  const { formatMonth } = useFormatters();
+  const label =
+    overdueCount > 0
+      ? t('record.due.overdueCount', { count: overdueCount })
+      : t(`record.due.${status}`, { month: formatMonth(nextDue) });
+  return <StatusChip icon={Syringe} tone={STATUS_TONES[status]} label={label} />;
 }

@@ -12,13 +12,14 @@ import { EmptyView } from '../../components/EmptyView';
 import { Headline } from '../../components/Headline';
 import { ListScreen } from '../../components/ListScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useNearDueDates } from '../../hooks/useNearDueDates';
+import { useDueDates } from '../../hooks/useDueDates';
 import { useLoadedEntry, useSectionEntries } from '../../hooks/useRecord';
+import { sortByKey } from '../../utils/sortByKey';
 
 /** Returns `{ id, entry, dueDate }` for each entry. Due vaccinations come first, however old. */
 function useRows(section, personId) {
   const entries = useSectionEntries(section, personId);
-  const dueDates = useNearDueDates(personId);
+  const dueDates = useDueDates(personId);
   return useMemo(() => {
     const dueDatesById = new Map(dueDates.map((dueDate) => [dueDate.entryId, dueDate]));
     const rows = entries.map((entry) => ({
@@ -26,7 +27,11 @@ function useRows(section, personId) {
       entry,
       dueDate: dueDatesById.get(entry.id),
     }));
-    return [...rows.filter((row) => row.dueDate), ...rows.filter((row) => !row.dueDate)];
+    const dueRows = sortByKey(
+      rows.filter((row) => row.dueDate),
+      (row) => row.dueDate.nextDue,
+    );
+    return [...dueRows, ...rows.filter((row) => !row.dueDate)];
   }, [entries, dueDates]);
 }
 

@@ -36,13 +36,13 @@ function useBadge(entry, dueDate) {
   );
   if (entry.isConflicted)
     return <StatusChip tone="warning" icon={Split} label={t('record.conflict.badge')} />;
-  if (dueDate) return <DueChip status={dueDate.status} />;
+  if (dueDate) return <DueChip dueDate={dueDate} />;
   if (hasMissingFile)
     return <StatusChip tone="info" icon={CloudDownload} label={t('record.attachments.onItsWay')} />;
   return entry.kind === 'plan' && <PlanStatusChip plan={entry} />;
 }
 
-/** A row of one of a person's lists. `dueDate` marks a vaccination whose next dose is near. */
+/** A row of one of a person's lists. `dueDate` marks a vaccination whose next dose is open. */
 export function EntryRow({ entry, dueDate, ...props }) {
   const { openEntry } = useRecordNavigation();
   const photo = entry.value.attachments.find((attachment) => attachment.thumbnail);
@@ -50,7 +50,7 @@ export function EntryRow({ entry, dueDate, ...props }) {
     <ListRow
       leading={
         photo ? (
-          <AttachmentThumbnail attachment={photo} width={40} height={48} />
+          <AttachmentThumbnail attachment={photo} width={40} />
         ) : (
           <IconTile {...SECTION_APPEARANCE[getSection(entry)]} />
         )
@@ -58,6 +58,7 @@ export function EntryRow({ entry, dueDate, ...props }) {
       title={useEntryTitle(entry)}
       subtitle={useSubtitle(entry)}
       badge={useBadge(entry, dueDate)}
+      isBadgeBelow
       onPress={() => openEntry(entry)}
       {...props}
     />

@@ -6,11 +6,12 @@ import { PersonAvatar } from './PersonAvatar';
 import { useRecordNavigation } from './useRecordNavigation';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { useNearDueDates } from '../../hooks/useNearDueDates';
+import { useDueDates } from '../../hooks/useDueDates';
 import { usePersonEntries } from '../../hooks/useRecord';
 import { useToday } from '../../hooks/useToday';
 import { toLocalDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
+import { isUrgent } from '../../utils/record/vaccinations';
 
 export function PersonCard({ person }) {
   const { t } = useTranslation();
@@ -18,9 +19,9 @@ export function PersonCard({ person }) {
   const { name, relation, birthDate } = person.value;
   const age = differenceInYears(toLocalDate(useToday()), toLocalDate(birthDate));
   const entryCount = usePersonEntries(person.id).length;
-  const dueDates = useNearDueDates(person.id);
+  const dueDates = useDueDates(person.id);
   const overdueCount = dueDates.filter(({ status }) => status === 'overdue').length;
-  const hasBadge = dueDates.length > 0;
+  const hasBadge = dueDates.some(isUrgent);
   return (
     <Card paddingVertical="$xs" marginBottom="$sm">
       <ListRow
@@ -33,7 +34,7 @@ export function PersonCard({ person }) {
             : t(`record.relations.${relation}`),
           entryCount > 0 ? t('record.counts.entry', { count: entryCount }) : t('record.noEntries'),
         )}
-        badge={hasBadge && <DueChip status={dueDates[0].status} overdueCount={overdueCount} />}
+        badge={hasBadge && <DueChip dueDate={dueDates[0]} overdueCount={overdueCount} />}
         trailing={hasBadge ? null : undefined}
         onPress={() => openEntry(person)}
       />

@@ -12,7 +12,7 @@ import { getEntryDate, getSection } from '../../utils/record/sections';
 
 export function SearchResultRow({ entry }) {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
+  const { formatPattern } = useFormatters();
   const { openEntry } = useRecordNavigation();
   const person = useEntry('person', entry.value.personId);
   const rowProps = { title: useEntryTitle(entry), onPress: () => openEntry(entry) };
@@ -35,7 +35,7 @@ export function SearchResultRow({ entry }) {
       subtitle={joinLabels(
         person?.value.name,
         t(`record.sections.${section}.one`),
-        date && formatShortDate(date),
+        date && formatPattern(date, 'PP'),
       )}
     />
   );

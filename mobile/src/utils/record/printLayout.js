@@ -5,8 +5,8 @@ const { text, textMuted, brand, border, accent, accentMuted } = colors.light;
 
 // A long record gets a smaller font so that it fits one page. No row is ever left out.
 const FONT_SIZES = [
-  { maxRowCount: 18, points: 10 },
-  { maxRowCount: 25, points: 8.5 },
+  { maxRowCount: 14, points: 10 },
+  { maxRowCount: 22, points: 8.5 },
   { maxRowCount: Infinity, points: 7 },
 ];
 
@@ -21,9 +21,10 @@ const STYLES = `
   header { padding-bottom: 1em; border-bottom: 1.5pt solid ${brand}; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   tr { break-inside: avoid; }
-  th, td { padding: 0.4em 0.8em 0.4em 0; border-bottom: 0.5pt solid ${border}; text-align: left;
+  th, td { padding: 0.3em 0.8em 0.3em 0; border-bottom: 0.5pt solid ${border}; text-align: left;
     vertical-align: top; }
-  th:first-child { width: 36%; }
+  th:first-child { width: 37%; }
+  th:last-child { width: 30%; }
   td:first-child { font-weight: 600; }
   th, footer, .muted { color: ${textMuted}; font-weight: normal; }
   th, footer, .overline { font-size: 0.85em; }

@@ -50,7 +50,8 @@ function buildIntakeTable(intakes, entries, t) {
   };
 }
 
-function buildVaccinationTable(vaccinations, { t, formatters: { formatDate }, today }) {
+function buildVaccinationTable(vaccinations, { t, formatters, today }) {
+  const formatDate = (date) => formatters.formatPattern(date, 'P');
   const describeNextDue = (date) =>
     joinLabels(formatDate(date), date < today && t('record.due.overdue'));
   const series = sortByKey(listVaccineSeries(vaccinations), ({ latest }) => latest.value.date);

@@ -60,7 +60,7 @@ describe('the summary', () => {
       buildEntry('vaccination', { date: '2016-05-01', nextDue: '2026-05-01' }),
     );
 
-    expect(text).toContain('Next due|Tetanus|2|1 May 2016|1 May 2026 · Overdue|Created');
+    expect(text).toContain('Next due|Tetanus|2|01/05/2016|01/05/2026 · Overdue|Created');
   });
 
   it('leaves out the entries of other people', () => {

@@ -9,7 +9,7 @@ function summarizeDueDates(dueDates, { t, formatters }) {
   if (status === 'dueToday') return t('record.due.dueToday');
   return status === 'dueSoon'
     ? t('record.due.onDate', { date: formatters.formatShortDate(nextDue) })
-    : t('record.due.inMonth', { month: formatters.formatMonth(nextDue) });
+    : t('record.due.dueLater', { month: formatters.formatMonth(nextDue) });
 }
 
 /** Returns the caption of a section, whose `sortedEntries` are in the order of its list. */

@@ -22,6 +22,8 @@ export function listVaccineSeries(vaccinations) {
   return [...seriesByVaccine.values()];
 }
 
+export const isUrgent = (dueDate) => dueDate.status !== 'dueLater';
+
 function getDueStatus(nextDue, today, lastDueSoonDate) {
   if (nextDue < today) return 'overdue';
   if (nextDue === today) return 'dueToday';

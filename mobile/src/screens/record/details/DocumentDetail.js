@@ -1,15 +1,34 @@
-import { EntryFrame } from './EntryFrame';
-import { FieldCard } from './FieldCard';
-import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useTranslation } from 'react-i18next';
 
-const SINGLE_FILE_WIDTH = 220;
+import { EntryFrame } from './EntryFrame';
+import { Center } from '../../../components/layout';
+import { AttachmentThumbnail } from '../../../components/record/AttachmentThumbnail';
+import { Touchable } from '../../../components/Touchable';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { joinLabels } from '../../../utils/joinLabels';
+import { useAttachmentViewer } from '../useAttachmentViewer';
+
+const PREVIEW_WIDTH = 240;
 
 export function DocumentDetail({ entry }) {
-  const twoColumnWidth = useIsCompactLayout() ? 134 : 154;
-  const hasSingleFile = entry.value.attachments.length === 1;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { kind, title, date, attachments } = entry.value;
+  const { availableAttachments, openAttachment } = useAttachmentViewer(attachments, title);
+  const [firstAttachment] = availableAttachments;
+  const overline = joinLabels(t(`record.sections.${kind}.one`), formatDate(date));
   return (
-    <EntryFrame entry={entry} attachmentWidth={hasSingleFile ? SINGLE_FILE_WIDTH : twoColumnWidth}>
-      <FieldCard entry={entry} fieldNames={['date']} />
+    <EntryFrame entry={entry} headline={{ overline }}>
+      {firstAttachment && (
+        <Touchable
+          label={t('record.attachments.open')}
+          onPress={() => openAttachment(firstAttachment)}
+        >
+          <Center padding="$screen" borderRadius="$card" backgroundColor="$surfaceMuted">
+            <AttachmentThumbnail attachment={firstAttachment} width={PREVIEW_WIDTH} />
+          </Center>
+        </Touchable>
+      )}
     </EntryFrame>
   );
 }

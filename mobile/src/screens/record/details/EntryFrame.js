@@ -10,12 +10,12 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
 import { useEntry } from '../../../hooks/useRecord';
 import { getEntryName, getSection } from '../../../utils/record/sections';
-import { AttachmentGrid } from '../AttachmentGrid';
+import { AttachmentList } from '../AttachmentList';
 import { DeleteEntryButton } from '../DeleteEntryButton';
 import { useRecordNavigation } from '../useRecordNavigation';
 
 /** What the detail screens of all kinds share. `headline` overrides props of the `Headline`. */
-export function EntryFrame({ entry, headline, attachmentWidth, footer, children }) {
+export function EntryFrame({ entry, headline, footer, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openEditor } = useRecordNavigation();
@@ -36,7 +36,7 @@ export function EntryFrame({ entry, headline, attachmentWidth, footer, children 
       {children}
       {attachments.length > 0 && (
         <Section title={t('record.fields.attachments')}>
-          <AttachmentGrid attachments={attachments} title={title} tileWidth={attachmentWidth} />
+          <AttachmentList attachments={attachments} title={title} />
         </Section>
       )}
       <DeleteEntryButton entry={entry} onDeleted={navigation.goBack} />

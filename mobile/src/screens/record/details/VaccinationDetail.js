@@ -7,7 +7,7 @@ import { FieldCard } from './FieldCard';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/layout';
 import { StatusChip } from '../../../components/StatusChip';
-import { useNearDueDates } from '../../../hooks/useNearDueDates';
+import { useDueDates } from '../../../hooks/useDueDates';
 import { useEntries } from '../../../hooks/useRecord';
 import { listVaccineSeries } from '../../../utils/record/vaccinations';
 import { VaccinationReminders } from '../../reminders/VaccinationReminders';
@@ -18,7 +18,7 @@ export function VaccinationDetail({ entry }) {
   const { t } = useTranslation();
   const { openNewEditor } = useRecordNavigation();
   const { personId, vaccine } = entry.value;
-  const dueDate = useNearDueDates(personId).find(({ entryId }) => entryId === entry.id);
+  const dueDate = useDueDates(personId).find(({ entryId }) => entryId === entry.id);
   const vaccinations = useEntries('vaccination', personId);
   const isLatestDose = listVaccineSeries(vaccinations).some(({ latest }) => latest === entry);
   const nextDoseButton = (
@@ -32,7 +32,7 @@ export function VaccinationDetail({ entry }) {
     <EntryFrame entry={entry} footer={isLatestDose && nextDoseButton}>
       {dueDate && (
         <Row>
-          <DueChip status={dueDate.status} />
+          <DueChip dueDate={dueDate} />
         </Row>
       )}
       {!isLatestDose && (

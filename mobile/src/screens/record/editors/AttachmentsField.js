@@ -10,7 +10,7 @@ import { Column } from '../../../components/layout';
 import { AttachmentFailures } from '../../../components/media/AttachmentFailures';
 import { AttachmentSourceSheet } from '../../../components/media/AttachmentSourceSheet';
 import { SECTION_KINDS } from '../../../utils/record/sections';
-import { AttachmentGrid } from '../AttachmentGrid';
+import { AttachmentList } from '../AttachmentList';
 
 export function AttachmentsField({ section, picker, onOpenCamera }) {
   const { t } = useTranslation();
@@ -25,9 +25,9 @@ export function AttachmentsField({ section, picker, onOpenCamera }) {
       hint={t(`record.sections.${section}.attachmentHint`)}
       error={error}
     >
-      <Column gap="$md" marginTop="$xs">
+      <Column gap="$sm">
         {attachments.length > 0 && (
-          <AttachmentGrid
+          <AttachmentList
             attachments={attachments}
             title={t(`record.sections.${section}.one`)}
             onRemove={({ id }) =>
