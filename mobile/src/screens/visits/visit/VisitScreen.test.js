@@ -144,6 +144,15 @@ describe('video call', () => {
     expect(room).not.toBeOnTheScreen();
   });
 
+  it('links to the settings when the microphone is blocked', async () => {
+    Camera.getMicrophonePermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+    const { pressButton, systemSettings } = await joinCall();
+
+    await pressButton('Open settings');
+
+    expect(systemSettings.openAppSettings).toHaveBeenCalled();
+  });
+
   it('reopens the room after it failed', async () => {
     const { room, pressButton } = await joinCall();
     fireEvent(room, 'error', { code: 'call_interrupted' });
