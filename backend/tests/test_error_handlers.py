@@ -29,3 +29,9 @@ async def test_validation_error_names_the_field_without_its_value(api):
 
     assert "body.password" in response.json()["detail"]
     assert "s3cret" not in response.text
+
+
+async def test_json_syntax_error_names_its_offset(client):
+    response = await client.post("/login", content='{"userId" 1}', headers=JSON_HEADERS)
+
+    assert response.json()["detail"] == "body: Invalid JSON at offset=10: Expecting ':' delimiter"

@@ -6,7 +6,7 @@ from enum import StrEnum
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import DateTime, Enum, MetaData, Text, func, make_url
+from sqlalchemy import DateTime, Enum, MetaData, Text, func
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -46,8 +46,9 @@ class Base(DeclarativeBase):
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
-        make_url(str(settings.database_url)).set(drivername="postgresql+asyncpg"),
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        "postgresql+asyncpg://",
+        # asyncpg parses the address itself, including libpq parameters such as `sslmode`.
+        connect_args={"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
         pool_size=settings.database_pool_size,
         # An overflow connection is closed after one use, which costs more than waiting.
         max_overflow=0,

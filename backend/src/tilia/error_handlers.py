@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Mapping
 from http import HTTPStatus
+from typing import Any
 
 import asyncpg
 import sqlalchemy.exc
@@ -49,14 +50,17 @@ async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
     return build_error_response(error.status, error.code, error.detail, error.headers)
 
 
+def format_violation(violation: Mapping[str, Any]) -> str:
+    """Name the field and its rule. The input is left out, since it may be a credential."""
+    location = violation["loc"]
+    if violation["type"] == "json_invalid" and location[0] == "body":
+        return f"body: Invalid JSON at offset={location[-1]}: {violation['ctx']['error']}"
+    return f"{'.'.join(map(str, location)) or 'body'}: {violation['msg']}"
+
+
 async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
-    """Name each field and its rule. The input is left out, since it may be a credential."""
-    return build_validation_response(
-        "; ".join(
-            f"{'.'.join(map(str, item['loc']))}: {item['msg']}"
-            for item in error.errors()[:MAX_REPORTED_ERROR_COUNT]
-        )
-    )
+    violations = error.errors()[:MAX_REPORTED_ERROR_COUNT]
+    return build_validation_response("; ".join(map(format_violation, violations)))
 
 
 async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:

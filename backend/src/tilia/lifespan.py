@@ -26,7 +26,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.cipher = cipher = Cipher(settings.encryption_key)
     app.state.storage = storage = FileStorage(settings.storage_directory, cipher)
     app.state.partner = partner = PartnerClient(settings)
-    app.state.event_listener = listener = EventListener(str(settings.database_url))
+    app.state.event_listener = listener = EventListener(settings.database_url)
 
     # Without a grace time, a run that a busy event loop delays is late rather than skipped.
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})

@@ -9,7 +9,7 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -17,6 +17,7 @@ from tilia.errors import ErrorCode, InvalidInputError
 from tilia.schemas import Schema
 
 ItemT = TypeVar("ItemT")
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 
 
 class PageRequest(Schema):
@@ -30,8 +31,8 @@ class Page(Schema, Generic[ItemT]):
 
 
 @dataclass(frozen=True)
-class RowPage:
-    items: Sequence[dict[str, Any]]
+class RowPage(Generic[ItemT]):
+    items: Sequence[ItemT]
     next_cursor: str | None
 
 
@@ -39,29 +40,40 @@ class Keyset:
     """A unique sort order. A paginated query must select all of its columns."""
 
     def __init__(self, *columns: InstrumentedAttribute[Any], descending: bool) -> None:
-        self.columns = columns
+        self._columns = columns
         self._descending = descending
         self._order = [column.desc() if descending else column.asc() for column in columns]
         value_types = tuple(column.type.python_type for column in columns)
         cursor_type: Any = GenericAlias(tuple, value_types)
         self._cursor_adapter = TypeAdapter[tuple[Any, ...]](cursor_type)
 
-    async def fetch_page(
+    async def fetch_columns(
         self, session: AsyncSession, query: Select[*tuple[Any, ...]], request: PageRequest
-    ) -> RowPage:
-        if request.cursor:
-            key, last_key = tuple_(*self.columns), self._decode_cursor(request.cursor)
-            query = query.where(key < last_key if self._descending else key > last_key)
-        result = await session.execute(query.order_by(*self._order).limit(request.limit + 1))
-        rows = result.all()
-        has_next_page = len(rows) > request.limit
-        return RowPage(
-            items=[row._asdict() for row in rows[: request.limit]],
-            next_cursor=self._encode_cursor(rows[request.limit - 1]) if has_next_page else None,
-        )
+    ) -> RowPage[dict[str, Any]]:
+        """Fetch dictionaries, which skip the ORM and which Pydantic validates fastest."""
+        connection = await session.connection()
+        result = await connection.execute(self._restrict_query(query, request))
+        names, rows = tuple(result.keys()), result.all()
+        items = [dict(zip(names, row, strict=True)) for row in rows[: request.limit]]
+        return RowPage(items, self._encode_next_cursor(rows, request))
 
-    def _encode_cursor(self, row: Row[*tuple[Any, ...]]) -> str:
-        values = [getattr(row, column.key) for column in self.columns]
+    async def fetch_entities(
+        self, session: AsyncSession, query: Select[ItemT], request: PageRequest
+    ) -> RowPage[ItemT]:
+        rows = (await session.scalars(self._restrict_query(query, request))).all()
+        return RowPage(rows[: request.limit], self._encode_next_cursor(rows, request))
+
+    def _restrict_query(self, query: SelectT, request: PageRequest) -> SelectT:
+        if request.cursor:
+            key, last_key = tuple_(*self._columns), self._decode_cursor(request.cursor)
+            query = query.where(key < last_key if self._descending else key > last_key)
+        # The extra row reveals whether another page follows.
+        return query.order_by(*self._order).limit(request.limit + 1)
+
+    def _encode_next_cursor(self, rows: Sequence[object], request: PageRequest) -> str | None:
+        if len(rows) <= request.limit:
+            return None
+        values = [getattr(rows[request.limit - 1], column.key) for column in self._columns]
         return urlsafe_b64encode(to_json(values)).decode()
 
     def _decode_cursor(self, cursor: str) -> tuple[Any, ...]:

@@ -12,7 +12,6 @@ from pydantic import (
     NameEmail,
     PositiveFloat,
     PositiveInt,
-    PostgresDsn,
     SecretStr,
     field_validator,
 )
@@ -24,7 +23,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
-    database_url: PostgresDsn = Field(repr=False)
+    database_url: str = Field(pattern="^postgres(ql)?://", repr=False)
     database_pool_size: PositiveInt = 10
 
 

@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 
 from httpx import AsyncHTTPTransport, Limits
 
-from tests.support.api import Api, read_json
+from tests.support.api import Api
 from tests.support.servers import open_loopback_socket
 
 JOB_INTERVALS = {
@@ -38,7 +38,10 @@ class ServerProcess:
                 stdout=log_file,
                 stderr=log_file,
             )
-        read_json(await self.api.anonymous.get("/health"))
+        assert await self.is_healthy()
+
+    async def is_healthy(self):
+        return (await self.api.anonymous.get("/health")).is_success
 
     async def kill_process(self):
         if self._process.returncode is None:

@@ -1,5 +1,6 @@
 """Account lookups that several features share."""
 
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, and_, select
@@ -8,6 +9,10 @@ from sqlalchemy.orm import contains_eager
 
 from tilia.accounts.models import AccountRow, AccountStatus
 from tilia.contracts.models import ContractRow, ContractType
+from tilia.database import Base
+from tilia.errors import NotFoundError
+
+RowT = TypeVar("RowT", bound=Base)
 
 HAS_APP_ACCESS = and_(
     AccountRow.status == AccountStatus.ACTIVE,
@@ -34,3 +39,13 @@ async def load_account_for_update(session: AsyncSession, account_id: UUID) -> Ac
         .execution_options(populate_existing=True)
     )
     return accounts.one()
+
+
+async def load_own_row(
+    session: AsyncSession, model: type[RowT], account_id: UUID, row_id: UUID
+) -> RowT:
+    """Load a row by id. Another account's row is indistinguishable from a missing one."""
+    row = await session.scalar(select(model).filter_by(id=row_id, account_id=account_id))
+    if row is None:
+        raise NotFoundError(f"None of the account's {model.__tablename__} has id={row_id}")
+    return row

@@ -29,7 +29,9 @@ BINARY_CONTENT = {"schema": {"type": "string", "format": "binary"}}
 @asynccontextmanager
 async def read_form(request: Request, limit: BodyLimit) -> AsyncIterator[FormData]:
     set_body_limit(request, limit)
-    async with request.form(max_files=MAX_PART_COUNT, max_fields=MAX_PART_COUNT) as form_data:
+    async with request.form(
+        max_files=MAX_PART_COUNT, max_fields=MAX_PART_COUNT, max_part_size=FORM_OVERHEAD_BYTE_COUNT
+    ) as form_data:
         yield form_data
 
 

@@ -3,12 +3,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from tilia.accounts.queries import load_own_row
 from tilia.database import DatabaseSession
 from tilia.encryption import AppCipher
 from tilia.errors import describe_errors
 from tilia.partner.client import AppPartner
 from tilia.partner.schemas import PharmacyList, PharmacySearchRequest
 from tilia.prescriptions import redemption, service
+from tilia.prescriptions.models import PrescriptionRow
 from tilia.prescriptions.schemas import (
     Prescription,
     PrescriptionFilter,
@@ -35,7 +37,7 @@ async def list_prescriptions(
 async def get_prescription(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession, cipher: AppCipher
 ) -> Prescription:
-    prescription = await service.load_prescription(session, principal.account_id, id)
+    prescription = await load_own_row(session, PrescriptionRow, principal.account_id, id)
     return service.build_prescription(cipher, prescription)
 
 
@@ -48,7 +50,7 @@ async def redeem_prescription(
     cipher: AppCipher,
     partner: AppPartner,
 ) -> Prescription:
-    prescription = await service.load_prescription(session, principal.account_id, id)
+    prescription = await load_own_row(session, PrescriptionRow, principal.account_id, id)
     await redemption.redeem_prescription(session, cipher, partner, prescription, body)
     return service.build_prescription(cipher, prescription)
 

@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.accounts.queries import load_account
 from tilia.contracts.service import check_telemed_eligibility
 from tilia.encryption import Cipher
-from tilia.errors import NotFoundError
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.pagination import Keyset
@@ -47,11 +46,11 @@ async def issue_prescription(
 async def list_prescriptions(
     session: AsyncSession, cipher: Cipher, account_id: UUID, filters: PrescriptionFilter
 ) -> PrescriptionPage:
-    query = select(PrescriptionRow, *NEWEST_FIRST.columns).filter_by(account_id=account_id)
+    query = select(PrescriptionRow).filter_by(account_id=account_id)
     if filters.redemption:
         query = query.filter_by(redemption=filters.redemption)
-    page = await NEWEST_FIRST.fetch_page(session, query, filters)
-    prescriptions = [build_prescription(cipher, row["PrescriptionRow"]) for row in page.items]
+    page = await NEWEST_FIRST.fetch_entities(session, query, filters)
+    prescriptions = [build_prescription(cipher, row) for row in page.items]
     return PrescriptionPage(items=prescriptions, next_cursor=page.next_cursor)
 
 
@@ -59,20 +58,9 @@ async def list_visit_prescriptions(
     session: AsyncSession, cipher: Cipher, visit_id: UUID
 ) -> list[Prescription]:
     prescriptions = await session.scalars(
-        select(PrescriptionRow).filter_by(visit_id=visit_id).order_by(*NEWEST_FIRST.columns)
+        select(PrescriptionRow).filter_by(visit_id=visit_id).order_by(PrescriptionRow.id)
     )
     return [build_prescription(cipher, prescription) for prescription in prescriptions]
-
-
-async def load_prescription(
-    session: AsyncSession, account_id: UUID, prescription_id: UUID
-) -> PrescriptionRow:
-    prescription = await session.scalar(
-        select(PrescriptionRow).filter_by(id=prescription_id, account_id=account_id)
-    )
-    if prescription is None:
-        raise NotFoundError(f"No prescription has id={prescription_id}")
-    return prescription
 
 
 async def search_pharmacies(

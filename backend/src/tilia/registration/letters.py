@@ -62,7 +62,7 @@ async def list_pending_letters(
     )
     if filters.policy_number:
         query = query.where(match_policy_number(filters.policy_number))
-    page = await OLDEST_FIRST.fetch_page(session, query, filters)
+    page = await OLDEST_FIRST.fetch_columns(session, query, filters)
     letters = [
         Letter(**row, activation_code=cipher.decrypt_text(row["encrypted_code"], row["id"]))
         for row in page.items

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
 
+from tilia.accounts.queries import load_own_row
 from tilia.backoffice import create_backoffice_router
 from tilia.database import DatabaseSession
 from tilia.errors import ErrorCode, describe_errors
@@ -19,6 +20,7 @@ from tilia.files.transfer import (
 from tilia.middleware import BodyLimit
 from tilia.sessions.dependencies import CurrentPrincipal
 from tilia.statements import posting, service
+from tilia.statements.models import StatementRow
 from tilia.statements.schemas import (
     Statement,
     StatementDelivery,
@@ -65,14 +67,16 @@ async def get_statement_summary(
 async def get_statement(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession
 ) -> Statement:
-    return Statement.model_validate(await service.load_statement(session, principal.account_id, id))
+    return Statement.model_validate(
+        await load_own_row(session, StatementRow, principal.account_id, id)
+    )
 
 
 @router.patch("/statements/{id}", responses=describe_errors(404))
 async def update_statement(
     id: UUID, body: StatementUpdate, principal: CurrentPrincipal, session: DatabaseSession
 ) -> Statement:
-    statement = await service.load_statement(session, principal.account_id, id)
+    statement = await load_own_row(session, StatementRow, principal.account_id, id)
     await service.set_read_state(session, statement, body.read)
     return Statement.model_validate(statement)
 
@@ -85,7 +89,7 @@ async def update_statement(
 async def download_statement_file(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession, storage: AppStorage
 ) -> Response:
-    statement = await service.load_statement(session, principal.account_id, id)
+    statement = await load_own_row(session, StatementRow, principal.account_id, id)
     return build_download(await storage.read_file(statement.file_key), MediaType.PDF)
 
 

@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import extract, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tilia.errors import NotFoundError
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.normalization import normalize_spelling
@@ -42,7 +41,7 @@ async def list_statements(
         query = query.where(StatementRow.issued_at.between(date(year, 1, 1), date(year, 12, 31)))
     for word in search_text.split():
         query = query.where(StatementRow.search_text.contains(normalize_spelling(word)))
-    return StatementPage.model_validate(await NEWEST_FIRST.fetch_page(session, query, filters))
+    return StatementPage.model_validate(await NEWEST_FIRST.fetch_columns(session, query, filters))
 
 
 async def get_summary(session: AsyncSession, account_id: UUID) -> StatementSummary:
@@ -63,17 +62,6 @@ async def get_summary(session: AsyncSession, account_id: UUID) -> StatementSumma
         unread_count=sum(row.unread_count for row in rows),
         years=[YearTotals.model_validate(row) for row in rows],
     )
-
-
-async def load_statement(
-    session: AsyncSession, account_id: UUID, statement_id: UUID
-) -> StatementRow:
-    statement = await session.scalar(
-        select(StatementRow).filter_by(id=statement_id, account_id=account_id)
-    )
-    if statement is None:
-        raise NotFoundError(f"No statement has id={statement_id}")
-    return statement
 
 
 async def set_read_state(session: AsyncSession, statement: StatementRow, is_read: bool) -> None:

@@ -42,7 +42,7 @@ async def list_submissions(
         query = query.where(match_policy_number(filters.policy_number))
     if filters.reference is not None:
         query = query.where(SubmissionRow.reference == hyphenate_reference(filters.reference))
-    page = await OLDEST_FIRST.fetch_page(session, query, filters)
+    page = await OLDEST_FIRST.fetch_columns(session, query, filters)
     return BackofficeSubmissionPage.model_validate(page)
 
 

@@ -46,7 +46,7 @@ async def list_submissions(
         query = query.where(SubmissionRow.status == filters.status)
     if filters.needs_attention is not None:
         query = query.where(SubmissionRow.needs_attention == filters.needs_attention)
-    return SubmissionPage.model_validate(await NEWEST_FIRST.fetch_page(session, query, filters))
+    return SubmissionPage.model_validate(await NEWEST_FIRST.fetch_columns(session, query, filters))
 
 
 async def load_submission(

@@ -5,10 +5,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.models import AccountRow
-from tilia.accounts.queries import load_account
+from tilia.accounts.queries import load_account, load_own_row
 from tilia.contracts.service import check_telemed_eligibility
 from tilia.encryption import Cipher
-from tilia.errors import ConflictError, ErrorCode, NotFoundError
+from tilia.errors import ConflictError, ErrorCode
 from tilia.pagination import Keyset
 from tilia.partner.client import PartnerClient
 from tilia.partner.schemas import PartnerVisitRequest, Patient, SlotList, VisitContent, VisitMode
@@ -82,7 +82,7 @@ def build_partner_request(account: AccountRow, request: VisitRequest) -> Partner
 async def cancel_visit(
     session: AsyncSession, cipher: Cipher, partner: PartnerClient, account_id: UUID, visit_id: UUID
 ) -> None:
-    visit = await load_visit(session, account_id, visit_id)
+    visit = await load_own_row(session, VisitRow, account_id, visit_id)
     await session.close()
     report = await partner.cancel_visit(visit.partner_id)
     await apply_report(session, cipher, visit_id, report)
@@ -92,31 +92,24 @@ async def cancel_visit(
 async def list_visits(
     session: AsyncSession, cipher: Cipher, account_id: UUID, filters: VisitFilter
 ) -> VisitPage:
-    query = select(VisitRow, *NEWEST_FIRST.columns).where(VisitRow.account_id == account_id)
+    query = select(VisitRow).where(VisitRow.account_id == account_id)
     if filters.open is not None:
         is_open = VisitRow.status.in_(OPEN_STATUSES)
         query = query.where(is_open if filters.open else ~is_open)
-    page = await NEWEST_FIRST.fetch_page(session, query, filters)
-    visits = [build_visit(cipher, row["VisitRow"]) for row in page.items]
+    page = await NEWEST_FIRST.fetch_entities(session, query, filters)
+    visits = [build_visit(cipher, row) for row in page.items]
     return VisitPage(items=visits, next_cursor=page.next_cursor)
 
 
 async def get_visit(
     session: AsyncSession, cipher: Cipher, account_id: UUID, visit_id: UUID
 ) -> VisitDetail:
-    visit = build_visit(cipher, await load_visit(session, account_id, visit_id))
+    visit = build_visit(cipher, await load_own_row(session, VisitRow, account_id, visit_id))
     prescriptions = await list_visit_prescriptions(session, cipher, visit_id)
     consent = await session.get_one(VisitConsentRow, visit_id)
     return VisitDetail(
         **dict(visit), consented_at=consent.consented_at, prescriptions=prescriptions
     )
-
-
-async def load_visit(session: AsyncSession, account_id: UUID, visit_id: UUID) -> VisitRow:
-    visit = await session.scalar(select(VisitRow).filter_by(id=visit_id, account_id=account_id))
-    if visit is None:
-        raise NotFoundError(f"No visit has id={visit_id}")
-    return visit
 
 
 def build_visit(cipher: Cipher, visit: VisitRow) -> Visit:
