@@ -43,6 +43,10 @@ test('people and search', async ({ page, createPolicyholder, captureScreen }) =>
   await captureScreen(page, 'record-person');
   await pressButton(page, 'record.addEntry');
   await captureScreen(page, 'record-person-add');
+  await pressButton(page, 'record.sections.plan.one');
+  await pressButton(page, 'record.sections.medicine.add');
+  await captureScreen(page, 'record-plan-medicine');
+  await pressButton(page, 'common.back');
   await pressButton(page, 'common.close');
   await pressButton(page, 'common.edit');
   await captureScreen(page, 'record-person-editor');

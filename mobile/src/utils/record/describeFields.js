@@ -24,7 +24,9 @@ export function describeFields(kind, value, { t, formatDate, medicinesById }) {
     label: formatMedicineName(getItemMedicine(item, medicinesById, t)),
     text: joinLabels(item.dose, describeTimes(item.times, t)),
   });
-  const attachments = describeField('attachments', (list) => describeAttachments(list, t));
+  const attachments = describeField('attachments', (list) =>
+    joinLabels(describeAttachments(list, t), ...list.map(({ name }) => name)),
+  );
 
   switch (kind) {
     case 'person':

@@ -23,7 +23,14 @@ function LoadedEntryEditor({ section, emptyValues, ...props }) {
 
   // The editor keeps the entry as it was on opening, so that a merge cannot change the form.
   const [openedEntry] = useState(() => record.store.getState().entries[kind].get(entryId));
-  const [initialValues] = useState(() => toFormValues(emptyValues, openedEntry?.value ?? prefill));
+  const [restoredDraft] = useState(() => recordDrafts.findDraft(draftRoute));
+  // If a merge has deleted the entry, only its draft still knows the person.
+  const [initialValues] = useState(() =>
+    toFormValues(
+      emptyValues,
+      openedEntry?.value ?? { ...prefill, personId: restoredDraft?.values.personId },
+    ),
+  );
   const createDraft = () => ({
     id: adapters.crypto.createUuid(),
     route: draftRoute,
@@ -32,7 +39,7 @@ function LoadedEntryEditor({ section, emptyValues, ...props }) {
     openedVersionIds: openedEntry?.shownVersionIds ?? [],
     isChanged: false,
   });
-  const [draft, setDraft] = useState(() => recordDrafts.findDraft(draftRoute) ?? createDraft());
+  const [draft, setDraft] = useState(() => restoredDraft ?? createDraft());
 
   function discardRestoredDraft() {
     recordDrafts.deleteDraft(draft.id);
