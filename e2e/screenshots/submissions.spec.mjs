@@ -1,4 +1,4 @@
-import { signIn } from '../support/app.mjs';
+import { expectText, signIn } from '../support/app.mjs';
 import { chooseFiles, openTab, pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { draftPdf, getSubmissionRows, photographPages } from '../support/submissions.mjs';
@@ -6,14 +6,11 @@ import { translate } from '../support/translate.mjs';
 
 test.use({ cameraImage: 'invoice' });
 
-const waitForText = (page, key, values) =>
-  expect(page.getByText(translate(key, values)).filter({ visible: true }).last()).toBeVisible();
-
 test('submitting', async ({ page, context, createSeededPolicyholder, files, captureScreen }) => {
   await signIn(page, await createSeededPolicyholder());
   await pressButton(page, 'media.takePhoto');
   await page.getByRole('switch').click();
-  await waitForText(page, 'submissions.foreign.beforeSending');
+  await expectText(page, 'submissions.foreign.beforeSending');
   await captureScreen(page, 'submit-type');
 
   await pressButton(page, 'common.continue');
@@ -61,14 +58,14 @@ test('browsing', async ({ page, context, createSeededPolicyholder, files, captur
 
   await page.getByRole('radio', { name: translate('submissions.filters.rejected') }).click();
   await getSubmissionRows(page, 'rejected').first().click();
-  await waitForText(page, 'submissions.rejection.resend');
+  await expectText(page, 'submissions.rejection.resend');
   await expect(page.locator('img:visible').first()).toBeAttached();
   await captureScreen(page, 'submission-rejected');
 
   await pressButton(page, 'common.back');
   await page.getByRole('radio', { name: translate('submissions.filters.received') }).click();
   await getSubmissionRows(page, 'received').nth(2).click();
-  await waitForText(page, 'submissions.reimbursement.openStatement');
+  await expectText(page, 'submissions.reimbursement.openStatement');
   await expect(page.locator('img:visible, canvas:visible').first()).toBeAttached();
   await captureScreen(page, 'submission-reimbursed');
 
@@ -97,12 +94,12 @@ test('a first submission', async ({ page, createPolicyholder, files, captureScre
   await captureScreen(page, 'submissions-loading');
 
   await Promise.all(heldRoutes.splice(0).map((route) => route.abort()));
-  await waitForText(page, 'common.noConnection');
+  await expectText(page, 'common.noConnection');
   await captureScreen(page, 'submissions-error');
 
   await page.unroute('**/submissions');
   await pressButton(page, 'common.retry');
-  await waitForText(page, 'submissions.empty.all.title');
+  await expectText(page, 'submissions.empty.all.title');
   await captureScreen(page, 'submissions-empty');
 
   const pdf = await files.createInvoicePdf({ pageCount: 2, name: 'Dr. Weiß 03-2027.pdf' });
@@ -133,7 +130,7 @@ test.describe('without the camera', () => {
     await signIn(page, await createPolicyholder());
     await pressButton(page, 'media.takePhoto');
     await pressButton(page, 'common.continue');
-    await waitForText(page, 'media.cameraDenied.title');
+    await expectText(page, 'media.cameraDenied.title');
     await captureScreen(page, 'submit-capture-denied');
   });
 });
