@@ -18,6 +18,7 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 from tilia.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 10
+QUERY_TIMEOUT_SECONDS = 60
 NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
     "uq": "uq_%(table_name)s_%(column_0_N_name)s",
@@ -44,11 +45,17 @@ class Base(DeclarativeBase):
     )
 
 
-def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_database_engine(
+    settings: DatabaseSettings, query_timeout_seconds: float | None = None
+) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
         # asyncpg parses the address itself, including libpq parameters such as `sslmode`.
-        connect_args={"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "dsn": settings.database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": query_timeout_seconds,
+        },
         pool_size=settings.database_pool_size,
         # An overflow connection is closed after one use, which costs more than waiting.
         max_overflow=0,
@@ -61,7 +68,7 @@ class Database:
     """One connection pool with two kinds of session."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
-        self.engine = create_database_engine(settings)
+        self.engine = create_database_engine(settings, QUERY_TIMEOUT_SECONDS)
         self.open_session = async_sessionmaker(self.engine, expire_on_commit=False)
         # Autocommit saves the BEGIN and ROLLBACK round trips of a session that only reads.
         self.read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")

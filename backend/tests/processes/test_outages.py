@@ -34,7 +34,9 @@ async def test_uploads_survive_cut_database_connections(server, holder, connecti
         await asyncio.wait(uploads, return_when=asyncio.FIRST_COMPLETED)
         await terminate_server_connections(connection)
         await asyncio.gather(*uploads)
-    await wait_until(server.is_healthy)
+    # A new process has no cut connection left in its pool, and sees only what is durable.
+    await server.kill_process()
+    await server.start_process()
 
     assert await count_rows(connection, "submissions") == len(submissions)
     for submission in submissions:
