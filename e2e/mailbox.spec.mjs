@@ -114,6 +114,18 @@ test('lists a statement that was posted while the phone was offline', async ({ p
   await expect(getStatementRow(page, TITLE)).toBeVisible();
 });
 
+test('returns to the sign-in when the server revokes the subscribed session', async ({
+  page,
+  backoffice,
+}) => {
+  await openMailbox(page);
+  await expect(page.getByText('No statements yet')).toBeVisible();
+
+  await backoffice.lockAccount(policyholder.policyNumber);
+
+  await expect(page.getByRole('textbox', { name: 'User ID' })).toBeVisible();
+});
+
 test('opens a read statement after a restart in airplane mode', async ({ page, context }) => {
   await postStatement();
   await openMailbox(page);

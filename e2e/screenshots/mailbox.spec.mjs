@@ -10,6 +10,7 @@ import {
 import { setNotificationPermission } from '../support/notifications.mjs';
 import { translate } from '../support/translate.mjs';
 
+const SEEDED_TITLE_PATTERN = /Benefit statement|Leistungsabrechnung/;
 const LONG_TITLE = 'Kostenzusage für die kieferorthopädische Behandlung von Mila';
 
 const waitForText = (page, key) => expect(page.getByText(translate(key)).last()).toBeVisible();
@@ -31,7 +32,7 @@ test('statements', async ({
   });
   await signIn(page, policyholder);
   await openTab(page, 'Mailbox');
-  const newestRow = getStatementRow(page, 'Benefit statement').first();
+  const newestRow = getStatementRow(page, SEEDED_TITLE_PATTERN).first();
   await expect(newestRow).toBeVisible();
   await captureScreen(page, 'mailbox-list');
 
@@ -59,19 +60,19 @@ test('statements', async ({
   await context.setOffline(true);
   await waitForText(page, 'common.offline.title');
   await captureScreen(page, 'mailbox-list-offline');
-  await getStatementRow(page, 'Benefit statement').last().click();
+  await getStatementRow(page, SEEDED_TITLE_PATTERN).last().click();
   await waitForText(page, 'common.noConnection');
   await captureScreen(page, 'mailbox-statement-offline');
 });
 
 test('loading and failure', async ({ page, endpoints, createPolicyholder, captureScreen }) => {
-  const mailboxUrl = `${endpoints.apiUrl}/mailbox`;
-  await page.route(mailboxUrl, () => {});
+  const urlPattern = `${endpoints.apiUrl}/{mailbox,statements/summary}`;
+  await page.route(urlPattern, () => {});
   await signIn(page, await createPolicyholder());
   await openTab(page, 'Mailbox');
   await captureScreen(page, 'mailbox-list-loading');
 
-  await page.route(mailboxUrl, (route) => route.fulfill({ status: 503 }));
+  await page.route(urlPattern, (route) => route.fulfill({ status: 503 }));
   await restartApp(page);
   await openTab(page, 'Mailbox');
   await waitForText(page, 'common.loadFailed');

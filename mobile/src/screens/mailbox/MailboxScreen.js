@@ -6,7 +6,7 @@ import { EmailNoticeHint } from './EmailNoticeHint';
 import { EmptyMailboxView } from './EmptyMailboxView';
 import { MailboxStatusNotice } from './MailboxStatusNotice';
 import { StatementRow } from './StatementRow';
-import { YearOverview } from './YearOverview';
+import { YearOverview, YearOverviewSkeleton } from './YearOverview';
 import { CardListItem } from '../../components/Card';
 import { ErrorView } from '../../components/ErrorView';
 import { IconButton } from '../../components/IconButton';
@@ -59,6 +59,7 @@ export function MailboxScreen({ navigation }) {
             <OfflineNotice query={{ isError: queries.some((query) => query.isError), refetch }} />
           )}
           {mailbox && <MailboxStatusNotice mailbox={mailbox} hasStatements={Boolean(yearTotals)} />}
+          {summaryQuery.isPending && !loadError && <YearOverviewSkeleton />}
           {yearTotals && (
             <YearOverview years={years} yearTotals={yearTotals} onSelectYear={setSelectedYear} />
           )}

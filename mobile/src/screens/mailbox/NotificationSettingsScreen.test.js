@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
+import { launchSignedInServices, restartServices } from '../../../test/launchServices';
+import { renderApp } from '../../../test/renderApp';
 import { renderMailboxApp } from '../../../test/renderMailboxApp';
 
 async function openNotificationSettings(options) {
@@ -36,4 +38,16 @@ it('links to the system settings when the permission is denied', async () => {
   await pressButton('Open settings');
 
   expect(adapters.systemSettings.openAppSettings).toHaveBeenCalled();
+});
+
+it('shows only the permission on a phone without a session', async () => {
+  const services = await launchSignedInServices();
+  services.adapters.deviceIntegrity.isRooted.mockResolvedValue(true);
+  const user = await renderApp(await restartServices(services));
+  await user.press(screen.getByRole('tab', { name: 'Profile' }));
+
+  await user.press(screen.getByRole('button', { name: 'Notifications' }));
+
+  expect(await screen.findByText('Reminders are allowed')).toBeVisible();
+  expect(screen.queryByText('By e-mail')).toBeNull();
 });

@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { ReimbursementFigures } from './ReimbursementFigures';
 import { ChipGroup } from '../../components/Chip';
-import { Column } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
+import { SkeletonBlock } from '../../components/Skeleton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
 import { roundTotals } from '../../utils/statements';
@@ -41,6 +42,18 @@ export function YearOverview({ years, yearTotals, onSelectYear }) {
           fontSize={25}
         />
       )}
+    </>
+  );
+}
+
+export function YearOverviewSkeleton() {
+  return (
+    <>
+      <Row gap="$sm" height="$target">
+        <SkeletonBlock width={66} height={38} borderRadius="$round" />
+        <SkeletonBlock width={66} height={38} borderRadius="$round" />
+      </Row>
+      <SkeletonBlock height={77} borderRadius="$card" />
     </>
   );
 }
