@@ -18,6 +18,7 @@ export function EmailFormScreen({ navigation, route }) {
   const { isActivation = false, initialEmail = '' } = route.params ?? {};
   const { t } = useTranslation();
   const currentEmail = useMailbox().data?.email;
+  // The error appears below the field, not in a toast.
   const update = useMailboxMutation(useServices().mailbox.updateMailbox, { onError: undefined });
   const form = useSchemaForm({
     schema: createEmailFormSchema(currentEmail),
