@@ -5,6 +5,7 @@ import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
 import { SheetHost } from '../components/SheetHost';
 import { Text } from '../components/Text';
+import { IsContentHiddenContext } from '../hooks/useAnnouncement';
 import { ConfirmationContext } from '../hooks/useConfirmation';
 
 /** Hosts the bottom sheets and confirmations of its children. */
@@ -24,7 +25,7 @@ export function SheetProvider({ isSuspended = false, children }) {
   return (
     <ConfirmationContext value={requestConfirmation}>
       <SheetHost isSuspended={isSuspended}>
-        {children}
+        <IsContentHiddenContext value={isSuspended}>{children}</IsContentHiddenContext>
         {request && (
           <BottomSheet isOpen title={request.title} onClose={() => resolveRequest(false)}>
             <Text color="$textMuted" marginBottom="$sm">
