@@ -103,6 +103,7 @@ export function serializeVisit(visit, publicUrl) {
     ...serializeCall(visit),
     id,
     slotAt,
+    symptoms: visit.request.symptoms,
     queuePosition: status === 'waiting' ? 1 : null,
     estimatedWaitMinutes: status === 'waiting' ? 4 : null,
     roomUrl: status === 'inCall' ? roomUrl : null,
