@@ -14,7 +14,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-sortables', () => require('./fakes/Sortable').Sortable);
 
 // FlashList's own Jest setup substitutes a component that the package does not export.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -2,7 +2,6 @@ import { notificationAsync } from 'expo-haptics';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnimatedRef } from 'react-native-reanimated';
 
 import { DuplicateWarnings } from './DuplicateWarnings';
 import { ForeignInvoiceNotice } from './ForeignInvoiceNotice';
@@ -55,7 +54,6 @@ export function SubmitReviewScreen({ navigation }) {
   const { submissionDraft } = useServices();
   const draft = useSubmissionDraft();
   const picker = usePagePicker();
-  const scrollRef = useAnimatedRef();
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const noteChange = useAction(submissionDraft.setNote);
   const send = useAction(submissionDraft.sendDraft, {
@@ -89,7 +87,6 @@ export function SubmitReviewScreen({ navigation }) {
       <Screen
         header={<ScreenHeader title={t('submissions.new')} step={3} stepCount={3} />}
         footer={footer}
-        scrollRef={scrollRef}
       >
         <Headline
           title={t('submissions.review.title')}
@@ -98,11 +95,7 @@ export function SubmitReviewScreen({ navigation }) {
         />
         <AttachmentFailures failures={picker.failures} />
         <DuplicateWarnings files={draft.files} />
-        <PageGrid
-          scrollRef={scrollRef}
-          isAdding={picker.isBusy}
-          onAdd={() => setIsSourceSheetOpen(true)}
-        />
+        <PageGrid isAdding={picker.isBusy} onAdd={() => setIsSourceSheetOpen(true)} />
         <DraftSummary draft={draft} onChangeType={() => navigation.popTo('SubmitType')} />
         <form.AppField
           name="note"
