@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from './useConfirmation';
 import { useServices } from './useServices';
+import { showToast } from '../components/ToastHost';
 
 /**
  * A mutation that signs in through `requestSession(credentials)`. If the phone holds another
@@ -10,12 +11,18 @@ import { useServices } from './useServices';
  */
 export function useSignIn(requestSession) {
   const { t } = useTranslation();
-  const { auth, lifecycle } = useServices();
+  const { auth, lifecycle, lock } = useServices();
   const requestConfirmation = useConfirmation();
+
+  async function completeSignIn(pendingSignIn) {
+    await auth.completeSignIn(pendingSignIn);
+    // In every other case, the PIN setup follows.
+    if (lock.store.getState().status === 'unlocked') showToast({ title: t('auth.signIn.success') });
+  }
 
   async function signIn(credentials) {
     const pendingSignIn = await requestSession(credentials);
-    if (!auth.hasForeignData(pendingSignIn.account)) return auth.completeSignIn(pendingSignIn);
+    if (!auth.hasForeignData(pendingSignIn.account)) return completeSignIn(pendingSignIn);
 
     const isConfirmed = await requestConfirmation({
       title: t('auth.otherAccount.title'),

@@ -42,6 +42,8 @@ export function ProtectedContent({ isHidden, children }) {
       style={[styles.content, isHidden && styles.hidden]}
       onStartShouldSetResponderCapture={handleTouchCapture}
       onKeyDownCapture={recordActivity}
+      // TalkBack activates a control without a touch.
+      onClickCapture={recordActivity}
     >
       {children}
     </View>

@@ -44,6 +44,23 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('replaces a forgotten password by activation code while signed in', async () => {
+  const { user } = await openProfile([
+    /Change password/,
+    'Forgot your password?',
+    'I have an activation code',
+  ]);
+  await fillFields(user, {
+    'User ID': 'TESTUSER',
+    'Activation code': 'ACDE-FHJK-MNPR',
+    'New password': 'linden leaf 27',
+  });
+
+  await pressButton(user, 'Activate');
+
+  expect(await findHeading('Profile')).toBeVisible();
+});
+
 it('changes the PIN', async () => {
   const { lock } = await openProfile(['PIN and biometrics', 'Change PIN']);
 
