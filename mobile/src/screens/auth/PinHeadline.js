@@ -7,7 +7,7 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 export function PinHeadline({ textKey }) {
   const isCompact = useIsCompactLayout();
   return (
-    <Column gap="$md" marginTop={isCompact ? 0 : '$xl'} marginBottom="$md">
+    <Column gap="$md" marginTop="$xl" marginBottom="$md">
       {!isCompact && <Logo size={54} alignSelf="center" />}
       <TranslatedHeadline isCentered textKey={textKey} />
     </Column>

@@ -13,28 +13,34 @@ import { Text } from '../../components/Text';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 const LEAF_PROPS = { color: '$onHero', position: 'absolute' };
-const DECORATION = (
-  <>
-    <Logo
-      {...LEAF_PROPS}
-      size={400}
-      strokeWidth={0.55}
-      opacity={0.22}
-      top={8}
-      right={-104}
-      rotate="26deg"
-    />
-    <Logo
-      {...LEAF_PROPS}
-      size={150}
-      strokeWidth={1}
-      opacity={0.15}
-      top={78}
-      left={-18}
-      rotate="-28deg"
-    />
-  </>
-);
+
+// Anchored at the bottom, so that no leaf slides behind the name on a short screen.
+function LeafDecoration({ isCompact }) {
+  return (
+    <>
+      <Logo
+        {...LEAF_PROPS}
+        size={isCompact ? 250 : 400}
+        strokeWidth={0.55}
+        opacity={0.22}
+        bottom={-14}
+        right={isCompact ? -80 : -112}
+        rotate="26deg"
+      />
+      {!isCompact && (
+        <Logo
+          {...LEAF_PROPS}
+          size={150}
+          strokeWidth={1}
+          opacity={0.15}
+          bottom={165}
+          left={-18}
+          rotate="-28deg"
+        />
+      )}
+    </>
+  );
+}
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
@@ -46,7 +52,7 @@ export function WelcomeScreen({ navigation }) {
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
       {isFocused && <StatusBar style="light" />}
       <HeroCard
-        decoration={DECORATION}
+        decoration={<LeafDecoration isCompact={isCompact} />}
         flexGrow={5}
         justifyContent="flex-end"
         padding="$xl"
