@@ -1,11 +1,25 @@
 import { View } from 'react-native';
 
 import { Center, Row } from '../../components/layout';
+import { Text } from '../../components/Text';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { splitIntoGroups } from '../../utils/syncKey';
 
+const renderCharacters = (group) => (
+  <Text
+    variant="bodyStrong"
+    color="$onHero"
+    fontSize={20}
+    lineHeight={28}
+    letterSpacing={2.5}
+    maxFontSizeMultiplier={1.3}
+  >
+    {group}
+  </Text>
+);
+
 /** The key's groups on a `HeroCard`. Both callbacks receive a group and its index. */
-export function KeyGrid({ syncKey, getLabel, renderGroup }) {
+export function KeyGrid({ syncKey, getLabel, renderGroup = renderCharacters }) {
   const flexBasis = useIsCompactLayout() ? '40%' : '28%';
   return (
     <Row flexWrap="wrap" gap="$sm">

@@ -1,12 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import * as z from 'zod';
 
 import { SyncHeader } from './SyncHeader';
+import { TypedKeyCard } from './TypedKeyCard';
 import { useOpenSyncOverview } from './useOpenSyncOverview';
+import { useRestoration } from './useRestoration';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -16,9 +15,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/ToastHost';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useServices } from '../../hooks/useServices';
 import { syncKeySchema } from '../../utils/syncKey';
 
 const restoreSchema = z.object({ syncKey: syncKeySchema });
@@ -47,14 +44,8 @@ function RestoreError({ error }) {
 
 export function RestoreScreen({ navigation }) {
   const { t } = useTranslation();
-  const { sync } = useServices();
   const openOverview = useOpenSyncOverview();
-  const [phase, setPhase] = useState('downloading');
-  const restoration = useMutation({
-    mutationFn: ({ syncKey }) => sync.restore(syncKey, { onPhaseChange: setPhase }),
-    onMutate: () => Keyboard.dismiss(),
-    onSuccess: () => showToast({ title: t('sync.restore.success') }),
-  });
+  const { restoration, phase } = useRestoration();
   const form = useSchemaForm({
     schema: restoreSchema,
     defaultValues: { syncKey: '' },
@@ -90,9 +81,12 @@ export function RestoreScreen({ navigation }) {
             />
           )}
         </form.AppField>
-        {restoration.isIdle && <Notice icon={Info} message={t('sync.restore.keepsEntries')} />}
         {restoration.isPending && <RestoreProgress phase={phase} />}
         {restoration.isError && <RestoreError error={restoration.error} />}
+        <form.Subscribe selector={(state) => state.values.syncKey}>
+          {(text) => <TypedKeyCard text={text} />}
+        </form.Subscribe>
+        {restoration.isIdle && <Notice icon={Info} message={t('sync.restore.keepsEntries')} />}
         {!restoration.isPending && (
           <Button
             variant="link"

@@ -7,6 +7,7 @@ import { CardList } from '../../components/Card';
 import { Column } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useFormatters } from '../../hooks/useFormatters';
 
 function describeFiles({ fileProgress, awaitedFileCount, areFilesSynced }, t) {
   if (fileProgress) return t('sync.details.filesProgress', fileProgress);
@@ -16,13 +17,14 @@ function describeFiles({ fileProgress, awaitedFileCount, areFilesSynced }, t) {
 
 export function SyncDetails({ summary }) {
   const { t } = useTranslation();
-  const { lastSyncTime, pendingChangeCount, fileProgress } = summary;
+  const { formatDateTime } = useFormatters();
+  const { lastSyncAt, pendingChangeCount, fileProgress } = summary;
   return (
     <CardList>
       <ListRow
         icon={Clock}
         title={t('sync.details.lastSync')}
-        subtitle={lastSyncTime ?? t('sync.details.never')}
+        subtitle={lastSyncAt ? formatDateTime(lastSyncAt) : t('sync.details.never')}
       />
       <ListRow
         icon={Pencil}

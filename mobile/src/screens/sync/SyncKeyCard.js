@@ -7,26 +7,12 @@ import { KeyGrid } from './KeyGrid';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
 import { Row } from '../../components/layout';
-import { Text } from '../../components/Text';
 import { showToast } from '../../components/ToastHost';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import { buildSyncKeyHtml } from '../../utils/buildSyncKeyHtml';
 import { formatSyncKey } from '../../utils/syncKey';
-
-const renderGroup = (group) => (
-  <Text
-    variant="bodyStrong"
-    color="$onHero"
-    fontSize={20}
-    lineHeight={28}
-    letterSpacing={2.5}
-    maxFontSizeMultiplier={1.3}
-  >
-    {group}
-  </Text>
-);
 
 export function SyncKeyCard({ syncKey }) {
   const { t, i18n } = useTranslation();
@@ -49,7 +35,7 @@ export function SyncKeyCard({ syncKey }) {
 
   return (
     <HeroCard gap="$lg">
-      <KeyGrid syncKey={syncKey} getLabel={getLabel} renderGroup={renderGroup} />
+      <KeyGrid syncKey={syncKey} getLabel={getLabel} />
       <Row flexWrap="wrap" gap="$sm">
         <Button
           variant="hero"

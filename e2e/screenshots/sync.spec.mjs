@@ -1,0 +1,152 @@
+import { getHeadline, signIn } from '../support/app.mjs';
+import { openTab, pressButton } from '../support/controls.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { pressRow, signInWithSampleRecord } from '../support/record.mjs';
+import {
+  WRONG_SYNC_KEY,
+  confirmSyncKey,
+  enableSync,
+  expectSyncStatus,
+  openSync,
+  readSyncKey,
+  submitSyncKey,
+  typeRequestedCharacters,
+} from '../support/sync.mjs';
+import { translate } from '../support/translate.mjs';
+
+const BLOB_URL = '**/sync/blob';
+const ATTACHMENT_URL = '**/sync/attachments/*';
+
+const getText = (page, key) =>
+  page.getByText(translate(key), { exact: true }).filter({ visible: true });
+
+/** Lets `passedCount` requests to `url` pass, and delays the rest until the result is called. */
+async function delayRequests(page, url, passedCount = 0) {
+  let release;
+  const released = new Promise((resolve) => {
+    release = resolve;
+  });
+  let requestCount = 0;
+  await page.route(url, async (route) => {
+    requestCount += 1;
+    if (requestCount > passedCount) await released;
+    await route.continue();
+  });
+  return release;
+}
+
+test('setting up and switching off sync', async ({
+  page,
+  context,
+  createPolicyholder,
+  captureScreen,
+}) => {
+  await page.clock.setFixedTime('2027-01-12T19:55+01:00');
+  await signInWithSampleRecord(page, await createPolicyholder());
+  await getText(page, 'sync.suggestion.accept').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'sync-home-suggestion');
+
+  await context.setOffline(true);
+  await pressButton(page, 'sync.suggestion.accept');
+  await expect(getText(page, 'common.errors.network_unreachable')).toBeVisible();
+  await captureScreen(page, 'sync-introduction-offline');
+  await context.setOffline(false);
+  await expect(getText(page, 'sync.introduction.createKey')).toBeVisible();
+  await captureScreen(page, 'sync-introduction');
+
+  await pressButton(page, 'sync.introduction.createKey');
+  const syncKey = await readSyncKey(page);
+  await captureScreen(page, 'sync-key');
+  await pressButton(page, 'sync.key.continue');
+  await captureScreen(page, 'sync-confirmation');
+  await typeRequestedCharacters(page, 'U'.repeat(24));
+  await pressButton(page, 'sync.confirmation.submit');
+  await captureScreen(page, 'sync-confirmation-error');
+
+  const releaseUploads = await delayRequests(page, ATTACHMENT_URL, 4);
+  await typeRequestedCharacters(page, syncKey);
+  await pressButton(page, 'sync.confirmation.submit');
+  await expectSyncStatus(page, 'syncing');
+  await expect(getText(page, 'sync.confirmation.success')).toBeHidden();
+  await captureScreen(page, 'sync-overview-syncing');
+  releaseUploads();
+  await expectSyncStatus(page, 'synced');
+  await captureScreen(page, 'sync-overview-synced');
+
+  await page.route(BLOB_URL, (route) => route.fulfill({ status: 503 }));
+  await pressButton(page, 'sync.overview.syncNow');
+  await expectSyncStatus(page, 'failed');
+  await captureScreen(page, 'sync-overview-failed');
+  await context.setOffline(true);
+  await page.unroute(BLOB_URL);
+  await pressButton(page, 'common.back');
+  await getText(page, 'sync.doses.failedTitle').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'sync-home-doses-offline');
+  await page.getByRole('checkbox').last().click();
+  await openSync(page);
+  await captureScreen(page, 'sync-overview-offline');
+
+  await pressRow(page, translate('sync.switchOff.action'));
+  await captureScreen(page, 'sync-switch-off');
+  await page.getByRole('radio').last().click();
+  await pressButton(page, 'sync.switchOff.delete.submit');
+  await expect(getText(page, 'common.errors.network_unreachable')).toBeVisible();
+  await captureScreen(page, 'sync-switch-off-error');
+  await context.setOffline(false);
+  await pressButton(page, 'sync.switchOff.delete.submit');
+  await expect(getText(page, 'sync.switchOff.success')).toBeVisible();
+  await captureScreen(page, 'sync-switch-off-success');
+});
+
+test('restoring and replacing the key', async ({
+  page,
+  createDevice,
+  createPolicyholder,
+  captureScreen,
+}) => {
+  const policyholder = await createPolicyholder();
+  const { page: firstPage } = await createDevice();
+  await signInWithSampleRecord(firstPage, policyholder);
+  const syncKey = await enableSync(firstPage);
+
+  await signIn(page, policyholder);
+  await expect(getText(page, 'sync.offer.title')).toBeVisible();
+  await captureScreen(page, 'sync-home-offer');
+  await openSync(page);
+  await captureScreen(page, 'sync-introduction-restore');
+  await pressButton(page, 'sync.lostKey.action');
+  await captureScreen(page, 'sync-lost-key');
+  await pressButton(page, 'sync.lostKey.startFresh');
+  await captureScreen(page, 'sync-lost-key-confirmation');
+  await pressButton(page, 'common.cancel');
+  await pressButton(page, 'common.back');
+
+  await pressButton(page, 'sync.restore.action');
+  await captureScreen(page, 'sync-restore');
+  await submitSyncKey(page, WRONG_SYNC_KEY);
+  await expect(getText(page, 'sync.errors.sync_key_mismatch')).toBeVisible();
+  await captureScreen(page, 'sync-restore-mismatch');
+  const releaseBlob = await delayRequests(page, BLOB_URL);
+  await page.route(ATTACHMENT_URL, (route) => route.fulfill({ status: 404 }));
+  await submitSyncKey(page, syncKey);
+  await captureScreen(page, 'sync-restore-busy');
+  releaseBlob();
+  await expectSyncStatus(page, 'waitingForFiles');
+  await expect(getText(page, 'sync.restore.success')).toBeHidden();
+  await captureScreen(page, 'sync-overview-waiting-for-files');
+
+  await pressRow(firstPage, translate('sync.lostKey.action'));
+  await expect(getHeadline(firstPage, 'sync.lostKey')).toBeVisible();
+  await captureScreen(firstPage, 'sync-lost-key-synced-phone');
+  await pressButton(firstPage, 'sync.lostKey.startFresh');
+  await confirmSyncKey(firstPage);
+  await expect(getText(page, 'sync.paused.keyChanged.action')).toBeVisible();
+  await captureScreen(page, 'sync-overview-key-changed');
+
+  await policyholder.api.delete('/sync/blob');
+  await expect(getText(page, 'sync.paused.blobMissing.action')).toBeVisible();
+  await captureScreen(page, 'sync-overview-copy-missing');
+  await pressButton(page, 'common.back');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'sync-home-paused');
+});
