@@ -2,9 +2,7 @@
 
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
-from datetime import UTC
 
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import FastAPI
 
 from tilia.cleanup import delete_expired_data
@@ -28,20 +26,14 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.partner = partner = PartnerClient(settings)
     app.state.event_listener = listener = EventListener(settings.database_url)
 
-    # Without a grace time, a run that a busy event loop delays is late rather than skipped.
-    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    scheduler = JobScheduler()
+    scheduler.add_job(settings.outbox_interval_seconds, deliver_emails, database, cipher, settings)
+    scheduler.add_job(settings.cleanup_interval_seconds, delete_expired_data, database, storage)
     poll_interval_seconds = settings.partner_poll_interval_seconds
-    for job, arguments, interval_seconds in [
-        (deliver_emails, [database, cipher, settings], settings.outbox_interval_seconds),
-        (delete_expired_data, [database, storage], settings.cleanup_interval_seconds),
-        (expire_prescriptions, [database], poll_interval_seconds),
-        (poll_visits, [database, cipher, partner, settings], poll_interval_seconds),
-        (poll_redemptions, [database, partner, settings], poll_interval_seconds),
-    ]:
-        scheduler.add_job(job, "interval", arguments, seconds=interval_seconds)
+    scheduler.add_job(poll_interval_seconds, poll_visits, database, cipher, partner, settings)
+    scheduler.add_job(poll_interval_seconds, poll_redemptions, database, partner, settings)
+    scheduler.add_job(poll_interval_seconds, expire_prescriptions, database)
 
-    async with aclosing(partner), listener.run_in_background():
-        scheduler.start()
+    async with aclosing(partner), listener.run_in_background(), scheduler.run_in_background():
         yield
-        scheduler.shutdown()
     await database.engine.dispose()
