@@ -1,7 +1,8 @@
 import { fillField, restartApp, signIn, unlockApp } from './support/app.mjs';
-import { openTab, pickDateOrTime, pressButton } from './support/controls.mjs';
+import { pickDateOrTime, pressButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { listScheduledNotifications } from './support/notifications.mjs';
+import { addChild, openNewEditor } from './support/record.mjs';
 
 const START_TIME = '2027-01-12T09:41:10+01:00';
 const NEXT_MINUTE = '2027-01-12T09:42:00+01:00';
@@ -11,17 +12,8 @@ const getNotification = (page) =>
 const getDoseCheckbox = (page) =>
   page.getByRole('checkbox', { name: 'Taken: Budesonide for Mila at 09:42' });
 
-async function addChild(page) {
-  await openTab(page, 'Record');
-  await pressButton(page, 'record.sections.person.add');
-  await fillField(page, 'record.fields.name', 'Mila');
-  await pickDateOrTime(page, 'Date of birth', '2017-05-03');
-  await pressButton(page, 'common.save');
-}
-
 async function addMedicine(page) {
-  await page.getByRole('button', { name: 'Medicines' }).click();
-  await pressButton(page, 'record.sections.medicine.add');
+  await openNewEditor(page, 'medicine');
   await fillField(page, 'record.fields.name', 'Budesonide');
   await pressButton(page, 'common.save');
 }
@@ -37,7 +29,7 @@ test.beforeEach(async ({ page, context, createPolicyholder }) => {
   await page.clock.setFixedTime(START_TIME);
   await signIn(page, await createPolicyholder());
   await context.setOffline(true);
-  await addChild(page);
+  await addChild(page, 'Mila');
   await addMedicine(page);
   await addReminder(page, '09:42');
 });

@@ -2,12 +2,11 @@ import { devices } from '@playwright/test';
 
 import { fillField, restartApp, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { openTab, pickDateOrTime, pressButton } from '../support/controls.mjs';
+import { pickDateOrTime, pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { setNotificationPermission } from '../support/notifications.mjs';
+import { pressRow, signInWithSampleRecord } from '../support/record.mjs';
 import { translate } from '../support/translate.mjs';
-
-const pressRow = (page, name) => page.getByRole('button', { name }).first().click();
 
 async function openNewReminder(page, type) {
   await pressButton(page, 'reminders.add');
@@ -34,23 +33,12 @@ async function saveReminder(page) {
   await expect(page.getByText(translate('reminders.editor.saved'))).toBeHidden();
 }
 
-async function addPlan(page) {
-  await openTab(page, 'Record');
-  await pressRow(page, translate('record.relations.self'));
-  await pressRow(page, translate('record.sections.plan.title'));
-  await pressButton(page, 'record.sections.plan.add');
-  await enterMedicine(page, 'Levothyroxine', '50 µg');
-  await fillField(page, 'record.fields.dose', '1 tablet');
-  await pickDateOrTime(page, translate('reminders.times.add'), '08:00');
-  await pressButton(page, 'common.save');
-}
-
-test.beforeEach(async ({ page, createPolicyholder }) => {
+test.beforeEach(async ({ page }) => {
   await page.clock.setSystemTime('2027-01-12T09:41:00+01:00');
-  await signIn(page, await createPolicyholder());
 });
 
-test('reminder editors', async ({ page }) => {
+test('reminder editors', async ({ page, createPolicyholder }) => {
+  await signIn(page, await createPolicyholder());
   await captureScreen(page, 'reminders-home-empty');
   await pressButton(page, 'reminders.all');
   await captureScreen(page, 'reminders-list-empty');
@@ -88,52 +76,46 @@ test('reminder editors', async ({ page }) => {
   await captureScreen(page, 'reminders-medication-confirm-deletion');
 });
 
-test('doses', async ({ page }) => {
-  await addPlan(page);
-  await page.getByRole('switch').click();
-  await expect(page.getByRole('switch')).toBeChecked();
-  await captureScreen(page, 'reminders-plan-item-on');
-  await restartApp(page);
+test('doses', async ({ page, createPolicyholder }) => {
+  await signInWithSampleRecord(page, await createPolicyholder());
+  await setNotificationPermission(page, 'granted');
   await pressButton(page, 'reminders.all');
-  await pressRow(page, translate('reminders.schedule.daily'));
-  await captureScreen(page, 'reminders-plan-reminder');
-  await pressButton(page, 'common.back');
-  await openNewReminder(page, 'medication');
-  await enterMedicationReminder(page);
-  await saveReminder(page);
-
-  await page.getByRole('checkbox', { name: '07:00' }).click();
-  await expect(page.getByRole('checkbox', { name: '07:00' })).toBeChecked();
   await captureScreen(page, 'reminders-list-today');
   for (const [time, state] of Object.entries({ '07:00': 'taken', '19:00': 'early' })) {
     await page.getByRole('checkbox', { name: time }).click();
     await captureScreen(page, `reminders-dose-${state}`);
     await pressButton(page, 'common.close');
   }
-  await pressRow(page, 'Levothyroxine');
-  await captureScreen(page, 'reminders-dose-due');
-  await pressRow(page, translate('reminders.dose.snooze'));
-  await page.getByRole('checkbox', { name: '19:00' }).click();
-  await pressButton(page, 'reminders.dose.skip');
-  await captureScreen(page, 'reminders-list-snoozed-and-skipped');
+  await pressRow(page, translate('reminders.schedule.daily'));
+  await captureScreen(page, 'reminders-plan-reminder');
 
-  await page.clock.setSystemTime('2027-01-13T07:20:00+01:00');
+  await page.clock.setSystemTime('2027-01-13T08:20:00+01:00');
   await restartApp(page);
   await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'reminders-home-due');
+  await pressRow(page, 'Levothyroxine');
+  await captureScreen(page, 'reminders-dose-due');
+  await pressRow(page, translate('reminders.dose.snooze'));
+  await pressRow(page, 'Budesonide');
+  await pressButton(page, 'reminders.dose.skip');
+  await captureScreen(page, 'reminders-home-snoozed-and-skipped');
+
   await setNotificationPermission(page, 'denied');
   await pressButton(page, 'reminders.all');
   await captureScreen(page, 'reminders-list-permission-denied');
   await page.getByRole('radio', { name: '12' }).click();
   await captureScreen(page, 'reminders-list-log');
-  await pressButton(page, 'reminders.agenda.previousWeek');
-  await captureScreen(page, 'reminders-list-empty-log');
+  for (let weekCount = 0; weekCount < 4; weekCount += 1) {
+    await pressButton(page, 'reminders.agenda.previousWeek');
+  }
+  await captureScreen(page, 'reminders-list-start-of-log');
 });
 
 test.describe('on Android', () => {
   test.use({ userAgent: devices['Pixel 7'].userAgent });
 
-  test('exact alarms', async ({ page }) => {
+  test('exact alarms', async ({ page, createPolicyholder }) => {
+    await signIn(page, await createPolicyholder());
     await pressButton(page, 'reminders.all');
     await openNewReminder(page, 'medication');
     await enterMedicationReminder(page);

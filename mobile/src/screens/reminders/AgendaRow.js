@@ -1,12 +1,19 @@
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { joinLabels } from '../../utils/joinLabels';
 
-/** A `ListRow` that starts with a time of day. A compact layout has no room for its own column. */
+/** A `ListRow` that starts with a time of day. A compact layout puts the time above the title. */
 export function AgendaRow({ time, title, ...props }) {
   const isCompact = useIsCompactLayout();
-  if (isCompact) return <ListRow title={joinLabels(time, title)} {...props} />;
+  if (isCompact) {
+    const stackedTitle = (
+      <>
+        <Text variant="figure">{`${time}\n`}</Text>
+        {title}
+      </>
+    );
+    return <ListRow title={stackedTitle} {...props} />;
+  }
   const leading = (
     <Text variant="figure" minWidth={54}>
       {time}

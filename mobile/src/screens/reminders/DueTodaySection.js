@@ -8,6 +8,7 @@ import { PendingAgenda } from './PendingAgenda';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRecordStatus } from '../../hooks/useRecord';
 import { useAgenda, useReminders } from '../../hooks/useReminders';
 import { useToday } from '../../hooks/useToday';
@@ -18,9 +19,10 @@ const MAX_ROW_COUNT = 5;
 
 function TodayAgenda({ onOpenAll }) {
   const { t } = useTranslation();
+  const now = useCurrentTime();
   const items = useAgenda(useToday());
   const hasActiveReminder = useReminders().some(({ value }) => value.isActive);
-  const shownItems = truncateAgenda(items, MAX_ROW_COUNT);
+  const shownItems = truncateAgenda(items, MAX_ROW_COUNT, now);
   const omittedCount = items.length - shownItems.length;
   return (
     <>

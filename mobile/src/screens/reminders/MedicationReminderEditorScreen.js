@@ -4,7 +4,6 @@ import { MedicineField } from './MedicineField';
 import { OverlapNotice } from './OverlapNotice';
 import { PersonField } from './PersonField';
 import { ReminderEditorFrame } from './ReminderEditorFrame';
-import { ReminderEditorGate } from './ReminderEditorGate';
 import { useReminderEditor } from './useReminderEditor';
 import { WeekdaysField } from './WeekdaysField';
 import { DoseTimesField } from '../../components/form/DoseTimesField';
@@ -16,7 +15,9 @@ import { WEEKDAYS } from '../../utils/reminders/calendar';
 import { createDoseTime } from '../../utils/reminders/doseTimes';
 import { medicationReminderFormSchema } from '../../utils/reminders/schemas';
 
-function MedicationReminderEditor({ reminderId, personId, medicineId }) {
+/** Takes `reminderId` to edit, or optionally `personId` and `medicineId` to add. */
+export function MedicationReminderEditorScreen({ route }) {
+  const { reminderId, personId, medicineId } = route.params ?? {};
   const { t } = useTranslation();
   const labels = useReminderLabels();
   const today = useToday();
@@ -87,14 +88,5 @@ function MedicationReminderEditor({ reminderId, personId, medicineId }) {
         {(field) => <field.DateField label={t('reminders.fields.endDate')} isClearable />}
       </form.AppField>
     </ReminderEditorFrame>
-  );
-}
-
-/** Takes `reminderId` to edit, or optionally `personId` and `medicineId` to add. */
-export function MedicationReminderEditorScreen({ route }) {
-  return (
-    <ReminderEditorGate>
-      <MedicationReminderEditor {...route.params} />
-    </ReminderEditorGate>
   );
 }

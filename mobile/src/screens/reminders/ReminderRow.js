@@ -9,6 +9,7 @@ import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useOverlappingSchedule, useReminderLabels } from '../../hooks/useReminders';
 import { joinLabels } from '../../utils/joinLabels';
 
@@ -22,6 +23,7 @@ function useWarning(reminder) {
 export function ReminderRow({ reminder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const labels = useReminderLabels();
   const setActive = useReminderSwitch(reminder);
   const warning = useWarning(reminder);
@@ -40,7 +42,7 @@ export function ReminderRow({ reminder }) {
     <Row gap="$sm">
       <Column flex={1}>
         <ListRow
-          icon={warning?.icon ?? icon}
+          icon={isCompact ? undefined : (warning?.icon ?? icon)}
           tone={warning ? 'warning' : tone}
           title={title}
           subtitle={subtitle}

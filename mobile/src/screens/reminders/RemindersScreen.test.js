@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addEntry, editEntry, getEntry } from '../../../test/factories/record';
 import { addMedicationReminder, listTodaysAgenda } from '../../../test/factories/reminders';
@@ -6,6 +6,7 @@ import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { pickDateOrTime } from '../../../test/pickDateOrTime';
 import { renderApp } from '../../../test/renderApp';
+import { EMPTY_ENTRIES } from '../../utils/record/entries';
 
 let services;
 let notifications;
@@ -116,6 +117,17 @@ describe('a medication reminder', () => {
 
     expect(screen.getByText(/The other reminder: daily 09:00/)).toBeOnTheScreen();
     expect(services.record.store.getState().entries.reminder.size).toBe(1);
+  });
+
+  it('asks for a person first while the record has none', async () => {
+    await services.record.waitUntilLoaded();
+    await openReminders();
+    await act(async () => services.record.store.setState({ entries: EMPTY_ENTRIES }));
+
+    await pressButton('Add reminder');
+    await pressButton(/^Medication/);
+
+    expect(screen.getByText('Who is it for?')).toBeOnTheScreen();
   });
 
   it('requires a medicine', async () => {

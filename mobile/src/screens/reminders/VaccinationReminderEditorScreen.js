@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { PersonField } from './PersonField';
 import { ReminderEditorFrame } from './ReminderEditorFrame';
-import { ReminderEditorGate } from './ReminderEditorGate';
 import { useReminderEditor } from './useReminderEditor';
 import { Notice } from '../../components/Notice';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -25,7 +24,9 @@ function LeadTimeNotice({ appointment }) {
   return <Notice tone="warning" icon={Clock} message={t('reminders.editor.leadTimePassed')} />;
 }
 
-function VaccinationReminderEditor({ reminderId, vaccination }) {
+/** Takes `reminderId` to edit, or optionally the `vaccination` whose next dose it is to add. */
+export function VaccinationReminderEditorScreen({ route }) {
+  const { reminderId, vaccination } = route.params ?? {};
   const { t } = useTranslation();
   const labels = useReminderLabels();
   const today = useToday();
@@ -74,14 +75,5 @@ function VaccinationReminderEditor({ reminderId, vaccination }) {
         {(appointment) => <LeadTimeNotice appointment={appointment} />}
       </form.Subscribe>
     </ReminderEditorFrame>
-  );
-}
-
-/** Takes `reminderId` to edit, or optionally the `vaccination` whose next dose it is to add. */
-export function VaccinationReminderEditorScreen({ route }) {
-  return (
-    <ReminderEditorGate>
-      <VaccinationReminderEditor {...route.params} />
-    </ReminderEditorGate>
   );
 }

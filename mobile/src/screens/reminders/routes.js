@@ -1,9 +1,13 @@
 import { MedicationReminderEditorScreen } from './MedicationReminderEditorScreen';
 import { PlanReminderScreen } from './PlanReminderScreen';
+import { ReminderEditorGate } from './ReminderEditorGate';
 import { RemindersScreen } from './RemindersScreen';
 import { VaccinationReminderEditorScreen } from './VaccinationReminderEditorScreen';
 
-const EDITOR_OPTIONS = { animation: 'slide_from_bottom' };
+const EDITOR_PROPS = {
+  options: { animation: 'slide_from_bottom' },
+  layout: ({ children }) => <ReminderEditorGate>{children}</ReminderEditorGate>,
+};
 
 export const REMINDER_ROUTES = [
   { name: 'Reminders', component: RemindersScreen },
@@ -11,11 +15,11 @@ export const REMINDER_ROUTES = [
   {
     name: 'MedicationReminderEditor',
     component: MedicationReminderEditorScreen,
-    options: EDITOR_OPTIONS,
+    ...EDITOR_PROPS,
   },
   {
     name: 'VaccinationReminderEditor',
     component: VaccinationReminderEditorScreen,
-    options: EDITOR_OPTIONS,
+    ...EDITOR_PROPS,
   },
 ];

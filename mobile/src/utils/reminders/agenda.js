@@ -12,7 +12,7 @@ const CARRY_OVER_HOURS = 6;
 const EARLY_DOSE_HOURS = 2;
 const PAST_STATUSES = ['taken', 'skipped', 'unrecorded'];
 const MINUTE_MS = 60_000;
-const SNOOZE_MINUTES = [10, 30, 60, 120];
+const SNOOZE_MINUTES = [10, 30, 60];
 
 const getSortKey = ({ date, time, key }) => `${date}/${time}/${key}`;
 
@@ -94,11 +94,17 @@ export function listAgenda(entries, { date, now }) {
   return sortByKey([...doseItems, ...listAppointmentItems(entries, date)], getSortKey);
 }
 
-/** Shortens `items` towards `maxCount`: past doses go first, and due ones never. */
-export function truncateAgenda(items, maxCount) {
-  const pastItems = items.filter(({ status }) => PAST_STATUSES.includes(status));
-  const laterItems = items.filter((item) => item.status !== 'due' && !pastItems.includes(item));
-  const excessCount = Math.max(0, items.length - maxCount);
-  const omittedItems = [...pastItems, ...laterItems.reverse()].slice(0, excessCount);
+/**
+ * Shortens `items` towards `maxCount`, past doses first. A due dose always stays. So does one that
+ * was just marked, or the next row would move under the user's finger.
+ */
+export function truncateAgenda(items, maxCount, now) {
+  const isRecentlyMarked = ({ mark }) => mark && differenceInHours(now, mark.markedAt) === 0;
+  const isPast = ({ status }) => PAST_STATUSES.includes(status);
+  const candidates = items.filter((item) => item.status !== 'due' && !isRecentlyMarked(item));
+  const omittedItems = [
+    ...candidates.filter(isPast),
+    ...candidates.filter((item) => !isPast(item)).reverse(),
+  ].slice(0, Math.max(0, items.length - maxCount));
   return items.filter((item) => !omittedItems.includes(item));
 }

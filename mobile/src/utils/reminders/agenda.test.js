@@ -171,6 +171,17 @@ describe('listSnoozeDates', () => {
 });
 
 describe('truncateAgenda', () => {
+  const now = new Date(`${TODAY}T12:00`);
+
+  it('keeps a dose that was just marked', () => {
+    const items = listItems([
+      buildReminderEntry({ times: ['08:00', '20:00'] }),
+      buildMarkEntry({ markedAt: now.toISOString() }),
+    ]);
+
+    expect(truncateAgenda(items, 1, now)).toMatchObject([{ status: 'taken' }]);
+  });
+
   it.each([
     ['keeps a list that fits', 5, ['08:00', '09:00', '10:00', '18:00', '20:00']],
     ['omits answered doses first', 4, ['09:00', '10:00', '18:00', '20:00']],
@@ -183,6 +194,6 @@ describe('truncateAgenda', () => {
       buildMarkEntry(),
     ]);
 
-    expect(truncateAgenda(items, maxCount).map(({ time }) => time)).toEqual(expectedTimes);
+    expect(truncateAgenda(items, maxCount, now).map(({ time }) => time)).toEqual(expectedTimes);
   });
 });
