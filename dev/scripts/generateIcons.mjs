@@ -14,7 +14,7 @@ const IMAGES = [
   { name: 'icon', size: 1024, logoScale: 0.62, color: light.onHero, hasBackground: true },
   // Android masks an adaptive icon to its central 61%.
   { name: 'adaptive-icon', size: 1024, logoScale: 0.44, color: light.onHero },
-  { name: 'notification-icon', size: 96, logoScale: 0.92, color: light.page },
+  { name: 'notification-icon', size: 96, logoScale: 0.92, color: light.paperWhite },
   { name: 'splash-light', size: 512, logoScale: 1, color: light.brand },
   { name: 'splash-dark', size: 512, logoScale: 1, color: dark.brand },
 ];

@@ -12,8 +12,14 @@ function Shutter({ isBusy, ...props }) {
   const { t } = useTranslation();
   return (
     <Touchable label={t('media.shutter')} {...props}>
-      <Center width={80} height={80} borderRadius="$round" borderWidth={3} borderColor="$page">
-        <Center width={66} height={66} borderRadius="$round" backgroundColor="$page">
+      <Center
+        width={80}
+        height={80}
+        borderRadius="$round"
+        borderWidth={3}
+        borderColor="$paperWhite"
+      >
+        <Center width={66} height={66} borderRadius="$round" backgroundColor="$paperWhite">
           {isBusy && <Spinner color="$heroEnd" />}
         </Center>
       </Center>

@@ -17,7 +17,7 @@ function FilePreview({ file }) {
   const { uri } = usePlaintextCopy({ ...file, ...file.thumbnail });
   if (!uri) return null;
   return (
-    <Overlay backgroundColor="$page">
+    <Overlay backgroundColor="$paperWhite">
       {file.mediaType === MEDIA_TYPES.pdf ? (
         <PdfView uri={uri} isThumbnail />
       ) : (

@@ -22,7 +22,7 @@ export function ZoomableImage({ uri, label }) {
             resizeMethod="scale"
             style={[
               fitContainer(resolution.width / resolution.height, containerSize),
-              { backgroundColor: colors.page },
+              { backgroundColor: colors.paperWhite },
             ]}
           />
         </ResumableZoom>
