@@ -13,6 +13,7 @@ from tilia.events.listener import EventListener
 from tilia.files.storage import FileStorage
 from tilia.partner.client import PartnerClient
 from tilia.prescriptions.tracking import expire_prescriptions, poll_redemptions
+from tilia.scheduler import JobScheduler
 from tilia.settings import Settings
 from tilia.visits.tracking import poll_visits
 
