@@ -15,6 +15,7 @@ import {
   openSection,
   pressRow,
   signInWithSampleRecord,
+  waitForCamera,
 } from './support/record.mjs';
 
 test('the record works offline and survives a restart', async ({
@@ -95,6 +96,7 @@ test('a vaccination takes several photographed pages', async ({ page, createPoli
 
   await pressButton(page, 'record.attachments.add');
   await pressButton(page, 'media.takePhoto');
+  await waitForCamera(page);
   await pressButton(page, 'media.shutter');
   await pressButton(page, 'media.shutter');
   await pressButton(page, 'common.done');

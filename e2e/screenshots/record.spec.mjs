@@ -1,4 +1,4 @@
-import { restartApp, signIn } from '../support/app.mjs';
+import { restartApp, setUpPin, signIn } from '../support/app.mjs';
 import { chooseFiles, openTab, pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import {
@@ -7,6 +7,7 @@ import {
   openSection,
   pressRow,
   signInWithSampleRecord,
+  waitForCamera,
 } from '../support/record.mjs';
 import { translate } from '../support/translate.mjs';
 
@@ -37,6 +38,7 @@ test('people and search', async ({ page, createPolicyholder, captureScreen }) =>
   await pressButton(page, 'record.sections.vaccination.add');
   await captureScreen(page, 'record-vaccination-editor-new');
   await pressButton(page, 'common.close');
+  await pressButton(page, 'common.back');
   await pressButton(page, 'common.back');
 
   await openPerson(page, 'Mila');
@@ -86,6 +88,7 @@ test('a new record', async ({ page, createPolicyholder, captureScreen, files }) 
   await fillField(page, 'record.fields.title', 'Physiotherapy report');
   await pressButton(page, 'record.attachments.add');
   await pressButton(page, 'media.takePhoto');
+  await waitForCamera(page);
   await pressButton(page, 'media.shutter');
   await captureScreen(page, 'record-editor-camera');
   await pressButton(page, 'common.done');
@@ -146,4 +149,29 @@ test('an unreadable record', async ({ page, createPolicyholder, captureScreen })
   await openTab(page, 'Record');
   await expect(page.getByRole('heading', { name: translate('common.loadFailed') })).toBeVisible();
   await captureScreen(page, 'record-people-error');
+});
+
+// Runs in the page.
+function suspendEntryReads() {
+  const { getAll } = IDBObjectStore.prototype;
+  IDBObjectStore.prototype.getAll = function (range) {
+    return range?.lower[0] === 'recordEntries' ? {} : getAll.call(this, range);
+  };
+}
+
+test('a loading record', async ({ page, createPolicyholder, captureScreen }) => {
+  await page.addInitScript(suspendEntryReads);
+  await signIn(page, await createPolicyholder());
+  await openTab(page, 'Record');
+  await captureScreen(page, 'record-people-loading');
+});
+
+test('a phone without a contract', async ({ page, captureScreen }) => {
+  await page.goto('/?rooted');
+  await pressButton(page, 'auth.rooted.continue');
+  await setUpPin(page);
+  await openTab(page, 'Record');
+  await captureScreen(page, 'record-people-without-self');
+  await pressButton(page, 'record.self.add');
+  await captureScreen(page, 'record-self-editor');
 });

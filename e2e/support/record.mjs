@@ -53,3 +53,8 @@ export async function fillLetter(page, title, file) {
   await pressButton(page, 'record.attachments.add');
   await chooseFiles(page, 'media.attachPdf', [file]);
 }
+
+/** In a browser, expo-camera reports readiness before the video has its first frame. */
+export async function waitForCamera(page) {
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+}

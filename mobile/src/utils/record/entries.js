@@ -1,7 +1,7 @@
 /** Every phone uses this id for the policyholder, so a merge never yields two of them. */
 export const SELF_PERSON_ID = 'self';
 
-export const ENTRY_KINDS = [
+const ENTRY_KINDS = [
   'person',
   'vaccination',
   'medicine',
