@@ -25,9 +25,8 @@ export async function renderDeskPhoto(pageJpeg) {
   const pageImage = await loadImage(pageJpeg);
   return renderPhoto('#4A3F35', (context) => {
     // This places the page inside the capture screen's edge guide.
-    context.translate(0, -100);
     context.rotate(-0.02);
-    context.scale(0.42, 0.42);
+    context.scale(0.59, 0.59);
     context.imageSmoothingQuality = 'high';
     context.drawImage(pageImage, -pageImage.width / 2, -pageImage.height / 2);
   });

@@ -73,35 +73,34 @@ export function Viewfinder({
 
   return (
     <Theme name="dark">
-      <Column flex={1} backgroundColor="$background">
-        {isFocused && isUnlocked && (
-          <LiveCamera
-            ref={setCamera}
-            flash={isFlashOn ? 'on' : 'off'}
-            onReadyChange={setIsCameraReady}
-            onMountError={onMountError}
-          />
-        )}
-        <Column paddingTop={insets.top} backgroundColor="$scrim">
-          <ScreenHeader
-            navigationType="close"
-            title={title}
-            actions={flashButton}
-            onNavigate={onClose}
-          />
+      <Column
+        flex={1}
+        paddingTop={insets.top}
+        paddingBottom={insets.bottom}
+        backgroundColor="$background"
+      >
+        <ScreenHeader
+          navigationType="close"
+          title={title}
+          actions={flashButton}
+          onNavigate={onClose}
+        />
+        {/* A full-screen preview would crop the sensor, so the page would fill little of the photo. */}
+        <Column flex={1}>
+          {isFocused && isUnlocked && (
+            <LiveCamera
+              ref={setCamera}
+              flash={isFlashOn ? 'on' : 'off'}
+              onReadyChange={setIsCameraReady}
+              onMountError={onMountError}
+            />
+          )}
+          <Column flex={1} margin="$lg" padding="$md" gap="$sm" overflow="hidden">
+            <EdgeGuide />
+            <AttachmentFailures failures={picker.failures} />
+          </Column>
         </Column>
-        <Column
-          flex={1}
-          marginVertical="$lg"
-          marginHorizontal={32}
-          padding="$md"
-          gap="$sm"
-          overflow="hidden"
-        >
-          <EdgeGuide />
-          <AttachmentFailures failures={picker.failures} />
-        </Column>
-        <Column gap="$sm" paddingTop="$md" paddingBottom={insets.bottom} backgroundColor="$scrim">
+        <Column gap="$sm" paddingTop="$md">
           <Text variant="caption" color="$text" textAlign="center" paddingHorizontal="$screen">
             {t('media.edgeGuideHint')}
           </Text>
