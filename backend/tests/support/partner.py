@@ -68,6 +68,7 @@ class PartnerMock:
             "id": key,
             "status": "scheduled" if body["slotAt"] else "waiting",
             "slotAt": body["slotAt"],
+            "symptoms": body["symptoms"],
             "media": [],
             "prescriptions": [],
         }

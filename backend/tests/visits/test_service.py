@@ -107,6 +107,17 @@ async def test_retry_after_a_lost_partner_response_creates_one_visit(holder, par
     assert read_ids(await holder.client.get("/visits")) == [visit_id]
 
 
+async def test_edited_retry_shows_the_symptoms_that_the_partner_has(holder, partner):
+    visit_id = str(uuid4())
+    partner.loses_responses = True
+    await request_visit(holder, id=visit_id, symptoms="Cough")
+    partner.loses_responses = False
+
+    visit = read_json(await request_visit(holder, id=visit_id, symptoms="Cough and fever"))
+
+    assert visit["symptoms"] == "Cough"
+
+
 async def test_concurrent_retries_return_the_same_visit(holder):
     visit_id = str(uuid4())
 

@@ -80,6 +80,7 @@ class PartnerPrescription(PrescriptionContent):
 class PartnerVisit(VisitContent):
     id: PartnerId
     status: Literal["scheduled", "waiting", "inCall", "completed", "referredInPerson", "cancelled"]
+    symptoms: str
     slot_at: AwareDatetime | None
     started_at: AwareDatetime | None
     ended_at: AwareDatetime | None

@@ -47,7 +47,8 @@ async def request_visit(
             id=request.id,
             account_id=account_id,
             partner_id=report.id,
-            encrypted_symptoms=cipher.encrypt_text(request.symptoms, request.id),
+            # After a lost response and an edited retry, the doctor has the first text.
+            encrypted_symptoms=cipher.encrypt_text(report.symptoms, request.id),
             encrypted_content=cipher.encrypt_model(extract_content(report), request.id),
             next_poll_at=func.now(),
         )
