@@ -4,7 +4,7 @@ import * as z from 'zod';
 export const SYNC_KEY_LENGTH = 24;
 export const SYNC_KEY_BYTE_COUNT = 15;
 export const KEY_GROUP_LENGTH = 4;
-export const CONFIRMATION_LENGTH = 4;
+const CONFIRMATION_LENGTH = 4;
 
 const GROUP_PATTERN = new RegExp(`.{1,${KEY_GROUP_LENGTH}}`, 'g');
 // Whitespace, punctuation, typographic dashes and the invisible characters of copied text.

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { KeyCharacterInputs } from './KeyCharacterInputs';
 import { MaskedKeyCard } from './MaskedKeyCard';
@@ -27,6 +28,7 @@ export function KeyConfirmationStep({ syncKey, activation, onBack }) {
 
   function confirmKey() {
     const expectedText = indices.map((index) => syncKey[index]).join('');
+    Keyboard.dismiss();
     if (characters.includes('')) setErrorName('incomplete');
     else if (normalizeSyncKey(characters.join('')) !== expectedText) setErrorName('mismatch');
     else if (!activation.isPending) activation.mutate();
@@ -51,7 +53,6 @@ export function KeyConfirmationStep({ syncKey, activation, onBack }) {
         accent={t('sync.confirmation.titleAccent')}
         subtitle={t('sync.confirmation.subtitle')}
       />
-      <MaskedKeyCard syncKey={syncKey} indices={indices} characters={characters} />
       <FieldFrame
         label={t('sync.confirmation.label')}
         error={errorName && t(`sync.confirmation.${errorName}`)}
@@ -65,6 +66,7 @@ export function KeyConfirmationStep({ syncKey, activation, onBack }) {
         />
       </FieldFrame>
       <ErrorNotice error={activation.error} />
+      <MaskedKeyCard syncKey={syncKey} indices={indices} characters={characters} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Row } from '../../components/layout';
 import { showToast } from '../../components/ToastHost';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useServices } from '../../hooks/useServices';
 import { buildSyncKeyHtml } from '../../utils/buildSyncKeyHtml';
 import { formatSyncKey } from '../../utils/syncKey';
@@ -18,6 +19,7 @@ export function SyncKeyCard({ syncKey }) {
   const { t, i18n } = useTranslation();
   const { adapters, sync } = useServices();
   const { formatDate } = useFormatters();
+  const isCompact = useIsCompactLayout();
 
   const printing = useAction(async () => {
     const fingerprint = await sync.computeFingerprint(syncKey);
@@ -39,14 +41,14 @@ export function SyncKeyCard({ syncKey }) {
       <Row flexWrap="wrap" gap="$sm">
         <Button
           variant="hero"
-          icon={Printer}
+          icon={isCompact ? undefined : Printer}
           label={t('sync.key.print')}
           isBusy={printing.isPending}
           onPress={() => printing.mutate()}
         />
         <Button
           variant="heroMuted"
-          icon={Copy}
+          icon={isCompact ? undefined : Copy}
           label={t('sync.key.copy')}
           onPress={() => copying.mutate()}
         />

@@ -45,7 +45,7 @@ export function SyncOverview() {
   return (
     <Screen
       header={<SyncHeader />}
-      footer={<SyncOverviewAction summary={summary} />}
+      footer={status !== 'offline' && <SyncOverviewAction summary={summary} />}
       onRefresh={sync.syncNow}
     >
       <Illustration size={132} {...(ILLUSTRATIONS[status] ?? PAUSED_ILLUSTRATION)} />

@@ -3,7 +3,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { FooterNote } from '../../components/FooterNote';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 
@@ -14,7 +13,6 @@ export function SyncOverviewAction({ summary: { status, isPaused, isSyncingBlob 
   const { sync } = useServices();
   const upload = useAction(sync.uploadAgain);
 
-  if (status === 'offline') return <FooterNote>{t('sync.overview.resumesOnline')}</FooterNote>;
   if (isPaused) {
     return (
       <Button

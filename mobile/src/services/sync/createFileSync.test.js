@@ -47,6 +47,16 @@ it('delivers a file and its thumbnail intact', async () => {
   expect(await deviceB.storage.readFile(thumbnail)).toEqual(Uint8Array.of(1, 2, 3));
 });
 
+it('uploads neither an editor draft nor its file', async () => {
+  const values = { attachments: [await storeAttachment(deviceA)] };
+  await deviceA.recordDrafts.saveDraft({ id: 'draft', route: { name: 'XrayEditor' }, values });
+
+  await syncDevices(deviceA, deviceB);
+
+  expect([...syncServer.attachments.keys()]).toEqual([fileId]);
+  expect((await deviceB.record.getSnapshot()).versions).toEqual(document.versions);
+});
+
 it('transfers no file again after an edit', async () => {
   await syncDevices(deviceA, deviceB);
   await editEntry(deviceA, document, { title: 'Allergy test' });
