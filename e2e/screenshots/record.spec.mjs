@@ -90,6 +90,7 @@ test('a new record', async ({ page, createPolicyholder, captureScreen, files }) 
   await pressButton(page, 'media.takePhoto');
   await waitForCamera(page);
   await pressButton(page, 'media.shutter');
+  await expect(page.getByRole('button', { name: translate('common.done') })).toBeEnabled();
   await captureScreen(page, 'record-editor-camera');
   await pressButton(page, 'common.done');
   await pressButton(page, 'record.attachments.add');

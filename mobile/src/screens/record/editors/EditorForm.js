@@ -1,17 +1,16 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentsField } from './AttachmentsField';
 import { DraftPersistence } from './DraftPersistence';
 import { EditorCamera } from './EditorCamera';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { useEntryAttachmentPicker } from './useEntryAttachmentPicker';
 import { useEntrySubmission } from './useEntrySubmission';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Headline } from '../../../components/Headline';
 import { Column } from '../../../components/layout';
-import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useEntry } from '../../../hooks/useRecord';
@@ -60,15 +59,7 @@ export function EditorForm({
           footer={footer}
         >
           <Headline title={title ?? t(`record.sections.${section}.${isNew ? 'new' : 'edit'}`)} />
-          {draft.isChanged && (
-            <Notice
-              tone="info"
-              icon={RotateCcw}
-              title={t('record.draft.restoredTitle')}
-              message={t('record.draft.restoredMessage')}
-              actions={[{ label: t('record.draft.discard'), onPress: onDiscardRestoredDraft }]}
-            />
-          )}
+          {draft.isChanged && <RestoredDraftNotice onDiscard={onDiscardRestoredDraft} />}
           {children(form)}
           {kind !== 'person' && (
             <form.AppField name="attachments">

@@ -97,7 +97,7 @@ it('restores the draft after a kill', async () => {
 it('empties the form when the restored draft is discarded', async () => {
   await typeNewMedicine();
 
-  await restartAndOpenRecord('Continue', 'Discard draft');
+  await restartAndOpenRecord('Continue', 'Discard draft', 'Discard');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });
