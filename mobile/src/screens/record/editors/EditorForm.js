@@ -53,7 +53,7 @@ export function EditorForm({
         initialValues={initialValues}
         isSubmitted={isSubmitted}
       />
-      <Column flex={1} aria-hidden={isCameraOpen}>
+      <Column flex={1} opacity={isCameraOpen ? 0 : 1} aria-hidden={isCameraOpen}>
         <Screen
           header={<ScreenHeader navigationType="close" title={person?.value.name} />}
           footer={footer}
