@@ -5,6 +5,7 @@ const globals = require('globals');
 
 // Each of these barrels adds its whole package to the Hermes bundle.
 const BARREL_IMPORTS = [
+  { name: 'zod', message: "Import 'zod/v3', which does not bundle every locale." },
   { name: 'lucide-react-native', message: "Import 'lucide-react-native/icons/<name>'." },
   { name: 'date-fns', message: "Import 'date-fns/<function>'." },
   { name: 'date-fns/locale', message: "Import 'date-fns/locale/<locale>'." },

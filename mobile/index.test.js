@@ -16,7 +16,11 @@ jest.mock('expo-constants', () => ({
   }),
 }));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: {},
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getAllScheduledNotificationsAsync: async () => [],
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
   getLastNotificationResponse: () => null,
 }));
 jest.mock('expo-sqlite', () => ({
@@ -28,6 +32,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-firebase/app', () => ({ getApps: () => [] }));
 jest.mock('@react-native-firebase/crashlytics', () => ({}));
 jest.mock('react-native-pdf', () => 'Pdf');

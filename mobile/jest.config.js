@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@tamagui',
   '@shopify/flash-list',
+  '@likashefqet',
   '@noble',
   '@scure',
   'lucide-react-native',

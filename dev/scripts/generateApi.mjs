@@ -17,7 +17,15 @@ writeFileSync(OPENAPI_PATH, openApiDocument);
 await createClient({
   input: OPENAPI_PATH,
   output: { path: OUTPUT_DIRECTORY, entryFile: false },
-  plugins: [{ name: 'zod', dates: { offset: true }, requests: false, responses: false }],
+  plugins: [
+    {
+      name: 'zod',
+      compatibilityVersion: 3,
+      dates: { offset: true },
+      requests: false,
+      responses: false,
+    },
+  ],
   logs: { file: false, level: 'silent' },
 });
 // The zod plugin's output contains no TypeScript syntax.

@@ -1,7 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
-import { Image } from 'react-native';
 
 import { stopTestServices } from './runningServices';
 
@@ -22,9 +21,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
-
-// jest-expo's ImageLoader mock takes callbacks, but React Native expects a promise from it.
-Image.getSize = (_uri, onSuccess) => onSuccess(600, 800);
 
 // Hermes has only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.
 for (const name of [

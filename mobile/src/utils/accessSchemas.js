@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import {
   zActivateRequest,
@@ -27,9 +27,13 @@ const userIdSchema = requireCharacterCount(
   'auth.validation.userId',
 );
 
+// The server counts code points, whereas zod counts UTF-16 units.
+const hasMinimumLength = (password) => [...password].length >= serverPasswordSchema.minLength;
+
 const newPasswordSchema = z
   .string()
   .max(serverPasswordSchema.maxLength)
+  .refine(hasMinimumLength, 'auth.validation.password')
   .refine(isAcceptedBy(serverPasswordSchema), 'auth.validation.password');
 
 export const registrationSchema = zRegisterRequest.extend({
@@ -60,7 +64,7 @@ export const passwordChangeSchema = zChangePasswordRequest.extend({
 /** The server's password rule as the items of a checklist. */
 export function checkPasswordRules(password) {
   return [
-    { name: 'length', isMet: [...password].length >= serverPasswordSchema.minLength },
+    { name: 'length', isMet: hasMinimumLength(password) },
     { name: 'letter', isMet: /[A-Za-zÀ-ÖØ-öø-\u1FFF\u3041-\uD7A3]/.test(password) },
     { name: 'digit', isMet: /[0-9]/.test(password) },
   ];

@@ -1,5 +1,5 @@
 import { base32crockford } from '@scure/base';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 export const SYNC_KEY_LENGTH = 24;
 export const SYNC_KEY_BYTE_COUNT = 15;
@@ -28,9 +28,13 @@ export function normalizeSyncKey(text) {
 
 export const syncKeySchema = z
   .string()
-  .overwrite(normalizeSyncKey)
-  .regex(/^[0-9A-HJKMNP-TV-Z]*$/, 'sync.restore.invalidCharacter')
-  .length(SYNC_KEY_LENGTH, 'sync.restore.invalidLength');
+  .transform(normalizeSyncKey)
+  .pipe(
+    z
+      .string()
+      .regex(/^[0-9A-HJKMNP-TV-Z]*$/, 'sync.restore.invalidCharacter')
+      .length(SYNC_KEY_LENGTH, 'sync.restore.invalidLength'),
+  );
 
 /** Returns the ascending indices of the characters to retype, each from a different group. */
 export function chooseConfirmationIndices() {

@@ -72,9 +72,5 @@ export function FileViewer({ file, label, onPdfLoad }) {
   }
   if (file.mediaType === MEDIA_TYPES.pdf)
     return <PdfPages key={uri} uri={uri} onLoad={onPdfLoad} onRetry={retry} />;
-  return (
-    <Column flex={1} backgroundColor="$surfaceMuted">
-      <ZoomableImage key={uri} uri={uri} label={label} />
-    </Column>
-  );
+  return <ZoomableImage key={uri} uri={uri} mediaType={file.mediaType} label={label} />;
 }

@@ -1,34 +1,24 @@
-import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { ResumableZoom, fitContainer, useImageResolution } from 'react-native-zoom-toolkit';
+import { ImageZoom } from '@likashefqet/react-native-image-zoom';
 
-import { useThemeColors } from '../../hooks/useThemeColors';
+import { MEDIA_TYPES } from '../../constants/mediaTypes';
+import { Column } from '../layout';
 
 const MAX_SCALE = 8;
 
-export function ZoomableImage({ uri, label }) {
-  const colors = useThemeColors();
-  const [containerSize, setContainerSize] = useState(null);
-  const { resolution } = useImageResolution({ uri });
+export function ZoomableImage({ uri, mediaType, label }) {
+  // A PNG can have dark text on a transparent background.
+  const backgroundColor = mediaType === MEDIA_TYPES.png ? '$paperWhite' : '$surfaceMuted';
   return (
-    <View style={styles.container} onLayout={(event) => setContainerSize(event.nativeEvent.layout)}>
-      {containerSize && resolution && (
-        <ResumableZoom maxScale={MAX_SCALE} extendGestures>
-          {/* 'scale' keeps the full resolution on Android, which otherwise downsamples to the view. */}
-          <Image
-            aria-label={label}
-            accessible
-            source={{ uri }}
-            resizeMethod="scale"
-            style={[
-              fitContainer(resolution.width / resolution.height, containerSize),
-              { backgroundColor: colors.paperWhite },
-            ]}
-          />
-        </ResumableZoom>
-      )}
-    </View>
+    <Column flex={1} overflow="hidden" backgroundColor={backgroundColor}>
+      {/* 'scale' keeps the full resolution on Android, which otherwise downsamples to the view. */}
+      <ImageZoom
+        accessible
+        aria-label={label}
+        uri={uri}
+        resizeMethod="scale"
+        maxScale={MAX_SCALE}
+        isDoubleTapEnabled
+      />
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ container: { flex: 1, overflow: 'hidden' } });

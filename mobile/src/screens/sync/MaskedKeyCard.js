@@ -9,7 +9,7 @@ function KeyPosition({ character }) {
     return <Center width={7} height={7} borderRadius="$round" backgroundColor="$onHeroMuted" />;
   }
   return (
-    <Center width={26} height={34} borderRadius={6} backgroundColor="$onHero">
+    <Center width={26} height={34} borderRadius="$page" backgroundColor="$onHero">
       <Text variant="bodyStrong" color="$heroEnd" fontSize={18} maxFontSizeMultiplier={1.2}>
         {character.toUpperCase() || '?'}
       </Text>

@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { SyncHeader } from './SyncHeader';
 import { TypedKeyCard } from './TypedKeyCard';

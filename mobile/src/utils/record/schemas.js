@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { RELATIONS } from './people';
 import { doseTimesSchema } from '../reminders/schemas';
@@ -9,9 +9,9 @@ const MAX_NOTES_LENGTH = 1000;
 
 const requiredText = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 const entryId = z.string().min(1);
-const calendarDate = z.iso.date();
+const calendarDate = z.string().date();
 const attachments = z
-  .array(z.looseObject({ id: z.string() }))
+  .array(z.object({ id: z.string() }).passthrough())
   .max(MAX_ATTACHMENT_COUNT)
   .default([]);
 

@@ -1,39 +1,42 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { toLocalDate } from '../dates';
 
 export const MAX_DOSE_TIME_COUNT = 12;
 const MAX_TEXT_LENGTH = 100;
 
-const calendarDateSchema = z.iso.date();
-const clockTimeSchema = z.iso.time({ precision: -1 });
+const calendarDateSchema = z.string().date();
+const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 const textSchema = z.string().trim().max(MAX_TEXT_LENGTH);
 
 /** The `id` of a time survives edits, because the dose log refers to it. */
 export const doseTimesSchema = z
-  .array(z.object({ id: z.int(), time: clockTimeSchema }))
+  .array(z.object({ id: z.number().int(), time: clockTimeSchema }))
   .max(MAX_DOSE_TIME_COUNT)
   .refine(
     (times) => new Set(times.map(({ time }) => time)).size === times.length,
     'reminders.validation.duplicateTime',
   );
 
-export const medicationReminderFormSchema = z
-  .object({
-    personId: z.string(),
-    refId: z.string('reminders.validation.medicineRequired'),
-    dose: textSchema,
-    times: doseTimesSchema.min(1, 'reminders.validation.timeRequired'),
-    /** 0 is Sunday, as in `Date.getDay`. */
-    weekdays: z.array(z.int().min(0).max(6)).min(1, 'reminders.validation.weekdayRequired'),
-    startDate: calendarDateSchema,
-    endDate: calendarDateSchema.nullable(),
-    isActive: z.boolean(),
-  })
-  .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
+const medicationScheduleSchema = z.object({
+  personId: z.string(),
+  refId: z.string({ message: 'reminders.validation.medicineRequired' }),
+  dose: textSchema,
+  times: doseTimesSchema.refine((times) => times.length > 0, 'reminders.validation.timeRequired'),
+  /** 0 is Sunday, as in `Date.getDay`. */
+  weekdays: z.array(z.number().int().min(0).max(6)).min(1, 'reminders.validation.weekdayRequired'),
+  startDate: calendarDateSchema,
+  endDate: calendarDateSchema.nullable(),
+  isActive: z.boolean(),
+});
+
+export const medicationReminderFormSchema = medicationScheduleSchema.refine(
+  ({ startDate, endDate }) => endDate === null || endDate >= startDate,
+  {
     path: ['endDate'],
     message: 'reminders.validation.endBeforeStart',
-  });
+  },
+);
 
 const appointmentSchema = z.object({
   personId: z.string(),
@@ -41,7 +44,7 @@ const appointmentSchema = z.object({
   vaccine: textSchema.min(1),
   date: calendarDateSchema,
   time: clockTimeSchema,
-  leadMinutes: z.int().min(0),
+  leadMinutes: z.number().int().min(0),
   isActive: z.boolean(),
 });
 
@@ -55,7 +58,7 @@ export const vaccinationReminderFormSchema = appointmentSchema.refine(
  * unanswered doses.
  */
 export const reminderSchema = z.discriminatedUnion('type', [
-  medicationReminderFormSchema.safeExtend({
+  medicationScheduleSchema.extend({
     type: z.literal('medication'),
     activeSince: calendarDateSchema,
   }),
@@ -78,10 +81,10 @@ export const doseLogSchema = z.object({
   medicineId: z.string(),
   reminderId: z.string(),
   date: calendarDateSchema,
-  timeId: z.int(),
+  timeId: z.number().int(),
   time: clockTimeSchema,
   dose: z.string(),
   status: z.enum(['taken', 'skipped', 'snoozed']),
-  markedAt: z.iso.datetime(),
-  snoozedUntil: z.iso.datetime().nullable(),
+  markedAt: z.string().datetime(),
+  snoozedUntil: z.string().datetime().nullable(),
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from '@tanstack/react-form';
 import { useState } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { zVisitRequest } from '../../../api/generated/schemas';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';

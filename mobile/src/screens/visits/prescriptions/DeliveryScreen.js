@@ -2,7 +2,7 @@ import { useSelector } from '@tanstack/react-form';
 import Truck from 'lucide-react-native/icons/truck';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { RedemptionHeadline } from './RedemptionHeadline';
 import { useRedemption } from './useRedemption';
