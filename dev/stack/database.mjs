@@ -63,8 +63,13 @@ export async function createDatabaseIfMissing(databaseUrl) {
 }
 
 export async function dropDatabase(databaseUrl) {
-  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await withMaintenanceClient(databaseUrl, (client) =>
-    client.query(`DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`),
-  );
+  const name = getDatabaseName(databaseUrl);
+  await withMaintenanceClient(databaseUrl, async (client) => {
+    // WITH (FORCE) fails for a role without superuser rights while autovacuum runs.
+    await client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+      [name],
+    );
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+  });
 }
