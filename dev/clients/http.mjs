@@ -3,7 +3,7 @@ export class HttpError extends Error {
 
   constructor(requestLine, status, body) {
     const description = body?.code ? `${body.code}: ${body.detail}` : String(body);
-    super(`${requestLine} answered ${status} ${description}`);
+    super(`${requestLine} failed with status=${status} ${description}`);
     this.status = status;
     this.code = body?.code;
   }

@@ -2,8 +2,10 @@
 import express from 'express';
 import { z } from 'zod';
 
+import { createApiRouter } from './apiRouter.mjs';
+import { createControlRouter } from './controlRouter.mjs';
 import { PartnerError } from './PartnerError.mjs';
-import { createApiRouter, createControlRouter, createRoomRouter } from './routers.mjs';
+import { createRoomRouter } from './roomRouter.mjs';
 import { loadState, saveState } from './state.mjs';
 
 const state = loadState(process.env.STATE_PATH);

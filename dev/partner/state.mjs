@@ -4,7 +4,7 @@ import { DEFAULT_SCENARIO } from './scenario.mjs';
 
 const EMPTY_STATE = { version: 1, visits: [], redemptions: [], takenSlots: [] };
 
-/** The scenario is not stored, so that a forgotten outage does not outlast a restart. */
+/** The scenario is not stored, so that a restart resets outcome=outage. */
 export function loadState(statePath) {
   const storedState = existsSync(statePath)
     ? JSON.parse(readFileSync(statePath, 'utf8'))

@@ -5,12 +5,13 @@ import path from 'node:path';
 
 import { createClient } from '@hey-api/openapi-ts';
 
-const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
-const OPENAPI_PATH = path.join(ROOT_DIRECTORY, 'backend/openapi.json');
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile/src/api/generated');
+import { BACKEND_DIRECTORY, MOBILE_DIRECTORY } from '../stack/paths.mjs';
+
+const OPENAPI_PATH = path.join(BACKEND_DIRECTORY, 'openapi.json');
+const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'src/api/generated');
 
 const openApiDocument = execFileSync('poetry', ['run', 'python', '-m', 'tilia.openapi'], {
-  cwd: path.dirname(OPENAPI_PATH),
+  cwd: BACKEND_DIRECTORY,
 });
 writeFileSync(OPENAPI_PATH, openApiDocument);
 

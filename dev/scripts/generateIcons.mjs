@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 
-const MOBILE_DIRECTORY = path.resolve(import.meta.dirname, '../../mobile');
+import { MOBILE_DIRECTORY } from '../stack/paths.mjs';
+
 const readText = (filePath) => readFileSync(path.join(MOBILE_DIRECTORY, filePath), 'utf8');
 
 const logoSvg = readText('assets/logo.svg');

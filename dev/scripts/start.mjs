@@ -7,7 +7,7 @@ import { Argument, program } from 'commander';
 import { formatLogins } from '../seed/logins.mjs';
 import { seedDatabase } from '../seed/seed.mjs';
 import { DATA_DIRECTORY, resolvePackageBinary, ROOT_DIRECTORY } from '../stack/paths.mjs';
-import { assertPortFree, getConfiguredPorts, LOOPBACK_ADDRESS } from '../stack/ports.mjs';
+import { assertPortFree, buildUrl, getConfiguredPorts, LOOPBACK_ADDRESS } from '../stack/ports.mjs';
 import { createService } from '../stack/service.mjs';
 import { EXPO_ENVIRONMENT } from '../stack/settings.mjs';
 import { createStack } from '../stack/stack.mjs';
@@ -32,7 +32,7 @@ function findLanAddress() {
 }
 
 function createMetroService(target, ports, lanAddress) {
-  const apiUrl = `http://${lanAddress ?? 'localhost'}:${ports.api}`;
+  const apiUrl = buildUrl(ports.api, lanAddress ?? 'localhost');
   const addressVariables = lanAddress
     ? { TILIA_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress }
     : { EXPO_PUBLIC_TILIA_API_URL: apiUrl };
@@ -44,7 +44,7 @@ function createMetroService(target, ports, lanAddress) {
     env: { ...EXPO_ENVIRONMENT, ...addressVariables },
     // Expo's terminal interface shows the QR code that a phone scans.
     isInteractive: target === 'phone',
-    healthUrl: `http://${LOOPBACK_ADDRESS}:${ports.metro}/status`,
+    healthUrl: `${buildUrl(ports.metro)}/status`,
   });
 }
 
@@ -68,7 +68,7 @@ function printSummary(target, stack, previewUrl) {
 function warnAboutMissingFiles(storageDirectory) {
   if (readdirSync(storageDirectory).length > 0) return;
   console.warn(
-    `The database refers to files that are not in ${storageDirectory}, so documents will not open. To start afresh, run: npm run dev -- --reset`,
+    `The database refers to files that are not in ${storageDirectory}, so documents will not open. To recreate both, run: npm run dev -- --reset`,
   );
 }
 
@@ -85,9 +85,7 @@ async function runStack(target, { reset }) {
   const metro = target === 'backend' ? null : createMetroService(target, ports, lanAddress);
   if (metro) await assertPortFree('metro', ports.metro);
 
-  const previewUrls = ['localhost', LOOPBACK_ADDRESS].map(
-    (host) => `http://${host}:${ports.metro}`,
-  );
+  const previewUrls = ['localhost', LOOPBACK_ADDRESS].map((host) => buildUrl(ports.metro, host));
   const stack = await createStack({
     ports,
     lanAddress,

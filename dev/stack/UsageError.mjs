@@ -1,4 +1,4 @@
-/** An error whose message says what to do, so it is printed without a stack trace. */
+/** An error whose message names the corrective action, so it is printed without a stack trace. */
 export class UsageError extends Error {
   name = 'UsageError';
 }

@@ -5,6 +5,7 @@ const require = createRequire(import.meta.url);
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const BACKEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'backend');
+export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 export const DATA_DIRECTORY = path.resolve(
   ROOT_DIRECTORY,
   process.env.TILIA_DATA_DIRECTORY || 'dev/.data',

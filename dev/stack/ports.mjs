@@ -15,6 +15,10 @@ export const PORT_SETTINGS = {
   metro: { variable: 'TILIA_METRO_PORT', defaultPort: 8081 },
 };
 
+export function buildUrl(port, host = LOOPBACK_ADDRESS) {
+  return `http://${host}:${port}`;
+}
+
 async function openServer(port) {
   const server = net.createServer().listen(port, LOOPBACK_ADDRESS);
   await once(server, 'listening');

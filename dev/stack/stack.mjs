@@ -1,4 +1,4 @@
-// A stack is the API with everything that it talks to: a database, MailDev and the partner stand-in.
+// A stack is the API with its dependencies: a database, MailDev and the partner stand-in.
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
 import os from 'node:os';
@@ -6,16 +6,12 @@ import path from 'node:path';
 
 import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './database.mjs';
 import { BACKEND_DIRECTORY, resolvePackageBinary, ROOT_DIRECTORY } from './paths.mjs';
-import { assertPortFree, findFreePorts, LOOPBACK_ADDRESS } from './ports.mjs';
+import { assertPortFree, buildUrl, findFreePorts, LOOPBACK_ADDRESS } from './ports.mjs';
 import { findBackendPython, PYTHON_ENVIRONMENT, runAlembic } from './python.mjs';
 import { createService } from './service.mjs';
 import { loadBackendSettings } from './settings.mjs';
 
 const PORT_NAMES = ['api', 'partner', 'smtp', 'mail'];
-
-function buildUrl(port, host = LOOPBACK_ADDRESS) {
-  return `http://${host}:${port}`;
-}
 
 /** Returns the addresses and keys that clients need, as JSON-serializable data. */
 export function buildEndpoints(ports, settings) {

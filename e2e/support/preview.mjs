@@ -4,7 +4,12 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { DATA_DIRECTORY, resolvePackageBinary, ROOT_DIRECTORY } from '../../dev/stack/paths.mjs';
+import {
+  DATA_DIRECTORY,
+  MOBILE_DIRECTORY,
+  resolvePackageBinary,
+  ROOT_DIRECTORY,
+} from '../../dev/stack/paths.mjs';
 import { EXPO_ENVIRONMENT } from '../../dev/stack/settings.mjs';
 
 const EXPORT_DIRECTORY = path.join(DATA_DIRECTORY, 'preview');
@@ -23,7 +28,7 @@ function listSourceFiles(directory) {
 function computeFingerprint() {
   const filePaths = [
     path.join(ROOT_DIRECTORY, 'package-lock.json'),
-    ...listSourceFiles(path.join(ROOT_DIRECTORY, 'mobile')),
+    ...listSourceFiles(MOBILE_DIRECTORY),
     ...listSourceFiles(path.join(ROOT_DIRECTORY, 'dev')),
   ];
   const hash = createHash('sha256');

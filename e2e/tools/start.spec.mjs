@@ -4,7 +4,7 @@ import { signInPolicyholder } from '../../dev/clients/policyholder.mjs';
 import { FULL_ACCOUNT, PASSWORD } from '../../dev/seed/contracts.mjs';
 import { STATEMENTS, SUBMISSIONS } from '../../dev/seed/history.mjs';
 import { withDatabaseClient } from '../../dev/stack/database.mjs';
-import { assertPortFree, PORT_SETTINGS } from '../../dev/stack/ports.mjs';
+import { assertPortFree, buildUrl, PORT_SETTINGS } from '../../dev/stack/ports.mjs';
 import { allocateTemporaryResources } from '../../dev/stack/stack.mjs';
 import { waitUntil } from '../../dev/stack/waitUntil.mjs';
 import { test as baseTest, expect } from '../support/fixtures.mjs';
@@ -33,16 +33,12 @@ const test = baseTest.extend({
       script = spawnScript('dev/scripts/start.mjs', ['backend'], { ...env, ...overrides });
       return script;
     });
-    await script.interrupt();
+    await script?.interrupt();
   },
 });
 
 function signInSampleAccount({ ports }) {
-  return signInPolicyholder(
-    { apiUrl: `http://127.0.0.1:${ports.api}` },
-    FULL_ACCOUNT.userId,
-    PASSWORD,
-  );
+  return signInPolicyholder({ apiUrl: buildUrl(ports.api) }, FULL_ACCOUNT.userId, PASSWORD);
 }
 
 function waitForFirstStatement({ databaseUrl }) {
@@ -60,13 +56,13 @@ async function expectFailure(script, expectedLine) {
   expect(exitCode).toBe(1);
 }
 
-test('says how to install Poetry when it is not on PATH', async ({ startBackend }) => {
+test('prints installation instructions when Poetry is not on PATH', async ({ startBackend }) => {
   const script = startBackend({ PATH: test.info().outputPath('empty') });
 
   await expectFailure(script, /^Poetry is not on PATH\. Install it/);
 });
 
-test("says how to install the server's packages when they are missing", async ({
+test("prints the install command when the server's packages are missing", async ({
   startBackend,
 }) => {
   const emptyEnvironment = test.info().outputPath('venv');

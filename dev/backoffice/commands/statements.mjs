@@ -9,7 +9,7 @@ const EURO_PATTERN = /^\d+([.,]\d{1,2})?$/;
 
 const DELIVERY_MESSAGES = {
   mailbox: 'The statement is in the mailbox.',
-  post: 'The mailbox is off, so the statement must go by post.',
+  post: 'The contract has no active mailbox, so the statement must go by post.',
 };
 
 function parseCents(euros) {
@@ -47,7 +47,7 @@ export function addStatementCommand(program, backoffice) {
     .addArgument(createPolicyNumberArgument())
     .option('--title <title>', 'shown in the mailbox (default: "Benefit statement")')
     .option('--issued-at <date>', 'as YYYY-MM-DD (default: today)')
-    .option('--file <path>', 'a PDF to post in place of the generated one', readPdf)
+    .option('--file <path>', 'a PDF to post instead of the generated one', readPdf)
     .option(
       '--item <invoiced:reimbursed[:reference]>',
       'a reimbursement in euros, with the submission that it settles; repeatable',
