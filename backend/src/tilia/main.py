@@ -1,5 +1,6 @@
 """The application factory: `uvicorn tilia.main:create_app --factory`."""
 
+import gc
 from collections.abc import Sequence
 
 from fastapi import FastAPI
@@ -25,6 +26,8 @@ from tilia.submissions import router as submissions
 from tilia.sync import router as sync
 from tilia.visits import router as visits
 
+# With Python's default threshold, the collector keeps traversing the objects of open requests.
+GC_ALLOCATION_THRESHOLD = 20_000
 ROUTERS = [
     health.router,
     registration.router,
@@ -78,6 +81,7 @@ def create_api(cors_origins: Sequence[str] = ()) -> FastAPI:
 
 def create_app() -> FastAPI:
     configure_logging()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     settings = Settings()
     app = create_api(settings.cors_origins)
     app.state.settings = settings

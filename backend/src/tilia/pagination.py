@@ -13,6 +13,7 @@ from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from tilia.database import Database
 from tilia.errors import ErrorCode, InvalidInputError
 from tilia.schemas import Schema
 
@@ -48,11 +49,11 @@ class Keyset:
         self._cursor_adapter = TypeAdapter[tuple[Any, ...]](cursor_type)
 
     async def fetch_columns(
-        self, session: AsyncSession, query: Select[*tuple[Any, ...]], request: PageRequest
+        self, database: Database, query: Select[*tuple[Any, ...]], request: PageRequest
     ) -> RowPage[dict[str, Any]]:
-        """Fetch dictionaries, which skip the ORM and which Pydantic validates fastest."""
-        connection = await session.connection()
-        result = await connection.execute(self._restrict_query(query, request))
+        """Fetch dictionaries, which need no ORM session and which Pydantic validates fastest."""
+        async with database.read_engine.connect() as connection:
+            result = await connection.execute(self._restrict_query(query, request))
         names, rows = tuple(result.keys()), result.all()
         items = [dict(zip(names, row, strict=True)) for row in rows[: request.limit]]
         return RowPage(items, self._encode_next_cursor(rows, request))

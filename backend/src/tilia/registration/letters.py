@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.accounts.models import AccountRow, AccountStatus
 from tilia.contracts.models import ContractRow
 from tilia.contracts.service import match_policy_number
+from tilia.database import Database
 from tilia.encryption import Cipher
 from tilia.errors import NotFoundError
 from tilia.normalization import normalize_identifier
@@ -40,7 +41,7 @@ async def queue_letter(session: AsyncSession, cipher: Cipher, account: AccountRo
 
 
 async def list_pending_letters(
-    session: AsyncSession, cipher: Cipher, filters: LetterFilter
+    database: Database, cipher: Cipher, filters: LetterFilter
 ) -> LetterPage:
     query = (
         select(
@@ -62,7 +63,7 @@ async def list_pending_letters(
     )
     if filters.policy_number:
         query = query.where(match_policy_number(filters.policy_number))
-    page = await OLDEST_FIRST.fetch_columns(session, query, filters)
+    page = await OLDEST_FIRST.fetch_columns(database, query, filters)
     letters = [
         Letter(**row, activation_code=cipher.decrypt_text(row["encrypted_code"], row["id"]))
         for row in page.items

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from tilia.backoffice import create_backoffice_router
-from tilia.database import DatabaseSession
+from tilia.database import AppDatabase, DatabaseSession
 from tilia.encryption import AppCipher
 from tilia.errors import describe_errors
 from tilia.registration import letters, service
@@ -45,10 +45,10 @@ async def activate_account(
 
 @backoffice_router.get("/letters")
 async def list_pending_letters(
-    filters: Annotated[LetterFilter, Query()], session: DatabaseSession, cipher: AppCipher
+    filters: Annotated[LetterFilter, Query()], database: AppDatabase, cipher: AppCipher
 ) -> LetterPage:
     """List the letters that await dispatch, oldest first."""
-    return await letters.list_pending_letters(session, cipher, filters)
+    return await letters.list_pending_letters(database, cipher, filters)
 
 
 @backoffice_router.post("/letters/{id}/dispatch", status_code=204, responses=describe_errors(404))

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Request, Response
 
 from tilia.accounts.queries import load_own_row
 from tilia.backoffice import create_backoffice_router
-from tilia.database import DatabaseSession
+from tilia.database import AppDatabase, DatabaseSession
 from tilia.errors import ErrorCode, describe_errors
 from tilia.files.inspection import MAX_PDF_BYTE_COUNT, MediaType
 from tilia.files.storage import AppStorage
@@ -42,18 +42,18 @@ backoffice_router = create_backoffice_router()
 async def list_statements(
     filters: Annotated[StatementFilter, Query()],
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    database: AppDatabase,
 ) -> StatementPage:
     """List the account's statements, newest first."""
-    return await service.list_statements(session, principal.account_id, filters)
+    return await service.list_statements(database, principal.account_id, filters)
 
 
 @router.post("/statements/search")
 async def search_statements(
-    body: StatementSearchRequest, principal: CurrentPrincipal, session: DatabaseSession
+    body: StatementSearchRequest, principal: CurrentPrincipal, database: AppDatabase
 ) -> StatementPage:
     """List the statements whose title contains every word. POST keeps the words out of URLs."""
-    return await service.list_statements(session, principal.account_id, body, body.query)
+    return await service.list_statements(database, principal.account_id, body, body.query)
 
 
 @router.get("/statements/summary")

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import extract, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.database import Database
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.normalization import normalize_spelling
@@ -34,14 +35,14 @@ LIST_QUERY = select(
 
 
 async def list_statements(
-    session: AsyncSession, account_id: UUID, filters: StatementFilter, search_text: str = ""
+    database: Database, account_id: UUID, filters: StatementFilter, search_text: str = ""
 ) -> StatementPage:
     query = LIST_QUERY.where(StatementRow.account_id == account_id)
     if year := filters.year:
         query = query.where(StatementRow.issued_at.between(date(year, 1, 1), date(year, 12, 31)))
     for word in search_text.split():
         query = query.where(StatementRow.search_text.contains(normalize_spelling(word)))
-    return StatementPage.model_validate(await NEWEST_FIRST.fetch_columns(session, query, filters))
+    return StatementPage.model_validate(await NEWEST_FIRST.fetch_columns(database, query, filters))
 
 
 async def get_summary(session: AsyncSession, account_id: UUID) -> StatementSummary:

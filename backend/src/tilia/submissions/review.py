@@ -9,6 +9,7 @@ from tilia.accounts.models import AccountRow
 from tilia.accounts.queries import load_account
 from tilia.contracts.models import ContractRow
 from tilia.contracts.service import match_policy_number
+from tilia.database import Database
 from tilia.emails.models import EmailKind
 from tilia.emails.outbox import queue_notice
 from tilia.encryption import Cipher
@@ -29,7 +30,7 @@ OLDEST_FIRST = Keyset(SubmissionRow.created_at, SubmissionRow.id, descending=Fal
 
 
 async def list_submissions(
-    session: AsyncSession, filters: BackofficeSubmissionFilter
+    database: Database, filters: BackofficeSubmissionFilter
 ) -> BackofficeSubmissionPage:
     query = (
         LIST_QUERY.add_columns(ContractRow.policy_number)
@@ -42,7 +43,7 @@ async def list_submissions(
         query = query.where(match_policy_number(filters.policy_number))
     if filters.reference is not None:
         query = query.where(SubmissionRow.reference == hyphenate_reference(filters.reference))
-    page = await OLDEST_FIRST.fetch_columns(session, query, filters)
+    page = await OLDEST_FIRST.fetch_columns(database, query, filters)
     return BackofficeSubmissionPage.model_validate(page)
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from tilia.backoffice import create_backoffice_router
-from tilia.database import DatabaseSession
+from tilia.database import AppDatabase, DatabaseSession
 from tilia.encryption import AppCipher
 from tilia.errors import ErrorCode, describe_errors
 from tilia.files.inspection import MediaType
@@ -73,10 +73,10 @@ async def create_submission(
 async def list_submissions(
     filters: Annotated[SubmissionFilter, Query()],
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    database: AppDatabase,
 ) -> SubmissionPage:
     """List the account's submissions, newest first."""
-    return await service.list_submissions(session, principal.account_id, filters)
+    return await service.list_submissions(database, principal.account_id, filters)
 
 
 @router.post("/submissions/duplicates")
@@ -124,10 +124,10 @@ async def download_submission_file(
 
 @backoffice_router.get("/submissions")
 async def list_backoffice_submissions(
-    filters: Annotated[BackofficeSubmissionFilter, Query()], session: DatabaseSession
+    filters: Annotated[BackofficeSubmissionFilter, Query()], database: AppDatabase
 ) -> BackofficeSubmissionPage:
     """List the submissions of all accounts, oldest first."""
-    return await review.list_submissions(session, filters)
+    return await review.list_submissions(database, filters)
 
 
 @backoffice_router.get("/submissions/{id}", responses=describe_errors(404))

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from tilia.database import Database
 from tilia.encryption import Cipher
 from tilia.errors import NotFoundError
 from tilia.pagination import Keyset
@@ -39,14 +40,14 @@ LIST_QUERY = select(
 
 
 async def list_submissions(
-    session: AsyncSession, account_id: UUID, filters: SubmissionFilter
+    database: Database, account_id: UUID, filters: SubmissionFilter
 ) -> SubmissionPage:
     query = LIST_QUERY.where(SubmissionRow.account_id == account_id)
     if filters.status:
         query = query.where(SubmissionRow.status == filters.status)
     if filters.needs_attention is not None:
         query = query.where(SubmissionRow.needs_attention == filters.needs_attention)
-    return SubmissionPage.model_validate(await NEWEST_FIRST.fetch_columns(session, query, filters))
+    return SubmissionPage.model_validate(await NEWEST_FIRST.fetch_columns(database, query, filters))
 
 
 async def load_submission(
