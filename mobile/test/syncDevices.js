@@ -3,7 +3,7 @@ import { buildMark } from './factories/reminders';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { createFakeSyncServer } from './fakes/syncServer';
 import { launchSignedInServices } from './launchServices';
-import { getSyncStatus } from '../src/utils/getSyncStatus';
+import { getSyncStatus } from '../src/utils/syncStatus';
 
 export const SYNC_KEY = '7KQ4M2XD9HTBW6RAF3ZNC810';
 
@@ -43,6 +43,8 @@ export function listFieldValues({ record }, kind, fieldName = 'name') {
     .flatMap((entry) => entry.versions.map(({ value }) => value[fieldName]))
     .sort();
 }
+
+export const listMedicines = (device) => listFieldValues(device, 'medicine');
 
 export async function addDocument(device, fileContent) {
   return addEntry(device, 'document', {

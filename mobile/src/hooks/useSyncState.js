@@ -4,7 +4,7 @@ import { useIsOnline } from './useIsOnline';
 import { useRecordStore } from './useRecord';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
-import { areFilesSynced, getSyncStatus, isPausedStatus } from '../utils/getSyncStatus';
+import { areFilesSynced, getSyncStatus, isPausedStatus } from '../utils/syncStatus';
 
 export function useSyncState() {
   const state = useStore(useServices().sync.store);

@@ -10,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 
-export function KeyDisplayStep({ syncKey, onContinue }) {
+export function KeyDisplayStep({ syncKey, onCopy, onContinue }) {
   const { t } = useTranslation();
   return (
     <Screen
@@ -28,7 +28,7 @@ export function KeyDisplayStep({ syncKey, onContinue }) {
         subtitle={t('sync.key.subtitle')}
       />
       {syncKey ? (
-        <SyncKeyCard syncKey={syncKey} />
+        <SyncKeyCard syncKey={syncKey} onCopy={onCopy} />
       ) : (
         <Skeleton>
           <SkeletonBlock height={212} borderRadius="$hero" />

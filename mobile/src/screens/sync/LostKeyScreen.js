@@ -27,7 +27,7 @@ export function LostKeyScreen({ navigation }) {
   const { isEnabled, isPaused } = useSyncState();
   const canReadBlob = isEnabled && !isPaused;
 
-  async function startFresh() {
+  async function openKeySetup() {
     const isConfirmed =
       canReadBlob ||
       (await requestConfirmation({
@@ -43,7 +43,7 @@ export function LostKeyScreen({ navigation }) {
   return (
     <Screen
       header={<SyncHeader step={1} />}
-      footer={<Button label={t('sync.lostKey.startFresh')} onPress={startFresh} />}
+      footer={<Button label={t('sync.lostKey.startFresh')} onPress={openKeySetup} />}
     >
       <Headline
         title={t('sync.lostKey.title')}

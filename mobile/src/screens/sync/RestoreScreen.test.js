@@ -33,6 +33,7 @@ it('opens the overview after a restore', async () => {
 it.each([
   ['a wrong key', 'Z'.repeat(24), 'Key does not match'],
   ['an incomplete key', '7KQ4-M2XD', /six groups of four/],
+  ['a character outside the alphabet', 'U'.repeat(24), /probably a “V”/],
 ])('explains %s', async (_description, text, expectedMessage) => {
   await restoreWithKey(text);
 

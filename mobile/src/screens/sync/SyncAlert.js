@@ -7,9 +7,9 @@ import { useRestoreOffer } from './useRestoreOffer';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { useSyncState } from '../../hooks/useSyncState';
-import { isTransientError } from '../../utils/getSyncStatus';
+import { isTransientError } from '../../utils/syncStatus';
 
-/** What Home says first: that a record can be restored, or that sync needs the user. */
+/** Home's first notice: the restore offer, or a sync error that a retry cannot resolve. */
 export function SyncAlert() {
   const { t } = useTranslation();
   const navigation = useNavigation();

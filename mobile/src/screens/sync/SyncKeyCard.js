@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
@@ -7,15 +6,13 @@ import { KeyGrid } from './KeyGrid';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
 import { Row } from '../../components/layout';
-import { showToast } from '../../components/ToastHost';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useServices } from '../../hooks/useServices';
 import { buildSyncKeyHtml } from '../../utils/buildSyncKeyHtml';
-import { formatSyncKey } from '../../utils/syncKey';
 
-export function SyncKeyCard({ syncKey }) {
+export function SyncKeyCard({ syncKey, onCopy }) {
   const { t, i18n } = useTranslation();
   const { adapters, sync } = useServices();
   const { formatDate } = useFormatters();
@@ -27,9 +24,6 @@ export function SyncKeyCard({ syncKey }) {
     await adapters.printer.printHtml(
       buildSyncKeyHtml({ syncKey, fingerprint, date, language: i18n.language, t }),
     );
-  });
-  const copying = useAction(() => setStringAsync(formatSyncKey(syncKey)), {
-    onSuccess: () => showToast({ title: t('sync.key.copied'), message: t('sync.key.copiedHint') }),
   });
   // The spaces make a screen reader spell the group.
   const getLabel = (group, index) =>
@@ -50,7 +44,7 @@ export function SyncKeyCard({ syncKey }) {
           variant="heroMuted"
           icon={isCompact ? undefined : Copy}
           label={t('sync.key.copy')}
-          onPress={() => copying.mutate()}
+          onPress={onCopy}
         />
       </Row>
     </HeroCard>

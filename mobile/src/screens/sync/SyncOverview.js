@@ -9,8 +9,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DisableSyncSheet } from './DisableSyncSheet';
 import { PausedSyncNotice } from './PausedSyncNotice';
-import { SwitchOffSheet } from './SwitchOffSheet';
 import { SyncDetails } from './SyncDetails';
 import { SyncHeader } from './SyncHeader';
 import { SyncOverviewAction } from './SyncOverviewAction';
@@ -38,7 +38,7 @@ export function SyncOverview() {
   const navigation = useNavigation();
   const { sync } = useServices();
   const summary = useSyncSummary();
-  const [isSwitchOffOpen, setIsSwitchOffOpen] = useState(false);
+  const [isDisableSheetOpen, setIsDisableSheetOpen] = useState(false);
   const { status, isPaused } = summary;
   const textKey = `sync.overview.${status in ILLUSTRATIONS ? status : 'paused'}`;
 
@@ -70,13 +70,13 @@ export function SyncOverview() {
           icon={CloudOff}
           tone="neutral"
           title={t('sync.switchOff.action')}
-          onPress={() => setIsSwitchOffOpen(true)}
+          onPress={() => setIsDisableSheetOpen(true)}
         />
       </CardList>
-      <SwitchOffSheet
-        isOpen={isSwitchOffOpen}
+      <DisableSyncSheet
+        isOpen={isDisableSheetOpen}
         isPaused={isPaused}
-        onClose={() => setIsSwitchOffOpen(false)}
+        onClose={() => setIsDisableSheetOpen(false)}
       />
     </Screen>
   );

@@ -41,16 +41,26 @@ it('counts the pending changes while offline', async () => {
   expect(screen.getByText('2 changes are waiting')).toBeVisible();
 });
 
-it('explains a refused upload and succeeds on Retry', async () => {
-  await addEntry(device, 'medicine');
-  device.connection.interceptOnce('PUT', () => [413, { code: 'sync_blob_too_large' }]);
-  await syncDevices(device);
-  const user = await openOverview();
-  expect(screen.getByText(/larger than the 16 MB/)).toBeVisible();
+describe('after a refused upload', () => {
+  beforeEach(async () => {
+    await addEntry(device, 'medicine');
+    device.connection.interceptOnce('PUT', () => [413, { code: 'sync_blob_too_large' }]);
+    await syncDevices(device);
+  });
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  it('shows the cause', async () => {
+    await openOverview();
 
-  expect(await screen.findByRole('heading', { name: 'Everything is synced' })).toBeVisible();
+    expect(screen.getByText(/larger than the 16 MB/)).toBeVisible();
+  });
+
+  it('syncs on Retry', async () => {
+    const user = await openOverview();
+
+    await user.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByRole('heading', { name: 'Everything is synced' })).toBeVisible();
+  });
 });
 
 it('leads from Home to uploading a missing cloud copy again', async () => {

@@ -6,12 +6,12 @@ import { Button } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 
-/** The one action that moves sync forward from its current status. */
+/** The main action for the current sync status. */
 export function SyncOverviewAction({ summary: { status, isPaused, isSyncingBlob } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync } = useServices();
-  const upload = useAction(sync.uploadAgain);
+  const upload = useAction(sync.allowBlobReplacement);
 
   if (isPaused) {
     return (

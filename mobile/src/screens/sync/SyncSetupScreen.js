@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { KeyConfirmationStep } from './KeyConfirmationStep';
 import { KeyDisplayStep } from './KeyDisplayStep';
+import { useKeyClipboard } from './useKeyClipboard';
 import { useOpenSyncOverview } from './useOpenSyncOverview';
 import { showToast } from '../../components/ToastHost';
 import { useAction } from '../../hooks/useAction';
@@ -20,9 +21,11 @@ export function SyncSetupScreen({ route }) {
   const openOverview = useOpenSyncOverview();
   const [isConfirming, setIsConfirming] = useState(false);
   const { data: syncKey, mutate: generateKey } = useAction(sync.generateSyncKey);
+  const copyKey = useKeyClipboard(syncKey);
+  const { command } = route.params;
   const activation = useMutation({
-    mutationFn: () => sync[route.params.command](syncKey),
-    onSuccess: () => showToast({ title: t('sync.confirmation.success') }),
+    mutationFn: () => sync[command](syncKey),
+    onSuccess: () => showToast({ title: t('sync.confirmation.success', { context: command }) }),
   });
   const returnToKey = () => setIsConfirming(false);
 
@@ -35,6 +38,6 @@ export function SyncSetupScreen({ route }) {
   return isConfirming ? (
     <KeyConfirmationStep syncKey={syncKey} activation={activation} onBack={returnToKey} />
   ) : (
-    <KeyDisplayStep syncKey={syncKey} onContinue={() => setIsConfirming(true)} />
+    <KeyDisplayStep syncKey={syncKey} onCopy={copyKey} onContinue={() => setIsConfirming(true)} />
   );
 }

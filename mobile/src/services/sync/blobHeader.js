@@ -5,7 +5,7 @@ import { AppError } from '../../utils/AppError';
 const MAGIC = Uint8Array.of(0x54, 0x4c, 0x53, 0x59);
 const FORMAT_VERSION = 1;
 
-// The layout is the same in every format version, so that damage never passes for a newer format.
+// The offsets are the same in every format version, so that damage is never read as a newer format.
 const OFFSETS = {
   version: 4,
   memoryKib: 5,

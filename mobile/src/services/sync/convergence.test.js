@@ -10,7 +10,7 @@ jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2')
 
 const DEVICE_COUNT = 3;
 
-function pickEntry(device, kind, choice) {
+function selectEntry(device, kind, choice) {
   const entries = [...device.record.store.getState().entries[kind].values()];
   return entries[choice % entries.length];
 }
@@ -22,7 +22,7 @@ async function syncOnce(device) {
 }
 
 const deleteEntry = (kind) => (device, choice) => {
-  const entry = pickEntry(device, kind, choice);
+  const entry = selectEntry(device, kind, choice);
   return entry && entry.id !== SELF_PERSON_ID && device.record.deleteEntries(kind, [entry.id]);
 };
 
@@ -30,11 +30,11 @@ const EDITS = {
   addPerson: (device) => addEntry(device, 'person'),
   addMedicine: async (device, choice) =>
     addEntry(device, 'medicine', {
-      personId: pickEntry(device, 'person', choice).id,
+      personId: selectEntry(device, 'person', choice).id,
       attachments: [await storeAttachment(device)],
     }),
   editMedicine(device, choice) {
-    const medicine = pickEntry(device, 'medicine', choice);
+    const medicine = selectEntry(device, 'medicine', choice);
     return medicine && editEntry(device, medicine, { strength: `${choice} mg` });
   },
   deleteMedicine: deleteEntry('medicine'),

@@ -16,7 +16,7 @@ import { SYNC_KEY_BYTE_COUNT, encodeSyncKey } from '../../utils/syncKey';
 
 const { keyLength, nonceLength } = nacl.secretbox;
 const FINGERPRINT_BYTE_COUNT = 3;
-// The sync key's 120 random bits carry the security, so the cost suits an interpreter without a JIT.
+// The sync key has 120 bits of entropy, so the cost can be low enough for an engine without a JIT.
 const KDF_COST = { memoryKib: 4096, iterationCount: 1, parallelism: 1 };
 
 /** @typedef {{ key: string, kdfParameters: import('./blobHeader').KdfParameters }} DerivedKey */

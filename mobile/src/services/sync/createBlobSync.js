@@ -49,13 +49,21 @@ export function createBlobSync({ blobCipher, crypto, record, syncApi, syncState 
     return { revision, snapshot, isAhead: isAheadOfRemote(snapshot, remote) };
   }
 
+  async function pushBlob(snapshot, expectedRevision, derivedKey = syncState.getKey()) {
+    return syncApi.uploadBlob(
+      await blobCipher.encryptRecord(snapshot, derivedKey),
+      expectedRevision,
+    );
+  }
+
   async function attemptSync(newKey) {
     const { revision, snapshot, isAhead } = await pullBlob();
-    const bytes =
-      (isAhead || newKey) &&
-      (await blobCipher.encryptRecord(snapshot, newKey ?? syncState.getKey()));
+    const syncedRevision =
+      isAhead || newKey ? await pushBlob(snapshot, revision, newKey) : revision;
     await syncState.saveBlobState({
-      revision: bytes ? await syncApi.uploadBlob(bytes, revision) : revision,
+      // The keystore has the old key until the caller saves newKey. If that never happens, a stored
+      // revision would skip the next decryption, and an edit would be uploaded under the old key.
+      revision: newKey ? null : syncedRevision,
       // An edit made during the upload has a higher editCount, so it stays pending.
       syncedEditCount: snapshot.editCount,
       lastSyncAt: new Date().toISOString(),

@@ -6,6 +6,7 @@ import {
   getStatus,
   launchSyncedDevice,
   listFieldValues,
+  listMedicines,
   syncDevices,
 } from '../../../test/syncDevices';
 
@@ -23,7 +24,6 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 const addMedicine = (device, name) => addEntry(device, 'medicine', { name });
-const listMedicines = (device) => listFieldValues(device, 'medicine');
 
 async function addSyncedMedicine(name) {
   const medicine = await addMedicine(deviceA, name);
@@ -31,7 +31,7 @@ async function addSyncedMedicine(name) {
   return medicine;
 }
 
-it('gives both phones the entries that each added offline', async () => {
+it('merges the entries that two phones added offline', async () => {
   const devices = [deviceA, deviceB];
   devices.forEach(({ adapters }) => adapters.network.emit(false));
   await addEntry(deviceA, 'vaccination', { vaccine: 'Measles' });
@@ -46,7 +46,7 @@ it('gives both phones the entries that each added offline', async () => {
   }
 });
 
-it('costs one 304 for an unchanged record, also after a restart', async () => {
+it('sends one conditional request for an unchanged record, also after a restart', async () => {
   await addSyncedMedicine('Ibuprofen');
   deviceB.connection.requests.length = 0;
 
@@ -138,10 +138,10 @@ it('keeps its entries and repairs the blob when the server answers with an older
 describe.each([
   ['blobMissing', () => (syncServer.blob = null)],
   ['blobDamaged', () => syncServer.setBlob(syncServer.blob.bytes.slice(0, -1))],
-])('with the status %s', (expectedStatus, breakBlob) => {
+])('with the status %s', (expectedStatus, changeBlob) => {
   beforeEach(async () => {
     await addSyncedMedicine('Ibuprofen');
-    breakBlob();
+    changeBlob();
   });
 
   it('keeps its entries and uploads nothing', async () => {
@@ -155,7 +155,7 @@ describe.each([
   });
 
   it('uploads once the user agrees', async () => {
-    await deviceB.sync.uploadAgain();
+    await deviceB.sync.allowBlobReplacement();
     await deviceB.sync.waitUntilIdle();
 
     expect(listMedicines(await launchSyncedDevice(syncServer))).toEqual(['Ibuprofen']);

@@ -1,7 +1,7 @@
 import { base64 } from '@scure/base';
 
 import { AppError } from '../../utils/AppError';
-import { areFilesSynced } from '../../utils/getSyncStatus';
+import { areFilesSynced } from '../../utils/syncStatus';
 
 // A server rollback can lose files without changing the blob's revision.
 const RECHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
@@ -19,7 +19,7 @@ function listFiles(versions) {
 const countAttachments = (files) => files.filter((file) => !file.isThumbnail).length;
 
 /**
- * Moves the record's files, as the ciphertext that they already are. `assertActive` is called
+ * Transfers the record's files as their stored ciphertext. `assertActive` is called
  * before each transfer and ends the work by throwing.
  */
 export function createFileSync({ crypto, fileTracker, record, storage, syncApi, syncState }) {
@@ -47,7 +47,7 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
     await record.saveMissingFile(id, ciphertext);
   }
 
-  /** Both directions run side by side, so that a full quota or a full disk stops only one. */
+  /** Both directions run concurrently, so that a full quota or a full disk stops only one. */
   async function transferFiles({ uploads = [], downloads }, assertActive) {
     const totalCount = countAttachments([...uploads, ...downloads]);
     let completedCount = 0;
@@ -55,7 +55,7 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
     const publishProgress = () =>
       store.setState({ fileProgress: totalCount > 0 ? { completedCount, totalCount } : null });
 
-    async function transferEach(files, transferFile) {
+    async function transferQueue(files, transferFile) {
       for (const file of files) {
         assertActive();
         await transferFile(file).catch((error) => {
@@ -69,8 +69,8 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
 
     publishProgress();
     const results = await Promise.allSettled([
-      transferEach(uploads, uploadFile),
-      transferEach(downloads, downloadFile),
+      transferQueue(uploads, uploadFile),
+      transferQueue(downloads, downloadFile),
     ]);
     store.setState({ fileProgress: null });
     const error = results.find((result) => result.status === 'rejected')?.reason ?? damageError;
@@ -110,8 +110,8 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
       (file) => !isRemote(file) || missingFileIds.has(file.id),
     );
     store.setState({ awaitedFileCount: countAttachments(awaitedFiles) });
-    if (awaitedFiles.length === 0)
-      await syncState.saveFileCheck({ revision, checkedAt: Date.now() });
+    if (awaitedFiles.length > 0) return;
+    await syncState.saveFileCheck({ revision, checkedAt: Date.now() });
   }
 
   /** Downloads every intact file that the server has and this phone lacks. */

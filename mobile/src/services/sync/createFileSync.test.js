@@ -6,6 +6,7 @@ import {
   getStatus,
   launchSyncedDevice,
   listFieldValues,
+  listMedicines,
   readDocument,
   syncDevices,
 } from '../../../test/syncDevices';
@@ -89,7 +90,7 @@ it('syncs an edit while a file is uploading', async () => {
 
   await syncDevices(deviceA);
 
-  expect(listFieldValues(deviceB, 'medicine')).toEqual(['Ibuprofen']);
+  expect(listMedicines(deviceB)).toEqual(['Ibuprofen']);
 });
 
 it('deletes a file from the server after its deletion has synced, also across a restart', async () => {
@@ -128,7 +129,7 @@ it('keeps a file on the server that belongs to an entry it has not received yet'
   expect(syncServer.attachments.has(fileId)).toBe(true);
 });
 
-describe('when an edit beats a deletion whose file has left the server', () => {
+describe('when an edit overrides a deletion whose file the server has deleted', () => {
   async function deleteAndEditConcurrently() {
     deviceB.adapters.network.emit(false);
     await editEntry(deviceB, document, { title: 'Allergy test' });

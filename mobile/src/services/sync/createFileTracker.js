@@ -8,11 +8,11 @@ export const buildTrackingRows = (fileIds) =>
   fileIds.map((id) => ({ collection: TRACKED_COLLECTION, id, value: null, fileIds: [id] }));
 
 /**
- * Remembers which files the synced record has had, so that a file that left the record can be
- * told from one that another phone has just uploaded.
+ * Stores the ids of the synced record's files, so that a file deleted from the record can be
+ * distinguished from one that another phone has just uploaded.
  *
  * Its rows also keep a deleted file's ciphertext, without its key, for `RETENTION_MS`: an edit on a
- * phone that never downloaded the file can still bring its entry back.
+ * phone that never downloaded the file can still restore its entry.
  */
 export function createFileTracker({ crypto, storage }) {
   /** Tracks the record's `fileIds`, and returns the tracked ids that are no longer among them. */

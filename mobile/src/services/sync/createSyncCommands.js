@@ -1,12 +1,13 @@
 import { createMissingBlobError } from './createBlobSync';
 import { buildTrackingRows } from './createFileTracker';
 import { DISABLED_BLOB_STATE } from './createSyncState';
-import { isPausingError } from '../../utils/getSyncStatus';
 import { listVersionFileIds } from '../../utils/record/versions';
+import { isPausingError } from '../../utils/syncStatus';
 
 const ENABLED_BLOB_STATE = { ...DISABLED_BLOB_STATE, isEnabled: true };
+const FIRST_UPLOAD_BLOB_STATE = { ...ENABLED_BLOB_STATE, canReplaceBlob: true };
 
-/** What the user can decide about sync. Each `syncKey` is normalized. */
+/** The sync operations that the user starts. Each `syncKey` is normalized. */
 export function createSyncCommands({
   blobCipher,
   blobSync,
@@ -21,12 +22,14 @@ export function createSyncCommands({
   const saveKey = async (syncKey, derivedKey) =>
     syncState.saveKey({ derivedKey, fingerprint: await blobCipher.computeFingerprint(syncKey) });
 
-  async function enable(syncKey) {
-    await saveKey(syncKey, await blobCipher.deriveNewKey(syncKey));
-    await syncState.saveBlobState({ ...ENABLED_BLOB_STATE, canReplaceBlob: true });
+  const saveNewKey = async (syncKey) => saveKey(syncKey, await blobCipher.deriveNewKey(syncKey));
+
+  async function enableSync(syncKey) {
+    await saveNewKey(syncKey);
+    await syncState.saveBlobState(FIRST_UPLOAD_BLOB_STATE);
   }
 
-  async function restore(syncKey, { onPhaseChange } = {}) {
+  async function restoreRecord(syncKey, { onPhaseChange } = {}) {
     onPhaseChange?.('downloading');
     const blob = await syncApi.downloadBlob(null);
     if (!blob) throw createMissingBlobError();
@@ -50,18 +53,20 @@ export function createSyncCommands({
       await saveKey(syncKey, derivedKey);
     } catch (error) {
       if (error.code !== 'sync_key_mismatch') throw error;
-      // An earlier attempt, whose response was lost, has already uploaded the blob under syncKey.
-      await restore(syncKey);
+      // An interrupted attempt has already uploaded the blob under syncKey.
+      await restoreRecord(syncKey);
     }
   }
 
   async function resetBlob(syncKey) {
     await record.waitUntilLoaded();
+    // The key is saved first, so that no interruption leads to an upload under the lost key.
+    await saveNewKey(syncKey);
     await syncApi.deleteBlob();
-    await enable(syncKey);
+    await syncState.saveBlobState(FIRST_UPLOAD_BLOB_STATE);
   }
 
-  async function disable({ shouldDeleteBlob }, assertActive) {
+  async function disableSync({ shouldDeleteBlob }, assertActive) {
     const hasPendingDownloads =
       record.store.getState().missingFileIds.size > 0 &&
       !isPausingError(syncState.store.getState().blobError);
@@ -80,13 +85,13 @@ export function createSyncCommands({
   }
 
   return {
-    enable: (syncKey) => runCommand(() => enable(syncKey)),
-    restore: (syncKey, options) => runCommand(() => restore(syncKey, options)),
+    enable: (syncKey) => runCommand(() => enableSync(syncKey)),
+    restore: (syncKey, options) => runCommand(() => restoreRecord(syncKey, options)),
     /** Encrypts the blob, which this phone can read, under a new key. */
     rotateKey: (syncKey) => runCommand(() => rotateKey(syncKey)),
     /** Deletes a blob that this phone cannot read, and starts again under a new key. */
     resetBlob: (syncKey) => runCommand(() => resetBlob(syncKey)),
-    uploadAgain: () => runCommand(() => syncState.saveBlobState({ canReplaceBlob: true })),
-    disable: (options) => runCommand((assertActive) => disable(options, assertActive)),
+    allowBlobReplacement: () => runCommand(() => syncState.saveBlobState({ canReplaceBlob: true })),
+    disable: (options) => runCommand((assertActive) => disableSync(options, assertActive)),
   };
 }

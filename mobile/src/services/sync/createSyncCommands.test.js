@@ -7,7 +7,7 @@ import {
   getStatus,
   launchDevice,
   launchSyncedDevice,
-  listFieldValues,
+  listMedicines,
   readDocument,
   syncDevices,
 } from '../../../test/syncDevices';
@@ -30,8 +30,6 @@ beforeEach(async () => {
   newDevice = await launchDevice(syncServer);
   await addEntry(newDevice, 'medicine', { name: 'Salbutamol' });
 });
-
-const listMedicines = (device) => listFieldValues(device, 'medicine');
 
 describe('enable', () => {
   it('leaves the blob of another key untouched and asks for that key', async () => {
@@ -146,6 +144,17 @@ describe('resetBlob', () => {
   });
 });
 
+it('uploads under the new key after resetBlob was interrupted', async () => {
+  syncedDevice.connection.interceptOnce('DELETE /sync/blob', dropResponse);
+  await expect(syncedDevice.sync.resetBlob(OTHER_KEY)).rejects.toThrow('Network Error');
+
+  await syncedDevice.sync.allowBlobReplacement();
+  await syncDevices(syncedDevice);
+
+  await newDevice.sync.restore(OTHER_KEY);
+  expect(listMedicines(newDevice)).toContain('Ibuprofen');
+});
+
 describe('rotateKey', () => {
   it('keeps the changes and files that only the server had', async () => {
     const otherDevice = await launchSyncedDevice(syncServer);
@@ -157,6 +166,20 @@ describe('rotateKey', () => {
     await newDevice.sync.restore(OTHER_KEY);
     await syncDevices(newDevice);
     expect(await readDocument(newDevice, document)).toBe('Findings');
+  });
+
+  it('uploads nothing under the old key after an interruption before the new one was saved', async () => {
+    const { secureStore } = syncedDevice.adapters;
+    jest.spyOn(secureStore, 'setItem').mockRejectedValueOnce(new Error('The write failed'));
+    await expect(syncedDevice.sync.rotateKey(OTHER_KEY)).rejects.toThrow();
+    const { blob } = syncServer;
+    const restartedDevice = await restartServices(syncedDevice);
+
+    await addEntry(restartedDevice, 'medicine');
+    await syncDevices(restartedDevice);
+
+    expect(getStatus(restartedDevice)).toBe('keyChanged');
+    expect(syncServer.blob).toBe(blob);
   });
 
   it('succeeds on a retry after a lost response', async () => {
@@ -171,11 +194,16 @@ describe('rotateKey', () => {
 });
 
 describe('disable', () => {
-  it('keeps the record and the blob, and forgets the key', async () => {
+  it('keeps the record and the blob', async () => {
     await syncedDevice.sync.disable({ shouldDeleteBlob: false });
 
     expect(listMedicines(syncedDevice)).toEqual(['Ibuprofen']);
     expect(syncServer.blob).not.toBeNull();
+  });
+
+  it('deletes the derived key', async () => {
+    await syncedDevice.sync.disable({ shouldDeleteBlob: false });
+
     expect(syncedDevice.adapters.secureStore.items.has(SECRET_NAMES.syncKey)).toBe(false);
   });
 

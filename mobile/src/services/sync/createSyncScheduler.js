@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { AppError } from '../../utils/AppError';
 import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
-import { isTransientError } from '../../utils/getSyncStatus';
+import { isTransientError } from '../../utils/syncStatus';
 
 const EDIT_DEBOUNCE_MS = 1000;
 const SYNC_EVENT_TYPES = ['syncUpdated', 'ready'];
@@ -18,8 +18,8 @@ function coalesceCalls(mutex, task) {
 }
 
 /**
- * Decides when to sync. The blob and the files have a queue each, so that a marked dose never
- * waits for an X-ray.
+ * Decides when to sync. The blob and the files have a queue each, so that a large file never
+ * delays the upload of a marked dose.
  */
 export function createSyncScheduler({
   blobSync,

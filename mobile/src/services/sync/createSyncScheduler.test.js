@@ -56,9 +56,9 @@ it('syncs when the server announces a change', async () => {
 });
 
 it.each([
-  [503, 'synced'],
-  [413, 'failed'],
-])('ends a minute after a %i response with the status %s', async (httpStatus, expectedStatus) => {
+  ['retries', 503, 'synced'],
+  ['does not retry', 413, 'failed'],
+])('%s an upload after a %i response', async (_description, httpStatus, expectedStatus) => {
   device.connection.interceptOnce('PUT /sync/blob', () => [httpStatus]);
   await addEntry(device, 'medicine');
 

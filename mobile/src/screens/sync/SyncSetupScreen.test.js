@@ -71,7 +71,26 @@ it('copies the key', async () => {
 
   await pressButton('Copy');
 
-  expect(setStringAsync).toHaveBeenCalledWith('7KQ4-M2XD-9HTB-W6RA-F3ZN-C810');
+  expect(setStringAsync).toHaveBeenLastCalledWith('7KQ4-M2XD-9HTB-W6RA-F3ZN-C810');
+});
+
+it('keeps the copied key in the clipboard during the confirmation', async () => {
+  await openKeyStep();
+  await pressButton('Copy');
+
+  await pressButton('I’ve written it down');
+
+  expect(setStringAsync).not.toHaveBeenLastCalledWith('');
+});
+
+it('clears the copied key from the clipboard after the setup', async () => {
+  await openKeyStep();
+  await pressButton('Copy');
+
+  await confirmCharacters(SYNC_KEY);
+
+  await screen.findByRole('heading', { name: 'Everything is synced' });
+  expect(setStringAsync).toHaveBeenLastCalledWith('');
 });
 
 it('uploads nothing when the retyped characters are wrong', async () => {

@@ -17,7 +17,7 @@ import { useServices } from '../../hooks/useServices';
 
 const CHOICES = ['keep', 'delete'];
 
-export function SwitchOffSheet({ isOpen, isPaused, onClose }) {
+export function DisableSyncSheet({ isOpen, isPaused, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();

@@ -1,0 +1,24 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../components/ToastHost';
+import { useAction } from '../../hooks/useAction';
+import { formatSyncKey } from '../../utils/syncKey';
+
+/** Returns a function that copies `syncKey`. Unmounting after a copy clears the clipboard. */
+export function useKeyClipboard(syncKey) {
+  const { t } = useTranslation();
+  const [wasCopied, setWasCopied] = useState(false);
+  const { mutate } = useAction(() => setStringAsync(formatSyncKey(syncKey)), {
+    onSuccess() {
+      setWasCopied(true);
+      showToast({ title: t('sync.key.copied'), message: t('sync.key.copiedHint') });
+    },
+  });
+
+  // The clipboard is not compared with the key first, because reading it opens a prompt on iOS.
+  useEffect(() => (wasCopied ? () => setStringAsync('') : undefined), [wasCopied]);
+
+  return () => mutate();
+}
