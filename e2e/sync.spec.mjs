@@ -49,31 +49,37 @@ async function addVaccination(page, vaccine) {
   await saveAndReturnToTabs(page, vaccine);
 }
 
-test('a vaccination is restored on a second device with the key, and not with a wrong one', async ({
-  page,
-  policyholder,
-  signInOnSecondDevice,
-}) => {
-  await signIn(page, policyholder);
-  const syncKey = await enableSync(page);
-  await pressButton(page, 'common.back');
-  await addVaccination(page, 'Yellow fever');
-  await openSync(page);
-  await expectSyncStatus(page, 'synced');
-  const secondPage = await signInOnSecondDevice();
+test.describe('a vaccination added after enabling sync', () => {
+  let syncKey;
+  let secondPage;
 
-  await pressButton(secondPage, 'sync.restore.action');
-  await submitSyncKey(secondPage, WRONG_SYNC_KEY);
-  await expect(secondPage.getByText('Key does not match', { exact: true })).toBeVisible();
-  await restartApp(secondPage);
-  await openPerson(secondPage, 'Hanna');
-  await expect(getRow(secondPage, 'Vaccinations')).toBeVisible();
-  await expect(getRow(secondPage, 'Yellow fever')).toBeHidden();
+  test.beforeEach(async ({ page, policyholder, signInOnSecondDevice }) => {
+    await signIn(page, policyholder);
+    syncKey = await enableSync(page);
+    await pressButton(page, 'common.back');
+    await addVaccination(page, 'Yellow fever');
+    await openSync(page);
+    await expectSyncStatus(page, 'synced');
+    secondPage = await signInOnSecondDevice();
+  });
 
-  await restartApp(secondPage);
-  await restoreRecord(secondPage, syncKey.toLowerCase().replace(/.../g, '$& '));
-  await openPerson(secondPage, 'Hanna');
-  await expect(getRow(secondPage, 'Yellow fever')).toBeVisible();
+  test('is restored on a second device with the key', async () => {
+    await restoreRecord(secondPage, syncKey.toLowerCase().replace(/.../g, '$& '));
+
+    await openPerson(secondPage, 'Hanna');
+    await expect(getRow(secondPage, 'Yellow fever')).toBeVisible();
+  });
+
+  test('is not restored with a wrong key', async () => {
+    await pressButton(secondPage, 'sync.restore.action');
+    await submitSyncKey(secondPage, WRONG_SYNC_KEY);
+
+    await expect(secondPage.getByText('Key does not match', { exact: true })).toBeVisible();
+    await restartApp(secondPage);
+    await openPerson(secondPage, 'Hanna');
+    await expect(getRow(secondPage, 'Vaccinations')).toBeVisible();
+    await expect(getRow(secondPage, 'Yellow fever')).toBeHidden();
+  });
 });
 
 test('an attachment arrives intact on the second device', async ({

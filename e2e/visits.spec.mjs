@@ -145,7 +145,7 @@ test('a visit cancelled in the waiting room is listed among the past visits', as
   await pressButton(page, 'visits.cancel.confirm');
 
   await pressButton(page, 'visits.cancelled.bookAgain');
-  await pressButton(page, 'visits.past.title');
+  await pressButton(page, 'visits.past.link');
   await expect(page.getByRole('button', { name: 'Cancelled' })).toBeVisible();
 });
 
@@ -199,7 +199,7 @@ test('a slot taken meanwhile offers fresh slots and keeps the symptoms', async (
   await expect(getHeading(page, 'Consent given')).toBeVisible();
 });
 
-test('a booking that met a partner outage succeeds on a retry with the same input', async ({
+test('a booking that failed during a partner outage succeeds on a retry with the same input', async ({
   page,
   partner,
   createPolicyholder,

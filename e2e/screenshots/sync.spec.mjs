@@ -1,7 +1,8 @@
-import { getHeadline, signIn } from '../support/app.mjs';
+import { expectText, getHeadline, pressRow, signIn } from '../support/app.mjs';
 import { openTab, pressButton } from '../support/controls.mjs';
+import { delayRequests } from '../support/delayRequests.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { pressRow, signInWithSampleRecord } from '../support/record.mjs';
+import { signInWithSampleRecord } from '../support/record.mjs';
 import {
   WRONG_SYNC_KEY,
   confirmSyncKey,
@@ -20,21 +21,6 @@ const ATTACHMENT_URL = '**/sync/attachments/*';
 const getText = (page, key) =>
   page.getByText(translate(key), { exact: true }).filter({ visible: true });
 
-/** Lets `passedCount` requests to `url` pass, and delays the rest until the result is called. */
-async function delayRequests(page, url, passedCount = 0) {
-  let release;
-  const released = new Promise((resolve) => {
-    release = resolve;
-  });
-  let requestCount = 0;
-  await page.route(url, async (route) => {
-    requestCount += 1;
-    if (requestCount > passedCount) await released;
-    await route.continue();
-  });
-  return release;
-}
-
 test('setting up and switching off sync', async ({
   page,
   context,
@@ -48,10 +34,10 @@ test('setting up and switching off sync', async ({
 
   await context.setOffline(true);
   await pressButton(page, 'sync.suggestion.accept');
-  await expect(getText(page, 'common.errors.network_unreachable')).toBeVisible();
+  await expectText(page, 'common.errors.network_unreachable');
   await captureScreen(page, 'sync-introduction-offline');
   await context.setOffline(false);
-  await expect(getText(page, 'sync.introduction.createKey')).toBeVisible();
+  await expectText(page, 'sync.introduction.createKey');
   await captureScreen(page, 'sync-introduction');
 
   await pressButton(page, 'sync.introduction.createKey');
@@ -63,13 +49,13 @@ test('setting up and switching off sync', async ({
   await pressButton(page, 'sync.confirmation.submit');
   await captureScreen(page, 'sync-confirmation-error');
 
-  const releaseUploads = await delayRequests(page, ATTACHMENT_URL, 4);
+  const resumeUploads = await delayRequests(page, ATTACHMENT_URL, 4);
   await typeRequestedCharacters(page, syncKey);
   await pressButton(page, 'sync.confirmation.submit');
   await expectSyncStatus(page, 'syncing');
   await expect(getText(page, 'sync.confirmation.success')).toBeHidden();
   await captureScreen(page, 'sync-overview-syncing');
-  releaseUploads();
+  resumeUploads();
   await expectSyncStatus(page, 'synced');
   await captureScreen(page, 'sync-overview-synced');
 
@@ -86,15 +72,15 @@ test('setting up and switching off sync', async ({
   await openSync(page);
   await captureScreen(page, 'sync-overview-offline');
 
-  await pressRow(page, translate('sync.switchOff.action'));
+  await pressRow(page, 'sync.switchOff.action');
   await captureScreen(page, 'sync-switch-off');
   await page.getByRole('radio').last().click();
   await pressButton(page, 'sync.switchOff.delete.submit');
-  await expect(getText(page, 'common.errors.network_unreachable')).toBeVisible();
+  await expectText(page, 'common.errors.network_unreachable');
   await captureScreen(page, 'sync-switch-off-error');
   await context.setOffline(false);
   await pressButton(page, 'sync.switchOff.delete.submit');
-  await expect(getText(page, 'sync.switchOff.success')).toBeVisible();
+  await expectText(page, 'sync.switchOff.success');
   await captureScreen(page, 'sync-switch-off-success');
 });
 
@@ -110,7 +96,7 @@ test('restoring and replacing the key', async ({
   const syncKey = await enableSync(firstPage);
 
   await signIn(page, policyholder);
-  await expect(getText(page, 'sync.offer.title')).toBeVisible();
+  await expectText(page, 'sync.offer.title');
   await captureScreen(page, 'sync-home-offer');
   await openSync(page);
   await captureScreen(page, 'sync-introduction-restore');
@@ -123,28 +109,34 @@ test('restoring and replacing the key', async ({
 
   await pressButton(page, 'sync.restore.action');
   await captureScreen(page, 'sync-restore');
+  await submitSyncKey(page, WRONG_SYNC_KEY.slice(0, 12));
+  await captureScreen(page, 'sync-restore-invalid');
   await submitSyncKey(page, WRONG_SYNC_KEY);
-  await expect(getText(page, 'sync.errors.sync_key_mismatch')).toBeVisible();
+  await expectText(page, 'sync.errors.sync_key_mismatch');
   await captureScreen(page, 'sync-restore-mismatch');
-  const releaseBlob = await delayRequests(page, BLOB_URL);
+  await page.route(BLOB_URL, (route) => route.fulfill({ body: 'damaged' }), { times: 1 });
+  await submitSyncKey(page, syncKey);
+  await expectText(page, 'sync.errors.sync_blob_damaged');
+  await captureScreen(page, 'sync-restore-damaged');
+  const resumeDownload = await delayRequests(page, BLOB_URL);
   await page.route(ATTACHMENT_URL, (route) => route.fulfill({ status: 404 }));
   await submitSyncKey(page, syncKey);
   await captureScreen(page, 'sync-restore-busy');
-  releaseBlob();
+  resumeDownload();
   await expectSyncStatus(page, 'waitingForFiles');
   await expect(getText(page, 'sync.restore.success')).toBeHidden();
   await captureScreen(page, 'sync-overview-waiting-for-files');
 
-  await pressRow(firstPage, translate('sync.lostKey.action'));
+  await pressRow(firstPage, 'sync.lostKey.action');
   await expect(getHeadline(firstPage, 'sync.lostKey')).toBeVisible();
   await captureScreen(firstPage, 'sync-lost-key-synced-phone');
   await pressButton(firstPage, 'sync.lostKey.startFresh');
   await confirmSyncKey(firstPage);
-  await expect(getText(page, 'sync.paused.keyChanged.action')).toBeVisible();
+  await expectText(page, 'sync.paused.keyChanged.action');
   await captureScreen(page, 'sync-overview-key-changed');
 
   await policyholder.api.delete('/sync/blob');
-  await expect(getText(page, 'sync.paused.blobMissing.action')).toBeVisible();
+  await expectText(page, 'sync.paused.blobMissing.action');
   await captureScreen(page, 'sync-overview-copy-missing');
   await pressButton(page, 'common.back');
   await openTab(page, 'Home');

@@ -1,5 +1,6 @@
-import { signIn } from '../support/app.mjs';
+import { expectText, signIn } from '../support/app.mjs';
 import { pressButton } from '../support/controls.mjs';
+import { delayRequests } from '../support/delayRequests.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { translate } from '../support/translate.mjs';
 import {
@@ -17,38 +18,25 @@ import {
 
 test.use({ cameraImage: 'portrait' });
 
-const waitForText = (page, key) =>
-  expect(page.getByText(translate(key)).filter({ visible: true }).first()).toBeVisible();
-
-/** Delays the requests to `url` until the returned function is called. */
-async function holdRequests(page, url) {
-  let releaseRequests;
-  const release = new Promise((resolve) => {
-    releaseRequests = resolve;
-  });
-  await page.route(url, (route) => release.then(() => route.fallback()));
-  return releaseRequests;
-}
-
 test('scheduled visit', async ({ page, partner, createPolicyholder, captureScreen }) => {
   await signIn(page, await createPolicyholder());
   await openBooking(page);
   await captureScreen(page, 'visits-time-now');
-  await pressButton(page, 'visits.past.title');
-  await waitForText(page, 'visits.past.emptyTitle');
+  await pressButton(page, 'visits.past.link');
+  await expectText(page, 'visits.past.emptyTitle');
   await captureScreen(page, 'visits-past-empty');
   await pressButton(page, 'visits.seeDoctor');
   await pressButton(page, 'visits.prescriptions.title');
-  await waitForText(page, 'visits.prescriptions.emptyTitle');
+  await expectText(page, 'visits.prescriptions.emptyTitle');
   await captureScreen(page, 'visits-prescriptions-empty');
   await pressButton(page, 'visits.seeDoctor');
 
   await partner.updateScenario({ outcome: 'outage' });
-  const releaseSlots = await holdRequests(page, '**/visits/slots');
+  const resumeSlots = await delayRequests(page, '**/visits/slots');
   await page.getByRole('radio', { name: translate('visits.mode.scheduled') }).click();
   await captureScreen(page, 'visits-time-loading');
-  releaseSlots();
-  await waitForText(page, 'common.retry');
+  resumeSlots();
+  await expectText(page, 'common.retry');
   await captureScreen(page, 'visits-time-outage');
   await partner.updateScenario({ outcome: 'slotTaken' });
   await pressButton(page, 'common.retry');
@@ -69,12 +57,15 @@ test('scheduled visit', async ({ page, partner, createPolicyholder, captureScree
   await getSlots(page).first().click();
   await continueToConsent(page);
   await partner.updateScenario({ outcome: 'outage' });
+  const resumeBooking = await delayRequests(page, '**/visits');
   await pressButton(page, 'visits.consent.agree.scheduled');
-  await waitForText(page, 'visits.errors.partner_unavailable');
+  await captureScreen(page, 'visits-consent-busy');
+  resumeBooking();
+  await expectText(page, 'visits.errors.partner_unavailable');
   await captureScreen(page, 'visits-consent-outage');
   await partner.updateScenario({ outcome: 'prescription' });
   await pressButton(page, 'visits.consent.agree.scheduled');
-  await waitForText(page, 'visits.confirmation.title');
+  await expectText(page, 'visits.confirmation.title');
   await captureScreen(page, 'visits-consent-success');
 
   await pressButton(page, 'visits.confirmation.continue.scheduled');
@@ -85,7 +76,7 @@ test('scheduled visit', async ({ page, partner, createPolicyholder, captureScree
   await pressButton(page, 'visits.cancel.action');
   await captureScreen(page, 'visits-scheduled-cancel');
   await pressButton(page, 'visits.cancel.confirm');
-  await waitForText(page, 'visits.cancelled.title');
+  await expectText(page, 'visits.cancelled.title');
   await captureScreen(page, 'visits-cancelled-default');
 });
 
@@ -95,10 +86,10 @@ test('visit now', async ({ page, context, partner, createPolicyholder, captureSc
   await createVisit(policyholder, 'waiting');
   await signIn(page, policyholder);
   await pressButton(page, 'visits.home.waiting.action');
-  await waitForText(page, 'visits.checks.ready');
+  await expectText(page, 'visits.checks.ready');
   await captureScreen(page, 'visits-waiting-default');
   await context.setOffline(true);
-  await waitForText(page, 'visits.waiting.offline');
+  await expectText(page, 'visits.waiting.offline');
   await captureScreen(page, 'visits-waiting-offline');
   await context.setOffline(false);
 
@@ -111,13 +102,13 @@ test('visit now', async ({ page, context, partner, createPolicyholder, captureSc
   await captureScreen(page, 'visits-home-call');
   await context.setOffline(true);
   await pressButton(page, 'visits.home.inCall.action');
-  await waitForText(page, 'visits.call.failed');
+  await expectText(page, 'visits.call.failed');
   await captureScreen(page, 'visits-call-offline');
   await context.setOffline(false);
   await pressButton(page, 'visits.call.rejoin');
   await hangUp(page);
 
-  await waitForText(page, 'visits.prescription.addToMedicines');
+  await expectText(page, 'visits.prescription.addToMedicines');
   await captureScreen(page, 'visits-summary-default');
   await page.getByText(SYMPTOMS).scrollIntoViewIfNeeded();
   await captureScreen(page, 'visits-summary-video');
@@ -129,7 +120,7 @@ test('visit now', async ({ page, context, partner, createPolicyholder, captureSc
   await captureScreen(page, 'visits-delivery-invalid');
   await postcodeInput.fill('01099');
   await pressButton(page, 'visits.delivery.submit');
-  await waitForText(page, 'visits.redemption.delivery.title');
+  await expectText(page, 'visits.redemption.delivery.title');
   await captureScreen(page, 'visits-prescription-delivery');
 });
 
@@ -146,44 +137,52 @@ test('history and pharmacies', async ({
     await createVisit(policyholder, outcome === 'referral' ? 'referredInPerson' : 'completed');
   }
   await signIn(page, policyholder);
-  await waitForText(page, 'visits.home.openPrescriptions_one');
+  await expectText(page, 'visits.home.openPrescriptions_one');
   await captureScreen(page, 'visits-home-prescription');
   await openBooking(page);
 
   await context.setOffline(true);
-  await pressButton(page, 'visits.past.title');
-  await waitForText(page, 'common.noConnection');
+  await expectText(page, 'visits.time.offline');
+  await captureScreen(page, 'visits-time-offline');
+  await pressButton(page, 'visits.past.link');
+  await expectText(page, 'common.noConnection');
   await captureScreen(page, 'visits-past-error');
   await context.setOffline(false);
-  await waitForText(page, 'visits.status.referredInPerson');
+  await expectText(page, 'visits.status.referredInPerson');
   await captureScreen(page, 'visits-past-default');
   await page.getByRole('button', { name: translate('visits.status.referredInPerson') }).click();
-  await waitForText(page, 'visits.summary.referralTitle');
+  await expectText(page, 'visits.summary.referralTitle');
   await captureScreen(page, 'visits-summary-referral');
   await pressButton(page, 'common.done');
   await pressButton(page, 'common.back');
 
+  const resumePrescriptions = await delayRequests(page, '**/prescriptions');
   await pressButton(page, 'visits.prescriptions.title');
-  await waitForText(page, 'visits.redemption.expired.label');
+  await captureScreen(page, 'visits-prescriptions-loading');
+  resumePrescriptions();
+  await expectText(page, 'visits.redemption.expired.label');
   await captureScreen(page, 'visits-prescriptions-default');
   await page.getByRole('button', { name: 'Ibuprofen' }).last().click();
-  await waitForText(page, 'visits.redemption.expired.title');
+  await expectText(page, 'visits.redemption.expired.title');
   await captureScreen(page, 'visits-prescription-expired');
   await pressButton(page, 'common.back');
   await page.getByRole('button', { name: 'Ibuprofen' }).first().click();
-  await waitForText(page, 'visits.redemption.open.title');
+  await expectText(page, 'visits.redemption.open.title');
   await captureScreen(page, 'visits-prescription-open');
 
   await pressButton(page, 'visits.prescription.redeemAtPharmacy');
   await page.getByRole('radio', { name: 'Linden-Apotheke' }).click();
   await captureScreen(page, 'visits-pharmacies-selected');
   await page.getByRole('searchbox').fill('Görlitz');
-  await waitForText(page, 'visits.pharmacy.emptyTitle');
+  await expectText(page, 'visits.pharmacy.emptyTitle');
   await captureScreen(page, 'visits-pharmacies-empty');
   await pressButton(page, 'visits.pharmacy.showAll');
   await pressButton(page, 'visits.pharmacy.submit', { name: 'Linden-Apotheke' });
-  await waitForText(page, 'visits.redemption.pharmacy.title');
+  await expectText(page, 'visits.redemption.pharmacy.title');
   await captureScreen(page, 'visits-prescription-pharmacy');
+  await context.setOffline(true);
+  await expectText(page, 'common.offline.message');
+  await captureScreen(page, 'visits-prescription-offline');
 });
 
 test.describe('without permissions', () => {
@@ -194,10 +193,10 @@ test.describe('without permissions', () => {
     await partner.updateScenario({ waitSeconds: 3600 });
     await createVisit(policyholder, 'waiting');
     await signIn(page, policyholder);
-    await waitForText(page, 'visits.home.waiting.title');
+    await expectText(page, 'visits.home.waiting.title');
     await captureScreen(page, 'visits-home-waiting');
     await pressButton(page, 'visits.home.waiting.action');
-    await waitForText(page, 'visits.checks.microphone.missing');
+    await expectText(page, 'visits.checks.microphone.missing');
     await captureScreen(page, 'visits-waiting-denied');
     await partner.updateScenario({ waitSeconds: 0 });
     await expect(getRoom(page).getByText('Dr. Aylin Demir')).toBeVisible();

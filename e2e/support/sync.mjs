@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { fillField, getHeadline } from './app.mjs';
+import { fillField, getHeadline, pressRow } from './app.mjs';
 import { openTab, pressButton } from './controls.mjs';
-import { pressRow } from './record.mjs';
 import { translate } from './translate.mjs';
 
 const GROUP_NUMBERS = [1, 2, 3, 4, 5, 6];
@@ -16,7 +15,7 @@ export async function expectSyncStatus(page, status) {
 
 export async function openSync(page) {
   await openTab(page, 'Profile');
-  await pressRow(page, translate('sync.title'));
+  await pressRow(page, 'sync.title');
 }
 
 export async function readSyncKey(page) {

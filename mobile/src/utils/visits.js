@@ -1,4 +1,8 @@
 const FINAL_STATUSES = ['completed', 'referredInPerson', 'cancelled'];
+const MINUTE_MS = 60_000;
+
+/** The time between a scheduled visit's first reminder and its slot. */
+export const VISIT_LEAD_MINUTES = 15;
 
 /** The slot is booked, and the waiting room has not opened. */
 export function isVisitScheduled({ status, mode }) {
@@ -14,13 +18,20 @@ export function isVisitActive(visit) {
   return !isVisitScheduled(visit) && !isVisitFinal(visit);
 }
 
-/** Returns when the visit took place or was meant to. */
+/** The call has not started, and the policyholder is in the queue or has been reminded. */
+export function isCallImminent(visit, now) {
+  return isVisitScheduled(visit)
+    ? Date.parse(visit.slotAt) - now <= VISIT_LEAD_MINUTES * MINUTE_MS
+    : isVisitActive(visit) && visit.status !== 'inCall';
+}
+
+/** Returns the visit's actual start time, or else its requested one. */
 export function getVisitTime({ startedAt, slotAt, createdAt }) {
   return startedAt ?? slotAt ?? createdAt;
 }
 
 export function getCallMinutes({ startedAt, endedAt }) {
-  return Math.max(1, Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / 60_000));
+  return Math.max(1, Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / MINUTE_MS));
 }
 
 /** Removes leading abbreviations such as "Prof. Dr. med.". */
@@ -34,8 +45,4 @@ export function getPrescriptionTitle({ medication, strength }) {
 
 export function formatStreetAddress({ street, postcode, city }) {
   return `${street}\n${postcode} ${city}`;
-}
-
-export function getFullName({ givenName, surname }) {
-  return `${givenName} ${surname}`;
 }

@@ -57,7 +57,7 @@ export function useVisit(id) {
   });
   const status = query.data?.status;
 
-  // The lists behind the screen follow a status that a poll or a mutation brings.
+  // A status from a poll arrives without the live event that invalidates these lists.
   useEffect(() => {
     if (!status) return;
     queryClient.invalidateQueries({ queryKey: queryKeys.visits.list('open') });

@@ -13,7 +13,7 @@ const CHIP_PROPS = {
   cancelled: { icon: X, tone: 'neutral' },
 };
 
-/** For a scheduled or a final visit. An active one has a whole screen for its status. */
+/** For a scheduled or a final visit. An active visit shows no chip. */
 export function VisitStatusChip({ status }) {
   const { t } = useTranslation();
   return <StatusChip label={t(`visits.status.${status}`)} {...CHIP_PROPS[status]} />;

@@ -6,7 +6,7 @@ import { useBooking } from './useBooking';
 
 const Stack = createNativeStackNavigator();
 
-/** The booking's state lives above its steps, so that going back a step loses no input. */
+/** The navigator owns the booking's state, so that going back a step loses no input. */
 export function BookingNavigator() {
   const booking = useBooking();
   return (

@@ -80,13 +80,16 @@ describe('time', () => {
 });
 
 describe('symptoms', () => {
-  it('requires more than whitespace', async () => {
+  it.each([
+    ['whitespace', '  ', 'Please fill this in.'],
+    ['1001 characters', 'x'.repeat(1001), 'Please use at most 1000 characters.'],
+  ])('rejects %s', async (_description, text, expectedMessage) => {
     const { user, pressButton } = await openSymptoms();
-    await user.paste(screen.getByLabelText('Your symptoms'), '  ');
+    await user.paste(screen.getByLabelText('Your symptoms'), text);
 
     await pressButton('Continue to consent');
 
-    expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('adds suggested symptoms to the text', async () => {

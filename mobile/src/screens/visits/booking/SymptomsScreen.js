@@ -3,7 +3,6 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
 import { BookingConsent } from './BookingConsent';
-import { MAX_SYMPTOMS_LENGTH } from './useBooking';
 import { Chip } from '../../../components/Chip';
 import { FooterNote } from '../../../components/FooterNote';
 import { Headline } from '../../../components/Headline';
@@ -12,8 +11,9 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useSession } from '../../../hooks/useSession';
+import { getFullName } from '../../../utils/getFullName';
 import { appendSymptom } from '../../../utils/visitBooking';
-import { getFullName } from '../../../utils/visits';
+import { MAX_SYMPTOMS_LENGTH } from '../../../utils/visitSchemas';
 
 const COMMON_SYMPTOMS = ['cough', 'soreThroat', 'fever', 'headache', 'nausea', 'rash', 'backPain'];
 

@@ -1,9 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
-import History from 'lucide-react-native/icons/history';
-import Pill from 'lucide-react-native/icons/pill';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryLinks } from './HistoryLinks';
 import { ModeSelector } from './ModeSelector';
 import { ScopeNotice } from './ScopeNotice';
 import { SlotPicker } from './SlotPicker';
@@ -44,7 +43,10 @@ export function TimeScreen({ navigation, booking }) {
         <ScreenHeader navigationType="close" title={t('visits.title')} step={1} stepCount={3} />
       }
       footer={
-        <ContinueButton booking={booking} onPress={() => navigation.navigate('VisitSymptoms')} />
+        <>
+          <ContinueButton booking={booking} onPress={() => navigation.navigate('VisitSymptoms')} />
+          <HistoryLinks />
+        </>
       }
     >
       <Headline title={t('visits.time.title')} accent={t('visits.time.titleAccent')} />
@@ -74,20 +76,6 @@ export function TimeScreen({ navigation, booking }) {
         </>
       )}
       <ScopeNotice />
-      <CardList>
-        <ListRow
-          icon={History}
-          tone="neutral"
-          title={t('visits.past.title')}
-          onPress={() => navigation.navigate('PastVisits')}
-        />
-        <ListRow
-          icon={Pill}
-          tone="neutral"
-          title={t('visits.prescriptions.title')}
-          onPress={() => navigation.navigate('Prescriptions')}
-        />
-      </CardList>
     </Screen>
   );
 }

@@ -1,17 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from '@tanstack/react-form';
 import { useState } from 'react';
-import { z } from 'zod/v3';
 
-import { zVisitRequest } from '../../../api/generated/schemas';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { useBookVisit } from '../../../hooks/queries/useVisits';
 import { useServices } from '../../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-
-export const MAX_SYMPTOMS_LENGTH = zVisitRequest.shape.symptoms.maxLength;
-
-const symptomsSchema = z.object({ symptoms: z.string().trim().pipe(zVisitRequest.shape.symptoms) });
+import { symptomsSchema } from '../../../utils/visitSchemas';
 
 const isSlotError = (error) => error?.code === 'slot_unavailable';
 

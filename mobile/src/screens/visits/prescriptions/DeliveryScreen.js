@@ -2,11 +2,9 @@ import { useSelector } from '@tanstack/react-form';
 import Truck from 'lucide-react-native/icons/truck';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod/v3';
 
 import { RedemptionHeadline } from './RedemptionHeadline';
 import { useRedemption } from './useRedemption';
-import { zDeliveryAddress } from '../../../api/generated/schemas';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { FooterNote } from '../../../components/FooterNote';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
@@ -15,19 +13,8 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { useSession } from '../../../hooks/useSession';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { getFullName } from '../../../utils/visits';
-
-const { shape } = zDeliveryAddress;
-const trimmedText = z.string().trim();
-const addressSchema = z.object({
-  name: trimmedText.pipe(shape.name),
-  street: trimmedText.pipe(shape.street),
-  postcode: trimmedText.refine(
-    (postcode) => shape.postcode.safeParse(postcode).success,
-    'visits.delivery.invalidPostcode',
-  ),
-  city: trimmedText.pipe(shape.city),
-});
+import { getFullName } from '../../../utils/getFullName';
+import { deliveryAddressSchema } from '../../../utils/visitSchemas';
 
 const FIELDS = [
   { name: 'name', autoComplete: 'name' },
@@ -43,7 +30,7 @@ export function DeliveryScreen({ route }) {
   const inputRefs = useRef([]);
   const { redeemPrescription, isPending, error } = useRedemption(route.params.id);
   const form = useSchemaForm({
-    schema: addressSchema,
+    schema: deliveryAddressSchema,
     defaultValues: { name: getFullName(account), street, postcode, city },
     onSubmit: (deliveryAddress) =>
       redeemPrescription({ method: 'delivery', deliveryAddress }, { onLeave: allowLeaving }),

@@ -25,11 +25,12 @@ export function PharmacyPickerScreen({ route }) {
   const [searchText, setSearchText] = useState(account.city);
   const [pharmacyId, setPharmacyId] = useState(null);
   const query = usePharmacySearch(useDebouncedValue(searchText.trim()));
-  const { redeemPrescription, isPending, error } = useRedemption(route.params.id);
+  const { redeemPrescription, clearError, isPending, error } = useRedemption(route.params.id);
   const selectedPharmacy = query.data?.find(({ id }) => id === pharmacyId);
 
   function selectPharmacy({ id }) {
     Keyboard.dismiss();
+    clearError();
     setPharmacyId(id);
   }
 

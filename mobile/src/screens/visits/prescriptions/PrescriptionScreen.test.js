@@ -78,13 +78,17 @@ describe('pharmacy picker', () => {
 });
 
 describe('delivery', () => {
-  it('refuses a postcode of four digits', async () => {
+  it.each([
+    ['Postcode', '1097', 'A postcode has five digits.'],
+    ['Street and number', ' ', 'Please fill this in.'],
+    ['Recipient', 'x'.repeat(101), 'Please use at most 100 characters.'],
+  ])('rejects invalid input in "%s"', async (label, text, expectedMessage) => {
     const { user, pressButton, getPostedBodies } = await openDelivery();
-    await user.paste(screen.getByLabelText('Postcode'), '1097');
+    await user.paste(screen.getByLabelText(label), text);
 
     await pressButton('Order delivery');
 
-    expect(await screen.findByText('A postcode has five digits.')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(getPostedBodies(REDEEM_URL)).toEqual([]);
   });
 

@@ -14,7 +14,7 @@ export function useRedemption(id) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showError = useShowError();
-  const { mutate, isPending, error } = useRedeemPrescription(id);
+  const { mutate, reset, isPending, error } = useRedeemPrescription(id);
 
   function redeemPrescription(request, { onLeave } = {}) {
     function openPrescription() {
@@ -36,5 +36,5 @@ export function useRedemption(id) {
     });
   }
 
-  return { redeemPrescription, isPending, error };
+  return { redeemPrescription, clearError: reset, isPending, error };
 }

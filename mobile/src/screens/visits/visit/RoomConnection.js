@@ -5,13 +5,12 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { ScreenWakeLock } from './ScreenWakeLock';
+import { IdleInhibitor } from './IdleInhibitor';
 import { EmptyView } from '../../../components/EmptyView';
 import { Column, Overlay } from '../../../components/layout';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useIdleLockSuspension } from '../../../hooks/useIdleLockSuspension';
 import { useServices } from '../../../hooks/useServices';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 
@@ -19,12 +18,10 @@ function Room({ url, onError }) {
   const { t } = useTranslation();
   const { RoomView } = useServices().adapters;
   const [isLoaded, setIsLoaded] = useState(false);
-  // A call involves no touches.
-  useIdleLockSuspension();
 
   return (
     <Column flex={1}>
-      <ScreenWakeLock />
+      <IdleInhibitor />
       {url ? (
         <RoomView
           url={url}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CancelledVisit } from './CancelledVisit';
+import { IdleInhibitor } from './IdleInhibitor';
 import { ScheduledVisit } from './ScheduledVisit';
 import { VideoCall } from './VideoCall';
 import { VisitSummary } from './VisitSummary';
@@ -8,7 +9,9 @@ import { WaitingRoom } from './WaitingRoom';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useVisit } from '../../../hooks/queries/useVisits';
-import { isVisitScheduled } from '../../../utils/visits';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
+import { isCallImminent, isVisitScheduled } from '../../../utils/visits';
 
 const VIEWS_BY_STATUS = {
   requested: WaitingRoom,
@@ -19,10 +22,12 @@ const VIEWS_BY_STATUS = {
   cancelled: CancelledVisit,
 };
 
-/** Follows one visit from its booking to its summary. */
+/** Shows the view for a visit's current status. */
 export function VisitScreen({ route }) {
   const { t } = useTranslation();
   const query = useVisit(route.params.id);
+  const isVisible = useIsScreenVisible();
+  const now = useCurrentTime();
   const visit = query.data;
 
   if (!visit) {
@@ -30,5 +35,12 @@ export function VisitScreen({ route }) {
     return <PendingScreen header={header} query={query} />;
   }
   const StatusView = isVisitScheduled(visit) ? ScheduledVisit : VIEWS_BY_STATUS[visit.status];
-  return <StatusView key={visit.id} visit={visit} query={query} />;
+  // A locked app receives no status change. A cached visit alone must not keep it unlocked.
+  const isAwaitingCall = isVisible && !query.isError && isCallImminent(visit, now);
+  return (
+    <>
+      {isAwaitingCall && <IdleInhibitor />}
+      <StatusView key={visit.id} visit={visit} query={query} />
+    </>
+  );
 }

@@ -33,6 +33,8 @@ const VIDEO = {
 beforeEach(() => Camera.getMicrophonePermissionsAsync.mockResolvedValue({ granted: true }));
 afterEach(() => jest.useRealTimers());
 
+const getLockStatus = ({ lock }) => lock.store.getState().status;
+
 async function openWaitingRoom(overrides) {
   const app = await renderVisits({ visits: [buildVisit(overrides)] });
   await app.pressButton('Open waiting room');
@@ -67,9 +69,42 @@ describe('scheduled visit', () => {
 
     expect(await screen.findByText('Waiting room')).toBeOnTheScreen();
   });
+
+  it.each([
+    ['09:15', 'unlocked'],
+    ['12:00', 'locked'],
+  ])('with a slot at %s is %s after the idle timeout', async (time, expectedStatus) => {
+    const visit = buildScheduledVisit({ slotAt: `2027-01-12T${time}:00+01:00` });
+    const { services, pressButton, advanceTime } = await renderVisits({ visits: [visit] });
+    await pressButton(/Today at/);
+    await screen.findByRole('heading', { name: `See you at ${time}` });
+
+    await advanceTime(IDLE_TIMEOUT_MS);
+
+    expect(getLockStatus(services)).toBe(expectedStatus);
+  });
 });
 
 describe('waiting room', () => {
+  it('stays unlocked for longer than the idle timeout', async () => {
+    const { services, advanceTime } = await openWaitingRoom();
+
+    await advanceTime(IDLE_TIMEOUT_MS);
+
+    expect(getLockStatus(services)).toBe('unlocked');
+  });
+
+  it('locks after the idle timeout while the server is unreachable', async () => {
+    const { server, services, advanceTime } = await openWaitingRoom();
+    server.onGet(/^\/visits\//).networkError();
+    await advanceTime(ACTIVE_POLL_INTERVAL_MS);
+    await screen.findByText(/You keep your place/);
+
+    await advanceTime(IDLE_TIMEOUT_MS);
+
+    expect(getLockStatus(services)).toBe('locked');
+  });
+
   it.each([
     [3, 'You’re number 3'],
     [null, 'You’re checked in'],
@@ -133,7 +168,7 @@ describe('video call', () => {
 
     await advanceTime(IDLE_TIMEOUT_MS);
 
-    expect(services.lock.store.getState().status).toBe('unlocked');
+    expect(getLockStatus(services)).toBe('unlocked');
   });
 
   it('closes the room while the app is locked', async () => {

@@ -10,7 +10,7 @@ import Animated, {
 
 import { CallChecklist } from './CallChecklist';
 import { CancelVisitButton } from './CancelVisitButton';
-import { ScreenWakeLock } from './ScreenWakeLock';
+import { FooterNote } from '../../../components/FooterNote';
 import { Headline } from '../../../components/Headline';
 import { Illustration } from '../../../components/Illustration';
 import { OfflineNotice } from '../../../components/OfflineNotice';
@@ -18,7 +18,6 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
-import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { EmergencyNumbers } from '../EmergencyNumbers';
 
 function WaitingIllustration() {
@@ -44,7 +43,6 @@ function getQueueKey(queuePosition) {
 
 export function WaitingRoom({ visit, query }) {
   const { t } = useTranslation();
-  const isVisible = useIsScreenVisible();
   const { queuePosition, estimatedWaitMinutes } = visit;
   const title = t(`${getQueueKey(queuePosition)}.title`);
   const accent = t(`${getQueueKey(queuePosition)}.accent`, { queuePosition });
@@ -53,10 +51,14 @@ export function WaitingRoom({ visit, query }) {
   return (
     <Screen
       header={<ScreenHeader navigationType="minimize" title={t('visits.waiting.title')} />}
-      footer={<CancelVisitButton visit={visit} />}
+      footer={
+        <>
+          <CancelVisitButton visit={visit} />
+          <FooterNote>{t('visits.waiting.keepOpen')}</FooterNote>
+        </>
+      }
       onRefresh={query.refetch}
     >
-      {isVisible && <ScreenWakeLock />}
       <OfflineNotice query={query} message={t('visits.waiting.offline')} />
       <WaitingIllustration />
       <Headline

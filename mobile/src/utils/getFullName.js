@@ -1,0 +1,1 @@
+export const getFullName = ({ givenName, surname }) => `${givenName} ${surname}`;
