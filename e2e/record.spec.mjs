@@ -7,16 +7,19 @@ import { openTab, pressButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import {
   addChild,
-  fillField,
+  addMedicine,
   fillLetter,
   getHeading,
   openNewEditor,
   openPerson,
   openSection,
   pressRow,
+  SAMPLE_TIME,
   signInWithSampleRecord,
   waitForCamera,
 } from './support/record.mjs';
+
+test.beforeEach(({ page }) => page.clock.setSystemTime(SAMPLE_TIME));
 
 test('the record works offline and survives a restart', async ({
   page,
@@ -44,17 +47,14 @@ test('no request carries the record', async ({ page, createPolicyholder, endpoin
   page.on('request', (request) => requests.push(`${request.url()} ${request.postData()}`));
 
   await addChild(page, 'Wilhelmine');
-  await openNewEditor(page, 'medicine');
-  await fillField(page, 'record.fields.name', 'Budesonide');
-  await pressButton(page, 'common.save');
-  await expect(getHeading(page, 'Budesonide')).toBeVisible();
+  await addMedicine(page, 'Budesonide');
   await restartApp(page);
 
   await expect.poll(() => requests.join()).toContain(endpoints.apiUrl);
   expect(requests.join()).not.toMatch(/Wilhelmine|Budesonide/);
 });
 
-test('a draft with its file comes back after a kill', async ({
+test('a draft with its file is restored after a kill', async ({
   page,
   createPolicyholder,
   files,

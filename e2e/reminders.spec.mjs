@@ -1,8 +1,8 @@
-import { fillField, restartApp, signIn, unlockApp } from './support/app.mjs';
+import { restartApp, signIn, unlockApp } from './support/app.mjs';
 import { pickDateOrTime, pressButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { listScheduledNotifications } from './support/notifications.mjs';
-import { addChild, openNewEditor } from './support/record.mjs';
+import { addChild, addMedicine } from './support/record.mjs';
 
 const START_TIME = '2027-01-12T09:41:10+01:00';
 const NEXT_MINUTE = '2027-01-12T09:42:00+01:00';
@@ -11,12 +11,6 @@ const getNotification = (page) =>
   page.getByRole('status').filter({ hasText: 'Medication reminder' });
 const getDoseCheckbox = (page) =>
   page.getByRole('checkbox', { name: 'Taken: Budesonide for Mila at 09:42' });
-
-async function addMedicine(page) {
-  await openNewEditor(page, 'medicine');
-  await fillField(page, 'record.fields.name', 'Budesonide');
-  await pressButton(page, 'common.save');
-}
 
 async function addReminder(page, time) {
   await page.getByRole('button', { name: 'Add reminder' }).click();
@@ -30,7 +24,7 @@ test.beforeEach(async ({ page, context, createPolicyholder }) => {
   await signIn(page, await createPolicyholder());
   await context.setOffline(true);
   await addChild(page, 'Mila');
-  await addMedicine(page);
+  await addMedicine(page, 'Budesonide');
   await addReminder(page, '09:42');
 });
 

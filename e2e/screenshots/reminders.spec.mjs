@@ -1,11 +1,17 @@
 import { devices } from '@playwright/test';
 
-import { fillField, restartApp, signIn } from '../support/app.mjs';
+import { fillField, restartApp, setUpPin, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { pickDateOrTime, pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { setNotificationPermission } from '../support/notifications.mjs';
-import { pressRow, signInWithSampleRecord } from '../support/record.mjs';
+import {
+  addDamagedRow,
+  pressRow,
+  SAMPLE_TIME,
+  signInWithSampleRecord,
+  suspendReads,
+} from '../support/record.mjs';
 import { translate } from '../support/translate.mjs';
 
 async function openNewReminder(page, type) {
@@ -18,6 +24,11 @@ async function enterMedicine(page, name, strength) {
   await fillField(page, 'record.fields.name', name);
   await fillField(page, 'record.optionalFields.strength', strength);
   await pressButton(page, 'common.save');
+}
+
+async function chooseMedicine(page, name) {
+  await pressRow(page, `${translate('reminders.fields.medicine')}: ${translate('common.choose')}`);
+  await page.getByRole('radio', { name }).click();
 }
 
 async function enterMedicationReminder(page) {
@@ -33,9 +44,7 @@ async function saveReminder(page) {
   await expect(page.getByText(translate('reminders.editor.saved'))).toBeHidden();
 }
 
-test.beforeEach(async ({ page }) => {
-  await page.clock.setSystemTime('2027-01-12T09:41:00+01:00');
-});
+test.beforeEach(({ page }) => page.clock.setSystemTime(SAMPLE_TIME));
 
 test('reminder editors', async ({ page, createPolicyholder }) => {
   await signIn(page, await createPolicyholder());
@@ -53,8 +62,7 @@ test('reminder editors', async ({ page, createPolicyholder }) => {
   await saveReminder(page);
 
   await openNewReminder(page, 'medication');
-  await pressRow(page, `${translate('reminders.fields.medicine')}: ${translate('common.choose')}`);
-  await page.getByRole('radio', { name: 'Budesonide' }).click();
+  await chooseMedicine(page, 'Budesonide');
   await captureScreen(page, 'reminders-medication-overlap');
   await pressButton(page, 'common.save');
   await captureScreen(page, 'reminders-medication-confirm-overlap');
@@ -109,6 +117,45 @@ test('doses', async ({ page, createPolicyholder }) => {
     await pressButton(page, 'reminders.agenda.previousWeek');
   }
   await captureScreen(page, 'reminders-list-start-of-log');
+});
+
+test('a dose after its reminder was replaced', async ({ page, createPolicyholder }) => {
+  await signInWithSampleRecord(page, await createPolicyholder());
+  await pressButton(page, 'reminders.all');
+  await page.getByRole('switch', { name: 'Levothyroxine' }).click();
+  await openNewReminder(page, 'medication');
+  await chooseMedicine(page, 'Levothyroxine');
+  await pickDateOrTime(page, translate('reminders.times.change', { time: '08:00' }), '09:00');
+  await saveReminder(page);
+  await captureScreen(page, 'reminders-list-possible-duplicate');
+  await page.getByRole('checkbox', { name: '09:00' }).click();
+  await captureScreen(page, 'reminders-dose-possible-duplicate');
+});
+
+for (const [state, impairCollection] of Object.entries({
+  loading: suspendReads,
+  error: addDamagedRow,
+})) {
+  test(`the ${state} state of the record`, async ({ page, createPolicyholder }) => {
+    await signIn(page, await createPolicyholder());
+    await impairCollection(page, 'recordSchedule');
+    await restartApp(page);
+    await page
+      .getByRole('heading', { name: translate('reminders.home.title') })
+      .evaluate((heading) => heading.scrollIntoView());
+    await captureScreen(page, `reminders-home-${state}`);
+    await pressButton(page, 'reminders.all');
+    await captureScreen(page, `reminders-list-${state}`);
+  });
+}
+
+test('a record without people', async ({ page }) => {
+  await page.goto('/?rooted');
+  await pressButton(page, 'auth.rooted.continue');
+  await setUpPin(page);
+  await pressButton(page, 'reminders.all');
+  await openNewReminder(page, 'medication');
+  await captureScreen(page, 'reminders-editor-without-people');
 });
 
 test.describe('on Android', () => {

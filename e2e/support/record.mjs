@@ -1,8 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { signIn } from './app.mjs';
+import { fillField, signIn } from './app.mjs';
 import { chooseFiles, openTab, pickDateOrTime, pressButton } from './controls.mjs';
 import { translate } from './translate.mjs';
+
+/** The sample record's due dates and doses are relative to the page's clock. */
+export const SAMPLE_TIME = '2027-01-12T09:41:00+01:00';
 
 /** Signs in with the sample family of dev/preview/sampleRecord, and ends on Home. */
 export async function signInWithSampleRecord(page, policyholder, options = {}) {
@@ -27,10 +30,6 @@ export async function openSection(page, section) {
   await pressRow(page, translate(`record.sections.${section}.title`));
 }
 
-export async function fillField(page, key, text) {
-  await page.getByRole('textbox', { name: translate(key), exact: true }).fill(text);
-}
-
 export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 export async function addChild(page, name) {
@@ -47,6 +46,13 @@ export async function openNewEditor(page, section) {
   await pressButton(page, `record.sections.${section}.one`);
 }
 
+export async function addMedicine(page, name) {
+  await openNewEditor(page, 'medicine');
+  await fillField(page, 'record.fields.name', name);
+  await pressButton(page, 'common.save');
+  await expect(getHeading(page, name)).toBeVisible();
+}
+
 export async function fillLetter(page, title, file) {
   await openNewEditor(page, 'doctorLetter');
   await fillField(page, 'record.fields.title', title);
@@ -57,4 +63,35 @@ export async function fillLetter(page, title, file) {
 /** In a browser, expo-camera reports readiness before the video has its first frame. */
 export async function waitForCamera(page) {
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+}
+
+/** Adds a row that fails to decrypt to the preview's database. The app reads it after a restart. */
+export function addDamagedRow(page, collection) {
+  return page.evaluate(
+    (rowCollection) =>
+      new Promise((resolve) => {
+        indexedDB.open('tilia-rows').onsuccess = ({ target }) => {
+          const transaction = target.result.transaction('rows', 'readwrite');
+          const row = {
+            collection: rowCollection,
+            id: 'damaged',
+            fileIds: [],
+            payload: new Uint8Array(64),
+          };
+          transaction.objectStore('rows').put(row, [row.collection, row.id]);
+          transaction.oncomplete = () => resolve();
+        };
+      }),
+    collection,
+  );
+}
+
+/** From the next launch on, reading `collection` from the preview's database never completes. */
+export function suspendReads(page, collection) {
+  return page.addInitScript((suspendedCollection) => {
+    const { getAll } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAll = function (range) {
+      return range?.lower[0] === suspendedCollection ? {} : getAll.call(this, range);
+    };
+  }, collection);
 }

@@ -109,7 +109,7 @@ const buildPlanItem = ([medicineName, dose, times]) => ({
   id: deriveUuid(`item/${medicineName}`),
   medicineId: deriveUuid(medicineName),
   dose,
-  times: times.map((time, index) => ({ id: index + 1, time })),
+  times: times.map((time, id) => ({ id, time })),
 });
 
 const buildPlan = ([personName, start, end, items]) => ({

@@ -11,6 +11,10 @@ export function useRecordStore(selector) {
   return useStore(useServices().record.store, selector);
 }
 
+export function useAllEntries() {
+  return useRecordStore((state) => state.entries);
+}
+
 /** People, reminders and today's doses need `isScheduleLoaded`; everything else needs `isLoaded`. */
 export function useRecordStatus() {
   const { retryLoad } = useServices().record;
@@ -57,7 +61,7 @@ export function useSectionEntries(section, personId) {
 
 /** Returns the entries of all of a person's lists, in no particular order. */
 export function usePersonEntries(personId) {
-  const entries = useRecordStore((state) => state.entries);
+  const entries = useAllEntries();
   return useMemo(
     () => listEntries(entries, LISTED_KINDS).filter(({ value }) => value.personId === personId),
     [entries, personId],

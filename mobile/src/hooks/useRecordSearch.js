@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { useRecordStore } from './useRecord';
+import { useAllEntries } from './useRecord';
 import { searchEntries } from '../utils/record/search';
 
 /** Returns null without a `query`. The previous matches stay until the new ones are ready. */
 export function useRecordSearch(query) {
-  const entries = useRecordStore((state) => state.entries);
+  const entries = useAllEntries();
   const [matches, setMatches] = useState(null);
   const hasQuery = query.trim() !== '';
   if (!hasQuery && matches) setMatches(null);

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from './useCurrentTime';
 import { useFormatters } from './useFormatters';
-import { useRecordStore } from './useRecord';
+import { useAllEntries } from './useRecord';
 import { useToday } from './useToday';
 import { listAgenda } from '../utils/reminders/agenda';
 import { createReminderLabels } from '../utils/reminders/createReminderLabels';
 import { listReminders } from '../utils/reminders/listReminders';
 import { findOverlappingSchedule } from '../utils/reminders/schedules';
-
-const useAllEntries = () => useRecordStore((state) => state.entries);
 
 export function useReminders() {
   const entries = useAllEntries();

@@ -30,7 +30,7 @@ export function buildPlanItem({ times = ['08:00'], ...overrides } = {}) {
     id: randomUUID(),
     medicineId: randomUUID(),
     dose: '1 tablet',
-    times: times.map((time, index) => ({ id: index + 1, time })),
+    times: times.map((time, id) => ({ id, time })),
     ...overrides,
   };
 }

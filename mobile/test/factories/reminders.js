@@ -23,6 +23,18 @@ export function buildMedicationReminder({ times = ['08:00'], ...overrides } = {}
   };
 }
 
+export function buildPlanItemReminder({ planId, item, ...overrides }) {
+  return {
+    type: 'planItem',
+    personId: SELF_PERSON_ID,
+    refId: planId,
+    planItemId: item.id,
+    isActive: true,
+    activeSince: '2027-01-01',
+    ...overrides,
+  };
+}
+
 export function buildVaccinationReminder(overrides) {
   return {
     type: 'vaccination',

@@ -7,7 +7,12 @@ import { FieldFrame, InputFrame } from './FieldFrame';
 import { useFieldContext } from './formContext';
 import { TimePickerDialog } from './TimePickerDialog';
 import { useFieldError } from './useFieldError';
-import { createDoseTime, putDoseTime, removeDoseTime } from '../../utils/reminders/doseTimes';
+import {
+  createDoseTime,
+  putDoseTime,
+  removeDoseTime,
+  restoreTimeIds,
+} from '../../utils/reminders/doseTimes';
 import { MAX_DOSE_TIME_COUNT } from '../../utils/reminders/schemas';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -36,9 +41,10 @@ export function DoseTimesField({ label, hint }) {
   const error = useFieldError();
   const [editedTime, setEditedTime] = useState(null);
   const times = field.state.value;
+  const [openedTimes] = useState(times);
 
   function changeTimes(nextTimes) {
-    field.handleChange(nextTimes);
+    field.handleChange(restoreTimeIds(nextTimes, openedTimes));
     field.handleBlur();
   }
 

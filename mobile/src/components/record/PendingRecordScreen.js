@@ -1,7 +1,15 @@
+import { RecordErrorView } from './RecordErrorView';
 import { useRecordStatus } from '../../hooks/useRecord';
 import { PendingScreen } from '../PendingScreen';
+import { Screen } from '../Screen';
+import { ScreenHeader } from '../ScreenHeader';
 
 export function PendingRecordScreen() {
-  const { error, retryLoad } = useRecordStatus();
-  return <PendingScreen query={{ isError: Boolean(error), error, refetch: retryLoad }} />;
+  const { error } = useRecordStatus();
+  if (!error) return <PendingScreen query={{ isError: false }} />;
+  return (
+    <Screen header={<ScreenHeader />}>
+      <RecordErrorView />
+    </Screen>
+  );
 }

@@ -4,16 +4,17 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConflictSummary } from './ConflictSummary';
+import { DraftNotices } from './DraftNotices';
 import { PersonCard } from './PersonCard';
-import { ConflictSummary, DraftNotices } from './RecordNotices';
 import { SearchResultRow } from './SearchResultRow';
 import { useRecordNavigation } from './useRecordNavigation';
 import { Button } from '../../components/Button';
 import { CardListItem } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
-import { ErrorView } from '../../components/ErrorView';
 import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
+import { RecordErrorView } from '../../components/record/RecordErrorView';
 import { SearchField } from '../../components/SearchField';
 import { ListSkeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
@@ -25,8 +26,8 @@ import { RecordPrivacyNotice } from '../sync/RecordPrivacyNotice';
 function EmptyRecordView({ isSearching }) {
   const { t } = useTranslation();
   const { openNewEditor } = useRecordNavigation();
-  const { isLoaded, error, retryLoad } = useRecordStatus();
-  if (error) return <ErrorView error={error} onRetry={retryLoad} />;
+  const { isLoaded, error } = useRecordStatus();
+  if (error) return <RecordErrorView />;
   if (!isLoaded) return <ListSkeleton />;
   if (isSearching) {
     return (

@@ -56,12 +56,23 @@ it('finds an entry of a family member and opens it', async () => {
   expect(screen.getByText('After meals')).toBeOnTheScreen();
 });
 
-it('shows an unreadable record as an error and not as an empty one', async () => {
-  const { id } = await addEntry(services, 'medicine');
-  services.adapters.database.rows.get(`recordEntries/${id}`).payload.fill(0);
+describe('an unreadable record', () => {
+  let user;
 
-  await openRecord(await restartServices(services));
+  beforeEach(async () => {
+    const { id } = await addEntry(services, 'medicine');
+    services.adapters.database.rows.get(`recordEntries/${id}`).payload.fill(0);
+    user = await openRecord(await restartServices(services));
+  });
 
-  expect(await screen.findByText(/can’t be read. Nothing has been deleted/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Erika/ })).not.toBeOnTheScreen();
+  it('links to support', async () => {
+    await pressButtons(user, 'Contact support');
+
+    expect(screen.getByRole('button', { name: /^Call us/ })).toBeOnTheScreen();
+  });
+
+  it('is an error and not an empty record', async () => {
+    expect(await screen.findByText(/can’t be read. Nothing has been deleted/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Erika/ })).not.toBeOnTheScreen();
+  });
 });

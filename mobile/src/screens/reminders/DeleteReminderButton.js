@@ -1,10 +1,8 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
-import { showToast } from '../../components/ToastHost';
-import { useAction } from '../../hooks/useAction';
-import { useConfirmation } from '../../hooks/useConfirmation';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useReminderLabels } from '../../hooks/useReminders';
 import { useServices } from '../../hooks/useServices';
 
@@ -12,32 +10,25 @@ export function DeleteReminderButton({ reminder, onDeleted }) {
   const { t } = useTranslation();
   const { reminders } = useServices();
   const labels = useReminderLabels();
-  const requestConfirmation = useConfirmation();
-  const deletion = useAction(() => reminders.deleteReminder(reminder.id), {
-    onSuccess() {
-      showToast({ title: t('reminders.deletion.done') });
-      onDeleted();
-    },
+  const { confirmDeletion, isPending } = useConfirmedDeletion({
+    deleteEntry: () => reminders.deleteReminder(reminder.id),
+    successMessage: t('reminders.deletion.done'),
+    onDeleted,
   });
-
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('reminders.deletion.title'),
-      message: t('reminders.deletion.message', {
-        title: labels.describeReminder(reminder).title,
-        name: labels.getPersonName(reminder.value.personId),
-      }),
-      confirmLabel: t('common.delete'),
-    });
-    if (isConfirmed) deletion.mutate();
-  }
+  const buildQuestion = () => ({
+    title: t('reminders.deletion.title'),
+    message: t('reminders.deletion.message', {
+      title: labels.describeReminder(reminder).title,
+      name: labels.getPersonName(reminder.value.personId),
+    }),
+  });
 
   return (
     <IconButton
-      icon={Trash2}
+      icon={Trash}
       label={t('reminders.deletion.action')}
-      isBusy={deletion.isPending}
-      onPress={confirmDeletion}
+      isBusy={isPending}
+      onPress={() => confirmDeletion(buildQuestion())}
     />
   );
 }

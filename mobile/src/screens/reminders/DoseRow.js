@@ -73,8 +73,8 @@ export function DoseRow({ dose }) {
   if (dose.date > today) return <AgendaRow {...rowProps} />;
 
   const openSheet = () => setIsSheetOpen(true);
-  // A stray tap must neither make a taken dose due again nor check off the evening's dose.
-  const needsSheet = isAnswered(dose) || isEarlyDose(dose, now);
+  // One tap must not undo a mark, mark a much later dose, or skip the warning of a duplicate.
+  const needsSheet = isAnswered(dose) || isEarlyDose(dose, now) || dose.isPossibleDuplicate;
   return (
     <Row>
       <Column flex={1}>

@@ -13,7 +13,7 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRecordStore } from '../../hooks/useRecord';
+import { useEntry, useRecordStore } from '../../hooks/useRecord';
 import { useReminderLabels } from '../../hooks/useReminders';
 import { joinLabels } from '../../utils/joinLabels';
 import { isEarlyDose, listSnoozeDates } from '../../utils/reminders/agenda';
@@ -51,6 +51,10 @@ function LastDoseNotice({ dose, now }) {
     const title = t('reminders.dose.notDue', { time: dose.time });
     return <Notice tone="warning" icon={Clock} title={title} message={message} />;
   }
+  if (dose.isPossibleDuplicate) {
+    const title = t('reminders.dose.scheduleChanged');
+    return <Notice tone="warning" icon={History} title={title} message={message} />;
+  }
   return message ? <Notice tone="neutral" icon={History} message={message} /> : null;
 }
 
@@ -76,6 +80,7 @@ function SnoozeChoices({ dose, now, onChoose }) {
 export function DoseSheet({ dose, now, actions, onClose }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
+  const notes = useEntry('medicine', dose.medicineId)?.value.notes;
   const { status, mark } = dose;
   const isOpenDose = !isAnswered(dose);
   const hasCurrentMark = status === mark?.status;
@@ -93,6 +98,7 @@ export function DoseSheet({ dose, now, actions, onClose }) {
           `${labels.formatDay(dose.date)} ${dose.time}`,
         )}
       </Text>
+      {notes ? <Text>{notes}</Text> : null}
       {hasCurrentMark ? <MarkNotice mark={mark} /> : <LastDoseNotice dose={dose} now={now} />}
       {status !== 'taken' && (
         <Button

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { addMedicationReminder, listTodaysAgenda } from '../../../test/factories/reminders';
+import { addEntry } from '../../../test/factories/record';
+import {
+  addMedicationReminder,
+  addReminder,
+  buildMedicationReminder,
+  listTodaysAgenda,
+} from '../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { renderApp } from '../../../test/renderApp';
 
@@ -40,6 +46,29 @@ it('asks before it marks a dose that is hours away', async () => {
 
   expect(screen.getByText('Not due until 20:00')).toBeOnTheScreen();
   expect(listTodaysAgenda(services)).toMatchObject([{ status: 'upcoming' }]);
+});
+
+it('warns before it marks a medicine that was taken under a replaced reminder', async () => {
+  const { id, value } = await addMedicationReminder(services, { times: ['07:00'] });
+  await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
+  await services.reminders.deleteReminder(id);
+  await addReminder(services, buildMedicationReminder({ refId: value.refId }));
+  const user = await renderApp(services);
+
+  await user.press(screen.getByRole('checkbox', { checked: false }));
+
+  expect(screen.getByText('Taken before the schedule changed')).toBeOnTheScreen();
+  expect(listTodaysAgenda(services)).toMatchObject([{ status: 'taken' }, { status: 'due' }]);
+});
+
+it('shows the notes of the medicine with its dose', async () => {
+  const medicine = await addEntry(services, 'medicine', { notes: 'With a meal' });
+  await addReminder(services, buildMedicationReminder({ refId: medicine.id }));
+  const user = await renderApp(services);
+
+  await user.press(getButton(/Cetirizine 10 mg/));
+
+  expect(screen.getByText('With a meal')).toBeOnTheScreen();
 });
 
 it.each([

@@ -37,17 +37,17 @@ export function MedicationReminderEditorScreen({ route }) {
       isActive: true,
     },
   });
-  const { form, openedValues } = editor;
+  const { form, openedReminder } = editor;
   // The dose log refers to the reminder, so its medicine never changes.
-  const isMedicineFixed = openedValues.refId !== null;
+  const isMedicineFixed = openedReminder.value.refId !== null;
   const headlineProps = {
     title: t('reminders.editor.medication.title'),
     accent: t('reminders.editor.medication.accent'),
     subtitle:
       isMedicineFixed &&
       joinLabels(
-        labels.getPersonName(openedValues.personId),
-        labels.getMedicineName(openedValues.refId),
+        labels.getPersonName(openedReminder.value.personId),
+        labels.getMedicineName(openedReminder.value.refId),
       ),
   };
   const clearMedicine = () => form.setFieldValue('refId', null);
@@ -63,7 +63,7 @@ export function MedicationReminderEditorScreen({ route }) {
         </>
       )}
       <form.Subscribe selector={(state) => state.values}>
-        {(value) => <OverlapNotice reminder={{ id: reminderId, value }} />}
+        {(value) => <OverlapNotice reminder={{ id: openedReminder.id, value }} />}
       </form.Subscribe>
       <form.AppField name="times">
         {() => <DoseTimesField label={t('reminders.fields.times')} />}
@@ -74,7 +74,7 @@ export function MedicationReminderEditorScreen({ route }) {
       <form.AppField name="dose">
         {(field) => (
           <field.TextField
-            label={t('reminders.fields.dose')}
+            label={t('record.optionalFields.dose')}
             placeholder={t('record.hints.dose')}
             autoCapitalize="none"
             returnKeyType="done"
@@ -85,7 +85,7 @@ export function MedicationReminderEditorScreen({ route }) {
         {(field) => <field.DateField label={t('reminders.fields.startDate')} />}
       </form.AppField>
       <form.AppField name="endDate">
-        {(field) => <field.DateField label={t('reminders.fields.endDate')} isClearable />}
+        {(field) => <field.DateField label={t('reminders.optionalFields.endDate')} isClearable />}
       </form.AppField>
     </ReminderEditorFrame>
   );

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ReminderSection } from './ReminderSection';
-import { useRecordStore } from '../../hooks/useRecord';
+import { useAllEntries } from '../../hooks/useRecord';
 import { useReminders } from '../../hooks/useReminders';
 import { resolveSchedule } from '../../utils/reminders/schedules';
 
 export function MedicineReminders({ medicineId, personId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const entries = useRecordStore((state) => state.entries);
+  const entries = useAllEntries();
   const reminders = useReminders().filter(
     (reminder) => resolveSchedule(entries, reminder)?.medicineId === medicineId,
   );

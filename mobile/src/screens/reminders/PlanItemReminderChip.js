@@ -2,11 +2,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
-import { useReminderSwitch } from './useSaveReminder';
+import { useReminderSwitch } from './useReminderSwitch';
 import { Row } from '../../components/layout';
 import { StatusChip } from '../../components/StatusChip';
 import { Touchable } from '../../components/Touchable';
-import { useRecordStore } from '../../hooks/useRecord';
+import { useAllEntries } from '../../hooks/useRecord';
 import { useReminderLabels } from '../../hooks/useReminders';
 import { useToday } from '../../hooks/useToday';
 import {
@@ -20,7 +20,7 @@ export function PlanItemReminderChip({ planId, itemId, personId }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
   const today = useToday();
-  const entries = useRecordStore((state) => state.entries);
+  const entries = useAllEntries();
   const id = getPlanItemReminderId(itemId);
   const reminder = entries.reminder.get(id) ?? {
     id,

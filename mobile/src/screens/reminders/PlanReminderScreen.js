@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActiveSwitchCard } from './ActiveSwitchCard';
 import { DeleteReminderButton } from './DeleteReminderButton';
 import { OverlapNotice } from './OverlapNotice';
-import { useReminderSwitch } from './useSaveReminder';
+import { useReminderSwitch } from './useReminderSwitch';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
@@ -12,26 +12,29 @@ import { ConflictNotice } from '../../components/record/ConflictNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRecordStore } from '../../hooks/useRecord';
+import { useAllEntries } from '../../hooks/useRecord';
 import { useReminderLabels } from '../../hooks/useReminders';
+import { useToday } from '../../hooks/useToday';
+import { describeValidity } from '../../utils/record/plans';
 import { resolveSchedule } from '../../utils/reminders/schedules';
 import { UnavailableEntryScreen } from '../record/UnavailableEntryScreen';
+import { useRecordNavigation } from '../record/useRecordNavigation';
 
 /** The reminder of a plan item. Its times and validity can be changed only in the plan. */
 export function PlanReminderScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const labels = useReminderLabels();
-  const entries = useRecordStore((state) => state.entries);
+  const today = useToday();
+  const { openEntry } = useRecordNavigation();
+  const entries = useAllEntries();
   const reminder = entries.reminder.get(route.params.reminderId);
   const setActive = useReminderSwitch(reminder);
   const schedule = reminder && resolveSchedule(entries, reminder);
   if (!schedule) return <UnavailableEntryScreen />;
 
-  const from = formatDate(schedule.startDate);
-  const period = schedule.endDate
-    ? t('record.plan.period', { from, to: formatDate(schedule.endDate) })
-    : t('record.plan.from', { from });
+  const plan = entries.plan.get(reminder.value.refId);
+  const period = describeValidity(plan.value, { t, formatDate, today });
   return (
     <Screen
       header={
@@ -43,9 +46,7 @@ export function PlanReminderScreen({ navigation, route }) {
         <Button
           variant="outline"
           label={t('reminders.plan.open')}
-          onPress={() =>
-            navigation.navigate('Entry', { kind: 'plan', entryId: reminder.value.refId })
-          }
+          onPress={() => openEntry(plan)}
         />
       }
     >

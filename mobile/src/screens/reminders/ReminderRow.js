@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { REMINDER_TYPES } from './reminderTypes';
-import { useReminderSwitch } from './useSaveReminder';
+import { useReminderSwitch } from './useReminderSwitch';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Switch } from '../../components/Switch';

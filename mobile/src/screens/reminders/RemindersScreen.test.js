@@ -51,7 +51,7 @@ describe('the list', () => {
     await waitFor(() => expect(listTriggers()).toEqual([]));
   });
 
-  it('shows the log of an earlier day and how far it reaches', async () => {
+  it('shows the log of an earlier day with its range', async () => {
     await addMedicationReminder(services);
     await services.reminders.markDose(listTodaysAgenda(services)[0], 'skipped');
     jest.setSystemTime(new Date('2027-01-15T09:00'));
@@ -174,14 +174,44 @@ describe('a medication reminder', () => {
     expect(getEntry(services, reminder).value.times[1]).toEqual({ id: 0, time: '17:50' });
   });
 
-  it('refuses a last day before the first', async () => {
-    await addMedicationReminder(services);
+  it('requires a time', async () => {
+    await openNewReminder(/^Medication/);
+
+    await pressButton('Remove 08:00');
+
+    expect(screen.getByText('Please add at least one time.')).toBeOnTheScreen();
+  });
+
+  it('requires a weekday', async () => {
+    await addMedicationReminder(services, { weekdays: [1] });
     await openReminders();
-    await pressButton(/daily 08:00/);
+    await pressButton(/Mon 08:00/);
+
+    await user.press(screen.getByRole('checkbox', { name: 'Monday' }));
+
+    expect(screen.getByText('Please choose at least one day.')).toBeOnTheScreen();
+  });
+
+  it('refuses a last day before the first', async () => {
+    await openNewReminder(/^Medication/);
 
     await pickDateOrTime(user, /^Last day/, '2026-12-31');
 
     expect(screen.getByText('The last day can’t be before the first.')).toBeOnTheScreen();
+  });
+
+  it('keeps a dose taken when its new time is added before the old one is removed', async () => {
+    await addMedicationReminder(services);
+    await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
+    await openReminders();
+    await pressButton(/daily 08:00/);
+
+    await pickDateOrTime(user, 'Add time', '09:00');
+    await pressButton('Remove 08:00');
+    await pressButton('Save');
+
+    await screen.findByText('Erika · daily 09:00');
+    expect(listTodaysAgenda(services)).toMatchObject([{ status: 'taken' }]);
   });
 
   it('is deleted after a confirmation', async () => {

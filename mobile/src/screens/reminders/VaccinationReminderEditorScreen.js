@@ -45,12 +45,12 @@ export function VaccinationReminderEditorScreen({ route }) {
       isActive: true,
     },
   });
-  const { form, openedValues } = editor;
+  const { form, openedReminder } = editor;
   const isPersonFixed = Boolean(reminderId ?? vaccination);
   const headlineProps = {
     title: t('reminders.editor.vaccination.title'),
     accent: t('reminders.editor.vaccination.accent'),
-    subtitle: isPersonFixed && labels.getPersonName(openedValues.personId),
+    subtitle: isPersonFixed && labels.getPersonName(openedReminder.value.personId),
   };
   const leadOptions = LEAD_MINUTES.map((value) => ({ value, label: labels.formatLeadTime(value) }));
 

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addEntry, buildPlanItem } from '../../../test/factories/record';
 import { addReminder, buildMedicationReminder } from '../../../test/factories/reminders';
+import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { openRecord } from '../../../test/recordScreens';
 
@@ -38,6 +39,15 @@ it('warns before a plan item gives a medicine a second reminder', async () => {
   await user.press(queryPlanSwitch());
 
   expect(await screen.findByText('This medicine already has a reminder')).toBeOnTheScreen();
+});
+
+it('warns on the plan when notifications are denied for its reminder', async () => {
+  services.adapters.notifications.permission = NOTIFICATION_PERMISSIONS.denied;
+  const user = await openPlan(['07:00']);
+
+  await user.press(queryPlanSwitch());
+
+  expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
 });
 
 it('offers no reminder for a plan item that is taken as needed', async () => {

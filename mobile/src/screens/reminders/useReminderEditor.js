@@ -8,16 +8,19 @@ import { useSaveReminder } from './useSaveReminder';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { showToast } from '../../components/ToastHost';
 import { useEntry } from '../../hooks/useRecord';
+import { useServices } from '../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 
 /** The form of the reminder `reminderId`, or of a new one of `type` that starts with `newValues`. */
 export function useReminderEditor({ reminderId, type, schema, newValues }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { crypto } = useServices().adapters;
   const saveReminder = useSaveReminder();
   const reminder = useEntry('reminder', reminderId);
+  // With a fixed id, a second tap on Save creates no second reminder.
   const [openedReminder, setOpenedReminder] = useState(
-    reminder ?? { value: { ...newValues, type } },
+    () => reminder ?? { id: crypto.createUuid(), value: { ...newValues, type } },
   );
 
   const saving = useMutation({
@@ -45,5 +48,5 @@ export function useReminderEditor({ reminderId, type, schema, newValues }) {
   // An untouched form follows a sync or a resolved conflict. Otherwise both versions survive.
   if (reminder && reminder !== openedReminder && !isTouched) setOpenedReminder(reminder);
 
-  return { form, openedValues: openedReminder.value, reminder, saving, closeEditor };
+  return { form, openedReminder, reminder, saving, closeEditor };
 }

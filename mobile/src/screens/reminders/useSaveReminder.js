@@ -58,14 +58,3 @@ export function useSaveReminder() {
     return true;
   };
 }
-
-/** Returns `setActive(isActive)` for a reminder entry. It ignores calls while one is saving. */
-export function useReminderSwitch(reminder) {
-  const saveReminder = useSaveReminder();
-  const { mutate, isPending } = useAction((isActive) =>
-    saveReminder({ ...reminder, value: { ...reminder.value, isActive } }),
-  );
-  return function setActive(isActive) {
-    if (!isPending) mutate(isActive);
-  };
-}

@@ -24,7 +24,7 @@ const mergeVersions = (versions, supersededIds = []) =>
     supersededIds: [...snapshot.supersededIds, ...supersededIds],
   }));
 
-const editElsewhere = (entry, fields) =>
+const mergeRemoteEdit = (entry, fields) =>
   mergeVersions(
     [buildVersion(entry.kind, { ...entry.value, ...fields }, { entryId: entry.id })],
     entry.shownVersionIds,
@@ -56,7 +56,7 @@ describe('saving', () => {
 
   it('keeps a version that arrived while the editor was open', async () => {
     const medicine = await addEntry(services, 'medicine');
-    await editElsewhere(medicine, { strength: '5 mg' });
+    await mergeRemoteEdit(medicine, { strength: '5 mg' });
 
     const editedMedicine = await editEntry(services, medicine, { strength: '20 mg' });
 
@@ -128,7 +128,7 @@ describe('self', () => {
   });
 
   it('takes the edit of another phone without a conflict', async () => {
-    await editElsewhere(getEntry(services, SELF), { allergies: 'Penicillin' });
+    await mergeRemoteEdit(getEntry(services, SELF), { allergies: 'Penicillin' });
 
     expect([...services.record.store.getState().entries.person.values()]).toMatchObject([
       { value: { allergies: 'Penicillin' }, isConflicted: false },
@@ -183,7 +183,7 @@ describe('deleting a person', () => {
 describe('resolving a conflict', () => {
   it('replaces all opened versions with a new version of the chosen value', async () => {
     const original = await addEntry(services, 'medicine');
-    await editElsewhere(original, { strength: '5 mg' });
+    await mergeRemoteEdit(original, { strength: '5 mg' });
     const conflicted = await editEntry(services, original, { strength: '20 mg' });
     const chosenVersion = conflicted.versions[1];
 
@@ -210,7 +210,7 @@ describe('merging', () => {
     expect(versions.map((version) => version.kind)).toEqual(['vaccination', 'medicine']);
   });
 
-  it('signals an edit but not a merge', async () => {
+  it('notifies listeners of an edit but not a merge', async () => {
     const listener = jest.fn();
     services.record.subscribeToEdits(listener);
 
@@ -218,6 +218,12 @@ describe('merging', () => {
     await mergeVersions([buildVersion('vaccination')]);
 
     expect(listener.mock.calls).toEqual([[{ kind: 'medicine' }]]);
+  });
+
+  it('counts an edit but not a merge', async () => {
+    await addEntry(services, 'medicine');
+    await mergeVersions([buildVersion('vaccination')]);
+
     expect(services.record.store.getState().editCount).toBe(1);
   });
 

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import { addEntry, buildPlanItem, buildVersion, getEntry } from '../../../test/factories/record';
+import { buildPlanItemReminder } from '../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { toCalendarDate } from '../../utils/dates';
 
@@ -15,7 +16,7 @@ function addLogEntry(targetServices, dayOffset) {
   return addEntry(targetServices, 'doseLog', { date }, `${date}/mark`);
 }
 
-/** Restarts with the second step of the load held back until `finishLoad` is called. */
+/** Restarts with the second step of the load blocked until `finishLoad` is called. */
 async function restartWithPendingLoad() {
   const { database } = services.adapters;
   const { readRows } = database;
@@ -32,13 +33,7 @@ it('loads what the reminders need before the rest', async () => {
   const medicine = await addEntry(services, 'medicine');
   const item = buildPlanItem({ medicineId: medicine.id });
   const plan = await addEntry(services, 'plan', { items: [item] });
-  await addEntry(services, 'reminder', {
-    type: 'planItem',
-    personId: 'self',
-    refId: plan.id,
-    planItemId: item.id,
-    isActive: false,
-  });
+  await addEntry(services, 'reminder', buildPlanItemReminder({ planId: plan.id, item }));
   const vaccination = await addEntry(services, 'vaccination');
 
   const { restartedServices } = await restartWithPendingLoad();

@@ -1,5 +1,9 @@
 import { addEntry, buildPlanItem, getEntry } from '../../../test/factories/record';
-import { addMedicationReminder, listTodaysAgenda } from '../../../test/factories/reminders';
+import {
+  addMedicationReminder,
+  buildPlanItemReminder,
+  listTodaysAgenda,
+} from '../../../test/factories/reminders';
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 import { getPlanItemReminderId } from '../../utils/reminders/schedules';
 
@@ -64,8 +68,7 @@ it('keeps one reminder when two phones switch on the same plan item', async () =
   const plan = await addEntry(firstDevice, 'plan', { items: [item] });
   await syncBothDevices();
   const id = getPlanItemReminderId(item.id);
-  const { personId } = plan.value;
-  const value = { type: 'planItem', personId, refId: plan.id, planItemId: item.id, isActive: true };
+  const value = buildPlanItemReminder({ planId: plan.id, item });
 
   await firstDevice.reminders.saveReminder({ id, value });
   await secondDevice.reminders.saveReminder({ id, value });

@@ -1,6 +1,7 @@
 import { SELF_PERSON_ID } from './entries';
 import { renderPlanPage, renderSummaryPage } from './printPages';
 import { buildEntries, buildEntry, buildPlanItem } from '../../../test/factories/record';
+import { buildMedicationReminder } from '../../../test/factories/reminders';
 import { translateToEnglish } from '../../../test/translateToEnglish';
 import { createFormatters } from '../createFormatters';
 
@@ -37,17 +38,10 @@ describe('the summary', () => {
   });
 
   it('names the weekday of a medicine that is taken weekly', () => {
-    const reminder = buildEntry('reminder', {
-      type: 'medication',
-      personId: person.id,
-      refId: medicine.id,
-      dose: '1 puff',
-      times: [{ id: 1, time: '08:00' }],
-      weekdays: [1],
-      startDate: '2027-01-01',
-      endDate: null,
-      isActive: true,
-    });
+    const reminder = buildEntry(
+      'reminder',
+      buildMedicationReminder({ refId: medicine.id, dose: '1 puff', weekdays: [1] }),
+    );
 
     expect(renderSummaryText(medicine, reminder)).toMatch(
       /Budesonide 200 µg\|1 puff\|Mon[^|]*08:00/,

@@ -1,16 +1,14 @@
 import { z } from 'zod/v3';
 
+import { calendarDateSchema, requiredTextSchema, textSchema } from './fieldSchemas';
 import { RELATIONS } from './people';
 import { doseTimesSchema } from '../reminders/schemas';
 
 export const MAX_ATTACHMENT_COUNT = 30;
-const MAX_NAME_LENGTH = 100;
 const MAX_NOTES_LENGTH = 1000;
 
-const requiredText = z.string().trim().min(1).max(MAX_NAME_LENGTH);
-const entryId = z.string().min(1);
-const calendarDate = z.string().date();
-const attachments = z
+const entryIdSchema = z.string().min(1);
+const attachmentsSchema = z
   .array(z.object({ id: z.string() }).passthrough())
   .max(MAX_ATTACHMENT_COUNT)
   .default([]);
@@ -24,63 +22,66 @@ const makeOptional = (schema) =>
     .transform((text) => text || null)
     .pipe(schema.nullable());
 
-const optionalText = makeOptional(z.string().max(MAX_NAME_LENGTH));
-const optionalNotes = makeOptional(z.string().max(MAX_NOTES_LENGTH));
-const optionalDate = makeOptional(calendarDate);
+const optionalTextSchema = makeOptional(textSchema);
+const optionalNotesSchema = makeOptional(z.string().max(MAX_NOTES_LENGTH));
+const optionalDateSchema = makeOptional(calendarDateSchema);
 
-const planItem = z.object({
+const planItemSchema = z.object({
   id: z.string(),
-  medicineId: entryId,
-  dose: requiredText,
+  medicineId: entryIdSchema,
+  dose: requiredTextSchema,
   times: doseTimesSchema,
 });
 
 /** The value of each kind of entry. Reminders and the dose log have their schemas elsewhere. */
 export const ENTRY_SCHEMAS = {
   person: z.object({
-    name: requiredText,
-    birthDate: calendarDate,
+    name: requiredTextSchema,
+    birthDate: calendarDateSchema,
     relation: z.enum(RELATIONS),
-    allergies: optionalNotes,
+    allergies: optionalNotesSchema,
   }),
   vaccination: z
     .object({
-      personId: entryId,
-      vaccine: requiredText,
-      dose: optionalText,
-      date: calendarDate,
-      nextDue: optionalDate,
-      attachments,
+      personId: entryIdSchema,
+      vaccine: requiredTextSchema,
+      dose: optionalTextSchema,
+      date: calendarDateSchema,
+      nextDue: optionalDateSchema,
+      attachments: attachmentsSchema,
     })
     .refine(({ date, nextDue }) => !nextDue || nextDue > date, {
       path: ['nextDue'],
       message: 'record.validation.nextDueTooEarly',
     }),
   medicine: z.object({
-    personId: entryId,
-    name: requiredText,
-    strength: optionalText,
-    form: optionalText,
-    notes: optionalNotes,
-    attachments,
+    personId: entryIdSchema,
+    name: requiredTextSchema,
+    strength: optionalTextSchema,
+    form: optionalTextSchema,
+    notes: optionalNotesSchema,
+    attachments: attachmentsSchema,
   }),
   plan: z
     .object({
-      personId: entryId,
-      items: z.array(planItem).min(1, 'record.validation.noPlanItems'),
-      validFrom: calendarDate,
-      validTo: optionalDate,
-      attachments,
+      personId: entryIdSchema,
+      items: z.array(planItemSchema).min(1, 'record.validation.noPlanItems'),
+      validFrom: calendarDateSchema,
+      validTo: optionalDateSchema,
+      attachments: attachmentsSchema,
     })
     .refine(({ validFrom, validTo }) => !validTo || validTo >= validFrom, {
       path: ['validTo'],
       message: 'record.validation.validToTooEarly',
     }),
   document: z.object({
-    personId: entryId,
+    personId: entryIdSchema,
     kind: z.enum(['doctorLetter', 'xray']),
-    title: requiredText,
-    date: calendarDate,
-    attachments: attachments.refine((list) => list.length > 0, 'record.validation.noAttachments'),
+    title: requiredTextSchema,
+    date: calendarDateSchema,
+    attachments: attachmentsSchema.refine(
+      (list) => list.length > 0,
+      'record.validation.noAttachments',
+    ),
   }),
 };

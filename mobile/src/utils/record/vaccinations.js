@@ -1,7 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-
-import { toCalendarDate, toLocalDate } from '../dates';
 import { normalizeText } from '../normalizeText';
+import { addCalendarDays } from '../reminders/calendar';
 import { sortByKey } from '../sortByKey';
 
 const DUE_SOON_DAY_COUNT = 30;
@@ -35,7 +33,7 @@ function getDueStatus(nextDue, today, lastDueSoonDate) {
  * A later dose of the same vaccine fulfils the due date of an earlier one.
  */
 export function listDueDates(vaccinations, today) {
-  const lastDueSoonDate = toCalendarDate(addDays(toLocalDate(today), DUE_SOON_DAY_COUNT));
+  const lastDueSoonDate = addCalendarDays(today, DUE_SOON_DAY_COUNT);
   const dueDates = listVaccineSeries(vaccinations)
     .map(({ latest }) => latest)
     .filter(({ value }) => value.nextDue)

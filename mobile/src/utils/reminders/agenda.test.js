@@ -5,6 +5,7 @@ import { buildEntries, buildEntry, buildPlanItem } from '../../../test/factories
 import {
   buildMark,
   buildMedicationReminder,
+  buildPlanItemReminder,
   buildVaccinationReminder,
 } from '../../../test/factories/reminders';
 
@@ -59,14 +60,35 @@ describe('today', () => {
   });
 });
 
+describe('a snoozed dose', () => {
+  it('is upcoming again after its time is moved past the snooze', () => {
+    const mark = buildMarkEntry({ status: 'snoozed', snoozedUntil: '2027-01-12T07:30:00.000Z' });
+
+    expect(listItems([buildReminderEntry({ times: ['16:00'] }), mark])).toMatchObject([
+      { time: '16:00', status: 'upcoming' },
+    ]);
+  });
+});
+
+describe('an open dose', () => {
+  const replacement = buildReminderEntry({ times: ['09:00'] }, 'reminder-2');
+
+  it.each([
+    [true, 'the dose of a replaced reminder was taken', replacement, {}],
+    [false, 'the dose of a replaced reminder was skipped', replacement, { status: 'skipped' }],
+    [false, 'another medicine was taken', replacement, { medicineId: 'medicine-2' }],
+    [false, 'its previous dose was taken', buildReminderEntry({ times: ['08:00', '09:00'] }), {}],
+  ])('has isPossibleDuplicate=%s if %s', (isPossibleDuplicate, _name, reminder, markFields) => {
+    expect(listItems([reminder, buildMarkEntry(markFields)]).at(-1)).toMatchObject({
+      time: '09:00',
+      isPossibleDuplicate,
+    });
+  });
+});
+
 describe('the reminder of a plan item', () => {
   const item = buildPlanItem({ medicineId: 'medicine-1', dose: '2 puffs', times: ['07:00'] });
-  const reminder = buildEntry('reminder', {
-    type: 'planItem',
-    refId: 'plan-1',
-    planItemId: item.id,
-    isActive: true,
-  });
+  const reminder = buildEntry('reminder', buildPlanItemReminder({ planId: 'plan-1', item }));
 
   it('takes its times and dose from the item', () => {
     const plan = buildEntry('plan', { items: [item] }, 'plan-1');

@@ -113,6 +113,12 @@ describe('marks', () => {
     ]);
   });
 
+  it('notifies at the new time of a dose that was moved past its snooze', () => {
+    const marks = [{ ...snoozeMark, snoozedUntil: '2027-01-12T07:30:00.000Z' }];
+
+    expect(listTimestamps({ schedules, marks })).toEqual([toTimestamp('2027-01-12T13:00')]);
+  });
+
   it('omits the snooze of a dose that has since been taken', () => {
     expect(listTriggers({ schedules, marks: [snoozeMark, buildMark()] })).toEqual([]);
   });

@@ -2,6 +2,7 @@ import { WEEKDAYS, addCalendarDays, listWeekDates } from './calendar';
 import { hasEndedBefore, resolveSchedule } from './schedules';
 import { toCalendarDate } from '../dates';
 import { joinLabels } from '../joinLabels';
+import { getItemMedicine } from '../record/plans';
 import { formatMedicineName } from '../record/sections';
 
 const MINUTES_PER_HOUR = 60;
@@ -9,7 +10,7 @@ const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 const getFirstWord = (name) => name.split(/\s/)[0];
 
-/** The user's words for reminders and doses, for the record's `entries` as they are `today`. */
+/** Returns the label formatters for reminders and doses. Relative days refer to `today`. */
 export function createReminderLabels({ t, formatters, entries, today }) {
   const { formatDate, formatPattern, formatShortDate, formatTime } = formatters;
 
@@ -23,8 +24,7 @@ export function createReminderLabels({ t, formatters, entries, today }) {
   }
 
   function getMedicineName(medicineId) {
-    const medicine = entries.medicine.get(medicineId)?.value;
-    return medicine ? formatMedicineName(medicine) : t('record.plan.deletedMedicine');
+    return formatMedicineName(getItemMedicine({ medicineId }, entries.medicine, t));
   }
 
   function formatDay(date) {
@@ -73,7 +73,8 @@ export function createReminderLabels({ t, formatters, entries, today }) {
     return toCalendarDate(new Date(markedAt)) === date ? formatTime(markedAt) : null;
   }
 
-  function formatDoseStatus({ status, mark }) {
+  function formatDoseStatus({ status, mark, isPossibleDuplicate }) {
+    if (status === 'due' && isPossibleDuplicate) return t('reminders.status.possibleDuplicate');
     if (status === 'snoozed') {
       return t('reminders.status.snoozed', { time: formatTime(mark.snoozedUntil) });
     }

@@ -22,3 +22,29 @@ export function removeDoseTime(times, timeId) {
 export function putDoseTime(times, doseTime) {
   return sortByKey([...removeDoseTime(times, doseTime.id), doseTime], ({ time }) => time);
 }
+
+function swapIds(times, firstId, secondId) {
+  const newIds = { [firstId]: secondId, [secondId]: firstId };
+  return times.map(({ id, time }) => ({ id: newIds[id] ?? id, time }));
+}
+
+const hasId = (times, timeId) => times.some(({ id }) => id === timeId);
+
+/**
+ * Gives `times` the ids of `openedTimes`, in whatever order the user changed, added and removed
+ * them: an unchanged time keeps its id, and an added time takes the id of a removed one.
+ */
+export function restoreTimeIds(times, openedTimes) {
+  let restoredTimes = times;
+  for (const { id, time } of openedTimes) {
+    const equalTime = restoredTimes.find((other) => other.time === time);
+    if (equalTime) restoredTimes = swapIds(restoredTimes, equalTime.id, id);
+  }
+  for (const { id } of openedTimes) {
+    const addedTime = restoredTimes.find((other) => !hasId(openedTimes, other.id));
+    if (addedTime && !hasId(restoredTimes, id)) {
+      restoredTimes = swapIds(restoredTimes, addedTime.id, id);
+    }
+  }
+  return restoredTimes;
+}

@@ -1,4 +1,5 @@
 import { filterSchedulesByDate } from './schedules';
+import { toLocalDate } from '../dates';
 import { sortByKey } from '../sortByKey';
 
 // If two phones mark one dose differently, showing it as taken prevents a second dose.
@@ -11,6 +12,8 @@ const STATUS_PRIORITIES = { taken: 0, skipped: 1, snoozed: 2 };
  * @property {string} key Reminder, local date and time id. No edit or time zone changes it.
  * @property {import('zod').infer<typeof import('./schemas').doseLogSchema> | null} mark
  * @property {string[]} markIds The log entries that have the status of `mark`.
+ * @property {boolean} [isPossibleDuplicate] The dose is open, but its medicine was taken that day
+ *   under a schedule that has since been replaced.
  */
 
 const getDoseKey = ({ reminderId, date, timeId }) => `${reminderId}/${date}/${timeId}`;
@@ -29,9 +32,16 @@ function isMarkOfOccurrence(mark, occurrence) {
     : mark.medicineId === occurrence.medicineId && mark.time === occurrence.time;
 }
 
+/** A snooze only postpones, so it has no effect on a dose that was moved past its end. */
+function isObsoleteSnooze(mark, { date, time }) {
+  return mark.status === 'snoozed' && new Date(mark.snoozedUntil) <= toLocalDate(date, time);
+}
+
 function buildDose(occurrence, dayMarks) {
   const { personId, medicineId, reminderId, date, timeId, time, dose } = occurrence;
-  const marks = dayMarks.filter((mark) => isMarkOfOccurrence(mark, occurrence)).sort(compareMarks);
+  const marks = dayMarks
+    .filter((mark) => isMarkOfOccurrence(mark, occurrence) && !isObsoleteSnooze(mark, occurrence))
+    .sort(compareMarks);
   const mark = marks[0] ?? null;
   const markIds = marks.filter(({ status }) => status === mark.status).map(({ id }) => id);
   const key = getDoseKey(occurrence);
@@ -72,8 +82,12 @@ export function listDoses({ schedules, marks }, date) {
   const otherDoses = new Map(
     otherMarks.map((mark) => [getDoseKey(mark), buildDose(mark, otherMarks)]),
   );
+  const isPossibleDuplicate = (dose) =>
+    otherMarks.some((mark) => mark.status === 'taken' && mark.medicineId === dose.medicineId);
   return [...scheduledDoses, ...[...otherDoses.values()].filter(isAnswered)].map((dose) =>
-    isAnswered(dose) ? { ...dose, time: dose.mark.time, dose: dose.mark.dose } : dose,
+    isAnswered(dose)
+      ? { ...dose, time: dose.mark.time, dose: dose.mark.dose }
+      : { ...dose, isPossibleDuplicate: isPossibleDuplicate(dose) },
   );
 }
 

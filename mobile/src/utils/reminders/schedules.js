@@ -89,6 +89,15 @@ function haveCommonDay(schedules, today) {
   );
 }
 
+/** A plan lists a medicine twice when the amount differs by time of day. */
+function areComplementaryPlanItems(first, second) {
+  return (
+    first.type === 'planItem' &&
+    first.refId === second.refId &&
+    !first.times.some(({ time }) => second.times.some((other) => other.time === time))
+  );
+}
+
 /** Returns another active schedule of the same medicine that shares a day from `today` on. */
 export function findOverlappingSchedule(entries, reminder, today) {
   const schedule = resolveSchedule(entries, reminder);
@@ -97,6 +106,7 @@ export function findOverlappingSchedule(entries, reminder, today) {
     (otherSchedule) =>
       otherSchedule.reminderId !== schedule.reminderId &&
       otherSchedule.medicineId === schedule.medicineId &&
+      !areComplementaryPlanItems(schedule, otherSchedule) &&
       haveCommonDay([schedule, otherSchedule], today),
   );
 }

@@ -1,6 +1,6 @@
 import { findOverlappingSchedule, getActiveSince } from './schedules';
-import { buildEntries, buildEntry } from '../../../test/factories/record';
-import { buildMedicationReminder } from '../../../test/factories/reminders';
+import { buildEntries, buildEntry, buildPlanItem } from '../../../test/factories/record';
+import { buildMedicationReminder, buildPlanItemReminder } from '../../../test/factories/reminders';
 
 const TODAY = '2027-01-12';
 
@@ -28,6 +28,22 @@ describe('findOverlappingSchedule', () => {
     ['ends before the common weekday', { endDate: '2027-01-13' }, { weekdays: [5] }],
   ])('ignores a reminder that %s', (_name, existingFields, fields) => {
     expect(findOverlap(existingFields, fields)).toBeUndefined();
+  });
+
+  it.each([
+    ['20:00', undefined],
+    ['08:00', 'existing'],
+  ])('for items of one plan at 08:00 and %s returns %s', (time, expectedReminderId) => {
+    const items = ['08:00', time].map((itemTime) =>
+      buildPlanItem({ medicineId: 'medicine-1', times: [itemTime] }),
+    );
+    const plan = buildEntry('plan', { items });
+    const [existingValue, value] = items.map((item) =>
+      buildPlanItemReminder({ planId: plan.id, item }),
+    );
+    const entries = buildEntries([plan, buildEntry('reminder', existingValue, 'existing')]);
+
+    expect(findOverlappingSchedule(entries, { value }, TODAY)?.reminderId).toBe(expectedReminderId);
   });
 
   it('ignores the stored version of the reminder itself', () => {

@@ -1,13 +1,11 @@
 import { z } from 'zod/v3';
 
 import { toLocalDate } from '../dates';
+import { calendarDateSchema, requiredTextSchema, textSchema } from '../record/fieldSchemas';
 
 export const MAX_DOSE_TIME_COUNT = 12;
-const MAX_TEXT_LENGTH = 100;
 
-const calendarDateSchema = z.string().date();
 const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
-const textSchema = z.string().trim().max(MAX_TEXT_LENGTH);
 
 /** The `id` of a time survives edits, because the dose log refers to it. */
 export const doseTimesSchema = z
@@ -20,7 +18,7 @@ export const doseTimesSchema = z
 
 const medicationScheduleSchema = z.object({
   personId: z.string(),
-  refId: z.string({ message: 'reminders.validation.medicineRequired' }),
+  refId: z.string(),
   dose: textSchema,
   times: doseTimesSchema.refine((times) => times.length > 0, 'reminders.validation.timeRequired'),
   /** 0 is Sunday, as in `Date.getDay`. */
@@ -30,18 +28,18 @@ const medicationScheduleSchema = z.object({
   isActive: z.boolean(),
 });
 
-export const medicationReminderFormSchema = medicationScheduleSchema.refine(
-  ({ startDate, endDate }) => endDate === null || endDate >= startDate,
-  {
+// zod skips an object's refinement after a type error, so an unchosen medicine must not be one.
+export const medicationReminderFormSchema = medicationScheduleSchema
+  .extend({ refId: z.string().nullable().refine(Boolean, 'reminders.validation.medicineRequired') })
+  .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
     path: ['endDate'],
     message: 'reminders.validation.endBeforeStart',
-  },
-);
+  });
 
 const appointmentSchema = z.object({
   personId: z.string(),
   refId: z.string().nullable(),
-  vaccine: textSchema.min(1),
+  vaccine: requiredTextSchema,
   date: calendarDateSchema,
   time: clockTimeSchema,
   leadMinutes: z.number().int().min(0),

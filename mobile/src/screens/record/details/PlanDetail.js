@@ -7,9 +7,11 @@ import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/layout';
 import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useReminders } from '../../../hooks/useReminders';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
 import { describeValidity, getPlanStatus } from '../../../utils/record/plans';
+import { DeliveryNotice } from '../../reminders/DeliveryNotice';
 import { PlanStatusChip } from '../PlanStatusChip';
 
 export function PlanDetail({ entry }) {
@@ -18,6 +20,9 @@ export function PlanDetail({ entry }) {
   const today = useToday();
   const sharing = useAction(useServices().recordSharing.sharePdf);
   const status = getPlanStatus(entry.value, today);
+  const hasActiveReminder = useReminders().some(
+    ({ value }) => value.refId === entry.id && value.isActive,
+  );
   return (
     <EntryFrame
       entry={entry}
@@ -41,6 +46,7 @@ export function PlanDetail({ entry }) {
           <PlanStatusChip plan={entry} />
         </Row>
       )}
+      {hasActiveReminder && status !== 'ended' && <DeliveryNotice />}
       <Column gap="$sm">
         {entry.value.items.map((item) => (
           <PlanItemCard key={item.id} plan={entry} item={item} />

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addEntry, editEntry } from '../../../../test/factories/record';
 import { launchSignedInServices, restartServices } from '../../../../test/launchServices';
@@ -17,6 +17,7 @@ beforeEach(async () => {
   services = await launchSignedInServices();
 });
 
+const listMedicines = () => [...services.record.store.getState().entries.medicine.values()];
 const openNewEditor = (sectionName) => openRecord(services, /Erika/, 'Add entry', sectionName);
 
 async function typeNewMedicine() {
@@ -50,10 +51,45 @@ it('opens a new entry after saving it', async () => {
   await pressButtons(user, 'Save');
 
   expect(await screen.findByRole('heading', { name: 'Ibuprofen' })).toBeOnTheScreen();
-  expect((await services.record.getSnapshot()).versions).toMatchObject([
-    { value: { name: 'Ibuprofen', strength: null } },
-  ]);
-  expect(services.recordDrafts.store.getState().drafts).toEqual([]);
+});
+
+it('stores trimmed text, and null for an empty field', async () => {
+  const user = await typeNewMedicine();
+
+  await pressButtons(user, 'Save');
+  await screen.findByRole('heading', { name: 'Ibuprofen' });
+
+  expect(listMedicines()).toMatchObject([{ value: { name: 'Ibuprofen', strength: null } }]);
+});
+
+it('creates one entry when Save is pressed twice', async () => {
+  await typeNewMedicine();
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+  await screen.findByRole('heading', { name: 'Ibuprofen' });
+
+  expect(listMedicines()).toMatchObject([{ isConflicted: false }]);
+});
+
+it('names the limit of a text that is too long', async () => {
+  const user = await typeNewMedicine();
+
+  await user.paste(screen.getByLabelText('Notes (optional)'), 'x'.repeat(1001));
+
+  expect(screen.getByText('Please use at most 1000 characters.')).toBeOnTheScreen();
+});
+
+it('refuses a due date on the day of the vaccination', async () => {
+  const user = await openNewEditor('Vaccination');
+  await pickDateOrTime(user, /^Date/, '2020-03-02');
+
+  await pickDateOrTime(user, /^Next due/, '2020-03-02');
+
+  expect(screen.getByText('Please choose a day after the vaccination.')).toBeOnTheScreen();
 });
 
 it('asks for the title and a file of a letter', async () => {
@@ -65,14 +101,21 @@ it('asks for the title and a file of a letter', async () => {
   expect(screen.getByText('Please add a photo or a PDF.')).toBeOnTheScreen();
 });
 
-it('suggests a vaccine and a due date', async () => {
+it('suggests a vaccine that contains the typed text', async () => {
   const user = await openNewEditor('Vaccination');
-
   await user.paste(screen.getByLabelText('Vaccine'), 'mumps');
-  await pickDateOrTime(user, /^Date/, '2020-03-02');
-  await pressButtons(user, /MMR/, 'After 10 years');
+
+  await pressButtons(user, /MMR/);
 
   expect(screen.getByLabelText('Vaccine')).toHaveDisplayValue('Measles, mumps, rubella (MMR)');
+});
+
+it('suggests a due date relative to the vaccination', async () => {
+  const user = await openNewEditor('Vaccination');
+  await pickDateOrTime(user, /^Date/, '2020-03-02');
+
+  await pressButtons(user, 'After 10 years');
+
   expect(screen.getByText('2 March 2030')).toBeOnTheScreen();
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { addEntry, buildPlanItem, getEntry } from '../../../../test/factories/record';
 import { launchSignedInServices } from '../../../../test/launchServices';
@@ -27,6 +27,42 @@ it('refuses a plan without a medicine', async () => {
   await openNewPlan('Save');
 
   expect(await screen.findByText('Please add at least one medicine.')).toBeOnTheScreen();
+});
+
+it('asks for the dose at the item that lacks it', async () => {
+  await openNewPlan('Add medicine', /Cetirizine/, 'Save');
+
+  const item = within(screen.getByLabelText('Cetirizine'));
+  expect(await item.findByText('Please fill this in.')).toBeOnTheScreen();
+});
+
+it('saves after an invalid item is removed', async () => {
+  const items = [buildPlanItem({ medicineId: medicine.id })];
+  const plan = await addEntry(services, 'plan', { items });
+  const user = await openExistingPlan();
+  await pressButtons(user, 'Add medicine', /Cetirizine/, 'Save');
+
+  await user.press(screen.getAllByRole('button', { name: 'Remove Cetirizine' })[1]);
+  await savePlan(user);
+
+  expect(getEntry(services, plan).value.items).toEqual(items);
+});
+
+it('refuses the same time twice', async () => {
+  const user = await openNewPlan('Add medicine', /Cetirizine/);
+  await pickDateOrTime(user, 'Add time', '08:00');
+
+  await pickDateOrTime(user, 'Add time', '08:00');
+
+  expect(screen.getByText('Please use each time only once.')).toBeOnTheScreen();
+});
+
+it('refuses an end before the start', async () => {
+  const user = await openNewPlan();
+
+  await pickDateOrTime(user, /^Valid until/, '2020-01-01');
+
+  expect(screen.getByText('The plan can’t end before it starts.')).toBeOnTheScreen();
 });
 
 it('adds a medicine of the record with a time', async () => {

@@ -20,7 +20,8 @@ export function useEntrySubmission({ kind, draft, isNew, onSaved }) {
     mutationFn: (value) =>
       recordDrafts.submitDraft(draftId, {
         kind,
-        entryId: route.params.entryId,
+        // With a fixed id, a second tap before the next render creates no second entry.
+        entryId: route.params.entryId ?? draftId,
         value,
         openedVersionIds,
       }),
