@@ -10,10 +10,7 @@ const APPLICATION_ID = 'app.tilia.mobile';
 // The Firebase plugins fail the prebuild without the Google services files.
 function getFirebasePlugins() {
   if (!process.env.GOOGLE_SERVICES_JSON && !process.env.GOOGLE_SERVICES_PLIST) return [];
-  return [
-    ['@react-native-firebase/app', { ios: { disableSPM: true } }],
-    '@react-native-firebase/crashlytics',
-  ];
+  return ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 }
 
 /** Builds the Expo configuration, with asset paths relative to `projectDirectory`. */
@@ -87,6 +84,7 @@ function createAppConfig({ apiUrl, projectDirectory }) {
           dark: { image: resolvePath('assets/splash-dark.png'), backgroundColor: dark.background },
         },
       ],
+      resolvePath('config/withFirebaseFromCocoaPods.js'),
       ...getFirebasePlugins(),
     ],
     extra: { apiUrl, ...insurer },

@@ -53,6 +53,23 @@ it.each([undefined, '', 'api.tilia.test', 'http://api.tilia.test'])(
   },
 );
 
+describe('an iOS build without the Google services files', () => {
+  it('takes Firebase from CocoaPods, as static frameworks require', () => {
+    expect(readIosFile('../Podfile')).toContain('$RNFirebaseDisableSPM = true');
+  });
+
+  it('links Crashlytics without its symbol upload', () => {
+    const output = execFileSync(
+      process.execPath,
+      [require.resolve('expo/bin/autolinking'), 'react-native-config', '--platform=ios', '--json'],
+      { cwd: MOBILE_DIRECTORY },
+    );
+
+    const crashlytics = JSON.parse(output).dependencies['@react-native-firebase/crashlytics'];
+    expect(crashlytics.platforms.ios.scriptPhases).toEqual([]);
+  });
+});
+
 describe('Info.plist', () => {
   it('has exactly the usage descriptions that the features need', () => {
     const keys = Object.keys(plist.parse(readIosFile('Info.plist')));

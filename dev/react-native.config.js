@@ -1,0 +1,1 @@
+module.exports = require('@tilia/mobile/react-native.config');
