@@ -9,6 +9,9 @@ import {
   randomUUID,
 } from 'expo-crypto';
 
+const NONCE_LENGTH = 12;
+const TAG_LENGTH = 16;
+
 export const crypto = {
   createUuid: randomUUID,
 
@@ -19,7 +22,7 @@ export const crypto = {
     return new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
   },
 
-  /** AES-256-GCM. The result is the 12-byte nonce, the ciphertext and the 16-byte tag. */
+  /** AES-256-GCM. The result is the nonce, the ciphertext and the tag. */
   async encryptBytes(plaintext, key, additionalData) {
     const sealedData = await aesEncryptAsync(plaintext, await AESEncryptionKey.import(key), {
       additionalData,
@@ -29,6 +32,10 @@ export const crypto = {
 
   async decryptBytes(ciphertext, key, additionalData) {
     const sealedData = AESSealedData.fromCombined(ciphertext);
-    return aesDecryptAsync(sealedData, await AESEncryptionKey.import(key), { additionalData });
+    const plaintext = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key), {
+      additionalData,
+    });
+    // Before Android 10, the cipher's output buffer is too long, and expo-crypto returns all of it.
+    return plaintext.subarray(0, ciphertext.length - NONCE_LENGTH - TAG_LENGTH);
   },
 };
