@@ -3,20 +3,24 @@ import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { Column } from '../layout';
 
-/** Answers the requests of the `pdfInspection` service by loading the PDF invisibly. */
+// Android's viewer loads a document only once it has a size.
+const VIEW_SIZE = 64;
+
+/** Answers the requests of the `pdfInspection` service by loading each PDF invisibly. */
 export function PdfInspector() {
   const { pdfInspection, adapters } = useServices();
-  const request = useStore(pdfInspection.store, (state) => state.request);
-  if (!request) return null;
-  // Android's viewer loads a document only once it has a size.
-  return (
-    <Column aria-hidden pointerEvents="none" position="absolute" width={64} height={64} opacity={0}>
-      <adapters.PdfView
-        key={request.uri}
-        uri={request.uri}
-        onLoad={request.resolve}
-        onError={request.reject}
-      />
+  const { requests } = useStore(pdfInspection.store);
+  return requests.map(({ uri, resolve, reject }) => (
+    <Column
+      key={uri}
+      aria-hidden
+      pointerEvents="none"
+      position="absolute"
+      width={VIEW_SIZE}
+      height={VIEW_SIZE}
+      opacity={0}
+    >
+      <adapters.PdfView uri={uri} onLoad={resolve} onError={reject} />
     </Column>
-  );
+  ));
 }

@@ -1,0 +1,41 @@
+import { INSPECTION_TIMEOUT_MS, createPdfInspection } from './createPdfInspection';
+
+let inspection;
+
+const listRequests = () => inspection.store.getState().requests;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  inspection = createPdfInspection();
+});
+
+afterEach(() => jest.useRealTimers());
+
+it('answers each of two concurrent requests with its own page count', async () => {
+  const pageCounts = ['file:///a.pdf', 'file:///b.pdf'].map(inspection.countPages);
+
+  listRequests()[1].resolve(5);
+  listRequests()[0].resolve(2);
+
+  expect(await Promise.all(pageCounts)).toEqual([2, 5]);
+});
+
+it.each([
+  ['keeps the viewer mounted after its answer', INSPECTION_TIMEOUT_MS - 1, 1],
+  ['unmounts the viewer at the timeout', INSPECTION_TIMEOUT_MS, 0],
+])('%s', async (_name, elapsedMs, expectedRequestCount) => {
+  inspection.countPages('file:///a.pdf');
+  listRequests()[0].resolve(2);
+
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+
+  expect(listRequests()).toHaveLength(expectedRequestCount);
+});
+
+it('refuses a PDF that the viewer never answers for', async () => {
+  const pageCount = inspection.countPages('file:///a.pdf');
+
+  jest.advanceTimersByTime(INSPECTION_TIMEOUT_MS);
+
+  await expect(pageCount).rejects.toMatchObject({ code: 'pdf_damaged' });
+});
