@@ -2,7 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 // The cache subdirectories in which the camera, the pickers and the printer leave plaintext.
-const LIBRARY_CACHE_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'Print'];
+const LIBRARY_CACHE_DIRECTORY_NAMES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+];
 
 function createDirectory(directory) {
   directory.create({ intermediates: true, idempotent: true });
@@ -25,6 +31,11 @@ export function createFiles() {
     return file;
   }
 
+  function deleteTemporaryFile(file) {
+    const hasOwnDirectory = file.uri.startsWith(temporaryDirectory.uri);
+    deleteIfPresent(hasOwnDirectory ? file.parentDirectory : file);
+  }
+
   return {
     async writeStoredFile(id, bytes) {
       // write() is not atomic, so the file gets its name only once it is complete.
@@ -42,7 +53,7 @@ export function createFiles() {
     writeTemporaryFile: async ({ name, bytes }) => createTemporaryFile(name, bytes).uri,
     readTemporaryFile: async (uri) => new File(uri).bytes(),
     getTemporaryFileSize: async (uri) => new File(uri).size,
-    deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
+    deleteTemporaryFile: async (uri) => deleteTemporaryFile(new File(uri)),
     async clearTemporaryFiles() {
       deleteIfPresent(temporaryDirectory);
       for (const name of LIBRARY_CACHE_DIRECTORY_NAMES)

@@ -7,6 +7,16 @@ jest.mock('expo-crypto', () => require('node:crypto'));
 const BYTES = new Uint8Array([1, 2, 3]);
 const files = createFiles();
 
+const writeTemporaryFile = () => files.writeTemporaryFile({ name: 'page.jpg', bytes: BYTES });
+
+function writeLibraryFile(directoryName, fileName) {
+  const directory = new Directory(Paths.cache, directoryName);
+  directory.create({ idempotent: true });
+  const file = new File(directory, fileName);
+  file.write(BYTES);
+  return file;
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 it('reads a stored file by its id', async () => {
@@ -31,18 +41,43 @@ it('keeps stored files when the temporary ones are cleared', async () => {
   expect(await files.listStoredFileIds()).toContain('third');
 });
 
-it("clears its own plaintext copies and the camera's", async () => {
-  const uri = await files.writeTemporaryFile({ name: 'page.jpg', bytes: BYTES });
-  const cameraDirectory = new Directory(Paths.cache, 'Camera');
-  cameraDirectory.create();
+it('clears its own plaintext copies', async () => {
+  const uri = await writeTemporaryFile();
 
   await files.clearTemporaryFiles();
 
-  expect([new File(uri).exists, cameraDirectory.exists]).toEqual([false, false]);
+  expect(new File(uri).exists).toBe(false);
+});
+
+it.each(['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'])(
+  'clears the plaintext in the cache directory %s',
+  async (directoryName) => {
+    const file = writeLibraryFile(directoryName, 'page.jpg');
+
+    await files.clearTemporaryFiles();
+
+    expect(file.exists).toBe(false);
+  },
+);
+
+it('deletes a plaintext copy together with its directory', async () => {
+  const uri = await writeTemporaryFile();
+
+  await files.deleteTemporaryFile(uri);
+
+  expect(new File(uri).parentDirectory.exists).toBe(false);
+});
+
+it("deletes only the given one of a picker's files", async () => {
+  const pickedFiles = ['a.jpg', 'b.jpg'].map((name) => writeLibraryFile('ImagePicker', name));
+
+  await files.deleteTemporaryFile(pickedFiles[0].uri);
+
+  expect(pickedFiles.map((file) => file.exists)).toEqual([false, true]);
 });
 
 it('gives a form part the type that Android requires', async () => {
-  const uri = await files.writeTemporaryFile({ name: 'page.jpg', bytes: BYTES });
+  const uri = await writeTemporaryFile();
 
   expect(
     await files.createFormDataPart({ uri, name: 'page-1.jpg', mediaType: 'image/jpeg' }),
