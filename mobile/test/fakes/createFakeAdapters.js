@@ -68,6 +68,7 @@ export function createFakeAdapters(overrides) {
     sharing: { shareFile: jest.fn() },
     systemSettings: {
       getLanguages: () => ['en'],
+      applyTheme: jest.fn(),
       openAppSettings: jest.fn(),
       openExactAlarmSettings: jest.fn(),
     },
