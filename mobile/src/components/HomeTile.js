@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
-const ROW_LAYOUT = { flexDirection: 'row', alignItems: 'center' };
+const ROW_LAYOUT = { flexDirection: 'row', alignItems: 'center', gap: '$lg' };
 
 export function HomeTile({ icon, tone, title, subtitle, badgeCount, onPress }) {
   const isCompact = useIsCompactLayout();

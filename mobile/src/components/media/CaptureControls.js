@@ -2,24 +2,33 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Center, Row } from '../layout';
 import { Spinner } from '../Spinner';
 import { Touchable } from '../Touchable';
 
-function Shutter({ isBusy, ...props }) {
+const SHUTTER_RING_WIDTH = 7;
+
+function Shutter({ size, isBusy, ...props }) {
   const { t } = useTranslation();
+  const innerSize = size - 2 * SHUTTER_RING_WIDTH;
   return (
     <Touchable label={t('media.shutter')} {...props}>
       <Center
-        width={80}
-        height={80}
+        width={size}
+        height={size}
         borderRadius="$round"
         borderWidth={3}
         borderColor="$paperWhite"
       >
-        <Center width={66} height={66} borderRadius="$round" backgroundColor="$paperWhite">
+        <Center
+          width={innerSize}
+          height={innerSize}
+          borderRadius="$round"
+          backgroundColor="$paperWhite"
+        >
           {isBusy && <Spinner color="$heroEnd" />}
         </Center>
       </Center>
@@ -29,8 +38,9 @@ function Shutter({ isBusy, ...props }) {
 
 export function CaptureControls({ picker, isShutterDisabled, doneLabel, onShutter, onDone }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   return (
-    <Row gap="$sm" paddingHorizontal="$lg" paddingVertical="$md">
+    <Row gap="$sm" paddingHorizontal={isCompact ? '$sm' : '$lg'} paddingVertical="$md">
       <Row flex={1} gap="$sm">
         <IconButton
           variant="muted"
@@ -46,6 +56,7 @@ export function CaptureControls({ picker, isShutterDisabled, doneLabel, onShutte
         />
       </Row>
       <Shutter
+        size={isCompact ? 68 : 80}
         isBusy={picker.isBusy}
         isDisabled={isShutterDisabled || picker.isBusy}
         onPress={onShutter}
