@@ -1,3 +1,4 @@
+import { VIEWER_SCREEN_OPTIONS } from '../components/media/FileViewer';
 import { MAILBOX_ROUTES, NOTIFICATION_ROUTES } from '../screens/mailbox/routes';
 import { RECORD_ROUTES } from '../screens/record/routes';
 import { REMINDER_ROUTES } from '../screens/reminders/routes';
@@ -8,7 +9,7 @@ import { VISIT_ROUTES } from '../screens/visits/routes';
 
 /** Stack screens that need only the PIN. */
 export const LOCAL_ROUTES = [
-  { name: 'Viewer', component: ViewerScreen, options: { animation: 'fade' } },
+  { name: 'Viewer', component: ViewerScreen, options: VIEWER_SCREEN_OPTIONS },
   ...RECORD_ROUTES,
   ...REMINDER_ROUTES,
   ...NOTIFICATION_ROUTES,

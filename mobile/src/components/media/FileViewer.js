@@ -11,6 +11,9 @@ import { Column } from '../layout';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
 import { Text } from '../Text';
 
+// From iOS 26, a swipe anywhere goes back, which competes with panning a zoomed file.
+export const VIEWER_SCREEN_OPTIONS = { animation: 'fade', fullScreenGestureEnabled: false };
+
 function ViewerError({ error, onRetry }) {
   return (
     <ScrollView>
