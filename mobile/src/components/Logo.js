@@ -1,7 +1,7 @@
 import Svg, { Path } from 'react-native-svg';
 
 import { Column } from './layout';
-import { useThemeColors } from '../hooks/useThemeColors';
+import { useThemeColor } from '../hooks/useThemeColors';
 
 const OUTLINE_PATH =
   'M52 5C47 21 13 30 13 57c0 15 11 24 22 24 7 0 12-3 15-8 3 6 9 10 17 10 12 0 21-11 21-25C88 31 58 23 52 5Z';
@@ -10,7 +10,7 @@ const VEIN_PATH =
 
 /** The linden leaf. `color` is a theme token; remaining props position it. */
 export function Logo({ size, color = '$brand', strokeWidth = 4, ...props }) {
-  const colors = useThemeColors();
+  const colorValue = useThemeColor(color);
   return (
     <Column aria-hidden pointerEvents="none" {...props}>
       <Svg
@@ -18,7 +18,7 @@ export function Logo({ size, color = '$brand', strokeWidth = 4, ...props }) {
         height={size}
         viewBox="0 0 100 100"
         fill="none"
-        stroke={colors[color.slice(1)]}
+        stroke={colorValue}
         strokeWidth={strokeWidth}
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -1,4 +1,5 @@
-export const MEBIBYTE = 1024 * 1024;
+export const KIBIBYTE = 1024;
+export const MEBIBYTE = 1024 * KIBIBYTE;
 
 export const MAX_PDF_BYTE_COUNT = 20 * MEBIBYTE;
 

@@ -6,3 +6,8 @@ import colors from '../constants/colors.json';
 export function useThemeColors() {
   return colors[useThemeName()];
 }
+
+/** Returns the value of one theme `token`, such as '$brand'. */
+export function useThemeColor(token) {
+  return useThemeColors()[token.slice(1)];
+}

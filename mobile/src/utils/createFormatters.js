@@ -5,12 +5,12 @@ import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
 
+import { KIBIBYTE, MEBIBYTE } from '../constants/attachmentLimits';
+
 const LOCALES = {
   en: { locale: enGB, dayPattern: 'd' },
   de: { locale: de, dayPattern: 'd.' },
 };
-const KIBIBYTE = 1024;
-const MEBIBYTE = 1024 * KIBIBYTE;
 
 // parseISO reads a calendar date as local midnight; the Date constructor would read it as UTC.
 const toDate = (value) => (typeof value === 'string' ? parseISO(value) : value);

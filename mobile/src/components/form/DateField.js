@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { commitFieldValue } from './commitFieldValue';
 import { DatePickerDialog } from './DatePickerDialog';
 import { useFieldContext } from './formContext';
 import { PickerInput } from './PickerInput';
@@ -39,10 +40,7 @@ export function DateField({
     upperBound,
   );
 
-  function changeValue(nextValue) {
-    field.handleChange(nextValue);
-    field.handleBlur();
-  }
+  const changeValue = (nextValue) => commitFieldValue(field, nextValue);
 
   return (
     <>

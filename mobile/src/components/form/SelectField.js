@@ -7,6 +7,7 @@ import { PickerInput } from './PickerInput';
 import { BottomSheet } from '../BottomSheet';
 import { CardList } from '../Card';
 import { RadioRow } from '../RadioRow';
+import { commitFieldValue } from './commitFieldValue';
 
 /** A choice in a bottom sheet among `options`, each `{ value, label, subtitle? }`. */
 export function SelectField({ label, hint, options }) {
@@ -17,8 +18,7 @@ export function SelectField({ label, hint, options }) {
 
   function selectOption(option) {
     setIsSheetOpen(false);
-    field.handleChange(option.value);
-    field.handleBlur();
+    commitFieldValue(field, option.value);
   }
 
   return (

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { commitFieldValue } from './commitFieldValue';
 import { useFieldContext } from './formContext';
 import { PickerInput } from './PickerInput';
 import { TimePickerDialog } from './TimePickerDialog';
@@ -12,10 +13,7 @@ export function TimeField({ label, hint }) {
   const field = useFieldContext();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function changeValue(nextValue) {
-    field.handleChange(nextValue);
-    field.handleBlur();
-  }
+  const changeValue = (nextValue) => commitFieldValue(field, nextValue);
 
   return (
     <>
