@@ -13,6 +13,27 @@ const BARREL_IMPORTS = [
   { name: '@expo-google-fonts/fraunces', message: 'Import one weight by its subpath.' },
 ];
 
+// Node and Chromium have these, so no test notices that Hermes lacks or may lack them.
+const HERMES_MESSAGE = 'Not reliably available on Hermes.';
+const HERMES_RESTRICTED_GLOBALS = [
+  'Atomics',
+  'FinalizationRegistry',
+  'Iterator',
+  'SharedArrayBuffer',
+  'Temporal',
+  'WebAssembly',
+  'crypto',
+  'document',
+  'localStorage',
+];
+const HERMES_RESTRICTED_SELECTORS = [
+  'CallExpression > MemberExpression.callee[property.name=/^(toSorted|groupBy|fromAsync|withResolvers|toBase64|fromBase64|toHex|fromHex|formatToParts|formatRange)$/]',
+  'CallExpression > MemberExpression.callee[object.name!="z"][property.name=/^(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/]',
+  // Iterator helpers, such as map.values().filter(...).
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+];
+
 const toSourcePaths = (...directories) => directories.map((name) => `./mobile/src/${name}`);
 
 const IMPORT_ZONES = [
@@ -58,6 +79,27 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-imports': ['error', { paths: BARREL_IMPORTS }],
+    },
+  },
+  {
+    files: ['mobile/src/**'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...HERMES_RESTRICTED_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...HERMES_RESTRICTED_SELECTORS.map((selector) => ({ selector, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: BARREL_IMPORTS,
+          patterns: [{ group: ['**/test/**'], message: 'Test helpers must not ship.' }],
+        },
+      ],
     },
   },
   {
