@@ -15,6 +15,14 @@ async function registerContract(page, contract) {
   await submitRegistration(page, contract);
 }
 
+/** Registers `contract`, opens the activation form and returns the letter. */
+async function openActivation(page, backoffice, contract) {
+  await registerContract(page, contract);
+  await pressButton(page, 'auth.letter.activate');
+  const [letter] = await backoffice.listLetters(contract.policyNumber);
+  return letter;
+}
+
 test('a travel-only contract is refused and gets no account', async ({
   page,
   backoffice,
@@ -61,9 +69,7 @@ for (const [contractType, visitTileCount] of [
     createContract,
   }) => {
     const contract = await createContract({ contractType });
-    await registerContract(page, contract);
-    await pressButton(page, 'auth.letter.activate');
-    const [letter] = await backoffice.listLetters(contract.policyNumber);
+    const letter = await openActivation(page, backoffice, contract);
 
     await submitActivation(page, {
       userId: letter.userId.toLowerCase(),
@@ -108,9 +114,7 @@ test('an activation whose response is lost succeeds on the second try', async ({
   createContract,
 }) => {
   const contract = await createContract();
-  await registerContract(page, contract);
-  await pressButton(page, 'auth.letter.activate');
-  const [letter] = await backoffice.listLetters(contract.policyNumber);
+  const letter = await openActivation(page, backoffice, contract);
   await page.route('**/activate', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await submitActivation(page, { ...letter, password: PASSWORD });
   await expectText(page, 'common.errors.network_unreachable');
@@ -119,4 +123,19 @@ test('an activation whose response is lost succeeds on the second try', async ({
   await setUpPin(page);
 
   await expectHome(page);
+});
+
+test('a new letter requested after a wrong code is confirmed without a discard prompt', async ({
+  page,
+  backoffice,
+  createContract,
+}) => {
+  const contract = await createContract();
+  const letter = await openActivation(page, backoffice, contract);
+  await submitActivation(page, { ...letter, activationCode: 'ACDE-FHJK-MNPR', password: PASSWORD });
+  await pressButton(page, 'auth.requestNewLetter');
+
+  await submitRegistration(page, contract);
+
+  await expectText(page, 'auth.letter.alreadyRequested');
 });

@@ -18,6 +18,7 @@ import {
 } from '../support/app.mjs';
 import { openTab, pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
+import { translate } from '../support/translate.mjs';
 
 test('registration and activation', async ({ page, captureScreen, createContract, backoffice }) => {
   const contract = await createContract();
@@ -61,7 +62,9 @@ test('registration and activation', async ({ page, captureScreen, createContract
   await captureScreen(page, 'auth-biometrics-offer');
 
   page.once('dialog', (dialog) => dialog.accept());
-  await pressButton(page, 'auth.biometrics.use', { name: 'Face ID' });
+  await pressButton(page, 'auth.biometrics.use', {
+    name: translate('auth.biometrics.methods.faceId'),
+  });
   await expectHome(page);
   await page.reload();
   await expectText(page, 'auth.unlock.subtitle');

@@ -12,8 +12,9 @@ function useSessionEnd({ textKey, variant, warning, mutationFn }) {
   const requestConfirmation = useConfirmation();
   const { mutate, isPending, error } = useMutation({ mutationFn });
 
-  async function confirmAndRun() {
-    const unsentCount = uploadQueue.store.getState().submissions.length;
+  async function confirmAction() {
+    const { submissions } = uploadQueue.store.getState();
+    const unsentCount = submissions.filter(({ status }) => status !== 'sent').length;
     const paragraphs = [
       unsentCount > 0 && t(`${textKey}.unsent`, { count: unsentCount }),
       warning,
@@ -28,7 +29,7 @@ function useSessionEnd({ textKey, variant, warning, mutationFn }) {
     if (isConfirmed) mutate();
   }
 
-  return { confirmAndRun, isPending, error };
+  return { confirmAction, isPending, error };
 }
 
 export function useSignOut() {

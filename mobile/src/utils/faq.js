@@ -3,7 +3,10 @@ import { normalizeText } from './normalizeText';
 const listWithIds = (valuesById) =>
   Object.entries(valuesById).map(([id, value]) => ({ id, ...value }));
 
-/** Returns the translated topics, each `{ id, title, summary, entries: [{ id, question, answer }] }`. */
+/**
+ * Returns the translated topics, each `{ id, title, summary, entries }`. An entry is
+ * `{ id, question, answer, keywords? }`; its `keywords` are synonyms that only the search reads.
+ */
 export function listFaqTopics(t) {
   return listWithIds(t('help.faq.topics', { returnObjects: true })).map((topic) => ({
     ...topic,
@@ -23,8 +26,8 @@ export function searchFaqTopics(topics, query) {
   return topics
     .map((topic) => ({
       ...topic,
-      entries: topic.entries.filter(({ question, answer }) =>
-        matchesQuery(topic.title, question, answer),
+      entries: topic.entries.filter(({ question, answer, keywords }) =>
+        matchesQuery(topic.title, question, answer, keywords),
       ),
     }))
     .filter((topic) => topic.entries.length > 0);

@@ -18,6 +18,8 @@ it.each([
   ['en', 'invoice abroad', 'submissions.foreign'],
   ['en', "doctor's letters", 'record.contents'],
   ['de', 'schlussel verloren', 'sync.lostKey'],
+  ['en', 'refund', 'mailbox.reimbursement'],
+  ['de', 'Handy verloren', 'access.lostPhone'],
   ['de', 'Grösse', 'submissions.limits'],
 ])('in %s, finds "%s" in %s', async (language, query, expectedId) => {
   expect(await searchEntryIds(language, query)).toContain(expectedId);

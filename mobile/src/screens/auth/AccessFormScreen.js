@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import { TranslatedHeadline } from './TranslatedHeadline';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Column } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { TranslatedHeadline } from '../../components/TranslatedHeadline';
 
 /**
  * The screen around a `form` that sends credentials through `mutation`. `errorActions` maps an

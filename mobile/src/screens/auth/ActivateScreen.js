@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AccessFormScreen } from './AccessFormScreen';
 import { IdentifierField } from './IdentifierField';
 import { NewPasswordField } from './NewPasswordField';
-import { useFormGuard } from './useFormGuard';
 import { useRecoveryActions } from './useRecoveryActions';
 import { Button } from '../../components/Button';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Column } from '../../components/layout';
+import { useFormGuard } from '../../hooks/useFormGuard';
 import { useServices } from '../../hooks/useServices';
 import { useSignIn } from '../../hooks/useSignIn';
 import { activationSchema } from '../../utils/accessSchemas';
@@ -27,6 +27,13 @@ export function ActivateScreen({ navigation }) {
   });
   const allowLeaving = useFormGuard(form);
 
+  // The new letter replaces the typed code, and its confirmation can close this screen.
+  function requestNewLetter() {
+    allowLeaving();
+    newLetterAction.onPress();
+  }
+  const letterActions = [{ label: newLetterAction.label, onPress: requestNewLetter }];
+
   function openSignIn() {
     allowLeaving();
     navigation.popTo('SignIn');
@@ -39,8 +46,8 @@ export function ActivateScreen({ navigation }) {
       textKey="auth.activate"
       submitLabel={t('auth.activate.submit')}
       errorActions={{
-        invalid_activation_code: [newLetterAction],
-        activation_code_expired: [newLetterAction],
+        invalid_activation_code: letterActions,
+        activation_code_expired: letterActions,
         account_locked: [supportAction],
       }}
     >
@@ -73,11 +80,7 @@ export function ActivateScreen({ navigation }) {
         )}
       </form.AppField>
       <Column>
-        <Button
-          variant="link"
-          label={t('auth.activate.lostLetter')}
-          onPress={newLetterAction.onPress}
-        />
+        <Button variant="link" label={t('auth.activate.lostLetter')} onPress={requestNewLetter} />
         <Button variant="link" label={t('auth.activate.signIn')} onPress={openSignIn} />
       </Column>
     </AccessFormScreen>

@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { IllustratedScreen } from './IllustratedScreen';
-import { TranslatedHeadline } from './TranslatedHeadline';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Text } from '../../components/Text';
+import { TranslatedHeadline } from '../../components/TranslatedHeadline';
 import { useBiometrics } from '../../hooks/useBiometrics';
 import { useServices } from '../../hooks/useServices';
 

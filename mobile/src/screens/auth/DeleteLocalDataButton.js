@@ -16,7 +16,7 @@ export function DeleteLocalDataButton() {
         icon={Trash}
         label={t('profile.deleteData.label')}
         isBusy={deletion.isPending}
-        onPress={deletion.confirmAndRun}
+        onPress={deletion.confirmAction}
       />
     </>
   );

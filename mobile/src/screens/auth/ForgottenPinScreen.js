@@ -2,10 +2,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 
 import { DeleteLocalDataButton } from './DeleteLocalDataButton';
 import { IllustratedScreen } from './IllustratedScreen';
-import { TranslatedHeadline } from './TranslatedHeadline';
 import { useRecoveryActions } from './useRecoveryActions';
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { TranslatedHeadline } from '../../components/TranslatedHeadline';
 
 /** For a rooted phone, and for data that no account owns. */
 export function ForgottenPinScreen() {

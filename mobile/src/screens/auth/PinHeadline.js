@@ -1,6 +1,6 @@
-import { TranslatedHeadline } from './TranslatedHeadline';
 import { Column } from '../../components/layout';
 import { Logo } from '../../components/Logo';
+import { TranslatedHeadline } from '../../components/TranslatedHeadline';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 /** A compact layout omits the logo, so that the cells fit above the keypad. */

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AccessFormScreen } from './AccessFormScreen';
 import { IdentifierField } from './IdentifierField';
-import { useFormGuard } from './useFormGuard';
 import { useRecoveryActions } from './useRecoveryActions';
 import { Button } from '../../components/Button';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { useFormGuard } from '../../hooks/useFormGuard';
 import { useServices } from '../../hooks/useServices';
 import { registrationSchema } from '../../utils/accessSchemas';
 import { toCalendarDate } from '../../utils/dates';

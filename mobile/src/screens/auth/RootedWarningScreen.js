@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteLocalDataButton } from './DeleteLocalDataButton';
 import { IllustratedScreen } from './IllustratedScreen';
-import { TranslatedHeadline } from './TranslatedHeadline';
 import { useRecoveryActions } from './useRecoveryActions';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { TranslatedHeadline } from '../../components/TranslatedHeadline';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-/** The ways on from a failed attempt, each as the `{ label, onPress }` of a notice or button. */
+/** The actions offered after a failed attempt, each as the `{ label, onPress }` of a notice or button. */
 export function useRecoveryActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();

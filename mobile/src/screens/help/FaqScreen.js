@@ -1,6 +1,5 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
-import Headset from 'lucide-react-native/icons/headset';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import Mailbox from 'lucide-react-native/icons/mailbox';
@@ -12,18 +11,17 @@ import Video from 'lucide-react-native/icons/video';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FaqEntry } from './FaqEntry';
+import { FaqEntryList } from './FaqEntryList';
+import { SupportNotice } from './SupportNotice';
 import { CardList } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { Headline } from '../../components/Headline';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
 import { listFaqTopics, searchFaqTopics } from '../../utils/faq';
-import { useRecoveryActions } from '../auth/useRecoveryActions';
 
 const TOPIC_TILES = {
   start: { icon: Mailbox, tone: 'brand' },
@@ -36,29 +34,6 @@ const TOPIC_TILES = {
   visits: { icon: Video, tone: 'info' },
   privacy: { icon: ShieldCheck, tone: 'neutral' },
 };
-
-function EntryList({ entries }) {
-  return (
-    <CardList>
-      {entries.map(({ id, question, answer }) => (
-        <FaqEntry key={id} question={question} answer={answer} />
-      ))}
-    </CardList>
-  );
-}
-
-function SupportNotice() {
-  const { t } = useTranslation();
-  const { supportAction } = useRecoveryActions();
-  return (
-    <Notice
-      icon={Headset}
-      title={t('help.faq.moreHelp')}
-      message={t('help.faq.moreHelpHint')}
-      actions={[supportAction]}
-    />
-  );
-}
 
 function SearchResults({ topics }) {
   const { t } = useTranslation();
@@ -73,7 +48,7 @@ function SearchResults({ topics }) {
   }
   return topics.map(({ id, title, entries }) => (
     <Section key={id} variant="overline" title={title}>
-      <EntryList entries={entries} />
+      <FaqEntryList entries={entries} />
     </Section>
   ));
 }
@@ -103,18 +78,6 @@ export function FaqScreen({ navigation }) {
           ))}
         </CardList>
       )}
-      <SupportNotice />
-    </Screen>
-  );
-}
-
-export function FaqTopicScreen({ route }) {
-  const { t } = useTranslation();
-  const topic = listFaqTopics(t).find(({ id }) => id === route.params.topicId);
-  return (
-    <Screen header={<ScreenHeader />}>
-      <Headline overline={t('help.faq.link')} title={topic.title} />
-      <EntryList entries={topic.entries} />
       <SupportNotice />
     </Screen>
   );

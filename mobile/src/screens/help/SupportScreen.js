@@ -14,9 +14,9 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { TranslatedHeadline } from '../../components/TranslatedHeadline';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
-import { TranslatedHeadline } from '../auth/TranslatedHeadline';
 
 const EMERGENCY_NUMBERS = ['112', '116117'];
 

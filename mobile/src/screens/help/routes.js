@@ -1,4 +1,5 @@
-import { FaqScreen, FaqTopicScreen } from './FaqScreen';
+import { FaqScreen } from './FaqScreen';
+import { FaqTopicScreen } from './FaqTopicScreen';
 import { SupportScreen } from './SupportScreen';
 
 export const HELP_ROUTES = [

@@ -17,7 +17,7 @@ function ActionRow({ action, ...props }) {
     <ListRow
       isDisabled={action.isPending}
       trailing={action.isPending ? <Spinner /> : null}
-      onPress={action.confirmAndRun}
+      onPress={action.confirmAction}
       {...props}
     />
   );

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { showToast } from '../../components/ToastHost';
+import { useFormGuard } from '../../hooks/useFormGuard';
 import { useServices } from '../../hooks/useServices';
 import { passwordChangeSchema } from '../../utils/accessSchemas';
 import { AccessFormScreen } from '../auth/AccessFormScreen';
 import { NewPasswordField } from '../auth/NewPasswordField';
 import { PasswordField } from '../auth/PasswordField';
-import { useFormGuard } from '../auth/useFormGuard';
 
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();

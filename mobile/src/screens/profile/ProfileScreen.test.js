@@ -133,6 +133,18 @@ it.each(['Sign out', 'Delete local data'])(
   },
 );
 
+it('does not count a submission that the server has accepted as unsent', async () => {
+  const { adapters, uploadQueue, user } = await openProfile([]);
+  await act(async () => {
+    adapters.network.emit(false);
+    uploadQueue.store.setState({ submissions: [{ id: 'accepted', status: 'sent' }] });
+  });
+
+  await pressButton(user, 'Sign out');
+
+  expect(await screen.findByText(/^Your health record stays/)).toBeOnTheScreen();
+});
+
 it('warns before a deletion that the cloud copy may be incomplete', async () => {
   const { adapters, sync, user } = await openProfile([]);
   await act(async () => {

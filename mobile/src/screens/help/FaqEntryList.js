@@ -2,11 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 
+import { CardList } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 
-export function FaqEntry({ question, answer }) {
+function FaqEntry({ question, answer }) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
@@ -22,5 +23,15 @@ export function FaqEntry({ question, answer }) {
         </Text>
       )}
     </>
+  );
+}
+
+export function FaqEntryList({ entries }) {
+  return (
+    <CardList>
+      {entries.map(({ id, question, answer }) => (
+        <FaqEntry key={id} question={question} answer={answer} />
+      ))}
+    </CardList>
   );
 }

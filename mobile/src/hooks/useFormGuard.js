@@ -1,6 +1,6 @@
 import { useSelector } from '@tanstack/react-form';
 
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 /** Asks before the input of `form` is lost, and returns the guard's `allowLeaving`. */
 export function useFormGuard(form) {

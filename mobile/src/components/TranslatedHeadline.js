@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Headline } from '../../components/Headline';
+import { Headline } from './Headline';
 
 /** A `Headline` from the `title`, `titleAccent` and `subtitle` under the translation key `textKey`. */
 export function TranslatedHeadline({ textKey, values, ...props }) {
