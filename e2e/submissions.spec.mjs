@@ -7,6 +7,7 @@ import {
   draftPdf,
   draftPhotos,
   getSubmissionRows,
+  openCapture,
   photographPages,
 } from './support/submissions.mjs';
 
@@ -21,8 +22,7 @@ async function sendDraft(page, backoffice) {
 }
 
 async function draftLibraryPhoto(page, photo) {
-  await pressButton(page, 'media.takePhoto');
-  await pressButton(page, 'common.continue');
+  await openCapture(page);
   await chooseFiles(page, 'media.choosePhotos', photo);
   await pressButton(page, 'submissions.capture.review', { pageCount: 1 });
 }
@@ -69,6 +69,25 @@ test('two pages sent in airplane mode are queued, then sent within a minute of r
   expect(await policyholder.api.listItems('/submissions')).toMatchObject([{ pageCount: 2 }]);
 });
 
+test('a sent page opens after a restart in airplane mode', async ({
+  page,
+  context,
+  backoffice,
+}) => {
+  await draftPhotos(page, 1);
+  const detailResponse = page.waitForResponse(/submissions\/[\da-f-]{36}$/);
+  await sendDraft(page, backoffice);
+  await detailResponse;
+  await openTab(page, 'Home');
+  await context.setOffline(true);
+  await restartApp(page);
+  await openTab(page, 'Submissions');
+
+  await getSubmissionRows(page, 'sent').click();
+
+  await expect(page.getByRole('button', { name: 'Page 1' }).locator('img')).toBeAttached();
+});
+
 test('a PDF of 25 MB is refused with the size message', async ({ page, files }) => {
   await draftPdf(page, await files.createOversizedPdf());
 
@@ -79,22 +98,20 @@ test('a foreign invoice shows the notice about the original before and after sen
   page,
   backoffice,
 }) => {
-  const notice = page.getByText('Please also post the original').filter({ visible: true });
-  await pressButton(page, 'media.takePhoto');
+  await pressButton(page, 'submissions.card.takePhoto');
   await page.getByRole('switch', { name: 'Foreign invoice' }).click();
-  await expect(notice).toBeVisible();
+  await expect(page.getByText('Please also post the original')).toBeVisible();
   await pressButton(page, 'common.continue');
   await photographPages(page, 1);
   await pressButton(page, 'submissions.capture.review', { pageCount: 1 });
 
   const { reference } = await sendDraft(page, backoffice);
-  await openTab(page, 'Home');
 
-  await expect(notice).toBeVisible();
-  await expect(page.getByText(reference)).toContainText('Tilia Krankenversicherung');
+  await expect(page.getByRole('button', { name: 'I’ve posted it' })).toBeVisible();
+  await expect(page.getByText('Tilia Krankenversicherung').last()).toContainText(reference);
 });
 
-test('the card for a foreign original goes once it is marked as posted', async ({
+test('Home hides the card for a foreign original once it is marked as posted', async ({
   page,
   files,
 }) => {
@@ -168,8 +185,7 @@ test.describe('with the camera denied', () => {
   test.use({ permissions: [] });
 
   test('the capture screen offers PDF attach and a settings link', async ({ page }) => {
-    await pressButton(page, 'media.takePhoto');
-    await pressButton(page, 'common.continue');
+    await openCapture(page);
 
     await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Attach PDF' })).toBeVisible();

@@ -1,4 +1,4 @@
-import { restartApp, signIn } from '../support/app.mjs';
+import { expectText, pressRow, restartApp, signIn } from '../support/app.mjs';
 import { openTab, pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import {
@@ -12,9 +12,6 @@ import { translate } from '../support/translate.mjs';
 
 const SEEDED_TITLE_PATTERN = /Benefit statement|Leistungsabrechnung/;
 const LONG_TITLE = 'Kostenzusage für die kieferorthopädische Behandlung von Mila';
-
-const waitForText = (page, key) => expect(page.getByText(translate(key)).last()).toBeVisible();
-const pressRow = (page, key) => page.getByRole('button', { name: translate(key) }).click();
 
 test('statements', async ({
   page,
@@ -53,15 +50,15 @@ test('statements', async ({
   await expect(page.getByRole('heading', { name: /^\d{4}$/ }).first()).toBeVisible();
   await captureScreen(page, 'mailbox-search');
   await page.getByRole('searchbox').fill('Dentist');
-  await waitForText(page, 'mailbox.search.emptyTitle');
+  await expectText(page, 'mailbox.search.emptyTitle');
   await captureScreen(page, 'mailbox-search-empty');
   await pressButton(page, 'common.back');
 
   await context.setOffline(true);
-  await waitForText(page, 'common.offline.title');
+  await expectText(page, 'common.offline.title');
   await captureScreen(page, 'mailbox-list-offline');
   await getStatementRow(page, SEEDED_TITLE_PATTERN).last().click();
-  await waitForText(page, 'common.noConnection');
+  await expectText(page, 'common.noConnection');
   await captureScreen(page, 'mailbox-statement-offline');
 });
 
@@ -75,7 +72,7 @@ test('loading and failure', async ({ page, endpoints, createPolicyholder, captur
   await page.route(urlPattern, (route) => route.fulfill({ status: 503 }));
   await restartApp(page);
   await openTab(page, 'Mailbox');
-  await waitForText(page, 'common.loadFailed');
+  await expectText(page, 'common.loadFailed');
   await captureScreen(page, 'mailbox-list-error');
   await openTab(page, 'Profile');
   await expect(page.getByRole('alert')).toBeVisible();
@@ -88,7 +85,7 @@ test('activation', async ({ page, context, mail, createPolicyholder, captureScre
   await page.getByText(translate('mailbox.suggestion.decline')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'mailbox-home-suggestion');
   await openTab(page, 'Mailbox');
-  await waitForText(page, 'mailbox.off.title');
+  await expectText(page, 'mailbox.off.title');
   await captureScreen(page, 'mailbox-off');
 
   await pressButton(page, 'mailbox.activate');
@@ -97,7 +94,7 @@ test('activation', async ({ page, context, mail, createPolicyholder, captureScre
   await captureScreen(page, 'mailbox-activation-invalid');
   await page.getByRole('textbox').fill(policyholder.email);
   await pressButton(page, 'mailbox.emailForm.activate.submit');
-  await waitForText(page, 'mailbox.pending.title');
+  await expectText(page, 'mailbox.pending.title');
   await captureScreen(page, 'mailbox-activation-pending');
   await pressButton(page, 'common.done');
   await captureScreen(page, 'mailbox-list-empty');
@@ -111,7 +108,7 @@ test('activation', async ({ page, context, mail, createPolicyholder, captureScre
   await browserPage.setContent((await mail.waitForMessage(policyholder.email)).html);
   await captureScreen(browserPage, 'mailbox-email-confirmation');
   await browserPage.close();
-  await waitForText(page, 'mailbox.confirmed.title');
+  await expectText(page, 'mailbox.confirmed.title');
   await captureScreen(page, 'mailbox-activation-confirmed');
 });
 
@@ -120,7 +117,7 @@ test('settings', async ({ page, createSeededPolicyholder, captureScreen }) => {
   await setNotificationPermission(page, 'granted');
   await openTab(page, 'Profile');
   await pressRow(page, 'mailbox.notifications.title');
-  await waitForText(page, 'mailbox.notifications.allowed');
+  await expectText(page, 'mailbox.notifications.allowed');
   await captureScreen(page, 'mailbox-notifications');
   await pressButton(page, 'common.back');
 
@@ -128,7 +125,7 @@ test('settings', async ({ page, createSeededPolicyholder, captureScreen }) => {
   await page.getByRole('textbox').fill('hanna.mueller-lindt@familie-lindt.example.org');
   await captureScreen(page, 'mailbox-address-change');
   await pressButton(page, 'mailbox.emailForm.submit');
-  await waitForText(page, 'mailbox.pending.title');
+  await expectText(page, 'mailbox.pending.title');
   await captureScreen(page, 'mailbox-address-pending');
   await pressButton(page, 'common.done');
   await captureScreen(page, 'mailbox-settings-pending');
@@ -136,15 +133,15 @@ test('settings', async ({ page, createSeededPolicyholder, captureScreen }) => {
   await getMailboxSwitch(page).click();
   await captureScreen(page, 'mailbox-settings-switch-off');
   await pressButton(page, 'mailbox.deactivation.confirm');
-  await waitForText(page, 'mailbox.deactivation.done');
+  await expectText(page, 'mailbox.deactivation.done');
   await openTab(page, 'Mailbox');
-  await waitForText(page, 'mailbox.off.title');
+  await expectText(page, 'mailbox.off.title');
   await expect(page.getByRole('alert')).toHaveCount(0);
   await captureScreen(page, 'mailbox-off-with-statements');
 
   await setNotificationPermission(page, 'denied');
   await openTab(page, 'Profile');
   await pressRow(page, 'mailbox.notifications.title');
-  await waitForText(page, 'common.openSettings');
+  await expectText(page, 'common.openSettings');
   await captureScreen(page, 'mailbox-notifications-off');
 });

@@ -1,14 +1,20 @@
 import { expectText, signIn } from '../support/app.mjs';
 import { chooseFiles, openTab, pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { draftPdf, getSubmissionRows, photographPages } from '../support/submissions.mjs';
+import {
+  draftPdf,
+  getSubmissionRows,
+  openCapture,
+  photographPages,
+} from '../support/submissions.mjs';
 import { translate } from '../support/translate.mjs';
 
-test.use({ cameraImage: 'invoice' });
+const selectFilter = (page, filterName) =>
+  page.getByRole('radio', { name: translate(`submissions.filters.${filterName}`) }).click();
 
 test('submitting', async ({ page, context, createSeededPolicyholder, files, captureScreen }) => {
   await signIn(page, await createSeededPolicyholder());
-  await pressButton(page, 'media.takePhoto');
+  await pressButton(page, 'submissions.card.takePhoto');
   await page.getByRole('switch').click();
   await expectText(page, 'submissions.foreign.beforeSending');
   await captureScreen(page, 'submit-type');
@@ -43,10 +49,21 @@ test('submitting', async ({ page, context, createSeededPolicyholder, files, capt
   await getSubmissionRows(page, 'queued').click();
   await captureScreen(page, 'submission-queued');
 
+  await pressButton(page, 'submissions.deletion.action');
+  await captureScreen(page, 'submission-deletion');
+
+  await pressButton(page, 'common.cancel');
   await pressButton(page, 'common.back');
-  await openTab(page, 'Home');
   await context.setOffline(false);
-  await page.getByText(translate('submissions.foreign.markPosted')).scrollIntoViewIfNeeded();
+  const postedButton = page.getByRole('button', {
+    name: translate('submissions.foreign.markPosted'),
+  });
+  await expect(postedButton).toBeVisible();
+  await captureScreen(page, 'submissions-sent');
+
+  await openTab(page, 'Home');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await postedButton.first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'home-submission-notices');
 });
 
@@ -56,14 +73,14 @@ test('browsing', async ({ page, context, createSeededPolicyholder, files, captur
   await expect(getSubmissionRows(page, 'sent').first()).toBeVisible();
   await captureScreen(page, 'submissions-list');
 
-  await page.getByRole('radio', { name: translate('submissions.filters.rejected') }).click();
+  await selectFilter(page, 'rejected');
   await getSubmissionRows(page, 'rejected').first().click();
   await expectText(page, 'submissions.rejection.resend');
   await expect(page.locator('img:visible').first()).toBeAttached();
   await captureScreen(page, 'submission-rejected');
 
   await pressButton(page, 'common.back');
-  await page.getByRole('radio', { name: translate('submissions.filters.received') }).click();
+  await selectFilter(page, 'received');
   await getSubmissionRows(page, 'received').nth(2).click();
   await expectText(page, 'submissions.reimbursement.openStatement');
   await expect(page.locator('img:visible, canvas:visible').first()).toBeAttached();
@@ -84,6 +101,10 @@ test('browsing', async ({ page, context, createSeededPolicyholder, files, captur
   await pressButton(page, 'submissions.review.send');
   await expect(getSubmissionRows(page, 'queued')).toBeVisible();
   await captureScreen(page, 'submissions-offline');
+
+  await getSubmissionRows(page, 'sent').first().click();
+  await expectText(page, 'submissions.pagesUnavailable');
+  await captureScreen(page, 'submission-offline');
 });
 
 test('a first submission', async ({ page, createPolicyholder, files, captureScreen }) => {
@@ -112,6 +133,11 @@ test('a first submission', async ({ page, createPolicyholder, files, captureScre
 
   await heldRoutes[0].continue();
   await expect(getSubmissionRows(page, 'sent')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await selectFilter(page, 'rejected');
+  await expectText(page, 'submissions.empty.rejected.title');
+  await captureScreen(page, 'submissions-filter-empty');
+
   await openTab(page, 'Home');
   await draftPdf(page, pdf);
   await expect(page.getByRole('alert')).toBeVisible();
@@ -119,7 +145,7 @@ test('a first submission', async ({ page, createPolicyholder, files, captureScre
 
   await pressButton(page, 'common.back');
   await pressButton(page, 'common.close');
-  await pressButton(page, 'media.takePhoto');
+  await pressButton(page, 'submissions.card.takePhoto');
   await captureScreen(page, 'home-draft-choice');
 });
 
@@ -128,8 +154,7 @@ test.describe('without the camera', () => {
 
   test('capturing', async ({ page, createPolicyholder, captureScreen }) => {
     await signIn(page, await createPolicyholder());
-    await pressButton(page, 'media.takePhoto');
-    await pressButton(page, 'common.continue');
+    await openCapture(page);
     await expectText(page, 'media.cameraDenied.title');
     await captureScreen(page, 'submit-capture-denied');
   });

@@ -1,14 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { chooseFiles, pressButton } from './controls.mjs';
+import { chooseFiles, pressButton, waitForCamera } from './controls.mjs';
 import { translate } from './translate.mjs';
 
 /** On the capture screen of an empty draft. */
 export async function photographPages(page, pageCount) {
-  // In a browser, expo-camera reports readiness before the video has its first frame.
-  await page.waitForFunction(
-    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
-  );
+  await waitForCamera(page);
   for (let count = 1; count <= pageCount; count += 1) {
     await pressButton(page, 'media.shutter');
     await expect(
@@ -17,17 +14,22 @@ export async function photographPages(page, pageCount) {
   }
 }
 
+/** From Home to the capture screen. */
+export async function openCapture(page) {
+  await pressButton(page, 'submissions.card.takePhoto');
+  await pressButton(page, 'common.continue');
+}
+
 /** From Home to the review screen. */
 export async function draftPhotos(page, pageCount) {
-  await pressButton(page, 'media.takePhoto');
-  await pressButton(page, 'common.continue');
+  await openCapture(page);
   await photographPages(page, pageCount);
   await pressButton(page, 'submissions.capture.review', { pageCount });
 }
 
 /** From Home to the review screen, if the app accepts `file`. */
 export async function draftPdf(page, file) {
-  await pressButton(page, 'media.attachPdf');
+  await pressButton(page, 'submissions.card.attachPdf');
   await chooseFiles(page, 'common.continue', file);
 }
 

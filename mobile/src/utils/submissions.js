@@ -7,6 +7,10 @@ export const countBytes = (files) => files.reduce((sum, file) => sum + file.byte
 
 export const isUnsent = ({ status }) => status === 'queued' || status === 'uploading';
 
+/** Whether the insurer still waits for the paper original of a foreign invoice. */
+export const isOriginalDue = ({ status, needsAttention = false }) =>
+  needsAttention && status !== 'rejected';
+
 /** Returns `files` with `file` appended, or throws if the result exceeds a submission's limits. */
 export function appendFile(files, file) {
   const nextFiles = [...files, file];
@@ -44,4 +48,10 @@ export function mergeSubmissions(localSubmissions, serverSubmissions) {
   return [...submissionsById.values()].sort(
     (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
   );
+}
+
+/** Returns `detail` with the newer fields of `listItem`. Without a `detail`, `files` is empty. */
+export function applyListItem(detail, listItem) {
+  const history = detail?.status === listItem.status ? detail.history : undefined;
+  return { files: [], ...detail, ...listItem, history };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { appendFile, mergeSubmissions, moveFile } from './submissions';
+import { appendFile, applyListItem, mergeSubmissions, moveFile } from './submissions';
 import { MEBIBYTE } from '../constants/attachmentLimits';
 
 const buildFile = (pageCount, byteCount = 1) => ({ pageCount, byteCount });
@@ -46,5 +46,14 @@ describe('mergeSubmissions', () => {
     const newer = { id: 'b', createdAt: '2027-01-04T10:00:00Z' };
 
     expect(mergeSubmissions([older], [newer])).toEqual([newer, older]);
+  });
+});
+
+it('replaces the outdated status and history of a cached detail', () => {
+  const detail = { status: 'sent', history: [{ status: 'sent' }], files: [buildFile(1)] };
+
+  expect(applyListItem(detail, { status: 'received' })).toEqual({
+    status: 'received',
+    files: detail.files,
   });
 });

@@ -5,6 +5,7 @@ import { usePaginatedQuery } from './usePaginatedQuery';
 import { useAction } from '../useAction';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
+import { findListedItem } from './findListedItem';
 
 export function useStatementSummary() {
   const { statements } = useServices();
@@ -37,21 +38,13 @@ export function useStatementSearch(searchText) {
   });
 }
 
-function findListedStatement(queryClient, id) {
-  return queryClient
-    .getQueriesData({ queryKey: queryKeys.statements.all })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((statement) => statement.id === id);
-}
-
 export function useStatement(id) {
   const { statements } = useServices();
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: queryKeys.statements.detail(id),
     queryFn: () => statements.fetchStatement(id),
-    initialData: () => findListedStatement(queryClient, id),
+    initialData: () => findListedItem(queryClient, queryKeys.statements.all, id),
     // Stale initial data is fetched, and only fetched data is persisted.
     initialDataUpdatedAt: 0,
     meta: { isPersisted: true },

@@ -5,12 +5,17 @@ import { useStore } from 'zustand';
 import { queryKeys } from './queryKeys';
 import { usePaginatedQuery } from './usePaginatedQuery';
 import { SUBMISSION_FILTERS } from '../../constants/submissions';
-import { mergeSubmissions } from '../../utils/submissions';
+import { applyListItem, isUnsent, mergeSubmissions } from '../../utils/submissions';
 import { useAction } from '../useAction';
 import { useServices } from '../useServices';
+import { findListedItem } from './findListedItem';
 
 export function useLocalSubmissions() {
   return useStore(useServices().uploadQueue.store, (state) => state.submissions);
+}
+
+export function useUnsentSubmissionCount() {
+  return useLocalSubmissions().filter(isUnsent).length;
 }
 
 function useServerSubmissions(params) {
@@ -40,23 +45,36 @@ export function useSubmissions(filterName) {
   return { query, submissions, hasServerData: serverSubmissions !== undefined };
 }
 
-/** Rejected submissions, and foreign invoices whose original is not posted yet. */
+/** Rejected submissions that are not resent yet, and foreign invoices whose original is due. */
 export function useSubmissionsNeedingAttention() {
-  const localRejections = useLocalSubmissions().filter(({ status }) => status === 'rejected');
-  const { data = [] } = useServerSubmissions({ needsAttention: true });
-  return mergeSubmissions(localRejections, data);
+  const localSubmissions = useLocalSubmissions();
+  const query = useServerSubmissions({ needsAttention: true });
+  const localRejections = localSubmissions.filter(({ status }) => status === 'rejected');
+  const replacedIds = localSubmissions.map(({ replacesId }) => replacesId);
+  const submissions = mergeSubmissions(localRejections, query.data ?? []).filter(
+    ({ id }) => !replacedIds.includes(id),
+  );
+  return { query, submissions };
 }
 
+export const buildSubmissionQueryOptions = (submissionApi, id) => ({
+  queryKey: queryKeys.submissions.detail(id),
+  queryFn: () => submissionApi.getSubmission(id),
+  meta: { isPersisted: true },
+});
+
+/** If the request fails, `submission` falls back to what the cached lists know of it. */
 export function useSubmission(id) {
   const { submissionApi } = useServices();
+  const queryClient = useQueryClient();
   const localSubmission = useLocalSubmissions().find((submission) => submission.id === id);
   const query = useQuery({
-    queryKey: queryKeys.submissions.detail(id),
-    queryFn: () => submissionApi.getSubmission(id),
+    ...buildSubmissionQueryOptions(submissionApi, id),
     enabled: !localSubmission || localSubmission.status === 'sent',
-    meta: { isPersisted: true },
   });
-  return { query, submission: query.data ?? localSubmission };
+  const detail = query.data ?? localSubmission;
+  const listItem = query.isError && findListedItem(queryClient, queryKeys.submissions.lists, id);
+  return { query, submission: listItem ? applyListItem(detail, listItem) : detail };
 }
 
 /** A mutation that applies `changes` to the submission on the server. */

@@ -1,16 +1,15 @@
-import { useSelector } from '@tanstack/react-form';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { Headline } from '../../components/Headline';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { TranslatedHeadline } from '../../components/TranslatedHeadline';
 import { useMailbox, useMailboxMutation } from '../../hooks/queries/useMailbox';
+import { useFormGuard } from '../../hooks/useFormGuard';
 import { useServices } from '../../hooks/useServices';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createEmailFormSchema } from '../../utils/createEmailFormSchema';
 
 /** Takes a new address. With `isActivation`, it switches the mailbox on as well. */
@@ -25,8 +24,7 @@ export function EmailFormScreen({ navigation, route }) {
     defaultValues: { email: initialEmail },
     onSubmit: submitEmail,
   });
-  const isDefaultValue = useSelector(form.store, (state) => state.isDefaultValue);
-  const allowLeaving = useUnsavedChangesGuard(!isDefaultValue);
+  const allowLeaving = useFormGuard(form);
   const addressMode = currentEmail ? 'change' : 'add';
   const keyPrefix = `mailbox.emailForm.${isActivation ? 'activate' : addressMode}`;
 
@@ -52,11 +50,7 @@ export function EmailFormScreen({ navigation, route }) {
           />
         }
       >
-        <Headline
-          title={t(`${keyPrefix}.title`)}
-          accent={t(`${keyPrefix}.titleAccent`)}
-          subtitle={t(`${keyPrefix}.subtitle`, { email: currentEmail })}
-        />
+        <TranslatedHeadline textKey={keyPrefix} values={{ email: currentEmail }} />
         <form.AppField name="email">
           {(field) => (
             <field.TextField

@@ -14,6 +14,9 @@ import { useMailboxMutation } from '../../hooks/queries/useMailbox';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useServices } from '../../hooks/useServices';
 
+// The zero-width space lets a long address wrap at the @ instead of inside a word.
+const formatEmail = (email) => email.replace('@', '\u200B@');
+
 function MailboxSwitchRow({ isEnabled }) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
@@ -53,7 +56,7 @@ export function MailboxSettingsSection() {
             <ListRow
               icon={AtSign}
               title={t('mailbox.emailAddress')}
-              subtitle={email ?? t('mailbox.settings.noAddress')}
+              subtitle={email ? formatEmail(email) : t('mailbox.settings.noAddress')}
               onPress={() => navigation.navigate('EmailForm')}
             />
           ) : null}
@@ -62,7 +65,7 @@ export function MailboxSettingsSection() {
               icon={Clock}
               tone="warning"
               title={t('mailbox.settings.pending')}
-              subtitle={pendingEmail}
+              subtitle={formatEmail(pendingEmail)}
               onPress={() => navigation.navigate('EmailStatus')}
             />
           ) : null}

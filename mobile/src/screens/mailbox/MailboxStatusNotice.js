@@ -6,7 +6,7 @@ import { EmailAddressNotice } from './EmailAddressNotice';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 
-/** What keeps the mailbox from working fully. Without statements, the empty view says it is off. */
+/** Reports a missing address or a disabled mailbox. Without statements, the empty view does. */
 export function MailboxStatusNotice({ mailbox, hasStatements }) {
   const { t } = useTranslation();
   if (mailbox.enabled) return <EmailAddressNotice mailbox={mailbox} />;

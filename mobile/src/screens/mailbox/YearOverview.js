@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { ReimbursementFigures } from './ReimbursementFigures';
-import { ChipGroup } from '../../components/Chip';
-import { Column, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
+import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
@@ -25,16 +24,13 @@ export function YearOverview({ years, yearTotals, onSelectYear }) {
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.edgeToEdge}>
-        <Column paddingHorizontal="$screen">
-          <ChipGroup
-            label={t('mailbox.year')}
-            options={options}
-            value={yearTotals.year}
-            onChange={onSelectYear}
-          />
-        </Column>
-      </ScrollView>
+      <ScrollingChipGroup
+        label={t('mailbox.year')}
+        options={options}
+        value={yearTotals.year}
+        onChange={onSelectYear}
+      />
+
       {yearTotals.invoicedCents > 0 && (
         <ReimbursementFigures
           amounts={roundTotals(yearTotals)}
@@ -57,5 +53,3 @@ export function YearOverviewSkeleton() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -20 } });

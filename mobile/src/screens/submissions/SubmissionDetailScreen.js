@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { ForeignInvoiceNotice, PostOriginalCard } from './ForeignInvoiceNotice';
+import { ForeignInvoiceNotice } from './ForeignInvoiceNotice';
 import { PageTile } from './PageTile';
+import { PostOriginalCard } from './PostOriginalCard';
 import { getFileLabel, getRejectReason } from './presentation';
 import { ReimbursementCard } from './ReimbursementCard';
 import { SubmissionActions } from './SubmissionActions';
@@ -21,23 +22,27 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useSubmission } from '../../hooks/queries/useSubmissions';
-import { isUnsent } from '../../utils/submissions';
+import { isOriginalDue, isUnsent } from '../../utils/submissions';
 
 function StatusNotices({ submission, query }) {
   const { t } = useTranslation();
   if (isUnsent(submission)) {
     return (
       <>
-        {submission.status === 'uploading' ? <UploadProgress /> : <UnsentNotice count={1} />}
+        <UnsentNotice count={1} />
+        {submission.status === 'uploading' && <UploadProgress />}
         {submission.foreign && <ForeignInvoiceNotice />}
       </>
     );
   }
-  const isRejected = submission.status === 'rejected';
+  const hasFiles = submission.files.length > 0;
   return (
     <>
-      <OfflineNotice query={query} />
-      {isRejected && (
+      <OfflineNotice
+        query={query}
+        message={hasFiles ? undefined : t('submissions.pagesUnavailable')}
+      />
+      {submission.status === 'rejected' && (
         <Notice
           tone="accent"
           icon={CircleAlert}
@@ -45,7 +50,7 @@ function StatusNotices({ submission, query }) {
           message={getRejectReason(submission, t)}
         />
       )}
-      {!isRejected && submission.needsAttention && <PostOriginalCard submission={submission} />}
+      {isOriginalDue(submission) && <PostOriginalCard submission={submission} />}
     </>
   );
 }
@@ -58,12 +63,16 @@ export function SubmissionDetailScreen({ navigation, route }) {
   const { reference, type, status, note, files, reimbursement } = submission;
   const title = t(`submissions.types.${type}`);
   const shareName = reference ?? 'Tilia';
-  const hasActions = status === 'queued' || status === 'rejected';
+  const hasActions = status === 'queued' || (status === 'rejected' && files.length > 0);
 
   return (
     <Screen
       header={
-        <ScreenHeader actions={<SubmissionShareButton files={files} shareName={shareName} />} />
+        <ScreenHeader
+          actions={
+            files.length > 0 && <SubmissionShareButton files={files} shareName={shareName} />
+          }
+        />
       }
       footer={hasActions && <SubmissionActions submission={submission} />}
       onRefresh={reference && query.refetch}
@@ -80,19 +89,21 @@ export function SubmissionDetailScreen({ navigation, route }) {
         </Row>
       </Row>
       <StatusNotices submission={submission} query={query} />
-      <Row alignItems="flex-start" flexWrap="wrap" gap={10}>
-        {files.map((file, index) => (
-          <PageTile
-            key={index}
-            file={file}
-            width={80}
-            label={getFileLabel(files, index, t)}
-            onOpen={() =>
-              navigation.navigate('Viewer', { files, initialIndex: index, title, shareName })
-            }
-          />
-        ))}
-      </Row>
+      {files.length > 0 && (
+        <Row alignItems="flex-start" flexWrap="wrap" gap={10}>
+          {files.map((file, index) => (
+            <PageTile
+              key={index}
+              file={file}
+              width={80}
+              label={getFileLabel(files, index, t)}
+              onOpen={() =>
+                navigation.navigate('Viewer', { files, initialIndex: index, title, shareName })
+              }
+            />
+          ))}
+        </Row>
+      )}
       {reimbursement && <ReimbursementCard reimbursement={reimbursement} />}
       {note ? (
         <CardList>

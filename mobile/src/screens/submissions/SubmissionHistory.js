@@ -12,15 +12,16 @@ const PENDING_STATUSES = {
   rejected: [],
 };
 
-function listLocalEvents({ status, createdAt, sentAt }) {
-  const queuedEvent = { status: 'queued', occurredAt: createdAt };
-  return status === 'sent' || status === 'rejected'
-    ? [queuedEvent, { status, occurredAt: sentAt }]
-    : [queuedEvent];
+/** The history that a submission's own fields imply, used while the server's is unavailable. */
+function deriveHistory({ status, createdAt, sentAt }) {
+  const firstEvent = sentAt
+    ? { status: 'sent', occurredAt: sentAt }
+    : { status: 'queued', occurredAt: createdAt };
+  return status === 'received' || status === 'rejected' ? [firstEvent, { status }] : [firstEvent];
 }
 
 function listEvents(submission) {
-  const { history = listLocalEvents(submission), reimbursement } = submission;
+  const { history = deriveHistory(submission), reimbursement } = submission;
   return reimbursement
     ? [...history, { status: 'reimbursed', occurredAt: reimbursement.postedAt }]
     : history;

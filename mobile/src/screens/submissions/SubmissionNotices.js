@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DraftNotice } from './DraftNotice';
-import { PostOriginalCard } from './ForeignInvoiceNotice';
+import { PostOriginalCard } from './PostOriginalCard';
 import { getRejectReason } from './presentation';
-import { UnsentNotice } from './UnsentNotice';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import {
-  useLocalSubmissions,
-  useSubmissionsNeedingAttention,
-} from '../../hooks/queries/useSubmissions';
+import { useSubmissionsNeedingAttention } from '../../hooks/queries/useSubmissions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSubmissionDraft } from '../../hooks/useSubmissionDraft';
-import { isUnsent } from '../../utils/submissions';
+
+const CARD_BATCH_SIZE = 3;
 
 function RejectionCard({ submission }) {
   const { t } = useTranslation();
@@ -28,33 +27,47 @@ function RejectionCard({ submission }) {
         tone="accent"
         title={t('submissions.rejection.summary', {
           type: t(`submissions.types.${submission.type}`),
-          date: formatShortDate(submission.createdAt),
         })}
-        subtitle={getRejectReason(submission, t)}
+        subtitle={`${formatShortDate(submission.createdAt)}\n${getRejectReason(submission, t)}`}
         onPress={() => navigation.navigate('SubmissionDetail', { id: submission.id })}
       />
     </Card>
   );
 }
 
-/** Home's section for the submissions that are not settled yet. */
+/** Home's section for the draft and the submissions that need the user's attention. */
 export function SubmissionNotices() {
   const { t } = useTranslation();
   const draft = useSubmissionDraft();
-  const unsentCount = useLocalSubmissions().filter(isUnsent).length;
-  const submissions = useSubmissionsNeedingAttention();
-  if (draft.pageCount === 0 && unsentCount === 0 && submissions.length === 0) return null;
+  const { query, submissions } = useSubmissionsNeedingAttention();
+  const [cardCount, setCardCount] = useState(CARD_BATCH_SIZE);
+  if (draft.pageCount === 0 && submissions.length === 0) return null;
+
+  function showMoreCards() {
+    const nextCardCount = cardCount + CARD_BATCH_SIZE;
+    if (nextCardCount > submissions.length && query.hasNextPage) query.fetchNextPage();
+    setCardCount(nextCardCount);
+  }
 
   return (
     <Section title={t('submissions.homeTitle')}>
-      {unsentCount > 0 && <UnsentNotice count={unsentCount} />}
       <DraftNotice />
-      {submissions.map((submission) =>
-        submission.status === 'rejected' ? (
-          <RejectionCard key={submission.id} submission={submission} />
-        ) : (
-          <PostOriginalCard key={submission.id} submission={submission} />
-        ),
+      {submissions
+        .slice(0, cardCount)
+        .map((submission) =>
+          submission.status === 'rejected' ? (
+            <RejectionCard key={submission.id} submission={submission} />
+          ) : (
+            <PostOriginalCard key={submission.id} submission={submission} />
+          ),
+        )}
+      {(submissions.length > cardCount || query.hasNextPage) && (
+        <Button
+          variant="link"
+          label={t('submissions.showMore')}
+          isBusy={query.isFetchingNextPage}
+          onPress={showMoreCards}
+        />
       )}
     </Section>
   );

@@ -4,28 +4,32 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DraftNotice } from './DraftNotice';
+import { PostOriginalCard } from './PostOriginalCard';
 import { SubmissionListItem } from './SubmissionListItem';
 import { UnsentNotice } from './UnsentNotice';
+import { useSentToast } from './useSentToast';
 import { useSubmitFlow } from './useSubmitFlow';
-import { ChipGroup } from '../../components/Chip';
 import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
 import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
 import { ListSkeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { SUBMISSION_FILTERS } from '../../constants/submissions';
-import { useLocalSubmissions, useSubmissions } from '../../hooks/queries/useSubmissions';
-import { isUnsent } from '../../utils/submissions';
+import { useSubmissions, useUnsentSubmissionCount } from '../../hooks/queries/useSubmissions';
+import { isOriginalDue } from '../../utils/submissions';
 
 export function SubmissionsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const filter = route.params?.filter ?? 'all';
   const { query, submissions, hasServerData } = useSubmissions(filter);
-  const unsentCount = useLocalSubmissions().filter(isUnsent).length;
+  const unsentCount = useUnsentSubmissionCount();
   const { startSubmission, draftSheet } = useSubmitFlow();
   const listRef = useRef(null);
+  const [newestSubmission] = submissions;
+  useSentToast();
 
   // Sending and filtering set the parameters, and their result is at the top.
   useEffect(() => {
@@ -78,12 +82,15 @@ export function SubmissionsScreen({ navigation, route }) {
         <OfflineNotice query={query} />
       )}
       <DraftNotice />
-      <ChipGroup
+      <ScrollingChipGroup
         label={t('submissions.filterLabel')}
         options={filterOptions}
         value={filter}
         onChange={setFilter}
       />
+      {newestSubmission && isOriginalDue(newestSubmission) && (
+        <PostOriginalCard submission={newestSubmission} />
+      )}
       {draftSheet}
     </>
   );

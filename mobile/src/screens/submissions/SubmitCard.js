@@ -23,13 +23,13 @@ export function SubmitCard() {
         <Button
           variant="hero"
           icon={Camera}
-          label={t('media.takePhoto')}
+          label={t('submissions.card.takePhoto')}
           onPress={() => startSubmission('camera')}
         />
         <Button
           variant="heroMuted"
           icon={Paperclip}
-          label={t('media.attachPdf')}
+          label={t('submissions.card.attachPdf')}
           onPress={() => startSubmission('pdf')}
         />
       </Row>

@@ -8,7 +8,6 @@ import { ForeignInvoiceNotice } from './ForeignInvoiceNotice';
 import { PageGrid } from './PageGrid';
 import { TYPE_ICONS } from './presentation';
 import { zSubmissionForm } from '../../api/generated/schemas';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FooterNote } from '../../components/FooterNote';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -18,6 +17,7 @@ import { AttachmentFailures } from '../../components/media/AttachmentFailures';
 import { AttachmentSourceSheet } from '../../components/media/AttachmentSourceSheet';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
 import { MAX_NOTE_LENGTH } from '../../constants/submissions';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -43,7 +43,13 @@ function DraftSummary({ draft, onChangeType }) {
           t('media.pageCount', { count: draft.pageCount }),
           draft.pageCount > 0 && formatByteCount(countBytes(draft.files)),
         )}
-        badge={<Button variant="link" label={t('common.change')} onPress={onChangeType} />}
+        badge={
+          <Text variant="bodyStrong" color="$brand">
+            {t('common.change')}
+          </Text>
+        }
+        trailing={null}
+        onPress={onChangeType}
       />
     </Card>
   );
@@ -96,7 +102,10 @@ export function SubmitReviewScreen({ navigation }) {
         <AttachmentFailures failures={picker.failures} />
         <DuplicateWarnings files={draft.files} />
         <PageGrid isAdding={picker.isBusy} onAdd={() => setIsSourceSheetOpen(true)} />
-        <DraftSummary draft={draft} onChangeType={() => navigation.popTo('SubmitType')} />
+        <DraftSummary
+          draft={draft}
+          onChangeType={() => navigation.popTo('SubmitType', undefined, { merge: true })}
+        />
         <form.AppField
           name="note"
           listeners={{ onChange: ({ value }) => noteChange.mutate(value) }}

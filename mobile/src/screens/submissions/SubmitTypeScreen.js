@@ -1,5 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ForeignInvoiceNotice } from './ForeignInvoiceNotice';
 import { TYPE_ICONS } from './presentation';
@@ -43,8 +45,12 @@ export function SubmitTypeScreen({ navigation, route }) {
   const { submissionDraft } = useServices();
   const draft = useSubmissionDraft();
   const picker = usePagePicker();
+  const scrollRef = useRef(null);
   const typeChange = useAction(submissionDraft.setType);
   const foreignChange = useAction(submissionDraft.setForeign);
+
+  // On a small phone the notice appears below the visible area.
+  const scrollToNotice = () => scrollRef.current?.scrollToEnd();
 
   async function openNextStep() {
     if (draft.pageCount > 0) navigation.navigate('SubmitReview');
@@ -54,6 +60,7 @@ export function SubmitTypeScreen({ navigation, route }) {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <ScreenHeader navigationType="close" title={t('submissions.new')} step={1} stepCount={3} />
       }
@@ -83,7 +90,11 @@ export function SubmitTypeScreen({ navigation, route }) {
               onChange={foreignChange.mutate}
             />
           </Card>
-          {draft.foreign && <ForeignInvoiceNotice />}
+          {draft.foreign && (
+            <View onLayout={scrollToNotice}>
+              <ForeignInvoiceNotice />
+            </View>
+          )}
         </Column>
       )}
     </Screen>

@@ -6,7 +6,7 @@ import { countPages } from '../../utils/submissions';
 
 export const TYPE_ICONS = { invoice: ReceiptText, prescription: Pill, contractDoc: FilePenLine };
 
-/** The back office's own words, or the text for the code with which the upload was refused. */
+/** Returns the back office's reason, or the text for the code with which the upload was refused. */
 export function getRejectReason({ rejectReason, rejectCode }, t) {
   return rejectReason ?? t([`errors.${rejectCode}`, 'submissions.rejection.unknownReason']);
 }
@@ -20,7 +20,7 @@ export function formatPageRange(files, index) {
     : `${firstPageNumber}`;
 }
 
-/** A PDF goes by its name, a photo by its page number. */
+/** Returns a PDF's name, or a photo's page number. */
 export function getFileLabel(files, index, t) {
   return (
     files[index].name ?? t('submissions.page.label', { pageRange: formatPageRange(files, index) })

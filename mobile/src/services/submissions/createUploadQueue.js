@@ -33,8 +33,11 @@ export function createUploadQueue({ storage }) {
     );
   }
 
-  async function saveChanges(submission, changes, furtherPuts = []) {
-    await storage.commit({ puts: [buildRow({ ...submission, ...changes }), ...furtherPuts] });
+  const removeFromMemory = (id) =>
+    updateSubmissions((submissions) => submissions.filter((submission) => submission.id !== id));
+
+  async function saveChanges(submission, changes, additionalPuts = []) {
+    await storage.commit({ puts: [buildRow({ ...submission, ...changes }), ...additionalPuts] });
     updateInMemory(submission.id, changes);
   }
 
@@ -73,16 +76,24 @@ export function createUploadQueue({ storage }) {
 
   async function removeSubmission(id) {
     await storage.commit({ deletes: [{ collection: COLLECTION, id }] });
-    updateSubmissions((submissions) => submissions.filter((submission) => submission.id !== id));
+    removeFromMemory(id);
   }
 
   /** Deletes a submission for the user, unless its upload began while they were confirming. */
   async function cancelSubmission(id) {
-    const status = store.getState().submissions.find((submission) => submission.id === id)?.status;
+    const submission = store.getState().submissions.find((candidate) => candidate.id === id);
+    const status = submission?.status;
     if (status !== 'queued' && status !== 'rejected') {
       throw new AppError('submission_in_transit', `The submission id=${id} has status=${status}`);
     }
-    await removeSubmission(id);
+    // The worker must not start the upload while the row is being deleted.
+    removeFromMemory(id);
+    try {
+      await removeSubmission(id);
+    } catch (error) {
+      updateSubmissions((submissions) => [...submissions, submission]);
+      throw error;
+    }
   }
 
   return {

@@ -18,13 +18,13 @@ export function createUploadWorker({
   let isStarted = false;
   let isProcessing = false;
 
+  const canUpload = () =>
+    isStarted &&
+    deviceStatus.store.getState().isOnline &&
+    session.store.getState().status === 'signedIn';
+
   function findNextSubmission() {
-    if (
-      !isStarted ||
-      !deviceStatus.store.getState().isOnline ||
-      session.store.getState().status !== 'signedIn'
-    )
-      return null;
+    if (!canUpload()) return null;
     return uploadQueue.store
       .getState()
       .submissions.find(({ id, status }) => status === 'queued' && !retryTimeoutIds.has(id));
@@ -78,7 +78,7 @@ export function createUploadWorker({
     failureCounts.clear();
   }
 
-  function retryNow() {
+  function retryUploads() {
     cancelRetries();
     processQueue();
   }
@@ -86,7 +86,8 @@ export function createUploadWorker({
   function handleDeviceStatus({ isOnline, isForeground }, previousStatus) {
     // A request on a lost connection would hang until it stalls, and delay the retry.
     if (!isOnline) abortController?.abort();
-    else if (!previousStatus.isOnline || (isForeground && !previousStatus.isForeground)) retryNow();
+    else if (!previousStatus.isOnline || (isForeground && !previousStatus.isForeground))
+      retryUploads();
   }
 
   function stop() {
@@ -103,10 +104,10 @@ export function createUploadWorker({
       uploadQueue.store.subscribe(processQueue),
       deviceStatus.store.subscribe(handleDeviceStatus),
       session.store.subscribe((state, previousState) => {
-        if (state.status !== previousState.status) retryNow();
+        if (state.status !== previousState.status) retryUploads();
       }),
     ];
   }
 
-  return { start, retryNow };
+  return { start, retryUploads };
 }

@@ -14,7 +14,7 @@ const MINUTE_MS = 60_000;
 let services;
 let adapters;
 
-const onUpload = () => adapters.server.onPost('/submissions');
+const mockUpload = () => adapters.server.onPost('/submissions');
 const acceptUpload = ({ data }) => [201, buildSubmission({ id: data.get('id') })];
 const hangUntilAborted = ({ signal }) =>
   new Promise((_resolve, reject) =>
@@ -35,7 +35,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 it("takes the reference from the server's answer", async () => {
-  onUpload().reply(acceptUpload);
+  mockUpload().reply(acceptUpload);
 
   await queueSubmission(services);
   await advanceTime();
@@ -44,7 +44,7 @@ it("takes the reference from the server's answer", async () => {
 });
 
 it('is uploading, not sent, until the server answers', async () => {
-  onUpload().reply(hangUntilAborted);
+  mockUpload().reply(hangUntilAborted);
 
   await queueSubmission(services);
   await advanceTime();
@@ -53,7 +53,7 @@ it('is uploading, not sent, until the server answers', async () => {
 });
 
 it('leaves no plaintext copy after an upload', async () => {
-  onUpload().reply(acceptUpload);
+  mockUpload().reply(acceptUpload);
 
   await queueSubmission(services);
   await advanceTime();
@@ -64,7 +64,7 @@ it('leaves no plaintext copy after an upload', async () => {
 it.each([401, 408, 429, 500, 503])(
   'requeues the submission after a %i response',
   async (status) => {
-    onUpload().reply(status);
+    mockUpload().reply(status);
 
     await queueSubmission(services);
     await advanceTime();
@@ -74,7 +74,7 @@ it.each([401, 408, 429, 500, 503])(
 );
 
 it('rejects the submission with the code of a 422 response and keeps its pages', async () => {
-  onUpload().reply(422, { code: 'pdf_damaged', detail: 'index=0' });
+  mockUpload().reply(422, { code: 'pdf_damaged', detail: 'index=0' });
 
   await queueSubmission(services);
   await advanceTime(5 * MINUTE_MS);
@@ -84,8 +84,8 @@ it('rejects the submission with the code of a 422 response and keeps its pages',
 });
 
 it('retries with the same id after a lost response', async () => {
-  onUpload().timeoutOnce();
-  onUpload().replyOnce(acceptUpload);
+  mockUpload().timeoutOnce();
+  mockUpload().replyOnce(acceptUpload);
 
   await queueSubmission(services);
   await advanceTime(MINUTE_MS);
@@ -95,7 +95,7 @@ it('retries with the same id after a lost response', async () => {
 });
 
 it('backs off while the server fails', async () => {
-  onUpload().reply(503);
+  mockUpload().reply(503);
 
   await queueSubmission(services);
   await advanceTime(MINUTE_MS);
@@ -104,7 +104,7 @@ it('backs off while the server fails', async () => {
 });
 
 it('waits for Retry-After', async () => {
-  onUpload().reply(429, {}, { 'retry-after': '120' });
+  mockUpload().reply(429, {}, { 'retry-after': '120' });
 
   await queueSubmission(services);
   await advanceTime(MINUTE_MS);
@@ -115,8 +115,8 @@ it('waits for Retry-After', async () => {
 it.each(['network', 'appState'])(
   'retries at once when %s becomes available again',
   async (adapterName) => {
-    onUpload().replyOnce(429, {}, { 'retry-after': '600' });
-    onUpload().replyOnce(acceptUpload);
+    mockUpload().replyOnce(429, {}, { 'retry-after': '600' });
+    mockUpload().replyOnce(acceptUpload);
     await queueSubmission(services);
     await advanceTime();
 
@@ -129,8 +129,8 @@ it.each(['network', 'appState'])(
 );
 
 it('aborts and retries a stalled upload', async () => {
-  onUpload().replyOnce(hangUntilAborted);
-  onUpload().replyOnce(acceptUpload);
+  mockUpload().replyOnce(hangUntilAborted);
+  mockUpload().replyOnce(acceptUpload);
 
   await queueSubmission(services);
   await advanceTime(2 * MINUTE_MS);
@@ -139,7 +139,7 @@ it('aborts and retries a stalled upload', async () => {
 });
 
 it('sends later submissions while an earlier one keeps failing', async () => {
-  onUpload().reply((request) =>
+  mockUpload().reply((request) =>
     request.data.getAll('pages').length === 2 ? [500] : acceptUpload(request),
   );
 
@@ -151,8 +151,8 @@ it('sends later submissions while an earlier one keeps failing', async () => {
 });
 
 it('sends after 20 offline minutes with an expired access token', async () => {
-  onUpload().replyOnce(401);
-  onUpload().replyOnce(acceptUpload);
+  mockUpload().replyOnce(401);
+  mockUpload().replyOnce(acceptUpload);
   adapters.network.emit(false);
   await queueSubmission(services);
   await advanceTime(20 * MINUTE_MS);
@@ -164,7 +164,7 @@ it('sends after 20 offline minutes with an expired access token', async () => {
 });
 
 it('uploads the pages in order after the cache directory was cleared and the app restarted', async () => {
-  onUpload().reply(acceptUpload);
+  mockUpload().reply(acceptUpload);
   adapters.network.emit(false);
   await queueSubmission(services, ['first', 'second', 'third']);
   adapters.files.temporaryFiles.clear();
@@ -178,8 +178,8 @@ it('uploads the pages in order after the cache directory was cleared and the app
 });
 
 it('resumes an upload of 20 pages of 2 MB after a kill, before the unlock', async () => {
-  onUpload().replyOnce(() => new Promise(() => {}));
-  onUpload().replyOnce(acceptUpload);
+  mockUpload().replyOnce(() => new Promise(() => {}));
+  mockUpload().replyOnce(acceptUpload);
   await queueSubmission(services, Array(20).fill('x'.repeat(2_000_000)));
   await advanceTime();
   const [{ id }] = getQueue();
@@ -199,7 +199,7 @@ it('resumes an upload of 20 pages of 2 MB after a kill, before the unlock', asyn
 
 it("sends a PDF's name as text and keeps it out of every path", async () => {
   const writeTemporaryFile = jest.spyOn(adapters.files, 'writeTemporaryFile');
-  onUpload().reply(acceptUpload);
+  mockUpload().reply(acceptUpload);
   await addDraftFile(services, 'pdf', {
     mediaType: 'application/pdf',
     name: 'Dr. Weiß 03/2027.PDF',
@@ -215,11 +215,37 @@ it("sends a PDF's name as text and keeps it out of every path", async () => {
 });
 
 it('refuses to cancel a submission that is uploading', async () => {
-  onUpload().reply(hangUntilAborted);
+  mockUpload().reply(hangUntilAborted);
   await queueSubmission(services);
   await advanceTime();
 
   await expect(services.uploadQueue.cancelSubmission(getQueue()[0].id)).rejects.toMatchObject({
     code: 'submission_in_transit',
+  });
+});
+
+describe('a queued submission that is being cancelled', () => {
+  beforeEach(async () => {
+    mockUpload().reply(acceptUpload);
+    adapters.network.emit(false);
+    await queueSubmission(services);
+  });
+
+  it('is not uploaded when the phone reconnects meanwhile', async () => {
+    const cancellation = services.uploadQueue.cancelSubmission(getQueue()[0].id);
+
+    adapters.network.emit(true);
+    await cancellation;
+    await advanceTime();
+
+    expect(listUploads()).toEqual([]);
+  });
+
+  it('stays queued when its row cannot be deleted', async () => {
+    jest.spyOn(adapters.database, 'writeRows').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await Promise.allSettled([services.uploadQueue.cancelSubmission(getQueue()[0].id)]);
+
+    expect(listStatuses()).toEqual(['queued']);
   });
 });
