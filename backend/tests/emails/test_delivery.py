@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.database import backdate_column
+from tests.support.database import backdate_column, count_rows
 from tests.support.mailbox import EMAIL_ADDRESS, post_statement, read_body, update_mailbox
 from tests.support.submissions import RECEIPT, REJECTION, create_submission, decide_submission
 
@@ -102,6 +102,14 @@ async def test_superseded_confirmation_is_not_sent(holder, flush_outbox):
     assert [message["To"] for message in await flush_outbox()] == [EMAIL_ADDRESS]
 
 
+async def test_expired_confirmation_is_not_sent(holder, connection, flush_outbox):
+    await update_mailbox(holder, email=EMAIL_ADDRESS)
+
+    await backdate_column(connection, "mailboxes", "token_expires_at", timedelta(hours=24))
+
+    assert await flush_outbox() == []
+
+
 async def test_domain_with_an_umlaut_is_reached_without_smtputf8(holder, flush_outbox):
     await update_mailbox(holder, email="hanna@müller.example.org")
 
@@ -129,6 +137,16 @@ async def test_refused_recipient_does_not_block_the_queue(
     assert [message["To"] for message in await flush_outbox()] == [EMAIL_ADDRESS]
 
 
+async def test_unreadable_row_does_not_block_the_queue(
+    holder, other_holder, connection, flush_outbox
+):
+    await update_mailbox(other_holder, email="other@example.org")
+    await connection.execute("UPDATE outbox_emails SET encrypted_token = 'corrupt'")
+    await update_mailbox(holder, email=EMAIL_ADDRESS)
+
+    assert [message["To"] for message in await flush_outbox()] == [EMAIL_ADDRESS]
+
+
 async def test_refused_email_is_retried_later(holder, smtp_server, connection, flush_outbox):
     smtp_server.refused_recipients.add(EMAIL_ADDRESS)
     await update_mailbox(holder, email=EMAIL_ADDRESS)
@@ -138,6 +156,20 @@ async def test_refused_email_is_retried_later(holder, smtp_server, connection, f
     await backdate_column(connection, "outbox_emails", "due_at", timedelta(minutes=1))
 
     assert len(await flush_outbox()) == 1
+
+
+@pytest.mark.parametrize(("refusal_count", "expected_row_count"), [(29, 1), (30, 0)])
+async def test_email_is_discarded_after_30_refusals(
+    api, mailbox_holder, smtp_server, connection, flush_outbox, refusal_count, expected_row_count
+):
+    smtp_server.refused_recipients.add(EMAIL_ADDRESS)
+    await trigger_statement_notice(api, mailbox_holder)
+
+    for _ in range(refusal_count):
+        await flush_outbox()
+        await backdate_column(connection, "outbox_emails", "due_at", timedelta(hours=6))
+
+    assert await count_rows(connection, "outbox_emails") == expected_row_count
 
 
 async def test_concurrent_jobs_send_each_email_once(api, mailbox_holder, flush_outbox):

@@ -48,7 +48,9 @@ async def test_address_is_normalized(holder):
     assert mailbox["pendingEmail"] == "hanna@example.org"
 
 
-@pytest.mark.parametrize("email", ["", "hanna", "a@example.org\r\nBcc: b@example.org"])
+@pytest.mark.parametrize(
+    "email", ["", "hanna", "a@example.org\r\nBcc: b@example.org", "=?utf-8?q?a=0Ab?=@example.org"]
+)
 async def test_invalid_address_is_refused(holder, email):
     response = await holder.client.patch("/mailbox", json={"email": email})
 

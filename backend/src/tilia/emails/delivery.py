@@ -14,12 +14,14 @@ from tilia.emails.outbox import get_notice_recipient
 from tilia.emails.smtp import build_message, send_message
 from tilia.encryption import Cipher
 from tilia.mailbox.models import MailboxRow
+from tilia.mailbox.service import find_mailbox_by_token
 from tilia.settings import Settings
 
 logger = logging.getLogger(__name__)
 
 MAX_RETRY_DELAY_MINUTES = 6 * 60
-# These concern one message, so the remaining messages are still attempted.
+# The retries span about five days.
+MAX_REFUSAL_COUNT = 30
 MESSAGE_REFUSALS = (SMTPRecipientsRefused, SMTPDataError, SMTPNotSupported)
 NEXT_EMAIL_QUERY = (
     select(OutboxEmailRow)
@@ -36,42 +38,50 @@ async def deliver_emails(database: Database, cipher: Cipher, settings: Settings)
             email = await session.scalar(NEXT_EMAIL_QUERY)
             if email is None:
                 return
-            # Only the error's type is logged, since an SMTP reply may quote the address.
             try:
                 await deliver_email(session, cipher, settings, email)
-            except MESSAGE_REFUSALS as error:
-                logger.warning("email_id=%s was refused: %s", email.id, type(error).__name__)
-                postpone_email(email)
-            except (SMTPException, OSError) as error:
-                logger.warning("SMTP_HOST is unavailable: %s", type(error).__name__)
-                return
+            # The oldest row is always selected first, so an uncaught error would block the queue.
+            except Exception as error:
+                # Only the type is logged, since the message may quote the address.
+                error_name = type(error).__name__
+                if is_smtp_outage(error):
+                    logger.warning("SMTP_HOST is unavailable: %s", error_name)
+                    return
+                logger.warning("email_id=%s was not sent: %s", email.id, error_name)
+                await record_refusal(session, email)
+
+
+def is_smtp_outage(error: Exception) -> bool:
+    return isinstance(error, SMTPException | OSError) and not isinstance(error, MESSAGE_REFUSALS)
 
 
 async def deliver_email(
     session: AsyncSession, cipher: Cipher, settings: Settings, email: OutboxEmailRow
 ) -> None:
-    account = await session.get_one(AccountRow, email.account_id)
-    mailbox = await session.get_one(MailboxRow, email.account_id)
     token = cipher.decrypt_optional_text(email.encrypted_token, email.account_id)
-    if recipient := get_recipient(cipher, email, mailbox, token):
+    if recipient := await find_recipient(session, cipher, email, token):
+        account = await session.get_one(AccountRow, email.account_id)
         message = build_message(settings, email, recipient, account.language, token)
         await send_message(settings, message)
     await session.delete(email)
 
 
-def get_recipient(
-    cipher: Cipher, email: OutboxEmailRow, mailbox: MailboxRow, token: str | None
+async def find_recipient(
+    session: AsyncSession, cipher: Cipher, email: OutboxEmailRow, token: str | None
 ) -> str | None:
     """Apply the current settings, which may have changed while the e-mail was queued."""
     if token:
-        is_current_token = cipher.compute_digest(token) == mailbox.token_digest
-        return mailbox.pending_email if is_current_token else None
+        mailbox = await find_mailbox_by_token(session, cipher, token)
+        return mailbox.pending_email if mailbox else None
     if email.kind == EmailKind.CHANGE_NOTICE:
         return email.previous_address
-    return get_notice_recipient(mailbox, email.kind)
+    return get_notice_recipient(await session.get_one(MailboxRow, email.account_id), email.kind)
 
 
-def postpone_email(email: OutboxEmailRow) -> None:
+async def record_refusal(session: AsyncSession, email: OutboxEmailRow) -> None:
     delay_minutes = min(2**email.refusal_count, MAX_RETRY_DELAY_MINUTES)
     email.due_at = datetime.now(UTC) + timedelta(minutes=delay_minutes)
     email.refusal_count += 1
+    if email.refusal_count >= MAX_REFUSAL_COUNT:
+        logger.error("email_id=%s is discarded at refusal_count=%s", email.id, email.refusal_count)
+        await session.delete(email)

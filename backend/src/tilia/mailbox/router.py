@@ -58,7 +58,7 @@ async def show_confirmation_page(
     session: DatabaseSession, cipher: AppCipher, token: str = ""
 ) -> HTMLResponse:
     """Show the page with the button. It changes nothing, since mail scanners follow links."""
-    if mailbox := await service.find_by_token(session, cipher, token):
+    if mailbox := await service.find_mailbox_by_token(session, cipher, token):
         return await render_mailbox_page(session, mailbox, "confirm_email.html", token)
     return render_invalid_link_page()
 

@@ -58,13 +58,15 @@ async def cancel_email_change(session: AsyncSession, account_id: UUID) -> Mailbo
     return await commit_mailbox(session, mailbox)
 
 
-async def find_by_token(session: AsyncSession, cipher: Cipher, token: str) -> MailboxRow | None:
-    return await session.scalar(select_by_token(cipher, token))
+async def find_mailbox_by_token(
+    session: AsyncSession, cipher: Cipher, token: str
+) -> MailboxRow | None:
+    return await session.scalar(select_mailbox_by_token(cipher, token))
 
 
 async def confirm_email(session: AsyncSession, cipher: Cipher, token: str) -> MailboxRow | None:
     """Put the pending address into use. Return `None` for an unknown or expired token."""
-    mailbox = await session.scalar(select_by_token(cipher, token).with_for_update())
+    mailbox = await session.scalar(select_mailbox_by_token(cipher, token).with_for_update())
     if mailbox is None:
         return None
     if mailbox.email:
@@ -75,7 +77,7 @@ async def confirm_email(session: AsyncSession, cipher: Cipher, token: str) -> Ma
     return mailbox
 
 
-def select_by_token(cipher: Cipher, token: str) -> Select[MailboxRow]:
+def select_mailbox_by_token(cipher: Cipher, token: str) -> Select[MailboxRow]:
     return select(MailboxRow).where(
         MailboxRow.token_digest == cipher.compute_digest(token),
         MailboxRow.token_expires_at > func.now(),
