@@ -77,6 +77,8 @@ async def test_id_cannot_be_reused_for_another_policy(api, other_holder, create_
     [
         ({"content": JPEG}, "unsupported_file_type"),
         ({"content": PDF[:-30]}, "pdf_damaged"),
+        ({"issuedAt": "0001-01-01"}, "validation_failed"),
+        ({"issuedAt": "9999-12-31"}, "validation_failed"),
         ({"reimbursementItems": "["}, "validation_failed"),
         ({"items": [{"invoicedCents": 1, "reimbursedCents": 2}]}, "validation_failed"),
         ({"items": [{"invoicedCents": 18.5, "reimbursedCents": 0}]}, "validation_failed"),

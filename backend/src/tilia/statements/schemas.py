@@ -3,14 +3,24 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field, Json, model_validator
+from pydantic import AfterValidator, Field, Json, model_validator
 
 from tilia.contracts.schemas import PolicyNumber
 from tilia.pagination import Page, PageRequest
 from tilia.schemas import CalendarDate, NormalizedText, Schema, limit_length
 from tilia.statements.models import DeliveryChannel
 
+MIN_ISSUE_YEAR = 1900
+MAX_ISSUE_YEAR = 2199
+
 Cents = Annotated[int, Field(ge=0, le=1_000_000_000, strict=True)]
+
+
+def check_issue_year(issued_at: date) -> date:
+    """asyncpg stores the placeholders 0001-01-01 and 9999-12-31 as infinity, which has no year."""
+    if not MIN_ISSUE_YEAR <= issued_at.year <= MAX_ISSUE_YEAR:
+        raise ValueError(f"must have a year from {MIN_ISSUE_YEAR} to {MAX_ISSUE_YEAR}")
+    return issued_at
 
 
 class ReimbursementItem(Schema):
@@ -29,7 +39,7 @@ class StatementForm(Schema):
     id: UUID
     policy_number: PolicyNumber
     title: Annotated[str, limit_length(200), NormalizedText]
-    issued_at: CalendarDate
+    issued_at: Annotated[CalendarDate, AfterValidator(check_issue_year)]
     file: UploadFile
     reimbursement_items: Json[Annotated[list[ReimbursementItem], Field(max_length=500)]] | None = (
         None
