@@ -81,3 +81,9 @@ async def test_unregistered_contract_has_no_account(api):
     response = await api.backoffice.get(f"/backoffice/accounts/{contract['policyNumber']}")
 
     assert read_error(response) == (404, "not_found")
+
+
+async def test_account_is_found_by_a_policy_number_with_a_slash(api, holder):
+    contract = {"policyNumber": holder.policy_number.replace("-", "%2F")}
+
+    assert await api.get_account_status(contract) == "active"

@@ -35,3 +35,8 @@ async def test_saved_contract_can_be_read(api):
     contract = await api.save_contract("KV-1")
 
     assert read_json(await api.backoffice.get("/backoffice/contracts/kv1")) == contract
+
+
+@pytest.mark.parametrize("path_segment", ["KV%2F4821", "KV/4821"])
+async def test_policy_number_keeps_its_slash(api, path_segment):
+    assert (await api.save_contract(path_segment))["policyNumber"] == "KV/4821"

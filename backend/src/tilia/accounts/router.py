@@ -42,14 +42,14 @@ async def change_password(
     await service.change_password(session, throttle, principal, body)
 
 
-@backoffice_router.get("/accounts/{policyNumber}", responses=describe_errors(404))
+@backoffice_router.get("/accounts/{policyNumber:path}", responses=describe_errors(404))
 async def get_backoffice_account(
     policy_number: PolicyNumberPath, session: DatabaseSession
 ) -> Account:
     return await service.get_account_by_policy_number(session, policy_number)
 
 
-@backoffice_router.patch("/accounts/{policyNumber}", responses=describe_errors(404))
+@backoffice_router.patch("/accounts/{policyNumber:path}", responses=describe_errors(404))
 async def update_account_status(
     policy_number: PolicyNumberPath, body: AccountStatusUpdate, session: DatabaseSession
 ) -> Account:

@@ -7,7 +7,7 @@ from tilia.errors import describe_errors
 backoffice_router = create_backoffice_router()
 
 
-@backoffice_router.put("/contracts/{policyNumber}")
+@backoffice_router.put("/contracts/{policyNumber:path}")
 async def save_contract(
     policy_number: PolicyNumberPath, body: ContractRequest, session: DatabaseSession
 ) -> Contract:
@@ -15,6 +15,6 @@ async def save_contract(
     return await service.save_contract(session, policy_number, body)
 
 
-@backoffice_router.get("/contracts/{policyNumber}", responses=describe_errors(404))
+@backoffice_router.get("/contracts/{policyNumber:path}", responses=describe_errors(404))
 async def get_contract(policy_number: PolicyNumberPath, session: DatabaseSession) -> Contract:
     return Contract.model_validate(await service.load_contract(session, policy_number))

@@ -17,6 +17,7 @@ def require_alphanumerics(text: str) -> str:
 PolicyNumber = Annotated[
     str, limit_length(40), NormalizedText, AfterValidator(require_alphanumerics)
 ]
+# Routes declare it as `{policyNumber:path}`, because a policy number may contain a slash.
 PolicyNumberPath = Annotated[PolicyNumber, Path(alias="policyNumber")]
 
 
