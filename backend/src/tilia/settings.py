@@ -50,7 +50,7 @@ class Settings(DatabaseSettings):
     partner_api_key: SecretStr
     partner_timeout_seconds: PositiveFloat = 8
     partner_poll_interval_seconds: PositiveFloat = 3
-    partner_booking_poll_interval_seconds: PositiveFloat = 300
+    partner_slow_poll_interval_seconds: PositiveFloat = 300
 
     event_heartbeat_interval_seconds: PositiveFloat = 20
     outbox_interval_seconds: PositiveFloat = 5

@@ -1,9 +1,10 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 
 from tests.support.api import read_error, read_ids, read_json
-from tests.support.database import dump_database
+from tests.support.database import backdate_column, dump_database
 from tests.support.partner import PHARMACY, build_refusal
 from tests.support.visits import DELIVERY_REQUEST, PHARMACY_REQUEST, get_visit
 from tilia.prescriptions.tracking import expire_prescriptions, poll_redemptions
@@ -17,6 +18,10 @@ def redeem_prescription(holder, prescription):
 
 async def get_prescription(holder, prescription):
     return read_json(await holder.client.get(f"/prescriptions/{prescription['id']}"))
+
+
+async def run_redemption_poll(app):
+    await poll_redemptions(app.state.database, app.state.partner, app.state.settings)
 
 
 async def set_remaining_days(connection, day_count):
@@ -158,6 +163,20 @@ async def test_poll_follows_the_handover(
     [redemption] = partner.redemptions.values()
     redemption["status"] = partner_status
 
-    await poll_redemptions(app.state.database, app.state.partner, app.state.settings)
+    await run_redemption_poll(app)
 
     assert (await get_prescription(holder, prescription))["redemption"] == expected_status
+
+
+@pytest.mark.settings(partner_slow_poll_interval_seconds=24 * 3600)
+async def test_redemption_is_polled_at_the_slow_interval(
+    app, partner, connection, redeem_prescription
+):
+    await redeem_prescription(DELIVERY_REQUEST)
+    partner.request_bodies.clear()
+
+    await run_redemption_poll(app)
+    await backdate_column(connection, "prescriptions", "next_poll_at", timedelta(hours=1))
+    await run_redemption_poll(app)
+
+    assert len(partner.request_bodies) == 1

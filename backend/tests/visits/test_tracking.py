@@ -95,7 +95,7 @@ async def test_final_visit_is_not_polled(partner, report_visit):
     assert partner.request_bodies == []
 
 
-@pytest.mark.settings(partner_booking_poll_interval_seconds=24 * 3600)
+@pytest.mark.settings(partner_slow_poll_interval_seconds=24 * 3600)
 @pytest.mark.parametrize(
     ("time_to_slot", "expected_poll_count"), [(timedelta(days=3), 1), (timedelta(minutes=10), 2)]
 )

@@ -55,5 +55,6 @@ async def poll_redemptions(database: Database, partner: PartnerClient, settings:
                     session, RedemptionStatus.REDEEMED, PrescriptionRow.id == prescription.id
                 )
 
-    interval_seconds = settings.partner_poll_interval_seconds
+    # A handover takes hours or days.
+    interval_seconds = settings.partner_slow_poll_interval_seconds
     await poll_due_rows(database, PrescriptionRow, interval_seconds, poll_redemption)

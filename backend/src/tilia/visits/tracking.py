@@ -67,14 +67,14 @@ async def apply_report(
 async def poll_visits(
     database: Database, cipher: Cipher, partner: PartnerClient, settings: Settings
 ) -> None:
-    booking_interval = timedelta(seconds=settings.partner_booking_poll_interval_seconds)
+    slow_interval = timedelta(seconds=settings.partner_slow_poll_interval_seconds)
 
     async def poll_visit(claimed_visit: VisitRow) -> None:
         report = await partner.get_visit(claimed_visit.partner_id)
         async with database.open_session.begin() as session:
             visit = await apply_report(session, cipher, claimed_visit.id, report)
             if visit.status == VisitStatus.REQUESTED and visit.slot_at and visit.next_poll_at:
-                due_at = min(datetime.now(UTC) + booking_interval, visit.slot_at - SLOT_LEAD_TIME)
+                due_at = min(datetime.now(UTC) + slow_interval, visit.slot_at - SLOT_LEAD_TIME)
                 visit.next_poll_at = max(visit.next_poll_at, due_at)
 
     await poll_due_rows(database, VisitRow, settings.partner_poll_interval_seconds, poll_visit)
