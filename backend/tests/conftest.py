@@ -13,7 +13,7 @@ import pytest
 from httpx import ASGITransport
 
 from tests.support.api import Api, read_json
-from tests.support.database import backdate_column, build_database_url
+from tests.support.database import backdate_column, build_database_url, terminate_connections
 from tests.support.environment import PARTNER_API_KEY, SECRET_SETTINGS
 from tests.support.mailbox import EMAIL_ADDRESS, confirm_email, update_mailbox
 from tests.support.partner import PartnerMock
@@ -68,7 +68,9 @@ async def database_url():
         )
         yield url
     finally:
-        await connection.execute(f"DROP DATABASE {database_name} WITH (FORCE)")
+        # WITH (FORCE) fails for a role without superuser rights while autovacuum runs.
+        await terminate_connections(connection, database_name)
+        await connection.execute(f"DROP DATABASE {database_name}")
         await connection.close()
 
 

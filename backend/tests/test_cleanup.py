@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.database import backdate_column, count_rows
 from tests.support.documents import JPEG, list_stored_files
-from tests.support.mailbox import post_statement
+from tests.support.statements import post_statement
 from tests.support.submissions import create_submission, upload_submission
 from tests.support.sync import create_blob
 from tilia.cleanup import delete_expired_data

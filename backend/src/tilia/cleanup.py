@@ -14,7 +14,7 @@ async def delete_expired_data(database: Database, storage: FileStorage) -> None:
     statements = [
         delete(DeviceSessionRow).where(DeviceSessionRow.expires_at <= func.now()),
         delete(ThrottleCounterRow).where(ThrottleCounterRow.expires_at <= func.now()),
-        # The digest stays, so that a late user learns that the code has expired.
+        # The digest stays, so that activation still reports `activation_code_expired`.
         update(LetterRow)
         .where(LetterRow.expires_at <= func.now(), LetterRow.encrypted_code.is_not(None))
         .values(encrypted_code=None),

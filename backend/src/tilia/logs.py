@@ -15,5 +15,5 @@ def configure_logging() -> None:
     logging.getLogger("uvicorn.access").addFilter(strip_query_string)
     # pypdf's messages quote the content of the document.
     logging.getLogger("pypdf").setLevel(logging.CRITICAL)
-    # APScheduler warns whenever a job outlasts its interval, which is normal under load.
+    # APScheduler warns when a job runs longer than its interval, which is normal under load.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)

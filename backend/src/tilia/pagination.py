@@ -68,7 +68,7 @@ class Keyset:
         if request.cursor:
             key, last_key = tuple_(*self._columns), self._decode_cursor(request.cursor)
             query = query.where(key < last_key if self._descending else key > last_key)
-        # The extra row reveals whether another page follows.
+        # The extra row indicates whether another page follows.
         return query.order_by(*self._order).limit(request.limit + 1)
 
     def _encode_next_cursor(self, rows: Sequence[object], request: PageRequest) -> str | None:

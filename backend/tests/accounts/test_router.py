@@ -53,6 +53,11 @@ async def test_lock_takes_effect_on_the_next_request(api, holder):
 
     assert (await holder.client.get("/account")).status_code == 401
     assert (await api.refresh_session(holder.refresh_token)).status_code == 401
+
+
+async def test_locked_account_cannot_log_in(api, holder):
+    await api.set_account_status(holder.contract, "locked")
+
     assert read_error(await api.log_in(holder.user_id)) == (403, "account_locked")
 
 

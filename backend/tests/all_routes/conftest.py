@@ -3,7 +3,7 @@
 import pytest
 
 from tests.support.api import read_json
-from tests.support.mailbox import post_statement
+from tests.support.statements import post_statement
 from tests.support.submissions import create_submission
 from tests.support.sync import create_blob
 

@@ -59,7 +59,7 @@ async def test_account_routes_refuse_a_revoked_session(holder):
 
 
 async def test_resources_are_found_only_by_their_account(holder, other_holder, resource_ids):
-    # Deleting an attachment is idempotent and answers 204 for any id.
+    # Deleting an attachment is idempotent and returns 204 for any id.
     routes = RESOURCE_ROUTES - {("DELETE", "/sync/attachments/{id}")}
 
     other_statuses = await collect_statuses(other_holder.client, routes, resource_ids)

@@ -4,8 +4,14 @@ from datetime import timedelta
 import pytest
 
 from tests.support.database import backdate_column, count_rows
-from tests.support.mailbox import EMAIL_ADDRESS, post_statement, read_body, update_mailbox
-from tests.support.submissions import RECEIPT, REJECTION, create_submission, decide_submission
+from tests.support.mailbox import EMAIL_ADDRESS, read_body, update_mailbox
+from tests.support.statements import post_statement
+from tests.support.submissions import (
+    RECEIVED_DECISION,
+    REJECTED_DECISION,
+    create_submission,
+    decide_submission,
+)
 
 
 async def trigger_statement_notice(api, holder):
@@ -13,7 +19,7 @@ async def trigger_statement_notice(api, holder):
 
 
 async def trigger_rejection_notice(api, holder):
-    decision = REJECTION | {"rejectReason": "Oncology"}
+    decision = REJECTED_DECISION | {"rejectReason": "Oncology"}
     await decide_submission(api, await create_submission(holder), decision)
 
 
@@ -81,7 +87,7 @@ async def test_unconfirmed_address_gets_no_notice(api, holder, flush_outbox):
 
 
 async def test_received_submission_causes_no_notice(api, mailbox_holder, flush_outbox):
-    await decide_submission(api, await create_submission(mailbox_holder), RECEIPT)
+    await decide_submission(api, await create_submission(mailbox_holder), RECEIVED_DECISION)
 
     assert await flush_outbox() == []
 

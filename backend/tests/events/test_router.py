@@ -11,9 +11,10 @@ from tests.support.events import (
     receive_close_code,
     receive_event,
 )
-from tests.support.mailbox import post_statement, update_mailbox
+from tests.support.mailbox import update_mailbox
 from tests.support.servers import open_loopback_socket
-from tests.support.submissions import RECEIPT, create_submission, decide_submission
+from tests.support.statements import post_statement
+from tests.support.submissions import RECEIVED_DECISION, create_submission, decide_submission
 from tests.support.sync import create_blob
 
 
@@ -33,16 +34,16 @@ async def stream(base_url, mailbox_holder):
         yield stream
 
 
-async def test_posted_statement_is_announced(api, holder, stream):
+async def test_posted_statement_publishes_an_event(api, holder, stream):
     statement = read_json(await post_statement(api, holder.policy_number))
 
     assert await receive_event(stream) == {"type": "statementPosted", "id": statement["id"]}
 
 
-async def test_decided_submission_is_announced(api, holder, stream):
+async def test_decided_submission_publishes_an_event(api, holder, stream):
     submission = await create_submission(holder)
 
-    await decide_submission(api, submission, RECEIPT)
+    await decide_submission(api, submission, RECEIVED_DECISION)
 
     assert await receive_event(stream) == {"type": "submissionUpdated", "id": submission["id"]}
 

@@ -4,7 +4,7 @@ from tests.support.api import read_error
 from tests.support.database import build_database_url
 
 
-async def test_health_returns_200_when_the_database_answers(client):
+async def test_health_returns_200_when_the_database_responds(client):
     response = await client.get("/health")
 
     assert response.status_code == 200

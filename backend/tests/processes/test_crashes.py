@@ -20,7 +20,7 @@ async def test_retry_succeeds_after_a_crash_in_the_middle_of_the_body(server, ho
 
     async def generate_body():
         yield request.read()[:-100]
-        # The answer to a later request shows that the server has accepted this one.
+        # The response to a later request shows that the server has accepted this one.
         await holder.client.get("/account")
         await server.kill_process()
         yield request.read()[-100:]

@@ -2,25 +2,22 @@ import asyncio
 from uuid import uuid4
 
 from tests.support.api import read_error, read_ids, read_json
-from tests.support.database import count_rows
+from tests.support.database import count_rows, terminate_connections
 from tests.support.documents import JPEG
 from tests.support.events import open_event_stream, receive_close_code, receive_event
-from tests.support.mailbox import post_statement, update_mailbox
+from tests.support.mailbox import update_mailbox
 from tests.support.partner import build_refusal
 from tests.support.servers import wait_until
+from tests.support.statements import post_statement
 from tests.support.submissions import create_submission, download_pages, upload_submission
 from tests.support.visits import COMPLETED_REPORT, request_visit
 
 
 async def terminate_server_connections(connection):
-    """Cut the connections to this run's own database, and no others."""
-    await connection.execute(
-        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-        " WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()"
-    )
+    await terminate_connections(connection, await connection.fetchval("SELECT current_database()"))
 
 
-async def test_uploads_survive_cut_database_connections(server, holder, connection):
+async def test_uploads_survive_terminated_database_connections(server, holder, connection):
     submissions, failures = [], []
 
     async def upload_with_retries():
@@ -34,7 +31,7 @@ async def test_uploads_survive_cut_database_connections(server, holder, connecti
         await asyncio.wait(uploads, return_when=asyncio.FIRST_COMPLETED)
         await terminate_server_connections(connection)
         await asyncio.gather(*uploads)
-    # A new process has no cut connection left in its pool, and sees only what is durable.
+    # A new process has no terminated connection in its pool, and reads only committed data.
     await server.kill_process()
     await server.start_process()
 
@@ -43,7 +40,7 @@ async def test_uploads_survive_cut_database_connections(server, holder, connecti
         assert await download_pages(holder, submission) == [JPEG]
 
 
-async def test_event_listener_recovers_from_a_cut_connection(server, holder, connection):
+async def test_event_listener_recovers_from_a_terminated_connection(server, holder, connection):
     async with open_event_stream(server.url, holder) as stream:
         await terminate_server_connections(connection)
         assert await receive_close_code(stream) == 1013
@@ -57,7 +54,7 @@ async def test_event_listener_recovers_from_a_cut_connection(server, holder, con
 
 async def test_retry_succeeds_after_a_failed_storage_write(holder, storage_directory):
     submission_id = str(uuid4())
-    # A file in the directory's place fails every write, also for the root user.
+    # A regular file at storage_directory fails every write, also for the root user.
     storage_directory.touch()
     response = await upload_submission(holder, id=submission_id)
     assert read_error(response) == (503, "service_unavailable")

@@ -51,10 +51,16 @@ async def test_contract_change_to_abroad_only_ends_access(api, holder):
     assert read_error(await api.log_in(holder.user_id)) == (422, "abroad_only")
 
 
+@pytest.mark.usefixtures("holder")
+async def test_password_is_hashed_with_argon2id(connection):
+    password_hash = await connection.fetchval("SELECT password_hash FROM accounts")
+
+    assert password_hash.startswith("$argon2id$")
+
+
 async def test_database_holds_no_plaintext_credentials(holder, connection):
     dump = await dump_database(connection)
 
-    assert b"$argon2id$" in dump
     assert PASSWORD.encode() not in dump
     assert holder.refresh_token.encode() not in dump
 

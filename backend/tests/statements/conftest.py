@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.api import read_json
-from tests.support.mailbox import post_statement
+from tests.support.statements import post_statement
 
 
 @pytest.fixture

@@ -5,7 +5,8 @@ import pytest
 
 from tests.support.api import read_error, read_ids, read_json
 from tests.support.documents import JPEG, PDF, list_stored_files
-from tests.support.mailbox import post_statement, update_mailbox
+from tests.support.mailbox import update_mailbox
+from tests.support.statements import post_statement
 from tests.support.submissions import create_submission
 
 
@@ -56,7 +57,7 @@ async def test_repeated_id_creates_one_statement_and_notice(holder, create_state
 
 
 @pytest.mark.parametrize("is_enabled", [True, False])
-async def test_repeated_id_gets_the_first_answer(holder, create_statement, is_enabled):
+async def test_repeated_id_returns_the_first_response(holder, create_statement, is_enabled):
     await update_mailbox(holder, enabled=is_enabled)
     first_result = await create_statement()
     await update_mailbox(holder, enabled=not is_enabled)

@@ -3,8 +3,8 @@ import pytest
 from tests.support.api import read_error, read_ids, read_json
 from tests.support.documents import PDF
 from tests.support.submissions import (
-    RECEIPT,
-    REJECTION,
+    RECEIVED_DECISION,
+    REJECTED_DECISION,
     create_submission,
     decide_submission,
     get_submission,
@@ -22,7 +22,7 @@ async def list_ids(backoffice, **filters):
 
 async def test_queue_lists_sent_submissions_oldest_first(api, other_holder, submission):
     newer = await create_submission(other_holder)
-    await decide_submission(api, await create_submission(other_holder), RECEIPT)
+    await decide_submission(api, await create_submission(other_holder), RECEIVED_DECISION)
 
     assert await list_ids(api.backoffice, status="sent") == [submission["id"], newer["id"]]
 
@@ -52,7 +52,7 @@ async def test_download_returns_the_uploaded_bytes(backoffice, submission):
     assert response.content == PDF
 
 
-@pytest.mark.parametrize("decision", [RECEIPT, REJECTION])
+@pytest.mark.parametrize("decision", [RECEIVED_DECISION, REJECTED_DECISION])
 async def test_decision_appears_in_the_history(api, holder, submission, decision):
     await decide_submission(api, submission, decision)
 
@@ -68,14 +68,14 @@ async def test_rejection_requires_a_reason(api, submission):
 
 
 async def test_repeated_decision_changes_nothing(api, submission):
-    first_result = read_json(await decide_submission(api, submission, RECEIPT))
+    first_result = read_json(await decide_submission(api, submission, RECEIVED_DECISION))
 
-    assert read_json(await decide_submission(api, submission, RECEIPT)) == first_result
+    assert read_json(await decide_submission(api, submission, RECEIVED_DECISION)) == first_result
 
 
 async def test_decision_is_final(api, submission):
-    await decide_submission(api, submission, RECEIPT)
+    await decide_submission(api, submission, RECEIVED_DECISION)
 
-    response = await decide_submission(api, submission, REJECTION)
+    response = await decide_submission(api, submission, REJECTED_DECISION)
 
     assert read_error(response) == (409, "invalid_status_transition")

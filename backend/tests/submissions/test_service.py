@@ -5,8 +5,8 @@ import pytest
 from tests.support.api import read_error, read_ids, read_json
 from tests.support.documents import PDF
 from tests.support.submissions import (
-    RECEIPT,
-    REJECTION,
+    RECEIVED_DECISION,
+    REJECTED_DECISION,
     create_submission,
     decide_submission,
     get_submission,
@@ -16,7 +16,7 @@ from tests.support.submissions import (
 @pytest.fixture
 async def rejected_submission(api, holder):
     submission = await create_submission(holder, [PDF])
-    return read_json(await decide_submission(api, submission, REJECTION))
+    return read_json(await decide_submission(api, submission, REJECTED_DECISION))
 
 
 async def update_submission(holder, submission, **changes):
@@ -55,7 +55,7 @@ async def test_rejections_and_unposted_originals_need_attention(holder, rejected
 async def test_received_foreign_invoice_still_needs_its_original(api, holder):
     submission = await create_submission(holder, foreign=True)
 
-    await decide_submission(api, submission, RECEIPT)
+    await decide_submission(api, submission, RECEIVED_DECISION)
 
     assert (await get_submission(holder, submission))["needsAttention"] is True
 
@@ -78,7 +78,7 @@ async def test_early_dismissal_does_not_hide_a_rejection(api, holder):
     submission = await create_submission(holder)
     await update_submission(holder, submission, dismissed=True)
 
-    await decide_submission(api, submission, REJECTION)
+    await decide_submission(api, submission, REJECTED_DECISION)
 
     assert (await get_submission(holder, submission))["needsAttention"] is True
 

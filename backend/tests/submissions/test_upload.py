@@ -105,10 +105,15 @@ async def test_more_than_60_mib_are_refused(holder, excess_byte_count):
     assert read_error(await upload_submission(holder, pages)) == (413, "submission_too_large")
 
 
-async def test_one_invalid_file_refuses_the_whole_submission(holder):
+async def test_error_names_the_index_of_the_invalid_file(holder):
     response = await upload_submission(holder, [JPEG, PDF[:-30]])
 
     assert response.json()["detail"].startswith("pages.1:")
+
+
+async def test_one_invalid_file_refuses_the_whole_submission(holder):
+    await upload_submission(holder, [JPEG, PDF[:-30]])
+
     assert read_ids(await holder.client.get("/submissions")) == []
 
 

@@ -28,3 +28,12 @@ async def backdate_column(connection, table, column, interval):
 
 async def count_rows(connection, table):
     return await connection.fetchval(f"SELECT count(*) FROM {table}")
+
+
+async def terminate_connections(connection, database_name):
+    """Terminate this role's connections to database_name, except `connection` itself."""
+    await connection.execute(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = $1 AND usename = current_user AND pid <> pg_backend_pid()",
+        database_name,
+    )

@@ -1,11 +1,8 @@
-import json
 import re
-from uuid import uuid4
 
 from httpx import URL
 
 from tests.support.api import read_json
-from tests.support.documents import PDF
 
 EMAIL_ADDRESS = "hanna@example.org"
 
@@ -24,16 +21,3 @@ async def update_mailbox(holder, **changes):
 
 async def confirm_email(client, message):
     return await client.post("/mailbox/confirm", data=dict(extract_link(message).params))
-
-
-async def post_statement(api, policy_number, *, content=PDF, items=None, **fields):
-    data = {
-        "id": str(uuid4()),
-        "policyNumber": policy_number,
-        "title": "Benefit statement",
-        "issuedAt": "2027-01-11",
-        **fields,
-    }
-    if items is not None:
-        data["reimbursementItems"] = json.dumps(items)
-    return await api.backoffice.post("/backoffice/statements", data=data, files={"file": content})

@@ -50,7 +50,7 @@ class PartnerMock:
         self.request_bodies = []
         self.fixed_response = None
         self.is_stalled = False
-        self.loses_responses = False
+        self.is_dropping_responses = False
 
     async def _inject_faults(self, request, call_next):
         self.request_bodies.append(await request.body())
@@ -58,7 +58,7 @@ class PartnerMock:
         if request.headers["Authorization"] != f"Bearer {PARTNER_API_KEY}":
             return build_refusal("unauthorized", 401)
         response = self.fixed_response or await call_next(request)
-        return build_refusal("unavailable", 504) if self.loses_responses else response
+        return build_refusal("unavailable", 504) if self.is_dropping_responses else response
 
     async def _create_visit(self, request: Request, body: dict):
         key = request.headers["Idempotency-Key"]

@@ -3,8 +3,8 @@ from uuid import uuid4
 from tests.support.api import read_json
 from tests.support.documents import JPEG
 
-REJECTION = {"status": "rejected", "rejectReason": "Page 2 is unreadable"}
-RECEIPT = {"status": "received"}
+REJECTED_DECISION = {"status": "rejected", "rejectReason": "Page 2 is unreadable"}
+RECEIVED_DECISION = {"status": "received"}
 
 
 async def upload_submission(holder, pages=(JPEG,), **fields):

@@ -40,13 +40,22 @@ async def test_accounts_have_separate_id_spaces(holder, other_holder):
     assert (await holder.client.get("/sync/attachments/a")).content == b"own"
 
 
-async def test_list_is_sent_only_after_a_change(holder):
-    headers = {"If-None-Match": (await holder.client.get("/sync/attachments")).headers["ETag"]}
-    assert (await holder.client.get("/sync/attachments", headers=headers)).status_code == 304
+@pytest.fixture
+async def conditional_headers(holder):
+    return {"If-None-Match": (await holder.client.get("/sync/attachments")).headers["ETag"]}
 
+
+async def test_unchanged_list_is_not_sent_again(holder, conditional_headers):
+    response = await holder.client.get("/sync/attachments", headers=conditional_headers)
+
+    assert response.status_code == 304
+
+
+async def test_changed_list_is_sent_again(holder, conditional_headers):
     await upload_attachment(holder, "a")
 
-    response = await holder.client.get("/sync/attachments", headers=headers)
+    response = await holder.client.get("/sync/attachments", headers=conditional_headers)
+
     assert read_json(response) == {"ids": ["a"]}
 
 

@@ -6,6 +6,7 @@ from httpx import ASGITransport
 
 from tests.support.api import Api, build_contract, read_error
 from tests.support.database import backdate_column
+from tilia.throttling.service import get_address_key
 
 
 async def attempt_registration(api, identifier):
@@ -87,3 +88,15 @@ async def test_activation_resets_the_login_counter(api):
     await api.activate_account(letter)
 
     assert (await api.log_in(letter["userId"])).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("host", "expected_key"),
+    [
+        ("192.0.2.1", "192.0.2.1"),
+        ("::ffff:192.0.2.1", "192.0.2.1"),
+        ("2001:db8:0:1::5", "2001:db8:0:1::/64"),
+    ],
+)
+def test_address_key_is_the_ipv4_address_or_ipv6_network(host, expected_key):
+    assert get_address_key(host) == expected_key

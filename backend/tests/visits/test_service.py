@@ -74,7 +74,7 @@ async def stalled_request(holder, partner):
 
 
 @pytest.mark.usefixtures("stalled_request")
-async def test_consent_is_stored_before_the_partner_answers(connection):
+async def test_consent_is_stored_before_the_partner_responds(connection):
     query = "SELECT version FROM visit_consents WHERE consented_at <= now()"
 
     assert await connection.fetchval(query) == 1
@@ -97,9 +97,9 @@ async def test_taken_slot_allows_another_choice_under_the_same_id(holder):
 
 async def test_retry_after_a_lost_partner_response_creates_one_visit(holder, partner):
     visit_id = str(uuid4())
-    partner.loses_responses = True
+    partner.is_dropping_responses = True
     await request_visit(holder, id=visit_id)
-    partner.loses_responses = False
+    partner.is_dropping_responses = False
 
     await request_visit(holder, id=visit_id)
 
@@ -109,9 +109,9 @@ async def test_retry_after_a_lost_partner_response_creates_one_visit(holder, par
 
 async def test_edited_retry_shows_the_symptoms_that_the_partner_has(holder, partner):
     visit_id = str(uuid4())
-    partner.loses_responses = True
+    partner.is_dropping_responses = True
     await request_visit(holder, id=visit_id, symptoms="Cough")
-    partner.loses_responses = False
+    partner.is_dropping_responses = False
 
     visit = read_json(await request_visit(holder, id=visit_id, symptoms="Cough and fever"))
 

@@ -37,7 +37,7 @@ async def test_poll_copies_the_partner_state(holder, visit, report_visit, report
         (COMPLETED_REPORT, ["visitEnded", "prescriptionIssued"]),
     ],
 )
-async def test_change_is_announced_once(connection, report_visit, report, expected_types):
+async def test_change_is_published_once(connection, report_visit, report, expected_types):
     async with record_event_types(connection) as event_types:
         await report_visit(report)
         await report_visit(report)

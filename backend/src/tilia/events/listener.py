@@ -58,7 +58,7 @@ class EventListener:
             except Exception as error:
                 logger.warning("The LISTEN connection failed: %r", error)
             self._is_listening.clear()
-            # Notifications are lost during the gap, so clients must reconnect and refetch.
+            # Notifications are lost while disconnected, so clients must reconnect and refetch.
             for subscriptions in self._subscriptions.values():
                 for subscription in subscriptions:
                     subscription.put_nowait(None)
@@ -79,7 +79,7 @@ class EventListener:
                 with suppress(TimeoutError):
                     async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
                         await is_terminated.wait()
-                # Raises after a termination, and also when the peer vanished without one.
+                # Raises after a termination, and also on a half-open connection.
                 await connection.execute("SELECT 1")
         finally:
             connection.terminate()

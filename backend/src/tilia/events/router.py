@@ -68,7 +68,7 @@ async def monitor_connection(
 ) -> None:
     """Send heartbeats until the client disconnects, then end the subscription.
 
-    JavaScript clients cannot observe ping frames, so they need a message to detect a dead peer.
+    JavaScript clients cannot observe ping frames, so they need a message to detect a timeout.
     """
     with suppress(WebSocketDisconnect):
         while is_connected(websocket):

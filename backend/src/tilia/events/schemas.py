@@ -33,7 +33,7 @@ class SubscribeRequest(Schema):
 
 
 class Notification(Schema):
-    """The payload of a NOTIFY. Without an event, it announces revoked sessions."""
+    """The payload of a NOTIFY. Without an event, it signals revoked sessions."""
 
     account_id: UUID
     event: Event | None

@@ -1,4 +1,4 @@
-"""Judges an uploaded file by its content. The functions block, so callers use a thread."""
+"""Validates an uploaded file by its content. The functions block, so callers use a thread."""
 
 from dataclasses import dataclass
 from enum import StrEnum
@@ -82,7 +82,7 @@ def check_image(content: bytes, media_type: MediaType) -> None:
         raise InvalidInputError(
             ErrorCode.IMAGE_TOO_LARGE, f"The image exceeds {MAX_IMAGE_BYTE_COUNT=}"
         )
-    too_many_pixels = InvalidInputError(
+    pixel_limit_error = InvalidInputError(
         ErrorCode.IMAGE_TOO_LARGE, f"The image exceeds {MAX_PIXEL_COUNT=}"
     )
     stream = BytesIO(content)
@@ -92,11 +92,11 @@ def check_image(content: bytes, media_type: MediaType) -> None:
             header_byte_count = stream.tell()
             image.verify()
     except Image.DecompressionBombError as error:
-        raise too_many_pixels from error
+        raise pixel_limit_error from error
     except (OSError, SyntaxError, ValueError, IndexError) as error:
         raise InvalidInputError(ErrorCode.IMAGE_DAMAGED, "The image cannot be parsed") from error
     if pixel_count > MAX_PIXEL_COUNT:
-        raise too_many_pixels
+        raise pixel_limit_error
     # The search skips the header, where an EXIF thumbnail has an end marker of its own.
     if media_type == MediaType.JPEG and content.rfind(JPEG_END_MARKER, header_byte_count) < 0:
         raise InvalidInputError(ErrorCode.IMAGE_DAMAGED, "The JPEG has no end marker")

@@ -15,6 +15,6 @@ class Health(Schema):
 
 @router.get("/health")
 async def get_health(session: DatabaseSession) -> Health:
-    """Answer 200 when the database answers, and 503 otherwise."""
+    """Return 200 when the database responds, and 503 otherwise."""
     await session.execute(select(1))
     return Health(status="ok")

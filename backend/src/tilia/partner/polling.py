@@ -14,7 +14,7 @@ from tilia.database import Base, Database
 from tilia.errors import ApiError
 
 MAX_CONCURRENT_POLL_COUNT = 8
-# A row falls due slightly early, so that timer jitter cannot make it miss the next run.
+# A row becomes due slightly early, so that timer jitter cannot make it miss the next run.
 DUE_INTERVAL_FRACTION = 0.8
 
 

@@ -13,9 +13,9 @@ from tilia.partner.schemas import PartnerRedemption, PartnerRedemptionRequest
 from tilia.prescriptions.models import PrescriptionRow, RedemptionStatus
 from tilia.prescriptions.schemas import RedeemRequest
 from tilia.prescriptions.service import decrypt_content
-from tilia.prescriptions.tracking import expire_overdue
+from tilia.prescriptions.tracking import expire_overdue_prescriptions
 
-# A lease outlives its request only if the worker crashes.
+# A request releases its lease, so the expiry applies only after a worker crash.
 LEASE_DURATION = timedelta(minutes=1)
 MAX_STORED_ATTEMPT_COUNT = 10
 
@@ -49,7 +49,7 @@ async def acquire_lease(
     session: AsyncSession, cipher: Cipher, prescription: PrescriptionRow, request: RedeemRequest
 ) -> None:
     """Exclude other requests without holding a row lock, and store the request as an attempt."""
-    await expire_overdue(session, PrescriptionRow.id == prescription.id)
+    await expire_overdue_prescriptions(session, PrescriptionRow.id == prescription.id)
     await session.refresh(prescription, with_for_update=True)
     now = datetime.now(UTC)
     if prescription.redemption == RedemptionStatus.EXPIRED:

@@ -29,7 +29,9 @@ async def finalize_prescriptions(
     await session.commit()
 
 
-async def expire_overdue(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+async def expire_overdue_prescriptions(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> None:
     await finalize_prescriptions(
         session,
         RedemptionStatus.EXPIRED,
@@ -42,7 +44,7 @@ async def expire_overdue(session: AsyncSession, *conditions: ColumnElement[bool]
 
 async def expire_prescriptions(database: Database) -> None:
     async with database.open_session() as session:
-        await expire_overdue(session)
+        await expire_overdue_prescriptions(session)
 
 
 async def poll_redemptions(database: Database, partner: PartnerClient, settings: Settings) -> None:

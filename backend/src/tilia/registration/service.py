@@ -84,7 +84,7 @@ async def activate_account(
     tokens = start_session(session, secret, account)
     account.password_hash = password_hash
     account.status = AccountStatus.ACTIVE
-    # Guesses at a forgotten password must not block the new one.
+    # Failed logins before a recovery must not throttle the new password.
     await throttle.reset_attempts("login", account.user_id)
     await session.commit()
     return tokens
@@ -94,14 +94,14 @@ async def consume_activation_code(
     session: AsyncSession, cipher: Cipher, request: ActivateRequest
 ) -> AccountRow:
     """The account's row lock lets only one of several concurrent requests find the code."""
-    mismatch = UnauthorizedError(
+    mismatch_error = UnauthorizedError(
         ErrorCode.INVALID_ACTIVATION_CODE, "userId and activationCode do not match"
     )
     account_id = await session.scalar(
         select(AccountRow.id).where(AccountRow.user_id == request.user_id)
     )
     if account_id is None:
-        raise mismatch
+        raise mismatch_error
     account = await load_account_for_update(session, account_id)
     letter = await session.scalar(
         select(LetterRow).where(
@@ -110,7 +110,7 @@ async def consume_activation_code(
         )
     )
     if letter is None:
-        raise mismatch
+        raise mismatch_error
     if letter.expires_at <= datetime.now(UTC):
         raise UnauthorizedError(
             ErrorCode.ACTIVATION_CODE_EXPIRED, f"activationCode expired at {letter.expires_at}"

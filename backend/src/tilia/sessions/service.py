@@ -75,14 +75,16 @@ async def log_in(
     password_hash = account.password_hash if account else None
     # Its commit returns the connection to the pool before the hashing starts.
     await throttle.record_attempt("login", request.user_id)
-    mismatch = UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "userId and password do not match")
+    mismatch_error = UnauthorizedError(
+        ErrorCode.INVALID_CREDENTIALS, "userId and password do not match"
+    )
     if not await verify_password(request.password, password_hash) or account is None:
-        raise mismatch
+        raise mismatch_error
 
     account = await load_account_for_update(session, account.id)
     # A password change during the verification must not leave a session for the old password.
     if account.password_hash != password_hash:
-        raise mismatch
+        raise mismatch_error
     tokens = start_session(session, secret, account)
     await throttle.reset_attempts("login", request.user_id)
     await session.commit()

@@ -17,7 +17,7 @@ class DeliveryChannel(StrEnum):
 
 
 class StatementDeliveryRow(Base):
-    """The answer to the back office, kept so that a repeated id gets the same one."""
+    """The response to the back office, stored so that a repeated id returns the same one."""
 
     __tablename__ = "statement_deliveries"
 

@@ -104,7 +104,7 @@ async def post_statement(
 ) -> StatementDelivery:
     """Deliver a statement. With `delivery: post` it is not stored and must go out on paper.
 
-    A repeated `id` gets the first answer and has no further effect.
+    A repeated `id` returns the first response and has no further effect.
     """
     async with read_form(request, UPLOAD_LIMIT) as form_data:
         form = validate_form(StatementForm, form_data)

@@ -1,4 +1,4 @@
-"""Copies a visit's state from the partner and announces each change."""
+"""Copies a visit's state from the partner and publishes an event for each change."""
 
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
