@@ -1,15 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
 import { fillField, restartApp, signIn } from './support/app.mjs';
-import { openTab, pressButton } from './support/controls.mjs';
+import { getHeading, openTab, pressButton, pressButtonContaining } from './support/controls.mjs';
 import { expect, test as baseTest } from './support/fixtures.mjs';
 import { listScheduledNotifications } from './support/notifications.mjs';
 import {
   fillLetter,
-  getHeading,
   openNewEditor,
   openPerson,
-  pressRow,
   signInWithSampleRecord,
 } from './support/record.mjs';
 import {
@@ -100,8 +98,8 @@ test('an attachment arrives intact on the second device', async ({
   await restoreRecord(secondPage, syncKey);
 
   await openPerson(secondPage, 'Hanna');
-  await pressRow(secondPage, 'Spirometry');
-  await pressRow(secondPage, 'letter.pdf');
+  await pressButtonContaining(secondPage, 'Spirometry');
+  await pressButtonContaining(secondPage, 'letter.pdf');
   const pendingDownload = secondPage.waitForEvent('download');
   await pressButton(secondPage, 'media.share');
   const sharedBytes = await readFile(await (await pendingDownload).path());
@@ -130,7 +128,7 @@ test.describe('two phones with the same entries', () => {
   test.beforeEach(async ({ page, policyholder, createDevice }) => {
     ({ page: secondPage } = await createDevice());
     for (const device of [page, secondPage]) {
-      await device.clock.setFixedTime('2027-01-12T19:55+01:00');
+      await device.clock.setSystemTime('2027-01-12T19:55+01:00');
     }
     await signInWithSampleRecord(page, policyholder);
     const syncKey = await enableSync(page);

@@ -1,25 +1,24 @@
 import { restartApp, signIn } from './support/app.mjs';
-import { pressButton } from './support/controls.mjs';
+import { getHeading, pressButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { listScheduledNotifications } from './support/notifications.mjs';
 import {
+  CALL_ENDED,
+  DOCTOR_ABSENT,
+  DOCTOR_PRESENT,
   SYMPTOMS,
   continueToConsent,
   continueToSymptoms,
   createVisit,
+  endCall,
   getRoom,
   getSlots,
   getSymptomsInput,
-  hangUp,
   openBooking,
   selectLastSlot,
+  signInWithWaitingVisit,
 } from './support/visits.mjs';
 
-const DOCTOR_ABSENT = { waitSeconds: 3600 };
-const DOCTOR_PRESENT = { waitSeconds: 0 };
-const CALL_OVER = { waitSeconds: 0, callSeconds: 0 };
-
-const getHeading = (page, name) => page.getByRole('heading', { name });
 const getDoctorInRoom = (page) => getHeading(getRoom(page), 'Dr. Aylin Demir');
 
 async function startBooking(page, policyholder) {
@@ -67,7 +66,7 @@ test('a visit now leads through the waiting room and the call to a delivered pre
   await expect(getDoctorInRoom(page)).toBeVisible();
   await expect(getRoom(page).getByRole('button', { name: 'Mute' })).toBeEnabled();
 
-  await hangUp(page);
+  await endCall(page);
   await expect(getHeading(page, 'Get well soon.')).toBeVisible();
   const prescriptionRow = page.getByRole('button', { name: 'Ibuprofen 600 mg' });
   await expect(prescriptionRow).toContainText('Open');
@@ -135,10 +134,7 @@ test('a visit cancelled in the waiting room is listed among the past visits', as
   partner,
   createPolicyholder,
 }) => {
-  const policyholder = await createPolicyholder();
-  await partner.updateScenario(DOCTOR_ABSENT);
-  await createVisit(policyholder, 'waiting');
-  await signIn(page, policyholder);
+  await signInWithWaitingVisit(page, partner, await createPolicyholder());
 
   await pressButton(page, 'visits.home.waiting.action');
   await pressButton(page, 'visits.cancel.action');
@@ -154,7 +150,7 @@ test('a referral tells the user to see a doctor on site', async ({
   partner,
   createPolicyholder,
 }) => {
-  await partner.updateScenario({ ...CALL_OVER, outcome: 'referral' });
+  await partner.updateScenario({ ...CALL_ENDED, outcome: 'referral' });
   await startBooking(page, await createPolicyholder());
   await continueToConsent(page);
 
@@ -225,7 +221,7 @@ test('a prescription is redeemed at a pharmacy found by postcode', async ({
   createPolicyholder,
 }) => {
   const policyholder = await createPolicyholder();
-  await partner.updateScenario(CALL_OVER);
+  await partner.updateScenario(CALL_ENDED);
   await createVisit(policyholder, 'completed');
   await signIn(page, policyholder);
   await page.getByRole('button', { name: 'Ibuprofen 600 mg' }).click();

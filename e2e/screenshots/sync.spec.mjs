@@ -27,7 +27,7 @@ test('setting up and switching off sync', async ({
   createPolicyholder,
   captureScreen,
 }) => {
-  await page.clock.setFixedTime('2027-01-12T19:55+01:00');
+  await page.clock.setSystemTime('2027-01-12T19:55+01:00');
   await signInWithSampleRecord(page, await createPolicyholder());
   await getText(page, 'sync.suggestion.accept').scrollIntoViewIfNeeded();
   await captureScreen(page, 'sync-home-suggestion');

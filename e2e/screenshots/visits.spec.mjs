@@ -1,19 +1,22 @@
-import { expectText, signIn } from '../support/app.mjs';
+import { expectText, pressRow, signIn } from '../support/app.mjs';
 import { pressButton } from '../support/controls.mjs';
 import { delayRequests } from '../support/delayRequests.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { translate } from '../support/translate.mjs';
 import {
+  CALL_ENDED,
+  DOCTOR_PRESENT,
   SYMPTOMS,
   continueToConsent,
   continueToSymptoms,
   createVisit,
+  endCall,
   getRoom,
   getSlots,
   getSymptomsInput,
-  hangUp,
   openBooking,
   selectLastSlot,
+  signInWithWaitingVisit,
 } from '../support/visits.mjs';
 
 test.use({ cameraImage: 'portrait' });
@@ -72,7 +75,7 @@ test('scheduled visit', async ({ page, partner, createPolicyholder, captureScree
   await captureScreen(page, 'visits-scheduled-default');
   await pressButton(page, 'common.done');
   await captureScreen(page, 'visits-home-scheduled');
-  await page.getByRole('button', { name: translate('visits.videoVisit') }).click();
+  await pressRow(page, 'visits.videoVisit');
   await pressButton(page, 'visits.cancel.action');
   await captureScreen(page, 'visits-scheduled-cancel');
   await pressButton(page, 'visits.cancel.confirm');
@@ -81,10 +84,7 @@ test('scheduled visit', async ({ page, partner, createPolicyholder, captureScree
 });
 
 test('visit now', async ({ page, context, partner, createPolicyholder, captureScreen }) => {
-  const policyholder = await createPolicyholder();
-  await partner.updateScenario({ waitSeconds: 3600 });
-  await createVisit(policyholder, 'waiting');
-  await signIn(page, policyholder);
+  await signInWithWaitingVisit(page, partner, await createPolicyholder());
   await pressButton(page, 'visits.home.waiting.action');
   await expectText(page, 'visits.checks.ready');
   await captureScreen(page, 'visits-waiting-default');
@@ -93,7 +93,7 @@ test('visit now', async ({ page, context, partner, createPolicyholder, captureSc
   await captureScreen(page, 'visits-waiting-offline');
   await context.setOffline(false);
 
-  await partner.updateScenario({ waitSeconds: 0 });
+  await partner.updateScenario(DOCTOR_PRESENT);
   await expect(getRoom(page).getByText('Dr. Aylin Demir')).toBeVisible();
   await captureScreen(page, 'visits-call-default');
   await pressButton(page, 'common.minimize');
@@ -106,7 +106,7 @@ test('visit now', async ({ page, context, partner, createPolicyholder, captureSc
   await captureScreen(page, 'visits-call-offline');
   await context.setOffline(false);
   await pressButton(page, 'visits.call.rejoin');
-  await hangUp(page);
+  await endCall(page);
 
   await expectText(page, 'visits.prescription.addToMedicines');
   await captureScreen(page, 'visits-summary-default');
@@ -133,7 +133,7 @@ test('history and pharmacies', async ({
 }) => {
   const policyholder = await createPolicyholder();
   for (const outcome of ['expiredPrescription', 'referral', 'prescription']) {
-    await partner.updateScenario({ outcome, waitSeconds: 0, callSeconds: 0 });
+    await partner.updateScenario({ ...CALL_ENDED, outcome });
     await createVisit(policyholder, outcome === 'referral' ? 'referredInPerson' : 'completed');
   }
   await signIn(page, policyholder);
@@ -189,16 +189,13 @@ test.describe('without permissions', () => {
   test.use({ permissions: [] });
 
   test('waiting room and call', async ({ page, partner, createPolicyholder, captureScreen }) => {
-    const policyholder = await createPolicyholder();
-    await partner.updateScenario({ waitSeconds: 3600 });
-    await createVisit(policyholder, 'waiting');
-    await signIn(page, policyholder);
+    await signInWithWaitingVisit(page, partner, await createPolicyholder());
     await expectText(page, 'visits.home.waiting.title');
     await captureScreen(page, 'visits-home-waiting');
     await pressButton(page, 'visits.home.waiting.action');
     await expectText(page, 'visits.checks.microphone.missing');
     await captureScreen(page, 'visits-waiting-denied');
-    await partner.updateScenario({ waitSeconds: 0 });
+    await partner.updateScenario(DOCTOR_PRESENT);
     await expect(getRoom(page).getByText('Dr. Aylin Demir')).toBeVisible();
     await captureScreen(page, 'visits-call-denied');
   });

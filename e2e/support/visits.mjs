@@ -3,10 +3,15 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { pressButton } from './controls.mjs';
+import { pressRow, signIn } from './app.mjs';
+import { pressButton, pressButtonContaining } from './controls.mjs';
 import { translate } from './translate.mjs';
 
 export const SYMPTOMS = 'Sore throat since Sunday, 38.2 °C';
+
+export const DOCTOR_ABSENT = { waitSeconds: 3600 };
+export const DOCTOR_PRESENT = { waitSeconds: 0 };
+export const CALL_ENDED = { waitSeconds: 0, callSeconds: 0 };
 
 export const getSymptomsInput = (page) =>
   page.getByRole('textbox', { name: translate('visits.symptoms.label') });
@@ -17,7 +22,7 @@ export const getSlots = (page) =>
 export const getRoom = (page) => page.getByTitle(translate('visits.call.room')).contentFrame();
 
 export async function openBooking(page) {
-  await page.getByRole('button', { name: translate('visits.title') }).click();
+  await pressRow(page, 'visits.title');
 }
 
 /** Selects the last slot of the week, which is never imminent, and returns its time as `HH:mm`. */
@@ -30,7 +35,7 @@ export async function selectLastSlot(page) {
 }
 
 export async function continueToSymptoms(page) {
-  await page.getByRole('button', { name: translate('common.continue') }).click();
+  await pressButtonContaining(page, translate('common.continue'));
 }
 
 export async function continueToConsent(page) {
@@ -39,7 +44,7 @@ export async function continueToConsent(page) {
   await pressButton(page, 'visits.symptoms.submit');
 }
 
-export async function hangUp(page) {
+export async function endCall(page) {
   await getRoom(page).locator('#hang-up').click();
 }
 
@@ -54,4 +59,11 @@ export async function createVisit({ api }, status) {
     consentVersion: 1,
   });
   await expect.poll(async () => (await api.get(`/visits/${id}`)).status).toBe(status);
+}
+
+/** Ends on Home with a visit whose doctor joins only after the scenario changes. */
+export async function signInWithWaitingVisit(page, partner, policyholder) {
+  await partner.updateScenario(DOCTOR_ABSENT);
+  await createVisit(policyholder, 'waiting');
+  await signIn(page, policyholder);
 }

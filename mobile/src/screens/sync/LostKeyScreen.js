@@ -50,7 +50,6 @@ export function LostKeyScreen({ navigation }) {
         accent={t('sync.lostKey.titleAccent')}
         subtitle={t('sync.lostKey.subtitle')}
       />
-      <FactList facts={[canReadBlob ? COPY_REENCRYPTED_FACT : COPY_DELETED_FACT, ...PHONE_FACTS]} />
       {!canReadBlob && (
         <Notice
           tone="warning"
@@ -59,6 +58,7 @@ export function LostKeyScreen({ navigation }) {
           message={t('sync.lostKey.otherPhoneMessage')}
         />
       )}
+      <FactList facts={[canReadBlob ? COPY_REENCRYPTED_FACT : COPY_DELETED_FACT, ...PHONE_FACTS]} />
     </Screen>
   );
 }

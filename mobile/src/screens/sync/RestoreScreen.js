@@ -20,6 +20,10 @@ import { syncKeySchema } from '../../utils/syncKey';
 
 const restoreSchema = z.object({ syncKey: syncKeySchema });
 const PROGRESS_BY_PHASE = { downloading: 0.15, decrypting: 0.45, saving: 0.8 };
+const RESET_LABEL_KEYS = {
+  sync_key_mismatch: 'sync.lostKey.action',
+  sync_blob_damaged: 'sync.lostKey.startFresh',
+};
 
 function RestoreProgress({ phase }) {
   const { t } = useTranslation();
@@ -33,19 +37,22 @@ function RestoreProgress({ phase }) {
   );
 }
 
-function RestoreError({ error }) {
+function RestoreError({ error, onReset }) {
   const { t } = useTranslation();
   const mismatchText = error.code === 'sync_key_mismatch' && {
     title: t('errors.sync_key_mismatch'),
     message: t('sync.restore.mismatchHint'),
   };
-  return <ErrorNotice error={error} {...mismatchText} />;
+  const labelKey = RESET_LABEL_KEYS[error.code];
+  const actions = labelKey && [{ label: t(labelKey), onPress: onReset }];
+  return <ErrorNotice error={error} actions={actions} {...mismatchText} />;
 }
 
 export function RestoreScreen({ navigation }) {
   const { t } = useTranslation();
   const openOverview = useOpenSyncOverview();
   const { restoration, phase } = useRestoration();
+  const openLostKey = () => navigation.navigate('SyncLostKey');
   const form = useSchemaForm({
     schema: restoreSchema,
     defaultValues: { syncKey: '' },
@@ -82,21 +89,15 @@ export function RestoreScreen({ navigation }) {
           )}
         </form.AppField>
         {restoration.isPending && <RestoreProgress phase={phase} />}
-        {restoration.isError && <RestoreError error={restoration.error} />}
+        {restoration.isError && <RestoreError error={restoration.error} onReset={openLostKey} />}
         <form.Subscribe selector={(state) => state.values.syncKey}>
           {(text) => <TypedKeyCard text={text} />}
         </form.Subscribe>
-        {restoration.isIdle && <Notice icon={Info} message={t('sync.restore.keepsEntries')} />}
-        {!restoration.isPending && (
-          <Button
-            variant="link"
-            label={t(
-              restoration.error?.code === 'sync_blob_damaged'
-                ? 'sync.lostKey.startFresh'
-                : 'sync.lostKey.action',
-            )}
-            onPress={() => navigation.navigate('SyncLostKey')}
-          />
+        {restoration.isIdle && (
+          <>
+            <Notice icon={Info} message={t('sync.restore.keepsEntries')} />
+            <Button variant="link" label={t('sync.lostKey.action')} onPress={openLostKey} />
+          </>
         )}
       </Screen>
     </form.AppForm>

@@ -45,6 +45,10 @@ export function PrescriptionScreen({ navigation, route }) {
   const prescription = query.data;
   if (!prescription) return <PendingScreen header={header} query={query} />;
   const { redemption, issuedAt, visitId } = prescription;
+  const bookingAction = {
+    label: t('visits.seeDoctor'),
+    onPress: () => navigation.popTo('BookVisit'),
+  };
 
   return (
     <Screen header={header} onRefresh={query.refetch}>
@@ -58,6 +62,7 @@ export function PrescriptionScreen({ navigation, route }) {
       <Notice
         title={t(`visits.redemption.${redemption}.title`)}
         message={t(`visits.redemption.${redemption}.message`)}
+        actions={redemption === 'expired' ? [bookingAction] : []}
         {...REDEMPTION_STYLES[redemption]}
       />
       <PrescriptionDetails prescription={prescription} />

@@ -52,6 +52,15 @@ it.each(['pharmacy', 'delivery', 'redeemed', 'expired'])(
   },
 );
 
+it('leads from an expired prescription to a new visit', async () => {
+  const { pressButton } = await openList([buildPrescription({ redemption: 'expired' })]);
+  await pressButton(/Ibuprofen 600 mg/);
+
+  await pressButton('See a doctor');
+
+  expect(screen.getByRole('heading', { name: 'See a doctor by video' })).toBeOnTheScreen();
+});
+
 it("opens the record's medicine editor prefilled", async () => {
   const { pressButton } = await openPrescription();
 
