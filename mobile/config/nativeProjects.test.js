@@ -15,6 +15,8 @@ const USAGE_DESCRIPTION_KEYS = [
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
   'NSMicrophoneUsageDescription',
+  // Without it, "Save Image" in the share sheet terminates the app.
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
