@@ -23,14 +23,16 @@ from tilia.statements.schemas import (
 NEWEST_FIRST = Keyset(
     StatementRow.issued_at, StatementRow.posted_at, StatementRow.id, descending=True
 )
+# SQLAlchemy maps a cached result to table columns faster than to ORM attributes.
+COLUMNS = StatementRow.__table__.columns
 LIST_QUERY = select(
-    StatementRow.id,
-    StatementRow.title,
-    StatementRow.issued_at,
-    StatementRow.posted_at,
-    StatementRow.read,
-    StatementRow.invoiced_cents,
-    StatementRow.reimbursed_cents,
+    COLUMNS.id,
+    COLUMNS.title,
+    COLUMNS.issued_at,
+    COLUMNS.posted_at,
+    COLUMNS.read,
+    COLUMNS.invoiced_cents,
+    COLUMNS.reimbursed_cents,
 )
 
 

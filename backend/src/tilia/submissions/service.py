@@ -24,18 +24,20 @@ from tilia.submissions.schemas import (
 )
 
 NEWEST_FIRST = Keyset(SubmissionRow.created_at, SubmissionRow.id, descending=True)
+# SQLAlchemy maps a cached result to table columns faster than to ORM attributes.
+COLUMNS = SubmissionRow.__table__.columns
 LIST_QUERY = select(
-    SubmissionRow.id,
-    SubmissionRow.reference,
-    SubmissionRow.type,
-    SubmissionRow.foreign.label("foreign"),
-    SubmissionRow.page_count,
-    SubmissionRow.status,
-    SubmissionRow.reject_reason,
-    SubmissionRow.created_at,
-    SubmissionRow.created_at.label("sent_at"),
-    SubmissionRow.original_posted,
-    SubmissionRow.needs_attention,
+    COLUMNS.id,
+    COLUMNS.reference,
+    COLUMNS.type,
+    COLUMNS.is_foreign.label("foreign"),
+    COLUMNS.page_count,
+    COLUMNS.status,
+    COLUMNS.reject_reason,
+    COLUMNS.created_at,
+    COLUMNS.created_at.label("sent_at"),
+    COLUMNS.original_posted,
+    COLUMNS.needs_attention,
 )
 
 
