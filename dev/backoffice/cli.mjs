@@ -1,6 +1,6 @@
 import { program } from 'commander';
 
-import { createBackofficeClient } from './client.mjs';
+import { createBackofficeClient } from '../clients/backoffice.mjs';
 import { addAccountCommands } from './commands/accounts.mjs';
 import { addPartnerCommand } from './commands/partner.mjs';
 import { addStatementCommand } from './commands/statements.mjs';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { createBackofficeClient } from './backoffice.mjs';
 import { buildFormData, createHttpClient } from './http.mjs';
 import { createMailClient } from './mail.mjs';
-import { createBackofficeClient } from '../backoffice/client.mjs';
 
 /** Registers the holder of an existing contract, and returns the letter with the access data. */
 export async function registerPolicyholder(endpoints, contract) {

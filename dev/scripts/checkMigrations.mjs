@@ -1,7 +1,7 @@
 // Fails when the migrations, applied to an empty database, do not match the server's models.
 import { createDatabaseIfMissing } from '../stack/database.mjs';
 import { findBackendPython, runAlembic } from '../stack/python.mjs';
-import { allocateTemporaryResources } from '../stack/stack.mjs';
+import { allocateTemporaryResources } from '../stack/temporaryStack.mjs';
 
 const pythonPath = await findBackendPython();
 const { databaseUrl, release } = await allocateTemporaryResources();

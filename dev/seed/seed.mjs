@@ -7,7 +7,7 @@ import {
 } from './contracts.mjs';
 import { seedStatements } from './statements.mjs';
 import { seedSubmissions } from './submissions.mjs';
-import { createBackofficeClient } from '../backoffice/client.mjs';
+import { createBackofficeClient } from '../clients/backoffice.mjs';
 import {
   activateAccount,
   registerPolicyholder,

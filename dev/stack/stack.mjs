@@ -1,12 +1,10 @@
 // A stack is the API with its dependencies: a database, MailDev and the partner stand-in.
-import { randomUUID } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
-import os from 'node:os';
 import path from 'node:path';
 
-import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './database.mjs';
+import { createDatabaseIfMissing, dropDatabase } from './database.mjs';
 import { BACKEND_DIRECTORY, resolvePackageBinary, ROOT_DIRECTORY } from './paths.mjs';
-import { assertPortFree, buildUrl, findFreePorts, LOOPBACK_ADDRESS } from './ports.mjs';
+import { assertPortFree, buildUrl, LOOPBACK_ADDRESS } from './ports.mjs';
 import { findBackendPython, PYTHON_ENVIRONMENT, runAlembic } from './python.mjs';
 import { createService } from './service.mjs';
 import { loadBackendSettings } from './settings.mjs';
@@ -118,44 +116,4 @@ export async function createStack(options) {
       }
     },
   };
-}
-
-/** Returns free ports, an unused database URL and an unused directory, and their cleanup. */
-export async function allocateTemporaryResources() {
-  const name = `tilia_test_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = replaceDatabaseName(loadBackendSettings().DATABASE_URL, name);
-  const dataDirectory = path.join(os.tmpdir(), name);
-  return {
-    ports: await findFreePorts(),
-    databaseUrl,
-    dataDirectory,
-    async release() {
-      await rm(dataDirectory, { recursive: true, force: true });
-      await dropDatabase(databaseUrl);
-    },
-  };
-}
-
-/** Starts a stack with an empty database on free ports. Its `stop` also deletes all its data. */
-export async function startTemporaryStack({ workerCount, settings } = {}) {
-  const { ports, databaseUrl, dataDirectory, release } = await allocateTemporaryResources();
-  const stack = await createStack({
-    ports,
-    dataDirectory,
-    workerCount,
-    settings: { ...settings, DATABASE_URL: databaseUrl },
-  });
-
-  async function stop() {
-    await stack.stop();
-    await release();
-  }
-
-  try {
-    await stack.start();
-  } catch (error) {
-    await stop();
-    throw error;
-  }
-  return { endpoints: stack.endpoints, settings: stack.settings, services: stack.services, stop };
 }

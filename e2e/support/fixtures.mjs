@@ -8,7 +8,7 @@ import { createCameraArgument, disableCameraMirroring } from './camera.mjs';
 import { captureScreen } from './captureScreen.mjs';
 import { createInvoiceJpeg, createInvoicePdf, createOversizedPdf } from './files.mjs';
 import { installPreview } from './preview.mjs';
-import { createBackofficeClient } from '../../dev/backoffice/client.mjs';
+import { createBackofficeClient } from '../../dev/clients/backoffice.mjs';
 import { createMailClient } from '../../dev/clients/mail.mjs';
 import { createPartnerClient } from '../../dev/clients/partner.mjs';
 import { activateAccount, registerPolicyholder } from '../../dev/clients/policyholder.mjs';

@@ -1,5 +1,5 @@
 import { exportPreview } from './preview.mjs';
-import { startTemporaryStack } from '../../dev/stack/stack.mjs';
+import { startTemporaryStack } from '../../dev/stack/temporaryStack.mjs';
 
 /** Starts one stack per worker, so that a test's partner outage affects no parallel test. */
 export default async function startStacks(config) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { startTemporaryStack } from '../../dev/stack/stack.mjs';
+import { startTemporaryStack } from '../../dev/stack/temporaryStack.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
 const VISIT_REQUEST = {

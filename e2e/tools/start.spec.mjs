@@ -5,7 +5,7 @@ import { FULL_ACCOUNT, PASSWORD } from '../../dev/seed/contracts.mjs';
 import { STATEMENTS, SUBMISSIONS } from '../../dev/seed/history.mjs';
 import { withDatabaseClient } from '../../dev/stack/database.mjs';
 import { assertPortFree, buildUrl, PORT_SETTINGS } from '../../dev/stack/ports.mjs';
-import { allocateTemporaryResources } from '../../dev/stack/stack.mjs';
+import { allocateTemporaryResources } from '../../dev/stack/temporaryStack.mjs';
 import { waitUntil } from '../../dev/stack/waitUntil.mjs';
 import { test as baseTest, expect } from '../support/fixtures.mjs';
 import { spawnScript } from '../support/script.mjs';

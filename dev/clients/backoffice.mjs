@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { format } from 'date-fns/format';
 
-import { buildFormData, createHttpClient } from '../clients/http.mjs';
+import { buildFormData, createHttpClient } from './http.mjs';
 import { createStatementPdf } from '../documents/statement.mjs';
 
 const buildPath = (...segments) => `/backoffice/${segments.map(encodeURIComponent).join('/')}`;
