@@ -3,20 +3,23 @@ import { readFile } from 'node:fs/promises';
 import { PDFDocument } from 'pdf-lib';
 
 import { restartApp, signIn } from './support/app.mjs';
-import { openTab, pressButton } from './support/controls.mjs';
+import {
+  getHeading,
+  openTab,
+  pressButton,
+  pressButtonContaining,
+  waitForCamera,
+} from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import {
   addChild,
   addMedicine,
   fillLetter,
-  getHeading,
   openNewEditor,
   openPerson,
   openSection,
-  pressRow,
   SAMPLE_TIME,
   signInWithSampleRecord,
-  waitForCamera,
 } from './support/record.mjs';
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(SAMPLE_TIME));
@@ -36,7 +39,7 @@ test('the record works offline and survives a restart', async ({
 
   await restartApp(page);
   await openPerson(page, 'Zoë');
-  await pressRow(page, 'Spirometry');
+  await pressButtonContaining(page, 'Spirometry');
 
   await expect(page.getByRole('button', { name: 'Dr. Weiß.pdf' })).toBeVisible();
 });
@@ -66,7 +69,7 @@ test('a draft with its file is restored after a kill', async ({
     'Blood test',
     await files.createInvoicePdf({ name: 'lab.pdf', pageCount: 2 }),
   );
-  await pressRow(page, 'lab.pdf');
+  await pressButtonContaining(page, 'lab.pdf');
   await expect(page.getByText('Page 1 of 2')).toBeVisible();
 
   await restartApp(page);
@@ -74,7 +77,7 @@ test('a draft with its file is restored after a kill', async ({
   await pressButton(page, 'common.continue');
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Blood test');
-  await pressRow(page, 'lab.pdf');
+  await pressButtonContaining(page, 'lab.pdf');
   await expect(page.getByText('Page 1 of 2')).toBeVisible();
 });
 
@@ -92,7 +95,7 @@ test('a vaccination takes several photographed pages', async ({ page, createPoli
   await signIn(page, await createPolicyholder());
   await openPerson(page, 'Hanna');
   await openNewEditor(page, 'vaccination');
-  await pressRow(page, 'TBE');
+  await pressButtonContaining(page, 'TBE');
 
   await pressButton(page, 'record.attachments.add');
   await pressButton(page, 'media.takePhoto');
@@ -113,7 +116,7 @@ test('recording the next dose clears an overdue vaccination', async ({
   await signInWithSampleRecord(page, await createPolicyholder());
   await openPerson(page, 'Jonas');
   await openSection(page, 'vaccination');
-  await pressRow(page, 'Overdue');
+  await pressButtonContaining(page, 'Overdue');
 
   await pressButton(page, 'record.vaccination.addNextDose');
   await pressButton(page, 'common.save');

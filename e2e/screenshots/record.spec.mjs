@@ -1,16 +1,22 @@
 import { fillField, restartApp, setUpPin, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { chooseFiles, openTab, pressButton } from '../support/controls.mjs';
+import {
+  chooseFiles,
+  getHeading,
+  openTab,
+  pressButton,
+  pressButtonContaining,
+  waitForCamera,
+} from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
+import { setNotificationPermission } from '../support/notifications.mjs';
 import {
   addDamagedRow,
   openPerson,
   openSection,
-  pressRow,
   SAMPLE_TIME,
   signInWithSampleRecord,
   suspendReads,
-  waitForCamera,
 } from '../support/record.mjs';
 import { translate } from '../support/translate.mjs';
 
@@ -37,7 +43,7 @@ test('people and search', async ({ page, createPolicyholder }) => {
   await openPerson(page, 'Jonas');
   await openSection(page, 'vaccination');
   await captureScreen(page, 'record-vaccination-list-overdue');
-  await pressRow(page, 'Tetanus');
+  await pressButtonContaining(page, 'Tetanus');
   await captureScreen(page, 'record-vaccination-detail-overdue');
   await pressButton(page, 'common.back');
   await pressButton(page, 'record.sections.vaccination.add');
@@ -53,7 +59,7 @@ test('people and search', async ({ page, createPolicyholder }) => {
   await pressButton(page, 'record.sections.plan.one');
   await pressButton(page, 'record.sections.medicine.add');
   await captureScreen(page, 'record-plan-medicine');
-  await pressRow(page, 'Salbutamol');
+  await pressButtonContaining(page, 'Salbutamol');
   await pressButton(page, 'common.save');
   await captureScreen(page, 'record-plan-editor-invalid');
   await pressButton(page, 'common.close');
@@ -67,10 +73,11 @@ test('people and search', async ({ page, createPolicyholder }) => {
 for (const [section, rowText] of Object.entries(SAMPLE_ROWS)) {
   test(`${section} list, detail and editor`, async ({ page, createPolicyholder }) => {
     await signInWithSampleRecord(page, await createPolicyholder());
+    await setNotificationPermission(page, 'granted');
     await openPerson(page, 'Mila');
     await openSection(page, section);
     await captureScreen(page, `record-${section}-list`);
-    await pressRow(page, rowText);
+    await pressButtonContaining(page, rowText);
     await captureScreen(page, `record-${section}-detail`);
     await pressButton(page, 'common.edit');
     await captureScreen(page, `record-${section}-editor`);
@@ -81,7 +88,7 @@ test('an X-ray in the viewer, and its deletion', async ({ page, createPolicyhold
   await signInWithSampleRecord(page, await createPolicyholder());
   await openPerson(page, 'Mila');
   await openSection(page, 'xray');
-  await pressRow(page, SAMPLE_ROWS.xray);
+  await pressButtonContaining(page, SAMPLE_ROWS.xray);
   await pressButton(page, 'record.attachments.open');
   await captureScreen(page, 'record-xray-viewer');
   await pressButton(page, 'common.close');
@@ -125,7 +132,7 @@ test('a new record', async ({ page, createPolicyholder, files }) => {
   await captureScreen(page, 'record-editor-draft');
 });
 
-test('a conflict and files on their way', async ({ page, createPolicyholder }) => {
+test('a conflict and pending downloads', async ({ page, createPolicyholder }) => {
   await signInWithSampleRecord(page, await createPolicyholder(), { isMidSync: true });
   await openTab(page, 'Record');
   await captureScreen(page, 'record-people-conflict');
@@ -133,13 +140,13 @@ test('a conflict and files on their way', async ({ page, createPolicyholder }) =
   await captureScreen(page, 'record-detail-conflict');
   await pressButton(page, 'record.conflict.compare');
   await captureScreen(page, 'record-conflict-chooser');
-  await pressRow(page, translate('record.conflict.keep'));
+  await pressButtonContaining(page, translate('record.conflict.keep'));
   await pressButton(page, 'common.back');
 
   await openPerson(page, 'Mila');
   await openSection(page, 'xray');
   await captureScreen(page, 'record-list-pending-files');
-  await pressRow(page, 'Left wrist');
+  await pressButtonContaining(page, 'Left wrist');
   await captureScreen(page, 'record-detail-pending-file');
 });
 
@@ -148,7 +155,7 @@ test('an unreadable record', async ({ page, createPolicyholder }) => {
   await addDamagedRow(page, 'recordEntries');
   await restartApp(page);
   await openTab(page, 'Record');
-  await expect(page.getByRole('heading', { name: translate('common.loadFailed') })).toBeVisible();
+  await expect(getHeading(page, translate('common.loadFailed'))).toBeVisible();
   await captureScreen(page, 'record-people-error');
 });
 

@@ -2,12 +2,11 @@ import { devices } from '@playwright/test';
 
 import { fillField, restartApp, setUpPin, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { pickDateOrTime, pressButton } from '../support/controls.mjs';
+import { pickDateOrTime, pressButton, pressButtonContaining } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { setNotificationPermission } from '../support/notifications.mjs';
 import {
   addDamagedRow,
-  pressRow,
   SAMPLE_TIME,
   signInWithSampleRecord,
   suspendReads,
@@ -16,18 +15,21 @@ import { translate } from '../support/translate.mjs';
 
 async function openNewReminder(page, type) {
   await pressButton(page, 'reminders.add');
-  await pressRow(page, translate(`reminders.new.${type}.subtitle`));
+  await pressButtonContaining(page, translate(`reminders.new.${type}.subtitle`));
 }
 
 async function enterMedicine(page, name, strength) {
-  await pressRow(page, translate('record.sections.medicine.add'));
+  await pressButtonContaining(page, translate('record.sections.medicine.add'));
   await fillField(page, 'record.fields.name', name);
   await fillField(page, 'record.optionalFields.strength', strength);
   await pressButton(page, 'common.save');
 }
 
 async function chooseMedicine(page, name) {
-  await pressRow(page, `${translate('reminders.fields.medicine')}: ${translate('common.choose')}`);
+  await pressButtonContaining(
+    page,
+    `${translate('reminders.fields.medicine')}: ${translate('common.choose')}`,
+  );
   await page.getByRole('radio', { name }).click();
 }
 
@@ -35,7 +37,7 @@ async function enterMedicationReminder(page) {
   await enterMedicine(page, 'Budesonide', '200 µg');
   await pickDateOrTime(page, translate('reminders.times.change', { time: '08:00' }), '07:00');
   await pickDateOrTime(page, translate('reminders.times.add'), '19:00');
-  await fillField(page, 'reminders.fields.dose', '2 puffs');
+  await fillField(page, 'record.optionalFields.dose', '2 puffs');
 }
 
 async function saveReminder(page) {
@@ -53,7 +55,7 @@ test('reminder editors', async ({ page, createPolicyholder }) => {
   await captureScreen(page, 'reminders-list-empty');
   await pressButton(page, 'reminders.add');
   await captureScreen(page, 'reminders-list-choose-type');
-  await pressRow(page, translate('reminders.new.medication.subtitle'));
+  await pressButtonContaining(page, translate('reminders.new.medication.subtitle'));
   await pressButton(page, 'common.save');
   await captureScreen(page, 'reminders-medication-invalid');
   await enterMedicationReminder(page);
@@ -78,7 +80,7 @@ test('reminder editors', async ({ page, createPolicyholder }) => {
   await page.getByRole('switch').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'reminders-list-overlap');
 
-  await pressRow(page, '07:00, 19:00');
+  await pressButtonContaining(page, '07:00, 19:00');
   await captureScreen(page, 'reminders-medication-edit');
   await pressButton(page, 'reminders.deletion.action');
   await captureScreen(page, 'reminders-medication-confirm-deletion');
@@ -94,17 +96,17 @@ test('doses', async ({ page, createPolicyholder }) => {
     await captureScreen(page, `reminders-dose-${state}`);
     await pressButton(page, 'common.close');
   }
-  await pressRow(page, translate('reminders.schedule.daily'));
+  await pressButtonContaining(page, translate('reminders.schedule.daily'));
   await captureScreen(page, 'reminders-plan-reminder');
 
   await page.clock.setSystemTime('2027-01-13T08:20:00+01:00');
   await restartApp(page);
   await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'reminders-home-due');
-  await pressRow(page, 'Levothyroxine');
+  await pressButtonContaining(page, 'Levothyroxine');
   await captureScreen(page, 'reminders-dose-due');
-  await pressRow(page, translate('reminders.dose.snooze'));
-  await pressRow(page, 'Budesonide');
+  await pressButtonContaining(page, translate('reminders.dose.snooze'));
+  await pressButtonContaining(page, 'Budesonide');
   await pressButton(page, 'reminders.dose.skip');
   await captureScreen(page, 'reminders-home-snoozed-and-skipped');
 

@@ -1,7 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { fillField, signIn } from './app.mjs';
-import { chooseFiles, openTab, pickDateOrTime, pressButton } from './controls.mjs';
+import {
+  chooseFiles,
+  getHeading,
+  openTab,
+  pickDateOrTime,
+  pressButton,
+  pressButtonContaining,
+} from './controls.mjs';
 import { translate } from './translate.mjs';
 
 /** The sample record's due dates and doses are relative to the page's clock. */
@@ -16,21 +23,14 @@ export async function signInWithSampleRecord(page, policyholder, options = {}) {
   await expect(page.getByText(translate('record.counts.person', { count: 4 }))).toBeVisible();
 }
 
-/** Presses the first row or button whose label contains `text`. */
-export async function pressRow(page, text) {
-  await page.getByRole('button', { name: text }).first().click();
-}
-
 export async function openPerson(page, name) {
   await openTab(page, 'Record');
   await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
 }
 
 export async function openSection(page, section) {
-  await pressRow(page, translate(`record.sections.${section}.title`));
+  await pressButtonContaining(page, translate(`record.sections.${section}.title`));
 }
-
-export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 export async function addChild(page, name) {
   await openTab(page, 'Record');
@@ -58,11 +58,6 @@ export async function fillLetter(page, title, file) {
   await fillField(page, 'record.fields.title', title);
   await pressButton(page, 'record.attachments.add');
   await chooseFiles(page, 'media.attachPdf', [file]);
-}
-
-/** In a browser, expo-camera reports readiness before the video has its first frame. */
-export async function waitForCamera(page) {
-  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
 }
 
 /** Adds a row that fails to decrypt to the preview's database. The app reads it after a restart. */

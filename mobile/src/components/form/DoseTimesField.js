@@ -35,7 +35,7 @@ function TimeInput({ time, onEdit, onRemove }) {
 }
 
 /** Times of day. The value matches `doseTimesSchema` and stays sorted. */
-export function DoseTimesField({ label, hint }) {
+export function DoseTimesField({ hint }) {
   const { t } = useTranslation();
   const field = useFieldContext();
   const error = useFieldError();
@@ -49,7 +49,7 @@ export function DoseTimesField({ label, hint }) {
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={t('reminders.fields.times')} hint={hint} error={error}>
       <Row flexWrap="wrap" gap="$sm">
         {times.map((doseTime) => (
           <TimeInput

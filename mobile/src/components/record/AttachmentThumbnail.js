@@ -5,7 +5,7 @@ import { Icon } from '../Icon';
 import { Center } from '../layout';
 import { FileThumbnail, PAGE_ASPECT_RATIO } from '../media/FileThumbnail';
 
-/** The preview of an entry's attachment, or a cloud while its file is on its way. */
+/** The preview of an entry's attachment, or an icon until its file is downloaded. */
 export function AttachmentThumbnail({ attachment, width, height = width * PAGE_ASPECT_RATIO }) {
   const previewFile = attachment.thumbnail ?? attachment;
   const isMissing = useRecordStore((state) => state.missingFileIds.has(previewFile.id));

@@ -13,10 +13,10 @@ const STATUS_TONES = {
 
 export function DueChip({ dueDate: { status, nextDue }, overdueCount = 0 }) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
+  const { formatPattern } = useFormatters();
   const label =
     overdueCount > 0
       ? t('record.due.overdueCount', { count: overdueCount })
-      : t(`record.due.${status}`, { month: formatMonth(nextDue) });
+      : t(`record.due.${status}`, { month: formatPattern(nextDue, 'MMM yyyy') });
   return <StatusChip icon={Syringe} tone={STATUS_TONES[status]} label={label} />;
 }

@@ -29,6 +29,9 @@ import { useServices } from '../../hooks/useServices';
 import { joinLabels } from '../../utils/joinLabels';
 import { SECTIONS } from '../../utils/record/sections';
 
+// A longer name would wrap beside the avatar at the title size.
+const MAX_TITLE_LENGTH = 14;
+
 function PersonHeading({ person }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -37,7 +40,7 @@ function PersonHeading({ person }) {
     <Row gap="$lg" marginBottom="$xs">
       <PersonAvatar person={person} size={68} />
       <Column flex={1} gap={2}>
-        <Headline title={name} />
+        <Headline title={name} variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} />
         <Text variant="caption">
           {joinLabels(
             t(`record.relations.${relation}`),

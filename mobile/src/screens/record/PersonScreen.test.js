@@ -29,15 +29,21 @@ it('says when the PDF cannot be created', async () => {
   expect(await screen.findByText(/The PDF couldn’t be created/)).toBeOnTheScreen();
 });
 
-it('deletes a family member after naming what goes with them', async () => {
+it('counts the dependent entries before a family member is deleted', async () => {
   const child = await addEntry(services, 'person');
   await addEntry(services, 'vaccination', { personId: child.id });
+
+  await openRecord(services, /Mila/, 'Edit', 'Delete family member');
+
+  expect(screen.getByText(/This also deletes:\s+• 1 vaccination/)).toBeOnTheScreen();
+});
+
+it('deletes a family member without asking about unsaved changes', async () => {
+  await addEntry(services, 'person');
   const user = await openRecord(services, /Mila/, 'Edit');
   await user.type(screen.getByLabelText('Name'), 'n');
 
-  await pressButtons(user, 'Delete family member');
-  expect(screen.getByText(/This also deletes:\s+• 1 vaccination/)).toBeOnTheScreen();
-  await pressButtons(user, 'Delete');
+  await pressButtons(user, 'Delete family member', 'Delete');
 
   expect(await screen.findByRole('button', { name: /Erika/ })).toBeOnTheScreen();
   expect((await services.record.getSnapshot()).versions).toEqual([]);

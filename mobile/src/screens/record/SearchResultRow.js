@@ -35,7 +35,7 @@ export function SearchResultRow({ entry }) {
       subtitle={joinLabels(
         person?.value.name,
         t(`record.sections.${section}.one`),
-        date && formatPattern(date, 'PP'),
+        date && formatPattern(date, 'P'),
       )}
     />
   );

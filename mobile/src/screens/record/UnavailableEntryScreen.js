@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useRecordStatus } from '../../hooks/useRecord';
 
-/** Takes the place of a screen whose entry is still loading, unreadable or deleted. */
+/** The fallback for a screen whose entry is still loading, unreadable or deleted. */
 export function UnavailableEntryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();

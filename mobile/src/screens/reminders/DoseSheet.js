@@ -82,7 +82,7 @@ export function DoseSheet({ dose, now, actions, onClose }) {
   const labels = useReminderLabels();
   const notes = useEntry('medicine', dose.medicineId)?.value.notes;
   const { status, mark } = dose;
-  const isOpenDose = !isAnswered(dose);
+  const isUnanswered = !isAnswered(dose);
   const hasCurrentMark = status === mark?.status;
   const closeAndRun = (action) => (argument) => {
     onClose();
@@ -107,7 +107,7 @@ export function DoseSheet({ dose, now, actions, onClose }) {
           onPress={closeAndRun(actions.takeDose)}
         />
       )}
-      {isOpenDose && (
+      {isUnanswered && (
         <Button
           variant="outline"
           label={t('reminders.dose.skip')}
@@ -122,7 +122,7 @@ export function DoseSheet({ dose, now, actions, onClose }) {
           onPress={closeAndRun(actions.undoMark)}
         />
       )}
-      {isOpenDose && status !== 'unrecorded' && (
+      {isUnanswered && status !== 'unrecorded' && (
         <SnoozeChoices dose={dose} now={now} onChoose={closeAndRun(actions.snoozeDose)} />
       )}
     </BottomSheet>

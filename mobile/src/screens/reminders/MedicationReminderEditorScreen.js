@@ -14,6 +14,7 @@ import { joinLabels } from '../../utils/joinLabels';
 import { WEEKDAYS } from '../../utils/reminders/calendar';
 import { createDoseTime } from '../../utils/reminders/doseTimes';
 import { medicationReminderFormSchema } from '../../utils/reminders/schemas';
+import { DoseField } from '../record/editors/DoseField';
 
 /** Takes `reminderId` to edit, or optionally `personId` and `medicineId` to add. */
 export function MedicationReminderEditorScreen({ route }) {
@@ -65,21 +66,12 @@ export function MedicationReminderEditorScreen({ route }) {
       <form.Subscribe selector={(state) => state.values}>
         {(value) => <OverlapNotice reminder={{ id: openedReminder.id, value }} />}
       </form.Subscribe>
-      <form.AppField name="times">
-        {() => <DoseTimesField label={t('reminders.fields.times')} />}
-      </form.AppField>
+      <form.AppField name="times">{() => <DoseTimesField />}</form.AppField>
       <form.AppField name="weekdays">
         {() => <WeekdaysField label={t('reminders.fields.weekdays')} />}
       </form.AppField>
       <form.AppField name="dose">
-        {(field) => (
-          <field.TextField
-            label={t('record.optionalFields.dose')}
-            placeholder={t('record.hints.dose')}
-            autoCapitalize="none"
-            returnKeyType="done"
-          />
-        )}
+        {() => <DoseField label={t('record.optionalFields.dose')} />}
       </form.AppField>
       <form.AppField name="startDate">
         {(field) => <field.DateField label={t('reminders.fields.startDate')} />}

@@ -4,7 +4,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useRecordStatus } from '../../hooks/useRecord';
 
-/** Takes the place of doses whose part of the record is still loading or failed to load. */
+/** The fallback for doses whose part of the record is still loading or failed to load. */
 export function PendingAgenda() {
   const { t } = useTranslation();
   const { error, retryLoad } = useRecordStatus();

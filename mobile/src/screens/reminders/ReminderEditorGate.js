@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePeople, useRecordStatus } from '../../hooks/useRecord';
 
-/** Renders an editor once the record has loaded and holds somebody to remind. */
+/** Renders an editor once the record has loaded and contains at least one person. */
 export function ReminderEditorGate({ children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

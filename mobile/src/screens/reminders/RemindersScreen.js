@@ -16,13 +16,26 @@ import { Headline } from '../../components/Headline';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
 import { ListScreen } from '../../components/ListScreen';
-import { PendingRecordScreen } from '../../components/record/PendingRecordScreen';
+import { RecordErrorView } from '../../components/record/RecordErrorView';
+import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
+import { ListSkeleton } from '../../components/Skeleton';
 import { useRecordStatus, useRecordStore } from '../../hooks/useRecord';
 import { useReminders } from '../../hooks/useReminders';
 import { useToday } from '../../hooks/useToday';
 import { DoseSyncNotice } from '../sync/DoseSyncNotice';
+
+function PendingRemindersScreen() {
+  const { t } = useTranslation();
+  const { error } = useRecordStatus();
+  return (
+    <Screen header={<ScreenHeader />}>
+      <Headline title={t('reminders.title')} />
+      {error ? <RecordErrorView /> : <ListSkeleton />}
+    </Screen>
+  );
+}
 
 export function RemindersScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -31,7 +44,7 @@ export function RemindersScreen({ navigation, route }) {
   const reminders = useReminders();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!isScheduleLoaded) return <PendingRecordScreen />;
+  if (!isScheduleLoaded) return <PendingRemindersScreen />;
 
   // Today is stored as no date, so that the screen moves on at midnight.
   const date = route.params?.date ?? today;

@@ -2,7 +2,7 @@ import { useAction } from '../../hooks/useAction';
 import { useFlag } from '../../hooks/useFlag';
 import { useServices } from '../../hooks/useServices';
 
-/** Android does not tell whether exact alarms are allowed, so opening the setting has to count. */
+/** The exact-alarm permission cannot be queried, so it is pending until its setting is opened. */
 export function useExactAlarmSetting() {
   const { notifications, systemSettings } = useServices().adapters;
   const [wasOpened, setWasOpened] = useFlag('exactAlarmSettingOpened');

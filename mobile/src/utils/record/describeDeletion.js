@@ -1,7 +1,7 @@
 import { buildDeletion, listEntryChanges } from './edits';
 import { getSection, SECTIONS } from './sections';
 
-/** Returns the text of the question before a deletion, which names what goes with `entry`. */
+/** Returns the confirmation message for deleting `entry`, which counts its dependent entries. */
 export function describeDeletion(entries, entry, t) {
   const { savedEntries, deletedEntries } = listEntryChanges(
     entries,

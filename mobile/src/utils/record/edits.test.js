@@ -65,7 +65,7 @@ it.each([
   ['a medicine', inhaler, ['1 medication plan', '1 item of a medication plan', '2 reminders']],
   ['a plan', sharedPlan, ['2 reminders']],
   ['an unused medicine', otherPersonsMedicine, []],
-])('names what goes with %s', (_name, entry, expectedLines) => {
+])('counts the dependent entries of %s', (_name, entry, expectedLines) => {
   const message = describeDeletion(entries, entry, translateToEnglish);
 
   expect(message.match(/(?<=• ).*/g) ?? []).toEqual(expectedLines);

@@ -1,14 +1,20 @@
 import { SELF_PERSON_ID } from './entries';
+import { getFullName } from '../getFullName';
 import { sortByKey } from '../sortByKey';
 
 export const RELATIONS = ['self', 'partner', 'child', 'other'];
 
-/** Stands in for the policyholder until their first edit, so that a new phone causes no conflict. */
-export function createPrefilledSelf({ givenName, surname, birthDate }) {
+/** The policyholder is not stored until their first edit, so that a new phone causes no conflict. */
+export function createPrefilledSelf(account) {
   return {
     id: SELF_PERSON_ID,
     kind: 'person',
-    value: { name: `${givenName} ${surname}`, birthDate, relation: 'self', allergies: null },
+    value: {
+      name: getFullName(account),
+      birthDate: account.birthDate,
+      relation: 'self',
+      allergies: null,
+    },
     versions: [],
     shownVersionIds: [],
     isConflicted: false,

@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { addCalendarDays } from './calendar';
@@ -11,7 +12,6 @@ export const LOG_DAY_COUNT = 30;
 const CARRY_OVER_HOURS = 6;
 const EARLY_DOSE_HOURS = 2;
 const PAST_STATUSES = ['taken', 'skipped', 'unrecorded'];
-const MINUTE_MS = 60_000;
 const SNOOZE_MINUTES = [10, 30, 60];
 
 const getSortKey = ({ date, time, key }) => `${date}/${time}/${key}`;
@@ -29,7 +29,7 @@ export function isEarlyDose({ date, time }, now) {
 /** Returns the instants to which the dose can be snoozed. None is before its scheduled time. */
 export function listSnoozeDates({ date, time }, now) {
   // startOfMinute would go back an hour in the hour that repeats when daylight saving ends.
-  const minuteTimestamp = now - (now % MINUTE_MS);
+  const minuteTimestamp = now - (now % millisecondsInMinute);
   const startTimestamp = Math.max(toLocalDate(date, time), minuteTimestamp);
   return SNOOZE_MINUTES.map((minutes) => addMinutes(startTimestamp, minutes));
 }
@@ -53,7 +53,7 @@ function listDoseItems(entries, { date, now, today }) {
     .map((dose) => ({ ...dose, type: 'dose', status: getDoseStatus(dose, { now, today }) }));
 }
 
-/** A dose that was open at midnight stays in view, or today's would be marked in its place. */
+/** A dose that was open at midnight stays listed, or the user would mark today's dose instead. */
 function listCarriedOverItems(entries, { now, today }) {
   const wasOpenAtMidnight = (dose) =>
     !isAnswered(dose) || toCalendarDate(new Date(dose.mark.markedAt)) === today;
@@ -96,7 +96,7 @@ export function listAgenda(entries, { date, now }) {
 
 /**
  * Shortens `items` towards `maxCount`, past doses first. A due dose always stays. So does one that
- * was just marked, or the next row would move under the user's finger.
+ * was just marked, or a second tap would hit the next row.
  */
 export function truncateAgenda(items, maxCount, now) {
   const isRecentlyMarked = ({ mark }) => mark && differenceInHours(now, mark.markedAt) === 0;

@@ -88,7 +88,9 @@ export function createReminderLabels({ t, formatters, entries, today }) {
     if (type === 'vaccination') {
       const summary = joinLabels(
         `${formatDay(date)} ${time}`,
-        leadMinutes > 0 && formatLeadTime(leadMinutes),
+        date < today
+          ? t('reminders.appointment.past')
+          : leadMinutes > 0 && formatLeadTime(leadMinutes),
       );
       return { title: t('reminders.appointment.title', { vaccine }), summary };
     }

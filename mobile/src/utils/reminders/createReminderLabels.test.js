@@ -1,6 +1,10 @@
 import { createReminderLabels } from './createReminderLabels';
 import { buildEntries, buildEntry } from '../../../test/factories/record';
-import { buildMark, buildMedicationReminder } from '../../../test/factories/reminders';
+import {
+  buildMark,
+  buildMedicationReminder,
+  buildVaccinationReminder,
+} from '../../../test/factories/reminders';
 import { translateToEnglish } from '../../../test/translateToEnglish';
 import { createFormatters } from '../createFormatters';
 
@@ -24,6 +28,12 @@ it.each([
   const reminder = buildEntry('reminder', buildMedicationReminder(fields));
 
   expect(createLabels().describeReminder(reminder).summary).toBe(expectedSummary);
+});
+
+it('summarizes a past appointment without its lead time', () => {
+  const reminder = buildEntry('reminder', buildVaccinationReminder({ date: '2027-01-11' }));
+
+  expect(createLabels().describeReminder(reminder).summary).toBe('yesterday 15:30 · passed');
 });
 
 it.each([

@@ -2,8 +2,8 @@ import { addHours } from 'date-fns/addHours';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { getAppointmentReminderDate } from './schedules';
+import { VISIT_LEAD_MINUTES } from '../visits';
 
-const VISIT_LEAD_MINUTES = 15;
 const UNSENT_SUBMISSION_DELAY_HOURS = 1;
 
 const createEvent = (id, date, data) => ({ id, timestamp: date.getTime(), data });

@@ -17,17 +17,22 @@ export function DocumentDetail({ entry }) {
   const { availableAttachments, openAttachment } = useAttachmentViewer(attachments, title);
   const [firstAttachment] = availableAttachments;
   const overline = joinLabels(t(`record.sections.${kind}.one`), formatDate(date));
+  const preview = (
+    <Center padding="$screen" borderRadius="$card" backgroundColor="$surfaceMuted">
+      <AttachmentThumbnail attachment={firstAttachment ?? attachments[0]} width={PREVIEW_WIDTH} />
+    </Center>
+  );
   return (
     <EntryFrame entry={entry} headline={{ overline }}>
-      {firstAttachment && (
+      {firstAttachment ? (
         <Touchable
           label={t('record.attachments.open')}
           onPress={() => openAttachment(firstAttachment)}
         >
-          <Center padding="$screen" borderRadius="$card" backgroundColor="$surfaceMuted">
-            <AttachmentThumbnail attachment={firstAttachment} width={PREVIEW_WIDTH} />
-          </Center>
+          {preview}
         </Touchable>
+      ) : (
+        preview
       )}
     </EntryFrame>
   );

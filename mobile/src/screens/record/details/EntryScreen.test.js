@@ -31,7 +31,7 @@ it('keeps the version that the user chooses', async () => {
   expect(screen.queryByText('Changed on two phones')).not.toBeOnTheScreen();
 });
 
-it('shows a file as on its way until it arrives', async () => {
+it('shows a file as pending until it is downloaded', async () => {
   const version = buildVersion('document');
   await mergeVersions([version]);
   await openRecord(services, /Erika/, /Lung function test/);

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DoseField } from './DoseField';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DoseTimesField } from '../../../components/form/DoseTimesField';
@@ -32,17 +33,12 @@ function PlanItemFields({ form, item, index, onRemove }) {
         trailing={<IconButton icon={X} label={t('record.remove', { name })} onPress={onRemove} />}
       />
       <form.AppField name={`items[${index}].dose`}>
-        {(field) => (
-          <field.TextField
-            label={t('record.fields.dose')}
-            placeholder={t('record.hints.dose')}
-            autoCapitalize="none"
-            returnKeyType="done"
-          />
-        )}
+        {() => <DoseField label={t('record.fields.dose')} />}
       </form.AppField>
       <form.AppField name={`items[${index}].times`}>
-        {() => <DoseTimesField label={t('record.fields.times')} hint={t('record.hints.times')} />}
+        {({ state }) => (
+          <DoseTimesField hint={state.value.length === 0 && t('record.hints.times')} />
+        )}
       </form.AppField>
     </Card>
   );
