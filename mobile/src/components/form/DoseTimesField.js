@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { commitFieldValue } from './commitFieldValue';
 import { FieldFrame, InputFrame } from './FieldFrame';
 import { useFieldContext } from './formContext';
 import { TimePickerDialog } from './TimePickerDialog';
@@ -43,10 +44,8 @@ export function DoseTimesField({ hint }) {
   const times = field.state.value;
   const [openedTimes] = useState(times);
 
-  function changeTimes(nextTimes) {
-    field.handleChange(restoreTimeIds(nextTimes, openedTimes));
-    field.handleBlur();
-  }
+  const changeTimes = (nextTimes) =>
+    commitFieldValue(field, restoreTimeIds(nextTimes, openedTimes));
 
   return (
     <FieldFrame label={t('reminders.fields.times')} hint={hint} error={error}>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { commitFieldValue } from '../../components/form/commitFieldValue';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { useFieldContext } from '../../components/form/formContext';
 import { useFieldError } from '../../components/form/useFieldError';
@@ -43,12 +44,12 @@ export function WeekdaysField({ label }) {
   const isChecked = (weekday) => field.state.value.includes(weekday);
 
   function toggleWeekday(toggledWeekday) {
-    field.handleChange(
+    commitFieldValue(
+      field,
       WEEKDAYS.filter((weekday) =>
         weekday === toggledWeekday ? !isChecked(weekday) : isChecked(weekday),
       ),
     );
-    field.handleBlur();
   }
 
   return (
