@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,20 +9,24 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FooterNote } from '../../components/FooterNote';
+import { Notice } from '../../components/Notice';
 import { RadioRow } from '../../components/RadioRow';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/ToastHost';
 import { queryKeys } from '../../hooks/queries/queryKeys';
 import { useRecordStore } from '../../hooks/useRecord';
 import { useServices } from '../../hooks/useServices';
+import { useSyncState } from '../../hooks/useSyncState';
 
 const CHOICES = ['keep', 'delete'];
 
-export function DisableSyncSheet({ isOpen, isPaused, onClose }) {
+export function DisableSyncSheet({ isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { sync } = useServices();
+  const { isPaused, pendingChangeCount, areFilesSynced } = useSyncState();
+  const hasPendingUploads = !isPaused && (pendingChangeCount > 0 || !areFilesSynced);
   const hasMissingFiles = useRecordStore((record) => record.missingFileIds.size > 0);
   const [choice, setChoice] = useState('keep');
   // A paused phone cannot read the cloud copy, so it cannot save what only that copy holds.
@@ -50,6 +55,9 @@ export function DisableSyncSheet({ isOpen, isPaused, onClose }) {
             />
           ))}
         </CardList>
+      )}
+      {hasPendingUploads && !shouldDeleteBlob && (
+        <Notice tone="warning" icon={CloudAlert} message={t('sync.switchOff.pendingUploads')} />
       )}
       <ErrorNotice error={deactivation.error} />
       <Button

@@ -73,11 +73,7 @@ export function SyncOverview() {
           onPress={() => setIsDisableSheetOpen(true)}
         />
       </CardList>
-      <DisableSyncSheet
-        isOpen={isDisableSheetOpen}
-        isPaused={isPaused}
-        onClose={() => setIsDisableSheetOpen(false)}
-      />
+      <DisableSyncSheet isOpen={isDisableSheetOpen} onClose={() => setIsDisableSheetOpen(false)} />
     </Screen>
   );
 }

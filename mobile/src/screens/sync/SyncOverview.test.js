@@ -75,6 +75,16 @@ it('leads from Home to uploading a missing cloud copy again', async () => {
   expect(device.syncServer.blob).not.toBeNull();
 });
 
+it('warns before switching off with changes that the cloud copy lacks', async () => {
+  device.adapters.network.emit(false);
+  await addEntry(device, 'medicine');
+  const user = await openOverview();
+
+  await user.press(screen.getByRole('button', { name: 'Switch off cloud sync' }));
+
+  expect(screen.getByText(/not in the cloud copy yet/)).toBeOnTheScreen();
+});
+
 it.each([
   [/^Keep the cloud copy/, 'Switch off', true],
   [/^Delete the cloud copy/, 'Switch off and delete', false],
