@@ -40,10 +40,14 @@ async function enterMedicationReminder(page) {
   await fillField(page, 'record.optionalFields.dose', '2 puffs');
 }
 
-async function saveReminder(page) {
-  await pressButton(page, 'common.save');
+async function waitUntilSaved(page) {
   await expect(page.getByText(translate('reminders.editor.privacy'))).toBeHidden();
   await expect(page.getByText(translate('reminders.editor.saved'))).toBeHidden();
+}
+
+async function saveReminder(page) {
+  await pressButton(page, 'common.save');
+  await waitUntilSaved(page);
 }
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(SAMPLE_TIME));
@@ -69,6 +73,7 @@ test('reminder editors', async ({ page, createPolicyholder }) => {
   await pressButton(page, 'common.save');
   await captureScreen(page, 'reminders-medication-confirm-overlap');
   await pressButton(page, 'reminders.overlap.confirm');
+  await waitUntilSaved(page);
 
   await openNewReminder(page, 'vaccination');
   await captureScreen(page, 'reminders-vaccination-new');

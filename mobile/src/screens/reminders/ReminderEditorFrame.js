@@ -10,7 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useReminderLabels } from '../../hooks/useReminders';
 
 /** The screen around the fields of an `editor` from `useReminderEditor`. */
-export function ReminderEditorFrame({ editor, headlineProps, children }) {
+export function ReminderEditorFrame({ editor, headlineProps, footerNotice, children }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
   const { form, reminder, saving, closeEditor } = editor;
@@ -24,6 +24,7 @@ export function ReminderEditorFrame({ editor, headlineProps, children }) {
       }
       footer={
         <form.AppForm>
+          {footerNotice}
           <ErrorNotice error={saving.error} />
           <form.SubmitButton label={t('common.save')} isBusy={saving.isPending} />
         </form.AppForm>

@@ -53,9 +53,15 @@ export function VaccinationReminderEditorScreen({ route }) {
     subtitle: isPersonFixed && labels.getPersonName(openedReminder.value.personId),
   };
   const leadOptions = LEAD_MINUTES.map((value) => ({ value, label: labels.formatLeadTime(value) }));
+  // Below its field, the warning would be outside the viewport of a small phone.
+  const footerNotice = (
+    <form.Subscribe selector={(state) => state.values}>
+      {(appointment) => <LeadTimeNotice appointment={appointment} />}
+    </form.Subscribe>
+  );
 
   return (
-    <ReminderEditorFrame editor={editor} headlineProps={headlineProps}>
+    <ReminderEditorFrame editor={editor} footerNotice={footerNotice} headlineProps={headlineProps}>
       {!isPersonFixed && <form.AppField name="personId">{() => <PersonField />}</form.AppField>}
       <form.AppField name="vaccine">
         {() => <SuggestedTextField label={t('reminders.fields.vaccine')} />}
@@ -71,9 +77,6 @@ export function VaccinationReminderEditorScreen({ route }) {
           <field.SelectField label={t('reminders.fields.leadMinutes')} options={leadOptions} />
         )}
       </form.AppField>
-      <form.Subscribe selector={(state) => state.values}>
-        {(appointment) => <LeadTimeNotice appointment={appointment} />}
-      </form.Subscribe>
     </ReminderEditorFrame>
   );
 }
