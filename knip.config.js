@@ -19,14 +19,16 @@ module.exports = {
     dev: {
       entry: [
         'app.config.js',
+        'react-native.config.js',
         'preview/index.js',
         'partner/server.mjs',
         'partner/room/room.js',
         'partner/generateVideo.mjs',
         'scripts/checkMigrations.mjs',
       ],
-      // The config plugins are dependencies of the mobile workspace.
+      // The config plugins and native modules are dependencies of the mobile workspace.
       expo: false,
+      'react-native': false,
       // Started as a process.
       ignoreDependencies: ['maildev'],
     },
