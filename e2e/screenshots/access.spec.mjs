@@ -17,6 +17,7 @@ import {
   unlockApp,
 } from '../support/app.mjs';
 import { openTab, pressButton } from '../support/controls.mjs';
+import { delayRequests } from '../support/delayRequests.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { translate } from '../support/translate.mjs';
 
@@ -102,7 +103,10 @@ test('sign-in', async ({ page, context, captureScreen, createPolicyholder, backo
   await expectText(page, 'common.errors.network_unreachable');
   await captureScreen(page, 'auth-sign-in-offline');
   await context.setOffline(false);
+  const resumeRequests = await delayRequests(page, '**/login');
   await pressButton(page, 'auth.signIn.submit');
+  await captureScreen(page, 'auth-sign-in-busy');
+  resumeRequests();
   await expectText(page, 'auth.otherAccount.title');
   await captureScreen(page, 'auth-sign-in-other-account');
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { isAcceptedBy, trimInput } from './schemaRules';
 import {
   zActivateRequest,
   zChangePasswordRequest,
@@ -11,9 +12,6 @@ const USER_ID_LENGTH = 8;
 const ACTIVATION_CODE_LENGTH = 12;
 
 const serverPasswordSchema = zActivateRequest.shape.password;
-
-const isAcceptedBy = (schema) => (value) => schema.safeParse(value).success;
-const trimInput = (schema) => z.string().trim().pipe(schema);
 
 // Catching an incomplete code here saves one of the server's throttled attempts.
 function requireCharacterCount(schema, expectedCount, messageKey) {

@@ -5,6 +5,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { getFullName } from '../../utils/getFullName';
 
 export function ContractCard({ account, hasChevron = false }) {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function ContractCard({ account, hasChevron = false }) {
         {t(`profile.contract.types.${account.contractType}`)}
       </Text>
       <Text variant="heading" color="$onHero">
-        {account.givenName} {account.surname}
+        {getFullName(account)}
       </Text>
       <Row gap="$xs">
         <Text variant="caption" color="$onHeroMuted" letterSpacing={1} flexShrink={1}>

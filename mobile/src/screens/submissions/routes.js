@@ -3,11 +3,12 @@ import { SubmitCaptureScreen } from './SubmitCaptureScreen';
 import { SubmitPageScreen } from './SubmitPageScreen';
 import { SubmitReviewScreen } from './SubmitReviewScreen';
 import { SubmitTypeScreen } from './SubmitTypeScreen';
+import { VIEWER_SCREEN_OPTIONS } from '../../components/media/FileViewer';
 
 export const SUBMISSION_ROUTES = [
   { name: 'SubmitType', component: SubmitTypeScreen, options: { animation: 'slide_from_bottom' } },
   { name: 'SubmitCapture', component: SubmitCaptureScreen, options: { animation: 'fade' } },
   { name: 'SubmitReview', component: SubmitReviewScreen },
-  { name: 'SubmitPage', component: SubmitPageScreen, options: { animation: 'fade' } },
+  { name: 'SubmitPage', component: SubmitPageScreen, options: VIEWER_SCREEN_OPTIONS },
   { name: 'SubmissionDetail', component: SubmissionDetailScreen },
 ];
