@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 import { stopTestServices } from './runningServices';
 
@@ -36,4 +36,8 @@ for (const name of [
 
 configure({ asyncUtilTimeout: 20_000 });
 
-afterEach(stopTestServices);
+// The library's own cleanup first yields to the event loop, where a due timer renders outside act().
+afterEach(async () => {
+  await cleanupAsync();
+  stopTestServices();
+});
