@@ -37,7 +37,7 @@ export function useAttachmentPicker({ purpose, photoProfile, photoLimit = 20, on
       try {
         await onAttachment(await importAsset(asset));
       } catch (error) {
-        newFailures.push({ name: asset.name, error });
+        newFailures.push({ name: asset.name ?? asset.fileName, error });
       }
     }
     isRunning.current = false;
