@@ -17,7 +17,9 @@ function FilePreview({ file }) {
   const { uri } = usePlaintextCopy({ ...file, ...file.thumbnail });
   if (!uri) return null;
   return (
-    <Overlay backgroundColor="$paperWhite">
+    <Overlay
+      backgroundColor={file.mediaType === MEDIA_TYPES.jpeg ? '$surfaceMuted' : '$paperWhite'}
+    >
       {file.mediaType === MEDIA_TYPES.pdf ? (
         <PdfView uri={uri} isThumbnail />
       ) : (
