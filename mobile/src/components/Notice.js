@@ -32,7 +32,12 @@ export function Notice({ tone = 'brand', icon, title, message, actions = [], chi
         {actions.length > 0 && (
           <Row flexWrap="wrap" columnGap="$screen" marginTop={-4} marginBottom={-12}>
             {actions.map(({ label, isBusy, onPress }) => (
-              <Touchable key={label} style={{ flexShrink: 1 }} isDisabled={isBusy} onPress={onPress}>
+              <Touchable
+                key={label}
+                style={{ flexShrink: 1 }}
+                isDisabled={isBusy}
+                onPress={onPress}
+              >
                 <Text
                   variant="captionStrong"
                   textDecorationLine="underline"
