@@ -4,6 +4,7 @@ import { MAX_PDF_BYTE_COUNT, MEBIBYTE } from '../../constants/attachmentLimits';
 import { FILE_EXTENSIONS, MEDIA_TYPES } from '../../constants/mediaTypes';
 import { AppError } from '../../utils/AppError';
 import { hasPdfEndMarker } from '../../utils/hasPdfEndMarker';
+import { isTruncatedJpeg } from '../../utils/isTruncatedJpeg';
 
 const THUMBNAIL_ENCODING = { maxEdgeLength: 480, quality: 0.7 };
 
@@ -43,6 +44,9 @@ export function createAttachmentImporter({ crypto, files, imageEditor, pdfInspec
   async function importPhoto(photo, profile) {
     const { uri, rotationDegrees } = photo;
     try {
+      if (isTruncatedJpeg(await files.readTemporaryFile(uri))) {
+        throw new AppError('image_damaged', 'The JPEG has no end-of-image marker');
+      }
       const { bytes, mediaType } = await compressPhoto(photo, profile);
       const thumbnailBytes = await encodeToBytes(uri, {
         ...THUMBNAIL_ENCODING,
