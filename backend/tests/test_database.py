@@ -1,6 +1,6 @@
 from sqlalchemy import make_url, text
 
-from tilia.database import create_database_engine
+from tilia.database import Database, create_database_engine
 from tilia.settings import DatabaseSettings
 
 
@@ -14,3 +14,19 @@ async def test_database_url_accepts_libpq_parameters(database_url):
     await engine.dispose()
 
     assert application_name == "tilia-test"
+
+
+async def test_write_session_discards_uncommitted_changes_on_a_connection_that_has_read(
+    database_url,
+):
+    database = Database(DatabaseSettings(database_url=database_url, database_pool_size=1))
+    async with database.open_read_session() as session:
+        await session.execute(text("SELECT 1"))
+
+    async with database.open_session() as session:
+        await session.execute(text("CREATE TABLE uncommitted ()"))
+
+    async with database.open_read_session() as session:
+        table_name = await session.scalar(text("SELECT to_regclass('uncommitted')"))
+    await database.read_engine.dispose()
+    assert table_name is None

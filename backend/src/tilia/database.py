@@ -46,7 +46,9 @@ class Base(DeclarativeBase):
 
 
 def create_database_engine(
-    settings: DatabaseSettings, query_timeout_seconds: float | None = None
+    settings: DatabaseSettings,
+    query_timeout_seconds: float | None = None,
+    isolation_level: str | None = None,
 ) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
@@ -56,6 +58,7 @@ def create_database_engine(
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "command_timeout": query_timeout_seconds,
         },
+        isolation_level=isolation_level,
         pool_size=settings.database_pool_size,
         # An overflow connection is closed after one use, which costs more than waiting.
         max_overflow=0,
@@ -68,11 +71,12 @@ class Database:
     """One connection pool with two kinds of session."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
-        self.engine = create_database_engine(settings, QUERY_TIMEOUT_SECONDS)
-        self.open_session = async_sessionmaker(self.engine, expire_on_commit=False)
-        # Autocommit saves the BEGIN and ROLLBACK round trips of a session that only reads.
-        self.read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        # Autocommit saves a read its BEGIN and ROLLBACK round trips. As the pool's default, it
+        # also needs no change of the isolation level on each checkout.
+        self.read_engine = create_database_engine(settings, QUERY_TIMEOUT_SECONDS, "AUTOCOMMIT")
         self.open_read_session = async_sessionmaker(self.read_engine)
+        write_engine = self.read_engine.execution_options(isolation_level="READ COMMITTED")
+        self.open_session = async_sessionmaker(write_engine, expire_on_commit=False)
 
 
 async def get_database_session(request: Request) -> AsyncIterator[AsyncSession]:

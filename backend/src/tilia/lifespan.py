@@ -37,4 +37,4 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
 
     async with aclosing(partner), listener.run_in_background(), scheduler.run_in_background():
         yield
-    await database.engine.dispose()
+    await database.read_engine.dispose()
