@@ -31,11 +31,21 @@ CRYPT_CONTEXT = CryptContext(
 )
 # One thread bounds the CPU time and memory that a burst of logins takes from other requests.
 HASHING_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="password-hashing")
+# iOS types these in a revealed password field, in place of the ASCII that a hidden one gets.
+SMART_PUNCTUATION = str.maketrans(
+    dict.fromkeys("\u2018\u2019\u201a\u2039\u203a", "'")
+    | dict.fromkeys("\u201c\u201d\u201e\u00ab\u00bb", '"')
+    | dict.fromkeys("\u2013\u2014", "--")
+)
+
+
+def compose_password(password: str) -> str:
+    """Keyboards differ in whether they send an umlaut as one code point or two."""
+    return unicodedata.normalize("NFKC", password)
 
 
 def normalize_password(password: str) -> str:
-    """Keyboards differ in whether they send an umlaut as one code point or two."""
-    return unicodedata.normalize("NFKC", password)
+    return compose_password(password).translate(SMART_PUNCTUATION)
 
 
 async def hash_password(password: str) -> str:
@@ -46,6 +56,9 @@ async def hash_password(password: str) -> str:
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """Without a hash, passlib verifies a dummy, so the timing reveals no unknown user ID."""
+    # A hash stored by version 1.0.0 may cover smart punctuation, and cannot be migrated.
+    candidates = {normalize_password(password), compose_password(password)}
     return await asyncio.get_running_loop().run_in_executor(
-        HASHING_EXECUTOR, CRYPT_CONTEXT.verify, normalize_password(password), password_hash
+        HASHING_EXECUTOR,
+        lambda: any(CRYPT_CONTEXT.verify(candidate, password_hash) for candidate in candidates),
     )
