@@ -1,19 +1,16 @@
 """Each run creates and migrates its own database on the PostgreSQL server at DATABASE_URL."""
 
-import os
 import sys
 from contextlib import AsyncExitStack
 from datetime import timedelta
-from uuid import uuid4
 
-import anyio
 import asyncpg
 import hypothesis
 import pytest
 from httpx import ASGITransport
 
 from tests.support.api import Api, read_json
-from tests.support.database import backdate_column, build_database_url, terminate_connections
+from tests.support.database import backdate_column, create_temporary_database, upgrade_database
 from tests.support.environment import PARTNER_API_KEY, SECRET_SETTINGS
 from tests.support.mailbox import EMAIL_ADDRESS, confirm_email, update_mailbox
 from tests.support.partner import PartnerMock
@@ -56,22 +53,9 @@ def bytecode_cache(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 async def database_url():
-    database_name = f"tilia_test_{uuid4().hex}"
-    url = build_database_url(database_name)
-    connection = await asyncpg.connect(build_database_url("postgres"))
-    await connection.execute(f"CREATE DATABASE {database_name}")
-    try:
-        await anyio.run_process(
-            [sys.executable, "-m", "alembic", "upgrade", "head"],
-            env={**os.environ, "DATABASE_URL": url},
-            stderr=None,
-        )
+    async with create_temporary_database() as url:
+        await upgrade_database(url, "head")
         yield url
-    finally:
-        # WITH (FORCE) fails for a role without superuser rights while autovacuum runs.
-        await terminate_connections(connection, database_name)
-        await connection.execute(f"DROP DATABASE {database_name}")
-        await connection.close()
 
 
 @pytest.fixture(scope="session")

@@ -2,11 +2,14 @@
 
 import re
 import unicodedata
+from collections.abc import Callable
 from datetime import date
 from typing import Annotated
 
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
+
+from tilia.normalization import normalize_input, normalize_postcode
 
 
 class Schema(BaseModel):
@@ -32,8 +35,8 @@ def check_date_format(value: object) -> object:
     """Pydantic alone also reads a number as a Unix timestamp."""
     if isinstance(value, date):
         return value
-    if isinstance(value, str) and re.fullmatch(r"\d{4}-\d{2}-\d{2}", value.strip()):
-        return value.strip()
+    if isinstance(value, str) and re.fullmatch(r"\d{4}-\d{2}-\d{2}", value):
+        return value
     raise ValueError("must have the format YYYY-MM-DD")
 
 
@@ -42,7 +45,21 @@ def limit_length(max_length: int, min_length: int = 1) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
 
 
+def apply_normalizer(normalize: Callable[[str], str]) -> BeforeValidator:
+    """Run `normalize` before the field's constraints, which also reject any non-string value."""
+    return BeforeValidator(lambda value: normalize(value) if isinstance(value, str) else value)
+
+
 NormalizedText = AfterValidator(normalize_text)
 ShortText = Annotated[str, limit_length(100), NormalizedText]
-Postcode = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^\s*[0-9]{5}\s*$")]
-CalendarDate = Annotated[date, BeforeValidator(check_date_format)]
+NormalizedInput = apply_normalizer(normalize_input)
+AddressLine = Annotated[ShortText, NormalizedInput]
+Postcode = Annotated[
+    str,
+    StringConstraints(min_length=3, max_length=12, pattern=r"^[A-Z -]*[0-9][0-9A-Z -]*$"),
+    apply_normalizer(normalize_postcode),
+]
+GermanPostcode = Annotated[
+    str, StringConstraints(pattern=r"^[0-9]{5}$"), apply_normalizer(normalize_postcode)
+]
+CalendarDate = Annotated[date, BeforeValidator(check_date_format), NormalizedInput]

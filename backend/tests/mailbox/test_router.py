@@ -49,6 +49,22 @@ async def test_address_is_normalized(holder):
 
 
 @pytest.mark.parametrize(
+    ("typed", "expected"),
+    [
+        ("han\u200bna@example.org", "hanna@example.org"),
+        ("\u2068hanna@example.org\u2069", "hanna@example.org"),
+        ("Hanna Lindt <hanna@example.org>", "hanna@example.org"),
+        ("anna@msł.example.org", "anna@msł.example.org"),
+        ("jörg@example.org", "jörg@example.org"),
+    ],
+)
+async def test_address_is_accepted_as_typed(holder, typed, expected):
+    mailbox = await update_mailbox(holder, email=typed)
+
+    assert mailbox["pendingEmail"] == expected
+
+
+@pytest.mark.parametrize(
     "email", ["", "hanna", "a@example.org\r\nBcc: b@example.org", "=?utf-8?q?a=0Ab?=@example.org"]
 )
 async def test_invalid_address_is_refused(holder, email):

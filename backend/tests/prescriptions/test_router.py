@@ -69,6 +69,25 @@ async def test_delivery_stores_the_address(redeem_prescription):
     assert result["deliveryAddress"] == DELIVERY_REQUEST["deliveryAddress"]
 
 
+def build_delivery_request(**fields):
+    return DELIVERY_REQUEST | {"deliveryAddress": DELIVERY_REQUEST["deliveryAddress"] | fields}
+
+
+async def test_delivery_normalizes_the_typed_address(redeem_prescription):
+    body = build_delivery_request(street="\u2068Elbweg ٣\u2069", postcode="D-01097")
+
+    result = read_json(await redeem_prescription(body))
+
+    assert result["deliveryAddress"] == DELIVERY_REQUEST["deliveryAddress"]
+
+
+@pytest.mark.parametrize("postcode", ["6020", "6291 AB", "F-75001"])
+async def test_delivery_refuses_a_foreign_postcode(redeem_prescription, postcode):
+    response = await redeem_prescription(build_delivery_request(postcode=postcode))
+
+    assert read_error(response) == (422, "validation_failed")
+
+
 async def test_delivery_address_is_encrypted(connection, redeem_prescription):
     read_json(await redeem_prescription(DELIVERY_REQUEST))
 

@@ -19,7 +19,11 @@ async def test_register_sets_a_new_account_to_lettered(api, contract):
         {"surname": "GROESSER "},
         {"policyNumber": " kv 4821/0937"},
         {"policyNumber": "KV48210937"},
+        {"policyNumber": "\u2068KV ٤٨٢١ ٠٩٣٧\u2069"},
+        {"surname": "Dr. Größer"},
         {"postcode": " 01097 "},
+        {"postcode": "D-01097"},
+        {"postcode": "\u200f\u0660\u0661\u0660\u0669\u0667"},
     ],
 )
 async def test_register_accepts_details_as_typed(api, contract, overrides):
@@ -27,7 +31,8 @@ async def test_register_accepts_details_as_typed(api, contract, overrides):
 
 
 @pytest.mark.parametrize(
-    "overrides", [{"surname": "Groß"}, {"birthDate": "1984-06-15"}, {"postcode": "01099"}]
+    "overrides",
+    [{"surname": "Groß"}, {"birthDate": "1984-06-15"}, {"postcode": "01099"}, {"postcode": "1097"}],
 )
 async def test_register_does_not_reveal_the_mismatching_field(api, contract, overrides):
     unknown_policy_response = await api.register_account(contract, policyNumber="KV-0")
@@ -38,8 +43,18 @@ async def test_register_does_not_reveal_the_mismatching_field(api, contract, ove
     assert response.json() == unknown_policy_response.json()
 
 
-async def test_register_rejects_a_four_digit_postcode(api, contract):
-    response = await api.register_account(contract, postcode="1097")
+@pytest.mark.parametrize(("stored", "typed"), [("6020", "A-6020"), ("6291 AB", "6291ab")])
+async def test_register_accepts_a_foreign_postcode(api, stored, typed):
+    contract = await api.save_contract(postcode=stored)
+
+    read_json(await api.register_account(contract, postcode=typed))
+
+    assert [letter["postcode"] for letter in await api.list_letters(contract)] == [stored]
+
+
+@pytest.mark.parametrize("postcode", ["", "01", "Dresden", "01097 Dresden", "01097\0", 1097])
+async def test_register_rejects_a_malformed_postcode(api, contract, postcode):
+    response = await api.register_account(contract, postcode=postcode)
 
     assert read_error(response) == (422, "validation_failed")
 

@@ -1,5 +1,10 @@
 import os
+import sys
+from contextlib import asynccontextmanager
+from uuid import uuid4
 
+import anyio
+import asyncpg
 from sqlalchemy import make_url
 
 from tilia.database import Base
@@ -9,6 +14,29 @@ SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:543
 
 def build_database_url(database_name):
     return make_url(SERVER_URL).set(database=database_name).render_as_string(hide_password=False)
+
+
+@asynccontextmanager
+async def create_temporary_database():
+    """Yield the URL of a new database without tables, and drop it afterwards."""
+    database_name = f"tilia_test_{uuid4().hex}"
+    connection = await asyncpg.connect(build_database_url("postgres"))
+    await connection.execute(f"CREATE DATABASE {database_name}")
+    try:
+        yield build_database_url(database_name)
+    finally:
+        # WITH (FORCE) fails for a role without superuser rights while autovacuum runs.
+        await terminate_connections(connection, database_name)
+        await connection.execute(f"DROP DATABASE {database_name}")
+        await connection.close()
+
+
+async def upgrade_database(url, revision):
+    await anyio.run_process(
+        [sys.executable, "-m", "alembic", "upgrade", revision],
+        env={**os.environ, "DATABASE_URL": url},
+        stderr=None,
+    )
 
 
 async def dump_database(connection):

@@ -8,9 +8,11 @@ from tilia.accounts.models import AccountStatus, Language
 from tilia.accounts.passwords import NewPassword, Password
 from tilia.contracts.schemas import Contract
 from tilia.normalization import normalize_identifier
-from tilia.schemas import Schema, limit_length
+from tilia.schemas import NormalizedInput, Schema, limit_length
 
-NormalizedIdentifier = Annotated[str, limit_length(40), AfterValidator(normalize_identifier)]
+NormalizedIdentifier = Annotated[
+    str, limit_length(40), NormalizedInput, AfterValidator(normalize_identifier)
+]
 
 
 class Account(Contract):

@@ -2,7 +2,8 @@ from typing import Annotated
 
 from pydantic import AfterValidator, EmailStr, Field
 
-from tilia.schemas import Schema
+from tilia.normalization import remove_invisible_characters
+from tilia.schemas import Schema, apply_normalizer
 
 
 def reject_encoded_word(address: str) -> str:
@@ -12,7 +13,12 @@ def reject_encoded_word(address: str) -> str:
     return address
 
 
-EmailAddress = Annotated[EmailStr, Field(max_length=254), AfterValidator(reject_encoded_word)]
+EmailAddress = Annotated[
+    EmailStr,
+    Field(max_length=254),
+    AfterValidator(reject_encoded_word),
+    apply_normalizer(remove_invisible_characters),
+]
 
 
 class Mailbox(Schema):

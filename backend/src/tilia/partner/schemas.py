@@ -7,7 +7,15 @@ from typing import Annotated, Literal
 from pydantic import AwareDatetime, HttpUrl, StringConstraints
 
 from tilia.accounts.models import Language
-from tilia.schemas import NormalizedText, Postcode, Schema, ShortText, limit_length
+from tilia.normalization import normalize_pharmacy_query
+from tilia.schemas import (
+    AddressLine,
+    GermanPostcode,
+    NormalizedText,
+    Schema,
+    apply_normalizer,
+    limit_length,
+)
 
 PartnerId = Annotated[str, StringConstraints(pattern="^[A-Za-z0-9._~-]{1,64}$")]
 
@@ -88,7 +96,12 @@ class PartnerVisit(VisitContent):
 
 
 class PharmacySearchRequest(Schema):
-    query: Annotated[str, limit_length(100, min_length=0), NormalizedText]
+    query: Annotated[
+        str,
+        limit_length(100, min_length=0),
+        NormalizedText,
+        apply_normalizer(normalize_pharmacy_query),
+    ]
 
 
 class Pharmacy(Schema):
@@ -104,10 +117,10 @@ class PharmacyList(Schema):
 
 
 class DeliveryAddress(Schema):
-    name: ShortText
-    street: ShortText
-    postcode: Postcode
-    city: ShortText
+    name: AddressLine
+    street: AddressLine
+    postcode: GermanPostcode
+    city: AddressLine
 
 
 class RedemptionChoice(Schema):

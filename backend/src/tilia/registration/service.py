@@ -14,9 +14,10 @@ from tilia.contracts.service import check_contract_type, match_policy_number
 from tilia.encryption import Cipher
 from tilia.errors import ErrorCode, InvalidInputError, UnauthorizedError
 from tilia.mailbox.models import MailboxRow
-from tilia.normalization import normalize_identifier, normalize_spelling
+from tilia.normalization import normalize_identifier
 from tilia.registration.codes import generate_user_id
 from tilia.registration.letters import queue_letter
+from tilia.registration.matching import is_same_postcode, is_same_surname
 from tilia.registration.models import LetterRow
 from tilia.registration.schemas import ActivateRequest, RegisterRequest, Registration
 from tilia.sessions.schemas import SessionTokens
@@ -47,10 +48,13 @@ async def find_contract(session: AsyncSession, request: RegisterRequest) -> Cont
         select(ContractRow).where(
             match_policy_number(request.policy_number),
             ContractRow.birth_date == request.birth_date,
-            ContractRow.postcode == request.postcode,
         )
     )
-    if not contract or normalize_spelling(contract.surname) != normalize_spelling(request.surname):
+    if not (
+        contract
+        and is_same_postcode(contract.postcode, request.postcode)
+        and is_same_surname(contract.surname, request.surname)
+    ):
         raise InvalidInputError(ErrorCode.CONTRACT_NOT_FOUND, "No contract matches all four fields")
     return contract
 
