@@ -1,5 +1,5 @@
 import { submitActivation, submitRegistration } from './support/access.mjs';
-import { expectHome, expectText, pressRow, setUpPin, signIn } from './support/app.mjs';
+import { expectHome, expectText, pressRow, setUpPin, signIn, unlockApp } from './support/app.mjs';
 import { openTab, pressButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { activateAccount } from '../dev/clients/policyholder.mjs';
@@ -57,6 +57,35 @@ test('the surname Größer matches "GROESSER "', async ({ page, createContract }
   await registerContract(page, { ...contract, surname: 'GROESSER ' });
 
   await expectLetterScreen(page);
+});
+
+test('a policyholder abroad registers with a title and Arabic digits, then unlocks with them', async ({
+  page,
+  backoffice,
+  createContract,
+}) => {
+  const convertDigits = (text) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
+  const contract = await createContract({ surname: 'Sørensen', postcode: '6291 AB' });
+  await registerContract(page, {
+    ...contract,
+    policyNumber: convertDigits(contract.policyNumber),
+    surname: 'Dr. SOERENSEN',
+    postcode: convertDigits('NL-6291ab'),
+  });
+  await pressButton(page, 'auth.letter.activate');
+  const [letter] = await backoffice.listLetters(contract.policyNumber);
+  await submitActivation(page, {
+    userId: `\u2068${convertDigits(letter.userId)}\u2069`,
+    activationCode: convertDigits(letter.activationCode),
+    password: PASSWORD,
+  });
+  await setUpPin(page, '482916');
+  await expectHome(page);
+
+  await page.reload();
+  await unlockApp(page, '٤٨٢٩١٦');
+
+  await expectHome(page);
 });
 
 for (const [contractType, visitTileCount] of [

@@ -29,7 +29,7 @@ test('registration and activation', async ({ page, captureScreen, createContract
 
   await pressButton(page, 'auth.welcome.register');
   await captureScreen(page, 'auth-register-empty');
-  await submitRegistration(page, { ...contract, postcode: '0106' });
+  await submitRegistration(page, { ...contract, postcode: 'Dresden' });
   await captureScreen(page, 'auth-register-invalid');
   await submitRegistration(page, await createContract({ contractType: 'abroadOnly' }));
   await expectText(page, 'auth.errors.abroad_only');

@@ -2,12 +2,22 @@ import { StyleSheet } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
 import { useThemeColors } from '../hooks/useThemeColors';
+import { normalizeDigits } from '../utils/normalizeInput';
+
+// The library ignores every non-ASCII character, and has no prop that converts a cell's text first.
+class AnyDigitOtpInput extends OtpTextInput {
+  constructor(props) {
+    super(props);
+    const { onTextChange } = this;
+    this.onTextChange = (text, cellIndex) => onTextChange(normalizeDigits(text), cellIndex);
+  }
+}
 
 /** One cell for each of `length` characters. `ref.clear()` empties them and focuses the first. */
 export function CodeInput({ label, length, isInvalid = false, onChangeText, ...props }) {
   const colors = useThemeColors();
   return (
-    <OtpTextInput
+    <AnyDigitOtpInput
       aria-label={label}
       inputCount={length}
       handleTextChange={onChangeText}

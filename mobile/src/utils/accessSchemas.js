@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
-import { isAcceptedBy, trimInput } from './schemaRules';
+import { normalizeIdentifier } from './normalizeInput';
+import { createLineSchema, createPostcodeSchema, isAcceptedBy } from './schemaRules';
 import {
   zActivateRequest,
   zChangePasswordRequest,
@@ -15,8 +16,8 @@ const serverPasswordSchema = zActivateRequest.shape.password;
 
 // Catching an incomplete code here saves one of the server's throttled attempts.
 function requireCharacterCount(schema, expectedCount, messageKey) {
-  const countCharacters = (text) => text.normalize('NFKD').replace(/[^a-z0-9]/gi, '').length;
-  return trimInput(schema).refine((text) => countCharacters(text) === expectedCount, messageKey);
+  const isComplete = (text) => normalizeIdentifier(text).length === expectedCount;
+  return createLineSchema(schema).refine(isComplete, messageKey);
 }
 
 const userIdSchema = requireCharacterCount(
@@ -35,12 +36,9 @@ const newPasswordSchema = z
   .refine(isAcceptedBy(serverPasswordSchema), 'auth.validation.password');
 
 export const registrationSchema = zRegisterRequest.extend({
-  policyNumber: trimInput(zRegisterRequest.shape.policyNumber),
-  surname: trimInput(zRegisterRequest.shape.surname),
-  postcode: z
-    .string()
-    .trim()
-    .refine(isAcceptedBy(zRegisterRequest.shape.postcode), 'auth.validation.postcode'),
+  policyNumber: createLineSchema(zRegisterRequest.shape.policyNumber),
+  surname: createLineSchema(zRegisterRequest.shape.surname),
+  postcode: createPostcodeSchema(zRegisterRequest.shape.postcode, 'auth.validation.postcode'),
 });
 
 export const activationSchema = zActivateRequest.extend({

@@ -4,12 +4,15 @@ import { activationSchema, checkPasswordRules, registrationSchema } from './acce
 
 const { activationCode, password, userId } = activationSchema.shape;
 
-it.each(['ACDE-FHJK-MNPR', 'acdefhjkmnpr', ' acde fhjk mnpr\n', 'ACDE–FHJK–MNPR'])(
-  'accepts the activation code %j',
-  (code) => {
-    expect(activationCode.safeParse(code).success).toBe(true);
-  },
-);
+it.each([
+  'ACDE-FHJK-MNPR',
+  'acdefhjkmnpr',
+  ' acde fhjk mnpr\n',
+  'ACDE–FHJK–MNPR',
+  '\u2068ACDE-FHJK-٣٤٧٩\u2069',
+])('accepts the activation code %j', (code) => {
+  expect(activationCode.safeParse(code).success).toBe(true);
+});
 
 it.each([
   ['an activation code', activationCode, 'ACDE-FHJK-MNP', 'auth.validation.activationCode'],
@@ -18,8 +21,8 @@ it.each([
   expect(schema.safeParse(value).error.issues).toMatchObject([{ message }]);
 });
 
-it('refuses a surname of only spaces', () => {
-  expect(registrationSchema.shape.surname.safeParse('  ').success).toBe(false);
+it.each(['  ', '\u200b'])('refuses the blank surname %j', (surname) => {
+  expect(registrationSchema.shape.surname.safeParse(surname).success).toBe(false);
 });
 
 it('keeps the spaces around a password', () => {

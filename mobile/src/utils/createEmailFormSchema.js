@@ -1,23 +1,18 @@
 import { z } from 'zod/v3';
 
-import { zMailboxUpdate } from '../api/generated/schemas';
+import { normalizeEmail } from './normalizeInput';
 
-const ACCENTED_DOMAIN_LETTER_PATTERN = /[ß-öø-ÿ](?=[^@]*$)/g;
-
-function isValidEmail(email) {
-  // The server accepts a domain such as müller.de, but the generated pattern is ASCII-only.
-  const asciiEmail = email.replace(ACCENTED_DOMAIN_LETTER_PATTERN, 'x');
-  return zMailboxUpdate.shape.email.safeParse(asciiEmail).success;
-}
+// Checks only the shape, since the generated pattern is ASCII-only and the server accepts any
+// script. IDNA reads the ideographic and full-width full stops as dots.
+const EMAIL_PATTERN = /^[^\s@,]+@[^\s@,]+[.。．｡][^\s@,]+$/;
 
 /** `currentEmail` is the mailbox's confirmed address, or null. */
 export function createEmailFormSchema(currentEmail) {
   return z.object({
     email: z
       .string()
-      .trim()
-      .toLowerCase()
-      .refine(isValidEmail, 'mailbox.emailForm.invalid')
+      .transform(normalizeEmail)
+      .refine((email) => EMAIL_PATTERN.test(email), 'mailbox.emailForm.invalid')
       .refine((email) => email !== currentEmail?.toLowerCase(), 'mailbox.emailForm.unchanged'),
   });
 }

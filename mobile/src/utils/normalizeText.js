@@ -1,3 +1,5 @@
+import { normalizeInput } from './normalizeInput';
+
 // Unicode does not decompose these characters.
 const REPLACEMENTS = {
   ß: 'ss',
@@ -11,10 +13,9 @@ const REPLACEMENTS = {
   '’': "'",
 };
 
-/** Returns `text` in lower case, without diacritics and surrounding whitespace. */
+/** Returns `text` as `normalizeInput` does, in lower case and without diacritics. */
 export function normalizeText(text) {
-  return text
-    .trim()
+  return normalizeInput(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[ßæœøłđıμ’]/g, (character) => REPLACEMENTS[character] ?? '');

@@ -1,14 +1,16 @@
 import { base32crockford } from '@scure/base';
 import { z } from 'zod/v3';
 
+import { normalizeInput } from './normalizeInput';
+
 export const SYNC_KEY_LENGTH = 24;
 export const SYNC_KEY_BYTE_COUNT = 15;
 export const KEY_GROUP_LENGTH = 4;
 const CONFIRMATION_LENGTH = 4;
 
 const GROUP_PATTERN = new RegExp(`.{1,${KEY_GROUP_LENGTH}}`, 'g');
-// Whitespace, punctuation, typographic dashes and the invisible characters of copied text.
-const SEPARATOR_PATTERN = /[\s.,_/·\u00ad\u200b-\u2015\u202a-\u202e\u2060\u2212-]/g;
+// U+2212 is the minus sign.
+const SEPARATOR_PATTERN = /[\s\p{P}\u2212]/gu;
 
 export const encodeSyncKey = (bytes) => base32crockford.encode(bytes);
 
@@ -18,7 +20,7 @@ export const formatSyncKey = (syncKey) => splitIntoGroups(syncKey).join('-');
 
 /** Removes the grouping, and folds case and look-alike characters as Crockford base32 defines. */
 export function normalizeSyncKey(text) {
-  return text
+  return normalizeInput(text)
     .normalize('NFKC')
     .replace(SEPARATOR_PATTERN, '')
     .toUpperCase()

@@ -9,6 +9,8 @@ it.each([
   ['dashes', '7KQ4-M2XD-9HTB-W6RA-F3ZN-C810'],
   ['uneven spaces and line breaks', ' 7KQ 4M2XD 9HTB\nW6RA\u00a0F3ZN C810 '],
   ['typographic dashes', '7KQ4–M2XD—9HTB‑W6RA−F3ZN\u200bC810'],
+  ['bidirectional isolates', `\u2068${SYNC_KEY}\u2069`],
+  ['Arabic digits', '٧KQ٤M٢XD٩HTBW٦RAF٣ZNC٨١٠'],
   ['I and O for 1 and 0', '7KQ4M2XD9HTBW6RAF3ZNC8IO'],
   ['l and o for 1 and 0', '7KQ4M2XD9HTBW6RAF3ZNC8lo'],
 ])('reads a key with %s', (_description, text) => {

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { isAcceptedBy, trimInput } from './schemaRules';
+import { createLineSchema, createPostcodeSchema, trimInput } from './schemaRules';
 import { zDeliveryAddress, zVisitRequest } from '../api/generated/schemas';
 
 const { name, street, postcode, city } = zDeliveryAddress.shape;
@@ -10,8 +10,8 @@ export const MAX_SYMPTOMS_LENGTH = zVisitRequest.shape.symptoms.maxLength;
 export const symptomsSchema = z.object({ symptoms: trimInput(zVisitRequest.shape.symptoms) });
 
 export const deliveryAddressSchema = z.object({
-  name: trimInput(name),
-  street: trimInput(street),
-  postcode: z.string().trim().refine(isAcceptedBy(postcode), 'visits.delivery.invalidPostcode'),
-  city: trimInput(city),
+  name: createLineSchema(name),
+  street: createLineSchema(street),
+  postcode: createPostcodeSchema(postcode, 'visits.delivery.invalidPostcode'),
+  city: createLineSchema(city),
 });

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { CodeInput } from '../../components/CodeInput';
 import { Column } from '../../components/layout';
@@ -9,6 +10,9 @@ import { Text } from '../../components/Text';
 import { PIN_LENGTH } from '../../constants/accessLimits';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../utils/getErrorMessage';
+
+// iOS's number-pad follows the phone's numerals, and some of them exceed a cell's one UTF-16 unit.
+const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable-number-pad', default: 'number-pad' });
 
 /** Awaits `onComplete(pin)` after the last digit, then empties the cells and shows any error. */
 export function PinEntry({ onComplete }) {
@@ -43,7 +47,7 @@ export function PinEntry({ onComplete }) {
         label={t('auth.pin.label')}
         length={PIN_LENGTH}
         isInvalid={attempt.isError}
-        keyboardType="number-pad"
+        keyboardType={KEYBOARD_TYPE}
         secureTextEntry
         autoFocus
         onFocus={handleFocus}

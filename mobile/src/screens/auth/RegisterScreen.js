@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { AccessFormScreen } from './AccessFormScreen';
 import { IdentifierField } from './IdentifierField';
@@ -13,6 +14,11 @@ import { registrationSchema } from '../../utils/accessSchemas';
 import { toCalendarDate } from '../../utils/dates';
 
 const INITIAL_BIRTH_DATE = '1985-01-01';
+// A postcode such as 6291 AB needs letters. Only iOS has a full keyboard that opens on its digits.
+const POSTCODE_KEYBOARD_TYPE = Platform.select({
+  ios: 'numbers-and-punctuation',
+  default: 'default',
+});
 
 /** Requests the letter. With the parameter `isRecovery`, it explains how access data is replaced. */
 export function RegisterScreen({ navigation, route }) {
@@ -77,7 +83,9 @@ export function RegisterScreen({ navigation, route }) {
         {(field) => (
           <field.TextField
             label={t('auth.register.postcode')}
-            inputMode="numeric"
+            keyboardType={POSTCODE_KEYBOARD_TYPE}
+            autoCapitalize="characters"
+            autoCorrect={false}
             autoComplete="postal-code"
             returnKeyType="done"
           />

@@ -10,6 +10,14 @@ import {
 } from '../../../test/accessScenarios';
 import { renderApp } from '../../../test/renderApp';
 
+it('unlocks with the PIN in Arabic digits', async () => {
+  await renderApp(await launchLockedServices());
+
+  await enterPin('Welcome back', '٤٨٢٩١٦');
+
+  expect(await findHeading(/^Good/)).toBeVisible();
+});
+
 it('announces a wrong PIN with the remaining attempts', async () => {
   await renderApp(await launchLockedServices());
 

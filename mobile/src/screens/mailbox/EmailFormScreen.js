@@ -27,6 +27,10 @@ export function EmailFormScreen({ navigation, route }) {
   const allowLeaving = useFormGuard(form);
   const addressMode = currentEmail ? 'change' : 'add';
   const keyPrefix = `mailbox.emailForm.${isActivation ? 'activate' : addressMode}`;
+  // The form checks only the address's shape, and the server checks the rest.
+  const refusalText = update.error?.code === 'validation_failed' && {
+    message: t('mailbox.emailForm.invalid'),
+  };
 
   function showStatus() {
     allowLeaving();
@@ -66,7 +70,7 @@ export function EmailFormScreen({ navigation, route }) {
             />
           )}
         </form.AppField>
-        <ErrorNotice error={update.error} />
+        <ErrorNotice error={update.error} {...refusalText} />
         <Notice icon={ShieldCheck} message={t('mailbox.emailForm.privacy')} />
       </Screen>
     </form.AppForm>

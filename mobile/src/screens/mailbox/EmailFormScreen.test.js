@@ -30,6 +30,17 @@ it('shows an error at an incomplete address', async () => {
   expect(mailbox.enabled).toBe(false);
 });
 
+it('explains an address that only the server refuses', async () => {
+  const { pressButton } = await enterActivationEmail('erika..lindt@example.com', {
+    overrideRoutes: (server) =>
+      server.onPatch('/mailbox').reply(422, { code: 'validation_failed' }),
+  });
+
+  await pressButton('Activate mailbox');
+
+  expect(await screen.findByText(/an address such as name@example.org/)).toBeVisible();
+});
+
 it('keeps the input when the request is throttled', async () => {
   const { pressButton } = await enterActivationEmail(NEW_EMAIL, {
     overrideRoutes: (server) =>

@@ -16,6 +16,7 @@ import { SearchField } from '../../../components/SearchField';
 import { usePharmacySearch } from '../../../hooks/queries/usePrescriptions';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useSession } from '../../../hooks/useSession';
+import { normalizeInput } from '../../../utils/normalizeInput';
 import { formatStreetAddress } from '../../../utils/visits';
 import { QueryListScreen } from '../QueryListScreen';
 
@@ -24,7 +25,7 @@ export function PharmacyPickerScreen({ route }) {
   const { account } = useSession();
   const [searchText, setSearchText] = useState(account.city);
   const [pharmacyId, setPharmacyId] = useState(null);
-  const query = usePharmacySearch(useDebouncedValue(searchText.trim()));
+  const query = usePharmacySearch(useDebouncedValue(normalizeInput(searchText)));
   const { redeemPrescription, clearError, isPending, error } = useRedemption(route.params.id);
   const selectedPharmacy = query.data?.find(({ id }) => id === pharmacyId);
 

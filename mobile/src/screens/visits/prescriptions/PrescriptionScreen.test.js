@@ -88,7 +88,7 @@ describe('pharmacy picker', () => {
 
 describe('delivery', () => {
   it.each([
-    ['Postcode', '1097', 'A postcode has five digits.'],
+    ['Postcode', '1097', /within Germany only/],
     ['Street and number', ' ', 'Please fill this in.'],
     ['Recipient', 'x'.repeat(101), 'Please use at most 100 characters.'],
   ])('rejects invalid input in "%s"', async (label, text, expectedMessage) => {
