@@ -42,6 +42,8 @@ function createAppConfig({ apiUrl, projectDirectory }) {
           NSAllowsArbitraryLoads: false,
           NSAllowsLocalNetworking: allowsCleartext,
         },
+        // Keeps the microphone of a video call while another app is in front.
+        UIBackgroundModes: ['audio'],
         ...englishLocale.ios,
       },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
@@ -68,13 +70,20 @@ function createAppConfig({ apiUrl, projectDirectory }) {
     plugins: [
       [
         'expo-build-properties',
-        { ios: { useFrameworks: 'static' }, android: { usesCleartextTraffic: allowsCleartext } },
+        {
+          // An app built with the iOS 27 SDK stops at launch without the scene life cycle.
+          ios: { useFrameworks: 'static', enableSceneSupport: true },
+          android: { usesCleartextTraffic: allowsCleartext },
+        },
       ],
       ['expo-localization', { supportedLocales: ['en', 'de'] }],
       [
         'expo-notifications',
         { icon: resolvePath('assets/notification-icon.png'), color: light.brand },
       ],
+      // Since Android 12, allowBackup does not stop a device-to-device transfer. This plugin's
+      // extraction rules leave out the rows and files, whose Keystore key cannot be transferred.
+      'expo-secure-store',
       [
         'expo-splash-screen',
         {

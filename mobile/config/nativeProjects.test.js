@@ -72,7 +72,30 @@ describe('an iOS build without the Google services files', () => {
   });
 });
 
+describe('the iOS scene life cycle', () => {
+  it("is declared with Expo's scene delegate", () => {
+    const { UISceneConfigurations } = plist.parse(
+      readIosFile('Info.plist'),
+    ).UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
+  it('leaves the start of React Native to the scene delegate', () => {
+    const appDelegate = readIosFile('AppDelegate.swift');
+
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+});
+
 describe('Info.plist', () => {
+  it('has audio as its only background mode', () => {
+    expect(plist.parse(readIosFile('Info.plist')).UIBackgroundModes).toEqual(['audio']);
+  });
+
   it('has exactly the usage descriptions that the features need', () => {
     const keys = Object.keys(plist.parse(readIosFile('Info.plist')));
 
@@ -127,6 +150,14 @@ describe('AndroidManifest.xml', () => {
       'VIBRATE',
       'WAKE_LOCK',
     ]);
+  });
+
+  it("limits a device-to-device transfer with expo-secure-store's rules", async () => {
+    const { application } = await readManifest(appManifestPath);
+
+    expect(application[0].$['android:dataExtractionRules']).toBe(
+      '@xml/secure_store_data_extraction_rules',
+    );
   });
 
   it.each(['android:allowBackup', 'android:usesCleartextTraffic'])(
