@@ -8,13 +8,17 @@ import { isSameOrigin } from '../utils/webUrls';
 // The library matches this list by prefix and opens every rejected URL in another app.
 const ORIGIN_WHITELIST = ['*'];
 
-/** Shows the partner's room at the validated `url`, and no page of any other origin. */
+/** Shows the partner's room at the validated `url`, and no top-level page of any other origin. */
 export function RoomView({ url, label, onLoad, onError }) {
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) return null;
 
   // A new WebView or frame starts at about:blank, which has no content of its own.
   const isRoomUrl = (pageUrl) => pageUrl === 'about:blank' || isSameOrigin(pageUrl, url);
+
+  // iOS also asks about subframes, in which the room may embed its video provider. Android loads
+  // those without asking, and omits `isTopFrame`.
+  const shouldStartLoad = (request) => request.isTopFrame === false || isRoomUrl(request.url);
 
   function closeRoom(message) {
     setHasFailed(true);
@@ -33,7 +37,7 @@ export function RoomView({ url, label, onLoad, onError }) {
       aria-label={label}
       style={styles.webView}
       originWhitelist={ORIGIN_WHITELIST}
-      onShouldStartLoadWithRequest={(request) => isRoomUrl(request.url)}
+      onShouldStartLoadWithRequest={shouldStartLoad}
       onNavigationStateChange={checkNavigation}
       // Without a handler, Android loads a new window's URL in a hidden, unrestricted WebView.
       onOpenWindow={() => {}}

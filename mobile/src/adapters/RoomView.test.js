@@ -49,6 +49,15 @@ it.each([
   expect(renderRoom().webView.props.onShouldStartLoadWithRequest({ url })).toBe(false);
 });
 
+it.each([
+  [false, true],
+  [true, false],
+])('answers another origin with isTopFrame=%s with %s', (isTopFrame, isAllowed) => {
+  const request = { url: 'https://video.provider.test/embed', isTopFrame };
+
+  expect(renderRoom().webView.props.onShouldStartLoadWithRequest(request)).toBe(isAllowed);
+});
+
 it('closes the room when an unanswered navigation reaches another origin', () => {
   const { webView, onError } = renderRoom();
 

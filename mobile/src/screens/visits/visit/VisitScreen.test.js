@@ -232,6 +232,12 @@ describe('summary', () => {
     expect(screen.getByLabelText(VIDEO.title).props.player.source).toEqual({ uri: VIDEO.url });
   });
 
+  it('keeps the player out of the native full screen, which the lock cannot cover', async () => {
+    await openSummary({ media: [VIDEO] });
+
+    expect(screen.getByLabelText(VIDEO.title).props.fullscreenOptions).toEqual({ enable: false });
+  });
+
   it('reloads a video that failed', async () => {
     const { pressButton } = await openSummary({ media: [VIDEO] });
     const { player } = screen.getByLabelText(VIDEO.title).props;

@@ -27,7 +27,8 @@ export function VisitVideo({ url, title }) {
         <VideoView
           player={player}
           aria-label={title}
-          fullscreenOptions={{ enable: true }}
+          // The native full-screen player covers the lock screen and shows in the app switcher.
+          fullscreenOptions={{ enable: false }}
           // Android's default surface ignores the card's rounded corners.
           surfaceType="textureView"
           style={styles.video}
