@@ -1,5 +1,6 @@
 import { getApps } from '@react-native-firebase/app';
 import {
+  deleteUnsentReports,
   getCrashlytics,
   recordError,
   setCrashlyticsCollectionEnabled,
@@ -37,8 +38,13 @@ export function createCrashReporter() {
   }
 
   return {
+    /** Called at each launch and on each change. Native uploads follow at the next launch. */
     setEnabled: (isEnabled) =>
-      callCrashlytics(() => setCrashlyticsCollectionEnabled(crashlytics, isEnabled)),
+      callCrashlytics(async () => {
+        await setCrashlyticsCollectionEnabled(crashlytics, isEnabled);
+        // Crashlytics stores native crashes without consent too, and sends them after a later one.
+        if (!isEnabled) await deleteUnsentReports(crashlytics);
+      }),
     /** `code` is a fixed string that names the failed operation. */
     recordError: (code, error) =>
       callCrashlytics(() => {

@@ -1,5 +1,9 @@
 import { getApps } from '@react-native-firebase/app';
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import {
+  deleteUnsentReports,
+  getCrashlytics,
+  recordError,
+} from '@react-native-firebase/crashlytics';
 
 import { createCrashReporter } from './crashReporter';
 
@@ -7,6 +11,8 @@ jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn() }));
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: jest.fn(),
   recordError: jest.fn(),
+  deleteUnsentReports: jest.fn(),
+  setCrashlyticsCollectionEnabled: jest.fn(),
 }));
 
 const HEALTH_DATA_ERROR = new Error('Mila takes Budesonide\n    at home:08:00');
@@ -42,6 +48,18 @@ it('records nothing without consent', async () => {
   await createCrashReporter().recordError('render', HEALTH_DATA_ERROR);
 
   expect(recordError).not.toHaveBeenCalled();
+});
+
+it('deletes the stored crashes while there is no consent', async () => {
+  await createCrashReporter().setEnabled(false);
+
+  expect(deleteUnsentReports).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the stored crashes while there is consent', async () => {
+  await createCrashReporter().setEnabled(true);
+
+  expect(deleteUnsentReports).not.toHaveBeenCalled();
 });
 
 it('does not start Crashlytics in a build without a Firebase app', async () => {
