@@ -1,10 +1,21 @@
-import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK,
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 
-// A `_THIS_DEVICE_ONLY` level would leave the data of a restored iPhone without its key.
-const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK };
+import { SECRET_NAMES } from '../constants/secretNames';
+
+// An iOS backup can carry keychain items to another phone. The restored data needs its keys and its
+// PIN there, but a session belongs to one phone. iOS applies the level only to a new item.
+const getAccessibility = (name) =>
+  name === SECRET_NAMES.refreshToken ? AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY : AFTER_FIRST_UNLOCK;
 
 export const secureStore = {
-  getItem: (name) => getItemAsync(name, OPTIONS),
-  setItem: (name, value) => setItemAsync(name, value, OPTIONS),
-  deleteItem: (name) => deleteItemAsync(name, OPTIONS),
+  getItem: (name) => getItemAsync(name),
+  setItem: (name, value) =>
+    setItemAsync(name, value, { keychainAccessible: getAccessibility(name) }),
+  deleteItem: (name) => deleteItemAsync(name),
 };

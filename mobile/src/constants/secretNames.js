@@ -1,7 +1,9 @@
 /** Every keystore entry. The keystore cannot list its keys, so erasing iterates over these. */
 export const SECRET_NAMES = {
   deviceKey: 'tilia.deviceKey',
-  refreshToken: 'tilia.refreshToken',
+  refreshToken: 'tilia.deviceOnlyRefreshToken',
+  /** Written by version 1.0.0, and read only by `migrateRefreshToken`. */
+  legacyRefreshToken: 'tilia.refreshToken',
   pinHash: 'tilia.pinHash',
   pinAttempts: 'tilia.pinAttempts',
   syncKey: 'tilia.syncKey',

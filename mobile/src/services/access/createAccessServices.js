@@ -7,7 +7,7 @@ import { createSessionService } from './createSessionService';
 export function createAccessServices(dependencies) {
   const session = createSessionService(dependencies);
   const lock = createLockService({ ...dependencies, session });
-  const biometricUnlock = createBiometricUnlock({ ...dependencies, lock });
+  const biometricUnlock = createBiometricUnlock({ ...dependencies, lock, session });
   return {
     session,
     lock,

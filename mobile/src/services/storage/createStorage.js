@@ -3,10 +3,19 @@ import { Mutex } from 'async-mutex';
 
 import { createFileReferenceIndex } from './createFileReferenceIndex';
 import { deleteSecrets, openDeviceCipher } from './openDeviceCipher';
+import { SECRET_NAMES } from '../../constants/secretNames';
 import { AppError } from '../../utils/AppError';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 
 const FILE_KEY_LENGTH = 32;
+
+// An update of an iOS keychain item keeps its accessibility, so the token moves to a new item.
+async function migrateRefreshToken(secureStore) {
+  const refreshToken = await secureStore.getItem(SECRET_NAMES.legacyRefreshToken);
+  if (!refreshToken) return;
+  await secureStore.setItem(SECRET_NAMES.refreshToken, refreshToken);
+  await secureStore.deleteItem(SECRET_NAMES.legacyRefreshToken);
+}
 
 /**
  * @typedef {{ id: string, key: string, byteCount: number }} StoredFile
@@ -45,6 +54,7 @@ export function createStorage({ crypto, database, files, secureStore }) {
 
   async function open() {
     cipher = await openDeviceCipher({ crypto, database, secureStore });
+    await migrateRefreshToken(secureStore);
     fileReferences.updateRows(await database.readFileReferences());
     const storedFileIds = await files.listStoredFileIds();
     await deleteFiles(storedFileIds.filter((id) => !fileReferences.isReferenced(id)));

@@ -106,6 +106,25 @@ describe('open', () => {
     expect(await storage.listFileIds()).toEqual([file.id]);
   });
 
+  it('moves the refresh token of version 1.0.0 to a new keystore item', async () => {
+    await adapters.secureStore.setItem('tilia.refreshToken', 'token');
+
+    await openStorage();
+
+    expect(await storage.secrets.getItem(SECRET_NAMES.refreshToken)).toBe('token');
+    expect(await storage.secrets.getItem('tilia.refreshToken')).toBeNull();
+  });
+
+  it('keeps the refresh token of version 1.0.0 when the new item cannot be written', async () => {
+    await adapters.secureStore.setItem('tilia.refreshToken', 'token');
+    jest.spyOn(adapters.secureStore, 'setItem').mockRejectedValueOnce(new Error('Full'));
+    await expect(openStorage()).rejects.toThrow('Full');
+
+    await openStorage();
+
+    expect(await storage.secrets.getItem(SECRET_NAMES.refreshToken)).toBe('token');
+  });
+
   it('discards the secrets of a previous install', async () => {
     await storage.secrets.setItem(SECRET_NAMES.refreshToken, 'token');
     adapters.database.rows.clear();
