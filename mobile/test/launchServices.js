@@ -1,11 +1,12 @@
 import { createFakeAdapters } from './fakes/createFakeAdapters';
+import { withAirplaneMode } from './fakes/network';
 import { trackServices } from './runningServices';
 import { signInTestAccount, unlockTestDevice } from './signInTestAccount';
 import { createServices } from '../src/services/createServices';
 
 /** Launches the real services on fake adapters. `services.adapters.server` mocks the API. */
 export async function launchServices(adapters = createFakeAdapters()) {
-  const services = createServices(adapters);
+  const services = createServices(withAirplaneMode(adapters));
   // An infinite gcTime leaves no timer behind after the test.
   services.queryClient.setQueryDefaults([], { gcTime: Infinity, retry: false });
   trackServices(services);

@@ -5,8 +5,9 @@ export function createNetwork() {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    /** Calls `listener(isOnline)` at once and on each change. An unknown state counts as online. */
+    /** Calls `listener(isConnected)` at once and on each change. `false` can be stale. */
     subscribe: (listener) =>
+      // An unknown state is null.
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
   };
 }

@@ -16,11 +16,11 @@ it.each([
   [true, true],
   [null, true],
   [false, false],
-])('reports isConnected=%s as isOnline=%s', (isConnected, isOnline) => {
+])('reports isConnected=%s as %s', (isConnected, expectedValue) => {
   const listener = jest.fn();
   createNetwork().subscribe(listener);
 
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
 
-  expect(listener).toHaveBeenLastCalledWith(isOnline);
+  expect(listener).toHaveBeenLastCalledWith(expectedValue);
 });

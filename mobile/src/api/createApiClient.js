@@ -16,13 +16,19 @@ export function createApiClient({ apiUrl, httpTransport, binaryHttpTransport, se
     timeout: REQUEST_TIMEOUT_MS,
   });
   const refusalListeners = new Set();
+  const outcomeListeners = new Set();
   let accessToken = null;
   let pendingRefresh = null;
 
+  const reportOutcome = (outcome) => outcomeListeners.forEach((listener) => listener(outcome));
+
   async function requestPublic(config) {
     try {
-      return await httpClient.request(config);
+      const response = await httpClient.request(config);
+      reportOutcome({ hasResponse: true });
+      return response;
     } catch (error) {
+      reportOutcome({ hasResponse: Boolean(error.response) });
       throw toApiError(error);
     }
   }
@@ -141,6 +147,12 @@ export function createApiClient({ apiUrl, httpTransport, binaryHttpTransport, se
     return () => refusalListeners.delete(listener);
   }
 
+  /** Calls `listener({ hasResponse })` after each request. An error status is a response too. */
+  function subscribeToRequestOutcomes(listener) {
+    outcomeListeners.add(listener);
+    return () => outcomeListeners.delete(listener);
+  }
+
   return {
     request,
     requestBinary,
@@ -151,6 +163,7 @@ export function createApiClient({ apiUrl, httpTransport, binaryHttpTransport, se
     getAccessToken,
     setTokens,
     clearTokens,
+    subscribeToRequestOutcomes,
     subscribeToSessionRefusal,
   };
 }

@@ -27,7 +27,7 @@ function createCoreServices(adapters) {
     secrets: storage.secrets,
   });
   const pdfInspection = createPdfInspection();
-  const deviceStatus = createDeviceStatus(adapters);
+  const deviceStatus = createDeviceStatus({ ...adapters, api });
   const preferences = createPreferenceService(adapters);
   return {
     storage,

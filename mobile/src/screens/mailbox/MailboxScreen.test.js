@@ -67,7 +67,7 @@ it('keeps the list under a notice while offline', async () => {
   const { services } = await renderMailboxApp({ statements: buildTwoYears() });
   await screen.findByText('Dentist');
 
-  act(() => services.adapters.network.emit(false));
+  await act(async () => services.adapters.network.emit(false));
 
   expect(screen.getByText('You’re offline')).toBeVisible();
   expect(screen.getByText('Dentist')).toBeVisible();

@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { launchServices, launchSignedInServices } from '../../../test/launchServices';
 
 const EVENT = { type: 'statementPosted', id: 'statement-id' };
@@ -26,7 +28,7 @@ it.each([
 
   interrupt(services);
 
-  expect(collectEvent(services)).toEqual([]);
+  await waitFor(() => expect(collectEvent(services)).toEqual([]));
 });
 
 it('registers again in the foreground', async () => {

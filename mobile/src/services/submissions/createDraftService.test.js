@@ -69,7 +69,9 @@ it('keeps the draft when the queue cannot be written', async () => {
 it("resends a rejected submission's pages under a new id", async () => {
   const { id } = buildSubmission();
   serveSubmissions(services, [buildSubmission({ id, status: 'rejected' })]);
+  services.adapters.network.emit(true);
   await services.submissionDraft.copySubmission(await services.submissionApi.getSubmission(id));
+  services.adapters.network.emit(false);
 
   await sendDraft();
 

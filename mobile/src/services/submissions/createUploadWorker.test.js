@@ -121,6 +121,7 @@ it.each(['network', 'appState'])(
     await advanceTime();
 
     adapters[adapterName].emit(false);
+    await advanceTime();
     adapters[adapterName].emit(true);
     await advanceTime();
 
@@ -170,6 +171,7 @@ it('uploads the pages in order after the cache directory was cleared and the app
   adapters.files.temporaryFiles.clear();
 
   services = await restartServices(services);
+  await advanceTime();
   adapters.network.emit(true);
   await advanceTime();
 
