@@ -53,7 +53,6 @@ def apply_normalizer(normalize: Callable[[str], str]) -> BeforeValidator:
 NormalizedText = AfterValidator(normalize_text)
 ShortText = Annotated[str, limit_length(100), NormalizedText]
 NormalizedInput = apply_normalizer(normalize_input)
-AddressLine = Annotated[ShortText, NormalizedInput]
 Postcode = Annotated[
     str,
     StringConstraints(min_length=3, max_length=12, pattern=r"^[A-Z -]*[0-9][0-9A-Z -]*$"),

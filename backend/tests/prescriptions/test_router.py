@@ -73,12 +73,20 @@ def build_delivery_request(**fields):
     return DELIVERY_REQUEST | {"deliveryAddress": DELIVERY_REQUEST["deliveryAddress"] | fields}
 
 
-async def test_delivery_normalizes_the_typed_address(redeem_prescription):
-    body = build_delivery_request(street="\u2068Elbweg ٣\u2069", postcode="D-01097")
+async def test_delivery_normalizes_the_typed_postcode(redeem_prescription):
+    body = build_delivery_request(postcode="\u2068D-01097\u2069")
 
     result = read_json(await redeem_prescription(body))
 
     assert result["deliveryAddress"] == DELIVERY_REQUEST["deliveryAddress"]
+
+
+async def test_stored_delivery_keeps_the_text_of_its_lines(redeem_prescription):
+    body = build_delivery_request(name="\u200b")
+
+    result = read_json(await redeem_prescription(body))
+
+    assert result["deliveryAddress"] == body["deliveryAddress"]
 
 
 @pytest.mark.parametrize("postcode", ["6020", "6291 AB", "F-75001"])

@@ -9,10 +9,10 @@ from pydantic import AwareDatetime, HttpUrl, StringConstraints
 from tilia.accounts.models import Language
 from tilia.normalization import normalize_pharmacy_query
 from tilia.schemas import (
-    AddressLine,
     GermanPostcode,
     NormalizedText,
     Schema,
+    ShortText,
     apply_normalizer,
     limit_length,
 )
@@ -117,10 +117,10 @@ class PharmacyList(Schema):
 
 
 class DeliveryAddress(Schema):
-    name: AddressLine
-    street: AddressLine
+    name: ShortText
+    street: ShortText
     postcode: GermanPostcode
-    city: AddressLine
+    city: ShortText
 
 
 class RedemptionChoice(Schema):
