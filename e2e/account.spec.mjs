@@ -58,6 +58,7 @@ test('another account replaces the local data without a second sign-in', async (
 
   await pressButton(page, 'auth.welcome.signIn');
   await submitCredentials(page, await createPolicyholder({ givenName: 'Jonas' }));
+  await page.getByRole('checkbox').click();
   await pressButton(page, 'auth.otherAccount.confirm');
   await setUpPin(page);
 
@@ -71,6 +72,7 @@ test('deleting the local data leaves a fresh install', async ({ page, createPoli
   await openTab(page, 'Profile');
 
   await pressButton(page, 'profile.deleteData.label');
+  await page.getByRole('checkbox').click();
   await pressButton(page, 'profile.deleteData.confirm');
 
   await expectText(page, 'auth.welcome.subtitle');

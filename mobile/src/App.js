@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
+import { TapGuard } from './components/TapGuard';
 import { FONT_SOURCES } from './constants/fonts';
 import { AppNavigation } from './navigation/AppNavigation';
 import { AppProviders } from './providers/AppProviders';
@@ -47,13 +48,15 @@ export function App({ adapters, children }) {
   const [instance, setInstance] = useState({ key: 0 });
   if (!areFontsLoaded && !fontError) return null;
   return (
-    <AppInstance
-      key={instance.key}
-      adapters={adapters}
-      pendingSignIn={instance.pendingSignIn}
-      onRestart={(pendingSignIn) => setInstance({ key: instance.key + 1, pendingSignIn })}
-    >
-      {children}
-    </AppInstance>
+    <TapGuard>
+      <AppInstance
+        key={instance.key}
+        adapters={adapters}
+        pendingSignIn={instance.pendingSignIn}
+        onRestart={(pendingSignIn) => setInstance({ key: instance.key + 1, pendingSignIn })}
+      >
+        {children}
+      </AppInstance>
+    </TapGuard>
   );
 }

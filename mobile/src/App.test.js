@@ -25,6 +25,7 @@ it('leads to sign-in for a restore when rows exist but the keystore has no key',
   render(<App adapters={adapters} />);
 
   await pressButton('Sign in and restore');
+  await userEvent.press(await screen.findByRole('checkbox', { name: /lost for good/ }));
   await pressButton('Remove and sign in');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();

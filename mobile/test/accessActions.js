@@ -6,6 +6,12 @@ export async function pressButton(user, name) {
   await user.press(await screen.findByRole('button', { name }));
 }
 
+/** Ticks the checkbox of an erasure's confirmation, and presses the button `name`. */
+export async function confirmErasure(user, name) {
+  await user.press(await screen.findByRole('checkbox', { name: /lost for good/ }));
+  await pressButton(user, name);
+}
+
 export const findHeading = (name) => screen.findByRole('heading', { name });
 
 export async function fillFields(user, valuesByLabel) {

@@ -1,5 +1,6 @@
 import { Column } from './layout';
 import { Text } from './Text';
+import { useScreenTitle } from '../hooks/useScreenTitle';
 
 // Headlines are already large; a higher scale would break single words across lines.
 const MAX_FONT_SCALE = 1.4;
@@ -15,6 +16,7 @@ export function Headline({
 }) {
   const textAlign = isCentered ? 'center' : 'left';
   const separator = variant === 'display' ? '\n' : ' ';
+  useScreenTitle(accent ? `${title} ${accent}` : title);
   return (
     <Column gap={6} flexShrink={1}>
       {overline ? (

@@ -5,6 +5,7 @@ import { Center, Column } from './layout';
 import { ScreenFrame } from './ScreenFrame';
 import { Spinner } from './Spinner';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { useIsScrolled } from '../hooks/useScreenTitle';
 
 // Scroll anchoring would hide rows that are inserted at the top.
 const SCROLL_ANCHORING = { disabled: true };
@@ -25,6 +26,7 @@ export function ListScreen({
   onRefresh,
   ...props
 }) {
+  const [isScrolled, handleScroll] = useIsScrolled();
   const refreshControl = useRefreshControl(onRefresh);
 
   function loadNextPage() {
@@ -33,7 +35,7 @@ export function ListScreen({
   }
 
   return (
-    <ScreenFrame header={header} footer={footer}>
+    <ScreenFrame header={header} footer={footer} isScrolled={isScrolled}>
       <FlashList
         keyExtractor={getItemId}
         contentContainerStyle={styles.content}
@@ -41,6 +43,7 @@ export function ListScreen({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
+        onScroll={handleScroll}
         onEndReached={loadNextPage}
         ListHeaderComponent={
           <Column gap="$card" paddingTop={header ? '$xs' : '$lg'} paddingBottom="$card">

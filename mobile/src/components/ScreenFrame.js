@@ -1,37 +1,75 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useState } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column } from './layout';
+import { Center, Column, Divider, Overlay } from './layout';
+import { IsBehindSheetContext } from './SheetHost';
+import { useSecondTapBlock } from './TapGuard';
+import { Text } from './Text';
+import { ToastOutlet, useHasToast } from './ToastHost';
+import { ScrolledTitleContext, SetScreenTitleContext } from '../hooks/useScreenTitle';
 
-/** Safe areas, a fixed header, and a footer that stays above the keyboard. It does not scroll. */
-export function ScreenFrame({ header, footer, onFooterLayout, children }) {
+/** Replaces the header on a scrolled screen that has none. Screen readers have the headline. */
+function TitleBar({ title }) {
+  return (
+    <Center aria-hidden height={44} paddingHorizontal="$screen" backgroundColor="$background">
+      <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {title}
+      </Text>
+    </Center>
+  );
+}
+
+function ScreenToast() {
+  const isFocused = useIsFocused();
+  const isBehindSheet = useContext(IsBehindSheetContext);
+  return isFocused && !isBehindSheet ? <ToastOutlet /> : null;
+}
+
+/**
+ * Safe areas, a fixed header, and a toast and footer that stay above the keyboard. It does not
+ * scroll. While `isScrolled`, the header shows the title of the content's `Headline`.
+ */
+export function ScreenFrame({ header, footer, isScrolled = false, onFooterLayout, children }) {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const hasToast = useHasToast();
+  const [title, setTitle] = useState(null);
+  const scrolledTitle = isScrolled ? title : null;
+  useSecondTapBlock();
+
   return (
     <Column
       flex={1}
       backgroundColor="$background"
       paddingTop={insets.top}
-      paddingBottom={bottomInset}
+      paddingBottom={tabBarHeight === undefined ? insets.bottom : 0}
     >
-      {header}
-      <Column flex={1}>{children}</Column>
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }} onLayout={onFooterLayout}>
-          <Column
-            gap="$sm"
-            paddingHorizontal="$screen"
-            paddingTop={10}
-            paddingBottom="$md"
-            backgroundColor="$background"
-          >
-            {footer}
-          </Column>
-        </KeyboardStickyView>
-      ) : null}
+      <ScrolledTitleContext value={scrolledTitle}>{header}</ScrolledTitleContext>
+      <Column flex={1}>
+        <SetScreenTitleContext value={setTitle}>{children}</SetScreenTitleContext>
+        {isScrolled && (
+          <Overlay bottom="auto">
+            {!header && scrolledTitle ? <TitleBar title={scrolledTitle} /> : null}
+            <Divider />
+          </Overlay>
+        )}
+      </Column>
+      <KeyboardStickyView
+        offset={{ opened: tabBarHeight ?? insets.bottom }}
+        onLayout={onFooterLayout}
+      >
+        <Column backgroundColor="$background">
+          {hasToast && <ScreenToast />}
+          {footer ? (
+            <Column gap="$sm" paddingHorizontal="$screen" paddingTop={10} paddingBottom="$md">
+              {footer}
+            </Column>
+          ) : null}
+        </Column>
+      </KeyboardStickyView>
     </Column>
   );
 }

@@ -2,14 +2,44 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { ScrolledTitleContext } from '../hooks/useScreenTitle';
 
 const NAVIGATION_ICONS = { back: ChevronLeft, close: X, minimize: ChevronDown };
+
+const TITLE_PROPS = { variant: 'bodyStrong', textAlign: 'center', maxFontSizeMultiplier: 1.4 };
+// Two lines hold this many characters at 320 dp and the largest scale.
+const MAX_FITTING_TITLE_LENGTH = 32;
+
+/** Without a `title`, shows the scrolled screen's. A long one, such as a file name, expands on a tap. */
+function HeaderTitle({ title }) {
+  const scrolledTitle = useContext(ScrolledTitleContext);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!title) {
+    return scrolledTitle ? (
+      <Text {...TITLE_PROPS} aria-hidden numberOfLines={1}>
+        {scrolledTitle}
+      </Text>
+    ) : null;
+  }
+  if (title.length <= MAX_FITTING_TITLE_LENGTH) return <Text {...TITLE_PROPS}>{title}</Text>;
+  return (
+    <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+      <Column minHeight="$target" justifyContent="center">
+        <Text {...TITLE_PROPS} numberOfLines={isExpanded ? undefined : 2}>
+          {title}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
 
 function StepIndicator({ step, stepCount }) {
   const { t } = useTranslation();
@@ -49,15 +79,9 @@ export function ScreenHeader({
           label={t(`common.${navigationType}`)}
           onPress={onNavigate ?? navigation.goBack}
         />
-        <Text
-          variant="bodyStrong"
-          flex={1}
-          textAlign="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </Text>
+        <Column flex={1}>
+          <HeaderTitle title={title} />
+        </Column>
         <Row minWidth="$target">{actions}</Row>
       </Row>
       {step ? <StepIndicator step={step} stepCount={stepCount} /> : null}

@@ -1,61 +1,78 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
+import { createContext, useContext, useEffect } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { Card } from './Card';
 import { ListRow } from './ListRow';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 
-const VISIBILITY_MS = { success: 3000, info: 6000, error: 6000 };
+const TOAST_TYPES = {
+  success: { icon: Check, tone: 'brand', durationMs: 3000 },
+  info: { icon: Bell, tone: 'info', durationMs: 6000 },
+  error: { icon: CircleAlert, tone: 'danger', durationMs: 6000 },
+};
 
-function ToastCard({ toast, icon, tone }) {
-  useAnnouncement(toast.isVisible && toast.text1);
-  if (!toast.isVisible) return null;
+const store = createStore(() => ({ toast: null, isEnabled: false }));
+const ToastContext = createContext(null);
+
+const hideToast = () => store.setState({ toast: null });
+
+/** Shows and announces a message. `type` is 'success', 'info' or 'error'. */
+export function showToast({ type = 'success', ...content }) {
+  if (store.getState().isEnabled) store.setState({ toast: { ...TOAST_TYPES[type], ...content } });
+}
+
+/** Provides the current toast to each `ToastOutlet` below. While `isSuspended`, toasts are dropped. */
+export function ToastHost({ isSuspended, children }) {
+  const toast = useStore(store, (state) => state.toast);
+  useAnnouncement(toast?.title);
+
+  useEffect(() => {
+    store.setState({ isEnabled: !isSuspended });
+    return () => store.setState({ toast: null, isEnabled: false });
+  }, [isSuspended]);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timeoutId = setTimeout(hideToast, toast.durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return <ToastContext value={toast}>{children}</ToastContext>;
+}
+
+export function useHasToast() {
+  return useContext(ToastContext) !== null;
+}
+
+/** Renders the current toast in the layout's flow, so that it overlaps no control. */
+export function ToastOutlet() {
+  const toast = useContext(ToastContext);
+  if (!toast) return null;
+
+  function handlePress() {
+    hideToast();
+    toast.onPress();
+  }
+
   return (
     <Card
       role="alert"
-      alignSelf="stretch"
       marginHorizontal="$md"
+      marginVertical="$sm"
       paddingVertical={0}
       borderColor="$inputBorder"
     >
       <ListRow
-        icon={icon}
-        tone={tone}
-        title={toast.text1}
+        icon={toast.icon}
+        tone={toast.tone}
+        title={toast.title}
         titleProps={{ fontSize: 15, lineHeight: 20 }}
-        subtitle={toast.text2}
-        onPress={toast.props.onPress}
+        subtitle={toast.message}
+        onPress={toast.onPress && handlePress}
       />
     </Card>
   );
-}
-
-const TOAST_CONFIG = {
-  success: (toast) => <ToastCard toast={toast} icon={Check} tone="brand" />,
-  info: (toast) => <ToastCard toast={toast} icon={Bell} tone="info" />,
-  error: (toast) => <ToastCard toast={toast} icon={CircleAlert} tone="danger" />,
-};
-
-/** Shows and announces a message. `type` is 'success', 'info' or 'error'. */
-export function showToast({ type = 'success', title, message, onPress }) {
-  function handlePress() {
-    Toast.hide();
-    onPress();
-  }
-
-  Toast.show({
-    type,
-    text1: title,
-    text2: message,
-    visibilityTime: VISIBILITY_MS[type],
-    props: { onPress: onPress && handlePress },
-  });
-}
-
-export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
 }

@@ -6,7 +6,7 @@ import { useServices } from './useServices';
 import { useSyncState } from './useSyncState';
 
 /** Runs `mutationFn` after the confirmation under `textKey`, which warns of unsent submissions. */
-function useSessionEnd({ textKey, variant, warning, mutationFn }) {
+function useSessionEnd({ textKey, warning, mutationFn, ...confirmationOptions }) {
   const { t } = useTranslation();
   const { uploadQueue } = useServices();
   const requestConfirmation = useConfirmation();
@@ -24,7 +24,7 @@ function useSessionEnd({ textKey, variant, warning, mutationFn }) {
       title: t(`${textKey}.title`),
       message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: t(`${textKey}.confirm`),
-      variant,
+      ...confirmationOptions,
     });
     if (isConfirmed) mutate();
   }
@@ -54,6 +54,7 @@ export function useLocalDataDeletion() {
   return useSessionEnd({
     textKey: 'profile.deleteData',
     variant: 'danger',
+    requiresAcknowledgement: true,
     warning: sync.isEnabled && sync.status !== 'synced' && t('profile.deleteData.unsynced'),
     mutationFn: deleteLocalData,
   });

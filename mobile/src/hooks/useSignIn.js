@@ -28,6 +28,7 @@ export function useSignIn(requestSession) {
       title: t('auth.otherAccount.title'),
       message: t('auth.otherAccount.message'),
       confirmLabel: t('auth.otherAccount.confirm'),
+      requiresAcknowledgement: true,
     });
     return isConfirmed
       ? lifecycle.eraseLocalData({ pendingSignIn })

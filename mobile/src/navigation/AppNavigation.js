@@ -27,10 +27,11 @@ export function AppNavigation() {
         <ProtectedContent isHidden={!isUnlocked}>
           <ThemedNavigationContainer>
             <PdfInspector />
-            <SheetProvider isSuspended={!isUnlocked}>
-              <RootNavigator />
-            </SheetProvider>
-            {isUnlocked && <ToastHost />}
+            <ToastHost isSuspended={!isUnlocked}>
+              <SheetProvider isSuspended={!isUnlocked}>
+                <RootNavigator />
+              </SheetProvider>
+            </ToastHost>
           </ThemedNavigationContainer>
         </ProtectedContent>
       )}

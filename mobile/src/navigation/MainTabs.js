@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from './TabBar';
 import { useLiveUpdateToasts } from './useLiveUpdateToasts';
 import { useNotificationRouting } from './useNotificationRouting';
+import { blockSecondTap } from '../components/TapGuard';
 import { useUnreadStatementCount } from '../hooks/queries/useUnreadStatementCount';
 import { useSession } from '../hooks/useSession';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -22,6 +23,7 @@ export function MainTabs() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenListeners={{ focus: blockSecondTap }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />

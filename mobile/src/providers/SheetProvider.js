@@ -3,14 +3,52 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
+import { CardList } from '../components/Card';
+import { CheckMark } from '../components/CheckMark';
+import { ListRow } from '../components/ListRow';
 import { SheetHost } from '../components/SheetHost';
 import { Text } from '../components/Text';
 import { IsContentHiddenContext } from '../hooks/useAnnouncement';
 import { ConfirmationContext } from '../hooks/useConfirmation';
 
+function ConfirmationSheet({ request, onResolve }) {
+  const { t } = useTranslation();
+  const [acknowledgedRequest, setAcknowledgedRequest] = useState(null);
+  const isAcknowledged = acknowledgedRequest === request;
+  return (
+    <BottomSheet isOpen title={request.title} onClose={() => onResolve(false)}>
+      <Text color="$textMuted" marginBottom="$sm">
+        {request.message}
+      </Text>
+      {request.requiresAcknowledgement && (
+        <CardList>
+          <ListRow
+            role="checkbox"
+            aria-checked={isAcknowledged}
+            leading={<CheckMark isChecked={isAcknowledged} color="$danger" />}
+            title={t('common.acknowledgeErasure')}
+            trailing={null}
+            onPress={() => setAcknowledgedRequest(isAcknowledged ? null : request)}
+          />
+        </CardList>
+      )}
+      <Button
+        variant={request.variant ?? 'danger'}
+        label={request.confirmLabel}
+        isDisabled={request.requiresAcknowledgement && !isAcknowledged}
+        onPress={() => onResolve(true)}
+      />
+      <Button
+        variant="link"
+        label={request.cancelLabel ?? t('common.cancel')}
+        onPress={() => onResolve(false)}
+      />
+    </BottomSheet>
+  );
+}
+
 /** Hosts the bottom sheets and confirmations of its children. */
 export function SheetProvider({ isSuspended = false, children }) {
-  const { t } = useTranslation();
   const [request, setRequest] = useState(null);
   const requestConfirmation = useCallback(
     (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
@@ -26,23 +64,7 @@ export function SheetProvider({ isSuspended = false, children }) {
     <ConfirmationContext value={requestConfirmation}>
       <SheetHost isSuspended={isSuspended}>
         <IsContentHiddenContext value={isSuspended}>{children}</IsContentHiddenContext>
-        {request && (
-          <BottomSheet isOpen title={request.title} onClose={() => resolveRequest(false)}>
-            <Text color="$textMuted" marginBottom="$sm">
-              {request.message}
-            </Text>
-            <Button
-              variant={request.variant ?? 'danger'}
-              label={request.confirmLabel}
-              onPress={() => resolveRequest(true)}
-            />
-            <Button
-              variant="link"
-              label={request.cancelLabel ?? t('common.cancel')}
-              onPress={() => resolveRequest(false)}
-            />
-          </BottomSheet>
-        )}
+        {request && <ConfirmationSheet request={request} onResolve={resolveRequest} />}
       </SheetHost>
     </ConfirmationContext>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -19,19 +19,15 @@ export function AccessFormScreen({
   errorActions = {},
   children,
 }) {
-  const scrollRef = useRef(null);
   const { error, isPending } = mutation;
 
   useEffect(() => {
-    if (!error) return;
-    Keyboard.dismiss();
-    scrollRef.current.scrollTo({ y: 0 });
+    if (error) Keyboard.dismiss();
   }, [error]);
 
   return (
     <form.AppForm>
       <Screen
-        scrollRef={scrollRef}
         header={<ScreenHeader />}
         footer={<form.SubmitButton label={submitLabel} isBusy={isPending} />}
       >

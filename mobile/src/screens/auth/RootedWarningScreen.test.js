@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterPin, pressButton } from '../../../test/accessActions';
+import { confirmErasure, enterPin, pressButton } from '../../../test/accessActions';
 import {
   launchRootedServices,
   relaunchAsRooted,
@@ -55,7 +55,7 @@ it('lets a user who forgot the PIN start again', async () => {
 
   await pressButton(user, 'Forgot your PIN?');
   await pressButton(user, 'Delete local data');
-  await pressButton(user, 'Delete everything');
+  await confirmErasure(user, 'Delete everything');
 
   await waitFor(() => expect(services.lifecycle.store.getState().status).toBe('erased'));
 });

@@ -1,6 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { enterPin, findHeading, pressButton, submitCredentials } from '../../../test/accessActions';
+import {
+  confirmErasure,
+  enterPin,
+  findHeading,
+  pressButton,
+  submitCredentials,
+} from '../../../test/accessActions';
 import {
   OTHER_ACCOUNT,
   launchLockedServices,
@@ -50,7 +56,7 @@ describe('another account', () => {
     const { lifecycle, user } = await openSignIn(OTHER_ACCOUNT);
     await submitCredentials(user);
 
-    await pressButton(user, 'Delete and sign in');
+    await confirmErasure(user, 'Delete and sign in');
 
     await waitFor(() =>
       expect(lifecycle.store.getState()).toMatchObject({

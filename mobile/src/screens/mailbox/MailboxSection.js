@@ -13,7 +13,11 @@ export function MailboxSection({ title, children }) {
     <Section variant="overline" title={title}>
       {isPending && <ListSkeleton rowCount={2} />}
       {isLoadingError && (
-        <ErrorNotice error={error} actions={[{ label: t('common.retry'), onPress: refetch }]} />
+        <ErrorNotice
+          isBackground
+          error={error}
+          actions={[{ label: t('common.retry'), onPress: refetch }]}
+        />
       )}
       {mailbox && children(mailbox)}
     </Section>

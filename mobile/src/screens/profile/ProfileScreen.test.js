@@ -1,6 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { enterPin, fillFields, findHeading, pressButton } from '../../../test/accessActions';
+import {
+  confirmErasure,
+  enterPin,
+  fillFields,
+  findHeading,
+  pressButton,
+} from '../../../test/accessActions';
 import { WRONG_PIN, createFaceIdAdapters } from '../../../test/accessScenarios';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { renderApp } from '../../../test/renderApp';
@@ -163,8 +169,16 @@ it('returns to Welcome after a sign-out', async () => {
   expect(await screen.findByRole('button', { name: 'Register' })).toBeVisible();
 });
 
+it('disables the deletion until the loss is acknowledged', async () => {
+  await openProfile(['Delete local data']);
+
+  expect(await screen.findByRole('button', { name: 'Delete everything' })).toBeDisabled();
+});
+
 it('leaves no row or key after deleting the local data', async () => {
-  const { adapters, lifecycle } = await openProfile(['Delete local data', 'Delete everything']);
+  const { adapters, lifecycle, user } = await openProfile(['Delete local data']);
+
+  await confirmErasure(user, 'Delete everything');
 
   await waitFor(() => expect(lifecycle.store.getState().status).toBe('erased'));
   expect([...adapters.database.rows.keys(), ...adapters.secureStore.items.keys()]).toEqual([]);

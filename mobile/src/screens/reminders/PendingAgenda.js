@@ -9,5 +9,11 @@ export function PendingAgenda() {
   const { t } = useTranslation();
   const { error, retryLoad } = useRecordStatus();
   if (!error) return <ListSkeleton rowCount={2} />;
-  return <ErrorNotice error={error} actions={[{ label: t('common.retry'), onPress: retryLoad }]} />;
+  return (
+    <ErrorNotice
+      isBackground
+      error={error}
+      actions={[{ label: t('common.retry'), onPress: retryLoad }]}
+    />
+  );
 }

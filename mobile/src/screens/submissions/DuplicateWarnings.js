@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
+import { ScrollIntoView } from '../../components/ScrollArea';
 import { useEarlierSubmissionTime } from '../../hooks/queries/useSubmissions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,7 +16,9 @@ function DuplicateWarning({ file }) {
   useAnnouncement(message);
   return (
     message && (
-      <Notice role="alert" tone="warning" icon={Copy} title={file.name} message={message} />
+      <ScrollIntoView>
+        <Notice role="alert" tone="warning" icon={Copy} title={file.name} message={message} />
+      </ScrollIntoView>
     )
   );
 }

@@ -99,9 +99,9 @@ export function SubmitReviewScreen({ navigation }) {
           accent={t('submissions.review.titleAccent')}
           subtitle={t(isEmpty ? 'submissions.review.emptyHint' : 'submissions.review.hint')}
         />
+        <PageGrid isAdding={picker.isBusy} onAdd={() => setIsSourceSheetOpen(true)} />
         <AttachmentFailures failures={picker.failures} />
         <DuplicateWarnings files={draft.files} />
-        <PageGrid isAdding={picker.isBusy} onAdd={() => setIsSourceSheetOpen(true)} />
         <DraftSummary
           draft={draft}
           onChangeType={() => navigation.popTo('SubmitType', undefined, { merge: true })}

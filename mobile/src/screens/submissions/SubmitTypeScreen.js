@@ -1,7 +1,5 @@
 import Globe from 'lucide-react-native/icons/globe';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ForeignInvoiceNotice } from './ForeignInvoiceNotice';
 import { TYPE_ICONS } from './presentation';
@@ -13,6 +11,7 @@ import { AttachmentFailures } from '../../components/media/AttachmentFailures';
 import { RadioRow } from '../../components/RadioRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollIntoView } from '../../components/ScrollArea';
 import { SwitchRow } from '../../components/Switch';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
@@ -45,12 +44,8 @@ export function SubmitTypeScreen({ navigation, route }) {
   const { submissionDraft } = useServices();
   const draft = useSubmissionDraft();
   const picker = usePagePicker();
-  const scrollRef = useRef(null);
   const typeChange = useAction(submissionDraft.setType);
   const foreignChange = useAction(submissionDraft.setForeign);
-
-  // On a small phone the notice appears below the visible area.
-  const scrollToNotice = () => scrollRef.current?.scrollToEnd();
 
   async function openNextStep() {
     if (draft.pageCount > 0) navigation.navigate('SubmitReview');
@@ -60,7 +55,6 @@ export function SubmitTypeScreen({ navigation, route }) {
 
   return (
     <Screen
-      scrollRef={scrollRef}
       header={
         <ScreenHeader navigationType="close" title={t('submissions.new')} step={1} stepCount={3} />
       }
@@ -91,9 +85,9 @@ export function SubmitTypeScreen({ navigation, route }) {
             />
           </Card>
           {draft.foreign && (
-            <View onLayout={scrollToNotice}>
+            <ScrollIntoView>
               <ForeignInvoiceNotice />
-            </View>
+            </ScrollIntoView>
           )}
         </Column>
       )}

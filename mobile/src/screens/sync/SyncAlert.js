@@ -33,5 +33,7 @@ export function SyncAlert() {
   }
   if (isPaused) return <PausedSyncNotice status={status} actions={actions} />;
   if (status !== 'failed' || isTransientError(error)) return null;
-  return <ErrorNotice error={error} title={t('sync.status.failed')} actions={actions} />;
+  return (
+    <ErrorNotice isBackground error={error} title={t('sync.status.failed')} actions={actions} />
+  );
 }

@@ -74,7 +74,7 @@ export function SyncIntroduction() {
         accent={t('sync.introduction.titleAccent')}
         subtitle={t('sync.introduction.subtitle')}
       />
-      <ErrorNotice error={blobQuery.error} />
+      <ErrorNotice isBackground error={blobQuery.error} />
       {hasBlob && (
         <Notice
           tone="info"

@@ -56,7 +56,7 @@ export function SyncOverview() {
         subtitle={t(`${textKey}.subtitle`)}
       />
       {isPaused && <PausedSyncNotice status={status} />}
-      {status === 'failed' && <ErrorNotice error={summary.error} />}
+      {status === 'failed' && <ErrorNotice isBackground error={summary.error} />}
       {!isPaused && <SyncDetails summary={summary} />}
       <CardList>
         <ListRow

@@ -23,6 +23,7 @@ function RestoreOffer({ onRetry }) {
       title: t('common.unreadableData.confirmTitle'),
       message: t('common.unreadableData.confirmMessage'),
       confirmLabel: t('common.unreadableData.confirm'),
+      requiresAcknowledgement: true,
     });
     if (isConfirmed) erasure.mutate();
   }

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { SlotGrid } from './SlotGrid';
 import { DayStrip } from '../../../components/DayStrip';
 import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
+import { ScrollIntoView } from '../../../components/ScrollArea';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { useSlots } from '../../../hooks/queries/useVisits';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
@@ -41,26 +43,32 @@ export function SlotPicker({ value, error, onChange }) {
   const visibleDay = freeDays.find((day) => day.date === selectedDate) ?? freeDays[0];
   if (!visibleDay) {
     return (
-      <Notice
-        tone="warning"
-        icon={CalendarX}
-        title={t('visits.time.noSlotsTitle')}
-        message={t('visits.time.noSlotsMessage')}
-      />
+      <ScrollIntoView>
+        <Notice
+          tone="warning"
+          icon={CalendarX}
+          title={t('visits.time.noSlotsTitle')}
+          message={t('visits.time.noSlotsMessage')}
+        />
+      </ScrollIntoView>
     );
   }
 
   return (
     <>
       <ErrorNotice error={error} />
-      <DayStrip
-        label={t('common.chooseDate')}
-        dates={days.map((day) => day.date)}
-        value={visibleDay.date}
-        isDateDisabled={(date) => !freeDays.some((day) => day.date === date)}
-        onChange={setSelectedDate}
-      />
-      <SlotGrid slots={visibleDay.slots} value={value} onChange={onChange} />
+      <ScrollIntoView>
+        <Column gap="$card">
+          <DayStrip
+            label={t('common.chooseDate')}
+            dates={days.map((day) => day.date)}
+            value={visibleDay.date}
+            isDateDisabled={(date) => !freeDays.some((day) => day.date === date)}
+            onChange={setSelectedDate}
+          />
+          <SlotGrid slots={visibleDay.slots} value={value} onChange={onChange} />
+        </Column>
+      </ScrollIntoView>
     </>
   );
 }
