@@ -2,7 +2,7 @@
 // `sendSubmission` accept. No two results have the same bytes.
 import { randomBytes, randomInt } from 'node:crypto';
 
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument, PDFHexString } from 'pdf-lib';
 
 import { renderJpeg, renderPdf } from '../../dev/documents/drawing.mjs';
 import { buildInvoicePages } from '../../dev/documents/invoice.mjs';
@@ -42,4 +42,17 @@ export async function createOversizedPdf({ byteCount = 25 * MEBIBYTE, name = 'sc
   const document = await PDFDocument.load(file.buffer);
   document.context.register(document.context.stream(randomBytes(byteCount)));
   return { ...file, buffer: Buffer.from(await document.save()) };
+}
+
+/** Returns a PDF whose password hashes match no password, the empty one included. */
+export async function createProtectedPdf({ name = 'protected.pdf' } = {}) {
+  const file = await createInvoicePdf({ name });
+  const document = await PDFDocument.load(file.buffer);
+  const { context } = document;
+  const createHash = () => PDFHexString.of(randomBytes(32).toString('hex'));
+  context.trailerInfo.ID = context.obj([createHash(), createHash()]);
+  context.trailerInfo.Encrypt = context.register(
+    context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: createHash(), U: createHash() }),
+  );
+  return { ...file, buffer: Buffer.from(await document.save({ useObjectStreams: false })) };
 }

@@ -6,7 +6,12 @@ import { test as baseTest } from '@playwright/test';
 
 import { createCameraArgument, disableCameraMirroring } from './camera.mjs';
 import { captureScreen } from './captureScreen.mjs';
-import { createInvoiceJpeg, createInvoicePdf, createOversizedPdf } from './files.mjs';
+import {
+  createInvoiceJpeg,
+  createInvoicePdf,
+  createOversizedPdf,
+  createProtectedPdf,
+} from './files.mjs';
 import { installPreview } from './preview.mjs';
 import { createBackofficeClient } from '../../dev/clients/backoffice.mjs';
 import { createMailClient } from '../../dev/clients/mail.mjs';
@@ -123,7 +128,7 @@ export const test = baseTest.extend({
     });
   },
 
-  files: { createInvoicePdf, createInvoiceJpeg, createOversizedPdf },
+  files: { createInvoicePdf, createInvoiceJpeg, createOversizedPdf, createProtectedPdf },
 
   captureScreen: async ({}, provide) => {
     await provide(captureScreen);

@@ -17,7 +17,14 @@ export function ErrorNotice({ error, isBackground = false, ...props }) {
   return (
     message && (
       <ScrollIntoView trigger={!isBackground && error}>
-        <Notice role="alert" tone="danger" icon={CircleAlert} message={message} {...props} />
+        <Notice
+          role="alert"
+          tone="danger"
+          icon={CircleAlert}
+          titleLineCount={3}
+          message={message}
+          {...props}
+        />
       </ScrollIntoView>
     )
   );

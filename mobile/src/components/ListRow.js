@@ -10,7 +10,8 @@ import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 /**
  * A row of a card. It starts with `icon` in a tile or with any `leading` element. `badge` follows
  * the text, or stands below it in a compact layout or with `isBadgeBelow`. `trailing` replaces a
- * pressable row's chevron, and `trailing={null}` removes it. Remaining props go to the `Touchable`.
+ * pressable row's chevron, and `trailing={null}` removes it. `isClamped` limits the lines of
+ * text that people wrote and a detail screen shows whole. Remaining props go to the `Touchable`.
  */
 export function ListRow({
   icon,
@@ -21,20 +22,28 @@ export function ListRow({
   subtitle,
   badge,
   isBadgeBelow = false,
+  isClamped = false,
   trailing,
   onPress,
   ...props
 }) {
-  const isStacked = useIsCompactLayout() || isBadgeBelow;
+  const isCompact = useIsCompactLayout();
+  const isStacked = isCompact || isBadgeBelow;
+  const maxLineCount = isCompact ? 3 : 2;
+  const numberOfLines = isClamped ? maxLineCount : undefined;
   const hasChevron = onPress && trailing === undefined;
   const content = (
     <Row gap="$md" minHeight={62} paddingVertical={10}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <Column flex={1}>
-        <Text variant="bodyStrong" {...titleProps}>
+        <Text variant="bodyStrong" numberOfLines={numberOfLines} {...titleProps}>
           {title}
         </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={numberOfLines}>
+            {subtitle}
+          </Text>
+        ) : null}
         {isStacked && badge ? <Row marginTop="$xs">{badge}</Row> : null}
       </Column>
       {!isStacked && badge}

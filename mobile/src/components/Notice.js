@@ -5,7 +5,16 @@ import { Touchable } from './Touchable';
 import { TONES } from '../constants/tones';
 
 /** A tinted message. `actions` are `{ label, isBusy?, onPress }` and appear as underlined links. */
-export function Notice({ tone = 'brand', icon, title, message, actions = [], children, ...props }) {
+export function Notice({
+  tone = 'brand',
+  icon,
+  title,
+  titleLineCount,
+  message,
+  actions = [],
+  children,
+  ...props
+}) {
   const { color, backgroundColor } = TONES[tone];
   return (
     <Row
@@ -19,7 +28,7 @@ export function Notice({ tone = 'brand', icon, title, message, actions = [], chi
       <Icon icon={icon} color={color} />
       <Column flex={1} gap={2}>
         {title ? (
-          <Text variant="captionStrong" fontSize={15} color={color}>
+          <Text variant="captionStrong" fontSize={15} color={color} numberOfLines={titleLineCount}>
             {title}
           </Text>
         ) : null}

@@ -1,6 +1,15 @@
 import { Text as TamaguiText, styled } from '@tamagui/core';
+import { Children, Fragment, createContext, useContext } from 'react';
+import { Platform } from 'react-native';
 
-export const Text = styled(TamaguiText, {
+import { hyphenateText } from '../utils/hyphenateText';
+
+// Android ignores soft hyphens at its default frequency. With this one it also breaks other words.
+const HYPHENATION_PROPS = Platform.select({ native: { android_hyphenationFrequency: 'normal' } });
+
+export const IsHyphenatedContext = createContext(false);
+
+const StyledText = styled(TamaguiText, {
   color: '$text',
   position: 'relative',
   textAlign: 'left',
@@ -27,3 +36,28 @@ export const Text = styled(TamaguiText, {
   },
   defaultVariants: { variant: 'body' },
 });
+
+function getPlainText(children) {
+  return Children.toArray(children)
+    .map((child) => (child.props ? getPlainText(child.props.children) : child))
+    .join('');
+}
+
+function hyphenateChildren(children) {
+  return Children.map(children, (child) => {
+    if (typeof child === 'string') return hyphenateText(child);
+    return child?.type === Fragment ? hyphenateChildren(child.props.children) : child;
+  });
+}
+
+/** Soft hyphens are only drawn: screen readers and selectable text get the original words. */
+function getHyphenationProps({ children, userSelect }) {
+  const plainText = getPlainText(children);
+  if (userSelect === 'text' || hyphenateText(plainText) === plainText) return HYPHENATION_PROPS;
+  return { ...HYPHENATION_PROPS, 'aria-label': plainText, children: hyphenateChildren(children) };
+}
+
+export function Text(props) {
+  const isHyphenated = useContext(IsHyphenatedContext);
+  return <StyledText {...props} {...(isHyphenated && getHyphenationProps(props))} />;
+}

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { HyphenationProvider } from './HyphenationProvider';
 import { ServerStateProvider } from './ServerStateProvider';
 import { ThemeProvider } from './ThemeProvider';
 import { ServicesContext } from '../hooks/useServices';
@@ -15,7 +16,9 @@ export function AppProviders({ services, children }) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider>
-                <ServerStateProvider>{children}</ServerStateProvider>
+                <ServerStateProvider>
+                  <HyphenationProvider>{children}</HyphenationProvider>
+                </ServerStateProvider>
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -15,6 +15,7 @@ export function StatementRow({ statement }) {
   const { id, title, issuedAt, read, reimbursedCents } = statement;
   return (
     <ListRow
+      isClamped
       leading={<DateColumn date={issuedAt} />}
       title={title}
       titleProps={{ fontFamily: read ? '$body' : '$bodyBold' }}

@@ -32,6 +32,7 @@ export function AttachmentList({ attachments, title, onRemove }) {
           <Row key={attachment.id}>
             <Column flex={1}>
               <ListRow
+                isClamped
                 leading={<AttachmentThumbnail attachment={attachment} width={40} />}
                 title={name}
                 subtitle={

@@ -48,6 +48,7 @@ export function EntryRow({ entry, dueDate, ...props }) {
   const photo = entry.value.attachments.find((attachment) => attachment.thumbnail);
   return (
     <ListRow
+      isClamped
       leading={
         photo ? (
           <AttachmentThumbnail attachment={photo} width={40} />

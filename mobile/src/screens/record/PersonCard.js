@@ -25,6 +25,7 @@ export function PersonCard({ person }) {
   return (
     <Card paddingVertical="$xs" marginBottom="$sm">
       <ListRow
+        isClamped
         leading={<PersonAvatar person={person} />}
         title={name}
         titleProps={{ variant: 'heading' }}

@@ -19,6 +19,7 @@ function RecentEntryRow({ entry }) {
   const { openEntry } = useRecordNavigation();
   return (
     <ListRow
+      isClamped
       leading={<DateColumn date={entry.versions[0].createdAt} />}
       title={useEntryTitle(entry)}
       subtitle={joinLabels(

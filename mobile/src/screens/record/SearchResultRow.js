@@ -20,6 +20,7 @@ export function SearchResultRow({ entry }) {
   if (entry.kind === 'person') {
     return (
       <ListRow
+        isClamped
         {...rowProps}
         leading={<PersonAvatar person={entry} size={40} />}
         subtitle={joinLabels(t(`record.relations.${entry.value.relation}`), entry.value.allergies)}
@@ -30,6 +31,7 @@ export function SearchResultRow({ entry }) {
   const date = getEntryDate(entry);
   return (
     <ListRow
+      isClamped
       {...rowProps}
       {...SECTION_APPEARANCE[section]}
       subtitle={joinLabels(

@@ -20,6 +20,7 @@ export function SectionRow({ personId, section }) {
   const entries = useSectionEntries(section, personId);
   return (
     <ListRow
+      isClamped
       {...SECTION_APPEARANCE[section]}
       title={t(`record.sections.${section}.title`)}
       subtitle={summarizeSection(section, entries, { t, formatters, today })}

@@ -17,7 +17,14 @@ function DuplicateWarning({ file }) {
   return (
     message && (
       <ScrollIntoView>
-        <Notice role="alert" tone="warning" icon={Copy} title={file.name} message={message} />
+        <Notice
+          role="alert"
+          tone="warning"
+          icon={Copy}
+          title={file.name}
+          titleLineCount={2}
+          message={message}
+        />
       </ScrollIntoView>
     )
   );

@@ -34,7 +34,7 @@ export function PageTile({ file, width, label, pageRange, onOpen, onRemove, ...p
           ) : null}
         </Column>
         {file.name ? (
-          <Text variant="small" marginTop="$xs">
+          <Text variant="small" marginTop="$xs" numberOfLines={2}>
             {file.name}
           </Text>
         ) : null}

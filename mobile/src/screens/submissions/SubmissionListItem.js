@@ -44,6 +44,7 @@ export function SubmissionListItem({ submission, previousSubmission, nextSubmiss
       )}
       <CardListItem isFirst={isFirst} isLast={isInOtherMonth(nextSubmission)}>
         <ListRow
+          isClamped
           leading={<DateColumn date={createdAt} />}
           title={t(`submissions.types.${type}`)}
           subtitle={subtitle}

@@ -13,6 +13,7 @@ import { Section } from '../../components/Section';
 import { useSubmissionsNeedingAttention } from '../../hooks/queries/useSubmissions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSubmissionDraft } from '../../hooks/useSubmissionDraft';
+import { joinLabels } from '../../utils/joinLabels';
 
 const CARD_BATCH_SIZE = 3;
 
@@ -23,12 +24,13 @@ function RejectionCard({ submission }) {
   return (
     <Card paddingVertical={0}>
       <ListRow
+        isClamped
         icon={CircleAlert}
         tone="accent"
         title={t('submissions.rejection.summary', {
           type: t(`submissions.types.${submission.type}`),
         })}
-        subtitle={`${formatShortDate(submission.createdAt)}\n${getRejectReason(submission, t)}`}
+        subtitle={joinLabels(formatShortDate(submission.createdAt), getRejectReason(submission, t))}
         onPress={() => navigation.navigate('SubmissionDetail', { id: submission.id })}
       />
     </Card>

@@ -88,6 +88,11 @@ export function SubmitPageScreen({ navigation, route }) {
 
   return (
     <ScreenFrame header={<ScreenHeader navigationType="close" title={title} />} footer={toolbar}>
+      {file.name ? (
+        <Text variant="caption" textAlign="center" paddingHorizontal="$screen" paddingBottom="$sm">
+          {file.name}
+        </Text>
+      ) : null}
       <FileViewer file={file} label={label} />
     </ScreenFrame>
   );

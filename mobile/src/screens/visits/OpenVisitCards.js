@@ -62,6 +62,7 @@ function OpenPrescriptionsRow({ prescriptions }) {
       icon={Pill}
       tone="accent"
       title={t('visits.home.openPrescriptions', { count: prescriptions.length })}
+      isClamped
       subtitle={joinLabels(...prescriptions.map(getPrescriptionTitle))}
       onPress={openPrescriptions}
     />

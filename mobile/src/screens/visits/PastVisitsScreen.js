@@ -17,9 +17,9 @@ function PastVisitRow({ visit, onPress }) {
   const time = getVisitTime(visit);
   return (
     <ListRow
+      isClamped
       leading={<DateColumn date={time} />}
       title={visit.symptoms}
-      titleProps={{ numberOfLines: 2 }}
       subtitle={joinLabels(!isThisYear(time) && formatPattern(time, 'yyyy'), visit.doctor?.name)}
       badge={<VisitStatusChip status={visit.status} />}
       trailing={null}

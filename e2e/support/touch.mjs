@@ -1,0 +1,37 @@
+import { setTimeout } from 'node:timers/promises';
+
+/** Waits until `locator` is still and takes touches, and returns its center. */
+export async function getTapPoint(locator) {
+  await locator.tap({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Taps `point` twice, `intervalMs` apart, whatever lies under it. */
+export async function doubleTap(page, { x, y }, intervalMs) {
+  await Promise.all([
+    page.touchscreen.tap(x, y),
+    setTimeout(intervalMs).then(() => page.touchscreen.tap(x, y)),
+  ]);
+}
+
+/** Drags a finger slowly from the center of `locator` down by `distance` pixels. */
+export async function swipeDown(page, locator, distance) {
+  const { x, y } = await getTapPoint(locator);
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await dispatchTouch('touchStart', [{ x, y }]);
+  for (let offset = 5; offset <= distance; offset += 5) {
+    await dispatchTouch('touchMove', [{ x, y: y + offset }]);
+    await setTimeout(16);
+  }
+  await dispatchTouch('touchEnd', []);
+}
+
+/** Stands in for the phone's text size setting, which leaves the tab labels nearly unchanged. */
+export async function scaleText(page, scale) {
+  await page.addStyleTag({
+    content: `.is_Text:not(.is_Text .is_Text, [role="tab"] *) { zoom: ${scale} }`,
+  });
+}

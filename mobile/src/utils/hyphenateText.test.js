@@ -1,0 +1,24 @@
+import { LONG_WORD_PATTERN, hyphenateText } from './hyphenateText';
+import germanSyllables from '../i18n/germanSyllables.json';
+import { resources } from '../i18n/resources';
+
+const listTexts = (value) =>
+  typeof value === 'string' ? value : Object.values(value).flatMap(listTexts);
+
+it('inserts soft hyphens between the syllables of a long German word', () => {
+  expect(hyphenateText('Ihre Gesundheitsakte.')).toBe(
+    'Ihre Ge\u00ADsund\u00ADheits\u00ADak\u00ADte.',
+  );
+});
+
+it.each(['Prescriptions', 'constructor', 'Müller-Lindt'])('leaves "%s" unchanged', (text) => {
+  expect(hyphenateText(text)).toBe(text);
+});
+
+it('lists every long word of the German texts (npm run generate:hyphenation)', () => {
+  const words = listTexts(resources.de.translation).flatMap(
+    (text) => text.replace(/{{.*?}}/g, ' ').match(LONG_WORD_PATTERN) ?? [],
+  );
+
+  expect(words.filter((word) => !Object.hasOwn(germanSyllables, word))).toEqual([]);
+});
