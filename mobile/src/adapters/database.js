@@ -13,7 +13,9 @@ const SCHEMA_SQL = `
   );`;
 
 async function openConnection() {
-  const connection = await openDatabaseAsync('tilia.db');
+  // By default a second attempt shares the native connection of the first, and Android closes that
+  // connection when the first handle is garbage-collected.
+  const connection = await openDatabaseAsync('tilia.db', { useNewConnection: true });
   await connection.execAsync(SCHEMA_SQL);
   return connection;
 }

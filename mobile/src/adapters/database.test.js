@@ -22,6 +22,16 @@ it("reads a collection's payloads", async () => {
   expect(await database.readRows('notes')).toEqual([ROW.payload]);
 });
 
+it('opens a connection of its own after a failed attempt', async () => {
+  openDatabaseAsync.mockResolvedValueOnce({ execAsync: () => Promise.reject(new Error('Full')) });
+  const retriedDatabase = createDatabase();
+  await expect(retriedDatabase.readRows('notes')).rejects.toThrow('Full');
+
+  expect(await retriedDatabase.readRows('notes')).toEqual([]);
+
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith('tilia.db', { useNewConnection: true });
+});
+
 it('returns null for a missing row', async () => {
   expect(await database.readRow('notes', 'second')).toBeNull();
 });
