@@ -16,7 +16,11 @@ function SheetLayer({ id, isOpen, children }) {
     [id, setSheets],
   );
   return (
-    <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+    <View
+      aria-hidden={!isOpen}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
       <SheetPresenceContext value={{ isOpen, onExited }}>{children}</SheetPresenceContext>
     </View>
   );
