@@ -88,7 +88,7 @@ describe('a refused session', () => {
   it('returns to the sign-in', async () => {
     await renderRefusal();
 
-    expect(await screen.findByText('You were signed out')).toBeVisible();
+    expect(await screen.findByText('Please sign in again')).toBeVisible();
   });
 
   it('offers the health record', async () => {
