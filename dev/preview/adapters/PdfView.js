@@ -6,9 +6,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 const ZOOMED_WIDTH = '220%';
 
-async function renderPages(pdf, container, pageCount) {
+async function renderPages(pdf, container) {
   const pixelWidth = container.clientWidth * 3;
-  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
+  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
     const page = await pdf.getPage(pageNumber);
     const viewport = page.getViewport({ scale: pixelWidth / page.getViewport({ scale: 1 }).width });
     const canvas = Object.assign(document.createElement('canvas'), {
@@ -27,7 +27,7 @@ function toAppError(cause) {
 }
 
 /** Renders with pdf.js. A double click zooms. */
-export function PdfView({ uri, isThumbnail = false, onLoad, onPageChange, onError }) {
+export function PdfView({ uri, onLoad, onPageChange, onError }) {
   const pagesRef = useRef(null);
   const [isZoomed, setIsZoomed] = useState(false);
   const [isRendered, setIsRendered] = useState(false);
@@ -40,7 +40,7 @@ export function PdfView({ uri, isThumbnail = false, onLoad, onPageChange, onErro
     loadingTask.promise
       .then((pdf) => {
         reportLoad(pdf.numPages);
-        return renderPages(pdf, container, isThumbnail ? 1 : pdf.numPages);
+        return renderPages(pdf, container);
       })
       .catch((error) => loadingTask.destroyed || reportError(error))
       .finally(() => setIsRendered(true));
@@ -48,7 +48,7 @@ export function PdfView({ uri, isThumbnail = false, onLoad, onPageChange, onErro
       loadingTask.destroy();
       container.replaceChildren();
     };
-  }, [uri, isThumbnail]);
+  }, [uri]);
 
   function reportVisiblePage({ currentTarget: { scrollTop, clientHeight, scrollHeight } }) {
     const pageCount = pagesRef.current.childElementCount;

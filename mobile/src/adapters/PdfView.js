@@ -10,14 +10,13 @@ function toAppError(cause) {
   return new AppError(code, 'The native viewer cannot open the PDF', { cause });
 }
 
-/** Shows the local PDF at `uri`. With `isThumbnail`, it shows only the first page. */
-export function PdfView({ uri, isThumbnail = false, onLoad, onPageChange, onError }) {
+/** Shows the local PDF at `uri`. */
+export function PdfView({ uri, onLoad, onPageChange, onError }) {
   return (
     <Pdf
       source={{ uri }}
       style={styles.pdf}
       trustAllCerts={false}
-      singlePage={isThumbnail}
       maxScale={MAX_SCALE}
       renderActivityIndicator={() => <View />}
       onLoadComplete={(pageCount) => onLoad?.(pageCount)}

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { render } from '@testing-library/react-native';
 import Pdf from 'react-native-pdf';
 
@@ -31,4 +33,19 @@ it.each([
   renderNativeProps({ onError }).onError(new Error(message));
 
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code }));
+});
+
+describe('the installed Android sources', () => {
+  const readSource = (name) =>
+    readFileSync(require.resolve(`react-native-pdf/android/${name}`), 'utf8');
+
+  it('stop the rendering thread before they close the document', () => {
+    expect(readSource('src/main/java/org/wonday/pdf/PdfView.java')).toMatch(
+      /void recycle\(\) {\s+RenderingBarrier\.stopRendering\(this\);\s+super\.recycle\(\);/,
+    );
+  });
+
+  it('depend on the AndroidPdfViewer version whose fields the patch reads', () => {
+    expect(readSource('build.gradle')).toContain('AndroidPdfViewer:4.0.1');
+  });
 });

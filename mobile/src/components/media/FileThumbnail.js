@@ -4,37 +4,32 @@ import { Image, StyleSheet } from 'react-native';
 
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
 import { usePlaintextCopy } from '../../hooks/usePlaintextCopy';
-import { useServices } from '../../hooks/useServices';
 import { Icon } from '../Icon';
 import { Center, Overlay } from '../layout';
 
 export const PAGE_ASPECT_RATIO = 1.4;
-// Rendering a PDF decrypts the whole file, which is too costly for the thumbnails of list rows.
-const MIN_PDF_PREVIEW_WIDTH = 64;
 
-function FilePreview({ file }) {
-  const { PdfView } = useServices().adapters;
+function PhotoPreview({ file }) {
   const { uri } = usePlaintextCopy({ ...file, ...file.thumbnail });
   if (!uri) return null;
   return (
     <Overlay
       backgroundColor={file.mediaType === MEDIA_TYPES.jpeg ? '$surfaceMuted' : '$paperWhite'}
     >
-      {file.mediaType === MEDIA_TYPES.pdf ? (
-        <PdfView uri={uri} isThumbnail />
-      ) : (
-        <Image
-          source={{ uri }}
-          resizeMode="contain"
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      <Image
+        source={{ uri }}
+        resizeMode="contain"
+        resizeMethod="resize"
+        style={StyleSheet.absoluteFill}
+      />
     </Overlay>
   );
 }
 
-/** A decorative preview. It shows an icon while the file is loading or unavailable. */
+/**
+ * A decorative preview. It shows an icon for a photo that is loading or unavailable, and for a PDF,
+ * whose preview would need a plaintext copy and a native viewer per tile.
+ */
 export function FileThumbnail({ file, width, height = width * PAGE_ASPECT_RATIO }) {
   const isPdf = file.mediaType === MEDIA_TYPES.pdf;
   return (
@@ -50,7 +45,7 @@ export function FileThumbnail({ file, width, height = width * PAGE_ASPECT_RATIO 
       backgroundColor="$surfaceMuted"
     >
       <Icon icon={isPdf ? FileText : ImageIcon} color="$textMuted" />
-      {(!isPdf || width >= MIN_PDF_PREVIEW_WIDTH) && <FilePreview file={file} />}
+      {!isPdf && <PhotoPreview file={file} />}
     </Center>
   );
 }

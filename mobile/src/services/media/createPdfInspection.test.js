@@ -20,16 +20,13 @@ it('answers each of two concurrent requests with its own page count', async () =
   expect(await Promise.all(pageCounts)).toEqual([2, 5]);
 });
 
-it.each([
-  ['keeps the viewer mounted after its answer', INSPECTION_TIMEOUT_MS - 1, 1],
-  ['unmounts the viewer at the timeout', INSPECTION_TIMEOUT_MS, 0],
-])('%s', async (_name, elapsedMs, expectedRequestCount) => {
-  inspection.countPages('file:///a.pdf');
+it('removes a request as soon as the viewer answers', async () => {
+  const pageCount = inspection.countPages('file:///a.pdf');
+
   listRequests()[0].resolve(2);
+  await pageCount;
 
-  await jest.advanceTimersByTimeAsync(elapsedMs);
-
-  expect(listRequests()).toHaveLength(expectedRequestCount);
+  expect(listRequests()).toEqual([]);
 });
 
 it('refuses a PDF that the viewer never answers for', async () => {
