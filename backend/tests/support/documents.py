@@ -6,13 +6,14 @@ from PIL import Image
 from pypdf import PdfWriter
 
 
-def build_pdf(page_count=1, user_password=None, algorithm="AES-256"):
+def build_pdf(page_count=1, user_password=None, algorithm="AES-256", prefix=b""):
     writer = PdfWriter()
     for _ in range(page_count):
         writer.add_blank_page(width=595, height=842)
     if user_password is not None:
         writer.encrypt(user_password, owner_password="owner", algorithm=algorithm)
     stream = BytesIO()
+    stream.write(prefix)
     writer.write(stream)
     return stream.getvalue()
 
@@ -20,6 +21,20 @@ def build_pdf(page_count=1, user_password=None, algorithm="AES-256"):
 def build_image(image_format, **options):
     stream = BytesIO()
     Image.radial_gradient("L").save(stream, image_format, **options)
+    return stream.getvalue()
+
+
+def build_blank_image(mode, size):
+    stream = BytesIO()
+    Image.new(mode, size).save(stream, "PNG")
+    return stream.getvalue()
+
+
+def append_pdf_revision(content):
+    writer = PdfWriter(BytesIO(content), incremental=True)
+    writer.add_blank_page(width=595, height=842)
+    stream = BytesIO()
+    writer.write(stream)
     return stream.getvalue()
 
 
