@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 // The cache subdirectories in which the camera, the pickers and the printer leave plaintext.
 const LIBRARY_CACHE_DIRECTORY_NAMES = [
@@ -17,6 +18,17 @@ function createDirectory(directory) {
 
 function deleteIfPresent(entry) {
   if (entry.exists) entry.delete();
+}
+
+// The iOS document picker copies each picked file to tmp/<bundle identifier>-Inbox.
+function clearPickerInbox() {
+  const systemTemporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
+  if (!systemTemporaryDirectory.exists) return;
+  systemTemporaryDirectory
+    .list()
+    .filter((entry) => entry instanceof Directory && entry.name.endsWith('-Inbox'))
+    .flatMap((inbox) => inbox.list())
+    .forEach(deleteIfPresent);
 }
 
 /** Stored files are encrypted and addressed by id. Temporary files are addressed by URI. */
@@ -58,7 +70,12 @@ export function createFiles() {
       deleteIfPresent(temporaryDirectory);
       for (const name of LIBRARY_CACHE_DIRECTORY_NAMES)
         deleteIfPresent(new Directory(Paths.cache, name));
+      if (Platform.OS === 'ios') clearPickerInbox();
     },
+
+    // Without a copy, Android returns the user's original. iOS always returns a copy, and a second
+    // one would leave the first undeleted.
+    documentPickerOptions: { copyToCacheDirectory: Platform.OS === 'android' },
 
     async createFormDataPart({ uri, name, mediaType }) {
       // On iOS, a request with a missing file never settles.

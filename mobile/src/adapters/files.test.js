@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { createFiles } from './files';
 
@@ -59,6 +60,30 @@ it.each(['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print']
     expect(file.exists).toBe(false);
   },
 );
+
+it.each([
+  ['clears the inbox of the iOS document picker', 'de.tilia.app-Inbox', false],
+  ["keeps the other files in iOS's temporary directory", 'WebKit', true],
+])('%s', async (_name, directoryName, expectedExists) => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const directory = new Directory(Paths.document.parentDirectory, 'tmp', directoryName);
+  directory.create({ intermediates: true });
+  const file = new File(directory, 'invoice.pdf');
+  file.write(BYTES);
+
+  await files.clearTemporaryFiles();
+
+  expect(file.exists).toBe(expectedExists);
+});
+
+it.each([
+  ['android', true],
+  ['ios', false],
+])('on %s, gives the document picker copyToCacheDirectory=%s', (platform, expected) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  expect(createFiles().documentPickerOptions).toEqual({ copyToCacheDirectory: expected });
+});
 
 it('deletes a plaintext copy together with its directory', async () => {
   const uri = await writeTemporaryFile();

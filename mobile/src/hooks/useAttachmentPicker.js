@@ -12,7 +12,7 @@ import { MEDIA_TYPES } from '../constants/mediaTypes';
  * `purpose` is a fixed name of the calling feature. `photoProfile` is one of `PHOTO_PROFILES`.
  */
 export function useAttachmentPicker({ purpose, photoProfile, photoLimit = 20, onAttachment }) {
-  const { attachmentImporter, flags } = useServices();
+  const { adapters, attachmentImporter, flags } = useServices();
   const [failures, setFailures] = useState([]);
   const [isBusy, setIsBusy] = useState(false);
   // Overlapping captures or pickers throw, and a second tap can arrive before the next render.
@@ -60,6 +60,13 @@ export function useAttachmentPicker({ purpose, photoProfile, photoLimit = 20, on
     }
   }
 
+  const openDocumentPicker = () =>
+    getDocumentAsync({
+      ...adapters.files.documentPickerOptions,
+      type: MEDIA_TYPES.pdf,
+      multiple: true,
+    });
+
   // Android can destroy the app while the photo library is open and deliver the choice afterwards.
   const recoverPendingPhotos = useEffectEvent(async () => {
     if (!flags.store.getState()[libraryFlagName]) return;
@@ -74,11 +81,7 @@ export function useAttachmentPicker({ purpose, photoProfile, photoLimit = 20, on
     isBusy,
     failures,
     pickPhotos: () => attachAssets(openPhotoLibrary, importPhoto),
-    pickPdfs: () =>
-      attachAssets(
-        () => getDocumentAsync({ type: MEDIA_TYPES.pdf, multiple: true }),
-        attachmentImporter.importPdf,
-      ),
+    pickPdfs: () => attachAssets(openDocumentPicker, attachmentImporter.importPdf),
     takePhoto: (camera) =>
       attachAssets(
         async () => ({ assets: [await camera.takePictureAsync({ quality: 0.9 })] }),
