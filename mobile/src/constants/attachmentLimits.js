@@ -5,17 +5,28 @@ export const MAX_PDF_BYTE_COUNT = 20 * MEBIBYTE;
 
 /** A photo is saved with the first of its profile's encodings that fits `maxByteCount`. */
 export const PHOTO_PROFILES = {
-  // 2600 pixels on the long edge of an A4 page are about 220 dpi.
+  // Five megapixels of an A4 page are about 230 dpi. In practice, only a transparent image, which
+  // must stay a PNG, needs fewer than two.
   document: {
     maxByteCount: 2 * MEBIBYTE,
     encodings: [
-      { maxEdgeLength: 2600, quality: 0.8 },
-      { maxEdgeLength: 2200, quality: 0.65 },
-      { maxEdgeLength: 1600, quality: 0.55 },
+      { maxPixelCount: 5_000_000, quality: 0.8 },
+      { maxPixelCount: 3_600_000, quality: 0.65 },
+      { maxPixelCount: 2_600_000, quality: 0.55 },
+      { maxPixelCount: 1_900_000, quality: 0.55 },
+      { maxPixelCount: 1_400_000, quality: 0.55 },
+      { maxPixelCount: 1_000_000, quality: 0.55 },
+      { maxPixelCount: 750_000, quality: 0.55 },
+      { maxPixelCount: 500_000, quality: 0.55 },
     ],
   },
   fullResolution: {
     maxByteCount: 20 * MEBIBYTE,
-    encodings: [{ quality: 0.92 }, { quality: 0.75 }],
+    encodings: [
+      { maxPixelCount: Infinity, quality: 0.92 },
+      { maxPixelCount: Infinity, quality: 0.75 },
+      { maxPixelCount: 12_000_000, quality: 0.75 },
+      { maxPixelCount: 5_000_000, quality: 0.75 },
+    ],
   },
 };

@@ -11,7 +11,7 @@ export function usePlaintextCopy({ id, key, url, mediaType }) {
 
   useEffect(() => {
     let isCurrent = true;
-    const pendingResult = media.createPlaintextCopy({ id, key, url, mediaType }).then(
+    const pendingResult = media.createDisplayCopy({ id, key, url, mediaType }).then(
       (uri) => ({ uri }),
       (error) => ({ error }),
     );

@@ -4,7 +4,8 @@ import { AppError } from '../../src/utils/AppError';
 
 /** Returns bytes for which the fake viewer reports `pageCount`, or fails with `errorCode`. */
 export function buildPdfBytes({ pageCount = 1, errorCode } = {}) {
-  return new TextEncoder().encode(`%PDF-1.7\n${JSON.stringify({ pageCount, errorCode })}\n%%EOF\n`);
+  const properties = JSON.stringify({ pageCount, errorCode });
+  return new TextEncoder().encode(`%PDF-1.7\n${properties}\nstartxref\n0\n%%EOF\n`);
 }
 
 export function createFakePdfView(files) {

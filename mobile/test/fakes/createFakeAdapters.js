@@ -6,6 +6,7 @@ import { crypto } from './crypto';
 import { createFakeDatabase } from './database';
 import { DatePicker } from './DatePicker';
 import { createFakeFiles } from './files';
+import { createFakeImageEditor } from './imageEditor';
 import { createFakeKeyValueStore } from './keyValueStore';
 import { createFakeNotifications } from './notifications';
 import { createFakePdfView } from './PdfView';
@@ -37,15 +38,6 @@ export function createFakeAdapters(overrides) {
   const files = createFakeFiles();
   const pushGateway = createFakePushGateway();
 
-  async function copyImage(uri) {
-    return {
-      uri: await files.writeTemporaryFile({
-        name: 'image',
-        bytes: await files.readTemporaryFile(uri),
-      }),
-    };
-  }
-
   return {
     ...createFakeAccessAdapters(),
     appState: createFakeSignal(true),
@@ -57,7 +49,7 @@ export function createFakeAdapters(overrides) {
     files,
     httpTransport: server.adapter(),
     binaryHttpTransport: server.adapter(),
-    imageEditor: { encodeImage: jest.fn(copyImage) },
+    imageEditor: createFakeImageEditor(files),
     network: createFakeSignal(true),
     notifications: createFakeNotifications(),
     preferenceStorage: createFakeKeyValueStore(),

@@ -1,14 +1,17 @@
 import { createDownloadCache } from './downloadCache';
-import { FILE_EXTENSIONS } from '../../constants/mediaTypes';
+import { FILE_EXTENSIONS, MEDIA_TYPES } from '../../constants/mediaTypes';
 
 // On Android the receiving app may still be reading the file when the share sheet closes.
 const SHARED_FILE_RETENTION_MS = 60_000;
+// Android refuses to draw a bitmap above 100 MiB, at four bytes a pixel.
+const MAX_DISPLAY_PIXEL_COUNT = 25_000_000;
+const DISPLAY_QUALITY = 0.95;
 
 /**
  * Opens and shares files. A `file` is an attachment, or `{ url, mediaType }` for a file that the
  * API serves at the path `url`.
  */
-export function createMediaService({ api, crashReporter, files, sharing, storage }) {
+export function createMediaService({ api, crashReporter, files, imageEditor, sharing, storage }) {
   const downloadCache = createDownloadCache({ api, storage, crashReporter });
   const deletionTimeoutIds = [];
 
@@ -25,6 +28,29 @@ export function createMediaService({ api, crashReporter, files, sharing, storage
     files
       .deleteTemporaryFile(uri)
       .catch((error) => crashReporter.recordError('plaintext_deletion', error));
+
+  async function downscaleForDisplay(uri, mediaType) {
+    const { width, height } = await imageEditor.getImageSize(uri);
+    if (width * height <= MAX_DISPLAY_PIXEL_COUNT) return uri;
+    return imageEditor.withImage(uri, (image) =>
+      image.withPixelLimit(MAX_DISPLAY_PIXEL_COUNT, (resizedImage) =>
+        resizedImage.saveFile({ mediaType, quality: DISPLAY_QUALITY }),
+      ),
+    );
+  }
+
+  /** Like `createPlaintextCopy`, with a photo limited to MAX_DISPLAY_PIXEL_COUNT. */
+  async function createDisplayCopy(file) {
+    const uri = await createPlaintextCopy(file);
+    if (file.mediaType === MEDIA_TYPES.pdf) return uri;
+    let displayUri;
+    try {
+      displayUri = await downscaleForDisplay(uri, file.mediaType);
+      return displayUri;
+    } finally {
+      if (displayUri !== uri) await deletePlaintextCopy(uri);
+    }
+  }
 
   /** Opens the share sheet for the temporary file at `uri`, and deletes that file afterwards. */
   async function sharePlaintextCopy({ uri, mediaType }) {
@@ -49,6 +75,7 @@ export function createMediaService({ api, crashReporter, files, sharing, storage
     start,
     readBytes,
     createPlaintextCopy,
+    createDisplayCopy,
     deletePlaintextCopy,
     sharePlaintextCopy,
     shareFile,

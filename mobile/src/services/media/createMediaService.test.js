@@ -37,3 +37,31 @@ it('deletes a shared copy a minute after the share sheet closes', async () => {
 
   expect(services.adapters.files.temporaryFiles.has(uri)).toBe(false);
 });
+
+describe('createDisplayCopy', () => {
+  async function displayPhoto(size) {
+    Object.assign(services.adapters.imageEditor.source, size);
+    const storedFile = await services.storage.writeFile(BYTES);
+    return services.media.createDisplayCopy({ ...storedFile, mediaType: 'image/jpeg' });
+  }
+
+  it('does not re-encode a photo of 16 megapixels', async () => {
+    await displayPhoto({ width: 4624, height: 3468 });
+
+    expect(services.adapters.imageEditor.withImage).not.toHaveBeenCalled();
+  });
+
+  it('limits a photo of 108 megapixels to 25', async () => {
+    await displayPhoto({ width: 12_000, height: 9000 });
+
+    expect(services.adapters.imageEditor.encodeImage).toHaveBeenCalledWith(
+      expect.objectContaining({ pixelCount: 25_000_000 }),
+    );
+  });
+
+  it('keeps only the downscaled copy', async () => {
+    const uri = await displayPhoto({ width: 12_000, height: 9000 });
+
+    expect([...services.adapters.files.temporaryFiles.keys()]).toEqual([uri]);
+  });
+});
