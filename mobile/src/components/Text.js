@@ -4,9 +4,6 @@ import { Platform } from 'react-native';
 
 import { hyphenateText } from '../utils/hyphenateText';
 
-// Android ignores soft hyphens at its default frequency. With this one it also breaks other words.
-const HYPHENATION_PROPS = Platform.select({ native: { android_hyphenationFrequency: 'normal' } });
-
 export const IsHyphenatedContext = createContext(false);
 
 const StyledText = styled(TamaguiText, {
@@ -53,8 +50,16 @@ function hyphenateChildren(children) {
 /** Soft hyphens are only drawn: screen readers and selectable text get the original words. */
 function getHyphenationProps({ children, userSelect }) {
   const plainText = getPlainText(children);
-  if (userSelect === 'text' || hyphenateText(plainText) === plainText) return HYPHENATION_PROPS;
-  return { ...HYPHENATION_PROPS, 'aria-label': plainText, children: hyphenateChildren(children) };
+  const hasSoftHyphens = userSelect !== 'text' && hyphenateText(plainText) !== plainText;
+  const nativeProps = {
+    // Android ignores soft hyphens at its default frequency. At this one it breaks other words too.
+    android_hyphenationFrequency: 'normal',
+    ...(hasSoftHyphens && { 'aria-label': plainText }),
+  };
+  return {
+    ...Platform.select({ native: nativeProps }),
+    children: hasSoftHyphens ? hyphenateChildren(children) : children,
+  };
 }
 
 export function Text(props) {
