@@ -17,15 +17,20 @@ function listTexts(value) {
     : Object.values(value).flatMap(listTexts);
 }
 
+/** Drops each break that would leave fewer than four letters of `word` on a line. */
+function hyphenateWord(word) {
+  return germanHyphenator
+    .hyphenateSync(word, { hyphenChar: '-' })
+    .replace(/(?<=^.{1,3})-|-(?=.{1,3}$)/g, '');
+}
+
 const germanDirectory = path.join(I18N_DIRECTORY, 'de');
 const words = readdirSync(germanDirectory)
   .filter((fileName) => fileName.endsWith('.json'))
   .map((fileName) => JSON.parse(readFileSync(path.join(germanDirectory, fileName), 'utf8')))
   .flatMap(listTexts)
   .flatMap((text) => text.match(LONG_WORD_PATTERN) ?? []);
-const entries = [...new Set(words)]
-  .sort()
-  .map((word) => [word, germanHyphenator.hyphenateSync(word, { hyphenChar: '-' })]);
+const entries = [...new Set(words)].sort().map((word) => [word, hyphenateWord(word)]);
 
 writeFileSync(
   path.join(I18N_DIRECTORY, 'germanSyllables.json'),

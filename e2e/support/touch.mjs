@@ -1,5 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
+const CLICK_DELAY_MS = 500;
+
 /** Waits until `locator` is still and takes touches, and returns its center. */
 export async function getTapPoint(locator) {
   await locator.tap({ trial: true });
@@ -9,10 +11,11 @@ export async function getTapPoint(locator) {
 
 /** Taps `point` twice, `intervalMs` apart, whatever lies under it. */
 export async function doubleTap(page, { x, y }, intervalMs) {
-  await Promise.all([
-    page.touchscreen.tap(x, y),
-    setTimeout(intervalMs).then(() => page.touchscreen.tap(x, y)),
-  ]);
+  const firstTap = page.touchscreen.tap(x, y);
+  await setTimeout(intervalMs);
+  await Promise.all([firstTap, page.touchscreen.tap(x, y)]);
+  // Chromium dispatches a tap's click after the touch is acknowledged.
+  await setTimeout(CLICK_DELAY_MS);
 }
 
 /** Drags a finger slowly from the center of `locator` down by `distance` pixels. */

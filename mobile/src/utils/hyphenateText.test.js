@@ -6,9 +6,7 @@ const listTexts = (value) =>
   typeof value === 'string' ? value : Object.values(value).flatMap(listTexts);
 
 it('inserts soft hyphens between the syllables of a long German word', () => {
-  expect(hyphenateText('Ihre Gesundheitsakte.')).toBe(
-    'Ihre Ge\u00ADsund\u00ADheits\u00ADak\u00ADte.',
-  );
+  expect(hyphenateText('Ihre Gesundheitsakte.')).toBe('Ihre Gesund\u00ADheits\u00ADakte.');
 });
 
 it.each(['Prescriptions', 'constructor', 'Müller-Lindt'])('leaves "%s" unchanged', (text) => {
