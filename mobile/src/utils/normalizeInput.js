@@ -20,7 +20,7 @@ function getDigitValue(digit) {
 export const normalizeDigits = (text) => text.replace(/\p{Nd}/gu, getDigitValue);
 
 /** Removes zero-width characters, soft hyphens and bidirectional controls. */
-export const removeInvisibleCharacters = (text) => text.replace(INVISIBLE_PATTERN, '');
+const removeInvisibleCharacters = (text) => text.replace(INVISIBLE_PATTERN, '');
 
 /** Normalizes a typed or pasted line, keeping its letters and punctuation. */
 export const normalizeInput = (text) => normalizeDigits(removeInvisibleCharacters(text)).trim();

@@ -51,7 +51,7 @@ it('opens the pages of a rejected submission as a draft', async () => {
 });
 
 it('deletes a queued submission after confirmation', async () => {
-  services.adapters.network.emit(false);
+  services.adapters.server.onPost('/submissions').reply(503);
   await queueSubmission(services);
   await openDetail([]);
 
