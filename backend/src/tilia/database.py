@@ -79,6 +79,23 @@ class Database:
         self.open_session = async_sessionmaker(write_engine, expire_on_commit=False)
 
 
+async def get_read_session(request: Request) -> AsyncIterator[AsyncSession]:
+    database: Database = request.app.state.database
+    async with database.open_read_session() as session:
+        yield session
+
+
+async def get_write_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield a session that rolls back unless the owner of its transaction commits it."""
+    database: Database = request.app.state.database
+    async with database.open_session() as session:
+        yield session
+
+
+ReadSession = Annotated[AsyncSession, Depends(get_read_session, scope="function")]
+WriteSession = Annotated[AsyncSession, Depends(get_write_session, scope="function")]
+
+
 async def get_database_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield a session that rolls back unless a service commits it."""
     database: Database = request.app.state.database

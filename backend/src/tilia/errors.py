@@ -12,7 +12,9 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
     REQUEST_TOO_LARGE = auto()
+    REQUEST_TIMEOUT = auto()
     TOO_MANY_ATTEMPTS = auto()
+    UPLOAD_LIMIT_EXCEEDED = auto()
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
 
