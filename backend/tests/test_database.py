@@ -1,5 +1,7 @@
-from sqlalchemy import make_url, text
+import pytest
+from sqlalchemy import delete, make_url, select, text
 
+from tilia.contracts.models import ContractRow
 from tilia.database import Database, create_database_engine
 from tilia.settings import DatabaseSettings
 
@@ -30,3 +32,18 @@ async def test_write_session_discards_uncommitted_changes_on_a_connection_that_h
         table_name = await session.scalar(text("SELECT to_regclass('uncommitted')"))
     await database.read_engine.dispose()
     assert table_name is None
+
+
+async def test_read_session_refuses_a_write_statement(app):
+    async with app.state.database.open_read_session() as session:
+        with pytest.raises(RuntimeError, match="A read session cannot execute"):
+            await session.execute(delete(ContractRow))
+
+
+async def test_read_session_refuses_to_flush_a_changed_row(app, holder):
+    async with app.state.database.open_read_session() as session:
+        contract = await session.scalar(select(ContractRow))
+        contract.city = "Leipzig"
+
+        with pytest.raises(RuntimeError, match="A read session cannot flush"):
+            await session.commit()

@@ -1,19 +1,24 @@
-"""The engine, the declarative base and the request-scoped session."""
+"""The engine, the declarative base and the request-scoped sessions.
+
+The function that owns a transaction opens it with `async with session.begin()`, and the functions
+that it calls never commit. A function that only reads takes a `Reader`, and one that writes or
+locks takes an `AsyncSession`.
+"""
 
 from collections.abc import AsyncIterator
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, NoReturn, Protocol, TypeVar, TypeVarTuple
 
 from fastapi import Depends, Request
-from sqlalchemy import DateTime, Enum, MetaData, Text, func
+from sqlalchemy import DateTime, Enum, MetaData, Result, ScalarResult, Select, Text, event, func
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
     create_async_engine,
 )
-from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+from sqlalchemy.orm import DeclarativeBase, ORMExecuteState, Session, mapped_column, registry
 
 from tilia.settings import DatabaseSettings
 
@@ -26,6 +31,9 @@ NAMING_CONVENTION = {
     "fk": "fk_%(table_name)s_%(column_0_N_name)s",
     "pk": "pk_%(table_name)s",
 }
+
+ValueT = TypeVar("ValueT")
+ColumnsT = TypeVarTuple("ColumnsT")
 
 InsertTimestamp = Annotated[datetime, mapped_column(server_default=func.now())]
 
@@ -67,6 +75,32 @@ def create_database_engine(
     )
 
 
+class Reader(Protocol):
+    """The part of `AsyncSession` that only reads."""
+
+    async def execute(self, statement: Select[*ColumnsT], /) -> Result[*ColumnsT]: ...
+    async def scalar(self, statement: Select[ValueT], /) -> ValueT | None: ...
+    async def scalars(self, statement: Select[ValueT], /) -> ScalarResult[ValueT]: ...
+    async def get(self, entity: type[ValueT], ident: object, /) -> ValueT | None: ...
+    async def get_one(self, entity: type[ValueT], ident: object, /) -> ValueT: ...
+    async def close(self) -> None: ...
+
+
+class ReadOnlySession(Session):
+    """Refuses writes, which autocommit would apply outside any transaction."""
+
+
+@event.listens_for(ReadOnlySession, "do_orm_execute")
+def reject_write_statement(state: ORMExecuteState) -> None:
+    if state.is_insert or state.is_update or state.is_delete:
+        raise RuntimeError("A read session cannot execute INSERT, UPDATE or DELETE")
+
+
+@event.listens_for(ReadOnlySession, "before_flush")
+def reject_flush(*_arguments: object) -> NoReturn:
+    raise RuntimeError("A read session cannot flush changed rows")
+
+
 class Database:
     """One connection pool with two kinds of session."""
 
@@ -74,12 +108,14 @@ class Database:
         # Autocommit saves a read its BEGIN and ROLLBACK round trips. As the pool's default, it
         # also needs no change of the isolation level on each checkout.
         self.read_engine = create_database_engine(settings, QUERY_TIMEOUT_SECONDS, "AUTOCOMMIT")
-        self.open_read_session = async_sessionmaker(self.read_engine)
+        self.open_read_session = async_sessionmaker(
+            self.read_engine, sync_session_class=ReadOnlySession
+        )
         write_engine = self.read_engine.execution_options(isolation_level="READ COMMITTED")
         self.open_session = async_sessionmaker(write_engine, expire_on_commit=False)
 
 
-async def get_read_session(request: Request) -> AsyncIterator[AsyncSession]:
+async def get_read_session(request: Request) -> AsyncIterator[Reader]:
     database: Database = request.app.state.database
     async with database.open_read_session() as session:
         yield session
@@ -92,7 +128,7 @@ async def get_write_session(request: Request) -> AsyncIterator[AsyncSession]:
         yield session
 
 
-ReadSession = Annotated[AsyncSession, Depends(get_read_session, scope="function")]
+ReadSession = Annotated[Reader, Depends(get_read_session, scope="function")]
 WriteSession = Annotated[AsyncSession, Depends(get_write_session, scope="function")]
 
 

@@ -1,21 +1,25 @@
 """Keyset pagination: every page costs one index range scan, however deep it is."""
 
+import logging
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from types import GenericAlias
 from typing import Any, Generic, TypeVar
 
+from cryptography.exceptions import InvalidTag
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from tilia.database import Database
+from tilia.database import Database, Reader
 from tilia.errors import ErrorCode, InvalidInputError
 from tilia.schemas import Schema
+
+logger = logging.getLogger(__name__)
 
 ItemT = TypeVar("ItemT")
 SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
@@ -37,8 +41,21 @@ class RowPage(Generic[ItemT]):
     next_cursor: str | None
 
 
+def build_readable_items(
+    rows: Iterable[dict[str, Any]], build_item: Callable[[dict[str, Any]], ItemT]
+) -> list[ItemT]:
+    """Log and omit each row that fails decryption or validation. Rows need an `id` column."""
+    items = []
+    for row in rows:
+        try:
+            items.append(build_item(row))
+        except (InvalidTag, ValueError) as error:
+            logger.error("row_id=%s is unreadable and omitted from its list: %s", row["id"], error)
+    return items
+
+
 class Keyset:
-    """A unique sort order. A paginated query must select all of its columns."""
+    """A unique sort order. A paginated query must select all of its columns, and `id`."""
 
     def __init__(self, *columns: InstrumentedAttribute[Any], descending: bool) -> None:
         self._columns = columns
@@ -47,6 +64,20 @@ class Keyset:
         value_types = tuple(column.type.python_type for column in columns)
         cursor_type: Any = GenericAlias(tuple, value_types)
         self._cursor_adapter = TypeAdapter[tuple[Any, ...]](cursor_type)
+
+    async def fetch_page(
+        self,
+        session: Reader,
+        query: Select[*tuple[Any, ...]],
+        request: PageRequest,
+        build_item: Callable[[dict[str, Any]], ItemT],
+    ) -> RowPage[ItemT]:
+        """Pass each row to `build_item` as a dictionary, which Pydantic validates fastest."""
+        result = await session.execute(self._restrict_query(query, request))
+        names, rows = tuple(result.keys()), result.all()
+        page_rows = (dict(zip(names, row, strict=True)) for row in rows[: request.limit])
+        items = build_readable_items(page_rows, build_item)
+        return RowPage(items, self._encode_next_cursor(rows, request))
 
     async def fetch_columns(
         self, database: Database, query: Select[*tuple[Any, ...]], request: PageRequest

@@ -1,15 +1,16 @@
 """The queue of letters that the back office prints and posts."""
 
 from datetime import timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.models import AccountRow, AccountStatus
 from tilia.contracts.models import ContractRow
 from tilia.contracts.service import match_policy_number
-from tilia.database import Database
+from tilia.database import Reader
 from tilia.encryption import Cipher
 from tilia.errors import NotFoundError
 from tilia.normalization import normalize_identifier
@@ -41,7 +42,7 @@ async def queue_letter(session: AsyncSession, cipher: Cipher, account: AccountRo
 
 
 async def list_pending_letters(
-    database: Database, cipher: Cipher, filters: LetterFilter
+    session: Reader, cipher: Cipher, filters: LetterFilter
 ) -> LetterPage:
     query = (
         select(
@@ -63,21 +64,17 @@ async def list_pending_letters(
     )
     if filters.policy_number:
         query = query.where(match_policy_number(filters.policy_number))
-    page = await OLDEST_FIRST.fetch_columns(database, query, filters)
-    letters = [
-        Letter(**row, activation_code=cipher.decrypt_text(row["encrypted_code"], row["id"]))
-        for row in page.items
-    ]
-    return LetterPage(items=letters, next_cursor=page.next_cursor)
+
+    def build_letter(row: dict[str, Any]) -> Letter:
+        return Letter(**row, activation_code=cipher.decrypt_text(row["encrypted_code"], row["id"]))
+
+    page = await OLDEST_FIRST.fetch_page(session, query, filters, build_letter)
+    return LetterPage.model_validate(page)
 
 
 async def dispatch_letter(session: AsyncSession, letter_id: UUID) -> None:
-    updated_id = await session.scalar(
-        update(LetterRow)
-        .where(LetterRow.id == letter_id)
-        .values(encrypted_code=None)
-        .returning(LetterRow.id)
-    )
-    if updated_id is None:
-        raise NotFoundError(f"No letter has id={letter_id}")
-    await session.commit()
+    async with session.begin():
+        letter = await session.get(LetterRow, letter_id, with_for_update=True)
+        if letter is None:
+            raise NotFoundError(f"No letter has id={letter_id}")
+        letter.encrypted_code = None

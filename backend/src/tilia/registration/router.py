@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from tilia.backoffice import create_backoffice_router
-from tilia.database import AppDatabase, DatabaseSession
+from tilia.database import DatabaseSession, ReadSession, WriteSession
 from tilia.encryption import AppCipher
 from tilia.errors import describe_errors
 from tilia.registration import letters, service
@@ -45,13 +45,13 @@ async def activate_account(
 
 @backoffice_router.get("/letters")
 async def list_pending_letters(
-    filters: Annotated[LetterFilter, Query()], database: AppDatabase, cipher: AppCipher
+    filters: Annotated[LetterFilter, Query()], session: ReadSession, cipher: AppCipher
 ) -> LetterPage:
     """List the letters that await dispatch, oldest first."""
-    return await letters.list_pending_letters(database, cipher, filters)
+    return await letters.list_pending_letters(session, cipher, filters)
 
 
 @backoffice_router.post("/letters/{id}/dispatch", status_code=204, responses=describe_errors(404))
-async def dispatch_letter(id: UUID, session: DatabaseSession) -> None:
+async def dispatch_letter(id: UUID, session: WriteSession) -> None:
     """Mark a letter as posted, which erases the server's readable copy of its code."""
     await letters.dispatch_letter(session, id)
