@@ -75,7 +75,9 @@ async def empty_database_url(database_url, connection):
 
 @pytest.fixture
 def storage_directory(tmp_path):
-    return tmp_path / "storage"
+    directory = tmp_path / "storage"
+    directory.mkdir()
+    return directory
 
 
 @pytest.fixture

@@ -2,9 +2,11 @@
 
 import hmac
 import os
+from contextlib import suppress
 from typing import Annotated, TypeVar
 from uuid import UUID
 
+from cryptography.exceptions import InvalidTag
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from cryptography.hazmat.primitives.hashes import SHA256
 from cryptography.hazmat.primitives.kdf.hkdf import HKDF
@@ -14,33 +16,54 @@ from pydantic import BaseModel
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
 FORMAT_VERSION = b"\x01"
+KEY_ID_BYTE_COUNT = 8
 NONCE_BYTE_COUNT = 12
 HEADER_BYTE_COUNT = len(FORMAT_VERSION) + NONCE_BYTE_COUNT
 
 
-def derive_key(master_key: bytes, purpose: bytes) -> bytes:
-    return HKDF(SHA256(), length=32, salt=None, info=purpose).derive(master_key)
+class DecryptionError(Exception):
+    """A ciphertext is damaged, belongs to another owner, or needs a key that is not configured."""
+
+
+def derive_key(master_key: bytes, purpose: bytes, byte_count: int = 32) -> bytes:
+    return HKDF(SHA256(), length=byte_count, salt=None, info=purpose).derive(master_key)
+
+
+class KeySet:
+    """The keys that derive from one master key, and an `id` that reveals none of them."""
+
+    def __init__(self, master_key: bytes) -> None:
+        self.id = derive_key(master_key, b"key id", KEY_ID_BYTE_COUNT)
+        self.value_key = derive_key(master_key, b"encryption")
+        self.file_key = derive_key(master_key, b"file encryption")
+        self.digest_key = derive_key(master_key, b"digest")
 
 
 class Cipher:
     """AES-256-GCM in the format `version | nonce | ciphertext | tag`.
 
     `owner_id` is authenticated, so a ciphertext copied to another row or file fails to decrypt.
+    `master_key` encrypts and decrypts; `fallback_key` only decrypts.
     """
 
-    def __init__(self, master_key: bytes) -> None:
-        self._aes_gcm = AESGCM(derive_key(master_key, b"encryption"))
-        self._digest_key = derive_key(master_key, b"digest")
+    def __init__(self, master_key: bytes, fallback_key: bytes | None = None) -> None:
+        self.primary_key_set = KeySet(master_key)
+        self.key_sets = [self.primary_key_set, *([KeySet(fallback_key)] if fallback_key else [])]
+        self._aes_gcms = [AESGCM(key_set.value_key) for key_set in self.key_sets]
+        self._digest_key = self.primary_key_set.digest_key
 
     def encrypt_bytes(self, plaintext: bytes, owner_id: UUID) -> bytes:
         nonce = os.urandom(NONCE_BYTE_COUNT)
-        return FORMAT_VERSION + nonce + self._aes_gcm.encrypt(nonce, plaintext, owner_id.bytes)
+        return FORMAT_VERSION + nonce + self._aes_gcms[0].encrypt(nonce, plaintext, owner_id.bytes)
 
     def decrypt_bytes(self, encrypted: bytes, owner_id: UUID) -> bytes:
-        if not encrypted.startswith(FORMAT_VERSION):
-            raise ValueError(f"Unsupported format version={encrypted[:1]!r} of owner_id={owner_id}")
+        if not encrypted.startswith(FORMAT_VERSION) or len(encrypted) < HEADER_BYTE_COUNT:
+            raise DecryptionError(f"owner_id={owner_id} has no header of format version 1")
         nonce = encrypted[len(FORMAT_VERSION) : HEADER_BYTE_COUNT]
-        return self._aes_gcm.decrypt(nonce, encrypted[HEADER_BYTE_COUNT:], owner_id.bytes)
+        for aes_gcm in self._aes_gcms:
+            with suppress(InvalidTag):
+                return aes_gcm.decrypt(nonce, encrypted[HEADER_BYTE_COUNT:], owner_id.bytes)
+        raise DecryptionError(f"The ciphertext of owner_id={owner_id} fails authentication")
 
     def encrypt_text(self, text: str, owner_id: UUID) -> bytes:
         return self.encrypt_bytes(text.encode(), owner_id)

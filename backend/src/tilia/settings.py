@@ -31,9 +31,11 @@ class Settings(DatabaseSettings):
     encryption_key: Base64Bytes = Field(repr=False)
     jwt_secret: SecretStr = Field(min_length=32)
     backoffice_api_key: SecretStr = Field(min_length=16)
+    metrics_api_key: SecretStr | None = Field(None, min_length=16)
     storage_directory: Path
     public_url: HttpUrl
     cors_origins: list[str] = []
+    transfer_idle_timeout_seconds: PositiveFloat = 60
 
     throttle_identifier_limit: PositiveInt = 10
     throttle_address_limit: PositiveInt = 100

@@ -1,18 +1,19 @@
-"""Encrypted, immutable files under STORAGE_DIRECTORY, addressed by random keys."""
+"""Encrypted files under STORAGE_DIRECTORY, addressed by random keys. Content never changes."""
 
 import asyncio
 import os
-from contextlib import suppress
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, BinaryIO
 from uuid import UUID
 
-import aiofiles
 import aiofiles.os
 from fastapi import Depends, Request
 
 from tilia.encryption import Cipher
+from tilia.file_encryption import FileEncryptor, decrypt_file
 
 
 def fsync_path(path: Path) -> None:
@@ -25,36 +26,85 @@ def fsync_path(path: Path) -> None:
 
 def create_subdirectory(path: Path) -> None:
     if not path.is_dir():
-        path.mkdir(mode=0o700, parents=True, exist_ok=True)
+        path.mkdir(mode=0o700, exist_ok=True)
         fsync_path(path.parent)
 
 
+def create_file(path: Path) -> BinaryIO:
+    create_subdirectory(path.parent)
+    return path.open("xb")
+
+
+async def iterate_in_thread(chunks: Iterator[bytes]) -> AsyncIterator[bytes]:
+    while chunk := await asyncio.to_thread(next, chunks, b""):
+        yield chunk
+
+
 @dataclass(frozen=True)
+class FileWriter:
+    encryptor: FileEncryptor
+
+    async def write(self, chunk: bytes) -> None:
+        await asyncio.to_thread(self.encryptor.write, chunk)
+
+
+@dataclass
 class FileStorage:
     directory: Path
     cipher: Cipher
 
+    async def check_health(self) -> None:
+        """Raise OSError unless the directory is present and writable."""
+        if not await aiofiles.os.access(self.directory, os.W_OK):
+            raise OSError(f"STORAGE_DIRECTORY={self.directory} is missing or read-only")
+
+    @asynccontextmanager
+    async def open_writer(self, key: UUID) -> AsyncIterator[FileWriter]:
+        """Create a file. It is on disk after a clean exit, and removed after an exception."""
+        await self.check_health()
+        path = self.get_path(key)
+        file = await asyncio.to_thread(create_file, path)
+        try:
+            with file:
+                encryptor = await asyncio.to_thread(FileEncryptor, file, self.cipher, key)
+                yield FileWriter(encryptor)
+                await asyncio.to_thread(encryptor.finalize)
+            await asyncio.to_thread(fsync_path, path.parent)
+            await self.check_health()
+        except BaseException:
+            # Not awaited, so that it also runs in a cancelled task.
+            with suppress(OSError):
+                path.unlink()
+            raise
+
+    @asynccontextmanager
+    async def open_reader(self, key: UUID) -> AsyncIterator[AsyncIterator[bytes]]:
+        """Yield the file's authenticated chunks.
+
+        Entry raises FileNotFoundError for a missing file. Entry or iteration raises
+        DecryptionError for a damaged one.
+        """
+        with await asyncio.to_thread(self.open_ciphertext, key) as file:
+            yield iterate_in_thread(await asyncio.to_thread(decrypt_file, file, self.cipher, key))
+
     async def write_file(self, key: UUID, content: bytes) -> None:
-        """Return once the content and its directory entry are on disk."""
-        path = self._get_path(key)
-        encrypted = await asyncio.to_thread(self.cipher.encrypt_bytes, content, key)
-        await asyncio.to_thread(create_subdirectory, path.parent)
-        async with aiofiles.open(path, "xb") as file:
-            await file.write(encrypted)
-            await file.flush()
-            await asyncio.to_thread(os.fsync, file.fileno())
-        await asyncio.to_thread(fsync_path, path.parent)
+        async with self.open_writer(key) as writer:
+            await writer.write(content)
 
     async def read_file(self, key: UUID) -> bytes:
-        async with aiofiles.open(self._get_path(key), "rb") as file:
-            encrypted = await file.read()
-        return await asyncio.to_thread(self.cipher.decrypt_bytes, encrypted, key)
+        async with self.open_reader(key) as chunks:
+            return b"".join([chunk async for chunk in chunks])
 
     async def delete_file(self, key: UUID) -> None:
+        # On an unmounted volume, every file would count as deleted.
+        await self.check_health()
         with suppress(FileNotFoundError):
-            await aiofiles.os.remove(self._get_path(key))
+            await aiofiles.os.remove(self.get_path(key))
 
-    def _get_path(self, key: UUID) -> Path:
+    def open_ciphertext(self, key: UUID) -> BinaryIO:
+        return self.get_path(key).open("rb")
+
+    def get_path(self, key: UUID) -> Path:
         return self.directory / key.hex[:2] / key.hex
 
 
