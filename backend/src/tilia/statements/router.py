@@ -90,7 +90,7 @@ async def download_statement_file(
     id: UUID, principal: CurrentPrincipal, session: DatabaseSession, storage: AppStorage
 ) -> Response:
     statement = await load_own_row(session, StatementRow, principal.account_id, id)
-    return build_download(await storage.read_file(statement.file_key), MediaType.PDF)
+    return build_download(storage, statement.file_key, MediaType.PDF)
 
 
 @backoffice_router.post(

@@ -119,7 +119,7 @@ async def download_submission_file(
 ) -> Response:
     submission = await service.load_own_submission(session, principal.account_id, id)
     file = service.get_file(submission, index)
-    return build_download(await storage.read_file(file.file_key), file.media_type)
+    return build_download(storage, file.file_key, file.media_type, file.byte_count)
 
 
 @backoffice_router.get("/submissions")
@@ -153,4 +153,4 @@ async def download_backoffice_submission_file(
     id: UUID, index: FileIndex, session: DatabaseSession, storage: AppStorage
 ) -> Response:
     file = service.get_file(await service.load_submission(session, id), index)
-    return build_download(await storage.read_file(file.file_key), file.media_type)
+    return build_download(storage, file.file_key, file.media_type, file.byte_count)
