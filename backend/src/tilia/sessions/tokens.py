@@ -2,10 +2,8 @@
 
 import hashlib
 import hmac
-import time
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -36,28 +34,14 @@ def encode_access_token(principal: Principal, secret: SecretStr) -> str:
     return jwt.encode(claims, load_signing_key(secret), JWT_ALGORITHM)
 
 
-@lru_cache(maxsize=10_000)
-def verify_signature(access_token: str, secret: SecretStr) -> tuple[Principal, int]:
-    """Return the principal and the expiry timestamp. A client sends one token many times."""
+def decode_access_token(access_token: str, secret: SecretStr) -> Principal:
     try:
-        claims = jwt.decode(
-            access_token,
-            load_signing_key(secret),
-            algorithms=[JWT_ALGORITHM],
-            options={"require": ["sub", "sid", "exp"], "verify_exp": False},
-        )
+        claims = jwt.decode(access_token, load_signing_key(secret), algorithms=[JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(
-            ErrorCode.INVALID_TOKEN, "The access token is missing or invalid"
+            ErrorCode.INVALID_TOKEN, "The access token is missing, invalid or expired"
         ) from error
-    return Principal(account_id=UUID(claims["sub"]), session_id=UUID(claims["sid"])), claims["exp"]
-
-
-def decode_access_token(access_token: str, secret: SecretStr) -> Principal:
-    principal, expiry_timestamp = verify_signature(access_token, secret)
-    if expiry_timestamp <= time.time():
-        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The access token has expired")
-    return principal
+    return Principal(account_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
 
 
 def hash_refresh_token(refresh_token: str) -> bytes:
