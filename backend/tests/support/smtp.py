@@ -1,9 +1,10 @@
 import asyncio
 import email
 import email.policy
+import ssl
 from contextlib import asynccontextmanager
 
-from aiosmtpd.smtp import SMTP
+from aiosmtpd.smtp import SMTP, AuthResult
 
 
 class SmtpServer:
@@ -15,6 +16,8 @@ class SmtpServer:
         self.is_available = True
         self.dropped_connection_count = 0
         self.refused_recipients = set()
+        self.received_credentials = []
+        self._tls_context = None
 
     @asynccontextmanager
     async def serve_connections(self):
@@ -23,6 +26,10 @@ class SmtpServer:
         self.port = server.sockets[0].getsockname()[1]
         yield
         server.close()
+
+    def enable_starttls(self, certificate):
+        self._tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+        certificate.configure_cert(self._tls_context)
 
     def pop_messages(self):
         messages, self.messages = self.messages, []
@@ -36,9 +43,23 @@ class SmtpServer:
         )
         return "250 OK"
 
+    def _record_credentials(self, _server, _session, _envelope, _mechanism, credentials):
+        self.received_credentials.append(
+            (credentials.login.decode(), credentials.password.decode())
+        )
+        return AuthResult(success=True)
+
     def _create_protocol(self):
         if self.is_available:
-            return SMTP(self, hostname="localhost")
+            return SMTP(
+                self,
+                hostname="localhost",
+                tls_context=self._tls_context,
+                require_starttls=self._tls_context is not None,
+                authenticator=self._record_credentials,
+                # Offers AUTH in plaintext too, so that a test detects a client that accepts it.
+                auth_require_tls=False,
+            )
         self.dropped_connection_count += 1
         return DisconnectingProtocol()
 
