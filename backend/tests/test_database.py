@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import delete, make_url, select, text
 
 from tilia.contracts.models import ContractRow
-from tilia.database import Database, create_database_engine
+from tilia.database import Database, build_connect_arguments, create_database_engine
 from tilia.settings import DatabaseSettings
 
 
@@ -16,6 +16,26 @@ async def test_database_url_accepts_libpq_parameters(database_url):
     await engine.dispose()
 
     assert application_name == "tilia-test"
+
+
+async def test_database_url_accepts_connect_timeout(database_url):
+    url = make_url(database_url).update_query_dict({"connect_timeout": "5"})
+    settings = DatabaseSettings(database_url=url.render_as_string(hide_password=False))
+    engine = create_database_engine(settings)
+
+    async with engine.connect() as connection:
+        database_name = await connection.scalar(text("SELECT current_database()"))
+    await engine.dispose()
+
+    assert database_name == url.database
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_timeout"),
+    [("", 10), ("?connect_timeout=5", 5), ("?connect_timeout=0", None)],
+)
+def test_connect_timeout_sets_the_timeout_argument(query, expected_timeout):
+    assert build_connect_arguments(f"postgresql:///tilia{query}")["timeout"] == expected_timeout
 
 
 async def test_write_session_discards_uncommitted_changes_on_a_connection_that_has_read(

@@ -9,6 +9,7 @@ from collections.abc import AsyncIterator
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, NoReturn, Protocol, TypeVar, TypeVarTuple
+from urllib.parse import parse_qsl, urlencode
 
 from fastapi import Depends, Request
 from sqlalchemy import DateTime, Enum, MetaData, Result, ScalarResult, Select, Text, event, func
@@ -24,6 +25,8 @@ from tilia.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 10
 QUERY_TIMEOUT_SECONDS = 60
+# A firewall may drop a connection after four idle minutes, without notifying either side.
+MAX_CONNECTION_AGE_SECONDS = 180
 NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
     "uq": "uq_%(table_name)s_%(column_0_N_name)s",
@@ -53,6 +56,22 @@ class Base(DeclarativeBase):
     )
 
 
+def build_connect_arguments(database_url: str) -> dict[str, object]:
+    """Return the `dsn` and `timeout` arguments of `asyncpg.connect`.
+
+    asyncpg parses libpq parameters such as `sslmode`, but would send `connect_timeout` as a
+    server setting, which PostgreSQL refuses.
+    """
+    address, _, query = database_url.partition("?")
+    parameters = dict(parse_qsl(query))
+    timeout_seconds = int(parameters.pop("connect_timeout", CONNECT_TIMEOUT_SECONDS))
+    return {
+        "dsn": f"{address}?{urlencode(parameters)}",
+        # As in libpq, zero or less disables the timeout.
+        "timeout": timeout_seconds if timeout_seconds > 0 else None,
+    }
+
+
 def create_database_engine(
     settings: DatabaseSettings,
     query_timeout_seconds: float | None = None,
@@ -60,16 +79,15 @@ def create_database_engine(
 ) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
-        # asyncpg parses the address itself, including libpq parameters such as `sslmode`.
         connect_args={
-            "dsn": settings.database_url,
-            "timeout": CONNECT_TIMEOUT_SECONDS,
+            **build_connect_arguments(settings.database_url),
             "command_timeout": query_timeout_seconds,
         },
         isolation_level=isolation_level,
         pool_size=settings.database_pool_size,
         # An overflow connection is closed after one use, which costs more than waiting.
         max_overflow=0,
+        pool_recycle=MAX_CONNECTION_AGE_SECONDS,
         # Keeps personal data out of logged exceptions.
         hide_parameters=True,
     )
