@@ -21,6 +21,6 @@ async def delete_expired_data(database: Database, storage: FileStorage) -> None:
     ]
     async with database.open_session() as session:
         for statement in statements:
-            await session.execute(statement)
-            await session.commit()
+            async with session.begin():
+                await session.execute(statement)
         await delete_orphaned_files(session, storage)

@@ -8,18 +8,19 @@ from datetime import UTC, datetime
 from types import GenericAlias
 from typing import Any, Generic, TypeVar
 
-from cryptography.exceptions import InvalidTag
-from pydantic import Field, TypeAdapter
+from pydantic import Field, TypeAdapter, ValidationError
 from pydantic_core import to_json
 from sqlalchemy import Select, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tilia.database import Database, Reader
+from tilia.encryption import DecryptionError
 from tilia.errors import ErrorCode, InvalidInputError
 from tilia.schemas import Schema
 
 logger = logging.getLogger(__name__)
+
+UNREADABLE_ROW_ERRORS = (DecryptionError, ValidationError)
 
 ItemT = TypeVar("ItemT")
 SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
@@ -49,7 +50,7 @@ def build_readable_items(
     for row in rows:
         try:
             items.append(build_item(row))
-        except (InvalidTag, ValueError) as error:
+        except UNREADABLE_ROW_ERRORS as error:
             logger.error("row_id=%s is unreadable and omitted from its list: %s", row["id"], error)
     return items
 
@@ -88,12 +89,6 @@ class Keyset:
         names, rows = tuple(result.keys()), result.all()
         items = [dict(zip(names, row, strict=True)) for row in rows[: request.limit]]
         return RowPage(items, self._encode_next_cursor(rows, request))
-
-    async def fetch_entities(
-        self, session: AsyncSession, query: Select[ItemT], request: PageRequest
-    ) -> RowPage[ItemT]:
-        rows = (await session.scalars(self._restrict_query(query, request))).all()
-        return RowPage(rows[: request.limit], self._encode_next_cursor(rows, request))
 
     def _restrict_query(self, query: SelectT, request: PageRequest) -> SelectT:
         if request.cursor:

@@ -9,7 +9,7 @@ from sqlalchemy.orm import contains_eager
 
 from tilia.accounts.models import AccountRow, AccountStatus
 from tilia.contracts.models import ContractRow, ContractType
-from tilia.database import Base
+from tilia.database import Base, Reader
 from tilia.errors import NotFoundError
 
 RowT = TypeVar("RowT", bound=Base)
@@ -25,7 +25,7 @@ def select_accounts() -> Select[AccountRow]:
     return select(AccountRow).join(AccountRow.contract).options(contains_eager(AccountRow.contract))
 
 
-async def load_account(session: AsyncSession, account_id: UUID) -> AccountRow:
+async def load_account(session: Reader, account_id: UUID) -> AccountRow:
     return (await session.scalars(select_accounts().where(AccountRow.id == account_id))).one()
 
 
@@ -41,9 +41,7 @@ async def load_account_for_update(session: AsyncSession, account_id: UUID) -> Ac
     return accounts.one()
 
 
-async def load_own_row(
-    session: AsyncSession, model: type[RowT], account_id: UUID, row_id: UUID
-) -> RowT:
+async def load_own_row(session: Reader, model: type[RowT], account_id: UUID, row_id: UUID) -> RowT:
     """Load a row by id. Another account's row is indistinguishable from a missing one."""
     row = await session.scalar(select(model).filter_by(id=row_id, account_id=account_id))
     if row is None:

@@ -9,7 +9,7 @@ from tilia.accounts.schemas import (
 )
 from tilia.backoffice import create_backoffice_router
 from tilia.contracts.schemas import PolicyNumberPath
-from tilia.database import DatabaseSession
+from tilia.database import ReadSession, WriteSession
 from tilia.errors import describe_errors
 from tilia.sessions.dependencies import CurrentPrincipal
 from tilia.throttling.service import RequestThrottle
@@ -19,13 +19,13 @@ backoffice_router = create_backoffice_router()
 
 
 @router.get("/account")
-async def get_account(principal: CurrentPrincipal, session: DatabaseSession) -> Account:
+async def get_account(principal: CurrentPrincipal, session: ReadSession) -> Account:
     return await service.get_account(session, principal.account_id)
 
 
 @router.patch("/account")
 async def update_account(
-    body: AccountUpdate, principal: CurrentPrincipal, session: DatabaseSession
+    body: AccountUpdate, principal: CurrentPrincipal, session: WriteSession
 ) -> Account:
     """Set the language of e-mails."""
     return await service.set_language(session, principal.account_id, body.language)
@@ -35,7 +35,7 @@ async def update_account(
 async def change_password(
     body: ChangePasswordRequest,
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: WriteSession,
     throttle: RequestThrottle,
 ) -> None:
     """Change the password and revoke all other sessions."""
@@ -43,19 +43,18 @@ async def change_password(
 
 
 @backoffice_router.get("/accounts/{policyNumber:path}", responses=describe_errors(404))
-async def get_backoffice_account(
-    policy_number: PolicyNumberPath, session: DatabaseSession
-) -> Account:
-    return await service.get_account_by_policy_number(session, policy_number)
+async def get_backoffice_account(policy_number: PolicyNumberPath, session: ReadSession) -> Account:
+    return service.build_account(
+        await service.load_account_by_policy_number(session, policy_number)
+    )
 
 
 @backoffice_router.patch("/accounts/{policyNumber:path}", responses=describe_errors(404))
 async def update_account_status(
-    policy_number: PolicyNumberPath, body: AccountStatusUpdate, session: DatabaseSession
+    policy_number: PolicyNumberPath, body: AccountStatusUpdate, session: WriteSession
 ) -> Account:
     """Lock an account, which revokes its sessions, or unlock it.
 
     An unlocked account that was never activated returns to `lettered`.
     """
-    account = await service.get_account_by_policy_number(session, policy_number)
-    return await service.set_status(session, account.id, body.status)
+    return await service.set_status(session, policy_number, body.status)

@@ -8,6 +8,7 @@ from tilia.accounts.queries import load_account, load_account_for_update, select
 from tilia.accounts.schemas import Account, ChangePasswordRequest
 from tilia.contracts.schemas import Contract
 from tilia.contracts.service import match_policy_number
+from tilia.database import Reader
 from tilia.errors import ErrorCode, ForbiddenError, NotFoundError
 from tilia.sessions.service import revoke_sessions
 from tilia.sessions.tokens import Principal
@@ -25,49 +26,52 @@ def build_account(account: AccountRow) -> Account:
     )
 
 
-async def get_account(session: AsyncSession, account_id: UUID) -> Account:
+async def get_account(session: Reader, account_id: UUID) -> Account:
     return build_account(await load_account(session, account_id))
 
 
-async def get_account_by_policy_number(session: AsyncSession, policy_number: str) -> Account:
+async def load_account_by_policy_number(session: Reader, policy_number: str) -> AccountRow:
     account = await session.scalar(select_accounts().where(match_policy_number(policy_number)))
     if account is None:
         raise NotFoundError("No account is registered for policyNumber")
-    return build_account(account)
+    return account
 
 
 async def set_language(session: AsyncSession, account_id: UUID, language: Language) -> Account:
-    account = await load_account(session, account_id)
-    account.language = language
-    await session.commit()
+    async with session.begin():
+        account = await load_account(session, account_id)
+        account.language = language
     return build_account(account)
 
 
 async def change_password(
     session: AsyncSession, throttle: Throttle, principal: Principal, request: ChangePasswordRequest
 ) -> None:
-    account = await load_account(session, principal.account_id)
+    async with session.begin():
+        account = await load_account(session, principal.account_id)
     current_hash = account.password_hash
-    # Its commit returns the connection to the pool before the hashing starts.
     await throttle.record_attempt("change_password", account.user_id)
     is_verified = await verify_password(request.current_password, current_hash)
     new_hash = await hash_password(request.new_password)
 
-    account = await load_account_for_update(session, account.id)
-    if not is_verified or account.password_hash != current_hash:
-        raise ForbiddenError(ErrorCode.WRONG_PASSWORD, "currentPassword does not match")
-    account.password_hash = new_hash
-    await revoke_sessions(session, account.id, except_session_id=principal.session_id)
+    async with session.begin():
+        account = await load_account_for_update(session, account.id)
+        if not is_verified or account.password_hash != current_hash:
+            raise ForbiddenError(ErrorCode.WRONG_PASSWORD, "currentPassword does not match")
+        account.password_hash = new_hash
+        await revoke_sessions(session, account.id, except_session_id=principal.session_id)
     await throttle.reset_attempts("change_password", account.user_id)
-    await session.commit()
 
 
-async def set_status(session: AsyncSession, account_id: UUID, status: AccountStatus) -> Account:
-    account = await load_account_for_update(session, account_id)
-    if status == AccountStatus.LOCKED:
-        account.status = AccountStatus.LOCKED
-        await revoke_sessions(session, account.id)
-    else:
-        account.status = AccountStatus.ACTIVE if account.password_hash else AccountStatus.LETTERED
-    await session.commit()
+async def set_status(session: AsyncSession, policy_number: str, status: AccountStatus) -> Account:
+    async with session.begin():
+        account = await load_account_by_policy_number(session, policy_number)
+        account = await load_account_for_update(session, account.id)
+        if status == AccountStatus.LOCKED:
+            account.status = AccountStatus.LOCKED
+            await revoke_sessions(session, account.id)
+        else:
+            account.status = (
+                AccountStatus.ACTIVE if account.password_hash else AccountStatus.LETTERED
+            )
     return build_account(account)

@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.contracts.models import ContractRow, ContractType
 from tilia.contracts.schemas import Contract, ContractRequest
+from tilia.database import Reader
 from tilia.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from tilia.normalization import normalize_identifier
 
@@ -26,7 +27,7 @@ def check_telemed_eligibility(contract: ContractRow) -> None:
         )
 
 
-async def load_contract(session: AsyncSession, policy_number: str) -> ContractRow:
+async def load_contract(session: Reader, policy_number: str) -> ContractRow:
     contract = await session.scalar(select(ContractRow).where(match_policy_number(policy_number)))
     if contract is None:
         raise NotFoundError("No contract has this policyNumber")
@@ -37,10 +38,12 @@ async def save_contract(
     session: AsyncSession, policy_number: str, request: ContractRequest
 ) -> Contract:
     values = {**request.model_dump(), "policy_number": policy_number}
-    await session.execute(
-        insert(ContractRow)
-        .values(normalized_policy_number=normalize_identifier(policy_number), **values)
-        .on_conflict_do_update(index_elements=[ContractRow.normalized_policy_number], set_=values)
-    )
-    await session.commit()
+    async with session.begin():
+        await session.execute(
+            insert(ContractRow)
+            .values(normalized_policy_number=normalize_identifier(policy_number), **values)
+            .on_conflict_do_update(
+                index_elements=[ContractRow.normalized_policy_number], set_=values
+            )
+        )
     return Contract.model_validate(values)

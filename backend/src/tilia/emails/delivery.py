@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.models import AccountRow
-from tilia.database import Database
+from tilia.database import Database, Reader
 from tilia.emails.models import EmailKind, OutboxEmailRow
 from tilia.emails.outbox import get_notice_recipient
 from tilia.emails.smtp import build_message, send_message
@@ -67,7 +67,7 @@ async def deliver_email(
 
 
 async def find_recipient(
-    session: AsyncSession, cipher: Cipher, email: OutboxEmailRow, token: str | None
+    session: Reader, cipher: Cipher, email: OutboxEmailRow, token: str | None
 ) -> str | None:
     """Apply the current settings, which may have changed while the e-mail was queued."""
     if token:

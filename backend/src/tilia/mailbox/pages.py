@@ -3,9 +3,9 @@
 from http import HTTPStatus
 
 from fastapi.responses import HTMLResponse
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.models import AccountRow, Language
+from tilia.database import Reader
 from tilia.mailbox.models import MailboxRow
 from tilia.templating import TRANSLATIONS, render_template
 
@@ -19,7 +19,7 @@ PAGE_HEADERS = {
 
 
 async def render_mailbox_page(
-    session: AsyncSession, mailbox: MailboxRow, template_name: str, token: str = ""
+    session: Reader, mailbox: MailboxRow, template_name: str, token: str = ""
 ) -> HTMLResponse:
     account = await session.get_one(AccountRow, mailbox.account_id)
     html = render_template(template_name, account.language, mailbox=mailbox, token=token)

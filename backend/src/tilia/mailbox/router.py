@@ -3,7 +3,7 @@ from typing import Annotated, Any
 from fastapi import APIRouter, Form, Response
 from fastapi.responses import HTMLResponse
 
-from tilia.database import DatabaseSession
+from tilia.database import ReadSession, WriteSession
 from tilia.encryption import AppCipher
 from tilia.errors import describe_errors
 from tilia.mailbox import service
@@ -21,7 +21,7 @@ confirmation_router = APIRouter(
 
 
 @router.get("/mailbox")
-async def get_mailbox(principal: CurrentPrincipal, session: DatabaseSession) -> Mailbox:
+async def get_mailbox(principal: CurrentPrincipal, session: ReadSession) -> Mailbox:
     return await service.get_mailbox(session, principal.account_id)
 
 
@@ -29,7 +29,7 @@ async def get_mailbox(principal: CurrentPrincipal, session: DatabaseSession) -> 
 async def update_mailbox(
     body: MailboxUpdate,
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: WriteSession,
     cipher: AppCipher,
     throttle: RequestThrottle,
 ) -> Mailbox:
@@ -40,7 +40,7 @@ async def update_mailbox(
 @router.post("/mailbox/pending-email/resend", responses=describe_errors(409, 429))
 async def resend_confirmation(
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: WriteSession,
     cipher: AppCipher,
     throttle: RequestThrottle,
 ) -> Mailbox:
@@ -49,13 +49,13 @@ async def resend_confirmation(
 
 
 @router.delete("/mailbox/pending-email")
-async def cancel_email_change(principal: CurrentPrincipal, session: DatabaseSession) -> Mailbox:
+async def cancel_email_change(principal: CurrentPrincipal, session: WriteSession) -> Mailbox:
     return await service.cancel_email_change(session, principal.account_id)
 
 
 @confirmation_router.get("/mailbox/confirm", response_class=Response)
 async def show_confirmation_page(
-    session: DatabaseSession, cipher: AppCipher, token: str = ""
+    session: ReadSession, cipher: AppCipher, token: str = ""
 ) -> HTMLResponse:
     """Show the page with the button. It changes nothing, since mail scanners follow links."""
     if mailbox := await service.find_mailbox_by_token(session, cipher, token):
@@ -65,7 +65,7 @@ async def show_confirmation_page(
 
 @confirmation_router.post("/mailbox/confirm", response_class=Response)
 async def confirm_email(
-    session: DatabaseSession, cipher: AppCipher, token: Annotated[str, Form()] = ""
+    session: WriteSession, cipher: AppCipher, token: Annotated[str, Form()] = ""
 ) -> HTMLResponse:
     if mailbox := await service.confirm_email(session, cipher, token):
         return await render_mailbox_page(session, mailbox, "email_confirmed.html")

@@ -1,8 +1,8 @@
 """Polls the partner for rows that can still change, each once per interval across workers."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable
-from contextlib import suppress
 from datetime import datetime, timedelta
 from typing import TypeVar
 from uuid import UUID
@@ -12,6 +12,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tilia.database import Base, Database
 from tilia.errors import ApiError
+from tilia.pagination import UNREADABLE_ROW_ERRORS
+
+logger = logging.getLogger(__name__)
 
 MAX_CONCURRENT_POLL_COUNT = 8
 # A row becomes due slightly early, so that timer jitter cannot make it miss the next run.
@@ -48,8 +51,12 @@ async def poll_due_rows(
 
     async def poll_remaining_rows() -> None:
         for row in claimed_rows:
-            # The client has logged the failure, and the next run retries the row.
-            with suppress(ApiError):
+            try:
                 await poll_row(row)
+            except ApiError:
+                # The client has logged the failure, and the next run retries the row.
+                continue
+            except UNREADABLE_ROW_ERRORS as error:
+                logger.error("row_id=%s is unreadable and not polled: %s", row.id, error)
 
     await asyncio.gather(*(poll_remaining_rows() for _ in range(MAX_CONCURRENT_POLL_COUNT)))

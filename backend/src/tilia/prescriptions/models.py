@@ -7,7 +7,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tilia.accounts.models import AccountRow
 from tilia.partner.polling import PolledRow
-from tilia.visits.models import VisitRow
 
 
 class RedemptionStatus(StrEnum):
@@ -26,7 +25,7 @@ class PrescriptionRow(PolledRow):
     )
 
     account_id: Mapped[UUID] = mapped_column(ForeignKey(AccountRow.id))
-    visit_id: Mapped[UUID] = mapped_column(ForeignKey(VisitRow.id), index=True)
+    visit_id: Mapped[UUID] = mapped_column(ForeignKey("visits.id"), index=True)
     partner_id: Mapped[str]
     encrypted_content: Mapped[bytes]
     issued_at: Mapped[datetime]

@@ -1,9 +1,11 @@
 """Redeems a prescription once, despite concurrent requests and lost partner responses."""
 
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.accounts.queries import load_own_row
 from tilia.encryption import Cipher
 from tilia.errors import ConflictError, ErrorCode
 from tilia.events.schemas import EventType
@@ -31,25 +33,34 @@ async def redeem_prescription(
     session: AsyncSession,
     cipher: Cipher,
     partner: PartnerClient,
-    prescription: PrescriptionRow,
+    account_id: UUID,
+    prescription_id: UUID,
     request: RedeemRequest,
-) -> None:
-    await acquire_lease(session, cipher, prescription, request)
+) -> PrescriptionRow:
+    # The expiry has its own transaction, because the refusal that follows it rolls back.
+    async with session.begin():
+        prescription = await load_own_row(session, PrescriptionRow, account_id, prescription_id)
+        await expire_overdue_prescriptions(session, PrescriptionRow.id == prescription_id)
+    async with session.begin():
+        await acquire_lease(session, cipher, prescription, request)
+
     try:
         accepted_request, redemption = await submit_attempts(cipher, partner, prescription)
+    except Exception:
+        async with session.begin():
+            prescription.lease_expires_at = None
+        raise
+    async with session.begin():
         await record_redemption(session, cipher, prescription, accepted_request, redemption)
-    finally:
-        prescription.lease_expires_at = None
-        await session.commit()
     if accepted_request != request:
         raise AlreadyRedeemedError
+    return prescription
 
 
 async def acquire_lease(
     session: AsyncSession, cipher: Cipher, prescription: PrescriptionRow, request: RedeemRequest
 ) -> None:
     """Exclude other requests without holding a row lock, and store the request as an attempt."""
-    await expire_overdue_prescriptions(session, PrescriptionRow.id == prescription.id)
     await session.refresh(prescription, with_for_update=True)
     now = datetime.now(UTC)
     if prescription.redemption == RedemptionStatus.EXPIRED:
@@ -65,7 +76,6 @@ async def acquire_lease(
     content.attempts = [request, *earlier_attempts][:MAX_STORED_ATTEMPT_COUNT]
     prescription.encrypted_content = cipher.encrypt_model(content, prescription.id)
     prescription.lease_expires_at = now + LEASE_DURATION
-    await session.commit()
 
 
 async def submit_attempts(
@@ -97,6 +107,7 @@ async def record_redemption(
     prescription.encrypted_content = cipher.encrypt_model(content, prescription.id)
     prescription.redemption = RedemptionStatus(request.method)
     prescription.partner_redemption_id = redemption.id
+    prescription.lease_expires_at = None
     prescription.next_poll_at = datetime.now(UTC)
     await publish_event(
         session, prescription.account_id, EventType.PRESCRIPTION_UPDATED, prescription.id

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from tilia.accounts.queries import load_own_row
-from tilia.database import DatabaseSession
+from tilia.database import ReadSession, WriteSession
 from tilia.encryption import AppCipher
 from tilia.errors import describe_errors
 from tilia.partner.client import AppPartner
@@ -14,7 +14,7 @@ from tilia.prescriptions.models import PrescriptionRow
 from tilia.prescriptions.schemas import (
     Prescription,
     PrescriptionFilter,
-    PrescriptionPage,
+    PrescriptionListPage,
     RedeemRequest,
 )
 from tilia.sessions.dependencies import CurrentPrincipal
@@ -26,16 +26,16 @@ router = APIRouter(tags=["prescriptions"], responses=describe_errors(401))
 async def list_prescriptions(
     filters: Annotated[PrescriptionFilter, Query()],
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: ReadSession,
     cipher: AppCipher,
-) -> PrescriptionPage:
+) -> PrescriptionListPage:
     """List the account's prescriptions, newest first."""
     return await service.list_prescriptions(session, cipher, principal.account_id, filters)
 
 
 @router.get("/prescriptions/{id}", responses=describe_errors(404))
 async def get_prescription(
-    id: UUID, principal: CurrentPrincipal, session: DatabaseSession, cipher: AppCipher
+    id: UUID, principal: CurrentPrincipal, session: ReadSession, cipher: AppCipher
 ) -> Prescription:
     prescription = await load_own_row(session, PrescriptionRow, principal.account_id, id)
     return service.build_prescription(cipher, prescription)
@@ -46,12 +46,13 @@ async def redeem_prescription(
     id: UUID,
     body: RedeemRequest,
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: WriteSession,
     cipher: AppCipher,
     partner: AppPartner,
 ) -> Prescription:
-    prescription = await load_own_row(session, PrescriptionRow, principal.account_id, id)
-    await redemption.redeem_prescription(session, cipher, partner, prescription, body)
+    prescription = await redemption.redeem_prescription(
+        session, cipher, partner, principal.account_id, id, body
+    )
     return service.build_prescription(cipher, prescription)
 
 
@@ -59,7 +60,7 @@ async def redeem_prescription(
 async def search_pharmacies(
     body: PharmacySearchRequest,
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: ReadSession,
     partner: AppPartner,
 ) -> PharmacyList:
     """Find partner pharmacies by name or address. POST keeps the search text out of URLs."""

@@ -50,5 +50,5 @@ class Prescription(PrescriptionContent):
     delivery_address: DeliveryAddress | None
 
 
-class PrescriptionPage(Page[Prescription]):
+class PrescriptionListPage(Page[Prescription]):
     pass

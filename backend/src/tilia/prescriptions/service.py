@@ -5,66 +5,74 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.queries import load_account
 from tilia.contracts.service import check_telemed_eligibility
+from tilia.database import Reader
 from tilia.encryption import Cipher
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
-from tilia.pagination import Keyset
+from tilia.pagination import Keyset, build_readable_items
 from tilia.partner.client import PartnerClient
 from tilia.partner.schemas import PartnerPrescription, PharmacyList, PharmacySearchRequest
 from tilia.prescriptions.models import PrescriptionRow
 from tilia.prescriptions.schemas import (
     Prescription,
     PrescriptionFilter,
-    PrescriptionPage,
+    PrescriptionListPage,
     StoredPrescription,
 )
-from tilia.visits.models import VisitRow
 
 NEWEST_FIRST = Keyset(PrescriptionRow.issued_at, PrescriptionRow.id, descending=True)
+LIST_QUERY = select(PrescriptionRow, PrescriptionRow.issued_at, PrescriptionRow.id)
 
 
 async def issue_prescription(
-    session: AsyncSession, cipher: Cipher, visit: VisitRow, issued: PartnerPrescription
+    session: AsyncSession,
+    cipher: Cipher,
+    account_id: UUID,
+    visit_id: UUID,
+    partner_prescription: PartnerPrescription,
 ) -> None:
     """Add a prescription as part of the caller's transaction."""
     prescription_id = uuid4()
-    content = StoredPrescription.model_validate(issued)
+    content = StoredPrescription.model_validate(partner_prescription)
     session.add(
         PrescriptionRow(
             id=prescription_id,
-            account_id=visit.account_id,
-            visit_id=visit.id,
-            partner_id=issued.id,
+            account_id=account_id,
+            visit_id=visit_id,
+            partner_id=partner_prescription.id,
             encrypted_content=cipher.encrypt_model(content, prescription_id),
-            issued_at=issued.issued_at,
-            valid_until=issued.valid_until,
+            issued_at=partner_prescription.issued_at,
+            valid_until=partner_prescription.valid_until,
         )
     )
-    await publish_event(session, visit.account_id, EventType.PRESCRIPTION_ISSUED, prescription_id)
+    await publish_event(session, account_id, EventType.PRESCRIPTION_ISSUED, prescription_id)
 
 
 async def list_prescriptions(
-    session: AsyncSession, cipher: Cipher, account_id: UUID, filters: PrescriptionFilter
-) -> PrescriptionPage:
-    query = select(PrescriptionRow).filter_by(account_id=account_id)
+    session: Reader, cipher: Cipher, account_id: UUID, filters: PrescriptionFilter
+) -> PrescriptionListPage:
+    query = LIST_QUERY.where(PrescriptionRow.account_id == account_id)
     if filters.redemption:
-        query = query.filter_by(redemption=filters.redemption)
-    page = await NEWEST_FIRST.fetch_entities(session, query, filters)
-    prescriptions = [build_prescription(cipher, row) for row in page.items]
-    return PrescriptionPage(items=prescriptions, next_cursor=page.next_cursor)
+        query = query.where(PrescriptionRow.redemption == filters.redemption)
+    page = await NEWEST_FIRST.fetch_page(
+        session, query, filters, lambda row: build_prescription(cipher, row["PrescriptionRow"])
+    )
+    return PrescriptionListPage.model_validate(page)
 
 
 async def list_visit_prescriptions(
-    session: AsyncSession, cipher: Cipher, visit_id: UUID
+    session: Reader, cipher: Cipher, visit_id: UUID
 ) -> list[Prescription]:
-    prescriptions = await session.scalars(
-        select(PrescriptionRow).filter_by(visit_id=visit_id).order_by(PrescriptionRow.id)
+    result = await session.execute(
+        LIST_QUERY.where(PrescriptionRow.visit_id == visit_id).order_by(PrescriptionRow.id)
     )
-    return [build_prescription(cipher, prescription) for prescription in prescriptions]
+    return build_readable_items(
+        map(dict, result.mappings()), lambda row: build_prescription(cipher, row["PrescriptionRow"])
+    )
 
 
 async def search_pharmacies(
-    session: AsyncSession, partner: PartnerClient, account_id: UUID, request: PharmacySearchRequest
+    session: Reader, partner: PartnerClient, account_id: UUID, request: PharmacySearchRequest
 ) -> PharmacyList:
     # A prescription stays redeemable after the contract has lost its eligibility.
     if not await session.scalar(select(exists().where(PrescriptionRow.account_id == account_id))):

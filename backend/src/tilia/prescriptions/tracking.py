@@ -26,7 +26,6 @@ async def finalize_prescriptions(
     )
     for account_id, prescription_id in result:
         await publish_event(session, account_id, EventType.PRESCRIPTION_UPDATED, prescription_id)
-    await session.commit()
 
 
 async def expire_overdue_prescriptions(
@@ -43,7 +42,7 @@ async def expire_overdue_prescriptions(
 
 
 async def expire_prescriptions(database: Database) -> None:
-    async with database.open_session() as session:
+    async with database.open_session.begin() as session:
         await expire_overdue_prescriptions(session)
 
 
@@ -52,7 +51,7 @@ async def poll_redemptions(database: Database, partner: PartnerClient, settings:
         assert prescription.partner_redemption_id, "next_poll_at requires partner_redemption_id"
         redemption = await partner.get_redemption(prescription.partner_redemption_id)
         if redemption.status == "redeemed":
-            async with database.open_session() as session:
+            async with database.open_session.begin() as session:
                 await finalize_prescriptions(
                     session, RedemptionStatus.REDEEMED, PrescriptionRow.id == prescription.id
                 )

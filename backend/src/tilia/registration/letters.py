@@ -17,7 +17,7 @@ from tilia.normalization import normalize_identifier
 from tilia.pagination import Keyset
 from tilia.registration.codes import generate_activation_code
 from tilia.registration.models import LetterRow
-from tilia.registration.schemas import Letter, LetterFilter, LetterPage
+from tilia.registration.schemas import Letter, LetterFilter, LetterListPage
 
 ACTIVATION_CODE_LIFETIME = timedelta(days=30)
 OLDEST_FIRST = Keyset(LetterRow.queued_at, LetterRow.id, descending=False)
@@ -43,7 +43,7 @@ async def queue_letter(session: AsyncSession, cipher: Cipher, account: AccountRo
 
 async def list_pending_letters(
     session: Reader, cipher: Cipher, filters: LetterFilter
-) -> LetterPage:
+) -> LetterListPage:
     query = (
         select(
             LetterRow.id,
@@ -69,7 +69,7 @@ async def list_pending_letters(
         return Letter(**row, activation_code=cipher.decrypt_text(row["encrypted_code"], row["id"]))
 
     page = await OLDEST_FIRST.fetch_page(session, query, filters, build_letter)
-    return LetterPage.model_validate(page)
+    return LetterListPage.model_validate(page)
 
 
 async def dispatch_letter(session: AsyncSession, letter_id: UUID) -> None:

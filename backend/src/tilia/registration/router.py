@@ -4,14 +4,14 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from tilia.backoffice import create_backoffice_router
-from tilia.database import DatabaseSession, ReadSession, WriteSession
+from tilia.database import ReadSession, WriteSession
 from tilia.encryption import AppCipher
 from tilia.errors import describe_errors
 from tilia.registration import letters, service
 from tilia.registration.schemas import (
     ActivateRequest,
     LetterFilter,
-    LetterPage,
+    LetterListPage,
     RegisterRequest,
     Registration,
 )
@@ -25,7 +25,7 @@ backoffice_router = create_backoffice_router()
 
 @router.post("/register")
 async def register_account(
-    body: RegisterRequest, session: DatabaseSession, cipher: AppCipher, throttle: RequestThrottle
+    body: RegisterRequest, session: WriteSession, cipher: AppCipher, throttle: RequestThrottle
 ) -> Registration:
     """Queue a letter with access data, at most one in 24 hours. This also recovers an account."""
     return await service.register_account(session, cipher, throttle, body)
@@ -34,7 +34,7 @@ async def register_account(
 @router.post("/activate", responses=describe_errors(401, 403))
 async def activate_account(
     body: ActivateRequest,
-    session: DatabaseSession,
+    session: WriteSession,
     cipher: AppCipher,
     settings: AppSettings,
     throttle: RequestThrottle,
@@ -46,7 +46,7 @@ async def activate_account(
 @backoffice_router.get("/letters")
 async def list_pending_letters(
     filters: Annotated[LetterFilter, Query()], session: ReadSession, cipher: AppCipher
-) -> LetterPage:
+) -> LetterListPage:
     """List the letters that await dispatch, oldest first."""
     return await letters.list_pending_letters(session, cipher, filters)
 

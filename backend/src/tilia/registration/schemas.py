@@ -44,5 +44,5 @@ class Letter(Schema):
     expires_at: datetime
 
 
-class LetterPage(Page[Letter]):
+class LetterListPage(Page[Letter]):
     pass

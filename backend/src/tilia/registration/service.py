@@ -11,6 +11,7 @@ from tilia.accounts.passwords import hash_password
 from tilia.accounts.queries import load_account_for_update
 from tilia.contracts.models import ContractRow
 from tilia.contracts.service import check_contract_type, match_policy_number
+from tilia.database import Reader
 from tilia.encryption import Cipher
 from tilia.errors import ErrorCode, InvalidInputError, UnauthorizedError
 from tilia.mailbox.models import MailboxRow
@@ -31,19 +32,19 @@ async def register_account(
     session: AsyncSession, cipher: Cipher, throttle: Throttle, request: RegisterRequest
 ) -> Registration:
     await throttle.record_attempt("register", normalize_identifier(request.policy_number))
-    contract = await find_contract(session, request)
-    check_contract_type(contract)
-    account = await load_account_for_update(session, await ensure_account(session, contract.id))
+    async with session.begin():
+        contract = await find_contract(session, request)
+        check_contract_type(contract)
+        account = await load_account_for_update(session, await ensure_account(session, contract.id))
 
-    letter = await session.scalar(select(LetterRow).where(LetterRow.account_id == account.id))
-    if letter and datetime.now(UTC) - letter.queued_at < MIN_LETTER_INTERVAL:
-        return Registration(letter_queued_at=letter.queued_at, is_new_letter=False)
-    letter = await queue_letter(session, cipher, account)
-    await session.commit()
+        letter = await session.scalar(select(LetterRow).where(LetterRow.account_id == account.id))
+        if letter and datetime.now(UTC) - letter.queued_at < MIN_LETTER_INTERVAL:
+            return Registration(letter_queued_at=letter.queued_at, is_new_letter=False)
+        letter = await queue_letter(session, cipher, account)
     return Registration(letter_queued_at=letter.queued_at, is_new_letter=True)
 
 
-async def find_contract(session: AsyncSession, request: RegisterRequest) -> ContractRow:
+async def find_contract(session: Reader, request: RegisterRequest) -> ContractRow:
     contract = await session.scalar(
         select(ContractRow).where(
             match_policy_number(request.policy_number),
@@ -83,14 +84,14 @@ async def activate_account(
     await throttle.record_attempt("activate", request.user_id)
     password_hash = await hash_password(request.password)
 
-    account = await consume_activation_code(session, cipher, request)
-    await revoke_sessions(session, account.id)
-    tokens = start_session(session, secret, account)
-    account.password_hash = password_hash
-    account.status = AccountStatus.ACTIVE
+    async with session.begin():
+        account = await consume_activation_code(session, cipher, request)
+        await revoke_sessions(session, account.id)
+        tokens = start_session(session, secret, account)
+        account.password_hash = password_hash
+        account.status = AccountStatus.ACTIVE
     # Failed logins before a recovery must not throttle the new password.
     await throttle.reset_attempts("login", account.user_id)
-    await session.commit()
     return tokens
 
 

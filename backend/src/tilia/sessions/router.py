@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from tilia.database import DatabaseSession
+from tilia.database import WriteSession
 from tilia.errors import describe_errors
 from tilia.sessions import service
 from tilia.sessions.dependencies import CurrentPrincipal
@@ -13,19 +13,19 @@ router = APIRouter(tags=["sessions"], responses=describe_errors(401))
 
 @router.post("/login", responses=describe_errors(403, 429))
 async def log_in(
-    body: LoginRequest, session: DatabaseSession, settings: AppSettings, throttle: RequestThrottle
+    body: LoginRequest, session: WriteSession, settings: AppSettings, throttle: RequestThrottle
 ) -> SessionTokens:
     return await service.log_in(session, settings.jwt_secret, throttle, body)
 
 
 @router.post("/session/refresh")
 async def refresh_session(
-    body: RefreshRequest, session: DatabaseSession, settings: AppSettings
+    body: RefreshRequest, session: WriteSession, settings: AppSettings
 ) -> SessionTokens:
     """Rotate the tokens. Repeating a request whose response was lost is safe."""
     return await service.refresh_session(session, settings.jwt_secret, body.refresh_token)
 
 
 @router.delete("/session", status_code=204)
-async def end_session(principal: CurrentPrincipal, session: DatabaseSession) -> None:
+async def end_session(principal: CurrentPrincipal, session: WriteSession) -> None:
     await service.end_session(session, principal)

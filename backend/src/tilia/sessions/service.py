@@ -71,9 +71,9 @@ def start_session(session: AsyncSession, secret: SecretStr, account: AccountRow)
 async def log_in(
     session: AsyncSession, secret: SecretStr, throttle: Throttle, request: LoginRequest
 ) -> SessionTokens:
-    account = await session.scalar(select(AccountRow).where(AccountRow.user_id == request.user_id))
+    async with session.begin():
+        account = await session.scalar(select(AccountRow).filter_by(user_id=request.user_id))
     password_hash = account.password_hash if account else None
-    # Its commit returns the connection to the pool before the hashing starts.
     await throttle.record_attempt("login", request.user_id)
     mismatch_error = UnauthorizedError(
         ErrorCode.INVALID_CREDENTIALS, "userId and password do not match"
@@ -81,13 +81,13 @@ async def log_in(
     if not await verify_password(request.password, password_hash) or account is None:
         raise mismatch_error
 
-    account = await load_account_for_update(session, account.id)
-    # A password change during the verification must not leave a session for the old password.
-    if account.password_hash != password_hash:
-        raise mismatch_error
-    tokens = start_session(session, secret, account)
+    async with session.begin():
+        account = await load_account_for_update(session, account.id)
+        # A password change during the verification must not leave a session for the old password.
+        if account.password_hash != password_hash:
+            raise mismatch_error
+        tokens = start_session(session, secret, account)
     await throttle.reset_attempts("login", request.user_id)
-    await session.commit()
     return tokens
 
 
@@ -97,26 +97,26 @@ async def refresh_session(
     """Rotate the refresh token. A token stays valid until its successor is used."""
     token_digest = hash_refresh_token(refresh_token)
     next_token = derive_next_refresh_token(refresh_token, secret)
-    result = await session.execute(
-        update(DeviceSessionRow)
-        .where(
-            or_(
-                DeviceSessionRow.token_digest == token_digest,
-                DeviceSessionRow.previous_token_digest == token_digest,
-            ),
-            IS_SESSION_VALID,
+    async with session.begin():
+        result = await session.execute(
+            update(DeviceSessionRow)
+            .where(
+                or_(
+                    DeviceSessionRow.token_digest == token_digest,
+                    DeviceSessionRow.previous_token_digest == token_digest,
+                ),
+                IS_SESSION_VALID,
+            )
+            .values(
+                token_digest=hash_refresh_token(next_token),
+                previous_token_digest=token_digest,
+                expires_at=func.now() + SESSION_IDLE_LIFETIME,
+            )
+            .returning(DeviceSessionRow.account_id, DeviceSessionRow.id)
         )
-        .values(
-            token_digest=hash_refresh_token(next_token),
-            previous_token_digest=token_digest,
-            expires_at=func.now() + SESSION_IDLE_LIFETIME,
-        )
-        .returning(DeviceSessionRow.account_id, DeviceSessionRow.id)
-    )
-    row = result.one_or_none()
-    if row is None:
-        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "refreshToken is revoked or expired")
-    await session.commit()
+        row = result.one_or_none()
+        if row is None:
+            raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "refreshToken is revoked or expired")
     principal = Principal(account_id=row.account_id, session_id=row.id)
     return SessionTokens(
         access_token=encode_access_token(principal, secret), refresh_token=next_token
@@ -124,11 +124,11 @@ async def refresh_session(
 
 
 async def end_session(session: AsyncSession, principal: Principal) -> None:
-    await session.execute(
-        delete(DeviceSessionRow).where(DeviceSessionRow.id == principal.session_id)
-    )
-    await publish_revocation(session, principal.account_id)
-    await session.commit()
+    async with session.begin():
+        await session.execute(
+            delete(DeviceSessionRow).where(DeviceSessionRow.id == principal.session_id)
+        )
+        await publish_revocation(session, principal.account_id)
 
 
 async def revoke_sessions(

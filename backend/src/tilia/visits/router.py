@@ -3,21 +3,21 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from tilia.database import DatabaseSession
+from tilia.database import ReadSession, WriteSession
 from tilia.encryption import AppCipher
 from tilia.errors import describe_errors
 from tilia.partner.client import AppPartner
 from tilia.partner.schemas import SlotList
 from tilia.sessions.dependencies import CurrentPrincipal
 from tilia.visits import service
-from tilia.visits.schemas import VisitDetail, VisitFilter, VisitPage, VisitRequest
+from tilia.visits.schemas import VisitDetail, VisitFilter, VisitListPage, VisitRequest
 
 router = APIRouter(tags=["visits"], responses=describe_errors(401))
 
 
 @router.get("/visits/slots", responses=describe_errors(403))
 async def list_slots(
-    principal: CurrentPrincipal, session: DatabaseSession, partner: AppPartner
+    principal: CurrentPrincipal, session: ReadSession, partner: AppPartner
 ) -> SlotList:
     return await service.list_slots(session, partner, principal.account_id)
 
@@ -26,7 +26,7 @@ async def list_slots(
 async def request_visit(
     body: VisitRequest,
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: WriteSession,
     cipher: AppCipher,
     partner: AppPartner,
 ) -> VisitDetail:
@@ -39,16 +39,16 @@ async def request_visit(
 async def list_visits(
     filters: Annotated[VisitFilter, Query()],
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: ReadSession,
     cipher: AppCipher,
-) -> VisitPage:
+) -> VisitListPage:
     """List the account's visits, newest request first."""
     return await service.list_visits(session, cipher, principal.account_id, filters)
 
 
 @router.get("/visits/{id}", responses=describe_errors(404))
 async def get_visit(
-    id: UUID, principal: CurrentPrincipal, session: DatabaseSession, cipher: AppCipher
+    id: UUID, principal: CurrentPrincipal, session: ReadSession, cipher: AppCipher
 ) -> VisitDetail:
     return await service.get_visit(session, cipher, principal.account_id, id)
 
@@ -57,7 +57,7 @@ async def get_visit(
 async def cancel_visit(
     id: UUID,
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: WriteSession,
     cipher: AppCipher,
     partner: AppPartner,
 ) -> VisitDetail:

@@ -40,7 +40,7 @@ class Visit(VisitContent):
     ended_at: datetime | None
 
 
-class VisitPage(Page[Visit]):
+class VisitListPage(Page[Visit]):
     pass
 
 

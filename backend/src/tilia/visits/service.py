@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.accounts.models import AccountRow
 from tilia.accounts.queries import load_account, load_own_row
 from tilia.contracts.service import check_telemed_eligibility
+from tilia.database import Reader
 from tilia.encryption import Cipher
 from tilia.errors import ConflictError, ErrorCode
 from tilia.pagination import Keyset
@@ -14,13 +15,13 @@ from tilia.partner.client import PartnerClient
 from tilia.partner.schemas import PartnerVisitRequest, Patient, SlotList, VisitContent, VisitMode
 from tilia.prescriptions.service import list_visit_prescriptions
 from tilia.visits.models import OPEN_STATUSES, VisitConsentRow, VisitRow
-from tilia.visits.schemas import Visit, VisitDetail, VisitFilter, VisitPage, VisitRequest
-from tilia.visits.tracking import apply_report, extract_content
+from tilia.visits.schemas import Visit, VisitDetail, VisitFilter, VisitListPage, VisitRequest
+from tilia.visits.tracking import apply_partner_visit, extract_content
 
 NEWEST_FIRST = Keyset(VisitRow.created_at, VisitRow.id, descending=True)
 
 
-async def list_slots(session: AsyncSession, partner: PartnerClient, account_id: UUID) -> SlotList:
+async def list_slots(session: Reader, partner: PartnerClient, account_id: UUID) -> SlotList:
     account = await load_account(session, account_id)
     check_telemed_eligibility(account.contract)
     await session.close()
@@ -34,28 +35,31 @@ async def request_visit(
     account_id: UUID,
     request: VisitRequest,
 ) -> None:
-    if await session.scalar(select(VisitRow.id).filter_by(id=request.id, account_id=account_id)):
-        return
-    account = await load_account(session, account_id)
-    check_telemed_eligibility(account.contract)
-    await record_consent(session, account_id, request)
+    async with session.begin():
+        if await session.scalar(select(VisitRow).filter_by(id=request.id, account_id=account_id)):
+            return
+        account = await load_account(session, account_id)
+        check_telemed_eligibility(account.contract)
+        await record_consent(session, account_id, request)
 
-    report = await partner.create_visit(build_partner_request(account, request), str(request.id))
-    await session.execute(
-        insert(VisitRow)
-        .values(
-            id=request.id,
-            account_id=account_id,
-            partner_id=report.id,
-            # After a lost response and an edited retry, the doctor has the first text.
-            encrypted_symptoms=cipher.encrypt_text(report.symptoms, request.id),
-            encrypted_content=cipher.encrypt_model(extract_content(report), request.id),
-            next_poll_at=func.now(),
-        )
-        .on_conflict_do_nothing()
+    partner_visit = await partner.create_visit(
+        build_partner_request(account, request), str(request.id)
     )
-    await apply_report(session, cipher, request.id, report)
-    await session.commit()
+    async with session.begin():
+        await session.execute(
+            insert(VisitRow)
+            .values(
+                id=request.id,
+                account_id=account_id,
+                partner_id=partner_visit.id,
+                # After a lost response and an edited retry, the doctor has the first text.
+                encrypted_symptoms=cipher.encrypt_text(partner_visit.symptoms, request.id),
+                encrypted_content=cipher.encrypt_model(extract_content(partner_visit), request.id),
+                next_poll_at=func.now(),
+            )
+            .on_conflict_do_nothing()
+        )
+        await apply_partner_visit(session, cipher, request.id, partner_visit)
 
 
 async def record_consent(session: AsyncSession, account_id: UUID, request: VisitRequest) -> None:
@@ -67,7 +71,6 @@ async def record_consent(session: AsyncSession, account_id: UUID, request: Visit
     consent = await session.get_one(VisitConsentRow, request.id)
     if consent.account_id != account_id:
         raise ConflictError(ErrorCode.ID_CONFLICT, f"id={request.id} is not available")
-    await session.commit()
 
 
 def build_partner_request(account: AccountRow, request: VisitRequest) -> PartnerVisitRequest:
@@ -83,27 +86,30 @@ def build_partner_request(account: AccountRow, request: VisitRequest) -> Partner
 async def cancel_visit(
     session: AsyncSession, cipher: Cipher, partner: PartnerClient, account_id: UUID, visit_id: UUID
 ) -> None:
-    visit = await load_own_row(session, VisitRow, account_id, visit_id)
-    await session.close()
-    report = await partner.cancel_visit(visit.partner_id)
-    await apply_report(session, cipher, visit_id, report)
-    await session.commit()
+    async with session.begin():
+        visit = await load_own_row(session, VisitRow, account_id, visit_id)
+    partner_visit = await partner.cancel_visit(visit.partner_id)
+    async with session.begin():
+        await apply_partner_visit(session, cipher, visit_id, partner_visit)
 
 
 async def list_visits(
-    session: AsyncSession, cipher: Cipher, account_id: UUID, filters: VisitFilter
-) -> VisitPage:
-    query = select(VisitRow).where(VisitRow.account_id == account_id)
+    session: Reader, cipher: Cipher, account_id: UUID, filters: VisitFilter
+) -> VisitListPage:
+    query = select(VisitRow, VisitRow.created_at, VisitRow.id).where(
+        VisitRow.account_id == account_id
+    )
     if filters.open is not None:
         is_open = VisitRow.status.in_(OPEN_STATUSES)
         query = query.where(is_open if filters.open else ~is_open)
-    page = await NEWEST_FIRST.fetch_entities(session, query, filters)
-    visits = [build_visit(cipher, row) for row in page.items]
-    return VisitPage(items=visits, next_cursor=page.next_cursor)
+    page = await NEWEST_FIRST.fetch_page(
+        session, query, filters, lambda row: build_visit(cipher, row["VisitRow"])
+    )
+    return VisitListPage.model_validate(page)
 
 
 async def get_visit(
-    session: AsyncSession, cipher: Cipher, account_id: UUID, visit_id: UUID
+    session: Reader, cipher: Cipher, account_id: UUID, visit_id: UUID
 ) -> VisitDetail:
     visit = build_visit(cipher, await load_own_row(session, VisitRow, account_id, visit_id))
     prescriptions = await list_visit_prescriptions(session, cipher, visit_id)

@@ -1,4 +1,4 @@
-import { zPharmacyList, zPrescription, zPrescriptionPage } from '../../api/generated/schemas';
+import { zPharmacyList, zPrescription, zPrescriptionListPage } from '../../api/generated/schemas';
 
 export function createPrescriptionService({ api }) {
   async function searchPharmacies(query) {
@@ -13,7 +13,7 @@ export function createPrescriptionService({ api }) {
   return {
     searchPharmacies,
     listPrescriptions: (params) =>
-      api.requestJson(zPrescriptionPage, { url: '/prescriptions', params }),
+      api.requestJson(zPrescriptionListPage, { url: '/prescriptions', params }),
     getPrescription: (id) => api.requestJson(zPrescription, { url: `/prescriptions/${id}` }),
     redeemPrescription: (id, data) =>
       api.requestJson(zPrescription, { method: 'post', url: `/prescriptions/${id}/redeem`, data }),

@@ -1,4 +1,4 @@
-import { zSlotList, zVisitDetail, zVisitPage } from '../../api/generated/schemas';
+import { zSlotList, zVisitDetail, zVisitListPage } from '../../api/generated/schemas';
 import { AppError } from '../../utils/AppError';
 import { isAllowedPartnerUrl } from '../../utils/webUrls';
 
@@ -14,7 +14,7 @@ export function createVisitService({ api, config, scheduledVisits }) {
   }
 
   async function fetchPage(params) {
-    const page = await api.requestJson(zVisitPage, { url: '/visits', params });
+    const page = await api.requestJson(zVisitListPage, { url: '/visits', params });
     return { ...page, items: page.items.map(sanitizeVisit) };
   }
 
