@@ -1,6 +1,8 @@
 import pytest
+from sqlalchemy import text
 
-from tests.support.api import read_error
+from tests.support.api import build_contract, read_error
+from tilia.error_handlers import INFRASTRUCTURE_ERRORS, is_outage
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -35,3 +37,31 @@ async def test_json_syntax_error_names_its_offset(client):
     response = await client.post("/login", content='{"userId" 1}', headers=JSON_HEADERS)
 
     assert response.json()["detail"] == "body: Invalid JSON at offset=10: Expecting ':' delimiter"
+
+
+async def test_integrity_error_is_an_internal_error(backoffice, connection):
+    await connection.execute("ALTER TABLE contracts ADD CONSTRAINT ck_test CHECK (false)")
+    try:
+        response = await backoffice.put("/backoffice/contracts/KV-1", json=build_contract())
+    finally:
+        await connection.execute("ALTER TABLE contracts DROP CONSTRAINT ck_test")
+
+    assert read_error(response) == (500, "internal_error")
+
+
+@pytest.mark.parametrize(
+    ("statement", "expected"),
+    [
+        ("SELECT 1 / 0", False),
+        ("SELECT * FROM missing_table", False),
+        ("SELECT CAST(:value AS integer)", False),
+        ("SELECT pg_terminate_backend(pg_backend_pid())", True),
+        ("SELECT pg_cancel_backend(pg_backend_pid()), pg_sleep(10)", True),
+    ],
+)
+async def test_only_unavailability_is_an_outage(app, statement, expected):
+    async with app.state.database.open_read_session() as session:
+        with pytest.raises(INFRASTRUCTURE_ERRORS) as error:
+            await session.execute(text(statement), {"value": "text"})
+
+    assert is_outage(error.value) is expected

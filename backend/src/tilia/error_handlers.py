@@ -15,6 +15,7 @@ from starlette.requests import ClientDisconnect
 
 from tilia.errors import ApiError, ErrorCode, ErrorResponse
 from tilia.middleware import SECURITY_HEADERS
+from tilia.monitoring import REQUEST_ID_HEADER
 
 logger = logging.getLogger(__name__)
 
@@ -32,6 +33,18 @@ INFRASTRUCTURE_ERRORS = (
     sqlalchemy.exc.DBAPIError,
     sqlalchemy.exc.TimeoutError,
 )
+# asyncpg raises InternalClientError if the server ends a connection between two messages.
+OUTAGE_ERRORS = (OSError, asyncpg.InternalClientError, sqlalchemy.exc.TimeoutError)
+OUTAGE_SQLSTATE_PREFIXES = (
+    "08",  # connection_exception
+    "25006",  # read_only_sql_transaction, after a failover
+    "28",  # invalid_authorization_specification
+    "3D",  # invalid_catalog_name
+    "53",  # insufficient_resources
+    "55000",  # object_not_in_prerequisite_state: the database accepts no connections
+    "57",  # operator_intervention
+    "58",  # system_error
+)
 
 
 def build_error_response(
@@ -43,6 +56,14 @@ def build_error_response(
 def build_validation_response(detail: str) -> JSONResponse:
     return build_error_response(
         HTTPStatus.UNPROCESSABLE_ENTITY, ErrorCode.VALIDATION_FAILED, detail
+    )
+
+
+def build_internal_error_response(request: Request) -> JSONResponse:
+    return build_error_response(
+        HTTPStatus.INTERNAL_SERVER_ERROR,
+        ErrorCode.INTERNAL_ERROR,
+        f"The server log has the traceback under request_id={request.state.request_id}",
     )
 
 
@@ -78,23 +99,34 @@ async def handle_client_disconnect(_request: Request, _error: Exception) -> JSON
     return build_validation_response("body: The connection closed before the body was complete")
 
 
+def is_outage(error: Exception) -> bool:
+    """Tell an unavailable service from a faulty query, among INFRASTRUCTURE_ERRORS."""
+    cause: BaseException | None = error
+    if isinstance(error, sqlalchemy.exc.DBAPIError):
+        if error.connection_invalidated:
+            return True
+        cause = error.orig and error.orig.__cause__
+    if isinstance(cause, asyncpg.PostgresError):
+        return bool(cause.sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES))
+    return isinstance(cause, OUTAGE_ERRORS)
+
+
 async def handle_infrastructure_error(request: Request, error: Exception) -> JSONResponse:
-    logger.error("%s %s failed", request.method, request.url.path, exc_info=error)
+    if not is_outage(error):
+        logger.error("A database query failed", exc_info=error)
+        return build_internal_error_response(request)
+    detail = "The database or the file storage is unavailable"
+    logger.error(detail, exc_info=error)
     return build_error_response(
-        HTTPStatus.SERVICE_UNAVAILABLE,
-        ErrorCode.SERVICE_UNAVAILABLE,
-        "The database or the file storage is unavailable",
+        HTTPStatus.SERVICE_UNAVAILABLE, ErrorCode.SERVICE_UNAVAILABLE, detail
     )
 
 
-async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-    # This handler runs outside all middleware, so it sets the headers itself.
-    return build_error_response(
-        HTTPStatus.INTERNAL_SERVER_ERROR,
-        ErrorCode.INTERNAL_ERROR,
-        "An unexpected error occurred; the server log has the traceback",
-        SECURITY_HEADERS,
-    )
+async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
+    """This runs outside all middleware, so it sets the headers itself. Uvicorn logs the error."""
+    response = build_internal_error_response(request)
+    response.headers.update({**SECURITY_HEADERS, REQUEST_ID_HEADER: request.state.request_id})
+    return response
 
 
 def register_error_handlers(app: FastAPI) -> None:

@@ -1,11 +1,15 @@
 """The application factory: `uvicorn tilia.main:create_app --factory`."""
 
-import gc
+import logging
+import sys
 from collections.abc import Sequence
+from typing import NoReturn
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
+from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
 from tilia.accounts import router as accounts
 from tilia.contracts import router as contracts
@@ -16,7 +20,10 @@ from tilia.health import router as health
 from tilia.lifespan import manage_resources
 from tilia.logs import configure_logging
 from tilia.mailbox import router as mailbox
+from tilia.metrics import router as metrics
+from tilia.metrics.instruments import LogRecordCounter, is_shared_directory_missing
 from tilia.middleware import BodyLimitMiddleware, SecurityHeadersMiddleware
+from tilia.monitoring import REQUEST_ID_HEADER, MonitoringMiddleware
 from tilia.prescriptions import router as prescriptions
 from tilia.registration import router as registration
 from tilia.sessions import router as sessions
@@ -26,8 +33,8 @@ from tilia.submissions import router as submissions
 from tilia.sync import router as sync
 from tilia.visits import router as visits
 
-# With Python's default threshold, the collector keeps traversing the objects of open requests.
-GC_ALLOCATION_THRESHOLD = 20_000
+logger = logging.getLogger(__name__)
+
 ROUTERS = [
     health.router,
     registration.router,
@@ -46,6 +53,7 @@ ROUTERS = [
     registration.backoffice_router,
     submissions.backoffice_router,
     statements.backoffice_router,
+    metrics.router,
 ]
 
 
@@ -73,16 +81,36 @@ def create_api(cors_origins: Sequence[str] = ()) -> FastAPI:
         allow_origins=cors_origins,
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["ETag", "Retry-After"],
+        expose_headers=["ETag", "Retry-After", REQUEST_ID_HEADER],
     )
     app.add_middleware(SecurityHeadersMiddleware)
+    app.add_middleware(MonitoringMiddleware)
     return app
+
+
+def abort_startup(reason: str) -> NoReturn:
+    logger.critical("The server cannot start: %s", reason)
+    sys.exit(STARTUP_FAILURE)
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        abort_startup(
+            "; ".join(
+                f"{'.'.join(map(str, violation['loc'])).upper()}: {violation['msg']}"
+                for violation in error.errors()
+            )
+        )
 
 
 def create_app() -> FastAPI:
     configure_logging()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    settings = Settings()
+    settings = load_settings()
+    if settings.metrics_api_key and is_shared_directory_missing():
+        abort_startup("METRICS_API_KEY needs PROMETHEUS_MULTIPROC_DIR to name a directory")
+    logging.getLogger().addHandler(LogRecordCounter(logging.WARNING))
     app = create_api(settings.cors_origins)
     app.state.settings = settings
     return app

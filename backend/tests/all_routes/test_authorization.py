@@ -1,8 +1,13 @@
 from uuid import uuid4
 
+import pytest
+
 from tests.support.mailbox import EMAIL_ADDRESS
+from tests.support.metrics import METRICS_API_KEY
 from tests.support.visits import PHARMACY_REQUEST
 from tilia.openapi import build_openapi_document
+
+pytestmark = pytest.mark.settings(metrics_api_key=METRICS_API_KEY)
 
 ROUTES = {
     (method.upper(), path)
@@ -19,7 +24,8 @@ PUBLIC_ROUTES = {
     ("POST", "/mailbox/confirm"),
 }
 BACKOFFICE_ROUTES = {(method, path) for method, path in ROUTES if path.startswith("/backoffice/")}
-ACCOUNT_ROUTES = ROUTES - PUBLIC_ROUTES - BACKOFFICE_ROUTES
+METRICS_ROUTES = {("GET", "/metrics")}
+ACCOUNT_ROUTES = ROUTES - PUBLIC_ROUTES - BACKOFFICE_ROUTES - METRICS_ROUTES
 RESOURCE_ROUTES = {(method, path) for method, path in ACCOUNT_ROUTES if "{id}" in path}
 # Every resource route accepts this body, so no validation error can mask a missing check.
 VALID_BODY = {"read": True, **PHARMACY_REQUEST}
@@ -48,6 +54,20 @@ async def test_backoffice_routes_refuse_an_access_token(holder):
     statuses = await collect_statuses(holder.client, BACKOFFICE_ROUTES)
 
     assert statuses == dict.fromkeys(BACKOFFICE_ROUTES, 401)
+
+
+async def test_other_routes_refuse_the_metrics_key(api):
+    routes = ACCOUNT_ROUTES | BACKOFFICE_ROUTES
+
+    statuses = await collect_statuses(api.create_client(METRICS_API_KEY), routes)
+
+    assert statuses == dict.fromkeys(routes, 401)
+
+
+async def test_metrics_refuse_other_credentials(holder, backoffice):
+    responses = [await client.get("/metrics") for client in (holder.client, backoffice)]
+
+    assert [response.status_code for response in responses] == [401, 401]
 
 
 async def test_account_routes_refuse_a_revoked_session(holder):

@@ -5,6 +5,7 @@ import anyio
 import pytest
 
 from tests.support.environment import BACKOFFICE_API_KEY
+from tests.support.metrics import METRICS_API_KEY
 from tilia.openapi import build_openapi_document
 
 CHECKS = (
@@ -21,6 +22,9 @@ bearer = "{access_token}"
 
 [auth.openapi.BackofficeApiKey]
 bearer = "{api_key}"
+
+[auth.openapi.MetricsApiKey]
+bearer = "{metrics_api_key}"
 """
 # Real ids take the generated requests past the 404 of an unknown resource.
 RESOURCE_TEMPLATE = """
@@ -50,12 +54,18 @@ async def run_schemathesis(url, working_directory, operation_filter):
     )
 
 
-@pytest.mark.settings(throttle_identifier_limit=10_000, throttle_address_limit=10_000)
+@pytest.mark.settings(
+    throttle_identifier_limit=10_000, throttle_address_limit=10_000, metrics_api_key=METRICS_API_KEY
+)
 async def test_generated_requests_get_only_documented_responses(
     holder, resource_ids, start_server, tmp_path
 ):
     server = await start_server()
-    config = CONFIG_TEMPLATE.format(access_token=holder.access_token, api_key=BACKOFFICE_API_KEY)
+    config = CONFIG_TEMPLATE.format(
+        access_token=holder.access_token,
+        api_key=BACKOFFICE_API_KEY,
+        metrics_api_key=METRICS_API_KEY,
+    )
     for collection, resource_id in resource_ids.items():
         config += RESOURCE_TEMPLATE.format(collection=collection, resource_id=resource_id)
     (tmp_path / "schemathesis.toml").write_text(config)

@@ -3,7 +3,8 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from tilia.database import DatabaseSession
+from tilia.database import ReadSession
+from tilia.files.storage import AppStorage
 from tilia.schemas import Schema
 
 router = APIRouter(tags=["health"])
@@ -14,7 +15,8 @@ class Health(Schema):
 
 
 @router.get("/health")
-async def get_health(session: DatabaseSession) -> Health:
-    """Return 200 when the database responds, and 503 otherwise."""
+async def get_health(session: ReadSession, storage: AppStorage) -> Health:
+    """Return 200 when the database and the file storage respond, and 503 otherwise."""
+    await storage.check_health()
     await session.execute(select(1))
     return Health(status="ok")

@@ -1,0 +1,38 @@
+import json
+import os
+import sys
+
+import anyio
+import pytest
+
+from tests.support.metrics import METRICS_API_KEY
+
+
+async def read_startup_error(setting_values, *options):
+    """Start a server that must fail, and return the events of its critical log records."""
+    environment = {name.upper(): str(value) for name, value in setting_values.items()}
+    with anyio.fail_after(60):
+        result = await anyio.run_process(
+            [
+                *(sys.executable, "-m", "uvicorn", "tilia.main:create_app", "--factory"),
+                *("--port=0", "--log-config=log-config.json", *options),
+            ],
+            env=os.environ | environment,
+            check=False,
+        )
+    records = map(json.loads, result.stderr.splitlines())
+    return {record["event"] for record in records if record["level"] == "critical"}
+
+
+@pytest.mark.settings(jwt_secret="")
+async def test_startup_names_a_missing_setting(setting_values):
+    events = await read_startup_error(setting_values)
+
+    assert events == {"The server cannot start: JWT_SECRET: Field required"}
+
+
+@pytest.mark.settings(metrics_api_key=METRICS_API_KEY)
+async def test_several_workers_refuse_metrics_without_a_shared_directory(setting_values):
+    [event] = await read_startup_error(setting_values, "--workers=2")
+
+    assert "PROMETHEUS_MULTIPROC_DIR" in event
