@@ -9,6 +9,8 @@ from tests.support.database import dump_database
 from tests.support.documents import JPEG, PDF, PNG, build_pdf, list_stored_files, pad_file
 from tests.support.submissions import create_submission, upload_submission
 from tilia.files.inspection import MEBIBYTE
+from tilia.submissions import router
+from tilia.throttling.uploads import UploadLimit
 
 
 async def test_new_submission_is_sent_and_has_a_reference(holder):
@@ -159,3 +161,28 @@ async def test_request_is_refused_before_its_body_is_read(holder, headers, expec
 
     assert response.status_code == expected_status
     assert chunks == [b"--boundary"]
+
+
+@pytest.fixture
+def mebibyte_daily_limit(monkeypatch):
+    monkeypatch.setattr(router, "DAILY_UPLOAD_LIMIT", UploadLimit("submission", MEBIBYTE))
+
+
+@pytest.mark.usefixtures("mebibyte_daily_limit")
+@pytest.mark.parametrize("first_page", [JPEG, b"invalid"], ids=["accepted", "refused"])
+async def test_earlier_upload_counts_towards_the_daily_limit(holder, first_page):
+    await upload_submission(holder, [pad_file(first_page, 600_000)])
+
+    response = await upload_submission(holder, [pad_file(JPEG, 600_000)])
+
+    assert read_error(response) == (429, "upload_limit_exceeded")
+    assert int(response.headers["Retry-After"]) > 0
+
+
+@pytest.mark.usefixtures("mebibyte_daily_limit")
+async def test_concurrent_uploads_share_the_daily_limit(holder):
+    pages = [pad_file(JPEG, 600_000)]
+
+    responses = await asyncio.gather(*(upload_submission(holder, pages) for _ in range(3)))
+
+    assert sorted(response.status_code for response in responses) == [201, 429, 429]

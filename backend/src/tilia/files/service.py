@@ -9,26 +9,36 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.errors import ErrorCode, ServiceUnavailableError
 from tilia.files.models import OrphanedFileRow
 from tilia.files.storage import FileStorage
 
 ORPHAN_GRACE_PERIOD = timedelta(hours=1)
+# Outlasts an upload on the slowest connection.
+RESERVATION_PERIOD = timedelta(days=1)
 
 
 async def reserve_file_keys(session: AsyncSession, key_count: int) -> list[UUID]:
     """Commit new keys as orphaned. Pass them to `retain_files` once their files are written."""
     keys = [uuid4() for _ in range(key_count)]
-    release_files(session, keys)
+    expires_at = datetime.now(UTC) + RESERVATION_PERIOD
+    session.add_all(OrphanedFileRow(key=key, expires_at=expires_at) for key in keys)
     await session.commit()
     return keys
 
 
 async def retain_files(session: AsyncSession, keys: Sequence[UUID]) -> None:
     """Exempt the files from clean-up, as part of the caller's transaction."""
-    await session.execute(delete(OrphanedFileRow).where(OrphanedFileRow.key.in_(keys)))
+    retained_keys = await session.scalars(
+        delete(OrphanedFileRow).where(OrphanedFileRow.key.in_(keys)).returning(OrphanedFileRow.key)
+    )
+    if set(retained_keys) != set(keys):
+        raise ServiceUnavailableError(
+            ErrorCode.SERVICE_UNAVAILABLE, "Clean-up deleted a file before its upload was complete"
+        )
 
 
 def release_files(session: AsyncSession, keys: Sequence[UUID]) -> None:
@@ -37,13 +47,24 @@ def release_files(session: AsyncSession, keys: Sequence[UUID]) -> None:
     session.add_all(OrphanedFileRow(key=key, expires_at=expires_at) for key in keys)
 
 
+async def discard_files(session: AsyncSession, storage: FileStorage, keys: Sequence[UUID]) -> None:
+    """Delete those of the reserved files that no transaction has retained."""
+    async with session.begin():
+        await delete_matching_orphans(session, storage, OrphanedFileRow.key.in_(keys))
+
+
 async def delete_orphaned_files(session: AsyncSession, storage: FileStorage) -> None:
+    async with session.begin():
+        await delete_matching_orphans(session, storage, OrphanedFileRow.expires_at <= func.now())
+
+
+async def delete_matching_orphans(
+    session: AsyncSession, storage: FileStorage, condition: ColumnElement[bool]
+) -> None:
+    # A locked row belongs to a transaction that is retaining or deleting its file.
     orphans = await session.scalars(
-        select(OrphanedFileRow)
-        .where(OrphanedFileRow.expires_at <= func.now())
-        .with_for_update(skip_locked=True)
+        select(OrphanedFileRow).where(condition).with_for_update(skip_locked=True)
     )
     for orphan in orphans:
         await storage.delete_file(orphan.key)
         await session.delete(orphan)
-    await session.commit()

@@ -2,13 +2,15 @@ from datetime import date
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index, Uuid, column, table
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tilia.accounts.models import AccountRow
 from tilia.contracts.models import ContractRow
 from tilia.database import Base, InsertTimestamp
-from tilia.submissions.models import SubmissionRow
+
+# The columns that an item's link needs. `submissions` imports this package, not the reverse.
+SUBMISSIONS = table("submissions", column("id", Uuid), column("account_id", Uuid))
 
 
 class DeliveryChannel(StrEnum):
@@ -50,6 +52,6 @@ class ReimbursementItemRow(Base):
 
     statement_id: Mapped[UUID] = mapped_column(ForeignKey(StatementRow.id), primary_key=True)
     index: Mapped[int] = mapped_column(primary_key=True)
-    submission_id: Mapped[UUID | None] = mapped_column(ForeignKey(SubmissionRow.id), index=True)
+    submission_id: Mapped[UUID | None] = mapped_column(ForeignKey("submissions.id"), index=True)
     invoiced_cents: Mapped[int]
     reimbursed_cents: Mapped[int]

@@ -1,6 +1,5 @@
 """Takes a statement from the back office and delivers it to the mailbox if that is on."""
 
-import asyncio
 from uuid import UUID
 
 from sqlalchemy import select
@@ -15,31 +14,38 @@ from tilia.emails.outbox import queue_notice
 from tilia.errors import ConflictError, ErrorCode, InvalidInputError
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
-from tilia.files.inspection import MediaType, inspect_file
-from tilia.files.service import reserve_file_keys, retain_files
+from tilia.files.inspection import MediaType
+from tilia.files.inspector import inspect_files
+from tilia.files.service import retain_files
 from tilia.files.storage import FileStorage
 from tilia.mailbox.models import MailboxRow
 from tilia.normalization import build_search_text
 from tilia.statements.models import (
+    SUBMISSIONS,
     DeliveryChannel,
     ReimbursementItemRow,
     StatementDeliveryRow,
     StatementRow,
 )
 from tilia.statements.schemas import ReimbursementItem, StatementDelivery, StatementForm
-from tilia.submissions.models import SubmissionRow
+
+# For the limit on inspector processes, the back office is one client.
+BACKOFFICE_CLIENT_ID = "backoffice"
 
 
 async def post_statement(
     session: AsyncSession, storage: FileStorage, form: StatementForm
 ) -> StatementDelivery:
-    content = await form.file.read()
-    if (await asyncio.to_thread(inspect_file, content)).media_type != MediaType.PDF:
+    [properties] = await inspect_files(storage, BACKOFFICE_CLIENT_ID, [form.file])
+    if properties.media_type != MediaType.PDF:
         raise InvalidInputError(ErrorCode.UNSUPPORTED_FILE_TYPE, "file must be a PDF")
+    async with session.begin():
+        return await deliver_statement(session, form)
+
+
+async def deliver_statement(session: AsyncSession, form: StatementForm) -> StatementDelivery:
     contract = await load_contract(session, form.policy_number)
     await check_submission_ids(session, contract.id, form.reimbursement_items or [])
-    [file_key] = await reserve_file_keys(session, 1)
-
     account_id = await find_receiving_account(session, contract.id)
     channel = DeliveryChannel.MAILBOX if account_id else DeliveryChannel.POST
     inserted_id = await session.scalar(
@@ -51,12 +57,10 @@ async def post_statement(
     if inserted_id is None:
         return await get_first_delivery(session, contract.id, form.id)
     if account_id:
-        await storage.write_file(file_key, content)
-        await retain_files(session, [file_key])
-        session.add(build_statement_row(form, account_id, file_key))
+        await retain_files(session, [form.file.key])
+        session.add(build_statement_row(form, account_id))
         await queue_notice(session, account_id, EmailKind.STATEMENT_NOTICE)
         await publish_event(session, account_id, EventType.STATEMENT_POSTED, form.id)
-    await session.commit()
     return StatementDelivery(id=form.id, delivery=channel)
 
 
@@ -65,9 +69,9 @@ async def check_submission_ids(
 ) -> None:
     linked_ids = {item.submission_id for item in items if item.submission_id}
     known_ids = await session.scalars(
-        select(SubmissionRow.id)
-        .join(AccountRow)
-        .where(SubmissionRow.id.in_(linked_ids), AccountRow.contract_id == contract_id)
+        select(SUBMISSIONS.c.id)
+        .join(AccountRow, AccountRow.id == SUBMISSIONS.c.account_id)
+        .where(SUBMISSIONS.c.id.in_(linked_ids), AccountRow.contract_id == contract_id)
     )
     if unknown_ids := linked_ids.difference(known_ids):
         raise InvalidInputError(
@@ -98,7 +102,7 @@ async def get_first_delivery(
     return StatementDelivery.model_validate(delivery)
 
 
-def build_statement_row(form: StatementForm, account_id: UUID, file_key: UUID) -> StatementRow:
+def build_statement_row(form: StatementForm, account_id: UUID) -> StatementRow:
     items = form.reimbursement_items or []
     return StatementRow(
         id=form.id,
@@ -106,7 +110,7 @@ def build_statement_row(form: StatementForm, account_id: UUID, file_key: UUID) -
         title=form.title,
         search_text=build_search_text(form.title),
         issued_at=form.issued_at,
-        file_key=file_key,
+        file_key=form.file.key,
         invoiced_cents=sum(item.invoiced_cents for item in items) if items else None,
         reimbursed_cents=sum(item.reimbursed_cents for item in items) if items else None,
         items=[

@@ -5,18 +5,12 @@ from fastapi import APIRouter, Query, Request, Response
 
 from tilia.accounts.queries import load_own_row
 from tilia.backoffice import create_backoffice_router
-from tilia.database import AppDatabase, DatabaseSession
+from tilia.database import ReadSession, WriteSession
 from tilia.errors import ErrorCode, describe_errors
+from tilia.files.forms import FORM_OVERHEAD_BYTE_COUNT, describe_form, open_form
 from tilia.files.inspection import MAX_PDF_BYTE_COUNT, MediaType
 from tilia.files.storage import AppStorage
-from tilia.files.transfer import (
-    FORM_OVERHEAD_BYTE_COUNT,
-    build_download,
-    describe_download,
-    describe_form,
-    read_form,
-    validate_form,
-)
+from tilia.files.transfer import build_download, describe_download
 from tilia.middleware import BodyLimit
 from tilia.sessions.dependencies import CurrentPrincipal
 from tilia.statements import posting, service
@@ -26,13 +20,13 @@ from tilia.statements.schemas import (
     StatementDelivery,
     StatementFilter,
     StatementForm,
-    StatementPage,
+    StatementListPage,
     StatementSearchRequest,
     StatementSummary,
     StatementUpdate,
 )
 
-UPLOAD_LIMIT = BodyLimit(MAX_PDF_BYTE_COUNT + FORM_OVERHEAD_BYTE_COUNT, ErrorCode.PDF_TOO_LARGE)
+BODY_LIMIT = BodyLimit(MAX_PDF_BYTE_COUNT + FORM_OVERHEAD_BYTE_COUNT, ErrorCode.PDF_TOO_LARGE)
 
 router = APIRouter(tags=["statements"], responses=describe_errors(401))
 backoffice_router = create_backoffice_router()
@@ -42,31 +36,29 @@ backoffice_router = create_backoffice_router()
 async def list_statements(
     filters: Annotated[StatementFilter, Query()],
     principal: CurrentPrincipal,
-    database: AppDatabase,
-) -> StatementPage:
+    session: ReadSession,
+) -> StatementListPage:
     """List the account's statements, newest first."""
-    return await service.list_statements(database, principal.account_id, filters)
+    return await service.list_statements(session, principal.account_id, filters)
 
 
 @router.post("/statements/search")
 async def search_statements(
-    body: StatementSearchRequest, principal: CurrentPrincipal, database: AppDatabase
-) -> StatementPage:
+    body: StatementSearchRequest, principal: CurrentPrincipal, session: ReadSession
+) -> StatementListPage:
     """List the statements whose title contains every word. POST keeps the words out of URLs."""
-    return await service.list_statements(database, principal.account_id, body, body.query)
+    return await service.list_statements(session, principal.account_id, body, body.query)
 
 
 @router.get("/statements/summary")
 async def get_statement_summary(
-    principal: CurrentPrincipal, session: DatabaseSession
+    principal: CurrentPrincipal, session: ReadSession
 ) -> StatementSummary:
     return await service.get_summary(session, principal.account_id)
 
 
 @router.get("/statements/{id}", responses=describe_errors(404))
-async def get_statement(
-    id: UUID, principal: CurrentPrincipal, session: DatabaseSession
-) -> Statement:
+async def get_statement(id: UUID, principal: CurrentPrincipal, session: ReadSession) -> Statement:
     return Statement.model_validate(
         await load_own_row(session, StatementRow, principal.account_id, id)
     )
@@ -74,11 +66,9 @@ async def get_statement(
 
 @router.patch("/statements/{id}", responses=describe_errors(404))
 async def update_statement(
-    id: UUID, body: StatementUpdate, principal: CurrentPrincipal, session: DatabaseSession
+    id: UUID, body: StatementUpdate, principal: CurrentPrincipal, session: WriteSession
 ) -> Statement:
-    statement = await load_own_row(session, StatementRow, principal.account_id, id)
-    await service.set_read_state(session, statement, body.read)
-    return Statement.model_validate(statement)
+    return await service.set_read_state(session, principal.account_id, id, body.read)
 
 
 @router.get(
@@ -87,7 +77,7 @@ async def update_statement(
     responses=describe_download(MediaType.PDF) | describe_errors(404),
 )
 async def download_statement_file(
-    id: UUID, principal: CurrentPrincipal, session: DatabaseSession, storage: AppStorage
+    id: UUID, principal: CurrentPrincipal, session: ReadSession, storage: AppStorage
 ) -> Response:
     statement = await load_own_row(session, StatementRow, principal.account_id, id)
     return build_download(storage, statement.file_key, MediaType.PDF)
@@ -100,12 +90,13 @@ async def download_statement_file(
     openapi_extra=describe_form(StatementForm),
 )
 async def post_statement(
-    request: Request, session: DatabaseSession, storage: AppStorage
+    request: Request, session: WriteSession, storage: AppStorage
 ) -> StatementDelivery:
     """Deliver a statement. With `delivery: post` it is not stored and must go out on paper.
 
     A repeated `id` returns the first response and has no further effect.
     """
-    async with read_form(request, UPLOAD_LIMIT) as form_data:
-        form = validate_form(StatementForm, form_data)
+    async with open_form(request, session, storage, BODY_LIMIT) as receiver:
+        await receiver.receive_remaining_parts()
+        form = receiver.validate_fields(StatementForm)
         return await posting.post_statement(session, storage, form)

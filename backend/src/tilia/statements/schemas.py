@@ -2,10 +2,10 @@ from datetime import date, datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from fastapi import UploadFile
 from pydantic import AfterValidator, Field, Json, model_validator
 
 from tilia.contracts.schemas import PolicyNumber
+from tilia.files.forms import FormFile
 from tilia.pagination import Page, PageRequest
 from tilia.schemas import CalendarDate, NormalizedText, Schema, limit_length
 from tilia.statements.models import DeliveryChannel
@@ -40,7 +40,7 @@ class StatementForm(Schema):
     policy_number: PolicyNumber
     title: Annotated[str, limit_length(200), NormalizedText]
     issued_at: Annotated[CalendarDate, AfterValidator(check_issue_year)]
-    file: UploadFile
+    file: FormFile
     reimbursement_items: Json[Annotated[list[ReimbursementItem], Field(max_length=500)]] | None = (
         None
     )
@@ -69,7 +69,7 @@ class Statement(Schema):
     reimbursed_cents: int | None
 
 
-class StatementPage(Page[Statement]):
+class StatementListPage(Page[Statement]):
     pass
 
 

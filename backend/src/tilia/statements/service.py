@@ -6,7 +6,8 @@ from uuid import UUID
 from sqlalchemy import extract, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tilia.database import Database
+from tilia.accounts.queries import load_own_row
+from tilia.database import Reader
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.normalization import normalize_spelling
@@ -14,8 +15,9 @@ from tilia.pagination import Keyset
 from tilia.statements.models import ReimbursementItemRow, StatementRow
 from tilia.statements.schemas import (
     Reimbursement,
+    Statement,
     StatementFilter,
-    StatementPage,
+    StatementListPage,
     StatementSummary,
     YearTotals,
 )
@@ -37,17 +39,18 @@ LIST_QUERY = select(
 
 
 async def list_statements(
-    database: Database, account_id: UUID, filters: StatementFilter, search_text: str = ""
-) -> StatementPage:
+    session: Reader, account_id: UUID, filters: StatementFilter, search_text: str = ""
+) -> StatementListPage:
     query = LIST_QUERY.where(StatementRow.account_id == account_id)
     if year := filters.year:
         query = query.where(StatementRow.issued_at.between(date(year, 1, 1), date(year, 12, 31)))
     for word in search_text.split():
         query = query.where(StatementRow.search_text.contains(normalize_spelling(word)))
-    return StatementPage.model_validate(await NEWEST_FIRST.fetch_columns(database, query, filters))
+    page = await NEWEST_FIRST.fetch_page(session, query, filters, Statement.model_validate)
+    return StatementListPage.model_validate(page)
 
 
-async def get_summary(session: AsyncSession, account_id: UUID) -> StatementSummary:
+async def get_summary(session: Reader, account_id: UUID) -> StatementSummary:
     year = extract("year", StatementRow.issued_at).label("year")
     result = await session.execute(
         select(
@@ -67,14 +70,18 @@ async def get_summary(session: AsyncSession, account_id: UUID) -> StatementSumma
     )
 
 
-async def set_read_state(session: AsyncSession, statement: StatementRow, is_read: bool) -> None:
-    if statement.read != is_read:
-        statement.read = is_read
-        await publish_event(session, statement.account_id, EventType.STATEMENT_READ, statement.id)
-        await session.commit()
+async def set_read_state(
+    session: AsyncSession, account_id: UUID, statement_id: UUID, is_read: bool
+) -> Statement:
+    async with session.begin():
+        statement = await load_own_row(session, StatementRow, account_id, statement_id)
+        if statement.read != is_read:
+            statement.read = is_read
+            await publish_event(session, account_id, EventType.STATEMENT_READ, statement_id)
+    return Statement.model_validate(statement)
 
 
-async def find_reimbursement(session: AsyncSession, submission_id: UUID) -> Reimbursement | None:
+async def find_reimbursement(session: Reader, submission_id: UUID) -> Reimbursement | None:
     result = await session.execute(
         select(
             func.sum(ReimbursementItemRow.invoiced_cents).over().label("invoiced_cents"),

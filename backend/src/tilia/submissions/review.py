@@ -9,7 +9,7 @@ from tilia.accounts.models import AccountRow
 from tilia.accounts.queries import load_account
 from tilia.contracts.models import ContractRow
 from tilia.contracts.service import match_policy_number
-from tilia.database import Database
+from tilia.database import Reader
 from tilia.emails.models import EmailKind
 from tilia.emails.outbox import queue_notice
 from tilia.encryption import Cipher
@@ -19,9 +19,10 @@ from tilia.events.service import publish_event
 from tilia.pagination import Keyset
 from tilia.submissions.models import SubmissionRow, SubmissionStatus
 from tilia.submissions.schemas import (
+    BackofficeSubmission,
     BackofficeSubmissionDetail,
     BackofficeSubmissionFilter,
-    BackofficeSubmissionPage,
+    BackofficeSubmissionListPage,
     SubmissionDecision,
 )
 from tilia.submissions.service import LIST_QUERY, build_detail, load_submission
@@ -30,8 +31,8 @@ OLDEST_FIRST = Keyset(SubmissionRow.created_at, SubmissionRow.id, descending=Fal
 
 
 async def list_submissions(
-    database: Database, filters: BackofficeSubmissionFilter
-) -> BackofficeSubmissionPage:
+    session: Reader, filters: BackofficeSubmissionFilter
+) -> BackofficeSubmissionListPage:
     query = (
         LIST_QUERY.add_columns(ContractRow.policy_number)
         .join_from(SubmissionRow, AccountRow)
@@ -43,8 +44,10 @@ async def list_submissions(
         query = query.where(match_policy_number(filters.policy_number))
     if filters.reference is not None:
         query = query.where(SubmissionRow.reference == hyphenate_reference(filters.reference))
-    page = await OLDEST_FIRST.fetch_columns(database, query, filters)
-    return BackofficeSubmissionPage.model_validate(page)
+    page = await OLDEST_FIRST.fetch_page(
+        session, query, filters, BackofficeSubmission.model_validate
+    )
+    return BackofficeSubmissionListPage.model_validate(page)
 
 
 def hyphenate_reference(identifier: str) -> str:
@@ -53,7 +56,7 @@ def hyphenate_reference(identifier: str) -> str:
 
 
 async def get_submission(
-    session: AsyncSession, cipher: Cipher, submission_id: UUID
+    session: Reader, cipher: Cipher, submission_id: UUID
 ) -> BackofficeSubmissionDetail:
     submission = await load_submission(session, submission_id)
     account = await load_account(session, submission.account_id)
@@ -67,21 +70,23 @@ async def decide_submission(
     session: AsyncSession, submission_id: UUID, decision: SubmissionDecision
 ) -> None:
     """A decision is final. Repeating it changes nothing and notifies no one."""
-    account_id = await session.scalar(
-        update(SubmissionRow)
-        .filter_by(id=submission_id, status=SubmissionStatus.SENT)
-        .values(status=decision.status, reject_reason=decision.reject_reason, decided_at=func.now())
-        .returning(SubmissionRow.account_id)
-    )
-    if account_id is None:
-        submission = await load_submission(session, submission_id)
-        if submission.status != decision.status:
-            raise ConflictError(
-                ErrorCode.INVALID_STATUS_TRANSITION,
-                f"status={submission.status} cannot change to status={decision.status}",
+    async with session.begin():
+        account_id = await session.scalar(
+            update(SubmissionRow)
+            .filter_by(id=submission_id, status=SubmissionStatus.SENT)
+            .values(
+                status=decision.status, reject_reason=decision.reject_reason, decided_at=func.now()
             )
-        return
-    if decision.status == SubmissionStatus.REJECTED:
-        await queue_notice(session, account_id, EmailKind.REJECTION_NOTICE)
-    await publish_event(session, account_id, EventType.SUBMISSION_UPDATED, submission_id)
-    await session.commit()
+            .returning(SubmissionRow.account_id)
+        )
+        if account_id is None:
+            submission = await load_submission(session, submission_id)
+            if submission.status != decision.status:
+                raise ConflictError(
+                    ErrorCode.INVALID_STATUS_TRANSITION,
+                    f"status={submission.status} cannot change to status={decision.status}",
+                )
+            return
+        if decision.status == SubmissionStatus.REJECTED:
+            await queue_notice(session, account_id, EmailKind.REJECTION_NOTICE)
+        await publish_event(session, account_id, EventType.SUBMISSION_UPDATED, submission_id)

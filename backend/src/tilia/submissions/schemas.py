@@ -2,11 +2,12 @@ from datetime import datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from fastapi import Path, UploadFile
+from fastapi import Path
 from pydantic import BeforeValidator, Field, StringConstraints, model_validator
 
 from tilia.accounts.schemas import NormalizedIdentifier
 from tilia.contracts.schemas import PolicyNumber
+from tilia.files.forms import FormFile
 from tilia.files.inspection import MEBIBYTE, MediaType
 from tilia.pagination import Page, PageRequest
 from tilia.schemas import NormalizedText, Schema, limit_length
@@ -36,7 +37,7 @@ class SubmissionForm(SubmissionIdForm):
     foreign: bool = False
     note: Note = ""
     # The upload enforces the maximum together with the pages inside PDFs, under one error code.
-    pages: list[UploadFile] = Field(min_length=1, json_schema_extra={"maxItems": MAX_PAGE_COUNT})
+    pages: list[FormFile] = Field(min_length=1, json_schema_extra={"maxItems": MAX_PAGE_COUNT})
     file_names: list[FileName] = Field(
         [], description="Parallel to `pages`; replaces the parts' own names. Empty for no name."
     )
@@ -44,7 +45,7 @@ class SubmissionForm(SubmissionIdForm):
 
     @model_validator(mode="after")
     def complete_file_names(self) -> Self:
-        self.file_names = self.file_names or [page.filename or "" for page in self.pages]
+        self.file_names = self.file_names or [page.name for page in self.pages]
         if len(self.file_names) != len(self.pages):
             raise ValueError("fileNames must have one entry for each entry of pages")
         return self
@@ -69,7 +70,7 @@ class Submission(Schema):
     needs_attention: bool
 
 
-class SubmissionPage(Page[Submission]):
+class SubmissionListPage(Page[Submission]):
     pass
 
 
@@ -116,7 +117,7 @@ class BackofficeSubmission(Submission):
     policy_number: str
 
 
-class BackofficeSubmissionPage(Page[BackofficeSubmission]):
+class BackofficeSubmissionListPage(Page[BackofficeSubmission]):
     pass
 
 

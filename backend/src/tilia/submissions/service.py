@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from tilia.database import Database
+from tilia.database import Reader
 from tilia.encryption import Cipher
 from tilia.errors import NotFoundError
 from tilia.pagination import Keyset
@@ -19,7 +19,7 @@ from tilia.submissions.schemas import (
     SubmissionDetail,
     SubmissionFile,
     SubmissionFilter,
-    SubmissionPage,
+    SubmissionListPage,
     SubmissionUpdate,
 )
 
@@ -42,18 +42,19 @@ LIST_QUERY = select(
 
 
 async def list_submissions(
-    database: Database, account_id: UUID, filters: SubmissionFilter
-) -> SubmissionPage:
+    session: Reader, account_id: UUID, filters: SubmissionFilter
+) -> SubmissionListPage:
     query = LIST_QUERY.where(SubmissionRow.account_id == account_id)
     if filters.status:
         query = query.where(SubmissionRow.status == filters.status)
     if filters.needs_attention is not None:
         query = query.where(SubmissionRow.needs_attention == filters.needs_attention)
-    return SubmissionPage.model_validate(await NEWEST_FIRST.fetch_columns(database, query, filters))
+    page = await NEWEST_FIRST.fetch_page(session, query, filters, Submission.model_validate)
+    return SubmissionListPage.model_validate(page)
 
 
 async def load_submission(
-    session: AsyncSession, submission_id: UUID, *conditions: ColumnElement[bool]
+    session: Reader, submission_id: UUID, *conditions: ColumnElement[bool]
 ) -> SubmissionRow:
     submissions = await session.scalars(
         select(SubmissionRow)
@@ -67,7 +68,7 @@ async def load_submission(
 
 
 async def load_own_submission(
-    session: AsyncSession, account_id: UUID, submission_id: UUID
+    session: Reader, account_id: UUID, submission_id: UUID
 ) -> SubmissionRow:
     return await load_submission(session, submission_id, SubmissionRow.account_id == account_id)
 
@@ -79,7 +80,7 @@ def get_file(submission: SubmissionRow, index: int) -> SubmissionFileRow:
 
 
 async def build_detail(
-    session: AsyncSession, cipher: Cipher, submission: SubmissionRow
+    session: Reader, cipher: Cipher, submission: SubmissionRow
 ) -> SubmissionDetail:
     history = [StatusChange(status=SubmissionStatus.SENT, occurred_at=submission.sent_at)]
     if submission.decided_at:
@@ -103,19 +104,22 @@ async def build_detail(
 
 
 async def update_submission(
-    session: AsyncSession, submission: SubmissionRow, changes: SubmissionUpdate
-) -> None:
-    if changes.original_posted is not None:
-        submission.original_posted = changes.original_posted
-    # Dismissing in advance would hide a later rejection.
-    if changes.dismissed is not None and submission.status == SubmissionStatus.REJECTED:
-        submission.dismissed = changes.dismissed
-    await session.commit()
-    await session.refresh(submission, ["needs_attention"])
+    session: AsyncSession, account_id: UUID, submission_id: UUID, changes: SubmissionUpdate
+) -> SubmissionRow:
+    async with session.begin():
+        submission = await load_own_submission(session, account_id, submission_id)
+        if changes.original_posted is not None:
+            submission.original_posted = changes.original_posted
+        # Dismissing in advance would hide a later rejection.
+        if changes.dismissed is not None and submission.status == SubmissionStatus.REJECTED:
+            submission.dismissed = changes.dismissed
+        await session.flush()
+        await session.refresh(submission, ["needs_attention"])
+    return submission
 
 
 async def find_duplicate(
-    session: AsyncSession, cipher: Cipher, account_id: UUID, sha256: str
+    session: Reader, cipher: Cipher, account_id: UUID, sha256: str
 ) -> Duplicate:
     sent_at = await session.scalar(
         select(func.max(SubmissionRow.created_at))

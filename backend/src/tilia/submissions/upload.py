@@ -1,19 +1,18 @@
-"""Creates a submission: checks the files, stores them, then commits the rows."""
+"""Creates a submission: stores the files, inspects them, then commits the rows."""
 
-import asyncio
-import hashlib
 from datetime import UTC, datetime
 from uuid import UUID
 
-import anyio
 from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.encryption import Cipher
 from tilia.errors import ConflictError, ContentTooLargeError, ErrorCode, InvalidInputError
-from tilia.files.inspection import MAX_PDF_BYTE_COUNT, inspect_file
-from tilia.files.service import reserve_file_keys, retain_files
+from tilia.files.forms import FormReceiver, UploadedFile
+from tilia.files.inspection import FileProperties
+from tilia.files.inspector import inspect_files
+from tilia.files.service import retain_files
 from tilia.files.storage import FileStorage
 from tilia.submissions.models import (
     REFERENCE_SEQUENCE,
@@ -21,18 +20,39 @@ from tilia.submissions.models import (
     SubmissionRow,
     SubmissionStatus,
 )
-from tilia.submissions.schemas import MAX_PAGE_COUNT, MAX_SUBMISSION_BYTE_COUNT, SubmissionForm
+from tilia.submissions.schemas import (
+    MAX_PAGE_COUNT,
+    MAX_SUBMISSION_BYTE_COUNT,
+    SubmissionForm,
+    SubmissionIdForm,
+)
 
-# Bounds the number of files that a worker holds in memory, however many uploads are open.
-FILE_PROCESSING_LIMITER = anyio.CapacityLimiter(4)
+
+async def receive_submission(
+    session: AsyncSession,
+    cipher: Cipher,
+    storage: FileStorage,
+    account_id: UUID,
+    receiver: FormReceiver,
+) -> UUID:
+    """Return the id of the new submission, or of the one that the request repeats."""
+    await receiver.receive_leading_fields()
+    if "id" in receiver.values and await is_repeated(session, account_id, receiver):
+        await receiver.discard_remaining_parts()
+    else:
+        await receiver.receive_remaining_parts(check_totals)
+        if not await is_repeated(session, account_id, receiver):
+            form = receiver.validate_fields(SubmissionForm)
+            await create_submission(session, cipher, storage, account_id, form)
+    return receiver.validate_fields(SubmissionIdForm).id
 
 
-async def is_already_submitted(
-    session: AsyncSession, account_id: UUID, submission_id: UUID
-) -> bool:
-    owner_id = await session.scalar(
-        select(SubmissionRow.account_id).where(SubmissionRow.id == submission_id)
-    )
+async def is_repeated(session: AsyncSession, account_id: UUID, receiver: FormReceiver) -> bool:
+    submission_id = receiver.validate_fields(SubmissionIdForm).id
+    async with session.begin():
+        owner_id = await session.scalar(
+            select(SubmissionRow.account_id).where(SubmissionRow.id == submission_id)
+        )
     if owner_id not in {None, account_id}:
         raise ConflictError(ErrorCode.ID_CONFLICT, f"id={submission_id} is not available")
     return owner_id is not None
@@ -45,14 +65,14 @@ async def create_submission(
     account_id: UUID,
     form: SubmissionForm,
 ) -> None:
-    check_page_count(len(form.pages))
-    check_byte_count(sum(page.size or 0 for page in form.pages))
-    files: list[SubmissionFileRow] = []
-    for index, file_key in enumerate(await reserve_file_keys(session, len(form.pages))):
-        async with FILE_PROCESSING_LIMITER:
-            files.append(await store_file(cipher, storage, form, index, file_key))
-        check_page_count(sum(file.page_count for file in files))
-    await commit_submission(session, cipher, account_id, form, files)
+    inspections = await inspect_files(storage, account_id, form.pages)
+    check_page_count(sum(properties.page_count for properties in inspections))
+    files = [
+        build_file_row(cipher, form, index, properties)
+        for index, properties in enumerate(inspections)
+    ]
+    async with session.begin():
+        await insert_submission(session, cipher, account_id, form, files)
 
 
 def check_page_count(page_count: int) -> None:
@@ -62,37 +82,32 @@ def check_page_count(page_count: int) -> None:
         )
 
 
-def check_byte_count(byte_count: int) -> None:
+def check_totals(files: list[UploadedFile]) -> None:
+    check_page_count(len(files))
+    byte_count = sum(file.byte_count for file in files)
     if byte_count > MAX_SUBMISSION_BYTE_COUNT:
         raise ContentTooLargeError(
             ErrorCode.SUBMISSION_TOO_LARGE, f"{byte_count=} exceeds {MAX_SUBMISSION_BYTE_COUNT=}"
         )
 
 
-async def store_file(
-    cipher: Cipher, storage: FileStorage, form: SubmissionForm, index: int, file_key: UUID
+def build_file_row(
+    cipher: Cipher, form: SubmissionForm, index: int, properties: FileProperties
 ) -> SubmissionFileRow:
-    # One byte beyond the largest limit suffices to refuse an oversized file.
-    content = await form.pages[index].read(MAX_PDF_BYTE_COUNT + 1)
-    try:
-        properties = await asyncio.to_thread(inspect_file, content)
-    except InvalidInputError as error:
-        raise InvalidInputError(error.code, f"pages.{index}: {error.detail}") from error
-    content_hash = await asyncio.to_thread(hashlib.sha256, content)
-    await storage.write_file(file_key, content)
+    file = form.pages[index]
     return SubmissionFileRow(
         submission_id=form.id,
         index=index,
-        file_key=file_key,
+        file_key=file.key,
         encrypted_name=cipher.encrypt_optional_text(form.file_names[index], form.id),
         media_type=properties.media_type,
         page_count=properties.page_count,
-        byte_count=len(content),
-        content_digest=cipher.compute_digest(content_hash.hexdigest()),
+        byte_count=file.byte_count,
+        content_digest=cipher.compute_digest(file.content_hash.hexdigest()),
     )
 
 
-async def commit_submission(
+async def insert_submission(
     session: AsyncSession,
     cipher: Cipher,
     account_id: UUID,
@@ -115,7 +130,7 @@ async def commit_submission(
         .returning(SubmissionRow.id)
     )
     if inserted_id is None:
-        # A concurrent request with the same id committed first; clean-up removes these files.
+        # A concurrent request with the same id committed first.
         return
     session.add_all(files)
     await retain_files(session, [file.file_key for file in files])
@@ -125,4 +140,3 @@ async def commit_submission(
             .filter_by(id=form.replaces_id, account_id=account_id, status=SubmissionStatus.REJECTED)
             .values(dismissed=True)
         )
-    await session.commit()

@@ -1,4 +1,4 @@
-import { zStatement, zStatementPage, zStatementSummary } from '../../api/generated/schemas';
+import { zStatement, zStatementListPage, zStatementSummary } from '../../api/generated/schemas';
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
 
 export function createStatementService({ api }) {
@@ -6,9 +6,9 @@ export function createStatementService({ api }) {
     fetchSummary: () => api.requestJson(zStatementSummary, { url: '/statements/summary' }),
     fetchStatement: (id) => api.requestJson(zStatement, { url: `/statements/${id}` }),
     listStatements: ({ year, cursor }) =>
-      api.requestJson(zStatementPage, { url: '/statements', params: { year, cursor } }),
+      api.requestJson(zStatementListPage, { url: '/statements', params: { year, cursor } }),
     searchStatements: ({ query, cursor }) =>
-      api.requestJson(zStatementPage, {
+      api.requestJson(zStatementListPage, {
         method: 'post',
         url: '/statements/search',
         data: { query, cursor },

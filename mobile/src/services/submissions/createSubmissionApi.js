@@ -1,10 +1,10 @@
-import { zDuplicate, zSubmissionDetail, zSubmissionPage } from '../../api/generated/schemas';
+import { zDuplicate, zSubmissionDetail, zSubmissionListPage } from '../../api/generated/schemas';
 
 export const getSubmissionFileUrl = (id, index) => `/submissions/${id}/files/${index}`;
 
 export function createSubmissionApi({ api }) {
   const listSubmissions = (params) =>
-    api.requestJson(zSubmissionPage, { url: '/submissions', params });
+    api.requestJson(zSubmissionListPage, { url: '/submissions', params });
 
   async function getSubmission(id) {
     const submission = await api.requestJson(zSubmissionDetail, { url: `/submissions/${id}` });
