@@ -66,7 +66,7 @@ function printSummary(target, stack, previewUrl) {
 
 // A second checkout finds the first one's database, but not its files.
 function warnAboutMissingFiles(storageDirectory) {
-  if (readdirSync(storageDirectory).length > 0) return;
+  if (readdirSync(storageDirectory).some((name) => !name.startsWith('installation-'))) return;
   console.warn(
     `The database refers to files that are not in ${storageDirectory}, so documents will not open. To recreate both, run: npm run dev -- --reset`,
   );

@@ -62,6 +62,16 @@ export async function createDatabaseIfMissing(databaseUrl) {
   });
 }
 
+/** Returns the id that names the storage marker, and creates it if the API has never started. */
+export function loadInstallationId(databaseUrl) {
+  return withDatabaseClient(databaseUrl, async (client) => {
+    await client.query(
+      'INSERT INTO installation (id, is_singleton) VALUES (gen_random_uuid(), true) ON CONFLICT DO NOTHING',
+    );
+    return (await client.query('SELECT id FROM installation')).rows[0].id;
+  });
+}
+
 export async function dropDatabase(databaseUrl) {
   const name = getDatabaseName(databaseUrl);
   await withMaintenanceClient(databaseUrl, async (client) => {

@@ -2,7 +2,7 @@
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createDatabaseIfMissing, dropDatabase } from './database.mjs';
+import { createDatabaseIfMissing, dropDatabase, loadInstallationId } from './database.mjs';
 import { BACKEND_DIRECTORY, resolvePackageBinary, ROOT_DIRECTORY } from './paths.mjs';
 import { assertPortFree, buildUrl, LOOPBACK_ADDRESS } from './ports.mjs';
 import { findBackendPython, PYTHON_ENVIRONMENT, runAlembic } from './python.mjs';
@@ -99,7 +99,9 @@ export async function createStack(options) {
     async start() {
       await createDatabaseIfMissing(endpoints.databaseUrl);
       await runAlembic(pythonPath, endpoints.databaseUrl, ['upgrade', 'head']);
-      await mkdir(dataPaths.storage, { recursive: true });
+      // A second checkout shares the database but not its files, which the API would refuse.
+      const markerName = `installation-${await loadInstallationId(endpoints.databaseUrl)}`;
+      await mkdir(path.join(dataPaths.storage, markerName), { recursive: true });
       await Promise.all(Object.values(services).map((service) => service.start()));
     },
 

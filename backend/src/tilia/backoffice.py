@@ -17,8 +17,11 @@ async def require_api_key(
     settings: AppSettings,
 ) -> None:
     api_key = credentials.credentials if credentials else ""
-    expected_key = settings.backoffice_api_key.get_secret_value()
-    if not hmac.compare_digest(api_key.encode(), expected_key.encode()):
+    if not any(
+        hmac.compare_digest(api_key.encode(), expected_key.get_secret_value().encode())
+        for expected_key in (settings.backoffice_api_key, settings.backoffice_fallback_api_key)
+        if expected_key is not None
+    ):
         raise UnauthorizedError(
             ErrorCode.INVALID_TOKEN, "The bearer token does not match BACKOFFICE_API_KEY"
         )

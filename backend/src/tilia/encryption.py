@@ -50,7 +50,12 @@ class Cipher:
         self.primary_key_set = KeySet(master_key)
         self.key_sets = [self.primary_key_set, *([KeySet(fallback_key)] if fallback_key else [])]
         self._aes_gcms = [AESGCM(key_set.value_key) for key_set in self.key_sets]
-        self._digest_key = self.primary_key_set.digest_key
+        self._master_key = master_key
+        # The start checks load this key from the database.
+        self.digest_key: bytes | None = None
+
+    def without_fallback(self) -> "Cipher":
+        return Cipher(self._master_key)
 
     def encrypt_bytes(self, plaintext: bytes, owner_id: UUID) -> bytes:
         nonce = os.urandom(NONCE_BYTE_COUNT)
@@ -64,6 +69,13 @@ class Cipher:
             with suppress(InvalidTag):
                 return aes_gcm.decrypt(nonce, encrypted[HEADER_BYTE_COUNT:], owner_id.bytes)
         raise DecryptionError(f"The ciphertext of owner_id={owner_id} fails authentication")
+
+    def can_decrypt(self, encrypted: bytes, owner_id: UUID) -> bool:
+        try:
+            self.decrypt_bytes(encrypted, owner_id)
+        except DecryptionError:
+            return False
+        return True
 
     def encrypt_text(self, text: str, owner_id: UUID) -> bytes:
         return self.encrypt_bytes(text.encode(), owner_id)
@@ -85,7 +97,9 @@ class Cipher:
 
     def compute_digest(self, text: str) -> bytes:
         """Return an HMAC, so that a database dump alone allows no offline guessing."""
-        return hmac.digest(self._digest_key, text.encode(), "sha256")
+        if self.digest_key is None:
+            raise ConnectionError("digest_key is not loaded until the start checks have passed")
+        return hmac.digest(self.digest_key, text.encode(), "sha256")
 
 
 async def get_cipher(request: Request) -> Cipher:

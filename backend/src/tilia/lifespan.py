@@ -11,6 +11,7 @@ from tilia.emails.delivery import deliver_emails
 from tilia.encryption import Cipher
 from tilia.events.listener import EventListener
 from tilia.files.storage import FileStorage
+from tilia.installation.guard import connect_at_start, guard_connections
 from tilia.partner.client import PartnerClient
 from tilia.prescriptions.tracking import expire_prescriptions, poll_redemptions
 from tilia.scheduler import JobScheduler
@@ -22,8 +23,10 @@ from tilia.visits.tracking import poll_visits
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     app.state.database = database = Database(settings)
-    app.state.cipher = cipher = Cipher(settings.encryption_key)
+    app.state.cipher = cipher = Cipher(settings.encryption_key, settings.encryption_fallback_key)
     app.state.storage = storage = FileStorage(settings.storage_directory, cipher)
+    guard_connections(database, settings, storage)
+    await connect_at_start(database)
     app.state.partner = partner = PartnerClient(settings)
     app.state.event_listener = listener = EventListener(settings.database_url)
 

@@ -29,8 +29,10 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     encryption_key: Base64Bytes = Field(repr=False)
+    encryption_fallback_key: Base64Bytes | None = Field(None, repr=False)
     jwt_secret: SecretStr = Field(min_length=32)
     backoffice_api_key: SecretStr = Field(min_length=16)
+    backoffice_fallback_api_key: SecretStr | None = Field(None, min_length=16)
     metrics_api_key: SecretStr | None = Field(None, min_length=16)
     storage_directory: Path
     public_url: HttpUrl
@@ -58,10 +60,10 @@ class Settings(DatabaseSettings):
     outbox_interval_seconds: PositiveFloat = 5
     cleanup_interval_seconds: PositiveFloat = 600
 
-    @field_validator("encryption_key")
+    @field_validator("encryption_key", "encryption_fallback_key")
     @classmethod
-    def check_key_length(cls, key: bytes) -> bytes:
-        if len(key) != 32:
+    def check_key_length(cls, key: bytes | None) -> bytes | None:
+        if key is not None and len(key) != 32:
             raise ValueError(f"must encode 32 bytes, but encodes {len(key)}")
         return key
 

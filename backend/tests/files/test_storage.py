@@ -13,8 +13,10 @@ CONTENT = random.Random(0).randbytes(3 * CHUNK_BYTE_COUNT + 5)
 
 
 @pytest.fixture
-def storage(storage_directory):
-    return FileStorage(storage_directory, Cipher(MASTER_KEY))
+async def storage(storage_directory):
+    storage = FileStorage(storage_directory, Cipher(MASTER_KEY), installation_id=UUID(int=7))
+    await storage.create_marker()
+    return storage
 
 
 async def write_version_1(storage, content):

@@ -17,11 +17,12 @@ def build_database_url(database_name):
 
 
 @asynccontextmanager
-async def create_temporary_database():
-    """Yield the URL of a new database without tables, and drop it afterwards."""
+async def create_temporary_database(template_url=None):
+    """Yield the URL of a new database, empty or a copy of `template_url`, and drop it afterwards."""
     database_name = f"tilia_test_{uuid4().hex}"
     connection = await asyncpg.connect(build_database_url("postgres"))
-    await connection.execute(f"CREATE DATABASE {database_name}")
+    template_name = make_url(template_url).database if template_url else "DEFAULT"
+    await connection.execute(f"CREATE DATABASE {database_name} TEMPLATE {template_name}")
     try:
         yield build_database_url(database_name)
     finally:

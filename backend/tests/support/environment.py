@@ -11,3 +11,4 @@ SECRET_SETTINGS = {
     "encryption_key": b64encode(secrets.token_bytes(32)).decode(),
     "jwt_secret": JWT_SECRET,
 }
+OTHER_ENCRYPTION_KEY = b64encode(secrets.token_bytes(32)).decode()

@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import re
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
@@ -14,6 +15,10 @@ from fastapi import Depends, Request
 
 from tilia.encryption import Cipher
 from tilia.file_encryption import FileEncryptor, decrypt_file
+
+MARKER_PREFIX = "installation-"
+PREFIX_PATTERN = re.compile("[0-9a-f]{2}")
+KEY_PATTERN = re.compile("[0-9a-f]{32}")
 
 
 def fsync_path(path: Path) -> None:
@@ -52,11 +57,35 @@ class FileWriter:
 class FileStorage:
     directory: Path
     cipher: Cipher
+    # The start checks load this id from the database.
+    installation_id: UUID | None = None
+
+    @property
+    def marker_path(self) -> Path:
+        """A subdirectory that an unmounted or another installation's volume lacks."""
+        return self.directory / f"{MARKER_PREFIX}{self.installation_id}"
+
+    async def has_marker(self) -> bool:
+        return await aiofiles.os.path.isdir(self.marker_path)
+
+    async def create_marker(self) -> None:
+        await aiofiles.os.makedirs(self.directory, exist_ok=True)
+        await asyncio.to_thread(create_subdirectory, self.marker_path)
+
+    async def is_unused(self) -> bool:
+        """Return whether the directory has neither a marker nor a stored file."""
+
+        def scan_directory() -> bool:
+            return not self.directory.exists() or not (
+                any(self.directory.glob(f"{MARKER_PREFIX}*")) or any(self.iterate_keys())
+            )
+
+        return await asyncio.to_thread(scan_directory)
 
     async def check_health(self) -> None:
-        """Raise OSError unless the directory is present and writable."""
-        if not await aiofiles.os.access(self.directory, os.W_OK):
-            raise OSError(f"STORAGE_DIRECTORY={self.directory} is missing or read-only")
+        """Raise OSError unless this installation's volume is mounted and writable."""
+        if not await aiofiles.os.access(self.marker_path, os.W_OK):
+            raise OSError(f"STORAGE_DIRECTORY is unavailable: cannot write to {self.marker_path}")
 
     @asynccontextmanager
     async def open_writer(self, key: UUID) -> AsyncIterator[FileWriter]:
@@ -100,6 +129,14 @@ class FileStorage:
         await self.check_health()
         with suppress(FileNotFoundError):
             await aiofiles.os.remove(self.get_path(key))
+
+    async def has_file(self, key: UUID) -> bool:
+        return await aiofiles.os.path.isfile(self.get_path(key))
+
+    def iterate_keys(self) -> Iterator[UUID]:
+        """Yield the key of every stored file. Unlike `glob`, `listdir` hides no I/O error."""
+        for prefix in filter(PREFIX_PATTERN.fullmatch, sorted(os.listdir(self.directory))):
+            yield from map(UUID, filter(KEY_PATTERN.fullmatch, os.listdir(self.directory / prefix)))
 
     def open_ciphertext(self, key: UUID) -> BinaryIO:
         return self.get_path(key).open("rb")
