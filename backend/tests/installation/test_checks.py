@@ -23,6 +23,16 @@ async def test_start_refuses_another_key(start_worker):
         await start_worker(encryption_key=OTHER_ENCRYPTION_KEY)
 
 
+async def test_refusal_is_logged_as_one_line(start_worker, caplog):
+    await start_worker()
+
+    with pytest.raises(InstallationError):
+        await start_worker(encryption_key=OTHER_ENCRYPTION_KEY)
+
+    [line] = caplog.text.splitlines()
+    assert "set ENCRYPTION_KEY to" in line
+
+
 async def test_refused_key_is_not_registered(start_worker, connection):
     await start_worker()
 

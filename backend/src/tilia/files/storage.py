@@ -1,6 +1,7 @@
 """Encrypted files under STORAGE_DIRECTORY, addressed by random keys. Content never changes."""
 
 import asyncio
+import errno
 import os
 import re
 from collections.abc import AsyncIterator, Iterator
@@ -85,7 +86,7 @@ class FileStorage:
     async def check_health(self) -> None:
         """Raise OSError unless this installation's volume is mounted and writable."""
         if not await aiofiles.os.access(self.marker_path, os.W_OK):
-            raise OSError(f"STORAGE_DIRECTORY is unavailable: cannot write to {self.marker_path}")
+            raise OSError(errno.EIO, "STORAGE_DIRECTORY lacks its marker or is read-only")
 
     @asynccontextmanager
     async def open_writer(self, key: UUID) -> AsyncIterator[FileWriter]:

@@ -26,6 +26,9 @@ def guard_connections(database: Database, settings: DatabaseSettings, storage: F
         try:
             async with AsyncSession(engine) as session:
                 await check_installation(session, storage)
+        except InstallationError as error:
+            logger.critical("%s", error)
+            raise
         finally:
             await engine.dispose()
 
