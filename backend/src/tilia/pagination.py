@@ -13,7 +13,7 @@ from pydantic_core import to_json
 from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from tilia.database import Database, Reader
+from tilia.database import Reader
 from tilia.encryption import DecryptionError
 from tilia.errors import ErrorCode, InvalidInputError
 from tilia.schemas import Schema
@@ -78,16 +78,6 @@ class Keyset:
         names, rows = tuple(result.keys()), result.all()
         page_rows = (dict(zip(names, row, strict=True)) for row in rows[: request.limit])
         items = build_readable_items(page_rows, build_item)
-        return RowPage(items, self._encode_next_cursor(rows, request))
-
-    async def fetch_columns(
-        self, database: Database, query: Select[*tuple[Any, ...]], request: PageRequest
-    ) -> RowPage[dict[str, Any]]:
-        """Fetch dictionaries, which need no ORM session and which Pydantic validates fastest."""
-        async with database.read_engine.connect() as connection:
-            result = await connection.execute(self._restrict_query(query, request))
-        names, rows = tuple(result.keys()), result.all()
-        items = [dict(zip(names, row, strict=True)) for row in rows[: request.limit]]
         return RowPage(items, self._encode_next_cursor(rows, request))
 
     def _restrict_query(self, query: SelectT, request: PageRequest) -> SelectT:

@@ -19,15 +19,15 @@ REFERRAL_REPORT = {"status": "referredInPerson", "summary": "See a doctor on sit
 QUEUE_REPORT = {"queuePosition": 1, "estimatedWaitMinutes": 4}
 
 
-@pytest.mark.parametrize("report", [QUEUE_REPORT, IN_CALL_REPORT, REFERRAL_REPORT])
-async def test_poll_copies_the_partner_state(holder, visit, report_visit, report):
-    await report_visit(report)
+@pytest.mark.parametrize("partner_fields", [QUEUE_REPORT, IN_CALL_REPORT, REFERRAL_REPORT])
+async def test_poll_copies_the_partner_state(holder, visit, report_visit, partner_fields):
+    await report_visit(partner_fields)
 
-    assert await get_visit(holder, visit) == visit | report
+    assert await get_visit(holder, visit) == visit | partner_fields
 
 
 @pytest.mark.parametrize(
-    ("report", "expected_types"),
+    ("partner_fields", "expected_types"),
     [
         ({}, []),
         (QUEUE_REPORT, ["visitUpdated"]),
@@ -37,10 +37,10 @@ async def test_poll_copies_the_partner_state(holder, visit, report_visit, report
         (COMPLETED_REPORT, ["visitEnded", "prescriptionIssued"]),
     ],
 )
-async def test_change_is_published_once(connection, report_visit, report, expected_types):
+async def test_change_is_published_once(connection, report_visit, partner_fields, expected_types):
     async with record_event_types(connection) as event_types:
-        await report_visit(report)
-        await report_visit(report)
+        await report_visit(partner_fields)
+        await report_visit(partner_fields)
 
     assert event_types == expected_types
 
