@@ -45,6 +45,8 @@ class StoredFileResponse(StreamingResponse):
 
 async def prepend_chunk(first_chunk: bytes, chunks: AsyncIterator[bytes]) -> AsyncIterator[bytes]:
     yield first_chunk
+    # A stalled download would keep it in memory.
+    del first_chunk
     async for chunk in chunks:
         yield chunk
 
