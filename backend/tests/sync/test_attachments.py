@@ -3,14 +3,12 @@ import asyncio
 import pytest
 
 from tests.support.api import read_error, read_json
-from tests.support.sync import create_blob, replace_blob
-from tilia.files.inspection import MEBIBYTE
+from tests.support.documents import list_stored_files
+from tests.support.sync import create_blob, replace_blob, upload_attachment
+from tilia.cleanup import delete_expired_data
+from tilia.sync.quota import MEBIBYTE
 
 pytestmark = pytest.mark.usefixtures("etag")
-
-
-async def upload_attachment(holder, attachment_id, content=b"x"):
-    return await holder.client.put(f"/sync/attachments/{attachment_id}", content=content)
 
 
 async def list_attachment_ids(holder):
@@ -104,3 +102,53 @@ async def test_concurrent_uploads_do_not_exceed_the_quota(holder, connection):
     responses = await asyncio.gather(*(upload_attachment(holder, name) for name in "abc"))
 
     assert sorted(response.status_code for response in responses) == [204, 413, 413]
+
+
+@pytest.fixture
+async def deleted_quota(holder, connection, etag):
+    """The account has deleted files that fill all but 16 MiB of its quota."""
+    await fill_quota(holder, connection, free_byte_count=0)
+    await holder.client.delete("/sync/attachments/large")
+
+
+@pytest.mark.usefixtures("deleted_quota")
+async def test_deleted_files_count_while_they_are_on_disk(holder):
+    response = await upload_attachment(holder, "a", bytes(17 * MEBIBYTE))
+
+    assert read_error(response) == (429, "upload_limit_exceeded")
+    assert response.headers["Retry-After"] == "900"
+
+
+@pytest.mark.usefixtures("deleted_quota")
+async def test_cleanup_frees_the_space_of_deleted_files(app, holder, connection):
+    await connection.execute("UPDATE orphaned_files SET expires_at = now()")
+
+    await delete_expired_data(app.state.database, app.state.storage)
+
+    assert (await upload_attachment(holder, "a", bytes(17 * MEBIBYTE))).status_code == 204
+
+
+async def test_running_upload_counts_against_the_disk_space(holder, connection):
+    await fill_quota(holder, connection, free_byte_count=6 * MEBIBYTE)
+    responses = []
+
+    async def generate_chunks():
+        yield b"x"
+        responses.append(await upload_attachment(holder, "b", bytes(2 * MEBIBYTE)))
+
+    await upload_attachment(holder, "a", generate_chunks())
+
+    assert read_error(responses[0]) == (429, "upload_limit_exceeded")
+
+
+async def test_refused_upload_leaves_no_file(holder, storage_directory):
+    files = list_stored_files(storage_directory)
+
+    async def generate_chunks():
+        yield b"x"
+        await holder.client.delete("/sync/blob")
+
+    response = await upload_attachment(holder, "a", generate_chunks())
+
+    assert read_error(response) == (404, "not_found")
+    assert list_stored_files(storage_directory) == files

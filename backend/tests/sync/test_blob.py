@@ -1,10 +1,11 @@
 import asyncio
+from random import Random
 
 import pytest
 
 from tests.support.api import read_error
 from tests.support.sync import create_blob, replace_blob
-from tilia.files.inspection import MEBIBYTE
+from tilia.sync.quota import MEBIBYTE
 
 
 @pytest.mark.parametrize("method", ["GET", "HEAD"])
@@ -72,3 +73,61 @@ async def test_larger_blob_is_refused(holder):
     response = await create_blob(holder, bytes(16 * MEBIBYTE + 1))
 
     assert read_error(response) == (413, "sync_blob_too_large")
+
+
+async def test_replaced_blobs_count_while_they_are_on_disk(holder, etag, connection):
+    await connection.execute("UPDATE sync_blobs SET file_byte_count = $1", 2560 * MEBIBYTE - 1)
+    new_etag = (await replace_blob(holder, etag, b"x")).headers["ETag"]
+
+    assert read_error(await replace_blob(holder, new_etag)) == (429, "upload_limit_exceeded")
+
+
+@pytest.mark.settings(database_pool_size=1)
+async def test_upload_holds_no_connection(holder, etag):
+    async def generate_chunks():
+        yield b"x"
+        assert (await holder.client.head("/sync/blob")).headers["ETag"] == etag
+
+    assert (await replace_blob(holder, etag, generate_chunks())).status_code == 204
+
+
+async def test_upload_that_outlasts_its_reservation_keeps_the_old_blob(holder, etag, connection):
+    async def generate_chunks():
+        yield b"x"
+        await connection.execute("UPDATE orphaned_files SET expires_at = now()")
+
+    assert (await replace_blob(holder, etag, generate_chunks())).status_code == 503
+    assert (await holder.client.head("/sync/blob")).headers["ETag"] == etag
+
+
+COLUMN_CONTENT = Random(0).randbytes(MEBIBYTE + 1)
+
+
+@pytest.fixture
+async def column_etag(holder, connection):
+    """The ETag of a blob in the form that version 1.0.0 stored."""
+    await connection.execute(
+        "INSERT INTO sync_blobs (account_id, revision, content)"
+        " SELECT id, '7-ab', $1 FROM accounts",
+        COLUMN_CONTENT,
+    )
+    return '"7-ab"'
+
+
+async def test_blob_in_the_column_downloads_whole(holder, column_etag):
+    response = await holder.client.get("/sync/blob")
+
+    assert (response.content, response.headers["ETag"]) == (COLUMN_CONTENT, column_etag)
+
+
+async def test_blob_in_the_column_can_be_replaced(holder, column_etag):
+    await replace_blob(holder, column_etag, b"new")
+
+    assert (await holder.client.get("/sync/blob")).content == b"new"
+
+
+@pytest.mark.usefixtures("column_etag")
+async def test_blob_in_the_column_can_be_deleted(holder):
+    await holder.client.delete("/sync/blob")
+
+    assert (await holder.client.get("/sync/blob")).status_code == 404

@@ -1,20 +1,25 @@
 import hashlib
 from http import HTTPStatus
 from typing import Annotated, Any
+from uuid import UUID
 
 from fastapi import APIRouter, Header, Request, Response
+from fastapi.responses import StreamingResponse
 
-from tilia.database import DatabaseSession
-from tilia.errors import ErrorCode, InvalidInputError, PreconditionRequiredError, describe_errors
+from tilia.database import AppDatabase, ReadSession, WriteSession
+from tilia.errors import ErrorCode, PreconditionRequiredError, describe_errors
 from tilia.files.storage import AppStorage
-from tilia.files.transfer import BINARY_CONTENT, describe_download
+from tilia.files.transfer import BINARY_CONTENT, StoredFileResponse, describe_download
 from tilia.middleware import BodyLimit, set_body_limit
 from tilia.sessions.dependencies import CurrentPrincipal
-from tilia.sync import service
+from tilia.sync import attachments, blobs
+from tilia.sync.files import Upload
+from tilia.sync.quota import DAILY_UPLOAD_LIMIT, MAX_ATTACHMENT_BYTE_COUNT, MAX_BLOB_BYTE_COUNT
 from tilia.sync.schemas import AttachmentId, SyncAttachmentList
+from tilia.throttling.uploads import meter_upload
 
-BLOB_LIMIT = BodyLimit(service.MAX_BLOB_BYTE_COUNT, ErrorCode.SYNC_BLOB_TOO_LARGE)
-ATTACHMENT_LIMIT = BodyLimit(service.MAX_ATTACHMENT_BYTE_COUNT, ErrorCode.SYNC_ATTACHMENT_TOO_LARGE)
+BLOB_LIMIT = BodyLimit(MAX_BLOB_BYTE_COUNT, ErrorCode.SYNC_BLOB_TOO_LARGE)
+ATTACHMENT_LIMIT = BodyLimit(MAX_ATTACHMENT_BYTE_COUNT, ErrorCode.SYNC_ATTACHMENT_TOO_LARGE)
 
 OCTET_STREAM = "application/octet-stream"
 BINARY_REQUEST = {"requestBody": {"required": True, "content": {OCTET_STREAM: BINARY_CONTENT}}}
@@ -35,40 +40,57 @@ def parse_etag(header: str) -> str:
     return header.removeprefix("W/").strip('"')
 
 
-async def read_content(request: Request, limit: BodyLimit) -> bytes:
+def open_upload(request: Request, account_id: UUID, limit: BodyLimit) -> Upload:
+    declared_byte_count = int(request.headers.get("Content-Length", 0))
+    limit.check_size(declared_byte_count)
     set_body_limit(request, limit)
-    content = await request.body()
-    if not content:
-        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "body: must not be empty")
-    return content
+    return Upload(
+        chunks=meter_upload(request, account_id, DAILY_UPLOAD_LIMIT).stream(),
+        min_byte_count=declared_byte_count,
+        max_byte_count=declared_byte_count or limit.max_byte_count,
+    )
 
 
 @router.head("/blob", response_class=Response, responses=describe_errors(404))
-async def get_sync_revision(principal: CurrentPrincipal, session: DatabaseSession) -> Response:
-    revision = await service.get_revision(session, principal.account_id)
-    return Response(headers=build_etag_header(revision))
+async def get_sync_revision(principal: CurrentPrincipal, session: ReadSession) -> Response:
+    blob = await blobs.load_blob(session, principal.account_id)
+    return Response(headers=build_etag_header(blob.revision))
 
 
 @router.get("/blob", response_class=Response, responses=BINARY_RESPONSES | NOT_MODIFIED_RESPONSE)
 async def download_sync_blob(
-    principal: CurrentPrincipal, session: DatabaseSession, if_none_match: ConditionHeader = ""
+    principal: CurrentPrincipal,
+    session: ReadSession,
+    database: AppDatabase,
+    storage: AppStorage,
+    if_none_match: ConditionHeader = "",
 ) -> Response:
     """The `ETag` header is the revision."""
-    revision = await service.get_revision(session, principal.account_id)
-    if parse_etag(if_none_match) == revision:
-        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=build_etag_header(revision))
-    blob = await service.load_blob(session, principal.account_id)
-    return Response(blob.content, media_type=OCTET_STREAM, headers=build_etag_header(blob.revision))
+    blob = await blobs.load_blob(session, principal.account_id)
+    headers = build_etag_header(blob.revision)
+    if parse_etag(if_none_match) == blob.revision:
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+    if blob.file_key:
+        return StoredFileResponse(storage, blob.file_key, OCTET_STREAM, blob.byte_count, headers)
+    return StreamingResponse(
+        blobs.read_content_column(database, blob),
+        media_type=OCTET_STREAM,
+        headers=headers | {"Content-Length": str(blob.byte_count)},
+    )
 
 
 @router.put(
-    "/blob", status_code=204, responses=describe_errors(412, 428), openapi_extra=BINARY_REQUEST
+    "/blob",
+    status_code=204,
+    responses=describe_errors(408, 412, 428, 429),
+    openapi_extra=BINARY_REQUEST,
 )
 async def upload_sync_blob(
     request: Request,
     response: Response,
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: WriteSession,
+    storage: AppStorage,
     if_match: ConditionHeader = "",
     if_none_match: ConditionHeader = "",
 ) -> None:
@@ -77,30 +99,29 @@ async def upload_sync_blob(
         raise PreconditionRequiredError(
             ErrorCode.REVISION_REQUIRED, "If-Match or If-None-Match: * is required"
         )
-    content = await read_content(request, BLOB_LIMIT)
-    account_id = principal.account_id
-    if if_match:
-        revision = await service.replace_blob(session, account_id, content, parse_etag(if_match))
-    else:
-        revision = await service.create_blob(session, account_id, content)
+    upload = open_upload(request, principal.account_id, BLOB_LIMIT)
+    expected_revision = parse_etag(if_match) if if_match else None
+    revision = await blobs.save_blob(
+        session, storage, principal.account_id, upload, expected_revision
+    )
     response.headers.update(build_etag_header(revision))
 
 
 @router.delete("/blob", status_code=204)
-async def delete_sync_blob(principal: CurrentPrincipal, session: DatabaseSession) -> None:
+async def delete_sync_blob(principal: CurrentPrincipal, session: WriteSession) -> None:
     """Delete the blob and all attachments."""
-    await service.delete_blob(session, principal.account_id)
+    await blobs.delete_blob(session, principal.account_id)
 
 
 @router.get("/attachments", response_model=SyncAttachmentList, responses=NOT_MODIFIED_RESPONSE)
 async def list_sync_attachments(
     response: Response,
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: ReadSession,
     if_none_match: ConditionHeader = "",
 ) -> SyncAttachmentList | Response:
     """The `ETag` header changes with the set of ids."""
-    ids = await service.list_attachment_ids(session, principal.account_id)
+    ids = await attachments.list_attachment_ids(session, principal.account_id)
     digest = hashlib.sha256(",".join(ids).encode()).hexdigest()
     if parse_etag(if_none_match) == digest:
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=build_etag_header(digest))
@@ -110,32 +131,32 @@ async def list_sync_attachments(
 
 @router.get("/attachments/{id}", response_class=Response, responses=BINARY_RESPONSES)
 async def download_sync_attachment(
-    id: AttachmentId, principal: CurrentPrincipal, session: DatabaseSession, storage: AppStorage
+    id: AttachmentId, principal: CurrentPrincipal, session: ReadSession, storage: AppStorage
 ) -> Response:
-    content = await service.read_attachment(session, storage, principal.account_id, id)
-    return Response(content, media_type=OCTET_STREAM)
+    attachment = await attachments.load_attachment(session, principal.account_id, id)
+    return StoredFileResponse(storage, attachment.file_key, OCTET_STREAM, attachment.byte_count)
 
 
 @router.put(
     "/attachments/{id}",
     status_code=204,
-    responses=describe_errors(404),
+    responses=describe_errors(404, 408, 429),
     openapi_extra=BINARY_REQUEST,
 )
 async def upload_sync_attachment(
     id: AttachmentId,
     request: Request,
     principal: CurrentPrincipal,
-    session: DatabaseSession,
+    session: WriteSession,
     storage: AppStorage,
 ) -> None:
     """Add an attachment to the blob; 404 without one. A repeated `id` keeps the first content."""
-    content = await read_content(request, ATTACHMENT_LIMIT)
-    await service.save_attachment(session, storage, principal.account_id, id, content)
+    upload = open_upload(request, principal.account_id, ATTACHMENT_LIMIT)
+    await attachments.save_attachment(session, storage, principal.account_id, id, upload)
 
 
 @router.delete("/attachments/{id}", status_code=204)
 async def delete_sync_attachment(
-    id: AttachmentId, principal: CurrentPrincipal, session: DatabaseSession
+    id: AttachmentId, principal: CurrentPrincipal, session: WriteSession
 ) -> None:
-    await service.delete_attachment(session, principal.account_id, id)
+    await attachments.delete_attachment(session, principal.account_id, id)

@@ -1,0 +1,115 @@
+"""An account's end-to-end encrypted record. Its content is opaque to the server."""
+
+import secrets
+from collections.abc import AsyncIterator
+from uuid import UUID
+
+from sqlalchemy import LargeBinary, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.database import Database, Reader
+from tilia.errors import ErrorCode, NotFoundError, PreconditionFailedError
+from tilia.events.schemas import EventType
+from tilia.events.service import publish_event
+from tilia.files.storage import FileStorage
+from tilia.sync.attachments import release_attachments
+from tilia.sync.files import (
+    Upload,
+    release_sync_files,
+    reserve_file,
+    retain_file,
+    write_reserved_file,
+)
+from tilia.sync.models import SyncBlobRow
+from tilia.sync.quota import BLOB_RESERVE_BYTE_COUNT, MAX_ACCOUNT_BYTE_COUNT, lock_sync_data
+
+CONTENT_CHUNK_BYTE_COUNT = 256 * 1024
+
+
+async def load_blob(session: Reader, account_id: UUID) -> SyncBlobRow:
+    blob = await session.get(SyncBlobRow, account_id)
+    if blob is None:
+        raise NotFoundError("The account has no sync blob")
+    return blob
+
+
+async def read_content_column(database: Database, blob: SyncBlobRow) -> AsyncIterator[bytes]:
+    """Yield a blob that has no file, without holding a connection between its chunks."""
+    for offset in range(0, blob.byte_count, CONTENT_CHUNK_BYTE_COUNT):
+        query = select(
+            func.substr(
+                SyncBlobRow.content, offset + 1, CONTENT_CHUNK_BYTE_COUNT, type_=LargeBinary
+            )
+        ).where(SyncBlobRow.account_id == blob.account_id, SyncBlobRow.revision == blob.revision)
+        async with database.open_read_session() as session:
+            chunk = await session.scalar(query)
+        if chunk is None:
+            raise RuntimeError(f"revision={blob.revision} was replaced during its download")
+        yield chunk
+
+
+def generate_revision(previous_revision: str | None) -> str:
+    """The random part keeps a revision from repeating after a delete or a database restore."""
+    counter = int((previous_revision or "0").partition("-")[0]) + 1
+    return f"{counter}-{secrets.token_hex(8)}"
+
+
+async def save_blob(
+    session: AsyncSession,
+    storage: FileStorage,
+    account_id: UUID,
+    upload: Upload,
+    expected_revision: str | None,
+) -> str:
+    """Replace `expected_revision`, or create the blob if it is None. Return the new revision."""
+    async with session.begin():
+        check_revision(await lock_blob(session, account_id), expected_revision)
+        file_key = await reserve_file(
+            session, account_id, upload, MAX_ACCOUNT_BYTE_COUNT + BLOB_RESERVE_BYTE_COUNT
+        )
+
+    async with (
+        write_reserved_file(session, storage, file_key, upload) as byte_count,
+        session.begin(),
+    ):
+        blob = await lock_blob(session, account_id)
+        check_revision(blob, expected_revision)
+        await retain_file(session, file_key)
+        if blob:
+            await release_blob_file(session, blob)
+        else:
+            blob = SyncBlobRow(account_id=account_id)
+        blob.revision = generate_revision(expected_revision)
+        blob.file_key = file_key
+        blob.file_byte_count = byte_count
+        blob.content = None
+        session.add(blob)
+        await publish_event(session, account_id, EventType.SYNC_UPDATED, account_id)
+    return blob.revision
+
+
+async def delete_blob(session: AsyncSession, account_id: UUID) -> None:
+    async with session.begin():
+        if blob := await lock_blob(session, account_id):
+            await release_attachments(session, account_id)
+            await release_blob_file(session, blob)
+            await session.delete(blob)
+            await publish_event(session, account_id, EventType.SYNC_UPDATED, account_id)
+
+
+async def lock_blob(session: AsyncSession, account_id: UUID) -> SyncBlobRow | None:
+    await lock_sync_data(session, account_id)
+    return await session.get(SyncBlobRow, account_id, populate_existing=True)
+
+
+def check_revision(blob: SyncBlobRow | None, expected_revision: str | None) -> None:
+    revision = blob.revision if blob else None
+    if revision != expected_revision:
+        raise PreconditionFailedError(
+            ErrorCode.REVISION_CONFLICT, f"The precondition does not hold for {revision=}"
+        )
+
+
+async def release_blob_file(session: AsyncSession, blob: SyncBlobRow) -> None:
+    if blob.file_key:
+        await release_sync_files(session, blob.account_id, {blob.file_key: blob.byte_count})
