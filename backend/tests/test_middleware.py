@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from httpx import ASGITransport, AsyncClient
 
@@ -26,11 +28,27 @@ async def test_unbounded_chunked_body_is_refused(client):
     assert read_error(response) == (413, "request_too_large")
 
 
+@pytest.mark.settings(transfer_idle_timeout_seconds=0.05)
+@pytest.mark.parametrize(("method", "path"), [("POST", "/login"), ("PUT", "/sync/blob")])
+async def test_stalled_body_times_out(holder, method, path):
+    async def generate_chunks():
+        yield b"{"
+        await asyncio.Event().wait()
+
+    response = await holder.client.request(
+        method, path, content=generate_chunks(), headers={"If-None-Match": "*"}
+    )
+
+    assert read_error(response) == (408, "request_timeout")
+
+
 @pytest.mark.parametrize(
     ("origin", "is_allowed"), [("https://app.test", True), ("https://other.test", False)]
 )
-async def test_cors_allows_only_configured_origins(origin, is_allowed):
-    client = AsyncClient(transport=ASGITransport(create_api(cors_origins=["https://app.test"])))
+async def test_cors_allows_only_configured_origins(app, origin, is_allowed):
+    cors_app = create_api(cors_origins=["https://app.test"])
+    cors_app.state = app.state
+    client = AsyncClient(transport=ASGITransport(cors_app))
 
     response = await client.get("http://tilia.test/", headers={"Origin": origin})
 

@@ -2,6 +2,7 @@ import asyncio
 import os
 import sys
 from contextlib import asynccontextmanager
+from pathlib import Path
 
 from httpx import AsyncHTTPTransport, Limits
 
@@ -42,6 +43,15 @@ class ServerProcess:
 
     async def is_healthy(self):
         return (await self.api.anonymous.get("/health")).is_success
+
+    async def terminate_process(self):
+        self._process.terminate()
+        await self._process.wait()
+
+    def count_open_files(self, directory):
+        """Count the process's descriptors for files under `directory`. Requires Linux."""
+        links = Path(f"/proc/{self._process.pid}/fd").iterdir()
+        return sum(Path(os.path.realpath(link)).is_relative_to(directory) for link in links)
 
     async def kill_process(self):
         if self._process.returncode is None:
