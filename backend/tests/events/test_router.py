@@ -1,5 +1,6 @@
 import asyncio
 import json
+from contextlib import AsyncExitStack
 
 import pytest
 import uvicorn
@@ -16,6 +17,7 @@ from tests.support.servers import open_loopback_socket
 from tests.support.statements import post_statement
 from tests.support.submissions import RECEIVED_DECISION, create_submission, decide_submission
 from tests.support.sync import create_blob
+from tilia.events.listener import MAX_ACTIVE_SUBSCRIPTION_COUNT, MAX_PENDING_SUBSCRIPTION_COUNT
 
 
 @pytest.fixture
@@ -96,3 +98,58 @@ async def test_invalid_first_message_closes_the_stream(base_url, message):
 @pytest.mark.settings(event_heartbeat_interval_seconds=0.01)
 async def test_idle_stream_sends_heartbeats(stream):
     assert await receive_event(stream) == {"type": "heartbeat"}
+
+
+@pytest.fixture
+async def streams_at_limit(base_url, holder):
+    async with AsyncExitStack() as stack:
+        yield [
+            await stack.enter_async_context(open_event_stream(base_url, holder))
+            for _ in range(MAX_ACTIVE_SUBSCRIPTION_COUNT)
+        ]
+
+
+async def test_stream_beyond_the_limit_replaces_the_oldest(base_url, holder, streams_at_limit):
+    async with open_event_stream(base_url, holder):
+        assert await receive_close_code(streams_at_limit[0]) == 4429
+
+
+async def test_revoked_session_replaces_no_stream(api, base_url, holder, streams_at_limit):
+    other_device = await api.add_device(holder)
+    await other_device.client.delete("/session")
+    async with connect_socket(base_url) as stream:
+        await stream.send(json.dumps({"accessToken": other_device.access_token}))
+        await receive_close_code(stream)
+
+    await create_blob(holder)
+
+    assert (await receive_event(streams_at_limit[0]))["type"] == "syncUpdated"
+
+
+async def test_burst_of_attempts_is_refused_without_a_session_check(base_url, holder, connection):
+    async with AsyncExitStack() as stack, connection.transaction():
+        await connection.execute("LOCK TABLE device_sessions")
+        for _ in range(MAX_PENDING_SUBSCRIPTION_COUNT + 1):
+            stream = await stack.enter_async_context(connect_socket(base_url))
+            await stream.send(json.dumps({"accessToken": holder.access_token}))
+
+        assert await receive_close_code(stream) == 4429
+
+
+async def test_event_needs_no_session_check(api, holder, stream, connection):
+    async with connection.transaction():
+        await connection.execute("LOCK TABLE device_sessions")
+        await post_statement(api, holder.policy_number)
+
+        assert (await receive_event(stream))["type"] == "statementPosted"
+
+
+async def test_access_that_ends_without_a_revocation_closes_the_stream(
+    api, holder, stream, connection, monkeypatch
+):
+    monkeypatch.setattr("tilia.events.router.SESSION_CHECK_INTERVAL_SECONDS", 0)
+    await connection.execute("UPDATE device_sessions SET expires_at = now()")
+
+    await post_statement(api, holder.policy_number)
+
+    assert await receive_close_code(stream) == 4401

@@ -5,6 +5,7 @@ import logging
 from collections import defaultdict
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass, field
 from uuid import UUID
 
 import asyncpg
@@ -17,30 +18,67 @@ logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
 HEARTBEAT_INTERVAL_SECONDS = 15
+MAX_ACTIVE_SUBSCRIPTION_COUNT = 20
+# Bounds the session checks that one account's connection attempts run at a time.
+MAX_PENDING_SUBSCRIPTION_COUNT = 10
 
-# `None` ends a subscription.
-Subscription = asyncio.Queue[Notification | None]
+
+class SubscriptionLimitError(Exception):
+    """The account has too many subscriptions on this worker."""
+
+
+@dataclass(eq=False)
+class Subscription:
+    account_id: UUID
+    is_active: bool = False
+    is_evicted: bool = False
+    queue: asyncio.Queue[Notification | None] = field(default_factory=asyncio.Queue)
+
+    async def receive_notification(self) -> Notification | None:
+        """Return None once the subscription is closed."""
+        notification = await self.queue.get()
+        if self.is_evicted:
+            raise SubscriptionLimitError(f"The account exceeds {MAX_ACTIVE_SUBSCRIPTION_COUNT=}")
+        return notification
+
+    def close(self) -> None:
+        self.queue.put_nowait(None)
 
 
 class EventListener:
     def __init__(self, database_url: str) -> None:
         self._database_url = database_url
         self._is_listening = asyncio.Event()
-        self._subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
+        self._subscriptions: defaultdict[UUID, list[Subscription]] = defaultdict(list)
 
     @asynccontextmanager
     async def open_subscription(self, account_id: UUID) -> AsyncIterator[Subscription]:
-        """Yield a queue that misses no notification for the account until it receives `None`."""
+        """Yield a pending subscription, which misses no notification until it is closed."""
         async with asyncio.timeout(CONNECT_TIMEOUT_SECONDS):
             await self._is_listening.wait()
-        subscription = Subscription()
-        self._subscriptions[account_id].add(subscription)
+        pending_count = sum(not other.is_active for other in self._subscriptions[account_id])
+        if pending_count >= MAX_PENDING_SUBSCRIPTION_COUNT:
+            raise SubscriptionLimitError(f"The account exceeds {MAX_PENDING_SUBSCRIPTION_COUNT=}")
+        subscription = Subscription(account_id)
+        self._subscriptions[account_id].append(subscription)
         try:
             yield subscription
         finally:
             self._subscriptions[account_id].remove(subscription)
             if not self._subscriptions[account_id]:
                 del self._subscriptions[account_id]
+
+    def activate_subscription(self, subscription: Subscription) -> None:
+        """Evict the account's oldest subscriptions beyond the limit, once the session is checked.
+
+        Refusing the newest would lock out a phone whose earlier connections linger.
+        """
+        subscription.is_active = True
+        subscriptions = self._subscriptions[subscription.account_id]
+        active_subscriptions = [other for other in subscriptions if other.is_active]
+        for oldest in active_subscriptions[:-MAX_ACTIVE_SUBSCRIPTION_COUNT]:
+            oldest.is_evicted = True
+            oldest.close()
 
     @asynccontextmanager
     async def run_in_background(self) -> AsyncIterator[None]:
@@ -61,7 +99,7 @@ class EventListener:
             # Notifications are lost while disconnected, so clients must reconnect and refetch.
             for subscriptions in self._subscriptions.values():
                 for subscription in subscriptions:
-                    subscription.put_nowait(None)
+                    subscription.close()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_disconnect(self) -> None:
@@ -89,4 +127,4 @@ class EventListener:
     ) -> None:
         notification = Notification.model_validate_json(payload)
         for subscription in self._subscriptions.get(notification.account_id, ()):
-            subscription.put_nowait(notification)
+            subscription.queue.put_nowait(notification)

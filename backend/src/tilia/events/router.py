@@ -1,4 +1,5 @@
 import asyncio
+import time
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
@@ -8,14 +9,17 @@ from pydantic import ValidationError
 from tilia.database import Database
 from tilia.error_handlers import INFRASTRUCTURE_ERRORS
 from tilia.errors import UnauthorizedError
-from tilia.events.listener import EventListener, Subscription
+from tilia.events.listener import EventListener, Subscription, SubscriptionLimitError
 from tilia.events.schemas import SubscribeRequest
 from tilia.sessions.service import check_session
 from tilia.sessions.tokens import Principal, decode_access_token
 from tilia.settings import AppSettings, Settings
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+# A revocation is checked at once. This covers access that ends without one.
+SESSION_CHECK_INTERVAL_SECONDS = 10
 UNAUTHORIZED_CLOSE_CODE = 4401
+TOO_MANY_CONNECTIONS_CLOSE_CODE = 4429
 
 router = APIRouter()
 
@@ -31,6 +35,8 @@ async def stream_events(websocket: WebSocket, settings: AppSettings) -> None:
             await forward_events(websocket, settings, principal)
         except (UnauthorizedError, ValidationError):
             close_code = UNAUTHORIZED_CLOSE_CODE
+        except SubscriptionLimitError:
+            close_code = TOO_MANY_CONNECTIONS_CLOSE_CODE
     if is_connected(websocket):
         with suppress(WebSocketDisconnect):
             await websocket.close(close_code)
@@ -52,11 +58,16 @@ async def forward_events(websocket: WebSocket, settings: Settings, principal: Pr
     listener: EventListener = websocket.app.state.event_listener
     async with listener.open_subscription(principal.account_id) as subscription:
         await check_session(database, principal)
+        checked_at = time.monotonic()
+        listener.activate_subscription(subscription)
         await websocket.send_json({"type": "ready"})
         monitor_task = asyncio.create_task(monitor_connection(websocket, settings, subscription))
         try:
-            while notification := await subscription.get():
-                await check_session(database, principal)
+            while notification := await subscription.receive_notification():
+                is_revocation = notification.event is None
+                if is_revocation or time.monotonic() - checked_at > SESSION_CHECK_INTERVAL_SECONDS:
+                    await check_session(database, principal)
+                    checked_at = time.monotonic()
                 if notification.event and is_connected(websocket):
                     await websocket.send_text(notification.event.model_dump_json())
         finally:
@@ -77,4 +88,4 @@ async def monitor_connection(
                     await websocket.receive()
             except TimeoutError:
                 await websocket.send_json({"type": "heartbeat"})
-    subscription.put_nowait(None)
+    subscription.close()
