@@ -27,6 +27,17 @@ it('shows a submission that is not sent yet', async () => {
   expect(screen.getByText('1 submission isn’t sent yet')).toBeVisible();
 });
 
+it('explains that the upload limit delays a submission', async () => {
+  services.adapters.server
+    .onPost('/submissions')
+    .reply(429, { code: 'upload_limit_exceeded' }, { 'retry-after': '600' });
+  await queueSubmission(services);
+
+  await renderApp(services);
+
+  expect(await screen.findByText(/daily upload limit.* from \d+ \w+.* at \d\d:\d\d/)).toBeVisible();
+});
+
 it('shows why the server refused an upload', async () => {
   services.adapters.server.onPost('/submissions').reply(422, { code: 'pdf_damaged' });
   await queueSubmission(services);

@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { useSyncState } from '../../hooks/useSyncState';
 import { isTransientError } from '../../utils/syncStatus';
 
-/** Home's first notice: the restore offer, or a sync error that a retry cannot resolve. */
+/** Home's first notice: the restore offer, or a sync error that no prompt retry can resolve. */
 export function SyncAlert() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,7 +32,8 @@ export function SyncAlert() {
     );
   }
   if (isPaused) return <PausedSyncNotice status={status} actions={actions} />;
-  if (status !== 'failed' || isTransientError(error)) return null;
+  if (status !== 'failed') return null;
+  if (isTransientError(error) && error.code !== 'upload_limit_exceeded') return null;
   return (
     <ErrorNotice isBackground error={error} title={t('sync.status.failed')} actions={actions} />
   );

@@ -18,9 +18,10 @@ const buildRow = (submission) => ({
 /**
  * The submissions that the server's list does not show yet. Their status is 'queued', 'uploading'
  * (never stored, so that a kill requeues), 'sent', or 'rejected' with a `rejectCode`.
+ * `pausedUntil` is the time at which the account's upload limit ends, or null.
  */
 export function createUploadQueue({ storage }) {
-  const store = createStore(() => ({ submissions: [], uploadProgress: 0 }));
+  const store = createStore(() => ({ submissions: [], uploadProgress: 0, pausedUntil: null }));
 
   const updateSubmissions = (update) =>
     store.setState(({ submissions }) => ({ submissions: update(submissions) }));
@@ -105,6 +106,7 @@ export function createUploadQueue({ storage }) {
     markSent,
     markRejected,
     setUploadProgress: (uploadProgress) => store.setState({ uploadProgress }),
+    setPausedUntil: (pausedUntil) => store.setState({ pausedUntil }),
     removeSubmission,
     cancelSubmission,
   };

@@ -14,12 +14,14 @@ export function createUploadWorker({
   // Each submission backs off on its own, so that a failing one does not block the others.
   const failureCounts = new Map();
   const retryTimeoutIds = new Map();
+  let pauseTimeoutId;
   let abortController = null;
   let isStarted = false;
   let isProcessing = false;
 
   const canUpload = () =>
     isStarted &&
+    uploadQueue.store.getState().pausedUntil === null &&
     deviceStatus.store.getState().isOnline &&
     session.store.getState().status === 'signedIn';
 
@@ -58,6 +60,14 @@ export function createUploadWorker({
     retryTimeoutIds.set(id, timeoutId);
   }
 
+  /** Pauses all uploads until the time `pausedUntil`. A past time or null resumes them. */
+  function pauseUploads(pausedUntil) {
+    clearTimeout(pauseTimeoutId);
+    const isPaused = pausedUntil !== null && pausedUntil > Date.now();
+    if (isPaused) pauseTimeoutId = setTimeout(() => pauseUploads(null), pausedUntil - Date.now());
+    uploadQueue.setPausedUntil(isPaused ? pausedUntil : null);
+  }
+
   async function processQueue() {
     if (isProcessing) return;
     isProcessing = true;
@@ -66,7 +76,9 @@ export function createUploadWorker({
         await uploadSubmission(submission);
       } catch (error) {
         if (!(error instanceof AppError)) crashReporter.recordError('upload', error);
-        if (isStarted) scheduleRetry(submission, error);
+        if (!isStarted) break;
+        if (error.code === 'upload_limit_exceeded') pauseUploads(Date.now() + error.retryAfterMs);
+        scheduleRetry(submission, error);
       }
     }
     isProcessing = false;
@@ -80,6 +92,8 @@ export function createUploadWorker({
 
   function retryUploads() {
     cancelRetries();
+    // Timers do not run in the background, so a pause may be over.
+    pauseUploads(uploadQueue.store.getState().pausedUntil);
     processQueue();
   }
 
@@ -93,6 +107,7 @@ export function createUploadWorker({
   function stop() {
     isStarted = false;
     cancelRetries();
+    pauseUploads(null);
     abortController?.abort();
   }
 
@@ -104,7 +119,9 @@ export function createUploadWorker({
       uploadQueue.store.subscribe(processQueue),
       deviceStatus.store.subscribe(handleDeviceStatus),
       session.store.subscribe((state, previousState) => {
-        if (state.status !== previousState.status) retryUploads();
+        if (state.status === previousState.status) return;
+        pauseUploads(null);
+        retryUploads();
       }),
     ];
   }

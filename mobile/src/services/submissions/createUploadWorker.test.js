@@ -112,6 +112,39 @@ it('waits for Retry-After', async () => {
   expect(listUploads()).toHaveLength(1);
 });
 
+describe('at the upload limit', () => {
+  beforeEach(async () => {
+    mockUpload().replyOnce(429, { code: 'upload_limit_exceeded' }, { 'retry-after': '600' });
+    mockUpload().reply(acceptUpload);
+    await queueSubmission(services);
+    await advanceTime();
+  });
+
+  it('keeps all submissions queued, also after a return to the foreground', async () => {
+    await queueSubmission(services);
+    adapters.appState.emit(false);
+    adapters.appState.emit(true);
+    await advanceTime(9 * MINUTE_MS);
+
+    expect(listStatuses()).toEqual(['queued', 'queued']);
+  });
+
+  it('sends the submission after Retry-After', async () => {
+    await advanceTime(11 * MINUTE_MS);
+
+    expect(listStatuses()).toEqual(['sent']);
+  });
+
+  it('sends the submission when the limit ended in the background', async () => {
+    adapters.appState.emit(false);
+    jest.setSystemTime(Date.now() + 11 * MINUTE_MS);
+    adapters.appState.emit(true);
+    await advanceTime();
+
+    expect(listStatuses()).toEqual(['sent']);
+  });
+});
+
 it.each(['network', 'appState'])(
   'retries at once when %s becomes available again',
   async (adapterName) => {

@@ -36,6 +36,7 @@ export function createSyncScheduler({
   let waitingCommandCount = 0;
   let failureCount = 0;
   let timeoutId;
+  let retryAfterTimeoutId;
 
   const isServerAvailable = () => isStarted && serverAccess.store.getState().isAvailable;
   const canSync = () => isServerAvailable() && store.getState().isEnabled;
@@ -50,6 +51,13 @@ export function createSyncScheduler({
     if (canSync()) timeoutId = setTimeout(syncNow, delayMs);
   }
 
+  /** Retry-After has its own timer, so that it delays neither edits nor downloads. */
+  function scheduleRetry({ retryAfterMs }) {
+    if (!retryAfterMs) return scheduleSync(getRetryDelayMs(failureCount));
+    clearTimeout(retryAfterTimeoutId);
+    if (canSync()) retryAfterTimeoutId = setTimeout(syncNow, retryAfterMs);
+  }
+
   /** Runs `task` and returns the error to show, or null. */
   async function captureError(task) {
     try {
@@ -58,7 +66,7 @@ export function createSyncScheduler({
     } catch (error) {
       if (error.code === 'sync_interrupted') return null;
       if (!(error instanceof AppError)) crashReporter.recordError('sync', error);
-      if (isTransientError(error)) scheduleSync(getRetryDelayMs(failureCount));
+      if (isTransientError(error)) scheduleRetry(error);
       failureCount += 1;
       return error;
     }
@@ -118,6 +126,7 @@ export function createSyncScheduler({
       () => {
         isStarted = false;
         clearTimeout(timeoutId);
+        clearTimeout(retryAfterTimeoutId);
       },
     ];
   }

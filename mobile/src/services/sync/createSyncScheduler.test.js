@@ -67,6 +67,22 @@ it.each([
   expect(getStatus(device)).toBe(expectedStatus);
 });
 
+it.each([
+  [14, 'failed'],
+  [16, 'synced'],
+])('after %i of the 15 minutes of Retry-After, has the status %s', async (minutes, expected) => {
+  device.connection.interceptOnce('PUT /sync/blob', () => [
+    429,
+    { code: 'upload_limit_exceeded' },
+    { 'retry-after': '900' },
+  ]);
+  await addEntry(device, 'medicine');
+
+  await jest.advanceTimersByTimeAsync(minutes * 60_000);
+
+  expect(getStatus(device)).toBe(expected);
+});
+
 it('sends nothing while sync is off', async () => {
   await device.sync.disable({ shouldDeleteBlob: false });
   await addEntry(device, 'medicine');
