@@ -27,7 +27,7 @@ from tilia.files.inspection import (
     detect_media_type,
 )
 from tilia.files.multipart import MultipartReader, PartHeader, build_body_error, decode_text
-from tilia.files.service import discard_files, reserve_file_keys
+from tilia.files.service import discard_files, reserve_file_key
 from tilia.files.storage import FileStorage
 from tilia.middleware import BodyLimit, set_body_limit
 from tilia.schemas import Schema
@@ -134,7 +134,7 @@ class FormReceiver:
         self.values[part.field_name].append(decode_text(content))
 
     async def _receive_file(self, field_name: str, name: str, check_files: FileCheck) -> None:
-        [key] = await reserve_file_keys(self._session, 1)
+        key = await reserve_file_key(self._session)
         file = UploadedFile(key, name, f"{field_name}.{len(self.values[field_name])}")
         self.files.append(file)
         self.values[field_name].append(file)

@@ -21,13 +21,12 @@ ORPHAN_GRACE_PERIOD = timedelta(hours=1)
 RESERVATION_PERIOD = timedelta(days=1)
 
 
-async def reserve_file_keys(session: AsyncSession, key_count: int) -> list[UUID]:
-    """Commit new keys as orphaned. Pass them to `retain_files` once their files are written."""
-    keys = [uuid4() for _ in range(key_count)]
-    expires_at = datetime.now(UTC) + RESERVATION_PERIOD
-    session.add_all(OrphanedFileRow(key=key, expires_at=expires_at) for key in keys)
-    await session.commit()
-    return keys
+async def reserve_file_key(session: AsyncSession) -> UUID:
+    """Commit a new key as orphaned. Pass it to `retain_files` once its file is written."""
+    key = uuid4()
+    async with session.begin():
+        session.add(OrphanedFileRow(key=key, expires_at=datetime.now(UTC) + RESERVATION_PERIOD))
+    return key
 
 
 async def retain_files(session: AsyncSession, keys: Sequence[UUID]) -> None:
