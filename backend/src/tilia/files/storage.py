@@ -117,14 +117,6 @@ class FileStorage:
         with await asyncio.to_thread(self.open_ciphertext, key) as file:
             yield iterate_in_thread(await asyncio.to_thread(decrypt_file, file, self.cipher, key))
 
-    async def write_file(self, key: UUID, content: bytes) -> None:
-        async with self.open_writer(key) as writer:
-            await writer.write(content)
-
-    async def read_file(self, key: UUID) -> bytes:
-        async with self.open_reader(key) as chunks:
-            return b"".join([chunk async for chunk in chunks])
-
     async def delete_file(self, key: UUID) -> None:
         # On an unmounted volume, every file would count as deleted.
         await self.check_health()
