@@ -152,3 +152,14 @@ async def test_refused_upload_leaves_no_file(holder, storage_directory):
 
     assert read_error(response) == (404, "not_found")
     assert list_stored_files(storage_directory) == files
+
+
+async def test_concurrently_repeated_id_leaves_one_file(holder, storage_directory):
+    file_count = len(list_stored_files(storage_directory))
+
+    async def generate_chunks():
+        yield b"second"
+        await upload_attachment(holder, "a", b"first")
+
+    assert (await upload_attachment(holder, "a", generate_chunks())).status_code == 204
+    assert len(list_stored_files(storage_directory)) == file_count + 1

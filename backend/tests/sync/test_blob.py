@@ -94,7 +94,7 @@ async def test_upload_holds_no_connection(holder, etag):
 async def test_upload_that_outlasts_its_reservation_keeps_the_old_blob(holder, etag, connection):
     async def generate_chunks():
         yield b"x"
-        await connection.execute("UPDATE orphaned_files SET expires_at = now()")
+        await connection.execute("DELETE FROM orphaned_files")
 
     assert (await replace_blob(holder, etag, generate_chunks())).status_code == 503
     assert (await holder.client.head("/sync/blob")).headers["ETag"] == etag

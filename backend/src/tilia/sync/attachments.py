@@ -9,14 +9,10 @@ from tilia.database import Reader
 from tilia.errors import NotFoundError
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
+from tilia.files.models import OrphanedFileRow
+from tilia.files.service import delete_matching_orphans, retain_files
 from tilia.files.storage import FileStorage
-from tilia.sync.files import (
-    Upload,
-    release_sync_files,
-    reserve_file,
-    retain_file,
-    write_reserved_file,
-)
+from tilia.sync.files import Upload, release_sync_files, reserve_file, write_reserved_file
 from tilia.sync.models import SyncAttachmentRow, SyncBlobRow
 from tilia.sync.quota import MAX_ACCOUNT_BYTE_COUNT, check_quota, lock_sync_data
 
@@ -52,8 +48,9 @@ async def save_attachment(
         session.begin(),
     ):
         if not await admit_attachment(session, account_id, attachment_id, byte_count):
+            await delete_matching_orphans(session, storage, OrphanedFileRow.key == file_key)
             return
-        await retain_file(session, file_key)
+        await retain_files(session, [file_key])
         session.add(
             SyncAttachmentRow(
                 account_id=account_id, id=attachment_id, file_key=file_key, byte_count=byte_count

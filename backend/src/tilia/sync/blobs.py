@@ -11,15 +11,10 @@ from tilia.database import Database, Reader
 from tilia.errors import ErrorCode, NotFoundError, PreconditionFailedError
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
+from tilia.files.service import retain_files
 from tilia.files.storage import FileStorage
 from tilia.sync.attachments import release_attachments
-from tilia.sync.files import (
-    Upload,
-    release_sync_files,
-    reserve_file,
-    retain_file,
-    write_reserved_file,
-)
+from tilia.sync.files import Upload, release_sync_files, reserve_file, write_reserved_file
 from tilia.sync.models import SyncBlobRow
 from tilia.sync.quota import BLOB_RESERVE_BYTE_COUNT, MAX_ACCOUNT_BYTE_COUNT, lock_sync_data
 
@@ -74,7 +69,7 @@ async def save_blob(
     ):
         blob = await lock_blob(session, account_id)
         check_revision(blob, expected_revision)
-        await retain_file(session, file_key)
+        await retain_files(session, [file_key])
         if blob:
             await release_blob_file(session, blob)
         else:

@@ -9,12 +9,12 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func
+from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tilia.errors import ErrorCode, InvalidInputError, ServiceUnavailableError
+from tilia.errors import ErrorCode, InvalidInputError
 from tilia.files.models import OrphanedFileRow
-from tilia.files.service import release_files
+from tilia.files.service import RESERVATION_PERIOD, discard_files, release_files
 from tilia.files.storage import FileStorage
 from tilia.sync.models import SyncOrphanedFileRow
 from tilia.sync.quota import check_disk_usage
@@ -44,27 +44,16 @@ async def release_sync_files(
 async def reserve_file(
     session: AsyncSession, account_id: UUID, upload: Upload, max_disk_byte_count: int
 ) -> UUID:
-    await check_disk_usage(session, account_id, upload.max_byte_count, max_disk_byte_count)
+    """Return a new key, which counts against the account with the upload's maximum size."""
+    byte_count = upload.max_byte_count
+    await check_disk_usage(session, account_id, byte_count, max_disk_byte_count)
     file_key = uuid4()
-    await release_sync_files(session, account_id, {file_key: upload.max_byte_count})
-    return file_key
-
-
-async def remove_reservation(session: AsyncSession, file_key: UUID) -> bool:
-    """Return False if the file is already referenced, or is due for clean-up."""
-    removed_key = await session.scalar(
-        delete(OrphanedFileRow)
-        .where(OrphanedFileRow.key == file_key, OrphanedFileRow.expires_at > func.now())
-        .returning(OrphanedFileRow.key)
+    session.add(OrphanedFileRow(key=file_key, expires_at=func.now() + RESERVATION_PERIOD))
+    await session.flush()
+    session.add(
+        SyncOrphanedFileRow(file_key=file_key, account_id=account_id, byte_count=byte_count)
     )
-    return removed_key is not None
-
-
-async def retain_file(session: AsyncSession, file_key: UUID) -> None:
-    if not await remove_reservation(session, file_key):
-        raise ServiceUnavailableError(
-            ErrorCode.SERVICE_UNAVAILABLE, "The upload outlasted the reservation of its file"
-        )
+    return file_key
 
 
 @asynccontextmanager
@@ -82,7 +71,5 @@ async def write_reserved_file(
             raise InvalidInputError(ErrorCode.VALIDATION_FAILED, "body: must not be empty")
         yield byte_count
     except Exception:
-        async with session.begin():
-            if await remove_reservation(session, file_key):
-                await storage.delete_file(file_key)
+        await discard_files(session, storage, [file_key])
         raise
