@@ -9,7 +9,7 @@ from tests.support.metrics import METRICS_API_KEY
 
 
 async def read_startup_error(setting_values, *options):
-    """Start a server that must fail, and return the events of its critical log records."""
+    """Start a server that must fail, and return the events of its error records."""
     environment = {name.upper(): str(value) for name, value in setting_values.items()}
     with anyio.fail_after(60):
         result = await anyio.run_process(
@@ -21,7 +21,7 @@ async def read_startup_error(setting_values, *options):
             check=False,
         )
     records = map(json.loads, result.stderr.splitlines())
-    return {record["event"] for record in records if record["level"] == "critical"}
+    return {record["event"] for record in records if record["level"] != "info"}
 
 
 @pytest.mark.settings(jwt_secret="")
@@ -33,6 +33,18 @@ async def test_startup_names_a_missing_setting(setting_values):
 
 @pytest.mark.settings(metrics_api_key=METRICS_API_KEY)
 async def test_several_workers_refuse_metrics_without_a_shared_directory(setting_values):
-    [event] = await read_startup_error(setting_values, "--workers=2")
+    events = await read_startup_error(setting_values, "--workers=2")
 
-    assert "PROMETHEUS_MULTIPROC_DIR" in event
+    assert any("PROMETHEUS_MULTIPROC_DIR" in event for event in events)
+
+
+async def test_failed_start_check_is_one_line(setting_values, storage_directory):
+    # This file shows that another installation uses storage_directory.
+    (storage_directory / "ab").mkdir()
+    (storage_directory / "ab" / ("ab" * 16)).touch()
+
+    events = await read_startup_error(setting_values)
+
+    [event] = events - {"Application startup failed. Exiting."}
+    assert "STORAGE_DIRECTORY" in event
+    assert "\n" not in event

@@ -8,10 +8,12 @@ import asyncpg
 import structlog
 from structlog.typing import ExcInfo, Processor
 
+from tilia.installation.checks import InstallationError
+
 access_logger = logging.getLogger("tilia.access")
 
-# These messages name code. Any other may quote data, as PostgreSQL's DETAIL does.
-ERRORS_WITH_SAFE_MESSAGE = (AttributeError, ImportError, NameError, TypeError)
+# These messages name code, files or hosts. Any other may quote data, as PostgreSQL's DETAIL does.
+ERRORS_WITH_SAFE_MESSAGE = (AttributeError, ImportError, NameError, OSError, TypeError)
 POSTGRES_ERROR_FIELDS = ("sqlstate", "table_name", "column_name", "constraint_name")
 
 
@@ -20,8 +22,6 @@ def describe_exception(error: BaseException) -> str:
     if isinstance(error, asyncpg.PostgresError):
         fields = {field: getattr(error, field, None) for field in POSTGRES_ERROR_FIELDS}
         return f"{name}: " + " ".join(f"{key}={value}" for key, value in fields.items() if value)
-    if isinstance(error, OSError) and error.strerror:
-        return f"{name}: {error.strerror}"
     if isinstance(error, ERRORS_WITH_SAFE_MESSAGE):
         return f"{name}: {error}"
     return name
@@ -70,6 +70,16 @@ def omit_handshake_record(record: logging.LogRecord) -> bool:
     return '"WebSocket %s"' not in str(record.msg)
 
 
+def replace_lifespan_traceback(record: logging.LogRecord) -> bool:
+    """Starlette hands Uvicorn a lifespan's failure as text, while it handles the exception."""
+    error = sys.exception()
+    if error and "Traceback (most recent call last)" in str(record.msg):
+        record.msg, record.exc_info = "The start or the shutdown failed", sys.exc_info()
+        # A failed start check has logged its cause and remedy as one line.
+        return not isinstance(error, InstallationError)
+    return True
+
+
 def truncate_to_first_line(record: logging.LogRecord) -> bool:
     """The further lines of an asyncio record quote the failed task's exception message."""
     record.msg, record.args = record.getMessage().partition("\n")[0], None
@@ -88,6 +98,7 @@ def configure_logging() -> None:
     uvicorn_logger.handlers.clear()
     uvicorn_logger.propagate = True
     logging.getLogger("uvicorn.error").addFilter(omit_handshake_record)
+    logging.getLogger("uvicorn.error").addFilter(replace_lifespan_traceback)
     logging.getLogger("asyncio").addFilter(truncate_to_first_line)
 
     # Uvicorn's access log quotes paths. `access_logger` replaces it, and follows its options.
