@@ -17,10 +17,10 @@ from tests.support.partner import PartnerMock
 from tests.support.process import run_server
 from tests.support.servers import serve_in_thread
 from tests.support.smtp import SmtpServer
-from tests.support.visits import COMPLETED_REPORT, request_visit, run_visit_poll
+from tests.support.visits import COMPLETED_VISIT_FIELDS, request_visit, run_visit_poll
 from tilia.database import Base
-from tilia.emails.delivery import deliver_emails
 from tilia.lifespan import manage_resources
+from tilia.mailbox.delivery import deliver_emails
 from tilia.main import create_api
 from tilia.settings import Settings
 
@@ -194,18 +194,18 @@ async def visit(holder):
 
 
 @pytest.fixture
-def report_visit(app, partner, connection, visit):
-    async def report_visit(changes):
+def update_partner_visit(app, partner, connection, visit):
+    async def update_partner_visit(changes):
         """Change `visit` at the partner, and run the poll of the next interval."""
         partner.visits[visit["id"]].update(changes)
         await backdate_column(connection, "visits", "next_poll_at", timedelta(hours=1))
         await run_visit_poll(app)
 
-    return report_visit
+    return update_partner_visit
 
 
 @pytest.fixture
-async def prescription(holder, report_visit):
-    await report_visit(COMPLETED_REPORT)
+async def prescription(holder, update_partner_visit):
+    await update_partner_visit(COMPLETED_VISIT_FIELDS)
     [prescription] = read_json(await holder.client.get("/prescriptions"))["items"]
     return prescription

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from tests.support.api import read_ids, read_json
-from tests.support.visits import IN_CALL_REPORT, get_visit, request_visit, run_visit_poll
+from tests.support.visits import IN_CALL_VISIT_FIELDS, get_visit, request_visit, run_visit_poll
 from tilia.partner.polling import MAX_CONCURRENT_POLL_COUNT
 
 
@@ -62,7 +62,7 @@ async def test_poll_continues_after_unreadable_visits(app, holder, partner, conn
     for _ in range(MAX_CONCURRENT_POLL_COUNT):
         await replace_content(connection, "visits", read_json(await request_visit(holder))["id"])
     visit = read_json(await request_visit(holder))
-    partner.visits[visit["id"]].update(IN_CALL_REPORT)
+    partner.visits[visit["id"]].update(IN_CALL_VISIT_FIELDS)
 
     await run_visit_poll(app)
 

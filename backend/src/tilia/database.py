@@ -150,17 +150,6 @@ ReadSession = Annotated[Reader, Depends(get_read_session, scope="function")]
 WriteSession = Annotated[AsyncSession, Depends(get_write_session, scope="function")]
 
 
-async def get_database_session(request: Request) -> AsyncIterator[AsyncSession]:
-    """Yield a session that rolls back unless a service commits it."""
-    database: Database = request.app.state.database
-    is_read = request.method in {"GET", "HEAD"}
-    async with database.open_read_session() if is_read else database.open_session() as session:
-        yield session
-
-
-DatabaseSession = Annotated[AsyncSession, Depends(get_database_session, scope="function")]
-
-
 async def get_database(request: Request) -> Database:
     database: Database = request.app.state.database
     return database

@@ -7,11 +7,11 @@ from fastapi import FastAPI
 
 from tilia.cleanup import delete_expired_data
 from tilia.database import Database
-from tilia.emails.delivery import deliver_emails
 from tilia.encryption import Cipher
 from tilia.events.listener import EventListener
 from tilia.files.storage import FileStorage
 from tilia.installation.guard import connect_at_start, guard_connections
+from tilia.mailbox.delivery import deliver_emails
 from tilia.partner.client import PartnerClient
 from tilia.prescriptions.tracking import expire_prescriptions, poll_redemptions
 from tilia.scheduler import JobScheduler

@@ -11,22 +11,22 @@ from fastapi.routing import APIRoute
 from pydantic import ValidationError
 from uvicorn.config import STARTUP_FAILURE
 
-from tilia.accounts import router as accounts
+from tilia.account_management import router as account_management
+from tilia.authentication import router as authentication
 from tilia.contracts import router as contracts
 from tilia.error_handlers import register_error_handlers
 from tilia.errors import describe_errors
 from tilia.events import router as events
 from tilia.health import router as health
+from tilia.instruments import LogRecordCounter, is_shared_directory_missing
 from tilia.lifespan import manage_resources
 from tilia.logs import configure_logging
 from tilia.mailbox import router as mailbox
 from tilia.metrics import router as metrics
-from tilia.metrics.instruments import LogRecordCounter, is_shared_directory_missing
 from tilia.middleware import BodyLimitMiddleware, SecurityHeadersMiddleware
 from tilia.monitoring import REQUEST_ID_HEADER, MonitoringMiddleware
 from tilia.prescriptions import router as prescriptions
 from tilia.registration import router as registration
-from tilia.sessions import router as sessions
 from tilia.settings import Settings
 from tilia.statements import router as statements
 from tilia.submissions import router as submissions
@@ -38,8 +38,8 @@ logger = logging.getLogger(__name__)
 ROUTERS = [
     health.router,
     registration.router,
-    sessions.router,
-    accounts.router,
+    authentication.router,
+    account_management.router,
     submissions.router,
     statements.router,
     mailbox.router,
@@ -49,7 +49,7 @@ ROUTERS = [
     visits.router,
     prescriptions.router,
     contracts.backoffice_router,
-    accounts.backoffice_router,
+    account_management.backoffice_router,
     registration.backoffice_router,
     submissions.backoffice_router,
     statements.backoffice_router,

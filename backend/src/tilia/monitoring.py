@@ -8,8 +8,8 @@ from http import HTTPMethod, HTTPStatus
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.contextvars import bind_contextvars
 
+from tilia.instruments import REQUEST_DURATION
 from tilia.logs import access_logger
-from tilia.metrics.instruments import REQUEST_DURATION
 
 REQUEST_ID_HEADER = "X-Request-ID"
 KNOWN_METHODS = frozenset(HTTPMethod)

@@ -17,8 +17,8 @@ from tests.support.database import create_temporary_database, upgrade_database
 from tests.support.documents import list_stored_files
 from tests.support.environment import OTHER_ENCRYPTION_KEY
 from tests.support.mailbox import confirm_email
-from tilia.emails.delivery import deliver_emails
 from tilia.installation.checks import InstallationError
+from tilia.mailbox.delivery import deliver_emails
 
 FIXTURE_DIRECTORY = Path(__file__).parent / "release_1_0_0"
 EXPECTED = json.loads((FIXTURE_DIRECTORY / "expected.json").read_text())

@@ -10,7 +10,7 @@ from tests.support.partner import build_refusal
 from tests.support.servers import wait_until
 from tests.support.statements import post_statement
 from tests.support.submissions import create_submission, download_pages, upload_submission
-from tests.support.visits import COMPLETED_REPORT, request_visit
+from tests.support.visits import COMPLETED_VISIT_FIELDS, request_visit
 
 
 async def terminate_server_connections(connection):
@@ -87,7 +87,7 @@ async def test_visit_that_ends_during_a_partner_outage_is_reported_afterwards(
     partner.fixed_response = build_refusal("unavailable", 503)
     partner.request_bodies.clear()
     await wait_until(lambda: len(partner.request_bodies) >= 2)
-    partner.visits[visit["id"]].update(COMPLETED_REPORT)
+    partner.visits[visit["id"]].update(COMPLETED_VISIT_FIELDS)
 
     async with open_event_stream(server.url, holder) as stream:
         partner.fixed_response = None

@@ -18,7 +18,7 @@ def build_database_url(database_name):
 
 @asynccontextmanager
 async def create_temporary_database(template_url=None):
-    """Yield the URL of a new database, empty or a copy of `template_url`, and drop it afterwards."""
+    """Yield the URL of a new database, empty or copied from `template_url`, then drop it."""
     database_name = f"tilia_test_{uuid4().hex}"
     connection = await asyncpg.connect(build_database_url("postgres"))
     template_name = make_url(template_url).database if template_url else "DEFAULT"

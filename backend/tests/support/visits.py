@@ -13,13 +13,13 @@ PRESCRIPTION = {
     "issuedAt": "2027-01-13T07:27:02Z",
     "validUntil": "2099-04-13",
 }
-IN_CALL_REPORT = {
+IN_CALL_VISIT_FIELDS = {
     "status": "inCall",
     "doctor": {"name": "Dr. Aylin Demir", "specialty": "General medicine"},
     "roomUrl": "https://partner.example/rooms/1",
     "startedAt": "2027-01-13T07:16:10Z",
 }
-COMPLETED_REPORT = {
+COMPLETED_VISIT_FIELDS = {
     "status": "completed",
     "summary": "Viral infection",
     "prescriptions": [PRESCRIPTION],

@@ -7,7 +7,7 @@ import pytest
 from tests.support.api import read_error, read_ids, read_json
 from tests.support.partner import SLOT
 from tests.support.servers import wait_until
-from tests.support.visits import IN_CALL_REPORT, request_visit
+from tests.support.visits import IN_CALL_VISIT_FIELDS, request_visit
 
 
 async def test_slots_come_from_the_partner(holder):
@@ -136,8 +136,8 @@ async def test_waiting_visit_can_be_cancelled(holder, visit):
     assert read_json(response)["status"] == "cancelled"
 
 
-async def test_started_call_cannot_be_cancelled(holder, visit, report_visit):
-    await report_visit(IN_CALL_REPORT)
+async def test_started_call_cannot_be_cancelled(holder, visit, update_partner_visit):
+    await update_partner_visit(IN_CALL_VISIT_FIELDS)
 
     response = await holder.client.post(f"/visits/{visit['id']}/cancel")
 

@@ -8,20 +8,22 @@ from tests.support.database import backdate_column, dump_database
 from tests.support.events import record_event_types
 from tests.support.partner import SLOT
 from tests.support.visits import (
-    COMPLETED_REPORT,
-    IN_CALL_REPORT,
+    COMPLETED_VISIT_FIELDS,
+    IN_CALL_VISIT_FIELDS,
     get_visit,
     request_visit,
     run_visit_poll,
 )
 
-REFERRAL_REPORT = {"status": "referredInPerson", "summary": "See a doctor on site"}
-QUEUE_REPORT = {"queuePosition": 1, "estimatedWaitMinutes": 4}
+REFERRAL_VISIT_FIELDS = {"status": "referredInPerson", "summary": "See a doctor on site"}
+QUEUE_VISIT_FIELDS = {"queuePosition": 1, "estimatedWaitMinutes": 4}
 
 
-@pytest.mark.parametrize("partner_fields", [QUEUE_REPORT, IN_CALL_REPORT, REFERRAL_REPORT])
-async def test_poll_copies_the_partner_state(holder, visit, report_visit, partner_fields):
-    await report_visit(partner_fields)
+@pytest.mark.parametrize(
+    "partner_fields", [QUEUE_VISIT_FIELDS, IN_CALL_VISIT_FIELDS, REFERRAL_VISIT_FIELDS]
+)
+async def test_poll_copies_the_partner_state(holder, visit, update_partner_visit, partner_fields):
+    await update_partner_visit(partner_fields)
 
     assert await get_visit(holder, visit) == visit | partner_fields
 
@@ -30,31 +32,33 @@ async def test_poll_copies_the_partner_state(holder, visit, report_visit, partne
     ("partner_fields", "expected_types"),
     [
         ({}, []),
-        (QUEUE_REPORT, ["visitUpdated"]),
+        (QUEUE_VISIT_FIELDS, ["visitUpdated"]),
         ({"status": "cancelled"}, ["visitUpdated"]),
-        (IN_CALL_REPORT, ["doctorReady"]),
-        (REFERRAL_REPORT, ["visitEnded"]),
-        (COMPLETED_REPORT, ["visitEnded", "prescriptionIssued"]),
+        (IN_CALL_VISIT_FIELDS, ["doctorReady"]),
+        (REFERRAL_VISIT_FIELDS, ["visitEnded"]),
+        (COMPLETED_VISIT_FIELDS, ["visitEnded", "prescriptionIssued"]),
     ],
 )
-async def test_change_is_published_once(connection, report_visit, partner_fields, expected_types):
+async def test_change_is_published_once(
+    connection, update_partner_visit, partner_fields, expected_types
+):
     async with record_event_types(connection) as event_types:
-        await report_visit(partner_fields)
-        await report_visit(partner_fields)
+        await update_partner_visit(partner_fields)
+        await update_partner_visit(partner_fields)
 
     assert event_types == expected_types
 
 
-async def test_status_never_moves_backwards(holder, visit, report_visit):
-    await report_visit(IN_CALL_REPORT)
+async def test_status_never_moves_backwards(holder, visit, update_partner_visit):
+    await update_partner_visit(IN_CALL_VISIT_FIELDS)
 
-    await report_visit({"status": "waiting", "roomUrl": None})
+    await update_partner_visit({"status": "waiting", "roomUrl": None})
 
-    assert await get_visit(holder, visit) == visit | IN_CALL_REPORT
+    assert await get_visit(holder, visit) == visit | IN_CALL_VISIT_FIELDS
 
 
-async def test_final_status_never_changes(holder, partner, visit, report_visit):
-    await report_visit(COMPLETED_REPORT)
+async def test_final_status_never_changes(holder, partner, visit, update_partner_visit):
+    await update_partner_visit(COMPLETED_VISIT_FIELDS)
     partner.visits[visit["id"]]["status"] = "waiting"
 
     response = await holder.client.post(f"/visits/{visit['id']}/cancel")
@@ -62,17 +66,19 @@ async def test_final_status_never_changes(holder, partner, visit, report_visit):
     assert read_json(response)["status"] == "completed"
 
 
-async def test_room_url_must_be_http(holder, visit, report_visit):
-    await report_visit(IN_CALL_REPORT | {"roomUrl": "javascript:alert(1)"})
+async def test_room_url_must_be_http(holder, visit, update_partner_visit):
+    await update_partner_visit(IN_CALL_VISIT_FIELDS | {"roomUrl": "javascript:alert(1)"})
 
     assert (await get_visit(holder, visit))["roomUrl"] is None
 
 
-async def test_malformed_report_does_not_block_other_visits(holder, partner, visit, report_visit):
+async def test_malformed_partner_visit_does_not_block_other_visits(
+    holder, partner, visit, update_partner_visit
+):
     other_visit = read_json(await request_visit(holder))
     partner.visits[other_visit["id"]]["status"] = "unknown"
 
-    await report_visit(COMPLETED_REPORT)
+    await update_partner_visit(COMPLETED_VISIT_FIELDS)
 
     assert read_ids(await holder.client.get("/visits?open=false")) == [visit["id"]]
 
@@ -86,11 +92,11 @@ async def test_concurrent_jobs_poll_a_visit_once(app, partner):
     assert len(partner.request_bodies) == 1
 
 
-async def test_final_visit_is_not_polled(partner, report_visit):
-    await report_visit(COMPLETED_REPORT)
+async def test_final_visit_is_not_polled(partner, update_partner_visit):
+    await update_partner_visit(COMPLETED_VISIT_FIELDS)
     partner.request_bodies.clear()
 
-    await report_visit({})
+    await update_partner_visit({})
 
     assert partner.request_bodies == []
 
@@ -113,8 +119,8 @@ async def test_distant_booking_is_polled_less_often(
     assert len(partner.request_bodies) == expected_poll_count
 
 
-async def test_health_data_is_encrypted_at_rest(connection, report_visit):
-    await report_visit(IN_CALL_REPORT | COMPLETED_REPORT)
+async def test_health_data_is_encrypted_at_rest(connection, update_partner_visit):
+    await update_partner_visit(IN_CALL_VISIT_FIELDS | COMPLETED_VISIT_FIELDS)
 
     dump = await dump_database(connection)
 

@@ -1,36 +1,10 @@
-from datetime import datetime
-from typing import Annotated, Literal
-from uuid import UUID
+from typing import Annotated
 
 from pydantic import AfterValidator
 
-from tilia.accounts.models import AccountStatus, Language
-from tilia.accounts.passwords import NewPassword, Password
-from tilia.contracts.schemas import Contract
 from tilia.normalization import normalize_identifier
-from tilia.schemas import NormalizedInput, Schema, limit_length
+from tilia.schemas import NormalizedInput, limit_length
 
 NormalizedIdentifier = Annotated[
     str, limit_length(40), NormalizedInput, AfterValidator(normalize_identifier)
 ]
-
-
-class Account(Contract):
-    id: UUID
-    user_id: str
-    status: AccountStatus
-    language: Language
-    created_at: datetime
-
-
-class AccountUpdate(Schema):
-    language: Language
-
-
-class ChangePasswordRequest(Schema):
-    current_password: Password
-    new_password: NewPassword
-
-
-class AccountStatusUpdate(Schema):
-    status: Literal[AccountStatus.ACTIVE, AccountStatus.LOCKED]

@@ -10,7 +10,7 @@ from uuid import UUID
 
 import asyncpg
 
-from tilia.database import CONNECT_TIMEOUT_SECONDS
+from tilia.database import CONNECT_TIMEOUT_SECONDS, build_connect_arguments
 from tilia.events.schemas import Notification
 from tilia.events.service import EVENT_CHANNEL
 
@@ -104,8 +104,7 @@ class EventListener:
 
     async def _listen_until_disconnect(self) -> None:
         connection = await asyncpg.connect(
-            self._database_url,
-            timeout=CONNECT_TIMEOUT_SECONDS,
+            **build_connect_arguments(self._database_url),
             command_timeout=CONNECT_TIMEOUT_SECONDS,
         )
         try:

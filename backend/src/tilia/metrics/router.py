@@ -11,8 +11,8 @@ from prometheus_client import CONTENT_TYPE_PLAIN_0_0_4, Metric, generate_latest
 from tilia.database import ReadSession
 from tilia.error_handlers import INFRASTRUCTURE_ERRORS
 from tilia.errors import ErrorCode, NotFoundError, UnauthorizedError, describe_errors
+from tilia.instruments import collect_worker_metrics
 from tilia.metrics.backlog import collect_backlog_metrics
-from tilia.metrics.instruments import collect_worker_metrics
 from tilia.settings import AppSettings
 
 logger = logging.getLogger(__name__)

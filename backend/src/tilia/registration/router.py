@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from tilia.authentication.schemas import SessionTokens
 from tilia.backoffice import create_backoffice_router
 from tilia.database import ReadSession, WriteSession
 from tilia.encryption import AppCipher
@@ -15,7 +16,6 @@ from tilia.registration.schemas import (
     RegisterRequest,
     Registration,
 )
-from tilia.sessions.schemas import SessionTokens
 from tilia.settings import AppSettings
 from tilia.throttling.service import RequestThrottle
 

@@ -9,6 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.accounts.models import AccountRow, AccountStatus
 from tilia.accounts.passwords import hash_password
 from tilia.accounts.queries import load_account_for_update
+from tilia.authentication.schemas import SessionTokens
+from tilia.authentication.service import revoke_sessions, start_session
 from tilia.contracts.models import ContractRow
 from tilia.contracts.service import check_contract_type, match_policy_number
 from tilia.database import Reader
@@ -21,8 +23,6 @@ from tilia.registration.letters import queue_letter
 from tilia.registration.matching import is_same_postcode, is_same_surname
 from tilia.registration.models import LetterRow
 from tilia.registration.schemas import ActivateRequest, RegisterRequest, Registration
-from tilia.sessions.schemas import SessionTokens
-from tilia.sessions.service import revoke_sessions, start_session
 from tilia.throttling.service import Throttle
 
 MIN_LETTER_INTERVAL = timedelta(hours=24)

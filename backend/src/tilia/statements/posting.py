@@ -10,7 +10,6 @@ from tilia.accounts.models import AccountRow
 from tilia.accounts.queries import HAS_APP_ACCESS
 from tilia.contracts.service import load_contract
 from tilia.emails.models import EmailKind
-from tilia.emails.outbox import queue_notice
 from tilia.errors import ConflictError, ErrorCode, InvalidInputError
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
@@ -19,6 +18,7 @@ from tilia.files.inspector import inspect_files
 from tilia.files.service import retain_files
 from tilia.files.storage import FileStorage
 from tilia.mailbox.models import MailboxRow
+from tilia.mailbox.notices import queue_notice
 from tilia.normalization import build_search_text
 from tilia.statements.models import (
     SUBMISSIONS,

@@ -11,11 +11,11 @@ from tilia.contracts.models import ContractRow
 from tilia.contracts.service import match_policy_number
 from tilia.database import Reader
 from tilia.emails.models import EmailKind
-from tilia.emails.outbox import queue_notice
 from tilia.encryption import Cipher
 from tilia.errors import ConflictError, ErrorCode
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
+from tilia.mailbox.notices import queue_notice
 from tilia.pagination import Keyset
 from tilia.submissions.models import SubmissionRow, SubmissionStatus
 from tilia.submissions.schemas import (

@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
+from tilia.authentication import service
+from tilia.authentication.schemas import LoginRequest, RefreshRequest, SessionTokens
 from tilia.database import WriteSession
 from tilia.errors import describe_errors
-from tilia.sessions import service
 from tilia.sessions.dependencies import CurrentPrincipal
-from tilia.sessions.schemas import LoginRequest, RefreshRequest, SessionTokens
 from tilia.settings import AppSettings
 from tilia.throttling.service import RequestThrottle
 

@@ -10,10 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.accounts.models import AccountRow
 from tilia.database import Database, Reader
 from tilia.emails.models import EmailKind, OutboxEmailRow
-from tilia.emails.outbox import get_notice_recipient
 from tilia.emails.smtp import build_message, send_message
 from tilia.encryption import Cipher
 from tilia.mailbox.models import MailboxRow
+from tilia.mailbox.notices import get_notice_recipient
 from tilia.mailbox.service import find_mailbox_by_token
 from tilia.settings import Settings
 

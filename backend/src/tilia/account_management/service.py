@@ -2,15 +2,15 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.account_management.schemas import Account, ChangePasswordRequest
 from tilia.accounts.models import AccountRow, AccountStatus, Language
 from tilia.accounts.passwords import hash_password, verify_password
 from tilia.accounts.queries import load_account, load_account_for_update, select_accounts
-from tilia.accounts.schemas import Account, ChangePasswordRequest
+from tilia.authentication.service import revoke_sessions
 from tilia.contracts.schemas import Contract
 from tilia.contracts.service import match_policy_number
 from tilia.database import Reader
 from tilia.errors import ErrorCode, ForbiddenError, NotFoundError
-from tilia.sessions.service import revoke_sessions
 from tilia.sessions.tokens import Principal
 from tilia.throttling.service import Throttle
 

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
-from tilia.accounts import service
-from tilia.accounts.schemas import (
+from tilia.account_management import service
+from tilia.account_management.schemas import (
     Account,
     AccountStatusUpdate,
     AccountUpdate,
