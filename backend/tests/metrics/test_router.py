@@ -7,6 +7,7 @@ from tests.support.database import backdate_column, terminate_connections
 from tests.support.mailbox import EMAIL_ADDRESS, update_mailbox
 from tests.support.metrics import METRICS_API_KEY, read_sample
 from tests.support.partner import build_refusal
+from tests.support.visits import run_visit_poll
 
 REQUEST_COUNT = "tilia_request_duration_seconds_count"
 
@@ -50,8 +51,8 @@ async def test_outbox_age_is_zero_without_emails(api):
     assert await read_sample(api, "tilia_outbox_age_seconds") == 0
 
 
-async def test_outbox_age_is_that_of_the_oldest_due_email(api, holder, connection):
-    await update_mailbox(holder, enabled=True, email=EMAIL_ADDRESS)
+async def test_outbox_age_is_that_of_the_oldest_due_email(api, policyholder, connection):
+    await update_mailbox(policyholder, enabled=True, email=EMAIL_ADDRESS)
     await backdate_column(connection, "outbox_emails", "due_at", timedelta(hours=1))
 
     assert await read_sample(api, "tilia_outbox_age_seconds") == pytest.approx(3600, abs=60)
@@ -65,12 +66,34 @@ async def test_partner_lag_is_that_of_the_oldest_due_poll(api, visit, connection
     assert lag_seconds == pytest.approx(3600, abs=60)
 
 
+async def test_partner_lag_grows_while_polls_fail(api, app, visit, partner, connection):
+    partner.fixed_response = build_refusal("unavailable", 503)
+    await run_visit_poll(app)
+    await connection.execute(
+        "UPDATE visits SET poll_failing_since = poll_failing_since - interval '1 hour',"
+        " next_poll_at = now()"
+    )
+
+    await run_visit_poll(app)
+
+    lag_seconds = await read_sample(api, "tilia_partner_lag_seconds", resource="visits")
+    assert lag_seconds == pytest.approx(3600, abs=60)
+
+
+async def test_partner_lag_ends_with_a_successful_poll(api, app, visit, connection):
+    await connection.execute("UPDATE visits SET poll_failing_since = now() - interval '1 hour'")
+
+    await run_visit_poll(app)
+
+    assert await read_sample(api, "tilia_partner_lag_seconds", resource="visits") < 60
+
+
 async def test_failed_partner_call_is_counted(start_server, partner):
     api = (await start_server()).api
-    holder = await api.create_policyholder()
+    policyholder = await api.create_policyholder()
     partner.fixed_response = build_refusal("unavailable", 503)
 
-    await holder.client.get("/visits/slots")
+    await policyholder.client.get("/visits/slots")
 
     labels = {"logger": "tilia.partner.client", "level": "warning"}
     assert await read_sample(api, "tilia_log_records_total", **labels) == 1

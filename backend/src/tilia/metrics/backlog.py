@@ -3,8 +3,7 @@
 from datetime import datetime
 
 from prometheus_client.core import GaugeMetricFamily
-from sqlalchemy import func, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 
 from tilia.database import Reader
 from tilia.emails.models import OutboxEmailRow
@@ -13,9 +12,11 @@ from tilia.visits.models import VisitRow
 
 
 async def measure_overdue_seconds(
-    session: Reader, due_at: InstrumentedAttribute[datetime | None]
+    session: Reader, due_at: SQLColumnExpression[datetime | None], *conditions: ColumnElement[bool]
 ) -> float:
-    overdue = await session.scalar(select(func.extract("epoch", func.now() - func.min(due_at))))
+    overdue = await session.scalar(
+        select(func.extract("epoch", func.now() - func.min(due_at))).where(*conditions)
+    )
     return max(float(overdue or 0), 0)
 
 
@@ -32,10 +33,13 @@ async def collect_backlog_metrics(session: Reader) -> list[GaugeMetricFamily]:
     )
     partner_lag = GaugeMetricFamily(
         "tilia_partner_lag_seconds",
-        "Time since the oldest outstanding partner poll became due",
+        "Time since the oldest outstanding or failing partner poll became due",
         labels=["resource"],
     )
     for model in (VisitRow, PrescriptionRow):
-        lag_seconds = await measure_overdue_seconds(session, model.next_poll_at)
+        due_at = func.coalesce(model.poll_failing_since, model.next_poll_at)
+        lag_seconds = await measure_overdue_seconds(
+            session, due_at, model.next_poll_at.is_not(None)
+        )
         partner_lag.add_metric([model.__tablename__], lag_seconds)
     return [email_count, outbox_age, partner_lag]

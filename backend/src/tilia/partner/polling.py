@@ -27,6 +27,8 @@ class PolledRow(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
     # NULL while no change is expected from the partner.
     next_poll_at: Mapped[datetime | None] = mapped_column(index=True)
+    # The first of the consecutive polls that failed. NULL after a successful one.
+    poll_failing_since: Mapped[datetime | None]
 
 
 RowT = TypeVar("RowT", bound=PolledRow)
@@ -49,14 +51,26 @@ async def poll_due_rows(
         )
         claimed_rows = iter(result.all())
 
+    async def attempt_poll(row: RowT) -> bool:
+        try:
+            await poll_row(row)
+        except ApiError:
+            # The client has logged the failure, and the next run retries the row.
+            return False
+        except UNREADABLE_ROW_ERRORS as error:
+            logger.error("row_id=%s is unreadable and not polled: %s", row.id, error)
+            return False
+        return True
+
     async def poll_remaining_rows() -> None:
         for row in claimed_rows:
-            try:
-                await poll_row(row)
-            except ApiError:
-                # The client has logged the failure, and the next run retries the row.
-                continue
-            except UNREADABLE_ROW_ERRORS as error:
-                logger.error("row_id=%s is unreadable and not polled: %s", row.id, error)
+            has_failed = not await attempt_poll(row)
+            if has_failed != (row.poll_failing_since is not None):
+                async with database.open_session.begin() as session:
+                    await session.execute(
+                        update(model)
+                        .where(model.id == row.id)
+                        .values(poll_failing_since=func.now() if has_failed else None)
+                    )
 
     await asyncio.gather(*(poll_remaining_rows() for _ in range(MAX_CONCURRENT_POLL_COUNT)))
