@@ -25,7 +25,7 @@ from tilia.encryption import (
 )
 
 STREAM_FORMAT_VERSION = b"\x02"
-CHUNK_BYTE_COUNT = 128 * 1024
+CHUNK_BYTE_COUNT = 64 * 1024
 TAG_BYTE_COUNT = 16
 
 

@@ -108,7 +108,5 @@ def configure_logging() -> None:
     uvicorn_access_logger.handlers.clear()
     uvicorn_access_logger.propagate = False
 
-    # pypdf's messages quote the content of the document.
-    logging.getLogger("pypdf").setLevel(logging.CRITICAL)
     # APScheduler warns when a job runs longer than its interval, which is normal under load.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)

@@ -7,7 +7,7 @@ from fastapi.websockets import WebSocketState
 from pydantic import ValidationError
 
 from tilia.database import Database
-from tilia.error_handlers import INFRASTRUCTURE_ERRORS
+from tilia.error_handlers import INFRASTRUCTURE_ERRORS, is_outage
 from tilia.errors import UnauthorizedError
 from tilia.events.listener import EventListener, Subscription, SubscriptionLimitError
 from tilia.events.schemas import SubscribeRequest
@@ -29,7 +29,7 @@ async def stream_events(websocket: WebSocket, settings: AppSettings) -> None:
     """Any close code other than 4401 tells the client to reconnect and refetch."""
     await websocket.accept()
     close_code = status.WS_1013_TRY_AGAIN_LATER
-    with suppress(WebSocketDisconnect, *INFRASTRUCTURE_ERRORS):
+    with suppress(WebSocketDisconnect):
         try:
             principal = await receive_principal(websocket, settings)
             await forward_events(websocket, settings, principal)
@@ -37,6 +37,9 @@ async def stream_events(websocket: WebSocket, settings: AppSettings) -> None:
             close_code = UNAUTHORIZED_CLOSE_CODE
         except SubscriptionLimitError:
             close_code = TOO_MANY_CONNECTIONS_CLOSE_CODE
+        except INFRASTRUCTURE_ERRORS as error:
+            if not is_outage(error):
+                raise
     if is_connected(websocket):
         with suppress(WebSocketDisconnect):
             await websocket.close(close_code)

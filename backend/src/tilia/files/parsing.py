@@ -3,7 +3,7 @@
 import re
 from io import BytesIO
 
-import pypdfium2  # type: ignore[import-untyped]
+import pypdfium2
 from PIL import Image
 
 from tilia.files.inspection import (
