@@ -160,12 +160,12 @@ def backoffice(api):
 
 
 @pytest.fixture
-async def holder(api):
+async def policyholder(api):
     return await api.create_policyholder()
 
 
 @pytest.fixture
-async def other_holder(api):
+async def other_policyholder(api):
     return await api.create_policyholder()
 
 
@@ -180,17 +180,17 @@ def flush_outbox(app, smtp_server):
 
 
 @pytest.fixture
-async def mailbox_holder(holder, flush_outbox):
-    """`holder`, with the mailbox on and EMAIL_ADDRESS confirmed."""
-    await update_mailbox(holder, enabled=True, email=EMAIL_ADDRESS)
+async def mailbox_policyholder(policyholder, flush_outbox):
+    """`policyholder`, with the mailbox on and EMAIL_ADDRESS confirmed."""
+    await update_mailbox(policyholder, enabled=True, email=EMAIL_ADDRESS)
     [message] = await flush_outbox()
-    await confirm_email(holder.client, message)
-    return holder
+    await confirm_email(policyholder.client, message)
+    return policyholder
 
 
 @pytest.fixture
-async def visit(holder):
-    return read_json(await request_visit(holder))
+async def visit(policyholder):
+    return read_json(await request_visit(policyholder))
 
 
 @pytest.fixture
@@ -205,7 +205,7 @@ def update_partner_visit(app, partner, connection, visit):
 
 
 @pytest.fixture
-async def prescription(holder, update_partner_visit):
+async def prescription(policyholder, update_partner_visit):
     await update_partner_visit(COMPLETED_VISIT_FIELDS)
-    [prescription] = read_json(await holder.client.get("/prescriptions"))["items"]
+    [prescription] = read_json(await policyholder.client.get("/prescriptions"))["items"]
     return prescription

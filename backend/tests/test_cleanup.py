@@ -39,29 +39,31 @@ async def test_file_of_an_unfinished_upload_is_deleted_after_a_day(
     ("path", "remaining_file_count"), [("/sync/attachments/a", 1), ("/sync/blob", 0)]
 )
 async def test_file_of_a_deleted_attachment_is_deleted(
-    holder, storage_directory, run_cleanup_after, path, remaining_file_count
+    policyholder, storage_directory, run_cleanup_after, path, remaining_file_count
 ):
-    await create_blob(holder)
-    (await holder.client.put("/sync/attachments/a", content=b"ciphertext")).raise_for_status()
-    await holder.client.delete(path)
+    await create_blob(policyholder)
+    (await policyholder.client.put("/sync/attachments/a", content=b"ciphertext")).raise_for_status()
+    await policyholder.client.delete(path)
 
     await run_cleanup_after(timedelta(days=1))
 
     assert len(list_stored_files(storage_directory)) == remaining_file_count
 
 
-async def test_referenced_files_are_kept(api, mailbox_holder, storage_directory, run_cleanup_after):
-    await create_submission(mailbox_holder)
-    await post_statement(api, mailbox_holder.policy_number)
-    await create_blob(mailbox_holder)
-    await mailbox_holder.client.put("/sync/attachments/a", content=b"ciphertext")
+async def test_referenced_files_are_kept(
+    api, mailbox_policyholder, storage_directory, run_cleanup_after
+):
+    await create_submission(mailbox_policyholder)
+    await post_statement(api, mailbox_policyholder.policy_number)
+    await create_blob(mailbox_policyholder)
+    await mailbox_policyholder.client.put("/sync/attachments/a", content=b"ciphertext")
 
     await run_cleanup_after(timedelta(days=365))
 
     assert len(list_stored_files(storage_directory)) == 4
 
 
-@pytest.mark.usefixtures("holder")
+@pytest.mark.usefixtures("policyholder")
 @pytest.mark.parametrize("table", ["device_sessions", "throttle_counters"])
 @pytest.mark.parametrize(("day_count", "is_kept"), [(0, True), (365, False)])
 async def test_rows_are_kept_until_they_expire(

@@ -36,10 +36,10 @@ def watch_partner_calls(record_connection_counts):
     return lambda: record_connection_counts(httpx.AsyncHTTPTransport, "handle_async_request")
 
 
-async def test_login_hashes_without_a_connection(api, holder, watch_hashing):
+async def test_login_hashes_without_a_connection(api, policyholder, watch_hashing):
     connection_counts = watch_hashing()
 
-    await api.log_in(holder.user_id)
+    await api.log_in(policyholder.user_id)
 
     assert connection_counts == {0}
 
@@ -53,19 +53,21 @@ async def test_activation_hashes_without_a_connection(api, watch_hashing):
     assert connection_counts == {0}
 
 
-async def test_password_change_hashes_without_a_connection(holder, watch_hashing):
+async def test_password_change_hashes_without_a_connection(policyholder, watch_hashing):
     body = {"currentPassword": PASSWORD, "newPassword": NEW_PASSWORD}
     connection_counts = watch_hashing()
 
-    await holder.client.post("/account/password", json=body)
+    await policyholder.client.post("/account/password", json=body)
 
     assert connection_counts == {0}
 
 
-async def test_visit_request_calls_the_partner_without_a_connection(holder, watch_partner_calls):
+async def test_visit_request_calls_the_partner_without_a_connection(
+    policyholder, watch_partner_calls
+):
     connection_counts = watch_partner_calls()
 
-    await request_visit(holder)
+    await request_visit(policyholder)
 
     assert connection_counts == {0}
 
@@ -80,11 +82,11 @@ async def test_visit_request_calls_the_partner_without_a_connection(holder, watc
     ],
 )
 async def test_route_calls_the_partner_without_a_connection(
-    holder, prescription, watch_partner_calls, method, path, body
+    policyholder, prescription, watch_partner_calls, method, path, body
 ):
     connection_counts = watch_partner_calls()
 
-    await holder.client.request(method, path.format(**prescription), json=body)
+    await policyholder.client.request(method, path.format(**prescription), json=body)
 
     assert connection_counts == {0}
 
@@ -99,9 +101,11 @@ async def test_visit_poll_calls_the_partner_without_a_connection(app, watch_part
 
 
 async def test_redemption_poll_calls_the_partner_without_a_connection(
-    app, holder, prescription, watch_partner_calls
+    app, policyholder, prescription, watch_partner_calls
 ):
-    await holder.client.post(f"/prescriptions/{prescription['id']}/redeem", json=PHARMACY_REQUEST)
+    await policyholder.client.post(
+        f"/prescriptions/{prescription['id']}/redeem", json=PHARMACY_REQUEST
+    )
     connection_counts = watch_partner_calls()
 
     await poll_redemptions(app.state.database, app.state.partner, app.state.settings)

@@ -60,7 +60,7 @@ async def test_read_session_refuses_a_write_statement(app):
             await session.execute(delete(ContractRow))
 
 
-async def test_read_session_refuses_to_flush_a_changed_row(app, holder):
+async def test_read_session_refuses_to_flush_a_changed_row(app, policyholder):
     async with app.state.database.open_read_session() as session:
         contract = await session.scalar(select(ContractRow))
         contract.city = "Leipzig"

@@ -62,11 +62,11 @@ async def test_access_record_names_the_route_template(server, backoffice):
     )
 
 
-async def test_log_has_no_identifiers_or_credentials(server, client, failed_response, holder):
-    await update_mailbox(holder, enabled=True, email=EMAIL_ADDRESS)
+async def test_log_has_no_identifiers_or_credentials(server, client, failed_response, policyholder):
+    await update_mailbox(policyholder, enabled=True, email=EMAIL_ADDRESS)
     await client.get("/mailbox/confirm?token=query-secret")
     await client.get(f"/unknown/{POLICY_NUMBER}?token=query-secret")
-    async with open_event_stream(server.url, holder):
+    async with open_event_stream(server.url, policyholder):
         pass
     socket_url = server.url.replace("http", "ws", 1)
     async with websockets.connect(f"{socket_url}/events?token=query-secret", proxy=None):
@@ -76,8 +76,14 @@ async def test_log_has_no_identifiers_or_credentials(server, client, failed_resp
 
     log = await read_log(server)
 
-    private_values = [POLICY_NUMBER, holder.policy_number, holder.user_id, EMAIL_ADDRESS, "Hanna"]
-    credentials = ["query-secret", holder.access_token, BACKOFFICE_API_KEY]
+    private_values = [
+        POLICY_NUMBER,
+        policyholder.policy_number,
+        policyholder.user_id,
+        EMAIL_ADDRESS,
+        "Hanna",
+    ]
+    credentials = ["query-secret", policyholder.access_token, BACKOFFICE_API_KEY]
     assert [value for value in private_values + credentials if value in log] == []
 
 

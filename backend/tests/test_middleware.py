@@ -30,12 +30,12 @@ async def test_unbounded_chunked_body_is_refused(client):
 
 @pytest.mark.settings(transfer_idle_timeout_seconds=0.05)
 @pytest.mark.parametrize(("method", "path"), [("POST", "/login"), ("PUT", "/sync/blob")])
-async def test_stalled_body_times_out(holder, method, path):
+async def test_stalled_body_times_out(policyholder, method, path):
     async def generate_chunks():
         yield b"{"
         await asyncio.Event().wait()
 
-    response = await holder.client.request(
+    response = await policyholder.client.request(
         method, path, content=generate_chunks(), headers={"If-None-Match": "*"}
     )
 

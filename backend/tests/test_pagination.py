@@ -11,24 +11,24 @@ def build_cursor(timestamp):
     return urlsafe_b64encode(f'["{timestamp}","{UUID(int=0)}"]'.encode()).decode()
 
 
-async def test_pages_cover_rows_with_equal_timestamps_once(holder, connection):
-    ids = [(await create_submission(holder))["id"] for _ in range(4)]
+async def test_pages_cover_rows_with_equal_timestamps_once(policyholder, connection):
+    ids = [(await create_submission(policyholder))["id"] for _ in range(4)]
     await connection.execute("UPDATE submissions SET created_at = now()")
 
-    first_response = await holder.client.get("/submissions?limit=2")
+    first_response = await policyholder.client.get("/submissions?limit=2")
     params = {"limit": 2, "cursor": read_json(first_response)["nextCursor"]}
-    last_response = await holder.client.get("/submissions", params=params)
+    last_response = await policyholder.client.get("/submissions", params=params)
 
     assert sorted(read_ids(first_response) + read_ids(last_response)) == sorted(ids)
     assert read_json(last_response)["nextCursor"] is None
 
 
-async def test_new_row_does_not_shift_the_next_page(holder):
-    oldest, _ = [await create_submission(holder) for _ in range(2)]
-    cursor = read_json(await holder.client.get("/submissions?limit=1"))["nextCursor"]
-    await create_submission(holder)
+async def test_new_row_does_not_shift_the_next_page(policyholder):
+    oldest, _ = [await create_submission(policyholder) for _ in range(2)]
+    cursor = read_json(await policyholder.client.get("/submissions?limit=1"))["nextCursor"]
+    await create_submission(policyholder)
 
-    response = await holder.client.get("/submissions", params={"cursor": cursor})
+    response = await policyholder.client.get("/submissions", params={"cursor": cursor})
 
     assert read_ids(response) == [oldest["id"]]
 
@@ -44,7 +44,7 @@ async def test_new_row_does_not_shift_the_next_page(holder):
         {"cursor": build_cursor("0001-01-01T00:00:00+10:00")},
     ],
 )
-async def test_invalid_page_request_is_refused(holder, params):
-    response = await holder.client.get("/submissions", params=params)
+async def test_invalid_page_request_is_refused(policyholder, params):
+    response = await policyholder.client.get("/submissions", params=params)
 
     assert read_error(response) == (422, "validation_failed")

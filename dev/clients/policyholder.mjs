@@ -4,7 +4,7 @@ import { createBackofficeClient } from './backoffice.mjs';
 import { buildFormData, createHttpClient } from './http.mjs';
 import { createMailClient } from './mail.mjs';
 
-/** Registers the holder of an existing contract, and returns the letter with the access data. */
+/** Registers the policyholder of an existing contract, and returns the letter with the access data. */
 export async function registerPolicyholder(endpoints, contract) {
   const { policyNumber, surname, birthDate, postcode } = contract;
   await createHttpClient(endpoints.apiUrl).post('/register', {

@@ -1,5 +1,5 @@
 import { formatCents, formatDate, PAGE } from './drawing.mjs';
-import { buildTablePages, getHolderAddress } from './layout.mjs';
+import { buildTablePages, getPolicyholderAddress } from './layout.mjs';
 
 const COLUMNS = [
   { heading: 'Nr.', x: PAGE.left },
@@ -32,7 +32,7 @@ export function buildInvoicePages(invoice) {
   return buildTablePages({
     letterhead: {
       sender: provider,
-      recipient: getHolderAddress(contract),
+      recipient: getPolicyholderAddress(contract),
       details: { Belegnummer: number, Datum: formatDate(date), Für: patientName },
       title,
     },

@@ -37,7 +37,7 @@ function drawLogo(context, sender) {
   context.restore();
 }
 
-export function getHolderAddress(contract) {
+export function getPolicyholderAddress(contract) {
   return {
     name: `${contract.givenName} ${contract.surname}`,
     street: contract.street,

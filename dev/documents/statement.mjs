@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { formatCents, formatDate, PAGE, renderPdf } from './drawing.mjs';
-import { buildLetterPages, buildTablePages, getHolderAddress, INSURER } from './layout.mjs';
+import { buildLetterPages, buildTablePages, getPolicyholderAddress, INSURER } from './layout.mjs';
 
 const COLUMNS = [
   { heading: 'Beleg', x: PAGE.left },
@@ -39,7 +39,7 @@ function buildPages(letterhead, items) {
 export function createStatementPdf({ contract, issuedAt, reimbursementItems }) {
   const letterhead = {
     sender: INSURER,
-    recipient: getHolderAddress(contract),
+    recipient: getPolicyholderAddress(contract),
     details: { Versicherungsnummer: contract.policyNumber, Datum: formatDate(parseISO(issuedAt)) },
     title: 'Leistungsabrechnung',
   };

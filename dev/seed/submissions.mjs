@@ -5,12 +5,12 @@ import { SUBMISSIONS } from './history.mjs';
 import { deriveId } from './ids.mjs';
 import { renderJpeg, renderPdf } from '../documents/drawing.mjs';
 import { buildInvoicePages } from '../documents/invoice.mjs';
-import { buildLetterPages, getHolderAddress, INSURER } from '../documents/layout.mjs';
+import { buildLetterPages, getPolicyholderAddress, INSURER } from '../documents/layout.mjs';
 
 function buildPages(contract, submission, number) {
   const { type, title, lines, daysAgo, patient = contract.givenName } = submission;
   if (type === 'contractDoc') {
-    const sender = getHolderAddress(contract);
+    const sender = getPolicyholderAddress(contract);
     const details = { Versicherungsnummer: contract.policyNumber };
     return buildLetterPages({
       letterhead: { sender, recipient: INSURER, details, title },

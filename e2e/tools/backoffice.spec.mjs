@@ -25,9 +25,9 @@ const test = baseTest.extend({
 });
 
 test('contract accepts an unquoted policy number', async ({ runCommand, backoffice }) => {
-  const holder = ['--given-name', 'Lena', '--surname', 'Koch', '--birth-date', '1990-05-17'];
+  const policyholder = ['--given-name', 'Lena', '--surname', 'Koch', '--birth-date', '1990-05-17'];
 
-  await runCommand('contract', 'KV', '0100', '0200', ...holder);
+  await runCommand('contract', 'KV', '0100', '0200', ...policyholder);
 
   expect(await backoffice.getContract('KV 0100 0200')).toMatchObject({ surname: 'Koch' });
 });

@@ -9,13 +9,13 @@ from tests.support.sync import create_blob
 
 
 @pytest.fixture
-async def resource_ids(api, mailbox_holder, visit, prescription):
-    """The id of one resource of `holder` in each collection."""
-    statement = read_json(await post_statement(api, mailbox_holder.policy_number))
-    await create_blob(mailbox_holder)
-    await mailbox_holder.client.put("/sync/attachments/x-ray", content=b"ciphertext")
+async def resource_ids(api, mailbox_policyholder, visit, prescription):
+    """The id of one resource of `policyholder` in each collection."""
+    statement = read_json(await post_statement(api, mailbox_policyholder.policy_number))
+    await create_blob(mailbox_policyholder)
+    await mailbox_policyholder.client.put("/sync/attachments/x-ray", content=b"ciphertext")
     return {
-        "/submissions": (await create_submission(mailbox_holder))["id"],
+        "/submissions": (await create_submission(mailbox_policyholder))["id"],
         "/statements": statement["id"],
         "/sync/attachments": "x-ray",
         "/visits": visit["id"],

@@ -50,8 +50,8 @@ async def test_account_routes_refuse_the_backoffice_key(backoffice):
     assert await collect_statuses(backoffice, ACCOUNT_ROUTES) == dict.fromkeys(ACCOUNT_ROUTES, 401)
 
 
-async def test_backoffice_routes_refuse_an_access_token(holder):
-    statuses = await collect_statuses(holder.client, BACKOFFICE_ROUTES)
+async def test_backoffice_routes_refuse_an_access_token(policyholder):
+    statuses = await collect_statuses(policyholder.client, BACKOFFICE_ROUTES)
 
     assert statuses == dict.fromkeys(BACKOFFICE_ROUTES, 401)
 
@@ -64,39 +64,41 @@ async def test_other_routes_refuse_the_metrics_key(api):
     assert statuses == dict.fromkeys(routes, 401)
 
 
-async def test_metrics_refuse_other_credentials(holder, backoffice):
-    responses = [await client.get("/metrics") for client in (holder.client, backoffice)]
+async def test_metrics_refuse_other_credentials(policyholder, backoffice):
+    responses = [await client.get("/metrics") for client in (policyholder.client, backoffice)]
 
     assert [response.status_code for response in responses] == [401, 401]
 
 
-async def test_account_routes_refuse_a_revoked_session(holder):
-    await holder.client.delete("/session")
+async def test_account_routes_refuse_a_revoked_session(policyholder):
+    await policyholder.client.delete("/session")
 
-    statuses = await collect_statuses(holder.client, ACCOUNT_ROUTES)
+    statuses = await collect_statuses(policyholder.client, ACCOUNT_ROUTES)
 
     assert statuses == dict.fromkeys(ACCOUNT_ROUTES, 401)
 
 
-async def test_resources_are_found_only_by_their_account(holder, other_holder, resource_ids):
+async def test_resources_are_found_only_by_their_account(
+    policyholder, other_policyholder, resource_ids
+):
     # Deleting an attachment is idempotent and returns 204 for any id.
     routes = RESOURCE_ROUTES - {("DELETE", "/sync/attachments/{id}")}
 
-    other_statuses = await collect_statuses(other_holder.client, routes, resource_ids)
-    owner_statuses = await collect_statuses(holder.client, routes, resource_ids)
+    other_statuses = await collect_statuses(other_policyholder.client, routes, resource_ids)
+    owner_statuses = await collect_statuses(policyholder.client, routes, resource_ids)
 
     assert other_statuses == dict.fromkeys(routes, 404)
     assert 404 not in owner_statuses.values()
 
 
 async def test_routes_without_an_id_show_nothing_of_another_account(
-    holder, other_holder, resource_ids
+    policyholder, other_policyholder, resource_ids
 ):
-    private_values = [*resource_ids.values(), holder.user_id, EMAIL_ADDRESS, "ciphertext"]
+    private_values = [*resource_ids.values(), policyholder.user_id, EMAIL_ADDRESS, "ciphertext"]
     paths = [path for method, path in ACCOUNT_ROUTES - RESOURCE_ROUTES if method == "GET"]
 
-    responses = [await other_holder.client.get(path) for path in paths]
-    responses.append(await other_holder.client.post("/statements/search", json={"query": ""}))
+    responses = [await other_policyholder.client.get(path) for path in paths]
+    responses.append(await other_policyholder.client.post("/statements/search", json={"query": ""}))
 
     for response in responses:
         assert not any(value in response.text for value in private_values), response.url

@@ -58,11 +58,11 @@ async def run_schemathesis(url, working_directory, operation_filter):
     throttle_identifier_limit=10_000, throttle_address_limit=10_000, metrics_api_key=METRICS_API_KEY
 )
 async def test_generated_requests_get_only_documented_responses(
-    holder, resource_ids, start_server, tmp_path
+    policyholder, resource_ids, start_server, tmp_path
 ):
     server = await start_server()
     config = CONFIG_TEMPLATE.format(
-        access_token=holder.access_token,
+        access_token=policyholder.access_token,
         api_key=BACKOFFICE_API_KEY,
         metrics_api_key=METRICS_API_KEY,
     )
@@ -72,5 +72,5 @@ async def test_generated_requests_get_only_documented_responses(
     (tmp_path / "openapi.json").write_text(json.dumps(build_openapi_document()))
 
     await run_schemathesis(server.url, tmp_path, f"--exclude-tag-regex={REVOKING_TAGS}")
-    assert (await holder.client.get("/account")).status_code == 200
+    assert (await policyholder.client.get("/account")).status_code == 200
     await run_schemathesis(server.url, tmp_path, f"--include-tag-regex={REVOKING_TAGS}")

@@ -17,12 +17,12 @@ def decode_claims(access_token):
     return jwt.decode(access_token, SIGNING_KEY, algorithms=["HS256"])
 
 
-async def test_login_accepts_the_user_id_in_any_case_and_grouping(api, holder):
-    assert (await api.log_in("-".join(holder.user_id.lower()))).status_code == 200
+async def test_login_accepts_the_user_id_in_any_case_and_grouping(api, policyholder):
+    assert (await api.log_in("-".join(policyholder.user_id.lower()))).status_code == 200
 
 
-async def test_login_does_not_reveal_whether_the_user_id_exists(api, holder):
-    wrong_password_response = await api.log_in(holder.user_id, "wrong")
+async def test_login_does_not_reveal_whether_the_user_id_exists(api, policyholder):
+    wrong_password_response = await api.log_in(policyholder.user_id, "wrong")
     unknown_user_response = await api.log_in("UNKNOWN")
 
     assert read_error(wrong_password_response) == (401, "invalid_credentials")
@@ -44,31 +44,31 @@ async def test_login_ignores_the_unicode_composition_of_the_password(api):
     assert response.status_code == 200
 
 
-async def test_contract_change_to_abroad_only_ends_access(api, holder):
-    await api.save_contract(holder.policy_number, contractType="abroadOnly")
+async def test_contract_change_to_abroad_only_ends_access(api, policyholder):
+    await api.save_contract(policyholder.policy_number, contractType="abroadOnly")
 
-    assert (await holder.client.get("/account")).status_code == 401
-    assert read_error(await api.log_in(holder.user_id)) == (422, "abroad_only")
+    assert (await policyholder.client.get("/account")).status_code == 401
+    assert read_error(await api.log_in(policyholder.user_id)) == (422, "abroad_only")
 
 
-@pytest.mark.usefixtures("holder")
+@pytest.mark.usefixtures("policyholder")
 async def test_password_is_hashed_with_argon2id(connection):
     password_hash = await connection.fetchval("SELECT password_hash FROM accounts")
 
     assert password_hash.startswith("$argon2id$")
 
 
-async def test_database_holds_no_plaintext_credentials(holder, connection):
+async def test_database_holds_no_plaintext_credentials(policyholder, connection):
     dump = await dump_database(connection)
 
     assert PASSWORD.encode() not in dump
-    assert holder.refresh_token.encode() not in dump
+    assert policyholder.refresh_token.encode() not in dump
 
 
-async def test_access_token_lasts_15_minutes(api, holder):
+async def test_access_token_lasts_15_minutes(api, policyholder):
     start_time = int(time.time())
 
-    device = await api.add_device(holder)
+    device = await api.add_device(policyholder)
 
     assert start_time <= decode_claims(device.access_token)["exp"] - 15 * 60 <= time.time()
 
@@ -82,57 +82,62 @@ async def test_access_token_lasts_15_minutes(api, holder):
     ],
     ids=["expired", "wrong secret", "unsigned"],
 )
-async def test_invalid_access_token_is_refused(api, holder, claim_overrides, key, algorithm):
-    token = jwt.encode(decode_claims(holder.access_token) | claim_overrides, key, algorithm)
+async def test_invalid_access_token_is_refused(api, policyholder, claim_overrides, key, algorithm):
+    token = jwt.encode(decode_claims(policyholder.access_token) | claim_overrides, key, algorithm)
 
     assert read_error(await api.create_client(token).get("/account")) == (401, "invalid_token")
 
 
-async def test_refresh_rotates_the_tokens(api, holder):
-    tokens = read_json(await api.refresh_session(holder.refresh_token))
+async def test_refresh_rotates_the_tokens(api, policyholder):
+    tokens = read_json(await api.refresh_session(policyholder.refresh_token))
 
-    assert tokens["refreshToken"] != holder.refresh_token
+    assert tokens["refreshToken"] != policyholder.refresh_token
     assert (await api.create_client(tokens["accessToken"]).get("/account")).status_code == 200
 
 
-async def test_refresh_can_be_repeated_after_lost_responses(api, holder):
-    await api.refresh_session(holder.refresh_token)
-    await api.refresh_session(holder.refresh_token)
+async def test_refresh_can_be_repeated_after_lost_responses(api, policyholder):
+    await api.refresh_session(policyholder.refresh_token)
+    await api.refresh_session(policyholder.refresh_token)
 
-    tokens = read_json(await api.refresh_session(holder.refresh_token))
+    tokens = read_json(await api.refresh_session(policyholder.refresh_token))
 
     assert (await api.refresh_session(tokens["refreshToken"])).status_code == 200
 
 
-async def test_concurrent_refreshes_return_the_same_token(api, holder):
-    responses = await asyncio.gather(*(api.refresh_session(holder.refresh_token) for _ in range(3)))
+async def test_concurrent_refreshes_return_the_same_token(api, policyholder):
+    responses = await asyncio.gather(
+        *(api.refresh_session(policyholder.refresh_token) for _ in range(3))
+    )
 
     assert len({read_json(response)["refreshToken"] for response in responses}) == 1
 
 
-async def test_refresh_token_is_invalid_once_its_successor_is_used(api, holder):
-    tokens = read_json(await api.refresh_session(holder.refresh_token))
+async def test_refresh_token_is_invalid_once_its_successor_is_used(api, policyholder):
+    tokens = read_json(await api.refresh_session(policyholder.refresh_token))
     await api.refresh_session(tokens["refreshToken"])
 
-    assert read_error(await api.refresh_session(holder.refresh_token)) == (401, "invalid_token")
+    assert read_error(await api.refresh_session(policyholder.refresh_token)) == (
+        401,
+        "invalid_token",
+    )
 
 
-async def test_session_expires_after_180_idle_days(api, holder, connection):
+async def test_session_expires_after_180_idle_days(api, policyholder, connection):
     await backdate_column(connection, "device_sessions", "expires_at", timedelta(days=180))
 
-    assert (await api.refresh_session(holder.refresh_token)).status_code == 401
+    assert (await api.refresh_session(policyholder.refresh_token)).status_code == 401
 
 
-async def test_sign_out_revokes_both_tokens(api, holder):
-    await holder.client.delete("/session")
+async def test_sign_out_revokes_both_tokens(api, policyholder):
+    await policyholder.client.delete("/session")
 
-    assert (await holder.client.get("/account")).status_code == 401
-    assert (await api.refresh_session(holder.refresh_token)).status_code == 401
+    assert (await policyholder.client.get("/account")).status_code == 401
+    assert (await api.refresh_session(policyholder.refresh_token)).status_code == 401
 
 
-async def test_sign_out_keeps_other_devices_signed_in(api, holder):
-    other_device = await api.add_device(holder)
+async def test_sign_out_keeps_other_devices_signed_in(api, policyholder):
+    other_device = await api.add_device(policyholder)
 
-    await holder.client.delete("/session")
+    await policyholder.client.delete("/session")
 
     assert (await other_device.client.get("/account")).status_code == 200

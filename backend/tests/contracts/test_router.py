@@ -3,16 +3,16 @@ import pytest
 from tests.support.api import build_contract, read_error, read_json
 
 
-async def test_updated_contract_appears_in_the_account(api, holder):
-    await api.save_contract(holder.policy_number, city="Leipzig")
+async def test_updated_contract_appears_in_the_account(api, policyholder):
+    await api.save_contract(policyholder.policy_number, city="Leipzig")
 
-    assert read_json(await holder.client.get("/account"))["city"] == "Leipzig"
+    assert read_json(await policyholder.client.get("/account"))["city"] == "Leipzig"
 
 
-async def test_policy_number_identifies_the_contract_in_any_grouping(api, holder):
-    await api.save_contract(holder.policy_number.replace("-", " ").lower(), city="Leipzig")
+async def test_policy_number_identifies_the_contract_in_any_grouping(api, policyholder):
+    await api.save_contract(policyholder.policy_number.replace("-", " ").lower(), city="Leipzig")
 
-    assert read_json(await holder.client.get("/account"))["city"] == "Leipzig"
+    assert read_json(await policyholder.client.get("/account"))["city"] == "Leipzig"
 
 
 @pytest.mark.parametrize(

@@ -20,8 +20,8 @@ def trusted_authority(monkeypatch):
 
 
 @pytest.fixture(autouse=True)
-async def queued_email(holder):
-    await update_mailbox(holder, email=EMAIL_ADDRESS)
+async def queued_email(policyholder):
+    await update_mailbox(policyholder, email=EMAIL_ADDRESS)
 
 
 async def test_email_is_sent_over_starttls_with_a_login(

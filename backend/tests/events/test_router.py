@@ -31,58 +31,58 @@ async def base_url(app):
 
 
 @pytest.fixture
-async def stream(base_url, mailbox_holder):
-    async with open_event_stream(base_url, mailbox_holder) as stream:
+async def stream(base_url, mailbox_policyholder):
+    async with open_event_stream(base_url, mailbox_policyholder) as stream:
         yield stream
 
 
-async def test_posted_statement_publishes_an_event(api, holder, stream):
-    statement = read_json(await post_statement(api, holder.policy_number))
+async def test_posted_statement_publishes_an_event(api, policyholder, stream):
+    statement = read_json(await post_statement(api, policyholder.policy_number))
 
     assert await receive_event(stream) == {"type": "statementPosted", "id": statement["id"]}
 
 
-async def test_decided_submission_publishes_an_event(api, holder, stream):
-    submission = await create_submission(holder)
+async def test_decided_submission_publishes_an_event(api, policyholder, stream):
+    submission = await create_submission(policyholder)
 
     await decide_submission(api, submission, RECEIVED_DECISION)
 
     assert await receive_event(stream) == {"type": "submissionUpdated", "id": submission["id"]}
 
 
-async def test_event_of_another_account_is_not_delivered(holder, other_holder, stream):
-    await update_mailbox(other_holder, enabled=True)
-    await create_blob(holder)
+async def test_event_of_another_account_is_not_delivered(policyholder, other_policyholder, stream):
+    await update_mailbox(other_policyholder, enabled=True)
+    await create_blob(policyholder)
 
     assert (await receive_event(stream))["type"] == "syncUpdated"
 
 
-async def test_sign_out_closes_the_stream(holder, stream):
-    await holder.client.delete("/session")
+async def test_sign_out_closes_the_stream(policyholder, stream):
+    await policyholder.client.delete("/session")
 
     assert await receive_close_code(stream) == 4401
 
 
-async def test_lock_closes_the_stream(api, holder, stream):
-    await api.set_account_status(holder.contract, "locked")
+async def test_lock_closes_the_stream(api, policyholder, stream):
+    await api.set_account_status(policyholder.contract, "locked")
 
     assert await receive_close_code(stream) == 4401
 
 
-async def test_sign_out_of_another_device_keeps_the_stream(api, holder, stream):
-    other_device = await api.add_device(holder)
+async def test_sign_out_of_another_device_keeps_the_stream(api, policyholder, stream):
+    other_device = await api.add_device(policyholder)
     await other_device.client.delete("/session")
 
-    await create_blob(holder)
+    await create_blob(policyholder)
 
     assert (await receive_event(stream))["type"] == "syncUpdated"
 
 
-async def test_revoked_session_cannot_subscribe(base_url, holder):
-    await holder.client.delete("/session")
+async def test_revoked_session_cannot_subscribe(base_url, policyholder):
+    await policyholder.client.delete("/session")
 
     async with connect_socket(base_url) as stream:
-        await stream.send(json.dumps({"accessToken": holder.access_token}))
+        await stream.send(json.dumps({"accessToken": policyholder.access_token}))
 
         assert await receive_close_code(stream) == 4401
 
@@ -101,55 +101,59 @@ async def test_idle_stream_sends_heartbeats(stream):
 
 
 @pytest.fixture
-async def streams_at_limit(base_url, holder):
+async def streams_at_limit(base_url, policyholder):
     async with AsyncExitStack() as stack:
         yield [
-            await stack.enter_async_context(open_event_stream(base_url, holder))
+            await stack.enter_async_context(open_event_stream(base_url, policyholder))
             for _ in range(MAX_ACTIVE_SUBSCRIPTION_COUNT)
         ]
 
 
-async def test_stream_beyond_the_limit_replaces_the_oldest(base_url, holder, streams_at_limit):
-    async with open_event_stream(base_url, holder):
+async def test_stream_beyond_the_limit_replaces_the_oldest(
+    base_url, policyholder, streams_at_limit
+):
+    async with open_event_stream(base_url, policyholder):
         assert await receive_close_code(streams_at_limit[0]) == 4429
 
 
-async def test_revoked_session_replaces_no_stream(api, base_url, holder, streams_at_limit):
-    other_device = await api.add_device(holder)
+async def test_revoked_session_replaces_no_stream(api, base_url, policyholder, streams_at_limit):
+    other_device = await api.add_device(policyholder)
     await other_device.client.delete("/session")
     async with connect_socket(base_url) as stream:
         await stream.send(json.dumps({"accessToken": other_device.access_token}))
         await receive_close_code(stream)
 
-    await create_blob(holder)
+    await create_blob(policyholder)
 
     assert (await receive_event(streams_at_limit[0]))["type"] == "syncUpdated"
 
 
-async def test_burst_of_attempts_is_refused_without_a_session_check(base_url, holder, connection):
+async def test_burst_of_attempts_is_refused_without_a_session_check(
+    base_url, policyholder, connection
+):
     async with AsyncExitStack() as stack, connection.transaction():
         await connection.execute("LOCK TABLE device_sessions")
         for _ in range(MAX_PENDING_SUBSCRIPTION_COUNT + 1):
             stream = await stack.enter_async_context(connect_socket(base_url))
-            await stream.send(json.dumps({"accessToken": holder.access_token}))
+            await stream.send(json.dumps({"accessToken": policyholder.access_token}))
 
         assert await receive_close_code(stream) == 4429
 
 
-async def test_event_needs_no_session_check(api, holder, stream, connection):
+async def test_event_needs_no_session_check(api, policyholder, stream, connection):
     async with connection.transaction():
         await connection.execute("LOCK TABLE device_sessions")
-        await post_statement(api, holder.policy_number)
+        await post_statement(api, policyholder.policy_number)
 
         assert (await receive_event(stream))["type"] == "statementPosted"
 
 
 async def test_access_that_ends_without_a_revocation_closes_the_stream(
-    api, holder, stream, connection, monkeypatch
+    api, policyholder, stream, connection, monkeypatch
 ):
     monkeypatch.setattr("tilia.events.router.SESSION_CHECK_INTERVAL_SECONDS", 0)
     await connection.execute("UPDATE device_sessions SET expires_at = now()")
 
-    await post_statement(api, holder.policy_number)
+    await post_statement(api, policyholder.policy_number)
 
     assert await receive_close_code(stream) == 4401

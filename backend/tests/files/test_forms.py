@@ -35,32 +35,35 @@ async def iterate_chunks(chunks):
         yield chunk
 
 
-async def post_body(holder, body):
+async def post_body(policyholder, body):
     headers = {"Content-Type": "multipart/form-data; boundary=boundary"}
-    return await holder.client.post("/submissions", content=body, headers=headers)
+    return await policyholder.client.post("/submissions", content=body, headers=headers)
 
 
-async def test_fields_may_follow_the_files(holder):
-    response = await post_body(holder, encode_page(PDF) + encode_fields() + CLOSING_BOUNDARY)
+async def test_fields_may_follow_the_files(policyholder):
+    response = await post_body(policyholder, encode_page(PDF) + encode_fields() + CLOSING_BOUNDARY)
 
-    assert await download_pages(holder, read_json(response)) == [PDF]
+    assert await download_pages(policyholder, read_json(response)) == [PDF]
 
 
 @pytest.mark.parametrize("chunk_size", [1, 7, 100])
-async def test_body_may_be_split_at_any_offset(holder, chunk_size):
+async def test_body_may_be_split_at_any_offset(policyholder, chunk_size):
     body = encode_fields(note="Röntgen") + encode_page(PDF) + CLOSING_BOUNDARY
     chunks = [body[offset : offset + chunk_size] for offset in range(0, len(body), chunk_size)]
 
-    submission = read_json(await post_body(holder, iterate_chunks(chunks)))
+    submission = read_json(await post_body(policyholder, iterate_chunks(chunks)))
 
-    assert (submission["note"], await download_pages(holder, submission)) == ("Röntgen", [PDF])
+    assert (submission["note"], await download_pages(policyholder, submission)) == (
+        "Röntgen",
+        [PDF],
+    )
 
 
-async def test_repeated_id_after_the_files_stores_nothing(holder, storage_directory):
-    submission = await create_submission(holder)
+async def test_repeated_id_after_the_files_stores_nothing(policyholder, storage_directory):
+    submission = await create_submission(policyholder)
     body = encode_page(PDF) + encode_fields(id=submission["id"]) + CLOSING_BOUNDARY
 
-    assert read_json(await post_body(holder, body)) == submission
+    assert read_json(await post_body(policyholder, body)) == submission
     assert len(list_stored_files(storage_directory)) == 1
 
 
@@ -76,8 +79,11 @@ MALFORMED_BODIES = {
 
 
 @pytest.mark.parametrize("name", MALFORMED_BODIES)
-async def test_malformed_body_is_refused(holder, name):
-    assert read_error(await post_body(holder, MALFORMED_BODIES[name])) == (422, "validation_failed")
+async def test_malformed_body_is_refused(policyholder, name):
+    assert read_error(await post_body(policyholder, MALFORMED_BODIES[name])) == (
+        422,
+        "validation_failed",
+    )
 
 
 @pytest.mark.parametrize(
@@ -90,39 +96,39 @@ async def test_malformed_body_is_refused(holder, name):
     ],
     ids=["PDF size", "image size", "file type", "file count"],
 )
-async def test_body_is_not_read_beyond_a_limit(holder, content, page_count, expected_code):
+async def test_body_is_not_read_beyond_a_limit(policyholder, content, page_count, expected_code):
     chunks = iter([encode_fields(), encode_page(content) * page_count, CLOSING_BOUNDARY])
 
-    response = await post_body(holder, iterate_chunks(chunks))
+    response = await post_body(policyholder, iterate_chunks(chunks))
 
     assert read_error(response) == (422, expected_code)
     assert list(chunks) == [CLOSING_BOUNDARY]
 
 
-async def test_refused_upload_leaves_no_file_or_row(holder, storage_directory, connection):
-    await upload_submission(holder, [JPEG, b"invalid"])
+async def test_refused_upload_leaves_no_file_or_row(policyholder, storage_directory, connection):
+    await upload_submission(policyholder, [JPEG, b"invalid"])
 
     assert list_stored_files(storage_directory) == []
     assert await count_rows(connection, "orphaned_files") == 0
 
 
-async def test_interrupted_upload_leaves_no_file(holder, storage_directory):
-    await post_body(holder, encode_fields() + encode_page(JPEG) + encode_page(JPEG)[:200])
+async def test_interrupted_upload_leaves_no_file(policyholder, storage_directory):
+    await post_body(policyholder, encode_fields() + encode_page(JPEG) + encode_page(JPEG)[:200])
 
     assert list_stored_files(storage_directory) == []
 
 
-async def test_upload_fails_if_cleanup_deleted_its_first_file(app, holder, connection):
+async def test_upload_fails_if_cleanup_deleted_its_first_file(app, policyholder, connection):
     async def generate_body():
         yield encode_fields() + encode_page(JPEG) + encode_page(JPEG)
         await backdate_column(connection, "orphaned_files", "expires_at", timedelta(days=2))
         await delete_expired_data(app.state.database, app.state.storage)
         yield CLOSING_BOUNDARY
 
-    assert (await post_body(holder, generate_body())).is_server_error
+    assert (await post_body(policyholder, generate_body())).is_server_error
 
 
-async def test_no_transaction_is_open_while_a_file_arrives(holder, connection):
+async def test_no_transaction_is_open_while_a_file_arrives(policyholder, connection):
     transaction_counts = []
     query = """SELECT count(*) FROM pg_stat_activity
         WHERE datname = current_database() AND state = 'idle in transaction'"""
@@ -132,13 +138,13 @@ async def test_no_transaction_is_open_while_a_file_arrives(holder, connection):
         transaction_counts.append(await connection.fetchval(query))
         yield CLOSING_BOUNDARY
 
-    read_json(await post_body(holder, generate_body()))
+    read_json(await post_body(policyholder, generate_body()))
 
     assert transaction_counts == [0]
 
 
 async def test_arriving_file_reaches_the_disk_only_as_ciphertext(
-    holder, storage_directory, monkeypatch
+    policyholder, storage_directory, monkeypatch
 ):
     # Creating a temporary file now fails, also an unnamed one that no listing would show.
     monkeypatch.setattr(tempfile, "tempdir", os.devnull)
@@ -149,7 +155,7 @@ async def test_arriving_file_reaches_the_disk_only_as_ciphertext(
         stored_contents.extend(path.read_bytes() for path in list_stored_files(storage_directory))
         yield CLOSING_BOUNDARY
 
-    read_json(await post_body(holder, generate_body()))
+    read_json(await post_body(policyholder, generate_body()))
 
     [content] = stored_contents
     assert len(content) > 7 * MEBIBYTE

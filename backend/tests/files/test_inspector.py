@@ -47,8 +47,8 @@ def processes(monkeypatch):
     return queue
 
 
-async def test_twenty_photos_share_one_process(holder, processes):
-    await create_submission(holder, [JPEG] * 20)
+async def test_twenty_photos_share_one_process(policyholder, processes):
+    await create_submission(policyholder, [JPEG] * 20)
 
     assert processes.qsize() == 1
 
@@ -64,55 +64,55 @@ async def test_twenty_photos_share_one_process(holder, processes):
     ids=["PDF", "JPEG"],
 )
 async def test_file_that_ends_its_process_is_refused(
-    holder, replace_parser, statement, content, expected_code
+    policyholder, replace_parser, statement, content, expected_code
 ):
     replace_parser(statement)
 
-    assert read_error(await upload_submission(holder, [content])) == (422, expected_code)
+    assert read_error(await upload_submission(policyholder, [content])) == (422, expected_code)
 
 
 @linux_only
-async def test_pdf_with_millions_of_arrays_is_refused_alone(holder, other_holder):
+async def test_pdf_with_millions_of_arrays_is_refused_alone(policyholder, other_policyholder):
     bomb_response, response = await asyncio.gather(
-        upload_submission(holder, [build_array_bomb_pdf(20_000_000)]),
-        upload_submission(other_holder, [build_array_bomb_pdf(10)]),
+        upload_submission(policyholder, [build_array_bomb_pdf(20_000_000)]),
+        upload_submission(other_policyholder, [build_array_bomb_pdf(10)]),
     )
 
     assert read_error(bomb_response) == (422, "pdf_damaged")
     assert response.status_code == 201
 
 
-async def test_process_killed_by_the_system_asks_for_a_retry(holder, replace_parser):
+async def test_process_killed_by_the_system_asks_for_a_retry(policyholder, replace_parser):
     replace_parser("os.kill(os.getpid(), signal.SIGKILL)")
 
-    assert read_error(await upload_submission(holder)) == (503, "service_unavailable")
+    assert read_error(await upload_submission(policyholder)) == (503, "service_unavailable")
 
 
-async def test_process_that_fails_to_start_asks_for_a_retry(holder, monkeypatch):
+async def test_process_that_fails_to_start_asks_for_a_retry(policyholder, monkeypatch):
     monkeypatch.setattr(inspector, "INSPECTOR_COMMAND", [sys.executable, "-c", "exit(1)"])
 
-    response = await upload_submission(holder, [pad_file(PDF, 5 * MEBIBYTE)])
+    response = await upload_submission(policyholder, [pad_file(PDF, 5 * MEBIBYTE)])
 
     assert read_error(response) == (503, "service_unavailable")
 
 
-async def test_process_without_cpu_time_asks_for_a_retry(holder, replace_parser, monkeypatch):
+async def test_process_without_cpu_time_asks_for_a_retry(policyholder, replace_parser, monkeypatch):
     replace_parser("time.sleep(3600)")
     monkeypatch.setattr(inspector, "TIMEOUT_SECONDS", 0.1)
 
-    assert read_error(await upload_submission(holder)) == (503, "service_unavailable")
+    assert read_error(await upload_submission(policyholder)) == (503, "service_unavailable")
 
 
 async def test_one_account_cannot_occupy_every_process(
-    holder, other_holder, replace_parser, processes, monkeypatch
+    policyholder, other_policyholder, replace_parser, processes, monkeypatch
 ):
     regular_command = inspector.INSPECTOR_COMMAND
     replace_parser("time.sleep(3600)")
-    uploads = asyncio.gather(*(upload_submission(holder) for _ in range(6)))
+    uploads = asyncio.gather(*(upload_submission(policyholder) for _ in range(6)))
     blocked_processes = [await processes.get(), await processes.get()]
     monkeypatch.setattr(inspector, "INSPECTOR_COMMAND", regular_command)
 
-    await create_submission(other_holder)
+    await create_submission(other_policyholder)
 
     assert processes.qsize() == 1
     for process in blocked_processes:
@@ -129,11 +129,11 @@ async def test_one_account_cannot_occupy_every_process(
     ids=["keys", "core dump"],
 )
 async def test_process_cannot_leak_secrets(
-    holder, replace_parser, monkeypatch, expression, expected_value
+    policyholder, replace_parser, monkeypatch, expression, expected_value
 ):
     monkeypatch.setenv("ENCRYPTION_KEY", "secret")
     replace_parser(f"raise inspector_process.InvalidFileError('image_damaged', str({expression}))")
 
-    response = await upload_submission(holder)
+    response = await upload_submission(policyholder)
 
     assert response.json()["detail"] == f"pages.0: {expected_value}"

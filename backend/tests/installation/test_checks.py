@@ -86,11 +86,11 @@ async def test_start_refuses_a_database_without_migrations(start_worker):
             await start_worker(database_url=url)
 
 
-async def test_upload_fails_after_the_volume_is_unmounted(holder, storage_directory):
+async def test_upload_fails_after_the_volume_is_unmounted(policyholder, storage_directory):
     shutil.rmtree(storage_directory)
     storage_directory.mkdir()
 
-    assert read_error(await upload_submission(holder)) == (503, "service_unavailable")
+    assert read_error(await upload_submission(policyholder)) == (503, "service_unavailable")
 
 
 @pytest.fixture

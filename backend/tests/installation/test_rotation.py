@@ -28,18 +28,18 @@ async def reencrypt(api):
     return await reencrypt_installation(api.state.database, api.state.storage)
 
 
-async def read_submission(api, holder, submission):
-    holder = await api.add_device(holder)
-    note = (await get_submission(holder, submission))["note"]
-    return note, await download_pages(holder, submission)
+async def read_submission(api, policyholder, submission):
+    policyholder = await api.add_device(policyholder)
+    note = (await get_submission(policyholder, submission))["note"]
+    return note, await download_pages(policyholder, submission)
 
 
 @pytest.fixture
 async def old_submission(run_worker):
     """A policyholder and a submission under OLD_KEY, with no worker running."""
     async with run_worker() as api:
-        holder = await api.create_policyholder()
-        return holder, await create_submission(holder, [JPEG, JPEG], note=NOTE)
+        policyholder = await api.create_policyholder()
+        return policyholder, await create_submission(policyholder, [JPEG, JPEG], note=NOTE)
 
 
 def test_every_binary_column_is_reencrypted_or_a_digest():
@@ -52,10 +52,10 @@ def test_every_binary_column_is_reencrypted_or_a_digest():
 
 async def test_worker_reads_the_data_of_a_worker_one_step_ahead(run_worker):
     async with run_worker(**NEW_KEY_ADDED) as behind, run_worker(**NEW_KEY_ACTIVE) as ahead:
-        holder = await ahead.create_policyholder()
-        submission = await create_submission(holder, note=NOTE)
+        policyholder = await ahead.create_policyholder()
+        submission = await create_submission(policyholder, note=NOTE)
 
-        assert await read_submission(behind, holder, submission) == (NOTE, [JPEG])
+        assert await read_submission(behind, policyholder, submission) == (NOTE, [JPEG])
 
 
 async def test_start_refuses_a_key_that_a_running_worker_lacks(run_worker, start_worker):
@@ -108,14 +108,14 @@ async def test_reencryption_covers_more_rows_than_one_batch(run_worker, monkeypa
     monkeypatch.setattr(reencryption, "BATCH_SIZE", 2)
     names = [f"{index}.jpg" for index in range(5)]
     async with run_worker() as api:
-        holder = await api.create_policyholder()
-        submission = await create_submission(holder, [JPEG] * 5, fileNames=names)
+        policyholder = await api.create_policyholder()
+        submission = await create_submission(policyholder, [JPEG] * 5, fileNames=names)
 
     async with run_worker(**NEW_KEY_ACTIVE) as api:
         await reencrypt(api)
 
     async with run_worker(**OLD_KEY_REMOVED) as api:
-        submission = await get_submission(await api.add_device(holder), submission)
+        submission = await get_submission(await api.add_device(policyholder), submission)
     assert [file["name"] for file in submission["files"]] == names
 
 
@@ -156,7 +156,7 @@ async def test_interrupted_reencryption_resumes(
 
 
 async def test_reencryption_keeps_a_concurrent_write(run_worker, old_submission, connection):
-    holder, submission = old_submission
+    policyholder, submission = old_submission
     is_blocking = (
         "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
     )
@@ -168,7 +168,7 @@ async def test_reencryption_keeps_a_concurrent_write(run_worker, old_submission,
             await wait_until(lambda: connection.fetchval(is_blocking))
         await task
 
-        assert await read_submission(api, holder, submission) == ("Changed", [JPEG, JPEG])
+        assert await read_submission(api, policyholder, submission) == ("Changed", [JPEG, JPEG])
 
 
 async def test_reencryption_reports_damaged_data_and_continues(

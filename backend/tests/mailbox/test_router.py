@@ -11,20 +11,20 @@ NEW_ADDRESS = "o'brien&co@example.net"
 
 
 @pytest.fixture
-async def confirmation(mailbox_holder, flush_outbox):
+async def confirmation(mailbox_policyholder, flush_outbox):
     """The e-mail that asks to confirm a change from EMAIL_ADDRESS to NEW_ADDRESS."""
-    await update_mailbox(mailbox_holder, email=NEW_ADDRESS)
+    await update_mailbox(mailbox_policyholder, email=NEW_ADDRESS)
     [message] = await flush_outbox()
     return message
 
 
-async def get_addresses(holder):
-    mailbox = read_json(await holder.client.get("/mailbox"))
+async def get_addresses(policyholder):
+    mailbox = read_json(await policyholder.client.get("/mailbox"))
     return mailbox["email"], mailbox["pendingEmail"]
 
 
-async def test_mailbox_starts_off_without_an_address(holder):
-    assert read_json(await holder.client.get("/mailbox")) == {
+async def test_mailbox_starts_off_without_an_address(policyholder):
+    assert read_json(await policyholder.client.get("/mailbox")) == {
         "enabled": False,
         "email": None,
         "emailVerified": False,
@@ -34,16 +34,16 @@ async def test_mailbox_starts_off_without_an_address(holder):
     }
 
 
-async def test_update_keeps_omitted_settings(mailbox_holder):
-    before = read_json(await mailbox_holder.client.get("/mailbox"))
+async def test_update_keeps_omitted_settings(mailbox_policyholder):
+    before = read_json(await mailbox_policyholder.client.get("/mailbox"))
 
-    after = await update_mailbox(mailbox_holder, notifyOnStatement=False)
+    after = await update_mailbox(mailbox_policyholder, notifyOnStatement=False)
 
     assert after == before | {"notifyOnStatement": False}
 
 
-async def test_address_is_normalized(holder):
-    mailbox = await update_mailbox(holder, email=" hanna@Example.ORG ")
+async def test_address_is_normalized(policyholder):
+    mailbox = await update_mailbox(policyholder, email=" hanna@Example.ORG ")
 
     assert mailbox["pendingEmail"] == "hanna@example.org"
 
@@ -58,8 +58,8 @@ async def test_address_is_normalized(holder):
         ("jörg@example.org", "jörg@example.org"),
     ],
 )
-async def test_address_is_accepted_as_typed(holder, typed, expected):
-    mailbox = await update_mailbox(holder, email=typed)
+async def test_address_is_accepted_as_typed(policyholder, typed, expected):
+    mailbox = await update_mailbox(policyholder, email=typed)
 
     assert mailbox["pendingEmail"] == expected
 
@@ -67,22 +67,22 @@ async def test_address_is_accepted_as_typed(holder, typed, expected):
 @pytest.mark.parametrize(
     "email", ["", "hanna", "a@example.org\r\nBcc: b@example.org", "=?utf-8?q?a=0Ab?=@example.org"]
 )
-async def test_invalid_address_is_refused(holder, email):
-    response = await holder.client.patch("/mailbox", json={"email": email})
+async def test_invalid_address_is_refused(policyholder, email):
+    response = await policyholder.client.patch("/mailbox", json={"email": email})
 
     assert read_error(response) == (422, "validation_failed")
 
 
-async def test_old_address_stays_until_the_new_one_is_confirmed(holder, confirmation):
+async def test_old_address_stays_until_the_new_one_is_confirmed(policyholder, confirmation):
     assert confirmation["To"] == NEW_ADDRESS
-    assert await get_addresses(holder) == (EMAIL_ADDRESS, NEW_ADDRESS)
+    assert await get_addresses(policyholder) == (EMAIL_ADDRESS, NEW_ADDRESS)
 
 
-async def test_opening_the_link_changes_nothing(client, holder, confirmation):
+async def test_opening_the_link_changes_nothing(client, policyholder, confirmation):
     response = await client.get(extract_link(confirmation))
 
     assert "Confirm address" in response.text
-    assert await get_addresses(holder) == (EMAIL_ADDRESS, NEW_ADDRESS)
+    assert await get_addresses(policyholder) == (EMAIL_ADDRESS, NEW_ADDRESS)
 
 
 async def test_page_escapes_the_address(client, confirmation):
@@ -91,10 +91,10 @@ async def test_page_escapes_the_address(client, confirmation):
     assert "o&#39;brien&amp;co@example.net" in response.text
 
 
-async def test_confirmation_replaces_the_address(client, holder, confirmation):
+async def test_confirmation_replaces_the_address(client, policyholder, confirmation):
     await confirm_email(client, confirmation)
 
-    assert await get_addresses(holder) == (NEW_ADDRESS, None)
+    assert await get_addresses(policyholder) == (NEW_ADDRESS, None)
 
 
 async def test_confirmation_publishes_an_event(client, connection, confirmation):
@@ -123,46 +123,46 @@ async def test_link_expires_after_24_hours(client, confirmation, connection):
     assert (await confirm_email(client, confirmation)).status_code == 404
 
 
-async def test_resend_replaces_the_link(client, holder, confirmation, flush_outbox):
-    await holder.client.post("/mailbox/pending-email/resend")
+async def test_resend_replaces_the_link(client, policyholder, confirmation, flush_outbox):
+    await policyholder.client.post("/mailbox/pending-email/resend")
 
     [new_confirmation] = await flush_outbox()
     assert (await confirm_email(client, confirmation)).status_code == 404
     assert (await confirm_email(client, new_confirmation)).status_code == 200
 
 
-async def test_resend_requires_a_pending_address(holder):
-    response = await holder.client.post("/mailbox/pending-email/resend")
+async def test_resend_requires_a_pending_address(policyholder):
+    response = await policyholder.client.post("/mailbox/pending-email/resend")
 
     assert read_error(response) == (409, "no_pending_email")
 
 
 @pytest.mark.settings(throttle_identifier_limit=1)
-async def test_confirmation_emails_are_throttled(holder):
-    await update_mailbox(holder, email=NEW_ADDRESS)
+async def test_confirmation_emails_are_throttled(policyholder):
+    await update_mailbox(policyholder, email=NEW_ADDRESS)
 
-    response = await holder.client.post("/mailbox/pending-email/resend")
+    response = await policyholder.client.post("/mailbox/pending-email/resend")
 
     assert read_error(response) == (429, "too_many_attempts")
 
 
-async def test_cancel_invalidates_the_link(client, holder, confirmation):
-    await holder.client.delete("/mailbox/pending-email")
+async def test_cancel_invalidates_the_link(client, policyholder, confirmation):
+    await policyholder.client.delete("/mailbox/pending-email")
 
     await confirm_email(client, confirmation)
 
-    assert await get_addresses(holder) == (EMAIL_ADDRESS, None)
+    assert await get_addresses(policyholder) == (EMAIL_ADDRESS, None)
 
 
 @pytest.mark.usefixtures("confirmation")
-async def test_entering_the_current_address_cancels_the_change(holder):
-    await update_mailbox(holder, email=EMAIL_ADDRESS)
+async def test_entering_the_current_address_cancels_the_change(policyholder):
+    await update_mailbox(policyholder, email=EMAIL_ADDRESS)
 
-    assert await get_addresses(holder) == (EMAIL_ADDRESS, None)
+    assert await get_addresses(policyholder) == (EMAIL_ADDRESS, None)
 
 
-async def test_database_holds_no_plaintext_token(holder, connection, flush_outbox):
-    await update_mailbox(holder, email=NEW_ADDRESS)
+async def test_database_holds_no_plaintext_token(policyholder, connection, flush_outbox):
+    await update_mailbox(policyholder, email=NEW_ADDRESS)
     dump = await dump_database(connection)
 
     [message] = await flush_outbox()

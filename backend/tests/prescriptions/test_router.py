@@ -18,13 +18,13 @@ BERLIN_TODAY = "timezone('Europe/Berlin', now())::date"
 
 
 @pytest.fixture
-def redeem_prescription(holder, prescription):
+def redeem_prescription(policyholder, prescription):
     path = f"/prescriptions/{prescription['id']}/redeem"
-    return lambda body: holder.client.post(path, json=body)
+    return lambda body: policyholder.client.post(path, json=body)
 
 
-async def get_prescription(holder, prescription):
-    return read_json(await holder.client.get(f"/prescriptions/{prescription['id']}"))
+async def get_prescription(policyholder, prescription):
+    return read_json(await policyholder.client.get(f"/prescriptions/{prescription['id']}"))
 
 
 async def run_redemption_poll(app):
@@ -35,23 +35,23 @@ async def end_validity_yesterday(connection):
     await connection.execute(f"UPDATE prescriptions SET valid_until = {BERLIN_TODAY} - 1")
 
 
-async def test_completed_visit_has_an_open_prescription(holder, visit, prescription):
+async def test_completed_visit_has_an_open_prescription(policyholder, visit, prescription):
     assert (prescription["medication"], prescription["redemption"]) == ("Ibuprofen", "open")
-    assert (await get_visit(holder, visit))["prescriptions"] == [prescription]
+    assert (await get_visit(policyholder, visit))["prescriptions"] == [prescription]
 
 
-async def test_list_filters_by_redemption_status(holder, prescription):
-    assert read_ids(await holder.client.get("/prescriptions?redemption=open")) == [
+async def test_list_filters_by_redemption_status(policyholder, prescription):
+    assert read_ids(await policyholder.client.get("/prescriptions?redemption=open")) == [
         prescription["id"]
     ]
-    assert read_ids(await holder.client.get("/prescriptions?redemption=redeemed")) == []
+    assert read_ids(await policyholder.client.get("/prescriptions?redemption=redeemed")) == []
 
 
 @pytest.mark.usefixtures("prescription")
-async def test_pharmacies_stay_searchable_after_eligibility_ends(api, holder):
-    await api.save_contract(holder.policy_number, telemedEligible=False)
+async def test_pharmacies_stay_searchable_after_eligibility_ends(api, policyholder):
+    await api.save_contract(policyholder.policy_number, telemedEligible=False)
 
-    response = await holder.client.post("/pharmacies/search", json={"query": "01097"})
+    response = await policyholder.client.post("/pharmacies/search", json={"query": "01097"})
 
     assert read_json(response) == {"items": [PHARMACY]}
 
@@ -138,7 +138,7 @@ async def test_retry_succeeds_after_a_lost_partner_response(partner, redeem_pres
 
 
 async def test_another_choice_after_a_lost_response_reveals_the_accepted_one(
-    holder, partner, prescription, redeem_prescription
+    policyholder, partner, prescription, redeem_prescription
 ):
     partner.is_dropping_responses = True
     await redeem_prescription(DELIVERY_REQUEST)
@@ -147,7 +147,7 @@ async def test_another_choice_after_a_lost_response_reveals_the_accepted_one(
     response = await redeem_prescription(PHARMACY_REQUEST)
 
     assert read_error(response) == (409, "prescription_already_redeemed")
-    assert (await get_prescription(holder, prescription))["redemption"] == "delivery"
+    assert (await get_prescription(policyholder, prescription))["redemption"] == "delivery"
 
 
 async def test_lease_of_a_crashed_worker_expires(connection, redeem_prescription):
@@ -162,39 +162,41 @@ async def test_expired_prescription_cannot_be_redeemed(connection, redeem_prescr
     assert read_error(await redeem_prescription(DELIVERY_REQUEST)) == (409, "prescription_expired")
 
 
-async def test_job_expires_a_prescription_after_its_last_day(app, holder, connection, prescription):
+async def test_job_expires_a_prescription_after_its_last_day(
+    app, policyholder, connection, prescription
+):
     await end_validity_yesterday(connection)
 
     await expire_prescriptions(app.state.database)
 
-    assert (await get_prescription(holder, prescription))["redemption"] == "expired"
+    assert (await get_prescription(policyholder, prescription))["redemption"] == "expired"
 
 
-async def test_prescription_stays_open_on_its_last_day(app, holder, prescription):
+async def test_prescription_stays_open_on_its_last_day(app, policyholder, prescription):
     # now() is constant within a transaction, so the date cannot change between the two statements.
     async with app.state.database.open_session() as session:
         await session.execute(text(f"UPDATE prescriptions SET valid_until = {BERLIN_TODAY}"))
         await expire_overdue_prescriptions(session)
 
-    assert (await get_prescription(holder, prescription))["redemption"] == "open"
+    assert (await get_prescription(policyholder, prescription))["redemption"] == "open"
 
 
 async def test_accepted_redemption_does_not_expire(
-    app, holder, connection, prescription, redeem_prescription
+    app, policyholder, connection, prescription, redeem_prescription
 ):
     await redeem_prescription(DELIVERY_REQUEST)
     await end_validity_yesterday(connection)
 
     await expire_prescriptions(app.state.database)
 
-    assert (await get_prescription(holder, prescription))["redemption"] == "delivery"
+    assert (await get_prescription(policyholder, prescription))["redemption"] == "delivery"
 
 
 @pytest.mark.parametrize(
     ("partner_status", "expected_status"), [("accepted", "delivery"), ("redeemed", "redeemed")]
 )
 async def test_poll_follows_the_handover(
-    app, holder, partner, prescription, redeem_prescription, partner_status, expected_status
+    app, policyholder, partner, prescription, redeem_prescription, partner_status, expected_status
 ):
     await redeem_prescription(DELIVERY_REQUEST)
     [redemption] = partner.redemptions.values()
@@ -202,7 +204,7 @@ async def test_poll_follows_the_handover(
 
     await run_redemption_poll(app)
 
-    assert (await get_prescription(holder, prescription))["redemption"] == expected_status
+    assert (await get_prescription(policyholder, prescription))["redemption"] == expected_status
 
 
 @pytest.mark.settings(partner_slow_poll_interval_seconds=24 * 3600)

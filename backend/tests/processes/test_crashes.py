@@ -12,46 +12,48 @@ from tests.support.submissions import create_submission, download_pages, upload_
 PAGES = [JPEG, PDF, PNG]
 
 
-async def test_retry_succeeds_after_a_crash_in_the_middle_of_the_body(server, holder):
+async def test_retry_succeeds_after_a_crash_in_the_middle_of_the_body(server, policyholder):
     submission_id = str(uuid4())
-    request = holder.client.build_request(
+    request = policyholder.client.build_request(
         "POST", "/submissions", data={"id": submission_id, "type": "invoice"}, files={"pages": JPEG}
     )
 
     async def generate_body():
         yield request.read()[:-100]
         # The response to a later request shows that the server has accepted this one.
-        await holder.client.get("/account")
+        await policyholder.client.get("/account")
         await server.kill_process()
         yield request.read()[-100:]
 
     with pytest.raises(httpx.TransportError):
-        await holder.client.post("/submissions", content=generate_body(), headers=request.headers)
+        await policyholder.client.post(
+            "/submissions", content=generate_body(), headers=request.headers
+        )
     await server.start_process()
 
-    submission = await create_submission(holder, id=submission_id)
+    submission = await create_submission(policyholder, id=submission_id)
 
-    assert read_ids(await holder.client.get("/submissions")) == [submission_id]
-    assert await download_pages(holder, submission) == [JPEG]
+    assert read_ids(await policyholder.client.get("/submissions")) == [submission_id]
+    assert await download_pages(policyholder, submission) == [JPEG]
 
 
 async def test_crash_before_the_commit_leaves_only_the_files_of_the_retry(
-    server, holder, connection, storage_directory
+    server, policyholder, connection, storage_directory
 ):
     submission_id = str(uuid4())
     async with connection.transaction():
         # The lock stops the upload between its file writes and its commit.
         await connection.execute("LOCK TABLE submission_files")
-        upload = asyncio.create_task(upload_submission(holder, PAGES, id=submission_id))
+        upload = asyncio.create_task(upload_submission(policyholder, PAGES, id=submission_id))
         await wait_until(lambda: len(list_stored_files(storage_directory)) == len(PAGES))
         await server.kill_process()
     with pytest.raises(httpx.TransportError):
         await upload
     await server.start_process()
 
-    submission = await create_submission(holder, PAGES, id=submission_id)
+    submission = await create_submission(policyholder, PAGES, id=submission_id)
     await connection.execute("UPDATE orphaned_files SET expires_at = now()")
     await wait_until(lambda: connection.fetchval("SELECT count(*) = 0 FROM orphaned_files"))
 
     assert len(list_stored_files(storage_directory)) == len(PAGES)
-    assert await download_pages(holder, submission) == PAGES
+    assert await download_pages(policyholder, submission) == PAGES

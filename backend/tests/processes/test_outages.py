@@ -17,12 +17,14 @@ async def terminate_server_connections(connection):
     await terminate_connections(connection, await connection.fetchval("SELECT current_database()"))
 
 
-async def test_uploads_survive_terminated_database_connections(server, holder, connection):
+async def test_uploads_survive_terminated_database_connections(server, policyholder, connection):
     submissions, failures = [], []
 
     async def upload_with_retries():
         submission_id = str(uuid4())
-        while (response := await upload_submission(holder, id=submission_id)).status_code == 503:
+        while (
+            response := await upload_submission(policyholder, id=submission_id)
+        ).status_code == 503:
             failures.append(response)
         submissions.append(read_json(response))
 
@@ -37,41 +39,42 @@ async def test_uploads_survive_terminated_database_connections(server, holder, c
 
     assert await count_rows(connection, "submissions") == len(submissions)
     for submission in submissions:
-        assert await download_pages(holder, submission) == [JPEG]
+        assert await download_pages(policyholder, submission) == [JPEG]
 
 
-async def test_event_listener_recovers_from_a_terminated_connection(server, holder, connection):
-    async with open_event_stream(server.url, holder) as stream:
+async def test_event_listener_recovers_from_a_terminated_connection(
+    server, policyholder, connection
+):
+    async with open_event_stream(server.url, policyholder) as stream:
         await terminate_server_connections(connection)
         assert await receive_close_code(stream) == 1013
     await wait_until(server.is_healthy)
 
-    async with open_event_stream(server.url, holder) as stream:
-        await update_mailbox(holder, enabled=True)
+    async with open_event_stream(server.url, policyholder) as stream:
+        await update_mailbox(policyholder, enabled=True)
 
         assert (await receive_event(stream))["type"] == "mailboxUpdated"
 
 
-async def test_retry_succeeds_after_a_failed_storage_write(holder, storage_directory):
+async def test_retry_succeeds_after_a_failed_storage_write(policyholder, storage_directory):
     submission_id = str(uuid4())
-    # A regular file at storage_directory fails every write, also for the root user.
-    storage_directory.touch()
-    response = await upload_submission(holder, id=submission_id)
+    unmounted_directory = storage_directory.rename(storage_directory.with_name("unmounted"))
+    response = await upload_submission(policyholder, id=submission_id)
     assert read_error(response) == (503, "service_unavailable")
 
-    storage_directory.unlink()
+    unmounted_directory.rename(storage_directory)
 
-    submission = await create_submission(holder, id=submission_id)
-    assert await download_pages(holder, submission) == [JPEG]
+    submission = await create_submission(policyholder, id=submission_id)
+    assert await download_pages(policyholder, submission) == [JPEG]
 
 
 async def test_two_workers_send_each_notice_once_after_an_smtp_outage(
-    api, mailbox_holder, start_server, smtp_server, flush_outbox
+    api, mailbox_policyholder, start_server, smtp_server, flush_outbox
 ):
     await start_server()
     smtp_server.is_available = False
     for _ in range(10):
-        await post_statement(api, mailbox_holder.policy_number)
+        await post_statement(api, mailbox_policyholder.policy_number)
     await wait_until(lambda: smtp_server.dropped_connection_count >= 2)
 
     smtp_server.is_available = True
@@ -81,16 +84,16 @@ async def test_two_workers_send_each_notice_once_after_an_smtp_outage(
 
 
 async def test_visit_that_ends_during_a_partner_outage_is_reported_afterwards(
-    server, holder, partner
+    server, policyholder, partner
 ):
-    visit = read_json(await request_visit(holder))
+    visit = read_json(await request_visit(policyholder))
     partner.fixed_response = build_refusal("unavailable", 503)
     partner.request_bodies.clear()
     await wait_until(lambda: len(partner.request_bodies) >= 2)
     partner.visits[visit["id"]].update(COMPLETED_VISIT_FIELDS)
 
-    async with open_event_stream(server.url, holder) as stream:
+    async with open_event_stream(server.url, policyholder) as stream:
         partner.fixed_response = None
 
         assert await receive_event(stream) == {"type": "visitEnded", "id": visit["id"]}
-    assert len(read_ids(await holder.client.get("/prescriptions"))) == 1
+    assert len(read_ids(await policyholder.client.get("/prescriptions"))) == 1

@@ -18,7 +18,7 @@ requires_linux = pytest.mark.skipif(sys.platform != "linux", reason="TCP_USER_TI
 
 
 @pytest.fixture
-async def send_request(server, holder):
+async def send_request(server, policyholder):
     """Send the start of a raw request, and return the reader of its response."""
     address = urlsplit(server.url)
 
@@ -27,7 +27,7 @@ async def send_request(server, holder):
         stack.enter_context(closing(writer))
         writer.write(
             f"{request_line} HTTP/1.1\r\nHost: {address.netloc}\r\n{headers}"
-            f"Authorization: Bearer {holder.access_token}\r\n\r\n{body}".encode()
+            f"Authorization: Bearer {policyholder.access_token}\r\n\r\n{body}".encode()
         )
         return reader
 
@@ -36,9 +36,9 @@ async def send_request(server, holder):
 
 
 @pytest.fixture
-async def download(holder, send_request):
+async def download(policyholder, send_request):
     """The reader of a download of BLOB, of which only the headers are read."""
-    await create_blob(holder, BLOB)
+    await create_blob(policyholder, BLOB)
     reader = await send_request("GET /sync/blob")
     await reader.readuntil(b"\r\n\r\n")
     return reader
@@ -52,13 +52,13 @@ async def test_stalled_body_closes_the_connection(send_request):
 
 
 @pytest.mark.settings(transfer_idle_timeout_seconds=1)
-async def test_slow_upload_outlasts_the_timeout(holder):
+async def test_slow_upload_outlasts_the_timeout(policyholder):
     async def generate_chunks():
         for _ in range(15):
             yield b"x"
             await asyncio.sleep(0.1)
 
-    assert (await create_blob(holder, generate_chunks())).status_code == 204
+    assert (await create_blob(policyholder, generate_chunks())).status_code == 204
 
 
 @pytest.mark.settings(transfer_idle_timeout_seconds=2)

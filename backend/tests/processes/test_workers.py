@@ -5,11 +5,11 @@ from tests.support.mailbox import update_mailbox
 from tests.support.servers import wait_until
 
 
-async def test_event_reaches_a_stream_on_another_worker(holder, start_server):
+async def test_event_reaches_a_stream_on_another_worker(policyholder, start_server):
     other_server = await start_server()
 
-    async with open_event_stream(other_server.url, holder) as stream:
-        await update_mailbox(holder, enabled=True)
+    async with open_event_stream(other_server.url, policyholder) as stream:
+        await update_mailbox(policyholder, enabled=True)
 
         assert (await receive_event(stream))["type"] == "mailboxUpdated"
 

@@ -75,19 +75,19 @@ async def test_new_letter_invalidates_the_pending_code(
     assert read_error(await api.activate_account(letter)) == (401, "invalid_activation_code")
 
 
-async def test_recovery_replaces_the_password(api, holder, request_letter_next_day):
-    letter = await request_letter_next_day(holder.contract)
+async def test_recovery_replaces_the_password(api, policyholder, request_letter_next_day):
+    letter = await request_letter_next_day(policyholder.contract)
 
     await api.activate_account(letter, password=NEW_PASSWORD)
 
-    assert (await api.log_in(holder.user_id)).status_code == 401
-    assert (await api.log_in(holder.user_id, NEW_PASSWORD)).status_code == 200
+    assert (await api.log_in(policyholder.user_id)).status_code == 401
+    assert (await api.log_in(policyholder.user_id, NEW_PASSWORD)).status_code == 200
 
 
-async def test_recovery_revokes_other_sessions(api, holder, request_letter_next_day):
-    await api.activate_account(await request_letter_next_day(holder.contract))
+async def test_recovery_revokes_other_sessions(api, policyholder, request_letter_next_day):
+    await api.activate_account(await request_letter_next_day(policyholder.contract))
 
-    assert (await holder.client.get("/account")).status_code == 401
+    assert (await policyholder.client.get("/account")).status_code == 401
 
 
 async def test_activate_does_not_unlock_an_account(api, contract, letter):

@@ -88,16 +88,20 @@ async def test_concurrent_registrations_queue_one_letter(api, contract):
 
 
 @pytest.mark.parametrize("status", ["active", "locked"])
-async def test_registering_again_keeps_the_status(api, holder, request_letter_next_day, status):
-    await api.set_account_status(holder.contract, status)
+async def test_registering_again_keeps_the_status(
+    api, policyholder, request_letter_next_day, status
+):
+    await api.set_account_status(policyholder.contract, status)
 
-    await request_letter_next_day(holder.contract)
+    await request_letter_next_day(policyholder.contract)
 
-    assert await api.get_account_status(holder.contract) == status
+    assert await api.get_account_status(policyholder.contract) == status
 
 
-async def test_registering_again_keeps_user_id_and_password(api, holder, request_letter_next_day):
-    letter = await request_letter_next_day(holder.contract)
+async def test_registering_again_keeps_user_id_and_password(
+    api, policyholder, request_letter_next_day
+):
+    letter = await request_letter_next_day(policyholder.contract)
 
-    assert letter["userId"] == holder.user_id
-    assert (await api.log_in(holder.user_id)).status_code == 200
+    assert letter["userId"] == policyholder.user_id
+    assert (await api.log_in(policyholder.user_id)).status_code == 200

@@ -5,8 +5,8 @@ from tests.support.statements import post_statement
 
 
 @pytest.fixture
-def create_statement(api, mailbox_holder):
+def create_statement(api, mailbox_policyholder):
     async def create_statement(**options):
-        return read_json(await post_statement(api, mailbox_holder.policy_number, **options))
+        return read_json(await post_statement(api, mailbox_policyholder.policy_number, **options))
 
     return create_statement

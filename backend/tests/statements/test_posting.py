@@ -10,22 +10,22 @@ from tests.support.statements import post_statement
 from tests.support.submissions import create_submission
 
 
-async def test_statement_arrives_unread_in_an_enabled_mailbox(holder, create_statement):
+async def test_statement_arrives_unread_in_an_enabled_mailbox(policyholder, create_statement):
     result = await create_statement()
 
-    [statement] = read_json(await holder.client.get("/statements"))["items"]
+    [statement] = read_json(await policyholder.client.get("/statements"))["items"]
     assert result == {"id": statement["id"], "delivery": "mailbox"}
     assert statement["read"] is False
 
 
-async def test_disabled_mailbox_keeps_only_earlier_statements(holder, create_statement):
+async def test_disabled_mailbox_keeps_only_earlier_statements(policyholder, create_statement):
     earlier = await create_statement()
-    await update_mailbox(holder, enabled=False)
+    await update_mailbox(policyholder, enabled=False)
 
     result = await create_statement()
 
     assert result["delivery"] == "post"
-    assert read_ids(await holder.client.get("/statements")) == [earlier["id"]]
+    assert read_ids(await policyholder.client.get("/statements")) == [earlier["id"]]
 
 
 async def test_statement_for_an_unregistered_contract_is_not_stored(api, storage_directory):
@@ -37,8 +37,8 @@ async def test_statement_for_an_unregistered_contract_is_not_stored(api, storage
     assert list_stored_files(storage_directory) == []
 
 
-async def test_statement_for_a_locked_account_goes_by_post(api, holder, create_statement):
-    await api.set_account_status(holder.contract, "locked")
+async def test_statement_for_a_locked_account_goes_by_post(api, policyholder, create_statement):
+    await api.set_account_status(policyholder.contract, "locked")
 
     assert (await create_statement())["delivery"] == "post"
 
@@ -47,28 +47,30 @@ async def test_unknown_policy_number_is_not_found(api):
     assert read_error(await post_statement(api, "KV-0")) == (404, "not_found")
 
 
-async def test_repeated_id_creates_one_statement_and_notice(holder, create_statement, flush_outbox):
+async def test_repeated_id_creates_one_statement_and_notice(
+    policyholder, create_statement, flush_outbox
+):
     statement_id = str(uuid4())
 
     await asyncio.gather(*(create_statement(id=statement_id) for _ in range(3)))
 
-    assert read_ids(await holder.client.get("/statements")) == [statement_id]
+    assert read_ids(await policyholder.client.get("/statements")) == [statement_id]
     assert len(await flush_outbox()) == 1
 
 
 @pytest.mark.parametrize("is_enabled", [True, False])
-async def test_repeated_id_returns_the_first_response(holder, create_statement, is_enabled):
-    await update_mailbox(holder, enabled=is_enabled)
+async def test_repeated_id_returns_the_first_response(policyholder, create_statement, is_enabled):
+    await update_mailbox(policyholder, enabled=is_enabled)
     first_result = await create_statement()
-    await update_mailbox(holder, enabled=not is_enabled)
+    await update_mailbox(policyholder, enabled=not is_enabled)
 
     assert await create_statement(id=first_result["id"]) == first_result
 
 
-async def test_id_cannot_be_reused_for_another_policy(api, other_holder, create_statement):
+async def test_id_cannot_be_reused_for_another_policy(api, other_policyholder, create_statement):
     statement = await create_statement()
 
-    response = await post_statement(api, other_holder.policy_number, id=statement["id"])
+    response = await post_statement(api, other_policyholder.policy_number, id=statement["id"])
 
     assert read_error(response) == (409, "id_conflict")
 
@@ -85,16 +87,18 @@ async def test_id_cannot_be_reused_for_another_policy(api, other_holder, create_
         ({"items": [{"invoicedCents": 18.5, "reimbursedCents": 0}]}, "validation_failed"),
     ],
 )
-async def test_invalid_statement_is_refused(api, holder, options, expected_code):
-    response = await post_statement(api, holder.policy_number, **options)
+async def test_invalid_statement_is_refused(api, policyholder, options, expected_code):
+    response = await post_statement(api, policyholder.policy_number, **options)
 
     assert read_error(response) == (422, expected_code)
 
 
-async def test_item_cannot_link_a_submission_of_another_account(api, holder, other_holder):
-    submission = await create_submission(other_holder)
+async def test_item_cannot_link_a_submission_of_another_account(
+    api, policyholder, other_policyholder
+):
+    submission = await create_submission(other_policyholder)
     items = [{"invoicedCents": 100, "reimbursedCents": 80, "submissionId": submission["id"]}]
 
-    response = await post_statement(api, holder.policy_number, items=items)
+    response = await post_statement(api, policyholder.policy_number, items=items)
 
     assert read_error(response) == (422, "unknown_submission")

@@ -12,38 +12,40 @@ from tests.support.submissions import (
 
 
 @pytest.fixture
-async def submission(holder):
-    return await create_submission(holder, [PDF], note="Paid in cash")
+async def submission(policyholder):
+    return await create_submission(policyholder, [PDF], note="Paid in cash")
 
 
 async def list_ids(backoffice, **filters):
     return read_ids(await backoffice.get("/backoffice/submissions", params=filters))
 
 
-async def test_queue_lists_sent_submissions_oldest_first(api, other_holder, submission):
-    newer = await create_submission(other_holder)
-    await decide_submission(api, await create_submission(other_holder), RECEIVED_DECISION)
+async def test_queue_lists_sent_submissions_oldest_first(api, other_policyholder, submission):
+    newer = await create_submission(other_policyholder)
+    await decide_submission(api, await create_submission(other_policyholder), RECEIVED_DECISION)
 
     assert await list_ids(api.backoffice, status="sent") == [submission["id"], newer["id"]]
 
 
-async def test_list_filters_by_policy_number(backoffice, holder, other_holder, submission):
-    await create_submission(other_holder)
+async def test_list_filters_by_policy_number(
+    backoffice, policyholder, other_policyholder, submission
+):
+    await create_submission(other_policyholder)
 
-    assert await list_ids(backoffice, policyNumber=holder.policy_number) == [submission["id"]]
+    assert await list_ids(backoffice, policyNumber=policyholder.policy_number) == [submission["id"]]
 
 
-async def test_list_finds_a_reference_as_typed(backoffice, holder, submission):
-    await create_submission(holder)
+async def test_list_finds_a_reference_as_typed(backoffice, policyholder, submission):
+    await create_submission(policyholder)
     reference = submission["reference"].lower().replace("-", " ")
 
     assert await list_ids(backoffice, reference=reference) == [submission["id"]]
 
 
-async def test_detail_has_the_policy_number_and_note(backoffice, holder, submission):
+async def test_detail_has_the_policy_number_and_note(backoffice, policyholder, submission):
     detail = read_json(await backoffice.get(f"/backoffice/submissions/{submission['id']}"))
 
-    assert (detail["policyNumber"], detail["note"]) == (holder.policy_number, "Paid in cash")
+    assert (detail["policyNumber"], detail["note"]) == (policyholder.policy_number, "Paid in cash")
 
 
 async def test_download_returns_the_uploaded_bytes(backoffice, submission):
@@ -53,10 +55,10 @@ async def test_download_returns_the_uploaded_bytes(backoffice, submission):
 
 
 @pytest.mark.parametrize("decision", [RECEIVED_DECISION, REJECTED_DECISION])
-async def test_decision_appears_in_the_history(api, holder, submission, decision):
+async def test_decision_appears_in_the_history(api, policyholder, submission, decision):
     await decide_submission(api, submission, decision)
 
-    detail = await get_submission(holder, submission)
+    detail = await get_submission(policyholder, submission)
     assert detail.items() >= decision.items()
     assert [change["status"] for change in detail["history"]] == ["sent", decision["status"]]
 

@@ -14,111 +14,113 @@ from tests.support.submissions import (
 
 
 @pytest.fixture
-async def rejected_submission(api, holder):
-    submission = await create_submission(holder, [PDF])
+async def rejected_submission(api, policyholder):
+    submission = await create_submission(policyholder, [PDF])
     return read_json(await decide_submission(api, submission, REJECTED_DECISION))
 
 
-async def update_submission(holder, submission, **changes):
-    return read_json(await holder.client.patch(f"/submissions/{submission['id']}", json=changes))
+async def update_submission(policyholder, submission, **changes):
+    return read_json(
+        await policyholder.client.patch(f"/submissions/{submission['id']}", json=changes)
+    )
 
 
-async def find_duplicate(holder, content):
+async def find_duplicate(policyholder, content):
     body = {"sha256": hashlib.sha256(content).hexdigest()}
-    return read_json(await holder.client.post("/submissions/duplicates", json=body))
+    return read_json(await policyholder.client.post("/submissions/duplicates", json=body))
 
 
-async def test_list_shows_own_submissions_newest_first(holder, other_holder):
-    older, newer = [await create_submission(holder) for _ in range(2)]
-    await create_submission(other_holder)
+async def test_list_shows_own_submissions_newest_first(policyholder, other_policyholder):
+    older, newer = [await create_submission(policyholder) for _ in range(2)]
+    await create_submission(other_policyholder)
 
-    assert read_ids(await holder.client.get("/submissions")) == [newer["id"], older["id"]]
+    assert read_ids(await policyholder.client.get("/submissions")) == [newer["id"], older["id"]]
 
 
-async def test_list_filters_by_status(holder, rejected_submission):
-    await create_submission(holder)
+async def test_list_filters_by_status(policyholder, rejected_submission):
+    await create_submission(policyholder)
 
-    response = await holder.client.get("/submissions?status=rejected")
+    response = await policyholder.client.get("/submissions?status=rejected")
 
     assert read_ids(response) == [rejected_submission["id"]]
 
 
-async def test_rejections_and_unposted_originals_need_attention(holder, rejected_submission):
-    foreign_submission = await create_submission(holder, foreign=True)
-    await create_submission(holder)
+async def test_rejections_and_unposted_originals_need_attention(policyholder, rejected_submission):
+    foreign_submission = await create_submission(policyholder, foreign=True)
+    await create_submission(policyholder)
 
-    response = await holder.client.get("/submissions?needsAttention=true")
+    response = await policyholder.client.get("/submissions?needsAttention=true")
 
     assert read_ids(response) == [foreign_submission["id"], rejected_submission["id"]]
 
 
-async def test_received_foreign_invoice_still_needs_its_original(api, holder):
-    submission = await create_submission(holder, foreign=True)
+async def test_received_foreign_invoice_still_needs_its_original(api, policyholder):
+    submission = await create_submission(policyholder, foreign=True)
 
     await decide_submission(api, submission, RECEIVED_DECISION)
 
-    assert (await get_submission(holder, submission))["needsAttention"] is True
+    assert (await get_submission(policyholder, submission))["needsAttention"] is True
 
 
-async def test_posted_original_needs_no_attention(holder):
-    submission = await create_submission(holder, foreign=True)
+async def test_posted_original_needs_no_attention(policyholder):
+    submission = await create_submission(policyholder, foreign=True)
 
-    updated = await update_submission(holder, submission, originalPosted=True)
+    updated = await update_submission(policyholder, submission, originalPosted=True)
 
     assert (updated["originalPosted"], updated["needsAttention"]) == (True, False)
 
 
-async def test_dismissed_rejection_needs_no_attention(holder, rejected_submission):
-    updated = await update_submission(holder, rejected_submission, dismissed=True)
+async def test_dismissed_rejection_needs_no_attention(policyholder, rejected_submission):
+    updated = await update_submission(policyholder, rejected_submission, dismissed=True)
 
     assert updated["needsAttention"] is False
 
 
-async def test_early_dismissal_does_not_hide_a_rejection(api, holder):
-    submission = await create_submission(holder)
-    await update_submission(holder, submission, dismissed=True)
+async def test_early_dismissal_does_not_hide_a_rejection(api, policyholder):
+    submission = await create_submission(policyholder)
+    await update_submission(policyholder, submission, dismissed=True)
 
     await decide_submission(api, submission, REJECTED_DECISION)
 
-    assert (await get_submission(holder, submission))["needsAttention"] is True
+    assert (await get_submission(policyholder, submission))["needsAttention"] is True
 
 
-async def test_replaced_rejection_needs_no_attention(holder, rejected_submission):
-    await create_submission(holder, replacesId=rejected_submission["id"])
+async def test_replaced_rejection_needs_no_attention(policyholder, rejected_submission):
+    await create_submission(policyholder, replacesId=rejected_submission["id"])
 
-    assert (await get_submission(holder, rejected_submission))["needsAttention"] is False
+    assert (await get_submission(policyholder, rejected_submission))["needsAttention"] is False
 
 
 async def test_another_account_cannot_replace_a_rejection(
-    holder, other_holder, rejected_submission
+    policyholder, other_policyholder, rejected_submission
 ):
-    await create_submission(other_holder, replacesId=rejected_submission["id"])
+    await create_submission(other_policyholder, replacesId=rejected_submission["id"])
 
-    assert (await get_submission(holder, rejected_submission))["needsAttention"] is True
+    assert (await get_submission(policyholder, rejected_submission))["needsAttention"] is True
 
 
-async def test_file_index_past_the_end_is_not_found(holder):
-    submission = await create_submission(holder)
+async def test_file_index_past_the_end_is_not_found(policyholder):
+    submission = await create_submission(policyholder)
 
-    response = await holder.client.get(f"/submissions/{submission['id']}/files/1")
+    response = await policyholder.client.get(f"/submissions/{submission['id']}/files/1")
 
     assert read_error(response) == (404, "not_found")
 
 
-async def test_duplicate_check_returns_the_latest_date(holder):
-    await create_submission(holder, [PDF])
-    latest = await create_submission(holder, [PDF])
-    await create_submission(holder)
+async def test_duplicate_check_returns_the_latest_date(policyholder):
+    await create_submission(policyholder, [PDF])
+    latest = await create_submission(policyholder, [PDF])
+    await create_submission(policyholder)
 
-    assert await find_duplicate(holder, PDF) == {"sentAt": latest["sentAt"]}
+    assert await find_duplicate(policyholder, PDF) == {"sentAt": latest["sentAt"]}
 
 
 @pytest.mark.usefixtures("rejected_submission")
-async def test_duplicate_check_ignores_rejected_submissions(holder):
-    assert await find_duplicate(holder, PDF) == {"sentAt": None}
+async def test_duplicate_check_ignores_rejected_submissions(policyholder):
+    assert await find_duplicate(policyholder, PDF) == {"sentAt": None}
 
 
-async def test_duplicate_check_ignores_other_accounts(holder, other_holder):
-    await create_submission(other_holder, [PDF])
+async def test_duplicate_check_ignores_other_accounts(policyholder, other_policyholder):
+    await create_submission(other_policyholder, [PDF])
 
-    assert await find_duplicate(holder, PDF) == {"sentAt": None}
+    assert await find_duplicate(policyholder, PDF) == {"sentAt": None}

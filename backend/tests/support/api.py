@@ -116,9 +116,9 @@ class Api:
         tokens = read_json(await self.activate_account(letter))
         return self._build_policyholder(contract, letter["userId"], tokens)
 
-    async def add_device(self, holder):
-        tokens = read_json(await self.log_in(holder.user_id))
-        return self._build_policyholder(holder.contract, holder.user_id, tokens)
+    async def add_device(self, policyholder):
+        tokens = read_json(await self.log_in(policyholder.user_id))
+        return self._build_policyholder(policyholder.contract, policyholder.user_id, tokens)
 
     def _build_policyholder(self, contract, user_id, tokens):
         return Policyholder(

@@ -14,9 +14,9 @@ def connect_socket(base_url):
 
 
 @asynccontextmanager
-async def open_event_stream(base_url, holder):
+async def open_event_stream(base_url, policyholder):
     async with connect_socket(base_url) as socket:
-        await socket.send(json.dumps({"accessToken": holder.access_token}))
+        await socket.send(json.dumps({"accessToken": policyholder.access_token}))
         assert await receive_event(socket) == {"type": "ready"}
         yield socket
 

@@ -15,8 +15,8 @@ def extract_link(message):
     return URL(re.search(r"http\S+", read_body(message)).group())
 
 
-async def update_mailbox(holder, **changes):
-    return read_json(await holder.client.patch("/mailbox", json=changes))
+async def update_mailbox(policyholder, **changes):
+    return read_json(await policyholder.client.patch("/mailbox", json=changes))
 
 
 async def confirm_email(client, message):

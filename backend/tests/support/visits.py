@@ -36,13 +36,13 @@ DELIVERY_REQUEST = {
 }
 
 
-async def request_visit(holder, **fields):
+async def request_visit(policyholder, **fields):
     body = {"id": str(uuid4()), "mode": "now", "symptoms": "Sore throat", "consentVersion": 1}
-    return await holder.client.post("/visits", json=body | fields)
+    return await policyholder.client.post("/visits", json=body | fields)
 
 
-async def get_visit(holder, visit):
-    return read_json(await holder.client.get(f"/visits/{visit['id']}"))
+async def get_visit(policyholder, visit):
+    return read_json(await policyholder.client.get(f"/visits/{visit['id']}"))
 
 
 async def run_visit_poll(app):

@@ -4,6 +4,6 @@ from tests.support.sync import create_blob
 
 
 @pytest.fixture
-async def etag(holder):
-    """The ETag of a blob that `holder` has created."""
-    return (await create_blob(holder)).headers["ETag"]
+async def etag(policyholder):
+    """The ETag of a blob that `policyholder` has created."""
+    return (await create_blob(policyholder)).headers["ETag"]

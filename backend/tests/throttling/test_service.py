@@ -82,8 +82,8 @@ async def test_only_the_email_limit_spans_addresses(app, action, expectation):
 
 
 @pytest.mark.settings(database_pool_size=1)
-async def test_login_needs_one_connection_at_a_time(api, holder):
-    assert (await api.log_in(holder.user_id)).status_code == 200
+async def test_login_needs_one_connection_at_a_time(api, policyholder):
+    assert (await api.log_in(policyholder.user_id)).status_code == 200
 
 
 @pytest.mark.settings(throttle_address_limit=1)
@@ -95,11 +95,11 @@ async def test_address_limit_spans_identifiers(api, send_attempt):
 
 
 @pytest.mark.settings(throttle_address_limit=1, throttle_identifier_limit=1)
-async def test_blocked_address_does_not_block_the_account(api, other_address_api, holder):
+async def test_blocked_address_does_not_block_the_account(api, other_address_api, policyholder):
     await attempt_login(api, "FIRST")
-    await attempt_login(api, holder.user_id)
+    await attempt_login(api, policyholder.user_id)
 
-    assert (await other_address_api.log_in(holder.user_id)).status_code == 200
+    assert (await other_address_api.log_in(policyholder.user_id)).status_code == 200
 
 
 @pytest.mark.settings(throttle_identifier_limit=2)
@@ -110,20 +110,20 @@ async def test_concurrent_attempts_do_not_exceed_the_limit(api):
 
 
 @pytest.mark.settings(throttle_identifier_limit=1, throttle_window_seconds=600)
-async def test_blocked_attempts_do_not_extend_the_window(api, holder, connection):
+async def test_blocked_attempts_do_not_extend_the_window(api, policyholder, connection):
     for _ in range(2):
-        await attempt_login(api, holder.user_id)
+        await attempt_login(api, policyholder.user_id)
         await backdate_column(connection, "throttle_counters", "expires_at", timedelta(seconds=300))
 
-    assert (await api.log_in(holder.user_id)).status_code == 200
+    assert (await api.log_in(policyholder.user_id)).status_code == 200
 
 
 @pytest.mark.settings(throttle_identifier_limit=2)
-async def test_successful_login_resets_the_identifier_counter(api, holder):
-    await attempt_login(api, holder.user_id)
-    await api.log_in(holder.user_id)
+async def test_successful_login_resets_the_identifier_counter(api, policyholder):
+    await attempt_login(api, policyholder.user_id)
+    await api.log_in(policyholder.user_id)
 
-    assert (await api.log_in(holder.user_id)).status_code == 200
+    assert (await api.log_in(policyholder.user_id)).status_code == 200
 
 
 @pytest.mark.settings(throttle_identifier_limit=1)

@@ -22,10 +22,12 @@ QUEUE_VISIT_FIELDS = {"queuePosition": 1, "estimatedWaitMinutes": 4}
 @pytest.mark.parametrize(
     "partner_fields", [QUEUE_VISIT_FIELDS, IN_CALL_VISIT_FIELDS, REFERRAL_VISIT_FIELDS]
 )
-async def test_poll_copies_the_partner_state(holder, visit, update_partner_visit, partner_fields):
+async def test_poll_copies_the_partner_state(
+    policyholder, visit, update_partner_visit, partner_fields
+):
     await update_partner_visit(partner_fields)
 
-    assert await get_visit(holder, visit) == visit | partner_fields
+    assert await get_visit(policyholder, visit) == visit | partner_fields
 
 
 @pytest.mark.parametrize(
@@ -49,38 +51,38 @@ async def test_change_is_published_once(
     assert event_types == expected_types
 
 
-async def test_status_never_moves_backwards(holder, visit, update_partner_visit):
+async def test_status_never_moves_backwards(policyholder, visit, update_partner_visit):
     await update_partner_visit(IN_CALL_VISIT_FIELDS)
 
     await update_partner_visit({"status": "waiting", "roomUrl": None})
 
-    assert await get_visit(holder, visit) == visit | IN_CALL_VISIT_FIELDS
+    assert await get_visit(policyholder, visit) == visit | IN_CALL_VISIT_FIELDS
 
 
-async def test_final_status_never_changes(holder, partner, visit, update_partner_visit):
+async def test_final_status_never_changes(policyholder, partner, visit, update_partner_visit):
     await update_partner_visit(COMPLETED_VISIT_FIELDS)
     partner.visits[visit["id"]]["status"] = "waiting"
 
-    response = await holder.client.post(f"/visits/{visit['id']}/cancel")
+    response = await policyholder.client.post(f"/visits/{visit['id']}/cancel")
 
     assert read_json(response)["status"] == "completed"
 
 
-async def test_room_url_must_be_http(holder, visit, update_partner_visit):
+async def test_room_url_must_be_http(policyholder, visit, update_partner_visit):
     await update_partner_visit(IN_CALL_VISIT_FIELDS | {"roomUrl": "javascript:alert(1)"})
 
-    assert (await get_visit(holder, visit))["roomUrl"] is None
+    assert (await get_visit(policyholder, visit))["roomUrl"] is None
 
 
 async def test_malformed_partner_visit_does_not_block_other_visits(
-    holder, partner, visit, update_partner_visit
+    policyholder, partner, visit, update_partner_visit
 ):
-    other_visit = read_json(await request_visit(holder))
+    other_visit = read_json(await request_visit(policyholder))
     partner.visits[other_visit["id"]]["status"] = "unknown"
 
     await update_partner_visit(COMPLETED_VISIT_FIELDS)
 
-    assert read_ids(await holder.client.get("/visits?open=false")) == [visit["id"]]
+    assert read_ids(await policyholder.client.get("/visits?open=false")) == [visit["id"]]
 
 
 @pytest.mark.usefixtures("visit")
@@ -106,9 +108,9 @@ async def test_final_visit_is_not_polled(partner, update_partner_visit):
     ("time_to_slot", "expected_poll_count"), [(timedelta(days=3), 1), (timedelta(minutes=10), 2)]
 )
 async def test_distant_booking_is_polled_less_often(
-    app, holder, partner, connection, time_to_slot, expected_poll_count
+    app, policyholder, partner, connection, time_to_slot, expected_poll_count
 ):
-    visit = read_json(await request_visit(holder, mode="scheduled", slotAt=SLOT))
+    visit = read_json(await request_visit(policyholder, mode="scheduled", slotAt=SLOT))
     partner.visits[visit["id"]]["slotAt"] = (datetime.now(UTC) + time_to_slot).isoformat()
     partner.request_bodies.clear()
 

@@ -39,14 +39,19 @@ export function addAccountCommands(program, backoffice) {
         .default('full'),
     )
     .option('--no-telemed', 'exclude online doctor visits from a full contract')
-    .action(async (policyNumber, { type, telemed, ...holder }) => {
+    .action(async (policyNumber, { type, telemed, ...policyholder }) => {
       await backoffice.putContract({
-        ...holder,
+        ...policyholder,
         policyNumber,
         contractType: type,
         telemedEligible: type === 'full' && telemed,
       });
-      const details = [policyNumber, holder.surname, holder.birthDate, holder.postcode];
+      const details = [
+        policyNumber,
+        policyholder.surname,
+        policyholder.birthDate,
+        policyholder.postcode,
+      ];
       console.log(`Saved the contract. Register with: ${details.join(', ')}`);
     });
 
