@@ -1,11 +1,14 @@
-"""No connection, and therefore no transaction, is held during a hash or a partner call."""
+"""No connection, and therefore no transaction, is held during a hash, a partner call or a transfer."""
 
 import httpx
 import pytest
 
 from tests.support.api import NEW_PASSWORD, PASSWORD
+from tests.support.submissions import create_submission, download_pages
+from tests.support.sync import create_blob
 from tests.support.visits import PHARMACY_REQUEST, request_visit, run_visit_poll
 from tilia.accounts.passwords import HASHING_EXECUTOR
+from tilia.files.storage import FileStorage, FileWriter
 from tilia.prescriptions.tracking import poll_redemptions
 
 
@@ -109,5 +112,25 @@ async def test_redemption_poll_calls_the_partner_without_a_connection(
     connection_counts = watch_partner_calls()
 
     await poll_redemptions(app.state.database, app.state.partner, app.state.settings)
+
+    assert connection_counts == {0}
+
+
+@pytest.mark.parametrize("upload", [create_submission, create_blob])
+async def test_upload_is_written_without_a_connection(
+    policyholder, record_connection_counts, upload
+):
+    connection_counts = record_connection_counts(FileWriter, "write")
+
+    await upload(policyholder)
+
+    assert connection_counts == {0}
+
+
+async def test_download_is_read_without_a_connection(policyholder, record_connection_counts):
+    submission = await create_submission(policyholder)
+    connection_counts = record_connection_counts(FileStorage, "open_reader")
+
+    await download_pages(policyholder, submission)
 
     assert connection_counts == {0}

@@ -12,6 +12,7 @@ from pydantic import Field, TypeAdapter, ValidationError
 from pydantic_core import to_json
 from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from tilia.database import Reader
 from tilia.encryption import DecryptionError
@@ -58,7 +59,9 @@ def build_readable_items(
 class Keyset:
     """A unique sort order. A paginated query must select all of its columns, and `id`."""
 
-    def __init__(self, *columns: InstrumentedAttribute[Any], descending: bool) -> None:
+    def __init__(
+        self, *columns: InstrumentedAttribute[Any] | KeyedColumnElement[Any], descending: bool
+    ) -> None:
         self._columns = columns
         self._descending = descending
         self._order = [column.desc() if descending else column.asc() for column in columns]

@@ -22,11 +22,9 @@ from tilia.statements.schemas import (
     YearTotals,
 )
 
-NEWEST_FIRST = Keyset(
-    StatementRow.issued_at, StatementRow.posted_at, StatementRow.id, descending=True
-)
-# SQLAlchemy maps a cached result to table columns faster than to ORM attributes.
+# A query without ORM attributes skips the ORM's compilation and row loading.
 COLUMNS = StatementRow.__table__.columns
+NEWEST_FIRST = Keyset(COLUMNS.issued_at, COLUMNS.posted_at, COLUMNS.id, descending=True)
 LIST_QUERY = select(
     COLUMNS.id,
     COLUMNS.title,
@@ -41,11 +39,11 @@ LIST_QUERY = select(
 async def list_statements(
     session: Reader, account_id: UUID, filters: StatementFilter, search_text: str = ""
 ) -> StatementListPage:
-    query = LIST_QUERY.where(StatementRow.account_id == account_id)
+    query = LIST_QUERY.where(COLUMNS.account_id == account_id)
     if year := filters.year:
-        query = query.where(StatementRow.issued_at.between(date(year, 1, 1), date(year, 12, 31)))
+        query = query.where(COLUMNS.issued_at.between(date(year, 1, 1), date(year, 12, 31)))
     for word in search_text.split():
-        query = query.where(StatementRow.search_text.contains(normalize_spelling(word)))
+        query = query.where(COLUMNS.search_text.contains(normalize_spelling(word)))
     page = await NEWEST_FIRST.fetch_page(session, query, filters, Statement.model_validate)
     return StatementListPage.model_validate(page)
 

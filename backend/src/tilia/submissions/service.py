@@ -23,9 +23,9 @@ from tilia.submissions.schemas import (
     SubmissionUpdate,
 )
 
-NEWEST_FIRST = Keyset(SubmissionRow.created_at, SubmissionRow.id, descending=True)
-# SQLAlchemy maps a cached result to table columns faster than to ORM attributes.
+# A query without ORM attributes skips the ORM's compilation and row loading.
 COLUMNS = SubmissionRow.__table__.columns
+NEWEST_FIRST = Keyset(COLUMNS.created_at, COLUMNS.id, descending=True)
 LIST_QUERY = select(
     COLUMNS.id,
     COLUMNS.reference,
@@ -44,11 +44,11 @@ LIST_QUERY = select(
 async def list_submissions(
     session: Reader, account_id: UUID, filters: SubmissionFilter
 ) -> SubmissionListPage:
-    query = LIST_QUERY.where(SubmissionRow.account_id == account_id)
+    query = LIST_QUERY.where(COLUMNS.account_id == account_id)
     if filters.status:
-        query = query.where(SubmissionRow.status == filters.status)
+        query = query.where(COLUMNS.status == filters.status)
     if filters.needs_attention is not None:
-        query = query.where(SubmissionRow.needs_attention == filters.needs_attention)
+        query = query.where(COLUMNS.needs_attention == filters.needs_attention)
     page = await NEWEST_FIRST.fetch_page(session, query, filters, Submission.model_validate)
     return SubmissionListPage.model_validate(page)
 
