@@ -1,4 +1,4 @@
-"""No connection, and therefore no transaction, is held during a hash, a partner call or a transfer."""
+"""No connection or transaction is held during a hash, a partner call or a file transfer."""
 
 import httpx
 import pytest
