@@ -3,9 +3,10 @@ const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
 const globals = require('globals');
 
+const { IMPORT_ZONES } = require('./eslint.zones');
+
 // Each of these barrels adds its whole package to the Hermes bundle.
 const BARREL_IMPORTS = [
-  { name: 'zod', message: "Import 'zod/v3', which does not bundle every locale." },
   { name: 'lucide-react-native', message: "Import 'lucide-react-native/icons/<name>'." },
   { name: 'date-fns', message: "Import 'date-fns/<function>'." },
   { name: 'date-fns/locale', message: "Import 'date-fns/locale/<locale>'." },
@@ -34,21 +35,8 @@ const HERMES_RESTRICTED_SELECTORS = [
   'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
 ];
 
-const toSourcePaths = (...directories) => directories.map((name) => `./mobile/src/${name}`);
-
-const IMPORT_ZONES = [
-  { target: './mobile', from: './dev' },
-  {
-    target: toSourcePaths('components', 'hooks', 'navigation', 'providers', 'screens', 'services'),
-    from: toSourcePaths('adapters'),
-  },
-  { target: toSourcePaths('components', 'hooks'), from: toSourcePaths('screens') },
-  {
-    target: toSourcePaths('api', 'services', 'store', 'utils'),
-    from: toSourcePaths('components', 'hooks', 'navigation', 'providers', 'screens'),
-  },
-  { target: toSourcePaths('api', 'utils'), from: toSourcePaths('services', 'store') },
-];
+const DEV_ZONE = { target: './mobile', from: './dev' };
+const restrictPaths = (zones) => ['error', { basePath: __dirname, zones }];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'backend/', 'dev/.data/', 'mobile/src/api/generated/']),
@@ -63,7 +51,7 @@ module.exports = defineConfig([
       'import/named': 'error',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+      'import/no-restricted-paths': restrictPaths([DEV_ZONE]),
       'import/order': [
         'error',
         {
@@ -85,6 +73,7 @@ module.exports = defineConfig([
     files: ['mobile/src/**'],
     ignores: ['**/*.test.js'],
     rules: {
+      'import/no-restricted-paths': restrictPaths([DEV_ZONE, ...IMPORT_ZONES]),
       'no-restricted-globals': [
         'error',
         ...HERMES_RESTRICTED_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
@@ -106,6 +95,7 @@ module.exports = defineConfig([
     files: [
       '**/*.mjs',
       '**/*.config.js',
+      'eslint.zones.js',
       'e2e/**',
       'mobile/config/**',
       'mobile/test/**',

@@ -21,7 +21,6 @@ await createClient({
   plugins: [
     {
       name: 'zod',
-      compatibilityVersion: 3,
       dates: { offset: true },
       requests: false,
       responses: false,

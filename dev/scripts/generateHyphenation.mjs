@@ -8,7 +8,7 @@ import germanHyphenator from 'hyphen/de/index.js';
 import { MOBILE_DIRECTORY } from '../stack/paths.mjs';
 
 const I18N_DIRECTORY = path.join(MOBILE_DIRECTORY, 'src/i18n');
-// Equals LONG_WORD_PATTERN in mobile/src/utils/hyphenateText.js.
+// Equals LONG_WORD_PATTERN in mobile/src/i18n/hyphenateText.js.
 const LONG_WORD_PATTERN = /[a-zäöüß]{10,}/gi;
 
 function listTexts(value) {

@@ -4,7 +4,7 @@ import { buildMailbox } from './factories/mailbox';
 import { buildPdfBytes } from './fakes/PdfView';
 import { launchSignedInServices } from './launchServices';
 import { renderApp } from './renderApp';
-import { getStatementYear } from '../src/utils/statements';
+import { getStatementYear } from '../src/domain/mailbox/statements';
 
 const countUnread = (statements) => statements.filter(({ read }) => !read).length;
 const sumField = (statements, name) => statements.reduce((sum, item) => sum + item[name], 0);

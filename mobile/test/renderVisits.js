@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { launchSignedInServices } from './launchServices';
 import { renderApp } from './renderApp';
-import { isVisitFinal } from '../src/utils/visits';
+import { isVisitFinal } from '../src/domain/visits/visits';
 
 const NOW = new Date('2027-01-12T08:00:00Z');
 

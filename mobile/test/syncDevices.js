@@ -3,7 +3,7 @@ import { buildMark } from './factories/reminders';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { createFakeSyncServer } from './fakes/syncServer';
 import { launchSignedInServices } from './launchServices';
-import { getSyncStatus } from '../src/utils/syncStatus';
+import { getSyncStatus } from '../src/domain/sync/syncStatus';
 
 export const SYNC_KEY = '7KQ4M2XD9HTBW6RAF3ZNC810';
 

@@ -1,6 +1,6 @@
 """Canonical forms of the values that people type from a letter or a policy.
 
-The app's utils/normalizeInput.js applies the same rules to digits, identifiers and postcodes.
+The app's domain/normalizeInput.js applies the same rules to digits, identifiers and postcodes.
 """
 
 import re

@@ -1,4 +1,4 @@
-import { SELF_PERSON_ID } from '@tilia/mobile/src/utils/record/entries';
+import { SELF_PERSON_ID } from '@tilia/mobile/src/domain/record/entries';
 
 import { deriveUuid, getRelativeDate } from './derive';
 
@@ -112,7 +112,7 @@ const buildPlanItem = ([medicineName, dose, times]) => ({
   times: times.map((time, id) => ({ id, time })),
 });
 
-const buildPlan = ([personName, start, end, items]) => ({
+const buildRequests = ([personName, start, end, items]) => ({
   kind: 'plan',
   id: deriveUuid(`plan/${personName}`),
   value: {
@@ -129,5 +129,5 @@ export const listFamilyEntries = () => [
   ...PEOPLE.map(buildPerson),
   ...VACCINATIONS.map(buildVaccination),
   ...MEDICINES.map(buildMedicine),
-  ...PLANS.map(buildPlan),
+  ...PLANS.map(buildRequests),
 ];

@@ -1,5 +1,5 @@
+import { getPlanItemReminderId } from '@tilia/mobile/src/domain/record/schedules';
 import { toLocalDate } from '@tilia/mobile/src/utils/dates';
-import { getPlanItemReminderId } from '@tilia/mobile/src/utils/reminders/schedules';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { deriveUuid, getRelativeDate } from './derive';

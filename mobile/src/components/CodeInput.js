@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
+import { normalizeDigits } from '../domain/normalizeInput';
 import { useThemeColors } from '../hooks/useThemeColors';
-import { normalizeDigits } from '../utils/normalizeInput';
 
 // The library ignores every non-ASCII character, and has no prop that converts a cell's text first.
 class AnyDigitOtpInput extends OtpTextInput {

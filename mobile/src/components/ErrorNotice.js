@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from './Notice';
 import { ScrollIntoView } from './ScrollArea';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { getErrorMessage } from '../utils/getErrorMessage';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 
 /**
  * Shows and announces `error` and scrolls to it, or renders nothing without one. An error that

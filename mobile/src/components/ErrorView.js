@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyView } from './EmptyView';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { getErrorMessage } from '../utils/getErrorMessage';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 
 /** Takes the place of content that failed to load. */
 export function ErrorView({ error, onRetry, children }) {

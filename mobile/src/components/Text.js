@@ -2,7 +2,7 @@ import { Text as TamaguiText, styled } from '@tamagui/core';
 import { Children, Fragment, createContext, useContext } from 'react';
 import { Platform } from 'react-native';
 
-import { hyphenateText } from '../utils/hyphenateText';
+import { hyphenateText } from '../i18n/hyphenateText';
 
 export const IsHyphenatedContext = createContext(false);
 

@@ -2,10 +2,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { createContext, useContext, useEffect } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
 import { Card } from './Card';
 import { ListRow } from './ListRow';
+import { hideToast, toastStore } from '../hooks/toasts';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const TOAST_TYPES = {
@@ -14,29 +15,21 @@ const TOAST_TYPES = {
   error: { icon: CircleAlert, tone: 'danger', durationMs: 6000 },
 };
 
-const store = createStore(() => ({ toast: null, isEnabled: false }));
 const ToastContext = createContext(null);
-
-const hideToast = () => store.setState({ toast: null });
-
-/** Shows and announces a message. `type` is 'success', 'info' or 'error'. */
-export function showToast({ type = 'success', ...content }) {
-  if (store.getState().isEnabled) store.setState({ toast: { ...TOAST_TYPES[type], ...content } });
-}
 
 /** Provides the current toast to each `ToastOutlet` below. While `isSuspended`, toasts are dropped. */
 export function ToastHost({ isSuspended, children }) {
-  const toast = useStore(store, (state) => state.toast);
+  const toast = useStore(toastStore, (state) => state.toast);
   useAnnouncement(toast?.title);
 
   useEffect(() => {
-    store.setState({ isEnabled: !isSuspended });
-    return () => store.setState({ toast: null, isEnabled: false });
+    toastStore.setState({ isEnabled: !isSuspended });
+    return () => toastStore.setState({ toast: null, isEnabled: false });
   }, [isSuspended]);
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timeoutId = setTimeout(hideToast, toast.durationMs);
+    const timeoutId = setTimeout(hideToast, TOAST_TYPES[toast.type].durationMs);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
@@ -66,8 +59,8 @@ export function ToastOutlet() {
       borderColor="$inputBorder"
     >
       <ListRow
-        icon={toast.icon}
-        tone={toast.tone}
+        icon={TOAST_TYPES[toast.type].icon}
+        tone={TOAST_TYPES[toast.type].tone}
         title={toast.title}
         titleProps={{ fontSize: 15, lineHeight: 20 }}
         subtitle={toast.message}

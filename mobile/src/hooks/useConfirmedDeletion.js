@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from './useAction';
+import { showToast } from './toasts';
 import { useConfirmation } from './useConfirmation';
-import { showToast } from '../components/ToastHost';
+import { useMutationWithErrorToast } from './useMutationWithErrorToast';
 
 /** `confirmDeletion({ title, message })` calls `deleteEntry` if the user confirms. */
 export function useConfirmedDeletion({ deleteEntry, successMessage, onDeleted }) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
-  const { mutate, isPending } = useAction(deleteEntry, {
+  const { mutate, isPending } = useMutationWithErrorToast(deleteEntry, {
     onSuccess() {
       showToast({ title: successMessage });
       onDeleted();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { createFormatters } from '../utils/createFormatters';
+import { createFormatters } from '../i18n/createFormatters';
 
 const FORMATTERS = { en: createFormatters('en'), de: createFormatters('de') };
 

@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { queryKeys } from './queries/queryKeys';
-import { useAction } from './useAction';
+import { queryKeys } from './queryKeys';
+import { useMutationWithErrorToast } from './useMutationWithErrorToast';
 import { useServices } from './useServices';
 
 /**
@@ -18,7 +18,7 @@ export function usePermission({ name, getPermission, requestPermission }) {
     queryFn: () => getPermission(),
     staleTime: 0,
   });
-  const request = useAction(() => requestPermission(), {
+  const request = useMutationWithErrorToast(() => requestPermission(), {
     onSuccess: (response) => queryClient.setQueryData(queryKey, response),
   });
 

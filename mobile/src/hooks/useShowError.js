@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showToast } from './toasts';
 import { useServices } from './useServices';
-import { showToast } from '../components/ToastHost';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 import { AppError } from '../utils/AppError';
-import { getErrorMessage } from '../utils/getErrorMessage';
 
 /** Returns a function that shows an error as a toast and reports it if it is unexpected. */
 export function useShowError() {

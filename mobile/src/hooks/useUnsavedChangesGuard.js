@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from './useConfirmation';
 
 /**
- * Asks before the screen is left with unsaved input. Call the returned `allowLeaving` after a
+ * Asks before the screen is left with unsaved input. Call the returned `disableGuard` after a
  * successful save, before navigating away.
  */
 export function useUnsavedChangesGuard(hasUnsavedChanges, { onDiscard } = {}) {
@@ -28,7 +28,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges, { onDiscard } = {}) {
     navigation.dispatch(data.action);
   });
 
-  return function allowLeaving() {
+  return function disableGuard() {
     isLeavingAllowed.current = true;
   };
 }

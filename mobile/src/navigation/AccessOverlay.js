@@ -4,8 +4,8 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { RouteStack } from './RouteStack';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { SheetProvider } from '../components/SheetProvider';
 import { useSession } from '../hooks/useSession';
-import { SheetProvider } from '../providers/SheetProvider';
 import {
   FORGOTTEN_PIN_ROUTE,
   PIN_SETUP_ROUTES,
@@ -13,7 +13,7 @@ import {
   SIGN_IN_ROUTES,
   UNLOCK_ROUTE,
   WELCOME_ROUTE,
-} from '../screens/auth/routes';
+} from '../screens/access/routes';
 import { HELP_ROUTES } from '../screens/help/routes';
 
 const SIGN_IN_STATE = { index: 1, routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };

@@ -5,10 +5,10 @@ import { ProtectedContent } from './ProtectedContent';
 import { RootNavigator } from './RootNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { PdfInspector } from '../components/media/PdfInspector';
+import { SheetProvider } from '../components/SheetProvider';
 import { ToastHost } from '../components/ToastHost';
 import { useLock } from '../hooks/useLock';
 import { useServices } from '../hooks/useServices';
-import { SheetProvider } from '../providers/SheetProvider';
 
 export function AppNavigation() {
   const { crashReporter, screenPrivacy } = useServices().adapters;

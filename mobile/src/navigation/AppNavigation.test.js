@@ -6,7 +6,7 @@ import { enterPin, fillFields, findHeading, pressButton } from '../../test/acces
 import { launchServices, launchSignedInServices } from '../../test/launchServices';
 import { renderApp } from '../../test/renderApp';
 import { TEST_PIN } from '../../test/signInTestAccount';
-import { showToast } from '../components/ToastHost';
+import { showToast } from '../hooks/toasts';
 
 const SEARCH_LABEL = 'Search the FAQ';
 

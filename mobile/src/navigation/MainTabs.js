@@ -4,7 +4,7 @@ import { TabBar } from './TabBar';
 import { useLiveUpdateToasts } from './useLiveUpdateToasts';
 import { useNotificationRouting } from './useNotificationRouting';
 import { blockSecondTap } from '../components/TapGuard';
-import { useUnreadStatementCount } from '../hooks/queries/useUnreadStatementCount';
+import { useUnreadStatementCount } from '../hooks/mailbox/useUnreadStatementCount';
 import { useSession } from '../hooks/useSession';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MailboxScreen } from '../screens/mailbox/MailboxScreen';

@@ -5,7 +5,7 @@ import { MainTabs } from './MainTabs';
 import { LOCAL_ROUTES, SERVER_ROUTES } from './routes';
 import { RouteStack } from './RouteStack';
 import { useSession } from '../hooks/useSession';
-import { FORGOTTEN_PIN_ROUTE, SIGN_IN_ROUTES } from '../screens/auth/routes';
+import { FORGOTTEN_PIN_ROUTE, SIGN_IN_ROUTES } from '../screens/access/routes';
 import { HELP_ROUTES } from '../screens/help/routes';
 import { ACCOUNT_ROUTES, SETTINGS_ROUTES } from '../screens/profile/routes';
 

@@ -1,5 +1,5 @@
 import { VIEWER_SCREEN_OPTIONS } from '../components/media/FileViewer';
-import { MAILBOX_ROUTES, NOTIFICATION_ROUTES } from '../screens/mailbox/routes';
+import { MAILBOX_ROUTES } from '../screens/mailbox/routes';
 import { RECORD_ROUTES } from '../screens/record/routes';
 import { REMINDER_ROUTES } from '../screens/reminders/routes';
 import { SUBMISSION_ROUTES } from '../screens/submissions/routes';
@@ -12,7 +12,6 @@ export const LOCAL_ROUTES = [
   { name: 'Viewer', component: ViewerScreen, options: VIEWER_SCREEN_OPTIONS },
   ...RECORD_ROUTES,
   ...REMINDER_ROUTES,
-  ...NOTIFICATION_ROUTES,
 ];
 
 /** Stack screens that need a session as well. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../components/ToastHost';
+import { showToast } from '../hooks/toasts';
 import { useServices } from '../hooks/useServices';
 
 // The other events echo the user's own action or repeat too often to announce.

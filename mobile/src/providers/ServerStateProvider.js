@@ -2,8 +2,8 @@ import { QueryClientProvider, focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useLiveInvalidation } from '../hooks/queries/useLiveInvalidation';
-import { useSentSubmissionCleanup } from '../hooks/queries/useSentSubmissionCleanup';
+import { useSentSubmissionCleanup } from '../hooks/submissions/useSentSubmissionCleanup';
+import { useLiveInvalidation } from '../hooks/useLiveInvalidation';
 import { useServices } from '../hooks/useServices';
 
 /** Stale queries refetch whenever the server becomes available again. */

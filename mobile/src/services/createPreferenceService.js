@@ -1,4 +1,4 @@
-import { createPreferenceStore } from '../store/createPreferenceStore';
+import { createPreferenceStore } from './createPreferenceStore';
 
 export function createPreferenceService({ preferenceStorage, crashReporter }) {
   const store = createPreferenceStore(preferenceStorage);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { EMPTY_ENTRIES, SELF_PERSON_ID, updateEntries } from '../../src/utils/record/entries';
-import { createEntry } from '../../src/utils/record/versions';
+import { EMPTY_ENTRIES, SELF_PERSON_ID, updateEntries } from '../../src/domain/record/entries';
+import { createEntry } from '../../src/domain/record/versions';
 
 const SAVED_AT = '2027-01-05T09:00:00.000Z';
 

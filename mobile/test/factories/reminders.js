@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { addEntry, getEntry } from './record';
+import { SELF_PERSON_ID } from '../../src/domain/record/entries';
+import { listAgenda } from '../../src/domain/reminders/agenda';
+import { WEEKDAYS } from '../../src/utils/calendar';
 import { toCalendarDate } from '../../src/utils/dates';
-import { SELF_PERSON_ID } from '../../src/utils/record/entries';
-import { listAgenda } from '../../src/utils/reminders/agenda';
-import { WEEKDAYS } from '../../src/utils/reminders/calendar';
 
 /** `times` are `HH:mm` strings, whose indexes become their ids. */
 export function buildMedicationReminder({ times = ['08:00'], ...overrides } = {}) {

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '../../hooks/useAction';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { IconButton } from '../IconButton';
 
@@ -9,7 +9,7 @@ import { IconButton } from '../IconButton';
 export function ShareButton({ file, baseName }) {
   const { t } = useTranslation();
   const { media } = useServices();
-  const share = useAction(() => media.shareFile(file, baseName));
+  const share = useMutationWithErrorToast(() => media.shareFile(file, baseName));
   return (
     <IconButton
       icon={Share}

@@ -12,15 +12,41 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AttachmentFailures } from './AttachmentFailures';
 import { CaptureControls } from './CaptureControls';
-import { EdgeGuide } from './EdgeGuide';
 import { FileThumbnail } from './FileThumbnail';
 import { useLock } from '../../hooks/useLock';
 import { IconButton } from '../IconButton';
-import { Column, Row } from '../layout';
+import { Column, Overlay, Row } from '../layout';
 import { ScreenHeader } from '../ScreenHeader';
 import { Text } from '../Text';
 
+const CORNERS = [
+  { top: 0, left: 0, rotate: '0deg' },
+  { top: 0, right: 0, rotate: '90deg' },
+  { bottom: 0, right: 0, rotate: '180deg' },
+  { bottom: 0, left: 0, rotate: '270deg' },
+];
 const VISIBLE_THUMBNAIL_COUNT = 5;
+
+/** Four corner marks that fill their parent. */
+function EdgeGuide() {
+  return (
+    <Overlay aria-hidden pointerEvents="none">
+      {CORNERS.map((corner) => (
+        <Column
+          key={corner.rotate}
+          position="absolute"
+          width={38}
+          height={38}
+          borderTopWidth={3}
+          borderLeftWidth={3}
+          borderTopLeftRadius="$button"
+          borderColor="$brand"
+          {...corner}
+        />
+      ))}
+    </Overlay>
+  );
+}
 
 function LiveCamera({ onReadyChange, ...props }) {
   useEffect(() => () => onReadyChange(false), [onReadyChange]);

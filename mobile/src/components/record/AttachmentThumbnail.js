@@ -1,6 +1,6 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 
-import { useRecordStore } from '../../hooks/useRecord';
+import { useRecordStore } from '../../hooks/record/useRecord';
 import { Icon } from '../Icon';
 import { Center } from '../layout';
 import { FileThumbnail, PAGE_ASPECT_RATIO } from '../media/FileThumbnail';

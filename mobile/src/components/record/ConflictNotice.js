@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentThumbnail } from './AttachmentThumbnail';
-import { useAction } from '../../hooks/useAction';
+import { listDistinctVersions } from '../../domain/record/versions';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
-import { listDistinctVersions } from '../../utils/record/versions';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -48,9 +48,12 @@ function VersionCard({ version, details, isBusy, onChoose }) {
 function ConflictSheet({ entry, describeValue, onClose }) {
   const { t } = useTranslation();
   const { record } = useServices();
-  const resolution = useAction((version) => record.resolveConflict(entry, version), {
-    onSuccess: onClose,
-  });
+  const resolution = useMutationWithErrorToast(
+    (version) => record.resolveConflict(entry, version),
+    {
+      onSuccess: onClose,
+    },
+  );
   const versions = listDistinctVersions(entry);
   const detailLists = versions.map((version) => describeValue(version.value));
   const isDifferent = ({ label, text }) =>

@@ -1,5 +1,5 @@
 import { RecordErrorView } from './RecordErrorView';
-import { useRecordStatus } from '../../hooks/useRecord';
+import { useRecordStatus } from '../../hooks/record/useRecord';
 import { PendingScreen } from '../PendingScreen';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';

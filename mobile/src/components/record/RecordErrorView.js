@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useRecordStatus } from '../../hooks/useRecord';
+import { useRecordStatus } from '../../hooks/record/useRecord';
 import { Button } from '../Button';
 import { ErrorView } from '../ErrorView';
 

@@ -21,7 +21,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
-import { listFaqTopics, searchFaqTopics } from '../../utils/faq';
+import { listFaqTopics, searchFaqTopics } from '../../domain/help/faq';
 
 const TOPIC_TILES = {
   start: { icon: Mailbox, tone: 'brand' },

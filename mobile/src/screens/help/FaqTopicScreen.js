@@ -5,7 +5,7 @@ import { SupportNotice } from './SupportNotice';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { listFaqTopics } from '../../utils/faq';
+import { listFaqTopics } from '../../domain/help/faq';
 
 export function FaqTopicScreen({ route }) {
   const { t } = useTranslation();

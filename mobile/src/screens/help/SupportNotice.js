@@ -2,7 +2,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
-import { useRecoveryActions } from '../auth/useRecoveryActions';
+import { useRecoveryActions } from '../../hooks/access/useRecoveryActions';
 
 export function SupportNotice() {
   const { t } = useTranslation();

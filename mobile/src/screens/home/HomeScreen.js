@@ -1,24 +1,48 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
-import { Greeting } from './Greeting';
+import { SessionNotice } from '../../components/access/SessionNotice';
+import { Headline } from '../../components/Headline';
 import { Column } from '../../components/layout';
+import { MailboxSuggestion } from '../../components/mailbox/MailboxSuggestion';
+import { MailboxTile } from '../../components/mailbox/MailboxTile';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { RecordTile } from '../../components/record/RecordTile';
+import { DueTodaySection } from '../../components/reminders/DueTodaySection';
 import { Screen } from '../../components/Screen';
-import { useUnsentSubmissionCount } from '../../hooks/queries/useSubmissions';
+import { SubmissionNotices } from '../../components/submissions/SubmissionNotices';
+import { SubmitCard } from '../../components/submissions/SubmitCard';
+import { UnsentNotice } from '../../components/submissions/UnsentNotice';
+import { SyncAlert } from '../../components/sync/SyncAlert';
+import { SyncSuggestion } from '../../components/sync/SyncSuggestion';
+import { OpenVisitCards } from '../../components/visits/OpenVisitCards';
+import { VisitTile } from '../../components/visits/VisitTile';
+import { useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useSession } from '../../hooks/useSession';
-import { SessionNotice } from '../auth/SessionNotice';
-import { MailboxSuggestion } from '../mailbox/MailboxSuggestion';
-import { MailboxTile } from '../mailbox/MailboxTile';
-import { RecordTile } from '../record/RecordTile';
-import { DueTodaySection } from '../reminders/DueTodaySection';
-import { SubmissionNotices } from '../submissions/SubmissionNotices';
-import { SubmitCard } from '../submissions/SubmitCard';
-import { UnsentNotice } from '../submissions/UnsentNotice';
-import { SyncAlert } from '../sync/SyncAlert';
-import { SyncSuggestion } from '../sync/SyncSuggestion';
-import { OpenVisitCards } from '../visits/OpenVisitCards';
-import { VisitTile } from '../visits/VisitTile';
+import { joinLabels } from '../../utils/joinLabels';
+
+function getDayPeriod(hour) {
+  if (hour < 4 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
+
+function Greeting({ name }) {
+  const { t } = useTranslation();
+  const { formatPattern, formatShortDate } = useFormatters();
+  const now = useCurrentTime();
+  const greeting = t(`common.greeting.${getDayPeriod(now.getHours())}`);
+  return (
+    <Headline
+      variant="display"
+      overline={joinLabels(formatPattern(now, 'EEEE'), formatShortDate(now))}
+      title={name ? `${greeting},` : `${greeting}.`}
+      accent={name && `${name}.`}
+    />
+  );
+}
 
 function ConnectionNotice() {
   const unsentCount = useUnsentSubmissionCount();

@@ -7,10 +7,10 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TranslatedHeadline } from '../../components/TranslatedHeadline';
-import { useMailbox, useMailboxMutation } from '../../hooks/queries/useMailbox';
+import { createEmailFormSchema } from '../../domain/mailbox/createEmailFormSchema';
+import { useMailbox, useMailboxMutation } from '../../hooks/mailbox/useMailbox';
 import { useFormGuard } from '../../hooks/useFormGuard';
 import { useServices } from '../../hooks/useServices';
-import { createEmailFormSchema } from '../../utils/createEmailFormSchema';
 
 /** Takes a new address. With `isActivation`, it switches the mailbox on as well. */
 export function EmailFormScreen({ navigation, route }) {
@@ -24,7 +24,7 @@ export function EmailFormScreen({ navigation, route }) {
     defaultValues: { email: initialEmail },
     onSubmit: submitEmail,
   });
-  const allowLeaving = useFormGuard(form);
+  const disableGuard = useFormGuard(form);
   const addressMode = currentEmail ? 'change' : 'add';
   const keyPrefix = `mailbox.emailForm.${isActivation ? 'activate' : addressMode}`;
   // The form checks only the address's shape, and the server checks the rest.
@@ -33,7 +33,7 @@ export function EmailFormScreen({ navigation, route }) {
   };
 
   function showStatus() {
-    allowLeaving();
+    disableGuard();
     navigation.replace('EmailStatus', { isActivation });
   }
 

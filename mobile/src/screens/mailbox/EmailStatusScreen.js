@@ -10,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useMailbox } from '../../hooks/queries/useMailbox';
+import { useMailbox } from '../../hooks/mailbox/useMailbox';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 function ConfirmedEmailView({ email }) {

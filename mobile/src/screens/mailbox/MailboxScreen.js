@@ -1,21 +1,80 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmailNoticeHint } from './EmailNoticeHint';
-import { EmptyMailboxView } from './EmptyMailboxView';
-import { MailboxStatusNotice } from './MailboxStatusNotice';
 import { StatementRow } from './StatementRow';
 import { YearOverview, YearOverviewSkeleton } from './YearOverview';
-import { CardListItem } from '../../components/Card';
+import { Button } from '../../components/Button';
+import { Card, CardListItem } from '../../components/Card';
+import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
 import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
+import { EmailAddressNotice } from '../../components/mailbox/EmailAddressNotice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { ListSkeleton } from '../../components/Skeleton';
+import { useSubmitFlow } from '../../components/submissions/useSubmitFlow';
 import { TabHeader } from '../../components/TabHeader';
-import { useMailbox } from '../../hooks/queries/useMailbox';
-import { useStatementSummary, useStatements } from '../../hooks/queries/useStatements';
+import { Text } from '../../components/Text';
+import { useMailbox } from '../../hooks/mailbox/useMailbox';
+import { useMailboxActivation } from '../../hooks/mailbox/useMailboxActivation';
+import { useStatementSummary, useStatements } from '../../hooks/mailbox/useStatements';
+
+function ActivateButton() {
+  const { t } = useTranslation();
+  const { activateMailbox, isActivating } = useMailboxActivation();
+  return <Button label={t('mailbox.activate')} isBusy={isActivating} onPress={activateMailbox} />;
+}
+
+function EmptyMailboxView({ mailbox }) {
+  const { t } = useTranslation();
+  const { startSubmission, draftSheet } = useSubmitFlow();
+
+  if (!mailbox.enabled) {
+    return (
+      <EmptyView icon={MailOpen} title={t('mailbox.off.title')} message={t('mailbox.off.message')}>
+        <ActivateButton />
+      </EmptyView>
+    );
+  }
+  return (
+    <EmptyView
+      icon={Inbox}
+      title={t('mailbox.empty.title')}
+      message={t('mailbox.empty.message')}
+      action={{ label: t('mailbox.empty.action'), onPress: () => startSubmission('camera') }}
+    >
+      {draftSheet}
+    </EmptyView>
+  );
+}
+
+/** Reports a missing address or a disabled mailbox. Without statements, the empty view does. */
+function MailboxStatusNotice({ mailbox, hasStatements }) {
+  const { t } = useTranslation();
+  if (mailbox.enabled) return <EmailAddressNotice mailbox={mailbox} />;
+  if (!hasStatements) return null;
+  return (
+    <Card gap="$xs" paddingTop="$xs">
+      <ListRow icon={MailOpen} title={t('mailbox.off.title')} subtitle={t('mailbox.off.message')} />
+      <ActivateButton />
+    </Card>
+  );
+}
+
+/** Names the address that is told of a new statement, if there is one. */
+function EmailNoticeHint({ mailbox: { enabled, email, notifyOnStatement } }) {
+  const { t } = useTranslation();
+  if (!enabled || !email || !notifyOnStatement) return null;
+  return (
+    <Text variant="caption" textAlign="center">
+      {t('mailbox.noticeHint', { email })}
+    </Text>
+  );
+}
 
 export function MailboxScreen({ navigation }) {
   const { t } = useTranslation();

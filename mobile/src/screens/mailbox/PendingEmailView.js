@@ -7,8 +7,8 @@ import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { EmptyView } from '../../components/EmptyView';
 import { Column, Row } from '../../components/layout';
-import { showToast } from '../../components/ToastHost';
-import { useMailboxMutation } from '../../hooks/queries/useMailbox';
+import { useMailboxMutation } from '../../hooks/mailbox/useMailbox';
+import { showToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useServices';
 
 export function PendingEmailView({ mailbox: { email, pendingEmail } }) {

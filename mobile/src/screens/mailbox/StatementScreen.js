@@ -1,13 +1,43 @@
 import { useTranslation } from 'react-i18next';
 
-import { StatementFacts } from './StatementFacts';
+import { ReimbursementFigures } from './ReimbursementFigures';
+import { FooterNote } from '../../components/FooterNote';
+import { Column } from '../../components/layout';
 import { FileViewer } from '../../components/media/FileViewer';
 import { ShareButton } from '../../components/media/ShareButton';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useMarkAsRead, useStatement, useStatements } from '../../hooks/queries/useStatements';
+import { getStatementYear } from '../../domain/mailbox/statements';
+import { useMarkAsRead, useStatement, useStatements } from '../../hooks/mailbox/useStatements';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useServices } from '../../hooks/useServices';
-import { getStatementYear } from '../../utils/statements';
+
+/** The date and amounts above the PDF. A compact layout shortens them to leave it room. */
+function StatementDetails({ statement }) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormatters();
+  const isCompact = useIsCompactLayout();
+  const { issuedAt, invoicedCents, reimbursedCents } = statement;
+  const hasAmounts = invoicedCents !== null;
+
+  return (
+    <Column gap={isCompact ? 0 : '$md'} paddingHorizontal="$screen" paddingBottom="$md">
+      <FooterNote>{t('mailbox.issuedOn', { date: formatDate(issuedAt) })}</FooterNote>
+      {hasAmounts && isCompact && (
+        <FooterNote>
+          {t('mailbox.reimbursedOfInvoiced', {
+            reimbursed: formatMoney(reimbursedCents),
+            invoiced: formatMoney(invoicedCents),
+          })}
+        </FooterNote>
+      )}
+      {hasAmounts && !isCompact && (
+        <ReimbursementFigures amounts={statement} formatAmount={formatMoney} fontSize={19} />
+      )}
+    </Column>
+  );
+}
 
 export function StatementScreen({ route }) {
   const { id } = route.params;
@@ -32,7 +62,7 @@ export function StatementScreen({ route }) {
         <ScreenHeader title={statement?.title ?? t('mailbox.statement')} actions={shareButton} />
       }
     >
-      {statement && <StatementFacts statement={statement} />}
+      {statement && <StatementDetails statement={statement} />}
       <FileViewer file={file} onPdfLoad={handlePdfLoad} />
     </ScreenFrame>
   );

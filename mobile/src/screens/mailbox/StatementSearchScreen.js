@@ -14,9 +14,9 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
 import { ListSkeleton } from '../../components/Skeleton';
-import { useStatementSearch } from '../../hooks/queries/useStatements';
+import { getStatementYear } from '../../domain/mailbox/statements';
+import { useStatementSearch } from '../../hooks/mailbox/useStatements';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { getStatementYear } from '../../utils/statements';
 
 /** A row of the results, which form one card for each year. */
 function SearchResult({ statements, index }) {

@@ -4,9 +4,9 @@ import { ReimbursementFigures } from './ReimbursementFigures';
 import { Row } from '../../components/layout';
 import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
 import { SkeletonBlock } from '../../components/Skeleton';
+import { roundTotals } from '../../domain/mailbox/statements';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
-import { roundTotals } from '../../utils/statements';
 
 /** The year filter, and the figures of `yearTotals`, which is the selected one of `years`. */
 export function YearOverview({ years, yearTotals, onSelectYear }) {

@@ -1,6 +1,5 @@
 import { EmailFormScreen } from './EmailFormScreen';
 import { EmailStatusScreen } from './EmailStatusScreen';
-import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 import { StatementScreen } from './StatementScreen';
 import { StatementSearchScreen } from './StatementSearchScreen';
 
@@ -9,8 +8,4 @@ export const MAILBOX_ROUTES = [
   { name: 'StatementSearch', component: StatementSearchScreen, options: { animation: 'fade' } },
   { name: 'EmailForm', component: EmailFormScreen },
   { name: 'EmailStatus', component: EmailStatusScreen },
-];
-
-export const NOTIFICATION_ROUTES = [
-  { name: 'NotificationSettings', component: NotificationSettingsScreen },
 ];

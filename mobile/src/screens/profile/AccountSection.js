@@ -9,8 +9,8 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
+import { useLocalDataDeletion, useSignOut } from '../../hooks/access/useSessionEnd';
 import { useSession } from '../../hooks/useSession';
-import { useLocalDataDeletion, useSignOut } from '../../hooks/useSessionEnd';
 
 function ActionRow({ action, ...props }) {
   return (

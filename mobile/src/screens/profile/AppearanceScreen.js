@@ -3,10 +3,10 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsScreen } from './SettingsScreen';
 import { CardList } from '../../components/Card';
 import { RadioRow } from '../../components/RadioRow';
 import { Section } from '../../components/Section';
+import { SettingsScreen } from '../../components/SettingsScreen';
 import { usePreference } from '../../hooks/usePreference';
 
 const LANGUAGE_OPTIONS = [{ value: 'system' }, { value: 'en' }, { value: 'de' }];

@@ -2,15 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccessFormScreen } from '../../components/access/AccessFormScreen';
+import { NewPasswordField } from '../../components/access/NewPasswordField';
+import { PasswordField } from '../../components/access/PasswordField';
 import { Button } from '../../components/Button';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { showToast } from '../../components/ToastHost';
+import { passwordChangeSchema } from '../../domain/access/schemas';
+import { showToast } from '../../hooks/toasts';
 import { useFormGuard } from '../../hooks/useFormGuard';
 import { useServices } from '../../hooks/useServices';
-import { passwordChangeSchema } from '../../utils/accessSchemas';
-import { AccessFormScreen } from '../auth/AccessFormScreen';
-import { NewPasswordField } from '../auth/NewPasswordField';
-import { PasswordField } from '../auth/PasswordField';
 
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();
@@ -23,19 +23,19 @@ export function ChangePasswordScreen({ navigation }) {
     onSubmit: (passwords) =>
       !passwordChange.isPending && passwordChange.mutate(passwords, { onSuccess: handleSuccess }),
   });
-  const allowLeaving = useFormGuard(form);
+  const disableGuard = useFormGuard(form);
 
   function handleSuccess() {
     showToast({
       title: t('profile.changePassword.success'),
       message: t('profile.changePassword.successHint'),
     });
-    allowLeaving();
+    disableGuard();
     navigation.goBack();
   }
 
   function startRecovery() {
-    allowLeaving();
+    disableGuard();
     navigation.replace('Register', { isRecovery: true });
   }
 

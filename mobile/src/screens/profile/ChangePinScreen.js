@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CurrentPinForm } from '../../components/access/CurrentPinForm';
+import { ForgottenPinButton } from '../../components/access/ForgottenPinButton';
+import { NewPinForm } from '../../components/access/NewPinForm';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { showToast } from '../../components/ToastHost';
+import { showToast } from '../../hooks/toasts';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useLock } from '../../hooks/useLock';
 import { useServices } from '../../hooks/useServices';
-import { CurrentPinForm } from '../auth/CurrentPinForm';
-import { ForgottenPinButton } from '../auth/ForgottenPinButton';
-import { NewPinForm } from '../auth/NewPinForm';
 
 function PinChangeSteps({ onClose }) {
   const { t } = useTranslation();

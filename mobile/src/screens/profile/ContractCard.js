@@ -5,7 +5,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { getFullName } from '../../utils/getFullName';
+import { getFullName } from '../../domain/getFullName';
 
 export function ContractCard({ account, hasChevron = false }) {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
 import { ContractCard } from './ContractCard';
-import { SettingsScreen } from './SettingsScreen';
 import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Notice } from '../../components/Notice';
+import { SettingsScreen } from '../../components/SettingsScreen';
+import { useRecoveryActions } from '../../hooks/access/useRecoveryActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
-import { useRecoveryActions } from '../auth/useRecoveryActions';
 
 export function ContractScreen() {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsScreen } from './SettingsScreen';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { SettingsScreen } from '../../components/SettingsScreen';
 import { SwitchRow } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { usePreference } from '../../hooks/usePreference';

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Headset from 'lucide-react-native/icons/headset';
 import Languages from 'lucide-react-native/icons/languages';
@@ -6,20 +8,32 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from './AccountSection';
 import { ContractCard } from './ContractCard';
+import { SessionNotice } from '../../components/access/SessionNotice';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { MailboxSettingsSection } from '../../components/mailbox/MailboxSettingsSection';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { SyncSettingsRow } from '../../components/sync/SyncSettingsRow';
 import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useBiometrics } from '../../hooks/useBiometrics';
+import { useBiometrics } from '../../hooks/access/useBiometrics';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { SessionNotice } from '../auth/SessionNotice';
-import { MailboxSettingsSection } from '../mailbox/MailboxSettingsSection';
-import { NotificationSettingsRow } from '../mailbox/NotificationSettingsRow';
-import { SyncSettingsRow } from '../sync/SyncSettingsRow';
+
+function NotificationSettingsRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={Bell}
+      tone="info"
+      title={t('mailbox.notifications.title')}
+      onPress={() => navigation.navigate('NotificationSettings')}
+    />
+  );
+}
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();

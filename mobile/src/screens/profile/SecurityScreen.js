@@ -2,20 +2,20 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsScreen } from './SettingsScreen';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { SettingsScreen } from '../../components/SettingsScreen';
 import { SwitchRow } from '../../components/Switch';
-import { useAction } from '../../hooks/useAction';
-import { useBiometrics } from '../../hooks/useBiometrics';
+import { useBiometrics } from '../../hooks/access/useBiometrics';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 
 export function SecurityScreen({ navigation }) {
   const { t } = useTranslation();
   const { adapters, lock } = useServices();
   const biometrics = useBiometrics();
-  const biometricsChange = useAction((isOn) =>
+  const biometricsChange = useMutationWithErrorToast((isOn) =>
     isOn ? biometrics.enableBiometrics() : biometrics.disableBiometrics(),
   );
 

@@ -2,6 +2,7 @@ import { AppearanceScreen } from './AppearanceScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ChangePinScreen } from './ChangePinScreen';
 import { ContractScreen } from './ContractScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 import { SecurityScreen } from './SecurityScreen';
 
@@ -9,6 +10,7 @@ export const SETTINGS_ROUTES = [
   { name: 'Security', component: SecurityScreen },
   { name: 'ChangePin', component: ChangePinScreen },
   { name: 'Appearance', component: AppearanceScreen },
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
   { name: 'Privacy', component: PrivacyScreen },
 ];
 

@@ -2,10 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { describeDeletion } from '../../domain/record/describeDeletion';
+import { getEntryName, getSection } from '../../domain/record/sections';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useServices } from '../../hooks/useServices';
-import { describeDeletion } from '../../utils/record/describeDeletion';
-import { getEntryName, getSection } from '../../utils/record/sections';
 
 export function DeleteEntryButton({ entry, onDeleted }) {
   const { t } = useTranslation();

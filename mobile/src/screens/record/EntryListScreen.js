@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryRow } from './EntryRow';
 import { SECTION_APPEARANCE } from './sectionAppearance';
-import { UnavailableEntryScreen } from './UnavailableEntryScreen';
-import { useRecordNavigation } from './useRecordNavigation';
 import { Button } from '../../components/Button';
 import { CardListItem } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { Headline } from '../../components/Headline';
 import { ListScreen } from '../../components/ListScreen';
+import { UnavailableEntryScreen } from '../../components/record/UnavailableEntryScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useDueDates } from '../../hooks/useDueDates';
-import { useLoadedEntry, useSectionEntries } from '../../hooks/useRecord';
+import { useDueDates } from '../../hooks/record/useDueDates';
+import { useLoadedEntry, useSectionEntries } from '../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { sortByKey } from '../../utils/sortByKey';
 
 /** Returns `{ id, entry, dueDate }` for each entry. Due vaccinations come first, however old. */

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildEntry } from '../../../test/factories/record';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { openRecord } from '../../../test/recordScreens';
-import { updateEntries } from '../../utils/record/entries';
+import { updateEntries } from '../../domain/record/entries';
 
 it('offers to add the first entry of an empty list', async () => {
   await openRecord(await launchSignedInServices(), /Erika/, /X-rays/);

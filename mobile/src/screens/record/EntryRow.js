@@ -6,18 +6,18 @@ import { DueChip } from './DueChip';
 import { PlanStatusChip } from './PlanStatusChip';
 import { SECTION_APPEARANCE } from './sectionAppearance';
 import { useEntryTitle } from './useEntryTitle';
-import { useRecordNavigation } from './useRecordNavigation';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { AttachmentThumbnail } from '../../components/record/AttachmentThumbnail';
 import { StatusChip } from '../../components/StatusChip';
+import { describeAttachments } from '../../domain/record/describeFields';
+import { describeValidity } from '../../domain/record/plans';
+import { getSection } from '../../domain/record/sections';
+import { useRecordStore } from '../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRecordStore } from '../../hooks/useRecord';
 import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
-import { describeAttachments } from '../../utils/record/describeFields';
-import { describeValidity } from '../../utils/record/plans';
-import { getSection } from '../../utils/record/sections';
 
 function useSubtitle({ kind, value }) {
   const { t } = useTranslation();
@@ -38,7 +38,13 @@ function useBadge(entry, dueDate) {
     return <StatusChip tone="warning" icon={Split} label={t('record.conflict.badge')} />;
   if (dueDate) return <DueChip dueDate={dueDate} />;
   if (hasMissingFile)
-    return <StatusChip tone="info" icon={CloudDownload} label={t('record.attachments.onItsWay')} />;
+    return (
+      <StatusChip
+        tone="info"
+        icon={CloudDownload}
+        label={t('record.attachments.downloadPending')}
+      />
+    );
   return entry.kind === 'plan' && <PlanStatusChip plan={entry} />;
 }
 

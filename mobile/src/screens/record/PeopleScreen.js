@@ -1,27 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Search from 'lucide-react-native/icons/search';
+import Split from 'lucide-react-native/icons/split';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { ConflictSummary } from './ConflictSummary';
-import { DraftNotices } from './DraftNotices';
 import { PersonCard } from './PersonCard';
 import { SearchResultRow } from './SearchResultRow';
-import { useRecordNavigation } from './useRecordNavigation';
 import { Button } from '../../components/Button';
 import { CardListItem } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
+import { Notice } from '../../components/Notice';
 import { RecordErrorView } from '../../components/record/RecordErrorView';
 import { SearchField } from '../../components/SearchField';
 import { ListSkeleton } from '../../components/Skeleton';
+import { RecordPrivacyNotice } from '../../components/sync/RecordPrivacyNotice';
 import { TabHeader } from '../../components/TabHeader';
-import { usePeople, useRecordStatus } from '../../hooks/useRecord';
-import { useRecordSearch } from '../../hooks/useRecordSearch';
-import { SELF_PERSON_ID } from '../../utils/record/entries';
-import { RecordPrivacyNotice } from '../sync/RecordPrivacyNotice';
+import { SELF_PERSON_ID, listEntries } from '../../domain/record/entries';
+import { LISTED_KINDS, getEntryName } from '../../domain/record/sections';
+import {
+  useAllEntries,
+  usePeople,
+  useRecordStatus,
+  useRecordStore,
+} from '../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
+import { useRecordSearch } from '../../hooks/record/useRecordSearch';
+import { useServices } from '../../hooks/useServices';
+import { joinLabels } from '../../utils/joinLabels';
+
+const EDITABLE_KINDS = ['person', ...LISTED_KINDS, 'reminder'];
+
+/** Links to the editors that were open when the app was closed. */
+function DraftNotices() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { drafts } = useStore(useServices().recordDrafts.store);
+  const peopleById = useRecordStore((state) => state.entries.person);
+  return drafts
+    .filter((draft) => draft.isChanged)
+    .map(({ id, route, section, values }) => (
+      <Notice
+        key={id}
+        tone="info"
+        icon={PencilLine}
+        title={t('record.draft.unfinished')}
+        message={joinLabels(
+          peopleById.get(values.personId)?.value.name,
+          t(`record.sections.${section}.one`),
+          getEntryName({ value: values }),
+        )}
+        actions={[
+          {
+            label: t('common.continue'),
+            onPress: () => navigation.navigate(route.name, route.params),
+          },
+        ]}
+      />
+    ));
+}
+
+function ConflictSummary() {
+  const { t } = useTranslation();
+  const { openEntry } = useRecordNavigation();
+  const entries = useAllEntries();
+  const conflictedEntries = useMemo(
+    () => listEntries(entries, EDITABLE_KINDS).filter((entry) => entry.isConflicted),
+    [entries],
+  );
+  if (conflictedEntries.length === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={Split}
+      title={t('record.conflict.title')}
+      message={t('record.conflict.summary', { count: conflictedEntries.length })}
+      actions={[
+        { label: t('record.conflict.review'), onPress: () => openEntry(conflictedEntries[0]) },
+      ]}
+    />
+  );
+}
 
 function EmptyRecordView({ isSearching }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { addEntry } from '../../../test/factories/record';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { pickDateOrTime } from '../../../test/pickDateOrTime';
 import { openRecord, pressButtons } from '../../../test/recordScreens';
-import { EMPTY_ENTRIES } from '../../utils/record/entries';
+import { EMPTY_ENTRIES } from '../../domain/record/entries';
 
 let services;
 

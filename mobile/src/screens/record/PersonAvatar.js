@@ -1,5 +1,5 @@
 import { Avatar } from '../../components/Avatar';
-import { usePeople } from '../../hooks/useRecord';
+import { usePeople } from '../../hooks/record/useRecord';
 
 const PERSON_TONES = ['brand', 'info', 'accent', 'warning'];
 

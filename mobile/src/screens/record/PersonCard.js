@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { DueChip } from './DueChip';
 import { PersonAvatar } from './PersonAvatar';
-import { useRecordNavigation } from './useRecordNavigation';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { useDueDates } from '../../hooks/useDueDates';
-import { usePersonEntries } from '../../hooks/useRecord';
+import { isUrgent } from '../../domain/record/vaccinations';
+import { useDueDates } from '../../hooks/record/useDueDates';
+import { usePersonEntries } from '../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useToday } from '../../hooks/useToday';
 import { toLocalDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
-import { isUrgent } from '../../utils/record/vaccinations';
 
 export function PersonCard({ person }) {
   const { t } = useTranslation();

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
@@ -9,28 +11,58 @@ import { EntryConflictNotice } from './details/EntryConflictNotice';
 import { PersonAvatar } from './PersonAvatar';
 import { RecentEntries } from './RecentEntries';
 import { SECTION_APPEARANCE } from './sectionAppearance';
-import { SectionRow } from './SectionRow';
-import { UnavailableEntryScreen } from './UnavailableEntryScreen';
-import { useRecordNavigation } from './useRecordNavigation';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { Headline } from '../../components/Headline';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { UnavailableEntryScreen } from '../../components/record/UnavailableEntryScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { useAction } from '../../hooks/useAction';
+import { SECTIONS } from '../../domain/record/sections';
+import { summarizeSection } from '../../domain/record/summarizeSection';
+import { useLoadedEntry, useSectionEntries } from '../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLoadedEntry } from '../../hooks/useRecord';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
-import { SECTIONS } from '../../utils/record/sections';
 
 // A longer name would wrap beside the avatar at the title size.
 const MAX_TITLE_LENGTH = 14;
+
+function SectionRow({ personId, section }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const today = useToday();
+  const entries = useSectionEntries(section, personId);
+  return (
+    <ListRow
+      isClamped
+      {...SECTION_APPEARANCE[section]}
+      title={t(`record.sections.${section}.title`)}
+      subtitle={summarizeSection(section, entries, { t, formatters, today })}
+      trailing={
+        <Row gap="$sm">
+          {entries.length > 0 && (
+            <Text variant="figure" color="$textMuted">
+              {entries.length}
+            </Text>
+          )}
+          <Icon icon={ChevronRight} color="$textMuted" size={18} />
+        </Row>
+      }
+      onPress={() => navigation.navigate('EntryList', { personId, section })}
+    />
+  );
+}
 
 function PersonHeading({ person }) {
   const { t } = useTranslation();
@@ -57,7 +89,7 @@ export function PersonScreen({ route }) {
   const { personId } = route.params;
   const { openEditor, openNewEditor } = useRecordNavigation();
   const person = useLoadedEntry('person', personId);
-  const sharing = useAction(useServices().recordSharing.sharePdf);
+  const sharing = useMutationWithErrorToast(useServices().recordSharing.sharePdf);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!person) return <UnavailableEntryScreen />;
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '../../components/StatusChip';
+import { getPlanStatus } from '../../domain/record/plans';
 import { useToday } from '../../hooks/useToday';
-import { getPlanStatus } from '../../utils/record/plans';
 
 const STATUS_TONES = { upcoming: 'info', current: 'brand', ended: 'neutral' };
 

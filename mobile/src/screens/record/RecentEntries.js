@@ -2,15 +2,15 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEntryTitle } from './useEntryTitle';
-import { useRecordNavigation } from './useRecordNavigation';
 import { CardList } from '../../components/Card';
 import { DateColumn } from '../../components/DateColumn';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { usePersonEntries } from '../../hooks/useRecord';
+import { describeAttachments } from '../../domain/record/describeFields';
+import { getSection, listRecentlyAdded } from '../../domain/record/sections';
+import { usePersonEntries } from '../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { joinLabels } from '../../utils/joinLabels';
-import { describeAttachments } from '../../utils/record/describeFields';
-import { getSection, listRecentlyAdded } from '../../utils/record/sections';
 
 const RECENT_ENTRY_COUNT = 3;
 

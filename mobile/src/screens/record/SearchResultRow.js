@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { PersonAvatar } from './PersonAvatar';
 import { SECTION_APPEARANCE } from './sectionAppearance';
 import { useEntryTitle } from './useEntryTitle';
-import { useRecordNavigation } from './useRecordNavigation';
 import { ListRow } from '../../components/ListRow';
+import { getEntryDate, getSection } from '../../domain/record/sections';
+import { useEntry } from '../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useEntry } from '../../hooks/useRecord';
 import { joinLabels } from '../../utils/joinLabels';
-import { getEntryDate, getSection } from '../../utils/record/sections';
 
 export function SearchResultRow({ entry }) {
   const { t } = useTranslation();

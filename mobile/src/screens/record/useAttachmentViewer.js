@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useRecordStore } from '../../hooks/useRecord';
+import { useRecordStore } from '../../hooks/record/useRecord';
 
 /** The viewer pages through those `attachments` whose files are on this phone. */
 export function useAttachmentViewer(attachments, title) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRecordStore } from '../../hooks/useRecord';
-import { getItemMedicine } from '../../utils/record/plans';
-import { abbreviateNames, getEntryName } from '../../utils/record/sections';
+import { getItemMedicine } from '../../domain/record/plans';
+import { abbreviateNames, getEntryName } from '../../domain/record/sections';
+import { useRecordStore } from '../../hooks/record/useRecord';
 
 /** Returns the entry's name or, for a plan, the names of its medicines. */
 export function useEntryTitle(entry) {

@@ -2,8 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
+import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
-import { useReminderLabels } from '../../hooks/useReminders';
 import { useServices } from '../../hooks/useServices';
 
 export function DeleteReminderButton({ reminder, onDeleted }) {

@@ -6,15 +6,15 @@ import { PersonField } from './PersonField';
 import { ReminderEditorFrame } from './ReminderEditorFrame';
 import { useReminderEditor } from './useReminderEditor';
 import { WeekdaysField } from './WeekdaysField';
-import { DoseTimesField } from '../../components/form/DoseTimesField';
-import { usePeople } from '../../hooks/useRecord';
-import { useReminderLabels } from '../../hooks/useReminders';
+import { DoseField } from '../../components/record/DoseField';
+import { DoseTimesField } from '../../components/record/DoseTimesField';
+import { createDoseTime } from '../../domain/record/doseTimes';
+import { medicationReminderFormSchema } from '../../domain/record/reminderSchemas';
+import { usePeople } from '../../hooks/record/useRecord';
+import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useToday } from '../../hooks/useToday';
+import { WEEKDAYS } from '../../utils/calendar';
 import { joinLabels } from '../../utils/joinLabels';
-import { WEEKDAYS } from '../../utils/reminders/calendar';
-import { createDoseTime } from '../../utils/reminders/doseTimes';
-import { medicationReminderFormSchema } from '../../utils/reminders/schemas';
-import { DoseField } from '../record/editors/DoseField';
 
 /** Takes `reminderId` to edit, or optionally `personId` and `medicineId` to add. */
 export function MedicationReminderEditorScreen({ route }) {

@@ -9,8 +9,8 @@ import { useFieldContext } from '../../components/form/formContext';
 import { PickerInput } from '../../components/form/PickerInput';
 import { SelectField } from '../../components/form/SelectField';
 import { Column, Row } from '../../components/layout';
-import { useEntries } from '../../hooks/useRecord';
-import { useReminderLabels } from '../../hooks/useReminders';
+import { useEntries } from '../../hooks/record/useRecord';
+import { useReminderLabels } from '../../hooks/reminders/useReminders';
 
 /** Chooses a medicine of the form's person. One that the user adds from here is selected. */
 export function MedicineField() {

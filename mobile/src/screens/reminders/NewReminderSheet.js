@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { REMINDER_TYPES } from './reminderTypes';
 import { ActionSheet } from '../../components/ActionSheet';
+import { REMINDER_TYPES } from '../../components/reminders/reminderTypes';
 
 export function NewReminderSheet({ isOpen, onClose }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
-import { useOverlappingSchedule, useReminderLabels } from '../../hooks/useReminders';
+import { useOverlappingSchedule, useReminderLabels } from '../../hooks/reminders/useReminders';
 
 export function OverlapNotice({ reminder }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '../../components/form/ChoiceField';
-import { usePeople } from '../../hooks/useRecord';
-import { useReminderLabels } from '../../hooks/useReminders';
+import { usePeople } from '../../hooks/record/useRecord';
+import { useReminderLabels } from '../../hooks/reminders/useReminders';
 
 export function PersonField() {
   const { t } = useTranslation();

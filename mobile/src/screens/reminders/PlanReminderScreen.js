@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { ActiveSwitchCard } from './ActiveSwitchCard';
 import { DeleteReminderButton } from './DeleteReminderButton';
 import { OverlapNotice } from './OverlapNotice';
-import { useReminderSwitch } from './useReminderSwitch';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Headline } from '../../components/Headline';
 import { ConflictNotice } from '../../components/record/ConflictNotice';
+import { UnavailableEntryScreen } from '../../components/record/UnavailableEntryScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { describeValidity } from '../../domain/record/plans';
+import { resolveSchedule } from '../../domain/record/schedules';
+import { useAllEntries } from '../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
+import { useReminderLabels } from '../../hooks/reminders/useReminders';
+import { useReminderSwitch } from '../../hooks/reminders/useReminderSwitch';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useAllEntries } from '../../hooks/useRecord';
-import { useReminderLabels } from '../../hooks/useReminders';
 import { useToday } from '../../hooks/useToday';
-import { describeValidity } from '../../utils/record/plans';
-import { resolveSchedule } from '../../utils/reminders/schedules';
-import { UnavailableEntryScreen } from '../record/UnavailableEntryScreen';
-import { useRecordNavigation } from '../record/useRecordNavigation';
 
 /** The reminder of a plan item. Its times and validity can be changed only in the plan. */
 export function PlanReminderScreen({ navigation, route }) {

@@ -7,7 +7,7 @@ import { Headline } from '../../components/Headline';
 import { ConflictNotice } from '../../components/record/ConflictNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useReminderLabels } from '../../hooks/useReminders';
+import { useReminderLabels } from '../../hooks/reminders/useReminders';
 
 /** The screen around the fields of an `editor` from `useReminderEditor`. */
 export function ReminderEditorFrame({ editor, headlineProps, footerNotice, children }) {

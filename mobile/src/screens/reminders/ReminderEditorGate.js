@@ -6,7 +6,7 @@ import { EmptyView } from '../../components/EmptyView';
 import { PendingRecordScreen } from '../../components/record/PendingRecordScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { usePeople, useRecordStatus } from '../../hooks/useRecord';
+import { usePeople, useRecordStatus } from '../../hooks/record/useRecord';
 
 /** Renders an editor once the record has loaded and contains at least one person. */
 export function ReminderEditorGate({ children }) {

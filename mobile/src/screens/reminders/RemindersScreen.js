@@ -1,30 +1,93 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DaySection } from './DaySection';
-import { DeliveryNotice } from './DeliveryNotice';
-import { ExactAlarmRow } from './ExactAlarmRow';
 import { NewReminderSheet } from './NewReminderSheet';
-import { ReminderRow } from './ReminderRow';
 import { WeekPicker } from './WeekPicker';
 import { Button } from '../../components/Button';
-import { CardListItem } from '../../components/Card';
+import { CardList, CardListItem } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
 import { Headline } from '../../components/Headline';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { RecordErrorView } from '../../components/record/RecordErrorView';
+import { AgendaCard } from '../../components/reminders/AgendaCard';
+import { DeliveryNotice } from '../../components/reminders/DeliveryNotice';
+import { PendingAgenda } from '../../components/reminders/PendingAgenda';
+import { ReminderRow } from '../../components/reminders/ReminderRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { ListSkeleton } from '../../components/Skeleton';
-import { useRecordStatus, useRecordStore } from '../../hooks/useRecord';
-import { useReminders } from '../../hooks/useReminders';
+import { DoseSyncNotice } from '../../components/sync/DoseSyncNotice';
+import { Text } from '../../components/Text';
+import { LOG_DAY_COUNT } from '../../domain/reminders/agenda';
+import { useRecordStatus, useRecordStore } from '../../hooks/record/useRecord';
+import { useExactAlarmSetting } from '../../hooks/reminders/useExactAlarmSetting';
+import { useAgenda, useReminders } from '../../hooks/reminders/useReminders';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
-import { DoseSyncNotice } from '../sync/DoseSyncNotice';
+
+function DoseProgress({ items }) {
+  const { t } = useTranslation();
+  const doseCount = items.filter(({ type }) => type === 'dose').length;
+  const takenCount = items.filter(({ status }) => status === 'taken').length;
+  if (doseCount === 0) return null;
+  return <Text variant="caption">{t('reminders.agenda.progress', { takenCount, doseCount })}</Text>;
+}
+
+/** Today's doses, the log of an earlier day, or the preview of a later one. */
+function DaySection({ date, today }) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const { isLoaded } = useRecordStatus();
+  const items = useAgenda(date);
+  const title = date === today ? t('reminders.agenda.today') : formatShortDate(date);
+
+  if (date < today && !isLoaded) {
+    return (
+      <Section title={title}>
+        <PendingAgenda />
+      </Section>
+    );
+  }
+  return (
+    <Section title={title} accessory={date <= today && <DoseProgress items={items} />}>
+      <AgendaCard items={items}>
+        {items.length === 0 && (
+          <Text color="$textMuted" paddingVertical="$screen">
+            {t(date < today ? 'reminders.agenda.emptyLog' : 'reminders.agenda.empty')}
+          </Text>
+        )}
+      </AgendaCard>
+      {date < today && (
+        <Text variant="caption">{t('reminders.agenda.logRange', { dayCount: LOG_DAY_COUNT })}</Text>
+      )}
+    </Section>
+  );
+}
+
+/** Keeps Android's setting reachable after `DeliveryNotice` has stopped asking for it. */
+function ExactAlarmRow() {
+  const { t } = useTranslation();
+  const { isAvailable, isPending, openSetting } = useExactAlarmSetting();
+  if (!isAvailable || isPending) return null;
+  return (
+    <CardList>
+      <ListRow
+        icon={AlarmClock}
+        tone="info"
+        title={t('reminders.exactAlarm.rowTitle')}
+        subtitle={t('reminders.exactAlarm.rowSubtitle')}
+        onPress={openSetting}
+      />
+    </CardList>
+  );
+}
 
 function PendingRemindersScreen() {
   const { t } = useTranslation();

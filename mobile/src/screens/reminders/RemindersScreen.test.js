@@ -6,7 +6,7 @@ import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { pickDateOrTime } from '../../../test/pickDateOrTime';
 import { renderApp } from '../../../test/renderApp';
-import { EMPTY_ENTRIES } from '../../utils/record/entries';
+import { EMPTY_ENTRIES } from '../../domain/record/entries';
 
 let services;
 let notifications;

@@ -5,13 +5,13 @@ import { PersonField } from './PersonField';
 import { ReminderEditorFrame } from './ReminderEditorFrame';
 import { useReminderEditor } from './useReminderEditor';
 import { Notice } from '../../components/Notice';
+import { SuggestedTextField } from '../../components/record/SuggestedTextField';
+import { vaccinationReminderFormSchema } from '../../domain/record/reminderSchemas';
+import { isWithinLeadTime } from '../../domain/record/schedules';
+import { usePeople } from '../../hooks/record/useRecord';
+import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { usePeople } from '../../hooks/useRecord';
-import { useReminderLabels } from '../../hooks/useReminders';
 import { useToday } from '../../hooks/useToday';
-import { isWithinLeadTime } from '../../utils/reminders/schedules';
-import { vaccinationReminderFormSchema } from '../../utils/reminders/schemas';
-import { SuggestedTextField } from '../record/editors/SuggestedTextField';
 
 const LEAD_MINUTES = [0, 30, 60, 3 * 60, 24 * 60, 7 * 24 * 60];
 const DEFAULT_LEAD_MINUTES = 60;

@@ -5,13 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { DayStrip } from '../../components/DayStrip';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
-import { LOG_DAY_COUNT } from '../../utils/reminders/agenda';
-import {
-  WEEKDAYS,
-  addCalendarDays,
-  getLatestDate,
-  listWeekDates,
-} from '../../utils/reminders/calendar';
+import { LOG_DAY_COUNT } from '../../domain/reminders/agenda';
+import { WEEKDAYS, addCalendarDays, getLatestDate, listWeekDates } from '../../utils/calendar';
 
 /** Chooses a day from the start of the log on. `heading` sits beside the buttons for the week. */
 export function WeekPicker({ heading, date, today, onChange }) {

@@ -7,9 +7,9 @@ import { useFieldError } from '../../components/form/useFieldError';
 import { Center, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { useReminderLabels } from '../../hooks/useReminders';
-import { WEEKDAYS } from '../../utils/reminders/calendar';
+import { WEEKDAYS } from '../../utils/calendar';
 
 function WeekdayCheckbox({ weekday, isChecked, onPress }) {
   const labels = useReminderLabels();

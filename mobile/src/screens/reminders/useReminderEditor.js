@@ -4,10 +4,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSaveReminder } from './useSaveReminder';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { showToast } from '../../components/ToastHost';
-import { useEntry } from '../../hooks/useRecord';
+import { useEntry } from '../../hooks/record/useRecord';
+import { useSaveReminder } from '../../hooks/reminders/useSaveReminder';
+import { showToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 
@@ -38,10 +38,10 @@ export function useReminderEditor({ reminderId, type, schema, newValues }) {
   });
   const isTouched = useSelector(form.store, (state) => state.isTouched);
   const hasChanges = useSelector(form.store, (state) => !state.isDefaultValue);
-  const allowLeaving = useUnsavedChangesGuard(hasChanges);
+  const disableGuard = useUnsavedChangesGuard(hasChanges);
 
   function closeEditor() {
-    allowLeaving();
+    disableGuard();
     navigation.goBack();
   }
 

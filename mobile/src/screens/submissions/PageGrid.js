@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AddPageTile, PageTile } from './PageTile';
-import { formatPageRange, getFileLabel } from './presentation';
 import { DRAG_DELAY_MS, SortableGrid } from './SortableGrid';
+import { formatPageRange, getFileLabel } from '../../components/submissions/presentation';
+import { usePageRemoval, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
 import { useServices } from '../../hooks/useServices';
 import { useShowError } from '../../hooks/useShowError';
-import { usePageRemoval, useSubmissionDraft } from '../../hooks/useSubmissionDraft';
 
 const COLUMN_COUNT = 3;
 const GAP = 14;

@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { useSubmissionUpdate } from '../../hooks/queries/useSubmissions';
-import { useAction } from '../../hooks/useAction';
+import { useDraftDiscardConfirmation } from '../../hooks/submissions/useSubmissionDraft';
+import { useSubmissionUpdate } from '../../hooks/submissions/useSubmissions';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
-import { useDraftDiscardConfirmation } from '../../hooks/useSubmissionDraft';
 
 function ResendButton({ submission }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { submissionDraft } = useServices();
   const confirmDiscard = useDraftDiscardConfirmation();
-  const resend = useAction(async () => {
+  const resend = useMutationWithErrorToast(async () => {
     if (!(await confirmDiscard())) return;
     await submissionDraft.copySubmission(submission);
     navigation.navigate('SubmitReview');
@@ -45,7 +45,7 @@ function DeleteButton({ submission }) {
   const navigation = useNavigation();
   const { uploadQueue } = useServices();
   const requestConfirmation = useConfirmation();
-  const deletion = useAction(async () => {
+  const deletion = useMutationWithErrorToast(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('submissions.deletion.title'),
       message: t('submissions.deletion.message', { count: submission.pageCount }),

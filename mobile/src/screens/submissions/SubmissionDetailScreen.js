@@ -1,28 +1,65 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ForeignInvoiceNotice } from './ForeignInvoiceNotice';
 import { PageTile } from './PageTile';
-import { PostOriginalCard } from './PostOriginalCard';
-import { getFileLabel, getRejectReason } from './presentation';
 import { ReimbursementCard } from './ReimbursementCard';
 import { SubmissionActions } from './SubmissionActions';
 import { SubmissionHistory } from './SubmissionHistory';
-import { SubmissionShareButton } from './SubmissionShareButton';
 import { SubmissionStatusChip } from './SubmissionStatusChip';
-import { UnsentNotice } from './UnsentNotice';
 import { UploadProgress } from './UploadProgress';
+import { ActionSheet } from '../../components/ActionSheet';
 import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Headline } from '../../components/Headline';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useSubmission } from '../../hooks/queries/useSubmissions';
-import { isOriginalDue, isUnsent } from '../../utils/submissions';
+import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
+import { PostOriginalCard } from '../../components/submissions/PostOriginalCard';
+import { getFileLabel, getRejectReason } from '../../components/submissions/presentation';
+import { UnsentNotice } from '../../components/submissions/UnsentNotice';
+import { isOriginalDue, isUnsent } from '../../domain/submissions/submissions';
+import { useSubmission } from '../../hooks/submissions/useSubmissions';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
+import { useServices } from '../../hooks/useServices';
+
+/** The share sheet takes one file, so the user first chooses among several. */
+function SubmissionShareButton({ files, shareName }) {
+  const { t } = useTranslation();
+  const { media } = useServices();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const share = useMutationWithErrorToast((index) =>
+    media.shareFile(files[index], `${shareName}-${index + 1}`),
+  );
+  const actions = files.map((_file, index) => ({
+    icon: FileText,
+    title: getFileLabel(files, index, t),
+    onPress: () => share.mutate(index),
+  }));
+  return (
+    <>
+      <IconButton
+        icon={Share}
+        label={t('media.share')}
+        isBusy={share.isPending}
+        onPress={() => (files.length > 1 ? setIsSheetOpen(true) : share.mutate(0))}
+      />
+      <ActionSheet
+        isOpen={isSheetOpen}
+        title={t('media.share')}
+        actions={actions}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
 
 function StatusNotices({ submission, query }) {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { useTranslation } from 'react-i18next';
 
-import { getRejectReason } from './presentation';
 import { SubmissionStatusChip } from './SubmissionStatusChip';
 import { UploadProgress } from './UploadProgress';
 import { CardListItem } from '../../components/Card';
 import { DateColumn } from '../../components/DateColumn';
 import { Column } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
+import { getRejectReason } from '../../components/submissions/presentation';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';

@@ -3,12 +3,8 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DraftNotice } from './DraftNotice';
-import { PostOriginalCard } from './PostOriginalCard';
 import { SubmissionListItem } from './SubmissionListItem';
-import { UnsentNotice } from './UnsentNotice';
 import { useSentToast } from './useSentToast';
-import { useSubmitFlow } from './useSubmitFlow';
 import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
 import { IconButton } from '../../components/IconButton';
@@ -16,10 +12,14 @@ import { ListScreen } from '../../components/ListScreen';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
 import { ListSkeleton } from '../../components/Skeleton';
+import { DraftNotice } from '../../components/submissions/DraftNotice';
+import { PostOriginalCard } from '../../components/submissions/PostOriginalCard';
+import { UnsentNotice } from '../../components/submissions/UnsentNotice';
+import { useSubmitFlow } from '../../components/submissions/useSubmitFlow';
 import { TabHeader } from '../../components/TabHeader';
-import { SUBMISSION_FILTERS } from '../../constants/submissions';
-import { useSubmissions, useUnsentSubmissionCount } from '../../hooks/queries/useSubmissions';
-import { isOriginalDue } from '../../utils/submissions';
+import { SUBMISSION_FILTERS } from '../../domain/submissions/limits';
+import { isOriginalDue } from '../../domain/submissions/submissions';
+import { useSubmissions, useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
 
 export function SubmissionsScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { CaptureView } from '../../components/media/CaptureView';
-import { MAX_PAGE_COUNT } from '../../constants/submissions';
-import { usePagePicker, useSubmissionDraft } from '../../hooks/useSubmissionDraft';
+import { MAX_PAGE_COUNT } from '../../domain/submissions/limits';
+import { usePagePicker, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
 
 export function SubmitCaptureScreen({ navigation }) {
   const { t } = useTranslation();

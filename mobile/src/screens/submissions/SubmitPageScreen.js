@@ -5,19 +5,19 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatPageRange, getFileLabel } from './presentation';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
 import { FileViewer } from '../../components/media/FileViewer';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { formatPageRange, getFileLabel } from '../../components/submissions/presentation';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
-import { useAction } from '../../hooks/useAction';
+import { usePageRemoval, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
-import { usePageRemoval, useSubmissionDraft } from '../../hooks/useSubmissionDraft';
 
 function ToolbarButton({ icon, label, color = '$text', ...props }) {
   return (
@@ -37,11 +37,14 @@ export function SubmitPageScreen({ navigation, route }) {
   const { files, pageCount } = useSubmissionDraft();
   const { index } = route.params;
   const file = files[index];
-  const rotation = useAction(submissionDraft.rotateFile);
+  const rotation = useMutationWithErrorToast(submissionDraft.rotateFile);
   const removal = usePageRemoval();
-  const move = useAction((toIndex) => submissionDraft.moveFile({ fileId: file.id, toIndex }), {
-    onSuccess: (_result, toIndex) => navigation.setParams({ index: toIndex }),
-  });
+  const move = useMutationWithErrorToast(
+    (toIndex) => submissionDraft.moveFile({ fileId: file.id, toIndex }),
+    {
+      onSuccess: (_result, toIndex) => navigation.setParams({ index: toIndex }),
+    },
+  );
   const title =
     file && t('media.pageOfCount', { pageNumber: formatPageRange(files, index), pageCount });
   useAnnouncement(title);

@@ -1,12 +1,10 @@
 import { notificationAsync } from 'expo-haptics';
+import Copy from 'lucide-react-native/icons/copy';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DuplicateWarnings } from './DuplicateWarnings';
-import { ForeignInvoiceNotice } from './ForeignInvoiceNotice';
 import { PageGrid } from './PageGrid';
-import { TYPE_ICONS } from './presentation';
 import { zSubmissionForm } from '../../api/generated/schemas';
 import { Card } from '../../components/Card';
 import { FooterNote } from '../../components/FooterNote';
@@ -15,18 +13,54 @@ import { Headline } from '../../components/Headline';
 import { ListRow } from '../../components/ListRow';
 import { AttachmentFailures } from '../../components/media/AttachmentFailures';
 import { AttachmentSourceSheet } from '../../components/media/AttachmentSourceSheet';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollIntoView } from '../../components/ScrollArea';
+import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
+import { TYPE_ICONS } from '../../components/submissions/presentation';
 import { Text } from '../../components/Text';
-import { MAX_NOTE_LENGTH } from '../../constants/submissions';
-import { useAction } from '../../hooks/useAction';
+import { MAX_NOTE_LENGTH } from '../../domain/submissions/limits';
+import { countBytes } from '../../domain/submissions/submissions';
+import { usePagePicker, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
+import { useEarlierSubmissionTime } from '../../hooks/submissions/useSubmissions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
-import { usePagePicker, useSubmissionDraft } from '../../hooks/useSubmissionDraft';
 import { joinLabels } from '../../utils/joinLabels';
-import { countBytes } from '../../utils/submissions';
 
 const REVIEW_SCHEMA = zSubmissionForm.pick({ note: true });
+
+function DuplicateWarning({ file }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const submittedAt = useEarlierSubmissionTime(file.sha256);
+  const message =
+    submittedAt && t('submissions.review.duplicate', { date: formatDate(submittedAt) });
+  useAnnouncement(message);
+  return (
+    message && (
+      <ScrollIntoView>
+        <Notice
+          role="alert"
+          tone="warning"
+          icon={Copy}
+          title={file.name}
+          titleLineCount={2}
+          message={message}
+        />
+      </ScrollIntoView>
+    )
+  );
+}
+
+/** Warns of each PDF among `files` that was submitted before. */
+function DuplicateWarnings({ files }) {
+  return files
+    .filter((file) => file.sha256)
+    .map((file) => <DuplicateWarning key={file.id} file={file} />);
+}
 
 function DraftSummary({ draft, onChangeType }) {
   const { t } = useTranslation();
@@ -61,8 +95,8 @@ export function SubmitReviewScreen({ navigation }) {
   const draft = useSubmissionDraft();
   const picker = usePagePicker();
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
-  const noteChange = useAction(submissionDraft.setNote);
-  const send = useAction(submissionDraft.sendDraft, {
+  const noteChange = useMutationWithErrorToast(submissionDraft.setNote);
+  const send = useMutationWithErrorToast(submissionDraft.sendDraft, {
     onSuccess() {
       notificationAsync();
       navigation.popTo('Tabs', { screen: 'Submissions', params: { filter: 'all' } });

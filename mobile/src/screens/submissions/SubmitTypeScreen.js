@@ -1,8 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 
-import { ForeignInvoiceNotice } from './ForeignInvoiceNotice';
-import { TYPE_ICONS } from './presentation';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Headline } from '../../components/Headline';
@@ -12,10 +10,12 @@ import { RadioRow } from '../../components/RadioRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollIntoView } from '../../components/ScrollArea';
+import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
+import { TYPE_ICONS } from '../../components/submissions/presentation';
 import { SwitchRow } from '../../components/Switch';
-import { useAction } from '../../hooks/useAction';
+import { usePagePicker, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
-import { usePagePicker, useSubmissionDraft } from '../../hooks/useSubmissionDraft';
 
 const SELECTED_CARD = {
   borderWidth: 2,
@@ -44,8 +44,8 @@ export function SubmitTypeScreen({ navigation, route }) {
   const { submissionDraft } = useServices();
   const draft = useSubmissionDraft();
   const picker = usePagePicker();
-  const typeChange = useAction(submissionDraft.setType);
-  const foreignChange = useAction(submissionDraft.setForeign);
+  const typeChange = useMutationWithErrorToast(submissionDraft.setType);
+  const foreignChange = useMutationWithErrorToast(submissionDraft.setForeign);
 
   async function openNextStep() {
     if (draft.pageCount > 0) navigation.navigate('SubmitReview');

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/ToastHost';
+import { showToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useServices';
 
 /** Confirms each submission that the server accepts, with its reference number. */

@@ -12,11 +12,11 @@ import { FooterNote } from '../../components/FooterNote';
 import { Notice } from '../../components/Notice';
 import { RadioRow } from '../../components/RadioRow';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/ToastHost';
-import { queryKeys } from '../../hooks/queries/queryKeys';
-import { useRecordStore } from '../../hooks/useRecord';
+import { queryKeys } from '../../hooks/queryKeys';
+import { useRecordStore } from '../../hooks/record/useRecord';
+import { useSyncState } from '../../hooks/sync/useSyncState';
+import { showToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useServices';
-import { useSyncState } from '../../hooks/useSyncState';
 
 const CHOICES = ['keep', 'delete'];
 

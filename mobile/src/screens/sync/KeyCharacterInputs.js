@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { CodeInput } from '../../components/CodeInput';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { KEY_GROUP_LENGTH } from '../../domain/sync/syncKey';
 import { useThemeColors } from '../../hooks/useThemeColors';
-import { KEY_GROUP_LENGTH } from '../../utils/syncKey';
 
 /**
  * One cell for each of the key's `indices`. Each is its own `CodeInput`, because the cells of one

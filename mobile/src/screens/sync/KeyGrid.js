@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Center, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { splitIntoGroups } from '../../domain/sync/syncKey';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { splitIntoGroups } from '../../utils/syncKey';
 
 const renderCharacters = (group) => (
   <Text

@@ -11,8 +11,8 @@ import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useSyncState } from '../../hooks/useSyncState';
 
 const COPY_REENCRYPTED_FACT = { name: 'copyReencrypted', icon: CloudUpload, tone: 'warning' };
 const COPY_DELETED_FACT = { name: 'copyDeleted', icon: Trash, tone: 'danger' };

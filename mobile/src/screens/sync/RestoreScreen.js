@@ -1,9 +1,9 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod/v3';
+import * as z from 'zod';
 
+import { KeyGrid } from './KeyGrid';
 import { SyncHeader } from './SyncHeader';
-import { TypedKeyCard } from './TypedKeyCard';
 import { useOpenSyncOverview } from './useOpenSyncOverview';
 import { useRestoration } from './useRestoration';
 import { Button } from '../../components/Button';
@@ -11,12 +11,23 @@ import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Headline } from '../../components/Headline';
+import { HeroCard } from '../../components/HeroCard';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { SYNC_KEY_LENGTH, normalizeSyncKey, syncKeySchema } from '../../domain/sync/syncKey';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { syncKeySchema } from '../../utils/syncKey';
+
+/** Repeats the input's `text` in the groups of the user's copy, for comparing the two. */
+function TypedKeyCard({ text }) {
+  const characters = normalizeSyncKey(text).padEnd(SYNC_KEY_LENGTH, '•').slice(0, SYNC_KEY_LENGTH);
+  return (
+    <HeroCard aria-hidden>
+      <KeyGrid syncKey={characters} />
+    </HeroCard>
+  );
+}
 
 const restoreSchema = z.object({ syncKey: syncKeySchema });
 const PROGRESS_BY_PHASE = { downloading: 0.15, decrypting: 0.45, saving: 0.8 };

@@ -13,7 +13,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Headline } from '../../components/Headline';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useHasSyncBlob } from '../../hooks/queries/useHasSyncBlob';
+import { useHasSyncBlob } from '../../hooks/sync/useHasSyncBlob';
 
 const FACTS = [
   { name: 'newPhone', icon: Smartphone, tone: 'info' },

@@ -1,26 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisableSyncSheet } from './DisableSyncSheet';
-import { PausedSyncNotice } from './PausedSyncNotice';
-import { SyncDetails } from './SyncDetails';
 import { SyncHeader } from './SyncHeader';
-import { SyncOverviewAction } from './SyncOverviewAction';
-import { useSyncSummary } from './useSyncSummary';
+import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Headline } from '../../components/Headline';
 import { Illustration } from '../../components/Illustration';
+import { Column } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
+import { PausedSyncNotice } from '../../components/sync/PausedSyncNotice';
+import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 
 const PAUSED_ILLUSTRATION = { icon: CloudAlert, tone: 'warning' };
@@ -32,6 +38,75 @@ const ILLUSTRATIONS = {
   offline: { icon: CloudOff, tone: 'warning' },
   failed: { icon: CloudAlert, tone: 'accent' },
 };
+
+function describeFiles({ fileProgress, awaitedFileCount, areFilesSynced }, t) {
+  if (fileProgress) return t('sync.details.filesProgress', fileProgress);
+  if (awaitedFileCount > 0) return t('sync.details.filesPending', { count: awaitedFileCount });
+  return t(areFilesSynced ? 'sync.details.filesSynced' : 'sync.details.filesUnverified');
+}
+
+function SyncDetails({ summary }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { lastSyncAt, pendingChangeCount, fileProgress } = summary;
+  return (
+    <CardList>
+      <ListRow
+        icon={Clock}
+        title={t('sync.details.lastSync')}
+        subtitle={lastSyncAt ? formatDateTime(lastSyncAt) : t('sync.details.never')}
+      />
+      <ListRow
+        icon={Pencil}
+        tone={pendingChangeCount > 0 ? 'warning' : 'brand'}
+        title={t('sync.details.changes')}
+        subtitle={t('sync.details.pendingChanges', { count: pendingChangeCount })}
+      />
+      <Column paddingBottom={fileProgress ? '$card' : 0}>
+        <ListRow
+          icon={Paperclip}
+          tone={summary.areFilesSynced ? 'brand' : 'warning'}
+          title={t('sync.details.files')}
+          subtitle={describeFiles(summary, t)}
+        />
+        {fileProgress && (
+          <ProgressBar
+            label={t('sync.details.files')}
+            progress={fileProgress.completedCount / fileProgress.totalCount}
+          />
+        )}
+      </Column>
+    </CardList>
+  );
+}
+
+/** The main action for the current sync status. */
+function SyncOverviewAction({ summary: { status, isPaused, isSyncingBlob } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sync } = useServices();
+  const upload = useMutationWithErrorToast(sync.allowBlobReplacement);
+
+  if (isPaused) {
+    return (
+      <Button
+        label={t(`sync.paused.${status}.action`)}
+        isBusy={upload.isPending}
+        onPress={() =>
+          status === 'keyChanged' ? navigation.navigate('SyncRestore') : upload.mutate()
+        }
+      />
+    );
+  }
+  return (
+    <Button
+      icon={RefreshCw}
+      label={t(status === 'failed' ? 'common.retry' : 'sync.overview.syncNow')}
+      isBusy={isSyncingBlob}
+      onPress={() => sync.syncNow()}
+    />
+  );
+}
 
 export function SyncOverview() {
   const { t } = useTranslation();

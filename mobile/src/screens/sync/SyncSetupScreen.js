@@ -7,8 +7,8 @@ import { KeyConfirmationStep } from './KeyConfirmationStep';
 import { KeyDisplayStep } from './KeyDisplayStep';
 import { useKeyClipboard } from './useKeyClipboard';
 import { useOpenSyncOverview } from './useOpenSyncOverview';
-import { showToast } from '../../components/ToastHost';
-import { useAction } from '../../hooks/useAction';
+import { showToast } from '../../hooks/toasts';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 
 /**
@@ -20,7 +20,7 @@ export function SyncSetupScreen({ route }) {
   const { sync } = useServices();
   const openOverview = useOpenSyncOverview();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { data: syncKey, mutate: generateKey } = useAction(sync.generateSyncKey);
+  const { data: syncKey, mutate: generateKey } = useMutationWithErrorToast(sync.generateSyncKey);
   const copyKey = useKeyClipboard(syncKey);
   const { command } = route.params;
   const activation = useMutation({

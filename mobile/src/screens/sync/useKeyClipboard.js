@@ -2,15 +2,15 @@ import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/ToastHost';
-import { useAction } from '../../hooks/useAction';
-import { formatSyncKey } from '../../utils/syncKey';
+import { formatSyncKey } from '../../domain/sync/syncKey';
+import { showToast } from '../../hooks/toasts';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 
 /** Returns a function that copies `syncKey`. Unmounting after a copy clears the clipboard. */
 export function useKeyClipboard(syncKey) {
   const { t } = useTranslation();
   const [wasCopied, setWasCopied] = useState(false);
-  const { mutate } = useAction(() => setStringAsync(formatSyncKey(syncKey)), {
+  const { mutate } = useMutationWithErrorToast(() => setStringAsync(formatSyncKey(syncKey)), {
     onSuccess() {
       setWasCopied(true);
       showToast({ title: t('sync.key.copied'), message: t('sync.key.copiedHint') });

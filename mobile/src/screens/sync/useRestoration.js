@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { showToast } from '../../components/ToastHost';
+import { showToast } from '../../hooks/toasts';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
 

@@ -5,10 +5,10 @@ import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
 import { Screen } from '../../components/Screen';
-import { useAction } from '../../hooks/useAction';
+import { SheetProvider } from '../../components/SheetProvider';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
-import { SheetProvider } from '../../providers/SheetProvider';
 
 const UNDECRYPTABLE_DATA_CODES = ['device_key_missing', 'storage_unreadable'];
 
@@ -16,7 +16,7 @@ function RestoreOffer({ onRetry }) {
   const { t } = useTranslation();
   const { lifecycle } = useServices();
   const requestConfirmation = useConfirmation();
-  const erasure = useAction(lifecycle.eraseLocalData);
+  const erasure = useMutationWithErrorToast(lifecycle.eraseLocalData);
 
   async function confirmErasure() {
     const isConfirmed = await requestConfirmation({

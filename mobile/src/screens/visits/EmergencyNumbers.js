@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useAction } from '../../hooks/useAction';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { AppError } from '../../utils/AppError';
 
 async function dialNumber(phoneNumber) {
@@ -23,7 +23,7 @@ async function dialNumber(phoneNumber) {
 
 function PhoneLink({ phoneNumber, service, color }) {
   const { t } = useTranslation();
-  const dial = useAction(dialNumber);
+  const dial = useMutationWithErrorToast(dialNumber);
   return (
     <Touchable role="link" style={styles.link} onPress={() => dial.mutate(phoneNumber)}>
       <Row

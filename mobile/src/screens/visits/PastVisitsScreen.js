@@ -7,10 +7,10 @@ import { VisitStatusChip } from './VisitStatusChip';
 import { DateColumn } from '../../components/DateColumn';
 import { EmptyView } from '../../components/EmptyView';
 import { ListRow } from '../../components/ListRow';
-import { usePastVisits } from '../../hooks/queries/useVisits';
+import { getVisitTime } from '../../domain/visits/visits';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePastVisits } from '../../hooks/visits/useVisits';
 import { joinLabels } from '../../utils/joinLabels';
-import { getVisitTime } from '../../utils/visits';
 
 function PastVisitRow({ visit, onPress }) {
   const { formatPattern } = useFormatters();

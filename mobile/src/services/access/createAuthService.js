@@ -23,7 +23,7 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
   }
 
   /** Whether the phone holds data that `account` has not proved to be its own. */
-  function hasForeignData(account) {
+  function hasOtherAccountData(account) {
     const owner = session.store.getState().account;
     if (owner) return owner.id !== account?.id;
     // Data entered on a rooted phone has no owning account, so only its PIN proves ownership.
@@ -32,7 +32,7 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
   }
 
   function assertDataOwnership(account) {
-    if (hasForeignData(account)) {
+    if (hasOtherAccountData(account)) {
       throw new Error(`The local data does not belong to account.id=${account?.id}`);
     }
   }
@@ -70,7 +70,7 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
       zRegistration.parse(await session.postCredentials('/register', details)),
     requestActivation,
     requestSignIn,
-    hasForeignData,
+    hasOtherAccountData,
     completeSignIn,
     cancelSignIn: session.revokePendingSession,
     continueWithoutAccount,

@@ -1,4 +1,4 @@
-import { IDLE_TIMEOUT_MS } from '../../constants/accessLimits';
+import { IDLE_TIMEOUT_MS } from '../../domain/access/limits';
 
 // A correction by network time is smaller than this.
 const CLOCK_TOLERANCE_MS = 60_000;

@@ -2,9 +2,9 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { createPinStorage } from './createPinStorage';
-import { MAX_PIN_ATTEMPT_COUNT } from '../../constants/accessLimits';
+import { MAX_PIN_ATTEMPT_COUNT } from '../../domain/access/limits';
+import { getPinDelayMs } from '../../domain/access/pinRules';
 import { AppError } from '../../utils/AppError';
-import { getPinDelayMs } from '../../utils/pinRules';
 
 /** Guards the local data with the PIN, independently of the server session. */
 export function createLockService({ crypto, storage, session }) {

@@ -1,4 +1,4 @@
-import { createLiveUpdates } from './createLiveUpdates';
+import { createLiveUpdates } from '../createLiveUpdates';
 import { createMailboxService } from './createMailboxService';
 import { createReadReceiptQueue } from './createReadReceiptQueue';
 import { createStatementService } from './createStatementService';

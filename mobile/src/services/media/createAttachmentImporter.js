@@ -1,9 +1,9 @@
 import { hex } from '@scure/base';
 
 import { createPhotoEncoder } from './createPhotoEncoder';
-import { isCompletePdf } from './isCompletePdf';
 import { MAX_PDF_BYTE_COUNT } from '../../constants/attachmentLimits';
 import { FILE_EXTENSIONS, MEDIA_TYPES } from '../../constants/mediaTypes';
+import { isCompletePdf } from '../../domain/media/isCompletePdf';
 import { AppError } from '../../utils/AppError';
 
 /** Turns the temporary files of the camera and the pickers into attachments, and deletes them. */

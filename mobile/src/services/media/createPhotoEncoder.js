@@ -1,8 +1,8 @@
 import UPNG from 'upng-js';
 
-import { isJpeg, isTruncatedJpeg } from './isTruncatedJpeg';
 import { MEBIBYTE } from '../../constants/attachmentLimits';
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
+import { isJpeg, isTruncatedJpeg } from '../../domain/media/isTruncatedJpeg';
 import { AppError } from '../../utils/AppError';
 
 const THUMBNAIL_ENCODING = { maxPixelCount: 480 * 360, quality: 0.7 };

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { getAttachmentFileIds } from '../../utils/attachments';
-import { areValuesEqual } from '../../utils/record/versions';
+import { getAttachmentFileIds } from '../../domain/media/attachments';
+import { areValuesEqual } from '../../domain/record/versions';
 
 const COLLECTION = 'recordDrafts';
 

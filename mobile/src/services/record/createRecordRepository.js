@@ -1,10 +1,10 @@
-import { AppError } from '../../utils/AppError';
-import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 import {
   createEntry,
   listReferencedEntryIds,
   listVersionFileIds,
-} from '../../utils/record/versions';
+} from '../../domain/record/versions';
+import { AppError } from '../../utils/AppError';
+import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 
 const RECORD_FORMAT_VERSION = 1;
 const SUPERSEDED_IDS_PER_ROW = 100;

@@ -1,9 +1,9 @@
 import { createRecordState } from './createRecordState';
-import { buildConflictResolution, buildDeletion, buildSave } from '../../utils/record/edits';
-import { SELF_PERSON_ID, updateEntries } from '../../utils/record/entries';
-import { createPrefilledSelf } from '../../utils/record/people';
-import { ENTRY_SCHEMAS } from '../../utils/record/schemas';
-import { areValuesEqual } from '../../utils/record/versions';
+import { buildConflictResolution, buildDeletion, buildSave } from '../../domain/record/edits';
+import { SELF_PERSON_ID, updateEntries } from '../../domain/record/entries';
+import { createPrefilledSelf } from '../../domain/record/people';
+import { ENTRY_SCHEMAS } from '../../domain/record/schemas';
+import { areValuesEqual } from '../../domain/record/versions';
 
 /** The family's health record. Each function that changes it is one transaction. */
 export function createRecordService({ crypto, crashReporter, session, storage }) {

@@ -8,7 +8,7 @@ import {
   storeAttachment,
 } from '../../../test/factories/record';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
-import { SELF_PERSON_ID } from '../../utils/record/entries';
+import { SELF_PERSON_ID } from '../../domain/record/entries';
 
 const SELF = { kind: 'person', id: SELF_PERSON_ID };
 

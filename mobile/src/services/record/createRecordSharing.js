@@ -1,8 +1,8 @@
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
+import { renderPlanPage, renderSummaryPage } from '../../domain/record/printPages';
+import { createFormatters } from '../../i18n/createFormatters';
 import { AppError } from '../../utils/AppError';
-import { createFormatters } from '../../utils/createFormatters';
 import { toCalendarDate } from '../../utils/dates';
-import { renderPlanPage, renderSummaryPage } from '../../utils/record/printPages';
 
 const PAGE_RENDERERS = { person: renderSummaryPage, plan: renderPlanPage };
 

@@ -3,11 +3,11 @@ import { subDays } from 'date-fns/subDays';
 import { createStore } from 'zustand/vanilla';
 
 import { createRecordRepository } from './createRecordRepository';
+import { getFirstRetainedDate } from '../../domain/record/doseLogExpiry';
+import { listEntryChanges } from '../../domain/record/edits';
+import { EMPTY_ENTRIES, listEntries, updateEntries } from '../../domain/record/entries';
+import { listVersionFileIds } from '../../domain/record/versions';
 import { toCalendarDate } from '../../utils/dates';
-import { getFirstRetainedDate } from '../../utils/record/doseLogExpiry';
-import { listEntryChanges } from '../../utils/record/edits';
-import { EMPTY_ENTRIES, listEntries, updateEntries } from '../../utils/record/entries';
-import { listVersionFileIds } from '../../utils/record/versions';
 
 /**
  * Holds the decrypted record and keeps it equal to its rows.

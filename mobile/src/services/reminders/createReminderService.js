@@ -1,6 +1,6 @@
+import { doseLogSchema, reminderSchema } from '../../domain/record/reminderSchemas';
+import { getActiveSince } from '../../domain/record/schedules';
 import { toCalendarDate } from '../../utils/dates';
-import { getActiveSince } from '../../utils/reminders/schedules';
-import { doseLogSchema, reminderSchema } from '../../utils/reminders/schemas';
 
 /** Reminders and the dose log, which are entries of the health record. */
 export function createReminderService({ crypto, record }) {

@@ -5,7 +5,7 @@ import {
   listTodaysAgenda,
 } from '../../../test/factories/reminders';
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
-import { getPlanItemReminderId } from '../../utils/reminders/schedules';
+import { getPlanItemReminderId } from '../../domain/record/schedules';
 
 let firstDevice;
 let secondDevice;

@@ -1,6 +1,6 @@
-import { createNotificationScheduler } from './createNotificationScheduler';
-import { createNotificationTaps } from './createNotificationTaps';
 import { createReminderService } from './createReminderService';
+import { createNotificationScheduler } from '../notifications/createNotificationScheduler';
+import { createNotificationTaps } from '../notifications/createNotificationTaps';
 
 export function createReminderServices(dependencies) {
   return {

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { PHOTO_PROFILES } from '../../constants/attachmentLimits';
-import { getAttachmentFileIds } from '../../utils/attachments';
-import { appendFile, moveFile } from '../../utils/submissions';
+import { getAttachmentFileIds } from '../../domain/media/attachments';
+import { appendFile, moveFile } from '../../domain/submissions/submissions';
 
 const DRAFT_ROW = { collection: 'submissionDraft', id: 'current' };
 const EMPTY_DRAFT = { type: 'invoice', foreign: false, note: '', files: [], replacesId: null };

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import { getSubmissionFileUrl } from './createSubmissionApi';
+import { getAttachmentFileIds } from '../../domain/media/attachments';
+import { countPages } from '../../domain/submissions/submissions';
 import { AppError } from '../../utils/AppError';
-import { getAttachmentFileIds } from '../../utils/attachments';
-import { countPages } from '../../utils/submissions';
 import { buildDownloadRow } from '../media/downloadCache';
 
 const COLLECTION = 'uploadQueue';

@@ -4,7 +4,7 @@ import { addEntry, editEntry, storeAttachment } from '../../../test/factories/re
 import { createFakeSyncServer, dropResponse } from '../../../test/fakes/syncServer';
 import { stopTestServices } from '../../../test/runningServices';
 import { getStatus, launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
-import { SELF_PERSON_ID } from '../../utils/record/entries';
+import { SELF_PERSON_ID } from '../../domain/record/entries';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
 

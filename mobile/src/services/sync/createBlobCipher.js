@@ -11,8 +11,8 @@ import {
   decodeHeader,
   encodeHeader,
 } from './blobHeader';
+import { SYNC_KEY_BYTE_COUNT, encodeSyncKey } from '../../domain/sync/syncKey';
 import { AppError } from '../../utils/AppError';
-import { SYNC_KEY_BYTE_COUNT, encodeSyncKey } from '../../utils/syncKey';
 
 const { keyLength, nonceLength } = nacl.secretbox;
 const FINGERPRINT_BYTE_COUNT = 3;

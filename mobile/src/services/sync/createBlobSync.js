@@ -1,7 +1,7 @@
+import { omitExpiredVersions } from '../../domain/record/doseLogExpiry';
+import { isAheadOfRemote, mergeRecords } from '../../domain/record/mergeRecords';
 import { AppError } from '../../utils/AppError';
 import { yieldToEventLoop } from '../../utils/mapWithoutBlocking';
-import { isAheadOfRemote, mergeRecords } from '../../utils/mergeRecords';
-import { omitExpiredVersions } from '../../utils/record/doseLogExpiry';
 
 const MAX_ATTEMPT_COUNT = 5;
 

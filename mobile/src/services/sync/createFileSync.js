@@ -1,7 +1,7 @@
 import { base64 } from '@scure/base';
 
+import { areFilesSynced } from '../../domain/sync/syncStatus';
 import { AppError } from '../../utils/AppError';
-import { areFilesSynced } from '../../utils/syncStatus';
 
 // A server rollback can lose files without changing the blob's revision.
 const RECHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;

@@ -1,8 +1,8 @@
 import { createMissingBlobError } from './createBlobSync';
 import { buildTrackingRows } from './createFileTracker';
 import { DISABLED_BLOB_STATE } from './createSyncState';
-import { listVersionFileIds } from '../../utils/record/versions';
-import { isPausingError } from '../../utils/syncStatus';
+import { listVersionFileIds } from '../../domain/record/versions';
+import { isPausingError } from '../../domain/sync/syncStatus';
 
 const ENABLED_BLOB_STATE = { ...DISABLED_BLOB_STATE, isEnabled: true };
 const FIRST_UPLOAD_BLOB_STATE = { ...ENABLED_BLOB_STATE, canReplaceBlob: true };

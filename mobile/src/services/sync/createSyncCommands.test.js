@@ -12,7 +12,7 @@ import {
   syncDevices,
 } from '../../../test/syncDevices';
 import { SECRET_NAMES } from '../../constants/secretNames';
-import { SELF_PERSON_ID } from '../../utils/record/entries';
+import { SELF_PERSON_ID } from '../../domain/record/entries';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
 

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
+import { isTransientError } from '../../domain/sync/syncStatus';
 import { AppError } from '../../utils/AppError';
 import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
-import { isTransientError } from '../../utils/syncStatus';
 
 const EDIT_DEBOUNCE_MS = 1000;
 const SYNC_EVENT_TYPES = ['syncUpdated', 'ready'];

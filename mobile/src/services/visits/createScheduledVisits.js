@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { isVisitScheduled } from '../../utils/visits';
+import { isVisitScheduled } from '../../domain/visits/visits';
 
 const ROW = { collection: 'visits', id: 'scheduled' };
 

@@ -8,11 +8,11 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
-import { useEntry } from '../../../hooks/useRecord';
-import { getEntryName, getSection } from '../../../utils/record/sections';
+import { getEntryName, getSection } from '../../../domain/record/sections';
+import { useEntry } from '../../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../../hooks/record/useRecordNavigation';
 import { AttachmentList } from '../AttachmentList';
 import { DeleteEntryButton } from '../DeleteEntryButton';
-import { useRecordNavigation } from '../useRecordNavigation';
 
 /** What the detail screens of all kinds share. `headline` overrides props of the `Headline`. */
 export function EntryFrame({ entry, headline, footer, children }) {

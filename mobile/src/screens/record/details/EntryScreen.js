@@ -2,8 +2,8 @@ import { DocumentDetail } from './DocumentDetail';
 import { MedicineDetail } from './MedicineDetail';
 import { PlanDetail } from './PlanDetail';
 import { VaccinationDetail } from './VaccinationDetail';
-import { useLoadedEntry } from '../../../hooks/useRecord';
-import { UnavailableEntryScreen } from '../UnavailableEntryScreen';
+import { UnavailableEntryScreen } from '../../../components/record/UnavailableEntryScreen';
+import { useLoadedEntry } from '../../../hooks/record/useRecord';
 
 const DETAIL_COMPONENTS = {
   vaccination: VaccinationDetail,

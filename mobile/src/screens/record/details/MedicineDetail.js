@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { EntryFrame } from './EntryFrame';
 import { FieldCard } from './FieldCard';
 import { CardList } from '../../../components/Card';
+import { MedicineReminders } from '../../../components/reminders/MedicineReminders';
 import { Section } from '../../../components/Section';
-import { useSectionEntries } from '../../../hooks/useRecord';
+import { getPlanStatus } from '../../../domain/record/plans';
+import { useSectionEntries } from '../../../hooks/record/useRecord';
 import { useToday } from '../../../hooks/useToday';
-import { getPlanStatus } from '../../../utils/record/plans';
-import { MedicineReminders } from '../../reminders/MedicineReminders';
 import { EntryRow } from '../EntryRow';
 
 export function MedicineDetail({ entry }) {

@@ -5,20 +5,20 @@ import { EntryFrame } from './EntryFrame';
 import { PlanItemCard } from './PlanItemCard';
 import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/layout';
-import { useAction } from '../../../hooks/useAction';
+import { DeliveryNotice } from '../../../components/reminders/DeliveryNotice';
+import { describeValidity, getPlanStatus } from '../../../domain/record/plans';
+import { useReminders } from '../../../hooks/reminders/useReminders';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useReminders } from '../../../hooks/useReminders';
+import { useMutationWithErrorToast } from '../../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
-import { describeValidity, getPlanStatus } from '../../../utils/record/plans';
-import { DeliveryNotice } from '../../reminders/DeliveryNotice';
 import { PlanStatusChip } from '../PlanStatusChip';
 
 export function PlanDetail({ entry }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const sharing = useAction(useServices().recordSharing.sharePdf);
+  const sharing = useMutationWithErrorToast(useServices().recordSharing.sharePdf);
   const status = getPlanStatus(entry.value, today);
   const hasActiveReminder = useReminders().some(
     ({ value }) => value.refId === entry.id && value.isActive,

@@ -9,12 +9,12 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
+import { PlanItemReminderChip } from '../../../components/reminders/PlanItemReminderChip';
 import { Text } from '../../../components/Text';
+import { getItemMedicine } from '../../../domain/record/plans';
+import { useRecordStore } from '../../../hooks/record/useRecord';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
-import { useRecordStore } from '../../../hooks/useRecord';
 import { joinLabels } from '../../../utils/joinLabels';
-import { getItemMedicine } from '../../../utils/record/plans';
-import { PlanItemReminderChip } from '../../reminders/PlanItemReminderChip';
 import { SECTION_APPEARANCE } from '../sectionAppearance';
 
 const DAY_PERIODS = [

@@ -6,13 +6,13 @@ import { EntryFrame } from './EntryFrame';
 import { FieldCard } from './FieldCard';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/layout';
+import { VaccinationReminders } from '../../../components/reminders/VaccinationReminders';
 import { StatusChip } from '../../../components/StatusChip';
-import { useDueDates } from '../../../hooks/useDueDates';
-import { useEntries } from '../../../hooks/useRecord';
-import { listVaccineSeries } from '../../../utils/record/vaccinations';
-import { VaccinationReminders } from '../../reminders/VaccinationReminders';
+import { listVaccineSeries } from '../../../domain/record/vaccinations';
+import { useDueDates } from '../../../hooks/record/useDueDates';
+import { useEntries } from '../../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../../hooks/record/useRecordNavigation';
 import { DueChip } from '../DueChip';
-import { useRecordNavigation } from '../useRecordNavigation';
 
 export function VaccinationDetail({ entry }) {
   const { t } = useTranslation();

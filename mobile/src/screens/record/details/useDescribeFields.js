@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeFields } from '../../../domain/record/describeFields';
+import { useRecordStore } from '../../../hooks/record/useRecord';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useRecordStore } from '../../../hooks/useRecord';
-import { describeFields } from '../../../utils/record/describeFields';
 
 /** Returns a function that lists the fields of a value of `kind` in the user's language. */
 export function useDescribeFields(kind) {

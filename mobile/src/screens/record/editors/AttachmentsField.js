@@ -9,7 +9,7 @@ import { useFieldError } from '../../../components/form/useFieldError';
 import { Column } from '../../../components/layout';
 import { AttachmentFailures } from '../../../components/media/AttachmentFailures';
 import { AttachmentSourceSheet } from '../../../components/media/AttachmentSourceSheet';
-import { SECTION_KINDS } from '../../../utils/record/sections';
+import { SECTION_KINDS } from '../../../domain/record/sections';
 import { AttachmentList } from '../AttachmentList';
 
 export function AttachmentsField({ section, picker, onOpenCamera }) {

@@ -1,20 +1,106 @@
-import { useState } from 'react';
+import { useSelector } from '@tanstack/react-form';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 
 import { AttachmentsField } from './AttachmentsField';
-import { DraftPersistence } from './DraftPersistence';
-import { EditorCamera } from './EditorCamera';
-import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { useEntryAttachmentPicker } from './useEntryAttachmentPicker';
 import { useEntrySubmission } from './useEntrySubmission';
 import { ErrorNotice } from '../../../components/ErrorNotice';
+import { useFormContext } from '../../../components/form/formContext';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Headline } from '../../../components/Headline';
-import { Column } from '../../../components/layout';
+import { Column, Overlay } from '../../../components/layout';
+import { CaptureView } from '../../../components/media/CaptureView';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useEntry } from '../../../hooks/useRecord';
-import { ENTRY_SCHEMAS } from '../../../utils/record/schemas';
+import { ENTRY_SCHEMAS, MAX_ATTACHMENT_COUNT } from '../../../domain/record/schemas';
+import { areValuesEqual } from '../../../domain/record/versions';
+import { useEntry } from '../../../hooks/record/useRecord';
+import { useConfirmation } from '../../../hooks/useConfirmation';
+import { useServices } from '../../../hooks/useServices';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+
+/** Covers the editor, which keeps its input and scroll position. */
+function EditorCamera({ title, picker, onClose }) {
+  const { t } = useTranslation();
+  const attachments = useSelector(useFormContext().store, (state) => state.values.attachments);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Overlay>
+      <CaptureView
+        title={title}
+        picker={picker}
+        attachments={attachments}
+        isFull={attachments.length >= MAX_ATTACHMENT_COUNT}
+        doneLabel={t('common.done')}
+        onDone={onClose}
+        onClose={onClose}
+      />
+    </Overlay>
+  );
+}
+
+/**
+ * Saves the form's values as its draft and asks before they are discarded. It is a component so
+ * that a keystroke renders it alone and not the form.
+ */
+function DraftPersistence({ form, draft, initialValues, isSubmitted }) {
+  const { recordDrafts } = useServices();
+  const values = useSelector(form.store, (state) => state.values);
+  const isChanged = !areValuesEqual(values, initialValues);
+
+  useUnsavedChangesGuard(isChanged && !isSubmitted, {
+    onDiscard: () => recordDrafts.deleteDraft(draft.id),
+  });
+
+  useEffect(() => {
+    if (!isSubmitted) recordDrafts.saveDraft({ ...draft, values, isChanged });
+  }, [recordDrafts, draft, values, isChanged, isSubmitted]);
+
+  useEffect(
+    () => () => {
+      recordDrafts.deleteDraftIfUnchanged(draft.id);
+    },
+    [recordDrafts, draft.id],
+  );
+
+  return null;
+}
+
+function RestoredDraftNotice({ onDiscard }) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+
+  async function confirmDiscard() {
+    const isConfirmed = await requestConfirmation({
+      title: t('record.draft.discardQuestion'),
+      message: t('common.unsavedChanges.message'),
+      confirmLabel: t('common.discard'),
+    });
+    if (isConfirmed) onDiscard();
+  }
+
+  return (
+    <Notice
+      tone="info"
+      icon={RotateCcw}
+      title={t('record.draft.restoredTitle')}
+      message={t('record.draft.restoredMessage')}
+      actions={[{ label: t('record.draft.discard'), onPress: confirmDiscard }]}
+    />
+  );
+}
 
 export function EditorForm({
   kind,

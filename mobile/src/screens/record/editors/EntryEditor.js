@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { EditorForm } from './EditorForm';
 import { PendingRecordScreen } from '../../../components/record/PendingRecordScreen';
-import { useRecordStatus } from '../../../hooks/useRecord';
+import { SECTION_KINDS } from '../../../domain/record/sections';
+import { useRecordStatus } from '../../../hooks/record/useRecord';
 import { useServices } from '../../../hooks/useServices';
-import { SECTION_KINDS } from '../../../utils/record/sections';
 
 /** A text input needs an empty string where the entry has null. */
 function toFormValues(emptyValues, value) {

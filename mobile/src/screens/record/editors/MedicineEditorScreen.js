@@ -2,9 +2,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryEditor } from './EntryEditor';
-import { SuggestedTextField } from './SuggestedTextField';
-import { SELF_PERSON_ID } from '../../../utils/record/entries';
-import { useRecordNavigation } from '../useRecordNavigation';
+import { SuggestedTextField } from '../../../components/record/SuggestedTextField';
+import { SELF_PERSON_ID } from '../../../domain/record/entries';
+import { useRecordNavigation } from '../../../hooks/record/useRecordNavigation';
 
 /** With the route parameter `isForPlan`, the saved medicine joins the plan that is being edited. */
 export function MedicineEditorScreen({ route }) {

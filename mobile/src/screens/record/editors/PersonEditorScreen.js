@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryEditor } from './EntryEditor';
-import { useEntry } from '../../../hooks/useRecord';
+import { SELF_PERSON_ID } from '../../../domain/record/entries';
+import { RELATIONS } from '../../../domain/record/people';
+import { useEntry } from '../../../hooks/record/useRecord';
 import { useToday } from '../../../hooks/useToday';
-import { SELF_PERSON_ID } from '../../../utils/record/entries';
-import { RELATIONS } from '../../../utils/record/people';
 import { DeleteEntryButton } from '../DeleteEntryButton';
 
 const FAMILY_RELATIONS = RELATIONS.filter((relation) => relation !== 'self');

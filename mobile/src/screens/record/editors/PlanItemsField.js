@@ -4,20 +4,20 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DoseField } from './DoseField';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { DoseTimesField } from '../../../components/form/DoseTimesField';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { useFieldContext } from '../../../components/form/formContext';
 import { useFieldError } from '../../../components/form/useFieldError';
 import { IconButton } from '../../../components/IconButton';
 import { Column } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
-import { useEntries, useRecordStore } from '../../../hooks/useRecord';
+import { DoseField } from '../../../components/record/DoseField';
+import { DoseTimesField } from '../../../components/record/DoseTimesField';
+import { getItemMedicine } from '../../../domain/record/plans';
+import { useEntries, useRecordStore } from '../../../hooks/record/useRecord';
 import { useServices } from '../../../hooks/useServices';
 import { joinLabels } from '../../../utils/joinLabels';
-import { getItemMedicine } from '../../../utils/record/plans';
 import { SECTION_APPEARANCE } from '../sectionAppearance';
 
 function PlanItemFields({ form, item, index, onRemove }) {

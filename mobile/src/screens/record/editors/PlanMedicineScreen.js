@@ -6,9 +6,9 @@ import { CardListItem } from '../../../components/Card';
 import { Headline } from '../../../components/Headline';
 import { ListScreen } from '../../../components/ListScreen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useSectionEntries } from '../../../hooks/useRecord';
+import { useSectionEntries } from '../../../hooks/record/useRecord';
+import { useRecordNavigation } from '../../../hooks/record/useRecordNavigation';
 import { EntryRow } from '../EntryRow';
-import { useRecordNavigation } from '../useRecordNavigation';
 
 /** Chooses the medicine of a new plan item. */
 export function PlanMedicineScreen({ route }) {

@@ -3,10 +3,10 @@ import { addMonths } from 'date-fns/addMonths';
 import { useTranslation } from 'react-i18next';
 
 import { EntryEditor } from './EntryEditor';
-import { SuggestedTextField } from './SuggestedTextField';
-import { SuggestionChips } from './SuggestionChips';
 import { DateField } from '../../../components/form/DateField';
 import { useFormContext } from '../../../components/form/formContext';
+import { SuggestedTextField } from '../../../components/record/SuggestedTextField';
+import { SuggestionChips } from '../../../components/record/SuggestionChips';
 import { useToday } from '../../../hooks/useToday';
 import { toCalendarDate, toLocalDate } from '../../../utils/dates';
 

@@ -1,7 +1,7 @@
 import { PHOTO_PROFILES } from '../../../constants/attachmentLimits';
+import { MAX_ATTACHMENT_COUNT } from '../../../domain/record/schemas';
 import { useAttachmentPicker } from '../../../hooks/useAttachmentPicker';
 import { AppError } from '../../../utils/AppError';
-import { MAX_ATTACHMENT_COUNT } from '../../../utils/record/schemas';
 
 /** A picker that appends to the form's `attachments`. X-rays keep their resolution. */
 export function useEntryAttachmentPicker(form, { route, section }) {

@@ -1,18 +1,58 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { SlotGrid } from './SlotGrid';
 import { DayStrip } from '../../../components/DayStrip';
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import { Column } from '../../../components/layout';
+import { Center, Column, Row } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { ScrollIntoView } from '../../../components/ScrollArea';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
-import { useSlots } from '../../../hooks/queries/useVisits';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { groupSlotsByDate } from '../../../domain/visits/booking';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useSlots } from '../../../hooks/visits/useVisits';
 import { toCalendarDate } from '../../../utils/dates';
-import { groupSlotsByDate } from '../../../utils/visitBooking';
+
+function SlotGrid({ slots, value, onChange }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  return (
+    <Row role="radiogroup" aria-label={t('visits.time.slotsLabel')} flexWrap="wrap" margin={-4}>
+      {slots.map((slot) => {
+        const isSelected = slot === value;
+        return (
+          <Touchable
+            key={slot}
+            role="radio"
+            aria-checked={isSelected}
+            style={styles.cell}
+            onPress={() => onChange(slot)}
+          >
+            <Center
+              minHeight={50}
+              paddingHorizontal="$md"
+              borderRadius="$button"
+              borderWidth={isSelected ? 2 : 1}
+              borderColor={isSelected ? '$brand' : '$border'}
+              backgroundColor={isSelected ? '$brandMuted' : '$surface'}
+            >
+              <Text variant="bodyStrong" color={isSelected ? '$brand' : '$text'}>
+                {formatTime(slot)}
+              </Text>
+            </Center>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+// Three columns, or fewer when large text needs the width.
+const styles = StyleSheet.create({ cell: { minWidth: '33.3%', padding: 4 } });
 
 /** `error` is the server's refusal of the previously selected slot. */
 export function SlotPicker({ value, error, onChange }) {

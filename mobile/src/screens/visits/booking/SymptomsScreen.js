@@ -10,10 +10,10 @@ import { Row } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { getFullName } from '../../../domain/getFullName';
+import { appendSymptom } from '../../../domain/visits/booking';
+import { MAX_SYMPTOMS_LENGTH } from '../../../domain/visits/schemas';
 import { useSession } from '../../../hooks/useSession';
-import { getFullName } from '../../../utils/getFullName';
-import { appendSymptom } from '../../../utils/visitBooking';
-import { MAX_SYMPTOMS_LENGTH } from '../../../utils/visitSchemas';
 
 const COMMON_SYMPTOMS = ['cough', 'soreThroat', 'fever', 'headache', 'nausea', 'rash', 'backPain'];
 

@@ -1,22 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
+import Info from 'lucide-react-native/icons/info';
+import Pill from 'lucide-react-native/icons/pill';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { HistoryLinks } from './HistoryLinks';
-import { ModeSelector } from './ModeSelector';
-import { ScopeNotice } from './ScopeNotice';
 import { SlotPicker } from './SlotPicker';
+import { zVisitMode } from '../../../api/generated/schemas';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
 import { Headline } from '../../../components/Headline';
+import { Icon } from '../../../components/Icon';
+import { Center, Column, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useOpenVisits } from '../../../hooks/queries/useVisits';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { isVisitActive } from '../../../domain/visits/visits';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { isVisitActive } from '../../../utils/visits';
+import { useOpenVisits } from '../../../hooks/visits/useVisits';
+import { EmergencyNumbers } from '../EmergencyNumbers';
+
+function ModeSelector({ value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={t('visits.time.modeLabel')}
+      flexWrap="wrap"
+      padding={3}
+      borderRadius="$button"
+      backgroundColor="$surfaceMuted"
+    >
+      {zVisitMode.options.map((mode) => {
+        const isSelected = mode === value;
+        return (
+          <Touchable
+            key={mode}
+            role="radio"
+            aria-checked={isSelected}
+            style={styles.segment}
+            onPress={() => onChange(mode)}
+          >
+            <Center
+              minHeight="$target"
+              paddingHorizontal="$sm"
+              borderRadius="$input"
+              borderWidth={1}
+              borderColor={isSelected ? '$inputBorder' : 'transparent'}
+              backgroundColor={isSelected ? '$surface' : 'transparent'}
+            >
+              <Text variant="bodyStrong" color={isSelected ? '$text' : '$textMuted'}>
+                {t(`visits.mode.${mode}`)}
+              </Text>
+            </Center>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ segment: { flexGrow: 1, minWidth: '49%' } });
+
+function HistoryLinks() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row flexWrap="wrap" justifyContent="space-evenly" columnGap="$lg" marginVertical={-4}>
+      <Button
+        variant="link"
+        icon={History}
+        label={t('visits.past.link')}
+        onPress={() => navigation.navigate('PastVisits')}
+      />
+      <Button
+        variant="link"
+        icon={Pill}
+        label={t('visits.prescriptions.title')}
+        onPress={() => navigation.navigate('Prescriptions')}
+      />
+    </Row>
+  );
+}
+
+function ScopeNotice() {
+  const { t } = useTranslation();
+  return (
+    <Column gap={10}>
+      <Row alignItems="flex-start" gap={10}>
+        <Icon icon={Info} color="$textMuted" size={18} />
+        <Text variant="caption" flex={1}>
+          {t('visits.time.scope')}
+        </Text>
+      </Row>
+      <EmergencyNumbers />
+    </Column>
+  );
+}
 
 function ContinueButton({ booking, onPress }) {
   const { t } = useTranslation();

@@ -3,10 +3,10 @@ import { useSelector } from '@tanstack/react-form';
 import { useState } from 'react';
 
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { useBookVisit } from '../../../hooks/queries/useVisits';
+import { symptomsSchema } from '../../../domain/visits/schemas';
 import { useServices } from '../../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { symptomsSchema } from '../../../utils/visitSchemas';
+import { useBookVisit } from '../../../hooks/visits/useVisits';
 
 const isSlotError = (error) => error?.code === 'slot_unavailable';
 
@@ -30,7 +30,7 @@ export function useBooking() {
     },
   });
   const hasSymptoms = useSelector(form.store, (state) => state.values.symptoms.trim() !== '');
-  const allowLeaving = useUnsavedChangesGuard(hasSymptoms);
+  const disableGuard = useUnsavedChangesGuard(hasSymptoms);
 
   function sendRequest({ onSlotTaken }) {
     mutation.mutate(consentRequest, {
@@ -45,7 +45,7 @@ export function useBooking() {
 
   function openVisit(visitId) {
     setConsentRequest(null);
-    allowLeaving();
+    disableGuard();
     navigation.replace('Visit', { id: visitId });
   }
 

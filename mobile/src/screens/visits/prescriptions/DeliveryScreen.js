@@ -11,10 +11,10 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
+import { getFullName } from '../../../domain/getFullName';
+import { deliveryAddressSchema } from '../../../domain/visits/schemas';
 import { useSession } from '../../../hooks/useSession';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { getFullName } from '../../../utils/getFullName';
-import { deliveryAddressSchema } from '../../../utils/visitSchemas';
 
 const FIELDS = [
   { name: 'name', autoComplete: 'name' },
@@ -33,10 +33,10 @@ export function DeliveryScreen({ route }) {
     schema: deliveryAddressSchema,
     defaultValues: { name: getFullName(account), street, postcode, city },
     onSubmit: (deliveryAddress) =>
-      redeemPrescription({ method: 'delivery', deliveryAddress }, { onLeave: allowLeaving }),
+      redeemPrescription({ method: 'delivery', deliveryAddress }, { onLeave: disableGuard }),
   });
   const isEdited = useSelector(form.store, (state) => !state.isDefaultValue);
-  const allowLeaving = useUnsavedChangesGuard(isEdited);
+  const disableGuard = useUnsavedChangesGuard(isEdited);
 
   const footer = (
     <>

@@ -13,11 +13,11 @@ import { FooterNote } from '../../../components/FooterNote';
 import { RadioRow } from '../../../components/RadioRow';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SearchField } from '../../../components/SearchField';
-import { usePharmacySearch } from '../../../hooks/queries/usePrescriptions';
+import { normalizeInput } from '../../../domain/normalizeInput';
+import { formatStreetAddress } from '../../../domain/visits/visits';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useSession } from '../../../hooks/useSession';
-import { normalizeInput } from '../../../utils/normalizeInput';
-import { formatStreetAddress } from '../../../utils/visits';
+import { usePharmacySearch } from '../../../hooks/visits/usePrescriptions';
 import { QueryListScreen } from '../QueryListScreen';
 
 export function PharmacyPickerScreen({ route }) {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RedemptionChip } from './RedemptionChip';
 import { ListRow } from '../../../components/ListRow';
+import { getPrescriptionTitle } from '../../../domain/visits/visits';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getPrescriptionTitle } from '../../../utils/visits';
 
 export function PrescriptionRow({ prescription }) {
   const { t } = useTranslation();

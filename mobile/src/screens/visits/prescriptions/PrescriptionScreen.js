@@ -11,9 +11,9 @@ import { OfflineNotice } from '../../../components/OfflineNotice';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { usePrescription } from '../../../hooks/queries/usePrescriptions';
+import { formatStreetAddress } from '../../../domain/visits/visits';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { formatStreetAddress } from '../../../utils/visits';
+import { usePrescription } from '../../../hooks/visits/usePrescriptions';
 
 const formatRecipient = (address) => address && `${address.name}\n${formatStreetAddress(address)}`;
 

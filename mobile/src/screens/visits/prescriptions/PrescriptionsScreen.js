@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PrescriptionRow } from './PrescriptionRow';
 import { EmptyView } from '../../../components/EmptyView';
-import { usePrescriptions } from '../../../hooks/queries/usePrescriptions';
+import { usePrescriptions } from '../../../hooks/visits/usePrescriptions';
 import { QueryListScreen } from '../QueryListScreen';
 
 export function PrescriptionsScreen({ navigation }) {

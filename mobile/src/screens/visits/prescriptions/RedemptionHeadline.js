@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Headline } from '../../../components/Headline';
-import { usePrescription } from '../../../hooks/queries/usePrescriptions';
-import { getPrescriptionTitle } from '../../../utils/visits';
+import { getPrescriptionTitle } from '../../../domain/visits/visits';
+import { usePrescription } from '../../../hooks/visits/usePrescriptions';
 
 /** Names the prescription in the subtitle, because an uppercase overline turns "µg" into "MG". */
 export function RedemptionHeadline({ prescriptionId, ...props }) {

@@ -3,8 +3,8 @@ import { notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useRedeemPrescription } from '../../../hooks/queries/usePrescriptions';
 import { useShowError } from '../../../hooks/useShowError';
+import { useRedeemPrescription } from '../../../hooks/visits/usePrescriptions';
 
 // After these refusals no other pharmacy or address can succeed.
 const FINAL_ERROR_CODES = ['prescription_expired', 'prescription_already_redeemed'];

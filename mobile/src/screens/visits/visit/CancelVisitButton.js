@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { useCancelVisit } from '../../../hooks/queries/useVisits';
+import { isVisitScheduled } from '../../../domain/visits/visits';
 import { useConfirmation } from '../../../hooks/useConfirmation';
-import { isVisitScheduled } from '../../../utils/visits';
+import { useCancelVisit } from '../../../hooks/visits/useVisits';
 
 export function CancelVisitButton({ visit }) {
   const { t } = useTranslation();

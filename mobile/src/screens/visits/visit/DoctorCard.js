@@ -4,7 +4,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { removeAcademicTitles } from '../../../utils/visits';
+import { removeAcademicTitles } from '../../../domain/visits/visits';
 import { VisitStatusChip } from '../VisitStatusChip';
 
 /** The visit's doctor and status, followed by the doctor's summary once there is one. */

@@ -12,7 +12,7 @@ import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useServices } from '../../../hooks/useServices';
-import { getErrorMessage } from '../../../utils/getErrorMessage';
+import { getErrorMessage } from '../../../i18n/getErrorMessage';
 
 function Room({ url, onError }) {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import {
   buildVisitInCall,
 } from '../../../../test/factories/visits';
 import { renderVisits } from '../../../../test/renderVisits';
-import { IDLE_TIMEOUT_MS } from '../../../constants/accessLimits';
 import { ACTIVE_POLL_INTERVAL_MS } from '../../../constants/pollIntervals';
+import { IDLE_TIMEOUT_MS } from '../../../domain/access/limits';
 
 jest.mock('expo-keep-awake');
 jest.mock('expo-camera', () => ({

@@ -1,25 +1,74 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEvent } from 'expo';
+import { VideoView, useVideoPlayer } from 'expo-video';
 import Hospital from 'lucide-react-native/icons/hospital';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DoctorCard } from './DoctorCard';
 import { SymptomsRow } from './SymptomsRow';
-import { VisitVideo } from './VisitVideo';
 import { Button } from '../../../components/Button';
-import { CardList } from '../../../components/Card';
+import { Card, CardList } from '../../../components/Card';
 import { Headline } from '../../../components/Headline';
+import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { getCallMinutes, getVisitTime } from '../../../domain/visits/visits';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { joinLabels } from '../../../utils/joinLabels';
-import { getCallMinutes, getVisitTime } from '../../../utils/visits';
 import { EmergencyNumbers } from '../EmergencyNumbers';
 import { PrescriptionActions } from '../prescriptions/PrescriptionActions';
 import { PrescriptionRow } from '../prescriptions/PrescriptionRow';
+
+function VisitVideo({ url, title }) {
+  const { t } = useTranslation();
+  const isVisible = useIsScreenVisible();
+  const player = useVideoPlayer({ uri: url });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+
+  useEffect(() => {
+    if (!isVisible) player.pause();
+  }, [isVisible, player]);
+
+  return (
+    <Card paddingHorizontal={0} paddingVertical={0} overflow="hidden">
+      <Column aspectRatio={16 / 9} backgroundColor="$surfaceMuted">
+        <VideoView
+          player={player}
+          aria-label={title}
+          // The native full-screen player covers the lock screen and shows in the app switcher.
+          fullscreenOptions={{ enable: false }}
+          // Android's default surface ignores the card's rounded corners.
+          surfaceType="textureView"
+          style={styles.video}
+        />
+      </Column>
+      <Column gap="$sm" padding="$card">
+        <Text variant="bodyStrong">{title}</Text>
+        {status === 'error' && (
+          <Notice
+            tone="warning"
+            icon={VideoOff}
+            message={t('visits.summary.videoFailed')}
+            actions={[
+              { label: t('common.retry'), onPress: () => player.replaceAsync({ uri: url }) },
+            ]}
+          />
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });
 
 function SummaryHeadline({ visit }) {
   const { t } = useTranslation();

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../Notice';
+
+/** Points to an address that is unconfirmed or missing. */
+export function EmailAddressNotice({ mailbox: { email, pendingEmail } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (email && !pendingEmail) return null;
+  const keyPrefix = `mailbox.addressNotice.${pendingEmail ? 'pending' : 'missing'}`;
+  return (
+    <Notice
+      tone="info"
+      icon={AtSign}
+      title={t(`${keyPrefix}.title`)}
+      message={t(`${keyPrefix}.message`, { email: pendingEmail })}
+      actions={[
+        {
+          label: t(`${keyPrefix}.action`),
+          onPress: () => navigation.navigate(pendingEmail ? 'EmailStatus' : 'EmailForm'),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import Minus from 'lucide-react-native/icons/minus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AgendaRow } from './AgendaRow';
+import { DoseSheet } from './DoseSheet';
+import { isEarlyDose } from '../../domain/reminders/agenda';
+import { isTakenOrSkipped } from '../../domain/reminders/doses';
+import { useDoseActions } from '../../hooks/reminders/useDoseActions';
+import { useReminderLabels } from '../../hooks/reminders/useReminders';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { toCalendarDate } from '../../utils/dates';
+import { joinLabels } from '../../utils/joinLabels';
+import { CheckMark } from '../CheckMark';
+import { Center, Column, Row } from '../layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const STATUS_COLORS = { due: '$accent', snoozed: '$warning', unrecorded: '$warning' };
+const SKIPPED_MARK = { icon: Minus, color: '$textMuted' };
+
+function DoseCaption({ dose, today }) {
+  const labels = useReminderLabels();
+  const personName = labels.getPersonName(dose.personId);
+  if (isTakenOrSkipped(dose)) return joinLabels(personName, labels.formatDoseStatus(dose));
+  if (dose.status === 'upcoming') return joinLabels(personName, dose.dose);
+
+  const amount = dose.status === 'due' && dose.dose;
+  const isCarriedOver = dose.status !== 'unrecorded' && dose.date < today;
+  return (
+    <>
+      {`${joinLabels(personName, amount, isCarriedOver && labels.formatDay(dose.date))} · `}
+      <Text variant="captionStrong" color={STATUS_COLORS[dose.status]}>
+        {labels.formatDoseStatus(dose)}
+      </Text>
+    </>
+  );
+}
+
+function DoseCheckbox({ dose, onPress }) {
+  const { t } = useTranslation();
+  const labels = useReminderLabels();
+  const label = t('reminders.dose.checkbox', {
+    medicine: labels.getMedicineName(dose.medicineId),
+    name: labels.getPersonName(dose.personId),
+    time: dose.time,
+  });
+  return (
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={dose.status === 'taken'}
+      onPress={onPress}
+    >
+      <Center width="$target" height={60} alignItems="flex-end">
+        <CheckMark
+          isChecked={isTakenOrSkipped(dose)}
+          {...(dose.status === 'skipped' && SKIPPED_MARK)}
+        />
+      </Center>
+    </Touchable>
+  );
+}
+
+export function DoseRow({ dose }) {
+  const labels = useReminderLabels();
+  const now = useCurrentTime();
+  const actions = useDoseActions(dose);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const today = toCalendarDate(now);
+  const rowProps = {
+    time: dose.time,
+    title: labels.getMedicineName(dose.medicineId),
+    subtitle: <DoseCaption dose={dose} today={today} />,
+  };
+  if (dose.date > today) return <AgendaRow {...rowProps} />;
+
+  const openSheet = () => setIsSheetOpen(true);
+  // One tap must not undo a mark, mark a much later dose, or skip the warning of a duplicate.
+  const needsSheet = isTakenOrSkipped(dose) || isEarlyDose(dose, now) || dose.isPossibleDuplicate;
+  return (
+    <Row>
+      <Column flex={1}>
+        <AgendaRow {...rowProps} trailing={null} onPress={openSheet} />
+      </Column>
+      <DoseCheckbox dose={dose} onPress={needsSheet ? openSheet : actions.takeDose} />
+      {isSheetOpen && (
+        <DoseSheet dose={dose} now={now} actions={actions} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Row>
+  );
+}

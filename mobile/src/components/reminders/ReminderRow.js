@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import Split from 'lucide-react-native/icons/split';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { REMINDER_TYPES } from './reminderTypes';
+import { useOverlappingSchedule, useReminderLabels } from '../../hooks/reminders/useReminders';
+import { useReminderSwitch } from '../../hooks/reminders/useReminderSwitch';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { joinLabels } from '../../utils/joinLabels';
+import { Column, Row } from '../layout';
+import { ListRow } from '../ListRow';
+import { Switch } from '../Switch';
+import { Text } from '../Text';
+
+function useWarning(reminder) {
+  const { t } = useTranslation();
+  const overlappingSchedule = useOverlappingSchedule(reminder);
+  if (reminder.isConflicted) return { icon: Split, text: t('record.conflict.title') };
+  return overlappingSchedule && { icon: TriangleAlert, text: t('reminders.overlap.caption') };
+}
+
+export function ReminderRow({ reminder }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
+  const labels = useReminderLabels();
+  const setActive = useReminderSwitch(reminder);
+  const warning = useWarning(reminder);
+  const { type, personId, isActive } = reminder.value;
+  const { icon, tone, routeName } = REMINDER_TYPES[type];
+  const { title, summary } = labels.describeReminder(reminder);
+  const caption = joinLabels(labels.getPersonName(personId), summary);
+  const subtitle = (
+    <>
+      {caption}
+      {warning && <Text variant="captionStrong" color="$warning">{`\n${warning.text}`}</Text>}
+    </>
+  );
+
+  return (
+    <Row gap="$sm">
+      <Column flex={1}>
+        <ListRow
+          icon={isCompact ? undefined : (warning?.icon ?? icon)}
+          tone={warning ? 'warning' : tone}
+          title={title}
+          subtitle={subtitle}
+          trailing={null}
+          onPress={() => navigation.navigate(routeName, { reminderId: reminder.id })}
+        />
+      </Column>
+      <Switch
+        label={t('reminders.switch', { title, caption })}
+        isOn={isActive}
+        onChange={setActive}
+      />
+    </Row>
+  );
+}

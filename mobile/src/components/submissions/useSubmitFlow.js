@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
+import { useServices } from '../../hooks/useServices';
+import { ActionSheet } from '../ActionSheet';
+
+/**
+ * `startSubmission('camera' | 'pdf')` opens the flow. If a draft exists, `draftSheet`, which the
+ * caller renders, first asks what to do with it.
+ */
+export function useSubmitFlow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { submissionDraft } = useServices();
+  const { pageCount } = useSubmissionDraft();
+  const [pendingSource, setPendingSource] = useState(null);
+  const newDraft = useMutationWithErrorToast(submissionDraft.discardDraft, {
+    onSuccess: (_result, source) => navigation.navigate('SubmitType', { source }),
+  });
+
+  const actions = [
+    {
+      icon: PencilLine,
+      title: t('submissions.draft.resume'),
+      subtitle: t('media.pageCount', { count: pageCount }),
+      onPress: () => navigation.navigate('SubmitReview'),
+    },
+    {
+      icon: FilePlus,
+      tone: 'accent',
+      title: t('submissions.draft.startNew'),
+      subtitle: t('submissions.draft.discardMessage', { count: pageCount }),
+      onPress: () => newDraft.mutate(pendingSource),
+    },
+  ];
+
+  return {
+    startSubmission: pageCount > 0 ? setPendingSource : newDraft.mutate,
+    draftSheet: (
+      <ActionSheet
+        isOpen={pendingSource !== null}
+        title={t('submissions.draft.title')}
+        actions={actions}
+        onClose={() => setPendingSource(null)}
+      />
+    ),
+  };
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+
+import { useRecordStore } from '../../hooks/record/useRecord';
+import { useRestoreOffer } from '../../hooks/sync/useRestoreOffer';
+import { useSyncState } from '../../hooks/sync/useSyncState';
+import { useFlag } from '../../hooks/useFlag';
+import { Notice } from '../Notice';
+
+// Every record has one person: the policyholder.
+const selectHasEntries = ({ entries }) =>
+  Object.values(entries).reduce((count, entriesById) => count + entriesById.size, 0) > 1;
+
+export function SyncSuggestion() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasEntries = useRecordStore(selectHasEntries);
+  const { wasEverEnabled } = useSyncState();
+  const { isOffered: isRestoreOffered } = useRestoreOffer();
+  const [isDeclined, setIsDeclined] = useFlag('syncSuggestionDeclined');
+  if (!hasEntries || wasEverEnabled || isRestoreOffered || isDeclined) return null;
+  return (
+    <Notice
+      tone="info"
+      icon={Smartphone}
+      title={t('sync.suggestion.title')}
+      message={t('sync.suggestion.message')}
+      actions={[
+        { label: t('sync.suggestion.accept'), onPress: () => navigation.navigate('Sync') },
+        { label: t('sync.suggestion.decline'), onPress: () => setIsDeclined(true) },
+      ]}
+    />
+  );
+}

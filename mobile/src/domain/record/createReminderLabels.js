@@ -1,0 +1,144 @@
+import { getItemMedicine } from './plans';
+import { hasEndedBefore, resolveSchedule } from './schedules';
+import { formatMedicineName } from './sections';
+import { WEEKDAYS, addCalendarDays, listWeekDates } from '../../utils/calendar';
+import { toCalendarDate } from '../../utils/dates';
+import { joinLabels } from '../../utils/joinLabels';
+
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+const getFirstWord = (name) => name.split(/\s/)[0];
+
+/** Returns the label formatters for reminders and doses. Relative days refer to `today`. */
+export function createReminderLabels({ t, formatters, entries, today }) {
+  const { formatDate, formatPattern, formatShortDate, formatTime } = formatters;
+
+  /** The first name, unless somebody else in the family shares it. */
+  function getPersonName(personId) {
+    const name = entries.person.get(personId)?.value.name ?? '';
+    const isAmbiguous = [...entries.person.values()].some(
+      ({ id, value }) => id !== personId && getFirstWord(value.name) === getFirstWord(name),
+    );
+    return isAmbiguous ? name : getFirstWord(name);
+  }
+
+  function getMedicineName(medicineId) {
+    return formatMedicineName(getItemMedicine({ medicineId }, entries.medicine, t));
+  }
+
+  function formatDay(date) {
+    if (date === today) return t('reminders.day.today');
+    if (date === addCalendarDays(today, -1)) return t('reminders.day.yesterday');
+    if (date === addCalendarDays(today, 1)) return t('reminders.day.tomorrow');
+    return formatShortDate(date);
+  }
+
+  function formatWeekday(weekday, pattern) {
+    return formatPattern(listWeekDates(today)[WEEKDAYS.indexOf(weekday)], pattern);
+  }
+
+  function formatWeekdays(weekdays) {
+    if (weekdays.length === WEEKDAYS.length) return t('reminders.schedule.daily');
+    const indexes = weekdays.map((weekday) => WEEKDAYS.indexOf(weekday)).sort();
+    const names = indexes.map((index) => formatWeekday(WEEKDAYS[index], 'ccc'));
+    const isRange = names.length > 2 && Math.max(...indexes) - indexes[0] === names.length - 1;
+    return isRange ? `${names[0]}–${names[names.length - 1]}` : names.join(', ');
+  }
+
+  function formatTimes({ weekdays, times }) {
+    if (times.length === 0) return t('reminders.schedule.asNeeded');
+    return `${formatWeekdays(weekdays)} ${times.map(({ time }) => time).join(', ')}`;
+  }
+
+  function formatPeriod({ startDate, endDate }) {
+    if (hasEndedBefore({ endDate }, today)) return t('reminders.schedule.ended');
+    return joinLabels(
+      startDate > today && t('reminders.schedule.from', { day: formatDay(startDate) }),
+      endDate && t('reminders.schedule.until', { day: formatDay(endDate) }),
+    );
+  }
+
+  function formatLeadTime(minutes) {
+    if (minutes === 0) return t('reminders.lead.none');
+    if (minutes < MINUTES_PER_HOUR) return t('reminders.lead.minutes', { minutes });
+    if (minutes < MINUTES_PER_DAY) {
+      return t('reminders.lead.hours', { hours: minutes / MINUTES_PER_HOUR });
+    }
+    return t('reminders.lead.days', { count: minutes / MINUTES_PER_DAY });
+  }
+
+  /** A mark from a later day says nothing about the time at which the dose was taken. */
+  function getTakenTime({ date, markedAt }) {
+    return toCalendarDate(new Date(markedAt)) === date ? formatTime(markedAt) : null;
+  }
+
+  function formatDoseStatus({ status, mark, isPossibleDuplicate }) {
+    if (status === 'due' && isPossibleDuplicate) return t('reminders.status.possibleDuplicate');
+    if (status === 'snoozed') {
+      return t('reminders.status.snoozed', { time: formatTime(mark.snoozedUntil) });
+    }
+    const time = status === 'taken' && getTakenTime(mark);
+    return time ? t('reminders.status.takenAt', { time }) : t(`reminders.status.${status}`);
+  }
+
+  /** Returns the `title` and the `summary` of a reminder entry. */
+  function describeReminder(reminder) {
+    const { type, vaccine, date, time, leadMinutes } = reminder.value;
+    if (type === 'vaccination') {
+      const summary = joinLabels(
+        `${formatDay(date)} ${time}`,
+        date < today
+          ? t('reminders.appointment.past')
+          : leadMinutes > 0 && formatLeadTime(leadMinutes),
+      );
+      return { title: t('reminders.appointment.title', { vaccine }), summary };
+    }
+    const schedule = resolveSchedule(entries, reminder);
+    const summary = joinLabels(formatTimes(schedule), formatPeriod(schedule));
+    return { title: getMedicineName(schedule.medicineId), summary };
+  }
+
+  function listTypeFields(value) {
+    switch (value.type) {
+      case 'medication':
+        return {
+          dose: value.dose,
+          times: formatTimes(value),
+          startDate: formatDate(value.startDate),
+          endDate: value.endDate && formatDate(value.endDate),
+        };
+      case 'vaccination':
+        return {
+          vaccine: value.vaccine,
+          date: formatDate(value.date),
+          time: value.time,
+          leadMinutes: formatLeadTime(value.leadMinutes),
+        };
+      default:
+        return {};
+    }
+  }
+
+  /** Lists a reminder's fields, to compare its versions in a conflict. */
+  function listFields(value) {
+    const isActive = t(value.isActive ? 'reminders.on' : 'reminders.off');
+    const activeSince = value.activeSince && formatDate(value.activeSince);
+    return Object.entries({ ...listTypeFields(value), isActive, activeSince }).map(
+      ([name, text]) => ({ label: t(`reminders.fields.${name}`), text }),
+    );
+  }
+
+  return {
+    getPersonName,
+    getMedicineName,
+    getTakenTime,
+    formatDay,
+    formatWeekday,
+    formatTimes,
+    formatLeadTime,
+    formatDoseStatus,
+    describeReminder,
+    listFields,
+  };
+}

@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+
+import fc from 'fast-check';
+
+import { isAheadOfRemote, mergeRecords } from './mergeRecords';
+import { buildPlanItem, buildVersion } from '../../../test/factories/record';
+
+const buildSnapshot = (versions, supersededVersions = []) => ({
+  versions,
+  supersededIds: supersededVersions.map(({ id }) => id),
+});
+const buildEdit = ({ kind, value, entryId }, fields) =>
+  buildVersion(kind, { ...value, ...fields }, { entryId });
+const mergeSnapshots = (local, remote) => mergeRecords(local, remote, randomUUID);
+const listKinds = ({ versions }) => versions.map(({ kind }) => kind).sort();
+
+const person = buildVersion('person');
+const personId = person.entryId;
+const medicine = buildVersion('medicine', { personId });
+
+it('replaces a version with its edit', () => {
+  const edit = buildEdit(medicine, { strength: '20 mg' });
+
+  const merged = mergeSnapshots(buildSnapshot([medicine]), buildSnapshot([edit], [medicine]));
+
+  expect(merged.versions).toEqual([edit]);
+});
+
+it('keeps both of two concurrent edits', () => {
+  const edits = ['5 mg', '20 mg'].map((strength) => buildEdit(medicine, { strength }));
+
+  const merged = mergeSnapshots(...edits.map((edit) => buildSnapshot([edit], [medicine])));
+
+  expect(merged.versions).toEqual(edits);
+});
+
+it('applies a deletion', () => {
+  const merged = mergeSnapshots(buildSnapshot([medicine]), buildSnapshot([], [medicine]));
+
+  expect(merged.versions).toEqual([]);
+});
+
+it('keeps an edit that is concurrent with a deletion', () => {
+  const edit = buildEdit(medicine, { strength: '20 mg' });
+
+  const merged = mergeSnapshots(buildSnapshot([], [medicine]), buildSnapshot([edit], [medicine]));
+
+  expect(merged.versions).toEqual([edit]);
+});
+
+it('restores the deleted person of a new entry, without the other deleted entries', () => {
+  const vaccination = buildVersion('vaccination', { personId });
+
+  const merged = mergeSnapshots(
+    buildSnapshot([person, medicine, vaccination]),
+    buildSnapshot([], [person, medicine]),
+  );
+
+  expect(merged.versions).toEqual([vaccination, { ...person, id: expect.any(String) }]);
+  expect(merged.supersededIds).not.toContain(merged.versions[1].id);
+});
+
+it('restores the plan, the medicine and the person of a new reminder', () => {
+  const items = [buildPlanItem({ medicineId: medicine.entryId })];
+  const plan = buildVersion('plan', { personId, items });
+  const reminder = buildVersion('reminder', { personId, refId: plan.entryId });
+
+  const merged = mergeSnapshots(
+    buildSnapshot([], [person, medicine, plan]),
+    buildSnapshot([person, medicine, plan, reminder]),
+  );
+
+  expect(listKinds(merged)).toEqual(['medicine', 'person', 'plan', 'reminder']);
+});
+
+it('restores nothing for a dose log entry', () => {
+  const reminder = buildVersion('reminder', { personId, refId: medicine.entryId });
+  const doseMark = buildVersion('doseLog', { personId, reminderId: reminder.entryId });
+
+  const merged = mergeSnapshots(
+    buildSnapshot([person, medicine, reminder, doseMark]),
+    buildSnapshot([], [person, medicine, reminder]),
+  );
+
+  expect(listKinds(merged)).toEqual(['doseLog']);
+});
+
+it.each([
+  ['a new version', buildSnapshot([person, medicine]), true],
+  ['a deletion', buildSnapshot([], [person]), true],
+  ['nothing new', buildSnapshot([]), false],
+])('tells whether a record with %s needs an upload', (_description, local, expected) => {
+  const remote = buildSnapshot([person]);
+
+  expect(isAheadOfRemote(mergeSnapshots(local, remote), remote)).toBe(expected);
+});
+
+it('gives the same result in any order and grouping of merges', () => {
+  const versions = Array.from({ length: 8 }, () => buildVersion('medicine'));
+  const snapshots = fc
+    .tuple(fc.subarray(versions), fc.subarray(versions))
+    .map((versionLists) => buildSnapshot(...versionLists));
+  const toSets = (snapshot) => [new Set(snapshot.versions), new Set(snapshot.supersededIds)];
+
+  fc.assert(
+    fc.property(snapshots, snapshots, snapshots, (first, second, third) => {
+      expect(toSets([first, second, third, first].reduce(mergeSnapshots))).toEqual(
+        toSets(mergeSnapshots(second, mergeSnapshots(third, first))),
+      );
+    }),
+    { seed: 1 },
+  );
+});

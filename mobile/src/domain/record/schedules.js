@@ -1,0 +1,127 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { WEEKDAYS, addCalendarDays, getLatestDate, getWeekday } from '../../utils/calendar';
+import { toLocalDate } from '../../utils/dates';
+
+/**
+ * When a medicine is due, whether its reminder holds the times or derives them from a plan item.
+ *
+ * @typedef {object} Schedule
+ * @property {string} reminderId
+ * @property {string} personId
+ * @property {string} medicineId
+ * @property {string} dose
+ * @property {{ id: number, time: string }[]} times
+ * @property {number[]} weekdays
+ * @property {string} startDate
+ * @property {string | null} endDate
+ * @property {boolean} isActive
+ * @property {string} activeSince
+ */
+
+/** The id is derived, so that two phones that switch on the same item create one reminder. */
+export function getPlanItemReminderId(planItemId) {
+  return `reminder-${planItemId}`;
+}
+
+function resolvePlanItem(entries, { refId, planItemId }) {
+  const plan = entries.plan.get(refId)?.value;
+  const item = plan?.items.find(({ id }) => id === planItemId);
+  if (!item) return null;
+  const { medicineId, dose, times } = item;
+  return {
+    medicineId,
+    dose,
+    times,
+    weekdays: WEEKDAYS,
+    startDate: plan.validFrom,
+    endDate: plan.validTo,
+  };
+}
+
+/** @returns {Schedule | null} Null for an appointment, and when a merge removed the plan item. */
+export function resolveSchedule(entries, { id, value }) {
+  if (value.type === 'vaccination') return null;
+  const derivedFields =
+    value.type === 'planItem' ? resolvePlanItem(entries, value) : { medicineId: value.refId };
+  return derivedFields && { ...value, ...derivedFields, reminderId: id };
+}
+
+export function listActiveSchedules(entries) {
+  return [...entries.reminder.values()]
+    .map((reminder) => resolveSchedule(entries, reminder))
+    .filter((schedule) => schedule?.isActive && schedule.times.length > 0);
+}
+
+export function listActiveAppointments(entries) {
+  return [...entries.reminder.values()]
+    .filter(({ value }) => value.type === 'vaccination' && value.isActive)
+    .map(({ id, value }) => ({ ...value, reminderId: id }));
+}
+
+export function getAppointmentReminderDate({ date, time, leadMinutes }) {
+  return subMinutes(toLocalDate(date, time), leadMinutes);
+}
+
+export function isWithinLeadTime(appointment, now) {
+  const { date, time } = appointment;
+  return getAppointmentReminderDate(appointment) <= now && now < toLocalDate(date, time);
+}
+
+export function hasEndedBefore({ endDate }, date) {
+  return endDate !== null && endDate < date;
+}
+
+export function filterSchedulesByDate(schedules, date) {
+  const weekday = getWeekday(date);
+  return schedules.filter(
+    (schedule) =>
+      schedule.startDate <= date &&
+      !hasEndedBefore(schedule, date) &&
+      schedule.weekdays.includes(weekday),
+  );
+}
+
+function haveCommonDay(schedules, today) {
+  const firstDate = getLatestDate([today, ...schedules.map(({ startDate }) => startDate)]);
+  return WEEKDAYS.map((_, index) => addCalendarDays(firstDate, index)).some(
+    (date) => filterSchedulesByDate(schedules, date).length === schedules.length,
+  );
+}
+
+/** A plan lists a medicine twice when the amount differs by time of day. */
+function areComplementaryPlanItems(first, second) {
+  return (
+    first.type === 'planItem' &&
+    first.refId === second.refId &&
+    !first.times.some(({ time }) => second.times.some((other) => other.time === time))
+  );
+}
+
+/** Returns another active schedule of the same medicine that shares a day from `today` on. */
+export function findOverlappingSchedule(entries, reminder, today) {
+  const schedule = resolveSchedule(entries, reminder);
+  if (!schedule?.isActive || schedule.times.length === 0) return undefined;
+  return listActiveSchedules(entries).find(
+    (otherSchedule) =>
+      otherSchedule.reminderId !== schedule.reminderId &&
+      otherSchedule.medicineId === schedule.medicineId &&
+      !areComplementaryPlanItems(schedule, otherSchedule) &&
+      haveCommonDay([schedule, otherSchedule], today),
+  );
+}
+
+function hasAdditionalDoses(previousValue, value) {
+  if (value.type !== 'medication') return false;
+  const previousTimeIds = previousValue.times.map(({ id }) => id);
+  return (
+    value.times.some(({ id }) => !previousTimeIds.includes(id)) ||
+    value.weekdays.some((weekday) => !previousValue.weekdays.includes(weekday))
+  );
+}
+
+/** Restarts with an activation or additional doses, which earlier days must not show as open. */
+export function getActiveSince(previousValue, value, today) {
+  const isContinued = previousValue?.isActive && !hasAdditionalDoses(previousValue, value);
+  return isContinued ? previousValue.activeSince : today;
+}

@@ -1,0 +1,75 @@
+import { listEntries } from './entries';
+import { LISTED_KINDS, sortEntries } from './sections';
+import { listReferencedEntryIds } from './versions';
+import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
+import { normalizeText } from '../normalizeText';
+
+const SEARCHED_KINDS = ['person', ...LISTED_KINDS];
+const SEARCHED_FIELDS = [
+  'name',
+  'allergies',
+  'vaccine',
+  'dose',
+  'strength',
+  'form',
+  'notes',
+  'title',
+];
+const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue' };
+
+// Entries are immutable, so each is normalized once.
+const searchTexts = new WeakMap();
+
+/** "Müller" is also typed as "Muller" or "Mueller". */
+function listSpellings(text) {
+  const transcribedText = text
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]);
+  return [normalizeText(text), normalizeText(transcribedText)];
+}
+
+function getOwnSearchText(entry) {
+  if (!searchTexts.has(entry)) {
+    const { value } = entry;
+    const fileNames = value.attachments?.map((attachment) => attachment.name) ?? [];
+    const text = [...SEARCHED_FIELDS.map((field) => value[field]), ...fileNames].join(' ');
+    searchTexts.set(entry, listSpellings(text).join(' '));
+  }
+  return searchTexts.get(entry);
+}
+
+/**
+ * Returns the people and entries that contain every word of `query`, grouped by kind. An entry is
+ * also found by its person's name, and a plan by its medicines.
+ */
+export async function searchEntries(entries, query) {
+  const words = query
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .map(listSpellings);
+  const namesByPersonId = new Map(
+    listEntries(entries, ['person']).map(({ id, value }) => [
+      id,
+      listSpellings(value.name).join(' '),
+    ]),
+  );
+
+  function getReferencedText(entryId) {
+    const medicine = entries.medicine.get(entryId);
+    return medicine ? getOwnSearchText(medicine) : namesByPersonId.get(entryId);
+  }
+
+  function isMatch(entry) {
+    const referencedText = listReferencedEntryIds(entry).map(getReferencedText).join(' ');
+    const text = `${getOwnSearchText(entry)} ${referencedText}`;
+    return words.every((spellings) => spellings.some((spelling) => text.includes(spelling)));
+  }
+
+  const candidates = listEntries(entries, SEARCHED_KINDS);
+  const matchFlags = await mapWithoutBlocking(candidates, isMatch);
+  const matches = candidates.filter((_entry, index) => matchFlags[index]);
+  return SEARCHED_KINDS.flatMap((kind) =>
+    sortEntries(matches.filter((entry) => entry.kind === kind)),
+  );
+}

@@ -1,0 +1,46 @@
+import { sortByKey } from '../../utils/sortByKey';
+import { normalizeText } from '../normalizeText';
+
+const MAX_LISTED_NAME_COUNT = 2;
+
+/** The lists of a person's record, each with the kind of entry that it holds. */
+export const SECTION_KINDS = {
+  vaccination: 'vaccination',
+  medicine: 'medicine',
+  plan: 'plan',
+  doctorLetter: 'document',
+  xray: 'document',
+};
+export const SECTIONS = Object.keys(SECTION_KINDS);
+export const LISTED_KINDS = [...new Set(Object.values(SECTION_KINDS))];
+
+export const getSection = ({ kind, value }) => (kind === 'document' ? value.kind : kind);
+
+/** A medicine has no date. */
+export const getEntryDate = ({ value }) => value.date ?? value.validFrom;
+
+/** A plan has no name. */
+export const getEntryName = ({ value }) => value.name ?? value.vaccine ?? value.title;
+
+export const formatMedicineName = ({ name, strength }) =>
+  [name, strength].filter(Boolean).join(' ');
+
+/** Sorts entries of one kind: the newest first, or by name if they have no date. */
+export function sortEntries(entryList) {
+  return entryList.some(getEntryDate)
+    ? sortByKey(entryList, (entry) => `${getEntryDate(entry)}/${entry.id}`).reverse()
+    : sortByKey(entryList, (entry) => normalizeText(getEntryName(entry)));
+}
+
+export function listRecentlyAdded(entryList, maxCount) {
+  return sortByKey(entryList, (entry) => entry.versions[0].createdAt)
+    .slice(-maxCount)
+    .reverse();
+}
+
+/** "Budesonide, Cetirizine, +1". */
+export function abbreviateNames(names) {
+  const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  return omittedCount > 0 ? `${listedNames}, +${omittedCount}` : listedNames;
+}

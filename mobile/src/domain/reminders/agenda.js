@@ -1,0 +1,110 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { differenceInHours } from 'date-fns/differenceInHours';
+
+import { isTakenOrSkipped, listDoses, listMarks } from './doses';
+import { addCalendarDays } from '../../utils/calendar';
+import { toCalendarDate, toLocalDate } from '../../utils/dates';
+import { sortByKey } from '../../utils/sortByKey';
+import { listActiveAppointments, listActiveSchedules } from '../record/schedules';
+
+export const LOG_DAY_COUNT = 30;
+const CARRY_OVER_HOURS = 6;
+const EARLY_DOSE_HOURS = 2;
+const PAST_STATUSES = ['taken', 'skipped', 'unrecorded'];
+const SNOOZE_MINUTES = [10, 30, 60];
+
+const getSortKey = ({ date, time, key }) => `${date}/${time}/${key}`;
+
+/** Returns when the dose is due, which a snooze postpones. */
+function getDueDate({ date, time, mark }) {
+  return mark?.status === 'snoozed' ? new Date(mark.snoozedUntil) : toLocalDate(date, time);
+}
+
+/** True while marking the dose as taken is more likely a tap on the wrong row. */
+export function isEarlyDose({ date, time }, now) {
+  return differenceInHours(toLocalDate(date, time), now) >= EARLY_DOSE_HOURS;
+}
+
+/** Returns the instants to which the dose can be snoozed. None is before its scheduled time. */
+export function listSnoozeDates({ date, time }, now) {
+  // startOfMinute would go back an hour in the hour that repeats when daylight saving ends.
+  const minuteTimestamp = now - (now % millisecondsInMinute);
+  const startTimestamp = Math.max(toLocalDate(date, time), minuteTimestamp);
+  return SNOOZE_MINUTES.map((minutes) => addMinutes(startTimestamp, minutes));
+}
+
+const isCurrentDose = (dose, { now, today }) =>
+  dose.date >= today || differenceInHours(now, getDueDate(dose)) < CARRY_OVER_HOURS;
+
+/** @returns {'taken' | 'skipped' | 'snoozed' | 'upcoming' | 'due' | 'unrecorded'} */
+function getDoseStatus(dose, { now, today }) {
+  if (isTakenOrSkipped(dose)) return dose.mark.status;
+  if (getDueDate(dose) > now) return dose.mark ? 'snoozed' : 'upcoming';
+  return isCurrentDose(dose, { now, today }) ? 'due' : 'unrecorded';
+}
+
+function listDoseItems(entries, { date, now, today }) {
+  const schedules = listActiveSchedules(entries).filter(
+    ({ activeSince }) => date >= today || date >= activeSince,
+  );
+  return listDoses({ schedules, marks: listMarks(entries, date) }, date)
+    .filter(({ medicineId }) => entries.medicine.has(medicineId))
+    .map((dose) => ({ ...dose, type: 'dose', status: getDoseStatus(dose, { now, today }) }));
+}
+
+/** A dose that was open at midnight stays listed, or the user would mark today's dose instead. */
+function listCarriedOverItems(entries, { now, today }) {
+  const wasOpenAtMidnight = (dose) =>
+    !isTakenOrSkipped(dose) || toCalendarDate(new Date(dose.mark.markedAt)) === today;
+  return listDoseItems(entries, { date: addCalendarDays(today, -1), now, today }).filter(
+    (dose) => isCurrentDose(dose, { now, today }) && wasOpenAtMidnight(dose),
+  );
+}
+
+/** A dose stops being due when the next one of its reminder is, so that nobody gives both. */
+function expireSupersededDoses(doses, now) {
+  const isSupersededBy = (dose, { reminderId, date, time }) =>
+    reminderId === dose.reminderId &&
+    getDueDate(dose) < toLocalDate(date, time) &&
+    toLocalDate(date, time) <= now;
+  return doses.map((dose) =>
+    dose.status === 'due' && doses.some((otherDose) => isSupersededBy(dose, otherDose))
+      ? { ...dose, status: 'unrecorded' }
+      : dose,
+  );
+}
+
+function listAppointmentItems(entries, date) {
+  return listActiveAppointments(entries)
+    .filter((appointment) => appointment.date === date)
+    .map((appointment) => ({ ...appointment, type: 'appointment', key: appointment.reminderId }));
+}
+
+/** Returns the family's doses and appointments of the local `date`, in order of time. */
+export function listAgenda(entries, { date, now }) {
+  const today = toCalendarDate(now);
+  const doses = [
+    ...(date === today ? listCarriedOverItems(entries, { now, today }) : []),
+    ...listDoseItems(entries, { date, now, today }),
+  ];
+  const doseItems = expireSupersededDoses(doses, now).filter(
+    (dose) => dose.date === date || dose.status !== 'unrecorded',
+  );
+  return sortByKey([...doseItems, ...listAppointmentItems(entries, date)], getSortKey);
+}
+
+/**
+ * Shortens `items` towards `maxCount`, past doses first. A due dose always stays. So does one that
+ * was just marked, or a second tap would hit the next row.
+ */
+export function truncateAgenda(items, maxCount, now) {
+  const isRecentlyMarked = ({ mark }) => mark && differenceInHours(now, mark.markedAt) === 0;
+  const isPast = ({ status }) => PAST_STATUSES.includes(status);
+  const candidates = items.filter((item) => item.status !== 'due' && !isRecentlyMarked(item));
+  const omittedItems = [
+    ...candidates.filter(isPast),
+    ...candidates.filter((item) => !isPast(item)).reverse(),
+  ].slice(0, Math.max(0, items.length - maxCount));
+  return items.filter((item) => !omittedItems.includes(item));
+}

@@ -1,0 +1,57 @@
+import { MAX_PAGE_COUNT, MAX_SUBMISSION_BYTE_COUNT } from './limits';
+import { AppError } from '../../utils/AppError';
+
+export const countPages = (files) => files.reduce((sum, file) => sum + file.pageCount, 0);
+
+export const countBytes = (files) => files.reduce((sum, file) => sum + file.byteCount, 0);
+
+export const isUnsent = ({ status }) => status === 'queued' || status === 'uploading';
+
+/** Whether the insurer still waits for the paper original of a foreign invoice. */
+export const isOriginalDue = ({ status, needsAttention = false }) =>
+  needsAttention && status !== 'rejected';
+
+/** Returns `files` with `file` appended, or throws if the result exceeds a submission's limits. */
+export function appendFile(files, file) {
+  const nextFiles = [...files, file];
+  const pageCount = countPages(nextFiles);
+  if (pageCount > MAX_PAGE_COUNT) {
+    throw new AppError(
+      file.pageCount > 1 ? 'pdf_too_long' : 'too_many_pages',
+      `pageCount=${pageCount} exceeds MAX_PAGE_COUNT=${MAX_PAGE_COUNT}`,
+      {
+        values: { pageCount: file.pageCount },
+      },
+    );
+  }
+  const byteCount = countBytes(nextFiles);
+  if (byteCount > MAX_SUBMISSION_BYTE_COUNT) {
+    throw new AppError(
+      'submission_too_large',
+      `byteCount=${byteCount} exceeds MAX_SUBMISSION_BYTE_COUNT=${MAX_SUBMISSION_BYTE_COUNT}`,
+    );
+  }
+  return nextFiles;
+}
+
+export function moveFile(files, fileId, toIndex) {
+  const otherFiles = files.filter((file) => file.id !== fileId);
+  const movedFiles = files.filter((file) => file.id === fileId);
+  return [...otherFiles.slice(0, toIndex), ...movedFiles, ...otherFiles.slice(toIndex)];
+}
+
+/** Returns both lists as one, newest first. The server's copy of a submission wins. */
+export function mergeSubmissions(localSubmissions, serverSubmissions) {
+  const submissionsById = new Map(
+    [...localSubmissions, ...serverSubmissions].map((submission) => [submission.id, submission]),
+  );
+  return [...submissionsById.values()].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}
+
+/** Returns `detail` with the newer fields of `listItem`. Without a `detail`, `files` is empty. */
+export function applyListItem(detail, listItem) {
+  const history = detail?.status === listItem.status ? detail.history : undefined;
+  return { files: [], ...detail, ...listItem, history };
+}

@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+
+import { appendFile, applyListItem, mergeSubmissions, moveFile } from './submissions';
+import { MEBIBYTE } from '../../constants/attachmentLimits';
+
+const buildFile = (pageCount, byteCount = 1) => ({ pageCount, byteCount });
+
+describe('appendFile', () => {
+  it('accepts exactly 20 pages and 60 MiB', () => {
+    expect(appendFile([buildFile(19, 40 * MEBIBYTE)], buildFile(1, 20 * MEBIBYTE))).toHaveLength(2);
+  });
+
+  it.each([
+    ['too_many_pages', buildFile(20), buildFile(1)],
+    ['pdf_too_long', buildFile(2), buildFile(19)],
+    ['submission_too_large', buildFile(3, 60 * MEBIBYTE), buildFile(1, 1)],
+  ])('throws %s past the limit', (code, existingFile, newFile) => {
+    expect(() => appendFile([existingFile], newFile)).toThrow(expect.objectContaining({ code }));
+  });
+});
+
+it('moves one file to its index and keeps the order of the others', () => {
+  const files = Array.from({ length: 20 }, (_, id) => ({ id }));
+  fc.assert(
+    fc.property(fc.nat(19), fc.nat(19), (fileId, toIndex) => {
+      const movedFiles = moveFile(files, fileId, toIndex);
+
+      expect(movedFiles.splice(toIndex, 1)).toEqual([{ id: fileId }]);
+      expect(movedFiles).toEqual(files.filter(({ id }) => id !== fileId));
+    }),
+    { seed: 1 },
+  );
+});
+
+describe('mergeSubmissions', () => {
+  it("prefers the server's copy of a submission", () => {
+    const submission = { id: 'a', createdAt: '2027-01-04T10:00:00Z' };
+
+    expect(
+      mergeSubmissions([{ ...submission, status: 'queued' }], [{ ...submission, status: 'sent' }]),
+    ).toEqual([{ ...submission, status: 'sent' }]);
+  });
+
+  it('orders by instant, newest first', () => {
+    const older = { id: 'a', createdAt: '2027-01-04T10:30:00+01:00' };
+    const newer = { id: 'b', createdAt: '2027-01-04T10:00:00Z' };
+
+    expect(mergeSubmissions([older], [newer])).toEqual([newer, older]);
+  });
+});
+
+it('replaces the outdated status and history of a cached detail', () => {
+  const detail = { status: 'sent', history: [{ status: 'sent' }], files: [buildFile(1)] };
+
+  expect(applyListItem(detail, { status: 'received' })).toEqual({
+    status: 'received',
+    files: detail.files,
+  });
+});

@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../toasts';
+import { useConfirmation } from '../useConfirmation';
+import { useServices } from '../useServices';
+
+/**
+ * A mutation that signs in through `requestSession(credentials)`. If the phone holds another
+ * account's data, the user first confirms its deletion.
+ */
+export function useSignIn(requestSession) {
+  const { t } = useTranslation();
+  const { auth, lifecycle, lock } = useServices();
+  const requestConfirmation = useConfirmation();
+
+  async function completeSignIn(pendingSignIn) {
+    await auth.completeSignIn(pendingSignIn);
+    // In every other case, the PIN setup follows.
+    if (lock.store.getState().status === 'unlocked') showToast({ title: t('auth.signIn.success') });
+  }
+
+  async function signIn(credentials) {
+    const pendingSignIn = await requestSession(credentials);
+    if (!auth.hasOtherAccountData(pendingSignIn.account)) return completeSignIn(pendingSignIn);
+
+    const isConfirmed = await requestConfirmation({
+      title: t('auth.otherAccount.title'),
+      message: t('auth.otherAccount.message'),
+      confirmLabel: t('auth.otherAccount.confirm'),
+      requiresAcknowledgement: true,
+    });
+    return isConfirmed
+      ? lifecycle.eraseLocalData({ pendingSignIn })
+      : auth.cancelSignIn(pendingSignIn);
+  }
+
+  return useMutation({ mutationFn: signIn });
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { useExactAlarmSetting } from './useExactAlarmSetting';
+import { findOverlappingSchedule } from '../../domain/record/schedules';
+import { toCalendarDate } from '../../utils/dates';
+import { useConfirmation } from '../useConfirmation';
+import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
+import { useNotificationPermission } from '../useNotificationPermission';
+import { useReminderLabels } from './useReminders';
+import { useServices } from '../useServices';
+
+function usePermissionPrompts() {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const { request } = useNotificationPermission();
+  const exactAlarmSetting = useExactAlarmSetting();
+
+  return useMutationWithErrorToast(async () => {
+    const { granted } = await request.mutateAsync();
+    if (!granted || !exactAlarmSetting.isPending) return;
+    const isConfirmed = await requestConfirmation({
+      title: t('reminders.exactAlarm.title'),
+      message: t('reminders.exactAlarm.message'),
+      confirmLabel: t('common.openSettings'),
+      cancelLabel: t('common.notNow'),
+      variant: 'primary',
+    });
+    if (isConfirmed) exactAlarmSetting.openSetting();
+  });
+}
+
+/**
+ * Returns `saveReminder(reminder)`, which warns of an overlap first and asks for the system's
+ * permissions afterwards. It resolves to false if the user decides against saving.
+ */
+export function useSaveReminder() {
+  const { t } = useTranslation();
+  const { record, reminders } = useServices();
+  const labels = useReminderLabels();
+  const requestConfirmation = useConfirmation();
+  const permissionPrompts = usePermissionPrompts();
+
+  async function confirmOverlap(reminder) {
+    const { entries } = record.store.getState();
+    const schedule = findOverlappingSchedule(entries, reminder, toCalendarDate(new Date()));
+    if (!schedule) return true;
+    return requestConfirmation({
+      title: t('reminders.overlap.title'),
+      message: t('reminders.overlap.message', { times: labels.formatTimes(schedule) }),
+      confirmLabel: t('reminders.overlap.confirm'),
+    });
+  }
+
+  return async function saveReminder(reminder) {
+    if (!(await confirmOverlap(reminder))) return false;
+    await reminders.saveReminder(reminder);
+    if (reminder.value.isActive) permissionPrompts.mutate();
+    return true;
+  };
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { PHOTO_PROFILES } from '../../constants/attachmentLimits';
+import { MAX_PAGE_COUNT } from '../../domain/submissions/limits';
+import { countPages } from '../../domain/submissions/submissions';
+import { useAttachmentPicker } from '../useAttachmentPicker';
+import { useConfirmation } from '../useConfirmation';
+import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
+import { useServices } from '../useServices';
+
+export function useSubmissionDraft() {
+  const draft = useStore(useServices().submissionDraft.store);
+  const pageCount = countPages(draft.files);
+  return { ...draft, pageCount, isFull: pageCount >= MAX_PAGE_COUNT };
+}
+
+export function usePagePicker() {
+  const { submissionDraft } = useServices();
+  const { pageCount } = useSubmissionDraft();
+  return useAttachmentPicker({
+    purpose: 'submission',
+    photoProfile: PHOTO_PROFILES.document,
+    // A limit of 0 would mean "unlimited" to the photo library.
+    photoLimit: Math.max(MAX_PAGE_COUNT - pageCount, 1),
+    onAttachment: submissionDraft.addFile,
+  });
+}
+
+/** A mutation that asks first, and resolves to whether it removed the file. */
+export function usePageRemoval() {
+  const { t } = useTranslation();
+  const { submissionDraft } = useServices();
+  const requestConfirmation = useConfirmation();
+  return useMutationWithErrorToast(async ({ file, label }) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('submissions.page.removeTitle'),
+      message: t('submissions.page.removeMessage', { label }),
+      confirmLabel: t('submissions.page.remove'),
+    });
+    if (isConfirmed) await submissionDraft.removeFile(file.id);
+    return isConfirmed;
+  });
+}
+
+/** Returns a function that resolves to true if the draft is empty or the user agrees to lose it. */
+export function useDraftDiscardConfirmation() {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const { pageCount } = useSubmissionDraft();
+  return async () =>
+    pageCount === 0 ||
+    requestConfirmation({
+      title: t('submissions.draft.discardTitle'),
+      message: t('submissions.draft.discardMessage', { count: pageCount }),
+      confirmLabel: t('submissions.draft.discard'),
+    });
+}

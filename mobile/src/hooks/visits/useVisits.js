@@ -1,0 +1,90 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { ACTIVE_POLL_INTERVAL_MS, IDLE_POLL_INTERVAL_MS } from '../../constants/pollIntervals';
+import { isVisitActive, isVisitScheduled } from '../../domain/visits/visits';
+import { queryKeys } from '../queryKeys';
+import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
+import { usePaginatedQuery } from '../usePaginatedQuery';
+import { useServices } from '../useServices';
+
+function getPollIntervalMs(visits) {
+  const isDue = (visit) =>
+    isVisitScheduled(visit) && Date.parse(visit.slotAt) - Date.now() < IDLE_POLL_INTERVAL_MS;
+  return visits.some((visit) => isVisitActive(visit) || isDue(visit))
+    ? ACTIVE_POLL_INTERVAL_MS
+    : IDLE_POLL_INTERVAL_MS;
+}
+
+export function useSlots() {
+  const { visits } = useServices();
+  return useQuery({
+    queryKey: queryKeys.visits.slots,
+    queryFn: visits.listSlots,
+    staleTime: 0,
+  });
+}
+
+export function useOpenVisits() {
+  const { visits } = useServices();
+  return useQuery({
+    queryKey: queryKeys.visits.list('open'),
+    queryFn: visits.listOpenVisits,
+    refetchInterval: ({ state }) => getPollIntervalMs(state.data ?? []),
+    meta: { isPersisted: true },
+  });
+}
+
+export function usePastVisits() {
+  const { visits } = useServices();
+  return usePaginatedQuery({
+    queryKey: queryKeys.visits.list('past'),
+    fetchPage: visits.listPastVisits,
+    refetchInterval: IDLE_POLL_INTERVAL_MS,
+    meta: { isPersisted: true },
+  });
+}
+
+export function useVisit(id) {
+  const { visits } = useServices();
+  const queryClient = useQueryClient();
+  const query = useQuery({
+    queryKey: queryKeys.visits.detail(id),
+    queryFn: () => visits.getVisit(id),
+    staleTime: 0,
+    refetchInterval: ({ state }) => getPollIntervalMs(state.data ? [state.data] : []),
+    meta: { isPersisted: true },
+  });
+  const status = query.data?.status;
+
+  // A status from a poll arrives without the live event that invalidates these lists.
+  useEffect(() => {
+    if (!status) return;
+    queryClient.invalidateQueries({ queryKey: queryKeys.visits.list('open') });
+    queryClient.invalidateQueries({ queryKey: queryKeys.visits.list('past') });
+    queryClient.invalidateQueries({ queryKey: queryKeys.prescriptions.all });
+  }, [queryClient, status]);
+
+  return query;
+}
+
+/** A failed mutation refetches too, because only its response may have been lost. */
+function useVisitMutationOptions() {
+  const queryClient = useQueryClient();
+  return {
+    onSuccess: (visit) => queryClient.setQueryData(queryKeys.visits.detail(visit.id), visit),
+    onSettled() {
+      queryClient.invalidateQueries({ queryKey: queryKeys.visits.all });
+    },
+  };
+}
+
+export function useBookVisit() {
+  const { visits } = useServices();
+  return useMutation({ mutationFn: visits.bookVisit, ...useVisitMutationOptions() });
+}
+
+export function useCancelVisit() {
+  const { visits } = useServices();
+  return useMutationWithErrorToast(visits.cancelVisit, useVisitMutationOptions());
+}
