@@ -2,20 +2,13 @@ import { base64 } from '@scure/base';
 import { Mutex } from 'async-mutex';
 
 import { createFileReferenceIndex } from './createFileReferenceIndex';
-import { deleteSecrets, openDeviceCipher } from './openDeviceCipher';
-import { SECRET_NAMES } from '../../constants/secretNames';
+import { openDeviceCipher } from './openDeviceCipher';
+import { getLatestVersion, runMigrations } from './runMigrations';
+import { deleteSecrets, migrateRefreshToken } from './secrets';
 import { AppError } from '../../utils/AppError';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 
 const FILE_KEY_LENGTH = 32;
-
-// An update of an iOS keychain item keeps its accessibility, so the token moves to a new item.
-async function migrateRefreshToken(secureStore) {
-  const refreshToken = await secureStore.getItem(SECRET_NAMES.legacyRefreshToken);
-  if (!refreshToken) return;
-  await secureStore.setItem(SECRET_NAMES.refreshToken, refreshToken);
-  await secureStore.deleteItem(SECRET_NAMES.legacyRefreshToken);
-}
 
 /**
  * @typedef {{ id: string, key: string, byteCount: number }} StoredFile
@@ -27,8 +20,16 @@ async function migrateRefreshToken(secureStore) {
  *
  * Collection names, row ids and file ids are stored in plaintext and must hold no personal data.
  * A file exists for as long as some row lists it in `fileIds`.
+ * `open` applies `migrations` and `caches` as `runMigrations` describes.
  */
-export function createStorage({ crypto, database, files, secureStore }) {
+export function createStorage({
+  crypto,
+  database,
+  files,
+  secureStore,
+  migrations = [],
+  caches = [],
+}) {
   const writeMutex = new Mutex();
   const fileReferences = createFileReferenceIndex();
   let cipher = null;
@@ -53,9 +54,15 @@ export function createStorage({ crypto, database, files, secureStore }) {
     Promise.allSettled(fileIds.map((id) => files.deleteStoredFile(id)));
 
   async function open() {
-    cipher = await openDeviceCipher({ crypto, database, secureStore });
-    await migrateRefreshToken(secureStore);
+    const latestVersion = getLatestVersion(migrations);
+    cipher = await openDeviceCipher({ crypto, database, secureStore, latestVersion });
     fileReferences.updateRows(await database.readFileReferences());
+    await runMigrations({
+      storage: { readRow, readFullRows, listRowIds, commit },
+      migrations,
+      caches,
+    });
+    await migrateRefreshToken(secureStore);
     const storedFileIds = await files.listStoredFileIds();
     await deleteFiles(storedFileIds.filter((id) => !fileReferences.isReferenced(id)));
   }
@@ -69,6 +76,20 @@ export function createStorage({ crypto, database, files, secureStore }) {
   /** Returns the values of a collection in no particular order, without blocking the UI. */
   async function readRows(collection) {
     return mapWithoutBlocking(await database.readRows(collection), cipher.decryptValue);
+  }
+
+  const listRowIds = (collection) => database.listRowIds(collection);
+
+  /** @returns {Promise<RowPut[]>} The rows of a collection, in the shape that `commit` takes. */
+  async function readFullRows(collection) {
+    const ids = await listRowIds(collection);
+    const payloads = await Promise.all(ids.map((id) => database.readRow(collection, id)));
+    return mapWithoutBlocking(ids, (id, index) => ({
+      collection,
+      id,
+      value: cipher.decryptValue(payloads[index]),
+      fileIds: fileReferences.listFileIds({ collection, id }),
+    }));
   }
 
   /**
@@ -129,7 +150,7 @@ export function createStorage({ crypto, database, files, secureStore }) {
     erase,
     readRow,
     readRows,
-    listRowIds: (collection) => database.listRowIds(collection),
+    listRowIds,
     commit,
     writeFile,
     readFile,
