@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import * as z from 'zod';
 
 import { calendarDateSchema, requiredTextSchema, textSchema } from './fieldSchemas';
 import { toLocalDate } from '../../utils/dates';
