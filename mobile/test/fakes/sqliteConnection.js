@@ -1,8 +1,11 @@
 import initSqlJs from 'sql.js';
 
-/** The part of expo-sqlite's connection that the app uses, on a real SQLite engine in memory. */
-export async function openMemoryConnection() {
-  const sqlite = new (await initSqlJs()).Database();
+/**
+ * The part of expo-sqlite's connection that the app uses, on a real SQLite engine in memory. It
+ * starts empty, or from the database file `fileBytes`.
+ */
+export async function openMemoryConnection({ fileBytes } = {}) {
+  const sqlite = new (await initSqlJs()).Database(fileBytes);
   return {
     execAsync: async (sql) => sqlite.exec(sql),
     runAsync: async (sql, parameters) => sqlite.run(sql, parameters),

@@ -1,0 +1,266 @@
+import { waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+
+import { buildSubmission } from '../../test/factories/submissions';
+import {
+  FROZEN_DATE,
+  FROZEN_STATEMENT_ID,
+  createFrozenSyncServer,
+  freezeDate,
+  launchFrozenPhone,
+  readExpectedState,
+} from '../../test/frozenPhones';
+import { listFiringTimestamps } from '../../test/listFiringTimestamps';
+import { getStatus, launchSyncedDevice, syncDevices } from '../../test/syncDevices';
+import { listDistinctVersions } from '../domain/record/versions';
+import { listAgenda } from '../domain/reminders/agenda';
+
+const NOTIFICATION_END_DATE = addDays(FROZEN_DATE, 14);
+
+const getEntries = ({ record }) => record.store.getState().entries;
+const listVersionValues = (entry) => listDistinctVersions(entry).map(({ value }) => value);
+const readText = async ({ storage }, file) =>
+  new TextDecoder().decode(await storage.readFile(file));
+
+function describeEntries(phone) {
+  const description = {};
+  for (const [kind, entriesById] of Object.entries(getEntries(phone))) {
+    for (const [id, entry] of entriesById) {
+      description[kind] = { ...description[kind], [id]: listVersionValues(entry) };
+    }
+  }
+  return description;
+}
+
+async function describeFiles(phone) {
+  const files = Object.values(getEntries(phone))
+    .flatMap((entriesById) => [...entriesById.values()])
+    .flatMap(listVersionValues)
+    .flatMap((value) => value.attachments ?? [])
+    .flatMap((attachment) => [attachment, attachment.thumbnail].filter(Boolean));
+  const description = {};
+  for (const file of files) description[file.id] = await readText(phone, file);
+  return description;
+}
+
+function describeAgendaItem(entries, item) {
+  const { date, time, personId, medicineId, dose, status, mark } = item;
+  const details =
+    item.type === 'dose'
+      ? [
+          entries.medicine.get(medicineId).value.name,
+          dose,
+          status,
+          mark?.markedAt,
+          mark?.snoozedUntil,
+        ]
+      : [item.vaccine, 'appointment'];
+  return [date, time, entries.person.get(personId).value.name, ...details]
+    .filter(Boolean)
+    .join(' | ');
+}
+
+function describeAgenda(phone, dates) {
+  const entries = getEntries(phone);
+  const describeDay = (date) =>
+    listAgenda(entries, { date, now: FROZEN_DATE }).map((item) =>
+      describeAgendaItem(entries, item),
+    );
+  return Object.fromEntries(dates.map((date) => [date, describeDay(date)]));
+}
+
+/** Compares when and why notifications fire, whichever triggers express that. */
+function listFirings(notifications) {
+  return notifications
+    .flatMap(({ topic, trigger }) =>
+      listFiringTimestamps([{ trigger }], FROZEN_DATE, NOTIFICATION_END_DATE).map(
+        (timestamp) => `${new Date(timestamp).toISOString()} ${topic}`,
+      ),
+    )
+    .sort();
+}
+
+function acceptUploads({ adapters }) {
+  adapters.server
+    .onPost('/submissions')
+    .reply(({ data }) => [201, buildSubmission({ id: data.get('id') })]);
+}
+
+async function connectPhone(phone) {
+  acceptUploads(phone);
+  phone.adapters.network.emit(true);
+  await waitFor(() => {
+    const { submissions } = phone.uploadQueue.store.getState();
+    expect(submissions.filter(({ status }) => status !== 'sent')).toEqual([]);
+  });
+}
+
+/** Syncs both phones, `firstName` first, and returns that one. */
+async function launchMergedPhone(firstName, secondName) {
+  const firstPhone = await launchFrozenPhone(firstName);
+  const secondPhone = await launchFrozenPhone(secondName, firstPhone.syncServer);
+  for (const phone of [firstPhone, secondPhone]) {
+    await connectPhone(phone);
+    await syncDevices(phone);
+  }
+  await syncDevices(firstPhone);
+  return firstPhone;
+}
+
+beforeEach(freezeDate);
+
+afterEach(() => jest.useRealTimers());
+
+describe.each([
+  ['phone A', 'phoneA', () => launchFrozenPhone('phoneA')],
+  ['phone B', 'phoneB', () => launchFrozenPhone('phoneB')],
+  ['phone A after both have synced', 'merged', () => launchMergedPhone('phoneA', 'phoneB')],
+  ['phone B after both have synced', 'merged', () => launchMergedPhone('phoneB', 'phoneA')],
+])('%s', (_title, stateName, launchPhone) => {
+  const expected = readExpectedState(stateName);
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchPhone();
+  });
+
+  it('has every entry with its conflicting values', () => {
+    expect(describeEntries(phone)).toEqual(expected.entries);
+  });
+
+  it('reads every attachment and thumbnail', async () => {
+    expect(await describeFiles(phone)).toEqual(expected.files);
+  });
+
+  it('shows the same doses, marks and appointments on each day', () => {
+    expect(describeAgenda(phone, Object.keys(expected.agenda))).toEqual(expected.agenda);
+  });
+
+  it('plans the same notifications', async () => {
+    await phone.notificationScheduler.rescheduleAll();
+
+    const notifications = phone.adapters.notifications.requests.map(({ data, trigger }) => ({
+      topic: data.topic,
+      trigger,
+    }));
+    expect(listFirings(notifications)).toEqual(listFirings(expected.notifications));
+  });
+
+  it('reports no error', () => {
+    expect(phone.adapters.crashReporter.recordError).not.toHaveBeenCalled();
+  });
+});
+
+describe('the cloud copy', () => {
+  const expected = readExpectedState('phoneA');
+
+  it('restores every entry on a new phone', async () => {
+    const phone = await launchSyncedDevice(createFrozenSyncServer());
+
+    expect(describeEntries(phone)).toEqual(expected.entries);
+  });
+
+  it('restores every file on a new phone', async () => {
+    const phone = await launchSyncedDevice(createFrozenSyncServer());
+
+    expect(await describeFiles(phone)).toEqual(expected.files);
+  });
+
+  it('syncs with phone A without asking for the key', async () => {
+    const phone = await launchFrozenPhone('phoneA');
+    await connectPhone(phone);
+
+    await syncDevices(phone);
+
+    expect(getStatus(phone)).toBe('synced');
+  });
+});
+
+describe('the local data of phone B', () => {
+  const expected = readExpectedState('phoneB');
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchFrozenPhone('phoneB');
+  });
+
+  it('keeps the session', () => {
+    expect(phone.session.store.getState()).toMatchObject({
+      status: 'signedIn',
+      account: { givenName: 'Erika' },
+    });
+  });
+
+  it('unlocks with the PIN', () => {
+    expect(phone.lock.store.getState()).toMatchObject({ hasPin: true, status: 'unlocked' });
+  });
+
+  it('keeps the preferences', () => {
+    expect(phone.preferences.store.getState()).toMatchObject({
+      language: 'en',
+      theme: 'dark',
+      isCrashReportingEnabled: true,
+    });
+  });
+
+  it('keeps the flags', () => {
+    expect(phone.flags.store.getState()).toEqual({
+      biometricUnlock: true,
+      mailboxSuggestionDismissed: true,
+    });
+  });
+
+  it('keeps the editor drafts', () => {
+    expect(phone.recordDrafts.store.getState().drafts).toEqual(expected.editorDrafts);
+  });
+
+  it("keeps the photo of a new entry's draft", async () => {
+    const { drafts } = phone.recordDrafts.store.getState();
+    const { values } = drafts.find(({ section }) => section === 'medicine');
+
+    expect(await readText(phone, values.attachments[0])).toBe('Ibuprofen pack');
+  });
+
+  it('keeps the submission draft', () => {
+    expect(phone.submissionDraft.store.getState()).toEqual(expected.submissionDraft);
+  });
+
+  it('keeps the page of the submission draft', async () => {
+    const { files } = phone.submissionDraft.store.getState();
+
+    expect(await readText(phone, files[0])).toBe('School certificate');
+  });
+
+  it('keeps the upload queue', () => {
+    expect(phone.uploadQueue.store.getState().submissions).toEqual(expected.uploadQueue);
+  });
+
+  it('sends the queued submission with its bytes', async () => {
+    await connectPhone(phone);
+
+    const uploads = phone.adapters.server.history.post.filter(({ url }) => url === '/submissions');
+    expect(uploads).toHaveLength(1);
+    const formData = uploads[0].data;
+    expect(Object.fromEntries(formData)).toMatchObject({
+      id: expected.uploadQueue.find(({ status }) => status === 'queued').id,
+      type: 'invoice',
+      foreign: 'true',
+      note: 'Treatment in Zürich',
+    });
+    expect(await Promise.all(formData.getAll('pages').map((page) => page.text()))).toEqual([
+      'Dentist invoice, page 1',
+      '%PDF-1.4 Zahnärztin.pdf %%EOF',
+    ]);
+  });
+
+  it('sends the pending read receipt', async () => {
+    const { pushGateway, server } = phone.adapters;
+    await connectPhone(phone);
+
+    pushGateway.emit({ type: 'ready' });
+
+    await waitFor(() =>
+      expect(server.history.patch).toMatchObject([{ url: `/statements/${FROZEN_STATEMENT_ID}` }]),
+    );
+  });
+});
