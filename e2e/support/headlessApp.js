@@ -4,7 +4,10 @@ import { createStore } from 'zustand/vanilla';
 import { createApiClient } from '../../mobile/src/api/createApiClient';
 import { createMediaService } from '../../mobile/src/services/media/createMediaService';
 import { createStorage } from '../../mobile/src/services/storage/createStorage';
-import { createSubmissionServices } from '../../mobile/src/services/submissions/createSubmissionServices';
+import { createDraftService } from '../../mobile/src/services/submissions/createDraftService';
+import { createSubmissionUploader } from '../../mobile/src/services/submissions/createSubmissionUploader';
+import { createUploadQueue } from '../../mobile/src/services/submissions/createUploadQueue';
+import { createUploadWorker } from '../../mobile/src/services/submissions/createUploadWorker';
 import { crypto } from '../../mobile/test/fakes/crypto';
 import { createFakeDatabase } from '../../mobile/test/fakes/database';
 import { createFakeFiles } from '../../mobile/test/fakes/files';
@@ -12,7 +15,6 @@ import { createFakeKeyValueStore } from '../../mobile/test/fakes/keyValueStore';
 
 export function createHeadlessDevice() {
   return {
-    crypto,
     database: createFakeDatabase(),
     files: createFakeFiles(),
     secureStore: createFakeKeyValueStore(),
@@ -20,24 +22,24 @@ export function createHeadlessDevice() {
 }
 
 export async function launchHeadlessApp(device, apiUrl) {
+  const { files, secureStore } = device;
   const database = { ...device.database };
-  const storage = createStorage({ ...device, database });
+  const storage = createStorage({ crypto, database, files, secureStore });
   const api = createApiClient({ apiUrl, httpTransport: 'http', secrets: storage.secrets });
-  const dependencies = {
-    ...device,
-    api,
-    storage,
-    crashReporter: { recordError: console.error },
+  const crashReporter = { recordError: console.error };
+  const media = createMediaService({ api, crashReporter, files, storage });
+  const uploadQueue = createUploadQueue({ storage });
+  const submissionDraft = createDraftService({ crypto, media, storage, uploadQueue });
+  const uploadWorker = createUploadWorker({
+    crashReporter,
     deviceStatus: { store: createStore(() => ({ isOnline: true })) },
     session: { store: createStore(() => ({ status: 'signedIn' })) },
-  };
-  const services = createSubmissionServices({
-    ...dependencies,
-    media: createMediaService(dependencies),
+    uploader: createSubmissionUploader({ api, files, media }),
+    uploadQueue,
   });
   await storage.open();
-  await services.uploadQueue.load();
-  const cleanupFunctions = services.uploadWorker.start();
+  await uploadQueue.load();
+  const cleanupFunctions = uploadWorker.start();
 
   /** Like a killed process, the app stores nothing more, whatever it was doing. */
   function kill() {
@@ -45,5 +47,5 @@ export async function launchHeadlessApp(device, apiUrl) {
     cleanupFunctions.forEach((cleanUp) => cleanUp());
   }
 
-  return { ...services, api, storage, kill };
+  return { api, storage, submissionDraft, uploadQueue, uploadWorker, kill };
 }

@@ -1,12 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 
 /**
- * Runs the services through their life cycle. A service may implement:
- * - `load()`: reads what the first screen needs from the opened storage;
- * - `start()`: begins background work and returns an array of functions that end it;
- * - `erase()`: removes what it keeps outside the storage, such as scheduled notifications.
+ * Launches, stops and erases the services.
+ * - `loadFunctions` concurrently read what the first screen needs from the opened storage.
+ * - `startFunctions` then begin background work, in order. Each returns an array of cleanup functions.
+ * - `eraseFunctions` remove what is kept outside the storage, such as scheduled notifications.
  */
-export function createLifecycle({ services, storage, files, crashReporter }) {
+export function createLifecycle({
+  crashReporter,
+  files,
+  storage,
+  loadFunctions,
+  startFunctions,
+  eraseFunctions,
+}) {
   const store = createStore(() => ({
     /** @type {'loading' | 'ready' | 'failed' | 'erased'} */
     status: 'loading',
@@ -18,8 +25,8 @@ export function createLifecycle({ services, storage, files, crashReporter }) {
     try {
       await files.clearTemporaryFiles();
       await storage.open();
-      await Promise.all(services.map((service) => service.load?.()));
-      cleanupFunctions = services.flatMap((service) => service.start?.() ?? []);
+      await Promise.all(loadFunctions.map((load) => load()));
+      cleanupFunctions = startFunctions.flatMap((start) => start());
       store.setState({ status: 'ready', error: null });
     } catch (error) {
       crashReporter.recordError('launch', error);
@@ -38,7 +45,7 @@ export function createLifecycle({ services, storage, files, crashReporter }) {
   async function eraseLocalData({ pendingSignIn } = {}) {
     await storage.erase();
     stop();
-    await Promise.allSettled(services.map(async (service) => service.erase?.()));
+    await Promise.allSettled(eraseFunctions.map(async (erase) => erase()));
     store.setState({ status: 'erased', pendingSignIn });
   }
 

@@ -1,75 +1,250 @@
-import { createAccessServices } from './access/createAccessServices';
+import { createAccountRefresh } from './access/createAccountRefresh';
+import { createAuthService } from './access/createAuthService';
+import { createBiometricUnlock } from './access/createBiometricUnlock';
+import { createIdleLock } from './access/createIdleLock';
+import { createLockService } from './access/createLockService';
+import { createSessionService } from './access/createSessionService';
 import { createDeviceStatus } from './createDeviceStatus';
 import { createFlagService } from './createFlagService';
 import { createLifecycle } from './createLifecycle';
+import { createLiveUpdates } from './createLiveUpdates';
 import { createLocalization } from './createLocalization';
 import { createPreferenceService } from './createPreferenceService';
 import { createQueryClient } from './createQueryClient';
 import { createServerAccess } from './createServerAccess';
-import { createMailboxServices } from './mailbox/createMailboxServices';
+import { createMailboxService } from './mailbox/createMailboxService';
+import { createReadReceiptQueue } from './mailbox/createReadReceiptQueue';
+import { createStatementService } from './mailbox/createStatementService';
 import { createAttachmentImporter } from './media/createAttachmentImporter';
 import { createMediaService } from './media/createMediaService';
 import { createPdfInspection } from './media/createPdfInspection';
-import { createRecordServices } from './record/createRecordServices';
-import { createReminderServices } from './reminders/createReminderServices';
+import { createNotificationScheduler } from './notifications/createNotificationScheduler';
+import { createNotificationTaps } from './notifications/createNotificationTaps';
+import { createRecordDrafts } from './record/createRecordDrafts';
+import { createRecordService } from './record/createRecordService';
+import { createRecordSharing } from './record/createRecordSharing';
+import { createReminderService } from './reminders/createReminderService';
 import { createStorage } from './storage/createStorage';
-import { createSubmissionServices } from './submissions/createSubmissionServices';
-import { createSyncServices } from './sync/createSyncServices';
-import { createVisitServices } from './visits/createVisitServices';
+import { STORAGE_CACHES, STORAGE_MIGRATIONS } from './storageMigrations';
+import { createDraftService } from './submissions/createDraftService';
+import { createSubmissionApi } from './submissions/createSubmissionApi';
+import { createSubmissionUploader } from './submissions/createSubmissionUploader';
+import { createUploadQueue } from './submissions/createUploadQueue';
+import { createUploadWorker } from './submissions/createUploadWorker';
+import { createSyncService } from './sync/createSyncService';
+import { createPrescriptionService } from './visits/createPrescriptionService';
+import { createScheduledVisits } from './visits/createScheduledVisits';
+import { createVisitService } from './visits/createVisitService';
 import { createApiClient } from '../api/createApiClient';
-import { createAccountServices } from './access/createAccountServices';
 
-function createCoreServices(adapters) {
-  const storage = createStorage(adapters);
+/** Builds every service from `adapters`, in dependency order. `lifecycle.launch` runs them. */
+export function createServices(adapters, { pendingSignIn } = {}) {
+  const {
+    appState,
+    binaryHttpTransport,
+    biometrics,
+    config,
+    crashReporter,
+    createPushGateway,
+    crypto,
+    database,
+    deviceIntegrity,
+    files,
+    httpTransport,
+    imageEditor,
+    network,
+    notifications,
+    preferenceStorage,
+    printer,
+    secureStore,
+    sharing,
+    systemSettings,
+  } = adapters;
+
+  const storage = createStorage({
+    crypto,
+    database,
+    files,
+    secureStore,
+    migrations: STORAGE_MIGRATIONS,
+    caches: STORAGE_CACHES,
+  });
   const api = createApiClient({
-    ...adapters,
-    apiUrl: adapters.config.apiUrl,
+    apiUrl: config.apiUrl,
+    binaryHttpTransport,
+    httpTransport,
     secrets: storage.secrets,
   });
+  const deviceStatus = createDeviceStatus({ api, appState, network });
+  const preferences = createPreferenceService({ crashReporter, preferenceStorage });
+  const localization = createLocalization({ deviceStatus, preferences, systemSettings });
+  const flags = createFlagService({ storage });
+
   const pdfInspection = createPdfInspection();
-  const deviceStatus = createDeviceStatus({ ...adapters, api });
-  const preferences = createPreferenceService(adapters);
-  return {
-    storage,
-    api,
-    deviceStatus,
-    preferences,
-    localization: createLocalization({ ...adapters, preferences, deviceStatus }),
-    flags: createFlagService({ storage }),
+  const attachmentImporter = createAttachmentImporter({
+    crypto,
+    files,
+    imageEditor,
     pdfInspection,
-    attachmentImporter: createAttachmentImporter({ ...adapters, storage, pdfInspection }),
-    media: createMediaService({ ...adapters, api, storage }),
-  };
-}
-
-function createServerStateServices(dependencies) {
-  const serverAccess = createServerAccess(dependencies);
-  return { serverAccess, queryClient: createQueryClient({ ...dependencies, serverAccess }) };
-}
-
-// In dependency order: each factory receives the adapters and the services of those above it.
-const SERVICE_FACTORIES = [
-  createCoreServices,
-  createAccessServices,
-  createServerStateServices,
-  createAccountServices,
-  createSubmissionServices,
-  createMailboxServices,
-  createVisitServices,
-  createRecordServices,
-  createSyncServices,
-  createReminderServices,
-];
-
-export function createServices(adapters, { pendingSignIn } = {}) {
-  const services = {};
-  for (const createAreaServices of SERVICE_FACTORIES) {
-    Object.assign(services, createAreaServices({ ...adapters, ...services, pendingSignIn }));
-  }
-  const lifecycle = createLifecycle({
-    ...adapters,
-    storage: services.storage,
-    services: Object.values(services),
+    storage,
   });
-  return { ...services, lifecycle, adapters };
+  const media = createMediaService({ api, crashReporter, files, imageEditor, sharing, storage });
+
+  const session = createSessionService({ api, deviceIntegrity, storage });
+  const lock = createLockService({ crypto, session, storage });
+  const biometricUnlock = createBiometricUnlock({
+    biometrics,
+    crashReporter,
+    deviceStatus,
+    flags,
+    lock,
+    session,
+  });
+  const idleLock = createIdleLock({ deviceStatus, lock });
+  const auth = createAuthService({ api, biometricUnlock, lock, pendingSignIn, session });
+
+  const serverAccess = createServerAccess({ deviceStatus, lock, session });
+  const queryClient = createQueryClient({ crashReporter, serverAccess, storage });
+  const liveUpdates = createLiveUpdates({ api, config, createPushGateway, crypto, serverAccess });
+  const accountRefresh = createAccountRefresh({
+    api,
+    crashReporter,
+    localization,
+    serverAccess,
+    session,
+  });
+
+  const record = createRecordService({ crashReporter, crypto, session, storage });
+  const recordDrafts = createRecordDrafts({ crashReporter, record, storage });
+  const recordSharing = createRecordSharing({ files, localization, media, printer, record });
+  const sync = createSyncService({
+    api,
+    crashReporter,
+    crypto,
+    liveUpdates,
+    record,
+    serverAccess,
+    storage,
+  });
+  const reminders = createReminderService({ crypto, record });
+
+  const submissionApi = createSubmissionApi({ api });
+  const uploadQueue = createUploadQueue({ storage });
+  const submissionDraft = createDraftService({
+    attachmentImporter,
+    crypto,
+    media,
+    storage,
+    uploadQueue,
+  });
+  const uploader = createSubmissionUploader({ api, files, media });
+  const uploadWorker = createUploadWorker({
+    crashReporter,
+    deviceStatus,
+    session,
+    uploader,
+    uploadQueue,
+  });
+
+  const mailbox = createMailboxService({ api });
+  const statements = createStatementService({ api });
+  const readReceiptQueue = createReadReceiptQueue({
+    api,
+    crashReporter,
+    liveUpdates,
+    serverAccess,
+    storage,
+  });
+
+  const scheduledVisits = createScheduledVisits({ crashReporter, storage });
+  const visits = createVisitService({ api, config, scheduledVisits });
+  const prescriptions = createPrescriptionService({ api });
+
+  const notificationScheduler = createNotificationScheduler({
+    crashReporter,
+    deviceStatus,
+    localization,
+    notifications,
+    record,
+    scheduledVisits,
+    uploadQueue,
+  });
+  const notificationTaps = createNotificationTaps({ notifications });
+
+  const lifecycle = createLifecycle({
+    crashReporter,
+    files,
+    storage,
+    loadFunctions: [
+      preferences.load,
+      flags.load,
+      biometricUnlock.load,
+      auth.load,
+      recordDrafts.load,
+      sync.load,
+      submissionDraft.load,
+      uploadQueue.load,
+      scheduledVisits.load,
+    ],
+    startFunctions: [
+      deviceStatus.start,
+      preferences.start,
+      localization.start,
+      pdfInspection.start,
+      media.start,
+      session.start,
+      biometricUnlock.start,
+      idleLock.start,
+      serverAccess.start,
+      accountRefresh.start,
+      uploadWorker.start,
+      liveUpdates.start,
+      readReceiptQueue.start,
+      record.start,
+      sync.start,
+      notificationScheduler.start,
+      notificationTaps.start,
+    ],
+    eraseFunctions: [preferences.erase, notificationScheduler.erase],
+  });
+
+  return {
+    accountRefresh,
+    adapters,
+    api,
+    attachmentImporter,
+    auth,
+    biometricUnlock,
+    deviceStatus,
+    flags,
+    idleLock,
+    lifecycle,
+    liveUpdates,
+    localization,
+    lock,
+    mailbox,
+    media,
+    notificationScheduler,
+    notificationTaps,
+    pdfInspection,
+    preferences,
+    prescriptions,
+    queryClient,
+    readReceiptQueue,
+    record,
+    recordDrafts,
+    recordSharing,
+    reminders,
+    scheduledVisits,
+    serverAccess,
+    session,
+    statements,
+    storage,
+    submissionApi,
+    submissionDraft,
+    sync,
+    uploadQueue,
+    uploadWorker,
+    visits,
+  };
 }

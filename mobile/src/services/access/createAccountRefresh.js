@@ -4,7 +4,7 @@ import { ApiError } from '../../api/ApiError';
 import { zAccount } from '../../api/generated/schemas';
 
 /** Keeps the stored account current, and the language of its e-mails equal to the app's. */
-function createAccountRefresh({ api, crashReporter, localization, serverAccess, session }) {
+export function createAccountRefresh({ api, crashReporter, localization, serverAccess, session }) {
   const { i18n } = localization;
   const refreshMutex = new Mutex();
 
@@ -35,8 +35,4 @@ function createAccountRefresh({ api, crashReporter, localization, serverAccess, 
   }
 
   return { start, refreshAccount };
-}
-
-export function createAccountServices(dependencies) {
-  return { accountRefresh: createAccountRefresh(dependencies) };
 }
