@@ -6,7 +6,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { HyphenationProvider } from './HyphenationProvider';
 import { ServerStateProvider } from './ServerStateProvider';
 import { ThemeProvider } from './ThemeProvider';
+import { RecordViewsContext } from '../hooks/record/useRecordViews';
 import { ServicesContext } from '../hooks/useServices';
+import { RECORD_VIEWS } from '../navigation/recordViews';
 
 export function AppProviders({ services, children }) {
   return (
@@ -17,7 +19,9 @@ export function AppProviders({ services, children }) {
             <KeyboardProvider>
               <ThemeProvider>
                 <ServerStateProvider>
-                  <HyphenationProvider>{children}</HyphenationProvider>
+                  <HyphenationProvider>
+                    <RecordViewsContext value={RECORD_VIEWS}>{children}</RecordViewsContext>
+                  </HyphenationProvider>
                 </ServerStateProvider>
               </ThemeProvider>
             </KeyboardProvider>

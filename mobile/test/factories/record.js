@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { EMPTY_ENTRIES, SELF_PERSON_ID, updateEntries } from '../../src/domain/record/entries';
 import { createEntry } from '../../src/domain/record/versions';
+import { WEEKDAYS } from '../../src/utils/calendar';
 
 const SAVED_AT = '2027-01-05T09:00:00.000Z';
 
@@ -53,6 +54,31 @@ const VALUE_BUILDERS = {
     notes: null,
   }),
   plan: () => ({ ...OWN_ENTRY, items: [buildPlanItem()], validFrom: '2020-11-02', validTo: null }),
+  reminder: ({ type = 'medication' } = {}) =>
+    type === 'medication' && {
+      type,
+      personId: SELF_PERSON_ID,
+      refId: 'medicine-1',
+      dose: '1 tablet',
+      times: [{ id: 0, time: '08:00' }],
+      weekdays: WEEKDAYS,
+      startDate: '2027-01-01',
+      endDate: null,
+      isActive: true,
+      activeSince: '2027-01-01',
+    },
+  doseLog: () => ({
+    personId: SELF_PERSON_ID,
+    medicineId: 'medicine-1',
+    reminderId: 'reminder-1',
+    date: '2027-01-12',
+    timeId: 0,
+    time: '08:00',
+    dose: '1 tablet',
+    status: 'taken',
+    markedAt: '2027-01-12T07:04:00.000Z',
+    snoozedUntil: null,
+  }),
   document: () => ({
     ...OWN_ENTRY,
     kind: 'doctorLetter',
@@ -63,7 +89,7 @@ const VALUE_BUILDERS = {
 };
 
 export function buildValue(kind, fields) {
-  return { ...VALUE_BUILDERS[kind]?.(), ...fields };
+  return { ...VALUE_BUILDERS[kind]?.(fields), ...fields };
 }
 
 export function buildVersion(kind, fields, overrides) {

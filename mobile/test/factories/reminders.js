@@ -1,26 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { addEntry, getEntry } from './record';
+import { addEntry, buildValue, getEntry } from './record';
 import { SELF_PERSON_ID } from '../../src/domain/record/entries';
 import { listAgenda } from '../../src/domain/reminders/agenda';
-import { WEEKDAYS } from '../../src/utils/calendar';
 import { toCalendarDate } from '../../src/utils/dates';
 
 /** `times` are `HH:mm` strings, whose indexes become their ids. */
 export function buildMedicationReminder({ times = ['08:00'], ...overrides } = {}) {
-  return {
-    type: 'medication',
-    personId: SELF_PERSON_ID,
-    refId: 'medicine-1',
-    dose: '1 tablet',
-    times: times.map((time, id) => ({ id, time })),
-    weekdays: WEEKDAYS,
-    startDate: '2027-01-01',
-    endDate: null,
-    isActive: true,
-    activeSince: '2027-01-01',
-    ...overrides,
-  };
+  return buildValue('reminder', { times: times.map((time, id) => ({ id, time })), ...overrides });
 }
 
 export function buildPlanItemReminder({ planId, item, ...overrides }) {
@@ -58,19 +45,7 @@ export function buildSchedule(overrides) {
 }
 
 export function buildMark(overrides) {
-  return {
-    personId: SELF_PERSON_ID,
-    medicineId: 'medicine-1',
-    reminderId: 'reminder-1',
-    date: '2027-01-12',
-    timeId: 0,
-    time: '08:00',
-    dose: '1 tablet',
-    status: 'taken',
-    markedAt: '2027-01-12T07:04:00.000Z',
-    snoozedUntil: null,
-    ...overrides,
-  };
+  return buildValue('doseLog', overrides);
 }
 
 /** Saves a reminder through the service and returns its entry. */

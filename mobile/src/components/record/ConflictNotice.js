@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentThumbnail } from './AttachmentThumbnail';
+import { KINDS, readVersion } from '../../domain/record/kinds';
 import { listDistinctVersions } from '../../domain/record/versions';
+import { useTextContext } from '../../hooks/record/useRecordViews';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
@@ -45,7 +47,7 @@ function VersionCard({ version, details, isBusy, onChoose }) {
   );
 }
 
-function ConflictSheet({ entry, describeValue, onClose }) {
+function ConflictSheet({ entry, onClose }) {
   const { t } = useTranslation();
   const { record } = useServices();
   const resolution = useMutationWithErrorToast(
@@ -54,8 +56,11 @@ function ConflictSheet({ entry, describeValue, onClose }) {
       onSuccess: onClose,
     },
   );
+  const context = useTextContext();
   const versions = listDistinctVersions(entry);
-  const detailLists = versions.map((version) => describeValue(version.value));
+  const detailLists = versions.map((version) =>
+    KINDS[entry.kind].describeFields(readVersion(version).value, context),
+  );
   const isDifferent = ({ label, text }) =>
     !detailLists.every((details) =>
       details.some((other) => other.label === label && other.text === text),
@@ -76,11 +81,8 @@ function ConflictSheet({ entry, describeValue, onClose }) {
   );
 }
 
-/**
- * Asks the user to choose among the concurrent versions of `entry`, if it has any.
- * `describeValue(value)` returns a version's fields as `{ label, text }`.
- */
-export function ConflictNotice({ entry, describeValue }) {
+/** Asks the user to choose among the concurrent versions of `entry`, if it has any. */
+export function ConflictNotice({ entry }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
@@ -94,9 +96,7 @@ export function ConflictNotice({ entry, describeValue }) {
         message={t('record.conflict.message')}
         actions={[{ label: t('record.conflict.compare'), onPress: () => setIsSheetOpen(true) }]}
       />
-      {isSheetOpen && (
-        <ConflictSheet entry={entry} describeValue={describeValue} onClose={closeSheet} />
-      )}
+      {isSheetOpen && <ConflictSheet entry={entry} onClose={closeSheet} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
+import { formatMedicineName } from './fieldTexts';
 import { getItemMedicine } from './plans';
 import { hasEndedBefore, resolveSchedule } from './schedules';
-import { formatMedicineName } from './sections';
 import { WEEKDAYS, addCalendarDays, listWeekDates } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
@@ -125,7 +125,7 @@ export function createReminderLabels({ t, formatters, entries, today }) {
     const isActive = t(value.isActive ? 'reminders.on' : 'reminders.off');
     const activeSince = value.activeSince && formatDate(value.activeSince);
     return Object.entries({ ...listTypeFields(value), isActive, activeSince }).map(
-      ([name, text]) => ({ label: t(`reminders.fields.${name}`), text }),
+      ([name, text]) => ({ name, label: t(`reminders.fields.${name}`), text }),
     );
   }
 

@@ -7,7 +7,9 @@ export function describeDeletion(entries, entry, t) {
     entries,
     buildDeletion(entries, [entry]),
   );
-  const dependentEntries = deletedEntries.filter(({ id }) => id !== entry.id);
+  const dependentEntries = deletedEntries.filter(
+    ({ id, isSupported }) => isSupported && id !== entry.id,
+  );
   const countDependents = (section) =>
     dependentEntries.filter((dependent) => getSection(dependent) === section).length;
   const counts = {

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { getStorageRules } from './kinds';
 import { toCalendarDate } from '../../utils/dates';
 
 // The log shows 30 days; the margin covers phones in other time zones.
@@ -12,5 +13,8 @@ export function getFirstRetainedDate(now) {
 
 export function omitExpiredVersions(versions, now) {
   const firstRetainedDate = getFirstRetainedDate(now);
-  return versions.filter(({ kind, entryId }) => kind !== 'doseLog' || entryId >= firstRetainedDate);
+  return versions.filter(
+    ({ kind, value }) =>
+      getStorageRules(kind).partition !== 'log' || value.date >= firstRetainedDate,
+  );
 }

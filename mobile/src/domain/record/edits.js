@@ -1,5 +1,8 @@
-import { hasEntry, listEntries } from './entries';
-import { areValuesEqual, createEntry, listReferencedEntryIds } from './versions';
+import isEqual from 'fast-deep-equal';
+
+import { findEntry, listEntries } from './entries';
+import { readVersion } from './kinds';
+import { createEntry, listReferencedEntryIds } from './versions';
 import { AppError } from '../../utils/AppError';
 
 /**
@@ -8,49 +11,74 @@ import { AppError } from '../../utils/AppError';
  * @typedef {{ newVersions: object[], supersededVersions: import('./versions').Version[] }} Edit
  */
 
-const listVersions = (entryList) => entryList.flatMap((entry) => entry.versions);
+const EMPTY_EDIT = { newVersions: [], supersededVersions: [] };
 
-const filterByValue = (entryList, predicate) =>
-  entryList.filter((entry) => entry.versions.some((version) => predicate(version.value)));
-
-/** Returns the reminders of a plan whose item is in none of the plan's `remainingVersions`. */
-function listOrphanedReminders(entries, planId, remainingVersions) {
-  const itemIds = remainingVersions.flatMap(({ value }) => value.items.map((item) => item.id));
-  return filterByValue(
-    listEntries(entries, ['reminder']),
-    ({ refId, planItemId }) => refId === planId && !itemIds.includes(planItemId),
-  );
+function listPartIds(versions) {
+  return versions.map(readVersion).flatMap(({ rules, value }) => rules.listPartIds(value));
 }
 
-function buildReplacement(entries, entry, { newVersions, supersededVersions }) {
-  if (entry.kind !== 'plan') return { newVersions, supersededVersions };
-  const keptVersions = entry.versions.filter((version) => !supersededVersions.includes(version));
-  const reminders = listOrphanedReminders(entries, entry.id, [...keptVersions, ...newVersions]);
-  return { newVersions, supersededVersions: [...supersededVersions, ...listVersions(reminders)] };
+/** Returns the ids of the entries and parts that `edit` leaves without a version. */
+function listDeletedIds(entries, edit) {
+  const listIds = (entry) => [entry.id, ...listPartIds(entry.versions)];
+  const remainingIds = new Set(listEntryChanges(entries, edit).savedEntries.flatMap(listIds));
+  return edit.supersededVersions
+    .flatMap((version) => [version.entryId, ...listPartIds([version])])
+    .filter((id) => !remainingIds.has(id));
 }
 
-function combineEdits(edits) {
+function buildDependentEdit(entry, deletedIds) {
+  const changes = entry.versions
+    .map((version) => {
+      const { rules, value } = readVersion(version);
+      return { version, value, remainingValue: rules.applyDeletions(value, deletedIds) };
+    })
+    .filter(({ value, remainingValue }) => remainingValue !== value);
   return {
-    newVersions: edits.flatMap((edit) => edit.newVersions),
-    supersededVersions: [...new Set(edits.flatMap((edit) => edit.supersededVersions))],
+    newVersions: changes
+      .filter(({ remainingValue }) => remainingValue)
+      .map(({ version, remainingValue }) => ({ ...version, value: remainingValue })),
+    supersededVersions: changes.map(({ version }) => version),
   };
+}
+
+/** Extends `edit` to everything that depends, directly or not, on what it deletes. */
+function addDependentEdits(entries, edit) {
+  const editedIds = new Set(edit.supersededVersions.map((version) => version.entryId));
+  let extendedEdit = edit;
+  let deletedIdCount = 0;
+  for (;;) {
+    const deletedIds = new Set(listDeletedIds(entries, extendedEdit));
+    if (deletedIds.size === deletedIdCount) return extendedEdit;
+    deletedIdCount = deletedIds.size;
+    const edits = listEntries(entries)
+      .filter(({ id }) => !editedIds.has(id))
+      .map((entry) => buildDependentEdit(entry, deletedIds));
+    extendedEdit = {
+      newVersions: [edit, ...edits].flatMap(({ newVersions }) => newVersions),
+      supersededVersions: [edit, ...edits].flatMap(({ supersededVersions }) => supersededVersions),
+    };
+  }
 }
 
 /** @returns {Edit} */
 export function buildSave(entries, { kind, entryId, value, openedVersionIds }) {
-  const missingId = listReferencedEntryIds({ kind, value }).find((id) => !hasEntry(entries, id));
+  const missingId = listReferencedEntryIds({ kind, value }).find((id) => !findEntry(entries, id));
   if (missingId) {
     throw new AppError('record_reference_missing', `No entry has the referenced id=${missingId}`);
   }
-  const entry = entries[kind].get(entryId);
+  const entry = findEntry(entries, entryId);
   if (!entry) return { newVersions: [{ entryId, kind, value }], supersededVersions: [] };
 
+  // The entry's value adds the fields that only a newer app knows.
+  const completeValue = { ...entry.value, ...value };
   const openedVersions = entry.versions.filter(({ id }) => openedVersionIds.includes(id));
-  const unchangedVersion = openedVersions.find((version) => areValuesEqual(version.value, value));
+  const unchangedVersion = openedVersions.find((version) =>
+    isEqual(readVersion(version).value, completeValue),
+  );
   const createdAt = entry.versions[0]?.createdAt;
   // An unchanged value gets no new version, which could conflict with an edit on another phone.
-  return buildReplacement(entries, entry, {
-    newVersions: unchangedVersion ? [] : [{ entryId, kind, value, createdAt }],
+  return addDependentEdits(entries, {
+    newVersions: unchangedVersion ? [] : [{ entryId, kind, value: completeValue, createdAt }],
     supersededVersions: openedVersions.filter((version) => version !== unchangedVersion),
   });
 }
@@ -62,50 +90,27 @@ export function buildSave(entries, { kind, entryId, value, openedVersionIds }) {
  * @returns {Edit}
  */
 export function buildConflictResolution(entries, { openedEntry, chosenVersion }) {
-  const entry = entries[openedEntry.kind].get(openedEntry.id);
-  if (!entry) return combineEdits([]);
+  const entry = findEntry(entries, openedEntry.id);
+  if (!entry) return EMPTY_EDIT;
   const openedVersionIds = openedEntry.versions.map((version) => version.id);
-  return buildReplacement(entries, entry, {
+  return addDependentEdits(entries, {
     newVersions: [chosenVersion],
     supersededVersions: entry.versions.filter(({ id }) => openedVersionIds.includes(id)),
   });
 }
 
-function buildPlanItemRemoval(entries, plan, medicineIds) {
-  const isKept = (item) => !medicineIds.has(item.medicineId);
-  const supersededVersions = plan.versions.filter(({ value }) => !value.items.every(isKept));
-  const newVersions = supersededVersions
-    .map((version) => ({
-      ...version,
-      value: { ...version.value, items: version.value.items.filter(isKept) },
-    }))
-    .filter((version) => version.value.items.length > 0);
-  return buildReplacement(entries, plan, { newVersions, supersededVersions });
-}
-
 /** @returns {Edit} The deletion of `entryList` and of everything that depends on those entries. */
 export function buildDeletion(entries, entryList) {
-  const entryIds = new Set(entryList.map((entry) => entry.id));
-  const hasPerson = entryList.some((entry) => entry.kind === 'person');
-  const dependentEntries = filterByValue(
-    hasPerson ? listEntries(entries) : listEntries(entries, ['reminder']),
-    ({ personId, refId }) => entryIds.has(personId) || entryIds.has(refId),
-  );
-  const planEdits = filterByValue(listEntries(entries, ['plan']), ({ items }) =>
-    items.some((item) => entryIds.has(item.medicineId)),
-  ).map((plan) => buildPlanItemRemoval(entries, plan, entryIds));
-  return combineEdits([
-    { newVersions: [], supersededVersions: listVersions([...entryList, ...dependentEntries]) },
-    ...planEdits,
-  ]);
+  const supersededVersions = entryList.flatMap((entry) => entry.versions);
+  return addDependentEdits(entries, { newVersions: [], supersededVersions });
 }
 
 /** Returns the entries that change when `newVersions` are added and `supersededVersions` dropped. */
 export function listEntryChanges(entries, { newVersions, supersededVersions }) {
   const supersededIds = new Set(supersededVersions.map((version) => version.id));
   const changesByEntryId = new Map();
-  for (const { entryId, kind } of [...supersededVersions, ...newVersions]) {
-    const entry = entries[kind].get(entryId);
+  for (const { entryId } of [...supersededVersions, ...newVersions]) {
+    const entry = findEntry(entries, entryId);
     const versions = entry?.versions.filter(({ id }) => !supersededIds.has(id)) ?? [];
     changesByEntryId.set(entryId, { entry, versions });
   }

@@ -2,6 +2,7 @@ import { describeDeletion } from './describeDeletion';
 import { buildDeletion, buildSave, listEntryChanges } from './edits';
 import { SELF_PERSON_ID } from './entries';
 import { buildEntries, buildEntry, buildPlanItem } from '../../../test/factories/record';
+import { buildPlanItemReminder } from '../../../test/factories/reminders';
 import { translateToEnglish } from '../../../test/translateToEnglish';
 
 const personId = SELF_PERSON_ID;
@@ -14,7 +15,7 @@ const sharedPlan = buildEntry('plan', { items: [inhalerItem, tabletItem] });
 const inhalerPlan = buildEntry('plan', { items: [buildPlanItem({ medicineId: inhaler.id })] });
 const inhalerReminder = buildEntry('reminder', { personId, refId: inhaler.id });
 const [inhalerItemReminder, tabletItemReminder] = [inhalerItem, tabletItem].map((item) =>
-  buildEntry('reminder', { personId, refId: sharedPlan.id, planItemId: item.id }),
+  buildEntry('reminder', buildPlanItemReminder({ planId: sharedPlan.id, item })),
 );
 const ownEntries = [
   person,

@@ -1,7 +1,28 @@
 import * as z from 'zod';
 
 const MAX_TEXT_LENGTH = 100;
+const MAX_NOTES_LENGTH = 1000;
+export const MAX_ATTACHMENT_COUNT = 30;
 
+export const entryIdSchema = z.string().min(1);
 export const calendarDateSchema = z.iso.date();
 export const textSchema = z.string().trim().max(MAX_TEXT_LENGTH);
 export const requiredTextSchema = textSchema.min(1);
+
+/** Stores a field that is missing or left empty as null. */
+const makeOptional = (schema) =>
+  z
+    .string()
+    .trim()
+    .nullish()
+    .transform((text) => text || null)
+    .pipe(schema.nullable());
+
+export const optionalTextSchema = makeOptional(textSchema);
+export const optionalNotesSchema = makeOptional(z.string().max(MAX_NOTES_LENGTH));
+export const optionalDateSchema = makeOptional(calendarDateSchema);
+
+export const attachmentsSchema = z
+  .array(z.looseObject({ id: z.string() }))
+  .max(MAX_ATTACHMENT_COUNT)
+  .default(() => []);

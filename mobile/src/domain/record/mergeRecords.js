@@ -16,16 +16,19 @@ function restoreReferencedEntries(survivingVersions, allVersions, createVersionI
   const droppedEntries = groupByEntryId(
     allVersions.filter((version) => !survivingEntryIds.has(version.entryId)),
   );
-  const versions = [...survivingVersions];
-  // The loop also visits the copies that it appends. They need new ids: theirs stay superseded.
-  for (let index = 0; index < versions.length; index += 1) {
-    for (const entryId of listReferencedEntryIds(versions[index])) {
-      const droppedVersions = droppedEntries.get(entryId) ?? [];
-      droppedVersions.forEach((version) => versions.push({ ...version, id: createVersionId() }));
-      droppedEntries.delete(entryId);
-    }
+  const restoredVersions = [];
+  const queue = survivingVersions.flatMap(listReferencedEntryIds);
+  while (queue.length > 0) {
+    const entryId = queue.pop();
+    const droppedVersions = droppedEntries.get(entryId) ?? [];
+    droppedEntries.delete(entryId);
+    // The copies need new ids, because theirs stay superseded.
+    restoredVersions.push(
+      ...droppedVersions.map((version) => ({ ...version, id: createVersionId() })),
+    );
+    queue.push(...droppedVersions.flatMap(listReferencedEntryIds));
   }
-  return versions;
+  return [...survivingVersions, ...restoredVersions];
 }
 
 /**

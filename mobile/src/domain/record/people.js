@@ -1,8 +1,7 @@
 import { SELF_PERSON_ID } from './entries';
 import { sortByKey } from '../../utils/sortByKey';
 import { getFullName } from '../getFullName';
-
-export const RELATIONS = ['self', 'partner', 'child', 'other'];
+import { RELATIONS } from './kinds/person';
 
 /** The policyholder is not stored until their first edit, so that a new phone causes no conflict. */
 export function createPrefilledSelf(account) {
@@ -18,6 +17,7 @@ export function createPrefilledSelf(account) {
     versions: [],
     shownVersionIds: [],
     isConflicted: false,
+    isSupported: true,
   };
 }
 

@@ -1,9 +1,10 @@
 import { createReminderLabels } from './createReminderLabels';
 import { listEntries } from './entries';
+import { formatMedicineName } from './fieldTexts';
 import { describeTimes, describeValidity, getItemMedicine, getPlanStatus } from './plans';
 import { renderPrintPage } from './printLayout';
 import { hasEndedBefore, listActiveSchedules } from './schedules';
-import { formatMedicineName, sortEntries } from './sections';
+import { sortEntries } from './sections';
 import { listVaccineSeries } from './vaccinations';
 import { joinLabels } from '../../utils/joinLabels';
 import { sortByKey } from '../../utils/sortByKey';

@@ -9,7 +9,7 @@ const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** The `id` of a time survives edits, because the dose log refers to it. */
 export const doseTimesSchema = z
-  .array(z.object({ id: z.int(), time: clockTimeSchema }))
+  .array(z.looseObject({ id: z.int(), time: clockTimeSchema }))
   .max(MAX_DOSE_TIME_COUNT)
   .refine(
     (times) => new Set(times.map(({ time }) => time)).size === times.length,
@@ -19,12 +19,12 @@ export const doseTimesSchema = z
 const medicationScheduleSchema = z.object({
   personId: z.string(),
   refId: z.string(),
-  dose: textSchema,
+  dose: textSchema.default(''),
   times: doseTimesSchema.refine((times) => times.length > 0, 'reminders.validation.timeRequired'),
   /** 0 is Sunday, as in `Date.getDay`. */
   weekdays: z.array(z.int().min(0).max(6)).min(1, 'reminders.validation.weekdayRequired'),
   startDate: calendarDateSchema,
-  endDate: calendarDateSchema.nullable(),
+  endDate: calendarDateSchema.nullable().default(null),
   isActive: z.boolean(),
 });
 
@@ -38,7 +38,7 @@ export const medicationReminderFormSchema = medicationScheduleSchema
 
 const appointmentSchema = z.object({
   personId: z.string(),
-  refId: z.string().nullable(),
+  refId: z.string().nullable().default(null),
   vaccine: requiredTextSchema,
   date: calendarDateSchema,
   time: clockTimeSchema,
@@ -84,5 +84,5 @@ export const doseLogSchema = z.object({
   dose: z.string(),
   status: z.enum(['taken', 'skipped', 'snoozed']),
   markedAt: z.iso.datetime(),
-  snoozedUntil: z.iso.datetime().nullable(),
+  snoozedUntil: z.iso.datetime().nullable().default(null),
 });

@@ -1,20 +1,10 @@
-import { listEntries } from './entries';
+import { findEntry, listEntries } from './entries';
 import { LISTED_KINDS, sortEntries } from './sections';
-import { listReferencedEntryIds } from './versions';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 import { normalizeText } from '../normalizeText';
+import { KINDS } from './kinds';
 
 const SEARCHED_KINDS = ['person', ...LISTED_KINDS];
-const SEARCHED_FIELDS = [
-  'name',
-  'allergies',
-  'vaccine',
-  'dose',
-  'strength',
-  'form',
-  'notes',
-  'title',
-];
 const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue' };
 
 // Entries are immutable, so each is normalized once.
@@ -31,9 +21,7 @@ function listSpellings(text) {
 
 function getOwnSearchText(entry) {
   if (!searchTexts.has(entry)) {
-    const { value } = entry;
-    const fileNames = value.attachments?.map((attachment) => attachment.name) ?? [];
-    const text = [...SEARCHED_FIELDS.map((field) => value[field]), ...fileNames].join(' ');
+    const text = KINDS[entry.kind].listSearchTexts(entry.value).join(' ');
     searchTexts.set(entry, listSpellings(text).join(' '));
   }
   return searchTexts.get(entry);
@@ -56,12 +44,15 @@ export async function searchEntries(entries, query) {
   );
 
   function getReferencedText(entryId) {
-    const medicine = entries.medicine.get(entryId);
-    return medicine ? getOwnSearchText(medicine) : namesByPersonId.get(entryId);
+    const entry = findEntry(entries, entryId);
+    return namesByPersonId.get(entryId) ?? (entry?.isSupported ? getOwnSearchText(entry) : '');
   }
 
   function isMatch(entry) {
-    const referencedText = listReferencedEntryIds(entry).map(getReferencedText).join(' ');
+    const referencedText = KINDS[entry.kind]
+      .listReferencedIds(entry.value)
+      .map(getReferencedText)
+      .join(' ');
     const text = `${getOwnSearchText(entry)} ${referencedText}`;
     return words.every((spellings) => spellings.some((spelling) => text.includes(spelling)));
   }

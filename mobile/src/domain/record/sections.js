@@ -1,29 +1,22 @@
+import { KINDS } from './kinds';
 import { sortByKey } from '../../utils/sortByKey';
 import { normalizeText } from '../normalizeText';
 
 const MAX_LISTED_NAME_COUNT = 2;
 
 /** The lists of a person's record, each with the kind of entry that it holds. */
-export const SECTION_KINDS = {
-  vaccination: 'vaccination',
-  medicine: 'medicine',
-  plan: 'plan',
-  doctorLetter: 'document',
-  xray: 'document',
-};
+export const SECTION_KINDS = Object.fromEntries(
+  Object.entries(KINDS).flatMap(([kind, { sections }]) => sections.map((name) => [name, kind])),
+);
+
 export const SECTIONS = Object.keys(SECTION_KINDS);
 export const LISTED_KINDS = [...new Set(Object.values(SECTION_KINDS))];
 
-export const getSection = ({ kind, value }) => (kind === 'document' ? value.kind : kind);
-
-/** A medicine has no date. */
-export const getEntryDate = ({ value }) => value.date ?? value.validFrom;
-
-/** A plan has no name. */
-export const getEntryName = ({ value }) => value.name ?? value.vaccine ?? value.title;
-
-export const formatMedicineName = ({ name, strength }) =>
-  [name, strength].filter(Boolean).join(' ');
+/** A kind with one section, or none, shares its name. */
+export const getSection = ({ kind, value }) => KINDS[kind].getSection?.(value) ?? kind;
+export const getSectionKind = (section) => SECTION_KINDS[section] ?? section;
+export const getEntryDate = ({ kind, value }) => KINDS[kind].getDate(value);
+export const getEntryName = ({ kind, value }) => KINDS[kind].getName(value);
 
 /** Sorts entries of one kind: the newest first, or by name if they have no date. */
 export function sortEntries(entryList) {

@@ -1,5 +1,6 @@
-import { hashKey } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 
+import { readVersion } from './kinds';
 import { getAttachmentFileIds } from '../media/attachments';
 
 /**
@@ -26,15 +27,11 @@ import { getAttachmentFileIds } from '../media/attachments';
  *   versions: Version[],
  *   shownVersionIds: string[],
  *   isConflicted: boolean,
+ *   isSupported: boolean,
  * }} Entry
  */
 
-// hashKey is JSON with sorted object keys.
-const serializeValue = (value) => hashKey([value]);
-
-export const areValuesEqual = (left, right) =>
-  left === right || serializeValue(left) === serializeValue(right);
-
+const getValue = (version) => readVersion(version).value;
 const getSortKey = (version) => `${version.savedAt}/${version.id}`;
 const compareNewestFirst = (left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1);
 
@@ -44,26 +41,27 @@ const compareNewestFirst = (left, right) => (getSortKey(left) < getSortKey(right
  */
 export function createEntry(unsortedVersions) {
   const versions = [...unsortedVersions].sort(compareNewestFirst);
-  const { entryId, kind, value } = versions[0];
+  const { entryId, kind } = versions[0];
+  const value = getValue(versions[0]);
+  const isSupported = versions.every((version) => readVersion(version).isSupported);
   const shownVersionIds = versions
-    .filter((version) => areValuesEqual(version.value, value))
+    .filter((version) => isEqual(getValue(version), value))
     .map((version) => version.id);
   const isConflicted = shownVersionIds.length < versions.length;
-  return { id: entryId, kind, value, versions, shownVersionIds, isConflicted };
+  return { id: entryId, kind, value, versions, shownVersionIds, isConflicted, isSupported };
 }
 
 /** Returns one version for each different value of `entry`, the shown one first. */
 export function listDistinctVersions({ versions }) {
   return versions.filter(
-    (version) => versions.find((other) => areValuesEqual(other.value, version.value)) === version,
+    (version) => versions.find((other) => isEqual(getValue(other), getValue(version))) === version,
   );
 }
 
 /** Returns the ids of the entries that must exist for as long as the version does. */
-export function listReferencedEntryIds({ kind, value }) {
-  if (kind === 'doseLog') return [];
-  const medicineIds = kind === 'plan' ? value.items.map((item) => item.medicineId) : [];
-  return [value.personId, value.refId, ...medicineIds].filter(Boolean);
+export function listReferencedEntryIds(version) {
+  const { rules, value } = readVersion(version);
+  return rules.listReferencedIds(value);
 }
 
 /** Returns the ids of the stored files of `versions`, thumbnails included. */

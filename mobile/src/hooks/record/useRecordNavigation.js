@@ -2,14 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { getSection } from '../../domain/record/sections';
 
-const EDITOR_ROUTE_NAMES = {
-  person: 'PersonEditor',
-  vaccination: 'VaccinationEditor',
-  medicine: 'MedicineEditor',
-  plan: 'PlanEditor',
-  doctorLetter: 'DoctorLetterEditor',
-  xray: 'XrayEditor',
-};
+/** Drafts store this name, so it must not change. */
+export const getEditorRouteName = (section) =>
+  `${section[0].toUpperCase()}${section.slice(1)}Editor`;
 
 export function useRecordNavigation() {
   const { navigate, popTo, push } = useNavigation();
@@ -22,8 +17,8 @@ export function useRecordNavigation() {
 
   return {
     openEntry,
-    openEditor: (entry) => navigate(EDITOR_ROUTE_NAMES[getSection(entry)], { entryId: entry.id }),
-    openNewEditor: (section, params) => navigate(EDITOR_ROUTE_NAMES[section], params),
+    openEditor: (entry) => navigate(getEditorRouteName(getSection(entry)), { entryId: entry.id }),
+    openNewEditor: (section, params) => navigate(getEditorRouteName(section), params),
     returnMedicineToPlan: (chosenMedicineId) =>
       popTo('PlanEditor', { chosenMedicineId }, { merge: true }),
   };

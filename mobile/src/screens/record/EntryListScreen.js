@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryRow } from './EntryRow';
-import { SECTION_APPEARANCE } from './sectionAppearance';
 import { Button } from '../../components/Button';
 import { CardListItem } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
@@ -14,6 +13,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDueDates } from '../../hooks/record/useDueDates';
 import { useLoadedEntry, useSectionEntries } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
+import { useSectionAppearance } from '../../hooks/record/useRecordViews';
 import { sortByKey } from '../../utils/sortByKey';
 
 /** Returns `{ id, entry, dueDate }` for each entry. Due vaccinations come first, however old. */
@@ -36,6 +36,7 @@ function useRows(section, personId) {
 }
 
 export function EntryListScreen({ route }) {
+  const getSectionAppearance = useSectionAppearance();
   const { t } = useTranslation();
   const { personId, section } = route.params;
   const { openNewEditor } = useRecordNavigation();
@@ -61,7 +62,7 @@ export function EntryListScreen({ route }) {
       )}
       emptyView={
         <EmptyView
-          {...SECTION_APPEARANCE[section]}
+          {...getSectionAppearance(section)}
           title={t(`record.sections.${section}.emptyTitle`)}
           message={t(`record.sections.${section}.emptyMessage`)}
           action={addButtonProps}

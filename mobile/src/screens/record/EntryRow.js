@@ -3,31 +3,14 @@ import Split from 'lucide-react-native/icons/split';
 import { useTranslation } from 'react-i18next';
 
 import { DueChip } from './DueChip';
-import { PlanStatusChip } from './PlanStatusChip';
-import { SECTION_APPEARANCE } from './sectionAppearance';
-import { useEntryTitle } from './useEntryTitle';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { AttachmentThumbnail } from '../../components/record/AttachmentThumbnail';
 import { StatusChip } from '../../components/StatusChip';
-import { describeAttachments } from '../../domain/record/describeFields';
-import { describeValidity } from '../../domain/record/plans';
 import { getSection } from '../../domain/record/sections';
 import { useRecordStore } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
-import { joinLabels } from '../../utils/joinLabels';
-
-function useSubtitle({ kind, value }) {
-  const { t } = useTranslation();
-  const { formatDate, formatShortDate } = useFormatters();
-  const today = useToday();
-  if (kind === 'medicine') return joinLabels(value.strength, value.form);
-  if (kind === 'plan') return describeValidity(value, { t, formatDate: formatShortDate, today });
-  const detail = kind === 'vaccination' ? value.dose : describeAttachments(value.attachments, t);
-  return joinLabels(formatDate(value.date), detail);
-}
+import { useRowDescription, useSectionAppearance } from '../../hooks/record/useRecordViews';
 
 function useBadge(entry, dueDate) {
   const { t } = useTranslation();
@@ -45,12 +28,14 @@ function useBadge(entry, dueDate) {
         label={t('record.attachments.downloadPending')}
       />
     );
-  return entry.kind === 'plan' && <PlanStatusChip plan={entry} />;
+  return null;
 }
 
 /** A row of one of a person's lists. `dueDate` marks a vaccination whose next dose is open. */
 export function EntryRow({ entry, dueDate, ...props }) {
+  const getSectionAppearance = useSectionAppearance();
   const { openEntry } = useRecordNavigation();
+  const { title, subtitle, badge } = useRowDescription(entry);
   const photo = entry.value.attachments.find((attachment) => attachment.thumbnail);
   return (
     <ListRow
@@ -59,12 +44,12 @@ export function EntryRow({ entry, dueDate, ...props }) {
         photo ? (
           <AttachmentThumbnail attachment={photo} width={40} />
         ) : (
-          <IconTile {...SECTION_APPEARANCE[getSection(entry)]} />
+          <IconTile {...getSectionAppearance(getSection(entry))} />
         )
       }
-      title={useEntryTitle(entry)}
-      subtitle={useSubtitle(entry)}
-      badge={useBadge(entry, dueDate)}
+      title={title}
+      subtitle={subtitle}
+      badge={useBadge(entry, dueDate) ?? badge}
       isBadgeBelow
       onPress={() => openEntry(entry)}
       {...props}

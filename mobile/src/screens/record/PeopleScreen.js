@@ -17,12 +17,12 @@ import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
 import { Notice } from '../../components/Notice';
 import { RecordErrorView } from '../../components/record/RecordErrorView';
+import { UnsupportedEntriesNotice } from '../../components/record/UnsupportedEntriesNotice';
 import { SearchField } from '../../components/SearchField';
 import { ListSkeleton } from '../../components/Skeleton';
-import { RecordPrivacyNotice } from '../../components/sync/RecordPrivacyNotice';
 import { TabHeader } from '../../components/TabHeader';
 import { SELF_PERSON_ID, listEntries } from '../../domain/record/entries';
-import { LISTED_KINDS, getEntryName } from '../../domain/record/sections';
+import { getEntryName, getSectionKind } from '../../domain/record/sections';
 import {
   useAllEntries,
   usePeople,
@@ -31,10 +31,9 @@ import {
 } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useRecordSearch } from '../../hooks/record/useRecordSearch';
+import { useRecordViews } from '../../hooks/record/useRecordViews';
 import { useServices } from '../../hooks/useServices';
 import { joinLabels } from '../../utils/joinLabels';
-
-const EDITABLE_KINDS = ['person', ...LISTED_KINDS, 'reminder'];
 
 /** Links to the editors that were open when the app was closed. */
 function DraftNotices() {
@@ -53,7 +52,7 @@ function DraftNotices() {
         message={joinLabels(
           peopleById.get(values.personId)?.value.name,
           t(`record.sections.${section}.one`),
-          getEntryName({ value: values }),
+          getEntryName({ kind: getSectionKind(section), value: values }),
         )}
         actions={[
           {
@@ -70,7 +69,7 @@ function ConflictSummary() {
   const { openEntry } = useRecordNavigation();
   const entries = useAllEntries();
   const conflictedEntries = useMemo(
-    () => listEntries(entries, EDITABLE_KINDS).filter((entry) => entry.isConflicted),
+    () => listEntries(entries).filter((entry) => entry.isSupported && entry.isConflicted),
     [entries],
   );
   if (conflictedEntries.length === 0) return null;
@@ -118,6 +117,7 @@ function EmptyRecordView({ isSearching }) {
 
 export function PeopleScreen() {
   const { t } = useTranslation();
+  const { RecordPrivacyNotice } = useRecordViews();
   const { openNewEditor } = useRecordNavigation();
   const { isLoaded } = useRecordStatus();
   const people = usePeople();
@@ -153,6 +153,7 @@ export function PeopleScreen() {
           {hasPeople && (
             <SearchField label={t('record.search.label')} value={query} onChangeText={setQuery} />
           )}
+          {isOverview && <UnsupportedEntriesNotice />}
           {isOverview && <ConflictSummary />}
           {isOverview && <DraftNotices />}
         </>

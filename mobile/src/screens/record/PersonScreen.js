@@ -7,10 +7,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EntryConflictNotice } from './details/EntryConflictNotice';
 import { PersonAvatar } from './PersonAvatar';
 import { RecentEntries } from './RecentEntries';
-import { SECTION_APPEARANCE } from './sectionAppearance';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
@@ -20,35 +18,40 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { ConflictNotice } from '../../components/record/ConflictNotice';
 import { UnavailableEntryScreen } from '../../components/record/UnavailableEntryScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { SECTIONS } from '../../domain/record/sections';
-import { summarizeSection } from '../../domain/record/summarizeSection';
+import { SECTIONS, SECTION_KINDS } from '../../domain/record/sections';
 import { useLoadedEntry, useSectionEntries } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
+import {
+  useRecordViews,
+  useSectionAppearance,
+  useTextContext,
+} from '../../hooks/record/useRecordViews';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
-import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
 
 // A longer name would wrap beside the avatar at the title size.
 const MAX_TITLE_LENGTH = 14;
 
 function SectionRow({ personId, section }) {
+  const getSectionAppearance = useSectionAppearance();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatters = useFormatters();
-  const today = useToday();
+  const context = useTextContext();
+  const { summarizeEntries } = useRecordViews().kinds[SECTION_KINDS[section]];
   const entries = useSectionEntries(section, personId);
   return (
     <ListRow
       isClamped
-      {...SECTION_APPEARANCE[section]}
+      {...getSectionAppearance(section)}
       title={t(`record.sections.${section}.title`)}
-      subtitle={summarizeSection(section, entries, { t, formatters, today })}
+      subtitle={entries.length > 0 ? summarizeEntries(entries, context) : t('record.noneYet')}
       trailing={
         <Row gap="$sm">
           {entries.length > 0 && (
@@ -85,6 +88,7 @@ function PersonHeading({ person }) {
 }
 
 export function PersonScreen({ route }) {
+  const getSectionAppearance = useSectionAppearance();
   const { t } = useTranslation();
   const { personId } = route.params;
   const { openEditor, openNewEditor } = useRecordNavigation();
@@ -113,7 +117,7 @@ export function PersonScreen({ route }) {
       }
     >
       <PersonHeading person={person} />
-      <EntryConflictNotice entry={person} />
+      <ConflictNotice entry={person} />
       {allergies ? (
         <Notice
           tone="accent"
@@ -132,7 +136,7 @@ export function PersonScreen({ route }) {
         isOpen={isSheetOpen}
         title={t('record.addEntry')}
         actions={SECTIONS.map((section) => ({
-          ...SECTION_APPEARANCE[section],
+          ...getSectionAppearance(section),
           title: t(`record.sections.${section}.one`),
           onPress: () => openNewEditor(section, { personId }),
         }))}

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEntryTitle } from './useEntryTitle';
 import { CardList } from '../../components/Card';
 import { DateColumn } from '../../components/DateColumn';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { describeAttachments } from '../../domain/record/describeFields';
+import { describeAttachments } from '../../domain/record/fieldTexts';
 import { getSection, listRecentlyAdded } from '../../domain/record/sections';
 import { usePersonEntries } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
+import { useRowDescription } from '../../hooks/record/useRecordViews';
 import { joinLabels } from '../../utils/joinLabels';
 
 const RECENT_ENTRY_COUNT = 3;
@@ -21,7 +21,7 @@ function RecentEntryRow({ entry }) {
     <ListRow
       isClamped
       leading={<DateColumn date={entry.versions[0].createdAt} />}
-      title={useEntryTitle(entry)}
+      title={useRowDescription(entry).title}
       subtitle={joinLabels(
         t(`record.sections.${getSection(entry)}.one`),
         describeAttachments(entry.value.attachments, t),

@@ -1,24 +1,24 @@
 import { EntryScreen } from './details/EntryScreen';
-import { DoctorLetterEditorScreen, XrayEditorScreen } from './editors/DocumentEditorScreens';
-import { MedicineEditorScreen } from './editors/MedicineEditorScreen';
 import { PersonEditorScreen } from './editors/PersonEditorScreen';
-import { PlanEditorScreen } from './editors/PlanEditorScreen';
 import { PlanMedicineScreen } from './editors/PlanMedicineScreen';
-import { VaccinationEditorScreen } from './editors/VaccinationEditorScreen';
 import { EntryListScreen } from './EntryListScreen';
+import { KIND_VIEWS } from './kinds';
 import { PersonScreen } from './PersonScreen';
+import { getEditorRouteName } from '../../hooks/record/useRecordNavigation';
 
-const EDITOR_OPTIONS = { animation: 'slide_from_bottom' };
+const buildEditorRoute = (section, component) => ({
+  name: getEditorRouteName(section),
+  component,
+  options: { animation: 'slide_from_bottom' },
+});
 
 export const RECORD_ROUTES = [
   { name: 'Person', component: PersonScreen },
   { name: 'EntryList', component: EntryListScreen },
   { name: 'Entry', component: EntryScreen },
-  { name: 'PersonEditor', component: PersonEditorScreen, options: EDITOR_OPTIONS },
-  { name: 'VaccinationEditor', component: VaccinationEditorScreen, options: EDITOR_OPTIONS },
-  { name: 'MedicineEditor', component: MedicineEditorScreen, options: EDITOR_OPTIONS },
-  { name: 'PlanEditor', component: PlanEditorScreen, options: EDITOR_OPTIONS },
   { name: 'PlanMedicine', component: PlanMedicineScreen },
-  { name: 'DoctorLetterEditor', component: DoctorLetterEditorScreen, options: EDITOR_OPTIONS },
-  { name: 'XrayEditor', component: XrayEditorScreen, options: EDITOR_OPTIONS },
+  buildEditorRoute('person', PersonEditorScreen),
+  ...Object.values(KIND_VIEWS)
+    .flatMap(({ sections }) => Object.entries(sections))
+    .map(([section, { Editor }]) => buildEditorRoute(section, Editor)),
 ];

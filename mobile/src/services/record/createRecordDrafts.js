@@ -1,7 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
 import { getAttachmentFileIds } from '../../domain/media/attachments';
-import { areValuesEqual } from '../../domain/record/versions';
 
 const COLLECTION = 'recordDrafts';
 
@@ -18,6 +18,13 @@ const COLLECTION = 'recordDrafts';
  *   isChanged: boolean,
  * }} Draft
  */
+
+// A stored route has lost its undefined parameters.
+const isSameRoute = (left, right) =>
+  left.name === right.name &&
+  Object.keys({ ...left.params, ...right.params }).every((name) =>
+    isEqual(left.params[name], right.params[name]),
+  );
 
 const buildRowDeletion = (draftIds) => ({
   deletes: draftIds.map((id) => ({ collection: COLLECTION, id })),
@@ -75,7 +82,7 @@ export function createRecordDrafts({ crashReporter, record, storage }) {
     store,
     load,
     findDraft: (route) =>
-      listDrafts().find((draft) => draft.isChanged && areValuesEqual(draft.route, route)),
+      listDrafts().find((draft) => draft.isChanged && isSameRoute(draft.route, route)),
     saveDraft,
     submitDraft,
     deleteDraft: (draftId) => deleteDrafts([draftId]),

@@ -1,3 +1,4 @@
+import { getStorageRules } from '../../domain/record/kinds';
 import {
   createEntry,
   listReferencedEntryIds,
@@ -14,16 +15,15 @@ const SCHEDULE_COLLECTION = 'recordSchedule';
 const DOSE_LOG_COLLECTION = 'recordLog';
 const DEFAULT_COLLECTION = 'recordEntries';
 const SUPERSEDED_IDS_COLLECTION = 'recordSupersededIds';
-const COLLECTIONS_BY_KIND = {
-  person: SCHEDULE_COLLECTION,
-  reminder: SCHEDULE_COLLECTION,
-  doseLog: DOSE_LOG_COLLECTION,
-};
 
-const getRowKey = ({ id, kind }) => ({
-  collection: COLLECTIONS_BY_KIND[kind] ?? DEFAULT_COLLECTION,
-  id,
-});
+/** The id of a log entry starts with its date, so that a day can be read without decrypting the rest. */
+export const getLogDate = (entryId) => entryId.split('/')[0];
+
+function getRowKey({ id, kind }) {
+  const { partition, isLoadedFirst } = getStorageRules(kind);
+  if (partition === 'log') return { collection: DOSE_LOG_COLLECTION, id };
+  return { collection: isLoadedFirst ? SCHEDULE_COLLECTION : DEFAULT_COLLECTION, id };
+}
 
 const buildEntryRow = (entry) => ({
   ...getRowKey(entry),
@@ -63,7 +63,9 @@ export function createRecordRepository({ storage }) {
   }
 
   const readReferencedEntries = (entries) =>
-    readEntries(DEFAULT_COLLECTION, [...new Set(entries.flatMap(listReferencedEntryIds))]);
+    readEntries(DEFAULT_COLLECTION, [
+      ...new Set(entries.flatMap((entry) => entry.versions).flatMap(listReferencedEntryIds)),
+    ]);
 
   /** Reads people, reminders, the entries that they refer to, and the log from `firstLogDate` on. */
   async function readScheduleEntries(firstLogDate) {
@@ -71,7 +73,7 @@ export function createRecordRepository({ storage }) {
     const reminderTargets = await readReferencedEntries(peopleAndReminders);
     const planMedicines = await readReferencedEntries(reminderTargets);
     const logIds = await storage.listRowIds(DOSE_LOG_COLLECTION);
-    const recentLogIds = logIds.filter((id) => id >= firstLogDate);
+    const recentLogIds = logIds.filter((id) => getLogDate(id) >= firstLogDate);
     const recentLog = await readEntries(DOSE_LOG_COLLECTION, recentLogIds);
     return [...peopleAndReminders, ...reminderTargets, ...planMedicines, ...recentLog];
   }
@@ -79,15 +81,15 @@ export function createRecordRepository({ storage }) {
   async function deleteLogBefore(date) {
     const logIds = await storage.listRowIds(DOSE_LOG_COLLECTION);
     const deletes = logIds
-      .filter((id) => id < date)
-      .map((id) => getRowKey({ id, kind: 'doseLog' }));
+      .filter((id) => getLogDate(id) < date)
+      .map((id) => ({ collection: DOSE_LOG_COLLECTION, id }));
     if (deletes.length > 0) await storage.commit({ deletes });
   }
 
   /** Reads every entry that `readScheduleEntries` may have left out. */
   async function readRemainingEntries(firstLogDate) {
     const log = await readCollection(DOSE_LOG_COLLECTION);
-    const olderLog = log.filter((entry) => entry.id < firstLogDate);
+    const olderLog = log.filter((entry) => getLogDate(entry.id) < firstLogDate);
     return olderLog.concat(await readCollection(DEFAULT_COLLECTION));
   }
 

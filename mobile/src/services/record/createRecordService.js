@@ -1,9 +1,10 @@
+import isEqual from 'fast-deep-equal';
+
 import { createRecordState } from './createRecordState';
 import { buildConflictResolution, buildDeletion, buildSave } from '../../domain/record/edits';
 import { SELF_PERSON_ID, updateEntries } from '../../domain/record/entries';
+import { KINDS } from '../../domain/record/kinds';
 import { createPrefilledSelf } from '../../domain/record/people';
-import { ENTRY_SCHEMAS } from '../../domain/record/schemas';
-import { areValuesEqual } from '../../domain/record/versions';
 
 /** The family's health record. Each function that changes it is one transaction. */
 export function createRecordService({ crypto, crashReporter, session, storage }) {
@@ -15,9 +16,9 @@ export function createRecordService({ crypto, crashReporter, session, storage })
     const { account } = session.store.getState();
     const { entries } = store.getState();
     const self = entries.person.get(SELF_PERSON_ID);
-    if (!account || self?.versions.length > 0) return;
+    if (!account || self?.versions.length > 0 || entries.unsupported.has(SELF_PERSON_ID)) return;
     const prefilledSelf = createPrefilledSelf(account);
-    if (areValuesEqual(self?.value, prefilledSelf.value)) return;
+    if (isEqual(self?.value, prefilledSelf.value)) return;
     store.setState({ entries: updateEntries(entries, { savedEntries: [prefilledSelf] }) });
   }
 
@@ -52,7 +53,7 @@ export function createRecordService({ crypto, crashReporter, session, storage })
       }
       const edit = { newVersions: newVersions.map(createVersion), supersededVersions };
       await state.commitEdit(edit, otherRows);
-      editListeners.forEach((listener) => listener({ kind }));
+      editListeners.forEach((listener) => listener({ kind, partition: KINDS[kind].partition }));
     }
     return state.runExclusive(commitEdit, { kind, entryIds });
   }
@@ -65,7 +66,7 @@ export function createRecordService({ crypto, crashReporter, session, storage })
     { kind, entryId = crypto.createUuid(), value, openedVersionIds = [] },
     otherRows,
   ) {
-    const parsedValue = ENTRY_SCHEMAS[kind]?.parse(value) ?? value;
+    const parsedValue = KINDS[kind].schema.parse(value);
     const buildEdit = (entries) =>
       buildSave(entries, { kind, entryId, value: parsedValue, openedVersionIds });
     await applyEdit({ kind, entryIds: [entryId], buildEdit, otherRows });
@@ -84,7 +85,7 @@ export function createRecordService({ crypto, crashReporter, session, storage })
     return applyEdit({ kind: openedEntry.kind, entryIds: [openedEntry.id], buildEdit });
   }
 
-  /** Calls `listener({ kind })` after each edit on this phone, but not after a merge. */
+  /** Calls `listener({ partition })` after each edit on this phone, but not after a merge. */
   function subscribeToEdits(listener) {
     editListeners.add(listener);
     return () => editListeners.delete(listener);

@@ -2,10 +2,11 @@ import { Mutex } from 'async-mutex';
 import { subDays } from 'date-fns/subDays';
 import { createStore } from 'zustand/vanilla';
 
-import { createRecordRepository } from './createRecordRepository';
+import { createRecordRepository, getLogDate } from './createRecordRepository';
 import { getFirstRetainedDate } from '../../domain/record/doseLogExpiry';
 import { listEntryChanges } from '../../domain/record/edits';
 import { EMPTY_ENTRIES, listEntries, updateEntries } from '../../domain/record/entries';
+import { getStorageRules } from '../../domain/record/kinds';
 import { listVersionFileIds } from '../../domain/record/versions';
 import { toCalendarDate } from '../../utils/dates';
 
@@ -87,7 +88,9 @@ export function createRecordState({ storage, crashReporter }) {
 
   /** Runs `task` alone. A task for recent doses does not wait for the rest of the record. */
   async function runExclusive(task, { kind, entryIds } = {}) {
-    const isRecentLog = kind === 'doseLog' && entryIds.every((id) => id >= firstLogDate);
+    const isRecentLog =
+      getStorageRules(kind).partition === 'log' &&
+      entryIds.every((id) => getLogDate(id) >= firstLogDate);
     await waitUntil((state) => (isRecentLog ? state.isScheduleLoaded : state.isLoaded));
     return mutex.runExclusive(task);
   }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { EntryConflictNotice } from './EntryConflictNotice';
 import { Headline } from '../../../components/Headline';
 import { IconButton } from '../../../components/IconButton';
+import { ConflictNotice } from '../../../components/record/ConflictNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
@@ -32,7 +32,7 @@ export function EntryFrame({ entry, headline, footer, children }) {
       footer={footer}
     >
       <Headline overline={sectionLabel} title={title} {...headline} />
-      <EntryConflictNotice entry={entry} />
+      <ConflictNotice entry={entry} />
       {children}
       {attachments.length > 0 && (
         <Section title={t('record.fields.attachments')}>

@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { EntryFrame } from './EntryFrame';
 import { FieldCard } from './FieldCard';
 import { CardList } from '../../../components/Card';
-import { MedicineReminders } from '../../../components/reminders/MedicineReminders';
 import { Section } from '../../../components/Section';
 import { getPlanStatus } from '../../../domain/record/plans';
 import { useSectionEntries } from '../../../hooks/record/useRecord';
+import { useRecordViews } from '../../../hooks/record/useRecordViews';
 import { useToday } from '../../../hooks/useToday';
 import { EntryRow } from '../EntryRow';
 
 export function MedicineDetail({ entry }) {
   const { t } = useTranslation();
+  const { MedicineReminders } = useRecordViews();
   const today = useToday();
   const { personId } = entry.value;
   const plans = useSectionEntries('plan', personId).filter(

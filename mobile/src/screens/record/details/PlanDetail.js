@@ -5,9 +5,9 @@ import { EntryFrame } from './EntryFrame';
 import { PlanItemCard } from './PlanItemCard';
 import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/layout';
-import { DeliveryNotice } from '../../../components/reminders/DeliveryNotice';
 import { describeValidity, getPlanStatus } from '../../../domain/record/plans';
-import { useReminders } from '../../../hooks/reminders/useReminders';
+import { useEntries } from '../../../hooks/record/useRecord';
+import { useRecordViews } from '../../../hooks/record/useRecordViews';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMutationWithErrorToast } from '../../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../../hooks/useServices';
@@ -16,11 +16,12 @@ import { PlanStatusChip } from '../PlanStatusChip';
 
 export function PlanDetail({ entry }) {
   const { t } = useTranslation();
+  const { DeliveryNotice } = useRecordViews();
   const { formatDate } = useFormatters();
   const today = useToday();
   const sharing = useMutationWithErrorToast(useServices().recordSharing.sharePdf);
   const status = getPlanStatus(entry.value, today);
-  const hasActiveReminder = useReminders().some(
+  const hasActiveReminder = useEntries('reminder').some(
     ({ value }) => value.refId === entry.id && value.isActive,
   );
   return (

@@ -9,13 +9,12 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
-import { PlanItemReminderChip } from '../../../components/reminders/PlanItemReminderChip';
 import { Text } from '../../../components/Text';
 import { getItemMedicine } from '../../../domain/record/plans';
 import { useRecordStore } from '../../../hooks/record/useRecord';
+import { useRecordViews, useSectionAppearance } from '../../../hooks/record/useRecordViews';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { joinLabels } from '../../../utils/joinLabels';
-import { SECTION_APPEARANCE } from '../sectionAppearance';
 
 const DAY_PERIODS = [
   { endTime: '05:00', icon: Moon },
@@ -50,14 +49,16 @@ function DoseTile({ icon, title, dose }) {
 }
 
 export function PlanItemCard({ plan, item }) {
+  const getSectionAppearance = useSectionAppearance();
   const { t } = useTranslation();
+  const { PlanItemReminderChip } = useRecordViews();
   const medicinesById = useRecordStore((state) => state.entries.medicine);
   const { name, strength, form } = getItemMedicine(item, medicinesById, t);
 
   return (
     <Card paddingTop={2} paddingBottom={10}>
       <ListRow
-        {...SECTION_APPEARANCE.medicine}
+        {...getSectionAppearance('medicine')}
         title={name}
         subtitle={joinLabels(strength, form)}
         badge={

@@ -6,16 +6,17 @@ import { EntryFrame } from './EntryFrame';
 import { FieldCard } from './FieldCard';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/layout';
-import { VaccinationReminders } from '../../../components/reminders/VaccinationReminders';
 import { StatusChip } from '../../../components/StatusChip';
 import { listVaccineSeries } from '../../../domain/record/vaccinations';
 import { useDueDates } from '../../../hooks/record/useDueDates';
 import { useEntries } from '../../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../../hooks/record/useRecordNavigation';
+import { useRecordViews } from '../../../hooks/record/useRecordViews';
 import { DueChip } from '../DueChip';
 
 export function VaccinationDetail({ entry }) {
   const { t } = useTranslation();
+  const { VaccinationReminders } = useRecordViews();
   const { openNewEditor } = useRecordNavigation();
   const { personId, vaccine } = entry.value;
   const dueDate = useDueDates(personId).find(({ entryId }) => entryId === entry.id);

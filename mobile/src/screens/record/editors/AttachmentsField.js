@@ -9,6 +9,7 @@ import { useFieldError } from '../../../components/form/useFieldError';
 import { Column } from '../../../components/layout';
 import { AttachmentFailures } from '../../../components/media/AttachmentFailures';
 import { AttachmentSourceSheet } from '../../../components/media/AttachmentSourceSheet';
+import { KINDS } from '../../../domain/record/kinds';
 import { SECTION_KINDS } from '../../../domain/record/sections';
 import { AttachmentList } from '../AttachmentList';
 
@@ -18,7 +19,7 @@ export function AttachmentsField({ section, picker, onOpenCamera }) {
   const error = useFieldError();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const attachments = field.state.value;
-  const isRequired = SECTION_KINDS[section] === 'document';
+  const isRequired = !KINDS[SECTION_KINDS[section]].schema.shape.attachments.safeParse([]).success;
   return (
     <FieldFrame
       label={t(isRequired ? 'record.fields.attachments' : 'record.optionalFields.attachments')}

@@ -1,4 +1,5 @@
 import { useSelector } from '@tanstack/react-form';
+import isEqual from 'fast-deep-equal';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,8 @@ import { CaptureView } from '../../../components/media/CaptureView';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { ENTRY_SCHEMAS, MAX_ATTACHMENT_COUNT } from '../../../domain/record/schemas';
-import { areValuesEqual } from '../../../domain/record/versions';
+import { MAX_ATTACHMENT_COUNT } from '../../../domain/record/fieldSchemas';
+import { KINDS } from '../../../domain/record/kinds';
 import { useEntry } from '../../../hooks/record/useRecord';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useServices } from '../../../hooks/useServices';
@@ -58,7 +59,7 @@ function EditorCamera({ title, picker, onClose }) {
 function DraftPersistence({ form, draft, initialValues, isSubmitted }) {
   const { recordDrafts } = useServices();
   const values = useSelector(form.store, (state) => state.values);
-  const isChanged = !areValuesEqual(values, initialValues);
+  const isChanged = !isEqual(values, initialValues);
 
   useUnsavedChangesGuard(isChanged && !isSubmitted, {
     onDiscard: () => recordDrafts.deleteDraft(draft.id),
@@ -117,7 +118,7 @@ export function EditorForm({
   const person = useEntry('person', draft.values.personId);
   const submission = useEntrySubmission({ kind, draft, isNew, onSaved });
   const form = useSchemaForm({
-    schema: ENTRY_SCHEMAS[kind],
+    schema: KINDS[kind].schema,
     defaultValues: draft.values,
     onSubmit: submission.mutate,
   });
@@ -147,7 +148,7 @@ export function EditorForm({
           <Headline title={title ?? t(`record.sections.${section}.${isNew ? 'new' : 'edit'}`)} />
           {draft.isChanged && <RestoredDraftNotice onDiscard={onDiscardRestoredDraft} />}
           {children(form)}
-          {kind !== 'person' && (
+          {'attachments' in initialValues && (
             <form.AppField name="attachments">
               {() => (
                 <AttachmentsField

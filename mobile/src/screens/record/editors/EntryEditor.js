@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { EditorForm } from './EditorForm';
 import { PendingRecordScreen } from '../../../components/record/PendingRecordScreen';
-import { SECTION_KINDS } from '../../../domain/record/sections';
+import { getSectionKind } from '../../../domain/record/sections';
 import { useRecordStatus } from '../../../hooks/record/useRecord';
 import { useServices } from '../../../hooks/useServices';
 
@@ -18,7 +18,7 @@ function LoadedEntryEditor({ section, emptyValues, ...props }) {
   const { record, recordDrafts, adapters } = useServices();
   const route = useRoute();
   const { entryId, personId, prefill } = route.params ?? {};
-  const kind = SECTION_KINDS[section] ?? section;
+  const kind = getSectionKind(section);
   const draftRoute = { name: route.name, params: { entryId, personId, prefill } };
 
   // The editor keeps the entry as it was on opening, so that a merge cannot change the form.

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryEditor } from './EntryEditor';
 import { SELF_PERSON_ID } from '../../../domain/record/entries';
-import { RELATIONS } from '../../../domain/record/people';
+import { RELATIONS } from '../../../domain/record/kinds/person';
 import { useEntry } from '../../../hooks/record/useRecord';
 import { useToday } from '../../../hooks/useToday';
 import { DeleteEntryButton } from '../DeleteEntryButton';

@@ -16,18 +16,19 @@ import { DoseField } from '../../../components/record/DoseField';
 import { DoseTimesField } from '../../../components/record/DoseTimesField';
 import { getItemMedicine } from '../../../domain/record/plans';
 import { useEntries, useRecordStore } from '../../../hooks/record/useRecord';
+import { useSectionAppearance } from '../../../hooks/record/useRecordViews';
 import { useServices } from '../../../hooks/useServices';
 import { joinLabels } from '../../../utils/joinLabels';
-import { SECTION_APPEARANCE } from '../sectionAppearance';
 
 function PlanItemFields({ form, item, index, onRemove }) {
+  const getSectionAppearance = useSectionAppearance();
   const { t } = useTranslation();
   const medicinesById = useRecordStore((state) => state.entries.medicine);
   const { name, strength, form: dosageForm } = getItemMedicine(item, medicinesById, t);
   return (
     <Card role="group" aria-label={name} gap="$sm" paddingTop={2}>
       <ListRow
-        {...SECTION_APPEARANCE.medicine}
+        {...getSectionAppearance('medicine')}
         title={name}
         subtitle={joinLabels(strength, dosageForm)}
         trailing={<IconButton icon={X} label={t('record.remove', { name })} onPress={onRemove} />}

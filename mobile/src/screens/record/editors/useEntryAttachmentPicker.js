@@ -1,5 +1,5 @@
 import { PHOTO_PROFILES } from '../../../constants/attachmentLimits';
-import { MAX_ATTACHMENT_COUNT } from '../../../domain/record/schemas';
+import { MAX_ATTACHMENT_COUNT } from '../../../domain/record/fieldSchemas';
 import { useAttachmentPicker } from '../../../hooks/useAttachmentPicker';
 import { AppError } from '../../../utils/AppError';
 

@@ -1,0 +1,32 @@
+/**
+ * The rules of one kind of entry. Each function takes a value that has passed `schema`.
+ *
+ * @typedef {object} Kind
+ * @property {import('zod').ZodType} schema Validates a value on saving, and adds defaults on reading.
+ * @property {'entries' | 'log'} partition A value in the log has a calendar `date`.
+ * @property {boolean} isLoadedFirst Home needs it, so it loads before the rest of the record.
+ * @property {(value: object) => string[]} listReferencedIds Entries that must exist while it does.
+ * @property {(value: object) => string[]} listPartIds Parts on which other entries can depend.
+ * @property {(value: object, deletedIds: Set<string>) => object | null} applyDeletions The value
+ *   without what depends on the deleted entries and parts, or null if all of it does.
+ * @property {(value: object) => (string | null)[]} listSearchTexts Search covers people and the kinds with a section.
+ * @property {string[]} sections The lists of a person that show it.
+ * @property {(value: object) => string} [getSection] Needed with more than one section.
+ * @property {(value: object) => string | null} getName
+ * @property {(value: object) => string | null} getDate
+ * @property {(value: object, context: { t: Function, formatters: object, entries: object, today: string })
+ *   => import('../fieldTexts').FieldText[]} describeFields
+ */
+
+/** The rules of an entry that belongs to the person `value.personId`. A kind overrides the rest. */
+export const PERSONAL_ENTRY = {
+  partition: 'entries',
+  isLoadedFirst: false,
+  listReferencedIds: ({ personId }) => (personId ? [personId] : []),
+  listPartIds: () => [],
+  applyDeletions: (value, deletedIds) => (deletedIds.has(value.personId) ? null : value),
+  listSearchTexts: () => [],
+  sections: [],
+  getName: () => null,
+  getDate: () => null,
+};

@@ -1,0 +1,33 @@
+import * as z from 'zod';
+
+import { PERSONAL_ENTRY } from './common';
+import {
+  attachmentsSchema,
+  entryIdSchema,
+  optionalNotesSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+} from '../fieldSchemas';
+import { createFieldDescribers, listFileNames } from '../fieldTexts';
+
+const TEXT_FIELDS = ['name', 'strength', 'form', 'notes'];
+
+/** @type {import('./common').Kind} */
+export const medicineKind = {
+  ...PERSONAL_ENTRY,
+  schema: z.object({
+    personId: entryIdSchema,
+    name: requiredTextSchema,
+    strength: optionalTextSchema,
+    form: optionalTextSchema,
+    notes: optionalNotesSchema,
+    attachments: attachmentsSchema,
+  }),
+  listSearchTexts: (value) => [...TEXT_FIELDS.map((name) => value[name]), ...listFileNames(value)],
+  sections: ['medicine'],
+  getName: ({ name }) => name,
+  describeFields(value, context) {
+    const { describeText, describeFiles } = createFieldDescribers(value, context);
+    return [...TEXT_FIELDS.map((name) => describeText(name)), describeFiles()];
+  },
+};

@@ -1,0 +1,91 @@
+import { KINDS } from '.';
+import {
+  buildAttachment,
+  buildEntries,
+  buildEntry,
+  buildPlanItem,
+  buildVersion,
+} from '../../../../test/factories/record';
+import { buildDeletion, buildSave, listEntryChanges } from '../edits';
+import { SELF_PERSON_ID, updateEntries } from '../entries';
+import { createEntry, listVersionFileIds } from '../versions';
+
+const self = buildEntry('person', {}, SELF_PERSON_ID);
+
+function buildEntryWithout(kind, fieldName) {
+  const version = buildVersion(kind);
+  const { [fieldName]: _omitted, ...value } = version.value;
+  return createEntry([{ ...version, value }]);
+}
+
+function saveFields(entries, entry, fields) {
+  const { kind, id: entryId, shownVersionIds: openedVersionIds } = entry;
+  const value = KINDS[kind].schema.parse({ ...entry.value, ...fields });
+  return buildSave(entries, { kind, entryId, value, openedVersionIds }).newVersions[0].value;
+}
+
+it.each([
+  ['medicine', 'attachments', []],
+  ['medicine', 'notes', null],
+  ['plan', 'validTo', null],
+  ['person', 'allergies', null],
+  ['reminder', 'endDate', null],
+  ['doseLog', 'snoozedUntil', null],
+])('reads a %s without %s with the default', (kind, fieldName, expectedValue) => {
+  expect(buildEntryWithout(kind, fieldName).value[fieldName]).toEqual(expectedValue);
+});
+
+it('keeps an unknown field through an edit', () => {
+  const medicine = buildEntry('medicine', { colour: 'blue' });
+
+  const value = saveFields(buildEntries([self, medicine]), medicine, { strength: '5 mg' });
+
+  expect(value).toMatchObject({ strength: '5 mg', colour: 'blue' });
+});
+
+it('keeps an unknown field of a plan item through an edit', () => {
+  const medicine = buildEntry('medicine');
+  const plan = buildEntry('plan', {
+    items: [buildPlanItem({ medicineId: medicine.id, route: 'oral' })],
+  });
+
+  const value = saveFields(buildEntries([self, medicine, plan]), plan, { validTo: '2030-01-01' });
+
+  expect(value.items[0].route).toBe('oral');
+});
+
+it.each([
+  ['an unknown kind', buildEntry('growth', { personId: SELF_PERSON_ID })],
+  ['an unknown type of reminder', buildEntry('reminder', { type: 'lunar' })],
+  ['an unknown type of document', buildEntry('document', { kind: 'ultrasound' })],
+])('sets an entry of %s apart', (_name, entry) => {
+  const entries = buildEntries([entry]);
+
+  expect(Object.keys(entries).filter((name) => entries[name].has(entry.id))).toEqual([
+    'unsupported',
+  ]);
+});
+
+it('stops using an entry that a newer app has edited beyond the schema', () => {
+  const reminder = buildEntry('reminder');
+  const savedEntries = [buildEntry('reminder', { type: 'lunar' }, reminder.id)];
+
+  expect(updateEntries(buildEntries([reminder]), { savedEntries }).reminder.size).toBe(0);
+});
+
+it('keeps the files of an unknown kind', () => {
+  const attachment = buildAttachment();
+
+  const fileIds = listVersionFileIds([buildVersion('growth', { attachments: [attachment] })]);
+
+  expect(fileIds).toEqual([attachment.id]);
+});
+
+it('deletes an entry of an unknown kind with its person', () => {
+  const growth = buildEntry('growth', { personId: self.id });
+  const entries = buildEntries([self, growth]);
+
+  const { deletedEntries } = listEntryChanges(entries, buildDeletion(entries, [self]));
+
+  expect(deletedEntries).toContain(growth);
+});

@@ -1,0 +1,14 @@
+import { PERSONAL_ENTRY } from './common';
+import { createReminderLabels } from '../createReminderLabels';
+import { reminderSchema } from '../reminderSchemas';
+
+/** @type {import('./common').Kind} */
+export const reminderKind = {
+  ...PERSONAL_ENTRY,
+  schema: reminderSchema,
+  isLoadedFirst: true,
+  listReferencedIds: ({ personId, refId }) => (refId ? [personId, refId] : [personId]),
+  applyDeletions: (value, deletedIds) =>
+    [value.personId, value.refId, value.planItemId].some((id) => deletedIds.has(id)) ? null : value,
+  describeFields: (value, context) => createReminderLabels(context).listFields(value),
+};

@@ -1,0 +1,42 @@
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAllEntries } from './useRecord';
+import { SECTION_KINDS } from '../../domain/record/sections';
+import { useFormatters } from '../useFormatters';
+import { useToday } from '../useToday';
+
+/**
+ * How one kind of entry looks. `context` is the result of `useTextContext`.
+ *
+ * @typedef {object} KindView
+ * @property {Record<string, { icon: Function, tone: string, Editor: Function }>} sections
+ * @property {(value: object, context: object) => { title: string, subtitle: string, badge?: object }} describeRow
+ * @property {(sortedEntries: object[], context: object) => string} summarizeEntries The caption of
+ *   a section that has entries.
+ * @property {Function} Detail
+ */
+
+/** `kinds` holds each `KindView`. The other values are parts that later areas add to the screens. */
+export const RecordViewsContext = createContext(null);
+
+export const useRecordViews = () => useContext(RecordViewsContext);
+
+/** Returns a function that gives the `icon` and `tone` of a section. */
+export function useSectionAppearance() {
+  const { kinds } = useRecordViews();
+  return function getSectionAppearance(section) {
+    const { icon, tone } = kinds[SECTION_KINDS[section]].sections[section];
+    return { icon, tone };
+  };
+}
+
+/** Returns what a kind needs to describe a value in the user's language. */
+export function useTextContext() {
+  const { t } = useTranslation();
+  return { t, formatters: useFormatters(), today: useToday(), entries: useAllEntries() };
+}
+
+export function useRowDescription({ kind, value }) {
+  return useRecordViews().kinds[kind].describeRow(value, useTextContext());
+}

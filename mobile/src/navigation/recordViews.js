@@ -1,0 +1,16 @@
+import { DeliveryNotice } from '../components/reminders/DeliveryNotice';
+import { MedicineReminders } from '../components/reminders/MedicineReminders';
+import { PlanItemReminderChip } from '../components/reminders/PlanItemReminderChip';
+import { VaccinationReminders } from '../components/reminders/VaccinationReminders';
+import { RecordPrivacyNotice } from '../components/sync/RecordPrivacyNotice';
+import { KIND_VIEWS } from '../screens/record/kinds';
+
+/** The record's screens show parts of reminders and sync, which its area may not import. */
+export const RECORD_VIEWS = {
+  kinds: KIND_VIEWS,
+  DeliveryNotice,
+  MedicineReminders,
+  PlanItemReminderChip,
+  RecordPrivacyNotice,
+  VaccinationReminders,
+};

@@ -1,0 +1,17 @@
+import Pill from 'lucide-react-native/icons/pill';
+
+import { abbreviateNames, getEntryName } from '../../../domain/record/sections';
+import { joinLabels } from '../../../utils/joinLabels';
+import { MedicineDetail } from '../details/MedicineDetail';
+import { MedicineEditorScreen } from '../editors/MedicineEditorScreen';
+
+/** @type {import('../../../hooks/record/useRecordViews').KindView} */
+export const medicineView = {
+  sections: { medicine: { icon: Pill, tone: 'accent', Editor: MedicineEditorScreen } },
+  describeRow: ({ name, strength, form }) => ({
+    title: name,
+    subtitle: joinLabels(strength, form),
+  }),
+  summarizeEntries: (medicines) => abbreviateNames(medicines.map(getEntryName)),
+  Detail: MedicineDetail,
+};
