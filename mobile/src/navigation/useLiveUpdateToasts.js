@@ -2,23 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listLiveEventHandlers } from './liveEventHandlers';
 import { showToast } from '../hooks/toasts';
 import { useServices } from '../hooks/useServices';
 
-// The other events echo the user's own action or repeat too often to announce.
-const ROUTE_NAMES = {
-  statementPosted: 'Statement',
-  submissionUpdated: 'SubmissionDetail',
-  doctorReady: 'Visit',
-  visitEnded: 'Visit',
-  prescriptionIssued: 'Prescription',
-  prescriptionUpdated: 'Prescription',
-};
-
-function isShownOnScreen(navigation, { type, id }) {
+function isShownOnScreen(navigation, toast, id) {
   const { name, params } = navigation.getState().routes.at(-1);
-  // A visit's summary lists its prescriptions.
-  return params?.id === id || (name === 'Visit' && type === 'prescriptionIssued');
+  return params?.id === id || name === toast.suppressedOnRouteName;
 }
 
 function openItem(navigation, routeName, id) {
@@ -33,19 +23,18 @@ function openItem(navigation, routeName, id) {
 export function useLiveUpdateToasts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { liveUpdates, submissionApi } = useServices();
+  const services = useServices();
+  const { liveUpdates } = services;
 
   const announceEvent = useEffectEvent(async ({ type, id }) => {
-    const routeName = ROUTE_NAMES[type];
-    if (!routeName || isShownOnScreen(navigation, { type, id })) return;
-    // An event carries no status. If this request fails, the title says only that it changed.
-    const submission =
-      type === 'submissionUpdated' ? await submissionApi.getSubmission(id).catch(() => null) : null;
+    const toast = listLiveEventHandlers(type).find((handler) => handler.toast)?.toast;
+    if (!toast || isShownOnScreen(navigation, toast, id)) return;
+    const context = await toast.fetchTextContext?.(services, id);
     showToast({
       type: 'info',
-      title: t(`mailbox.events.${type}.title`, { context: submission?.status }),
-      message: t(`mailbox.events.${type}.message`, { context: submission?.status }),
-      onPress: () => openItem(navigation, routeName, id),
+      title: t(`mailbox.events.${type}.title`, { context }),
+      message: t(`mailbox.events.${type}.message`, { context }),
+      onPress: () => openItem(navigation, toast.routeName, id),
     });
   });
 

@@ -4,24 +4,20 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
+import { REMINDER_TAP_HANDLERS } from '../screens/reminders/notificationTapHandlers';
+import { SUBMISSION_TAP_HANDLERS } from '../screens/submissions/notificationTapHandlers';
+import { VISIT_TAP_HANDLERS } from '../screens/visits/notificationTapHandlers';
 
-function openNotificationTarget(navigation, { topic, visitId }, isSignedIn) {
-  switch (topic) {
-    case 'dose':
-    case 'appointment':
-    case 'continuation':
-      // Empty params return a list that is already open to today.
-      navigation.navigate('Reminders', {});
-      break;
-    case 'visitSoon':
-    case 'visitStart':
-      if (isSignedIn) navigation.navigate('Visit', { id: visitId });
-      break;
-    case 'unsentSubmission':
-      navigation.popTo('Tabs', { screen: isSignedIn ? 'Submissions' : 'Home' });
-      break;
-  }
-}
+/**
+ * @typedef {Record<string, (tap: { navigation: object, data: object, isSignedIn: boolean }) => void>} NotificationTapHandlers
+ *   Functions that open the screen of a notification, by its `data.topic`.
+ */
+
+const TAP_HANDLERS = {
+  ...REMINDER_TAP_HANDLERS,
+  ...SUBMISSION_TAP_HANDLERS,
+  ...VISIT_TAP_HANDLERS,
+};
 
 /** Opens the screen of a tapped notification as soon as the app is unlocked. */
 export function useNotificationRouting() {
@@ -34,6 +30,6 @@ export function useNotificationRouting() {
   useEffect(() => {
     if (!pendingTap || !isUnlocked) return;
     notificationTaps.clearPendingTap();
-    openNotificationTarget(navigation, pendingTap, isSignedIn);
+    TAP_HANDLERS[pendingTap.topic]?.({ navigation, data: pendingTap, isSignedIn });
   }, [isSignedIn, isUnlocked, navigation, notificationTaps, pendingTap]);
 }

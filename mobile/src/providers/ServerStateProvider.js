@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useSentSubmissionCleanup } from '../hooks/submissions/useSentSubmissionCleanup';
-import { useLiveInvalidation } from '../hooks/useLiveInvalidation';
 import { useServices } from '../hooks/useServices';
+import { useLiveInvalidation } from '../navigation/useLiveInvalidation';
 
 /** Stale queries refetch whenever the server becomes available again. */
 export function ServerStateProvider({ children }) {

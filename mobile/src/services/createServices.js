@@ -23,17 +23,20 @@ import { createNotificationTaps } from './notifications/createNotificationTaps';
 import { createRecordDrafts } from './record/createRecordDrafts';
 import { createRecordService } from './record/createRecordService';
 import { createRecordSharing } from './record/createRecordSharing';
+import { createReminderNotifications } from './reminders/createReminderNotifications';
 import { createReminderService } from './reminders/createReminderService';
 import { createStorage } from './storage/createStorage';
 import { STORAGE_CACHES, STORAGE_MIGRATIONS } from './storageMigrations';
 import { createDraftService } from './submissions/createDraftService';
 import { createSubmissionApi } from './submissions/createSubmissionApi';
+import { createSubmissionNotifications } from './submissions/createSubmissionNotifications';
 import { createSubmissionUploader } from './submissions/createSubmissionUploader';
 import { createUploadQueue } from './submissions/createUploadQueue';
 import { createUploadWorker } from './submissions/createUploadWorker';
 import { createSyncService } from './sync/createSyncService';
 import { createPrescriptionService } from './visits/createPrescriptionService';
 import { createScheduledVisits } from './visits/createScheduledVisits';
+import { createVisitNotifications } from './visits/createVisitNotifications';
 import { createVisitService } from './visits/createVisitService';
 import { createApiClient } from '../api/createApiClient';
 
@@ -121,9 +124,11 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     api,
     crashReporter,
     crypto,
+    deviceStatus,
     liveUpdates,
     record,
     serverAccess,
+    session,
     storage,
   });
   const reminders = createReminderService({ crypto, record });
@@ -165,9 +170,11 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     deviceStatus,
     localization,
     notifications,
-    record,
-    scheduledVisits,
-    uploadQueue,
+    sources: [
+      createReminderNotifications({ record }),
+      createVisitNotifications({ scheduledVisits }),
+      createSubmissionNotifications({ uploadQueue }),
+    ],
   });
   const notificationTaps = createNotificationTaps({ notifications });
 

@@ -1,99 +1,29 @@
-import { WEEKDAYS, addCalendarDays, getEarliestDate, getLatestDate } from '../../utils/calendar';
-import { toCalendarDate, toClockTime, toLocalDate } from '../../utils/dates';
-import { hasEndedBefore } from '../record/schedules';
-import { listScheduledDoses } from '../reminders/doses';
-
 // iOS silently drops every request beyond the 64th.
-const MAX_REQUEST_COUNT = 64;
-const MAX_REPEATING_REQUEST_COUNT = 40;
+export const MAX_REQUEST_COUNT = 64;
 
 /**
- * @typedef {{ topic: string, visitId?: string }} NotificationData
- * @typedef {{ id: string, timestamp: number, data: NotificationData }} NotificationEvent
- * @typedef {{ time: string, weekday: number | null }} Slot A null `weekday` means every day.
+ * @typedef {{ topic: string }} NotificationData `topic` selects the text, and the screen that a tap opens.
+ * @typedef {{ id: string, timestamp: number, data: NotificationData, isTimeSensitive?: boolean }} NotificationEvent
+ * @typedef {{ time: string, weekday: number | null, data: NotificationData }} RepeatingTrigger
+ *   A null `weekday` means every day.
  * @typedef {{ type: 'daily', hour: number, minute: number }
  *   | { type: 'weekly', weekday: number, hour: number, minute: number }
  *   | { type: 'date', timestamp: number }} Trigger
  */
 
+/**
+ * @typedef {object} AreaNotifications
+ * @property {RepeatingTrigger[]} [repeatingTriggers] Never omitted, so the area limits their count.
+ * @property {NotificationEvent[]} [events]
+ * @property {NotificationEvent[]} [lowPriorityEvents] Omitted before any of `events`.
+ */
+
 const compareTimestamps = (first, second) => first.timestamp - second.timestamp;
 
-/** @returns {Slot[]} Daily slots come first, because each of them covers the most doses. */
-function listRepeatingSlots(schedules, today) {
-  const weekdaysByTime = new Map();
-  for (const { startDate, endDate, times, weekdays } of schedules) {
-    if (startDate > today || endDate !== null) continue;
-    for (const { time } of times) {
-      weekdaysByTime.set(time, new Set([...(weekdaysByTime.get(time) ?? []), ...weekdays]));
-    }
-  }
+const listUpcomingEvents = (events, now) =>
+  events.filter(({ timestamp }) => timestamp > now.getTime()).sort(compareTimestamps);
 
-  const dailySlots = [];
-  const weeklySlots = [];
-  for (const time of [...weekdaysByTime.keys()].sort()) {
-    const weekdays = WEEKDAYS.filter((weekday) => weekdaysByTime.get(time).has(weekday));
-    if (weekdays.length === WEEKDAYS.length) dailySlots.push({ time, weekday: null });
-    else weeklySlots.push(...weekdays.map((weekday) => ({ time, weekday })));
-  }
-  return [...dailySlots, ...weeklySlots].slice(0, MAX_REPEATING_REQUEST_COUNT);
-}
-
-const hasSlot = (slots, weekday, time) =>
-  slots.some((slot) => slot.time === time && (slot.weekday === null || slot.weekday === weekday));
-
-function isInstantCovered(slots, timestamp) {
-  const time = toClockTime(timestamp);
-  // When daylight saving ends, a time of day occurs twice, and a slot fires only the first time.
-  return (
-    hasSlot(slots, new Date(timestamp).getDay(), time) &&
-    toLocalDate(toCalendarDate(timestamp), time).getTime() === timestamp
-  );
-}
-
-const isScheduleCovered = (slots, { weekdays, times }) =>
-  weekdays.every((weekday) => times.every(({ time }) => hasSlot(slots, weekday, time)));
-
-function listUnmarkedTimestamps({ schedules, marks }, slots, date) {
-  const weekday = toLocalDate(date).getDay();
-  const times = listScheduledDoses({ schedules, marks }, date)
-    .filter(({ mark, time }) => mark === null && !hasSlot(slots, weekday, time))
-    .map(({ time }) => time);
-  return [...new Set(times)].map((time) => toLocalDate(date, time).getTime());
-}
-
-function listSnoozeTimestamps({ schedules, marks }) {
-  const snoozeMarks = marks.filter(({ status }) => status === 'snoozed');
-  return [...new Set(snoozeMarks.map(({ date }) => date))]
-    .flatMap((date) => listScheduledDoses({ schedules, marks }, date))
-    .filter(({ mark }) => mark?.status === 'snoozed')
-    .map(({ mark }) => Date.parse(mark.snoozedUntil));
-}
-
-/** Lists the doses that no slot covers, nearest first, until there are more than a plan can hold. */
-function listDoseEvents({ schedules, marks }, slots, now) {
-  const needsRequest = (timestamp) =>
-    timestamp > now.getTime() && !isInstantCovered(slots, timestamp);
-  const timestamps = new Set();
-  let remainingSchedules = schedules.filter((schedule) => !isScheduleCovered(slots, schedule));
-  let date = toCalendarDate(now);
-
-  while (remainingSchedules.length > 0 && timestamps.size <= MAX_REQUEST_COUNT) {
-    const nextStartDate = getEarliestDate(remainingSchedules.map(({ startDate }) => startDate));
-    date = getLatestDate([date, nextStartDate]);
-    listUnmarkedTimestamps({ schedules: remainingSchedules, marks }, slots, date)
-      .filter(needsRequest)
-      .forEach((timestamp) => timestamps.add(timestamp));
-    date = addCalendarDays(date, 1);
-    remainingSchedules = remainingSchedules.filter((schedule) => !hasEndedBefore(schedule, date));
-  }
-
-  const snoozeTimestamps = listSnoozeTimestamps({ schedules, marks }).filter(needsRequest);
-  return [...new Set([...timestamps, ...snoozeTimestamps])]
-    .map((timestamp) => ({ id: `dose-${timestamp}`, timestamp, data: { topic: 'dose' } }))
-    .sort(compareTimestamps);
-}
-
-/** The request to open the app fires in place of the first event that does not fit. */
+/** Beyond `maxCount`, a 'continuation' event asks to open the app at the earliest omitted timestamp. */
 function truncateEvents(events, maxCount) {
   if (events.length <= maxCount) return events;
   const [firstOmittedEvent] = events.slice(maxCount - 1).sort(compareTimestamps);
@@ -103,36 +33,40 @@ function truncateEvents(events, maxCount) {
   ];
 }
 
-function toRepeatingRequest({ time, weekday }) {
+function toRepeatingRequest({ time, weekday, data }) {
   const [hour, minute] = time.split(':').map(Number);
-  const data = { topic: 'dose' };
+  const content = { data, isTimeSensitive: true };
   return weekday === null
-    ? { id: `daily-${time}`, data, trigger: { type: 'daily', hour, minute } }
-    : { id: `weekly-${weekday}-${time}`, data, trigger: { type: 'weekly', weekday, hour, minute } };
+    ? { id: `daily-${time}`, ...content, trigger: { type: 'daily', hour, minute } }
+    : {
+        id: `weekly-${weekday}-${time}`,
+        ...content,
+        trigger: { type: 'weekly', weekday, hour, minute },
+      };
 }
 
-function toDateRequest({ id, timestamp, data }) {
-  return { id, data, trigger: { type: 'date', timestamp } };
+function toDateRequest({ id, timestamp, data, isTimeSensitive = true }) {
+  return { id, data, isTimeSensitive, trigger: { type: 'date', timestamp } };
 }
 
 /**
- * Plans every local notification of the app; docs/reminders.md explains the steps.
+ * Limits the notifications of all areas to MAX_REQUEST_COUNT requests, as docs/reminders.md describes.
  *
- * @param {object} reminders
- * @param {import('../record/schedules').Schedule[]} reminders.schedules The active schedules.
- * @param {object[]} reminders.marks The dose log from yesterday on.
- * @param {NotificationEvent[]} reminders.events Appointments and the like, which outrank doses.
+ * @param {AreaNotifications[]} areaNotifications
  * @param {Date} now
- * @returns {{ id: string, data: NotificationData, trigger: Trigger }[]}
+ * @returns {{ id: string, data: NotificationData, isTimeSensitive: boolean, trigger: Trigger }[]}
  */
-export function buildNotificationRequests({ schedules, marks, events }, now) {
-  const slots = listRepeatingSlots(schedules, toCalendarDate(now));
+export function buildNotificationRequests(areaNotifications, now) {
+  const repeatingTriggers = areaNotifications.flatMap((area) => area.repeatingTriggers ?? []);
+  const events = areaNotifications.flatMap((area) => area.events ?? []);
+  const lowPriorityEvents = areaNotifications.flatMap((area) => area.lowPriorityEvents ?? []);
   const eventsByPriority = [
-    ...events.filter(({ timestamp }) => timestamp > now.getTime()).sort(compareTimestamps),
-    ...listDoseEvents({ schedules, marks }, slots, now),
+    ...listUpcomingEvents(events, now),
+    ...listUpcomingEvents(lowPriorityEvents, now),
   ];
+  const maxEventCount = MAX_REQUEST_COUNT - repeatingTriggers.length;
   return [
-    ...slots.map(toRepeatingRequest),
-    ...truncateEvents(eventsByPriority, MAX_REQUEST_COUNT - slots.length).map(toDateRequest),
+    ...repeatingTriggers.map(toRepeatingRequest),
+    ...truncateEvents(eventsByPriority, maxEventCount).map(toDateRequest),
   ];
 }

@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useSyncState } from '../sync/useSyncState';
 import { useConfirmation } from '../useConfirmation';
 import { useServices } from '../useServices';
 
 /** Runs `mutationFn` after the confirmation under `textKey`, which warns of unsent submissions. */
-function useSessionEnd({ textKey, warning, mutationFn, ...confirmationOptions }) {
+function useSessionEnd({ textKey, getWarning, mutationFn, ...confirmationOptions }) {
   const { t } = useTranslation();
   const { uploadQueue } = useServices();
   const requestConfirmation = useConfirmation();
@@ -17,7 +16,7 @@ function useSessionEnd({ textKey, warning, mutationFn, ...confirmationOptions })
     const unsentCount = submissions.filter(({ status }) => status !== 'sent').length;
     const paragraphs = [
       unsentCount > 0 && t(`${textKey}.unsent`, { count: unsentCount }),
-      warning,
+      getWarning?.(),
       t(`${textKey}.message`),
     ];
     const isConfirmed = await requestConfirmation({
@@ -43,8 +42,7 @@ export function useSignOut() {
 
 export function useLocalDataDeletion() {
   const { t } = useTranslation();
-  const { lifecycle, session } = useServices();
-  const sync = useSyncState();
+  const { lifecycle, session, sync } = useServices();
 
   async function deleteLocalData() {
     await session.revokeSession();
@@ -55,7 +53,7 @@ export function useLocalDataDeletion() {
     textKey: 'profile.deleteData',
     variant: 'danger',
     requiresAcknowledgement: true,
-    warning: sync.isEnabled && sync.status !== 'synced' && t('profile.deleteData.unsynced'),
+    getWarning: () => sync.hasUnsyncedChanges() && t('profile.deleteData.unsynced'),
     mutationFn: deleteLocalData,
   });
 }

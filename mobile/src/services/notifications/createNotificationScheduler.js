@@ -1,37 +1,30 @@
 import { Mutex } from 'async-mutex';
+import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
 import { buildNotificationRequests } from '../../domain/notifications/buildNotificationRequests';
-import { listActiveAppointments, listActiveSchedules } from '../../domain/record/schedules';
-import { listMarks } from '../../domain/reminders/doses';
-import { listNotificationEvents } from '../../domain/reminders/listNotificationEvents';
-import { addCalendarDays } from '../../utils/calendar';
-import { toCalendarDate } from '../../utils/dates';
+import { subscribeToSelection } from '../../utils/subscribeToSelection';
 
-const selectEntries = (state) => state.entries;
-const selectHasUnsentSubmission = (state) =>
-  state.submissions.some(({ status }) => status === 'queued' || status === 'uploading');
+/**
+ * @typedef {object} NotificationSource The notifications of one area.
+ * @property {(context: { now: Date, lastForegroundDate: Date }) =>
+ *   import('../../domain/notifications/buildNotificationRequests').AreaNotifications | null
+ * } buildNotifications Returns null until the area's data has loaded.
+ * @property {(listener: () => void) => () => void} subscribe Calls `listener` when that data changes.
+ */
 
-function subscribeToSelection(store, selector, listener) {
-  return store.subscribe((state, previousState) => {
-    if (selector(state) !== selector(previousState)) listener(selector(state));
-  });
-}
-
-/** Keeps the system's scheduled notifications equal to the plan, whatever the lock or session. */
+/** Keeps the system's scheduled notifications equal to those of `sources`, whatever the lock or session. */
 export function createNotificationScheduler({
   crashReporter,
   deviceStatus,
   localization: { i18n },
   notifications,
-  record,
-  scheduledVisits,
-  uploadQueue,
+  sources,
 }) {
   const mutex = new Mutex();
   const store = createStore(() => ({ hasFailed: false }));
-  let isRunning = false;
-  let appliedPlanJson = null;
+  let isStarted = false;
+  let scheduledRequests = null;
   let lastForegroundDate = new Date();
 
   function addContent(request) {
@@ -40,45 +33,40 @@ export function createNotificationScheduler({
       ...request,
       title: i18n.t(`reminders.notification.${topic}.title`),
       body: i18n.t(`reminders.notification.${topic}.body`),
-      isTimeSensitive: topic !== 'unsentSubmission',
     };
   }
 
   function buildRequests() {
     const now = new Date();
-    const { entries } = record.store.getState();
-    const events = listNotificationEvents({
-      appointments: listActiveAppointments(entries),
-      visits: scheduledVisits.store.getState().visits,
-      hasUnsentSubmission: selectHasUnsentSubmission(uploadQueue.store.getState()),
-      // An app that is killed in the foreground gets no chance to plan again.
+    const context = {
+      now,
+      // A kill in the foreground is not preceded by a reschedule, so it may happen at `now`.
       lastForegroundDate: deviceStatus.store.getState().isForeground ? now : lastForegroundDate,
-    });
-    const schedules = listActiveSchedules(entries);
-    const marks = listMarks(entries, addCalendarDays(toCalendarDate(now), -1));
-    return buildNotificationRequests({ schedules, marks, events }, now).map(addContent);
+    };
+    const areaNotifications = sources.map((source) => source.buildNotifications(context));
+    // Scheduling without a source that has not loaded would cancel all its notifications.
+    if (areaNotifications.includes(null)) return null;
+    return buildNotificationRequests(areaNotifications, now).map(addContent);
   }
 
-  async function applyPlan({ isForced }) {
-    // A plan from a record that has not loaded would cancel every reminder.
-    if (!isRunning || !record.store.getState().isScheduleLoaded) return;
+  async function scheduleRequests({ isForced }) {
+    if (!isStarted) return;
     try {
       const requests = buildRequests();
-      const planJson = JSON.stringify(requests);
-      if (!isForced && planJson === appliedPlanJson) return;
+      if (!requests || (!isForced && isEqual(requests, scheduledRequests))) return;
       await notifications.replaceRequests(requests, { channelName: i18n.t('reminders.title') });
-      appliedPlanJson = planJson;
+      scheduledRequests = requests;
       store.setState({ hasFailed: false });
     } catch (error) {
-      appliedPlanJson = null;
+      scheduledRequests = null;
       crashReporter.recordError('notification_scheduling', error);
       store.setState({ hasFailed: true });
     }
   }
 
-  /** Also schedules an unchanged plan, whose alarms may be gone or set for another time zone. */
-  const rescheduleAll = () => mutex.runExclusive(() => applyPlan({ isForced: true }));
-  const rescheduleIfChanged = () => mutex.runExclusive(() => applyPlan({ isForced: false }));
+  /** Also schedules unchanged requests, whose alarms may be gone or set for another time zone. */
+  const rescheduleAll = () => mutex.runExclusive(() => scheduleRequests({ isForced: true }));
+  const rescheduleIfChanged = () => mutex.runExclusive(() => scheduleRequests({ isForced: false }));
 
   function handleForegroundChange(isForeground) {
     lastForegroundDate = new Date();
@@ -87,20 +75,18 @@ export function createNotificationScheduler({
   }
 
   function start() {
-    isRunning = true;
+    isStarted = true;
     rescheduleAll();
     i18n.on('languageChanged', rescheduleAll);
     return [
-      subscribeToSelection(record.store, selectEntries, rescheduleIfChanged),
-      subscribeToSelection(uploadQueue.store, selectHasUnsentSubmission, rescheduleIfChanged),
+      ...sources.map((source) => source.subscribe(rescheduleIfChanged)),
       subscribeToSelection(
         deviceStatus.store,
         (state) => state.isForeground,
         handleForegroundChange,
       ),
-      scheduledVisits.store.subscribe(rescheduleIfChanged),
       () => {
-        isRunning = false;
+        isStarted = false;
         i18n.off('languageChanged', rescheduleAll);
       },
     ];

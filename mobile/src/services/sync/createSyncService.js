@@ -6,15 +6,18 @@ import { createSyncApi } from './createSyncApi';
 import { createSyncCommands } from './createSyncCommands';
 import { createSyncScheduler } from './createSyncScheduler';
 import { createSyncState } from './createSyncState';
+import { getSyncStatus } from '../../domain/sync/syncStatus';
 
 /** Syncs the health record. Screens reach the other modules of this directory only through it. */
 export function createSyncService({
   api,
   crashReporter,
   crypto,
+  deviceStatus,
   liveUpdates,
   record,
   serverAccess,
+  session,
   storage,
 }) {
   const blobCipher = createBlobCipher({ crypto });
@@ -44,12 +47,25 @@ export function createSyncService({
     syncState,
   });
 
+  /** Whether sync is on, but the server is not known to have the whole record. */
+  function hasUnsyncedChanges() {
+    const state = syncState.store.getState();
+    const status = getSyncStatus({
+      ...state,
+      isSignedIn: session.store.getState().status === 'signedIn',
+      isOnline: deviceStatus.store.getState().isOnline,
+      pendingChangeCount: record.store.getState().editCount - state.syncedEditCount,
+    });
+    return status !== 'off' && status !== 'synced';
+  }
+
   return {
     store: syncState.store,
     load: syncState.load,
     start: syncScheduler.start,
     syncNow: syncScheduler.syncNow,
     waitUntilIdle: syncScheduler.waitUntilIdle,
+    hasUnsyncedChanges,
     hasBlob: syncApi.hasBlob,
     generateSyncKey: blobCipher.generateSyncKey,
     computeFingerprint: blobCipher.computeFingerprint,

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { queryKeys } from './queryKeys';
 import { buildMailbox, buildStatement } from '../../test/factories/mailbox';
 import { renderMailboxApp } from '../../test/renderMailboxApp';
+import { queryKeys } from '../hooks/queryKeys';
 
 it.each(['statementPosted', 'ready'])('refetches the open list on a %s message', async (type) => {
   const statements = [];

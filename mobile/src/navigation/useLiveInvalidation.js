@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+<<<<<<< Updated upstream
 import { queryKeys } from './queryKeys';
 import { useServices } from './useServices';
 
@@ -18,6 +19,10 @@ const STALE_QUERY_KEYS = {
   prescriptionIssued: [prescriptions.all, visits.all],
   prescriptionUpdated: [prescriptions.all, visits.all],
 };
+=======
+import { listLiveEventHandlers } from './liveEventHandlers';
+import { useServices } from '../hooks/useServices';
+>>>>>>> Stashed changes
 
 /** Refetches the queries that an event of the server makes stale. */
 export function useLiveInvalidation() {
@@ -34,6 +39,14 @@ export function useLiveInvalidation() {
       if (initialFetchCount > 0) await queryClient.invalidateQueries({ queryKey });
     }
 
+<<<<<<< Updated upstream
     return liveUpdates.subscribe(({ type }) => STALE_QUERY_KEYS[type]?.forEach(invalidateQueries));
+=======
+    return liveUpdates.subscribe(({ type }) =>
+      listLiveEventHandlers(type)
+        .flatMap(({ staleQueryKeys }) => staleQueryKeys)
+        .forEach(invalidateQueries),
+    );
+>>>>>>> Stashed changes
   }, [liveUpdates, queryClient]);
 }

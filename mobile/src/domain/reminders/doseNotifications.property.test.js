@@ -2,10 +2,11 @@
 /* global setTimeZone */
 import fc from 'fast-check';
 
-import { buildNotificationRequests } from './buildNotificationRequests';
+import { buildDoseNotifications } from './doseNotifications';
 import { buildSchedule } from '../../../test/factories/reminders';
 import { listFiringTimestamps } from '../../../test/listFiringTimestamps';
 import { toCalendarDate } from '../../utils/dates';
+import { buildNotificationRequests } from '../notifications/buildNotificationRequests';
 
 const DAY_MS = 86_400_000;
 const SIMULATED_DAY_COUNT = 45;
@@ -44,7 +45,7 @@ const scenarioArbitrary = fc.record({
 const createLocalDate = (now, dayOffset, hour = 12, minute = 0) =>
   new Date(now.getFullYear(), now.getMonth(), now.getDate() + dayOffset, hour, minute);
 
-function planScenario({ minutesBeforeChange, rules }, changeDate) {
+function buildScenario({ minutesBeforeChange, rules }, changeDate) {
   const now = new Date(Date.parse(changeDate) - minutesBeforeChange * 60_000);
   const getDate = (dayOffset) => toCalendarDate(createLocalDate(now, dayOffset));
   const schedules = rules.map(({ times, weekdays, startOffset, dayCount }) =>
@@ -55,7 +56,8 @@ function planScenario({ minutesBeforeChange, rules }, changeDate) {
       endDate: dayCount === Infinity ? null : getDate(startOffset + dayCount - 1),
     }),
   );
-  return { now, requests: buildNotificationRequests({ schedules, marks: [], events: [] }, now) };
+  const doseNotifications = buildDoseNotifications({ schedules, marks: [] }, now);
+  return { now, requests: buildNotificationRequests([doseNotifications], now) };
 }
 
 function listExpectedTimestamps(rules, now, horizon) {
@@ -93,7 +95,7 @@ describe.each(CLOCK_CHANGES)('in $timeZone around $date', ({ timeZone, date, shi
 
   it('plans at most 64 requests, each with its own id', () => {
     const property = fc.property(scenarioArbitrary, (scenario) => {
-      const ids = planScenario(scenario, date).requests.map(({ id }) => id);
+      const ids = buildScenario(scenario, date).requests.map(({ id }) => id);
 
       expect(ids.length).toBeLessThanOrEqual(64);
       expect(new Set(ids).size).toBe(ids.length);
@@ -104,7 +106,7 @@ describe.each(CLOCK_CHANGES)('in $timeZone around $date', ({ timeZone, date, shi
 
   it('notifies exactly once for each scheduled time up to the horizon', () => {
     const property = fc.property(scenarioArbitrary, (scenario) => {
-      const { now, requests } = planScenario(scenario, date);
+      const { now, requests } = buildScenario(scenario, date);
       const horizon = getHorizon(requests, now);
 
       expect(listFiringTimestamps(requests, now, horizon)).toEqual(
