@@ -3,4 +3,10 @@ const WITHOUT_SYMBOL_UPLOAD = {
   '@react-native-firebase/crashlytics': { platforms: { ios: { scriptPhases: [] } } },
 };
 
-module.exports = { dependencies: process.env.GOOGLE_SERVICES_PLIST ? {} : WITHOUT_SYMBOL_UPLOAD };
+module.exports = {
+  dependencies: {
+    // An optional dependency of react-native-sortables, which prefers the app's expo-haptics.
+    'react-native-haptic-feedback': { platforms: { android: null, ios: null } },
+    ...(!process.env.GOOGLE_SERVICES_PLIST && WITHOUT_SYMBOL_UPLOAD),
+  },
+};

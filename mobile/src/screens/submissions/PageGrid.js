@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
 
 import { AddPageTile, PageTile } from './PageTile';
-import { DRAG_DELAY_MS, SortableGrid } from './SortableGrid';
 import { formatPageRange, getFileLabel } from '../../components/submissions/presentation';
 import { usePageRemoval, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
 import { useServices } from '../../hooks/useServices';
@@ -12,6 +12,8 @@ import { useShowError } from '../../hooks/useShowError';
 
 const COLUMN_COUNT = 3;
 const GAP = 14;
+const DRAG_DELAY_MS = 200;
+const ADD_PAGE_ITEM = { id: 'addPage' };
 // A long-press handler keeps the end of a drag from counting as a press.
 const DRAGGABLE_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress() {} };
 
@@ -24,41 +26,61 @@ export function PageGrid({ isAdding, onAdd }) {
   const removal = usePageRemoval();
   const showError = useShowError();
   const [tileWidth, setTileWidth] = useState(0);
+  const [failedMoveCount, setFailedMoveCount] = useState(0);
 
   function updateTileWidth({ nativeEvent: { layout } }) {
     setTileWidth(Math.max(Math.floor((layout.width - GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT), 0));
   }
 
-  const moveFile = (file, toIndex) =>
-    submissionDraft.moveFile({ fileId: file.id, toIndex }).catch(showError);
+  async function moveFile({ fromIndex, toIndex }) {
+    try {
+      await submissionDraft.moveFile({ fileId: files[fromIndex].id, toIndex });
+    } catch (error) {
+      showError(error);
+      // The grid keeps the dropped order in its own state, which a new key resets.
+      setFailedMoveCount((count) => count + 1);
+    }
+  }
 
-  function renderTile(file, index) {
+  function renderTile({ item, index }) {
+    if (item === ADD_PAGE_ITEM) {
+      return (
+        <Sortable.Handle mode="fixed-order">
+          <AddPageTile width={tileWidth} isBusy={isAdding} onPress={onAdd} />
+        </Sortable.Handle>
+      );
+    }
     const label = getFileLabel(files, index, t);
     return (
-      <PageTile
-        {...DRAGGABLE_PROPS}
-        file={file}
-        width={tileWidth}
-        label={label}
-        pageRange={formatPageRange(files, index)}
-        onOpen={() => navigation.navigate('SubmitPage', { index })}
-        onRemove={() => removal.mutate({ file, label })}
-      />
+      <Sortable.Handle>
+        <PageTile
+          {...DRAGGABLE_PROPS}
+          file={item}
+          width={tileWidth}
+          label={label}
+          pageRange={formatPageRange(files, index)}
+          onOpen={() => navigation.navigate('SubmitPage', { index })}
+          onRemove={() => removal.mutate({ file: item, label })}
+        />
+      </Sortable.Handle>
     );
   }
 
   return (
     <View style={styles.grid} onLayout={updateTileWidth}>
-      <SortableGrid
-        items={files}
-        columnCount={COLUMN_COUNT}
-        cellWidth={tileWidth}
-        gap={GAP}
+      <Sortable.Grid
+        key={failedMoveCount}
+        data={isFull ? files : [...files, ADD_PAGE_ITEM]}
         renderItem={renderTile}
-        onMove={moveFile}
-      >
-        {!isFull && <AddPageTile width={tileWidth} isBusy={isAdding} onPress={onAdd} />}
-      </SortableGrid>
+        columns={COLUMN_COUNT}
+        columnGap={GAP}
+        rowGap={GAP}
+        customHandle
+        dragActivationDelay={DRAG_DELAY_MS}
+        enableActiveItemSnap={false}
+        inactiveItemOpacity={1}
+        onDragEnd={moveFile}
+      />
     </View>
   );
 }
