@@ -2,6 +2,7 @@ import axios from 'axios';
 
 import { ApiError, toApiError } from './ApiError';
 import { zSessionTokens } from './generated/schemas';
+import { parseResponse } from './parseResponse';
 import { SECRET_NAMES } from '../constants/secretNames';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -110,7 +111,7 @@ export function createApiClient({ apiUrl, httpTransport, binaryHttpTransport, se
 
   async function requestJson(responseSchema, config) {
     const response = await request(config);
-    return responseSchema.parse(response.data);
+    return parseResponse(responseSchema, response.data);
   }
 
   /** For a request or response body of bytes. The response's `data` is an ArrayBuffer. */

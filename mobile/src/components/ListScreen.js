@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Center, Column } from './layout';
 import { ScreenFrame } from './ScreenFrame';
 import { Spinner } from './Spinner';
+import { UnsupportedItemsNotice } from './UpdateNotice';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useIsScrolled } from '../hooks/useScreenTitle';
 
@@ -14,7 +15,8 @@ const getItemId = (item) => item.id;
 
 /**
  * A screen around a virtualized list. `listHeader`, `emptyView` and `listFooter` scroll with it.
- * `paginatedQuery` loads its next page near the end. Remaining props go to `FlashList`.
+ * `paginatedQuery` loads its next page near the end, and its unsupported items are reported above
+ * the rows. Remaining props go to `FlashList`.
  */
 export function ListScreen({
   header,
@@ -28,6 +30,7 @@ export function ListScreen({
 }) {
   const [isScrolled, handleScroll] = useIsScrolled();
   const refreshControl = useRefreshControl(onRefresh);
+  const unsupportedItemCount = paginatedQuery?.unsupportedItemCount ?? 0;
 
   function loadNextPage() {
     if (paginatedQuery?.hasNextPage && !paginatedQuery.isFetchingNextPage)
@@ -48,9 +51,10 @@ export function ListScreen({
         ListHeaderComponent={
           <Column gap="$card" paddingTop={header ? '$xs' : '$lg'} paddingBottom="$card">
             {listHeader}
+            <UnsupportedItemsNotice count={unsupportedItemCount} />
           </Column>
         }
-        ListEmptyComponent={emptyView}
+        ListEmptyComponent={unsupportedItemCount > 0 ? null : emptyView}
         ListFooterComponent={
           paginatedQuery?.isFetchingNextPage ? (
             <Center padding="$lg">
