@@ -16,8 +16,8 @@ export function createMailClient({ mailUrl }) {
 
   /** Waits for a message whose subject or text matches `pattern`, and returns the newest. */
   function waitForMessage(address, pattern = /./) {
-    const isMatch = ({ subject, text }) => pattern.test(subject) || pattern.test(text);
-    return waitUntil(async () => (await listMessages(address)).findLast(isMatch), {
+    const matchesPattern = ({ subject, text }) => pattern.test(subject) || pattern.test(text);
+    return waitUntil(async () => (await listMessages(address)).findLast(matchesPattern), {
       description: `a message to ${address} that matches ${pattern}`,
       timeoutMs: DELIVERY_TIMEOUT_MS,
     });

@@ -98,7 +98,7 @@ describe('scheduling', () => {
     expect(listScheduledRequests()).toEqual([]);
   });
 
-  it('cancels only the requests that left the plan', async () => {
+  it('cancels only the obsolete requests', async () => {
     Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([
       { identifier: 'kept' },
       { identifier: 'obsolete' },

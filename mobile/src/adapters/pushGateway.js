@@ -27,7 +27,7 @@ function maintainConnection({ url, getAccessToken, onMessage }) {
 
   function scheduleReconnect() {
     closeSocket();
-    restartTimer(connect, getRetryDelayMs(failureCount));
+    restartTimer(openConnection, getRetryDelayMs(failureCount));
     failureCount += 1;
   }
 
@@ -51,11 +51,11 @@ function maintainConnection({ url, getAccessToken, onMessage }) {
     restartTimer(scheduleReconnect, HANDSHAKE_TIMEOUT_MS);
   }
 
-  function connect() {
+  function openConnection() {
     getAccessToken({ rejectedToken }).then(openSocket).catch(scheduleReconnect);
   }
 
-  connect();
+  openConnection();
   return function stopConnection() {
     isStopped = true;
     clearTimeout(timeoutId);
