@@ -86,7 +86,6 @@ function SheetHeader({ title, onClose }) {
       <Row alignItems="flex-start" paddingLeft="$screen" paddingRight="$sm" paddingTop="$xs">
         <Text
           role="heading"
-          aria-level={2}
           variant="heading"
           flex={1}
           paddingVertical="$sm"

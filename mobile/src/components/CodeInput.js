@@ -43,7 +43,6 @@ const styles = StyleSheet.create({
   maskedCell: { fontSize: 36 },
   cell: {
     flex: 1,
-    minWidth: 0,
     maxWidth: 64,
     height: 58,
     margin: 0,
@@ -53,7 +52,5 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     fontFamily: 'DMSans_600SemiBold',
     fontSize: 26,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

@@ -11,14 +11,7 @@ export function EmptyView({ icon, tone, title, message, action, children }) {
     <Column gap="$screen" paddingVertical={isCompact ? '$sm' : '$xl'}>
       <Illustration icon={icon} tone={tone} size={isCompact ? 140 : 196} />
       <Column gap="$sm">
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="heading"
-          fontSize={23}
-          lineHeight={30}
-          textAlign="center"
-        >
+        <Text role="heading" variant="heading" fontSize={23} lineHeight={30} textAlign="center">
           {title}
         </Text>
         <Text color="$textMuted" textAlign="center">

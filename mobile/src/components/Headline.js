@@ -26,7 +26,6 @@ export function Headline({
       ) : null}
       <Text
         role="heading"
-        aria-level={1}
         variant={variant}
         textAlign={textAlign}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

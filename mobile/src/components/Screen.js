@@ -25,7 +25,6 @@ export function Screen({ header, footer, onRefresh, children }) {
     >
       <ScrollArea
         ScrollComponent={KeyboardAwareScrollView}
-        tabIndex={0}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

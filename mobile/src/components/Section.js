@@ -6,7 +6,7 @@ export function Section({ title, variant = 'heading', accessory, children }) {
   return (
     <Column gap="$sm" marginTop="$xs">
       <Row justifyContent="space-between" flexWrap="wrap" columnGap="$md">
-        <Text role="heading" aria-level={2} variant={variant} flexShrink={1}>
+        <Text role="heading" variant={variant} flexShrink={1}>
           {title}
         </Text>
         {accessory}

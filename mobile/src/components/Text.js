@@ -1,6 +1,5 @@
 import { Text as TamaguiText, styled } from '@tamagui/core';
 import { Children, Fragment, createContext, useContext } from 'react';
-import { Platform } from 'react-native';
 
 import { hyphenateText } from '../i18n/hyphenateText';
 
@@ -8,7 +7,6 @@ export const IsHyphenatedContext = createContext(false);
 
 const StyledText = styled(TamaguiText, {
   color: '$text',
-  position: 'relative',
   textAlign: 'left',
   variants: {
     variant: {
@@ -51,13 +49,10 @@ function hyphenateChildren(children) {
 function getHyphenationProps({ children, userSelect }) {
   const plainText = getPlainText(children);
   const hasSoftHyphens = userSelect !== 'text' && hyphenateText(plainText) !== plainText;
-  const nativeProps = {
+  return {
     // Android ignores soft hyphens at its default frequency. At this one it breaks other words too.
     android_hyphenationFrequency: 'normal',
     ...(hasSoftHyphens && { 'aria-label': plainText }),
-  };
-  return {
-    ...Platform.select({ native: nativeProps }),
     children: hasSoftHyphens ? hyphenateChildren(children) : children,
   };
 }

@@ -41,7 +41,6 @@ export function ProtectedContent({ isHidden, children }) {
       collapsable={false}
       style={[styles.content, isHidden && styles.hidden]}
       onStartShouldSetResponderCapture={handleTouchCapture}
-      onKeyDownCapture={recordActivity}
       // TalkBack activates a control without a touch.
       onClickCapture={recordActivity}
     >
