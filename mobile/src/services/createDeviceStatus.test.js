@@ -37,13 +37,21 @@ afterEach(() => {
 });
 
 describe('while the phone reports a connection', () => {
-  it('stays online and sends no probe after a failed request', async () => {
+  it('stays online after a failed request', async () => {
     server.onGet('/account').networkError();
 
     await expect(api.requestPublic({ url: '/account' })).rejects.toThrow();
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(store.getState().isOnline).toBe(true);
+  });
+
+  it('sends no probe after a failed request', async () => {
+    server.onGet('/account').networkError();
+
+    await expect(api.requestPublic({ url: '/account' })).rejects.toThrow();
+    await jest.advanceTimersByTimeAsync(60_000);
+
     expect(getProbeCount()).toBe(0);
   });
 

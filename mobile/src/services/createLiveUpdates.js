@@ -22,7 +22,7 @@ export function createLiveUpdates({ api, config, createPushGateway, crypto, serv
 
   return {
     start,
-    /** Calls `listener({ type, id })` for each event, and with type 'ready' after each gap. */
+    /** Calls `listener({ type, id })` for each event, and with type 'ready' after each connect. */
     subscribe: (listener) => pushGateway.onMessage(listener),
   };
 }

@@ -28,7 +28,7 @@ export function createQueryClient({ storage, serverAccess, crashReporter }) {
   const shouldRetry = (failureCount, error) =>
     failureCount === 0 && error.status >= 500 && serverAccess.store.getState().isAvailable;
 
-  // networkMode 'always' turns an offline request into an error state instead of an endless wait.
+  // networkMode 'always' turns an offline request into an error state instead of pausing it.
   return new QueryClient({
     defaultOptions: {
       queries: {

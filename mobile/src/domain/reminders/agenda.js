@@ -53,12 +53,12 @@ function listDoseItems(entries, { date, now, today }) {
     .map((dose) => ({ ...dose, type: 'dose', status: getDoseStatus(dose, { now, today }) }));
 }
 
-/** A dose that was open at midnight stays listed, or the user would mark today's dose instead. */
+/** Lists yesterday's doses that were pending at midnight, or the user would mark today's instead. */
 function listCarriedOverItems(entries, { now, today }) {
-  const wasOpenAtMidnight = (dose) =>
+  const wasPendingAtMidnight = (dose) =>
     !isTakenOrSkipped(dose) || toCalendarDate(new Date(dose.mark.markedAt)) === today;
   return listDoseItems(entries, { date: addCalendarDays(today, -1), now, today }).filter(
-    (dose) => isCurrentDose(dose, { now, today }) && wasOpenAtMidnight(dose),
+    (dose) => isCurrentDose(dose, { now, today }) && wasPendingAtMidnight(dose),
   );
 }
 
@@ -95,8 +95,8 @@ export function listAgenda(entries, { date, now }) {
 }
 
 /**
- * Shortens `items` towards `maxCount`, past doses first. A due dose always stays. So does one that
- * was just marked, or a second tap would hit the next row.
+ * Truncates `items` towards `maxCount`, omitting PAST_STATUSES first. It keeps status=due, and doses
+ * marked within the last hour, or a second tap would hit the next row.
  */
 export function truncateAgenda(items, maxCount, now) {
   const isRecentlyMarked = ({ mark }) => mark && differenceInHours(now, mark.markedAt) === 0;

@@ -128,7 +128,7 @@ describe('a taken dose', () => {
     ]);
   });
 
-  it('does not answer the dose of the day on which it was marked late', () => {
+  it('does not mark the dose of the day on which it was marked late', () => {
     const items = listItems([buildReminderEntry(), buildMarkEntry({ date: YESTERDAY })]);
 
     expect(items).toMatchObject([{ date: TODAY, status: 'due' }]);
@@ -157,7 +157,11 @@ describe('after midnight', () => {
   });
 
   it('omits a dose that was taken before midnight', () => {
-    const mark = buildMarkEntry({ date: YESTERDAY, time: '23:30', markedAt: '2027-01-11T22:35Z' });
+    const mark = buildMarkEntry({
+      date: YESTERDAY,
+      time: '23:30',
+      markedAt: '2027-01-11T22:35:00.000Z',
+    });
 
     expect(listItems([reminder, mark], { time: '00:10' })).toMatchObject([{ date: TODAY }]);
   });
@@ -168,7 +172,7 @@ describe('after midnight', () => {
 });
 
 describe('an earlier day', () => {
-  it('shows an unanswered dose as unrecorded', () => {
+  it('shows an unmarked dose as unrecorded', () => {
     expect(listItems([buildReminderEntry()], { date: YESTERDAY })).toMatchObject([
       { status: 'unrecorded' },
     ]);
@@ -206,7 +210,7 @@ describe('truncateAgenda', () => {
 
   it.each([
     ['keeps a list that fits', 5, ['08:00', '09:00', '10:00', '18:00', '20:00']],
-    ['omits answered doses first', 4, ['09:00', '10:00', '18:00', '20:00']],
+    ['omits taken doses first', 4, ['09:00', '10:00', '18:00', '20:00']],
     ['omits the latest doses next', 3, ['09:00', '10:00', '18:00']],
     ['never omits a due dose', 1, ['09:00', '10:00']],
   ])('%s', (_name, maxCount, expectedTimes) => {

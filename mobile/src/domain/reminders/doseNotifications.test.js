@@ -42,13 +42,21 @@ describe('repeating triggers', () => {
     expect(listTriggers({ schedules })).toEqual([{ type: 'daily', hour: 8, minute: 0 }]);
   });
 
-  it('uses at most 40 and plans the overflow by date', () => {
+  it('uses at most 40', () => {
     const times = Array.from({ length: 9 }, (_, index) => `1${index}:00`);
     const schedules = [buildSchedule({ times, weekdays: [1, 2, 3, 4, 5] })];
 
     const triggers = listTriggers({ schedules });
 
     expect(triggers.filter(({ type }) => type === 'weekly')).toHaveLength(40);
+  });
+
+  it('uses date triggers for the times beyond the 40th', () => {
+    const times = Array.from({ length: 9 }, (_, index) => `1${index}:00`);
+    const schedules = [buildSchedule({ times, weekdays: [1, 2, 3, 4, 5] })];
+
+    const triggers = listTriggers({ schedules });
+
     expect(triggers[40]).toEqual({ type: 'date', timestamp: toTimestamp('2027-01-12T18:00') });
   });
 });

@@ -12,13 +12,13 @@ const STATUS_PRIORITIES = { taken: 0, skipped: 1, snoozed: 2 };
  * @property {string} key Reminder, local date and time id. No edit or time zone changes it.
  * @property {import('zod').infer<typeof import('../record/reminderSchemas').doseLogSchema> | null} mark
  * @property {string[]} markIds The log entries that have the status of `mark`.
- * @property {boolean} [isPossibleDuplicate] The dose is open, but its medicine was taken that day
+ * @property {boolean} [isPossibleDuplicate] The dose is neither taken nor skipped, but its medicine was taken that day
  *   under a schedule that has since been replaced.
  */
 
 const getDoseKey = ({ reminderId, date, timeId }) => `${reminderId}/${date}/${timeId}`;
 
-/** The first answer counts, and the last snooze. */
+/** Sorts by STATUS_PRIORITIES, then by markedAt: descending for status=snoozed, otherwise ascending. */
 function compareMarks(first, second) {
   const priorityOrder = STATUS_PRIORITIES[first.status] - STATUS_PRIORITIES[second.status];
   const timeOrder = Date.parse(first.markedAt) - Date.parse(second.markedAt);
@@ -32,7 +32,7 @@ function isMarkOfOccurrence(mark, occurrence) {
     : mark.medicineId === occurrence.medicineId && mark.time === occurrence.time;
 }
 
-/** A snooze only postpones, so it has no effect on a dose that was moved past its end. */
+/** A snooze only postpones, so it has no effect on a dose whose `time` was moved past `snoozedUntil`. */
 function isObsoleteSnooze(mark, { date, time }) {
   return mark.status === 'snoozed' && new Date(mark.snoozedUntil) <= toLocalDate(date, time);
 }
@@ -69,8 +69,8 @@ export function listScheduledDoses({ schedules, marks }, date) {
 }
 
 /**
- * Also lists the answered doses that no schedule contains any more. An answered dose keeps the
- * time and amount that it had when it was marked.
+ * Also lists the taken and skipped doses that no schedule contains any more. A taken or skipped
+ * dose has the `time` and `dose` of its mark.
  *
  * @returns {Dose[]}
  */

@@ -9,7 +9,7 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
 
   const requestSignIn = (credentials) => session.requestSession('/login', credentials);
 
-  // An activation whose response was lost has used up the code and set the password.
+  // An activation whose response was lost has consumed the code and set the password.
   async function requestActivation(accessData) {
     try {
       return await session.requestSession('/activate', accessData);

@@ -11,14 +11,15 @@ async function attemptUnlock({ biometricUnlock, lock }) {
   return lock.store.getState();
 }
 
-it('unlocks and resets the attempt count', async () => {
+it('unlocks when the user is recognised', async () => {
+  expect(await attemptUnlock(await launchFaceIdServices())).toMatchObject({ status: 'unlocked' });
+});
+
+it('resets the attempt count', async () => {
   const services = await launchFaceIdServices();
   await submitWrongPins(services, 3);
 
-  expect(await attemptUnlock(services)).toMatchObject({
-    status: 'unlocked',
-    failedAttemptCount: 0,
-  });
+  expect(await attemptUnlock(services)).toMatchObject({ failedAttemptCount: 0 });
 });
 
 it('stays locked when the user is not recognised', async () => {

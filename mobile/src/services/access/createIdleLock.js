@@ -1,6 +1,6 @@
 import { IDLE_TIMEOUT_MS } from '../../domain/access/limits';
 
-// A correction by network time is smaller than this.
+// Exceeds a network time correction, which must not lock the app.
 const CLOCK_TOLERANCE_MS = 60_000;
 
 const readClocks = () => ({ wallMs: Date.now(), monotonicMs: performance.now() });

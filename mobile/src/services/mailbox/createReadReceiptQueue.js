@@ -1,6 +1,6 @@
 const COLLECTION = 'readReceipts';
 
-/** Tells the server which statements were read. A receipt is stored until the server has it. */
+/** Sends `read: true` for statements. A receipt is stored until its request succeeds or fails permanently. */
 export function createReadReceiptQueue({ api, crashReporter, liveUpdates, serverAccess, storage }) {
   async function sendReceipt(id) {
     try {

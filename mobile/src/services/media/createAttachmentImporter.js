@@ -26,7 +26,7 @@ export function createAttachmentImporter({ crypto, files, imageEditor, pdfInspec
     }
   }
 
-  /** Returns a new attachment with the photo turned clockwise by a quarter. */
+  /** Returns a new attachment with the photo rotated clockwise by 90 degrees. */
   async function rotatePhoto(attachment, profile) {
     const { mediaType } = attachment;
     const bytes = await storage.readFile(attachment);

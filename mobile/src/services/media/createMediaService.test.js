@@ -27,15 +27,17 @@ it('opens a download that a full disk cannot cache', async () => {
   expect(await services.media.readBytes(FILE)).toEqual(BYTES);
 });
 
-it('deletes a shared copy a minute after the share sheet closes', async () => {
+it.each([
+  ['keeps', 59, true],
+  ['deletes', 60, false],
+])('%s a shared copy %i seconds after the share sheet closes', async (_action, seconds, isKept) => {
   jest.useFakeTimers();
   await services.media.shareFile(FILE, 'statement');
   const [{ uri }] = services.adapters.sharing.shareFile.mock.lastCall;
-  expect(services.adapters.files.temporaryFiles.has(uri)).toBe(true);
 
-  await jest.advanceTimersByTimeAsync(60_000);
+  await jest.advanceTimersByTimeAsync(seconds * 1000);
 
-  expect(services.adapters.files.temporaryFiles.has(uri)).toBe(false);
+  expect(services.adapters.files.temporaryFiles.has(uri)).toBe(isKept);
 });
 
 describe('createDisplayCopy', () => {

@@ -8,8 +8,8 @@ const createTimeoutError = () =>
   new AppError('pdf_damaged', `No result within INSPECTION_TIMEOUT_MS=${INSPECTION_TIMEOUT_MS}`);
 
 /**
- * Passes PDFs to the mounted `PdfInspector`. The native viewer opens in a moment what a
- * JavaScript parser needs minutes for on Hermes.
+ * Passes PDFs to the mounted `PdfInspector`. It uses the native viewer, because a JavaScript
+ * parser can take minutes on Hermes.
  */
 export function createPdfInspection() {
   const store = createStore(() => ({ requests: [] }));

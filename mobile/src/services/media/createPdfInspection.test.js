@@ -11,7 +11,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-it('answers each of two concurrent requests with its own page count', async () => {
+it('resolves each of two concurrent requests with its own page count', async () => {
   const pageCounts = ['file:///a.pdf', 'file:///b.pdf'].map(inspection.countPages);
 
   listRequests()[1].resolve(5);
@@ -20,7 +20,7 @@ it('answers each of two concurrent requests with its own page count', async () =
   expect(await Promise.all(pageCounts)).toEqual([2, 5]);
 });
 
-it('removes a request as soon as the viewer answers', async () => {
+it('removes a request as soon as the viewer responds', async () => {
   const pageCount = inspection.countPages('file:///a.pdf');
 
   listRequests()[0].resolve(2);
@@ -29,7 +29,7 @@ it('removes a request as soon as the viewer answers', async () => {
   expect(listRequests()).toEqual([]);
 });
 
-it('refuses a PDF that the viewer never answers for', async () => {
+it('rejects after INSPECTION_TIMEOUT_MS without a response', async () => {
   const pageCount = inspection.countPages('file:///a.pdf');
 
   jest.advanceTimersByTime(INSPECTION_TIMEOUT_MS);

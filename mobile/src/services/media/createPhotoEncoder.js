@@ -21,7 +21,7 @@ export function createPhotoEncoder({ files, imageEditor }) {
     }
   }
 
-  // Screenshots have an alpha channel too, so only the pixels tell.
+  // Screenshots have an alpha channel too, so the alpha values have to be sampled.
   async function hasTransparency(image) {
     const sampleBytes = await image.withSize(ALPHA_SAMPLE_SIZE, (sample) =>
       encodeToBytes(sample, { mediaType: MEDIA_TYPES.png, quality: 1 }),

@@ -26,11 +26,11 @@ async function listRequests() {
   return notifications.requests;
 }
 
-async function listFiringsUntil(localTime) {
+async function listFiringTimestampsUntil(localTime) {
   return listFiringTimestamps(await listRequests(), new Date(), new Date(localTime));
 }
 
-async function leaveAndReturn() {
+async function simulateBackground() {
   services.adapters.appState.emit(false);
   await waitUntilScheduled();
   services.adapters.appState.emit(true);
@@ -50,17 +50,30 @@ describe('edits', () => {
 
     await editEntry(services, reminder, { times: [{ id: 0, time: '17:50' }] });
 
-    expect(await listFiringsUntil('2027-01-12T23:59')).toEqual([toTimestamp('2027-01-12T17:50')]);
+    expect(await listFiringTimestampsUntil('2027-01-12T23:59')).toEqual([
+      toTimestamp('2027-01-12T17:50'),
+    ]);
   });
 
-  it('fires the evening dose and keeps the log when the end date is set to today', async () => {
+  it('fires the evening dose when the end date is set to today', async () => {
     const reminder = await addMedicationReminder(services, { times: ['08:00', '20:00'] });
     await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
     jest.setSystemTime(new Date('2027-01-12T12:00'));
 
     await editEntry(services, reminder, { endDate: '2027-01-12' });
 
-    expect(await listFiringsUntil('2027-12-31T23:59')).toEqual([toTimestamp('2027-01-12T20:00')]);
+    expect(await listFiringTimestampsUntil('2027-12-31T23:59')).toEqual([
+      toTimestamp('2027-01-12T20:00'),
+    ]);
+  });
+
+  it('keeps the marks when the end date is set to today', async () => {
+    const reminder = await addMedicationReminder(services, { times: ['08:00', '20:00'] });
+    await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
+    jest.setSystemTime(new Date('2027-01-12T12:00'));
+
+    await editEntry(services, reminder, { endDate: '2027-01-12' });
+
     expect(listTodaysAgenda(services)).toMatchObject([{ status: 'taken' }, { status: 'upcoming' }]);
   });
 
@@ -80,7 +93,7 @@ describe('edits', () => {
     expect(await listRequests()).toEqual([]);
   });
 
-  it('applies one plan at a time', async () => {
+  it('replaces the requests one call at a time', async () => {
     await waitUntilScheduled();
     const replaceRequests = jest.spyOn(notifications, 'replaceRequests');
     replaceRequests.mockReturnValueOnce(new Promise(() => {}));
@@ -94,13 +107,23 @@ describe('edits', () => {
 });
 
 describe('launch and foreground', () => {
-  it('keeps an unanswered dose due and plans tomorrow once after a restart', async () => {
+  it("fires tomorrow's dose once after a restart", async () => {
     await addMedicationReminder(services);
     jest.setSystemTime(new Date('2027-01-12T08:10'));
 
     services = await restartServices(services);
 
-    expect(await listFiringsUntil('2027-01-13T23:59')).toEqual([toTimestamp('2027-01-13T08:00')]);
+    expect(await listFiringTimestampsUntil('2027-01-13T23:59')).toEqual([
+      toTimestamp('2027-01-13T08:00'),
+    ]);
+  });
+
+  it('keeps an unmarked dose due after a restart', async () => {
+    await addMedicationReminder(services);
+    jest.setSystemTime(new Date('2027-01-12T08:10'));
+
+    services = await restartServices(services);
+
     expect(listTodaysAgenda(services)).toMatchObject([{ time: '08:00', status: 'due' }]);
   });
 
@@ -124,14 +147,14 @@ describe('launch and foreground', () => {
     expect(await listRequests()).toHaveLength(1);
   });
 
-  it('leaves the notifications alone when the record cannot be read', async () => {
+  it('keeps the requests when the record cannot be read', async () => {
     const reminder = await addMedicationReminder(services);
     const expectedRequests = await listRequests();
     const rows = [...services.adapters.database.rows.values()];
     rows.find(({ id }) => id === reminder.id).payload.fill(0);
 
     services = await restartServices(services);
-    await leaveAndReturn();
+    await simulateBackground();
 
     await expect(services.record.waitUntilLoaded()).rejects.toThrow();
     expect(await listRequests()).toBe(expectedRequests);
@@ -142,7 +165,7 @@ describe('launch and foreground', () => {
     await waitUntilScheduled();
     notifications.requests = [];
 
-    await leaveAndReturn();
+    await simulateBackground();
 
     expect(await listRequests()).toHaveLength(1);
   });
@@ -152,9 +175,11 @@ describe('launch and foreground', () => {
     await waitUntilScheduled();
     setTimeZone('America/New_York');
 
-    await leaveAndReturn();
+    await simulateBackground();
 
-    expect(await listFiringsUntil('2027-01-13T00:00')).toEqual([toTimestamp('2027-01-12T13:00Z')]);
+    expect(await listFiringTimestampsUntil('2027-01-13T00:00')).toEqual([
+      toTimestamp('2027-01-12T13:00Z'),
+    ]);
   });
 });
 
@@ -166,7 +191,7 @@ describe('failures', () => {
     await waitUntilScheduled();
   });
 
-  it('reports a plan that the system refused', () => {
+  it('reports requests that the system refused', () => {
     expect(services.notificationScheduler.store.getState().hasFailed).toBe(true);
   });
 
@@ -209,7 +234,9 @@ describe('other notifications', () => {
   it('announces a vaccination appointment by its lead time', async () => {
     await addReminder(services, buildVaccinationReminder({ time: '15:30', leadMinutes: 60 }));
 
-    expect(await listFiringsUntil('2027-12-31T00:00')).toEqual([toTimestamp('2027-01-12T14:30')]);
+    expect(await listFiringTimestampsUntil('2027-12-31T00:00')).toEqual([
+      toTimestamp('2027-01-12T14:30'),
+    ]);
   });
 
   it('announces a scheduled visit 15 minutes ahead and at its start', async () => {
@@ -217,7 +244,7 @@ describe('other notifications', () => {
 
     services.scheduledVisits.store.setState({ visits });
 
-    expect(await listFiringsUntil('2027-12-31T00:00')).toEqual(
+    expect(await listFiringTimestampsUntil('2027-12-31T00:00')).toEqual(
       ['2027-01-13T08:45Z', '2027-01-13T09:00Z'].map(toTimestamp),
     );
   });
@@ -229,7 +256,20 @@ describe('other notifications', () => {
 
     services.adapters.appState.emit(false);
 
-    expect(await listFiringsUntil('2027-12-31T00:00')).toEqual([toTimestamp('2027-01-12T08:10')]);
+    expect(await listFiringTimestampsUntil('2027-12-31T00:00')).toEqual([
+      toTimestamp('2027-01-12T08:10'),
+    ]);
+  });
+
+  it('marks only the unsent submission as not time-sensitive', async () => {
+    await addMedicationReminder(services);
+
+    setSubmissionStatus('queued');
+
+    expect(await listRequests()).toMatchObject([
+      { data: { topic: 'dose' }, isTimeSensitive: true },
+      { data: { topic: 'unsentSubmission' }, isTimeSensitive: false },
+    ]);
   });
 
   it('does not announce an unsent submission twice while the app stays closed', async () => {

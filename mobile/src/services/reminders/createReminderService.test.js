@@ -28,14 +28,22 @@ describe('a dose on two phones', () => {
     await syncBothDevices();
   });
 
-  it('is taken once, without a conflict, when both mark it', async () => {
+  it('is taken once when both mark it', async () => {
+    await markDose(firstDevice, 'taken');
+    await markDose(secondDevice, 'taken');
+
+    await syncBothDevices();
+
+    expect(listTodaysAgenda(firstDevice)).toMatchObject([{ status: 'taken' }]);
+  });
+
+  it('has no conflict when both mark it', async () => {
     await markDose(firstDevice, 'taken');
     await markDose(secondDevice, 'taken');
 
     await syncBothDevices();
 
     const logEntries = [...firstDevice.record.store.getState().entries.doseLog.values()];
-    expect(listTodaysAgenda(firstDevice)).toMatchObject([{ status: 'taken' }]);
     expect(logEntries.map(({ isConflicted }) => isConflicted)).toEqual([false, false]);
   });
 

@@ -66,17 +66,27 @@ it('keeps the draft when the queue cannot be written', async () => {
   expect(getDraft().files).toEqual([file]);
 });
 
-it("resends a rejected submission's pages under a new id", async () => {
+describe('the copy of a rejected submission', () => {
   const { id } = buildSubmission();
-  serveSubmissions(services, [buildSubmission({ id, status: 'rejected' })]);
-  services.adapters.network.emit(true);
-  await services.submissionDraft.copySubmission(await services.submissionApi.getSubmission(id));
-  services.adapters.network.emit(false);
 
-  await sendDraft();
+  beforeEach(async () => {
+    serveSubmissions(services, [buildSubmission({ id, status: 'rejected' })]);
+    services.adapters.network.emit(true);
+    await services.submissionDraft.copySubmission(await services.submissionApi.getSubmission(id));
+    services.adapters.network.emit(false);
+    await sendDraft();
+  });
 
-  const [submission] = getQueue();
-  expect(submission.id).not.toBe(id);
-  expect(submission.replacesId).toBe(id);
-  expect(await services.storage.readFile(submission.files[0])).toEqual(new Uint8Array([1, 2, 3]));
+  it('replaces it under a new id', () => {
+    const [submission] = getQueue();
+
+    expect(submission.id).not.toBe(id);
+    expect(submission.replacesId).toBe(id);
+  });
+
+  it('has its pages', async () => {
+    const [{ files }] = getQueue();
+
+    expect(await services.storage.readFile(files[0])).toEqual(new Uint8Array([1, 2, 3]));
+  });
 });

@@ -13,7 +13,7 @@ export function createSubmissionUploader({ api, files, media }) {
     if (submission.note) formData.append('note', submission.note);
     if (submission.replacesId) formData.append('replacesId', submission.replacesId);
     for (const [index, { name, mediaType }] of submission.files.entries()) {
-      // React Native alters a part's file name, so the user's name for it travels as a field.
+      // React Native alters a part's file name, so the user's name for it is sent in `fileNames`.
       const partName = `page-${index + 1}.${FILE_EXTENSIONS[mediaType]}`;
       formData.append('fileNames', name ?? '');
       formData.append(

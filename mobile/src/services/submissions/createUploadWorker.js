@@ -3,7 +3,7 @@ import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
 
 const isRejection = (error) => error.isPermanent || error.code === 'file_unreadable';
 
-/** Works through the upload queue one submission at a time, behind the lock screen too. */
+/** Uploads the queued submissions sequentially, also while the app is locked. */
 export function createUploadWorker({
   crashReporter,
   deviceStatus,

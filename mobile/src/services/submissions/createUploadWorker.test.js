@@ -34,7 +34,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-it("takes the reference from the server's answer", async () => {
+it('takes the reference from the response', async () => {
   mockUpload().reply(acceptUpload);
 
   await queueSubmission(services);
@@ -43,7 +43,7 @@ it("takes the reference from the server's answer", async () => {
   expect(getQueue()).toMatchObject([{ status: 'sent', reference: 'S-27-004183' }]);
 });
 
-it('is uploading, not sent, until the server answers', async () => {
+it('is uploading, not sent, until the server responds', async () => {
   mockUpload().reply(hangUntilAborted);
 
   await queueSubmission(services);
@@ -73,13 +73,21 @@ it.each([401, 408, 429, 500, 503])(
   },
 );
 
-it('rejects the submission with the code of a 422 response and keeps its pages', async () => {
+it('rejects the submission with the code of a 422 response', async () => {
   mockUpload().reply(422, { code: 'pdf_damaged', detail: 'index=0' });
 
   await queueSubmission(services);
   await advanceTime(5 * MINUTE_MS);
 
   expect(getQueue()).toMatchObject([{ status: 'rejected', rejectCode: 'pdf_damaged' }]);
+});
+
+it('keeps the pages of a rejected submission', async () => {
+  mockUpload().reply(422, { code: 'pdf_damaged', detail: 'index=0' });
+
+  await queueSubmission(services);
+  await advanceTime(5 * MINUTE_MS);
+
   expect(await services.storage.listFileIds()).toHaveLength(1);
 });
 
@@ -232,21 +240,29 @@ it('resumes an upload of 20 pages of 2 MB after a kill, before the unlock', asyn
   ]);
 });
 
-it("sends a PDF's name as text and keeps it out of every path", async () => {
-  const writeTemporaryFile = jest.spyOn(adapters.files, 'writeTemporaryFile');
-  mockUpload().reply(acceptUpload);
-  await addDraftFile(services, 'pdf', {
-    mediaType: 'application/pdf',
-    name: 'Dr. Weiß 03/2027.PDF',
+describe("a PDF's name", () => {
+  const NAME = 'Dr. Weiß 03/2027.PDF';
+  let writeTemporaryFile;
+
+  beforeEach(async () => {
+    writeTemporaryFile = jest.spyOn(adapters.files, 'writeTemporaryFile');
+    mockUpload().reply(acceptUpload);
+    await addDraftFile(services, 'pdf', { mediaType: 'application/pdf', name: NAME });
+    await queueSubmission(services, []);
+    await advanceTime();
   });
 
-  await queueSubmission(services, []);
-  await advanceTime();
+  it('is sent as a text field', () => {
+    expect(listUploads()[0].get('fileNames')).toBe(NAME);
+  });
 
-  const [formData] = listUploads();
-  expect(formData.get('fileNames')).toBe('Dr. Weiß 03/2027.PDF');
-  expect(formData.get('pages').name).toBe('page-1.pdf');
-  expect(writeTemporaryFile.mock.calls.map(([{ name }]) => name)).toEqual(['document.pdf']);
+  it('is not the file name of its part', () => {
+    expect(listUploads()[0].get('pages').name).toBe('page-1.pdf');
+  });
+
+  it('is not the name of its temporary file', () => {
+    expect(writeTemporaryFile.mock.calls.map(([{ name }]) => name)).toEqual(['document.pdf']);
+  });
 });
 
 it('refuses to cancel a submission that is uploading', async () => {

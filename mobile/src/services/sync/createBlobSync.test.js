@@ -122,7 +122,7 @@ it('does not upload again after a lost response', async () => {
   expect(getStatus(deviceA)).toBe('synced');
 });
 
-it('keeps its entries and repairs the blob when the server answers with an older one', async () => {
+it('keeps its entries when the server returns an older blob', async () => {
   const deletedMedicine = await addSyncedMedicine('Budesonide');
   const rollBack = syncServer.createBackup();
   await deviceA.record.deleteEntries('medicine', [deletedMedicine.id]);
@@ -132,6 +132,17 @@ it('keeps its entries and repairs the blob when the server answers with an older
   await syncDevices(deviceB);
 
   expect(listMedicines(deviceB)).toEqual(['Ibuprofen']);
+});
+
+it('repairs an older blob that the server returns', async () => {
+  const deletedMedicine = await addSyncedMedicine('Budesonide');
+  const rollBack = syncServer.createBackup();
+  await deviceA.record.deleteEntries('medicine', [deletedMedicine.id]);
+  await addSyncedMedicine('Ibuprofen');
+  rollBack();
+
+  await syncDevices(deviceB);
+
   expect(listMedicines(await launchSyncedDevice(syncServer))).toEqual(['Ibuprofen']);
 });
 
@@ -144,13 +155,18 @@ describe.each([
     changeBlob();
   });
 
-  it('keeps its entries and uploads nothing', async () => {
-    const { blob } = syncServer;
-
+  it('keeps its entries', async () => {
     await syncDevices(deviceB);
 
     expect(getStatus(deviceB)).toBe(expectedStatus);
     expect(listMedicines(deviceB)).toEqual(['Ibuprofen']);
+  });
+
+  it('uploads nothing', async () => {
+    const { blob } = syncServer;
+
+    await syncDevices(deviceB);
+
     expect(syncServer.blob).toBe(blob);
   });
 

@@ -194,13 +194,21 @@ it('downloads files although the quota refuses an upload', async () => {
   expect(await readDocument(deviceB, document)).toBe('Findings');
 });
 
-it('refuses a damaged file and downloads the others', async () => {
-  const otherDocument = await addDocument(deviceA, 'A longer letter');
+it('reports a damaged file', async () => {
   await syncDevices(deviceA);
   syncServer.attachments.set(fileId, new Uint8Array(40));
 
   await syncDevices(deviceB);
 
   expect(deviceB.sync.store.getState().fileError.code).toBe('sync_file_damaged');
+});
+
+it('downloads only the undamaged files', async () => {
+  const otherDocument = await addDocument(deviceA, 'A longer letter');
+  await syncDevices(deviceA);
+  syncServer.attachments.set(fileId, new Uint8Array(40));
+
+  await syncDevices(deviceB);
+
   expect(await deviceB.storage.listFileIds()).toEqual([otherDocument.value.attachments[0].id]);
 });

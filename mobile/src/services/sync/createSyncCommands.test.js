@@ -32,13 +32,19 @@ beforeEach(async () => {
 });
 
 describe('enable', () => {
-  it('leaves the blob of another key untouched and asks for that key', async () => {
+  it('asks for the key of an existing blob', async () => {
+    await newDevice.sync.enable(OTHER_KEY);
+    await syncDevices(newDevice);
+
+    expect(getStatus(newDevice)).toBe('keyChanged');
+  });
+
+  it('keeps the blob of another key', async () => {
     const { blob } = syncServer;
 
     await newDevice.sync.enable(OTHER_KEY);
     await syncDevices(newDevice);
 
-    expect(getStatus(newDevice)).toBe('keyChanged');
     expect(syncServer.blob).toBe(blob);
   });
 
@@ -86,29 +92,42 @@ describe('restore', () => {
     expect(readStorage()).toEqual(storageBefore);
   });
 
-  it('keeps the previous state when the third write fails, and restores all on a retry', async () => {
-    for (let count = 1; count < 13; count += 1) await addEntry(syncedDevice, 'medicine');
-    await syncDevices(syncedDevice);
-    const { database } = newDevice.adapters;
-    const { writeRows } = database;
-    let rowCount = 0;
-    database.writeRows = async (changes) => {
-      rowCount += changes.puts.length;
-      if (rowCount >= 3) throw new Error('The disk is full');
-      await writeRows(changes);
-    };
+  describe('after the third write fails', () => {
+    let restoreError;
+    let restartedDevice;
 
-    await expect(newDevice.sync.restore(SYNC_KEY)).rejects.toMatchObject({
-      code: 'storage_write_failed',
+    beforeEach(async () => {
+      for (let count = 1; count < 13; count += 1) await addEntry(syncedDevice, 'medicine');
+      await syncDevices(syncedDevice);
+      const { database } = newDevice.adapters;
+      const { writeRows } = database;
+      let rowCount = 0;
+      database.writeRows = async (changes) => {
+        rowCount += changes.puts.length;
+        if (rowCount >= 3) throw new Error('The disk is full');
+        await writeRows(changes);
+      };
+
+      restoreError = await newDevice.sync.restore(SYNC_KEY).catch((error) => error);
+      database.writeRows = writeRows;
+      restartedDevice = await restartServices(newDevice);
+      await restartedDevice.record.waitUntilLoaded();
     });
-    database.writeRows = writeRows;
-    const restartedDevice = await restartServices(newDevice);
-    await restartedDevice.record.waitUntilLoaded();
-    expect(listMedicines(restartedDevice)).toEqual(['Salbutamol']);
-    expect(getStatus(restartedDevice)).toBe('off');
 
-    await restartedDevice.sync.restore(SYNC_KEY);
-    expect(listMedicines(restartedDevice)).toHaveLength(1 + 13);
+    it('reports the failure', () => {
+      expect(restoreError.code).toBe('storage_write_failed');
+    });
+
+    it('keeps the previous state', () => {
+      expect(listMedicines(restartedDevice)).toEqual(['Salbutamol']);
+      expect(getStatus(restartedDevice)).toBe('off');
+    });
+
+    it('restores every entry on a retry', async () => {
+      await restartedDevice.sync.restore(SYNC_KEY);
+
+      expect(listMedicines(restartedDevice)).toHaveLength(1 + 13);
+    });
   });
 });
 
@@ -131,12 +150,15 @@ describe('resetBlob', () => {
     await syncDevices(newDevice, syncedDevice);
   });
 
-  it('makes a phone with the old key keep its data and ask for the new one', () => {
+  it('makes a phone with the old key ask for the new one', () => {
     expect(getStatus(syncedDevice)).toBe('keyChanged');
+  });
+
+  it('keeps the entries of a phone with the old key', () => {
     expect(listMedicines(syncedDevice)).toEqual(['Ibuprofen']);
   });
 
-  it('unites both records once that phone has the new key', async () => {
+  it('merges both records once that phone has the new key', async () => {
     await syncedDevice.sync.restore(OTHER_KEY);
     await syncDevices(syncedDevice, newDevice);
 

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
 import { isVisitScheduled } from '../../domain/visits/visits';
@@ -20,8 +21,8 @@ export function createScheduledVisits({ storage, crashReporter }) {
 
   async function saveVisits(unsortedVisits) {
     const visits = [...unsortedVisits].sort((left, right) => left.id.localeCompare(right.id));
-    // Each change reschedules every notification, and most polls bring no change.
-    if (JSON.stringify(visits) === JSON.stringify(store.getState().visits)) return;
+    // Each change reschedules every notification, and most polls return the same visits.
+    if (isEqual(visits, store.getState().visits)) return;
     store.setState({ visits });
     // The server holds the booking, so a failed write must not report the booking as failed.
     await storage

@@ -8,7 +8,7 @@ const CONSENT_VERSION = 1;
 export function createVisitService({ api, config, scheduledVisits }) {
   const fetchVisit = (id) => api.requestJson(zVisitDetail, { url: `/visits/${id}` });
 
-  /** Leaves out `roomUrl`, so that a cached visit can never open a room. */
+  /** Omits `roomUrl`, so that a cached visit can never open a room. */
   function sanitizeVisit({ roomUrl, media, ...visit }) {
     return { ...visit, media: media.filter(({ url }) => isAllowedPartnerUrl(url, config.apiUrl)) };
   }
@@ -44,7 +44,7 @@ export function createVisitService({ api, config, scheduledVisits }) {
     return roomUrl;
   }
 
-  async function changeVisit(url, data) {
+  async function postVisitChange(url, data) {
     const visit = await api.requestJson(zVisitDetail, { method: 'post', url, data });
     await scheduledVisits.updateVisit(visit);
     return sanitizeVisit(visit);
@@ -57,7 +57,8 @@ export function createVisitService({ api, config, scheduledVisits }) {
     getVisit: async (id) => sanitizeVisit(await fetchVisit(id)),
     getRoomUrl,
     /** Call this only after the user's consent. A repeated `request.id` returns the first visit. */
-    bookVisit: (request) => changeVisit('/visits', { ...request, consentVersion: CONSENT_VERSION }),
-    cancelVisit: (id) => changeVisit(`/visits/${id}/cancel`),
+    bookVisit: (request) =>
+      postVisitChange('/visits', { ...request, consentVersion: CONSENT_VERSION }),
+    cancelVisit: (id) => postVisitChange(`/visits/${id}/cancel`),
   };
 }
