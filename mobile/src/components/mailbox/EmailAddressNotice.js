@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../Notice';
 
-/** Points to an address that is unconfirmed or missing. */
+/** Shown while the mailbox's address is pending or missing. */
 export function EmailAddressNotice({ mailbox: { email, pendingEmail } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -13,7 +13,7 @@ import { Notice } from '../Notice';
 import { SwitchRow } from '../Switch';
 import { Text } from '../Text';
 
-function NoticeSwitchRow({ mailbox, settingName, ...props }) {
+function NotificationSwitchRow({ mailbox, settingName, ...props }) {
   const { t } = useTranslation();
   const update = useMailboxMutation(useServices().mailbox.updateMailbox);
   const settings = update.isPending ? update.variables : mailbox;
@@ -28,7 +28,7 @@ function NoticeSwitchRow({ mailbox, settingName, ...props }) {
   );
 }
 
-function MailboxOffNotice() {
+function MailboxDisabledNotice() {
   const { t } = useTranslation();
   const { activateMailbox, isActivating } = useMailboxActivation();
   return (
@@ -49,10 +49,14 @@ export function EmailNoticeSection() {
     <MailboxSection title={t('mailbox.notifications.byEmail')}>
       {(mailbox) => (
         <>
-          {mailbox.enabled ? <EmailAddressNotice mailbox={mailbox} /> : <MailboxOffNotice />}
+          {mailbox.enabled ? <EmailAddressNotice mailbox={mailbox} /> : <MailboxDisabledNotice />}
           <CardList>
-            <NoticeSwitchRow mailbox={mailbox} settingName="notifyOnStatement" icon={FileText} />
-            <NoticeSwitchRow
+            <NotificationSwitchRow
+              mailbox={mailbox}
+              settingName="notifyOnStatement"
+              icon={FileText}
+            />
+            <NotificationSwitchRow
               mailbox={mailbox}
               settingName="notifyOnRejection"
               icon={CircleAlert}

@@ -1,6 +1,7 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useTranslation } from 'react-i18next';
 
+import { isMailboxUnused } from '../../domain/mailbox/mailbox';
 import { useMailbox } from '../../hooks/mailbox/useMailbox';
 import { useMailboxActivation } from '../../hooks/mailbox/useMailboxActivation';
 import { useFlag } from '../../hooks/useFlag';
@@ -13,10 +14,7 @@ export function MailboxSuggestion() {
   const { activateMailbox, isActivating } = useMailboxActivation();
   const [isDismissed, setIsDismissed] = useFlag('mailboxSuggestionDismissed');
 
-  // A mailbox that is off but has an address was switched off on purpose, on any phone.
-  if (!mailbox || mailbox.enabled || mailbox.email || mailbox.pendingEmail || isDismissed) {
-    return null;
-  }
+  if (!mailbox || !isMailboxUnused(mailbox) || isDismissed) return null;
   return (
     <Notice
       icon={MailOpen}

@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { Notice } from '../Notice';
 import { OfflineNotice } from '../OfflineNotice';
 
-/** Says that `count` submissions have not reached the insurer, and what happens next. */
+/** Shows the state of the upload queue, which holds `count` unsent submissions. */
 export function UnsentNotice({ count }) {
   const { t } = useTranslation();
   const { formatShortDate, formatTime } = useFormatters();

@@ -6,7 +6,7 @@ import { countPages } from '../../domain/submissions/submissions';
 
 export const TYPE_ICONS = { invoice: ReceiptText, prescription: Pill, contractDoc: FilePenLine };
 
-/** Returns the back office's reason, or the text for the code with which the upload was refused. */
+/** Returns the back office's reason, or the translation of the upload's `rejectCode`. */
 export function getRejectReason({ rejectReason, rejectCode }, t) {
   return rejectReason ?? t([`errors.${rejectCode}`, 'submissions.rejection.unknownReason']);
 }

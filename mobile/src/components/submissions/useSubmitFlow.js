@@ -11,7 +11,7 @@ import { ActionSheet } from '../ActionSheet';
 
 /**
  * `startSubmission('camera' | 'pdf')` opens the flow. If a draft exists, `draftSheet`, which the
- * caller renders, first asks what to do with it.
+ * caller renders, first offers to resume or discard it.
  */
 export function useSubmitFlow() {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function useSubmitFlow() {
   const { submissionDraft } = useServices();
   const { pageCount } = useSubmissionDraft();
   const [pendingSource, setPendingSource] = useState(null);
-  const newDraft = useMutationWithErrorToast(submissionDraft.discardDraft, {
+  const draftReset = useMutationWithErrorToast(submissionDraft.discardDraft, {
     onSuccess: (_result, source) => navigation.navigate('SubmitType', { source }),
   });
 
@@ -35,12 +35,12 @@ export function useSubmitFlow() {
       tone: 'accent',
       title: t('submissions.draft.startNew'),
       subtitle: t('submissions.draft.discardMessage', { count: pageCount }),
-      onPress: () => newDraft.mutate(pendingSource),
+      onPress: () => draftReset.mutate(pendingSource),
     },
   ];
 
   return {
-    startSubmission: pageCount > 0 ? setPendingSource : newDraft.mutate,
+    startSubmission: pageCount > 0 ? setPendingSource : draftReset.mutate,
     draftSheet: (
       <ActionSheet
         isOpen={pendingSource !== null}

@@ -4,7 +4,8 @@ import Pill from 'lucide-react-native/icons/pill';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 
-import { getPrescriptionTitle, isVisitActive, isVisitScheduled } from '../../domain/visits/visits';
+import { getPrescriptionTitle } from '../../domain/visits/prescriptions';
+import { isVisitActive, listScheduledVisits } from '../../domain/visits/visits';
 import { usePrescriptions } from '../../hooks/visits/usePrescriptions';
 import { useSlotFormatter } from '../../hooks/visits/useSlotFormatter';
 import { useOpenVisits } from '../../hooks/visits/useVisits';
@@ -72,9 +73,7 @@ function OpenPrescriptionsRow({ prescriptions }) {
 export function OpenVisitCards() {
   const { data: visits = [] } = useOpenVisits();
   const { data: prescriptions = [] } = usePrescriptions('open');
-  const scheduledVisits = visits
-    .filter(isVisitScheduled)
-    .sort((left, right) => Date.parse(left.slotAt) - Date.parse(right.slotAt));
+  const scheduledVisits = listScheduledVisits(visits);
 
   return (
     <>

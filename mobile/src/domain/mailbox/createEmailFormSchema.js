@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { normalizeEmail } from '../normalizeInput';
 
-// Checks only the shape, since the generated pattern is ASCII-only and the server accepts any
+// Checks only the format, since the generated pattern is ASCII-only and the server accepts any
 // script. IDNA reads the ideographic and full-width full stops as dots.
 const EMAIL_PATTERN = /^[^\s@,]+@[^\s@,]+[.。．｡][^\s@,]+$/;
 

@@ -7,7 +7,9 @@ export const countBytes = (files) => files.reduce((sum, file) => sum + file.byte
 
 export const isUnsent = ({ status }) => status === 'queued' || status === 'uploading';
 
-/** Whether the insurer still waits for the paper original of a foreign invoice. */
+export const canBeForeign = (type) => type !== 'contractDoc';
+
+/** Whether the paper original of a foreign invoice is not yet marked as posted. */
 export const isOriginalDue = ({ status, needsAttention = false }) =>
   needsAttention && status !== 'rejected';
 
@@ -19,9 +21,7 @@ export function appendFile(files, file) {
     throw new AppError(
       file.pageCount > 1 ? 'pdf_too_long' : 'too_many_pages',
       `pageCount=${pageCount} exceeds MAX_PAGE_COUNT=${MAX_PAGE_COUNT}`,
-      {
-        values: { pageCount: file.pageCount },
-      },
+      { values: { pageCount: file.pageCount } },
     );
   }
   const byteCount = countBytes(nextFiles);
@@ -40,13 +40,32 @@ export function moveFile(files, fileId, toIndex) {
   return [...otherFiles.slice(0, toIndex), ...movedFiles, ...otherFiles.slice(toIndex)];
 }
 
-/** Returns both lists as one, newest first. The server's copy of a submission wins. */
+/** Merges by id and sorts by createdAt, descending. `serverSubmissions` take precedence. */
 export function mergeSubmissions(localSubmissions, serverSubmissions) {
   const submissionsById = new Map(
     [...localSubmissions, ...serverSubmissions].map((submission) => [submission.id, submission]),
   );
   return [...submissionsById.values()].sort(
     (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}
+
+/**
+ * Returns the local rejections and `serverSubmissions`, which are those with needsAttention=true,
+ * except any whose id is the `replacesId` of a local submission.
+ */
+export function listSubmissionsNeedingAttention(localSubmissions, serverSubmissions) {
+  const localRejections = localSubmissions.filter(({ status }) => status === 'rejected');
+  const replacedIds = localSubmissions.map(({ replacesId }) => replacesId);
+  return mergeSubmissions(localRejections, serverSubmissions).filter(
+    ({ id }) => !replacedIds.includes(id),
+  );
+}
+
+/** Returns a submission that contains a file with the hash `sha256` and was not rejected. */
+export function findDuplicateSubmission(submissions, sha256) {
+  return submissions.find(
+    ({ status, files }) => status !== 'rejected' && files.some((file) => file.sha256 === sha256),
   );
 }
 

@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 
-import { appendFile, applyListItem, mergeSubmissions, moveFile } from './submissions';
+import {
+  appendFile,
+  applyListItem,
+  findDuplicateSubmission,
+  listSubmissionsNeedingAttention,
+  mergeSubmissions,
+  moveFile,
+} from './submissions';
 import { MEBIBYTE } from '../../constants/attachmentLimits';
 
 const buildFile = (pageCount, byteCount = 1) => ({ pageCount, byteCount });
@@ -14,7 +21,7 @@ describe('appendFile', () => {
     ['too_many_pages', buildFile(20), buildFile(1)],
     ['pdf_too_long', buildFile(2), buildFile(19)],
     ['submission_too_large', buildFile(3, 60 * MEBIBYTE), buildFile(1, 1)],
-  ])('throws %s past the limit', (code, existingFile, newFile) => {
+  ])('throws %s when a limit is exceeded', (code, existingFile, newFile) => {
     expect(() => appendFile([existingFile], newFile)).toThrow(expect.objectContaining({ code }));
   });
 });
@@ -55,5 +62,31 @@ it('replaces the outdated status and history of a cached detail', () => {
   expect(applyListItem(detail, { status: 'received' })).toEqual({
     status: 'received',
     files: detail.files,
+  });
+});
+
+describe('listSubmissionsNeedingAttention', () => {
+  const rejection = { id: 'a', status: 'rejected', createdAt: '2027-01-04T10:00:00Z' };
+
+  it('includes a local rejection', () => {
+    expect(listSubmissionsNeedingAttention([rejection], [])).toEqual([rejection]);
+  });
+
+  it('omits a rejection that a local submission replaces', () => {
+    const replacement = { id: 'b', status: 'queued', replacesId: rejection.id };
+
+    expect(listSubmissionsNeedingAttention([replacement], [rejection])).toEqual([]);
+  });
+});
+
+describe('findDuplicateSubmission', () => {
+  const submission = { status: 'queued', files: [{ sha256: 'abc' }] };
+
+  it('finds a submission by the hash of a file', () => {
+    expect(findDuplicateSubmission([submission], 'abc')).toBe(submission);
+  });
+
+  it('ignores a rejected submission', () => {
+    expect(findDuplicateSubmission([{ ...submission, status: 'rejected' }], 'abc')).toBeUndefined();
   });
 });

@@ -1,20 +1,19 @@
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 
 import { toCalendarDate } from '../../utils/dates';
 
-const DAYS_PER_WEEK = 7;
-
 /**
  * Returns a week of `{ date, slots }` in the phone's time zone, with every slot after `now`. Far
- * from the partner's time zone, its seven days can touch eight dates.
+ * from the partner's time zone, its seven days can span eight dates.
  */
 export function groupSlotsByDate(slots, now) {
   const futureSlots = slots.filter((slot) => new Date(slot) > now);
-  const end = max([addDays(now, DAYS_PER_WEEK - 1), ...futureSlots]);
-  const start = min([addDays(end, 1 - DAYS_PER_WEEK), ...futureSlots]);
+  const end = max([addDays(now, daysInWeek - 1), ...futureSlots]);
+  const start = min([addDays(end, 1 - daysInWeek), ...futureSlots]);
   return eachDayOfInterval({ start, end })
     .map(toCalendarDate)
     .map((date) => ({ date, slots: futureSlots.filter((slot) => toCalendarDate(slot) === date) }));
@@ -27,10 +26,15 @@ export function appendSymptom(text, symptom) {
   return /[.,;:!?]$/.test(trimmedText) ? `${trimmedText} ${symptom}` : `${trimmedText}, ${symptom}`;
 }
 
+/** Returns the `symptoms` that `text` does not contain, ignoring case. */
+export function listUnmentionedSymptoms(symptoms, text) {
+  return symptoms.filter((symptom) => !text.toLowerCase().includes(symptom.toLowerCase()));
+}
+
 const toTimestamp = (instant) => instant && Date.parse(instant);
 
 /** False when the server answers a changed retry with the visit that an earlier attempt created. */
-export function isVisitAsRequested(visit, request) {
+export function doesVisitMatchRequest(visit, request) {
   return (
     visit.symptoms === request.symptoms && toTimestamp(visit.slotAt) === toTimestamp(request.slotAt)
   );

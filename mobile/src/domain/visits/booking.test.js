@@ -1,12 +1,17 @@
 import fc from 'fast-check';
 
-import { appendSymptom, groupSlotsByDate, isVisitAsRequested } from './booking';
+import {
+  appendSymptom,
+  doesVisitMatchRequest,
+  groupSlotsByDate,
+  listUnmentionedSymptoms,
+} from './booking';
 
 const NOW = new Date('2027-01-12T08:00:00Z');
 const WEEK_MS = 7 * 24 * 3_600_000;
 
 describe('groupSlotsByDate', () => {
-  it('starts a week of days today', () => {
+  it('returns seven dates, starting today', () => {
     const dates = groupSlotsByDate([], NOW).map((day) => day.date);
 
     expect([dates[0], dates.length]).toEqual(['2027-01-12', 7]);
@@ -60,5 +65,9 @@ it.each([
 ])('compares a visit with the request %j', (request, expected) => {
   const visit = { slotAt: '2027-01-13T15:30:00Z', symptoms: 'Cough' };
 
-  expect(isVisitAsRequested(visit, request)).toBe(expected);
+  expect(doesVisitMatchRequest(visit, request)).toBe(expected);
+});
+
+it('omits the symptoms that the text contains, ignoring case', () => {
+  expect(listUnmentionedSymptoms(['Cough', 'Fever'], 'A dry cough')).toEqual(['Fever']);
 });

@@ -1,5 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { ACTIVE_POLL_INTERVAL_MS, IDLE_POLL_INTERVAL_MS } from '../../constants/pollIntervals';
+
 const FINAL_STATUSES = ['completed', 'referredInPerson', 'cancelled'];
-const MINUTE_MS = 60_000;
 
 /** The time between a scheduled visit's first reminder and its slot. */
 export const VISIT_LEAD_MINUTES = 15;
@@ -18,11 +21,27 @@ export function isVisitActive(visit) {
   return !isVisitScheduled(visit) && !isVisitFinal(visit);
 }
 
-/** The call has not started, and the policyholder is in the queue or has been reminded. */
+/** The call has not started, and the visit is queued or within VISIT_LEAD_MINUTES of its slot. */
 export function isCallImminent(visit, now) {
   return isVisitScheduled(visit)
-    ? Date.parse(visit.slotAt) - now <= VISIT_LEAD_MINUTES * MINUTE_MS
+    ? Date.parse(visit.slotAt) - now <= VISIT_LEAD_MINUTES * millisecondsInMinute
     : isVisitActive(visit) && visit.status !== 'inCall';
+}
+
+/** Returns the scheduled ones of `visits`, sorted by slotAt. */
+export function listScheduledVisits(visits) {
+  return visits
+    .filter(isVisitScheduled)
+    .sort((first, second) => Date.parse(first.slotAt) - Date.parse(second.slotAt));
+}
+
+/** The interval is short if a visit is active, or its slot starts before the next idle poll. */
+export function getPollIntervalMs(visits, now) {
+  const startsBeforeIdlePoll = (visit) =>
+    isVisitScheduled(visit) && Date.parse(visit.slotAt) - now < IDLE_POLL_INTERVAL_MS;
+  return visits.some((visit) => isVisitActive(visit) || startsBeforeIdlePoll(visit))
+    ? ACTIVE_POLL_INTERVAL_MS
+    : IDLE_POLL_INTERVAL_MS;
 }
 
 /** Returns the visit's actual start time, or else its requested one. */
@@ -30,19 +49,14 @@ export function getVisitTime({ startedAt, slotAt, createdAt }) {
   return startedAt ?? slotAt ?? createdAt;
 }
 
-export function getCallMinutes({ startedAt, endedAt }) {
-  return Math.max(1, Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / MINUTE_MS));
+export function getCallDurationMinutes({ startedAt, endedAt }) {
+  return Math.max(
+    1,
+    Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / millisecondsInMinute),
+  );
 }
 
 /** Removes leading abbreviations such as "Prof. Dr. med.". */
 export function removeAcademicTitles(name) {
   return name.replace(/^(\S+\.\s+)+(?=\S)/, '');
-}
-
-export function getPrescriptionTitle({ medication, strength }) {
-  return strength ? `${medication} ${strength}` : medication;
-}
-
-export function formatStreetAddress({ street, postcode, city }) {
-  return `${street}\n${postcode} ${city}`;
 }

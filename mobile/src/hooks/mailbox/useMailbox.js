@@ -29,7 +29,7 @@ export function useMailboxMutation(changeMailbox, options) {
 
   return useMutation({
     mutationFn: changeAndCacheMailbox,
-    // Mutations of one scope run in order, so the last press of a switch wins.
+    // Mutations of one scope run in order, so the server stores a switch's latest value.
     scope: { id: 'mailbox' },
     onError: showError,
     ...options,

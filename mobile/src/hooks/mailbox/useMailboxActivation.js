@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useMailbox, useMailboxMutation } from './useMailbox';
+import { hasEmailAddress } from '../../domain/mailbox/mailbox';
 import { showToast } from '../toasts';
 import { useServices } from '../useServices';
 
-/** `activateMailbox` switches the loaded mailbox on, and first asks for an address if it has none. */
+/** `activateMailbox` enables the loaded mailbox, or opens EmailForm if it has no address. */
 export function useMailboxActivation() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -15,7 +16,7 @@ export function useMailboxActivation() {
   });
 
   function activateMailbox() {
-    if (mailbox.email || mailbox.pendingEmail) activation.mutate({ enabled: true });
+    if (hasEmailAddress(mailbox)) activation.mutate({ enabled: true });
     else navigation.navigate('EmailForm', { isActivation: true });
   }
 

@@ -29,7 +29,7 @@ export function useSentSubmissionCleanup() {
 
     if (!isAvailable || sentIds.length === 0) return;
     replaceLocalCopies().catch(() => {
-      // The local copies stay listed, and the next change of `isAvailable` tries again.
+      // The local copies stay listed, and the next change of `isAvailable` retries.
     });
   }, [isAvailable, sentIds, queryClient, submissionApi, uploadQueue]);
 }

@@ -27,7 +27,7 @@ export function usePagePicker() {
   });
 }
 
-/** A mutation that asks first, and resolves to whether it removed the file. */
+/** A mutation that removes `file` after a confirmation, and resolves to whether it did. */
 export function usePageRemoval() {
   const { t } = useTranslation();
   const { submissionDraft } = useServices();
@@ -43,7 +43,7 @@ export function usePageRemoval() {
   });
 }
 
-/** Returns a function that resolves to true if the draft is empty or the user agrees to lose it. */
+/** Returns a function that resolves to true if the draft is empty or its deletion is confirmed. */
 export function useDraftDiscardConfirmation() {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();

@@ -2,8 +2,14 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { SUBMISSION_FILTERS } from '../../domain/submissions/limits';
-import { applyListItem, isUnsent, mergeSubmissions } from '../../domain/submissions/submissions';
+import { SUBMISSION_FILTERS, filterSubmissions } from '../../domain/submissions/filters';
+import {
+  applyListItem,
+  findDuplicateSubmission,
+  isUnsent,
+  listSubmissionsNeedingAttention,
+  mergeSubmissions,
+} from '../../domain/submissions/submissions';
 import { findListedItem } from '../findListedItem';
 import { queryKeys } from '../queryKeys';
 import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
@@ -29,32 +35,26 @@ function useServerSubmissions(params) {
 
 /** The local and the server's submissions that match a key of `SUBMISSION_FILTERS`. */
 export function useSubmissions(filterName) {
-  const { statuses, params } = SUBMISSION_FILTERS[filterName];
   const localSubmissions = useLocalSubmissions();
   const unfilteredQuery = useServerSubmissions(SUBMISSION_FILTERS.all.params);
-  const query = useServerSubmissions(params);
+  const query = useServerSubmissions(SUBMISSION_FILTERS[filterName].params);
   // The unfiltered pages serve a filter that is still loading or was never loaded online.
   const serverSubmissions = query.data ?? unfilteredQuery.data;
   const submissions = useMemo(
     () =>
-      mergeSubmissions(localSubmissions, serverSubmissions ?? []).filter(({ status }) =>
-        statuses.includes(status),
-      ),
-    [localSubmissions, serverSubmissions, statuses],
+      filterSubmissions(mergeSubmissions(localSubmissions, serverSubmissions ?? []), filterName),
+    [localSubmissions, serverSubmissions, filterName],
   );
   return { query, submissions, hasServerData: serverSubmissions !== undefined };
 }
 
-/** Rejected submissions that are not resent yet, and foreign invoices whose original is due. */
 export function useSubmissionsNeedingAttention() {
   const localSubmissions = useLocalSubmissions();
   const query = useServerSubmissions({ needsAttention: true });
-  const localRejections = localSubmissions.filter(({ status }) => status === 'rejected');
-  const replacedIds = localSubmissions.map(({ replacesId }) => replacesId);
-  const submissions = mergeSubmissions(localRejections, query.data ?? []).filter(
-    ({ id }) => !replacedIds.includes(id),
-  );
-  return { query, submissions };
+  return {
+    query,
+    submissions: listSubmissionsNeedingAttention(localSubmissions, query.data ?? []),
+  };
 }
 
 export const buildSubmissionQueryOptions = (submissionApi, id) => ({
@@ -63,7 +63,7 @@ export const buildSubmissionQueryOptions = (submissionApi, id) => ({
   meta: { isPersisted: true },
 });
 
-/** If the request fails, `submission` falls back to what the cached lists know of it. */
+/** If the request fails, `submission` falls back to its item in a cached list. */
 export function useSubmission(id) {
   const { submissionApi } = useServices();
   const queryClient = useQueryClient();
@@ -86,12 +86,10 @@ export function useSubmissionUpdate(id, changes) {
   });
 }
 
-/** Returns when the file with this hash was last submitted, or null. */
-export function useEarlierSubmissionTime(sha256) {
+/** Returns when the file with the hash `sha256` was last submitted, or null. */
+export function useDuplicateSubmissionTime(sha256) {
   const { submissionApi } = useServices();
-  const localDuplicate = useLocalSubmissions().find(
-    ({ status, files }) => status !== 'rejected' && files.some((file) => file.sha256 === sha256),
-  );
+  const localDuplicate = findDuplicateSubmission(useLocalSubmissions(), sha256);
   const { data } = useQuery({
     queryKey: queryKeys.submissions.duplicate(sha256),
     queryFn: () => submissionApi.findDuplicate(sha256),

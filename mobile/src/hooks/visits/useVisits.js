@@ -1,20 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { ACTIVE_POLL_INTERVAL_MS, IDLE_POLL_INTERVAL_MS } from '../../constants/pollIntervals';
-import { isVisitActive, isVisitScheduled } from '../../domain/visits/visits';
+import { IDLE_POLL_INTERVAL_MS } from '../../constants/pollIntervals';
+import { getPollIntervalMs } from '../../domain/visits/visits';
 import { queryKeys } from '../queryKeys';
 import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
 import { usePaginatedQuery } from '../usePaginatedQuery';
 import { useServices } from '../useServices';
-
-function getPollIntervalMs(visits) {
-  const isDue = (visit) =>
-    isVisitScheduled(visit) && Date.parse(visit.slotAt) - Date.now() < IDLE_POLL_INTERVAL_MS;
-  return visits.some((visit) => isVisitActive(visit) || isDue(visit))
-    ? ACTIVE_POLL_INTERVAL_MS
-    : IDLE_POLL_INTERVAL_MS;
-}
 
 export function useSlots() {
   const { visits } = useServices();
@@ -30,7 +22,7 @@ export function useOpenVisits() {
   return useQuery({
     queryKey: queryKeys.visits.list('open'),
     queryFn: visits.listOpenVisits,
-    refetchInterval: ({ state }) => getPollIntervalMs(state.data ?? []),
+    refetchInterval: ({ state }) => getPollIntervalMs(state.data ?? [], Date.now()),
     meta: { isPersisted: true },
   });
 }
@@ -52,7 +44,7 @@ export function useVisit(id) {
     queryKey: queryKeys.visits.detail(id),
     queryFn: () => visits.getVisit(id),
     staleTime: 0,
-    refetchInterval: ({ state }) => getPollIntervalMs(state.data ? [state.data] : []),
+    refetchInterval: ({ state }) => getPollIntervalMs(state.data ? [state.data] : [], Date.now()),
     meta: { isPersisted: true },
   });
   const status = query.data?.status;

@@ -12,7 +12,7 @@ import { useMailbox, useMailboxMutation } from '../../hooks/mailbox/useMailbox';
 import { useFormGuard } from '../../hooks/useFormGuard';
 import { useServices } from '../../hooks/useServices';
 
-/** Takes a new address. With `isActivation`, it switches the mailbox on as well. */
+/** Submits a new address. With `isActivation`, the request also enables the mailbox. */
 export function EmailFormScreen({ navigation, route }) {
   const { isActivation = false, initialEmail = '' } = route.params ?? {};
   const { t } = useTranslation();
@@ -27,8 +27,8 @@ export function EmailFormScreen({ navigation, route }) {
   const disableGuard = useFormGuard(form);
   const addressMode = currentEmail ? 'change' : 'add';
   const keyPrefix = `mailbox.emailForm.${isActivation ? 'activate' : addressMode}`;
-  // The form checks only the address's shape, and the server checks the rest.
-  const refusalText = update.error?.code === 'validation_failed' && {
+  // The form checks only the address's format, and the server checks the rest.
+  const errorMessageProps = update.error?.code === 'validation_failed' && {
     message: t('mailbox.emailForm.invalid'),
   };
 
@@ -70,7 +70,7 @@ export function EmailFormScreen({ navigation, route }) {
             />
           )}
         </form.AppField>
-        <ErrorNotice error={update.error} {...refusalText} />
+        <ErrorNotice error={update.error} {...errorMessageProps} />
         <Notice icon={ShieldCheck} message={t('mailbox.emailForm.privacy')} />
       </Screen>
     </form.AppForm>

@@ -1,17 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Check from 'lucide-react-native/icons/check';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
-import { PendingEmailView } from './PendingEmailView';
 import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
 import { EmptyView } from '../../components/EmptyView';
+import { Column, Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useMailbox } from '../../hooks/mailbox/useMailbox';
+import { useMailbox, useMailboxMutation } from '../../hooks/mailbox/useMailbox';
+import { showToast } from '../../hooks/toasts';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../hooks/useServices';
+
+function PendingEmailView({ mailbox: { email, pendingEmail } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { resendConfirmation, cancelEmailChange } = useServices().mailbox;
+  const resend = useMailboxMutation(resendConfirmation, {
+    onSuccess: () =>
+      showToast({ title: t('mailbox.pending.resent'), message: t('mailbox.pending.resentHint') }),
+  });
+  const cancellation = useMailboxMutation(cancelEmailChange, {
+    onSuccess() {
+      showToast({ title: t('mailbox.pending.cancelled') });
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  return (
+    <EmptyView
+      icon={Send}
+      tone="info"
+      title={t('mailbox.pending.title')}
+      message={t('mailbox.pending.message')}
+    >
+      <CardList>
+        <DetailRow label={t('mailbox.settings.pending')} value={pendingEmail} />
+        {email ? <DetailRow label={t('mailbox.pending.oldAddress')} value={email} /> : null}
+      </CardList>
+      <Column gap="$sm">
+        <Button
+          variant="outline"
+          label={t('mailbox.pending.resend')}
+          isBusy={resend.isPending}
+          onPress={resend.mutate}
+        />
+        <Row justifyContent="space-evenly" flexWrap="wrap" columnGap="$lg">
+          <Button
+            variant="link"
+            label={t('mailbox.pending.edit')}
+            onPress={() => navigation.replace('EmailForm', { initialEmail: pendingEmail })}
+          />
+          <Button
+            variant="link"
+            label={t(email ? 'mailbox.pending.cancel' : 'mailbox.pending.remove')}
+            isBusy={cancellation.isPending}
+            onPress={cancellation.mutate}
+          />
+        </Row>
+      </Column>
+    </EmptyView>
+  );
+}
 
 function ConfirmedEmailView({ email }) {
   const { t } = useTranslation();
@@ -20,7 +77,7 @@ function ConfirmedEmailView({ email }) {
   return <EmptyView icon={MailCheck} title={t('mailbox.confirmed.title')} message={message} />;
 }
 
-/** Follows a new address from pending to confirmed. It opens only once the mailbox is loaded. */
+/** Shows whether the address is pending, confirmed or missing. Requires the loaded mailbox. */
 export function EmailStatusScreen({ navigation, route }) {
   const { t } = useTranslation();
   const mailboxQuery = useMailbox();

@@ -19,6 +19,7 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { useSubmitFlow } from '../../components/submissions/useSubmitFlow';
 import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
+import { isStatementEmailEnabled } from '../../domain/mailbox/mailbox';
 import { useMailbox } from '../../hooks/mailbox/useMailbox';
 import { useMailboxActivation } from '../../hooks/mailbox/useMailboxActivation';
 import { useStatementSummary, useStatements } from '../../hooks/mailbox/useStatements';
@@ -65,13 +66,12 @@ function MailboxStatusNotice({ mailbox, hasStatements }) {
   );
 }
 
-/** Names the address that is told of a new statement, if there is one. */
-function EmailNoticeHint({ mailbox: { enabled, email, notifyOnStatement } }) {
+function EmailNotificationHint({ mailbox }) {
   const { t } = useTranslation();
-  if (!enabled || !email || !notifyOnStatement) return null;
+  if (!isStatementEmailEnabled(mailbox)) return null;
   return (
     <Text variant="caption" textAlign="center">
-      {t('mailbox.noticeHint', { email })}
+      {t('mailbox.noticeHint', { email: mailbox.email })}
     </Text>
   );
 }
@@ -125,7 +125,7 @@ export function MailboxScreen({ navigation }) {
         </>
       }
       emptyView={renderEmptyView()}
-      listFooter={isLoaded && <EmailNoticeHint mailbox={mailbox} />}
+      listFooter={isLoaded && <EmailNotificationHint mailbox={mailbox} />}
       renderItem={({ item, index }) => (
         <CardListItem isFirst={index === 0} isLast={index === statements.length - 1}>
           <StatementRow statement={item} />

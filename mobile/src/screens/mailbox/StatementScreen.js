@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ReimbursementFigures } from './ReimbursementFigures';
+import { ReimbursementAmounts } from './ReimbursementAmounts';
 import { FooterNote } from '../../components/FooterNote';
 import { Column } from '../../components/layout';
 import { FileViewer } from '../../components/media/FileViewer';
@@ -13,7 +13,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useServices } from '../../hooks/useServices';
 
-/** The date and amounts above the PDF. A compact layout shortens them to leave it room. */
+/** The date and amounts above the PDF. A compact layout shortens them to enlarge the viewer. */
 function StatementDetails({ statement }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
@@ -33,7 +33,7 @@ function StatementDetails({ statement }) {
         </FooterNote>
       )}
       {hasAmounts && !isCompact && (
-        <ReimbursementFigures amounts={statement} formatAmount={formatMoney} fontSize={19} />
+        <ReimbursementAmounts amounts={statement} formatAmount={formatMoney} fontSize={19} />
       )}
     </Column>
   );
@@ -45,7 +45,7 @@ export function StatementScreen({ route }) {
   const file = useServices().statements.getFile(id);
   const { data: statement } = useStatement(id);
   const markAsRead = useMarkAsRead();
-  // Caches the list that leads here, so that a statement opened from elsewhere is found offline.
+  // Caches the year's list, so that a statement opened from another screen is listed offline.
   useStatements(statement && getStatementYear(statement));
 
   function handlePdfLoad() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ReimbursementFigures } from './ReimbursementFigures';
+import { ReimbursementAmounts } from './ReimbursementAmounts';
 import { Row } from '../../components/layout';
 import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
 import { SkeletonBlock } from '../../components/Skeleton';
@@ -8,12 +8,12 @@ import { roundTotals } from '../../domain/mailbox/statements';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
 
-/** The year filter, and the figures of `yearTotals`, which is the selected one of `years`. */
+/** The year filter, and the amounts of `yearTotals`, which is the selected one of `years`. */
 export function YearOverview({ years, yearTotals, onSelectYear }) {
   const { t } = useTranslation();
   const { formatRoundedMoney } = useFormatters();
 
-  // The newest year is listed by default; an unread statement of another year needs a pointer.
+  // The newest year is selected by default, so only the other years show their unreadCount.
   const options = years.map(({ year, unreadCount }, index) => ({
     value: year,
     label: joinLabels(
@@ -32,7 +32,7 @@ export function YearOverview({ years, yearTotals, onSelectYear }) {
       />
 
       {yearTotals.invoicedCents > 0 && (
-        <ReimbursementFigures
+        <ReimbursementAmounts
           amounts={roundTotals(yearTotals)}
           formatAmount={formatRoundedMoney}
           fontSize={25}

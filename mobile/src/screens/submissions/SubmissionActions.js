@@ -12,9 +12,9 @@ function ResendButton({ submission }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { submissionDraft } = useServices();
-  const confirmDiscard = useDraftDiscardConfirmation();
+  const confirmDraftDiscard = useDraftDiscardConfirmation();
   const resend = useMutationWithErrorToast(async () => {
-    if (!(await confirmDiscard())) return;
+    if (!(await confirmDraftDiscard())) return;
     await submissionDraft.copySubmission(submission);
     navigation.navigate('SubmitReview');
   });

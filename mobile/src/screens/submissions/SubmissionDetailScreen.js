@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { PageTile } from './PageTile';
 import { ReimbursementCard } from './ReimbursementCard';
 import { SubmissionActions } from './SubmissionActions';
-import { SubmissionHistory } from './SubmissionHistory';
 import { SubmissionStatusChip } from './SubmissionStatusChip';
 import { UploadProgress } from './UploadProgress';
 import { ActionSheet } from '../../components/ActionSheet';
@@ -21,14 +20,37 @@ import { OfflineNotice } from '../../components/OfflineNotice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
 import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
 import { PostOriginalCard } from '../../components/submissions/PostOriginalCard';
 import { getFileLabel, getRejectReason } from '../../components/submissions/presentation';
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
+import { Timeline } from '../../components/Timeline';
+import { listHistoryEvents, listPendingStatuses } from '../../domain/submissions/history';
 import { isOriginalDue, isUnsent } from '../../domain/submissions/submissions';
 import { useSubmission } from '../../hooks/submissions/useSubmissions';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
+
+function SubmissionHistory({ submission }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const pastSteps = listHistoryEvents(submission).map(({ status, occurredAt }) => ({
+    title: t(`submissions.history.${status}`),
+    subtitle: occurredAt && formatDateTime(occurredAt),
+    state: status === 'rejected' ? 'failed' : 'completed',
+  }));
+  const pendingSteps = listPendingStatuses(submission).map((status) => ({
+    title: t(`submissions.history.pending.${status}`),
+    state: 'pending',
+  }));
+  return (
+    <Section title={t('submissions.history.title')}>
+      <Timeline steps={[...pastSteps, ...pendingSteps]} />
+    </Section>
+  );
+}
 
 /** The share sheet takes one file, so the user first chooses among several. */
 function SubmissionShareButton({ files, shareName }) {

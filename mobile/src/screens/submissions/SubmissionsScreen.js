@@ -4,7 +4,6 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubmissionListItem } from './SubmissionListItem';
-import { useSentToast } from './useSentToast';
 import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
 import { IconButton } from '../../components/IconButton';
@@ -17,9 +16,31 @@ import { PostOriginalCard } from '../../components/submissions/PostOriginalCard'
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
 import { useSubmitFlow } from '../../components/submissions/useSubmitFlow';
 import { TabHeader } from '../../components/TabHeader';
-import { SUBMISSION_FILTERS } from '../../domain/submissions/limits';
+import { SUBMISSION_FILTERS } from '../../domain/submissions/filters';
 import { isOriginalDue } from '../../domain/submissions/submissions';
 import { useSubmissions, useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
+import { showToast } from '../../hooks/toasts';
+import { useServices } from '../../hooks/useServices';
+
+/** Confirms each submission that the server accepts, with its reference number. */
+function useSentToast() {
+  const { t } = useTranslation();
+  const { uploadQueue } = useServices();
+
+  useEffect(
+    () =>
+      uploadQueue.store.subscribe(({ submissions }, previousState) => {
+        const upload = previousState.submissions.find(({ status }) => status === 'uploading');
+        const { status, reference } = submissions.find(({ id }) => id === upload?.id) ?? {};
+        if (status !== 'sent') return;
+        showToast({
+          title: t('submissions.sent'),
+          message: t('submissions.reference', { reference }),
+        });
+      }),
+    [t, uploadQueue],
+  );
+}
 
 export function SubmissionsScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -31,7 +52,7 @@ export function SubmissionsScreen({ navigation, route }) {
   const [newestSubmission] = submissions;
   useSentToast();
 
-  // Sending and filtering set the parameters, and their result is at the top.
+  // `route.params` changes after sending or filtering, whose result is at the top of the list.
   useEffect(() => {
     listRef.current.scrollToTop();
   }, [route.params]);

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PageGrid } from './PageGrid';
-import { zSubmissionForm } from '../../api/generated/schemas';
 import { Card } from '../../components/Card';
 import { FooterNote } from '../../components/FooterNote';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -20,22 +19,20 @@ import { ScrollIntoView } from '../../components/ScrollArea';
 import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
 import { TYPE_ICONS } from '../../components/submissions/presentation';
 import { Text } from '../../components/Text';
-import { MAX_NOTE_LENGTH } from '../../domain/submissions/limits';
+import { MAX_NOTE_LENGTH, noteSchema } from '../../domain/submissions/schemas';
 import { countBytes } from '../../domain/submissions/submissions';
 import { usePagePicker, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
-import { useEarlierSubmissionTime } from '../../hooks/submissions/useSubmissions';
+import { useDuplicateSubmissionTime } from '../../hooks/submissions/useSubmissions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { joinLabels } from '../../utils/joinLabels';
 
-const REVIEW_SCHEMA = zSubmissionForm.pick({ note: true });
-
 function DuplicateWarning({ file }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const submittedAt = useEarlierSubmissionTime(file.sha256);
+  const submittedAt = useDuplicateSubmissionTime(file.sha256);
   const message =
     submittedAt && t('submissions.review.duplicate', { date: formatDate(submittedAt) });
   useAnnouncement(message);
@@ -103,7 +100,7 @@ export function SubmitReviewScreen({ navigation }) {
     },
   });
   const form = useSchemaForm({
-    schema: REVIEW_SCHEMA,
+    schema: noteSchema,
     defaultValues: { note: draft.note },
     onSubmit: send.mutate,
   });

@@ -13,11 +13,12 @@ import { ScrollIntoView } from '../../components/ScrollArea';
 import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
 import { TYPE_ICONS } from '../../components/submissions/presentation';
 import { SwitchRow } from '../../components/Switch';
+import { canBeForeign } from '../../domain/submissions/submissions';
 import { usePagePicker, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 
-const SELECTED_CARD = {
+const SELECTED_CARD_PROPS = {
   borderWidth: 2,
   borderColor: '$brand',
   paddingHorizontal: 13,
@@ -27,7 +28,7 @@ const SELECTED_CARD = {
 function TypeOption({ type, isSelected, onSelect }) {
   const { t } = useTranslation();
   return (
-    <Card paddingVertical={1} {...(isSelected && SELECTED_CARD)}>
+    <Card paddingVertical={1} {...(isSelected && SELECTED_CARD_PROPS)}>
       <RadioRow
         icon={TYPE_ICONS[type]}
         title={t(`submissions.types.${type}`)}
@@ -72,7 +73,7 @@ export function SubmitTypeScreen({ navigation, route }) {
           />
         ))}
       </Column>
-      {draft.type !== 'contractDoc' && (
+      {canBeForeign(draft.type) && (
         <Column gap="$sm">
           <Card paddingVertical={1}>
             <SwitchRow

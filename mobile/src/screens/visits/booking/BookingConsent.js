@@ -12,7 +12,7 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Illustration } from '../../../components/Illustration';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { isVisitAsRequested } from '../../../domain/visits/booking';
+import { doesVisitMatchRequest } from '../../../domain/visits/booking';
 import { isVisitScheduled } from '../../../domain/visits/visits';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useSlotFormatter } from '../../../hooks/visits/useSlotFormatter';
@@ -22,8 +22,8 @@ const CONTINUE_DELAY_MS = 2000;
 function BookingConfirmation({ visit, request, onContinue }) {
   const { t } = useTranslation();
   const formatSlot = useSlotFormatter();
-  const isAsRequested = isVisitAsRequested(visit, request);
-  const isAutomatic = visit.mode === 'now' && isAsRequested;
+  const matchesRequest = doesVisitMatchRequest(visit, request);
+  const continuesAutomatically = visit.mode === 'now' && matchesRequest;
   const handleTimeout = useEffectEvent(onContinue);
 
   useEffect(() => {
@@ -32,10 +32,10 @@ function BookingConfirmation({ visit, request, onContinue }) {
 
   // The doctor may join at any moment, so the waiting room opens without another press.
   useEffect(() => {
-    if (!isAutomatic) return undefined;
+    if (!continuesAutomatically) return undefined;
     const timeoutId = setTimeout(() => handleTimeout(), CONTINUE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [isAutomatic]);
+  }, [continuesAutomatically]);
 
   return (
     <BottomSheet isOpen title={t('visits.confirmation.title')} onClose={onContinue}>
@@ -46,7 +46,7 @@ function BookingConfirmation({ visit, request, onContinue }) {
       <Text color="$textMuted" textAlign="center" marginBottom="$sm">
         {t(`visits.confirmation.message.${visit.mode}`)}
       </Text>
-      {!isAsRequested && (
+      {!matchesRequest && (
         <Notice tone="warning" icon={Info} message={t('visits.confirmation.earlierRequest')} />
       )}
       <Button label={t(`visits.confirmation.continue.${visit.mode}`)} onPress={onContinue} />
@@ -54,8 +54,8 @@ function BookingConfirmation({ visit, request, onContinue }) {
   );
 }
 
-/** The last step of a booking: who receives which data, and the binding button. */
-export function BookingConsent({ booking, onSlotTaken }) {
+/** The last step of a booking: the consent to share data, which sends the request. */
+export function BookingConsent({ booking, onSlotUnavailable }) {
   const { t } = useTranslation();
   const formatSlot = useSlotFormatter();
   const notificationPermission = useNotificationPermission();
@@ -102,7 +102,7 @@ export function BookingConsent({ booking, onSlotTaken }) {
         variant="accent"
         label={t(`visits.consent.agree.${mode}`)}
         isBusy={mutation.isPending}
-        onPress={() => booking.sendRequest({ onSlotTaken })}
+        onPress={() => booking.sendRequest({ onSlotUnavailable })}
       />
       <Button
         variant="link"

@@ -51,10 +51,7 @@ function SlotGrid({ slots, value, onChange }) {
   );
 }
 
-// Three columns, or fewer when large text needs the width.
-const styles = StyleSheet.create({ cell: { minWidth: '33.3%', padding: 4 } });
-
-/** `error` is the server's refusal of the previously selected slot. */
+/** `error` is the server's slot_unavailable response for the previously selected slot. */
 export function SlotPicker({ value, error, onChange }) {
   const { t } = useTranslation();
   const query = useSlots();
@@ -79,8 +76,8 @@ export function SlotPicker({ value, error, onChange }) {
   }
 
   const days = groupSlotsByDate(query.data, now);
-  const freeDays = days.filter((day) => day.slots.length > 0);
-  const visibleDay = freeDays.find((day) => day.date === selectedDate) ?? freeDays[0];
+  const availableDays = days.filter((day) => day.slots.length > 0);
+  const visibleDay = availableDays.find((day) => day.date === selectedDate) ?? availableDays[0];
   if (!visibleDay) {
     return (
       <ScrollIntoView>
@@ -103,7 +100,7 @@ export function SlotPicker({ value, error, onChange }) {
             label={t('common.chooseDate')}
             dates={days.map((day) => day.date)}
             value={visibleDay.date}
-            isDateDisabled={(date) => !freeDays.some((day) => day.date === date)}
+            isDateDisabled={(date) => !availableDays.some((day) => day.date === date)}
             onChange={setSelectedDate}
           />
           <SlotGrid slots={visibleDay.slots} value={value} onChange={onChange} />
@@ -112,3 +109,6 @@ export function SlotPicker({ value, error, onChange }) {
     </>
   );
 }
+
+// Three columns, or fewer when large text needs the width.
+const styles = StyleSheet.create({ cell: { minWidth: '33.3%', padding: 4 } });

@@ -11,7 +11,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { getFullName } from '../../../domain/getFullName';
-import { appendSymptom } from '../../../domain/visits/booking';
+import { appendSymptom, listUnmentionedSymptoms } from '../../../domain/visits/booking';
 import { MAX_SYMPTOMS_LENGTH } from '../../../domain/visits/schemas';
 import { useSession } from '../../../hooks/useSession';
 
@@ -19,12 +19,10 @@ const COMMON_SYMPTOMS = ['cough', 'soreThroat', 'fever', 'headache', 'nausea', '
 
 function SymptomSuggestions({ text, onChange }) {
   const { t } = useTranslation();
-  const symptoms = COMMON_SYMPTOMS.map((name) => t(`visits.symptoms.common.${name}`)).filter(
-    (symptom) => !text.toLowerCase().includes(symptom.toLowerCase()),
-  );
+  const commonSymptoms = COMMON_SYMPTOMS.map((name) => t(`visits.symptoms.common.${name}`));
   return (
     <Row flexWrap="wrap" columnGap="$sm">
-      {symptoms.map((symptom) => (
+      {listUnmentionedSymptoms(commonSymptoms, text).map((symptom) => (
         <Chip
           key={symptom}
           text={`+ ${symptom}`}
@@ -77,7 +75,7 @@ export function SymptomsScreen({ navigation, booking }) {
         />
       </Screen>
       {consentRequest && isFocused && (
-        <BookingConsent booking={booking} onSlotTaken={() => navigation.popTo('VisitTime')} />
+        <BookingConsent booking={booking} onSlotUnavailable={() => navigation.popTo('VisitTime')} />
       )}
     </form.AppForm>
   );

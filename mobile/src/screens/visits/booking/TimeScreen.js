@@ -66,8 +66,6 @@ function ModeSelector({ value, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ segment: { flexGrow: 1, minWidth: '49%' } });
-
 function HistoryLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -146,7 +144,7 @@ export function TimeScreen({ navigation, booking }) {
         <SlotPicker
           value={booking.selectedSlot}
           error={booking.slotError}
-          onChange={booking.selectSlot}
+          onChange={booking.setSelectedSlot}
         />
       ) : (
         <>
@@ -165,3 +163,5 @@ export function TimeScreen({ navigation, booking }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ segment: { flexGrow: 1, minWidth: '49%' } });

@@ -33,7 +33,10 @@ export function DeliveryScreen({ route }) {
     schema: deliveryAddressSchema,
     defaultValues: { name: getFullName(account), street, postcode, city },
     onSubmit: (deliveryAddress) =>
-      redeemPrescription({ method: 'delivery', deliveryAddress }, { onLeave: disableGuard }),
+      redeemPrescription(
+        { method: 'delivery', deliveryAddress },
+        { onBeforeNavigate: disableGuard },
+      ),
   });
   const isEdited = useSelector(form.store, (state) => !state.isDefaultValue);
   const disableGuard = useUnsavedChangesGuard(isEdited);

@@ -14,7 +14,7 @@ import { RadioRow } from '../../../components/RadioRow';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SearchField } from '../../../components/SearchField';
 import { normalizeInput } from '../../../domain/normalizeInput';
-import { formatStreetAddress } from '../../../domain/visits/visits';
+import { formatStreetAddress } from '../../../domain/visits/prescriptions';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useSession } from '../../../hooks/useSession';
 import { usePharmacySearch } from '../../../hooks/visits/usePrescriptions';

@@ -8,6 +8,7 @@ import { CardList } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Center } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
+import { isRedeemable, toMedicineFields } from '../../../domain/visits/prescriptions';
 
 function ActionRow({ icon, ...props }) {
   const leading = (
@@ -18,30 +19,22 @@ function ActionRow({ icon, ...props }) {
   return <ListRow leading={leading} {...props} />;
 }
 
-const toMedicineFields = ({ medication, strength, form, instructions }) => ({
-  name: medication,
-  strength: strength ?? '',
-  form: form ?? '',
-  notes: instructions ?? '',
-});
-
-/** A card of what can be done with `prescription`. `children` is an optional first row. */
+/** The actions for `prescription`. `children` is an optional first row. */
 export function PrescriptionActions({ prescription, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id } = prescription;
-  const isOpen = prescription.redemption === 'open';
   return (
     <CardList>
       {children}
-      {isOpen && (
+      {isRedeemable(prescription) && (
         <ActionRow
           icon={Store}
           title={t('visits.prescription.redeemAtPharmacy')}
           onPress={() => navigation.navigate('PharmacyPicker', { id })}
         />
       )}
-      {isOpen && (
+      {isRedeemable(prescription) && (
         <ActionRow
           icon={Truck}
           title={t('visits.prescription.deliver')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RedemptionChip } from './RedemptionChip';
 import { ListRow } from '../../../components/ListRow';
-import { getPrescriptionTitle } from '../../../domain/visits/visits';
+import { getPrescriptionTitle, isRedeemable } from '../../../domain/visits/prescriptions';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 export function PrescriptionRow({ prescription }) {
@@ -18,7 +18,7 @@ export function PrescriptionRow({ prescription }) {
       tone="accent"
       title={getPrescriptionTitle(prescription)}
       subtitle={
-        redemption === 'open'
+        isRedeemable(prescription)
           ? t('visits.prescription.validUntilDate', { date: formatShortDate(validUntil) })
           : t('visits.prescription.issuedOnDate', { date: formatShortDate(issuedAt) })
       }

@@ -11,7 +11,7 @@ import { OfflineNotice } from '../../../components/OfflineNotice';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { formatStreetAddress } from '../../../domain/visits/visits';
+import { formatStreetAddress } from '../../../domain/visits/prescriptions';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePrescription } from '../../../hooks/visits/usePrescriptions';
 

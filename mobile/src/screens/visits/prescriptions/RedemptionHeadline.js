@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Headline } from '../../../components/Headline';
-import { getPrescriptionTitle } from '../../../domain/visits/visits';
+import { getPrescriptionTitle } from '../../../domain/visits/prescriptions';
 import { usePrescription } from '../../../hooks/visits/usePrescriptions';
 
 /** Names the prescription in the subtitle, because an uppercase overline turns "µg" into "MG". */

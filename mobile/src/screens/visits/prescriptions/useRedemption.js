@@ -3,22 +3,20 @@ import { notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { isFinalRedemptionError } from '../../../domain/visits/prescriptions';
 import { useShowError } from '../../../hooks/useShowError';
 import { useRedeemPrescription } from '../../../hooks/visits/usePrescriptions';
 
-// After these refusals no other pharmacy or address can succeed.
-const FINAL_ERROR_CODES = ['prescription_expired', 'prescription_already_redeemed'];
-
-/** Redeems the prescription, then calls `onLeave` and replaces the screen with its detail. */
+/** Redeems the prescription, then calls `onBeforeNavigate` and replaces the screen with its detail. */
 export function useRedemption(id) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showError = useShowError();
   const { mutate, reset, isPending, error } = useRedeemPrescription(id);
 
-  function redeemPrescription(request, { onLeave } = {}) {
+  function redeemPrescription(request, { onBeforeNavigate } = {}) {
     function openPrescription() {
-      onLeave?.();
+      onBeforeNavigate?.();
       navigation.popTo('Prescription', { id });
     }
 
@@ -28,9 +26,9 @@ export function useRedemption(id) {
         AccessibilityInfo.announceForAccessibility(t(`visits.redemption.${redemption}.title`));
         openPrescription();
       },
-      onError(refusal) {
-        if (!FINAL_ERROR_CODES.includes(refusal.code)) return;
-        showError(refusal);
+      onError(redemptionError) {
+        if (!isFinalRedemptionError(redemptionError)) return;
+        showError(redemptionError);
         openPrescription();
       },
     });

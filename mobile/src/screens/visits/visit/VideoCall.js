@@ -20,14 +20,15 @@ import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { useServices } from '../../../hooks/useServices';
 
 // The WebView itself asks for a permission that the system can still request.
-const isBlocked = ({ permission }) => permission?.granted === false && !permission.canAskAgain;
+const isPermissionBlocked = ({ permission }) =>
+  permission?.granted === false && !permission.canAskAgain;
 
 function CallNotices() {
   const { t } = useTranslation();
   const { systemSettings } = useServices().adapters;
   const isOnline = useIsOnline();
   const { camera, microphone } = useCallPermissions();
-  if (isOnline && !isBlocked(camera) && !isBlocked(microphone)) return null;
+  if (isOnline && !isPermissionBlocked(camera) && !isPermissionBlocked(microphone)) return null;
 
   return (
     <Column paddingHorizontal="$md" paddingBottom="$sm">

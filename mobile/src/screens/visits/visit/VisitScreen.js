@@ -79,7 +79,7 @@ function CancelledVisit({ visit }) {
   );
 }
 
-const VIEWS_BY_STATUS = {
+const COMPONENTS_BY_STATUS = {
   requested: WaitingRoom,
   waiting: WaitingRoom,
   inCall: VideoCall,
@@ -100,7 +100,7 @@ export function VisitScreen({ route }) {
     const header = <ScreenHeader navigationType="close" title={t('visits.title')} />;
     return <PendingScreen header={header} query={query} />;
   }
-  const StatusView = isVisitScheduled(visit) ? ScheduledVisit : VIEWS_BY_STATUS[visit.status];
+  const StatusView = isVisitScheduled(visit) ? ScheduledVisit : COMPONENTS_BY_STATUS[visit.status];
   // A locked app receives no status change. A cached visit alone must not keep it unlocked.
   const isAwaitingCall = isVisible && !query.isError && isCallImminent(visit, now);
   return (

@@ -19,7 +19,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { getCallMinutes, getVisitTime } from '../../../domain/visits/visits';
+import { getCallDurationMinutes, getVisitTime } from '../../../domain/visits/visits';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
@@ -68,8 +68,6 @@ function VisitVideo({ url, title }) {
   );
 }
 
-const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });
-
 function SummaryHeadline({ visit }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
@@ -78,7 +76,7 @@ function SummaryHeadline({ visit }) {
   const duration =
     visit.startedAt &&
     visit.endedAt &&
-    t('visits.summary.duration', { count: getCallMinutes(visit) });
+    t('visits.summary.duration', { count: getCallDurationMinutes(visit) });
   useAnnouncement(`${title} ${accent}`);
   return (
     <Headline
@@ -135,3 +133,5 @@ export function VisitSummary({ visit, query }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });

@@ -3,18 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { getOwnShareCents } from '../../domain/mailbox/statements';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
-const COLUMN_DIVIDER = { borderLeftWidth: 1, borderColor: '$border', paddingLeft: '$card' };
+const COLUMN_DIVIDER_PROPS = { borderLeftWidth: 1, borderColor: '$border', paddingLeft: '$card' };
 
 /** Invoiced, reimbursed and own share: three columns, or three rows in a compact layout. */
-export function ReimbursementFigures({ amounts, formatAmount, fontSize }) {
+export function ReimbursementAmounts({ amounts, formatAmount, fontSize }) {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
-  const figures = [
+  const labeledAmounts = [
     { name: 'invoiced', cents: amounts.invoicedCents },
     { name: 'reimbursed', cents: amounts.reimbursedCents },
-    { name: 'ownShare', cents: amounts.invoicedCents - amounts.reimbursedCents },
+    { name: 'ownShare', cents: getOwnShareCents(amounts) },
   ];
 
   return (
@@ -25,8 +26,8 @@ export function ReimbursementFigures({ amounts, formatAmount, fontSize }) {
       borderBottomWidth={1}
       borderColor="$border"
     >
-      {figures.map(({ name, cents }, index) => (
-        <Column key={name} flexGrow={1} {...(!isCompact && index > 0 && COLUMN_DIVIDER)}>
+      {labeledAmounts.map(({ name, cents }, index) => (
+        <Column key={name} flexGrow={1} {...(!isCompact && index > 0 && COLUMN_DIVIDER_PROPS)}>
           <View accessible style={isCompact ? styles.row : styles.column}>
             <Text variant="caption">{t(`mailbox.figures.${name}`)}</Text>
             <Text variant="figure" {...(!isCompact && { fontSize, lineHeight: fontSize + 6 })}>
