@@ -4,6 +4,7 @@ import { buildMailbox } from './factories/mailbox';
 import { buildPdfBytes } from './fakes/PdfView';
 import { launchSignedInServices } from './launchServices';
 import { renderApp } from './renderApp';
+import { renderScreen } from './renderScreen';
 import { getStatementYear } from '../src/domain/mailbox/statements';
 
 const countUnread = (statements) => statements.filter(({ read }) => !read).length;
@@ -46,30 +47,40 @@ function mockMailboxRoutes(server, mailbox) {
 }
 
 /**
- * Renders the app on the tab `tabName`. The mocked API serves and changes `statements`, newest
- * first, and the returned `mailbox`. `overrideRoutes(server)` runs before the first request.
+ * The mocked API serves and changes `statements`, newest first, and the returned `mailbox`.
+ * `overrideRoutes(server)` runs before the first request.
  */
-export async function renderMailboxApp({
-  tabName = 'Mailbox',
-  mailbox: mailboxOverrides,
+async function launchWithMailbox({
+  mailbox: overrides,
   statements = [],
   adapters,
   overrideRoutes,
-} = {}) {
+}) {
   const services = await launchSignedInServices({ adapters });
-  const { server, pushGateway } = services.adapters;
-  const mailbox = buildMailbox(mailboxOverrides);
+  const { server } = services.adapters;
+  const mailbox = buildMailbox(overrides);
   mockMailboxRoutes(server, mailbox);
   mockStatementRoutes(server, statements);
   overrideRoutes?.(server);
+  return { services, mailbox };
+}
 
+const createActions = (services, user) => ({
+  emitEvent: (event) => act(async () => services.adapters.pushGateway.emit(event)),
+  pressButton: async (name) => user.press(await screen.findByRole('button', { name })),
+});
+
+/** Renders the whole app on the tab `tabName`. Takes the options of `launchWithMailbox`. */
+export async function renderMailboxApp({ tabName = 'Mailbox', ...options } = {}) {
+  const { services, mailbox } = await launchWithMailbox(options);
   const user = await renderApp(services);
   await user.press(screen.getByRole('tab', { name: new RegExp(tabName) }));
-  return {
-    services,
-    user,
-    mailbox,
-    emitEvent: (event) => act(async () => pushGateway.emit(event)),
-    pressButton: async (name) => user.press(await screen.findByRole('button', { name })),
-  };
+  return { services, mailbox, user, ...createActions(services, user) };
+}
+
+/** Renders `Component` with the route's `params`. Takes the options of `launchWithMailbox`. */
+export async function renderMailboxScreen(Component, { params, ...options } = {}) {
+  const { services, mailbox } = await launchWithMailbox(options);
+  const view = await renderScreen(Component, { services, params });
+  return { services, mailbox, ...view, ...createActions(services, view.user) };
 }

@@ -1,13 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderMailboxApp } from '../../../test/renderMailboxApp';
+import { MailboxSettingsSection } from './MailboxSettingsSection';
+import { renderMailboxScreen } from '../../../test/renderMailboxApp';
+import { Screen } from '../Screen';
+
+// Screen renders the toasts.
+const SettingsScreen = () => (
+  <Screen>
+    <MailboxSettingsSection />
+  </Screen>
+);
 
 const findSwitch = (checked) => screen.findByRole('switch', { name: 'Digital mailbox', checked });
 
 async function pressMailboxSwitch(options) {
-  const app = await renderMailboxApp({ tabName: 'Profile', ...options });
-  await app.user.press(await findSwitch(true));
-  return app;
+  const view = await renderMailboxScreen(SettingsScreen, options);
+  await view.user.press(await findSwitch(true));
+  return view;
 }
 
 it('switches the mailbox off after a confirmation', async () => {
@@ -37,4 +46,12 @@ it('reverts the switch and shows the cause when the request fails', async () => 
 
   expect(await screen.findByText(/We couldn’t reach your insurer/)).toBeOnTheScreen();
   expect(await findSwitch(true)).toBeVisible();
+});
+
+it('opens the form from the address', async () => {
+  const { pressButton, getCurrentRoute } = await renderMailboxScreen(SettingsScreen);
+
+  await pressButton(/E-mail address/);
+
+  expect(getCurrentRoute().name).toBe('EmailForm');
 });

@@ -1,20 +1,32 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { MailboxSuggestion } from './MailboxSuggestion';
+import { MailboxTile } from './MailboxTile';
 import { UNUSED_MAILBOX } from '../../../test/factories/mailbox';
-import { renderMailboxApp } from '../../../test/renderMailboxApp';
+import { renderMailboxScreen } from '../../../test/renderMailboxApp';
 
 const TITLE = 'Get your statements sooner';
 
-it('starts the activation', async () => {
-  const { pressButton } = await renderMailboxApp({ tabName: 'Home', mailbox: UNUSED_MAILBOX });
+// The tile's subtitle shows when the mailbox has loaded.
+const SuggestionWithTile = () => (
+  <>
+    <MailboxSuggestion />
+    <MailboxTile />
+  </>
+);
+
+it('opens the address form for the activation', async () => {
+  const { pressButton, getCurrentRoute } = await renderMailboxScreen(MailboxSuggestion, {
+    mailbox: UNUSED_MAILBOX,
+  });
 
   await pressButton('Switch on mailbox');
 
-  expect(screen.getByRole('button', { name: 'Activate mailbox' })).toBeVisible();
+  expect(getCurrentRoute()).toEqual({ name: 'EmailForm', params: { isActivation: true } });
 });
 
 it('disappears when declined', async () => {
-  const { pressButton } = await renderMailboxApp({ tabName: 'Home', mailbox: UNUSED_MAILBOX });
+  const { pressButton } = await renderMailboxScreen(MailboxSuggestion, { mailbox: UNUSED_MAILBOX });
 
   await pressButton('No, thanks');
 
@@ -22,7 +34,7 @@ it('disappears when declined', async () => {
 });
 
 it('does not appear after the user switched the mailbox off', async () => {
-  await renderMailboxApp({ tabName: 'Home', mailbox: { enabled: false } });
+  await renderMailboxScreen(SuggestionWithTile, { mailbox: { enabled: false } });
 
   await screen.findByText('Switched off');
 

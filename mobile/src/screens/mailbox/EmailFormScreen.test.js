@@ -1,23 +1,29 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { EmailFormScreen } from './EmailFormScreen';
 import { UNUSED_MAILBOX } from '../../../test/factories/mailbox';
-import { renderMailboxApp } from '../../../test/renderMailboxApp';
+import { renderMailboxScreen } from '../../../test/renderMailboxApp';
 
 const NEW_EMAIL = 'erika@example.com';
 
 async function enterActivationEmail(email, options) {
-  const app = await renderMailboxApp({ mailbox: UNUSED_MAILBOX, ...options });
-  await app.pressButton('Activate');
-  await app.user.paste(screen.getByLabelText('E-mail address'), email);
-  return app;
+  const view = await renderMailboxScreen(EmailFormScreen, {
+    params: { isActivation: true },
+    mailbox: UNUSED_MAILBOX,
+    ...options,
+  });
+  await view.user.paste(screen.getByLabelText('E-mail address'), email);
+  return view;
 }
 
 it('activates the mailbox with the entered address', async () => {
-  const { mailbox, pressButton } = await enterActivationEmail(NEW_EMAIL);
+  const { mailbox, pressButton, getCurrentRoute } = await enterActivationEmail(NEW_EMAIL);
 
   await pressButton('Activate mailbox');
 
-  expect(await screen.findByText('Check your inbox')).toBeVisible();
+  await waitFor(() =>
+    expect(getCurrentRoute()).toEqual({ name: 'EmailStatus', params: { isActivation: true } }),
+  );
   expect(mailbox).toMatchObject({ enabled: true, pendingEmail: NEW_EMAIL });
 });
 
@@ -30,7 +36,7 @@ it('shows an error at an incomplete address', async () => {
   expect(mailbox.enabled).toBe(false);
 });
 
-it('explains an address that only the server refuses', async () => {
+it('explains an address that only the server rejects', async () => {
   const { pressButton } = await enterActivationEmail('erika..lindt@example.com', {
     overrideRoutes: (server) =>
       server.onPatch('/mailbox').reply(422, { code: 'validation_failed' }),
@@ -62,15 +68,18 @@ it('asks before the input is discarded', async () => {
 });
 
 it('leaves the mailbox off when only the address changes', async () => {
-  const { mailbox, user, pressButton } = await renderMailboxApp({
-    tabName: 'Profile',
+  const { mailbox, user, pressButton } = await renderMailboxScreen(EmailFormScreen, {
     mailbox: { enabled: false },
   });
-  await pressButton(/E-mail address/);
-  await user.paste(screen.getByLabelText('New e-mail address'), NEW_EMAIL);
+  await user.paste(await screen.findByLabelText('New e-mail address'), NEW_EMAIL);
 
   await pressButton('Send confirmation link');
 
-  expect(await screen.findByText('In use until then')).toBeVisible();
-  expect(mailbox).toMatchObject({ enabled: false, pendingEmail: NEW_EMAIL });
+  await waitFor(() => expect(mailbox).toMatchObject({ enabled: false, pendingEmail: NEW_EMAIL }));
+});
+
+it('prefills the field with initialEmail', async () => {
+  await renderMailboxScreen(EmailFormScreen, { params: { initialEmail: NEW_EMAIL } });
+
+  expect(await screen.findByLabelText('New e-mail address')).toHaveDisplayValue(NEW_EMAIL);
 });

@@ -1,17 +1,37 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderMailboxApp } from '../../../test/renderMailboxApp';
+import { EmailStatusScreen } from './EmailStatusScreen';
+import { renderMailboxScreen } from '../../../test/renderMailboxApp';
+import { PREVIOUS_ROUTE } from '../../../test/renderScreen';
+import { useMailbox } from '../../hooks/mailbox/useMailbox';
 
 const PENDING_EMAIL = 'erika@example.com';
 
-async function openPendingEmail(options) {
-  const app = await renderMailboxApp({ mailbox: { pendingEmail: PENDING_EMAIL }, ...options });
-  await app.pressButton('Didn’t get it?');
-  return app;
-}
+// The screen requires the loaded mailbox.
+const LoadedEmailStatusScreen = (props) => useMailbox().data && <EmailStatusScreen {...props} />;
+
+const renderPendingEmail = (options) =>
+  renderMailboxScreen(LoadedEmailStatusScreen, {
+    mailbox: { pendingEmail: PENDING_EMAIL },
+    ...options,
+  });
+
+it('asks to confirm the pending address', async () => {
+  await renderPendingEmail();
+
+  expect(await screen.findByText('Check your inbox')).toBeVisible();
+});
+
+it('shows the previous address while the new one is pending', async () => {
+  await renderPendingEmail();
+
+  expect(await screen.findByText('In use until then')).toBeVisible();
+  expect(screen.getByText('erika@example.org')).toBeVisible();
+});
 
 it('shows the confirmation without a refresh', async () => {
-  const { mailbox, emitEvent } = await openPendingEmail();
+  const { mailbox, emitEvent } = await renderPendingEmail();
+  await screen.findByText('Check your inbox');
   Object.assign(mailbox, { email: PENDING_EMAIL, pendingEmail: null });
 
   await emitEvent({ type: 'mailboxUpdated' });
@@ -22,24 +42,24 @@ it('shows the confirmation without a refresh', async () => {
 });
 
 it('closes when the change is cancelled', async () => {
-  const { pressButton } = await openPendingEmail();
+  const { mailbox, pressButton, getCurrentRoute } = await renderPendingEmail();
 
   await pressButton('Cancel change');
 
-  expect(await screen.findByText('No statements yet')).toBeVisible();
-  expect(screen.queryByText('Confirm your e-mail address')).toBeNull();
+  await waitFor(() => expect(getCurrentRoute()).toEqual(PREVIOUS_ROUTE));
+  expect(mailbox.pendingEmail).toBeNull();
 });
 
-it('prefills the form to correct the address', async () => {
-  const { pressButton } = await openPendingEmail();
+it('opens the form with the pending address to correct it', async () => {
+  const { pressButton, getCurrentRoute } = await renderPendingEmail();
 
   await pressButton('Correct address');
 
-  expect(screen.getByLabelText('New e-mail address')).toHaveDisplayValue(PENDING_EMAIL);
+  expect(getCurrentRoute()).toEqual({ name: 'EmailForm', params: { initialEmail: PENDING_EMAIL } });
 });
 
-it('explains a resend that the server refuses', async () => {
-  const { pressButton } = await openPendingEmail({
+it('explains a resend that the server rejects', async () => {
+  const { pressButton } = await renderPendingEmail({
     overrideRoutes: (server) =>
       server.onPost('/mailbox/pending-email/resend').reply(409, { code: 'no_pending_email' }),
   });

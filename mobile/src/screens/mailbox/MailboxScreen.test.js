@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { MailboxScreen } from './MailboxScreen';
 import { UNUSED_MAILBOX, buildMailbox, buildStatement } from '../../../test/factories/mailbox';
-import { renderMailboxApp } from '../../../test/renderMailboxApp';
+import { renderMailboxScreen } from '../../../test/renderMailboxApp';
 
 const buildTwoYears = () => [
   buildStatement({ title: 'Dentist' }),
@@ -9,7 +10,7 @@ const buildTwoYears = () => [
 ];
 
 it('labels only unread statements as new', async () => {
-  await renderMailboxApp({
+  await renderMailboxScreen(MailboxScreen, {
     statements: [
       buildStatement({ title: 'Dentist' }),
       buildStatement({ title: 'Glasses', read: true }),
@@ -21,7 +22,7 @@ it('labels only unread statements as new', async () => {
 });
 
 it('shows rounded totals that add up', async () => {
-  await renderMailboxApp({
+  await renderMailboxScreen(MailboxScreen, {
     statements: [buildStatement({ invoicedCents: 18_550, reimbursedCents: 14_840 })],
   });
 
@@ -31,7 +32,7 @@ it('shows rounded totals that add up', async () => {
 });
 
 it('shows the issue date and no totals for a statement without amounts', async () => {
-  await renderMailboxApp({
+  await renderMailboxScreen(MailboxScreen, {
     statements: [buildStatement({ invoicedCents: null, reimbursedCents: null })],
   });
 
@@ -40,7 +41,7 @@ it('shows the issue date and no totals for a statement without amounts', async (
 });
 
 it('lists only the selected year', async () => {
-  const { user } = await renderMailboxApp({ statements: buildTwoYears() });
+  const { user } = await renderMailboxScreen(MailboxScreen, { statements: buildTwoYears() });
 
   await user.press(await screen.findByRole('radio', { name: '2026 · 1 new' }));
 
@@ -55,7 +56,7 @@ it('loads the next page at the end of the list', async () => {
       ? [200, { items: [statements[1]], nextCursor: null }]
       : [200, { items: [statements[0]], nextCursor: 'second' }];
 
-  await renderMailboxApp({
+  await renderMailboxScreen(MailboxScreen, {
     statements,
     overrideRoutes: (server) => server.onGet('/statements').reply(replyWithPage),
   });
@@ -64,7 +65,7 @@ it('loads the next page at the end of the list', async () => {
 });
 
 it('keeps the list under a notice while offline', async () => {
-  const { services } = await renderMailboxApp({ statements: buildTwoYears() });
+  const { services } = await renderMailboxScreen(MailboxScreen, { statements: buildTwoYears() });
   await screen.findByText('Dentist');
 
   await act(async () => services.adapters.network.emit(false));
@@ -74,7 +75,7 @@ it('keeps the list under a notice while offline', async () => {
 });
 
 it('loads on Retry after a server error', async () => {
-  const { services, pressButton } = await renderMailboxApp({
+  const { services, pressButton } = await renderMailboxScreen(MailboxScreen, {
     overrideRoutes: (server) => server.onGet('/mailbox').reply(503),
   });
   await screen.findByText('This didn’t load');
@@ -85,16 +86,36 @@ it('loads on Retry after a server error', async () => {
   expect(await screen.findByText('No statements yet')).toBeVisible();
 });
 
+it.each([
+  ['Search statements', 'StatementSearch'],
+  ['Didn’t get it?', 'EmailStatus'],
+  [/Dentist/, 'Statement'],
+])('navigates from the button %s to %s', async (buttonName, expectedRouteName) => {
+  const { pressButton, getCurrentRoute } = await renderMailboxScreen(MailboxScreen, {
+    mailbox: { pendingEmail: 'erika@example.com' },
+    statements: buildTwoYears(),
+  });
+
+  await pressButton(buttonName);
+
+  expect(getCurrentRoute().name).toBe(expectedRouteName);
+});
+
 describe('while the mailbox is off', () => {
   it('lists earlier statements below the explanation', async () => {
-    await renderMailboxApp({ mailbox: { enabled: false }, statements: buildTwoYears() });
+    await renderMailboxScreen(MailboxScreen, {
+      mailbox: { enabled: false },
+      statements: buildTwoYears(),
+    });
 
     expect(await screen.findByText('Dentist')).toBeVisible();
     expect(screen.getByText('Your statements come by post')).toBeVisible();
   });
 
-  it('activates at once if it has an address', async () => {
-    const { pressButton } = await renderMailboxApp({ mailbox: { enabled: false } });
+  it('activates immediately if it has an address', async () => {
+    const { pressButton } = await renderMailboxScreen(MailboxScreen, {
+      mailbox: { enabled: false },
+    });
 
     await pressButton('Activate');
 
@@ -102,31 +123,13 @@ describe('while the mailbox is off', () => {
   });
 
   it('asks for an address first if it has none', async () => {
-    const { mailbox, pressButton } = await renderMailboxApp({ mailbox: UNUSED_MAILBOX });
+    const { mailbox, pressButton, getCurrentRoute } = await renderMailboxScreen(MailboxScreen, {
+      mailbox: UNUSED_MAILBOX,
+    });
 
     await pressButton('Activate');
 
-    expect(screen.getByLabelText('E-mail address')).toBeVisible();
+    expect(getCurrentRoute()).toEqual({ name: 'EmailForm', params: { isActivation: true } });
     expect(mailbox.enabled).toBe(false);
-  });
-});
-
-describe('search', () => {
-  it('starts with the statements of all years', async () => {
-    const { pressButton } = await renderMailboxApp({ statements: buildTwoYears() });
-
-    await pressButton('Search statements');
-
-    expect(await screen.findByRole('heading', { name: '2026' })).toBeVisible();
-    expect(screen.getByText('Glasses')).toBeVisible();
-  });
-
-  it('says when no title matches', async () => {
-    const { user, pressButton } = await renderMailboxApp({ statements: buildTwoYears() });
-    await pressButton('Search statements');
-
-    await user.paste(screen.getByLabelText('Search by title'), 'Physiotherapy');
-
-    expect(await screen.findByText('No statement found')).toBeVisible();
   });
 });

@@ -1,29 +1,34 @@
 import { screen } from '@testing-library/react-native';
 
+import { StatementScreen } from './StatementScreen';
 import { buildStatement } from '../../../test/factories/mailbox';
-import { renderMailboxApp } from '../../../test/renderMailboxApp';
+import { renderMailboxApp, renderMailboxScreen } from '../../../test/renderMailboxApp';
 
-async function openStatement(options) {
+async function renderStatement(options) {
   const statement = buildStatement();
-  const app = await renderMailboxApp({ statements: [statement], ...options });
-  await app.pressButton(/Benefit statement 1/);
-  return { ...app, statement };
+  const view = await renderMailboxScreen(StatementScreen, {
+    params: { id: statement.id },
+    statements: [statement],
+    ...options,
+  });
+  return { ...view, statement };
 }
 
 it('shows the page count', async () => {
-  await openStatement();
+  await renderStatement();
 
   expect(await screen.findByText('Page 1 of 2')).toBeVisible();
 });
 
 it('shows the own share to the cent', async () => {
-  await openStatement();
+  await renderStatement();
 
   expect(await screen.findByText('€37.10')).toBeVisible();
 });
 
-it('clears the unread count once the PDF is shown', async () => {
-  const { pressButton } = await openStatement();
+it("clears the tab's unread count once the PDF is shown", async () => {
+  const { pressButton } = await renderMailboxApp({ statements: [buildStatement()] });
+  await pressButton(/Benefit statement 1/);
   await screen.findByText('Page 1 of 2');
 
   await pressButton('Back');
@@ -32,7 +37,7 @@ it('clears the unread count once the PDF is shown', async () => {
 });
 
 it('leaves the statement unread when the download fails', async () => {
-  const { statement } = await openStatement({
+  const { statement } = await renderStatement({
     overrideRoutes: (server) => server.onGet(/statements\/.+\/file$/).networkError(),
   });
 
@@ -41,7 +46,7 @@ it('leaves the statement unread when the download fails', async () => {
 });
 
 it('shares the PDF under a name with its issue date', async () => {
-  const { services, pressButton } = await openStatement();
+  const { services, pressButton } = await renderStatement();
 
   await pressButton('Share or save');
 

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { SubmissionDetailScreen } from './SubmissionDetailScreen';
+import { SubmissionsScreen } from './SubmissionsScreen';
 import { pressButton } from '../../../test/accessActions';
 import {
   buildSubmission,
@@ -7,21 +9,22 @@ import {
   serveSubmissions,
 } from '../../../test/factories/submissions';
 import { launchSignedInServices } from '../../../test/launchServices';
-import { renderApp } from '../../../test/renderApp';
+import { PREVIOUS_ROUTE, renderScreen } from '../../../test/renderScreen';
 
 let services;
-let user;
 
-async function openListedInvoice() {
-  user = await renderApp(services);
-  await user.press(screen.getByRole('tab', { name: 'Submissions' }));
-  await pressButton(user, /Invoice/);
+const getLocalSubmissions = () => services.uploadQueue.store.getState().submissions;
+
+async function renderDetail({ id }) {
+  const view = await renderScreen(SubmissionDetailScreen, { services, params: { id } });
   await screen.findByText('History');
+  return view;
 }
 
-async function openDetail(serverSubmissions) {
-  serveSubmissions(services, serverSubmissions);
-  await openListedInvoice();
+function renderServerSubmission(overrides) {
+  const submission = buildSubmission(overrides);
+  serveSubmissions(services, [submission]);
+  return renderDetail(submission);
 }
 
 beforeEach(async () => {
@@ -31,42 +34,48 @@ beforeEach(async () => {
 it('shows what was reimbursed', async () => {
   const { id: statementId, sentAt: postedAt } = buildSubmission();
 
-  await openDetail([
-    buildSubmission({
-      status: 'received',
-      reimbursement: { invoicedCents: 18550, reimbursedCents: 14840, statementId, postedAt },
-    }),
-  ]);
+  await renderServerSubmission({
+    status: 'received',
+    reimbursement: { invoicedCents: 18550, reimbursedCents: 14840, statementId, postedAt },
+  });
 
   expect(screen.getByText('€148.40')).toBeVisible();
   expect(screen.getByText('of €185.50')).toBeVisible();
 });
 
 it('opens the pages of a rejected submission as a draft', async () => {
-  await openDetail([buildSubmission({ status: 'rejected', rejectReason: 'Page 2 is unreadable' })]);
+  const { user, getCurrentRoute } = await renderServerSubmission({
+    status: 'rejected',
+    rejectReason: 'Page 2 is unreadable',
+  });
 
   await pressButton(user, 'Fix and resend');
 
-  expect(await screen.findByRole('button', { name: 'Remove Page 1' })).toBeOnTheScreen();
+  await waitFor(() => expect(getCurrentRoute().name).toBe('SubmitReview'));
+  expect(services.submissionDraft.store.getState().files).toHaveLength(1);
 });
 
 it('deletes a queued submission after confirmation', async () => {
   services.adapters.server.onPost('/submissions').reply(503);
   await queueSubmission(services);
-  await openDetail([]);
+  const { user, getCurrentRoute } = await renderDetail(getLocalSubmissions()[0]);
 
   await pressButton(user, 'Delete submission');
   await pressButton(user, 'Delete');
 
-  expect(await screen.findByText('Nothing submitted yet')).toBeVisible();
+  await waitFor(() => expect(getCurrentRoute()).toEqual(PREVIOUS_ROUTE));
+  expect(getLocalSubmissions()).toEqual([]);
 });
 
-it('shows the listed reference and status when the request fails', async () => {
+it("shows the cached list's reference and status when the request fails", async () => {
   const submission = buildSubmission({ status: 'received' });
   serveSubmissions(services, [submission]);
   services.adapters.server.onGet(`/submissions/${submission.id}`).networkError();
+  await renderScreen(SubmissionsScreen, { services });
+  await screen.findByRole('button', { name: /Invoice/ });
+  screen.unmount();
 
-  await openListedInvoice();
+  await renderDetail(submission);
 
   expect(screen.getByText('Reference S-27-004183')).toBeVisible();
   expect(screen.getByText('Received by your insurer')).toBeVisible();

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { SubmissionsScreen } from './SubmissionsScreen';
 import { pressButton } from '../../../test/accessActions';
 import {
   buildSubmission,
@@ -7,31 +8,27 @@ import {
   serveSubmissions,
 } from '../../../test/factories/submissions';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
-import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
 
 let services;
-let user;
 
-async function openList() {
-  user = await renderApp(services);
-  await user.press(screen.getByRole('tab', { name: 'Submissions' }));
-}
+const renderList = () => renderScreen(SubmissionsScreen, { services });
 
 beforeEach(async () => {
   services = await launchSignedInServices();
 });
 
-it('invites a first submission', async () => {
+it('shows the empty state without submissions', async () => {
   serveSubmissions(services, []);
 
-  await openList();
+  await renderList();
 
   expect(await screen.findByText('Nothing submitted yet')).toBeVisible();
 });
 
 it('loads on Retry after an error', async () => {
   services.adapters.server.onGet('/submissions').networkError();
-  await openList();
+  const { user } = await renderList();
   await screen.findByText('No connection');
   serveSubmissions(services, [buildSubmission()]);
 
@@ -40,12 +37,31 @@ it('loads on Retry after an error', async () => {
   expect(await screen.findByRole('button', { name: /Invoice/ })).toBeVisible();
 });
 
+it('opens the detail of a submission', async () => {
+  const submission = buildSubmission();
+  serveSubmissions(services, [submission]);
+  const { user, getCurrentRoute } = await renderList();
+
+  await pressButton(user, /Invoice/);
+
+  expect(getCurrentRoute()).toEqual({ name: 'SubmissionDetail', params: { id: submission.id } });
+});
+
+it('counts the submissions that are not sent yet', async () => {
+  services.adapters.server.onPost('/submissions').reply(503);
+  await queueSubmission(services);
+
+  await renderList();
+
+  expect(screen.getByText('1 submission isn’t sent yet')).toBeVisible();
+});
+
 it('filters by status', async () => {
   serveSubmissions(services, [
     buildSubmission(),
     buildSubmission({ type: 'prescription', status: 'received' }),
   ]);
-  await openList();
+  const { user } = await renderList();
 
   await user.press(screen.getByRole('radio', { name: 'Received' }));
 
@@ -53,7 +69,7 @@ it('filters by status', async () => {
   expect(screen.queryByRole('button', { name: /Invoice/ })).toBeNull();
 });
 
-it('loads the next page at its end', async () => {
+it('loads the next page at the end of the list', async () => {
   services.adapters.server
     .onGet('/submissions')
     .reply(({ params }) => [
@@ -63,14 +79,14 @@ it('loads the next page at its end', async () => {
         : { items: [buildSubmission()], nextCursor: 'next' },
     ]);
 
-  await openList();
+  await renderList();
 
   expect(await screen.findByRole('button', { name: /Prescription/ })).toBeVisible();
 });
 
 it('shows cached and queued submissions offline after a restart', async () => {
   serveSubmissions(services, [buildSubmission()]);
-  await openList();
+  await renderList();
   await waitFor(async () =>
     expect(String(await services.storage.listRowIds('cachedQueries'))).toContain('"list",{}'),
   );
@@ -80,13 +96,13 @@ it('shows cached and queued submissions offline after a restart', async () => {
   await queueSubmission(services);
 
   services = await restartServices(services);
-  await openList();
+  await renderList();
 
   expect(await screen.findByRole('button', { name: /Sent/ })).toBeVisible();
   expect(screen.getByRole('button', { name: /Queued/ })).toBeVisible();
 });
 
-it('drops the local copy once the server lists a sent submission', async () => {
+it('removes the local copy once the server lists a sent submission', async () => {
   const serverSubmissions = [];
   serveSubmissions(services, serverSubmissions);
   services.adapters.server.onPost('/submissions').reply(({ data }) => {
@@ -95,7 +111,7 @@ it('drops the local copy once the server lists a sent submission', async () => {
   });
   await queueSubmission(services);
 
-  await openList();
+  await renderList();
 
   await waitFor(() => expect(services.uploadQueue.store.getState().submissions).toEqual([]));
   expect(await screen.findAllByRole('button', { name: /Sent/ })).toHaveLength(1);
@@ -105,7 +121,7 @@ it('confirms a sent submission with its reference', async () => {
   services.adapters.server.onPost('/submissions').reply(201, buildSubmission());
   services.adapters.network.emit(false);
   await queueSubmission(services);
-  await openList();
+  await renderList();
 
   await act(async () => services.adapters.network.emit(true));
 

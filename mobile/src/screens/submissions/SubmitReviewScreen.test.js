@@ -2,16 +2,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync } from 'expo-image-picker';
 
+import { SubmitReviewScreen } from './SubmitReviewScreen';
 import { addDraftFile } from '../../../test/factories/submissions';
 import { buildPdfBytes } from '../../../test/fakes/PdfView';
 import { launchSignedInServices } from '../../../test/launchServices';
-import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn() }));
 
 let services;
 let user;
+let getCurrentRoute;
 let firstFile;
 let secondFile;
 
@@ -20,9 +22,8 @@ const getDraft = () => services.submissionDraft.store.getState();
 const writeTemporaryFile = (bytes) =>
   services.adapters.files.writeTemporaryFile({ name: 'picked', bytes });
 
-async function openReview() {
-  user = await renderApp(services);
-  await pressButton('Resume draft');
+async function renderReview() {
+  ({ user, getCurrentRoute } = await renderScreen(SubmitReviewScreen, { services }));
 }
 
 async function attachPdf(properties, name = 'invoice.pdf') {
@@ -39,8 +40,8 @@ beforeEach(async () => {
   secondFile = await addDraftFile(services);
 });
 
-it("shows a PDF's name intact", async () => {
-  await openReview();
+it("shows a PDF's name unchanged", async () => {
+  await renderReview();
 
   await attachPdf({ pageCount: 3 }, 'Dr. Weiß 03/2027.PDF');
 
@@ -51,8 +52,8 @@ it.each([
   [{ pageCount: 19 }, /This PDF has 19 pages/],
   [{ errorCode: 'pdf_password_protected' }, /This PDF needs a password/],
   [{ errorCode: 'pdf_damaged' }, /This PDF is damaged/],
-])('refuses a PDF with %j and keeps the other pages', async (properties, expectedMessage) => {
-  await openReview();
+])('rejects a PDF with %j and keeps the other pages', async (properties, expectedMessage) => {
+  await renderReview();
 
   await attachPdf(properties);
 
@@ -64,7 +65,7 @@ it('warns with the earlier date of a PDF that was already submitted', async () =
   services.adapters.server
     .onPost('/submissions/duplicates')
     .reply(200, { sentAt: '2026-12-02T10:00:00Z' });
-  await openReview();
+  await renderReview();
 
   await attachPdf();
 
@@ -79,22 +80,21 @@ it('adds the photos chosen while Android destroyed the app', async () => {
     assets: [{ uri: await writeTemporaryFile(new Uint8Array(1)) }],
   });
 
-  await openReview();
+  await renderReview();
 
   expect(await screen.findByRole('button', { name: 'Page 3' })).toBeOnTheScreen();
 });
 
-it('reorders pages by button', async () => {
-  await openReview();
+it('opens a page at full size', async () => {
+  await renderReview();
+
   await pressButton('Page 2');
 
-  await pressButton('Move earlier');
-
-  await waitFor(() => expect(getDraft().files).toEqual([secondFile, firstFile]));
+  expect(getCurrentRoute()).toEqual({ name: 'SubmitPage', params: { index: 1 } });
 });
 
 it('removes a page after confirmation', async () => {
-  await openReview();
+  await renderReview();
 
   await pressButton('Remove Page 1');
   await pressButton('Remove');
@@ -103,20 +103,11 @@ it('removes a page after confirmation', async () => {
 });
 
 it('does not send a note of 501 characters', async () => {
-  await openReview();
+  await renderReview();
   await user.paste(screen.getByLabelText('Note (optional)'), 'x'.repeat(501));
 
   await pressButton('Send to insurer');
 
   expect(await screen.findByText('Please use at most 500 characters.')).toBeVisible();
   expect(services.uploadQueue.store.getState().submissions).toEqual([]);
-});
-
-it('asks before a new submission replaces the draft', async () => {
-  user = await renderApp(services);
-
-  await pressButton('Take photo');
-
-  expect(screen.getByText('Your draft with 2 pages will be deleted.')).toBeOnTheScreen();
-  expect(getDraft().files).toHaveLength(2);
 });

@@ -1,57 +1,49 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
+import { BookingNavigator } from './BookingNavigator';
 import { buildScheduledVisit, buildVisit } from '../../../../test/factories/visits';
 import { NOTIFICATION_PERMISSIONS } from '../../../../test/fakes/notifications';
-import { renderVisits } from '../../../../test/renderVisits';
+import { renderVisitScreen } from '../../../../test/renderVisitScreen';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
-jest.mock('expo-camera', () => ({
-  Camera: {
-    getCameraPermissionsAsync: async () => ({ granted: true }),
-    getMicrophonePermissionsAsync: async () => ({ granted: true }),
-  },
-}));
 
 const SLOTS = ['2027-01-13T15:30:00Z', '2027-01-13T16:15:00Z'];
-const OUTAGE = { code: 'partner_unavailable', detail: 'The partner timed out' };
+const PARTNER_ERROR = { code: 'partner_unavailable', detail: 'The partner timed out' };
 
 afterEach(() => jest.useRealTimers());
 
-async function openBooking(serverState) {
-  const app = await renderVisits({ slots: SLOTS, ...serverState });
-  await app.pressButton(/^Doctor visit/);
-  return app;
-}
+const renderBooking = (serverState) =>
+  renderVisitScreen(BookingNavigator, { slots: SLOTS, ...serverState });
 
 async function openSymptoms() {
-  const app = await openBooking();
-  await app.pressButton('Continue');
-  return app;
+  const view = await renderBooking();
+  await view.pressButton('Continue');
+  return view;
 }
 
 async function openConsentForSlot() {
-  const app = await openBooking();
-  await app.pressRadio('Schedule');
-  await app.pressRadio('16:30');
-  await app.pressButton('Continue with Wed 16:30');
-  await app.user.paste(screen.getByLabelText('Your symptoms'), ' Sore throat since Sunday\n');
-  await app.pressButton('Continue to consent');
+  const view = await renderBooking();
+  await view.pressRadio('Schedule');
+  await view.pressRadio('16:30');
+  await view.pressButton('Continue with Wed 16:30');
+  await view.user.paste(screen.getByLabelText('Your symptoms'), ' Sore throat since Sunday\n');
+  await view.pressButton('Continue to consent');
   await screen.findByRole('heading', { name: 'Your consent' });
-  return app;
+  return view;
 }
 
 describe('time', () => {
   it.each(['112', '116117'])('dials %s', async (phoneNumber) => {
-    const { user } = await openBooking();
+    const { user } = await renderBooking();
 
     await user.press(screen.getByRole('link', { name: new RegExp(phoneNumber) }));
 
     expect(openURL).toHaveBeenCalledWith(`tel:${phoneNumber}`);
   });
 
-  it('says when no slot is free', async () => {
-    const { pressRadio } = await openBooking({ slots: [] });
+  it('shows a notice when no slot is available', async () => {
+    const { pressRadio } = await renderBooking({ slots: [] });
 
     await pressRadio('Schedule');
 
@@ -59,8 +51,8 @@ describe('time', () => {
   });
 
   it('loads the slots on a retry after an outage', async () => {
-    const { server, pressRadio, pressButton } = await openBooking();
-    server.onGet('/visits/slots').reply(503, OUTAGE);
+    const { server, pressRadio, pressButton } = await renderBooking();
+    server.onGet('/visits/slots').reply(503, PARTNER_ERROR);
     await pressRadio('Schedule');
     await screen.findByText(/partner can’t be reached/);
     server.onGet('/visits/slots').reply(200, { items: [{ startsAt: SLOTS[0] }] });
@@ -70,13 +62,25 @@ describe('time', () => {
     expect(await screen.findByRole('radio', { name: '16:30' })).toBeOnTheScreen();
   });
 
-  it('leads to the active visit instead of queueing a second one', async () => {
-    const { pressButton } = await openBooking({ visits: [buildVisit()] });
+  it('opens the active visit instead of queueing a second one', async () => {
+    const visit = buildVisit();
+    const { pressButton, getCurrentRoute } = await renderBooking({ visits: [visit] });
 
     await pressButton('Return to your current visit');
 
-    expect(await screen.findByRole('heading', { name: 'You’re next' })).toBeOnTheScreen();
+    expect(getCurrentRoute()).toEqual({ name: 'Visit', params: { id: visit.id } });
   });
+});
+
+it.each([
+  ['Past visits', 'PastVisits'],
+  ['Prescriptions', 'Prescriptions'],
+])('navigates from the button "%s" to %s', async (buttonName, expectedRouteName) => {
+  const { pressButton, getCurrentRoute } = await renderBooking();
+
+  await pressButton(buttonName);
+
+  expect(getCurrentRoute().name).toBe(expectedRouteName);
 });
 
 describe('symptoms', () => {
@@ -156,6 +160,17 @@ describe('consent', () => {
     expect(secondRequest.id).toBe(firstRequest.id);
   });
 
+  it('opens the booked visit', async () => {
+    const { server, pressButton, getCurrentRoute } = await openConsentForSlot();
+    const visit = buildScheduledVisit();
+    server.onPost('/visits').reply(201, visit);
+
+    await pressButton('Agree and book');
+    await pressButton('View appointment');
+
+    expect(getCurrentRoute()).toEqual({ name: 'Visit', params: { id: visit.id } });
+  });
+
   it('requests the notification permission for the reminder of a booked slot', async () => {
     const { server, notifications, pressButton } = await openConsentForSlot();
     notifications.permission = NOTIFICATION_PERMISSIONS.undetermined;
@@ -164,11 +179,10 @@ describe('consent', () => {
     await pressButton('Agree and book');
     await pressButton('View appointment');
 
-    await screen.findByRole('heading', { name: 'See you at 16:30' });
-    expect(notifications.permission.granted).toBe(true);
+    await waitFor(() => expect(notifications.permission.granted).toBe(true));
   });
 
-  it('says when the server kept an earlier attempt with another slot', async () => {
+  it('warns when the server kept an earlier attempt with another slot', async () => {
     const { server, pressButton } = await openConsentForSlot();
     server.onPost('/visits').reply(200, buildScheduledVisit({ slotAt: SLOTS[1] }));
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 
+import { VisitScreen } from './VisitScreen';
 import {
   ROOM_URL,
   buildCompletedVisit,
@@ -10,7 +11,8 @@ import {
   buildVisit,
   buildVisitInCall,
 } from '../../../../test/factories/visits';
-import { renderVisits } from '../../../../test/renderVisits';
+import { renderVisitScreen } from '../../../../test/renderVisitScreen';
+import { OpenVisitCards } from '../../../components/visits/OpenVisitCards';
 import { ACTIVE_POLL_INTERVAL_MS } from '../../../constants/pollIntervals';
 import { IDLE_TIMEOUT_MS } from '../../../domain/access/limits';
 
@@ -35,33 +37,30 @@ afterEach(() => jest.useRealTimers());
 
 const getLockStatus = ({ lock }) => lock.store.getState().status;
 
-async function openWaitingRoom(overrides) {
-  const app = await renderVisits({ visits: [buildVisit(overrides)] });
-  await app.pressButton('Open waiting room');
+const renderVisit = (visit, Component = VisitScreen) =>
+  renderVisitScreen(Component, { params: { id: visit.id }, visits: [visit] });
+
+async function renderWaitingRoom(overrides) {
+  const view = await renderVisit(buildVisit(overrides));
   await screen.findByText('Waiting room');
-  return app;
+  return view;
 }
 
-async function joinCall() {
-  const app = await renderVisits({ visits: [buildVisitInCall()] });
-  await app.pressButton('Join the call');
-  return { ...app, room: await screen.findByLabelText(ROOM_LABEL) };
+async function renderCall() {
+  const view = await renderVisit(buildVisitInCall());
+  return { ...view, room: await screen.findByLabelText(ROOM_LABEL) };
 }
 
-async function openSummary(overrides) {
-  const app = await renderVisits({ visits: [buildCompletedVisit(overrides)] });
-  await app.pressButton(/^Doctor visit/);
-  await app.pressButton('Past visits');
-  await app.pressButton(/Dr. Aylin Demir/);
+async function renderSummary(overrides) {
+  const view = await renderVisit(buildCompletedVisit(overrides));
   await screen.findByText('Visit summary');
-  return app;
+  return view;
 }
 
 describe('scheduled visit', () => {
   it('becomes the waiting room at its slot without a live event', async () => {
     const visit = buildScheduledVisit({ slotAt: '2027-01-12T08:00:30Z' });
-    const { serverState, pressButton, advanceTime } = await renderVisits({ visits: [visit] });
-    await pressButton(/Today at 09:00/);
+    const { serverState, advanceTime } = await renderVisit(visit);
     await screen.findByRole('heading', { name: 'See you at 09:00' });
 
     serverState.visits = [{ ...visit, status: 'waiting' }];
@@ -75,8 +74,7 @@ describe('scheduled visit', () => {
     ['12:00', 'locked'],
   ])('with a slot at %s is %s after the idle timeout', async (time, expectedStatus) => {
     const visit = buildScheduledVisit({ slotAt: `2027-01-12T${time}:00+01:00` });
-    const { services, pressButton, advanceTime } = await renderVisits({ visits: [visit] });
-    await pressButton(/Today at/);
+    const { services, advanceTime } = await renderVisit(visit);
     await screen.findByRole('heading', { name: `See you at ${time}` });
 
     await advanceTime(IDLE_TIMEOUT_MS);
@@ -87,7 +85,7 @@ describe('scheduled visit', () => {
 
 describe('waiting room', () => {
   it('stays unlocked for longer than the idle timeout', async () => {
-    const { services, advanceTime } = await openWaitingRoom();
+    const { services, advanceTime } = await renderWaitingRoom();
 
     await advanceTime(IDLE_TIMEOUT_MS);
 
@@ -95,7 +93,7 @@ describe('waiting room', () => {
   });
 
   it('locks after the idle timeout while the server is unreachable', async () => {
-    const { server, services, advanceTime } = await openWaitingRoom();
+    const { server, services, advanceTime } = await renderWaitingRoom();
     server.onGet(/^\/visits\//).networkError();
     await advanceTime(ACTIVE_POLL_INTERVAL_MS);
     await screen.findByText(/You keep your place/);
@@ -106,16 +104,17 @@ describe('waiting room', () => {
   });
 
   it.each([
+    [1, 'You’re next'],
     [3, 'You’re number 3'],
     [null, 'You’re checked in'],
   ])('shows queuePosition=%s as "%s"', async (queuePosition, name) => {
-    await openWaitingRoom({ queuePosition });
+    await renderWaitingRoom({ queuePosition });
 
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   });
 
   it('opens the room without a live event', async () => {
-    const { serverState, advanceTime } = await openWaitingRoom();
+    const { serverState, advanceTime } = await renderWaitingRoom();
 
     serverState.visits = [buildVisitInCall()];
     await advanceTime(ACTIVE_POLL_INTERVAL_MS);
@@ -125,7 +124,7 @@ describe('waiting room', () => {
 
   it('requests a missing permission', async () => {
     Camera.getMicrophonePermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
-    const { pressButton } = await openWaitingRoom();
+    const { pressButton } = await renderWaitingRoom();
 
     await pressButton('Microphone: Allow');
 
@@ -134,7 +133,7 @@ describe('waiting room', () => {
 
   it('opens the settings for a blocked permission', async () => {
     Camera.getMicrophonePermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
-    const { pressButton, systemSettings } = await openWaitingRoom();
+    const { pressButton, systemSettings } = await renderWaitingRoom();
 
     await pressButton('Microphone: Settings');
 
@@ -142,7 +141,7 @@ describe('waiting room', () => {
   });
 
   it('explains a cancellation that came too late', async () => {
-    const { server, pressButton } = await openWaitingRoom();
+    const { server, pressButton } = await renderWaitingRoom();
     server
       .onPost(/\/cancel$/)
       .reply(409, { code: 'visit_not_cancellable', detail: 'status=inCall' });
@@ -158,13 +157,13 @@ describe('video call', () => {
   it('keeps the screen awake', async () => {
     useKeepAwake.mockClear();
 
-    await joinCall();
+    await renderCall();
 
     expect(useKeepAwake).toHaveBeenCalled();
   });
 
   it('stays unlocked for longer than the idle timeout', async () => {
-    const { services, advanceTime } = await joinCall();
+    const { services, advanceTime } = await renderCall();
 
     await advanceTime(IDLE_TIMEOUT_MS);
 
@@ -172,7 +171,7 @@ describe('video call', () => {
   });
 
   it('closes the room while the app is locked', async () => {
-    const { services, room } = await joinCall();
+    const { services, room } = await renderCall();
 
     await act(async () => services.lock.lockApp());
 
@@ -181,7 +180,7 @@ describe('video call', () => {
 
   it('links to the settings when the microphone is blocked', async () => {
     Camera.getMicrophonePermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
-    const { pressButton, systemSettings } = await joinCall();
+    const { pressButton, systemSettings } = await renderCall();
 
     await pressButton('Open settings');
 
@@ -189,7 +188,7 @@ describe('video call', () => {
   });
 
   it('reopens the room after it failed', async () => {
-    const { room, pressButton } = await joinCall();
+    const { room, pressButton } = await renderCall();
     fireEvent(room, 'error', { code: 'call_interrupted' });
 
     await pressButton('Rejoin the call');
@@ -198,7 +197,7 @@ describe('video call', () => {
   });
 
   it('keeps the same room open when leaving is declined', async () => {
-    const { room, pressButton } = await joinCall();
+    const { room, pressButton } = await renderCall();
 
     await pressButton('Minimise');
     await pressButton('Stay in the call');
@@ -206,40 +205,51 @@ describe('video call', () => {
     expect(room).toBeOnTheScreen();
   });
 
-  it('puts the prescription on Home without a live event', async () => {
-    const { serverState, pressButton, advanceTime } = await joinCall();
+  it('refreshes the open prescriptions when a poll reports its end', async () => {
+    const VisitWithHomeCards = (props) => (
+      <>
+        <VisitScreen {...props} />
+        <OpenVisitCards />
+      </>
+    );
+    const { serverState, advanceTime } = await renderVisit(buildVisitInCall(), VisitWithHomeCards);
+    await screen.findByLabelText(ROOM_LABEL);
     const prescriptions = [buildPrescription()];
     Object.assign(serverState, { prescriptions, visits: [buildCompletedVisit({ prescriptions })] });
+
     await advanceTime(ACTIVE_POLL_INTERVAL_MS);
 
-    await pressButton('Done');
-
-    expect(await screen.findByRole('button', { name: /Ibuprofen 600 mg/ })).toBeOnTheScreen();
+    expect(await screen.findByText('Your prescription is ready')).toBeOnTheScreen();
   });
 });
 
 describe('summary', () => {
-  it("shows the date, the duration and the doctor's text", async () => {
-    await openSummary();
+  it('shows the date and the duration', async () => {
+    await renderSummary();
 
     expect(screen.getByText('12 January · 11 minutes')).toBeOnTheScreen();
+  });
+
+  it("shows the doctor's text", async () => {
+    await renderSummary();
+
     expect(screen.getByText('Viral throat infection.')).toBeOnTheScreen();
   });
 
-  it("gives the player the media's URL", async () => {
-    await openSummary({ media: [VIDEO] });
+  it("passes the media's URL to the player", async () => {
+    await renderSummary({ media: [VIDEO] });
 
     expect(screen.getByLabelText(VIDEO.title).props.player.source).toEqual({ uri: VIDEO.url });
   });
 
   it('keeps the player out of the native full screen, which the lock cannot cover', async () => {
-    await openSummary({ media: [VIDEO] });
+    await renderSummary({ media: [VIDEO] });
 
     expect(screen.getByLabelText(VIDEO.title).props.fullscreenOptions).toEqual({ enable: false });
   });
 
   it('reloads a video that failed', async () => {
-    const { pressButton } = await openSummary({ media: [VIDEO] });
+    const { pressButton } = await renderSummary({ media: [VIDEO] });
     const { player } = screen.getByLabelText(VIDEO.title).props;
     act(() => player.emit('statusChange', { status: 'error' }));
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { launchSignedInServices } from './launchServices';
-import { renderApp } from './renderApp';
+import { renderScreen } from './renderScreen';
 import { isVisitFinal } from '../src/domain/visits/visits';
 
 const NOW = new Date('2027-01-12T08:00:00Z');
@@ -34,25 +34,30 @@ function mockReadRoutes(server, state) {
       ),
     );
   server.onGet(/^\/prescriptions\//).reply(({ url }) => toDetailResponse(state.prescriptions, url));
+  server.onPost('/pharmacies/search').reply(({ data }) => {
+    const { query } = JSON.parse(data);
+    return [200, { items: state.pharmacies.filter(({ city }) => city.includes(query)) }];
+  });
 }
 
 /**
- * Renders Home on 12 January 2027 at 09:00, under fake timers. The server's read routes answer from
- * the returned `serverState`, which a test may change.
+ * Renders `Component` with the route's `params` on 12 January 2027 at 09:00, under fake timers. The
+ * server's read routes answer from the returned `serverState`, which a test may change.
  */
-export async function renderVisits(initialState) {
+export async function renderVisitScreen(Component, { params, ...initialState } = {}) {
   jest.useFakeTimers({ now: NOW, advanceTimers: true });
-  const serverState = { slots: [], visits: [], prescriptions: [], ...initialState };
+  const serverState = { slots: [], visits: [], prescriptions: [], pharmacies: [], ...initialState };
   const adapters = createFakeAdapters();
   mockReadRoutes(adapters.server, serverState);
   const services = await launchSignedInServices({ adapters });
-  const user = await renderApp(services);
+  const { user, getCurrentRoute } = await renderScreen(Component, { services, params });
 
   return {
     ...adapters,
     services,
     serverState,
     user,
+    getCurrentRoute,
     pressButton: async (name) => user.press(await screen.findByRole('button', { name })),
     pressRadio: async (name) => user.press(await screen.findByRole('radio', { name })),
     advanceTime: (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs)),
