@@ -13,7 +13,7 @@ export function SubmitCard() {
   const { startSubmission, draftSheet } = useSubmitFlow();
   return (
     <HeroCard>
-      <Text role="heading" aria-level={2} variant="heading" fontSize={23} color="$onHero">
+      <Text role="heading" variant="heading" fontSize={23} color="$onHero">
         {t('submissions.card.title')}
       </Text>
       <Text variant="caption" color="$onHeroMuted">

@@ -34,7 +34,6 @@ export function SubmissionListItem({ submission, previousSubmission, nextSubmiss
       {isFirst && (
         <Text
           role="heading"
-          aria-level={2}
           variant="overline"
           marginTop={previousSubmission ? '$screen' : '$xs'}
           marginBottom="$sm"
