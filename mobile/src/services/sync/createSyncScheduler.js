@@ -120,8 +120,8 @@ export function createSyncScheduler({
     return [
       serverAccess.store.subscribe(syncNow),
       liveUpdates.subscribe(({ type }) => SYNC_EVENT_TYPES.includes(type) && syncNow()),
-      record.subscribeToEdits(({ kind }) =>
-        kind === 'doseLog' ? syncNow() : scheduleSync(EDIT_DEBOUNCE_MS),
+      record.subscribeToEdits(({ partition }) =>
+        partition === 'log' ? syncNow() : scheduleSync(EDIT_DEBOUNCE_MS),
       ),
       () => {
         isStarted = false;
