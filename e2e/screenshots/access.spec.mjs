@@ -35,7 +35,7 @@ test('registration and activation', async ({ page, captureScreen, createContract
   await expectText(page, 'auth.errors.abroad_only');
   await captureScreen(page, 'auth-register-travel-only');
   await submitRegistration(page, contract);
-  await expectText(page, 'auth.letter.downloadPending');
+  await expectText(page, 'auth.letter.inTransit');
   await captureScreen(page, 'auth-letter');
   await pressButton(page, 'auth.letter.missing');
   await captureScreen(page, 'auth-letter-missing');

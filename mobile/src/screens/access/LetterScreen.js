@@ -46,8 +46,8 @@ export function LetterScreen({ navigation, route }) {
       state: 'completed',
     },
     {
-      title: t('auth.letter.downloadPending'),
-      subtitle: t('auth.letter.onItsWayHint'),
+      title: t('auth.letter.inTransit'),
+      subtitle: t('auth.letter.inTransitHint'),
       state: 'pending',
     },
     {
