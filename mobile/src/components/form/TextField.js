@@ -10,6 +10,16 @@ import { useThemeColors } from '../../hooks/useThemeColors';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+function CharacterCounter({ text, limit }) {
+  // zod and the server count code points, not UTF-16 units.
+  const characterCount = [...text].length;
+  return (
+    <Text variant="caption" color={characterCount > limit ? '$danger' : '$textMuted'}>
+      {characterCount} / {limit}
+    </Text>
+  );
+}
+
 /**
  * `characterLimit` shows a counter; unlike `maxLength`, it does not cut pasted text. `accessory`
  * sits at the end of the input. Remaining props, `ref` included, go to the `TextInput`.
@@ -26,11 +36,7 @@ export function TextField({ label, hint, characterLimit, accessory, multiline, .
     field.handleBlur();
   }
 
-  const counter = characterLimit && (
-    <Text variant="caption" color={value.length > characterLimit ? '$danger' : '$textMuted'}>
-      {value.length} / {characterLimit}
-    </Text>
-  );
+  const counter = characterLimit && <CharacterCounter text={value} limit={characterLimit} />;
 
   return (
     <FieldFrame label={label} labelAccessory={counter} hint={hint} error={error}>

@@ -14,25 +14,23 @@ const ACTIVATION_CODE_LENGTH = 12;
 
 const serverPasswordSchema = zActivateRequest.shape.password;
 
-// Catching an incomplete code here saves one of the server's throttled attempts.
-function requireCharacterCount(schema, expectedCount, messageKey) {
+// An incomplete value would consume one of the server's throttled attempts.
+function createIdentifierSchema(schema, expectedCount, messageKey) {
   const isComplete = (text) => normalizeIdentifier(text).length === expectedCount;
   return createLineSchema(schema).refine(isComplete, messageKey);
 }
 
-const userIdSchema = requireCharacterCount(
+const userIdSchema = createIdentifierSchema(
   zLoginRequest.shape.userId,
   USER_ID_LENGTH,
   'auth.validation.userId',
 );
 
-// The server counts code points, whereas zod counts UTF-16 units.
-const hasMinimumLength = (password) => [...password].length >= serverPasswordSchema.minLength;
+const hasMinimumLength = isAcceptedBy(z.string().min(serverPasswordSchema.minLength));
 
 const newPasswordSchema = z
   .string()
   .max(serverPasswordSchema.maxLength)
-  .refine(hasMinimumLength, 'auth.validation.password')
   .refine(isAcceptedBy(serverPasswordSchema), 'auth.validation.password');
 
 export const registrationSchema = zRegisterRequest.extend({
@@ -43,7 +41,7 @@ export const registrationSchema = zRegisterRequest.extend({
 
 export const activationSchema = zActivateRequest.extend({
   userId: userIdSchema,
-  activationCode: requireCharacterCount(
+  activationCode: createIdentifierSchema(
     zActivateRequest.shape.activationCode,
     ACTIVATION_CODE_LENGTH,
     'auth.validation.activationCode',

@@ -21,7 +21,7 @@ it.each([
   expect(schema.safeParse(value).error.issues).toMatchObject([{ message }]);
 });
 
-it.each(['  ', '\u200b'])('refuses the blank surname %j', (surname) => {
+it.each(['  ', '\u200b'])('rejects the blank surname %j', (surname) => {
   expect(registrationSchema.shape.surname.safeParse(surname).success).toBe(false);
 });
 
