@@ -32,3 +32,12 @@ export async function submitCredentials(user) {
   await fillFields(user, { 'User ID': userId, Password: password });
   await pressButton(user, 'Sign in');
 }
+
+export async function submitActivation(user) {
+  await fillFields(user, {
+    'User ID': 'test user',
+    'Activation code': 'acde fhjk mnpr',
+    'New password': 'linden leaf 27',
+  });
+  await pressButton(user, 'Activate');
+}

@@ -2,6 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render, userEvent } from '@testing-library/react-native';
 
 import { PdfInspector } from '../src/components/media/PdfInspector';
+import { ScreenFrame } from '../src/components/ScreenFrame';
 import { SheetProvider } from '../src/components/SheetProvider';
 import { ToastHost } from '../src/components/ToastHost';
 import { LOCAL_ROUTES, SERVER_ROUTES } from '../src/navigation/routes';
@@ -31,7 +32,8 @@ const STACK_NAMES = [
   FORGOTTEN_PIN_ROUTE,
 ].map(({ name }) => name);
 
-const EmptyScreen = () => null;
+// The frame shows a toast that outlives the rendered screen.
+const EmptyScreen = () => <ScreenFrame />;
 
 /**
  * Renders `Component` as the route `name` with `params`, on launched `services`. Every other route

@@ -40,7 +40,7 @@ it('hides the content in the app switcher', async () => {
   expect(services.adapters.screenPrivacy.hideAppSwitcherPreview).toHaveBeenCalled();
 });
 
-it('hides the screen below the lock from sight and from screen readers', async () => {
+it('hides the screen below the lock visually and from screen readers', async () => {
   await lockAboveFaq();
 
   expect(screen.queryByLabelText(SEARCH_LABEL)).toBeNull();

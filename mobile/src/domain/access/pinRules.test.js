@@ -6,7 +6,7 @@ it.each([
   ['567890', 'pin_guessable'],
   ['654321', 'pin_guessable'],
   ['48a916', 'pin_not_numeric'],
-])('refuses the PIN %s with %s', (pin, code) => {
+])('rejects the PIN %s with %s', (pin, code) => {
   expect(() => validateNewPin(pin)).toThrow(expect.objectContaining({ code }));
 });
 

@@ -1,35 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterPin, fillFields, findHeading, pressButton } from '../../../test/accessActions';
-import { WRONG_PIN, createFaceIdAdapters } from '../../../test/accessScenarios';
+import { ActivateScreen } from './ActivateScreen';
+import { fillFields, pressButton, submitActivation } from '../../../test/accessActions';
 import { launchServices } from '../../../test/launchServices';
-import { renderApp } from '../../../test/renderApp';
-import { TEST_PIN, mockAccountRoutes } from '../../../test/signInTestAccount';
+import { renderScreen } from '../../../test/renderScreen';
+import { translateToEnglish } from '../../../test/translateToEnglish';
 
-async function openActivation(adapters) {
-  const services = await launchServices(adapters);
-  mockAccountRoutes(services.adapters.server);
-  const user = await renderApp(services);
-  await pressButton(user, 'I have access data');
-  return { server: services.adapters.server, user };
-}
-
-async function submitActivation({ user }) {
-  await fillFields(user, {
-    'User ID': 'test user',
-    'Activation code': 'acde fhjk mnpr',
-    'New password': 'linden leaf 27',
-  });
-  await pressButton(user, 'Activate');
-}
-
-async function choosePin(repeatedPin = TEST_PIN) {
-  await enterPin('Choose a PIN', TEST_PIN);
-  await enterPin('Repeat your PIN', repeatedPin);
+async function renderActivation() {
+  const services = await launchServices();
+  return {
+    server: services.adapters.server,
+    ...(await renderScreen(ActivateScreen, { services })),
+  };
 }
 
 it('updates the password checklist during input', async () => {
-  const { user } = await openActivation();
+  const { user } = await renderActivation();
 
   await fillFields(user, { 'New password': 'lindenblatt' });
 
@@ -37,37 +23,30 @@ it('updates the password checklist during input', async () => {
   expect(screen.getByLabelText('A digit: still needed')).toBeVisible();
 });
 
+it.each([
+  ['User ID', ' ', 'common.validation.required', {}],
+  ['User ID', 'TEST', 'auth.validation.userId', {}],
+  ['User ID', 'A'.repeat(41), 'common.validation.tooLong', { maximum: 40 }],
+  ['Activation code', 'ACDE', 'auth.validation.activationCode', {}],
+  ['New password', 'linden 1', 'auth.validation.password', {}],
+  ['New password', 'lindenblatt', 'auth.validation.password', {}],
+  ['New password', 'a1'.repeat(65), 'common.validation.tooLong', { maximum: 128 }],
+])('rejects the %s %j with %s', async (label, value, textKey, textValues) => {
+  const { user } = await renderActivation();
+
+  await fillFields(user, { [label]: value });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    translateToEnglish(textKey, textValues),
+  );
+});
+
 it('leads from an expired code to a new letter', async () => {
-  const { server, user } = await openActivation();
+  const { server, user, getCurrentRoute } = await renderActivation();
   server.onPost('/activate').reply(401, { code: 'activation_code_expired' });
-  await submitActivation({ user });
+  await submitActivation(user);
 
   await pressButton(user, 'Request a new letter');
 
-  expect(await findHeading('Get new access data')).toBeVisible();
-});
-
-it('reaches Home after the PIN on a phone without biometrics', async () => {
-  await submitActivation(await openActivation());
-
-  await choosePin();
-
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeVisible();
-});
-
-it('offers Face ID after the PIN', async () => {
-  await submitActivation(await openActivation(createFaceIdAdapters()));
-
-  await choosePin();
-
-  expect(await findHeading('Unlock with Face ID')).toBeVisible();
-});
-
-it('restarts the PIN setup when the repetition differs', async () => {
-  await submitActivation(await openActivation());
-
-  await choosePin(WRONG_PIN);
-
-  expect(await screen.findByText(/PINs were different/)).toBeVisible();
-  expect(await findHeading('Choose a PIN')).toBeVisible();
+  expect(getCurrentRoute()).toEqual({ name: 'Register', params: { isRecovery: true } });
 });

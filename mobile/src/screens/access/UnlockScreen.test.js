@@ -1,25 +1,30 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { enterPin, findHeading } from '../../../test/accessActions';
+import { UnlockScreen } from './UnlockScreen';
+import { enterPin, pressButton } from '../../../test/accessActions';
 import {
   WRONG_PIN,
   launchFaceIdServices,
   launchLockedServices,
+  launchRootedServices,
   submitWrongPins,
 } from '../../../test/accessScenarios';
-import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
+
+const getLockStatus = ({ lock }) => lock.store.getState().status;
 
 it('unlocks with the PIN in Arabic digits', async () => {
-  await renderApp(await launchLockedServices());
+  const services = await launchLockedServices();
+  await renderScreen(UnlockScreen, { services });
 
   await enterPin('Welcome back', '٤٨٢٩١٦');
 
-  expect(await findHeading(/^Good/)).toBeVisible();
+  await waitFor(() => expect(getLockStatus(services)).toBe('unlocked'));
 });
 
 it('announces a wrong PIN with the remaining attempts', async () => {
-  await renderApp(await launchLockedServices());
+  await renderScreen(UnlockScreen, { services: await launchLockedServices() });
 
   await enterPin('Welcome back', WRONG_PIN);
 
@@ -30,35 +35,48 @@ it('announces a wrong PIN with the remaining attempts', async () => {
   );
 });
 
-it('asks for a sign-in after the fifth wrong PIN', async () => {
-  const services = await launchLockedServices();
-  await submitWrongPins(services, 4);
-  await renderApp(services);
+it('replaces the PIN cells with a countdown after five wrong PINs on a rooted phone', async () => {
+  const services = await launchRootedServices();
+  await submitWrongPins(services, 5);
 
-  await enterPin('Welcome back', WRONG_PIN);
+  await renderScreen(UnlockScreen, { services });
 
-  expect(await screen.findByText('Five wrong PINs')).toBeVisible();
+  expect(screen.getByText(/^Next attempt in 0:\d\d$/)).toBeVisible();
+  expect(screen.queryAllByLabelText('PIN')).toHaveLength(0);
 });
 
 it.each([
-  ['succeeds', true, /^Good/],
-  ['is cancelled', false, 'Welcome back'],
+  ['SignIn', 'with an account', launchLockedServices],
+  ['ForgottenPin', 'that is rooted', launchRootedServices],
+])('opens %s for a forgotten PIN on a phone %s', async (expectedName, _phone, launchPhone) => {
+  const { user, getCurrentRoute } = await renderScreen(UnlockScreen, {
+    services: await launchPhone(),
+  });
+
+  await pressButton(user, 'Forgot your PIN?');
+
+  expect(getCurrentRoute().name).toBe(expectedName);
+});
+
+it.each([
+  ['succeeds', true, 'unlocked'],
+  ['is cancelled', false, 'locked'],
 ])(
   'prompts once when Face ID %s while the app becomes active again',
-  async (_outcome, isRecognised, expectedHeading) => {
+  async (_outcome, isAuthenticated, expectedStatus) => {
     const services = await launchFaceIdServices();
     const { appState, biometrics } = services.adapters;
     let resolvePrompt;
     biometrics.authenticateUser.mockReturnValue(
       new Promise((resolve) => (resolvePrompt = resolve)),
     );
-    await renderApp(services);
+    await renderScreen(UnlockScreen, { services });
 
     await act(async () => appState.emit(false));
-    await act(async () => resolvePrompt(isRecognised));
+    await act(async () => resolvePrompt(isAuthenticated));
     await act(async () => appState.emit(true));
 
-    expect(await findHeading(expectedHeading)).toBeVisible();
+    await waitFor(() => expect(getLockStatus(services)).toBe(expectedStatus));
     expect(biometrics.authenticateUser).toHaveBeenCalledTimes(1);
   },
 );
@@ -67,7 +85,7 @@ it('shows no prompt while the app is in the background', async () => {
   const services = await launchFaceIdServices();
   services.adapters.appState.emit(false);
 
-  await renderApp(services);
+  await renderScreen(UnlockScreen, { services });
 
   expect(services.adapters.biometrics.authenticateUser).not.toHaveBeenCalled();
 });

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterPin, findHeading } from '../../../test/accessActions';
+import { UnlockScreen } from './UnlockScreen';
+import { enterPin } from '../../../test/accessActions';
 import { launchFaceIdServices, relaunchServices } from '../../../test/accessScenarios';
 import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
 import { TEST_PIN, signInTestAccount } from '../../../test/signInTestAccount';
 import { SECRET_NAMES } from '../../constants/secretNames';
 
@@ -25,9 +27,7 @@ it('opens the local features by PIN and asks for a sign-in', async () => {
 });
 
 it("does not prompt for the new phone's biometrics", async () => {
-  await renderApp(services);
-
-  await findHeading('Welcome back');
+  await renderScreen(UnlockScreen, { services });
 
   expect(services.adapters.biometrics.authenticateUser).not.toHaveBeenCalled();
 });

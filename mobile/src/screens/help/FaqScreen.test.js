@@ -12,7 +12,7 @@ it('opens a topic', async () => {
 
   await pressButton(user, /Getting started/);
 
-  expect(getCurrentRoute()).toEqual({ name: 'FaqTopic', params: { topicId: expect.any(String) } });
+  expect(getCurrentRoute()).toEqual({ name: 'FaqTopic', params: { topicId: 'start' } });
 });
 
 it('returns to the previous screen', async () => {

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
+import { SupportScreen } from './SupportScreen';
 import { pressButton } from '../../../test/accessActions';
 import { launchServices } from '../../../test/launchServices';
-import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
@@ -12,9 +13,7 @@ jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 let user;
 
 beforeEach(async () => {
-  user = await renderApp(await launchServices());
-  await pressButton(user, 'Help and FAQ');
-  await pressButton(user, 'Contact support');
+  ({ user } = await renderScreen(SupportScreen, { services: await launchServices() }));
 });
 
 it.each([

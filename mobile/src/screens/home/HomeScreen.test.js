@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { HomeScreen } from './HomeScreen';
+import { relaunchAsRooted } from '../../../test/accessScenarios';
 import { launchSignedInServices } from '../../../test/launchServices';
-import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
+import { unlockTestDevice } from '../../../test/signInTestAccount';
 
 afterEach(() => jest.useRealTimers());
 
@@ -13,7 +16,16 @@ it.each([
 ])('greets the policyholder at %s with "%s"', async (time, greeting) => {
   jest.useFakeTimers({ now: new Date(`2027-01-12T${time}`), advanceTimers: true });
 
-  await renderApp(await launchSignedInServices());
+  await renderScreen(HomeScreen, { services: await launchSignedInServices() });
 
   expect(screen.getByRole('heading', { name: `${greeting}, Erika.` })).toBeVisible();
+});
+
+it('warns when a signed-in phone was rooted', async () => {
+  const services = await relaunchAsRooted(await launchSignedInServices());
+  await unlockTestDevice(services);
+
+  await renderScreen(HomeScreen, { services });
+
+  expect(screen.getByText('This phone seems to be modified')).toBeVisible();
 });

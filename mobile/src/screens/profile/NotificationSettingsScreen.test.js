@@ -1,41 +1,47 @@
 import { screen } from '@testing-library/react-native';
 
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { pressButton } from '../../../test/accessActions';
+import { buildMailbox } from '../../../test/factories/mailbox';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
-import { renderApp } from '../../../test/renderApp';
-import { renderMailboxApp } from '../../../test/renderMailboxApp';
+import { renderScreen } from '../../../test/renderScreen';
 
-async function openNotificationSettings(options) {
-  const app = await renderMailboxApp({ tabName: 'Profile', ...options });
-  await app.pressButton('Notifications');
-  return app;
+async function renderSettings({ adapters, mailbox: mailboxOverrides } = {}) {
+  const services = await launchSignedInServices({ adapters });
+  const { server } = services.adapters;
+  const mailbox = buildMailbox(mailboxOverrides);
+  server.onGet('/mailbox').reply(() => [200, mailbox]);
+  server.onPatch('/mailbox').reply(({ data }) => [200, Object.assign(mailbox, JSON.parse(data))]);
+  const { user } = await renderScreen(NotificationSettingsScreen, { services });
+  return { mailbox, user };
 }
 
 it.each([
   ['New statement', { notifyOnStatement: false, notifyOnRejection: true }],
   ['Rejected submission', { notifyOnStatement: true, notifyOnRejection: false }],
-])('switches off only the e-mail notice "%s"', async (name, expectedSettings) => {
-  const { mailbox, user } = await openNotificationSettings();
+])('disables only the e-mail notice "%s"', async (name, expectedSettings) => {
+  const { mailbox, user } = await renderSettings();
 
-  await user.press(screen.getByRole('switch', { name }));
+  await user.press(await screen.findByRole('switch', { name }));
 
   expect(await screen.findByRole('switch', { name, checked: false })).toBeVisible();
   expect(mailbox).toMatchObject(expectedSettings);
 });
 
 it('disables the e-mail notices while the mailbox is off', async () => {
-  await openNotificationSettings({ mailbox: { enabled: false } });
+  await renderSettings({ mailbox: { enabled: false } });
 
-  expect(screen.getByRole('switch', { name: 'New statement' })).toBeDisabled();
+  expect(await screen.findByRole('switch', { name: 'New statement' })).toBeDisabled();
 });
 
 it('links to the system settings when the permission is denied', async () => {
   const adapters = createFakeAdapters();
   adapters.notifications.permission = NOTIFICATION_PERMISSIONS.denied;
-  const { pressButton } = await openNotificationSettings({ adapters });
+  const { user } = await renderSettings({ adapters });
 
-  await pressButton('Open settings');
+  await pressButton(user, 'Open settings');
 
   expect(adapters.systemSettings.openAppSettings).toHaveBeenCalled();
 });
@@ -43,10 +49,8 @@ it('links to the system settings when the permission is denied', async () => {
 it('shows only the permission on a phone without a session', async () => {
   const services = await launchSignedInServices();
   services.adapters.deviceIntegrity.isRooted.mockResolvedValue(true);
-  const user = await renderApp(await restartServices(services));
-  await user.press(screen.getByRole('tab', { name: 'Profile' }));
 
-  await user.press(screen.getByRole('button', { name: 'Notifications' }));
+  await renderScreen(NotificationSettingsScreen, { services: await restartServices(services) });
 
   expect(await screen.findByText('Reminders are allowed')).toBeVisible();
   expect(screen.queryByText('By e-mail')).toBeNull();
