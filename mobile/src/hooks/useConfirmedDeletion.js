@@ -15,8 +15,8 @@ export function useConfirmedDeletion({ deleteEntry, successMessage, onDeleted })
     },
   });
 
-  async function confirmDeletion(question) {
-    if (await requestConfirmation({ ...question, confirmLabel: t('common.delete') })) mutate();
+  async function confirmDeletion({ title, message }) {
+    if (await requestConfirmation({ title, message, confirmLabel: t('common.delete') })) mutate();
   }
 
   return { confirmDeletion, isPending };

@@ -12,10 +12,10 @@ export function useUnsavedChangesGuard(hasUnsavedChanges, { onDiscard } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const isLeavingAllowed = useRef(false);
+  const isGuardDisabled = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (!isLeavingAllowed.current) {
+    if (!isGuardDisabled.current) {
       const isConfirmed = await requestConfirmation({
         title: t('common.unsavedChanges.title'),
         message: t('common.unsavedChanges.message'),
@@ -29,6 +29,6 @@ export function useUnsavedChangesGuard(hasUnsavedChanges, { onDiscard } = {}) {
   });
 
   return function disableGuard() {
-    isLeavingAllowed.current = true;
+    isGuardDisabled.current = true;
   };
 }

@@ -31,7 +31,7 @@ function getRoutes({ lockStatus, isRooted }) {
 
 /**
  * Back handlers run from the newest to the oldest. Mounted before the overlay's navigator, this
- * one takes the presses which that navigator leaves, ahead of the screens below.
+ * one consumes the presses that the navigator does not handle, before the screens below.
  */
 function BackPressBarrier() {
   useEffect(() => {

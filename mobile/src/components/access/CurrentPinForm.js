@@ -1,11 +1,31 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PinEntry } from './PinEntry';
 import { PinHeadline } from './PinHeadline';
-import { usePinDelay } from '../../hooks/access/usePinDelay';
+import { PinInput } from './PinInput';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLock } from '../../hooks/useLock';
+import { useServices } from '../../hooks/useServices';
 import { Notice } from '../Notice';
+
+const SECOND_MS = 1000;
+
+/** Returns the whole seconds until the next PIN attempt is accepted, or 0. */
+function usePinDelay() {
+  const { lock } = useServices();
+  const hasDelay = useLock().delayEndMs > 0;
+  const subscribeToTicks = useCallback(
+    (onTick) => {
+      const intervalId = hasDelay ? setInterval(onTick, SECOND_MS) : undefined;
+      return () => clearInterval(intervalId);
+    },
+    [hasDelay],
+  );
+  return useSyncExternalStore(subscribeToTicks, () =>
+    Math.ceil(lock.getRemainingDelayMs() / SECOND_MS),
+  );
+}
 
 const formatCountdown = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
@@ -28,7 +48,7 @@ export function CurrentPinForm({ textKey, onComplete }) {
           message={delayMessage}
         />
       ) : (
-        <PinEntry onComplete={onComplete} />
+        <PinInput onComplete={onComplete} />
       )}
     </>
   );

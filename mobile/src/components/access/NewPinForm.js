@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PinEntry } from './PinEntry';
 import { PinHeadline } from './PinHeadline';
+import { PinInput } from './PinInput';
 import { validateNewPin } from '../../domain/access/pinRules';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
@@ -33,7 +33,7 @@ export function NewPinForm({ onSaved }) {
   return (
     <>
       <PinHeadline textKey={textKey} />
-      <PinEntry onComplete={firstPin ? confirmPin : choosePin} />
+      <PinInput onComplete={firstPin ? confirmPin : choosePin} />
     </>
   );
 }

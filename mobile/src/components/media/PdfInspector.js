@@ -6,7 +6,7 @@ import { Column } from '../layout';
 // Android's viewer loads a document only once it has a size.
 const VIEW_SIZE = 64;
 
-/** Answers the requests of the `pdfInspection` service by loading each PDF invisibly. */
+/** Resolves the requests of the `pdfInspection` service by loading each PDF invisibly. */
 export function PdfInspector() {
   const { pdfInspection, adapters } = useServices();
   const { requests } = useStore(pdfInspection.store);

@@ -3,6 +3,8 @@ import { Theme } from '@tamagui/core';
 import { CameraView } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import { StatusBar } from 'expo-status-bar';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useEffect, useState } from 'react';
@@ -11,14 +13,18 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AttachmentFailures } from './AttachmentFailures';
-import { CaptureControls } from './CaptureControls';
 import { FileThumbnail } from './FileThumbnail';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLock } from '../../hooks/useLock';
+import { Button } from '../Button';
 import { IconButton } from '../IconButton';
-import { Column, Overlay, Row } from '../layout';
+import { Center, Column, Overlay, Row } from '../layout';
 import { ScreenHeader } from '../ScreenHeader';
+import { Spinner } from '../Spinner';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
+const SHUTTER_RING_WIDTH = 7;
 const CORNERS = [
   { top: 0, left: 0, rotate: '0deg' },
   { top: 0, right: 0, rotate: '90deg' },
@@ -26,6 +32,71 @@ const CORNERS = [
   { bottom: 0, left: 0, rotate: '270deg' },
 ];
 const VISIBLE_THUMBNAIL_COUNT = 5;
+
+function Shutter({ size, isBusy, ...props }) {
+  const { t } = useTranslation();
+  const innerSize = size - 2 * SHUTTER_RING_WIDTH;
+  return (
+    <Touchable label={t('media.shutter')} {...props}>
+      <Center
+        width={size}
+        height={size}
+        borderRadius="$round"
+        borderWidth={3}
+        borderColor="$paperWhite"
+      >
+        <Center
+          width={innerSize}
+          height={innerSize}
+          borderRadius="$round"
+          backgroundColor="$paperWhite"
+        >
+          {isBusy && <Spinner color="$heroEnd" />}
+        </Center>
+      </Center>
+    </Touchable>
+  );
+}
+
+function CaptureControls({ picker, isShutterDisabled, doneLabel, onShutter, onDone }) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  return (
+    <Row gap="$sm" paddingHorizontal={isCompact ? '$sm' : '$lg'} paddingVertical="$md">
+      <Row flex={1} gap="$sm">
+        <IconButton
+          variant="muted"
+          icon={ImageIcon}
+          label={t('media.choosePhotos')}
+          onPress={picker.pickPhotos}
+        />
+        <IconButton
+          variant="muted"
+          icon={Paperclip}
+          label={t('media.attachPdf')}
+          onPress={picker.pickPdfs}
+        />
+      </Row>
+      <Shutter
+        size={isCompact ? 68 : 80}
+        isBusy={picker.isBusy}
+        isDisabled={isShutterDisabled || picker.isBusy}
+        onPress={onShutter}
+      />
+      <Row flex={1} justifyContent="flex-end">
+        {onDone && (
+          <Button
+            variant="hero"
+            label={doneLabel}
+            isDisabled={picker.isBusy}
+            style={{ flexShrink: 1 }}
+            onPress={onDone}
+          />
+        )}
+      </Row>
+    </Row>
+  );
+}
 
 /** Four corner marks that fill their parent. */
 function EdgeGuide() {

@@ -13,10 +13,10 @@ export function BiometricsOfferScreen() {
   const { t } = useTranslation();
   const { lock } = useServices();
   const { name, icon, enableBiometrics } = useBiometrics();
-  const activation = useMutation({ mutationFn: enableBiometrics });
+  const biometricsChange = useMutation({ mutationFn: enableBiometrics });
 
   function acceptOffer() {
-    activation.mutate(undefined, { onSuccess: (isEnabled) => isEnabled && lock.unlockApp() });
+    biometricsChange.mutate(undefined, { onSuccess: (isEnabled) => isEnabled && lock.unlockApp() });
   }
 
   return (
@@ -26,7 +26,7 @@ export function BiometricsOfferScreen() {
         <>
           <Button
             label={t('auth.biometrics.use', { name })}
-            isBusy={activation.isPending}
+            isBusy={biometricsChange.isPending}
             onPress={acceptOffer}
           />
           <Button variant="link" label={t('common.notNow')} onPress={lock.unlockApp} />
@@ -37,7 +37,7 @@ export function BiometricsOfferScreen() {
       <Text variant="caption" textAlign="center">
         {t('auth.biometrics.sharedPhoneHint')}
       </Text>
-      <ErrorNotice error={activation.error} />
+      <ErrorNotice error={biometricsChange.error} />
     </IllustratedScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { TextField } from '../../components/form/TextField';
 
-/** A `TextField` for a value copied from a letter. Its return key moves on to `nextFieldRef`. */
+/** A `TextField` for a value copied from a letter. Its return key focuses `nextFieldRef`. */
 export function IdentifierField({ nextFieldRef, ...props }) {
   return (
     <TextField

@@ -10,7 +10,7 @@ import { Button } from '../../components/Button';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Column } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { MAX_PIN_ATTEMPT_COUNT } from '../../domain/access/limits';
+import { getSignInReason } from '../../domain/access/getSignInReason';
 import { signInSchema } from '../../domain/access/schemas';
 import { useRecoveryActions } from '../../hooks/access/useRecoveryActions';
 import { useSignIn } from '../../hooks/access/useSignIn';
@@ -18,22 +18,17 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 
-function getSignInReason({ session, lock }) {
-  const sessionStatus = session.store.getState().status;
-  const { status, hasPin, failedAttemptCount } = lock.store.getState();
-  if (sessionStatus === 'signedOut') return null;
-  if (status === 'unlocked') return sessionStatus === 'refused' ? 'refused' : null;
-  if (!hasPin) return 'unfinishedSetup';
-  return failedAttemptCount >= MAX_PIN_ATTEMPT_COUNT ? 'pinBlocked' : 'forgottenPin';
-}
-
-/** Says why a phone that has an account asks for a sign-in. */
+/** Explains why a phone that has an account requires a sign-in. */
 function SignInReasonNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const services = useServices();
+  const { lock, session } = useServices();
   // Read once: the states change again while the sign-in completes.
-  const [reason] = useState(() => getSignInReason(services));
+  const [reason] = useState(() => {
+    const { status: lockStatus, hasPin, failedAttemptCount } = lock.store.getState();
+    const { status: sessionStatus } = session.store.getState();
+    return getSignInReason({ sessionStatus, lockStatus, hasPin, failedAttemptCount });
+  });
   const title = reason && t(`auth.signIn.reasons.${reason}.title`);
   const message = reason && t(`auth.signIn.reasons.${reason}.message`);
   useAnnouncement(reason && `${title}. ${message}`);
@@ -58,14 +53,14 @@ export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const { auth } = useServices();
   const { status, account } = useSession();
-  // After a sign-out, the next person to hold the phone learns nothing about its account.
-  const [knownUserId] = useState(status === 'signedOut' ? '' : account.userId);
+  // After a sign-out, account.userId is not disclosed to the phone's next user.
+  const [initialUserId] = useState(status === 'signedOut' ? '' : account.userId);
   const { supportAction, newLetterAction } = useRecoveryActions();
   const passwordRef = useRef(null);
   const signIn = useSignIn(auth.requestSignIn);
   const form = useSchemaForm({
     schema: signInSchema,
-    defaultValues: { userId: knownUserId, password: '' },
+    defaultValues: { userId: initialUserId, password: '' },
     onSubmit: (credentials) => !signIn.isPending && signIn.mutate(credentials),
   });
 

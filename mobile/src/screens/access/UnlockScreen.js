@@ -18,7 +18,7 @@ export function UnlockScreen({ navigation }) {
   const isForeground = useStore(deviceStatus.store, (state) => state.isForeground);
   const { mutate: showPrompt, ...prompt } = useMutation({ mutationFn: unlockWithBiometrics });
 
-  // The prompt itself changes the app state, so it opens unasked only once for each lock.
+  // The prompt itself changes the app state, so it opens automatically only once per lock.
   const shouldPrompt = isEnabled && isForeground && prompt.isIdle;
   useEffect(() => {
     if (shouldPrompt) showPrompt();

@@ -2,36 +2,79 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Headset from 'lucide-react-native/icons/headset';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
+import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { AccountSection } from './AccountSection';
 import { ContractCard } from './ContractCard';
 import { SessionNotice } from '../../components/access/SessionNotice';
 import { CardList } from '../../components/Card';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
 import { MailboxSettingsSection } from '../../components/mailbox/MailboxSettingsSection';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
 import { SyncSettingsRow } from '../../components/sync/SyncSettingsRow';
 import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useBiometrics } from '../../hooks/access/useBiometrics';
+import { useLocalDataDeletion, useSignOut } from '../../hooks/access/useSessionEnd';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 
-function NotificationSettingsRow() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+function ActionRow({ action, ...props }) {
   return (
     <ListRow
-      icon={Bell}
-      tone="info"
-      title={t('mailbox.notifications.title')}
-      onPress={() => navigation.navigate('NotificationSettings')}
+      isDisabled={action.isPending}
+      trailing={action.isPending ? <Spinner /> : null}
+      onPress={action.confirmAction}
+      {...props}
     />
+  );
+}
+
+function AccountSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { account, isSignedIn, isRooted } = useSession();
+  const signOut = useSignOut();
+  const deletion = useLocalDataDeletion();
+
+  return (
+    <Section variant="overline" title={t('profile.account')}>
+      <ErrorNotice error={signOut.error ?? deletion.error} />
+      <CardList>
+        {isSignedIn && (
+          <ListRow
+            icon={KeyRound}
+            tone="neutral"
+            title={t('profile.changePassword.label')}
+            subtitle={t('profile.changePassword.hint')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        )}
+        {account && !isRooted && (
+          <ActionRow
+            action={signOut}
+            icon={LogOut}
+            tone="neutral"
+            title={t('profile.signOut.label')}
+          />
+        )}
+        <ActionRow
+          action={deletion}
+          icon={Trash}
+          tone="danger"
+          title={t('profile.deleteData.label')}
+          titleProps={{ color: '$danger' }}
+        />
+      </CardList>
+    </Section>
   );
 }
 
@@ -57,7 +100,12 @@ export function ProfileScreen({ navigation }) {
       <Section variant="overline" title={t('profile.thisPhone')}>
         <CardList>
           {isSignedIn && <SyncSettingsRow />}
-          <NotificationSettingsRow />
+          <ListRow
+            icon={Bell}
+            tone="info"
+            title={t('mailbox.notifications.title')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
           <ListRow
             icon={biometrics.icon}
             tone="info"

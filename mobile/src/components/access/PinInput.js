@@ -15,10 +15,10 @@ import { Text } from '../Text';
 const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable-number-pad', default: 'number-pad' });
 
 /** Awaits `onComplete(pin)` after the last digit, then empties the cells and shows any error. */
-export function PinEntry({ onComplete }) {
+export function PinInput({ onComplete }) {
   const { t } = useTranslation();
   const inputRef = useRef(null);
-  const entry = useRef({ digitCount: 0, isFocusMoveExpected: false });
+  const inputState = useRef({ digitCount: 0, isFocusMoveExpected: false });
   const attempt = useMutation({
     mutationFn: async (pin) => onComplete(pin),
     onError: () => void notificationAsync(NotificationFeedbackType.Error),
@@ -27,15 +27,15 @@ export function PinEntry({ onComplete }) {
   const errorMessage = attempt.error && getErrorMessage(attempt.error, t);
   useAnnouncement(errorMessage);
 
-  // The library throws on Backspace after a skipped cell, so choosing a cell restarts the entry.
+  // The library throws on Backspace after a skipped cell, so focusing a cell clears the input.
   function handleFocus() {
-    const { digitCount, isFocusMoveExpected } = entry.current;
-    entry.current.isFocusMoveExpected = false;
+    const { digitCount, isFocusMoveExpected } = inputState.current;
+    inputState.current.isFocusMoveExpected = false;
     if (digitCount > 0 && !isFocusMoveExpected) inputRef.current.clear();
   }
 
   function handleChangeText(pin) {
-    entry.current = { digitCount: pin.length, isFocusMoveExpected: true };
+    inputState.current = { digitCount: pin.length, isFocusMoveExpected: true };
     if (pin.length === PIN_LENGTH && !attempt.isPending) attempt.mutate(pin);
     else if (pin.length > 0 && attempt.isError) attempt.reset();
   }
