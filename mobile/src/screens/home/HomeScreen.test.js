@@ -6,6 +6,7 @@ import { launchSignedInServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 import { unlockTestDevice } from '../../../test/signInTestAccount';
 
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
 
 it.each([
@@ -14,7 +15,7 @@ it.each([
   ['19:00', 'Good evening'],
   ['01:00', 'Good evening'],
 ])('greets the policyholder at %s with "%s"', async (time, greeting) => {
-  jest.useFakeTimers({ now: new Date(`2027-01-12T${time}`), advanceTimers: true });
+  jest.setSystemTime(new Date(`2027-01-12T${time}`));
 
   await renderScreen(HomeScreen, { services: await launchSignedInServices() });
 
