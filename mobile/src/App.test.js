@@ -4,6 +4,15 @@ import { App } from './App';
 import { createFakeAdapters } from '../test/fakes/createFakeAdapters';
 import { launchSignedInServices } from '../test/launchServices';
 
+// App creates its own services, whose query client keeps timers until the test's cleanup clears it.
+jest.mock('./services/createServices', () => ({
+  createServices(...args) {
+    const services = jest.requireActual('./services/createServices').createServices(...args);
+    require('../test/runningServices').trackServices(services);
+    return services;
+  },
+}));
+
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 afterEach(() => jest.restoreAllMocks());
