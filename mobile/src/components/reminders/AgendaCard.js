@@ -21,7 +21,7 @@ function AppointmentRow({ appointment: { reminderId, personId, vaccine, time } }
   );
 }
 
-/** The doses and appointments of one day. `children` are further rows. */
+/** The doses and appointments of one day. `children` are appended as rows. */
 export function AgendaCard({ items, children }) {
   return (
     <CardList>

@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { Notice } from '../Notice';
 import { NotificationPermissionNotice } from '../NotificationPermissionNotice';
 
-/** Shows the most serious reason why reminders may not arrive on time, if there is one. */
+/** Shows the first that applies: no permission, a scheduling failure, or no exact alarms. */
 export function DeliveryNotice() {
   const { t } = useTranslation();
   const { notificationScheduler } = useServices();

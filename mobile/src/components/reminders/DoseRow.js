@@ -1,3 +1,4 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import Minus from 'lucide-react-native/icons/minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +7,10 @@ import { AgendaRow } from './AgendaRow';
 import { DoseSheet } from './DoseSheet';
 import { isEarlyDose } from '../../domain/reminders/agenda';
 import { isTakenOrSkipped } from '../../domain/reminders/doses';
-import { useDoseActions } from '../../hooks/reminders/useDoseActions';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
+import { useServices } from '../../hooks/useServices';
 import { toCalendarDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
 import { CheckMark } from '../CheckMark';
@@ -16,8 +18,29 @@ import { Center, Column, Row } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const STATUS_COLORS = { due: '$accent', snoozed: '$warning', unrecorded: '$warning' };
-const SKIPPED_MARK = { icon: Minus, color: '$textMuted' };
+const DOSE_STATUS_COLORS = { due: '$accent', snoozed: '$warning', unrecorded: '$warning' };
+const SKIPPED_CHECK_MARK_PROPS = { icon: Minus, color: '$textMuted' };
+
+function useDoseActions(dose) {
+  const { reminders } = useServices();
+  const takeMutation = useMutationWithErrorToast(() => reminders.markDose(dose, 'taken'), {
+    onSuccess() {
+      notificationAsync(NotificationFeedbackType.Success);
+    },
+  });
+  const skipMutation = useMutationWithErrorToast(() => reminders.markDose(dose, 'skipped'));
+  const snoozeMutation = useMutationWithErrorToast((untilDate) =>
+    reminders.snoozeDose(dose, untilDate),
+  );
+  const undoMutation = useMutationWithErrorToast(() => reminders.undoMark(dose));
+
+  return {
+    takeDose: takeMutation.mutate,
+    skipDose: skipMutation.mutate,
+    snoozeDose: snoozeMutation.mutate,
+    undoMark: undoMutation.mutate,
+  };
+}
 
 function DoseCaption({ dose, today }) {
   const labels = useReminderLabels();
@@ -30,7 +53,7 @@ function DoseCaption({ dose, today }) {
   return (
     <>
       {`${joinLabels(personName, amount, isCarriedOver && labels.formatDay(dose.date))} · `}
-      <Text variant="captionStrong" color={STATUS_COLORS[dose.status]}>
+      <Text variant="captionStrong" color={DOSE_STATUS_COLORS[dose.status]}>
         {labels.formatDoseStatus(dose)}
       </Text>
     </>
@@ -55,7 +78,7 @@ function DoseCheckbox({ dose, onPress }) {
       <Center width="$target" height={60} alignItems="flex-end">
         <CheckMark
           isChecked={isTakenOrSkipped(dose)}
-          {...(dose.status === 'skipped' && SKIPPED_MARK)}
+          {...(dose.status === 'skipped' && SKIPPED_CHECK_MARK_PROPS)}
         />
       </Center>
     </Touchable>
@@ -77,13 +100,14 @@ export function DoseRow({ dose }) {
 
   const openSheet = () => setIsSheetOpen(true);
   // One tap must not undo a mark, mark a much later dose, or skip the warning of a duplicate.
-  const needsSheet = isTakenOrSkipped(dose) || isEarlyDose(dose, now) || dose.isPossibleDuplicate;
+  const needsConfirmation =
+    isTakenOrSkipped(dose) || isEarlyDose(dose, now) || dose.isPossibleDuplicate;
   return (
     <Row>
       <Column flex={1}>
         <AgendaRow {...rowProps} trailing={null} onPress={openSheet} />
       </Column>
-      <DoseCheckbox dose={dose} onPress={needsSheet ? openSheet : actions.takeDose} />
+      <DoseCheckbox dose={dose} onPress={needsConfirmation ? openSheet : actions.takeDose} />
       {isSheetOpen && (
         <DoseSheet dose={dose} now={now} actions={actions} onClose={() => setIsSheetOpen(false)} />
       )}

@@ -19,7 +19,7 @@ import { Notice } from '../Notice';
 import { Section } from '../Section';
 import { Text } from '../Text';
 
-const MARK_NOTICES = {
+const MARK_NOTICE_PROPS = {
   taken: { tone: 'brand', icon: Check },
   skipped: { tone: 'neutral', icon: Minus },
   snoozed: { tone: 'warning', icon: Clock },
@@ -31,7 +31,7 @@ function MarkNotice({ mark }) {
   const time = formatDateTime(mark.snoozedUntil ?? mark.markedAt);
   return (
     <Notice
-      {...MARK_NOTICES[mark.status]}
+      {...MARK_NOTICE_PROPS[mark.status]}
       message={t(`reminders.dose.marked.${mark.status}`, { time })}
     />
   );
@@ -58,7 +58,7 @@ function LastDoseNotice({ dose, now }) {
   return message ? <Notice tone="neutral" icon={History} message={message} /> : null;
 }
 
-function SnoozeChoices({ dose, now, onChoose }) {
+function SnoozeOptions({ dose, now, onSelect }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   return (
@@ -69,7 +69,7 @@ function SnoozeChoices({ dose, now, onChoose }) {
             key={index}
             text={formatTime(date)}
             label={`${t('reminders.dose.snooze')} ${formatTime(date)}`}
-            onPress={() => onChoose(date)}
+            onPress={() => onSelect(date)}
           />
         ))}
       </Row>
@@ -82,7 +82,8 @@ export function DoseSheet({ dose, now, actions, onClose }) {
   const labels = useReminderLabels();
   const notes = useEntry('medicine', dose.medicineId)?.value.notes;
   const { status, mark } = dose;
-  const isUnanswered = !isTakenOrSkipped(dose);
+  const canSkip = !isTakenOrSkipped(dose);
+  const canSnooze = canSkip && status !== 'unrecorded';
   const hasCurrentMark = status === mark?.status;
   const closeAndRun = (action) => (argument) => {
     onClose();
@@ -107,7 +108,7 @@ export function DoseSheet({ dose, now, actions, onClose }) {
           onPress={closeAndRun(actions.takeDose)}
         />
       )}
-      {isUnanswered && (
+      {canSkip && (
         <Button
           variant="outline"
           label={t('reminders.dose.skip')}
@@ -122,8 +123,8 @@ export function DoseSheet({ dose, now, actions, onClose }) {
           onPress={closeAndRun(actions.undoMark)}
         />
       )}
-      {isUnanswered && status !== 'unrecorded' && (
-        <SnoozeChoices dose={dose} now={now} onChoose={closeAndRun(actions.snoozeDose)} />
+      {canSnooze && (
+        <SnoozeOptions dose={dose} now={now} onSelect={closeAndRun(actions.snoozeDose)} />
       )}
     </BottomSheet>
   );

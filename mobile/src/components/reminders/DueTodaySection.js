@@ -22,13 +22,13 @@ function TodayAgenda({ onOpenAll }) {
   const now = useCurrentTime();
   const items = useAgenda(useToday());
   const hasActiveReminder = useReminders().some(({ value }) => value.isActive);
-  const shownItems = truncateAgenda(items, MAX_ROW_COUNT, now);
-  const omittedCount = items.length - shownItems.length;
+  const visibleItems = truncateAgenda(items, MAX_ROW_COUNT, now);
+  const omittedCount = items.length - visibleItems.length;
   return (
     <>
       {hasActiveReminder && <DeliveryNotice />}
       {items.some(({ type }) => type === 'dose') && <DoseSyncNotice />}
-      <AgendaCard items={shownItems}>
+      <AgendaCard items={visibleItems}>
         {items.length === 0 && (
           <ListRow
             icon={Bell}

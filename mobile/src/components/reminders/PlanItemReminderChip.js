@@ -15,7 +15,7 @@ import { Row } from '../layout';
 import { StatusChip } from '../StatusChip';
 import { Touchable } from '../Touchable';
 
-/** Switches the item's reminder, which the first tap creates. An item that is never due has none. */
+/** Toggles the item's reminder, creating it on first use. Hidden if the item has no future dose. */
 export function PlanItemReminderChip({ planId, itemId, personId }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();

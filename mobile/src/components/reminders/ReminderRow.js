@@ -13,7 +13,7 @@ import { ListRow } from '../ListRow';
 import { Switch } from '../Switch';
 import { Text } from '../Text';
 
-function useWarning(reminder) {
+function useReminderWarning(reminder) {
   const { t } = useTranslation();
   const overlappingSchedule = useOverlappingSchedule(reminder);
   if (reminder.isConflicted) return { icon: Split, text: t('record.conflict.title') };
@@ -26,7 +26,7 @@ export function ReminderRow({ reminder }) {
   const isCompact = useIsCompactLayout();
   const labels = useReminderLabels();
   const setActive = useReminderSwitch(reminder);
-  const warning = useWarning(reminder);
+  const warning = useReminderWarning(reminder);
   const { type, personId, isActive } = reminder.value;
   const { icon, tone, routeName } = REMINDER_TYPES[type];
   const { title, summary } = labels.describeReminder(reminder);

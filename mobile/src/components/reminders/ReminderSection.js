@@ -7,7 +7,7 @@ import { CardList } from '../Card';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 
-/** The reminders of one record entry. `suggestion` shows while it has none. */
+/** The reminders of one record entry. `suggestion` is shown while `reminders` is empty. */
 export function ReminderSection({ reminders, suggestion, onAdd }) {
   const { t } = useTranslation();
   return (

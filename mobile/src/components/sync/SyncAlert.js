@@ -3,13 +3,13 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
 
 import { PausedSyncNotice } from './PausedSyncNotice';
-import { isTransientError } from '../../domain/sync/syncStatus';
+import { isPersistentError } from '../../domain/sync/syncStatus';
 import { useRestoreOffer } from '../../hooks/sync/useRestoreOffer';
 import { useSyncState } from '../../hooks/sync/useSyncState';
 import { ErrorNotice } from '../ErrorNotice';
 import { Notice } from '../Notice';
 
-/** Home's first notice: the restore offer, or a sync error that no prompt retry can resolve. */
+/** Shows the restore offer, a paused sync or a persistent sync error, in that priority. */
 export function SyncAlert() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,8 +32,7 @@ export function SyncAlert() {
     );
   }
   if (isPaused) return <PausedSyncNotice status={status} actions={actions} />;
-  if (status !== 'failed') return null;
-  if (isTransientError(error) && error.code !== 'upload_limit_exceeded') return null;
+  if (status !== 'failed' || !isPersistentError(error)) return null;
   return (
     <ErrorNotice isBackground error={error} title={t('sync.status.failed')} actions={actions} />
   );

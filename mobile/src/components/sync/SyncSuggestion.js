@@ -8,18 +8,18 @@ import { useSyncState } from '../../hooks/sync/useSyncState';
 import { useFlag } from '../../hooks/useFlag';
 import { Notice } from '../Notice';
 
-// Every record has one person: the policyholder.
-const selectHasEntries = ({ entries }) =>
+// The policyholder's entry exists in every record, so it does not count.
+const selectHasUserEntries = ({ entries }) =>
   Object.values(entries).reduce((count, entriesById) => count + entriesById.size, 0) > 1;
 
 export function SyncSuggestion() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasEntries = useRecordStore(selectHasEntries);
+  const hasUserEntries = useRecordStore(selectHasUserEntries);
   const { wasEverEnabled } = useSyncState();
   const { isOffered: isRestoreOffered } = useRestoreOffer();
   const [isDeclined, setIsDeclined] = useFlag('syncSuggestionDeclined');
-  if (!hasEntries || wasEverEnabled || isRestoreOffered || isDeclined) return null;
+  if (!hasUserEntries || wasEverEnabled || isRestoreOffered || isDeclined) return null;
   return (
     <Notice
       tone="info"

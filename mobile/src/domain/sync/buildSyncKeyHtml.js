@@ -1,4 +1,4 @@
-import { splitIntoGroups } from './syncKey';
+import { splitKeyIntoGroups } from './syncKey';
 import colors from '../../constants/colors.json';
 import { escapeHtml } from '../../utils/escapeHtml';
 
@@ -9,7 +9,7 @@ const STYLE = `
   .key { margin: 10mm 0; padding: 8mm; border: 1pt solid; border-radius: 4mm;
     font: bold 20pt monospace; text-align: center; }`;
 
-/** Returns the page that the user prints and keeps. */
+/** Returns the HTML document for printing `syncKey`. */
 export function buildSyncKeyHtml({ syncKey, fingerprint, date, language, t }) {
   const getText = (name, values) => escapeHtml(t(`sync.printout.${name}`, values));
   return `<!doctype html>
@@ -18,7 +18,7 @@ export function buildSyncKeyHtml({ syncKey, fingerprint, date, language, t }) {
   <body>
     <h1>${getText('title')}</h1>
     <p>${getText('details', { date, fingerprint })}</p>
-    <p class="key">${splitIntoGroups(syncKey).join(' ')}</p>
+    <p class="key">${splitKeyIntoGroups(syncKey).join(' ')}</p>
     <h2>${getText('keepTitle')}</h2>
     <p>${getText('keepMessage')}</p>
     <h2>${getText('restoreTitle')}</h2>

@@ -14,9 +14,9 @@ const SEPARATOR_PATTERN = /[\s\p{P}\u2212]/gu;
 
 export const encodeSyncKey = (bytes) => base32crockford.encode(bytes);
 
-export const splitIntoGroups = (syncKey) => syncKey.match(GROUP_PATTERN) ?? [];
+export const splitKeyIntoGroups = (syncKey) => syncKey.match(GROUP_PATTERN) ?? [];
 
-export const formatSyncKey = (syncKey) => splitIntoGroups(syncKey).join('-');
+export const formatSyncKey = (syncKey) => splitKeyIntoGroups(syncKey).join('-');
 
 /** Removes the grouping, and folds case and look-alike characters as Crockford base32 defines. */
 export function normalizeSyncKey(text) {
@@ -38,6 +38,8 @@ export const syncKeySchema = z
       .length(SYNC_KEY_LENGTH, 'sync.restore.invalidLength'),
   );
 
+export const restoreFormSchema = z.object({ syncKey: syncKeySchema });
+
 /** Returns the ascending indices of the characters to retype, each from a different group. */
 export function chooseConfirmationIndices() {
   const getRandomIndex = (length) => Math.floor(Math.random() * length);
@@ -47,4 +49,15 @@ export function chooseConfirmationIndices() {
   );
   while (indices.length > CONFIRMATION_LENGTH) indices.splice(getRandomIndex(indices.length), 1);
   return indices;
+}
+
+/**
+ * Compares the typed `characters` with those of `syncKey` at `indices`.
+ *
+ * @returns {'incomplete' | 'mismatch' | null}
+ */
+export function findConfirmationError({ syncKey, indices, characters }) {
+  if (characters.includes('')) return 'incomplete';
+  const expectedText = indices.map((index) => syncKey[index]).join('');
+  return normalizeSyncKey(characters.join('')) === expectedText ? null : 'mismatch';
 }

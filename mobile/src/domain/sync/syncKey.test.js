@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { chooseConfirmationIndices, encodeSyncKey, formatSyncKey, syncKeySchema } from './syncKey';
+import {
+  chooseConfirmationIndices,
+  encodeSyncKey,
+  findConfirmationError,
+  formatSyncKey,
+  syncKeySchema,
+} from './syncKey';
 
 const SYNC_KEY = '7KQ4M2XD9HTBW6RAF3ZNC810';
 
@@ -13,7 +19,7 @@ it.each([
   ['Arabic digits', '٧KQ٤M٢XD٩HTBW٦RAF٣ZNC٨١٠'],
   ['I and O for 1 and 0', '7KQ4M2XD9HTBW6RAF3ZNC8IO'],
   ['l and o for 1 and 0', '7KQ4M2XD9HTBW6RAF3ZNC8lo'],
-])('reads a key with %s', (_description, text) => {
+])('parses a key with %s', (_description, text) => {
   expect(syncKeySchema.parse(text)).toBe(SYNC_KEY);
 });
 
@@ -26,7 +32,7 @@ it.each([
   expect(syncKeySchema.safeParse(text).error.issues[0].message).toBe(expectedMessage);
 });
 
-it('reads back every key that it formats', () => {
+it('parses every key that it formats', () => {
   fc.assert(
     fc.property(fc.uint8Array({ minLength: 15, maxLength: 15 }), (bytes) => {
       const syncKey = encodeSyncKey(bytes);
@@ -40,4 +46,15 @@ it('chooses four characters from four groups for confirmation', () => {
   const groupIndices = chooseConfirmationIndices().map((index) => Math.floor(index / 4));
 
   expect(new Set(groupIndices).size).toBe(4);
+});
+
+it.each([
+  [['7', 'M', '1', '0'], null],
+  [['7', 'm', 'l', 'o'], null],
+  [['7', '', '1', '0'], 'incomplete'],
+  [['M', '7', '1', '0'], 'mismatch'],
+])('finds for the confirmation characters %j the error %s', (characters, expectedError) => {
+  const indices = [0, 4, 22, 23];
+
+  expect(findConfirmationError({ syncKey: SYNC_KEY, indices, characters })).toBe(expectedError);
 });

@@ -7,8 +7,12 @@ const PAUSED_STATUS_BY_ERROR_CODE = {
 
 export const isPausingError = (error) => Boolean(PAUSED_STATUS_BY_ERROR_CODE[error?.code]);
 
-/** Whether the same request can succeed later. A 412 means that other phones kept writing first. */
+/** Whether the same request can succeed later. A 412 is a concurrent write by another phone. */
 export const isTransientError = (error) => error.isPermanent === false || error.status === 412;
+
+/** Whether `error` persists after an immediate retry, as the transient upload limit also does. */
+export const isPersistentError = (error) =>
+  !isTransientError(error) || error.code === 'upload_limit_exceeded';
 
 export const isPausedStatus = (status) =>
   Object.values(PAUSED_STATUS_BY_ERROR_CODE).includes(status);

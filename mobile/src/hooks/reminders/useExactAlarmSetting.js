@@ -5,10 +5,10 @@ import { useServices } from '../useServices';
 /** The exact-alarm permission cannot be queried, so it is pending until its setting is opened. */
 export function useExactAlarmSetting() {
   const { notifications, systemSettings } = useServices().adapters;
-  const [wasOpened, setWasOpened] = useFlag('exactAlarmSettingOpened');
+  const [wasSettingOpened, setWasSettingOpened] = useFlag('exactAlarmSettingOpened');
   const { mutate: openSetting } = useMutationWithErrorToast(systemSettings.openExactAlarmSettings, {
-    onSuccess: () => setWasOpened(true),
+    onSuccess: () => setWasSettingOpened(true),
   });
   const isAvailable = notifications.needsExactAlarmPermission;
-  return { isAvailable, isPending: isAvailable && !wasOpened, openSetting };
+  return { isAvailable, isPending: isAvailable && !wasSettingOpened, openSetting };
 }

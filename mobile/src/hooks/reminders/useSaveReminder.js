@@ -9,7 +9,7 @@ import { useNotificationPermission } from '../useNotificationPermission';
 import { useReminderLabels } from './useReminders';
 import { useServices } from '../useServices';
 
-function usePermissionPrompts() {
+function usePermissionRequest() {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { request } = useNotificationPermission();
@@ -30,15 +30,15 @@ function usePermissionPrompts() {
 }
 
 /**
- * Returns `saveReminder(reminder)`, which warns of an overlap first and asks for the system's
- * permissions afterwards. It resolves to false if the user decides against saving.
+ * Returns `saveReminder(reminder)`, which confirms an overlapping schedule, saves, and then requests
+ * the notification permissions. It resolves to false if the user cancels the confirmation.
  */
 export function useSaveReminder() {
   const { t } = useTranslation();
   const { record, reminders } = useServices();
   const labels = useReminderLabels();
   const requestConfirmation = useConfirmation();
-  const permissionPrompts = usePermissionPrompts();
+  const permissionRequest = usePermissionRequest();
 
   async function confirmOverlap(reminder) {
     const { entries } = record.store.getState();
@@ -54,7 +54,7 @@ export function useSaveReminder() {
   return async function saveReminder(reminder) {
     if (!(await confirmOverlap(reminder))) return false;
     await reminders.saveReminder(reminder);
-    if (reminder.value.isActive) permissionPrompts.mutate();
+    if (reminder.value.isActive) permissionRequest.mutate();
     return true;
   };
 }

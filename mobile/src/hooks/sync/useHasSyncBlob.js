@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../queryKeys';
 import { useServices } from '../useServices';
 
-/** Whether the account has a cloud copy. Another phone can change that at any time. */
+/** Whether the account has a blob. `staleTime` is 0 because another phone can create or delete it. */
 export function useHasSyncBlob(options) {
   const { sync } = useServices();
   return useQuery({

@@ -1,10 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from '../useCurrentTime';
 import { useFormatters } from '../useFormatters';
 import { useSyncState } from './useSyncState';
-
-const MINUTE_MS = 60_000;
 
 /** The sync state with `lastSyncTime`, such as "2 minutes ago", which is null before any sync. */
 export function useSyncSummary() {
@@ -13,6 +12,6 @@ export function useSyncSummary() {
   const now = useCurrentTime();
   const state = useSyncState();
   const formatSyncTime = (time) =>
-    now - new Date(time) < MINUTE_MS ? t('sync.justNow') : formatRelativeTime(time, now);
+    now - new Date(time) < millisecondsInMinute ? t('sync.justNow') : formatRelativeTime(time, now);
   return { ...state, lastSyncTime: state.lastSyncAt && formatSyncTime(state.lastSyncAt) };
 }

@@ -15,7 +15,7 @@ export function DeleteReminderButton({ reminder, onDeleted }) {
     successMessage: t('reminders.deletion.done'),
     onDeleted,
   });
-  const buildQuestion = () => ({
+  const buildConfirmation = () => ({
     title: t('reminders.deletion.title'),
     message: t('reminders.deletion.message', {
       title: labels.describeReminder(reminder).title,
@@ -28,7 +28,7 @@ export function DeleteReminderButton({ reminder, onDeleted }) {
       icon={Trash}
       label={t('reminders.deletion.action')}
       isBusy={isPending}
-      onPress={() => confirmDeletion(buildQuestion())}
+      onPress={() => confirmDeletion(buildConfirmation())}
     />
   );
 }

@@ -16,7 +16,7 @@ import { useToday } from '../../hooks/useToday';
 import { WEEKDAYS } from '../../utils/calendar';
 import { joinLabels } from '../../utils/joinLabels';
 
-/** Takes `reminderId` to edit, or optionally `personId` and `medicineId` to add. */
+/** Route parameters: `reminderId` to edit, or optional `personId` and `medicineId` to create. */
 export function MedicationReminderEditorScreen({ route }) {
   const { reminderId, personId, medicineId } = route.params ?? {};
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function MedicationReminderEditorScreen({ route }) {
     reminderId,
     type: 'medication',
     schema: medicationReminderFormSchema,
-    newValues: {
+    defaultValues: {
       personId: personId ?? firstPerson.id,
       refId: medicineId ?? null,
       dose: '',

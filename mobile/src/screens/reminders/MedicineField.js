@@ -12,7 +12,7 @@ import { Column, Row } from '../../components/layout';
 import { useEntries } from '../../hooks/record/useRecord';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
 
-/** Chooses a medicine of the form's person. One that the user adds from here is selected. */
+/** Selects a medicine of the form's `personId`. A medicine added through this field is selected. */
 export function MedicineField() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,18 +20,18 @@ export function MedicineField() {
   const field = useFieldContext();
   const personId = useSelector(field.form.store, (state) => state.values.personId);
   const medicines = useEntries('medicine', personId);
-  const idsBeforeAdding = useRef(null);
+  const previousIdsByPersonRef = useRef(null);
 
   useEffect(() => {
-    const knownIds = idsBeforeAdding.current?.[personId];
-    const addedMedicine = knownIds && medicines.find(({ id }) => !knownIds.includes(id));
+    const previousIds = previousIdsByPersonRef.current?.[personId];
+    const addedMedicine = previousIds && medicines.find(({ id }) => !previousIds.includes(id));
     if (!addedMedicine) return;
-    idsBeforeAdding.current = null;
+    previousIdsByPersonRef.current = null;
     field.handleChange(addedMedicine.id);
   }, [field, medicines, personId]);
 
   function addMedicine() {
-    idsBeforeAdding.current = { [personId]: medicines.map(({ id }) => id) };
+    previousIdsByPersonRef.current = { [personId]: medicines.map(({ id }) => id) };
     navigation.navigate('MedicineEditor', { personId, shouldReturn: true });
   }
 

@@ -9,11 +9,11 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
 
-/** The screen around the fields of an `editor` from `useReminderEditor`. */
+/** The screen layout for the fields of an `editor` from `useReminderEditor`. */
 export function ReminderEditorFrame({ editor, headlineProps, footerNotice, children }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
-  const { form, reminder, saving, closeEditor } = editor;
+  const { form, reminder, saveMutation, closeEditor } = editor;
   return (
     <Screen
       header={
@@ -25,8 +25,8 @@ export function ReminderEditorFrame({ editor, headlineProps, footerNotice, child
       footer={
         <form.AppForm>
           {footerNotice}
-          <ErrorNotice error={saving.error} />
-          <form.SubmitButton label={t('common.save')} isBusy={saving.isPending} />
+          <ErrorNotice error={saveMutation.error} />
+          <form.SubmitButton label={t('common.save')} isBusy={saveMutation.isPending} />
         </form.AppForm>
       }
     >

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NewReminderSheet } from './NewReminderSheet';
 import { WeekPicker } from './WeekPicker';
+import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { CardList, CardListItem } from '../../components/Card';
 import { EmptyView } from '../../components/EmptyView';
@@ -19,6 +20,7 @@ import { AgendaCard } from '../../components/reminders/AgendaCard';
 import { DeliveryNotice } from '../../components/reminders/DeliveryNotice';
 import { PendingAgenda } from '../../components/reminders/PendingAgenda';
 import { ReminderRow } from '../../components/reminders/ReminderRow';
+import { REMINDER_TYPES } from '../../components/reminders/reminderTypes';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
@@ -31,6 +33,24 @@ import { useExactAlarmSetting } from '../../hooks/reminders/useExactAlarmSetting
 import { useAgenda, useReminders } from '../../hooks/reminders/useReminders';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
+
+function NewReminderSheet({ isOpen, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = ['medication', 'vaccination'].map((type) => {
+    const { icon, tone, routeName } = REMINDER_TYPES[type];
+    return {
+      icon,
+      tone,
+      title: t(`reminders.new.${type}.title`),
+      subtitle: t(`reminders.new.${type}.subtitle`),
+      onPress: () => navigation.navigate(routeName),
+    };
+  });
+  return (
+    <ActionSheet isOpen={isOpen} title={t('reminders.add')} actions={actions} onClose={onClose} />
+  );
+}
 
 function DoseProgress({ items }) {
   const { t } = useTranslation();
@@ -71,7 +91,7 @@ function DaySection({ date, today }) {
   );
 }
 
-/** Keeps Android's setting reachable after `DeliveryNotice` has stopped asking for it. */
+/** Keeps Android's setting reachable after `DeliveryNotice` has stopped prompting for it. */
 function ExactAlarmRow() {
   const { t } = useTranslation();
   const { isAvailable, isPending, openSetting } = useExactAlarmSetting();
@@ -103,13 +123,13 @@ function PendingRemindersScreen() {
 export function RemindersScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { isScheduleLoaded } = useRecordStatus();
-  const hasLog = useRecordStore((state) => state.entries.doseLog.size > 0);
+  const hasDoseLog = useRecordStore((state) => state.entries.doseLog.size > 0);
   const reminders = useReminders();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!isScheduleLoaded) return <PendingRemindersScreen />;
 
-  // Today is stored as no date, so that the screen moves on at midnight.
+  // An undefined `date` parameter means today, so the selected date advances at midnight.
   const date = route.params?.date ?? today;
   const selectDate = (nextDate) =>
     navigation.setParams({ date: nextDate === today ? undefined : nextDate });
@@ -143,7 +163,7 @@ export function RemindersScreen({ navigation, route }) {
     <>
       <ListScreen
         header={<ScreenHeader actions={headerActions} />}
-        listHeader={hasReminders || hasLog ? agenda : headline}
+        listHeader={hasReminders || hasDoseLog ? agenda : headline}
         data={reminders}
         renderItem={({ item, index }) => (
           <CardListItem isFirst={index === 0} isLast={index === reminders.length - 1}>

@@ -13,9 +13,9 @@ import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useToday } from '../../hooks/useToday';
 
-const LEAD_MINUTES = [0, 30, 60, 3 * 60, 24 * 60, 7 * 24 * 60];
+const LEAD_MINUTE_OPTIONS = [0, 30, 60, 3 * 60, 24 * 60, 7 * 24 * 60];
 const DEFAULT_LEAD_MINUTES = 60;
-const DEFAULT_TIME = '09:00';
+const DEFAULT_APPOINTMENT_TIME = '09:00';
 
 function LeadTimeNotice({ appointment }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ function LeadTimeNotice({ appointment }) {
   return <Notice tone="warning" icon={Clock} message={t('reminders.editor.leadTimePassed')} />;
 }
 
-/** Takes `reminderId` to edit, or optionally the `vaccination` whose next dose it is to add. */
+/** Route parameters: `reminderId` to edit, or an optional `vaccination` that prefills the form. */
 export function VaccinationReminderEditorScreen({ route }) {
   const { reminderId, vaccination } = route.params ?? {};
   const { t } = useTranslation();
@@ -35,12 +35,12 @@ export function VaccinationReminderEditorScreen({ route }) {
     reminderId,
     type: 'vaccination',
     schema: vaccinationReminderFormSchema,
-    newValues: {
+    defaultValues: {
       personId: vaccination?.personId ?? firstPerson.id,
       refId: vaccination?.id ?? null,
       vaccine: vaccination?.vaccine ?? '',
       date: vaccination?.nextDue > today ? vaccination.nextDue : null,
-      time: DEFAULT_TIME,
+      time: DEFAULT_APPOINTMENT_TIME,
       leadMinutes: DEFAULT_LEAD_MINUTES,
       isActive: true,
     },
@@ -52,7 +52,10 @@ export function VaccinationReminderEditorScreen({ route }) {
     accent: t('reminders.editor.vaccination.accent'),
     subtitle: isPersonFixed && labels.getPersonName(openedReminder.value.personId),
   };
-  const leadOptions = LEAD_MINUTES.map((value) => ({ value, label: labels.formatLeadTime(value) }));
+  const leadOptions = LEAD_MINUTE_OPTIONS.map((value) => ({
+    value,
+    label: labels.formatLeadTime(value),
+  }));
   // Below its field, the warning would be outside the viewport of a small phone.
   const footerNotice = (
     <form.Subscribe selector={(state) => state.values}>

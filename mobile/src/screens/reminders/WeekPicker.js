@@ -8,7 +8,7 @@ import { Column, Row } from '../../components/layout';
 import { LOG_DAY_COUNT } from '../../domain/reminders/agenda';
 import { WEEKDAYS, addCalendarDays, getLatestDate, listWeekDates } from '../../utils/calendar';
 
-/** Chooses a day from the start of the log on. `heading` sits beside the buttons for the week. */
+/** Selects a date at most LOG_DAY_COUNT days ago. `heading` is rendered beside the week buttons. */
 export function WeekPicker({ heading, date, today, onChange }) {
   const { t } = useTranslation();
   const firstLogDate = addCalendarDays(today, -LOG_DAY_COUNT);

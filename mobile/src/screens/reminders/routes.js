@@ -1,12 +1,12 @@
 import { MedicationReminderEditorScreen } from './MedicationReminderEditorScreen';
 import { PlanReminderScreen } from './PlanReminderScreen';
-import { ReminderEditorGate } from './ReminderEditorGate';
+import { ReminderEditorGuard } from './ReminderEditorGuard';
 import { RemindersScreen } from './RemindersScreen';
 import { VaccinationReminderEditorScreen } from './VaccinationReminderEditorScreen';
 
-const EDITOR_PROPS = {
+const EDITOR_ROUTE_PROPS = {
   options: { animation: 'slide_from_bottom' },
-  layout: ({ children }) => <ReminderEditorGate>{children}</ReminderEditorGate>,
+  layout: ({ children }) => <ReminderEditorGuard>{children}</ReminderEditorGuard>,
 };
 
 export const REMINDER_ROUTES = [
@@ -15,11 +15,11 @@ export const REMINDER_ROUTES = [
   {
     name: 'MedicationReminderEditor',
     component: MedicationReminderEditorScreen,
-    ...EDITOR_PROPS,
+    ...EDITOR_ROUTE_PROPS,
   },
   {
     name: 'VaccinationReminderEditor',
     component: VaccinationReminderEditorScreen,
-    ...EDITOR_PROPS,
+    ...EDITOR_ROUTE_PROPS,
   },
 ];

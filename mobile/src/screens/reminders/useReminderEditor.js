@@ -11,8 +11,8 @@ import { showToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 
-/** The form of the reminder `reminderId`, or of a new one of `type` that starts with `newValues`. */
-export function useReminderEditor({ reminderId, type, schema, newValues }) {
+/** The form for the reminder `reminderId`, or for a new one with `type` and `defaultValues`. */
+export function useReminderEditor({ reminderId, type, schema, defaultValues }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { crypto } = useServices().adapters;
@@ -20,10 +20,10 @@ export function useReminderEditor({ reminderId, type, schema, newValues }) {
   const reminder = useEntry('reminder', reminderId);
   // With a fixed id, a second tap on Save creates no second reminder.
   const [openedReminder, setOpenedReminder] = useState(
-    () => reminder ?? { id: crypto.createUuid(), value: { ...newValues, type } },
+    () => reminder ?? { id: crypto.createUuid(), value: { ...defaultValues, type } },
   );
 
-  const saving = useMutation({
+  const saveMutation = useMutation({
     async mutationFn(fields) {
       const isSaved = await saveReminder({ ...openedReminder, value: { ...fields, type } });
       if (!isSaved) return;
@@ -34,7 +34,7 @@ export function useReminderEditor({ reminderId, type, schema, newValues }) {
   const form = useSchemaForm({
     schema,
     defaultValues: openedReminder.value,
-    onSubmit: saving.mutate,
+    onSubmit: saveMutation.mutate,
   });
   const isTouched = useSelector(form.store, (state) => state.isTouched);
   const hasChanges = useSelector(form.store, (state) => !state.isDefaultValue);
@@ -45,8 +45,8 @@ export function useReminderEditor({ reminderId, type, schema, newValues }) {
     navigation.goBack();
   }
 
-  // An untouched form follows a sync or a resolved conflict. Otherwise both versions survive.
+  // An untouched form adopts a merged value. Saving a touched one keeps both versions as a conflict.
   if (reminder && reminder !== openedReminder && !isTouched) setOpenedReminder(reminder);
 
-  return { form, openedReminder, reminder, saving, closeEditor };
+  return { form, openedReminder, reminder, saveMutation, closeEditor };
 }

@@ -18,7 +18,7 @@ import { useSyncState } from '../../hooks/sync/useSyncState';
 import { showToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useServices';
 
-const CHOICES = ['keep', 'delete'];
+const BLOB_OPTIONS = ['keep', 'delete'];
 
 export function DisableSyncSheet({ isOpen, onClose }) {
   const { t } = useTranslation();
@@ -28,10 +28,10 @@ export function DisableSyncSheet({ isOpen, onClose }) {
   const { isPaused, pendingChangeCount, areFilesSynced } = useSyncState();
   const hasPendingUploads = !isPaused && (pendingChangeCount > 0 || !areFilesSynced);
   const hasMissingFiles = useRecordStore((record) => record.missingFileIds.size > 0);
-  const [choice, setChoice] = useState('keep');
-  // A paused phone cannot read the cloud copy, so it cannot save what only that copy holds.
-  const shouldDeleteBlob = choice === 'delete' && !isPaused;
-  const deactivation = useMutation({
+  const [blobOption, setBlobOption] = useState('keep');
+  // While isPaused the blob is unreadable, so data that only the server has cannot be downloaded.
+  const shouldDeleteBlob = blobOption === 'delete' && !isPaused;
+  const disableMutation = useMutation({
     mutationFn: () => sync.disable({ shouldDeleteBlob }),
     onSuccess() {
       queryClient.resetQueries({ queryKey: queryKeys.sync.hasBlob });
@@ -45,13 +45,13 @@ export function DisableSyncSheet({ isOpen, onClose }) {
       <Text color="$textMuted">{t('sync.switchOff.message')}</Text>
       {!isPaused && (
         <CardList role="radiogroup" aria-label={t('sync.switchOff.title')}>
-          {CHOICES.map((name) => (
+          {BLOB_OPTIONS.map((name) => (
             <RadioRow
               key={name}
               title={t(`sync.switchOff.${name}.title`)}
               subtitle={t(`sync.switchOff.${name}.message`)}
-              isSelected={choice === name}
-              onPress={() => setChoice(name)}
+              isSelected={blobOption === name}
+              onPress={() => setBlobOption(name)}
             />
           ))}
         </CardList>
@@ -59,12 +59,12 @@ export function DisableSyncSheet({ isOpen, onClose }) {
       {hasPendingUploads && !shouldDeleteBlob && (
         <Notice tone="warning" icon={CloudAlert} message={t('sync.switchOff.pendingUploads')} />
       )}
-      <ErrorNotice error={deactivation.error} />
+      <ErrorNotice error={disableMutation.error} />
       <Button
         variant={shouldDeleteBlob ? 'danger' : 'primary'}
         label={t(`sync.switchOff.${shouldDeleteBlob ? 'delete' : 'keep'}.submit`)}
-        isBusy={deactivation.isPending}
-        onPress={() => deactivation.mutate()}
+        isBusy={disableMutation.isPending}
+        onPress={() => disableMutation.mutate()}
       />
       {!isPaused && hasMissingFiles && (
         <FooterNote>{t('sync.switchOff.downloadsFirst')}</FooterNote>

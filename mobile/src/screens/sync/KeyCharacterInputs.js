@@ -8,22 +8,22 @@ import { KEY_GROUP_LENGTH } from '../../domain/sync/syncKey';
 import { useThemeColors } from '../../hooks/useThemeColors';
 
 /**
- * One cell for each of the key's `indices`. Each is its own `CodeInput`, because the cells of one
- * share an accessibility label.
+ * One cell for each of the key's `indices`. Each is a separate `CodeInput`, because the cells of
+ * one `CodeInput` share an accessibility label.
  */
 export function KeyCharacterInputs({ indices, characters, isInvalid, onChange, onSubmit }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const inputs = useRef([]);
+  const inputRefs = useRef([]);
   const [focusedIndex, setFocusedIndex] = useState(null);
 
   function handleChange(inputIndex, character) {
     onChange(inputIndex, character);
-    if (character && characters[inputIndex + 1] === '') inputs.current[inputIndex + 1].clear();
+    if (character && characters[inputIndex + 1] === '') inputRefs.current[inputIndex + 1].clear();
   }
 
   function handleKeyPress(inputIndex, key) {
-    if (key === 'Backspace' && !characters[inputIndex]) inputs.current[inputIndex - 1]?.clear();
+    if (key === 'Backspace' && !characters[inputIndex]) inputRefs.current[inputIndex - 1]?.clear();
   }
 
   return (
@@ -40,7 +40,7 @@ export function KeyCharacterInputs({ indices, characters, isInvalid, onChange, o
           <Column key={keyIndex} flex={1}>
             <CodeInput
               ref={(input) => {
-                inputs.current[inputIndex] = input;
+                inputRefs.current[inputIndex] = input;
               }}
               label={`${group}, ${position}`}
               length={1}

@@ -17,10 +17,10 @@ import { Text } from '../../components/Text';
 import {
   KEY_GROUP_LENGTH,
   chooseConfirmationIndices,
-  normalizeSyncKey,
+  findConfirmationError,
 } from '../../domain/sync/syncKey';
 
-function KeyPosition({ character }) {
+function MaskedCharacter({ character }) {
   if (character === undefined) {
     return <Center width={7} height={7} borderRadius="$round" backgroundColor="$onHeroMuted" />;
   }
@@ -33,12 +33,12 @@ function KeyPosition({ character }) {
   );
 }
 
-/** Shows where in the key the typed `characters` belong. The inputs' labels say the same. */
+/** Shows `characters` at their `indices` in the key. The input labels give screen readers the same. */
 function MaskedKeyCard({ syncKey, indices, characters }) {
   const renderGroup = (group, groupIndex) => (
     <Row gap="$sm">
       {Array.from(group, (_, offset) => (
-        <KeyPosition
+        <MaskedCharacter
           key={offset}
           character={characters[indices.indexOf(groupIndex * KEY_GROUP_LENGTH + offset)]}
         />
@@ -52,25 +52,24 @@ function MaskedKeyCard({ syncKey, indices, characters }) {
   );
 }
 
-export function KeyConfirmationStep({ syncKey, activation, onBack }) {
+export function KeyConfirmationStep({ syncKey, setupMutation, onBack }) {
   const { t } = useTranslation();
   const [indices] = useState(chooseConfirmationIndices);
   const [characters, setCharacters] = useState(() => indices.map(() => ''));
-  const [errorName, setErrorName] = useState(null);
+  const [errorCode, setErrorCode] = useState(null);
 
   function changeCharacter(changedIndex, newCharacter) {
-    setErrorName(null);
+    setErrorCode(null);
     setCharacters((current) =>
       current.map((character, index) => (index === changedIndex ? newCharacter : character)),
     );
   }
 
   function confirmKey() {
-    const expectedText = indices.map((index) => syncKey[index]).join('');
+    const confirmationError = findConfirmationError({ syncKey, indices, characters });
     Keyboard.dismiss();
-    if (characters.includes('')) setErrorName('incomplete');
-    else if (normalizeSyncKey(characters.join('')) !== expectedText) setErrorName('mismatch');
-    else if (!activation.isPending) activation.mutate();
+    setErrorCode(confirmationError);
+    if (!confirmationError && !setupMutation.isPending) setupMutation.mutate();
   }
 
   return (
@@ -80,7 +79,7 @@ export function KeyConfirmationStep({ syncKey, activation, onBack }) {
         <>
           <Button
             label={t('sync.confirmation.submit')}
-            isBusy={activation.isPending}
+            isBusy={setupMutation.isPending}
             onPress={confirmKey}
           />
           <FooterNote>{t('sync.confirmation.note')}</FooterNote>
@@ -94,17 +93,17 @@ export function KeyConfirmationStep({ syncKey, activation, onBack }) {
       />
       <FieldFrame
         label={t('sync.confirmation.label')}
-        error={errorName && t(`sync.confirmation.${errorName}`)}
+        error={errorCode && t(`sync.confirmation.${errorCode}`)}
       >
         <KeyCharacterInputs
           indices={indices}
           characters={characters}
-          isInvalid={errorName !== null}
+          isInvalid={errorCode !== null}
           onChange={changeCharacter}
           onSubmit={confirmKey}
         />
       </FieldFrame>
-      <ErrorNotice error={activation.error} />
+      <ErrorNotice error={setupMutation.error} />
       <MaskedKeyCard syncKey={syncKey} indices={indices} characters={characters} />
     </Screen>
   );

@@ -25,7 +25,7 @@ function SyncKeyCard({ syncKey, onCopy }) {
   const { formatDate } = useFormatters();
   const isCompact = useIsCompactLayout();
 
-  const printing = useMutationWithErrorToast(async () => {
+  const printMutation = useMutationWithErrorToast(async () => {
     const fingerprint = await sync.computeFingerprint(syncKey);
     const date = formatDate(new Date());
     await adapters.printer.printHtml(
@@ -44,8 +44,8 @@ function SyncKeyCard({ syncKey, onCopy }) {
           variant="hero"
           icon={isCompact ? undefined : Printer}
           label={t('sync.key.print')}
-          isBusy={printing.isPending}
-          onPress={() => printing.mutate()}
+          isBusy={printMutation.isPending}
+          onPress={() => printMutation.mutate()}
         />
         <Button
           variant="heroMuted"

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Center, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { splitIntoGroups } from '../../domain/sync/syncKey';
+import { splitKeyIntoGroups } from '../../domain/sync/syncKey';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 const renderCharacters = (group) => (
@@ -23,7 +23,7 @@ export function KeyGrid({ syncKey, getLabel, renderGroup = renderCharacters }) {
   const flexBasis = useIsCompactLayout() ? '40%' : '28%';
   return (
     <Row flexWrap="wrap" gap="$sm">
-      {splitIntoGroups(syncKey).map((group, index) => (
+      {splitKeyIntoGroups(syncKey).map((group, index) => (
         <View
           key={index}
           accessible

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { FactList } from './FactList';
+import { ExplanationList } from './ExplanationList';
 import { SyncHeader } from './SyncHeader';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
@@ -14,9 +14,9 @@ import { Screen } from '../../components/Screen';
 import { useSyncState } from '../../hooks/sync/useSyncState';
 import { useConfirmation } from '../../hooks/useConfirmation';
 
-const COPY_REENCRYPTED_FACT = { name: 'copyReencrypted', icon: CloudUpload, tone: 'warning' };
-const COPY_DELETED_FACT = { name: 'copyDeleted', icon: Trash, tone: 'danger' };
-const PHONE_FACTS = [
+const REENCRYPTION_EXPLANATION = { name: 'copyReencrypted', icon: CloudUpload, tone: 'warning' };
+const DELETION_EXPLANATION = { name: 'copyDeleted', icon: Trash, tone: 'danger' };
+const DEVICE_EXPLANATIONS = [
   { name: 'phoneKept', icon: Smartphone, tone: 'brand' },
   { name: 'otherPhones', icon: Users, tone: 'info' },
 ];
@@ -26,6 +26,7 @@ export function LostKeyScreen({ navigation }) {
   const requestConfirmation = useConfirmation();
   const { isEnabled, isPaused } = useSyncState();
   const canReadBlob = isEnabled && !isPaused;
+  const blobExplanation = canReadBlob ? REENCRYPTION_EXPLANATION : DELETION_EXPLANATION;
 
   async function openKeySetup() {
     const isConfirmed =
@@ -58,7 +59,7 @@ export function LostKeyScreen({ navigation }) {
           message={t('sync.lostKey.otherPhoneMessage')}
         />
       )}
-      <FactList facts={[canReadBlob ? COPY_REENCRYPTED_FACT : COPY_DELETED_FACT, ...PHONE_FACTS]} />
+      <ExplanationList explanations={[blobExplanation, ...DEVICE_EXPLANATIONS]} />
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import { Keyboard } from 'react-native';
 
 import { KeyGrid } from './KeyGrid';
 import { SyncHeader } from './SyncHeader';
 import { useOpenSyncOverview } from './useOpenSyncOverview';
-import { useRestoration } from './useRestoration';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -16,10 +17,38 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { SYNC_KEY_LENGTH, normalizeSyncKey, syncKeySchema } from '../../domain/sync/syncKey';
+import { SYNC_KEY_LENGTH, normalizeSyncKey, restoreFormSchema } from '../../domain/sync/syncKey';
+import { showToast } from '../../hooks/toasts';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useServices } from '../../hooks/useServices';
 
-/** Repeats the input's `text` in the groups of the user's copy, for comparing the two. */
+const PROGRESS_BY_PHASE = { downloading: 0.15, decrypting: 0.45, saving: 0.8 };
+const RESET_LABEL_KEYS = {
+  sync_key_mismatch: 'sync.lostKey.action',
+  sync_blob_damaged: 'sync.lostKey.startFresh',
+};
+
+function useRestoreMutation() {
+  const { t } = useTranslation();
+  const { record, sync } = useServices();
+  const { request: permissionRequest } = useNotificationPermission();
+  const [phase, setPhase] = useState('downloading');
+
+  const restoreMutation = useMutation({
+    mutationFn: ({ syncKey }) => sync.restore(syncKey, { onPhaseChange: setPhase }),
+    onMutate: () => Keyboard.dismiss(),
+    onSuccess() {
+      showToast({ title: t('sync.restore.success') });
+      // Restored reminders bypass `useSaveReminder`, which otherwise requests the permission.
+      const reminders = [...record.store.getState().entries.reminder.values()];
+      if (reminders.some(({ value }) => value.isActive)) permissionRequest.mutate();
+    },
+  });
+  return { restoreMutation, phase };
+}
+
+/** Shows the input's `text` grouped like the printed key, so that the user can compare them. */
 function TypedKeyCard({ text }) {
   const characters = normalizeSyncKey(text).padEnd(SYNC_KEY_LENGTH, '•').slice(0, SYNC_KEY_LENGTH);
   return (
@@ -28,13 +57,6 @@ function TypedKeyCard({ text }) {
     </HeroCard>
   );
 }
-
-const restoreSchema = z.object({ syncKey: syncKeySchema });
-const PROGRESS_BY_PHASE = { downloading: 0.15, decrypting: 0.45, saving: 0.8 };
-const RESET_LABEL_KEYS = {
-  sync_key_mismatch: 'sync.lostKey.action',
-  sync_blob_damaged: 'sync.lostKey.startFresh',
-};
 
 function RestoreProgress({ phase }) {
   const { t } = useTranslation();
@@ -62,12 +84,12 @@ function RestoreError({ error, onReset }) {
 export function RestoreScreen({ navigation }) {
   const { t } = useTranslation();
   const openOverview = useOpenSyncOverview();
-  const { restoration, phase } = useRestoration();
+  const { restoreMutation, phase } = useRestoreMutation();
   const openLostKey = () => navigation.navigate('SyncLostKey');
   const form = useSchemaForm({
-    schema: restoreSchema,
+    schema: restoreFormSchema,
     defaultValues: { syncKey: '' },
-    onSubmit: (values) => restoration.mutate(values, { onSuccess: openOverview }),
+    onSubmit: (values) => restoreMutation.mutate(values, { onSuccess: openOverview }),
   });
 
   return (
@@ -75,7 +97,7 @@ export function RestoreScreen({ navigation }) {
       <Screen
         header={<SyncHeader />}
         footer={
-          <form.SubmitButton label={t('sync.restore.submit')} isBusy={restoration.isPending} />
+          <form.SubmitButton label={t('sync.restore.submit')} isBusy={restoreMutation.isPending} />
         }
       >
         <Headline
@@ -93,18 +115,20 @@ export function RestoreScreen({ navigation }) {
               autoComplete="off"
               autoCorrect={false}
               spellCheck={false}
-              editable={!restoration.isPending}
+              editable={!restoreMutation.isPending}
               returnKeyType="go"
               onSubmitEditing={() => form.handleSubmit()}
             />
           )}
         </form.AppField>
-        {restoration.isPending && <RestoreProgress phase={phase} />}
-        {restoration.isError && <RestoreError error={restoration.error} onReset={openLostKey} />}
+        {restoreMutation.isPending && <RestoreProgress phase={phase} />}
+        {restoreMutation.isError && (
+          <RestoreError error={restoreMutation.error} onReset={openLostKey} />
+        )}
         <form.Subscribe selector={(state) => state.values.syncKey}>
           {(text) => <TypedKeyCard text={text} />}
         </form.Subscribe>
-        {restoration.isIdle && (
+        {restoreMutation.isIdle && (
           <>
             <Notice icon={Info} message={t('sync.restore.keepsEntries')} />
             <Button variant="link" label={t('sync.lostKey.action')} onPress={openLostKey} />

@@ -6,7 +6,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { FactList } from './FactList';
+import { ExplanationList } from './ExplanationList';
 import { SyncHeader } from './SyncHeader';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -15,7 +15,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useHasSyncBlob } from '../../hooks/sync/useHasSyncBlob';
 
-const FACTS = [
+const EXPLANATIONS = [
   { name: 'newPhone', icon: Smartphone, tone: 'info' },
   { name: 'twoPhones', icon: Users, tone: 'accent' },
   { name: 'encrypted', icon: LockKeyhole, tone: 'brand' },
@@ -83,7 +83,7 @@ export function SyncIntroduction() {
           message={t('sync.offer.message')}
         />
       )}
-      <FactList facts={FACTS} />
+      <ExplanationList explanations={EXPLANATIONS} />
     </Screen>
   );
 }

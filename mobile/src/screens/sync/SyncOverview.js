@@ -30,7 +30,7 @@ import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast
 import { useServices } from '../../hooks/useServices';
 
 const PAUSED_ILLUSTRATION = { icon: CloudAlert, tone: 'warning' };
-const ILLUSTRATIONS = {
+const ILLUSTRATIONS_BY_STATUS = {
   synced: { icon: CloudCheck, tone: 'brand' },
   syncing: { icon: RefreshCw, tone: 'info' },
   pending: { icon: CloudUpload, tone: 'info' },
@@ -85,15 +85,15 @@ function SyncOverviewAction({ summary: { status, isPaused, isSyncingBlob } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync } = useServices();
-  const upload = useMutationWithErrorToast(sync.allowBlobReplacement);
+  const uploadMutation = useMutationWithErrorToast(sync.allowBlobReplacement);
 
   if (isPaused) {
     return (
       <Button
         label={t(`sync.paused.${status}.action`)}
-        isBusy={upload.isPending}
+        isBusy={uploadMutation.isPending}
         onPress={() =>
-          status === 'keyChanged' ? navigation.navigate('SyncRestore') : upload.mutate()
+          status === 'keyChanged' ? navigation.navigate('SyncRestore') : uploadMutation.mutate()
         }
       />
     );
@@ -115,7 +115,7 @@ export function SyncOverview() {
   const summary = useSyncSummary();
   const [isDisableSheetOpen, setIsDisableSheetOpen] = useState(false);
   const { status, isPaused } = summary;
-  const textKey = `sync.overview.${status in ILLUSTRATIONS ? status : 'paused'}`;
+  const textKey = `sync.overview.${status in ILLUSTRATIONS_BY_STATUS ? status : 'paused'}`;
 
   return (
     <Screen
@@ -123,7 +123,7 @@ export function SyncOverview() {
       footer={status !== 'offline' && <SyncOverviewAction summary={summary} />}
       onRefresh={sync.syncNow}
     >
-      <Illustration size={132} {...(ILLUSTRATIONS[status] ?? PAUSED_ILLUSTRATION)} />
+      <Illustration size={132} {...(ILLUSTRATIONS_BY_STATUS[status] ?? PAUSED_ILLUSTRATION)} />
       <Headline
         isCentered
         title={t(`${textKey}.title`)}

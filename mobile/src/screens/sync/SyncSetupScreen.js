@@ -1,19 +1,37 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { KeyConfirmationStep } from './KeyConfirmationStep';
 import { KeyDisplayStep } from './KeyDisplayStep';
-import { useKeyClipboard } from './useKeyClipboard';
 import { useOpenSyncOverview } from './useOpenSyncOverview';
+import { formatSyncKey } from '../../domain/sync/syncKey';
 import { showToast } from '../../hooks/toasts';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 
+/** Returns a function that copies `syncKey`. Unmounting after a copy clears the clipboard. */
+function useKeyClipboard(syncKey) {
+  const { t } = useTranslation();
+  const [wasCopied, setWasCopied] = useState(false);
+  const { mutate } = useMutationWithErrorToast(() => setStringAsync(formatSyncKey(syncKey)), {
+    onSuccess() {
+      setWasCopied(true);
+      showToast({ title: t('sync.key.copied'), message: t('sync.key.copiedHint') });
+    },
+  });
+
+  // The clipboard is not compared with the key first, because reading it opens a prompt on iOS.
+  useEffect(() => (wasCopied ? () => setStringAsync('') : undefined), [wasCopied]);
+
+  return () => mutate();
+}
+
 /**
  * Both steps share one route, so that the key stays out of the navigation state. The parameter
- * `command` names what happens with the confirmed key: 'enable', 'rotateKey' or 'resetBlob'.
+ * `command` is the `sync` method for the confirmed key: 'enable', 'rotateKey' or 'resetBlob'.
  */
 export function SyncSetupScreen({ route }) {
   const { t } = useTranslation();
@@ -23,20 +41,20 @@ export function SyncSetupScreen({ route }) {
   const { data: syncKey, mutate: generateKey } = useMutationWithErrorToast(sync.generateSyncKey);
   const copyKey = useKeyClipboard(syncKey);
   const { command } = route.params;
-  const activation = useMutation({
+  const setupMutation = useMutation({
     mutationFn: () => sync[command](syncKey),
     onSuccess: () => showToast({ title: t('sync.confirmation.success', { context: command }) }),
   });
-  const returnToKey = () => setIsConfirming(false);
+  const showKeyStep = () => setIsConfirming(false);
 
   useEffect(() => generateKey(), [generateKey]);
-  usePreventRemove(isConfirming && !activation.isSuccess, returnToKey);
+  usePreventRemove(isConfirming && !setupMutation.isSuccess, showKeyStep);
   useEffect(() => {
-    if (activation.isSuccess) openOverview();
-  }, [activation.isSuccess, openOverview]);
+    if (setupMutation.isSuccess) openOverview();
+  }, [setupMutation.isSuccess, openOverview]);
 
   return isConfirming ? (
-    <KeyConfirmationStep syncKey={syncKey} activation={activation} onBack={returnToKey} />
+    <KeyConfirmationStep syncKey={syncKey} setupMutation={setupMutation} onBack={showKeyStep} />
   ) : (
     <KeyDisplayStep syncKey={syncKey} onCopy={copyKey} onContinue={() => setIsConfirming(true)} />
   );

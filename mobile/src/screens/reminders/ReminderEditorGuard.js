@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePeople, useRecordStatus } from '../../hooks/record/useRecord';
 
 /** Renders an editor once the record has loaded and contains at least one person. */
-export function ReminderEditorGate({ children }) {
+export function ReminderEditorGuard({ children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isLoaded } = useRecordStatus();

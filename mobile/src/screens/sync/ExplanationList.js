@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 
-/** `facts` are `{ name, icon, tone }`; their text is under `sync.facts.<name>`. */
-export function FactList({ facts }) {
+/** `explanations` are `{ name, icon, tone }`; their text is under `sync.explanations.<name>`. */
+export function ExplanationList({ explanations }) {
   const { t } = useTranslation();
   return (
     <CardList>
-      {facts.map(({ name, icon, tone }) => (
+      {explanations.map(({ name, icon, tone }) => (
         <ListRow
           key={name}
           icon={icon}
           tone={tone}
-          title={t(`sync.facts.${name}.title`)}
-          subtitle={t(`sync.facts.${name}.message`)}
+          title={t(`sync.explanations.${name}.title`)}
+          subtitle={t(`sync.explanations.${name}.message`)}
         />
       ))}
     </CardList>
