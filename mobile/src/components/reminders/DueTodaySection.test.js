@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { DueTodaySection } from './DueTodaySection';
 import { addEntry } from '../../../test/factories/record';
 import {
   addMedicationReminder,
@@ -8,9 +9,20 @@ import {
   listTodaysAgenda,
 } from '../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
-import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
+import { launchSyncedDevice } from '../../../test/syncDevices';
+import { Screen } from '../Screen';
+
+jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
 
 let services;
+
+// `Screen` renders the toasts.
+const DueTodayScreen = () => (
+  <Screen>
+    <DueTodaySection />
+  </Screen>
+);
 
 const getCheckbox = () => screen.getByRole('checkbox', { name: /^Taken: Cetirizine 10 mg/ });
 const getButton = (name) => screen.getByRole('button', { name });
@@ -22,15 +34,15 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-it('says so when nothing is due', async () => {
-  await renderApp(services);
+it('shows a message when nothing is due', async () => {
+  await renderScreen(DueTodayScreen, { services });
 
   expect(await screen.findByText('Nothing is due today')).toBeOnTheScreen();
 });
 
 it('marks a due dose as taken with one tap', async () => {
   await addMedicationReminder(services);
-  const user = await renderApp(services);
+  const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(getCheckbox());
 
@@ -40,7 +52,7 @@ it('marks a due dose as taken with one tap', async () => {
 
 it('asks before it marks a dose that is hours away', async () => {
   await addMedicationReminder(services, { times: ['20:00'] });
-  const user = await renderApp(services);
+  const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(getCheckbox());
 
@@ -53,7 +65,7 @@ it('warns before it marks a medicine that was taken under a replaced reminder', 
   await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
   await services.reminders.deleteReminder(id);
   await addReminder(services, buildMedicationReminder({ refId: value.refId }));
-  const user = await renderApp(services);
+  const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(screen.getByRole('checkbox', { checked: false }));
 
@@ -64,7 +76,7 @@ it('warns before it marks a medicine that was taken under a replaced reminder', 
 it('shows the notes of the medicine with its dose', async () => {
   const medicine = await addEntry(services, 'medicine', { notes: 'With a meal' });
   await addReminder(services, buildMedicationReminder({ refId: medicine.id }));
-  const user = await renderApp(services);
+  const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(getButton(/Cetirizine 10 mg/));
 
@@ -76,7 +88,7 @@ it.each([
   ['Snooze until 09:30', 'snoozed until 09:30'],
 ])('after "%s" shows "%s"', async (actionName, expectedText) => {
   await addMedicationReminder(services, { times: ['09:00'] });
-  const user = await renderApp(services);
+  const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(getButton(/Cetirizine 10 mg/));
   await user.press(getButton(actionName));
@@ -87,7 +99,7 @@ it.each([
 it('makes a taken dose due again with Undo', async () => {
   await addMedicationReminder(services);
   await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
-  const user = await renderApp(services);
+  const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(getCheckbox());
   await user.press(getButton('Undo'));
@@ -95,9 +107,9 @@ it('makes a taken dose due again with Undo', async () => {
   expect(await screen.findByText('due')).toBeOnTheScreen();
 });
 
-it('leaves the dose due and says why when the mark cannot be saved', async () => {
+it('leaves the dose due and shows an error when the mark cannot be saved', async () => {
   await addMedicationReminder(services);
-  const user = await renderApp(services);
+  const { user } = await renderScreen(DueTodayScreen, { services });
   jest.spyOn(services.adapters.database, 'writeRows').mockRejectedValue(new Error('Disk full'));
 
   await user.press(getCheckbox());
@@ -106,13 +118,23 @@ it('leaves the dose due and says why when the mark cannot be saved', async () =>
   expect(getCheckbox()).not.toBeChecked();
 });
 
-it('shows an error in place of an empty list when the record cannot be read', async () => {
+it('shows an error instead of an empty list when the record cannot be read', async () => {
   const reminder = await addMedicationReminder(services);
   const rows = [...services.adapters.database.rows.values()];
   rows.find(({ id }) => id === reminder.id).payload.fill(0, 1);
 
-  await renderApp(await restartServices(services));
+  await renderScreen(DueTodayScreen, { services: await restartServices(services) });
 
   expect(await screen.findByText(/Some data on this phone can’t be read/)).toBeOnTheScreen();
   expect(screen.queryByText('Nothing is due today')).not.toBeOnTheScreen();
+});
+
+it('warns that doses marked on other phones may be missing while offline', async () => {
+  const device = await launchSyncedDevice();
+  await addMedicationReminder(device);
+  device.adapters.network.emit(false);
+
+  await renderScreen(DueTodayScreen, { services: device });
+
+  expect(await screen.findByText('Couldn’t check your other phones')).toBeOnTheScreen();
 });

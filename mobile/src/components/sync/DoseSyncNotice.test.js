@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { addMedicationReminder } from '../../../test/factories/reminders';
-import { renderApp } from '../../../test/renderApp';
-import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
+import { DoseSyncNotice } from './DoseSyncNotice';
+import { renderScreen } from '../../../test/renderScreen';
+import { launchSyncedDevice } from '../../../test/syncDevices';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
 
@@ -12,22 +12,25 @@ let device;
 
 beforeEach(async () => {
   device = await launchSyncedDevice();
-  await addMedicationReminder(device, { startDate: '2020-01-01', activeSince: '2020-01-01' });
-  await syncDevices(device);
   device.connection.requests.length = 0;
 });
 
-it('syncs when the due list opens', async () => {
-  await renderApp(device);
+it('syncs when its screen is focused', async () => {
+  await renderScreen(DoseSyncNotice, { services: device });
 
   expect(device.connection.requests).toEqual(['GET /sync/blob 304']);
+});
+
+it('does not warn after a successful sync', async () => {
+  await renderScreen(DoseSyncNotice, { services: device });
+
   expect(screen.queryByText(WARNING)).toBeNull();
 });
 
 it('warns when the sync fails', async () => {
   device.connection.interceptOnce('GET /sync/blob', () => [400]);
 
-  await renderApp(device);
+  await renderScreen(DoseSyncNotice, { services: device });
 
   expect(await screen.findByText(WARNING)).toBeVisible();
 });
@@ -35,7 +38,7 @@ it('warns when the sync fails', async () => {
 it('warns while the phone is offline', async () => {
   device.adapters.network.emit(false);
 
-  await renderApp(device);
+  await renderScreen(DoseSyncNotice, { services: device });
 
   expect(await screen.findByText(WARNING)).toBeVisible();
 });
@@ -44,7 +47,7 @@ it('does not warn on a phone without sync', async () => {
   await device.sync.disable({ shouldDeleteBlob: false });
   device.adapters.network.emit(false);
 
-  await renderApp(device);
+  await renderScreen(DoseSyncNotice, { services: device });
 
   expect(screen.queryByText(WARNING)).toBeNull();
 });

@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { EntryListScreen } from './EntryListScreen';
 import { buildEntry } from '../../../test/factories/record';
 import { launchSignedInServices } from '../../../test/launchServices';
-import { openRecord } from '../../../test/recordScreens';
-import { updateEntries } from '../../domain/record/entries';
+import { renderScreen } from '../../../test/renderScreen';
+import { SELF_PERSON_ID, updateEntries } from '../../domain/record/entries';
+
+const renderList = (services, section) =>
+  renderScreen(EntryListScreen, { services, params: { personId: SELF_PERSON_ID, section } });
 
 it('offers to add the first entry of an empty list', async () => {
-  await openRecord(await launchSignedInServices(), /Erika/, /X-rays/);
+  await renderList(await launchSignedInServices(), 'xray');
 
   expect(screen.getByText('No X-rays yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add X-ray' })).toBeOnTheScreen();
@@ -21,7 +25,7 @@ it('mounts only the visible rows of a list of 5,000', async () => {
     entries: updateEntries(entries, { savedEntries }),
   }));
 
-  await openRecord(services, /Erika/, /Doctor’s letters/);
+  await renderList(services, 'doctorLetter');
 
   const mountedRowCount = screen.getAllByText(/^Letter \d+$/).length;
   expect(mountedRowCount).toBeGreaterThan(10);

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { SyncOverview } from './SyncOverview';
 import { addEntry } from '../../../test/factories/record';
-import { renderApp } from '../../../test/renderApp';
+import { PREVIOUS_ROUTE, renderScreen } from '../../../test/renderScreen';
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
@@ -12,22 +13,14 @@ beforeEach(async () => {
   device = await launchSyncedDevice();
 });
 
-async function openOverview() {
-  const user = await renderApp(device);
-  await user.press(screen.getByRole('tab', { name: 'Profile' }));
-  await user.press(screen.getByRole('button', { name: 'Cloud sync' }));
-  return user;
-}
+const renderOverview = () => renderScreen(SyncOverview, { services: device });
 
-it.each([
-  ['Profile', 'Synced just now'],
-  ['Record', /Your insurer has no access. Last synced just now./],
-])('shows the last sync on the %s tab', async (name, expectedText) => {
-  const user = await renderApp(device);
+it('shows that the phone is offline', async () => {
+  device.adapters.network.emit(false);
 
-  await user.press(screen.getByRole('tab', { name }));
+  await renderOverview();
 
-  expect(screen.getByText(expectedText)).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
 });
 
 it('counts the pending changes while offline', async () => {
@@ -35,13 +28,12 @@ it('counts the pending changes while offline', async () => {
   await addEntry(device, 'medicine');
   await addEntry(device, 'vaccination');
 
-  await openOverview();
+  await renderOverview();
 
-  expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
   expect(screen.getByText('2 changes are waiting')).toBeVisible();
 });
 
-describe('after a refused upload', () => {
+describe('after a rejected upload', () => {
   beforeEach(async () => {
     await addEntry(device, 'medicine');
     device.connection.interceptOnce('PUT', () => [413, { code: 'sync_blob_too_large' }]);
@@ -49,13 +41,13 @@ describe('after a refused upload', () => {
   });
 
   it('shows the cause', async () => {
-    await openOverview();
+    await renderOverview();
 
     expect(screen.getByText(/larger than the 16 MB/)).toBeVisible();
   });
 
   it('syncs on Retry', async () => {
-    const user = await openOverview();
+    const { user } = await renderOverview();
 
     await user.press(screen.getByRole('button', { name: 'Retry' }));
 
@@ -63,12 +55,11 @@ describe('after a refused upload', () => {
   });
 });
 
-it('leads from Home to uploading a missing cloud copy again', async () => {
+it('uploads a missing blob again', async () => {
   device.syncServer.blob = null;
   await syncDevices(device);
-  const user = await renderApp(device);
+  const { user } = await renderOverview();
 
-  await user.press(screen.getByRole('button', { name: 'Open cloud sync' }));
   await user.press(screen.getByRole('button', { name: 'Upload again' }));
 
   expect(await screen.findByRole('heading', { name: 'Everything is synced' })).toBeVisible();
@@ -78,7 +69,7 @@ it('leads from Home to uploading a missing cloud copy again', async () => {
 it('warns before switching off with changes that the cloud copy lacks', async () => {
   device.adapters.network.emit(false);
   await addEntry(device, 'medicine');
-  const user = await openOverview();
+  const { user } = await renderOverview();
 
   await user.press(screen.getByRole('button', { name: 'Switch off cloud sync' }));
 
@@ -89,12 +80,13 @@ it.each([
   [/^Keep the cloud copy/, 'Switch off', true],
   [/^Delete the cloud copy/, 'Switch off and delete', false],
 ])('switches off with the choice %s', async (choice, buttonName, expectedHasBlob) => {
-  const user = await openOverview();
+  const { user, getCurrentRoute } = await renderOverview();
 
   await user.press(screen.getByRole('button', { name: 'Switch off cloud sync' }));
   await user.press(screen.getByRole('radio', { name: choice }));
   await user.press(screen.getByRole('button', { name: buttonName }));
 
-  expect(await screen.findByRole('button', { name: 'Off' })).toBeVisible();
+  await waitFor(() => expect(getCurrentRoute()).toEqual(PREVIOUS_ROUTE));
+  expect(device.sync.store.getState().isEnabled).toBe(false);
   expect(device.syncServer.blob !== null).toBe(expectedHasBlob);
 });

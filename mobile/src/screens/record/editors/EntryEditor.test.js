@@ -1,10 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addEntry, editEntry } from '../../../../test/factories/record';
 import { launchSignedInServices, restartServices } from '../../../../test/launchServices';
 import { pickDateOrTime } from '../../../../test/pickDateOrTime';
-import { openRecord, pressButtons } from '../../../../test/recordScreens';
+import { pressButtons } from '../../../../test/recordScreens';
+import { PREVIOUS_ROUTE, renderScreen } from '../../../../test/renderScreen';
 import { FieldFrame } from '../../../components/form/FieldFrame';
+import { SELF_PERSON_ID } from '../../../domain/record/entries';
+import { RECORD_ROUTES } from '../routes';
 
 jest.mock('../../../components/form/FieldFrame', () => {
   const actualModule = jest.requireActual('../../../components/form/FieldFrame');
@@ -18,21 +21,33 @@ beforeEach(async () => {
 });
 
 const listMedicines = () => [...services.record.store.getState().entries.medicine.values()];
-const openNewEditor = (sectionName) => openRecord(services, /Erika/, 'Add entry', sectionName);
+
+function renderEditor(name, params) {
+  const { component } = RECORD_ROUTES.find((route) => route.name === name);
+  return renderScreen(component, {
+    services,
+    name,
+    params: { personId: SELF_PERSON_ID, ...params },
+  });
+}
 
 async function typeNewMedicine() {
-  const user = await openNewEditor('Medicine');
-  await user.paste(screen.getByLabelText('Name'), ' Ibuprofen ');
-  return user;
+  const editor = await renderEditor('MedicineEditor');
+  await editor.user.paste(screen.getByLabelText('Name'), ' Ibuprofen ');
+  return editor;
 }
 
-async function restartAndOpenRecord(...buttonNames) {
+async function restartMedicineEditor() {
   screen.unmount();
-  return openRecord(await restartServices(services), ...buttonNames);
+  services = await restartServices(services);
+  return renderEditor('MedicineEditor');
 }
+
+const waitUntilClosed = () =>
+  waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen());
 
 it('renders no other field while the user types in one', async () => {
-  const user = await openNewEditor('Medicine');
+  const { user } = await renderEditor('MedicineEditor');
   const input = screen.getByLabelText('Strength (optional)');
   // The first change validates the form, which marks the empty required fields once.
   await user.type(input, '2');
@@ -46,20 +61,27 @@ it('renders no other field while the user types in one', async () => {
 });
 
 it('opens a new entry after saving it', async () => {
-  const user = await typeNewMedicine();
+  const { user, getCurrentRoute } = await typeNewMedicine();
 
   await pressButtons(user, 'Save');
+  await waitUntilClosed();
 
-  expect(await screen.findByRole('heading', { name: 'Ibuprofen' })).toBeOnTheScreen();
+  expect(getCurrentRoute()).toEqual({
+    name: 'Entry',
+    params: { kind: 'medicine', entryId: listMedicines()[0].id },
+  });
 });
 
-it('stores trimmed text, and null for an empty field', async () => {
-  const user = await typeNewMedicine();
+it.each([
+  ['trimmed text', { name: 'Ibuprofen' }],
+  ['null for an empty field', { strength: null }],
+])('stores %s', async (_description, expectedValue) => {
+  const { user } = await typeNewMedicine();
 
   await pressButtons(user, 'Save');
-  await screen.findByRole('heading', { name: 'Ibuprofen' });
+  await waitUntilClosed();
 
-  expect(listMedicines()).toMatchObject([{ value: { name: 'Ibuprofen', strength: null } }]);
+  expect(listMedicines()).toMatchObject([{ value: expectedValue }]);
 });
 
 it('creates one entry when Save is pressed twice', async () => {
@@ -70,21 +92,21 @@ it('creates one entry when Save is pressed twice', async () => {
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
   });
-  await screen.findByRole('heading', { name: 'Ibuprofen' });
+  await waitUntilClosed();
 
   expect(listMedicines()).toMatchObject([{ isConflicted: false }]);
 });
 
-it('names the limit of a text that is too long', async () => {
-  const user = await typeNewMedicine();
+it('shows the limit of a text that is too long', async () => {
+  const { user } = await typeNewMedicine();
 
   await user.paste(screen.getByLabelText('Notes (optional)'), 'x'.repeat(1001));
 
   expect(screen.getByText('Please use at most 1000 characters.')).toBeOnTheScreen();
 });
 
-it('refuses a due date on the day of the vaccination', async () => {
-  const user = await openNewEditor('Vaccination');
+it('rejects a due date on the day of the vaccination', async () => {
+  const { user } = await renderEditor('VaccinationEditor');
   await pickDateOrTime(user, /^Date/, '2020-03-02');
 
   await pickDateOrTime(user, /^Next due/, '2020-03-02');
@@ -92,17 +114,19 @@ it('refuses a due date on the day of the vaccination', async () => {
   expect(screen.getByText('Please choose a day after the vaccination.')).toBeOnTheScreen();
 });
 
-it('asks for the title and a file of a letter', async () => {
-  const user = await openNewEditor('Doctor’s letter');
+it.each([
+  ['title', 'Please fill this in.'],
+  ['file', 'Please add a photo or a PDF.'],
+])('requires the %s of a letter', async (_fieldName, expectedMessage) => {
+  const { user } = await renderEditor('DoctorLetterEditor');
 
   await pressButtons(user, 'Save');
 
-  expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
-  expect(screen.getByText('Please add a photo or a PDF.')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 it('suggests a vaccine that contains the typed text', async () => {
-  const user = await openNewEditor('Vaccination');
+  const { user } = await renderEditor('VaccinationEditor');
   await user.paste(screen.getByLabelText('Vaccine'), 'mumps');
 
   await pressButtons(user, /MMR/);
@@ -111,7 +135,7 @@ it('suggests a vaccine that contains the typed text', async () => {
 });
 
 it('suggests a due date relative to the vaccination', async () => {
-  const user = await openNewEditor('Vaccination');
+  const { user } = await renderEditor('VaccinationEditor');
   await pickDateOrTime(user, /^Date/, '2020-03-02');
 
   await pressButtons(user, 'After 10 years');
@@ -120,7 +144,7 @@ it('suggests a due date relative to the vaccination', async () => {
 });
 
 it('shows a failed save and keeps the input', async () => {
-  const user = await typeNewMedicine();
+  const { user } = await typeNewMedicine();
   jest.spyOn(services.adapters.database, 'writeRows').mockRejectedValue(new Error('disk full'));
 
   await pressButtons(user, 'Save');
@@ -129,38 +153,40 @@ it('shows a failed save and keeps the input', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ibuprofen');
 });
 
-it('restores the draft after a kill', async () => {
+it('restores the draft after a restart', async () => {
   await typeNewMedicine();
 
-  await restartAndOpenRecord('Continue');
+  await restartMedicineEditor();
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ibuprofen');
 });
 
 it('empties the form when the restored draft is discarded', async () => {
   await typeNewMedicine();
+  const { user } = await restartMedicineEditor();
 
-  await restartAndOpenRecord('Continue', 'Discard draft', 'Discard');
+  await pressButtons(user, 'Discard draft', 'Discard');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });
 
 it('deletes the draft when the user leaves and discards the changes', async () => {
-  const user = await typeNewMedicine();
+  const { user, getCurrentRoute } = await typeNewMedicine();
 
   await pressButtons(user, 'Close', 'Discard');
 
-  expect(await screen.findByRole('button', { name: 'Add entry' })).toBeOnTheScreen();
+  await waitFor(() => expect(getCurrentRoute()).toEqual(PREVIOUS_ROUTE));
   expect(await services.storage.listRowIds('recordDrafts')).toEqual([]);
 });
 
-it('asks to choose when the entry changed while its editor was open', async () => {
+it('saves a conflict when the entry changed while its editor was open', async () => {
   const medicine = await addEntry(services, 'medicine');
-  const user = await openRecord(services, /Erika/, /Medicines/, /Cetirizine/, 'Edit');
+  const { user } = await renderEditor('MedicineEditor', { entryId: medicine.id });
   await act(() => editEntry(services, medicine, { strength: '5 mg' }));
 
   await user.paste(screen.getByLabelText('Strength (optional)'), '20 mg');
   await pressButtons(user, 'Save');
+  await waitUntilClosed();
 
-  expect(await screen.findByText('Changed on two phones')).toBeOnTheScreen();
+  expect(listMedicines()).toMatchObject([{ isConflicted: true }]);
 });
