@@ -36,7 +36,7 @@ export function AttachmentList({ attachments, title, onRemove }) {
                 leading={<AttachmentThumbnail attachment={attachment} width={40} />}
                 title={name}
                 subtitle={
-                  isAvailable ? describeFile(attachment) : t('record.attachments.onItsWayHint')
+                  isAvailable ? describeFile(attachment) : t('record.attachments.downloadPendingHint')
                 }
                 trailing={onRemove ? null : undefined}
                 onPress={isAvailable ? () => openAttachment(attachment) : undefined}
