@@ -13,6 +13,8 @@ module.exports = {
     },
     mobile: {
       entry: ['test/TimeZoneEnvironment.js'],
+      // An optional module of react-native-sortables, named only to exclude it from autolinking.
+      ignoreDependencies: ['react-native-haptic-feedback'],
       // Jest resolves a docblock's path from its root directory, not from the test file.
       ignoreUnresolved: ['./test/TimeZoneEnvironment.js'],
     },

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMailbox, buildStatement } from '../../test/factories/mailbox';
-import { renderMailboxApp } from '../../test/renderMailboxApp';
+import { renderMailboxApp } from '../../test/renderMailbox';
 import { queryKeys } from '../hooks/queryKeys';
 
 it.each(['statementPosted', 'ready'])('refetches the open list on a %s message', async (type) => {

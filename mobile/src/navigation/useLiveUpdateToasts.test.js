@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildStatement } from '../../test/factories/mailbox';
 import { buildSubmission } from '../../test/factories/submissions';
-import { renderMailboxApp } from '../../test/renderMailboxApp';
+import { renderMailboxApp } from '../../test/renderMailbox';
 
 const ITEM_ID = '0b0e7f0c-5d0a-4c53-8f5e-3a1d2c4b6e01';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { MailboxSettingsSection } from './MailboxSettingsSection';
-import { renderMailboxScreen } from '../../../test/renderMailboxApp';
+import { renderMailboxScreen } from '../../../test/renderMailbox';
 import { Screen } from '../Screen';
 
 // Screen renders the toasts.

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { MailboxSuggestion } from './MailboxSuggestion';
 import { MailboxTile } from './MailboxTile';
 import { UNUSED_MAILBOX } from '../../../test/factories/mailbox';
-import { renderMailboxScreen } from '../../../test/renderMailboxApp';
+import { renderMailboxScreen } from '../../../test/renderMailbox';
 
 const TITLE = 'Get your statements sooner';
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MailboxTile } from './MailboxTile';
 import { UNUSED_MAILBOX, buildStatement } from '../../../test/factories/mailbox';
-import { renderMailboxScreen } from '../../../test/renderMailboxApp';
+import { renderMailboxScreen } from '../../../test/renderMailbox';
 
 it.each([
   ['2 unread', { statements: [buildStatement(), buildStatement()] }],

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AgendaRow } from './AgendaRow';
 import { DoseSheet } from './DoseSheet';
-import { isEarlyDose } from '../../domain/reminders/agenda';
+import { needsConfirmation } from '../../domain/reminders/agenda';
 import { isTakenOrSkipped } from '../../domain/reminders/doses';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -99,15 +99,15 @@ export function DoseRow({ dose }) {
   if (dose.date > today) return <AgendaRow {...rowProps} />;
 
   const openSheet = () => setIsSheetOpen(true);
-  // One tap must not undo a mark, mark a much later dose, or skip the warning of a duplicate.
-  const needsConfirmation =
-    isTakenOrSkipped(dose) || isEarlyDose(dose, now) || dose.isPossibleDuplicate;
   return (
     <Row>
       <Column flex={1}>
         <AgendaRow {...rowProps} trailing={null} onPress={openSheet} />
       </Column>
-      <DoseCheckbox dose={dose} onPress={needsConfirmation ? openSheet : actions.takeDose} />
+      <DoseCheckbox
+        dose={dose}
+        onPress={needsConfirmation(dose, now) ? openSheet : actions.takeDose}
+      />
       {isSheetOpen && (
         <DoseSheet dose={dose} now={now} actions={actions} onClose={() => setIsSheetOpen(false)} />
       )}

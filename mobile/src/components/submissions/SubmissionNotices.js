@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DraftNotice } from './DraftNotice';
 import { PostOriginalCard } from './PostOriginalCard';
-import { getRejectReason } from './presentation';
+import { getRejectReason } from './submissionLabels';
 import { useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
 import { useSubmissionsNeedingAttention } from '../../hooks/submissions/useSubmissions';
 import { useFormatters } from '../../hooks/useFormatters';

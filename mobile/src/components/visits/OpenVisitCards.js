@@ -13,6 +13,7 @@ import { joinLabels } from '../../utils/joinLabels';
 import { Button } from '../Button';
 import { Card, CardList } from '../Card';
 import { ListRow } from '../ListRow';
+import { UnsupportedItemsNotice } from '../UpdateNotice';
 
 function ActiveVisitCard({ visit }) {
   const { t } = useTranslation();
@@ -71,12 +72,14 @@ function OpenPrescriptionsRow({ prescriptions }) {
 }
 
 export function OpenVisitCards() {
-  const { data: visits = [] } = useOpenVisits();
-  const { data: prescriptions = [] } = usePrescriptions('open');
+  const { items: visits = [], unsupportedItemCount: unsupportedVisitCount = 0 } =
+    useOpenVisits().data ?? {};
+  const { data: prescriptions = [], unsupportedItemCount } = usePrescriptions('open');
   const scheduledVisits = listScheduledVisits(visits);
 
   return (
     <>
+      <UnsupportedItemsNotice count={unsupportedVisitCount + unsupportedItemCount} />
       {visits.filter(isVisitActive).map((visit) => (
         <ActiveVisitCard key={visit.id} visit={visit} />
       ))}

@@ -26,6 +26,11 @@ export function isEarlyDose({ date, time }, now) {
   return differenceInHours(toLocalDate(date, time), now) >= EARLY_DOSE_HOURS;
 }
 
+/** One tap must not undo a mark, mark a much later dose, or skip the warning of a duplicate. */
+export function needsConfirmation(dose, now) {
+  return isTakenOrSkipped(dose) || isEarlyDose(dose, now) || dose.isPossibleDuplicate;
+}
+
 /** Returns the instants to which the dose can be snoozed. None is before its scheduled time. */
 export function listSnoozeDates({ date, time }, now) {
   // startOfMinute would go back an hour in the hour that repeats when daylight saving ends.

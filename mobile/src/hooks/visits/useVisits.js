@@ -20,9 +20,9 @@ export function useSlots() {
 export function useOpenVisits() {
   const { visits } = useServices();
   return useQuery({
-    queryKey: queryKeys.visits.list('open'),
+    queryKey: queryKeys.visits.list('ongoing'),
     queryFn: visits.listOpenVisits,
-    refetchInterval: ({ state }) => getPollIntervalMs(state.data ?? [], Date.now()),
+    refetchInterval: ({ state }) => getPollIntervalMs(state.data?.items ?? [], Date.now()),
     meta: { isPersisted: true },
   });
 }
@@ -52,7 +52,7 @@ export function useVisit(id) {
   // A status from a poll arrives without the live event that invalidates these lists.
   useEffect(() => {
     if (!status) return;
-    queryClient.invalidateQueries({ queryKey: queryKeys.visits.list('open') });
+    queryClient.invalidateQueries({ queryKey: queryKeys.visits.list('ongoing') });
     queryClient.invalidateQueries({ queryKey: queryKeys.visits.list('past') });
     queryClient.invalidateQueries({ queryKey: queryKeys.prescriptions.all });
   }, [queryClient, status]);

@@ -8,6 +8,7 @@ import { MailboxSuggestion } from '../../components/mailbox/MailboxSuggestion';
 import { MailboxTile } from '../../components/mailbox/MailboxTile';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { RecordTile } from '../../components/record/RecordTile';
+import { UnsupportedEntriesNotice } from '../../components/record/UnsupportedEntriesNotice';
 import { DueTodaySection } from '../../components/reminders/DueTodaySection';
 import { Screen } from '../../components/Screen';
 import { SubmissionNotices } from '../../components/submissions/SubmissionNotices';
@@ -69,6 +70,7 @@ export function HomeScreen() {
           {canVisitDoctor && <VisitTile />}
         </Column>
       </Column>
+      <UnsupportedEntriesNotice />
       <DueTodaySection />
       {isSignedIn && (
         <>

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { EmailFormScreen } from './EmailFormScreen';
 import { UNUSED_MAILBOX } from '../../../test/factories/mailbox';
-import { renderMailboxScreen } from '../../../test/renderMailboxApp';
+import { renderMailboxScreen } from '../../../test/renderMailbox';
 
 const NEW_EMAIL = 'erika@example.com';
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { EmailStatusScreen } from './EmailStatusScreen';
-import { renderMailboxScreen } from '../../../test/renderMailboxApp';
+import { renderMailboxScreen } from '../../../test/renderMailbox';
 import { PREVIOUS_ROUTE } from '../../../test/renderScreen';
 import { useMailbox } from '../../hooks/mailbox/useMailbox';
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MailboxScreen } from './MailboxScreen';
 import { UNUSED_MAILBOX, buildMailbox, buildStatement } from '../../../test/factories/mailbox';
-import { renderMailboxScreen } from '../../../test/renderMailboxApp';
+import { renderMailboxScreen } from '../../../test/renderMailbox';
 
 const buildTwoYears = () => [
   buildStatement({ title: 'Dentist' }),

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { StatementScreen } from './StatementScreen';
 import { buildStatement } from '../../../test/factories/mailbox';
-import { renderMailboxApp, renderMailboxScreen } from '../../../test/renderMailboxApp';
+import { renderMailboxApp, renderMailboxScreen } from '../../../test/renderMailbox';
 
 async function renderStatement(options) {
   const statement = buildStatement();

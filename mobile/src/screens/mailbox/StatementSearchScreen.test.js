@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { StatementSearchScreen } from './StatementSearchScreen';
 import { buildStatement } from '../../../test/factories/mailbox';
-import { renderMailboxScreen } from '../../../test/renderMailboxApp';
+import { renderMailboxScreen } from '../../../test/renderMailbox';
 
 const statements = [
   buildStatement({ title: 'Dentist' }),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { EmailNoticeSection } from '../../components/mailbox/EmailNoticeSection';
+import { EmailNotificationSection } from '../../components/mailbox/EmailNotificationSection';
 import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
 import { Section } from '../../components/Section';
 import { SettingsScreen } from '../../components/SettingsScreen';
@@ -38,7 +38,7 @@ export function NotificationSettingsScreen() {
   return (
     <SettingsScreen title={t('mailbox.notifications.title')}>
       <PhoneNotificationSection />
-      {isSignedIn && <EmailNoticeSection />}
+      {isSignedIn && <EmailNotificationSection />}
     </SettingsScreen>
   );
 }

@@ -16,6 +16,7 @@ import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
 import { RecordErrorView } from '../../components/record/RecordErrorView';
+import { UnsupportedEntriesNotice } from '../../components/record/UnsupportedEntriesNotice';
 import { AgendaCard } from '../../components/reminders/AgendaCard';
 import { DeliveryNotice } from '../../components/reminders/DeliveryNotice';
 import { PendingAgenda } from '../../components/reminders/PendingAgenda';
@@ -153,6 +154,7 @@ export function RemindersScreen({ navigation, route }) {
     <>
       <WeekPicker heading={headline} date={date} today={today} onChange={selectDate} />
       {hasReminders && <DeliveryNotice />}
+      <UnsupportedEntriesNotice />
       <DoseSyncNotice />
       <DaySection date={date} today={today} />
       {hasReminders && <Section title={t('reminders.all')} />}

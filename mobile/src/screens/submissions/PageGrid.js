@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { AddPageTile, PageTile } from './PageTile';
-import { formatPageRange, getFileLabel } from '../../components/submissions/presentation';
+import { formatPageRange, getFileLabel } from '../../components/submissions/submissionLabels';
 import { usePageRemoval, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
 import { useServices } from '../../hooks/useServices';
 import { useShowError } from '../../hooks/useShowError';

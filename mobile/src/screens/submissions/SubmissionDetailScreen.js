@@ -23,9 +23,10 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
 import { PostOriginalCard } from '../../components/submissions/PostOriginalCard';
-import { getFileLabel, getRejectReason } from '../../components/submissions/presentation';
+import { getFileLabel, getRejectReason } from '../../components/submissions/submissionLabels';
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
 import { Timeline } from '../../components/Timeline';
+import { UnsupportedItemsNotice } from '../../components/UpdateNotice';
 import { listHistoryEvents, listPendingStatuses } from '../../domain/submissions/history';
 import { isOriginalDue, isUnsent } from '../../domain/submissions/submissions';
 import { useSubmission } from '../../hooks/submissions/useSubmissions';
@@ -122,7 +123,9 @@ export function SubmissionDetailScreen({ navigation, route }) {
   const { reference, type, status, note, files, reimbursement } = submission;
   const title = t(`submissions.types.${type}`);
   const shareName = reference ?? 'Tilia';
-  const hasActions = status === 'queued' || (status === 'rejected' && files.length > 0);
+  // A resend would lose a file of a type that this app does not know.
+  const canResend = status === 'rejected' && files.length > 0 && !submission.unsupportedItemCount;
+  const hasActions = status === 'queued' || canResend;
 
   return (
     <Screen
@@ -148,6 +151,7 @@ export function SubmissionDetailScreen({ navigation, route }) {
         </Row>
       </Row>
       <StatusNotices submission={submission} query={query} />
+      <UnsupportedItemsNotice count={submission.unsupportedItemCount} />
       {files.length > 0 && (
         <Row alignItems="flex-start" flexWrap="wrap" gap={10}>
           {files.map((file, index) => (

@@ -8,7 +8,7 @@ import { CardListItem } from '../../components/Card';
 import { DateColumn } from '../../components/DateColumn';
 import { Column } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
-import { getRejectReason } from '../../components/submissions/presentation';
+import { getRejectReason } from '../../components/submissions/submissionLabels';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';

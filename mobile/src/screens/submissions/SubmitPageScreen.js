@@ -10,7 +10,7 @@ import { Row } from '../../components/layout';
 import { FileViewer } from '../../components/media/FileViewer';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { formatPageRange, getFileLabel } from '../../components/submissions/presentation';
+import { formatPageRange, getFileLabel } from '../../components/submissions/submissionLabels';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MEDIA_TYPES } from '../../constants/mediaTypes';

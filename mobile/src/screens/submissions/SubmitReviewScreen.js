@@ -17,7 +17,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollIntoView } from '../../components/ScrollArea';
 import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
-import { TYPE_ICONS } from '../../components/submissions/presentation';
+import { TYPE_ICONS } from '../../components/submissions/submissionLabels';
 import { Text } from '../../components/Text';
 import { MAX_NOTE_LENGTH, noteSchema } from '../../domain/submissions/schemas';
 import { countBytes } from '../../domain/submissions/submissions';

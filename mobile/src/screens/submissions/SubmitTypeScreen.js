@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollIntoView } from '../../components/ScrollArea';
 import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
-import { TYPE_ICONS } from '../../components/submissions/presentation';
+import { TYPE_ICONS } from '../../components/submissions/submissionLabels';
 import { SwitchRow } from '../../components/Switch';
 import { canBeForeign } from '../../domain/submissions/submissions';
 import { usePagePicker, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { zAccount, zSessionTokens } from '../../api/generated/schemas';
+import { parseResponse } from '../../api/parseResponse';
 import { SECRET_NAMES } from '../../constants/secretNames';
 import { AppError } from '../../utils/AppError';
 
@@ -58,7 +59,7 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
   async function requestSession(url, credentials) {
     const tokens = zSessionTokens.parse(await postCredentials(url, credentials));
     const response = await api.requestWithToken({ url: '/account' }, tokens.accessToken);
-    return { account: zAccount.parse(response.data), tokens };
+    return { account: parseResponse(zAccount, response.data), tokens };
   }
 
   /** @param {PendingSignIn} pendingSignIn */

@@ -53,7 +53,7 @@ export function createRecordService({ crypto, crashReporter, session, storage })
       }
       const edit = { newVersions: newVersions.map(createVersion), supersededVersions };
       await state.commitEdit(edit, otherRows);
-      editListeners.forEach((listener) => listener({ kind, partition: KINDS[kind].partition }));
+      editListeners.forEach((listener) => listener({ partition: KINDS[kind].partition }));
     }
     return state.runExclusive(commitEdit, { kind, entryIds });
   }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { PHOTO_PROFILES } from '../../constants/attachmentLimits';
 import { getAttachmentFileIds } from '../../domain/media/attachments';
-import { appendFile, moveFile } from '../../domain/submissions/submissions';
+import { appendFile, canBeForeign, moveFile } from '../../domain/submissions/submissions';
 
 const DRAFT_ROW = { collection: 'submissionDraft', id: 'current' };
 const EMPTY_DRAFT = { type: 'invoice', foreign: false, note: '', files: [], replacesId: null };
@@ -64,7 +64,7 @@ export function createDraftService({ attachmentImporter, crypto, media, storage,
     store,
     load,
     setType: (type) =>
-      updateDraft(({ foreign }) => ({ type, foreign: foreign && type !== 'contractDoc' })),
+      updateDraft(({ foreign }) => ({ type, foreign: foreign && canBeForeign(type) })),
     setForeign: (foreign) => updateDraft(() => ({ foreign })),
     setNote: (note) => updateDraft(() => ({ note })),
     addFile: (file) => updateFiles((files) => appendFile(files, file)),

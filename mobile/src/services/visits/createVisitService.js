@@ -24,15 +24,19 @@ export function createVisitService({ api, config, scheduledVisits }) {
   }
 
   async function listOpenVisits() {
-    const openVisits = [];
+    const items = [];
+    let unsupportedItemCount = 0;
     let cursor;
     do {
       const page = await fetchPage({ open: true, cursor });
-      openVisits.push(...page.items);
+      items.push(...page.items);
+      unsupportedItemCount += page.unsupportedItemCount ?? 0;
       cursor = page.nextCursor;
     } while (cursor);
-    await scheduledVisits.replaceVisits(openVisits);
-    return openVisits;
+    // An omitted visit may be a booked one, which must keep its reminder.
+    if (unsupportedItemCount === 0) await scheduledVisits.replaceVisits(items);
+    else for (const visit of items) await scheduledVisits.updateVisit(visit);
+    return { items, unsupportedItemCount };
   }
 
   async function getRoomUrl(id) {

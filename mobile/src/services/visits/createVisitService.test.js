@@ -52,6 +52,16 @@ describe('scheduled visits', () => {
     expect(getScheduledVisits(services)).toEqual([]);
   });
 
+  it('keeps a visit that the server lists with an unknown status', async () => {
+    const services = await launchWithBooking();
+    const items = [{ ...scheduledVisit, status: 'rescheduled' }];
+    services.adapters.server.onGet('/visits').reply(200, { items, nextCursor: null });
+
+    await services.visits.listOpenVisits();
+
+    expect(getScheduledVisits(services)).toEqual([scheduledSlot]);
+  });
+
   it('finds a scheduled visit on a later page', async () => {
     const services = await launchSignedInServices();
     services.adapters.server

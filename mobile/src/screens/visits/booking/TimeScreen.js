@@ -105,7 +105,7 @@ function ScopeNotice() {
 function ContinueButton({ booking, onPress }) {
   const { t } = useTranslation();
   const { formatPattern } = useFormatters();
-  const activeVisit = useOpenVisits().data?.find(isVisitActive);
+  const activeVisit = useOpenVisits().data?.items.find(isVisitActive);
   const { mode, selectedSlot, openVisit } = booking;
 
   if (mode === 'now' && activeVisit) {

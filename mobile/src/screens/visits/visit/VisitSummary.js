@@ -19,6 +19,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
+import { UnsupportedItemsNotice } from '../../../components/UpdateNotice';
 import { getCallDurationMinutes, getVisitTime } from '../../../domain/visits/visits';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -101,6 +102,7 @@ export function VisitSummary({ visit, query }) {
     >
       <OfflineNotice query={query} />
       <SummaryHeadline visit={visit} />
+      <UnsupportedItemsNotice count={visit.unsupportedItemCount} />
       {isReferral && (
         <Notice
           tone="warning"

@@ -43,7 +43,7 @@ function MailboxDisabledNotice() {
   );
 }
 
-export function EmailNoticeSection() {
+export function EmailNotificationSection() {
   const { t } = useTranslation();
   return (
     <MailboxSection title={t('mailbox.notifications.byEmail')}>
