@@ -12,7 +12,8 @@ const listRows = (collection) =>
 
 export const database = {
   readRow: async (collection, id) => (await get([collection, id], rowStore))?.payload ?? null,
-  readRows: async (collection) => (await listRows(collection)).map((row) => row.payload),
+  readRows: listRows,
+  readAllPayloads: async () => (await values(rowStore)).map((row) => row.payload),
   listRowIds: async (collection) => (await listRows(collection)).map((row) => row.id),
   readFileReferences: () => values(rowStore),
   writeRows: ({ puts, deletes }) =>

@@ -59,10 +59,11 @@ export function createDatabase() {
       return row?.payload ?? null;
     },
 
-    async readRows(collection) {
-      const rows = await selectRows('SELECT payload FROM encrypted_rows WHERE collection = ?', [
-        collection,
-      ]);
+    readRows: (collection) =>
+      selectRows('SELECT id, payload FROM encrypted_rows WHERE collection = ?', [collection]),
+
+    async readAllPayloads() {
+      const rows = await selectRows('SELECT payload FROM encrypted_rows');
       return rows.map((row) => row.payload);
     },
 

@@ -7,7 +7,8 @@ export function createFakeDatabase() {
   return {
     rows,
     readRow: async (collection, id) => rows.get(`${collection}/${id}`)?.payload ?? null,
-    readRows: async (collection) => listRows(collection).map((row) => row.payload),
+    readRows: async (collection) => listRows(collection),
+    readAllPayloads: async () => [...rows.values()].map((row) => row.payload),
     listRowIds: async (collection) => listRows(collection).map((row) => row.id),
     readFileReferences: async () => [...rows.values()].filter((row) => row.fileIds.length > 0),
     async writeRows({ puts, deletes }) {

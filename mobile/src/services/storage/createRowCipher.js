@@ -1,7 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import nacl from 'tweetnacl';
 
-import { AppError } from '../../utils/AppError';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 
 const { nonceLength } = nacl.secretbox;
@@ -21,17 +20,12 @@ export function createRowCipher({ crypto, deviceKey }) {
     return mapWithoutBlocking(values, (value, index) => encryptValue(value, nonces[index]));
   }
 
+  /** Returns undefined, which is no JSON value, if `payload` fails authentication. */
   function decryptValue(payload) {
     const nonce = payload.subarray(0, nonceLength);
     const box = payload.subarray(nonceLength);
     const plaintext = box.length > 0 && nacl.secretbox.open(box, nonce, deviceKey);
-    if (!plaintext) {
-      throw new AppError(
-        'storage_unreadable',
-        'The row payload fails authentication under deviceKey',
-      );
-    }
-    return JSON.parse(textDecoder.decode(plaintext));
+    return plaintext ? JSON.parse(textDecoder.decode(plaintext)) : undefined;
   }
 
   return { encryptValues, decryptValue };

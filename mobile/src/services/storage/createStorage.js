@@ -1,6 +1,7 @@
 import { base64 } from '@scure/base';
 import { Mutex } from 'async-mutex';
 
+import { createDamageRegistry } from './createDamageRegistry';
 import { createFileReferenceIndex } from './createFileReferenceIndex';
 import { openDeviceCipher } from './openDeviceCipher';
 import { getLatestVersion, runMigrations } from './runMigrations';
@@ -20,6 +21,7 @@ const FILE_KEY_LENGTH = 32;
  *
  * Collection names, row ids and file ids are stored in plaintext and must hold no personal data.
  * A file exists for as long as some row lists it in `fileIds`.
+ * A read treats a row that fails decryption as absent, and lists it in `damageStore`.
  * `open` applies `migrations` and `caches` as `runMigrations` describes.
  */
 export function createStorage({
@@ -32,6 +34,7 @@ export function createStorage({
 }) {
   const writeMutex = new Mutex();
   const fileReferences = createFileReferenceIndex();
+  const damageRegistry = createDamageRegistry({ fileReferences, readDecryptedRows, writeChanges });
   let cipher = null;
   let isErased = false;
 
@@ -57,6 +60,7 @@ export function createStorage({
     const latestVersion = getLatestVersion(migrations);
     cipher = await openDeviceCipher({ crypto, database, secureStore, latestVersion });
     fileReferences.updateRows(await database.readFileReferences());
+    await damageRegistry.load();
     await runMigrations({
       storage: { readRow, readFullRows, listRowIds, commit },
       migrations,
@@ -67,29 +71,69 @@ export function createStorage({
     await deleteFiles(storedFileIds.filter((id) => !fileReferences.isReferenced(id)));
   }
 
-  /** Returns the row's value, or null if there is no such row. */
+  /** The `value` of a row that fails decryption is undefined. */
+  async function readDecryptedRows(collection) {
+    return mapWithoutBlocking(await database.readRows(collection), ({ id, payload }) => ({
+      id,
+      value: cipher.decryptValue(payload),
+    }));
+  }
+
+  /** Moves rows to the damage registry. Those of a cache are deleted, since the server has them. */
+  function setRowsAside(collection, ids) {
+    return runWrite(async () => {
+      // A write or another read may have replaced or moved a row since it was read.
+      const payloads = await Promise.all(ids.map((id) => database.readRow(collection, id)));
+      const rows = ids
+        .map((id, index) => ({ collection, id, payload: payloads[index] }))
+        .filter(({ payload }) => payload && cipher.decryptValue(payload) === undefined);
+      if (rows.length === 0) return;
+      const isCache = caches.some((cache) => cache.collection === collection);
+      await (isCache ? writeChanges({ deletes: rows }) : damageRegistry.addRows(rows));
+    });
+  }
+
+  /** Returns the row's value, or null if the row is missing or damaged. */
   async function readRow(collection, id) {
     const payload = await database.readRow(collection, id);
-    return payload ? cipher.decryptValue(payload) : null;
+    const value = payload ? cipher.decryptValue(payload) : null;
+    if (value === undefined) await setRowsAside(collection, [id]);
+    return value ?? null;
+  }
+
+  async function readIntactRows(collection) {
+    const rows = await readDecryptedRows(collection);
+    const damagedIds = rows.filter((row) => row.value === undefined).map((row) => row.id);
+    if (damagedIds.length > 0) await setRowsAside(collection, damagedIds);
+    return rows.filter((row) => row.value !== undefined);
   }
 
   /** Returns the values of a collection in no particular order, without blocking the UI. */
-  async function readRows(collection) {
-    return mapWithoutBlocking(await database.readRows(collection), cipher.decryptValue);
-  }
+  const readRows = async (collection) => (await readIntactRows(collection)).map((row) => row.value);
 
   const listRowIds = (collection) => database.listRowIds(collection);
 
   /** @returns {Promise<RowPut[]>} The rows of a collection, in the shape that `commit` takes. */
   async function readFullRows(collection) {
-    const ids = await listRowIds(collection);
-    const payloads = await Promise.all(ids.map((id) => database.readRow(collection, id)));
-    return mapWithoutBlocking(ids, (id, index) => ({
+    return (await readIntactRows(collection)).map(({ id, value }) => ({
       collection,
       id,
-      value: cipher.decryptValue(payloads[index]),
+      value,
       fileIds: fileReferences.listFileIds({ collection, id }),
     }));
+  }
+
+  async function writeChanges({ puts = [], deletes = [] }) {
+    const payloads = await cipher.encryptValues(puts.map((put) => put.value));
+    const encryptedPuts = puts.map(({ collection, id, fileIds = [] }, index) => ({
+      collection,
+      id,
+      fileIds,
+      payload: payloads[index],
+    }));
+    await database.writeRows({ puts: encryptedPuts, deletes });
+    const deletedRows = deletes.map(({ collection, id }) => ({ collection, id }));
+    await deleteFiles(fileReferences.updateRows([...deletedRows, ...encryptedPuts]));
   }
 
   /**
@@ -97,20 +141,7 @@ export function createStorage({
    *
    * @param {{ puts?: RowPut[], deletes?: { collection: string, id: string }[] }} changes
    */
-  function commit({ puts = [], deletes = [] }) {
-    return runWrite(async () => {
-      const payloads = await cipher.encryptValues(puts.map((put) => put.value));
-      const encryptedPuts = puts.map(({ collection, id, fileIds = [] }, index) => ({
-        collection,
-        id,
-        fileIds,
-        payload: payloads[index],
-      }));
-      await database.writeRows({ puts: encryptedPuts, deletes });
-      const deletedRows = deletes.map(({ collection, id }) => ({ collection, id }));
-      await deleteFiles(fileReferences.updateRows([...deletedRows, ...encryptedPuts]));
-    });
-  }
+  const commit = (changes) => runWrite(() => writeChanges(changes));
 
   const writeEncryptedFile = (id, ciphertext) =>
     runWrite(() => files.writeStoredFile(id, ciphertext));
@@ -152,6 +183,9 @@ export function createStorage({
     readRows,
     listRowIds,
     commit,
+    damageStore: damageRegistry.store,
+    checkDamagedRows: (rows, options) => runWrite(() => damageRegistry.checkRows(rows, options)),
+    dismissDamagedRows: (rows) => runWrite(() => damageRegistry.dismissRows(rows)),
     writeFile,
     readFile,
     writeEncryptedFile,

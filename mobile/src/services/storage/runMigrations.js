@@ -1,6 +1,6 @@
 import { AppError } from '../../utils/AppError';
 
-const FIRST_FORMAT_VERSION = 1;
+export const FIRST_FORMAT_VERSION = 1;
 
 /** Holds `{ version }`, the format version of all other rows. */
 export const FORMAT_ROW = { collection: 'storage', id: 'format' };
@@ -13,6 +13,7 @@ export const FORMAT_ROW = { collection: 'storage', id: 'format' };
  * @property {number} version The resulting format version.
  * @property {(source: { readRows: (collection: string) => Promise<Row[]> }) => Promise<Changes>} buildChanges
  *   Must write nothing itself. A put replaces the row's `fileIds`, which `readRows` includes.
+ *   Must leave converted rows intact: after damage to the format row, every migration runs again.
  *
  * @typedef {object} Cache A collection that a migration drops, because the server has its content.
  * @property {string} collection
