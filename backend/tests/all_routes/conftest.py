@@ -5,14 +5,15 @@ import pytest
 from tests.support.api import read_json
 from tests.support.statements import post_statement
 from tests.support.submissions import create_submission
-from tests.support.sync import create_blob
+from tests.support.sync import create_blob, upload_month
 
 
 @pytest.fixture
 async def resource_ids(api, mailbox_policyholder, visit, prescription):
     """The id of one resource of `policyholder` in each collection."""
     statement = read_json(await post_statement(api, mailbox_policyholder.policy_number))
-    await create_blob(mailbox_policyholder)
+    etag = (await create_blob(mailbox_policyholder)).headers["ETag"]
+    await upload_month(mailbox_policyholder, etag)
     await mailbox_policyholder.client.put("/sync/attachments/x-ray", content=b"ciphertext")
     return {
         "/submissions": (await create_submission(mailbox_policyholder))["id"],

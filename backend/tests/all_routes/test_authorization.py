@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.mailbox import EMAIL_ADDRESS
 from tests.support.metrics import METRICS_API_KEY
+from tests.support.sync import MONTH_NAME
 from tests.support.visits import PHARMACY_REQUEST
 from tilia.openapi import build_openapi_document
 
@@ -35,7 +36,7 @@ async def collect_statuses(client, routes, resource_ids=None):
     statuses = {}
     for method, path in routes:
         resource_id = resource_ids[path.partition("/{id}")[0]] if resource_ids else uuid4()
-        url = path.format(id=resource_id, index=0, policyNumber="KV1")
+        url = path.format(id=resource_id, index=0, name=MONTH_NAME, policyNumber="KV1")
         statuses[method, path] = (await client.request(method, url, json=VALID_BODY)).status_code
     return statuses
 
@@ -97,7 +98,9 @@ async def test_routes_without_an_id_show_nothing_of_another_account(
     private_values = [*resource_ids.values(), policyholder.user_id, EMAIL_ADDRESS, "ciphertext"]
     paths = [path for method, path in ACCOUNT_ROUTES - RESOURCE_ROUTES if method == "GET"]
 
-    responses = [await other_policyholder.client.get(path) for path in paths]
+    responses = [
+        await other_policyholder.client.get(path.format(name=MONTH_NAME)) for path in paths
+    ]
     responses.append(await other_policyholder.client.post("/statements/search", json={"query": ""}))
 
     for response in responses:

@@ -6,6 +6,7 @@ import pytest
 
 from tests.support.environment import BACKOFFICE_API_KEY
 from tests.support.metrics import METRICS_API_KEY
+from tests.support.sync import MONTH_NAME
 from tilia.openapi import build_openapi_document
 
 CHECKS = (
@@ -31,6 +32,11 @@ RESOURCE_TEMPLATE = """
 [[operations]]
 include-path-regex = "{collection}/[{{]id"
 parameters = {{ "path.id" = "{resource_id}" }}
+"""
+MONTH_CONFIG = f"""
+[[operations]]
+include-path-regex = "/sync/partitions/"
+parameters = {{ "path.name" = "{MONTH_NAME}" }}
 """
 
 
@@ -68,7 +74,7 @@ async def test_generated_requests_get_only_documented_responses(
     )
     for collection, resource_id in resource_ids.items():
         config += RESOURCE_TEMPLATE.format(collection=collection, resource_id=resource_id)
-    (tmp_path / "schemathesis.toml").write_text(config)
+    (tmp_path / "schemathesis.toml").write_text(config + MONTH_CONFIG)
     (tmp_path / "openapi.json").write_text(json.dumps(build_openapi_document()))
 
     await run_schemathesis(server.url, tmp_path, f"--exclude-tag-regex={REVOKING_TAGS}")

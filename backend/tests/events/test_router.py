@@ -16,7 +16,7 @@ from tests.support.mailbox import update_mailbox
 from tests.support.servers import open_loopback_socket
 from tests.support.statements import post_statement
 from tests.support.submissions import RECEIVED_DECISION, create_submission, decide_submission
-from tests.support.sync import create_blob
+from tests.support.sync import create_blob, upload_month
 from tilia.events.listener import MAX_ACTIVE_SUBSCRIPTION_COUNT, MAX_PENDING_SUBSCRIPTION_COUNT
 
 
@@ -48,6 +48,14 @@ async def test_decided_submission_publishes_an_event(api, policyholder, stream):
     await decide_submission(api, submission, RECEIVED_DECISION)
 
     assert await receive_event(stream) == {"type": "submissionUpdated", "id": submission["id"]}
+
+
+async def test_uploaded_month_publishes_an_event(base_url, policyholder):
+    etag = (await create_blob(policyholder)).headers["ETag"]
+    async with open_event_stream(base_url, policyholder) as stream:
+        await upload_month(policyholder, etag)
+
+        assert (await receive_event(stream))["type"] == "syncUpdated"
 
 
 async def test_event_of_another_account_is_not_delivered(policyholder, other_policyholder, stream):

@@ -1,6 +1,5 @@
-"""An account's end-to-end encrypted record. Its content is opaque to the server."""
+"""The `entries` partition of an account's record. Its content is opaque to the server."""
 
-import secrets
 from collections.abc import AsyncIterator
 from uuid import UUID
 
@@ -8,7 +7,7 @@ from sqlalchemy import LargeBinary, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.database import Database, Reader
-from tilia.errors import ErrorCode, NotFoundError, PreconditionFailedError
+from tilia.errors import NotFoundError
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.files.service import retain_files
@@ -16,7 +15,9 @@ from tilia.files.storage import FileStorage
 from tilia.sync.attachments import release_attachments
 from tilia.sync.files import Upload, release_sync_files, reserve_file, write_reserved_file
 from tilia.sync.models import SyncBlobRow
-from tilia.sync.quota import BLOB_RESERVE_BYTE_COUNT, MAX_ACCOUNT_BYTE_COUNT, lock_sync_data
+from tilia.sync.partitions import release_months
+from tilia.sync.quota import MAX_DISK_BYTE_COUNT, lock_sync_data
+from tilia.sync.revisions import check_revision, generate_revision
 
 CONTENT_CHUNK_BYTE_COUNT = 256 * 1024
 
@@ -43,12 +44,6 @@ async def read_content_column(database: Database, blob: SyncBlobRow) -> AsyncIte
         yield chunk
 
 
-def generate_revision(previous_revision: str | None) -> str:
-    """The random part keeps a revision from repeating after a delete or a database restore."""
-    counter = int((previous_revision or "0").partition("-")[0]) + 1
-    return f"{counter}-{secrets.token_hex(8)}"
-
-
 async def save_blob(
     session: AsyncSession,
     storage: FileStorage,
@@ -59,9 +54,7 @@ async def save_blob(
     """Replace `expected_revision`, or create the blob if it is None. Return the new revision."""
     async with session.begin():
         check_revision(await lock_blob(session, account_id), expected_revision)
-        file_key = await reserve_file(
-            session, account_id, upload, MAX_ACCOUNT_BYTE_COUNT + BLOB_RESERVE_BYTE_COUNT
-        )
+        file_key = await reserve_file(session, account_id, upload, MAX_DISK_BYTE_COUNT)
 
     async with (
         write_reserved_file(session, storage, file_key, upload) as byte_count,
@@ -87,6 +80,7 @@ async def delete_blob(session: AsyncSession, account_id: UUID) -> None:
     async with session.begin():
         if blob := await lock_blob(session, account_id):
             await release_attachments(session, account_id)
+            await release_months(session, account_id)
             await release_blob_file(session, blob)
             await session.delete(blob)
             await publish_event(session, account_id, EventType.SYNC_UPDATED, account_id)
@@ -95,14 +89,6 @@ async def delete_blob(session: AsyncSession, account_id: UUID) -> None:
 async def lock_blob(session: AsyncSession, account_id: UUID) -> SyncBlobRow | None:
     await lock_sync_data(session, account_id)
     return await session.get(SyncBlobRow, account_id, populate_existing=True)
-
-
-def check_revision(blob: SyncBlobRow | None, expected_revision: str | None) -> None:
-    revision = blob.revision if blob else None
-    if revision != expected_revision:
-        raise PreconditionFailedError(
-            ErrorCode.REVISION_CONFLICT, f"The precondition does not hold for {revision=}"
-        )
 
 
 async def release_blob_file(session: AsyncSession, blob: SyncBlobRow) -> None:

@@ -1,4 +1,4 @@
-"""The stored files behind blobs and attachments.
+"""The stored files behind partitions and attachments.
 
 An upload reserves its file in one transaction, writes it outside any, and references it in a
 second one, which repeats the first one's checks.

@@ -25,6 +25,18 @@ class SyncBlobRow(Base):
     )
 
 
+class SyncMonthRow(Base):
+    """The ciphertext of one `log-YYYY-MM` partition."""
+
+    __tablename__ = "sync_months"
+
+    account_id: Mapped[UUID] = mapped_column(ForeignKey(SyncBlobRow.account_id), primary_key=True)
+    name: Mapped[str] = mapped_column(primary_key=True)
+    revision: Mapped[str]
+    file_key: Mapped[UUID]
+    byte_count: Mapped[int] = mapped_column(BigInteger)
+
+
 class SyncAttachmentRow(Base):
     __tablename__ = "sync_attachments"
 

@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.errors import ContentTooLargeError, ErrorCode
-from tilia.sync.models import SyncAttachmentRow, SyncBlobRow, SyncOrphanedFileRow
+from tilia.sync.models import SyncAttachmentRow, SyncBlobRow, SyncMonthRow, SyncOrphanedFileRow
 from tilia.throttling.uploads import UploadLimit, UploadLimitExceededError
 
 MEBIBYTE = 1024 * 1024
@@ -15,8 +15,9 @@ MAX_BLOB_BYTE_COUNT = 16 * MEBIBYTE
 # The app's 20 MiB limit, with room for its encryption envelope.
 MAX_ATTACHMENT_BYTE_COUNT = 21 * MEBIBYTE
 MAX_ACCOUNT_BYTE_COUNT = 2048 * MEBIBYTE
-# Only blobs may use this space beyond the quota, so that a full account still syncs its entries.
-BLOB_RESERVE_BYTE_COUNT = 512 * MEBIBYTE
+# Only partitions may use the space beyond the quota, so that a full account still syncs them.
+MAX_DISK_BYTE_COUNT = MAX_ACCOUNT_BYTE_COUNT + 512 * MEBIBYTE
+MAX_MONTH_COUNT = 200 * 12
 DAILY_UPLOAD_LIMIT = UploadLimit("sync", 8192 * MEBIBYTE)
 DISK_RETRY_DELAY = timedelta(minutes=15)
 
@@ -30,7 +31,7 @@ async def lock_sync_data(session: AsyncSession, account_id: UUID) -> None:
 async def sum_byte_counts(
     session: AsyncSession,
     account_id: UUID,
-    model: type[SyncAttachmentRow | SyncBlobRow | SyncOrphanedFileRow],
+    model: type[SyncAttachmentRow | SyncBlobRow | SyncMonthRow | SyncOrphanedFileRow],
 ) -> int:
     query = select(func.sum(model.byte_count)).where(model.account_id == account_id)
     return int(await session.scalar(query) or 0)
@@ -38,8 +39,9 @@ async def sum_byte_counts(
 
 async def check_quota(session: AsyncSession, account_id: UUID, added_byte_count: int) -> None:
     """The blob counts with its maximum size, so that a full account can still sync deletions."""
-    stored_byte_count = await sum_byte_counts(session, account_id, SyncAttachmentRow)
-    byte_count = MAX_BLOB_BYTE_COUNT + stored_byte_count + added_byte_count
+    byte_count = MAX_BLOB_BYTE_COUNT + added_byte_count
+    for model in (SyncAttachmentRow, SyncMonthRow):
+        byte_count += await sum_byte_counts(session, account_id, model)
     if byte_count > MAX_ACCOUNT_BYTE_COUNT:
         raise ContentTooLargeError(
             ErrorCode.SYNC_QUOTA_EXCEEDED, f"{byte_count=} exceeds {MAX_ACCOUNT_BYTE_COUNT=}"
@@ -51,7 +53,7 @@ async def check_disk_usage(
 ) -> None:
     """Count running uploads and deleted files too. The refusal ends when clean-up removes them."""
     byte_count = added_byte_count
-    for model in (SyncAttachmentRow, SyncBlobRow, SyncOrphanedFileRow):
+    for model in (SyncAttachmentRow, SyncBlobRow, SyncMonthRow, SyncOrphanedFileRow):
         byte_count += await sum_byte_counts(session, account_id, model)
     if byte_count > max_byte_count:
         raise UploadLimitExceededError(
