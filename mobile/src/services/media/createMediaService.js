@@ -74,6 +74,7 @@ export function createMediaService({ api, crashReporter, files, imageEditor, sha
   return {
     start,
     readBytes,
+    cacheDownload: downloadCache.addFile,
     createPlaintextCopy,
     createDisplayCopy,
     deletePlaintextCopy,

@@ -1,3 +1,4 @@
+import { getSubmissionFileUrl } from './createSubmissionApi';
 import { zSubmission } from '../../api/generated/schemas';
 import { FILE_EXTENSIONS } from '../../constants/mediaTypes';
 
@@ -52,12 +53,20 @@ export function createSubmissionUploader({ api, files, media }) {
     }
   }
 
+  /** Keeps the sent pages as cached downloads, so that they still open offline. */
+  const cachePages = ({ id, files: pages }) =>
+    Promise.all(
+      pages.map((page, index) => media.cacheDownload(getSubmissionFileUrl(id, index), page)),
+    );
+
   /** Sends a local submission. The server treats a repeated id as the same submission. */
   async function uploadSubmission(submission, options) {
     const uris = [];
     try {
       for (const file of submission.files) uris.push(await media.createPlaintextCopy(file));
-      return await postFormData(await buildFormData(submission, uris), options);
+      const response = await postFormData(await buildFormData(submission, uris), options);
+      await cachePages(submission);
+      return response;
     } finally {
       await Promise.all(uris.map(media.deletePlaintextCopy));
     }

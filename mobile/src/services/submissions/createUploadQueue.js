@@ -1,10 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import { getSubmissionFileUrl } from './createSubmissionApi';
 import { getAttachmentFileIds } from '../../domain/media/attachments';
 import { countPages } from '../../domain/submissions/submissions';
 import { AppError } from '../../utils/AppError';
-import { buildDownloadRow } from '../media/downloadCache';
 
 const COLLECTION = 'uploadQueue';
 
@@ -37,8 +35,8 @@ export function createUploadQueue({ storage }) {
   const removeFromMemory = (id) =>
     updateSubmissions((submissions) => submissions.filter((submission) => submission.id !== id));
 
-  async function saveChanges(submission, changes, additionalPuts = []) {
-    await storage.commit({ puts: [buildRow({ ...submission, ...changes }), ...additionalPuts] });
+  async function saveChanges(submission, changes) {
+    await storage.commit({ puts: [buildRow({ ...submission, ...changes })] });
     updateInMemory(submission.id, changes);
   }
 
@@ -64,13 +62,8 @@ export function createUploadQueue({ storage }) {
     ]);
   }
 
-  /** Also keeps the pages as cached downloads, so that they still open offline. */
-  function markSent(submission, { reference, sentAt }) {
-    const downloadRows = submission.files.map((file, index) =>
-      buildDownloadRow(getSubmissionFileUrl(submission.id, index), file),
-    );
-    return saveChanges(submission, { status: 'sent', reference, sentAt }, downloadRows);
-  }
+  const markSent = (submission, { reference, sentAt }) =>
+    saveChanges(submission, { status: 'sent', reference, sentAt });
 
   const markRejected = (submission, rejectCode) =>
     saveChanges(submission, { status: 'rejected', rejectCode });
