@@ -6,12 +6,19 @@ const HANDSHAKE_TIMEOUT_MS = 15_000;
 const HEARTBEAT_TIMEOUT_MS = 50_000;
 
 /** Keeps an authenticated WebSocket to `url` open until the returned function is called. */
-function maintainConnection({ url, getAccessToken, onMessage }) {
+function maintainConnection({ url, getAccessToken, onMessage, onConnectionChange }) {
   let socket = null;
   let timeoutId;
   let failureCount = 0;
   let rejectedToken;
+  let isConnected = false;
   let isStopped = false;
+
+  function setConnected(value) {
+    if (isConnected === value) return;
+    isConnected = value;
+    onConnectionChange(value);
+  }
 
   function restartTimer(onTimeout, delayMs) {
     clearTimeout(timeoutId);
@@ -29,13 +36,15 @@ function maintainConnection({ url, getAccessToken, onMessage }) {
     closeSocket();
     restartTimer(openConnection, getRetryDelayMs(failureCount));
     failureCount += 1;
+    setConnected(false);
   }
 
   function handleMessage({ data }) {
     restartTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
     const message = JSON.parse(data);
     // 'ready' does not reset the backoff: a server that drops each new connection sends it too.
-    if (message.type !== 'ready') failureCount = 0;
+    if (message.type === 'ready') setConnected(true);
+    else failureCount = 0;
     if (message.type !== 'heartbeat') onMessage(message);
   }
 
@@ -65,7 +74,8 @@ function maintainConnection({ url, getAccessToken, onMessage }) {
 
 /**
  * @typedef {object} PushGateway
- * @property {() => string} register Starts the delivery and returns the registration's token.
+ * @property {(options: { onConnectionChange: (isConnected: boolean) => void }) => string} register
+ *   Starts the delivery and returns the registration's token. A registration begins disconnected.
  * @property {(token: string) => void} unregister
  * @property {(listener: (message: { type: string, id?: string }) => void) => () => void} onMessage
  *   A message of type 'ready' follows every gap in which others may have been lost.
@@ -77,11 +87,12 @@ export function createPushGateway({ apiUrl, getAccessToken, createUuid }) {
   const stopFunctionsByToken = new Map();
 
   return {
-    register() {
+    register({ onConnectionChange }) {
       const token = createUuid();
       const stopConnection = maintainConnection({
         url: `${apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/events`,
         getAccessToken,
+        onConnectionChange,
         onMessage: (message) => listeners.forEach((listener) => listener(message)),
       });
       stopFunctionsByToken.set(token, stopConnection);

@@ -5,6 +5,7 @@ const EVENT = { type: 'statementPosted', id: 'statement-id' };
 let sockets;
 let getAccessToken;
 let listener;
+let onConnectionChange;
 let gateway;
 
 class FakeWebSocket {
@@ -21,7 +22,7 @@ const receiveMessage = (message) => sockets.at(-1).onmessage({ data: JSON.string
 const dropConnection = (code = 1006) => sockets.at(-1).onclose({ code });
 
 async function registerGateway() {
-  const token = gateway.register();
+  const token = gateway.register({ onConnectionChange });
   await jest.advanceTimersByTimeAsync(0);
   return token;
 }
@@ -41,6 +42,7 @@ beforeEach(() => {
   sockets = [];
   getAccessToken = jest.fn(async ({ rejectedToken }) => (rejectedToken ? 'refreshed' : 'initial'));
   listener = jest.fn();
+  onConnectionChange = jest.fn();
   gateway = createPushGateway({
     apiUrl: 'https://api.tilia.test/v1/',
     getAccessToken,
@@ -74,6 +76,27 @@ it('delivers every message except heartbeats', async () => {
   [{ type: 'ready' }, { type: 'heartbeat' }, EVENT].forEach(receiveMessage);
 
   expect(listener.mock.calls).toEqual([[{ type: 'ready' }], [EVENT]]);
+});
+
+it('reports no connection until the server is ready', async () => {
+  await registerGateway();
+
+  sockets[0].onopen();
+  dropConnection();
+
+  expect(onConnectionChange).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['the socket closes', () => dropConnection()],
+  ['the heartbeats stop', () => jest.advanceTimersByTime(50_000)],
+])('reports a connection until %s', async (_description, loseConnection) => {
+  await registerGateway();
+  receiveMessage({ type: 'ready' });
+
+  loseConnection();
+
+  expect(onConnectionChange.mock.calls).toEqual([[true], [false]]);
 });
 
 it('doubles the reconnect delay while the server drops each new connection', async () => {
@@ -160,7 +183,7 @@ it('closes the socket and does not reconnect after unregister', async () => {
 });
 
 it('opens no socket when unregister precedes the access token', async () => {
-  gateway.unregister(gateway.register());
+  gateway.unregister(gateway.register({ onConnectionChange }));
 
   await jest.advanceTimersByTimeAsync(120_000);
 

@@ -1,7 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { ACTIVE_POLL_INTERVAL_MS, IDLE_POLL_INTERVAL_MS } from '../../constants/pollIntervals';
-
 const FINAL_STATUSES = ['completed', 'referredInPerson', 'cancelled'];
 
 /** The time between a scheduled visit's first reminder and its slot. */
@@ -35,13 +33,11 @@ export function listScheduledVisits(visits) {
     .sort((first, second) => Date.parse(first.slotAt) - Date.parse(second.slotAt));
 }
 
-/** The interval is short if a visit is active, or its slot starts before the next idle poll. */
-export function getPollIntervalMs(visits, now) {
-  const startsBeforeIdlePoll = (visit) =>
-    isVisitScheduled(visit) && Date.parse(visit.slotAt) - now < IDLE_POLL_INTERVAL_MS;
-  return visits.some((visit) => isVisitActive(visit) || startsBeforeIdlePoll(visit))
-    ? ACTIVE_POLL_INTERVAL_MS
-    : IDLE_POLL_INTERVAL_MS;
+/** The visit is active, or its slot starts within a minute. */
+export function isVisitUnderWay(visit, now) {
+  return isVisitScheduled(visit)
+    ? Date.parse(visit.slotAt) - now < millisecondsInMinute
+    : isVisitActive(visit);
 }
 
 /** Returns the visit's actual start time, or else its requested one. */

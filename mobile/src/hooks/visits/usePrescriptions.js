@@ -1,11 +1,11 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { IDLE_POLL_INTERVAL_MS } from '../../constants/pollIntervals';
+import { getRetryIntervalMs } from './getRetryIntervalMs';
 import { queryKeys } from '../queryKeys';
 import { usePaginatedQuery } from '../usePaginatedQuery';
 import { useServices } from '../useServices';
 
-const QUERY_OPTIONS = { refetchInterval: IDLE_POLL_INTERVAL_MS, meta: { isPersisted: true } };
+const QUERY_OPTIONS = { refetchInterval: getRetryIntervalMs, meta: { isPersisted: true } };
 
 /** Lists all prescriptions, or only those with the given `redemption`. */
 export function usePrescriptions(redemption) {

@@ -1,12 +1,19 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { IDLE_POLL_INTERVAL_MS } from '../../constants/pollIntervals';
-import { getPollIntervalMs } from '../../domain/visits/visits';
+import { getRetryIntervalMs } from './getRetryIntervalMs';
+import { ACTIVE_POLL_INTERVAL_MS } from '../../constants/pollIntervals';
+import { isVisitUnderWay } from '../../domain/visits/visits';
 import { queryKeys } from '../queryKeys';
 import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
 import { usePaginatedQuery } from '../usePaginatedQuery';
 import { useServices } from '../useServices';
+
+function getPollIntervalMs(query, visits) {
+  return visits.some((visit) => isVisitUnderWay(visit, Date.now()))
+    ? ACTIVE_POLL_INTERVAL_MS
+    : getRetryIntervalMs(query);
+}
 
 export function useSlots() {
   const { visits } = useServices();
@@ -22,7 +29,7 @@ export function useOpenVisits() {
   return useQuery({
     queryKey: queryKeys.visits.list('ongoing'),
     queryFn: visits.listOpenVisits,
-    refetchInterval: ({ state }) => getPollIntervalMs(state.data?.items ?? [], Date.now()),
+    refetchInterval: (query) => getPollIntervalMs(query, query.state.data?.items ?? []),
     meta: { isPersisted: true },
   });
 }
@@ -32,7 +39,7 @@ export function usePastVisits() {
   return usePaginatedQuery({
     queryKey: queryKeys.visits.list('past'),
     fetchPage: visits.listPastVisits,
-    refetchInterval: IDLE_POLL_INTERVAL_MS,
+    refetchInterval: getRetryIntervalMs,
     meta: { isPersisted: true },
   });
 }
@@ -40,14 +47,15 @@ export function usePastVisits() {
 export function useVisit(id) {
   const { visits } = useServices();
   const queryClient = useQueryClient();
-  const query = useQuery({
+  const visitQuery = useQuery({
     queryKey: queryKeys.visits.detail(id),
     queryFn: () => visits.getVisit(id),
     staleTime: 0,
-    refetchInterval: ({ state }) => getPollIntervalMs(state.data ? [state.data] : [], Date.now()),
+    refetchInterval: (query) =>
+      getPollIntervalMs(query, query.state.data ? [query.state.data] : []),
     meta: { isPersisted: true },
   });
-  const status = query.data?.status;
+  const status = visitQuery.data?.status;
 
   // A status from a poll arrives without the live event that invalidates these lists.
   useEffect(() => {
@@ -57,7 +65,7 @@ export function useVisit(id) {
     queryClient.invalidateQueries({ queryKey: queryKeys.prescriptions.all });
   }, [queryClient, status]);
 
-  return query;
+  return visitQuery;
 }
 
 /** A failed mutation refetches too, because only its response may have been lost. */
