@@ -24,11 +24,12 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
 
   /** Whether the phone holds data that `account` has not proved to be its own. */
   function hasOtherAccountData(account) {
-    const owner = session.store.getState().account;
+    const { account: owner, wasAccountLost } = session.store.getState();
     if (owner) return owner.id !== account?.id;
     // Data entered on a rooted phone has no owning account, so only its PIN proves ownership.
+    // The same holds for data whose account is unreadable.
     const { hasPin, status } = lock.store.getState();
-    return hasPin && status !== 'unlocked';
+    return (hasPin || wasAccountLost) && status !== 'unlocked';
   }
 
   function assertDataOwnership(account) {

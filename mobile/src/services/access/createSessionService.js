@@ -5,8 +5,10 @@ import { parseResponse } from '../../api/parseResponse';
 import { SECRET_NAMES } from '../../constants/secretNames';
 import { AppError } from '../../utils/AppError';
 
-const ACCOUNT_ROW = { collection: 'session', id: 'account' };
-const SIGN_OUT_ROW = { collection: 'session', id: 'signOut' };
+const COLLECTION = 'session';
+// The account is stored twice, because nothing else on the phone names the owner of the data.
+const ACCOUNT_ROWS = ['account', 'accountCopy'].map((id) => ({ collection: COLLECTION, id }));
+const SIGN_OUT_ROW = { collection: COLLECTION, id: 'signOut' };
 const REVOCATION_REQUEST = { method: 'delete', url: '/session', timeout: 5000 };
 
 /**
@@ -15,6 +17,8 @@ const REVOCATION_REQUEST = { method: 'delete', url: '/session', timeout: 5000 };
  *   A server session of which nothing is stored on the phone yet.
  */
 
+const buildAccountPuts = (account) => ACCOUNT_ROWS.map((row) => ({ ...row, value: account }));
+
 /** The server session, and the account that owns the local data. */
 export function createSessionService({ api, storage, deviceIntegrity }) {
   const store = createStore(() => ({
@@ -22,23 +26,40 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
     status: 'signedOut',
     /** @type {Account | null} */
     account: null,
+    /** Whether the phone had an account when it launched, of which no row was readable. */
+    wasAccountLost: false,
     /** The sign-ins since launch. */
     signInCount: 0,
   }));
 
   const readRow = ({ collection, id }) => storage.readRow(collection, id);
+  const hasRefreshToken = async () =>
+    Boolean(await storage.secrets.getItem(SECRET_NAMES.refreshToken));
 
   async function readStatus(account) {
     if (await deviceIntegrity.isRooted()) return 'blocked';
     if (!account || (await readRow(SIGN_OUT_ROW))) return 'signedOut';
-    return (await storage.secrets.getItem(SECRET_NAMES.refreshToken)) ? 'signedIn' : 'refused';
+    return (await hasRefreshToken()) ? 'signedIn' : 'refused';
   }
 
+  async function readAccount() {
+    const values = await Promise.all(ACCOUNT_ROWS.map(readRow));
+    const account = values.find(Boolean) ?? null;
+    // A full disk must not prevent the launch. The next one writes the missing row.
+    if (account && values.includes(null)) {
+      await Promise.allSettled([storage.commit({ puts: buildAccountPuts(account) })]);
+    }
+    return account;
+  }
+
+  const hasDamagedRow = () =>
+    storage.damageStore.getState().rows.some((row) => row.collection === COLLECTION);
+
   async function restoreState() {
-    const account = await readRow(ACCOUNT_ROW);
+    const account = await readAccount();
     const status = await readStatus(account);
     if (status === 'blocked') await api.clearTokens();
-    store.setState({ account, status });
+    store.setState({ account, status, wasAccountLost: !account && hasDamagedRow() });
   }
 
   const start = () => [
@@ -55,8 +76,19 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
     return response.data;
   }
 
+  /** Asks the server for the account of the stored session, unless that session has ended. */
+  async function recoverLostAccount() {
+    if (store.getState().account || !(await hasRefreshToken())) return;
+    try {
+      await saveAccount(await api.requestJson(zAccount, { url: '/account' }));
+    } catch (error) {
+      if (error.status !== 401) throw error;
+    }
+  }
+
   /** @returns {Promise<PendingSignIn>} */
   async function requestSession(url, credentials) {
+    await recoverLostAccount();
     const tokens = zSessionTokens.parse(await postCredentials(url, credentials));
     const response = await api.requestWithToken({ url: '/account' }, tokens.accessToken);
     return { account: parseResponse(zAccount, response.data), tokens };
@@ -64,7 +96,7 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
 
   /** @param {PendingSignIn} pendingSignIn */
   async function saveSession({ account, tokens }) {
-    await storage.commit({ puts: [{ ...ACCOUNT_ROW, value: account }], deletes: [SIGN_OUT_ROW] });
+    await storage.commit({ puts: buildAccountPuts(account), deletes: [SIGN_OUT_ROW] });
     await api.setTokens(tokens);
     store.setState(({ signInCount }) => ({
       account,
@@ -74,7 +106,7 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
   }
 
   async function saveAccount(account) {
-    await storage.commit({ puts: [{ ...ACCOUNT_ROW, value: account }] });
+    await storage.commit({ puts: buildAccountPuts(account) });
     store.setState({ account });
   }
 
