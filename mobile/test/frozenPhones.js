@@ -49,19 +49,25 @@ export function createFrozenSyncServer() {
   return syncServer;
 }
 
-async function openFrozenDatabase(name) {
-  const fileBytes = new Uint8Array(readFixture(`${name}.db`));
-  openDatabaseAsync.mockResolvedValueOnce(await openMemoryConnection({ fileBytes }));
+export const readFrozenDatabaseBytes = (name) => new Uint8Array(readFixture(`${name}.db`));
+
+async function openFrozenDatabase(name, connection) {
+  openDatabaseAsync.mockResolvedValueOnce(
+    connection ?? (await openMemoryConnection({ fileBytes: readFrozenDatabaseBytes(name) })),
+  );
   const database = createDatabase();
   // The adapter connects at its first query, which must precede the next phone's.
   await database.listRowIds('storage');
   return database;
 }
 
-/** Returns the adapters of 'phoneA' or 'phoneB' as release 1.0.0 left it. The phone is offline. */
-export async function createFrozenAdapters(name) {
+/**
+ * Returns the adapters of 'phoneA' or 'phoneB' as release 1.0.0 left it. The phone is offline.
+ * A SQLite `connection` replaces its database.
+ */
+export async function createFrozenAdapters(name, { connection } = {}) {
   const { files, preferences, secrets } = readJsonFixture(name);
-  const adapters = createFakeAdapters({ database: await openFrozenDatabase(name) });
+  const adapters = createFakeAdapters({ database: await openFrozenDatabase(name, connection) });
   for (const [id, text] of Object.entries(files)) {
     await adapters.files.writeStoredFile(id, decodeBase64(text));
   }

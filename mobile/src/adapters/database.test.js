@@ -74,3 +74,30 @@ it('deletes the rows of every collection', async () => {
     [],
   );
 });
+
+describe('a flipped bit in the database file', () => {
+  const DRAFT = { collection: 'drafts', id: 'first', fileIds: ['file-1'] };
+
+  /** Opens a copy of the file, with a flipped bit at `offset` in a match of `pattern`. */
+  async function openDamagedDatabase(pattern, matchIndex, offset) {
+    const connection = await openDatabaseAsync.mock.results.at(-1).value;
+    const fileBytes = Buffer.from(await connection.serializeAsync());
+    const match = [...fileBytes.toString('latin1').matchAll(pattern)][matchIndex];
+    fileBytes[match.index + offset] ^= 1;
+    openDatabaseAsync.mockResolvedValueOnce(await openMemoryConnection({ fileBytes }));
+    return createDatabase();
+  }
+
+  it.each([
+    ['collection', /draftsfirst\["file-1"\]/g, 0, 0],
+    ['id', /draftsfirst\["file-1"\]/g, 0, 6],
+    ['file_ids', /draftsfirst\["file-1"\]/g, 0, 11],
+    ['header_copy_1', /\["drafts"/g, 0, 2],
+    ['header_copy_2', /\["drafts"/g, 1, 2],
+  ])('is repaired in the column %s', async (_column, ...position) => {
+    const damagedDatabase = await openDamagedDatabase(...position);
+
+    expect(await damagedDatabase.readFileReferences()).toEqual([DRAFT]);
+    expect(await damagedDatabase.readRow('drafts', 'first')).toEqual(ROW.payload);
+  });
+});

@@ -7,6 +7,7 @@ import initSqlJs from 'sql.js';
 export async function openMemoryConnection({ fileBytes } = {}) {
   const sqlite = new (await initSqlJs()).Database(fileBytes);
   return {
+    serializeAsync: async () => sqlite.export(),
     execAsync: async (sql) => sqlite.exec(sql),
     runAsync: async (sql, parameters) => sqlite.run(sql, parameters),
     async getAllAsync(sql, parameters) {

@@ -69,6 +69,16 @@ describe('a damaged row', () => {
     expect(getRows(migratedStorage)).toEqual([{ ...ROW, isChecked: false }]);
   });
 
+  it('is reported once, with a fixed code', async () => {
+    await storage.readRows('notes');
+
+    await (await openStorage()).readRows('notes');
+
+    expect(adapters.crashReporter.recordError.mock.calls).toEqual([
+      ['storage_row_damaged', expect.any(Error)],
+    ]);
+  });
+
   it('keeps its payload, once for concurrent reads', async () => {
     await Promise.all([storage.readRows('notes'), storage.readRow('notes', 'first')]);
 

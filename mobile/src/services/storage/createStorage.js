@@ -4,6 +4,7 @@ import { Mutex } from 'async-mutex';
 import { createDamageRegistry } from './createDamageRegistry';
 import { createFileReferenceIndex } from './createFileReferenceIndex';
 import { openDeviceCipher } from './openDeviceCipher';
+import { readFileReferences } from './readFileReferences';
 import { getLatestVersion, runMigrations } from './runMigrations';
 import { deleteSecrets, migrateRefreshToken } from './secrets';
 import { AppError } from '../../utils/AppError';
@@ -25,6 +26,7 @@ const FILE_KEY_LENGTH = 32;
  * `open` applies `migrations` and `caches` as `runMigrations` describes.
  */
 export function createStorage({
+  crashReporter,
   crypto,
   database,
   files,
@@ -59,7 +61,8 @@ export function createStorage({
   async function open() {
     const latestVersion = getLatestVersion(migrations);
     cipher = await openDeviceCipher({ crypto, database, secureStore, latestVersion });
-    fileReferences.updateRows(await database.readFileReferences());
+    const storedFileIds = await files.listStoredFileIds();
+    fileReferences.updateRows(await readFileReferences({ cipher, database, storedFileIds }));
     await damageRegistry.load();
     await runMigrations({
       storage: { readRow, readFullRows, listRowIds, commit },
@@ -67,7 +70,6 @@ export function createStorage({
       caches,
     });
     await migrateRefreshToken(secureStore);
-    const storedFileIds = await files.listStoredFileIds();
     await deleteFiles(storedFileIds.filter((id) => !fileReferences.isReferenced(id)));
   }
 
@@ -88,6 +90,10 @@ export function createStorage({
         .map((id, index) => ({ collection, id, payload: payloads[index] }))
         .filter(({ payload }) => payload && cipher.decryptValue(payload) === undefined);
       if (rows.length === 0) return;
+      crashReporter?.recordError(
+        'storage_row_damaged',
+        new Error(`rowCount=${rows.length} rows of collection=${collection} fail decryption`),
+      );
       const isCache = caches.some((cache) => cache.collection === collection);
       await (isCache ? writeChanges({ deletes: rows }) : damageRegistry.addRows(rows));
     });

@@ -81,6 +81,16 @@ describe('files', () => {
     expect(await storage.listFileIds()).toEqual([file.id]);
   });
 
+  it.each([[null], [['damaged-id']]])(
+    'stay when the fileIds of their row are damaged to %j',
+    async (fileIds) => {
+      const file = await commitFile(ROW);
+      jest.spyOn(adapters.database, 'readFileReferences').mockResolvedValue([{ ...ROW, fileIds }]);
+
+      expect(await (await openStorage()).listFileIds()).toEqual([file.id]);
+    },
+  );
+
   it('are deleted at the next start if their row was never committed', async () => {
     await storage.writeFile(FILE_BYTES);
 
