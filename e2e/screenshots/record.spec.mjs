@@ -11,7 +11,7 @@ import {
 import { expect, test } from '../support/fixtures.mjs';
 import { setNotificationPermission } from '../support/notifications.mjs';
 import {
-  addDamagedRow,
+  failReads,
   openPerson,
   openSection,
   SAMPLE_TIME,
@@ -152,7 +152,7 @@ test('a conflict and pending downloads', async ({ page, createPolicyholder }) =>
 
 test('an unreadable record', async ({ page, createPolicyholder }) => {
   await signIn(page, await createPolicyholder());
-  await addDamagedRow(page, 'recordEntries');
+  await failReads(page, 'recordEntries');
   await restartApp(page);
   await openTab(page, 'Record');
   await expect(getHeading(page, translate('common.loadFailed'))).toBeVisible();

@@ -61,23 +61,18 @@ export async function fillLetter(page, title, file) {
 }
 
 /** Adds a row that fails to decrypt to the preview's database. The app reads it after a restart. */
-export function addDamagedRow(page, collection) {
+export function addDamagedRow(page, collection, id = 'damaged') {
   return page.evaluate(
-    (rowCollection) =>
+    (rowKey) =>
       new Promise((resolve) => {
         indexedDB.open('tilia-rows').onsuccess = ({ target }) => {
           const transaction = target.result.transaction('rows', 'readwrite');
-          const row = {
-            collection: rowCollection,
-            id: 'damaged',
-            fileIds: [],
-            payload: new Uint8Array(64),
-          };
+          const row = { ...rowKey, fileIds: [], payload: new Uint8Array(64) };
           transaction.objectStore('rows').put(row, [row.collection, row.id]);
           transaction.oncomplete = () => resolve();
         };
       }),
-    collection,
+    { collection, id },
   );
 }
 
@@ -87,6 +82,17 @@ export function suspendReads(page, collection) {
     const { getAll } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.getAll = function (range) {
       return range?.lower[0] === suspendedCollection ? {} : getAll.call(this, range);
+    };
+  }, collection);
+}
+
+/** From the next launch on, reading `collection` from the preview's database fails. */
+export function failReads(page, collection) {
+  return page.addInitScript((failingCollection) => {
+    const { getAll } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAll = function (range) {
+      if (range?.lower[0] === failingCollection) throw new Error('The read failed');
+      return getAll.call(this, range);
     };
   }, collection);
 }

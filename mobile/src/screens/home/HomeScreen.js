@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { DamageNotices } from './DamageNotices';
 import { SessionNotice } from '../../components/access/SessionNotice';
 import { Headline } from '../../components/Headline';
 import { Column } from '../../components/layout';
@@ -61,6 +62,7 @@ export function HomeScreen() {
       <Greeting name={account?.givenName} />
       {isSignedIn && <ConnectionNotice />}
       {isSignedIn && <SyncAlert />}
+      <DamageNotices />
       <Column gap={10}>
         {canVisitDoctor && <OpenVisitCards />}
         {isSignedIn ? <SubmitCard /> : <SessionNotice />}
