@@ -18,7 +18,7 @@ const AREAS = ['access', 'record', 'sync', 'reminders', 'submissions', 'mailbox'
 // These serve every area, so they import none.
 const SHARED_PATHS = [
   '{domain,hooks,components}/*.js',
-  'services/!(createServices).js',
+  'services/!(createServices|storageMigrations).js',
   '*/{form,media,notifications,storage}/**',
 ];
 

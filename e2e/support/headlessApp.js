@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { createApiClient } from '../../mobile/src/api/createApiClient';
 import { createMediaService } from '../../mobile/src/services/media/createMediaService';
 import { createStorage } from '../../mobile/src/services/storage/createStorage';
+import { STORAGE_MIGRATIONS } from '../../mobile/src/services/storageMigrations';
 import { createDraftService } from '../../mobile/src/services/submissions/createDraftService';
 import { createSubmissionUploader } from '../../mobile/src/services/submissions/createSubmissionUploader';
 import { createUploadQueue } from '../../mobile/src/services/submissions/createUploadQueue';
@@ -24,7 +25,13 @@ export function createHeadlessDevice() {
 export async function launchHeadlessApp(device, apiUrl) {
   const { files, secureStore } = device;
   const database = { ...device.database };
-  const storage = createStorage({ crypto, database, files, secureStore });
+  const storage = createStorage({
+    crypto,
+    database,
+    files,
+    secureStore,
+    migrations: STORAGE_MIGRATIONS,
+  });
   const api = createApiClient({ apiUrl, httpTransport: 'http', secrets: storage.secrets });
   const crashReporter = { recordError: console.error };
   const media = createMediaService({ api, crashReporter, files, storage });

@@ -3,7 +3,7 @@ import { buildMark } from './factories/reminders';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { createFakeSyncServer } from './fakes/syncServer';
 import { launchSignedInServices } from './launchServices';
-import { getSyncStatus } from '../src/domain/sync/syncStatus';
+import { countPendingChanges, getSyncStatus } from '../src/domain/sync/syncStatus';
 
 export const SYNC_KEY = '7KQ4M2XD9HTBW6RAF3ZNC810';
 
@@ -32,7 +32,10 @@ export async function launchSyncedDevice(syncServer) {
 
 export function getStatus({ sync, record, deviceStatus }) {
   const state = sync.store.getState();
-  const pendingChangeCount = record.store.getState().editCount - state.syncedEditCount;
+  const pendingChangeCount = countPendingChanges(
+    record.store.getState().partitions,
+    state.partitions,
+  );
   const { isOnline } = deviceStatus.store.getState();
   return getSyncStatus({ ...state, isSignedIn: true, isOnline, pendingChangeCount });
 }
@@ -57,5 +60,5 @@ export async function readDocument({ storage }, { value }) {
 }
 
 export function addDoseMark(device, date) {
-  return addEntry(device, 'doseLog', buildMark({ date }), `${date}/mark`);
+  return addEntry(device, 'doseLog', buildMark({ date }));
 }

@@ -2,6 +2,7 @@ import { showSystemBanner } from '../showSystemBanner';
 
 export const systemSettings = {
   getLanguages: () => navigator.languages.map((languageTag) => languageTag.split('-')[0]),
+  getDeviceName: () => 'Preview phone',
   applyTheme(theme) {
     document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
   },

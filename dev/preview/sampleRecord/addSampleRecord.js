@@ -1,3 +1,6 @@
+import { splitIntoPartitions } from '@tilia/mobile/src/domain/record/partitions';
+import { toVersionId } from '@tilia/mobile/src/domain/record/versionIds';
+
 import { deriveBytes, deriveUuid, getRelativeDate } from './derive';
 import { listDocuments } from './documents';
 import { listFamilyEntries } from './family';
@@ -8,12 +11,13 @@ const FLAG_NAME = 'hasSampleRecord';
 function buildVersion({ kind, id, value, savedOn }, revision = 'original') {
   const savedAt = new Date(`${savedOn}T07:30`).toISOString();
   return {
-    id: deriveUuid(`${id}/${revision}`),
+    id: toVersionId(deriveUuid(`${id}/${revision}`)),
     entryId: id,
     kind,
     value,
     createdAt: savedAt,
     savedAt,
+    deviceName: revision === 'original' ? 'Hanna’s phone' : 'Jonas’s phone',
   };
 }
 
@@ -76,13 +80,9 @@ export async function addSampleRecord({ adapters, flags, record }, { isMidSync =
   ].map((entry) => buildVersion(entry));
   if (isMidSync) sampleVersions.push(buildConflictingVersion(familyEntries));
 
-  await record.commitMerge(({ versions, supersededIds }) => {
-    const knownIds = new Set([...versions.map(({ id }) => id), ...supersededIds]);
-    return {
-      versions: [...versions, ...sampleVersions.filter(({ id }) => !knownIds.has(id))],
-      supersededIds,
-    };
-  });
+  const snapshots = splitIntoPartitions({ versions: sampleVersions, supersededIds: [] });
+  for (const [partition, snapshot] of Object.entries(snapshots))
+    await record.mergePartition(partition, snapshot);
   const { missingFileIds } = record.store.getState();
   for (const { file, ciphertext } of documents.flatMap(({ files }) => files)) {
     if (!isMidSync && missingFileIds.has(file.id))

@@ -39,6 +39,7 @@ import { createScheduledVisits } from './visits/createScheduledVisits';
 import { createVisitNotifications } from './visits/createVisitNotifications';
 import { createVisitService } from './visits/createVisitService';
 import { createApiClient } from '../api/createApiClient';
+import { createDeviceName } from './record/createDeviceName';
 
 /** Builds every service from `adapters`, in dependency order. `lifecycle.launch` runs them. */
 export function createServices(adapters, { pendingSignIn } = {}) {
@@ -117,7 +118,8 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     session,
   });
 
-  const record = createRecordService({ crashReporter, crypto, session, storage });
+  const deviceName = createDeviceName({ storage, systemSettings });
+  const record = createRecordService({ crashReporter, crypto, deviceName, session, storage });
   const recordDrafts = createRecordDrafts({ crashReporter, record, storage });
   const recordSharing = createRecordSharing({ files, localization, media, printer, record });
   const sync = createSyncService({
@@ -131,7 +133,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     session,
     storage,
   });
-  const reminders = createReminderService({ crypto, record });
+  const reminders = createReminderService({ record });
 
   const submissionApi = createSubmissionApi({ api });
   const uploadQueue = createUploadQueue({ storage });
@@ -187,6 +189,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       flags.load,
       biometricUnlock.load,
       auth.load,
+      deviceName.load,
       recordDrafts.load,
       sync.load,
       submissionDraft.load,
@@ -222,6 +225,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     attachmentImporter,
     auth,
     biometricUnlock,
+    deviceName,
     deviceStatus,
     flags,
     idleLock,

@@ -1,9 +1,11 @@
+import { migrateToVersion2 } from './record/migrateToVersion2';
+
 /**
  * The device storage's migrations, in ascending order of `version`. A released one never changes.
  *
  * @type {import('./storage/runMigrations').Migration[]}
  */
-export const STORAGE_MIGRATIONS = [];
+export const STORAGE_MIGRATIONS = [{ version: 2, buildChanges: migrateToVersion2 }];
 
 // An opened statement stays readable offline: its PDF, and the queries of the screens that lead to it.
 const STATEMENT_DOWNLOAD_ID = /^\/statements\//;

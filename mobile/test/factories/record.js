@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { EMPTY_ENTRIES, SELF_PERSON_ID, updateEntries } from '../../src/domain/record/entries';
+import { KINDS } from '../../src/domain/record/kinds';
+import { buildLogEntryId, splitIntoPartitions } from '../../src/domain/record/partitions';
+import { reviseVersions } from '../../src/domain/record/reviseVersions';
+import { toVersionId } from '../../src/domain/record/versionIds';
 import { createEntry } from '../../src/domain/record/versions';
 import { WEEKDAYS } from '../../src/utils/calendar';
 
 const SAVED_AT = '2027-01-05T09:00:00.000Z';
+
+export const createVersionId = () => toVersionId(randomUUID());
 
 /** An attachment whose file is not stored. */
 export function buildAttachment(overrides) {
@@ -79,6 +85,13 @@ const VALUE_BUILDERS = {
     markedAt: '2027-01-12T07:04:00.000Z',
     snoozedUntil: null,
   }),
+  deletion: () => ({
+    entryId: 'deleted',
+    kind: 'person',
+    partIds: [],
+    dependentIds: [],
+    isRestored: false,
+  }),
   document: () => ({
     ...OWN_ENTRY,
     kind: 'doctorLetter',
@@ -93,19 +106,31 @@ export function buildValue(kind, fields) {
 }
 
 export function buildVersion(kind, fields, overrides) {
+  const value = buildValue(kind, fields);
   return {
-    id: randomUUID(),
-    entryId: randomUUID(),
+    id: createVersionId(),
+    entryId:
+      KINDS[kind]?.partition === 'log' ? buildLogEntryId(value.date, randomUUID()) : randomUUID(),
     kind,
-    value: buildValue(kind, fields),
+    value,
     createdAt: SAVED_AT,
     savedAt: SAVED_AT,
+    deviceName: 'Other phone',
     ...overrides,
   };
 }
 
-export function buildEntry(kind, fields, entryId = randomUUID()) {
-  return createEntry([buildVersion(kind, fields, { entryId })]);
+export function buildEntry(kind, fields, entryId) {
+  return createEntry([buildVersion(kind, fields, entryId && { entryId })]);
+}
+
+export function buildAuthor(overrides) {
+  return { createVersionId, savedAt: SAVED_AT, deviceName: 'Other phone', ...overrides };
+}
+
+/** Returns the version that `author` saves after changing `fields` of `version`. */
+export function buildRevision(version, fields, author = buildAuthor()) {
+  return reviseVersions([version], { ...version.value, ...fields }, author).newVersions[0];
 }
 
 /** Returns `savedEntries` in the shape of the record store's `entries`. */
@@ -129,7 +154,16 @@ export async function editEntry(services, openedEntry, fields) {
     kind: openedEntry.kind,
     entryId: openedEntry.id,
     value: { ...openedEntry.value, ...fields },
-    openedVersionIds: openedEntry.shownVersionIds,
+    openedVersions: openedEntry.versions,
   });
   return getEntry(services, openedEntry);
+}
+
+/** Merges `versions` and `supersededIds` into the record, as if another phone had synced them. */
+export async function mergeVersions({ record }, versions, supersededIds = []) {
+  for (const [partition, snapshot] of Object.entries(
+    splitIntoPartitions({ versions, supersededIds }),
+  )) {
+    await record.mergePartition(partition, snapshot);
+  }
 }

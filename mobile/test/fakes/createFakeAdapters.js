@@ -59,6 +59,7 @@ export function createFakeAdapters(overrides) {
     server,
     sharing: { shareFile: jest.fn() },
     systemSettings: {
+      getDeviceName: () => 'Test phone',
       getLanguages: () => ['en'],
       applyTheme: jest.fn(),
       openAppSettings: jest.fn(),

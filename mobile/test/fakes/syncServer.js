@@ -4,9 +4,16 @@ const NOT_FOUND = [404, { code: 'not_found' }];
 
 const toArrayBuffer = (bytes) => bytes.slice().buffer;
 
-/** The `/sync` routes of one account in memory. `blob` is `{ bytes, etag }` or null. */
+/** The `/sync` routes of one account in memory. `blob`, and each of `months`, is `{ bytes, etag }`. */
 export function createFakeSyncServer() {
-  const server = { blob: null, attachments: new Map(), setBlob, connect, createBackup };
+  const server = {
+    blob: null,
+    months: new Map(),
+    attachments: new Map(),
+    setBlob,
+    connect,
+    createBackup,
+  };
 
   function setBlob(bytes) {
     server.blob = { bytes, etag: `"${randomUUID()}"` };
@@ -15,14 +22,16 @@ export function createFakeSyncServer() {
   /** Returns a function that rolls the server back to its present content. */
   function createBackup() {
     const { blob } = server;
+    const months = [...server.months];
     const attachments = [...server.attachments];
-    return () => Object.assign(server, { blob, attachments: new Map(attachments) });
+    return () =>
+      Object.assign(server, { blob, months: new Map(months), attachments: new Map(attachments) });
   }
 
   function handleBlobRequest({ method, headers, data }) {
     const { blob } = server;
     if (method === 'delete') {
-      Object.assign(server, { blob: null, attachments: new Map() });
+      Object.assign(server, { blob: null, months: new Map(), attachments: new Map() });
       return [204];
     }
     if (method === 'put') {
@@ -31,8 +40,38 @@ export function createFakeSyncServer() {
       return [204, null, { etag: server.blob.etag }];
     }
     if (!blob) return NOT_FOUND;
-    if (headers['If-None-Match'] === blob.etag) return [304];
     return [200, toArrayBuffer(blob.bytes), { etag: blob.etag }];
+  }
+
+  function listPartitions({ headers }) {
+    const blobs = server.blob ? [['entries', server.blob], ...server.months] : [];
+    const items = blobs.map(([name, { etag }]) => ({ name, revision: etag.replaceAll('"', '') }));
+    const etag = JSON.stringify(items);
+    return headers['If-None-Match'] === etag ? [304] : [200, { items }, { etag }];
+  }
+
+  function handleMonthRequest({ method, url, headers, params, data }) {
+    const name = url.split('/')[3];
+    const month = server.months.get(name);
+    if (method === 'get')
+      return month ? [200, toArrayBuffer(month.bytes), { etag: month.etag }] : NOT_FOUND;
+    if (
+      headers['If-Match'] !== month?.etag ||
+      `"${params.entriesRevision}"` !== server.blob?.etag
+    ) {
+      return [412, { code: 'revision_conflict' }];
+    }
+    const etag = `"${randomUUID()}"`;
+    server.months.set(name, { bytes: new Uint8Array(data), etag });
+    return [204, null, { etag }];
+  }
+
+  function handleRequest(config) {
+    if (config.url === '/sync/blob') return handleBlobRequest(config);
+    if (config.url === '/sync/partitions') return listPartitions(config);
+    return config.url.startsWith('/sync/partitions/')
+      ? handleMonthRequest(config)
+      : handleAttachmentRequest(config);
   }
 
   function handleAttachmentRequest({ method, url, data }) {
@@ -49,7 +88,7 @@ export function createFakeSyncServer() {
   }
 
   /**
-   * Serves one phone's axios mock. `requests` logs lines such as "GET /sync/blob 304".
+   * Serves one phone's axios mock. `requests` logs lines such as "GET /sync/blob 200".
    * `interceptOnce(prefix, interceptor)` lets `interceptor(respond)` answer the next request whose
    * line starts with `prefix`.
    */
@@ -58,8 +97,7 @@ export function createFakeSyncServer() {
     const interceptors = new Map();
     axiosMock.onAny(/^\/sync\//).reply(async (config) => {
       const requestLine = `${config.method.toUpperCase()} ${config.url}`;
-      const respond = () =>
-        config.url === '/sync/blob' ? handleBlobRequest(config) : handleAttachmentRequest(config);
+      const respond = () => handleRequest(config);
       const prefix = [...interceptors.keys()].find((key) => requestLine.startsWith(key));
       const interceptor = interceptors.get(prefix);
       interceptors.delete(prefix);

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentThumbnail } from './AttachmentThumbnail';
-import { KINDS, readVersion } from '../../domain/record/kinds';
-import { listDistinctVersions } from '../../domain/record/versions';
+import { KINDS } from '../../domain/record/kinds';
 import { useTextContext } from '../../hooks/record/useRecordViews';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
@@ -51,15 +50,15 @@ function ConflictSheet({ entry, onClose }) {
   const { t } = useTranslation();
   const { record } = useServices();
   const resolution = useMutationWithErrorToast(
-    (version) => record.resolveConflict(entry, version),
+    (optionIndex) => record.resolveConflict(entry, [optionIndex]),
     {
       onSuccess: onClose,
     },
   );
   const context = useTextContext();
-  const versions = listDistinctVersions(entry);
+  const versions = entry.disputes[0].options;
   const detailLists = versions.map((version) =>
-    KINDS[entry.kind].describeFields(readVersion(version).value, context),
+    KINDS[entry.kind].describeFields(version.value, context),
   );
   const isDifferent = ({ label, text }) =>
     !detailLists.every((details) =>
@@ -70,11 +69,11 @@ function ConflictSheet({ entry, onClose }) {
       <Text color="$textMuted">{t('record.conflict.explanation')}</Text>
       {versions.map((version, index) => (
         <VersionCard
-          key={version.id}
+          key={index}
           version={version}
           details={detailLists[index].filter(isDifferent)}
           isBusy={resolution.isPending}
-          onChoose={() => resolution.mutate(version)}
+          onChoose={() => resolution.mutate(index)}
         />
       ))}
     </BottomSheet>

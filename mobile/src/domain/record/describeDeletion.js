@@ -1,11 +1,13 @@
 import { buildDeletion, listEntryChanges } from './edits';
 import { getSection, SECTIONS } from './sections';
 
+const PREVIEW_AUTHOR = { createVersionId: () => 'preview', savedAt: '', deviceName: null };
+
 /** Returns the confirmation message for deleting `entry`, which counts its dependent entries. */
 export function describeDeletion(entries, entry, t) {
   const { savedEntries, deletedEntries } = listEntryChanges(
     entries,
-    buildDeletion(entries, [entry]),
+    buildDeletion(entries, [entry], PREVIEW_AUTHOR),
   );
   const dependentEntries = deletedEntries.filter(
     ({ id, isSupported }) => isSupported && id !== entry.id,
@@ -15,6 +17,7 @@ export function describeDeletion(entries, entry, t) {
   const counts = {
     ...Object.fromEntries(SECTIONS.map((section) => [section, countDependents(section)])),
     planItem: savedEntries
+      .filter(({ kind }) => kind === 'plan')
       .flatMap((plan) => entries.plan.get(plan.id).value.items)
       .filter((item) => item.medicineId === entry.id).length,
     reminder: countDependents('reminder'),

@@ -1,17 +1,21 @@
 import isEqual from 'fast-deep-equal';
 
+import { buildDeletionRecord, isDeletionRecord } from './deletions';
 import { findEntry, listEntries } from './entries';
-import { readVersion } from './kinds';
+import { KINDS, readVersion } from './kinds';
+import { getPartition } from './partitions';
+import { buildFirstVersion, resolveDisputes, reviseVersions } from './reviseVersions';
 import { createEntry, listReferencedEntryIds } from './versions';
 import { AppError } from '../../utils/AppError';
 
-/**
- * What one action of the user does to the record. A new version still lacks its `id` and `savedAt`.
- *
- * @typedef {{ newVersions: object[], supersededVersions: import('./versions').Version[] }} Edit
- */
+/** @typedef {import('./reviseVersions').Edit} Edit */
 
 const EMPTY_EDIT = { newVersions: [], supersededVersions: [] };
+
+export const combineEdits = (edits) => ({
+  newVersions: edits.flatMap((edit) => edit.newVersions),
+  supersededVersions: edits.flatMap((edit) => edit.supersededVersions),
+});
 
 function listPartIds(versions) {
   return versions.map(readVersion).flatMap(({ rules, value }) => rules.listPartIds(value));
@@ -26,83 +30,86 @@ function listDeletedIds(entries, edit) {
     .filter((id) => !remainingIds.has(id));
 }
 
-function buildDependentEdit(entry, deletedIds) {
-  const changes = entry.versions
-    .map((version) => {
-      const { rules, value } = readVersion(version);
-      return { version, value, remainingValue: rules.applyDeletions(value, deletedIds) };
-    })
-    .filter(({ value, remainingValue }) => remainingValue !== value);
-  return {
-    newVersions: changes
-      .filter(({ remainingValue }) => remainingValue)
-      .map(({ version, remainingValue }) => ({ ...version, value: remainingValue })),
-    supersededVersions: changes.map(({ version }) => version),
-  };
+function buildDependentEdit(version, deletedIds, author) {
+  const { rules, value } = readVersion(version);
+  const remainingValue = rules.applyDeletions(value, deletedIds);
+  if (remainingValue === value) return EMPTY_EDIT;
+  return remainingValue
+    ? reviseVersions([version], remainingValue, author)
+    : { newVersions: [], supersededVersions: [version] };
 }
 
-/** Extends `edit` to everything that depends, directly or not, on what it deletes. */
-function addDependentEdits(entries, edit) {
+/** Extends `edit` to everything in its partition that depends, directly or not, on what it deletes. */
+function addDependentEdits(entries, edit, author) {
   const editedIds = new Set(edit.supersededVersions.map((version) => version.entryId));
+  const partitions = [...editedIds].map(getPartition);
   let extendedEdit = edit;
   let deletedIdCount = 0;
   for (;;) {
     const deletedIds = new Set(listDeletedIds(entries, extendedEdit));
     if (deletedIds.size === deletedIdCount) return extendedEdit;
     deletedIdCount = deletedIds.size;
-    const edits = listEntries(entries)
-      .filter(({ id }) => !editedIds.has(id))
-      .map((entry) => buildDependentEdit(entry, deletedIds));
-    extendedEdit = {
-      newVersions: [edit, ...edits].flatMap(({ newVersions }) => newVersions),
-      supersededVersions: [edit, ...edits].flatMap(({ supersededVersions }) => supersededVersions),
-    };
+    const dependentEdits = listEntries(entries)
+      .filter(({ id }) => !editedIds.has(id) && partitions.includes(getPartition(id)))
+      .flatMap((entry) => entry.versions)
+      .map((version) => buildDependentEdit(version, deletedIds, author));
+    extendedEdit = combineEdits([edit, ...dependentEdits]);
   }
 }
 
-/** @returns {Edit} */
-export function buildSave(entries, { kind, entryId, value, openedVersionIds }) {
+/** Drops the superseded versions that a merge has already removed. */
+function restrictToEntry(entry, { newVersions, supersededVersions }) {
+  const isPresent = ({ id }) => entry?.versions.some((version) => version.id === id);
+  return { newVersions, supersededVersions: supersededVersions.filter(isPresent) };
+}
+
+/** An entry without a version is prefilled. Its origin has no ids, so any edit replaces its fields. */
+function listPrefilledVersions(entry, author) {
+  if (!entry || entry.versions.length > 0) return [];
+  const version = buildFirstVersion({ ...entry, entryId: entry.id }, author);
+  return [{ ...version, origin: { ids: [], savedAt: version.savedAt, deviceName: null } }];
+}
+
+/** @returns {Edit} `value` in place of `openedVersions`, those of the entry when its editor opened. */
+export function buildSave(entries, { kind, entryId, value, openedVersions }, author) {
   const missingId = listReferencedEntryIds({ kind, value }).find((id) => !findEntry(entries, id));
   if (missingId) {
     throw new AppError('record_reference_missing', `No entry has the referenced id=${missingId}`);
   }
   const entry = findEntry(entries, entryId);
-  if (!entry) return { newVersions: [{ entryId, kind, value }], supersededVersions: [] };
+  const baseVersions =
+    openedVersions.length > 0 ? openedVersions : listPrefilledVersions(entry, author);
+  if (baseVersions.length === 0) {
+    return { ...EMPTY_EDIT, newVersions: [buildFirstVersion({ entryId, kind, value }, author)] };
+  }
 
-  // The entry's value adds the fields that only a newer app knows.
-  const completeValue = { ...entry.value, ...value };
-  const openedVersions = entry.versions.filter(({ id }) => openedVersionIds.includes(id));
-  const unchangedVersion = openedVersions.find((version) =>
-    isEqual(readVersion(version).value, completeValue),
-  );
-  const createdAt = entry.versions[0]?.createdAt;
-  // An unchanged value gets no new version, which could conflict with an edit on another phone.
-  return addDependentEdits(entries, {
-    newVersions: unchangedVersion ? [] : [{ entryId, kind, value: completeValue, createdAt }],
-    supersededVersions: openedVersions.filter((version) => version !== unchangedVersion),
-  });
+  // The opened value adds the fields that the editor does not know.
+  const openedValue = createEntry(baseVersions).value;
+  const completeValue = { ...openedValue, ...value };
+  if (entry && isEqual(completeValue, openedValue)) return EMPTY_EDIT;
+  const edit = restrictToEntry(entry, reviseVersions(baseVersions, completeValue, author));
+  return addDependentEdits(entries, edit, author);
 }
 
-/**
- * The chosen value always gets a new version. If two phones only superseded the version that they
- * did not choose, opposite choices would delete the entry.
- *
- * @returns {Edit}
- */
-export function buildConflictResolution(entries, { openedEntry, chosenVersion }) {
+/** @returns {Edit} `optionIndexes` holds the chosen option of each of `openedEntry.disputes`. */
+export function buildConflictResolution(entries, { openedEntry, optionIndexes }, author) {
   const entry = findEntry(entries, openedEntry.id);
   if (!entry) return EMPTY_EDIT;
-  const openedVersionIds = openedEntry.versions.map((version) => version.id);
-  return addDependentEdits(entries, {
-    newVersions: [chosenVersion],
-    supersededVersions: entry.versions.filter(({ id }) => openedVersionIds.includes(id)),
-  });
+  const edit = restrictToEntry(entry, resolveDisputes(openedEntry.versions, optionIndexes, author));
+  return addDependentEdits(entries, edit, author);
 }
 
 /** @returns {Edit} The deletion of `entryList` and of everything that depends on those entries. */
-export function buildDeletion(entries, entryList) {
+export function buildDeletion(entries, entryList, author) {
   const supersededVersions = entryList.flatMap((entry) => entry.versions);
-  return addDependentEdits(entries, { newVersions: [], supersededVersions });
+  const edit = addDependentEdits(entries, { ...EMPTY_EDIT, supersededVersions }, author);
+  const dependentIds = listEntryChanges(entries, edit)
+    .deletedEntries.filter((entry) => !entryList.includes(entry) && !isDeletionRecord(entry))
+    .map(({ id }) => id);
+  const deletionRecords = entryList
+    .filter(({ kind }) => KINDS[kind].hasDependents)
+    .map((entry) => buildDeletionRecord(entry, dependentIds, author));
+  return { ...edit, newVersions: [...edit.newVersions, ...deletionRecords] };
 }
 
 /** Returns the entries that change when `newVersions` are added and `supersededVersions` dropped. */

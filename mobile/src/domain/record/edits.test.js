@@ -1,7 +1,12 @@
 import { describeDeletion } from './describeDeletion';
 import { buildDeletion, buildSave, listEntryChanges } from './edits';
 import { SELF_PERSON_ID } from './entries';
-import { buildEntries, buildEntry, buildPlanItem } from '../../../test/factories/record';
+import {
+  buildAuthor,
+  buildEntries,
+  buildEntry,
+  buildPlanItem,
+} from '../../../test/factories/record';
 import { buildPlanItemReminder } from '../../../test/factories/reminders';
 import { translateToEnglish } from '../../../test/translateToEnglish';
 
@@ -27,12 +32,12 @@ const ownEntries = [
   inhalerItemReminder,
   tabletItemReminder,
   buildEntry('document', { kind: 'xray' }),
-  buildEntry('doseLog', { personId }),
 ];
 const otherPersonsMedicine = buildEntry('medicine', { personId: 'other' });
 const entries = buildEntries([...ownEntries, otherPersonsMedicine]);
 
-const listDeletionChanges = (entry) => listEntryChanges(entries, buildDeletion(entries, [entry]));
+const listDeletionChanges = (entry) =>
+  listEntryChanges(entries, buildDeletion(entries, [entry], buildAuthor()));
 
 it('deletes everything of a person and nothing of another', () => {
   expect(new Set(listDeletionChanges(person).deletedEntries)).toEqual(new Set(ownEntries));
@@ -45,18 +50,22 @@ it('deletes a medicine with its reminders and the plans that it leaves empty', (
 });
 
 it('keeps the other items of a plan when a medicine is deleted', () => {
-  expect(listDeletionChanges(inhaler).savedEntries).toMatchObject([
-    { id: sharedPlan.id, value: { items: [tabletItem] } },
-  ]);
+  expect(
+    listDeletionChanges(inhaler).savedEntries.filter(({ kind }) => kind === 'plan'),
+  ).toMatchObject([{ id: sharedPlan.id, value: { items: [tabletItem] } }]);
 });
 
 it('deletes the reminder of an item that is removed from its plan', () => {
-  const edit = buildSave(entries, {
-    kind: 'plan',
-    entryId: sharedPlan.id,
-    value: { ...sharedPlan.value, items: [inhalerItem] },
-    openedVersionIds: sharedPlan.shownVersionIds,
-  });
+  const edit = buildSave(
+    entries,
+    {
+      kind: 'plan',
+      entryId: sharedPlan.id,
+      value: { ...sharedPlan.value, items: [inhalerItem] },
+      openedVersions: sharedPlan.versions,
+    },
+    buildAuthor(),
+  );
 
   expect(listEntryChanges(entries, edit).deletedEntries).toEqual([tabletItemReminder]);
 });

@@ -22,7 +22,5 @@ export const optionalTextSchema = makeOptional(textSchema);
 export const optionalNotesSchema = makeOptional(z.string().max(MAX_NOTES_LENGTH));
 export const optionalDateSchema = makeOptional(calendarDateSchema);
 
-export const attachmentsSchema = z
-  .array(z.looseObject({ id: z.string() }))
-  .max(MAX_ATTACHMENT_COUNT)
-  .default(() => []);
+/** Only an editor limits the count: two phones' additions together may exceed it. */
+export const attachmentsSchema = z.array(z.looseObject({ id: z.string() })).default(() => []);

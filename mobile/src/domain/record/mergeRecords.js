@@ -1,60 +1,91 @@
-import { listReferencedEntryIds } from './versions';
+import { buildRestoredRecord, readPendingDeletion } from './deletions';
+import { copyVersion, groupByEntryId, listReferencedEntryIds } from './versions';
 
-/** @typedef {{ versions: import('./versions').Version[], supersededIds: string[] }} Snapshot */
+/** @typedef {import('./partitions').Snapshot} Snapshot */
 
-function groupByEntryId(versions) {
-  const groups = new Map();
-  for (const version of versions) {
-    groups.set(version.entryId, [...(groups.get(version.entryId) ?? []), version]);
-  }
-  return groups;
-}
-
-/** Adds a copy of each dropped entry that a surviving version refers to, directly or not. */
-function restoreReferencedEntries(survivingVersions, allVersions, createVersionId) {
-  const survivingEntryIds = new Set(survivingVersions.map((version) => version.entryId));
+/**
+ * Adds a copy of each dropped entry that is in `requiredIds`, that a surviving version refers to, or
+ * that was deleted with an entry that survives.
+ */
+function restoreEntries({ survivingVersions, allVersions, requiredIds, createVersionId }) {
+  const entryIds = new Set(survivingVersions.map((version) => version.entryId));
   const droppedEntries = groupByEntryId(
-    allVersions.filter((version) => !survivingEntryIds.has(version.entryId)),
+    allVersions.filter(({ entryId }) => !entryIds.has(entryId)),
   );
+  const deletions = survivingVersions.filter(readPendingDeletion);
+  const listDependentIds = (isSelected) =>
+    deletions
+      .filter(({ value }) => isSelected(value.entryId))
+      .flatMap(({ value }) => value.dependentIds);
+
   const restoredVersions = [];
-  const queue = survivingVersions.flatMap(listReferencedEntryIds);
+  const queue = [
+    ...requiredIds,
+    ...survivingVersions.flatMap(listReferencedEntryIds),
+    ...listDependentIds((id) => entryIds.has(id)),
+  ];
   while (queue.length > 0) {
     const entryId = queue.pop();
-    const droppedVersions = droppedEntries.get(entryId) ?? [];
-    droppedEntries.delete(entryId);
+    if (entryIds.has(entryId) || !droppedEntries.has(entryId)) continue;
+    const droppedVersions = droppedEntries.get(entryId);
+    entryIds.add(entryId);
     // The copies need new ids, because theirs stay superseded.
     restoredVersions.push(
-      ...droppedVersions.map((version) => ({ ...version, id: createVersionId() })),
+      ...droppedVersions.map((version) => copyVersion(version, createVersionId())),
     );
-    queue.push(...droppedVersions.flatMap(listReferencedEntryIds));
+    queue.push(
+      ...droppedVersions.flatMap(listReferencedEntryIds),
+      ...listDependentIds((id) => id === entryId),
+    );
   }
-  return [...survivingVersions, ...restoredVersions];
+
+  const undoneDeletions = deletions.filter(({ value }) => entryIds.has(value.entryId));
+  const restoredRecords = undoneDeletions.map((version) =>
+    buildRestoredRecord(version, {
+      id: createVersionId(),
+      missingCount: version.value.dependentIds.filter((id) => !entryIds.has(id)).length,
+    }),
+  );
+  return {
+    newVersions: [...restoredVersions, ...restoredRecords],
+    supersededVersions: undoneDeletions,
+  };
 }
 
 /**
- * Unites the versions and the superseded ids of two snapshots, and drops the superseded versions.
+ * Unites the versions and the superseded ids of two snapshots of one partition, and drops the
+ * superseded versions.
  *
  * @param {Snapshot} local
  * @param {Snapshot} remote
+ * @param {{ createVersionId: () => string, damagedEntryIds?: string[] }} options A damaged entry's
+ *   lost version may have superseded the remote one, which must then return rather than vanish.
  * @returns {Snapshot}
  */
-export function mergeRecords(local, remote, createVersionId) {
+export function mergeRecords(local, remote, { createVersionId, damagedEntryIds = [] }) {
   const supersededIds = new Set(local.supersededIds.concat(remote.supersededIds));
   const localIds = new Set(local.versions.map((version) => version.id));
   const allVersions = local.versions.concat(remote.versions.filter(({ id }) => !localIds.has(id)));
-  const survivingVersions = allVersions.filter(({ id }) => !supersededIds.has(id));
+  const isSurviving = ({ id }) => !supersededIds.has(id);
+  const { newVersions, supersededVersions } = restoreEntries({
+    survivingVersions: allVersions.filter(isSurviving),
+    allVersions,
+    requiredIds: damagedEntryIds,
+    createVersionId,
+  });
+  supersededVersions.forEach(({ id }) => supersededIds.add(id));
   return {
-    versions: restoreReferencedEntries(survivingVersions, allVersions, createVersionId),
+    versions: [...allVersions.filter(isSurviving), ...newVersions],
     supersededIds: [...supersededIds],
   };
 }
 
-/** Whether `merged`, the result of a merge with `remote`, holds anything that `remote` lacks. */
+/** Whether `merged`, the result of a merge with `remote`, differs from `remote`. */
 export function isAheadOfRemote(merged, remote) {
   const remoteIds = new Set(remote.versions.map((version) => version.id));
-  const remoteSupersededIds = new Set(remote.supersededIds);
   return (
-    merged.versions.some(({ id }) => !remoteIds.has(id)) ||
-    merged.supersededIds.some((id) => !remoteSupersededIds.has(id))
+    merged.versions.length !== remote.versions.length ||
+    merged.supersededIds.length !== remote.supersededIds.length ||
+    merged.versions.some(({ id }) => !remoteIds.has(id))
   );
 }

@@ -1,9 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import fc from 'fast-check';
 
+import { buildDeletionRecord } from './deletions';
 import { isAheadOfRemote, mergeRecords } from './mergeRecords';
-import { buildPlanItem, buildVersion } from '../../../test/factories/record';
+import { createEntry } from './versions';
+import {
+  buildAuthor,
+  buildPlanItem,
+  buildVersion,
+  createVersionId,
+} from '../../../test/factories/record';
 
 const buildSnapshot = (versions, supersededVersions = []) => ({
   versions,
@@ -11,7 +16,7 @@ const buildSnapshot = (versions, supersededVersions = []) => ({
 });
 const buildEdit = ({ kind, value, entryId }, fields) =>
   buildVersion(kind, { ...value, ...fields }, { entryId });
-const mergeSnapshots = (local, remote) => mergeRecords(local, remote, randomUUID);
+const mergeSnapshots = (local, remote) => mergeRecords(local, remote, { createVersionId });
 const listKinds = ({ versions }) => versions.map(({ kind }) => kind).sort();
 
 const person = buildVersion('person');
@@ -48,7 +53,7 @@ it('keeps an edit that is concurrent with a deletion', () => {
   expect(merged.versions).toEqual([edit]);
 });
 
-it('restores the deleted person of a new entry, without the other deleted entries', () => {
+it('restores the deleted person of a new entry, without an entry that was deleted separately', () => {
   const vaccination = buildVersion('vaccination', { personId });
 
   const merged = mergeSnapshots(
@@ -56,7 +61,7 @@ it('restores the deleted person of a new entry, without the other deleted entrie
     buildSnapshot([], [person, medicine]),
   );
 
-  expect(merged.versions).toEqual([vaccination, { ...person, id: expect.any(String) }]);
+  expect(merged.versions).toMatchObject([vaccination, { ...person, id: expect.any(String) }]);
   expect(merged.supersededIds).not.toContain(merged.versions[1].id);
 });
 
@@ -71,6 +76,57 @@ it('restores the plan, the medicine and the person of a new reminder', () => {
   );
 
   expect(listKinds(merged)).toEqual(['medicine', 'person', 'plan', 'reminder']);
+});
+
+describe('when a new entry brings a deleted person back', () => {
+  const reminder = buildVersion('reminder', { personId, refId: medicine.entryId });
+  const vaccination = buildVersion('vaccination', { personId });
+  const dependentIds = [medicine.entryId, reminder.entryId];
+  const deletion = buildDeletionRecord(createEntry([person]), dependentIds, buildAuthor());
+  const deletingSnapshot = buildSnapshot([deletion], [person, medicine, reminder]);
+  const findDeletion = ({ versions }) => versions.find(({ kind }) => kind === 'deletion').value;
+
+  it('restores what was deleted with them', () => {
+    const merged = mergeSnapshots(
+      buildSnapshot([person, medicine, reminder, vaccination]),
+      deletingSnapshot,
+    );
+
+    expect(listKinds(merged)).toEqual([
+      'deletion',
+      'medicine',
+      'person',
+      'reminder',
+      'vaccination',
+    ]);
+  });
+
+  it('records the return, and what neither side has any more', () => {
+    const merged = mergeSnapshots(buildSnapshot([person, medicine, vaccination]), deletingSnapshot);
+
+    expect(findDeletion(merged)).toMatchObject({ isRestored: true, missingCount: 1 });
+  });
+
+  it('lets a restored entry be deleted afterwards', () => {
+    const merged = mergeSnapshots(
+      buildSnapshot([person, medicine, reminder, vaccination]),
+      deletingSnapshot,
+    );
+    const restoredReminder = merged.versions.find(({ kind }) => kind === 'reminder');
+
+    expect(listKinds(mergeSnapshots(merged, buildSnapshot([], [restoredReminder])))).not.toContain(
+      'reminder',
+    );
+  });
+});
+
+it('restores the version that the lost version of a damaged entry had superseded', () => {
+  const merged = mergeRecords(buildSnapshot([], [medicine]), buildSnapshot([medicine]), {
+    createVersionId,
+    damagedEntryIds: [medicine.entryId],
+  });
+
+  expect(merged.versions).toMatchObject([{ value: medicine.value }]);
 });
 
 it('restores nothing for a dose log entry', () => {

@@ -15,7 +15,7 @@ export function createPrefilledSelf(account) {
       allergies: null,
     },
     versions: [],
-    shownVersionIds: [],
+    disputes: [],
     isConflicted: false,
     isSupported: true,
   };

@@ -1,61 +1,96 @@
-import isEqual from 'fast-deep-equal';
-
+import { getOrigin, joinFields } from './fields';
 import { readVersion } from './kinds';
+import { mergeFields } from './mergeFields';
+import { sortByKey } from '../../utils/sortByKey';
 import { getAttachmentFileIds } from '../media/attachments';
 
 /**
  * One immutable state of an entry. The timestamps only order and label what the user sees.
  *
- * @typedef {{
- *   id: string,
- *   entryId: string,
- *   kind: string,
- *   value: object,
- *   createdAt: string,
- *   savedAt: string,
- * }} Version
+ * @typedef {object} Version
+ * @property {string} id
+ * @property {string} entryId
+ * @property {string} kind
+ * @property {object} value
+ * @property {string} createdAt
+ * @property {string} savedAt
+ * @property {string | null} deviceName Null for a version of release 1.0.0.
+ * @property {import('./fields').Revision} [origin] Absent in an entry's first version.
+ * @property {Record<string, import('./fields').Revision>} [changes] The fields changed since `origin`.
  */
 
 /**
- * The surviving versions of one entry. `value` is the one that is shown and scheduled, and
- * `shownVersionIds` are the versions with that value.
+ * Fields on which the phones disagree. Each option's `value` is the entry's with that answer, and
+ * the first option is the one in force until the user chooses.
+ *
+ * @typedef {{
+ *   fieldNames: string[],
+ *   options: { value: object, savedAt: string, deviceName: string | null }[],
+ * }} Dispute
+ */
+
+/**
+ * The surviving versions of one entry, and the `value` that results from merging them by field.
  *
  * @typedef {{
  *   id: string,
  *   kind: string,
  *   value: object,
  *   versions: Version[],
- *   shownVersionIds: string[],
+ *   disputes: Dispute[],
  *   isConflicted: boolean,
  *   isSupported: boolean,
  * }} Entry
  */
 
-const getValue = (version) => readVersion(version).value;
-const getSortKey = (version) => `${version.savedAt}/${version.id}`;
-const compareNewestFirst = (left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1);
+export const sortNewestFirst = (versions) =>
+  sortByKey(versions, ({ savedAt, id }) => `${savedAt}/${id}`).reverse();
+
+function mergeValues(versions) {
+  const { rules } = readVersion(versions[0]);
+  const { fields, disputes } = mergeFields(versions);
+  function describeOption(option) {
+    const revisions = [...option.fields.values()].map(({ revision }) => revision);
+    const { savedAt, deviceName } = sortByKey(revisions, (revision) => revision.savedAt).pop();
+    return {
+      value: joinFields(new Map([...fields, ...option.fields]), rules),
+      savedAt,
+      deviceName,
+    };
+  }
+  return {
+    value: joinFields(fields, rules),
+    disputes: disputes.map(({ names, options }) => ({
+      fieldNames: names,
+      options: options.map(describeOption),
+    })),
+  };
+}
 
 /**
  * @param {Version[]} unsortedVersions At least one, all of the same entry.
  * @returns {Entry} The same entry on every phone that has these versions.
  */
 export function createEntry(unsortedVersions) {
-  const versions = [...unsortedVersions].sort(compareNewestFirst);
-  const { entryId, kind } = versions[0];
-  const value = getValue(versions[0]);
+  const versions = sortNewestFirst(unsortedVersions);
+  const { entryId: id, kind } = versions[0];
   const isSupported = versions.every((version) => readVersion(version).isSupported);
-  const shownVersionIds = versions
-    .filter((version) => isEqual(getValue(version), value))
-    .map((version) => version.id);
-  const isConflicted = shownVersionIds.length < versions.length;
-  return { id: entryId, kind, value, versions, shownVersionIds, isConflicted, isSupported };
+  const { value, disputes } =
+    isSupported && versions.length > 1
+      ? mergeValues(versions)
+      : { value: readVersion(versions[0]).value, disputes: [] };
+  return { id, kind, value, versions, disputes, isConflicted: disputes.length > 0, isSupported };
 }
 
-/** Returns one version for each different value of `entry`, the shown one first. */
-export function listDistinctVersions({ versions }) {
-  return versions.filter(
-    (version) => versions.find((other) => isEqual(getValue(other), getValue(version))) === version,
-  );
+/** Returns `version` under a new id, with the same history of its fields. */
+export const copyVersion = (version, id) => ({ ...version, id, origin: getOrigin(version) });
+
+export function groupByEntryId(versions) {
+  const groups = new Map();
+  for (const version of versions) {
+    groups.set(version.entryId, [...(groups.get(version.entryId) ?? []), version]);
+  }
+  return groups;
 }
 
 /** Returns the ids of the entries that must exist for as long as the version does. */

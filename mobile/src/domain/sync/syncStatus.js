@@ -1,3 +1,5 @@
+import { ENTRIES_PARTITION } from '../record/partitions';
+
 /** Errors after which syncing needs a decision from the user. */
 const PAUSED_STATUS_BY_ERROR_CODE = {
   sync_blob_missing: 'blobMissing',
@@ -17,8 +19,19 @@ export const isPersistentError = (error) =>
 export const isPausedStatus = (status) =>
   Object.values(PAUSED_STATUS_BY_ERROR_CODE).includes(status);
 
-export const areFilesSynced = ({ revision, fileCheck }) =>
-  revision !== null && fileCheck?.revision === revision;
+export function areFilesSynced({ partitions, fileCheck }) {
+  const revision = partitions[ENTRIES_PARTITION]?.revision;
+  return Boolean(revision) && fileCheck?.revision === revision;
+}
+
+/** Counts the edits in the record's partitions that their synced counterparts lack. */
+export function countPendingChanges(recordPartitions, syncedPartitions) {
+  return Object.values(recordPartitions)
+    .map(({ name, editCount }) =>
+      Math.max(0, editCount - (syncedPartitions[name]?.syncedEditCount ?? 0)),
+    )
+    .reduce((sum, count) => sum + count, 0);
+}
 
 /** Reduces the sync store's `state` to the one status that the user sees. */
 export function getSyncStatus({ isSignedIn, isOnline, pendingChangeCount, ...state }) {

@@ -5,7 +5,8 @@ import { createReminderLabels } from '../../domain/record/createReminderLabels';
 import { findOverlappingSchedule } from '../../domain/record/schedules';
 import { listAgenda } from '../../domain/reminders/agenda';
 import { listReminders } from '../../domain/reminders/listReminders';
-import { useAllEntries } from '../record/useRecord';
+import { addCalendarDays } from '../../utils/calendar';
+import { useAllEntries, useLogMonth } from '../record/useRecord';
 import { useCurrentTime } from '../useCurrentTime';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
@@ -17,6 +18,8 @@ export function useReminders() {
 }
 
 export function useAgenda(date) {
+  useLogMonth(date);
+  useLogMonth(addCalendarDays(date, -1));
   const entries = useAllEntries();
   const now = useCurrentTime();
   return useMemo(() => listAgenda(entries, { date, now }), [entries, date, now]);

@@ -1,6 +1,11 @@
 import { useStore } from 'zustand';
 
-import { areFilesSynced, getSyncStatus, isPausedStatus } from '../../domain/sync/syncStatus';
+import {
+  areFilesSynced,
+  countPendingChanges,
+  getSyncStatus,
+  isPausedStatus,
+} from '../../domain/sync/syncStatus';
 import { useRecordStore } from '../record/useRecord';
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
@@ -8,11 +13,10 @@ import { useSession } from '../useSession';
 
 export function useSyncState() {
   const state = useStore(useServices().sync.store);
-  const editCount = useRecordStore((record) => record.editCount);
+  const recordPartitions = useRecordStore((record) => record.partitions);
   const isOnline = useIsOnline();
   const { isSignedIn } = useSession();
-  // editCount is 0 until the record has loaded.
-  const pendingChangeCount = Math.max(0, editCount - state.syncedEditCount);
+  const pendingChangeCount = countPendingChanges(recordPartitions, state.partitions);
   const status = getSyncStatus({ ...state, isSignedIn, isOnline, pendingChangeCount });
   return {
     ...state,

@@ -14,7 +14,7 @@ const COLLECTION = 'recordDrafts';
  *   route: { name: string, params: object },
  *   section: string,
  *   values: object,
- *   openedVersionIds: string[],
+ *   openedVersions: import('../../domain/record/versions').Version[],
  *   isChanged: boolean,
  * }} Draft
  */

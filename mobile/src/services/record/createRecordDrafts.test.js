@@ -22,7 +22,7 @@ beforeEach(async () => {
       personId: person.id,
       attachments: [await storeAttachment(services)],
     }),
-    openedVersionIds: [],
+    openedVersions: [],
     isChanged: true,
   };
   await services.recordDrafts.saveDraft(draft);

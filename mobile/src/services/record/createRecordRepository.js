@@ -1,57 +1,23 @@
-import { getStorageRules } from '../../domain/record/kinds';
 import {
-  createEntry,
-  listReferencedEntryIds,
-  listVersionFileIds,
-} from '../../domain/record/versions';
-import { AppError } from '../../utils/AppError';
+  DEFAULT_COLLECTION,
+  PARTITION_COLLECTION,
+  SCHEDULE_COLLECTION,
+  buildEntryRow,
+  buildPartitionRow,
+  buildSupersededIdRows,
+  createPartitionState,
+  getLogCollection,
+  getRowKey,
+  getSupersededIdsCollection,
+} from './recordRows';
+import { getLogDate, getLogPartition } from '../../domain/record/partitions';
+import { unpackIds } from '../../domain/record/versionIds';
+import { createEntry, listReferencedEntryIds } from '../../domain/record/versions';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 
-const RECORD_FORMAT_VERSION = 1;
-const SUPERSEDED_IDS_PER_ROW = 100;
-
-const HEADER_ROW = { collection: 'record', id: 'header' };
-const SCHEDULE_COLLECTION = 'recordSchedule';
-const DOSE_LOG_COLLECTION = 'recordLog';
-const DEFAULT_COLLECTION = 'recordEntries';
-const SUPERSEDED_IDS_COLLECTION = 'recordSupersededIds';
-
-/** The id of a log entry starts with its date, so that a day can be read without decrypting the rest. */
-export const getLogDate = (entryId) => entryId.split('/')[0];
-
-function getRowKey({ id, kind }) {
-  const { partition, isLoadedFirst } = getStorageRules(kind);
-  if (partition === 'log') return { collection: DOSE_LOG_COLLECTION, id };
-  return { collection: isLoadedFirst ? SCHEDULE_COLLECTION : DEFAULT_COLLECTION, id };
-}
-
-const buildEntryRow = (entry) => ({
-  ...getRowKey(entry),
-  value: entry.versions,
-  fileIds: listVersionFileIds(entry.versions),
-});
-
-function buildSupersededIdRows(supersededIds) {
-  const rows = [];
-  for (let index = 0; index < supersededIds.length; index += SUPERSEDED_IDS_PER_ROW) {
-    const ids = supersededIds.slice(index, index + SUPERSEDED_IDS_PER_ROW);
-    rows.push({ collection: SUPERSEDED_IDS_COLLECTION, id: ids[0], value: ids });
-  }
-  return rows;
-}
-
-/** Maps the record to encrypted rows: one for each entry, holding its versions. */
+/** Reads and writes the record's rows. Its writes must not overlap. */
 export function createRecordRepository({ storage }) {
-  async function readEditCount() {
-    const header = await storage.readRow(HEADER_ROW.collection, HEADER_ROW.id);
-    if (header?.formatVersion > RECORD_FORMAT_VERSION) {
-      throw new AppError(
-        'storage_format_newer',
-        `formatVersion=${header.formatVersion} exceeds RECORD_FORMAT_VERSION=${RECORD_FORMAT_VERSION}`,
-      );
-    }
-    return header?.editCount ?? 0;
-  }
+  const supersededIdsByPartition = new Map();
 
   async function readCollection(collection) {
     return mapWithoutBlocking(await storage.readRows(collection), createEntry);
@@ -62,57 +28,85 @@ export function createRecordRepository({ storage }) {
     return rows.filter(Boolean).map(createEntry);
   }
 
-  const readReferencedEntries = (entries) =>
-    readEntries(DEFAULT_COLLECTION, [
-      ...new Set(entries.flatMap((entry) => entry.versions).flatMap(listReferencedEntryIds)),
-    ]);
-
-  /** Reads people, reminders, the entries that they refer to, and the log from `firstLogDate` on. */
-  async function readScheduleEntries(firstLogDate) {
-    const peopleAndReminders = await readCollection(SCHEDULE_COLLECTION);
-    const reminderTargets = await readReferencedEntries(peopleAndReminders);
-    const planMedicines = await readReferencedEntries(reminderTargets);
-    const logIds = await storage.listRowIds(DOSE_LOG_COLLECTION);
-    const recentLogIds = logIds.filter((id) => getLogDate(id) >= firstLogDate);
-    const recentLog = await readEntries(DOSE_LOG_COLLECTION, recentLogIds);
-    return [...peopleAndReminders, ...reminderTargets, ...planMedicines, ...recentLog];
+  function readReferencedEntries(entries) {
+    const entryIds = entries.flatMap((entry) => entry.versions).flatMap(listReferencedEntryIds);
+    return readEntries(DEFAULT_COLLECTION, [...new Set(entryIds)]);
   }
 
-  async function deleteLogBefore(date) {
-    const logIds = await storage.listRowIds(DOSE_LOG_COLLECTION);
-    const deletes = logIds
-      .filter((id) => getLogDate(id) < date)
-      .map((id) => ({ collection: DOSE_LOG_COLLECTION, id }));
-    if (deletes.length > 0) await storage.commit({ deletes });
+  /** Reads the kinds that load first, and the entries that they refer to through two references. */
+  async function readScheduleEntries() {
+    const firstEntries = await readCollection(SCHEDULE_COLLECTION);
+    const referencedEntries = await readReferencedEntries(firstEntries);
+    return [
+      ...firstEntries,
+      ...referencedEntries,
+      ...(await readReferencedEntries(referencedEntries)),
+    ];
   }
 
-  /** Reads every entry that `readScheduleEntries` may have left out. */
-  async function readRemainingEntries(firstLogDate) {
-    const log = await readCollection(DOSE_LOG_COLLECTION);
-    const olderLog = log.filter((entry) => getLogDate(entry.id) < firstLogDate);
-    return olderLog.concat(await readCollection(DEFAULT_COLLECTION));
+  async function readLogDay(date) {
+    const collection = getLogCollection(getLogPartition(date));
+    const ids = await storage.listRowIds(collection);
+    return readEntries(
+      collection,
+      ids.filter((id) => getLogDate(id) === date),
+    );
   }
 
-  const readSupersededIds = async () => (await storage.readRows(SUPERSEDED_IDS_COLLECTION)).flat();
+  async function readPartitionState(name) {
+    return (await storage.readRow(PARTITION_COLLECTION, name)) ?? createPartitionState(name);
+  }
 
-  /** Writes the changes and `otherRows` in one transaction. */
-  function writeChanges({ savedEntries, deletedEntries, supersededIds, editCount }, otherRows) {
-    return storage.commit({
+  async function readSupersededIds(partition) {
+    if (!supersededIdsByPartition.has(partition)) {
+      const rows = await storage.readRows(getSupersededIdsCollection(partition));
+      supersededIdsByPartition.set(partition, rows.flatMap(unpackIds));
+    }
+    return supersededIdsByPartition.get(partition);
+  }
+
+  /** Fills the last row before it starts another, so that a row per edit does not pile up. */
+  async function appendSupersededIds(partition, ids) {
+    if (ids.length === 0) return [];
+    const collection = getSupersededIdsCollection(partition);
+    const lastIndex = Math.max(
+      0,
+      ...(await storage.listRowIds(collection)).map(Number).filter(Number.isInteger),
+    );
+    const lastRow = await storage.readRow(collection, String(lastIndex));
+    return buildSupersededIdRows(
+      partition,
+      [...(lastRow ? unpackIds(lastRow) : []), ...ids],
+      lastIndex,
+    );
+  }
+
+  /** Writes the changes of one partition and `otherRows` in one transaction. */
+  async function writeChanges({ state, savedEntries, deletedEntries, supersededIds }, otherRows) {
+    // An app that did not know a kind has stored it in the default collection.
+    const movedRows = [...savedEntries, ...deletedEntries]
+      .filter((entry) => getRowKey(entry).collection === SCHEDULE_COLLECTION)
+      .map(({ id }) => ({ collection: DEFAULT_COLLECTION, id }));
+    await storage.commit({
       puts: [
-        ...savedEntries.map(buildEntryRow),
-        ...buildSupersededIdRows(supersededIds),
-        { ...HEADER_ROW, value: { formatVersion: RECORD_FORMAT_VERSION, editCount } },
+        ...savedEntries.map((entry) => buildEntryRow(entry.versions)),
+        ...(await appendSupersededIds(state.name, supersededIds)),
+        buildPartitionRow(state),
         ...(otherRows?.puts ?? []),
       ],
-      deletes: [...deletedEntries.map(getRowKey), ...(otherRows?.deletes ?? [])],
+      deletes: [...deletedEntries.map(getRowKey), ...movedRows, ...(otherRows?.deletes ?? [])],
     });
+    const knownIds = supersededIdsByPartition.get(state.name);
+    if (knownIds) supersededIdsByPartition.set(state.name, knownIds.concat(supersededIds));
   }
 
   return {
-    readEditCount,
     readScheduleEntries,
-    deleteLogBefore,
-    readRemainingEntries,
+    readRemainingEntries: () => readCollection(DEFAULT_COLLECTION),
+    readLogDay,
+    readLogMonth: (partition) => readCollection(getLogCollection(partition)),
+    listPartitions: () => storage.listRowIds(PARTITION_COLLECTION),
+    readPartitionState,
     readSupersededIds,
     writeChanges,
   };

@@ -1,106 +1,120 @@
 import isEqual from 'fast-deep-equal';
 
+import { createPartitionMerger } from './createPartitionMerger';
+import { createRecordRepository } from './createRecordRepository';
 import { createRecordState } from './createRecordState';
 import { buildConflictResolution, buildDeletion, buildSave } from '../../domain/record/edits';
-import { SELF_PERSON_ID, updateEntries } from '../../domain/record/entries';
+import { SELF_PERSON_ID, findEntry, updateEntries } from '../../domain/record/entries';
 import { KINDS } from '../../domain/record/kinds';
+import { ENTRIES_PARTITION, buildLogEntryId, getPartition } from '../../domain/record/partitions';
 import { createPrefilledSelf } from '../../domain/record/people';
+import { toVersionId } from '../../domain/record/versionIds';
 
-/** The family's health record. Each function that changes it is one transaction. */
-export function createRecordService({ crypto, crashReporter, session, storage }) {
-  const state = createRecordState({ storage, crashReporter });
-  const { store } = state;
+const RECENT_EDIT_COUNT = 20;
+
+/** The family's health record. Each function that changes it is one transaction in one partition. */
+export function createRecordService({ crashReporter, crypto, deviceName, session, storage }) {
+  const createVersionId = () => toVersionId(crypto.createUuid());
+  const repository = createRecordRepository({ storage });
+  const recordState = createRecordState({ crashReporter, repository, storage });
+  const merger = createPartitionMerger({ createVersionId, recordState, repository, storage });
+  const { store } = recordState;
   const editListeners = new Set();
+
+  const notifyListeners = (partition) =>
+    editListeners.forEach((listener) => listener({ partition }));
 
   function prefillSelf() {
     const { account } = session.store.getState();
     const { entries } = store.getState();
-    const self = entries.person.get(SELF_PERSON_ID);
-    if (!account || self?.versions.length > 0 || entries.unsupported.has(SELF_PERSON_ID)) return;
+    const self = findEntry(entries, SELF_PERSON_ID);
+    if (!account || self?.versions.length > 0) return;
     const prefilledSelf = createPrefilledSelf(account);
     if (isEqual(self?.value, prefilledSelf.value)) return;
     store.setState({ entries: updateEntries(entries, { savedEntries: [prefilledSelf] }) });
   }
 
+  // A failure leaves marks that no screen shows, and the next launch removes them.
+  function deleteLogAfterDeletions({ entries, isLoaded }, previousState) {
+    if (
+      !isLoaded ||
+      (previousState.isLoaded && entries.deletion === previousState.entries.deletion)
+    )
+      return;
+    merger
+      .deleteLogOfDeletedEntries()
+      .catch((error) => crashReporter.recordError('log_deletion', error));
+  }
+
   function start() {
     prefillSelf();
-    state.loadEntries();
-    return [session.store.subscribe(prefillSelf)];
+    recordState.loadEntries();
+    return [session.store.subscribe(prefillSelf), store.subscribe(deleteLogAfterDeletions)];
   }
 
   async function retryLoad() {
-    if (store.getState().error) await state.loadEntries();
+    if (store.getState().error) await recordState.loadEntries();
   }
 
-  function createVersion({ entryId, kind, value, createdAt }) {
-    const savedAt = new Date().toISOString();
-    return {
-      id: crypto.createUuid(),
-      entryId,
-      kind,
-      value,
-      createdAt: createdAt ?? savedAt,
-      savedAt,
-    };
-  }
-
-  function applyEdit({ kind, entryIds, buildEdit, otherRows }) {
-    async function commitEdit() {
-      const { newVersions, supersededVersions } = buildEdit(store.getState().entries);
-      if (newVersions.length === 0 && supersededVersions.length === 0) {
+  /** Commits the result of `buildEdit(entries, author)`. `entryIds` are those that it starts from. */
+  function applyEdit(entryIds, buildEdit, otherRows) {
+    const partition = entryIds.map(getPartition)[0] ?? ENTRIES_PARTITION;
+    return recordState.runEdit(entryIds, async () => {
+      const author = {
+        createVersionId,
+        savedAt: new Date().toISOString(),
+        deviceName: deviceName.getName(),
+      };
+      const edit = buildEdit(store.getState().entries, author);
+      if (edit.newVersions.length === 0 && edit.supersededVersions.length === 0) {
         if (otherRows) await storage.commit(otherRows);
         return;
       }
-      const edit = { newVersions: newVersions.map(createVersion), supersededVersions };
-      await state.commitEdit(edit, otherRows);
-      editListeners.forEach((listener) => listener({ partition: KINDS[kind].partition }));
-    }
-    return state.runExclusive(commitEdit, { kind, entryIds });
+      const previousState = await recordState.getPartitionState(partition);
+      const state = {
+        ...previousState,
+        editCount: previousState.editCount + 1,
+        recentEditIds: [...previousState.recentEditIds, entryIds[0]].slice(-RECENT_EDIT_COUNT),
+      };
+      const supersededIds = edit.supersededVersions.map(({ id }) => id);
+      await recordState.commitEdit(edit, { state, supersededIds, otherRows });
+      notifyListeners(partition);
+    });
   }
 
-  /**
-   * Adds a version that supersedes `openedVersionIds`, the entry's `shownVersionIds` at the time
-   * its editor opened. Returns the entry's id. The id of a dose log entry starts with its date.
-   */
+  function createEntryId(kind, value) {
+    const uuid = crypto.createUuid();
+    return KINDS[kind].partition === 'log' ? buildLogEntryId(value.date, uuid) : uuid;
+  }
+
+  /** `openedVersions` are the entry's versions at the time its editor opened. Returns the entry's id. */
   async function saveEntry(
-    { kind, entryId = crypto.createUuid(), value, openedVersionIds = [] },
+    { kind, value, entryId = createEntryId(kind, value), openedVersions = [] },
     otherRows,
   ) {
-    const parsedValue = KINDS[kind].schema.parse(value);
-    const buildEdit = (entries) =>
-      buildSave(entries, { kind, entryId, value: parsedValue, openedVersionIds });
-    await applyEdit({ kind, entryIds: [entryId], buildEdit, otherRows });
+    const save = { kind, entryId, value: KINDS[kind].schema.parse(value), openedVersions };
+    await applyEdit([entryId], (entries, author) => buildSave(entries, save, author), otherRows);
     return entryId;
   }
 
-  /** Also deletes the entries, plan items and files that depend on the given entries. */
+  /** Also deletes the entries, plan items, files and log that depend on the given entries. */
   function deleteEntries(kind, entryIds, otherRows) {
-    const buildEdit = (entries) =>
-      buildDeletion(entries, entryIds.map((id) => entries[kind].get(id)).filter(Boolean));
-    return applyEdit({ kind, entryIds, buildEdit, otherRows });
+    const buildEdit = (entries, author) =>
+      buildDeletion(entries, entryIds.map((id) => entries[kind].get(id)).filter(Boolean), author);
+    return applyEdit(entryIds, buildEdit, otherRows);
   }
 
-  function resolveConflict(openedEntry, chosenVersion) {
-    const buildEdit = (entries) => buildConflictResolution(entries, { openedEntry, chosenVersion });
-    return applyEdit({ kind: openedEntry.kind, entryIds: [openedEntry.id], buildEdit });
+  /** `optionIndexes` holds the chosen option of each of `openedEntry.disputes`, or undefined. */
+  function resolveConflict(openedEntry, optionIndexes) {
+    return applyEdit([openedEntry.id], (entries, author) =>
+      buildConflictResolution(entries, { openedEntry, optionIndexes }, author),
+    );
   }
 
   /** Calls `listener({ partition })` after each edit on this phone, but not after a merge. */
   function subscribeToEdits(listener) {
     editListeners.add(listener);
     return () => editListeners.delete(listener);
-  }
-
-  /**
-   * Replaces the record with the `{ versions, supersededIds }` that `mergeSnapshot(snapshot)`
-   * returns. No edit can run in between. Returns the resulting snapshot.
-   */
-  function commitMerge(mergeSnapshot, otherRows) {
-    return state.runExclusive(async () => {
-      const snapshot = state.createSnapshot();
-      await state.commitSnapshot(snapshot, await mergeSnapshot(snapshot), otherRows);
-      return state.createSnapshot();
-    });
   }
 
   async function saveMissingFile(fileId, ciphertext) {
@@ -114,13 +128,17 @@ export function createRecordService({ crypto, crashReporter, session, storage })
     store,
     start,
     retryLoad,
-    waitUntilLoaded: state.waitUntilLoaded,
+    waitUntilLoaded: recordState.waitUntilLoaded,
+    loadLogMonth: recordState.loadLogMonth,
+    applyEdit,
     saveEntry,
     deleteEntries,
     resolveConflict,
     subscribeToEdits,
-    getSnapshot: () => state.runExclusive(state.createSnapshot),
-    commitMerge,
+    listPartitions: merger.listPartitions,
+    isIncomplete: merger.isIncomplete,
+    getSnapshot: merger.getSnapshot,
+    mergePartition: merger.mergePartition,
     saveMissingFile,
   };
 }

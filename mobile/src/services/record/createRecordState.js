@@ -1,62 +1,98 @@
 import { Mutex } from 'async-mutex';
-import { subDays } from 'date-fns/subDays';
 import { createStore } from 'zustand/vanilla';
 
-import { createRecordRepository, getLogDate } from './createRecordRepository';
-import { getFirstRetainedDate } from '../../domain/record/doseLogExpiry';
 import { listEntryChanges } from '../../domain/record/edits';
 import { EMPTY_ENTRIES, listEntries, updateEntries } from '../../domain/record/entries';
-import { getStorageRules } from '../../domain/record/kinds';
+import {
+  ENTRIES_PARTITION,
+  getLogDate,
+  getLogPartition,
+  getPartition,
+} from '../../domain/record/partitions';
 import { listVersionFileIds } from '../../domain/record/versions';
+import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
+
+// Home shows yesterday's open doses, and another phone's time zone may be a day ahead.
+const HOME_DAY_OFFSETS = [-1, 0, 1];
+const RECENT_MONTH_DAY_OFFSETS = [-28, -1, 1];
+
+const listDates = (dayOffsets) =>
+  dayOffsets.map((offset) => addCalendarDays(toCalendarDate(Date.now()), offset));
+const listRecentMonths = () => listDates(RECENT_MONTH_DAY_OFFSETS).map(getLogPartition);
 
 /**
  * Holds the decrypted record and keeps it equal to its rows.
  *
  * Decrypting a large record takes seconds, so it loads in two steps: first the schedule, which is
- * all that Home and the notifications need, then the rest.
+ * all that Home and the notifications need, then the other entries and the recent months of the
+ * log. An older month loads when it is needed.
  */
-export function createRecordState({ storage, crashReporter }) {
-  const repository = createRecordRepository({ storage });
+export function createRecordState({ crashReporter, repository, storage }) {
   const mutex = new Mutex();
   const store = createStore(() => ({
     entries: EMPTY_ENTRIES,
     isScheduleLoaded: false,
     isLoaded: false,
     error: null,
-    /** Counts the edits made on this phone, across restarts. */
-    editCount: 0,
-    /** Files of attachments that have not arrived from the cloud copy yet. */
+    /** The months whose whole log is in `entries`. */
+    loadedMonths: [],
+    /** @type {Record<string, import('./recordRows').PartitionState>} Complete once `isLoaded`. */
+    partitions: {},
+    /** Files of attachments that this phone lacks. */
     missingFileIds: new Set(),
   }));
-  const firstLogDate = toCalendarDate(subDays(Date.now(), 1));
-  let supersededIds = [];
-
-  const listAllVersions = (entries) => listEntries(entries).flatMap((entry) => entry.versions);
-
-  async function findMissingFileIds(versions) {
-    const storedFileIds = new Set(await storage.listFileIds());
-    return listVersionFileIds(versions).filter((id) => !storedFileIds.has(id));
-  }
+  const homeDates = listDates(HOME_DAY_OFFSETS);
 
   const addEntries = (savedEntries) => updateEntries(store.getState().entries, { savedEntries });
+  const addPartitionState = (state) => ({ ...store.getState().partitions, [state.name]: state });
+  const isMonthLoaded = (partition) => store.getState().loadedMonths.includes(partition);
+
+  async function findMissingFileIds(entryList) {
+    const storedFileIds = new Set(await storage.listFileIds());
+    const fileIds = listVersionFileIds(entryList.flatMap((entry) => entry.versions));
+    return fileIds.filter((id) => !storedFileIds.has(id));
+  }
+
+  async function getPartitionState(name) {
+    if (!store.getState().partitions[name]) {
+      const state = await repository.readPartitionState(name);
+      store.setState({ partitions: addPartitionState(state) });
+    }
+    return store.getState().partitions[name];
+  }
 
   async function loadSchedule() {
-    const editCount = await repository.readEditCount();
-    const scheduleEntries = await repository.readScheduleEntries(firstLogDate);
-    store.setState({ entries: addEntries(scheduleEntries), editCount, isScheduleLoaded: true });
+    const scheduleEntries = await repository.readScheduleEntries();
+    const logEntries = await Promise.all(homeDates.map(repository.readLogDay));
+    store.setState({
+      entries: addEntries([...scheduleEntries, ...logEntries.flat()]),
+      isScheduleLoaded: true,
+    });
+  }
+
+  async function loadMonth(partition) {
+    if (isMonthLoaded(partition)) return;
+    const entries = addEntries(await repository.readLogMonth(partition));
+    store.setState(({ loadedMonths }) => ({ entries, loadedMonths: [...loadedMonths, partition] }));
+  }
+
+  // The lock is released while a month is decrypted, so that a dose can be marked meanwhile. The
+  // days of Home are in the store already and may have changed since they were read.
+  async function loadRecentMonth(partition) {
+    const monthEntries = await repository.readLogMonth(partition);
+    store.setState(({ loadedMonths }) => ({
+      entries: addEntries(monthEntries.filter(({ id }) => !homeDates.includes(getLogDate(id)))),
+      loadedMonths: [...loadedMonths, partition],
+    }));
   }
 
   async function loadRemainder() {
-    // The record must open on a full disk too.
-    await repository
-      .deleteLogBefore(getFirstRetainedDate(Date.now()))
-      .catch((error) => crashReporter.recordError('dose_log_expiry', error));
-    const remainingEntries = await repository.readRemainingEntries(firstLogDate);
-    supersededIds = await repository.readSupersededIds();
-    const missingFileIds = new Set(
-      await findMissingFileIds(remainingEntries.flatMap((entry) => entry.versions)),
-    );
+    for (const partition of new Set(listRecentMonths())) await loadRecentMonth(partition);
+    for (const name of await repository.listPartitions())
+      await mutex.runExclusive(() => getPartitionState(name));
+    const remainingEntries = await repository.readRemainingEntries();
+    const missingFileIds = new Set(await findMissingFileIds(remainingEntries));
     store.setState({ entries: addEntries(remainingEntries), missingFileIds, isLoaded: true });
   }
 
@@ -86,73 +122,70 @@ export function createRecordState({ storage, crashReporter }) {
 
   const waitUntilLoaded = () => waitUntil((state) => state.isLoaded);
 
-  /** Runs `task` alone. A task for recent doses does not wait for the rest of the record. */
-  async function runExclusive(task, { kind, entryIds } = {}) {
-    const isRecentLog =
-      getStorageRules(kind).partition === 'log' &&
-      entryIds.every((id) => getLogDate(id) >= firstLogDate);
-    await waitUntil((state) => (isRecentLog ? state.isScheduleLoaded : state.isLoaded));
+  async function runExclusive(task) {
+    await waitUntilLoaded();
     return mutex.runExclusive(task);
   }
 
-  async function writeVersions(edit, { newSupersededIds, editCount, otherRows }) {
-    const changes = listEntryChanges(store.getState().entries, edit);
-    await repository.writeChanges(
-      { ...changes, supersededIds: newSupersededIds, editCount },
-      otherRows,
-    );
-    supersededIds = supersededIds.concat(newSupersededIds);
-    return changes;
+  /** Runs `task` alone, with `entryIds` loaded. The doses of Home do not wait for the whole record. */
+  async function runEdit(entryIds, task) {
+    if (entryIds.length > 0 && entryIds.every((id) => homeDates.includes(getLogDate(id)))) {
+      await waitUntil((state) => state.isScheduleLoaded);
+      return mutex.runExclusive(task);
+    }
+    return runExclusive(async () => {
+      for (const id of entryIds.filter(getLogDate)) await loadMonth(getPartition(id));
+      return task();
+    });
   }
 
-  function publishChanges(changes, { editCount, newMissingFileIds }) {
+  /** Returns the entries of a partition, without keeping an old month in memory. */
+  async function readPartition(partition) {
+    if (listRecentMonths().includes(partition)) await loadMonth(partition);
+    const isInStore = partition === ENTRIES_PARTITION || isMonthLoaded(partition);
+    const entryList = isInStore
+      ? listEntries(store.getState().entries).filter(({ id }) => getPartition(id) === partition)
+      : await repository.readLogMonth(partition);
+    return { entryList, isInStore };
+  }
+
+  async function publishChanges(changes) {
+    const hasFiles = changes.savedEntries.some(
+      ({ versions }) => listVersionFileIds(versions).length > 0,
+    );
+    const newMissingIds = hasFiles ? await findMissingFileIds(changes.savedEntries) : [];
     const state = store.getState();
     const entries = updateEntries(state.entries, changes);
-    const candidateIds = new Set([...state.missingFileIds, ...newMissingFileIds]);
+    const candidateIds = new Set([...state.missingFileIds, ...newMissingIds]);
+    const listMissingIds = () =>
+      listVersionFileIds(listEntries(entries).flatMap((entry) => entry.versions)).filter((id) =>
+        candidateIds.has(id),
+      );
     const missingFileIds =
-      candidateIds.size === 0
-        ? state.missingFileIds
-        : new Set(
-            listVersionFileIds(listAllVersions(entries)).filter((id) => candidateIds.has(id)),
-          );
-    store.setState({ entries, editCount, missingFileIds });
+      candidateIds.size === 0 ? state.missingFileIds : new Set(listMissingIds());
+    store.setState({ entries, missingFileIds });
   }
 
-  async function commitEdit(edit, otherRows) {
-    const editCount = store.getState().editCount + 1;
-    const newSupersededIds = edit.supersededVersions.map((version) => version.id);
-    const changes = await writeVersions(edit, { newSupersededIds, editCount, otherRows });
-    publishChanges(changes, { editCount, newMissingFileIds: [] });
-  }
-
-  function createSnapshot() {
-    const { entries, editCount } = store.getState();
-    return { versions: listAllVersions(entries), supersededIds, editCount };
-  }
-
-  /** Writes only what differs between the `current` snapshot and the `merged` one. */
-  async function commitSnapshot(current, merged, otherRows) {
-    const currentIds = new Set(current.versions.map((version) => version.id));
-    const mergedIds = new Set(merged.versions.map((version) => version.id));
-    const knownSupersededIds = new Set(current.supersededIds);
-    const edit = {
-      newVersions: merged.versions.filter(({ id }) => !currentIds.has(id)),
-      supersededVersions: current.versions.filter(({ id }) => !mergedIds.has(id)),
-    };
-    const newSupersededIds = merged.supersededIds.filter((id) => !knownSupersededIds.has(id));
-    const newMissingFileIds = await findMissingFileIds(edit.newVersions);
-    const { editCount } = current;
-    const changes = await writeVersions(edit, { newSupersededIds, editCount, otherRows });
-    publishChanges(changes, { editCount, newMissingFileIds });
+  /** Applies `edit` to the partition that `state` names, in one transaction with `otherRows`. */
+  async function commitEdit(edit, { state, supersededIds, otherRows, unloadedEntries }) {
+    const entries = unloadedEntries
+      ? updateEntries(EMPTY_ENTRIES, { savedEntries: unloadedEntries })
+      : store.getState().entries;
+    const changes = listEntryChanges(entries, edit);
+    await repository.writeChanges({ ...changes, state, supersededIds }, otherRows);
+    store.setState({ partitions: addPartitionState(state) });
+    if (!unloadedEntries) await publishChanges(changes);
   }
 
   return {
     store,
     loadEntries,
+    loadLogMonth: (date) => runExclusive(() => loadMonth(getLogPartition(date))),
     waitUntilLoaded,
     runExclusive,
+    runEdit,
+    getPartitionState,
+    readPartition,
     commitEdit,
-    createSnapshot,
-    commitSnapshot,
   };
 }

@@ -1,8 +1,9 @@
 import { subDays } from 'date-fns/subDays';
 
-import { addEntry, buildPlanItem, buildVersion, getEntry } from '../../../test/factories/record';
+import { addEntry, buildPlanItem, getEntry, mergeVersions } from '../../../test/factories/record';
 import { buildPlanItemReminder } from '../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
+import { getPartition } from '../../domain/record/partitions';
 import { toCalendarDate } from '../../utils/dates';
 
 let services;
@@ -13,7 +14,7 @@ beforeEach(async () => {
 
 function addLogEntry(targetServices, dayOffset) {
   const date = toCalendarDate(subDays(Date.now(), dayOffset));
-  return addEntry(targetServices, 'doseLog', { date }, `${date}/mark`);
+  return addEntry(targetServices, 'doseLog', { date });
 }
 
 /** Restarts with the second step of the load blocked until `finishLoad` is called. */
@@ -50,59 +51,66 @@ it('keeps the undo of a dose during the load', async () => {
   await restartedServices.record.deleteEntries('doseLog', [mark.id]);
   finishLoad();
 
-  expect(await restartedServices.record.getSnapshot()).toMatchObject({
+  expect(await restartedServices.record.getSnapshot(getPartition(mark.id))).toMatchObject({
     versions: [],
-    supersededIds: mark.shownVersionIds,
+    supersededIds: [mark.versions[0].id],
   });
 });
 
-it('drops expired log entries without superseding them', async () => {
-  const retainedMark = await addLogEntry(services, 30);
-  await addLogEntry(services, 40);
-
-  const { record } = await restartServices(services);
-
-  expect(await record.getSnapshot()).toMatchObject({
-    versions: retainedMark.versions,
-    supersededIds: [],
-  });
-});
-
-it('refuses a record in a newer format', async () => {
-  await services.storage.commit({
-    puts: [{ collection: 'record', id: 'header', value: { formatVersion: 2 } }],
-  });
-
-  const { record } = await restartServices(services);
-
-  await expect(record.waitUntilLoaded()).rejects.toMatchObject({ code: 'storage_format_newer' });
-});
-
-describe('with a damaged row', () => {
-  let row;
+describe('an old month of the log', () => {
+  let mark;
 
   beforeEach(async () => {
-    const { id } = await addEntry(services, 'medicine');
-    row = services.adapters.database.rows.get(`recordEntries/${id}`);
-    row.payload[30] ^= 1;
+    mark = await addLogEntry(services, 400);
+    services = await restartServices(services);
+    await services.record.waitUntilLoaded();
+  });
+
+  it('is not loaded at launch', () => {
+    expect(getEntry(services, mark)).toBeUndefined();
+  });
+
+  it('loads when it is needed', async () => {
+    await services.record.loadLogMonth(mark.value.date);
+
+    expect(getEntry(services, mark)).toEqual(mark);
+  });
+});
+
+it('opens the other entries when one row is damaged', async () => {
+  const medicine = await addEntry(services, 'medicine');
+  const vaccination = await addEntry(services, 'vaccination');
+  services.adapters.database.rows.get(`recordEntries/${medicine.id}`).payload[30] ^= 1;
+
+  const { record } = await restartServices(services);
+
+  expect((await record.getSnapshot()).versions).toEqual(vaccination.versions);
+});
+
+describe('after a failed read', () => {
+  beforeEach(async () => {
+    await addEntry(services, 'medicine');
+    const { database } = services.adapters;
+    const { readRows } = database;
+    let hasFailed = false;
+    database.readRows = async (collection) => {
+      if (collection !== 'recordEntries' || hasFailed) return readRows(collection);
+      hasFailed = true;
+      throw new Error('The database is busy');
+    };
     services = await restartServices(services);
   });
 
   it.each([
     ['a snapshot', ({ record }) => record.getSnapshot()],
     ['an edit', (target) => addEntry(target, 'vaccination')],
-    [
-      'a merge',
-      ({ record }) =>
-        record.commitMerge(() => ({ versions: [buildVersion('person')], supersededIds: [] })),
-    ],
+    ['a merge', (target) => mergeVersions(target, [])],
   ])('refuses %s', async (_name, runOperation) => {
-    await expect(runOperation(services)).rejects.toMatchObject({ code: 'storage_unreadable' });
+    await expect(runOperation(services)).rejects.toThrow('The database is busy');
   });
 
-  it('loads on a retry once the row is readable', async () => {
+  it('loads on a retry', async () => {
     await expect(services.record.waitUntilLoaded()).rejects.toThrow();
-    row.payload[30] ^= 1;
 
     await services.record.retryLoad();
 

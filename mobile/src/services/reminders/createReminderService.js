@@ -1,18 +1,17 @@
-import { doseLogSchema, reminderSchema } from '../../domain/record/reminderSchemas';
 import { getActiveSince } from '../../domain/record/schedules';
 import { toCalendarDate } from '../../utils/dates';
 
 /** Reminders and the dose log, which are entries of the health record. */
-export function createReminderService({ crypto, record }) {
+export function createReminderService({ record }) {
   /** Takes a record entry with its new `value`. A new reminder needs only the `value`. */
-  async function saveReminder({ id, value, shownVersionIds }) {
+  async function saveReminder({ id, value, versions }) {
     const previousValue = record.store.getState().entries.reminder.get(id)?.value;
     const activeSince = getActiveSince(previousValue, value, toCalendarDate(new Date()));
     return record.saveEntry({
       kind: 'reminder',
       entryId: id,
-      value: reminderSchema.parse({ ...value, activeSince }),
-      openedVersionIds: shownVersionIds,
+      value: { ...value, activeSince },
+      openedVersions: versions,
     });
   }
 
@@ -21,8 +20,7 @@ export function createReminderService({ crypto, record }) {
     const markedAt = new Date().toISOString();
     await record.saveEntry({
       kind: 'doseLog',
-      entryId: `${dose.date}/${crypto.createUuid()}`,
-      value: doseLogSchema.parse({ ...dose, status, markedAt, snoozedUntil }),
+      value: { ...dose, status, markedAt, snoozedUntil },
     });
   }
 

@@ -1,5 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
+import { upgradeSnapshot } from '../../domain/record/formatVersion1';
+import { packIds, unpackIds } from '../../domain/record/versionIds';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 
 // The body is JSON Lines with short lines: on a phone, TextDecoder is a JavaScript loop over the
@@ -7,10 +9,10 @@ import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 const ITEMS_PER_LINE = 100;
 const LINE_FEED = 0x0a;
 
-function splitIntoLines(name, items) {
-  return Array.from({ length: Math.ceil(items.length / ITEMS_PER_LINE) }, (_, index) => ({
-    [name]: items.slice(index * ITEMS_PER_LINE, (index + 1) * ITEMS_PER_LINE),
-  }));
+function splitIntoChunks(items) {
+  return Array.from({ length: Math.ceil(items.length / ITEMS_PER_LINE) }, (_, index) =>
+    items.slice(index * ITEMS_PER_LINE, (index + 1) * ITEMS_PER_LINE),
+  );
 }
 
 function splitAtLineFeeds(bytes) {
@@ -25,22 +27,30 @@ function splitAtLineFeeds(bytes) {
   return lines;
 }
 
-export async function encodeBody({ versions, supersededIds }) {
+export async function encodeBody({ versions, supersededIds, logKeys }) {
   const textEncoder = new TextEncoder();
   const encodedLines = await mapWithoutBlocking(
-    [...splitIntoLines('versions', versions), ...splitIntoLines('supersededIds', supersededIds)],
+    [
+      ...(logKeys ? [{ logKeys }] : []),
+      ...splitIntoChunks(versions).map((chunk) => ({ versions: chunk })),
+      ...splitIntoChunks(supersededIds).map((chunk) => ({ packedIds: packIds(chunk) })),
+    ],
     (line) => textEncoder.encode(`${JSON.stringify(line)}\n`),
   );
   return concatBytes(...encodedLines);
 }
 
-export async function decodeBody(bytes) {
+/** A body of `formatVersion` 1 is converted. It has no `logKeys`, and holds the log too. */
+export async function decodeBody(bytes, formatVersion) {
   const textDecoder = new TextDecoder();
   const lines = await mapWithoutBlocking(splitAtLineFeeds(bytes), (line) =>
     JSON.parse(textDecoder.decode(line)),
   );
-  return {
-    versions: lines.flatMap((line) => line.versions ?? []),
-    supersededIds: lines.flatMap((line) => line.supersededIds ?? []),
-  };
+  const listItems = (name) => lines.flatMap((line) => line[name] ?? []);
+  const versions = listItems('versions');
+  const snapshot =
+    formatVersion === 1
+      ? upgradeSnapshot({ versions, supersededIds: listItems('supersededIds') })
+      : { versions, supersededIds: listItems('packedIds').flatMap(unpackIds) };
+  return { snapshot, logKeys: listItems('logKeys') };
 }

@@ -3,7 +3,7 @@ import { base64 } from '@scure/base';
 import { AppError } from '../../utils/AppError';
 
 const MAGIC = Uint8Array.of(0x54, 0x4c, 0x53, 0x59);
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 // The offsets are the same in every format version, so that damage is never read as a newer format.
 const OFFSETS = {
@@ -73,6 +73,7 @@ export async function decodeHeader(header, crypto) {
   };
   assertBoundedCost(kdfParameters);
   return {
+    formatVersion: version,
     kdfParameters,
     nonce: header.slice(OFFSETS.nonce, OFFSETS.sealedDataKey),
     sealedDataKey: header.slice(OFFSETS.sealedDataKey, OFFSETS.checksum),

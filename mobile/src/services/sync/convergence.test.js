@@ -70,7 +70,9 @@ async function createSimulation() {
     await EDITS[name](device, choice);
     const after = await device.record.getSnapshot();
     const listAddedIds = (from, to) =>
-      to.versions.filter((version) => !from.versions.includes(version)).map(({ id }) => id);
+      to.versions
+        .filter((version) => version.kind !== 'deletion' && !from.versions.includes(version))
+        .map(({ id }) => id);
     listAddedIds(before, after).forEach((id) => savedIds.add(id));
     listAddedIds(after, before).forEach((id) => replacedIds.add(id));
   }

@@ -11,6 +11,7 @@ import {
   decodeHeader,
   encodeHeader,
 } from './blobHeader';
+import { ENTRIES_PARTITION, splitIntoPartitions } from '../../domain/record/partitions';
 import { SYNC_KEY_BYTE_COUNT, encodeSyncKey } from '../../domain/sync/syncKey';
 import { AppError } from '../../utils/AppError';
 
@@ -52,30 +53,53 @@ export function createBlobCipher({ crypto }) {
     return deriveKey(syncKey, kdfParameters);
   }
 
-  async function encryptRecord(record, { key, kdfParameters }) {
+  const generateLogKey = async () => base64.encode(await crypto.getRandomBytes(keyLength));
+
+  // The partition's name is authenticated, so that the server cannot exchange two blobs.
+  const buildAdditionalData = (header, partition) => concatBytes(header, utf8ToBytes(partition));
+
+  async function encryptBlob(content, partition, { key, kdfParameters }) {
     const dataKey = await crypto.getRandomBytes(keyLength);
     const nonce = await crypto.getRandomBytes(nonceLength);
     const sealedDataKey = nacl.secretbox(dataKey, nonce, base64.decode(key));
     const header = await encodeHeader({ kdfParameters, nonce, sealedDataKey }, crypto);
+    const body = await encodeBody(content);
     return concatBytes(
       header,
-      await crypto.encryptBytes(await encodeBody(record), dataKey, header),
+      await crypto.encryptBytes(body, dataKey, buildAdditionalData(header, partition)),
     );
   }
 
-  async function decryptRecord(blob, { key }) {
+  /** Returns null if none of `keys` opens the blob. */
+  async function decryptBlob(blob, partition, keys) {
     const header = blob.slice(0, HEADER_LENGTH);
-    const { nonce, sealedDataKey } = await decodeHeader(header, crypto);
-    const dataKey = nacl.secretbox.open(sealedDataKey, nonce, base64.decode(key));
-    if (!dataKey) {
-      throw new AppError('sync_key_mismatch', 'The derived key does not open sealedDataKey');
-    }
+    const { formatVersion, nonce, sealedDataKey } = await decodeHeader(header, crypto);
+    const dataKey = keys
+      .map((key) => nacl.secretbox.open(sealedDataKey, nonce, base64.decode(key)))
+      .find(Boolean);
+    if (!dataKey) return null;
+    const additionalData = formatVersion === 1 ? header : buildAdditionalData(header, partition);
     const body = await crypto
-      .decryptBytes(blob.slice(HEADER_LENGTH), dataKey.slice(), header)
+      .decryptBytes(blob.slice(HEADER_LENGTH), dataKey.slice(), additionalData)
       .catch((cause) => {
         throw createDamagedBlobError('The body fails authentication under dataKey', cause);
       });
-    return decodeBody(body);
+    return decodeBody(body, formatVersion);
+  }
+
+  /** Returns the `logKeys`, and `snapshots` by partition: `entries`, and the months of format 1. */
+  async function decryptEntries(blob, { key }) {
+    const content = await decryptBlob(blob, ENTRIES_PARTITION, [key]);
+    if (!content) {
+      throw new AppError('sync_key_mismatch', 'The derived key does not open sealedDataKey');
+    }
+    return { snapshots: splitIntoPartitions(content.snapshot), logKeys: content.logKeys };
+  }
+
+  async function decryptMonth(blob, partition, logKeys) {
+    const content = await decryptBlob(blob, partition, logKeys);
+    if (!content) throw createDamagedBlobError(`No log key opens partition=${partition}`);
+    return content.snapshot;
   }
 
   return {
@@ -83,7 +107,11 @@ export function createBlobCipher({ crypto }) {
     computeFingerprint,
     deriveNewKey,
     deriveKeyForBlob,
-    encryptRecord,
-    decryptRecord,
+    generateLogKey,
+    encryptEntries: (snapshot, logKeys, derivedKey) =>
+      encryptBlob({ ...snapshot, logKeys }, ENTRIES_PARTITION, derivedKey),
+    decryptEntries,
+    encryptMonth: encryptBlob,
+    decryptMonth,
   };
 }

@@ -1,14 +1,14 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 
 import { base64 } from '@scure/base';
 import { argon2id } from 'hash-wasm';
 
 import { createBlobCipher } from './createBlobCipher';
-import { buildVersion } from '../../../test/factories/record';
+import { buildVersion, createVersionId } from '../../../test/factories/record';
 import { crypto } from '../../../test/fakes/crypto';
 
 const CHECKSUM_OFFSET = 99;
-const SNAPSHOT = { versions: [buildVersion('medicine')], supersededIds: [randomUUID()] };
+const SNAPSHOT = { versions: [buildVersion('medicine')], supersededIds: [createVersionId()] };
 
 const cipher = createBlobCipher({ crypto });
 let syncKey;
@@ -20,7 +20,7 @@ beforeAll(async () => {
 });
 
 async function encryptWithHeaderByte(offset, byte) {
-  const blob = await cipher.encryptRecord(SNAPSHOT, derivedKey);
+  const blob = await cipher.encryptEntries(SNAPSHOT, [], derivedKey);
   blob[offset] = byte;
   blob.set(createHash('sha256').update(blob.slice(0, CHECKSUM_OFFSET)).digest(), CHECKSUM_OFFSET);
   return blob;
@@ -54,13 +54,16 @@ it.each([
     'more items than fit in one line',
     {
       versions: Array.from({ length: 201 }, () => buildVersion('vaccination')),
-      supersededIds: Array.from({ length: 300 }, () => randomUUID()),
+      supersededIds: Array.from({ length: 300 }, () => createVersionId()),
     },
   ],
 ])('encrypts and decrypts %s', async (_description, snapshot) => {
-  const blob = await cipher.encryptRecord(snapshot, derivedKey);
+  const blob = await cipher.encryptEntries(snapshot, ['log key'], derivedKey);
 
-  expect(await cipher.decryptRecord(blob, derivedKey)).toEqual(snapshot);
+  expect(await cipher.decryptEntries(blob, derivedKey)).toEqual({
+    snapshots: { entries: snapshot },
+    logKeys: ['log key'],
+  });
 });
 
 it.each([
@@ -70,11 +73,11 @@ it.each([
   ],
   ['a truncation', (blob, offset) => blob.slice(0, offset)],
 ])('reports %s at any offset as damage', async (_description, damageBlob) => {
-  const blob = await cipher.encryptRecord(SNAPSHOT, derivedKey);
+  const blob = await cipher.encryptEntries(SNAPSHOT, [], derivedKey);
 
   const errorCodes = await Promise.all(
     Array.from(blob, (_, offset) =>
-      cipher.decryptRecord(damageBlob(blob, offset), derivedKey).catch((error) => error.code),
+      cipher.decryptEntries(damageBlob(blob, offset), derivedKey).catch((error) => error.code),
     ),
   );
 
@@ -82,9 +85,9 @@ it.each([
 });
 
 it('reports a newer format', async () => {
-  const blob = await encryptWithHeaderByte(4, 2);
+  const blob = await encryptWithHeaderByte(4, 3);
 
-  await expect(cipher.decryptRecord(blob, derivedKey)).rejects.toMatchObject({
+  await expect(cipher.decryptEntries(blob, derivedKey)).rejects.toMatchObject({
     code: 'sync_format_newer',
   });
 });
@@ -93,6 +96,14 @@ it('refuses a header that asks for gigabytes of memory', async () => {
   const blob = await encryptWithHeaderByte(5, 1);
 
   await expect(cipher.deriveKeyForBlob(syncKey, blob)).rejects.toMatchObject({
+    code: 'sync_blob_damaged',
+  });
+});
+
+it("reports one month's blob under the name of another as damage", async () => {
+  const blob = await cipher.encryptMonth(SNAPSHOT, 'log-2027-01', derivedKey);
+
+  await expect(cipher.decryptMonth(blob, 'log-2027-02', [derivedKey.key])).rejects.toMatchObject({
     code: 'sync_blob_damaged',
   });
 });

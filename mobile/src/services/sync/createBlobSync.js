@@ -1,86 +1,222 @@
-import { omitExpiredVersions } from '../../domain/record/doseLogExpiry';
-import { isAheadOfRemote, mergeRecords } from '../../domain/record/mergeRecords';
+import { isAheadOfRemote } from '../../domain/record/mergeRecords';
+import {
+  EMPTY_SNAPSHOT,
+  ENTRIES_PARTITION,
+  listLogPartitions,
+} from '../../domain/record/partitions';
 import { AppError } from '../../utils/AppError';
-import { yieldToEventLoop } from '../../utils/mapWithoutBlocking';
 
 const MAX_ATTEMPT_COUNT = 5;
 
 export const createMissingBlobError = () =>
   new AppError('sync_blob_missing', 'The account has no sync blob');
 
-/** Brings the record and the server's blob to the same content. Its functions must not overlap. */
-export function createBlobSync({ blobCipher, crypto, record, syncApi, syncState }) {
-  /** Merges `remote` into the record, and saves `blobState` and `puts` in the same transaction. */
-  function mergeRemote(remote, { blobState, puts = [] } = {}) {
-    async function mergeSnapshot(snapshot) {
-      const merged = mergeRecords(snapshot, remote, crypto.createUuid);
-      await yieldToEventLoop();
-      return { ...merged, versions: omitExpiredVersions(merged.versions, Date.now()) };
-    }
-    // Until the upload succeeds, no revision equals the record.
-    return syncState.saveBlobState({ ...blobState, revision: null }, (stateRows) =>
-      record.commitMerge(mergeSnapshot, { puts: [...stateRows.puts, ...puts] }),
+/** Brings each partition of the record and its blob to the same content. Calls must not overlap. */
+export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
+  const { store } = syncState;
+  const getEditCount = (partition) => record.store.getState().partitions[partition]?.editCount ?? 0;
+
+  /** Until an upload succeeds, no revision equals the merged partition. */
+  function mergeSnapshot(partition, snapshot, { state, puts = [] } = {}) {
+    return syncState.saveChanges(
+      { state, partitions: { [partition]: { revision: null } } },
+      (rows) =>
+        record.mergePartition(partition, snapshot, { ...rows, puts: [...rows.puts, ...puts] }),
     );
   }
 
+  /**
+   * Merges the decrypted `entries` blob, and saves `state` and `puts` in the same transaction. A
+   * blob of format 1 also holds the log.
+   */
+  async function mergeEntriesBlob({ snapshots, logKeys }, { state, puts } = {}) {
+    const { [ENTRIES_PARTITION]: entriesSnapshot, ...logSnapshots } = snapshots;
+    const merged = await mergeSnapshot(ENTRIES_PARTITION, entriesSnapshot, {
+      state: { ...state, logKeys },
+      puts,
+    });
+    for (const [partition, snapshot] of Object.entries(logSnapshots))
+      await mergeSnapshot(partition, snapshot);
+    return merged;
+  }
+
   /** Returns null for a missing or damaged blob that the user has agreed to replace. */
-  async function readRemote(blob) {
+  async function readEntriesBlob(blob) {
     try {
       if (!blob) throw createMissingBlobError();
-      return await blobCipher.decryptRecord(blob.bytes, syncState.getKey());
+      return await blobCipher.decryptEntries(blob.bytes, syncState.getKey());
     } catch (error) {
       const isReplaceable = ['sync_blob_missing', 'sync_blob_damaged'].includes(error.code);
-      if (isReplaceable && syncState.store.getState().canReplaceBlob) return null;
+      if (isReplaceable && store.getState().canReplaceBlob) return null;
       throw error;
     }
   }
 
-  async function pullBlob() {
-    const { revision: knownRevision, syncedEditCount } = syncState.store.getState();
-    const blob = await syncApi.downloadBlob(knownRevision);
-    const revision = blob?.revision ?? null;
-    if (blob && !blob.bytes) {
-      const snapshot = await record.getSnapshot();
-      return { revision, snapshot, isAhead: snapshot.editCount !== syncedEditCount };
-    }
-    const remote = await readRemote(blob);
-    if (!remote) return { revision, snapshot: await record.getSnapshot(), isAhead: true };
-    const snapshot = await mergeRemote(remote);
-    return { revision, snapshot, isAhead: isAheadOfRemote(snapshot, remote) };
+  async function pullEntries(blob) {
+    const content = await readEntriesBlob(blob);
+    if (!content)
+      return { snapshot: await mergeSnapshot(ENTRIES_PARTITION, EMPTY_SNAPSHOT), isAhead: true };
+    const snapshot = await mergeEntriesBlob(content);
+    const isFormat1 = content.logKeys.length === 0;
+    return {
+      snapshot,
+      isAhead: isFormat1 || isAheadOfRemote(snapshot, content.snapshots[ENTRIES_PARTITION]),
+    };
   }
 
-  async function pushBlob(snapshot, expectedRevision, derivedKey = syncState.getKey()) {
-    return syncApi.uploadBlob(
-      await blobCipher.encryptRecord(snapshot, derivedKey),
-      expectedRevision,
+  /** Returns null for a missing or damaged month, which is then replaced. */
+  async function readMonthBlob(partition, blob) {
+    try {
+      return (
+        blob && (await blobCipher.decryptMonth(blob.bytes, partition, store.getState().logKeys))
+      );
+    } catch (error) {
+      // The new revision makes the other phones add what they have.
+      if (error.code === 'sync_blob_damaged') return null;
+      throw error;
+    }
+  }
+
+  async function pullMonth(partition, blob) {
+    const remote = await readMonthBlob(partition, blob);
+    const snapshot = await mergeSnapshot(partition, remote ?? EMPTY_SNAPSHOT);
+    return { snapshot, isAhead: !remote || isAheadOfRemote(snapshot, remote) };
+  }
+
+  /** Returns the partition's snapshot with everything of the blob, and whether it has more. */
+  async function pullPartition(partition, listedRevision) {
+    const { revision, syncedEditCount } = syncState.getPartition(partition);
+    if (listedRevision && listedRevision === revision) {
+      const snapshot = await record.getSnapshot(partition);
+      if (!snapshot.isIncomplete)
+        return { revision, snapshot, isAhead: snapshot.editCount !== syncedEditCount };
+    }
+    const blob = listedRevision ? await syncApi.downloadBlob(partition) : null;
+    const result = await (partition === ENTRIES_PARTITION
+      ? pullEntries(blob)
+      : pullMonth(partition, blob));
+    return { ...result, revision: blob?.revision ?? null };
+  }
+
+  function isSynced(partition, listedRevision) {
+    const { revision, syncedEditCount } = syncState.getPartition(partition);
+    return (
+      revision !== null &&
+      listedRevision === revision &&
+      getEditCount(partition) === syncedEditCount &&
+      !record.isIncomplete(partition)
     );
   }
 
-  async function attemptSync(newKey) {
-    const { revision, snapshot, isAhead } = await pullBlob();
-    const syncedRevision =
-      isAhead || newKey ? await pushBlob(snapshot, revision, newKey) : revision;
-    await syncState.saveBlobState({
-      // The keystore has the old key until the caller saves newKey. If that never happens, a stored
-      // revision would skip the next decryption, and an edit would be uploaded under the old key.
-      revision: newKey ? null : syncedRevision,
-      // An edit made during the upload has a higher editCount, so it stays pending.
-      syncedEditCount: snapshot.editCount,
-      lastSyncAt: new Date().toISOString(),
-      canReplaceBlob: false,
+  /** A key change adds a log key in the same upload, so it is atomic for all partitions. */
+  async function syncEntries(listedRevision, newKey) {
+    if (!newKey && isSynced(ENTRIES_PARTITION, listedRevision)) return listedRevision;
+    const pulled = await pullPartition(ENTRIES_PARTITION, listedRevision);
+    const { snapshot } = pulled;
+    let { revision } = pulled;
+    let { logKeys } = store.getState();
+    if (pulled.isAhead || newKey) {
+      if (newKey || logKeys.length === 0) logKeys = [await blobCipher.generateLogKey(), ...logKeys];
+      const bytes = await blobCipher.encryptEntries(
+        snapshot,
+        logKeys,
+        newKey ?? syncState.getKey(),
+      );
+      revision = await syncApi.uploadBlob(ENTRIES_PARTITION, bytes, { expectedRevision: revision });
+    }
+    await syncState.saveChanges({
+      state: { logKeys, canReplaceBlob: false },
+      partitions: {
+        // The keystore has the old key until the caller saves newKey. If that never happens, a stored
+        // revision would skip the next decryption, and an edit would be uploaded under the old key.
+        // An edit made during the upload has a higher editCount, so it stays pending.
+        [ENTRIES_PARTITION]: {
+          revision: newKey ? null : revision,
+          syncedEditCount: snapshot.editCount,
+        },
+      },
     });
+    return revision;
   }
 
-  /** With `newKey`, uploads the blob under that key even if the record is unchanged. */
-  async function syncBlob(newKey) {
+  async function syncMonth(partition, listedRevision, entriesRevision) {
+    const pulled = await pullPartition(partition, listedRevision);
+    const { snapshot } = pulled;
+    let { revision } = pulled;
+    if (pulled.isAhead) {
+      const { kdfParameters } = syncState.getKey();
+      const bytes = await blobCipher.encryptMonth(snapshot, partition, {
+        key: store.getState().logKeys[0],
+        kdfParameters,
+      });
+      revision = await syncApi.uploadBlob(partition, bytes, {
+        expectedRevision: revision,
+        entriesRevision,
+      });
+    }
+    await syncState.saveChanges({
+      partitions: { [partition]: { revision, syncedEditCount: snapshot.editCount } },
+    });
+    return revision;
+  }
+
+  /**
+   * Always takes the newest month that is not synced, so that a dose marked during a long restore
+   * goes next. A month that the server cannot deliver stops no other.
+   */
+  async function syncMonths(revisions, entriesRevision) {
+    const errorsByPartition = new Map();
+    const findNextMonth = () =>
+      listLogPartitions([...revisions.keys(), ...record.listPartitions()]).find(
+        (partition) =>
+          !errorsByPartition.has(partition) && !isSynced(partition, revisions.get(partition)),
+      );
+    for (let partition = findNextMonth(); partition; partition = findNextMonth()) {
+      try {
+        revisions.set(
+          partition,
+          await syncMonth(partition, revisions.get(partition), entriesRevision),
+        );
+      } catch (error) {
+        if (error.status !== 500) throw error;
+        errorsByPartition.set(partition, error);
+      }
+    }
+    if (errorsByPartition.size > 0) throw [...errorsByPartition.values()][0];
+  }
+
+  async function retryOnConflict(attemptSync) {
+    await record.waitUntilLoaded();
     for (let attemptCount = 1; ; attemptCount += 1) {
       try {
-        return await attemptSync(newKey);
+        return await attemptSync(await syncApi.listRevisions());
       } catch (error) {
         if (error.status !== 412 || attemptCount === MAX_ATTEMPT_COUNT) throw error;
       }
     }
   }
 
-  return { mergeRemote, pullBlob, syncBlob };
+  /** `entries` goes first: it has the months' keys, and tells whose log is deleted. */
+  function syncPartitions() {
+    return retryOnConflict(async (revisions) => {
+      await syncMonths(revisions, await syncEntries(revisions.get(ENTRIES_PARTITION)));
+      await syncState.saveChanges({ state: { lastSyncAt: new Date().toISOString() } });
+    });
+  }
+
+  /** Uploads `entries` under `newKey`, even if it is unchanged. */
+  const changeKey = (newKey) =>
+    retryOnConflict((revisions) => syncEntries(revisions.get(ENTRIES_PARTITION), newKey));
+
+  /** Merges every blob into the record, and uploads nothing. */
+  function pullPartitions() {
+    return retryOnConflict(async (revisions) => {
+      for (const partition of [ENTRIES_PARTITION, ...listLogPartitions(revisions.keys())]) {
+        if (!isSynced(partition, revisions.get(partition)))
+          await pullPartition(partition, revisions.get(partition));
+      }
+    });
+  }
+
+  return { mergeEntriesBlob, pullPartitions, syncPartitions, changeKey };
 }

@@ -1,5 +1,6 @@
 import { base64 } from '@scure/base';
 
+import { ENTRIES_PARTITION } from '../../domain/record/partitions';
 import { areFilesSynced } from '../../domain/sync/syncStatus';
 import { AppError } from '../../utils/AppError';
 
@@ -92,8 +93,8 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
   }
 
   async function syncFiles(assertActive) {
-    const { revision, syncedEditCount } = store.getState();
-    const { versions, editCount } = await record.getSnapshot();
+    const { revision, syncedEditCount } = syncState.getPartition(ENTRIES_PARTITION);
+    const { versions, editCount, isIncomplete } = await record.getSnapshot();
     const files = listFiles(versions);
     const deletedIds = await fileTracker.trackFiles(files.map((file) => file.id));
     const { localFiles, missingFiles } = await partitionFiles(files);
@@ -101,7 +102,8 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
     const isRemote = (file) => remoteIds.has(file.id);
 
     // The blob still refers to the files of a deletion that has not synced.
-    if (editCount === syncedEditCount) await deleteFiles(deletedIds, remoteIds, assertActive);
+    if (editCount === syncedEditCount && !isIncomplete)
+      await deleteFiles(deletedIds, remoteIds, assertActive);
     const uploads = localFiles.filter((file) => !isRemote(file));
     await transferFiles({ uploads, downloads: missingFiles.filter(isRemote) }, assertActive);
 

@@ -1,6 +1,8 @@
-import { zSyncAttachmentList } from '../../api/generated/schemas';
+import { zSyncAttachmentList, zSyncPartitionList } from '../../api/generated/schemas';
+import { ENTRIES_PARTITION } from '../../domain/record/partitions';
 
 const BLOB_URL = '/sync/blob';
+const PARTITIONS_URL = '/sync/partitions';
 const ATTACHMENTS_URL = '/sync/attachments';
 const BLOB_TIMEOUT_MS = 120_000;
 const BINARY_HEADERS = { 'Content-Type': 'application/octet-stream' };
@@ -16,58 +18,67 @@ function ignoreNotFound(error) {
   return null;
 }
 
-/** The `/sync` routes. A `revision` is the blob's ETag. */
+const getBlobUrl = (partition) =>
+  partition === ENTRIES_PARTITION ? BLOB_URL : `${PARTITIONS_URL}/${partition}`;
+
+// A compressing proxy marks an ETag as weak.
+const readRevision = ({ headers }) => headers.etag.replace(/^W\//, '').replaceAll('"', '');
+
+/** The `/sync` routes. */
 export function createSyncApi({ api }) {
-  let attachmentList = { etag: null, ids: [] };
+  const cachedLists = new Map();
+
+  async function requestList(url, schema) {
+    const response = await api.request(buildConditionalRequest(url, cachedLists.get(url)?.etag));
+    if (response.status === 200)
+      cachedLists.set(url, { etag: response.headers.etag, ...schema.parse(response.data) });
+    return cachedLists.get(url);
+  }
 
   async function hasBlob() {
     return (await api.request({ method: 'head', url: BLOB_URL }).catch(ignoreNotFound)) !== null;
   }
 
-  /** Returns null if there is no blob. `bytes` is null if it still has `knownRevision`. */
-  async function downloadBlob(knownRevision) {
-    const response = await api
-      .requestBinary({
-        ...buildConditionalRequest(BLOB_URL, knownRevision),
-        timeout: BLOB_TIMEOUT_MS,
-      })
-      .catch(ignoreNotFound);
-    if (!response) return null;
-    if (response.status === 304) return { revision: knownRevision, bytes: null };
-    return { revision: response.headers.etag, bytes: new Uint8Array(response.data) };
+  /** Returns the revision of each partition that has a blob. */
+  async function listRevisions() {
+    const { items } = await requestList(PARTITIONS_URL, zSyncPartitionList);
+    return new Map(items.map(({ name, revision }) => [name, revision]));
   }
 
-  /** Replaces `expectedRevision`, or creates the blob if that is null. Returns the new revision. */
-  async function uploadBlob(bytes, expectedRevision) {
+  /** Returns null if the partition has no blob. */
+  async function downloadBlob(partition) {
+    const response = await api
+      .requestBinary({ url: getBlobUrl(partition), timeout: BLOB_TIMEOUT_MS })
+      .catch(ignoreNotFound);
+    return response && { revision: readRevision(response), bytes: new Uint8Array(response.data) };
+  }
+
+  /**
+   * Replaces `expectedRevision`, or creates the blob if that is null, and returns the new revision.
+   * A month also needs the current `entriesRevision`.
+   */
+  async function uploadBlob(partition, bytes, { expectedRevision, entriesRevision }) {
     const condition = expectedRevision
-      ? { 'If-Match': expectedRevision }
+      ? { 'If-Match': `"${expectedRevision}"` }
       : { 'If-None-Match': '*' };
     const response = await api.requestBinary({
       method: 'put',
-      url: BLOB_URL,
+      url: getBlobUrl(partition),
+      params: { entriesRevision },
       headers: { ...BINARY_HEADERS, ...condition },
       data: bytes,
       timeout: BLOB_TIMEOUT_MS,
     });
-    return response.headers.etag;
-  }
-
-  async function listAttachmentIds() {
-    const response = await api.request(
-      buildConditionalRequest(ATTACHMENTS_URL, attachmentList.etag),
-    );
-    if (response.status === 200) {
-      attachmentList = { etag: response.headers.etag, ...zSyncAttachmentList.parse(response.data) };
-    }
-    return attachmentList.ids;
+    return readRevision(response);
   }
 
   return {
     hasBlob,
+    listRevisions,
     downloadBlob,
     uploadBlob,
     deleteBlob: () => api.request({ method: 'delete', url: BLOB_URL }),
-    listAttachmentIds,
+    listAttachmentIds: async () => (await requestList(ATTACHMENTS_URL, zSyncAttachmentList)).ids,
     /** Returns null if the server has no such attachment. */
     downloadAttachment: (id) => api.downloadBytes(`${ATTACHMENTS_URL}/${id}`).catch(ignoreNotFound),
     uploadAttachment: (id, bytes) =>

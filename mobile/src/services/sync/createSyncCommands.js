@@ -1,11 +1,12 @@
 import { createMissingBlobError } from './createBlobSync';
 import { buildTrackingRows } from './createFileTracker';
-import { DISABLED_BLOB_STATE } from './createSyncState';
+import { DISABLED_STATE } from './createSyncState';
+import { ENTRIES_PARTITION } from '../../domain/record/partitions';
 import { listVersionFileIds } from '../../domain/record/versions';
 import { isPausingError } from '../../domain/sync/syncStatus';
 
-const ENABLED_BLOB_STATE = { ...DISABLED_BLOB_STATE, isEnabled: true };
-const FIRST_UPLOAD_BLOB_STATE = { ...ENABLED_BLOB_STATE, canReplaceBlob: true };
+const ENABLED_STATE = { ...DISABLED_STATE, isEnabled: true };
+const FIRST_UPLOAD_STATE = { ...ENABLED_STATE, canReplaceBlob: true };
 
 /** The sync operations that the user starts. Each `syncKey` is normalized. */
 export function createSyncCommands({
@@ -26,30 +27,30 @@ export function createSyncCommands({
 
   async function enableSync(syncKey) {
     await saveNewKey(syncKey);
-    await syncState.saveBlobState(FIRST_UPLOAD_BLOB_STATE);
+    await syncState.resetState(FIRST_UPLOAD_STATE);
   }
 
   async function restoreRecord(syncKey, { onPhaseChange } = {}) {
     onPhaseChange?.('downloading');
-    const blob = await syncApi.downloadBlob(null);
+    const blob = await syncApi.downloadBlob(ENTRIES_PARTITION);
     if (!blob) throw createMissingBlobError();
 
     onPhaseChange?.('decrypting');
     const derivedKey = await blobCipher.deriveKeyForBlob(syncKey, blob.bytes);
-    const remote = await blobCipher.decryptRecord(blob.bytes, derivedKey);
+    const remote = await blobCipher.decryptEntries(blob.bytes, derivedKey);
 
     onPhaseChange?.('saving');
     await saveKey(syncKey, derivedKey);
-    await blobSync.mergeRemote(remote, {
-      blobState: ENABLED_BLOB_STATE,
-      puts: buildTrackingRows(listVersionFileIds(remote.versions)),
+    await blobSync.mergeEntriesBlob(remote, {
+      state: ENABLED_STATE,
+      puts: buildTrackingRows(listVersionFileIds(remote.snapshots[ENTRIES_PARTITION].versions)),
     });
   }
 
   async function rotateKey(syncKey) {
     const derivedKey = await blobCipher.deriveNewKey(syncKey);
     try {
-      await blobSync.syncBlob(derivedKey);
+      await blobSync.changeKey(derivedKey);
       await saveKey(syncKey, derivedKey);
     } catch (error) {
       if (error.code !== 'sync_key_mismatch') throw error;
@@ -63,7 +64,7 @@ export function createSyncCommands({
     // The key is saved first, so that no interruption leads to an upload under the lost key.
     await saveNewKey(syncKey);
     await syncApi.deleteBlob();
-    await syncState.saveBlobState(FIRST_UPLOAD_BLOB_STATE);
+    await syncState.resetState(FIRST_UPLOAD_STATE);
   }
 
   async function disableSync({ shouldDeleteBlob }, assertActive) {
@@ -71,16 +72,14 @@ export function createSyncCommands({
       record.store.getState().missingFileIds.size > 0 &&
       !isPausingError(syncState.store.getState().blobError);
     if (shouldDeleteBlob) {
-      await blobSync.pullBlob();
+      await blobSync.pullPartitions();
       await fileSync.downloadMissingFiles(assertActive);
       await syncApi.deleteBlob();
     } else if (hasPendingDownloads) {
       await fileSync.downloadMissingFiles(assertActive);
     }
     const deletes = await fileTracker.listRowKeys();
-    await syncState.saveBlobState(DISABLED_BLOB_STATE, ({ puts }) =>
-      storage.commit({ puts, deletes }),
-    );
+    await syncState.resetState(DISABLED_STATE, ({ puts }) => storage.commit({ puts, deletes }));
     await syncState.deleteKey();
   }
 
@@ -91,7 +90,8 @@ export function createSyncCommands({
     rotateKey: (syncKey) => runCommand(() => rotateKey(syncKey)),
     /** Deletes a blob that this phone cannot read, and starts again under a new key. */
     resetBlob: (syncKey) => runCommand(() => resetBlob(syncKey)),
-    allowBlobReplacement: () => runCommand(() => syncState.saveBlobState({ canReplaceBlob: true })),
+    allowBlobReplacement: () =>
+      runCommand(() => syncState.saveChanges({ state: { canReplaceBlob: true } })),
     disable: (options) => runCommand((assertActive) => disableSync(options, assertActive)),
   };
 }

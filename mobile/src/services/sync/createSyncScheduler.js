@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { ENTRIES_PARTITION } from '../../domain/record/partitions';
 import { isTransientError } from '../../domain/sync/syncStatus';
 import { AppError } from '../../utils/AppError';
 import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
@@ -87,7 +88,7 @@ export function createSyncScheduler({
     if (!canSync()) return;
     clearTimeout(timeoutId);
     store.setState({ isSyncingBlob: true });
-    const blobError = await captureError(blobSync.syncBlob);
+    const blobError = await captureError(blobSync.syncPartitions);
     if (!blobError) requestFileSync();
     store.setState({ isSyncingBlob: false, blobError });
   });
@@ -121,7 +122,7 @@ export function createSyncScheduler({
       serverAccess.store.subscribe(syncNow),
       liveUpdates.subscribe(({ type }) => SYNC_EVENT_TYPES.includes(type) && syncNow()),
       record.subscribeToEdits(({ partition }) =>
-        partition === 'log' ? syncNow() : scheduleSync(EDIT_DEBOUNCE_MS),
+        partition === ENTRIES_PARTITION ? scheduleSync(EDIT_DEBOUNCE_MS) : syncNow(),
       ),
       () => {
         isStarted = false;

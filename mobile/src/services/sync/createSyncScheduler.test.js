@@ -32,7 +32,7 @@ it('uploads a marked dose at once', async () => {
 
   await jest.advanceTimersByTimeAsync(10);
 
-  expect(requests).toContain(UPLOAD_REQUEST);
+  expect(requests).toContain('PUT /sync/partitions/log-2027-01 204');
 });
 
 it.each(['appState', 'network'])('syncs only after the %s signal returns', async (signalName) => {
@@ -52,7 +52,7 @@ it('syncs when the server announces a change', async () => {
 
   await jest.advanceTimersByTimeAsync(10);
 
-  expect(requests).toEqual(['GET /sync/blob 304']);
+  expect(requests).toEqual(['GET /sync/partitions 304']);
 });
 
 it.each([

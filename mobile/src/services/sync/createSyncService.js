@@ -6,7 +6,7 @@ import { createSyncApi } from './createSyncApi';
 import { createSyncCommands } from './createSyncCommands';
 import { createSyncScheduler } from './createSyncScheduler';
 import { createSyncState } from './createSyncState';
-import { getSyncStatus } from '../../domain/sync/syncStatus';
+import { countPendingChanges, getSyncStatus } from '../../domain/sync/syncStatus';
 
 /** Syncs the health record. Screens reach the other modules of this directory only through it. */
 export function createSyncService({
@@ -24,7 +24,7 @@ export function createSyncService({
   const fileTracker = createFileTracker({ crypto, storage });
   const syncApi = createSyncApi({ api });
   const syncState = createSyncState({ storage });
-  const blobSync = createBlobSync({ blobCipher, crypto, record, syncApi, syncState });
+  const blobSync = createBlobSync({ blobCipher, record, syncApi, syncState });
   const fileSync = createFileSync({ crypto, fileTracker, record, storage, syncApi, syncState });
   const syncScheduler = createSyncScheduler({
     blobSync,
@@ -54,7 +54,7 @@ export function createSyncService({
       ...state,
       isSignedIn: session.store.getState().status === 'signedIn',
       isOnline: deviceStatus.store.getState().isOnline,
-      pendingChangeCount: record.store.getState().editCount - state.syncedEditCount,
+      pendingChangeCount: countPendingChanges(record.store.getState().partitions, state.partitions),
     });
     return status !== 'off' && status !== 'synced';
   }

@@ -5,6 +5,13 @@
  * @property {import('zod').ZodType} schema Validates a value on saving, and adds defaults on reading.
  * @property {'entries' | 'log'} partition A value in the log has a calendar `date`.
  * @property {boolean} isLoadedFirst Home needs it, so it loads before the rest of the record.
+ * @property {boolean} hasDependents Its deletion is recorded, so that it can return with them.
+ * @property {boolean} hasLog Its deletion also removes the log entries that depend on it.
+ * @property {string[]} listFields Lists whose elements, each with an `id`, merge as fields of their own.
+ * @property {Record<string, string[]>} fieldGroups Properties that are only right together, and so
+ *   merge as one field.
+ * @property {Record<string, (values: unknown[]) => unknown>} fieldCombiners Settles the unrelated
+ *   values of a field that the user did not enter.
  * @property {(value: object) => string[]} listReferencedIds Entries that must exist while it does.
  * @property {(value: object) => string[]} listPartIds Parts on which other entries can depend.
  * @property {(value: object, deletedIds: Set<string>) => object | null} applyDeletions The value
@@ -22,6 +29,11 @@
 export const PERSONAL_ENTRY = {
   partition: 'entries',
   isLoadedFirst: false,
+  hasDependents: false,
+  hasLog: false,
+  listFields: [],
+  fieldGroups: {},
+  fieldCombiners: {},
   listReferencedIds: ({ personId }) => (personId ? [personId] : []),
   listPartIds: () => [],
   applyDeletions: (value, deletedIds) => (deletedIds.has(value.personId) ? null : value),

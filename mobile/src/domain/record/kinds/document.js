@@ -24,6 +24,7 @@ export const documentKind = {
       'record.validation.noAttachments',
     ),
   }),
+  listFields: ['attachments'],
   listSearchTexts: (value) => [value.title, ...listFileNames(value)],
   sections: SECTIONS,
   getSection: ({ kind }) => kind,

@@ -1,4 +1,5 @@
 import { PERSONAL_ENTRY } from './common';
+import { deletionKind } from './deletion';
 import { documentKind } from './document';
 import { doseLogKind } from './doseLog';
 import { medicineKind } from './medicine';
@@ -16,6 +17,7 @@ export const KINDS = {
   document: documentKind,
   reminder: reminderKind,
   doseLog: doseLogKind,
+  deletion: deletionKind,
 };
 
 // Versions are immutable, so each is parsed once.

@@ -23,6 +23,8 @@ export const medicineKind = {
     notes: optionalNotesSchema,
     attachments: attachmentsSchema,
   }),
+  hasDependents: true,
+  listFields: ['attachments'],
   listSearchTexts: (value) => [...TEXT_FIELDS.map((name) => value[name]), ...listFileNames(value)],
   sections: ['medicine'],
   getName: ({ name }) => name,

@@ -1,6 +1,7 @@
 import { KINDS } from '.';
 import {
   buildAttachment,
+  buildAuthor,
   buildEntries,
   buildEntry,
   buildPlanItem,
@@ -19,9 +20,10 @@ function buildEntryWithout(kind, fieldName) {
 }
 
 function saveFields(entries, entry, fields) {
-  const { kind, id: entryId, shownVersionIds: openedVersionIds } = entry;
+  const { kind, id: entryId, versions: openedVersions } = entry;
   const value = KINDS[kind].schema.parse({ ...entry.value, ...fields });
-  return buildSave(entries, { kind, entryId, value, openedVersionIds }).newVersions[0].value;
+  return buildSave(entries, { kind, entryId, value, openedVersions }, buildAuthor()).newVersions[0]
+    .value;
 }
 
 it.each([
@@ -85,7 +87,10 @@ it('deletes an entry of an unknown kind with its person', () => {
   const growth = buildEntry('growth', { personId: self.id });
   const entries = buildEntries([self, growth]);
 
-  const { deletedEntries } = listEntryChanges(entries, buildDeletion(entries, [self]));
+  const { deletedEntries } = listEntryChanges(
+    entries,
+    buildDeletion(entries, [self], buildAuthor()),
+  );
 
   expect(deletedEntries).toContain(growth);
 });

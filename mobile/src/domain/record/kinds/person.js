@@ -16,6 +16,8 @@ export const personKind = {
     allergies: optionalNotesSchema,
   }),
   isLoadedFirst: true,
+  hasDependents: true,
+  hasLog: true,
   listSearchTexts: ({ name, allergies }) => [name, allergies],
   getName: ({ name }) => name,
   describeFields(value, context) {

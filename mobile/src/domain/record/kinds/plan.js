@@ -35,6 +35,8 @@ export const planKind = {
       path: ['validTo'],
       message: 'record.validation.validToTooEarly',
     }),
+  hasDependents: true,
+  listFields: ['items', 'attachments'],
   listReferencedIds: ({ personId, items }) => [personId, ...items.map((item) => item.medicineId)],
   listPartIds: ({ items }) => items.map((item) => item.id),
   applyDeletions(value, deletedIds) {

@@ -27,6 +27,8 @@ export const vaccinationKind = {
       path: ['nextDue'],
       message: 'record.validation.nextDueTooEarly',
     }),
+  hasDependents: true,
+  listFields: ['attachments'],
   listSearchTexts: (value) => [value.vaccine, value.dose, ...listFileNames(value)],
   sections: ['vaccination'],
   getName: ({ vaccine }) => vaccine,

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { EntryScreen } from './EntryScreen';
-import { addEntry, buildVersion, getEntry } from '../../../../test/factories/record';
+import { addEntry, buildVersion, getEntry, mergeVersions } from '../../../../test/factories/record';
 import { launchSignedInServices } from '../../../../test/launchServices';
 import { pressButtons } from '../../../../test/recordScreens';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -14,11 +14,9 @@ beforeEach(async () => {
 
 const renderEntry = ({ kind, id }) =>
   renderScreen(EntryScreen, { services, params: { kind, entryId: id } });
-const mergeVersions = (versions) =>
-  services.record.commitMerge(() => ({ versions, supersededIds: [] }));
 
 it('keeps the version that the user chooses', async () => {
-  await mergeVersions([
+  await mergeVersions(services, [
     buildVersion('medicine', { strength: '5 mg' }, { entryId: 'drops' }),
     buildVersion(
       'medicine',
@@ -48,7 +46,7 @@ it('keeps the entry when its deletion is cancelled', async () => {
 it('shows a message when the open entry was deleted on another phone', async () => {
   await renderEntry(await addEntry(services, 'vaccination'));
 
-  await act(() => mergeVersions([]));
+  await act(() => mergeVersions(services, []));
 
   expect(screen.getByText('This has been deleted')).toBeOnTheScreen();
 });
@@ -58,7 +56,7 @@ describe('a file that is not downloaded', () => {
 
   beforeEach(async () => {
     version = buildVersion('document');
-    await mergeVersions([version]);
+    await mergeVersions(services, [version]);
     await renderEntry({ kind: 'document', id: version.entryId });
   });
 

@@ -36,7 +36,7 @@ function LoadedEntryEditor({ section, emptyValues, ...props }) {
     route: draftRoute,
     section,
     values: initialValues,
-    openedVersionIds: openedEntry?.shownVersionIds ?? [],
+    openedVersions: openedEntry?.versions ?? [],
     isChanged: false,
   });
   const [draft, setDraft] = useState(() => restoredDraft ?? createDraft());

@@ -15,7 +15,7 @@ export function useEntrySubmission({ kind, draft, isNew, onSaved }) {
   const navigation = useNavigation();
   const shouldReturn = useRoute().params?.shouldReturn ?? !isNew;
   const { recordDrafts } = useServices();
-  const { id: draftId, route, openedVersionIds } = draft;
+  const { id: draftId, route, openedVersions } = draft;
   const submission = useMutation({
     mutationFn: (value) =>
       recordDrafts.submitDraft(draftId, {
@@ -23,7 +23,7 @@ export function useEntrySubmission({ kind, draft, isNew, onSaved }) {
         // With a fixed id, a second tap before the next render creates no second entry.
         entryId: route.params.entryId ?? draftId,
         value,
-        openedVersionIds,
+        openedVersions,
       }),
   });
 

@@ -23,6 +23,11 @@ describe.each(Object.keys(KINDS))('the kind %s', (kind) => {
       schema: expect.any(z.ZodType),
       partition: expect.stringMatching(/^(entries|log)$/),
       isLoadedFirst: expect.any(Boolean),
+      hasDependents: expect.any(Boolean),
+      hasLog: expect.any(Boolean),
+      listFields: expect.any(Array),
+      fieldGroups: expect.any(Object),
+      fieldCombiners: expect.any(Object),
       listReferencedIds: anyFunction,
       listPartIds: anyFunction,
       applyDeletions: anyFunction,
@@ -36,6 +41,10 @@ describe.each(Object.keys(KINDS))('the kind %s', (kind) => {
 
   it('has a test factory that passes its schema', () => {
     expect(KINDS[kind].schema.safeParse(buildValue(kind)).error).toBeUndefined();
+  });
+
+  it('merges its attachments one by one', () => {
+    expect(KINDS[kind].listFields.includes('attachments')).toBe('attachments' in buildValue(kind));
   });
 
   it('has a translated label for each field', () => {

@@ -1,0 +1,88 @@
+import isEqual from 'fast-deep-equal';
+
+import { getOrigin, joinFields, readFields, splitValue } from './fields';
+import { KINDS } from './kinds';
+import { mergeFields, uniteIds } from './mergeFields';
+import { sortNewestFirst } from './versions';
+import { AppError } from '../../utils/AppError';
+
+/**
+ * What one action of the user does to the record.
+ *
+ * @typedef {import('./versions').Version} Version
+ * @typedef {{ newVersions: Version[], supersededVersions: Version[] }} Edit
+ *
+ * Who edits, and when.
+ *
+ * @typedef {{ createVersionId: () => string, savedAt: string, deviceName: string }} Author
+ */
+
+/** @returns {Version} */
+export function buildFirstVersion(
+  { entryId, kind, value },
+  { createVersionId, savedAt, deviceName },
+) {
+  return { id: createVersionId(), entryId, kind, value, createdAt: savedAt, savedAt, deviceName };
+}
+
+/**
+ * Builds the successor of `versions`. It supersedes all but those that hold another answer to one
+ * of the `openDisputes`, so that an edit never settles a dispute in passing.
+ */
+function buildSuccessor(versions, { value, fields, changedFields, openDisputes }, author) {
+  const successor = buildFirstVersion({ ...versions[0], value }, author);
+  const { id, savedAt, deviceName } = successor;
+  const origin = getOrigin(versions[0]);
+  const revisions = [
+    ...[...fields].map(([name, { revision }]) => [name, revision]),
+    ...changedFields.map(([name, replacedIds]) => [
+      name,
+      { ids: [...replacedIds, id], savedAt, deviceName },
+    ]),
+  ];
+  const changes = Object.fromEntries(revisions.filter(([, { ids }]) => !isEqual(ids, origin.ids)));
+  const keptIds = openDisputes
+    .flatMap(({ options }) => options.slice(1))
+    .flatMap((option) => option.versionIds);
+  return {
+    newVersions: [{ ...successor, createdAt: versions[0].createdAt, origin, changes }],
+    supersededVersions: versions.filter((version) => !keptIds.includes(version.id)),
+  };
+}
+
+const listAllIds = (versions, name) =>
+  uniteIds(versions.map((version) => readFields(version).getField(name)));
+
+/** @returns {Edit} `value` as the successor of the versions that the user saw. */
+export function reviseVersions(openedVersions, value, author) {
+  const versions = sortNewestFirst(openedVersions);
+  const { fields, disputes } = mergeFields(versions);
+  const parts = splitValue(value, KINDS[versions[0].kind]);
+  const changedFields = [...new Set([...fields.keys(), ...parts.keys()])]
+    .filter((name) => !isEqual(parts.get(name), fields.get(name)?.part))
+    .map((name) => [name, fields.get(name)?.revision.ids ?? listAllIds(versions, name)]);
+  return buildSuccessor(versions, { value, fields, changedFields, openDisputes: disputes }, author);
+}
+
+/**
+ * A chosen value counts as a new edit that follows all of its dispute's options, so opposite
+ * choices on two phones are a dispute again.
+ *
+ * @param {(number | undefined)[]} optionIndexes For each dispute; undefined leaves it open.
+ * @returns {Edit}
+ */
+export function resolveDisputes(openedVersions, optionIndexes, author) {
+  const versions = sortNewestFirst(openedVersions);
+  const rules = KINDS[versions[0].kind];
+  const { fields, disputes } = mergeFields(versions);
+  const chosenFields = disputes.flatMap(({ options }, index) => [
+    ...(options[optionIndexes[index]]?.fields ?? []),
+  ]);
+  const value = joinFields(new Map([...fields, ...chosenFields]), rules);
+  if (!rules.schema.safeParse(value).success) {
+    throw new AppError('record_choice_invalid', `optionIndexes=${optionIndexes} fail the schema`);
+  }
+  const changedFields = chosenFields.map(([name]) => [name, listAllIds(versions, name)]);
+  const openDisputes = disputes.filter((_dispute, index) => optionIndexes[index] === undefined);
+  return buildSuccessor(versions, { value, fields, changedFields, openDisputes }, author);
+}
