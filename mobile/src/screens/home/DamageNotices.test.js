@@ -7,7 +7,7 @@ import { launchSignedInServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 import { launchSyncedDevice } from '../../../test/syncDevices';
 
-const ENTRY_TITLE = 'An entry in your health record can’t be read';
+const ENTRY_TITLE = 'A health record entry can’t be read';
 
 async function renderWithDamage(services, collection) {
   await services.storage.commit({ puts: [{ collection, id: 'damaged', value: {} }] });
