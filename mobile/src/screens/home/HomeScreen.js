@@ -8,8 +8,8 @@ import { Column } from '../../components/layout';
 import { MailboxSuggestion } from '../../components/mailbox/MailboxSuggestion';
 import { MailboxTile } from '../../components/mailbox/MailboxTile';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { RecordNotices } from '../../components/record/RecordNotices';
 import { RecordTile } from '../../components/record/RecordTile';
-import { UnsupportedEntriesNotice } from '../../components/record/UnsupportedEntriesNotice';
 import { DueTodaySection } from '../../components/reminders/DueTodaySection';
 import { Screen } from '../../components/Screen';
 import { SubmissionNotices } from '../../components/submissions/SubmissionNotices';
@@ -72,7 +72,7 @@ export function HomeScreen() {
           {canVisitDoctor && <VisitTile />}
         </Column>
       </Column>
-      <UnsupportedEntriesNotice />
+      <RecordNotices />
       <DueTodaySection />
       {isSignedIn && (
         <>

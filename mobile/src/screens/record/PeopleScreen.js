@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Search from 'lucide-react-native/icons/search';
-import Split from 'lucide-react-native/icons/split';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -17,18 +16,13 @@ import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
 import { Notice } from '../../components/Notice';
 import { RecordErrorView } from '../../components/record/RecordErrorView';
-import { UnsupportedEntriesNotice } from '../../components/record/UnsupportedEntriesNotice';
+import { RecordNotices } from '../../components/record/RecordNotices';
 import { SearchField } from '../../components/SearchField';
 import { ListSkeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
-import { SELF_PERSON_ID, listEntries } from '../../domain/record/entries';
+import { SELF_PERSON_ID } from '../../domain/record/entries';
 import { getEntryName, getSectionKind } from '../../domain/record/sections';
-import {
-  useAllEntries,
-  usePeople,
-  useRecordStatus,
-  useRecordStore,
-} from '../../hooks/record/useRecord';
+import { usePeople, useRecordStatus, useRecordStore } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useRecordSearch } from '../../hooks/record/useRecordSearch';
 import { useRecordViews } from '../../hooks/record/useRecordViews';
@@ -62,28 +56,6 @@ function DraftNotices() {
         ]}
       />
     ));
-}
-
-function ConflictSummary() {
-  const { t } = useTranslation();
-  const { openEntry } = useRecordNavigation();
-  const entries = useAllEntries();
-  const conflictedEntries = useMemo(
-    () => listEntries(entries).filter((entry) => entry.isSupported && entry.isConflicted),
-    [entries],
-  );
-  if (conflictedEntries.length === 0) return null;
-  return (
-    <Notice
-      tone="warning"
-      icon={Split}
-      title={t('record.conflict.title')}
-      message={t('record.conflict.summary', { count: conflictedEntries.length })}
-      actions={[
-        { label: t('record.conflict.review'), onPress: () => openEntry(conflictedEntries[0]) },
-      ]}
-    />
-  );
 }
 
 function EmptyRecordView({ isSearching }) {
@@ -153,8 +125,7 @@ export function PeopleScreen() {
           {hasPeople && (
             <SearchField label={t('record.search.label')} value={query} onChangeText={setQuery} />
           )}
-          {isOverview && <UnsupportedEntriesNotice />}
-          {isOverview && <ConflictSummary />}
+          {isOverview && <RecordNotices />}
           {isOverview && <DraftNotices />}
         </>
       }
