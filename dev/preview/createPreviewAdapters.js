@@ -25,6 +25,8 @@ export function createPreviewAdapters() {
   return {
     ...accessAdapters,
     appState,
+    // A hidden tab keeps running.
+    backgroundTask: { start: async () => {} },
     config: { apiUrl, version, ...insurer },
     crashReporter: { setEnabled() {}, recordError: (code, error) => console.warn(code, error) },
     createPushGateway,

@@ -94,6 +94,7 @@ function createAppConfig({ apiUrl, projectDirectory }) {
         },
       ],
       resolvePath('config/withFirebaseFromCocoaPods.js'),
+      resolvePath('config/withShortService.js'),
       ...getFirebasePlugins(),
     ],
     extra: { apiUrl, ...insurer },

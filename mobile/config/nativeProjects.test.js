@@ -139,6 +139,7 @@ describe('AndroidManifest.xml', () => {
       'ACCESS_NETWORK_STATE',
       'CAMERA',
       'DETECT_SCREEN_CAPTURE',
+      'FOREGROUND_SERVICE',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
@@ -150,6 +151,21 @@ describe('AndroidManifest.xml', () => {
       'VIBRATE',
       'WAKE_LOCK',
     ]);
+  });
+
+  it('declares the background task as a short service', async () => {
+    const { application } = await readManifest(appManifestPath);
+
+    expect(application[0].service.map(({ $ }) => $)).toContainEqual({
+      'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+      'android:foregroundServiceType': 'shortService',
+    });
+  });
+
+  it('has the icon of the background task', () => {
+    const iconPath = '../res/drawable-mdpi/notification_icon.png';
+
+    expect(existsSync(path.resolve(appManifestPath, iconPath))).toBe(true);
   });
 
   it("limits a device-to-device transfer with expo-secure-store's rules", async () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { appState } from './appState';
+import { backgroundTask } from './backgroundTask';
 import { biometrics } from './biometrics';
 import { readConfig } from './config';
 import { createCrashReporter } from './crashReporter';
@@ -26,6 +27,7 @@ export function createNativeAdapters() {
   reloadOnTimeZoneChange(appState);
   return {
     appState,
+    backgroundTask,
     biometrics,
     config: readConfig(),
     crashReporter: createCrashReporter(),

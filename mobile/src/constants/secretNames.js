@@ -7,4 +7,5 @@ export const SECRET_NAMES = {
   pinHash: 'tilia.pinHash',
   pinAttempts: 'tilia.pinAttempts',
   syncKey: 'tilia.syncKey',
+  syncCommand: 'tilia.syncCommand',
 };

@@ -45,6 +45,7 @@ import { createDeviceName } from './record/createDeviceName';
 export function createServices(adapters, { pendingSignIn } = {}) {
   const {
     appState,
+    backgroundTask,
     binaryHttpTransport,
     biometrics,
     config,
@@ -124,10 +125,12 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   const recordSharing = createRecordSharing({ files, localization, media, printer, record });
   const sync = createSyncService({
     api,
+    backgroundTask,
     crashReporter,
     crypto,
     deviceStatus,
     liveUpdates,
+    localization,
     record,
     serverAccess,
     session,

@@ -32,6 +32,17 @@ function createFakeSignal(initialValue) {
   };
 }
 
+function createFakeBackgroundTask() {
+  const backgroundTask = {
+    isRunning: false,
+    async start(completion) {
+      backgroundTask.isRunning = true;
+      completion.then(() => Object.assign(backgroundTask, { isRunning: false }));
+    },
+  };
+  return backgroundTask;
+}
+
 /** In-memory adapters for one phone. `server` answers 404 until a test gives it a handler. */
 export function createFakeAdapters(overrides) {
   const server = new MockAdapter(axios.create());
@@ -41,6 +52,7 @@ export function createFakeAdapters(overrides) {
   return {
     ...createFakeAccessAdapters(),
     appState: createFakeSignal(true),
+    backgroundTask: createFakeBackgroundTask(),
     config: { apiUrl: 'https://api.tilia.test', version: '1.0.0', ...insurer },
     crashReporter: { setEnabled: jest.fn(), recordError: jest.fn() },
     createPushGateway: () => pushGateway,

@@ -18,6 +18,7 @@ export function installFakeNativeModules() {
       fetchBlobForm() {},
       getConstants: () => ({}),
     },
+    RNBackgroundActions: EVENT_EMITTER,
     RNCAsyncStorage: {
       multiGet: (_keys, callback) => callback(null, []),
       multiSet: (_entries, callback) => callback(null),

@@ -16,10 +16,10 @@ export function SyncSuggestion() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasUserEntries = useRecordStore(selectHasUserEntries);
-  const { wasEverEnabled } = useSyncState();
+  const { wasEverEnabled, command } = useSyncState();
   const { isOffered: isRestoreOffered } = useRestoreOffer();
   const [isDeclined, setIsDeclined] = useFlag('syncSuggestionDeclined');
-  if (!hasUserEntries || wasEverEnabled || isRestoreOffered || isDeclined) return null;
+  if (!hasUserEntries || wasEverEnabled || command || isRestoreOffered || isDeclined) return null;
   return (
     <Notice
       tone="info"

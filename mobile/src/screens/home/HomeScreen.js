@@ -16,10 +16,12 @@ import { SubmissionNotices } from '../../components/submissions/SubmissionNotice
 import { SubmitCard } from '../../components/submissions/SubmitCard';
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
 import { SyncAlert } from '../../components/sync/SyncAlert';
+import { SyncCommandNotice } from '../../components/sync/SyncCommandNotice';
 import { SyncSuggestion } from '../../components/sync/SyncSuggestion';
 import { OpenVisitCards } from '../../components/visits/OpenVisitCards';
 import { VisitTile } from '../../components/visits/VisitTile';
 import { useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
@@ -51,6 +53,11 @@ function ConnectionNotice() {
   return unsentCount > 0 ? <UnsentNotice count={unsentCount} /> : <OfflineNotice />;
 }
 
+function SyncNotice() {
+  const { command } = useSyncState();
+  return command ? <SyncCommandNotice command={command} /> : <SyncAlert />;
+}
+
 export function HomeScreen() {
   const queryClient = useQueryClient();
   const isCompact = useIsCompactLayout();
@@ -61,7 +68,7 @@ export function HomeScreen() {
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
       <Greeting name={account?.givenName} />
       {isSignedIn && <ConnectionNotice />}
-      {isSignedIn && <SyncAlert />}
+      {isSignedIn && <SyncNotice />}
       <DamageNotices />
       <Column gap={10}>
         {canVisitDoctor && <OpenVisitCards />}

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { KeyGrid } from './KeyGrid';
 import { SyncHeader } from './SyncHeader';
 import { useOpenSyncOverview } from './useOpenSyncOverview';
+import { useRestoredReminderPermission } from './useRestoredReminderPermission';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -18,9 +18,9 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SYNC_KEY_LENGTH, normalizeSyncKey, restoreFormSchema } from '../../domain/sync/syncKey';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { showToast } from '../../hooks/toasts';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
 
 const PROGRESS_BY_PHASE = { downloading: 0.15, decrypting: 0.45, saving: 0.8 };
@@ -31,21 +31,19 @@ const RESET_LABEL_KEYS = {
 
 function useRestoreMutation() {
   const { t } = useTranslation();
-  const { record, sync } = useServices();
-  const { request: permissionRequest } = useNotificationPermission();
-  const [phase, setPhase] = useState('downloading');
+  const { sync } = useServices();
+  const requestPermission = useRestoredReminderPermission();
 
-  const restoreMutation = useMutation({
-    mutationFn: ({ syncKey }) => sync.restore(syncKey, { onPhaseChange: setPhase }),
+  return useMutation({
+    mutationFn: ({ syncKey }) => sync.restore(syncKey),
     onMutate: () => Keyboard.dismiss(),
-    onSuccess() {
+    // The sync screen shows a restore that is still pending.
+    onSuccess(status) {
+      if (status !== 'succeeded') return;
       showToast({ title: t('sync.restore.success') });
-      // Restored reminders bypass `useSaveReminder`, which otherwise requests the permission.
-      const reminders = [...record.store.getState().entries.reminder.values()];
-      if (reminders.some(({ value }) => value.isActive)) permissionRequest.mutate();
+      requestPermission();
     },
   });
-  return { restoreMutation, phase };
 }
 
 /** Shows the input's `text` grouped like the printed key, so that the user can compare them. */
@@ -58,8 +56,9 @@ function TypedKeyCard({ text }) {
   );
 }
 
-function RestoreProgress({ phase }) {
+function RestoreProgress() {
   const { t } = useTranslation();
+  const { restorePhase: phase } = useSyncState();
   const label = t(`sync.restore.phases.${phase}`);
   useAnnouncement(label);
   return (
@@ -84,7 +83,7 @@ function RestoreError({ error, onReset }) {
 export function RestoreScreen({ navigation }) {
   const { t } = useTranslation();
   const openOverview = useOpenSyncOverview();
-  const { restoreMutation, phase } = useRestoreMutation();
+  const restoreMutation = useRestoreMutation();
   const openLostKey = () => navigation.navigate('SyncLostKey');
   const form = useSchemaForm({
     schema: restoreFormSchema,
@@ -121,7 +120,7 @@ export function RestoreScreen({ navigation }) {
             />
           )}
         </form.AppField>
-        {restoreMutation.isPending && <RestoreProgress phase={phase} />}
+        {restoreMutation.isPending && <RestoreProgress />}
         {restoreMutation.isError && (
           <RestoreError error={restoreMutation.error} onReset={openLostKey} />
         )}

@@ -1,7 +1,10 @@
+import { SyncCommandOutcome } from './SyncCommandOutcome';
 import { SyncIntroduction } from './SyncIntroduction';
 import { SyncOverview } from './SyncOverview';
 import { useSyncState } from '../../hooks/sync/useSyncState';
 
 export function SyncScreen() {
-  return useSyncState().isEnabled ? <SyncOverview /> : <SyncIntroduction />;
+  const { command, isEnabled } = useSyncState();
+  if (command) return <SyncCommandOutcome command={command} />;
+  return isEnabled ? <SyncOverview /> : <SyncIntroduction />;
 }

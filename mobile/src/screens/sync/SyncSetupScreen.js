@@ -43,7 +43,11 @@ export function SyncSetupScreen({ route }) {
   const { command } = route.params;
   const setupMutation = useMutation({
     mutationFn: () => sync[command](syncKey),
-    onSuccess: () => showToast({ title: t('sync.confirmation.success', { context: command }) }),
+    // The sync screen shows any other status.
+    onSuccess(status) {
+      if (status === 'succeeded')
+        showToast({ title: t('sync.confirmation.success', { context: command }) });
+    },
   });
   const showKeyStep = () => setIsConfirming(false);
 

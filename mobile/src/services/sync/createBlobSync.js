@@ -1,12 +1,18 @@
+import isEqual from 'fast-deep-equal/es6';
+
 import { isAheadOfRemote } from '../../domain/record/mergeRecords';
 import {
   EMPTY_SNAPSHOT,
   ENTRIES_PARTITION,
+  getLogPartition,
   listLogPartitions,
 } from '../../domain/record/partitions';
 import { AppError } from '../../utils/AppError';
+import { addCalendarDays } from '../../utils/calendar';
+import { toCalendarDate } from '../../utils/dates';
 
 const MAX_ATTEMPT_COUNT = 5;
+const RECENT_DAY_COUNT = 28;
 
 export const createMissingBlobError = () =>
   new AppError('sync_blob_missing', 'The account has no sync blob');
@@ -25,19 +31,29 @@ export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
     );
   }
 
+  /** An edit made since `snapshot` was read has a higher editCount, so it stays pending. */
+  const saveRevision = (partition, revision, snapshot, state) =>
+    syncState.saveChanges({
+      state,
+      partitions: { [partition]: { revision, syncedEditCount: snapshot.editCount } },
+    });
+
   /**
-   * Merges the decrypted `entries` blob, and saves `state` and `puts` in the same transaction. A
-   * blob of format 1 also holds the log.
+   * Merges the decrypted `entries` blob of `revision`, and saves `state` and `puts` in the same
+   * transaction. A blob of format 1 has no log keys, and also holds the log.
    */
-  async function mergeEntriesBlob({ snapshots, logKeys }, { state, puts } = {}) {
-    const { [ENTRIES_PARTITION]: entriesSnapshot, ...logSnapshots } = snapshots;
-    const merged = await mergeSnapshot(ENTRIES_PARTITION, entriesSnapshot, {
+  async function mergeEntriesBlob({ snapshots, logKeys }, revision, { state, puts } = {}) {
+    const { [ENTRIES_PARTITION]: remote, ...logSnapshots } = snapshots;
+    const snapshot = await mergeSnapshot(ENTRIES_PARTITION, remote, {
       state: { ...state, logKeys },
       puts,
     });
-    for (const [partition, snapshot] of Object.entries(logSnapshots))
-      await mergeSnapshot(partition, snapshot);
-    return merged;
+    for (const [partition, logSnapshot] of Object.entries(logSnapshots))
+      await mergeSnapshot(partition, logSnapshot);
+    const isAhead = logKeys.length === 0 || isAheadOfRemote(snapshot, remote);
+    if (!isAhead)
+      await saveRevision(ENTRIES_PARTITION, revision, snapshot, { canReplaceBlob: false });
+    return { snapshot, isAhead };
   }
 
   /** Returns null for a missing or damaged blob that the user has agreed to replace. */
@@ -54,14 +70,8 @@ export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
 
   async function pullEntries(blob) {
     const content = await readEntriesBlob(blob);
-    if (!content)
-      return { snapshot: await mergeSnapshot(ENTRIES_PARTITION, EMPTY_SNAPSHOT), isAhead: true };
-    const snapshot = await mergeEntriesBlob(content);
-    const isFormat1 = content.logKeys.length === 0;
-    return {
-      snapshot,
-      isAhead: isFormat1 || isAheadOfRemote(snapshot, content.snapshots[ENTRIES_PARTITION]),
-    };
+    if (content) return mergeEntriesBlob(content, blob.revision);
+    return { snapshot: await mergeSnapshot(ENTRIES_PARTITION, EMPTY_SNAPSHOT), isAhead: true };
   }
 
   /** Returns null for a missing or damaged month, which is then replaced. */
@@ -124,17 +134,11 @@ export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
       );
       revision = await syncApi.uploadBlob(ENTRIES_PARTITION, bytes, { expectedRevision: revision });
     }
-    await syncState.saveChanges({
-      state: { logKeys, canReplaceBlob: false },
-      partitions: {
-        // The keystore has the old key until the caller saves newKey. If that never happens, a stored
-        // revision would skip the next decryption, and an edit would be uploaded under the old key.
-        // An edit made during the upload has a higher editCount, so it stays pending.
-        [ENTRIES_PARTITION]: {
-          revision: newKey ? null : revision,
-          syncedEditCount: snapshot.editCount,
-        },
-      },
+    // The keystore has the old key until the caller saves newKey. Meanwhile, a stored revision would
+    // skip the next decryption, and allow an upload under the old key.
+    await saveRevision(ENTRIES_PARTITION, newKey ? null : revision, snapshot, {
+      logKeys,
+      canReplaceBlob: false,
     });
     return revision;
   }
@@ -154,9 +158,7 @@ export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
         entriesRevision,
       });
     }
-    await syncState.saveChanges({
-      partitions: { [partition]: { revision, syncedEditCount: snapshot.editCount } },
-    });
+    await saveRevision(partition, revision, snapshot);
     return revision;
   }
 
@@ -164,12 +166,14 @@ export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
    * Always takes the newest month that is not synced, so that a dose marked during a long restore
    * goes next. A month that the server cannot deliver stops no other.
    */
-  async function syncMonths(revisions, entriesRevision) {
+  async function syncMonths(revisions, entriesRevision, isIncluded = () => true) {
     const errorsByPartition = new Map();
     const findNextMonth = () =>
       listLogPartitions([...revisions.keys(), ...record.listPartitions()]).find(
         (partition) =>
-          !errorsByPartition.has(partition) && !isSynced(partition, revisions.get(partition)),
+          isIncluded(partition) &&
+          !errorsByPartition.has(partition) &&
+          !isSynced(partition, revisions.get(partition)),
       );
     for (let partition = findNextMonth(); partition; partition = findNextMonth()) {
       try {
@@ -204,19 +208,47 @@ export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
     });
   }
 
-  /** Uploads `entries` under `newKey`, even if it is unchanged. */
-  const changeKey = (newKey) =>
-    retryOnConflict((revisions) => syncEntries(revisions.get(ENTRIES_PARTITION), newKey));
-
-  /** Merges every blob into the record, and uploads nothing. */
-  function pullPartitions() {
+  /** Syncs `entries` and the months that the due list and the last doses come from. */
+  function syncRecentPartitions() {
+    const firstMonth = getLogPartition(
+      addCalendarDays(toCalendarDate(Date.now()), -RECENT_DAY_COUNT),
+    );
     return retryOnConflict(async (revisions) => {
-      for (const partition of [ENTRIES_PARTITION, ...listLogPartitions(revisions.keys())]) {
-        if (!isSynced(partition, revisions.get(partition)))
-          await pullPartition(partition, revisions.get(partition));
+      const entriesRevision = await syncEntries(revisions.get(ENTRIES_PARTITION));
+      try {
+        await syncMonths(revisions, entriesRevision, (partition) => partition >= firstMonth);
+      } catch (error) {
+        if (error.status !== 500) throw error;
+        // The older months do not wait for one that the server cannot deliver.
+        await syncMonths(revisions, entriesRevision);
       }
     });
   }
 
-  return { mergeEntriesBlob, pullPartitions, syncPartitions, changeKey };
+  /** Syncs only `entries`. With `newKey`, uploads it under that key even if it is unchanged. */
+  const syncEntriesBlob = (newKey) =>
+    retryOnConflict((revisions) => syncEntries(revisions.get(ENTRIES_PARTITION), newKey));
+
+  /** Merges every blob into the record, also one that changes meanwhile, and uploads nothing. */
+  async function pullPartitions() {
+    await record.waitUntilLoaded();
+    let pulledRevisions;
+    let revisions = await syncApi.listRevisions();
+    while (!isEqual(revisions, pulledRevisions)) {
+      for (const partition of [ENTRIES_PARTITION, ...listLogPartitions(revisions.keys())]) {
+        if (!isSynced(partition, revisions.get(partition)))
+          await pullPartition(partition, revisions.get(partition));
+      }
+      pulledRevisions = revisions;
+      revisions = await syncApi.listRevisions();
+    }
+  }
+
+  return {
+    mergeEntriesBlob,
+    pullPartitions,
+    syncEntriesBlob,
+    syncPartitions,
+    syncRecentPartitions,
+  };
 }

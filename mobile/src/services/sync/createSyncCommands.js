@@ -1,17 +1,19 @@
-import { createMissingBlobError } from './createBlobSync';
-import { buildTrackingRows } from './createFileTracker';
 import { DISABLED_STATE } from './createSyncState';
 import { ENTRIES_PARTITION } from '../../domain/record/partitions';
-import { listVersionFileIds } from '../../domain/record/versions';
 import { isPausingError } from '../../domain/sync/syncStatus';
+import { AppError } from '../../utils/AppError';
 
-const ENABLED_STATE = { ...DISABLED_STATE, isEnabled: true };
-const FIRST_UPLOAD_STATE = { ...ENABLED_STATE, canReplaceBlob: true };
-
-/** The sync operations that the user starts. Each `syncKey` is normalized. */
+/**
+ * The sync operations that the user starts. Each `syncKey` is normalized.
+ *
+ * Those with a key are saved first, and each sync resumes them until their outcome is known. They
+ * resolve with the status after one attempt. A status other than 'succeeded', and any later
+ * outcome, stays in the store's `command` until it is dismissed.
+ */
 export function createSyncCommands({
   blobCipher,
   blobSync,
+  commandRunner,
   fileSync,
   fileTracker,
   record,
@@ -20,76 +22,108 @@ export function createSyncCommands({
   syncScheduler: { runCommand },
   syncState,
 }) {
-  const saveKey = async (syncKey, derivedKey) =>
-    syncState.saveKey({ derivedKey, fingerprint: await blobCipher.computeFingerprint(syncKey) });
+  const { store } = syncState;
 
-  const saveNewKey = async (syncKey) => saveKey(syncKey, await blobCipher.deriveNewKey(syncKey));
-
-  async function enableSync(syncKey) {
-    await saveNewKey(syncKey);
-    await syncState.resetState(FIRST_UPLOAD_STATE);
+  async function deriveSecret(syncKey) {
+    return {
+      derivedKey: await blobCipher.deriveNewKey(syncKey),
+      fingerprint: await blobCipher.computeFingerprint(syncKey),
+    };
   }
 
-  async function restoreRecord(syncKey, { onPhaseChange } = {}) {
-    onPhaseChange?.('downloading');
-    const blob = await syncApi.downloadBlob(ENTRIES_PARTITION);
-    if (!blob) throw createMissingBlobError();
-
-    onPhaseChange?.('decrypting');
-    const derivedKey = await blobCipher.deriveKeyForBlob(syncKey, blob.bytes);
-    const remote = await blobCipher.decryptEntries(blob.bytes, derivedKey);
-
-    onPhaseChange?.('saving');
-    await saveKey(syncKey, derivedKey);
-    await blobSync.mergeEntriesBlob(remote, {
-      state: ENABLED_STATE,
-      puts: buildTrackingRows(listVersionFileIds(remote.snapshots[ENTRIES_PARTITION].versions)),
+  /** Resolves with the store's `command` once it has an outcome or no sync is left to give it one. */
+  function waitForAttempt() {
+    return new Promise((resolve) => {
+      const unsubscribe = store.subscribe(checkState);
+      function checkState({ command, isSyncingBlob }) {
+        if (command?.status === 'pending' && isSyncingBlob) return;
+        unsubscribe();
+        resolve(command);
+      }
+      checkState(store.getState());
     });
   }
 
-  async function rotateKey(syncKey) {
-    const derivedKey = await blobCipher.deriveNewKey(syncKey);
-    try {
-      await blobSync.changeKey(derivedKey);
-      await saveKey(syncKey, derivedKey);
-    } catch (error) {
-      if (error.code !== 'sync_key_mismatch') throw error;
-      // An interrupted attempt has already uploaded the blob under syncKey.
-      await restoreRecord(syncKey);
-    }
+  async function dismissOutcome() {
+    if (!syncState.getPendingCommand()) await syncState.deleteCommand();
   }
 
-  async function resetBlob(syncKey) {
-    await record.waitUntilLoaded();
-    // The key is saved first, so that no interruption leads to an upload under the lost key.
-    await saveNewKey(syncKey);
-    await syncApi.deleteBlob();
-    await syncState.resetState(FIRST_UPLOAD_STATE);
+  /** The key of a pending change may be the only one that opens the blob. */
+  async function finishKeyChange() {
+    if (syncState.getPendingCommand()?.name === 'rotateKey')
+      await commandRunner.runPendingCommand();
+  }
+
+  async function startCommand(name, prepareArguments) {
+    await runCommand(async () => {
+      await finishKeyChange();
+      await syncState.saveCommand({ name, status: 'pending', ...(await prepareArguments()) });
+    });
+    const command = await waitForAttempt();
+    if (command?.status === 'succeeded') await dismissOutcome();
+    return command?.status ?? 'cancelled';
+  }
+
+  function enable(syncKey) {
+    return startCommand('enable', async () => {
+      const secret = await deriveSecret(syncKey);
+      // An offline phone counts its changes as waiting from now on.
+      await commandRunner.prepareFirstUpload(secret);
+      return { secret };
+    });
+  }
+
+  /** Rejects if the first attempt fails for good, so that the form can ask for the key again. */
+  async function restore(syncKey) {
+    store.setState({ restorePhase: 'downloading' });
+    const status = await startCommand('restore', () => ({ syncKey }));
+    if (status !== 'failed') return status;
+    const { errorCode } = store.getState().command;
+    await dismissOutcome();
+    throw new AppError(errorCode, `The restore failed with errorCode=${errorCode}`);
+  }
+
+  async function pullBeforeDeletion(assertActive) {
+    await finishKeyChange();
+    try {
+      await blobSync.pullPartitions();
+    } catch (error) {
+      // An earlier attempt may have deleted it and lost the response.
+      if (error.code !== 'sync_blob_missing') throw error;
+    }
+    await fileSync.downloadMissingFiles(assertActive);
   }
 
   async function disableSync({ shouldDeleteBlob }, assertActive) {
     const hasPendingDownloads =
       record.store.getState().missingFileIds.size > 0 &&
-      !isPausingError(syncState.store.getState().blobError);
+      !isPausingError(store.getState().blobError);
     if (shouldDeleteBlob) {
-      await blobSync.pullPartitions();
-      await fileSync.downloadMissingFiles(assertActive);
+      await pullBeforeDeletion(assertActive);
       await syncApi.deleteBlob();
     } else if (hasPendingDownloads) {
       await fileSync.downloadMissingFiles(assertActive);
     }
+    await syncState.deleteCommand();
     const deletes = await fileTracker.listRowKeys();
     await syncState.resetState(DISABLED_STATE, ({ puts }) => storage.commit({ puts, deletes }));
     await syncState.deleteKey();
   }
 
   return {
-    enable: (syncKey) => runCommand(() => enableSync(syncKey)),
-    restore: (syncKey, options) => runCommand(() => restoreRecord(syncKey, options)),
+    enable,
+    restore,
     /** Encrypts the blob, which this phone can read, under a new key. */
-    rotateKey: (syncKey) => runCommand(() => rotateKey(syncKey)),
+    rotateKey: (syncKey) =>
+      startCommand('rotateKey', async () => ({ secret: await deriveSecret(syncKey) })),
     /** Deletes a blob that this phone cannot read, and starts again under a new key. */
-    resetBlob: (syncKey) => runCommand(() => resetBlob(syncKey)),
+    resetBlob: (syncKey) =>
+      startCommand('resetBlob', async () => ({
+        secret: await deriveSecret(syncKey),
+        revision: (await syncApi.listRevisions()).get(ENTRIES_PARTITION) ?? null,
+      })),
+    cancelRestore: () => runCommand(syncState.deleteCommand),
+    dismissOutcome,
     allowBlobReplacement: () =>
       runCommand(() => syncState.saveChanges({ state: { canReplaceBlob: true } })),
     disable: (options) => runCommand((assertActive) => disableSync(options, assertActive)),

@@ -8,46 +8,62 @@ import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
 const EDIT_DEBOUNCE_MS = 1000;
 const SYNC_EVENT_TYPES = ['syncUpdated', 'ready'];
 
-/** Returns a function that queues `task` on `mutex`. Calls made before it starts share one run. */
-function coalesceCalls(mutex, task) {
+/** Queues `task` on `mutex`. Requests made before it starts share one run. */
+function createTaskQueue(mutex, task) {
   let queuedRun = null;
-  return () =>
-    (queuedRun ??= mutex.runExclusive(() => {
-      queuedRun = null;
-      return task();
-    }));
+  return {
+    hasQueuedRun: () => queuedRun !== null,
+    requestRun: () =>
+      (queuedRun ??= mutex.runExclusive(() => {
+        queuedRun = null;
+        return task();
+      })),
+  };
 }
 
 /**
  * Decides when to sync. The blob and the files have a queue each, so that a large file never
  * delays the upload of a marked dose.
+ *
+ * Only an open, unlocked app looks for other phones' changes. A sync that is already due goes on
+ * in the background and behind the lock.
  */
 export function createSyncScheduler({
   blobSync,
+  commandRunner,
   crashReporter,
+  deviceStatus,
   fileSync,
   liveUpdates,
   record,
   serverAccess,
-  syncState: { store },
+  session,
+  syncState: { store, getPendingCommand },
 }) {
   const blobMutex = new Mutex();
   const fileMutex = new Mutex();
   let isStarted = false;
+  let isSyncDue = false;
   let waitingCommandCount = 0;
   let failureCount = 0;
   let timeoutId;
   let retryAfterTimeoutId;
 
-  const isServerAvailable = () => isStarted && serverAccess.store.getState().isAvailable;
-  const canSync = () => isServerAvailable() && store.getState().isEnabled;
-  const canSyncFiles = () => canSync() && waitingCommandCount === 0;
+  const isServerReachable = () =>
+    isStarted &&
+    deviceStatus.store.getState().isOnline &&
+    session.store.getState().status === 'signedIn';
+  const hasPendingCommand = () => getPendingCommand() !== null;
+  const canSync = () => isServerReachable() && (store.getState().isEnabled || hasPendingCommand());
+  const canSyncFiles = () => canSync() && waitingCommandCount === 0 && !hasPendingCommand();
+  const shouldSyncFiles = () => canSyncFiles() && fileSync.isCheckDue();
 
   const createAssertion = (isActive) => () => {
     if (!isActive()) throw new AppError('sync_interrupted', 'The file transfer was interrupted');
   };
 
   function scheduleSync(delayMs) {
+    isSyncDue = true;
     clearTimeout(timeoutId);
     if (canSync()) timeoutId = setTimeout(syncNow, delayMs);
   }
@@ -73,25 +89,51 @@ export function createSyncScheduler({
     }
   }
 
-  const requestFileSync = coalesceCalls(fileMutex, async () => {
+  const fileQueue = createTaskQueue(fileMutex, async () => {
     let fileError = null;
-    if (canSyncFiles() && fileSync.isCheckDue()) {
+    if (shouldSyncFiles()) {
       store.setState({ isSyncingFiles: true });
       fileError = await captureError(() => fileSync.syncFiles(createAssertion(canSyncFiles)));
     }
     if (!fileError) failureCount = 0;
-    store.setState({ isSyncingFiles: false, fileError });
+    store.setState({ isSyncingFiles: fileQueue.hasQueuedRun() && shouldSyncFiles(), fileError });
+  });
+
+  function requestFileSync() {
+    if (shouldSyncFiles()) store.setState({ isSyncingFiles: true });
+    fileQueue.requestRun();
+  }
+
+  async function syncBlobs() {
+    if (hasPendingCommand()) await fileMutex.runExclusive(commandRunner.runPendingCommand);
+    if (store.getState().isEnabled) await blobSync.syncPartitions();
+  }
+
+  const blobQueue = createTaskQueue(blobMutex, async () => {
+    if (!canSync()) return store.setState({ isSyncingBlob: false });
+    isSyncDue = false;
+    clearTimeout(timeoutId);
+    store.setState({ isSyncingBlob: true });
+    const blobError = await captureError(syncBlobs);
+    if (!blobError) requestFileSync();
+    store.setState({ isSyncingBlob: blobQueue.hasQueuedRun() && canSync(), blobError });
   });
 
   /** Resolves once the blob has synced or failed. The files follow in the background. */
-  const syncNow = coalesceCalls(blobMutex, async () => {
-    if (!canSync()) return;
-    clearTimeout(timeoutId);
-    store.setState({ isSyncingBlob: true });
-    const blobError = await captureError(blobSync.syncPartitions);
-    if (!blobError) requestFileSync();
-    store.setState({ isSyncingBlob: false, blobError });
-  });
+  function syncNow() {
+    isSyncDue = true;
+    if (canSync()) store.setState({ isSyncingBlob: true });
+    return blobQueue.requestRun();
+  }
+
+  function syncIfAvailable() {
+    if (serverAccess.store.getState().isAvailable) syncNow();
+  }
+
+  /** Sends a debounced edit when the app leaves the foreground, and an offline one on reconnect. */
+  function syncIfDue() {
+    if (isSyncDue) syncNow();
+  }
 
   /** Runs `command(assertActive)` while nothing syncs, and starts a sync afterwards. */
   async function runCommand(command) {
@@ -99,7 +141,7 @@ export function createSyncScheduler({
     try {
       await blobMutex.runExclusive(() =>
         fileMutex.runExclusive(async () => {
-          await command(createAssertion(isServerAvailable));
+          await command(createAssertion(isServerReachable));
           store.setState({ blobError: null, fileError: null, awaitedFileCount: 0 });
         }),
       );
@@ -117,9 +159,10 @@ export function createSyncScheduler({
 
   function start() {
     isStarted = true;
-    syncNow();
+    syncIfAvailable();
     return [
-      serverAccess.store.subscribe(syncNow),
+      serverAccess.store.subscribe(syncIfAvailable),
+      deviceStatus.store.subscribe(syncIfDue),
       liveUpdates.subscribe(({ type }) => SYNC_EVENT_TYPES.includes(type) && syncNow()),
       record.subscribeToEdits(({ partition }) =>
         partition === ENTRIES_PARTITION ? scheduleSync(EDIT_DEBOUNCE_MS) : syncNow(),

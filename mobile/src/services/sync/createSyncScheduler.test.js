@@ -17,6 +17,13 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
+function delayNextRequest(prefix, delayMs) {
+  device.connection.interceptOnce(prefix, async (respond) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return respond();
+  });
+}
+
 it('uploads a series of edits once', async () => {
   await addEntry(device, 'medicine');
   await jest.advanceTimersByTimeAsync(500);
@@ -35,16 +42,110 @@ it('uploads a marked dose at once', async () => {
   expect(requests).toContain('PUT /sync/partitions/log-2027-01 204');
 });
 
-it.each(['appState', 'network'])('syncs only after the %s signal returns', async (signalName) => {
-  device.adapters[signalName].emit(false);
+it('uploads an offline edit on reconnect', async () => {
+  device.adapters.network.emit(false);
   await addEntry(device, 'medicine');
   await jest.advanceTimersByTimeAsync(10_000);
-  expect(requests).toEqual([]);
+  expect(requests).not.toContain(UPLOAD_REQUEST);
 
-  device.adapters[signalName].emit(true);
+  device.adapters.network.emit(true);
   await jest.advanceTimersByTimeAsync(10);
 
   expect(requests).toContain(UPLOAD_REQUEST);
+});
+
+it('sets isSyncingBlob as soon as a sync is requested', () => {
+  device.sync.syncNow();
+
+  expect(device.sync.store.getState().isSyncingBlob).toBe(true);
+});
+
+it('keeps isSyncingBlob between a sync and the one queued behind it', async () => {
+  const values = [];
+  device.connection.interceptOnce('GET /sync/partitions', (respond) => {
+    device.sync.syncNow();
+    return respond();
+  });
+  device.sync.store.subscribe(({ isSyncingBlob }) => {
+    if (requests.length < 2) values.push(isSyncingBlob);
+  });
+
+  device.sync.syncNow();
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect(values).not.toContain(false);
+});
+
+describe.each([
+  ['leaves the foreground', () => device.adapters.appState.emit(false)],
+  ['is locked', () => device.lock.lockApp()],
+])('when the app %s', (_description, leaveApp) => {
+  it('uploads a dose marked during a slow upload', async () => {
+    const today = toCalendarDate(new Date());
+    delayNextRequest('PUT /sync/partitions/', 5000);
+    await addDoseMark(device, today);
+    await jest.advanceTimersByTimeAsync(100);
+    await addDoseMark(device, today);
+
+    leaveApp();
+    await jest.advanceTimersByTimeAsync(6000);
+
+    expect(getStatus(device)).toBe('synced');
+  });
+
+  it('sends no request if everything is synced', async () => {
+    leaveApp();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(requests).toEqual([]);
+  });
+});
+
+describe('in the background', () => {
+  async function editAndLeaveApp(waitMs) {
+    await addEntry(device, 'medicine');
+    device.adapters.appState.emit(false);
+    await jest.advanceTimersByTimeAsync(waitMs);
+  }
+
+  it('uploads a debounced edit at once', async () => {
+    await editAndLeaveApp(10);
+
+    expect(requests).toContain(UPLOAD_REQUEST);
+  });
+
+  it.each([
+    ['an upload runs', () => delayNextRequest('PUT /sync/blob', 5000)],
+    ['files sync', () => delayNextRequest('GET /sync/attachments', 5000)],
+    ['a retry is scheduled', () => device.connection.interceptOnce('PUT /sync/blob', () => [503])],
+  ])('holds a background task while %s', async (_description, arrangeServer) => {
+    arrangeServer();
+
+    await editAndLeaveApp(500);
+
+    expect(device.adapters.backgroundTask.isRunning).toBe(true);
+  });
+
+  it('ends the task once everything is synced', async () => {
+    await editAndLeaveApp(100);
+
+    expect(device.adapters.backgroundTask.isRunning).toBe(false);
+  });
+
+  it('ends the task before the limit of three minutes', async () => {
+    device.connection.interceptOnce('PUT /sync/blob', () => [429, {}, { 'retry-after': '900' }]);
+
+    await editAndLeaveApp(179_000);
+
+    expect(device.adapters.backgroundTask.isRunning).toBe(false);
+  });
+
+  it('starts no task if everything is synced', () => {
+    device.adapters.appState.emit(false);
+
+    expect(device.adapters.backgroundTask.isRunning).toBe(false);
+  });
 });
 
 it('syncs when the server announces a change', async () => {

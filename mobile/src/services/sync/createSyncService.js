@@ -1,5 +1,7 @@
+import { createBackgroundSync } from './createBackgroundSync';
 import { createBlobCipher } from './createBlobCipher';
 import { createBlobSync } from './createBlobSync';
+import { createCommandRunner } from './createCommandRunner';
 import { createFileSync } from './createFileSync';
 import { createFileTracker } from './createFileTracker';
 import { createSyncApi } from './createSyncApi';
@@ -11,10 +13,12 @@ import { countPendingChanges, getSyncStatus } from '../../domain/sync/syncStatus
 /** Syncs the health record. Screens reach the other modules of this directory only through it. */
 export function createSyncService({
   api,
+  backgroundTask,
   crashReporter,
   crypto,
   deviceStatus,
   liveUpdates,
+  localization,
   record,
   serverAccess,
   session,
@@ -26,18 +30,30 @@ export function createSyncService({
   const syncState = createSyncState({ storage });
   const blobSync = createBlobSync({ blobCipher, record, syncApi, syncState });
   const fileSync = createFileSync({ crypto, fileTracker, record, storage, syncApi, syncState });
+  const commandRunner = createCommandRunner({ blobCipher, blobSync, record, syncApi, syncState });
   const syncScheduler = createSyncScheduler({
     blobSync,
+    commandRunner,
     crashReporter,
+    deviceStatus,
     fileSync,
     liveUpdates,
     record,
     serverAccess,
+    session,
+    syncState,
+  });
+  const backgroundSync = createBackgroundSync({
+    backgroundTask,
+    crashReporter,
+    deviceStatus,
+    localization,
     syncState,
   });
   const commands = createSyncCommands({
     blobCipher,
     blobSync,
+    commandRunner,
     fileSync,
     fileTracker,
     record,
@@ -62,7 +78,7 @@ export function createSyncService({
   return {
     store: syncState.store,
     load: syncState.load,
-    start: syncScheduler.start,
+    start: () => [...syncScheduler.start(), ...backgroundSync.start()],
     syncNow: syncScheduler.syncNow,
     waitUntilIdle: syncScheduler.waitUntilIdle,
     hasUnsyncedChanges,
@@ -73,6 +89,8 @@ export function createSyncService({
     restore: commands.restore,
     rotateKey: commands.rotateKey,
     resetBlob: commands.resetBlob,
+    cancelRestore: commands.cancelRestore,
+    dismissOutcome: commands.dismissOutcome,
     allowBlobReplacement: commands.allowBlobReplacement,
     disable: commands.disable,
   };

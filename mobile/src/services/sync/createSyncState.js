@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { SECRET_NAMES } from '../../constants/secretNames';
+import { ENTRIES_PARTITION } from '../../domain/record/partitions';
 
 const COLLECTION = 'sync';
 const PARTITION_COLLECTION = 'syncPartitions';
@@ -20,7 +21,14 @@ export const DISABLED_STATE = {
 /** The blob `revision` equalled the partition when the partition's `editCount` was `syncedEditCount`. */
 const UNSYNCED_PARTITION = { revision: null, syncedEditCount: 0 };
 
-/** The sync store, its persisted part, and the derived key in the keystore. */
+/**
+ * @typedef {object} Command A pending one also has its arguments, which stay out of the store.
+ * @property {'enable' | 'restore' | 'rotateKey' | 'resetBlob'} name
+ * @property {'pending' | 'succeeded' | 'failed'} status
+ * @property {string} [errorCode]
+ */
+
+/** The sync store, its persisted part, and the derived key and the last command in the keystore. */
 export function createSyncState({ storage }) {
   const store = createStore(() => ({
     ...DISABLED_STATE,
@@ -28,9 +36,14 @@ export function createSyncState({ storage }) {
     partitions: {},
     wasEverEnabled: false,
     keyFingerprint: null,
+    /** @type {Command | null} */
+    command: null,
     /** @type {{ revision: string, checkedAt: number } | null} Both sides had every file. */
     fileCheck: null,
 
+    /** @type {'downloading' | 'decrypting' | 'saving'} */
+    restorePhase: 'downloading',
+    /** True from the request of a sync until no other is queued. */
     isSyncingBlob: false,
     blobError: null,
     isSyncingFiles: false,
@@ -42,6 +55,7 @@ export function createSyncState({ storage }) {
   }));
   let persistedState = DISABLED_STATE;
   let derivedKey = null;
+  let pendingCommand = null;
 
   const getPartition = (name) =>
     store.getState().partitions[name] ?? { name, ...UNSYNCED_PARTITION };
@@ -63,7 +77,19 @@ export function createSyncState({ storage }) {
     store.setState({ keyFingerprint: secret?.fingerprint ?? null });
   }
 
+  function publishCommand(command) {
+    pendingCommand = command?.status === 'pending' ? command : null;
+    store.setState({
+      command: command && {
+        name: command.name,
+        status: command.status,
+        errorCode: command.errorCode,
+      },
+    });
+  }
+
   async function load() {
+    publishCommand(JSON.parse(await storage.secrets.getItem(SECRET_NAMES.syncCommand)));
     const storedState = await storage.readRow(COLLECTION, STATE_ROW.id);
     const isDamaged = storage.damageStore
       .getState()
@@ -74,10 +100,14 @@ export function createSyncState({ storage }) {
     // A phone whose keystore lost the key is offered a restore, like a new one.
     if (state.isEnabled && !secret) return;
     publishKey(secret);
-    // The log keys of a damaged row return with the next download of `entries`.
+    // Without log keys, as after a damaged row, `entries` has to be downloaded again.
+    const needsDownload = ({ name }) => name === ENTRIES_PARTITION && state.logKeys.length === 0;
+    const partitionList = await storage.readRows(PARTITION_COLLECTION);
     publishChanges(
       state,
-      state.logKeys.length > 0 ? await storage.readRows(PARTITION_COLLECTION) : [],
+      partitionList.map((partition) =>
+        needsDownload(partition) ? { ...partition, revision: null } : partition,
+      ),
     );
     store.setState({ fileCheck: await storage.readRow(COLLECTION, FILE_CHECK_ROW.id) });
   }
@@ -124,6 +154,17 @@ export function createSyncState({ storage }) {
     await storage.secrets.deleteItem(SECRET_NAMES.syncKey);
   }
 
+  /** @param {Command} command */
+  async function saveCommand(command) {
+    await storage.secrets.setItem(SECRET_NAMES.syncCommand, JSON.stringify(command));
+    publishCommand(command);
+  }
+
+  async function deleteCommand() {
+    await storage.secrets.deleteItem(SECRET_NAMES.syncCommand);
+    publishCommand(null);
+  }
+
   return {
     store,
     load,
@@ -134,5 +175,8 @@ export function createSyncState({ storage }) {
     getKey: () => derivedKey,
     saveKey,
     deleteKey,
+    getPendingCommand: () => pendingCommand,
+    saveCommand,
+    deleteCommand,
   };
 }

@@ -1,0 +1,71 @@
+import { getHeadline, pressRow, signIn } from '../support/app.mjs';
+import { openTab, pressButton } from '../support/controls.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import {
+  WRONG_SYNC_KEY,
+  enableSync,
+  openSync,
+  readSyncKey,
+  submitSyncKey,
+  typeRequestedCharacters,
+} from '../support/sync.mjs';
+
+async function submitNewKey(page) {
+  const syncKey = await readSyncKey(page);
+  await pressButton(page, 'sync.key.continue');
+  await typeRequestedCharacters(page, syncKey);
+  await pressButton(page, 'sync.confirmation.submit');
+}
+
+test('interrupted setups, restores and key changes', async ({
+  page,
+  context,
+  createDevice,
+  createPolicyholder,
+  captureScreen,
+}) => {
+  async function captureOutcome(textKey, name) {
+    await expect(getHeadline(page, `syncKeys.${textKey}`)).toBeVisible();
+    await captureScreen(page, `sync-command-${name}`);
+  }
+
+  const policyholder = await createPolicyholder();
+  const { page: otherPage } = await createDevice();
+  await Promise.all([signIn(page, policyholder), signIn(otherPage, policyholder)]);
+  await openSync(page);
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await pressButton(page, 'sync.introduction.createKey');
+  const syncKey = await enableSync(otherPage);
+
+  await context.setOffline(true);
+  await submitNewKey(page);
+  await captureOutcome('newKey.pending', 'setup-pending');
+  await context.setOffline(false);
+  await captureOutcome('newKey.failed', 'setup-failed');
+  await pressButton(page, 'common.back');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'sync-command-home');
+
+  await pressButton(page, 'sync.open');
+  await pressButton(page, 'syncKeys.newKey.enterKey');
+  await context.setOffline(true);
+  await submitSyncKey(page, WRONG_SYNC_KEY);
+  await captureOutcome('restore.pending', 'restore-pending');
+  await context.setOffline(false);
+  await captureOutcome('restore.failed', 'restore-failed');
+  await pressButton(page, 'syncKeys.restore.enterKey');
+  await context.setOffline(true);
+  await submitSyncKey(page, syncKey);
+  await expect(getHeadline(page, 'syncKeys.restore.pending')).toBeVisible();
+  await context.setOffline(false);
+  await captureOutcome('restore.succeeded', 'restore-succeeded');
+  await pressButton(page, 'common.continue');
+
+  await pressRow(page, 'sync.lostKey.action');
+  await pressButton(page, 'sync.lostKey.startFresh');
+  await page.route('**/sync/blob', (route) => route.fulfill({ status: 503 }));
+  await submitNewKey(page);
+  await captureOutcome('newKey.pending', 'key-change-pending');
+  await page.unroute('**/sync/blob');
+  await captureOutcome('newKey.succeeded', 'key-change-succeeded');
+});
