@@ -4,10 +4,10 @@ import { copyVersion, groupByEntryId, listReferencedEntryIds } from './versions'
 /** @typedef {import('./partitions').Snapshot} Snapshot */
 
 /**
- * Adds a copy of each dropped entry that is in `requiredIds`, that a surviving version refers to, or
- * that was deleted with an entry that survives.
+ * Adds a copy of each dropped entry that a surviving version refers to, or that was deleted with an
+ * entry that survives.
  */
-function restoreEntries({ survivingVersions, allVersions, requiredIds, createVersionId }) {
+function restoreEntries({ survivingVersions, allVersions, createVersionId }) {
   const entryIds = new Set(survivingVersions.map((version) => version.entryId));
   const droppedEntries = groupByEntryId(
     allVersions.filter(({ entryId }) => !entryIds.has(entryId)),
@@ -20,7 +20,6 @@ function restoreEntries({ survivingVersions, allVersions, requiredIds, createVer
 
   const restoredVersions = [];
   const queue = [
-    ...requiredIds,
     ...survivingVersions.flatMap(listReferencedEntryIds),
     ...listDependentIds((id) => entryIds.has(id)),
   ];
@@ -59,7 +58,7 @@ function restoreEntries({ survivingVersions, allVersions, requiredIds, createVer
  * @param {Snapshot} local
  * @param {Snapshot} remote
  * @param {{ createVersionId: () => string, damagedEntryIds?: string[] }} options A damaged entry's
- *   lost version may have superseded the remote one, which must then return rather than vanish.
+ *   lost version may have superseded a remote one, which must then return rather than vanish.
  * @returns {Snapshot}
  */
 export function mergeRecords(local, remote, { createVersionId, damagedEntryIds = [] }) {
@@ -67,15 +66,17 @@ export function mergeRecords(local, remote, { createVersionId, damagedEntryIds =
   const localIds = new Set(local.versions.map((version) => version.id));
   const allVersions = local.versions.concat(remote.versions.filter(({ id }) => !localIds.has(id)));
   const isSurviving = ({ id }) => !supersededIds.has(id);
+  const repairedVersions = remote.versions
+    .filter((version) => damagedEntryIds.includes(version.entryId) && !isSurviving(version))
+    .map((version) => copyVersion(version, createVersionId()));
   const { newVersions, supersededVersions } = restoreEntries({
-    survivingVersions: allVersions.filter(isSurviving),
+    survivingVersions: [...allVersions.filter(isSurviving), ...repairedVersions],
     allVersions,
-    requiredIds: damagedEntryIds,
     createVersionId,
   });
   supersededVersions.forEach(({ id }) => supersededIds.add(id));
   return {
-    versions: [...allVersions.filter(isSurviving), ...newVersions],
+    versions: [...allVersions.concat(repairedVersions).filter(isSurviving), ...newVersions],
     supersededIds: [...supersededIds],
   };
 }

@@ -6,6 +6,7 @@ import { createEntry } from './versions';
 import {
   buildAuthor,
   buildPlanItem,
+  buildRevision,
   buildVersion,
   createVersionId,
 } from '../../../test/factories/record';
@@ -166,4 +167,20 @@ it('gives the same result in any order and grouping of merges', () => {
     }),
     { seed: 1 },
   );
+});
+
+it('restores the predecessor of a damaged version beside a concurrent version', () => {
+  const predecessor = buildRevision(medicine, { strength: '20 mg' });
+  const concurrentVersion = buildRevision(medicine, { notes: 'With food' });
+
+  const merged = mergeRecords(
+    buildSnapshot([], [medicine, predecessor]),
+    buildSnapshot([predecessor, concurrentVersion], [medicine]),
+    { createVersionId, damagedEntryIds: [medicine.entryId] },
+  );
+
+  expect(createEntry(merged.versions).value).toMatchObject({
+    strength: '20 mg',
+    notes: 'With food',
+  });
 });
