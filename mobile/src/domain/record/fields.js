@@ -4,7 +4,7 @@ import { readVersion } from './kinds';
  * The history of one field: the ids of all edits that led to its value, and the last one's label.
  * A value replaces another if its `ids` include all of the other's.
  *
- * @typedef {{ ids: string[], savedAt: string, deviceName: string | null }} Revision
+ * @typedef {{ ids: string[], savedAt: string, deviceName: string | null, sortedAt?: string }} Revision
  *
  * `part` is the field's share of the value, such as `{ name }` or `{ attachments: [photo] }`. It is
  * undefined for a removed element of a list.
@@ -37,6 +37,9 @@ export function joinFields(fields, { listFields }) {
   }
   return value;
 }
+
+/** Orders versions and revisions. `sortedAt` stands in for the time of a clock that was behind. */
+export const getSortTime = ({ sortedAt, savedAt }) => sortedAt ?? savedAt;
 
 /** The revision of the fields that have not changed since the entry's first version. */
 export const getOrigin = ({ id, origin, savedAt, deviceName }) =>

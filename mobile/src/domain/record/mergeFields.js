@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import { joinFields, readFields } from './fields';
+import { getSortTime, joinFields, readFields } from './fields';
 import { readVersion } from './kinds';
 import { sortByKey } from '../../utils/sortByKey';
 
@@ -45,7 +45,10 @@ function listFieldOptions(name, sources) {
   const presentSources = currentSources.filter(({ getField }) => getField(name).part);
   // An element that one phone added or changed outlasts another's removal or lack of it.
   const candidates = presentSources.length > 0 ? presentSources : currentSources;
-  const getSortKey = ({ getField, id }) => `${getField(name).revision.savedAt}/${id}`;
+  function getSortKey({ getField }) {
+    const { part, revision } = getField(name);
+    return `${getSortTime(revision)}/${JSON.stringify(part)}`;
+  }
   return listOptions([name], sortByKey(candidates, getSortKey).reverse());
 }
 

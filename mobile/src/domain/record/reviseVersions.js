@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import { getOrigin, joinFields, readFields, splitValue } from './fields';
+import { getOrigin, getSortTime, joinFields, readFields, splitValue } from './fields';
 import { KINDS } from './kinds';
 import { mergeFields, uniteIds } from './mergeFields';
 import { sortNewestFirst } from './versions';
@@ -25,6 +25,15 @@ export function buildFirstVersion(
   return { id: createVersionId(), entryId, kind, value, createdAt: savedAt, savedAt, deviceName };
 }
 
+/** Keeps what the user saves in force over a dispute's other options, whatever the clocks say. */
+function buildSortOverride(versions, fields, savedAt) {
+  const revisions = [...fields.values()].map(({ revision }) => revision);
+  const latestTime = [...versions, ...revisions].map(getSortTime).sort().pop();
+  return savedAt > latestTime
+    ? {}
+    : { sortedAt: new Date(Date.parse(latestTime) + 1).toISOString() };
+}
+
 /**
  * Builds the successor of `versions`. It supersedes all but those that hold another answer to one
  * of the `openDisputes`, so that an edit never settles a dispute in passing.
@@ -33,11 +42,12 @@ function buildSuccessor(versions, { value, fields, changedFields, openDisputes }
   const successor = buildFirstVersion({ ...versions[0], value }, author);
   const { id, savedAt, deviceName } = successor;
   const origin = getOrigin(versions[0]);
+  const sortOverride = openDisputes.length > 0 ? buildSortOverride(versions, fields, savedAt) : {};
   const revisions = [
     ...[...fields].map(([name, { revision }]) => [name, revision]),
     ...changedFields.map(([name, replacedIds]) => [
       name,
-      { ids: [...replacedIds, id], savedAt, deviceName },
+      { ids: [...replacedIds, id], savedAt, deviceName, ...sortOverride },
     ]),
   ];
   const changes = Object.fromEntries(revisions.filter(([, { ids }]) => !isEqual(ids, origin.ids)));
@@ -45,7 +55,9 @@ function buildSuccessor(versions, { value, fields, changedFields, openDisputes }
     .flatMap(({ options }) => options.slice(1))
     .flatMap((option) => option.versionIds);
   return {
-    newVersions: [{ ...successor, createdAt: versions[0].createdAt, origin, changes }],
+    newVersions: [
+      { ...successor, ...sortOverride, createdAt: versions[0].createdAt, origin, changes },
+    ],
     supersededVersions: versions.filter((version) => !keptIds.includes(version.id)),
   };
 }

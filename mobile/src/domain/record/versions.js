@@ -1,4 +1,4 @@
-import { getOrigin, joinFields } from './fields';
+import { getOrigin, getSortTime, joinFields } from './fields';
 import { readVersion } from './kinds';
 import { mergeFields } from './mergeFields';
 import { sortByKey } from '../../utils/sortByKey';
@@ -14,6 +14,7 @@ import { getAttachmentFileIds } from '../media/attachments';
  * @property {object} value
  * @property {string} createdAt
  * @property {string} savedAt
+ * @property {string} [sortedAt] Replaces `savedAt` in the order, where that is too early.
  * @property {string | null} deviceName Null for a version of release 1.0.0.
  * @property {import('./fields').Revision} [origin] Absent in an entry's first version.
  * @property {Record<string, import('./fields').Revision>} [changes] The fields changed since `origin`.
@@ -44,7 +45,7 @@ import { getAttachmentFileIds } from '../media/attachments';
  */
 
 export const sortNewestFirst = (versions) =>
-  sortByKey(versions, ({ savedAt, id }) => `${savedAt}/${id}`).reverse();
+  sortByKey(versions, (version) => `${getSortTime(version)}/${version.id}`).reverse();
 
 function mergeValues(versions) {
   const { rules } = readVersion(versions[0]);
