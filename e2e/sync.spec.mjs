@@ -227,11 +227,14 @@ function readAllRows(databaseUrl) {
 /** Reads through the API, which removes the server's own encryption at rest. */
 async function readSyncedBytes(request, apiUrl, { api, accessToken }) {
   const { ids } = await api.get('/sync/attachments');
+  const { items } = await api.get('/sync/partitions');
+  const paths = [
+    ...items.map(({ name }) => (name === 'entries' ? 'blob' : `partitions/${name}`)),
+    ...ids.map((id) => `attachments/${id}`),
+  ];
   const headers = { Authorization: `Bearer ${accessToken}` };
   return Promise.all(
-    ['blob', ...ids.map((id) => `attachments/${id}`)].map(async (path) =>
-      (await request.get(`${apiUrl}/sync/${path}`, { headers })).body(),
-    ),
+    paths.map(async (path) => (await request.get(`${apiUrl}/sync/${path}`, { headers })).body()),
   );
 }
 
@@ -253,7 +256,9 @@ test('no request and nothing on the server holds the sync key or any plaintext',
   const syncedBytes = await readSyncedBytes(request, apiUrl, policyholder);
   const sentBytes = Buffer.concat(traffic.flat().map((content) => Buffer.from(content)));
   // The recording holds every upload, so searching it also searches every stored file.
-  expect(syncedBytes.length).toBeGreaterThan(1);
+  const { items } = await policyholder.api.get('/sync/partitions');
+  expect(items.map(({ name }) => name)).toContainEqual(expect.stringMatching(/^log-/));
+  expect(syncedBytes.length).toBeGreaterThan(items.length);
   expect(syncedBytes.every((bytes) => sentBytes.includes(bytes))).toBe(true);
   const rows = await readAllRows(databaseUrl);
   const serverBytes = Buffer.concat([sentBytes, ...rows.map((value) => Buffer.from(value))]);
@@ -264,6 +269,7 @@ test('no request and nothing on the server holds the sync key or any plaintext',
     ...['', '-', ' '].map((separator) => syncKey.match(/..../g).join(separator)),
     Buffer.from(derivedKey.key, 'base64'),
     ...['Budesonide', 'Lung function test', 'Left wrist', '"entryId"', '%PDF-1.', '\0\x10JFIF'],
+    ...['Preview phone', '"markedAt"', '"logKeys"'],
   ].flatMap((secret) => {
     const bytes = Buffer.from(secret);
     return [bytes, bytes.toString('hex'), bytes.toString('base64')];
