@@ -3,7 +3,7 @@ import { buildMark } from './factories/reminders';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { createFakeSyncServer } from './fakes/syncServer';
 import { launchSignedInServices } from './launchServices';
-import { countPendingChanges, getSyncStatus } from '../src/domain/sync/syncStatus';
+import { describeSync } from '../src/domain/sync/syncStatus';
 
 export const SYNC_KEY = '7KQ4M2XD9HTBW6RAF3ZNC810';
 
@@ -30,15 +30,16 @@ export async function launchSyncedDevice(syncServer) {
   return device;
 }
 
-export function getStatus({ sync, record, deviceStatus }) {
-  const state = sync.store.getState();
-  const pendingChangeCount = countPendingChanges(
-    record.store.getState().partitions,
-    state.partitions,
-  );
-  const { isOnline } = deviceStatus.store.getState();
-  return getSyncStatus({ ...state, isSignedIn: true, isOnline, pendingChangeCount });
+export function getSyncState({ deviceStatus, record, session, sync }) {
+  return describeSync({
+    deviceStatus: deviceStatus.store.getState(),
+    record: record.store.getState(),
+    session: session.store.getState(),
+    sync: sync.store.getState(),
+  });
 }
+
+export const getStatus = (device) => getSyncState(device).status;
 
 /** Returns the sorted values of `fieldName` in all versions of `kind`. */
 export function listFieldValues({ record }, kind, fieldName = 'name') {

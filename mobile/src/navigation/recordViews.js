@@ -2,6 +2,7 @@ import { DeliveryNotice } from '../components/reminders/DeliveryNotice';
 import { MedicineReminders } from '../components/reminders/MedicineReminders';
 import { PlanItemReminderChip } from '../components/reminders/PlanItemReminderChip';
 import { VaccinationReminders } from '../components/reminders/VaccinationReminders';
+import { MissingFileRow } from '../components/sync/MissingFileRow';
 import { RecordPrivacyNotice } from '../components/sync/RecordPrivacyNotice';
 import { KIND_VIEWS } from '../screens/record/kinds';
 
@@ -10,6 +11,7 @@ export const RECORD_VIEWS = {
   kinds: KIND_VIEWS,
   DeliveryNotice,
   MedicineReminders,
+  MissingFileRow,
   PlanItemReminderChip,
   RecordPrivacyNotice,
   VaccinationReminders,

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { Notice } from '../Notice';
 
+function buildMessage({ isRecordLoading, lastSyncTime, waitingItems }, t) {
+  if (waitingItems) return t('sync.privacy.waitingMessage', { items: waitingItems });
+  if (!lastSyncTime || isRecordLoading) return t('sync.privacy.message');
+  return t('sync.privacy.syncedMessage', { time: lastSyncTime });
+}
+
 export function RecordPrivacyNotice() {
   const { t } = useTranslation();
-  const { lastSyncTime } = useSyncSummary();
+  const summary = useSyncSummary();
   return (
-    <Notice
-      icon={LockKeyhole}
-      title={t('sync.privacy.title')}
-      message={t(lastSyncTime ? 'sync.privacy.syncedMessage' : 'sync.privacy.message', {
-        time: lastSyncTime,
-      })}
-    />
+    <Notice icon={LockKeyhole} title={t('sync.privacy.title')} message={buildMessage(summary, t)} />
   );
 }

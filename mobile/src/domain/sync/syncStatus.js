@@ -19,7 +19,13 @@ export const isPersistentError = (error) =>
 export const isPausedStatus = (status) =>
   Object.values(PAUSED_STATUS_BY_ERROR_CODE).includes(status);
 
-export function areFilesSynced({ partitions, fileCheck }) {
+/**
+ * The server's list of files at the `entries` blob's `revision`, with this phone's later transfers.
+ *
+ * @typedef {{ revision: string, remoteFiles: Record<string, 'listed' | 'unreadable'> }} FileCheck
+ */
+
+export function isFileCheckCurrent({ partitions, fileCheck }) {
   const revision = partitions[ENTRIES_PARTITION]?.revision;
   return Boolean(revision) && fileCheck?.revision === revision;
 }
@@ -33,15 +39,61 @@ export function countPendingChanges(recordPartitions, syncedPartitions) {
     .reduce((sum, count) => sum + count, 0);
 }
 
-/** Reduces the sync store's `state` to the one status that the user sees. */
+function getRemoteFiles({ isEnabled, lastSyncAt, blobError, fileCheck }) {
+  // Before the first sync, `fileCheck` can describe an earlier cloud copy.
+  const hasCloudCopy = isEnabled && lastSyncAt && blobError?.code !== 'sync_blob_missing';
+  return (hasCloudCopy && fileCheck?.remoteFiles) || {};
+}
+
+/** Counts attachments, of which a thumbnail is a part. */
+function countFiles({ attachments, missingFileIds }, remoteFiles) {
+  const isListed = ({ id }) => remoteFiles[id] === 'listed';
+  const isMissing = ({ id }) => missingFileIds.has(id);
+  const needsUpload = (file) => file && !isMissing(file) && !isListed(file);
+  const files = [...attachments.values()];
+  const missingFiles = files.filter(isMissing);
+  const uploads = files.filter(
+    (file) => !isMissing(file) && [file, file.thumbnail].some(needsUpload),
+  );
+  const pendingDownloadCount = missingFiles.filter(isListed).length;
+  return {
+    pendingUploadCount: uploads.length,
+    pendingDownloadCount,
+    /** Neither this phone nor the server has an intact copy. */
+    unavailableFileCount: missingFiles.length - pendingDownloadCount,
+  };
+}
+
 export function getSyncStatus({ isSignedIn, isOnline, pendingChangeCount, ...state }) {
   if (!state.isEnabled) return 'off';
   if (!isSignedIn) return 'signedOut';
   if (isPausingError(state.blobError)) return PAUSED_STATUS_BY_ERROR_CODE[state.blobError.code];
   if (!isOnline) return 'offline';
   if (state.blobError || state.fileError) return 'failed';
-  if (state.isSyncingBlob || state.isSyncingFiles) return 'syncing';
-  if (pendingChangeCount > 0) return 'pending';
-  if (state.awaitedFileCount > 0) return 'waitingForFiles';
-  return areFilesSynced(state) ? 'synced' : 'pending';
+  if (state.isSyncingBlob || state.isSyncingFiles || state.isRecordLoading) return 'syncing';
+  const hasPendingFiles = state.pendingUploadCount > 0 || state.pendingDownloadCount > 0;
+  if (pendingChangeCount > 0 || hasPendingFiles || !isFileCheckCurrent(state)) return 'pending';
+  return state.unavailableFileCount > 0 ? 'waitingForFiles' : 'synced';
+}
+
+/** Derives all that the user is told about sync. Each argument is the state of that service. */
+export function describeSync({ deviceStatus, record, session, sync }) {
+  const remoteFiles = getRemoteFiles(sync);
+  const state = {
+    ...sync,
+    ...countFiles(record, remoteFiles),
+    pendingChangeCount: countPendingChanges(record.partitions, sync.partitions),
+    isRecordLoading: !record.isLoaded,
+    isSignedIn: session.status === 'signedIn',
+    isOnline: deviceStatus.isOnline,
+  };
+  const status = getSyncStatus(state);
+  return {
+    ...state,
+    status,
+    remoteFiles,
+    isPaused: isPausedStatus(status),
+    isFileCheckCurrent: isFileCheckCurrent(sync),
+    error: sync.blobError ?? sync.fileError,
+  };
 }

@@ -1,29 +1,25 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import {
-  areFilesSynced,
-  countPendingChanges,
-  getSyncStatus,
-  isPausedStatus,
-} from '../../domain/sync/syncStatus';
-import { useRecordStore } from '../record/useRecord';
-import { useIsOnline } from '../useIsOnline';
+import { describeSync } from '../../domain/sync/syncStatus';
 import { useServices } from '../useServices';
-import { useSession } from '../useSession';
+
+const selectRecordState = ({ attachments, isLoaded, missingFileIds, partitions }) => ({
+  attachments,
+  isLoaded,
+  missingFileIds,
+  partitions,
+});
 
 export function useSyncState() {
-  const state = useStore(useServices().sync.store);
-  const recordPartitions = useRecordStore((record) => record.partitions);
-  const isOnline = useIsOnline();
-  const { isSignedIn } = useSession();
-  const pendingChangeCount = countPendingChanges(recordPartitions, state.partitions);
-  const status = getSyncStatus({ ...state, isSignedIn, isOnline, pendingChangeCount });
-  return {
-    ...state,
-    status,
-    pendingChangeCount,
-    isPaused: isPausedStatus(status),
-    areFilesSynced: areFilesSynced(state),
-    error: state.blobError ?? state.fileError,
-  };
+  const services = useServices();
+  const deviceStatus = useStore(services.deviceStatus.store);
+  const record = useStore(services.record.store, useShallow(selectRecordState));
+  const session = useStore(services.session.store);
+  const sync = useStore(services.sync.store);
+  return useMemo(
+    () => describeSync({ deviceStatus, record, session, sync }),
+    [deviceStatus, record, session, sync],
+  );
 }

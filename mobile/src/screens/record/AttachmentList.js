@@ -8,6 +8,7 @@ import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { AttachmentThumbnail } from '../../components/record/AttachmentThumbnail';
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
+import { useRecordViews } from '../../hooks/record/useRecordViews';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
 
@@ -15,6 +16,7 @@ import { joinLabels } from '../../utils/joinLabels';
 export function AttachmentList({ attachments, title, onRemove }) {
   const { t } = useTranslation();
   const { formatByteCount } = useFormatters();
+  const { MissingFileRow } = useRecordViews();
   const { availableAttachments, openAttachment } = useAttachmentViewer(attachments, title);
 
   const describeFile = ({ mediaType, pageCount, byteCount }) =>
@@ -27,20 +29,22 @@ export function AttachmentList({ attachments, title, onRemove }) {
     <CardList>
       {attachments.map((attachment, index) => {
         const name = attachment.name ?? t('record.attachments.photoNumber', { number: index + 1 });
-        const isAvailable = availableAttachments.includes(attachment);
+        const thumbnail = <AttachmentThumbnail attachment={attachment} width={40} />;
         return (
           <Row key={attachment.id}>
             <Column flex={1}>
-              <ListRow
-                isClamped
-                leading={<AttachmentThumbnail attachment={attachment} width={40} />}
-                title={name}
-                subtitle={
-                  isAvailable ? describeFile(attachment) : t('record.attachments.downloadPendingHint')
-                }
-                trailing={onRemove ? null : undefined}
-                onPress={isAvailable ? () => openAttachment(attachment) : undefined}
-              />
+              {availableAttachments.includes(attachment) ? (
+                <ListRow
+                  isClamped
+                  leading={thumbnail}
+                  title={name}
+                  subtitle={describeFile(attachment)}
+                  trailing={onRemove ? null : undefined}
+                  onPress={() => openAttachment(attachment)}
+                />
+              ) : (
+                <MissingFileRow attachmentId={attachment.id} leading={thumbnail} title={name} />
+              )}
             </Column>
             {onRemove && (
               <IconButton

@@ -13,24 +13,34 @@ import { Notice } from '../../components/Notice';
 import { RadioRow } from '../../components/RadioRow';
 import { Text } from '../../components/Text';
 import { queryKeys } from '../../hooks/queryKeys';
-import { useRecordStore } from '../../hooks/record/useRecord';
-import { useSyncState } from '../../hooks/sync/useSyncState';
+import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { showToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useServices';
 
 const BLOB_OPTIONS = ['keep', 'delete'];
+
+/** Lists what stays on one phone only. Nothing is downloaded while `isPaused`. */
+function listWarnings(summary, shouldDeleteBlob, t) {
+  const { isPaused, pendingDownloadCount, unavailableFileCount, unsentItems } = summary;
+  const missingCount = unavailableFileCount + (isPaused ? pendingDownloadCount : 0);
+  const unsentKey = shouldDeleteBlob ? 'sync.switchOff.unsentBeforeDeletion' : 'sync.unsent';
+  return [
+    unsentItems && t(unsentKey, { items: unsentItems }),
+    missingCount > 0 && t('sync.switchOff.missingFiles', { count: missingCount }),
+  ].filter(Boolean);
+}
 
 export function DisableSyncSheet({ isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { sync } = useServices();
-  const { isPaused, pendingChangeCount, areFilesSynced } = useSyncState();
-  const hasPendingUploads = !isPaused && (pendingChangeCount > 0 || !areFilesSynced);
-  const hasMissingFiles = useRecordStore((record) => record.missingFileIds.size > 0);
+  const summary = useSyncSummary();
+  const { isPaused, pendingDownloadCount } = summary;
   const [blobOption, setBlobOption] = useState('keep');
   // While isPaused the blob is unreadable, so data that only the server has cannot be downloaded.
   const shouldDeleteBlob = blobOption === 'delete' && !isPaused;
+  const warnings = listWarnings(summary, shouldDeleteBlob, t);
   const disableMutation = useMutation({
     mutationFn: () => sync.disable({ shouldDeleteBlob }),
     onSuccess() {
@@ -56,8 +66,8 @@ export function DisableSyncSheet({ isOpen, onClose }) {
           ))}
         </CardList>
       )}
-      {hasPendingUploads && !shouldDeleteBlob && (
-        <Notice tone="warning" icon={CloudAlert} message={t('sync.switchOff.pendingUploads')} />
+      {warnings.length > 0 && (
+        <Notice tone="warning" icon={CloudAlert} message={warnings.join(' ')} />
       )}
       <ErrorNotice error={disableMutation.error} />
       <Button
@@ -66,7 +76,7 @@ export function DisableSyncSheet({ isOpen, onClose }) {
         isBusy={disableMutation.isPending}
         onPress={() => disableMutation.mutate()}
       />
-      {!isPaused && hasMissingFiles && (
+      {!isPaused && pendingDownloadCount > 0 && (
         <FooterNote>{t('sync.switchOff.downloadsFirst')}</FooterNote>
       )}
     </BottomSheet>

@@ -39,16 +39,24 @@ const ILLUSTRATIONS_BY_STATUS = {
   failed: { icon: CloudAlert, tone: 'accent' },
 };
 
-function describeFiles({ fileProgress, awaitedFileCount, areFilesSynced }, t) {
-  if (fileProgress) return t('sync.details.filesProgress', fileProgress);
-  if (awaitedFileCount > 0) return t('sync.details.filesPending', { count: awaitedFileCount });
-  return t(areFilesSynced ? 'sync.details.filesSynced' : 'sync.details.filesUnverified');
+const FILE_COUNT_NAMES = ['pendingUploadCount', 'pendingDownloadCount', 'unavailableFileCount'];
+
+/** Returns null once both sides are known to have every file. */
+function describeWaitingFiles(summary, t) {
+  if (summary.fileProgress) return t('sync.details.filesProgress', summary.fileProgress);
+  const lines = FILE_COUNT_NAMES.filter((name) => summary[name] > 0).map((name) =>
+    t(`sync.details.${name}`, { count: summary[name] }),
+  );
+  if (lines.length > 0) return lines.join('\n');
+  const isVerified = summary.isFileCheckCurrent && !summary.isRecordLoading;
+  return isVerified ? null : t('sync.details.filesUnverified');
 }
 
 function SyncDetails({ summary }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { lastSyncAt, pendingChangeCount, fileProgress } = summary;
+  const waitingFiles = describeWaitingFiles(summary, t);
   return (
     <CardList>
       <ListRow
@@ -65,9 +73,9 @@ function SyncDetails({ summary }) {
       <Column paddingBottom={fileProgress ? '$card' : 0}>
         <ListRow
           icon={Paperclip}
-          tone={summary.areFilesSynced ? 'brand' : 'warning'}
+          tone={waitingFiles ? 'warning' : 'brand'}
           title={t('sync.details.files')}
-          subtitle={describeFiles(summary, t)}
+          subtitle={waitingFiles ?? t('sync.details.filesSynced')}
         />
         {fileProgress && (
           <ProgressBar

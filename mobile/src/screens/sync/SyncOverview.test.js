@@ -73,7 +73,7 @@ it('warns before switching off with changes that the cloud copy lacks', async ()
 
   await user.press(screen.getByRole('button', { name: 'Switch off cloud sync' }));
 
-  expect(screen.getByText(/not in the cloud copy yet/)).toBeOnTheScreen();
+  expect(screen.getByText('Your cloud copy still lacks 1 change.')).toBeOnTheScreen();
 });
 
 it.each([

@@ -46,10 +46,21 @@ export function createRecordService({ crashReporter, crypto, deviceName, session
       .catch((error) => crashReporter.recordError('log_deletion', error));
   }
 
+  async function markDamagedFile(fileId) {
+    if (await recordState.markDamagedFile(fileId)) notifyListeners(ENTRIES_PARTITION);
+  }
+
+  const handleUnreadableFile = (fileId) =>
+    markDamagedFile(fileId).catch((error) => crashReporter.recordError('file_damage', error));
+
   function start() {
     prefillSelf();
     recordState.loadEntries();
-    return [session.store.subscribe(prefillSelf), store.subscribe(deleteLogAfterDeletions)];
+    return [
+      session.store.subscribe(prefillSelf),
+      store.subscribe(deleteLogAfterDeletions),
+      storage.subscribeToUnreadableFiles(handleUnreadableFile),
+    ];
   }
 
   async function retryLoad() {
@@ -111,17 +122,10 @@ export function createRecordService({ crashReporter, crypto, deviceName, session
     );
   }
 
-  /** Calls `listener({ partition })` after each edit on this phone, but not after a merge. */
+  /** Calls `listener({ partition })` after each edit or damaged file, but not after a merge. */
   function subscribeToEdits(listener) {
     editListeners.add(listener);
     return () => editListeners.delete(listener);
-  }
-
-  async function saveMissingFile(fileId, ciphertext) {
-    await storage.writeEncryptedFile(fileId, ciphertext);
-    const missingFileIds = new Set(store.getState().missingFileIds);
-    missingFileIds.delete(fileId);
-    store.setState({ missingFileIds });
   }
 
   return {
@@ -139,6 +143,7 @@ export function createRecordService({ crashReporter, crypto, deviceName, session
     isIncomplete: merger.isIncomplete,
     getSnapshot: merger.getSnapshot,
     mergePartition: merger.mergePartition,
-    saveMissingFile,
+    markDamagedFile,
+    saveMissingFile: recordState.saveMissingFile,
   };
 }

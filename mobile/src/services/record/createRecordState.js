@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import { INITIAL_FILE_STATE, createRecordFiles } from './createRecordFiles';
 import { listEntryChanges } from '../../domain/record/edits';
 import { EMPTY_ENTRIES, listEntries, updateEntries } from '../../domain/record/entries';
 import {
@@ -9,7 +10,6 @@ import {
   getLogPartition,
   getPartition,
 } from '../../domain/record/partitions';
-import { listVersionFileIds } from '../../domain/record/versions';
 import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 
@@ -39,20 +39,14 @@ export function createRecordState({ crashReporter, repository, storage }) {
     loadedMonths: [],
     /** @type {Record<string, import('./recordRows').PartitionState>} Complete once `isLoaded`. */
     partitions: {},
-    /** Files of attachments that this phone lacks. */
-    missingFileIds: new Set(),
+    ...INITIAL_FILE_STATE,
   }));
+  const recordFiles = createRecordFiles({ storage, store });
   const homeDates = listDates(HOME_DAY_OFFSETS);
 
   const addEntries = (savedEntries) => updateEntries(store.getState().entries, { savedEntries });
   const addPartitionState = (state) => ({ ...store.getState().partitions, [state.name]: state });
   const isMonthLoaded = (partition) => store.getState().loadedMonths.includes(partition);
-
-  async function findMissingFileIds(entryList) {
-    const storedFileIds = new Set(await storage.listFileIds());
-    const fileIds = listVersionFileIds(entryList.flatMap((entry) => entry.versions));
-    return fileIds.filter((id) => !storedFileIds.has(id));
-  }
 
   async function getPartitionState(name) {
     if (!store.getState().partitions[name]) {
@@ -92,8 +86,8 @@ export function createRecordState({ crashReporter, repository, storage }) {
     for (const name of await repository.listPartitions())
       await mutex.runExclusive(() => getPartitionState(name));
     const remainingEntries = await repository.readRemainingEntries();
-    const missingFileIds = new Set(await findMissingFileIds(remainingEntries));
-    store.setState({ entries: addEntries(remainingEntries), missingFileIds, isLoaded: true });
+    const fileState = await recordFiles.loadState(addEntries(remainingEntries));
+    store.setState({ entries: addEntries(remainingEntries), ...fileState, isLoaded: true });
   }
 
   async function loadEntries() {
@@ -149,21 +143,10 @@ export function createRecordState({ crashReporter, repository, storage }) {
     return { entryList, isInStore };
   }
 
-  async function publishChanges(changes) {
-    const hasFiles = changes.savedEntries.some(
-      ({ versions }) => listVersionFileIds(versions).length > 0,
-    );
-    const newMissingIds = hasFiles ? await findMissingFileIds(changes.savedEntries) : [];
-    const state = store.getState();
-    const entries = updateEntries(state.entries, changes);
-    const candidateIds = new Set([...state.missingFileIds, ...newMissingIds]);
-    const listMissingIds = () =>
-      listVersionFileIds(listEntries(entries).flatMap((entry) => entry.versions)).filter((id) =>
-        candidateIds.has(id),
-      );
-    const missingFileIds =
-      candidateIds.size === 0 ? state.missingFileIds : new Set(listMissingIds());
-    store.setState({ entries, missingFileIds });
+  async function publishChanges(changes, partition) {
+    const entries = updateEntries(store.getState().entries, changes);
+    const fileState = partition === ENTRIES_PARTITION && (await recordFiles.buildState(entries));
+    store.setState({ entries, ...fileState });
   }
 
   /** Applies `edit` to the partition that `state` names, in one transaction with `otherRows`. */
@@ -174,7 +157,7 @@ export function createRecordState({ crashReporter, repository, storage }) {
     const changes = listEntryChanges(entries, edit);
     await repository.writeChanges({ ...changes, state, supersededIds }, otherRows);
     store.setState({ partitions: addPartitionState(state) });
-    if (!unloadedEntries) await publishChanges(changes);
+    if (!unloadedEntries) await publishChanges(changes, state.name);
   }
 
   return {
@@ -187,5 +170,8 @@ export function createRecordState({ crashReporter, repository, storage }) {
     getPartitionState,
     readPartition,
     commitEdit,
+    markDamagedFile: (fileId) => runExclusive(() => recordFiles.markDamagedFile(fileId)),
+    saveMissingFile: (fileId, ciphertext) =>
+      runExclusive(() => recordFiles.saveMissingFile(fileId, ciphertext)),
   };
 }

@@ -88,5 +88,8 @@ export function createDamageRegistry({ fileReferences, readDecryptedRows, writeC
     updateValues(values);
   }
 
-  return { store, load, addRows, checkRows, dismissRows };
+  const listFileIds = () =>
+    [...valuesByKey.values()].flatMap((value) => fileReferences.listFileIds(getRegistryRow(value)));
+
+  return { store, load, listFileIds, addRows, checkRows, dismissRows };
 }

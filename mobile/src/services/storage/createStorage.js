@@ -37,6 +37,7 @@ export function createStorage({
   const writeMutex = new Mutex();
   const fileReferences = createFileReferenceIndex();
   const damageRegistry = createDamageRegistry({ fileReferences, readDecryptedRows, writeChanges });
+  const unreadableFileListeners = new Set();
   let cipher = null;
   let isErased = false;
 
@@ -149,14 +150,19 @@ export function createStorage({
    */
   const commit = (changes) => runWrite(() => writeChanges(changes));
 
+  /** Replaces a file of the same `id`, which the adapter's write does not. */
   const writeEncryptedFile = (id, ciphertext) =>
-    runWrite(() => files.writeStoredFile(id, ciphertext));
+    runWrite(async () => {
+      await files.deleteStoredFile(id);
+      await files.writeStoredFile(id, ciphertext);
+    });
 
   /** @returns {Promise<StoredFile>} The descriptor to keep in the row that owns the file. */
   async function writeFile(bytes) {
     const id = crypto.createUuid();
     const key = await crypto.getRandomBytes(FILE_KEY_LENGTH);
-    await writeEncryptedFile(id, await crypto.encryptBytes(bytes, key));
+    const ciphertext = await crypto.encryptBytes(bytes, key);
+    await runWrite(() => files.writeStoredFile(id, ciphertext));
     return { id, key: base64.encode(key), byteCount: bytes.length };
   }
 
@@ -165,10 +171,17 @@ export function createStorage({
     try {
       return await crypto.decryptBytes(await files.readStoredFile(id), base64.decode(key));
     } catch (cause) {
+      unreadableFileListeners.forEach((listener) => listener(id));
       throw new AppError('file_unreadable', `The stored file id=${id} is missing or damaged`, {
         cause,
       });
     }
+  }
+
+  /** Calls `listener(fileId)` whenever `readFile` fails. */
+  function subscribeToUnreadableFiles(listener) {
+    unreadableFileListeners.add(listener);
+    return () => unreadableFileListeners.delete(listener);
   }
 
   /** Deletes every row, secret and file. This instance accepts no write afterwards. */
@@ -187,13 +200,16 @@ export function createStorage({
     erase,
     readRow,
     readRows,
+    readFullRows,
     listRowIds,
     commit,
     damageStore: damageRegistry.store,
     checkDamagedRows: (rows, options) => runWrite(() => damageRegistry.checkRows(rows, options)),
     dismissDamagedRows: (rows) => runWrite(() => damageRegistry.dismissRows(rows)),
+    listDamagedRowFileIds: damageRegistry.listFileIds,
     writeFile,
     readFile,
+    subscribeToUnreadableFiles,
     writeEncryptedFile,
     readEncryptedFile: (id) => files.readStoredFile(id),
     listFileIds: () => files.listStoredFileIds(),

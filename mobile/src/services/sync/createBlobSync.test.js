@@ -61,13 +61,16 @@ it('merges the entries that two phones added offline', async () => {
   }
 });
 
-it('sends one request for an unchanged record, also after a restart', async () => {
+it('requests only the two lists for an unchanged record after a restart', async () => {
   await addSyncedMedicine('Ibuprofen');
   deviceB.connection.requests.length = 0;
 
   await (await restartServices(deviceB)).sync.waitUntilIdle();
 
-  expect(deviceB.connection.requests).toEqual(['GET /sync/partitions 200']);
+  expect(deviceB.connection.requests).toEqual([
+    'GET /sync/partitions 200',
+    'GET /sync/attachments 200',
+  ]);
 });
 
 it('uploads nothing after it only received changes', async () => {

@@ -1,11 +1,11 @@
-import { base64 } from '@scure/base';
+import { millisecondsInHour } from 'date-fns/constants';
 
+import { createFileTransfers, getRepairRequestId, isFileFailure } from './createFileTransfers';
 import { ENTRIES_PARTITION } from '../../domain/record/partitions';
-import { areFilesSynced } from '../../domain/sync/syncStatus';
-import { AppError } from '../../utils/AppError';
+import { isFileCheckCurrent } from '../../domain/sync/syncStatus';
 
-// A server rollback can lose files without changing the blob's revision.
-const RECHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
+// A file that the server loses and a repair request change no blob's revision.
+const RECHECK_INTERVAL_MS = millisecondsInHour;
 
 /** Returns the stored files of `versions`, smallest first so that thumbnails arrive early. */
 function listFiles(versions) {
@@ -17,69 +17,103 @@ function listFiles(versions) {
   return [...filesById.values()].sort((left, right) => left.byteCount - right.byteCount);
 }
 
-const countAttachments = (files) => files.filter((file) => !file.isThumbnail).length;
-
 /**
- * Transfers the record's files as their stored ciphertext. `assertActive` is called
- * before each transfer and ends the work by throwing.
+ * Gives the phone and the server an intact copy of each of the record's files. `assertActive` is
+ * called before each transfer and ends the work by throwing.
  */
 export function createFileSync({ crypto, fileTracker, record, storage, syncApi, syncState }) {
   const { store } = syncState;
+  const transfers = createFileTransfers({ crypto, record, storage, syncApi });
+  /** Files whose remote copy failed authentication. They are not downloaded until it is repaired. */
+  const damagedRemoteIds = new Set();
+  /** The time of the last check since the launch, or null if that did not finish. */
+  let checkedAt = null;
 
-  async function partitionFiles(files) {
-    const storedIds = new Set(await storage.listFileIds());
-    return {
-      localFiles: files.filter(({ id }) => storedIds.has(id)),
-      missingFiles: files.filter(({ id }) => !storedIds.has(id)),
-    };
+  const isMissing = ({ id }) => record.store.getState().missingFileIds.has(id);
+  const getRemoteState = ({ id }) => store.getState().fileCheck?.remoteFiles?.[id];
+
+  function setRemoteState({ id }, remoteState) {
+    store.setState(({ fileCheck }) => ({
+      fileCheck: { ...fileCheck, remoteFiles: { ...fileCheck.remoteFiles, [id]: remoteState } },
+    }));
   }
 
-  async function uploadFile({ id }) {
-    await syncApi.uploadAttachment(id, await storage.readEncryptedFile(id));
-  }
-
-  /** A file that the server lacks, or that fails authentication, stays missing. */
-  async function downloadFile({ id, key }) {
-    const ciphertext = await syncApi.downloadAttachment(id);
-    if (!ciphertext) return;
-    await crypto.decryptBytes(ciphertext, base64.decode(key)).catch((cause) => {
-      throw new AppError('sync_file_damaged', `The file id=${id} fails authentication`, { cause });
-    });
-    await record.saveMissingFile(id, ciphertext);
-  }
-
-  /** Both directions run concurrently, so that a full quota or a full disk stops only one. */
-  async function transferFiles({ uploads = [], downloads }, assertActive) {
-    const totalCount = countAttachments([...uploads, ...downloads]);
+  /**
+   * Runs the `queues` concurrently, so that a full quota or a full disk stops only one. A queue's
+   * `transferFile` rejects to stop it, or returns an error to report once all have finished.
+   */
+  async function runQueues(queues, assertActive) {
+    const allFiles = queues.flatMap(({ files }) => files);
+    const totalCount = allFiles.filter((file) => !file.isThumbnail).length;
     let completedCount = 0;
-    let damageError = null;
+    const fileErrors = [];
     const publishProgress = () =>
       store.setState({ fileProgress: totalCount > 0 ? { completedCount, totalCount } : null });
 
-    async function transferQueue(files, transferFile) {
+    async function runQueue({ files, transferFile }) {
       for (const file of files) {
         assertActive();
-        await transferFile(file).catch((error) => {
-          if (error.code !== 'sync_file_damaged') throw error;
-          damageError = error;
-        });
+        const error = await transferFile(file);
+        if (error) fileErrors.push(error);
         if (!file.isThumbnail) completedCount += 1;
         publishProgress();
       }
     }
 
     publishProgress();
-    const results = await Promise.allSettled([
-      transferQueue(uploads, uploadFile),
-      transferQueue(downloads, downloadFile),
-    ]);
+    const results = await Promise.allSettled(queues.map(runQueue));
     store.setState({ fileProgress: null });
-    const error = results.find((result) => result.status === 'rejected')?.reason ?? damageError;
+    const error = results.find((result) => result.status === 'rejected')?.reason ?? fileErrors[0];
     if (error) throw error;
   }
 
+  async function sendFile(file, remoteIds) {
+    try {
+      const send = remoteIds.has(file.id) ? transfers.repairFile : transfers.uploadFile;
+      if (await send(file)) setRemoteState(file, 'listed');
+    } catch (error) {
+      if (error.status !== 500) throw error;
+      return error;
+    }
+  }
+
+  async function receiveFile(file, remoteIds) {
+    const requestId = getRepairRequestId(file.id);
+    try {
+      await transfers.downloadFile(file);
+    } catch (error) {
+      if (!isFileFailure(error)) throw error;
+      await transfers.requestRepair(file);
+      setRemoteState(file, 'unreadable');
+      if (error.code !== 'sync_file_damaged') return error;
+      damagedRemoteIds.add(file.id);
+      return null;
+    }
+    setRemoteState(file, 'listed');
+    if (remoteIds.has(requestId)) await syncApi.deleteAttachment(requestId);
+  }
+
+  function transferFiles(files, remoteIds, assertActive) {
+    const hasRepairRequest = ({ id }) => remoteIds.has(getRepairRequestId(id));
+    const awaitsRepair = (file) => hasRepairRequest(file) && damagedRemoteIds.has(file.id);
+    const uploads = files.filter(
+      (file) => !isMissing(file) && (!remoteIds.has(file.id) || hasRepairRequest(file)),
+    );
+    const downloads = files.filter(
+      (file) => isMissing(file) && remoteIds.has(file.id) && !awaitsRepair(file),
+    );
+    return runQueues(
+      [
+        { files: uploads, transferFile: (file) => sendFile(file, remoteIds) },
+        { files: downloads, transferFile: (file) => receiveFile(file, remoteIds) },
+      ],
+      assertActive,
+    );
+  }
+
   async function deleteFiles(fileIds, remoteIds, assertActive) {
-    for (const id of fileIds.filter((fileId) => remoteIds.has(fileId))) {
+    const attachmentIds = fileIds.flatMap((id) => [id, getRepairRequestId(id)]);
+    for (const id of attachmentIds.filter((attachmentId) => remoteIds.has(attachmentId))) {
       assertActive();
       await syncApi.deleteAttachment(id);
     }
@@ -87,44 +121,49 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
     await fileTracker.deleteExpiredFiles();
   }
 
-  function isCheckDue() {
-    const state = store.getState();
-    return !areFilesSynced(state) || Date.now() - state.fileCheck.checkedAt > RECHECK_INTERVAL_MS;
-  }
+  const isCheckDue = () =>
+    checkedAt === null ||
+    Math.abs(Date.now() - checkedAt) > RECHECK_INTERVAL_MS ||
+    !isFileCheckCurrent(store.getState()) ||
+    record.store.getState().missingFileIds.size > 0;
 
   async function syncFiles(assertActive) {
+    checkedAt = null;
     const { revision, syncedEditCount } = syncState.getPartition(ENTRIES_PARTITION);
     const { versions, editCount, isIncomplete } = await record.getSnapshot();
     const files = listFiles(versions);
     const deletedIds = await fileTracker.trackFiles(files.map((file) => file.id));
-    const { localFiles, missingFiles } = await partitionFiles(files);
     const remoteIds = new Set(await syncApi.listAttachmentIds());
-    const isRemote = (file) => remoteIds.has(file.id);
-
-    // The blob still refers to the files of a deletion that has not synced.
-    if (editCount === syncedEditCount && !isIncomplete)
-      await deleteFiles(deletedIds, remoteIds, assertActive);
-    const uploads = localFiles.filter((file) => !isRemote(file));
-    await transferFiles({ uploads, downloads: missingFiles.filter(isRemote) }, assertActive);
-
-    const { missingFileIds } = record.store.getState();
-    const awaitedFiles = missingFiles.filter(
-      (file) => !isRemote(file) || missingFileIds.has(file.id),
+    const remoteFiles = Object.fromEntries(
+      files
+        .filter(({ id }) => remoteIds.has(id))
+        .map(({ id }) => [id, remoteIds.has(getRepairRequestId(id)) ? 'unreadable' : 'listed']),
     );
-    store.setState({ awaitedFileCount: countAttachments(awaitedFiles) });
-    if (awaitedFiles.length > 0) return;
-    await syncState.saveFileCheck({ revision, checkedAt: Date.now() });
+    store.setState({ fileCheck: { revision, remoteFiles } });
+
+    try {
+      // The blob still refers to the files of a deletion that has not synced.
+      if (editCount === syncedEditCount && !isIncomplete)
+        await deleteFiles(deletedIds, remoteIds, assertActive);
+      await transferFiles(files, remoteIds, assertActive);
+    } finally {
+      await syncState.saveFileCheck(store.getState().fileCheck);
+    }
+    checkedAt = Date.now();
   }
 
-  /** Downloads every intact file that the server has and this phone lacks. */
+  /**
+   * Downloads every intact file that the server has and this phone lacks. A file that is known to be
+   * unreadable may fail again, because the user has been warned of it.
+   */
   async function downloadMissingFiles(assertActive) {
-    const { versions } = await record.getSnapshot();
-    const { missingFiles } = await partitionFiles(listFiles(versions));
-    try {
-      await transferFiles({ downloads: missingFiles }, assertActive);
-    } catch (error) {
-      if (error.code !== 'sync_file_damaged') throw error;
-    }
+    const files = listFiles((await record.getSnapshot()).versions).filter(isMissing);
+    const transferFile = (file) =>
+      transfers.downloadFile(file).catch((error) => {
+        const isKnownFailure = isFileFailure(error) && getRemoteState(file) === 'unreadable';
+        if (error.code !== 'sync_file_damaged' && !isKnownFailure) throw error;
+      });
+    await runQueues([{ files, transferFile }], assertActive);
   }
 
   return { isCheckDue, syncFiles, downloadMissingFiles };
