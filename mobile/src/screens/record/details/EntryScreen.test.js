@@ -15,7 +15,7 @@ beforeEach(async () => {
 const renderEntry = ({ kind, id }) =>
   renderScreen(EntryScreen, { services, params: { kind, entryId: id } });
 
-it('keeps the version that the user chooses', async () => {
+it('keeps the value that the user chooses', async () => {
   await mergeVersions(services, [
     buildVersion('medicine', { strength: '5 mg' }, { entryId: 'drops' }),
     buildVersion(
@@ -27,7 +27,8 @@ it('keeps the version that the user chooses', async () => {
   const { user } = await renderEntry({ kind: 'medicine', id: 'drops' });
   await pressButtons(user, 'Compare and choose');
 
-  await user.press(screen.getAllByRole('button', { name: 'Keep this version' })[1]);
+  await user.press(screen.getByRole('radio', { name: /^5 mg/ }));
+  await pressButtons(user, 'Keep my choice');
 
   expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   expect(screen.getByText('5 mg')).toBeOnTheScreen();
@@ -44,9 +45,10 @@ it('keeps the entry when its deletion is cancelled', async () => {
 });
 
 it('shows a message when the open entry was deleted on another phone', async () => {
-  await renderEntry(await addEntry(services, 'vaccination'));
+  const vaccination = await addEntry(services, 'vaccination');
+  await renderEntry(vaccination);
 
-  await act(() => mergeVersions(services, []));
+  await act(() => mergeVersions(services, [], [vaccination.versions[0].id]));
 
   expect(screen.getByText('This has been deleted')).toBeOnTheScreen();
 });

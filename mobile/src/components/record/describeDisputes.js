@@ -1,0 +1,65 @@
+import { compareFields, describeName } from '../../domain/record/fieldTexts';
+import { KINDS } from '../../domain/record/kinds';
+import { joinLabels } from '../../utils/joinLabels';
+
+const isDifferent = ({ texts }) => new Set(texts).size > 1;
+
+function listDisputedFields(kind, { options }, context) {
+  const { t, entries } = context;
+  const values = options.map(({ value }) => value);
+  const compareReference = (name, referencedKind) => ({
+    label: t(`record.sections.${referencedKind}.one`),
+    texts: values.map((value) => describeName(entries[referencedKind].get(value[name]), t)),
+  });
+  const ownFields = compareFields(
+    values.map((value) => KINDS[kind].describeFields(value, context)),
+  );
+  const differentFields = [
+    compareReference('personId', 'person'),
+    compareReference('refId', 'medicine'),
+    ...ownFields,
+  ].filter(isDifferent);
+  // Options can differ only in what has no text, such as a newer app's field.
+  return differentFields.length > 0
+    ? differentFields
+    : [
+        {
+          label: t('record.conflict.otherDetail'),
+          texts: values.map(() => t('record.conflict.hiddenValue')),
+        },
+      ];
+}
+
+function describeSource(option, options, { t, formatters }) {
+  const namesakes = options.filter(({ deviceName }) => deviceName === option.deviceName);
+  const latest = namesakes.reduce((left, right) => (right.savedAt > left.savedAt ? right : left));
+  return joinLabels(
+    option.deviceName ?? t('record.conflict.unnamedPhone'),
+    formatters.formatDateTime(option.savedAt),
+    namesakes.length > 1 && t(`record.conflict.${option === latest ? 'later' : 'earlier'}`),
+  );
+}
+
+/**
+ * Returns `{ label, options: [{ text, source }] }` for each of the entry's disputes. `source` names
+ * the phone and the time. `context` is the result of `useTextContext`.
+ */
+export function describeDisputes({ kind, disputes }, context) {
+  return disputes.map((dispute) => {
+    const fields = listDisputedFields(kind, dispute, context);
+    function describeOption(optionIndex) {
+      const lines = fields.map(({ label, texts }) => {
+        const text = texts[optionIndex] ?? context.t('record.notSpecified');
+        return fields.length > 1 ? `${label}: ${text}` : text;
+      });
+      return lines.join('\n');
+    }
+    return {
+      label: joinLabels(...fields.map(({ label }) => label)),
+      options: dispute.options.map((option, optionIndex) => ({
+        text: describeOption(optionIndex),
+        source: describeSource(option, dispute.options, context),
+      })),
+    };
+  });
+}
