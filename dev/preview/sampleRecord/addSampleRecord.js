@@ -54,18 +54,30 @@ async function buildDocument(crypto, { attachment, render, renderThumbnail, ...d
   };
 }
 
-function buildConflictingVersion(entries) {
-  const medicine = entries.find(({ value }) => value.name === 'Cetirizine');
-  const value = { ...medicine.value, strength: '10 mg/ml', form: 'drops' };
-  return buildVersion(
-    { ...medicine, value, savedOn: getRelativeDate({ days: -1 }) },
-    'other phone',
+/** Returns Jonas's versions of some entries, which know nothing of Hanna's. */
+function buildConflictingVersions(entries) {
+  const findEntry = (isMatch) => entries.find(({ value }) => isMatch(value));
+  const plan = findEntry(({ items }) => items?.length > 1);
+  const [firstItem, ...otherItems] = plan.value.items;
+  return [
+    [findEntry(({ name }) => name === 'Mila'), { allergies: 'House dust mites, Penicillin' }],
+    [findEntry(({ name }) => name === 'Cetirizine'), { strength: '10 mg/ml', form: 'drops' }],
+    [plan, { items: [{ ...firstItem, dose: '1 puff' }, ...otherItems] }],
+    [
+      findEntry(({ vaccine, dose }) => vaccine === 'TBE' && dose === '1st dose'),
+      { nextDue: getRelativeDate({ months: 2 }) },
+    ],
+  ].map(([entry, changes]) =>
+    buildVersion(
+      { ...entry, value: { ...entry.value, ...changes }, savedOn: getRelativeDate({ days: -1 }) },
+      'other phone',
+    ),
   );
 }
 
 /**
  * Adds the sample family once. Ids and keys are the same in every browser, so two of them merge
- * without duplicates. `isMidSync` adds a conflict and leaves out the files.
+ * without duplicates. `isMidSync` adds conflicts and leaves out the files.
  */
 export async function addSampleRecord({ adapters, flags, record }, { isMidSync = false } = {}) {
   if (flags.store.getState()[FLAG_NAME]) return;
@@ -78,7 +90,7 @@ export async function addSampleRecord({ adapters, flags, record }, { isMidSync =
     ...documents,
     ...listReminderEntries(familyEntries),
   ].map((entry) => buildVersion(entry));
-  if (isMidSync) sampleVersions.push(buildConflictingVersion(familyEntries));
+  if (isMidSync) sampleVersions.push(...buildConflictingVersions(familyEntries));
 
   const snapshots = splitIntoPartitions({ versions: sampleVersions, supersededIds: [] });
   for (const [partition, snapshot] of Object.entries(snapshots))

@@ -2,23 +2,24 @@ import { compareFields, describeName } from '../../domain/record/fieldTexts';
 import { KINDS } from '../../domain/record/kinds';
 import { joinLabels } from '../../utils/joinLabels';
 
-const isDifferent = ({ texts }) => new Set(texts).size > 1;
+/** Returns `{ label, texts }` for each field of the entry `kind` that differs among `values`. */
+export function listDifferentFields(kind, values, context) {
+  const { t, entries } = context;
+  const describeFields = (value) => [
+    {
+      name: 'personId',
+      label: t('record.sections.person.one'),
+      text: describeName(entries.person.get(value.personId), t),
+    },
+    ...KINDS[kind].describeFields(value, context),
+  ];
+  return compareFields(values.map(describeFields)).filter(({ texts }) => new Set(texts).size > 1);
+}
 
 function listDisputedFields(kind, { options }, context) {
-  const { t, entries } = context;
+  const { t } = context;
   const values = options.map(({ value }) => value);
-  const compareReference = (name, referencedKind) => ({
-    label: t(`record.sections.${referencedKind}.one`),
-    texts: values.map((value) => describeName(entries[referencedKind].get(value[name]), t)),
-  });
-  const ownFields = compareFields(
-    values.map((value) => KINDS[kind].describeFields(value, context)),
-  );
-  const differentFields = [
-    compareReference('personId', 'person'),
-    compareReference('refId', 'medicine'),
-    ...ownFields,
-  ].filter(isDifferent);
+  const differentFields = listDifferentFields(kind, values, context);
   // Options can differ only in what has no text, such as a newer app's field.
   return differentFields.length > 0
     ? differentFields

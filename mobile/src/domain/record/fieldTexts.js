@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { getItemMedicine } from './plans';
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
 import { joinLabels } from '../../utils/joinLabels';
 
@@ -74,18 +75,19 @@ export function listPossibleLists(entryList) {
   );
 }
 
-function joinDistinctTexts(texts, separator, emptyText) {
-  if (!texts.some(Boolean)) return null;
-  return [...new Set(texts.map((text) => text || emptyText))].join(separator);
+/** Returns the distinct `texts`, with a label for an empty one, or none if all are empty. */
+export function listAlternatives(texts, t) {
+  if (!texts.some(Boolean)) return [];
+  return [...new Set(texts.map((text) => text || t('record.conflict.empty')))];
 }
 
-/** "5 ml or 2.5 ml", the one text if all `texts` are equal, or null if all are empty. */
+/** "5 ml or 2.5 ml", or the one text if all `texts` are equal. */
 export const joinAlternatives = (texts, t) =>
-  joinDistinctTexts(texts, ` ${t('record.conflict.or')} `, t('record.conflict.empty'));
+  listAlternatives(texts, t).join(` ${t('record.conflict.or')} `);
 
 /** Like `joinAlternatives`, with a line for each, for texts that can be lists or sentences. */
 export const stackAlternatives = (texts, t) =>
-  joinDistinctTexts(texts, `\n${t('record.conflict.or')} `, t('record.conflict.empty'));
+  listAlternatives(texts, t).join(`\n${t('record.conflict.or')} `);
 
 /** Returns `describeValue(value)` for all possible values of `entry`, as one text. */
 export const describeAlternatives = (entry, describeValue, t) =>
@@ -94,6 +96,27 @@ export const describeAlternatives = (entry, describeValue, t) =>
 /** The name of a person or a medicine, or null for a missing `entry`. */
 export const describeName = (entry, t) =>
   entry ? describeAlternatives(entry, ({ name }) => name, t) : null;
+
+/** Returns the possible values of the medicine of a plan item. */
+export function listItemMedicines(item, medicinesById, t) {
+  const medicine = medicinesById.get(item.medicineId);
+  return medicine ? listPossibleValues(medicine) : [getItemMedicine(item, medicinesById, t)];
+}
+
+/** Returns the `name` and the `details` of the medicine of a plan item. */
+export function describeItemMedicine(item, medicinesById, t) {
+  const medicines = listItemMedicines(item, medicinesById, t);
+  return {
+    name: joinAlternatives(
+      medicines.map(({ name }) => name),
+      t,
+    ),
+    details: stackAlternatives(
+      medicines.map(({ strength, form }) => joinLabels(strength, form)),
+      t,
+    ),
+  };
+}
 
 /** Returns `{ name, label, texts }` for each field, with its text in each of the `FieldText` lists. */
 export function compareFields(fieldLists) {

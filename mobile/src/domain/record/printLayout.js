@@ -1,7 +1,7 @@
 import colors from '../../constants/colors.json';
 import { escapeHtml } from '../../utils/escapeHtml';
 
-const { text, textMuted, brand, border, accent, accentMuted } = colors.light;
+const { text, textMuted, brand, border, accent, accentMuted, warningMuted } = colors.light;
 
 // A long record gets a smaller font so that it fits one page. No row is ever left out.
 const FONT_SIZES = [
@@ -31,37 +31,63 @@ const STYLES = `
   footer { margin-top: 2em; }
   .overline { color: ${brand}; font-weight: 600; letter-spacing: 0.1em; text-transform: uppercase; }
   .alert { padding: 0.6em 0.9em; border-left: 3pt solid ${accent}; background: ${accentMuted};
-    font-weight: 600; }`;
+    font-weight: 600; }
+  mark { background: ${warningMuted}; color: ${text}; }
+  mark i { font-weight: normal; }
+  td mark, td mark span, .alert mark span { display: block; }
+  .alert mark { background: none; }
+  .note { margin-top: 1em; padding: 0.6em 0.9em; background: ${warningMuted}; }`;
 
-const renderCells = (tagName, cells) =>
-  `<tr>${cells.map((cell) => `<${tagName}>${escapeHtml(cell || '–')}</${tagName}>`).join('')}</tr>`;
+/** @typedef {string | string[]} PrintText Plain text, or the alternatives of a disputed value. */
 
-function renderSection({ heading, paragraph, isAlert, columns, rows = [] }) {
+function renderText(printText, orLabel) {
+  const [first, ...others] = [printText].flat().map((part) => escapeHtml(part || '–'));
+  if (others.length === 0) return first ?? '–';
+  const otherSpans = others.map((other) => `<span><i>${escapeHtml(orLabel)}</i> ${other}</span>`);
+  return `<mark><span>${first}</span> ${otherSpans.join(' ')}</mark>`;
+}
+
+function renderSection({ heading, items = [], isAlert, columns, rows = [] }, render) {
+  const renderCells = (tagName, cells) =>
+    `<tr>${cells.map((cell) => `<${tagName}>${render(cell)}</${tagName}>`).join('')}</tr>`;
   const content =
     rows.length > 0
       ? `<table><thead>${renderCells('th', columns)}</thead>
          <tbody>${rows.map((cells) => renderCells('td', cells)).join('')}</tbody></table>`
-      : `<p class="${isAlert ? 'alert' : 'muted'}">${escapeHtml(paragraph)}</p>`;
-  return `<h2>${escapeHtml(heading)}</h2>${content}`;
+      : `<p class="${isAlert ? 'alert' : 'muted'}">${items.map(render).join(', ')}</p>`;
+  return `<h2>${render(heading)}</h2>${content}`;
 }
 
 /**
- * Returns a printable HTML page. All arguments are plain text. A section is
- * `{ heading, columns, rows }`, and shows its `paragraph` when it has no rows.
+ * Returns a printable HTML page from `PrintText`s. A section is `{ heading, columns, rows }`, and
+ * shows its `items` as a paragraph when it has no rows. `conflictNote` appears with alternatives.
  */
-export function renderPrintPage({ overline, title, subtitle, sections, footer }) {
+export function renderPrintPage({
+  overline,
+  title,
+  subtitle,
+  sections,
+  footer,
+  orLabel,
+  conflictNote,
+}) {
+  const render = (printText) => renderText(printText, orLabel);
   const rowCount = sections.flatMap((section) => section.rows ?? []).length;
   const { points } = FONT_SIZES.find(({ maxRowCount }) => rowCount <= maxRowCount);
+  const header = `<header>
+          <p class="overline">${render(overline)}</p>
+          <h1>${render(title)}</h1>
+          <p class="muted">${render(subtitle)}</p>
+        </header>`;
+  const content = sections.map((section) => renderSection(section, render)).join('');
+  const hasAlternatives = `${header}${content}`.includes('<mark>');
   return `<!DOCTYPE html>
     <html>
       <head><meta charset="utf-8"><title>${escapeHtml(overline)}</title><style>${STYLES}</style></head>
       <body style="font-size: ${points}pt">
-        <header>
-          <p class="overline">${escapeHtml(overline)}</p>
-          <h1>${escapeHtml(title)}</h1>
-          <p class="muted">${escapeHtml(subtitle)}</p>
-        </header>
-        ${sections.map(renderSection).join('')}
+        ${header}
+        ${hasAlternatives ? `<p class="note">${escapeHtml(conflictNote)}</p>` : ''}
+        ${content}
         <footer>${escapeHtml(footer)}</footer>
       </body>
     </html>`;

@@ -1,41 +1,91 @@
 import { createReminderLabels } from './createReminderLabels';
 import { listEntries } from './entries';
-import { formatMedicineName } from './fieldTexts';
-import { describeTimes, describeValidity, getItemMedicine, getPlanStatus } from './plans';
+import {
+  formatMedicineName,
+  listAlternatives,
+  listItemMedicines,
+  listPossibleLists,
+  listPossibleValues,
+} from './fieldTexts';
+import { describeTimes, describeValidity, getPlanStatus } from './plans';
 import { renderPrintPage } from './printLayout';
-import { hasEndedBefore, listActiveSchedules } from './schedules';
+import { hasEndedBefore } from './schedules';
 import { sortEntries } from './sections';
 import { listVaccineSeries } from './vaccinations';
 import { joinLabels } from '../../utils/joinLabels';
 import { sortByKey } from '../../utils/sortByKey';
+import { normalizeText } from '../normalizeText';
 
 /** @typedef {{ t: Function, formatters: object, today: string }} PrintContext */
 
+/**
+ * One row of a medication table has an intake for each possible value of its plan or reminder.
+ *
+ * @typedef {{ medicineId: string, dose: string, timing: string, isCurrent: boolean }} Intake
+ */
+
 const listPersonEntries = (entries, kind, personId) =>
-  listEntries(entries, [kind]).filter(({ value }) => value.personId === personId);
+  listEntries(entries, [kind]).filter((entry) =>
+    listPossibleValues(entry).some((value) => value.personId === personId),
+  );
 
-const listPlanIntakes = ({ items }, t) =>
-  items.map(({ medicineId, dose, times }) => ({
-    medicineId,
-    dose,
-    timing: describeTimes(times, t),
-  }));
+const listTexts = (entry, describeValue, t) =>
+  listAlternatives(listPossibleValues(entry).map(describeValue), t);
 
-/** A medicine counts as current while a plan or an active reminder covers today. */
-function listCurrentIntakes(entries, personId, context) {
-  const { t, today } = context;
-  const planIntakes = sortEntries(listPersonEntries(entries, 'plan', personId))
-    .filter(({ value }) => getPlanStatus(value, today) === 'current')
-    .flatMap(({ value }) => listPlanIntakes(value, t));
-  const { formatTimes } = createReminderLabels({ ...context, entries });
-  const reminderIntakes = listActiveSchedules(entries)
-    .filter((schedule) => schedule.personId === personId && schedule.type === 'medication')
-    .filter((schedule) => schedule.startDate <= today && !hasEndedBefore(schedule, today))
-    .map((schedule) => ({ ...schedule, timing: formatTimes(schedule) }));
-  return [...planIntakes, ...reminderIntakes];
+/** @returns {Intake[][]} */
+function listPlanRows(plan, isCurrent, t) {
+  // The single options add the combinations of a disputed start and a disputed end.
+  const optionValues = plan.disputes.flatMap(({ options }) => options.map(({ value }) => value));
+  const values = [...listPossibleValues(plan), ...optionValues];
+  const itemIds = new Set(values.flatMap(({ items }) => items.map(({ id }) => id)));
+  return [...itemIds].map((itemId) =>
+    values.flatMap((value) =>
+      value.items
+        .filter(({ id }) => id === itemId)
+        .map((item) => ({
+          ...item,
+          timing: describeTimes(item.times, t),
+          isCurrent: isCurrent(value),
+        })),
+    ),
+  );
 }
 
-function buildIntakeTable(intakes, entries, t) {
+/** A medicine counts as current while a plan or an active reminder may cover today. */
+function listCurrentRows(entries, personId, context) {
+  const { t, today } = context;
+  const planRows = sortEntries(listPersonEntries(entries, 'plan', personId)).flatMap((plan) =>
+    listPlanRows(plan, (value) => getPlanStatus(value, today) === 'current', t),
+  );
+  const { formatTimes } = createReminderLabels({ ...context, entries });
+  const toIntake = (value) => ({
+    medicineId: value.refId,
+    dose: value.dose,
+    timing: formatTimes(value),
+    isCurrent:
+      value.isActive &&
+      value.personId === personId &&
+      value.startDate <= today &&
+      !hasEndedBefore(value, today),
+  });
+  const reminderRows = listPersonEntries(entries, 'reminder', personId)
+    .filter(({ value }) => value.type === 'medication')
+    .map((reminder) => listPossibleValues(reminder).map(toIntake));
+  return [...planRows, ...reminderRows].filter((row) => row.some(({ isCurrent }) => isCurrent));
+}
+
+function buildIntakeTable(rows, entries, t) {
+  function buildCells(intakes) {
+    const medicines = intakes.flatMap((intake) => listItemMedicines(intake, entries.medicine, t));
+    return [
+      medicines.map((medicine) => joinLabels(formatMedicineName(medicine), medicine.form)),
+      intakes.map(({ dose }) => dose),
+      intakes.map(({ timing, isCurrent }) =>
+        isCurrent ? timing : t('record.conflict.notCurrent'),
+      ),
+      medicines.map(({ notes }) => notes),
+    ].map((texts) => listAlternatives(texts, t));
+  }
   return {
     columns: [
       t('record.sections.medicine.one'),
@@ -43,19 +93,29 @@ function buildIntakeTable(intakes, entries, t) {
       t('record.print.when'),
       t('record.fields.notes'),
     ],
-    rows: intakes.map((intake) => {
-      const medicine = getItemMedicine(intake, entries.medicine, t);
-      const name = joinLabels(formatMedicineName(medicine), medicine.form);
-      return [name, intake.dose, intake.timing, medicine.notes];
-    }),
+    rows: rows.map(buildCells),
   };
 }
 
 function buildVaccinationTable(vaccinations, { t, formatters, today }) {
-  const formatDate = (date) => formatters.formatPattern(date, 'P');
+  const formatDate = (date) => date && formatters.formatPattern(date, 'P');
   const describeNextDue = (date) =>
-    joinLabels(formatDate(date), date < today && t('record.due.overdue'));
-  const series = sortByKey(listVaccineSeries(vaccinations), ({ latest }) => latest.value.date);
+    date && joinLabels(formatDate(date), date < today && t('record.due.overdue'));
+  const getVaccineKey = ({ latest }) => normalizeText(latest.value.vaccine);
+  const seriesLists = listPossibleLists(vaccinations).map(listVaccineSeries);
+  const sortedSeries = sortByKey(seriesLists.flat(), ({ latest }) => latest.value.date).reverse();
+
+  // With a disputed vaccine, a series can be missing from some of `seriesLists`.
+  function buildCells(vaccineKey) {
+    const series = seriesLists.map((list) => list.find((one) => getVaccineKey(one) === vaccineKey));
+    const values = series.map((one) => one?.latest.value);
+    return [
+      values.filter(Boolean).map(({ vaccine }) => vaccine),
+      series.map((one) => String(one?.doseCount ?? 0)),
+      values.map((value) => formatDate(value?.date)),
+      values.map((value) => describeNextDue(value?.nextDue)),
+    ].map((texts) => listAlternatives(texts, t));
+  }
   return {
     columns: [
       t('record.fields.vaccine'),
@@ -63,14 +123,7 @@ function buildVaccinationTable(vaccinations, { t, formatters, today }) {
       t('record.print.lastDose'),
       t('record.fields.nextDue'),
     ],
-    rows: series
-      .reverse()
-      .map(({ latest: { value }, doseCount }) => [
-        value.vaccine,
-        doseCount,
-        formatDate(value.date),
-        value.nextDue && describeNextDue(value.nextDue),
-      ]),
+    rows: [...new Set(sortedSeries.map(getVaccineKey))].map(buildCells),
   };
 }
 
@@ -79,43 +132,42 @@ function renderPersonPage(
   { overline, sections },
   { t, formatters: { formatDate }, today },
 ) {
-  const { name, birthDate, allergies } = person.value;
+  const allergies = listTexts(person, (value) => value.allergies, t);
   const allergySection = {
     heading: t('record.fields.allergies'),
-    paragraph: allergies ?? t('record.print.noneRecorded'),
-    isAlert: Boolean(allergies),
+    items: [allergies.length > 0 ? allergies : t('record.print.noneRecorded')],
+    isAlert: allergies.length > 0,
   };
+  const describeBirth = ({ birthDate }) => t('record.print.born', { date: formatDate(birthDate) });
   return renderPrintPage({
     overline,
-    title: name,
-    subtitle: t('record.print.born', { date: formatDate(birthDate) }),
+    title: listTexts(person, ({ name }) => name, t),
+    subtitle: listTexts(person, describeBirth, t),
     sections: [allergySection, ...sections],
     footer: t('record.print.footer', { date: formatDate(today) }),
+    orLabel: t('record.conflict.or'),
+    conflictNote: t('record.conflict.printNote'),
   });
 }
 
 /** @param {PrintContext} context */
 export function renderSummaryPage(entries, person, context) {
   const { t } = context;
-  const paragraph = t('record.print.noneRecorded');
-  const intakes = listCurrentIntakes(entries, person.id, context);
+  const items = [t('record.print.noneRecorded')];
+  const rows = listCurrentRows(entries, person.id, context);
   const otherMedicines = sortEntries(listPersonEntries(entries, 'medicine', person.id)).filter(
-    ({ id }) => !intakes.some(({ medicineId }) => medicineId === id),
+    ({ id }) => !rows.flat().some(({ medicineId }) => medicineId === id),
   );
   const vaccinations = listPersonEntries(entries, 'vaccination', person.id);
   const sections = [
-    {
-      heading: t('record.print.currentMedication'),
-      paragraph,
-      ...buildIntakeTable(intakes, entries, t),
-    },
+    { heading: t('record.print.currentMedication'), items, ...buildIntakeTable(rows, entries, t) },
     otherMedicines.length > 0 && {
       heading: t('record.print.otherMedicines'),
-      paragraph: otherMedicines.map(({ value }) => formatMedicineName(value)).join(', '),
+      items: otherMedicines.map((medicine) => listTexts(medicine, formatMedicineName, t)),
     },
     {
       heading: t('record.sections.vaccination.title'),
-      paragraph,
+      items,
       ...buildVaccinationTable(vaccinations, context),
     },
   ].filter(Boolean);
@@ -123,14 +175,20 @@ export function renderSummaryPage(entries, person, context) {
 }
 
 /** @param {PrintContext} context */
-export function renderPlanPage(entries, { value: plan }, context) {
+export function renderPlanPage(entries, plan, context) {
   const { t, formatters, today } = context;
+  const describeDates = (value) =>
+    describeValidity(value, { t, formatDate: formatters.formatDate, today });
   const planSection = {
-    heading: describeValidity(plan, { t, formatDate: formatters.formatDate, today }),
-    ...buildIntakeTable(listPlanIntakes(plan, t), entries, t),
+    heading: listTexts(plan, describeDates, t),
+    ...buildIntakeTable(
+      listPlanRows(plan, () => true, t),
+      entries,
+      t,
+    ),
   };
   return renderPersonPage(
-    entries.person.get(plan.personId),
+    entries.person.get(plan.value.personId),
     { overline: t('record.sections.plan.one'), sections: [planSection] },
     context,
   );

@@ -1,5 +1,6 @@
 import { SELF_PERSON_ID } from './entries';
 import { renderPlanPage, renderSummaryPage } from './printPages';
+import { buildMergedEntry } from '../../../test/factories/conflicts';
 import { buildEntries, buildEntry, buildPlanItem } from '../../../test/factories/record';
 import { buildMedicationReminder } from '../../../test/factories/reminders';
 import { translateToEnglish } from '../../../test/translateToEnglish';
@@ -76,4 +77,81 @@ it('prints a plan with its validity and the allergies', () => {
   expect(
     extractText(renderPlanPage(buildEntries([person, medicine, plan]), plan, CONTEXT)),
   ).toMatch(/Penicillin\|Since 2 November 2020\|.*Budesonide 200 µg\|2 puffs\|As needed/);
+});
+
+describe('after edits on two phones', () => {
+  const renderPersonText = (changes) => {
+    const child = buildMergedEntry('person', changes);
+    return extractText(renderSummaryPage(buildEntries([child]), child, CONTEXT));
+  };
+  const buildReminder = (changes) =>
+    buildMergedEntry('reminder', changes, { fields: { refId: medicine.id } });
+
+  it('the summary has the allergy from one and the corrected name from the other', () => {
+    expect(renderPersonText([{ name: 'Milla' }, { allergies: 'Penicillin' }])).toContain(
+      'Milla|Born 3 May 2017|Allergies|Penicillin|Current',
+    );
+  });
+
+  it.each([
+    [[{ allergies: 'Pollen' }, { allergies: 'Penicillin' }], 'Allergies|Pollen|or|Penicillin'],
+    [[{ name: 'Milla' }, { name: 'Mia' }], 'Milla|or|Mia'],
+    [[{ birthDate: '2017-05-04' }, { birthDate: '2018-05-03' }], '4 May 2017|or|Born 3 May 2018'],
+  ])('the summary shows both of %j', (changes, expectedText) => {
+    expect(renderPersonText(changes)).toContain(expectedText);
+  });
+
+  it('the summary explains its alternatives', () => {
+    expect(renderPersonText([{ name: 'Milla' }, { name: 'Mia' }])).toContain('on two phones');
+  });
+
+  it('the summary escapes an alternative', () => {
+    expect(renderPersonText([{ name: 'Milla' }, { name: '<b>' }])).toContain('or|&lt;b&gt;');
+  });
+
+  it('the summary shows both doses of a reminder in one row', () => {
+    const reminder = buildReminder([{ dose: '5 ml' }, { dose: '2.5 ml' }]);
+
+    expect(renderSummaryText(medicine, reminder)).toContain('200 µg|5 ml|or|2.5 ml|daily 08:00');
+  });
+
+  it('the summary lists a reminder that only one phone has ended', () => {
+    const reminder = buildReminder([{ endDate: '2027-01-05' }, { endDate: '2027-02-05' }]);
+
+    expect(renderSummaryText(medicine, reminder)).toContain('not currently taken|or|daily 08:00');
+  });
+
+  it('the summary lists a plan that is current only with one date from each phone', () => {
+    const changes = [
+      { validFrom: '2027-02-01', validTo: '2027-03-01' },
+      { validFrom: '2026-02-01', validTo: '2026-03-01' },
+    ];
+    const plan = buildMergedEntry('plan', changes, { fields: { items } });
+
+    expect(renderSummaryText(medicine, plan)).toContain('not currently taken|or|07:00, 19:00');
+  });
+
+  it('the summary shows both dates of a vaccination', () => {
+    const changes = [{ date: '2020-03-03' }, { date: '2021-03-03' }];
+
+    expect(renderSummaryText(buildMergedEntry('vaccination', changes))).toContain(
+      'Tetanus|1|03/03/2020|or|03/03/2021',
+    );
+  });
+
+  it('a plan shows both strengths, and both doses of each item', () => {
+    const strengths = [{ strength: '5 mg' }, { strength: '20 mg' }];
+    const drops = buildMergedEntry('medicine', strengths, { fields: { form: null } });
+    const planItems = [buildPlanItem({ medicineId: drops.id }), items[0]];
+    const changes = ['5 ml', '2.5 ml'].map((dose) => ({
+      items: planItems.map((item) => ({ ...item, dose })),
+    }));
+    const plan = buildMergedEntry('plan', changes, { fields: { items: planItems } });
+
+    const html = renderPlanPage(buildEntries([person, drops, medicine, plan]), plan, CONTEXT);
+
+    expect(extractText(html)).toMatch(
+      /Cetirizine 5 mg\|or\|Cetirizine 20 mg\|5 ml\|or\|2.5 ml.*200 µg\|5 ml\|or\|2.5 ml/,
+    );
+  });
 });

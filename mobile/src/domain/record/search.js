@@ -1,4 +1,5 @@
 import { findEntry, listEntries } from './entries';
+import { listPossibleValues } from './fieldTexts';
 import { LISTED_KINDS, sortEntries } from './sections';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 import { normalizeText } from '../normalizeText';
@@ -21,7 +22,7 @@ function listSpellings(text) {
 
 function getOwnSearchText(entry) {
   if (!searchTexts.has(entry)) {
-    const text = KINDS[entry.kind].listSearchTexts(entry.value).join(' ');
+    const text = listPossibleValues(entry).flatMap(KINDS[entry.kind].listSearchTexts).join(' ');
     searchTexts.set(entry, listSpellings(text).join(' '));
   }
   return searchTexts.get(entry);
@@ -37,9 +38,11 @@ export async function searchEntries(entries, query) {
     .filter(Boolean)
     .map(listSpellings);
   const namesByPersonId = new Map(
-    listEntries(entries, ['person']).map(({ id, value }) => [
-      id,
-      listSpellings(value.name).join(' '),
+    listEntries(entries, ['person']).map((person) => [
+      person.id,
+      listPossibleValues(person)
+        .flatMap(({ name }) => listSpellings(name))
+        .join(' '),
     ]),
   );
 
@@ -49,8 +52,8 @@ export async function searchEntries(entries, query) {
   }
 
   function isMatch(entry) {
-    const referencedText = KINDS[entry.kind]
-      .listReferencedIds(entry.value)
+    const referencedText = listPossibleValues(entry)
+      .flatMap(KINDS[entry.kind].listReferencedIds)
       .map(getReferencedText)
       .join(' ');
     const text = `${getOwnSearchText(entry)} ${referencedText}`;

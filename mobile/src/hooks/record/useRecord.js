@@ -1,8 +1,10 @@
 import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { listEntries } from '../../domain/record/entries';
+import { describeName } from '../../domain/record/fieldTexts';
 import { getLogPartition } from '../../domain/record/partitions';
 import { sortPeople } from '../../domain/record/people';
 import { getSection, LISTED_KINDS, SECTION_KINDS, sortEntries } from '../../domain/record/sections';
@@ -32,6 +34,11 @@ export function useRecordStatus() {
 /** Returns undefined for an entry that is deleted or not loaded yet. */
 export function useEntry(kind, entryId) {
   return useRecordStore((state) => state.entries[kind].get(entryId));
+}
+
+/** Returns all of a disputed name, and null for a person who is deleted or not loaded yet. */
+export function usePersonName(personId) {
+  return describeName(useEntry('person', personId), useTranslation().t);
 }
 
 /** Returns undefined until the whole record is loaded, for a screen that also shows other entries. */

@@ -2,6 +2,11 @@ import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAllEntries } from './useRecord';
+import {
+  joinAlternatives,
+  listPossibleValues,
+  stackAlternatives,
+} from '../../domain/record/fieldTexts';
 import { SECTION_KINDS } from '../../domain/record/sections';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
@@ -37,6 +42,20 @@ export function useTextContext() {
   return { t, formatters: useFormatters(), today: useToday(), entries: useAllEntries() };
 }
 
-export function useRowDescription({ kind, value }) {
-  return useRecordViews().kinds[kind].describeRow(value, useTextContext());
+/** Returns the `title`, `subtitle` and `badge` of the entry's row, with all disputed values. */
+export function useRowDescription(entry) {
+  const { describeRow } = useRecordViews().kinds[entry.kind];
+  const context = useTextContext();
+  const rows = listPossibleValues(entry).map((value) => describeRow(value, context));
+  return {
+    title: joinAlternatives(
+      rows.map(({ title }) => title),
+      context.t,
+    ),
+    subtitle: stackAlternatives(
+      rows.map(({ subtitle }) => subtitle),
+      context.t,
+    ),
+    badge: rows[0].badge,
+  };
 }

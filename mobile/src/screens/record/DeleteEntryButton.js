@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { describeDeletion } from '../../domain/record/describeDeletion';
-import { getEntryName, getSection } from '../../domain/record/sections';
+import { describeAlternatives } from '../../domain/record/fieldTexts';
+import { KINDS } from '../../domain/record/kinds';
+import { getSection } from '../../domain/record/sections';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useServices } from '../../hooks/useServices';
 
@@ -11,7 +13,9 @@ export function DeleteEntryButton({ entry, onDeleted }) {
   const { t } = useTranslation();
   const { record, recordDrafts } = useServices();
   const section = getSection(entry);
-  const name = getEntryName(entry) ?? t(`record.sections.${section}.one`);
+  const name =
+    describeAlternatives(entry, KINDS[entry.kind].getName, t) ||
+    t(`record.sections.${section}.one`);
   const { confirmDeletion, isPending } = useConfirmedDeletion({
     deleteEntry: () => recordDrafts.deleteEntryWithDrafts(entry),
     successMessage: t('record.deletion.done', { name }),

@@ -2,8 +2,10 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '../../components/StatusChip';
+import { joinAlternatives } from '../../domain/record/fieldTexts';
 import { useFormatters } from '../../hooks/useFormatters';
 
+// The most urgent first.
 const STATUS_TONES = {
   overdue: 'accent',
   dueToday: 'warning',
@@ -11,12 +13,25 @@ const STATUS_TONES = {
   dueLater: 'neutral',
 };
 
-export function DueChip({ dueDate: { status, nextDue }, overdueCount = 0 }) {
+/** `dueDates` has one `{ status, nextDue, overdueCount? }`, or undefined, for each possible value. */
+export function DueChip({ dueDates }) {
   const { t } = useTranslation();
   const { formatPattern } = useFormatters();
-  const label =
+  const describeDueDate = ({ status, nextDue, overdueCount }) =>
     overdueCount > 0
       ? t('record.due.overdueCount', { count: overdueCount })
       : t(`record.due.${status}`, { month: formatPattern(nextDue, 'MMM yyyy') });
-  return <StatusChip icon={Syringe} tone={STATUS_TONES[status]} label={label} />;
+  const labels = dueDates.map((dueDate) =>
+    dueDate ? describeDueDate(dueDate) : t('record.conflict.nothingDue'),
+  );
+  const mostUrgentStatus = Object.keys(STATUS_TONES).find((status) =>
+    dueDates.some((dueDate) => dueDate?.status === status),
+  );
+  return (
+    <StatusChip
+      icon={Syringe}
+      tone={STATUS_TONES[mostUrgentStatus]}
+      label={joinAlternatives(labels, t)}
+    />
+  );
 }

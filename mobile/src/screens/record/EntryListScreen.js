@@ -10,29 +10,33 @@ import { Headline } from '../../components/Headline';
 import { ListScreen } from '../../components/ListScreen';
 import { UnavailableEntryScreen } from '../../components/record/UnavailableEntryScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useDueDates } from '../../hooks/record/useDueDates';
+import { describeName } from '../../domain/record/fieldTexts';
+import { useDueDateLists } from '../../hooks/record/useDueDateLists';
 import { useLoadedEntry, useSectionEntries } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useSectionAppearance } from '../../hooks/record/useRecordViews';
 import { sortByKey } from '../../utils/sortByKey';
 
-/** Returns `{ id, entry, dueDate }` for each entry. Due vaccinations come first, however old. */
+/** Returns `{ id, entry, dueDates }` for each entry. Due vaccinations come first, however old. */
 function useRows(section, personId) {
   const entries = useSectionEntries(section, personId);
-  const dueDates = useDueDates(personId);
+  const dueDateLists = useDueDateLists(personId);
   return useMemo(() => {
-    const dueDatesById = new Map(dueDates.map((dueDate) => [dueDate.entryId, dueDate]));
     const rows = entries.map((entry) => ({
       id: entry.id,
       entry,
-      dueDate: dueDatesById.get(entry.id),
+      dueDates: dueDateLists.map((list) => list.find(({ entryId }) => entryId === entry.id)),
     }));
-    const dueRows = sortByKey(
-      rows.filter((row) => row.dueDate),
-      (row) => row.dueDate.nextDue,
-    );
-    return [...dueRows, ...rows.filter((row) => !row.dueDate)];
-  }, [entries, dueDates]);
+    const getNextDue = (row) =>
+      row.dueDates
+        .filter(Boolean)
+        .map(({ nextDue }) => nextDue)
+        .sort()[0];
+    return [
+      ...sortByKey(rows.filter(getNextDue), getNextDue),
+      ...rows.filter((row) => !getNextDue(row)),
+    ];
+  }, [entries, dueDateLists]);
 }
 
 export function EntryListScreen({ route }) {
@@ -51,13 +55,13 @@ export function EntryListScreen({ route }) {
   };
   return (
     <ListScreen
-      header={<ScreenHeader title={person.value.name} />}
+      header={<ScreenHeader title={describeName(person, t)} />}
       footer={rows.length > 0 && <Button {...addButtonProps} />}
       listHeader={<Headline title={t(`record.sections.${section}.title`)} />}
       data={rows}
       renderItem={({ item, index }) => (
         <CardListItem isFirst={index === 0} isLast={index === rows.length - 1}>
-          <EntryRow entry={item.entry} dueDate={item.dueDate} />
+          <EntryRow entry={item.entry} dueDates={item.dueDates} />
         </CardListItem>
       )}
       emptyView={

@@ -1,9 +1,10 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import Split from 'lucide-react-native/icons/split';
 import { useTranslation } from 'react-i18next';
 
+import { ConflictChip } from './ConflictChip';
 import { DueChip } from './DueChip';
 import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { AttachmentThumbnail } from '../../components/record/AttachmentThumbnail';
 import { StatusChip } from '../../components/StatusChip';
@@ -12,14 +13,20 @@ import { useRecordStore } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useRowDescription, useSectionAppearance } from '../../hooks/record/useRecordViews';
 
-function useBadge(entry, dueDate) {
+function useBadge(entry, dueDates) {
   const { t } = useTranslation();
   const hasMissingFile = useRecordStore(({ missingFileIds }) =>
     entry.value.attachments.some(({ id }) => missingFileIds.has(id)),
   );
+  const dueChip = dueDates.some(Boolean) && <DueChip dueDates={dueDates} />;
   if (entry.isConflicted)
-    return <StatusChip tone="warning" icon={Split} label={t('record.conflict.badge')} />;
-  if (dueDate) return <DueChip dueDate={dueDate} />;
+    return (
+      <Row flexShrink={1} flexWrap="wrap" gap="$xs">
+        <ConflictChip />
+        {dueChip}
+      </Row>
+    );
+  if (dueChip) return dueChip;
   if (hasMissingFile)
     return (
       <StatusChip
@@ -31,15 +38,15 @@ function useBadge(entry, dueDate) {
   return null;
 }
 
-/** A row of one of a person's lists. `dueDate` marks a vaccination whose next dose is open. */
-export function EntryRow({ entry, dueDate, ...props }) {
+/** A row of one of a person's lists. `dueDates` marks a vaccination whose next dose is open. */
+export function EntryRow({ entry, dueDates = [], ...props }) {
   const getSectionAppearance = useSectionAppearance();
   const { openEntry } = useRecordNavigation();
   const { title, subtitle, badge } = useRowDescription(entry);
   const photo = entry.value.attachments.find((attachment) => attachment.thumbnail);
   return (
     <ListRow
-      isClamped
+      isClamped={!entry.isConflicted}
       leading={
         photo ? (
           <AttachmentThumbnail attachment={photo} width={40} />
@@ -49,7 +56,7 @@ export function EntryRow({ entry, dueDate, ...props }) {
       }
       title={title}
       subtitle={subtitle}
-      badge={useBadge(entry, dueDate) ?? badge}
+      badge={useBadge(entry, dueDates) ?? badge}
       isBadgeBelow
       onPress={() => openEntry(entry)}
       {...props}

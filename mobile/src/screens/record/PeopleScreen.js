@@ -21,6 +21,7 @@ import { SearchField } from '../../components/SearchField';
 import { ListSkeleton } from '../../components/Skeleton';
 import { TabHeader } from '../../components/TabHeader';
 import { SELF_PERSON_ID } from '../../domain/record/entries';
+import { describeName } from '../../domain/record/fieldTexts';
 import { getEntryName, getSectionKind } from '../../domain/record/sections';
 import { usePeople, useRecordStatus, useRecordStore } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
@@ -44,7 +45,7 @@ function DraftNotices() {
         icon={PencilLine}
         title={t('record.draft.unfinished')}
         message={joinLabels(
-          peopleById.get(values.personId)?.value.name,
+          describeName(peopleById.get(values.personId), t),
           t(`record.sections.${section}.one`),
           getEntryName({ kind: getSectionKind(section), value: values }),
         )}

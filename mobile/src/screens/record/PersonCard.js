@@ -1,42 +1,63 @@
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { useTranslation } from 'react-i18next';
 
+import { ConflictChip } from './ConflictChip';
 import { DueChip } from './DueChip';
 import { PersonAvatar } from './PersonAvatar';
 import { Card } from '../../components/Card';
+import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
+import { describeAlternatives, describeName } from '../../domain/record/fieldTexts';
 import { isUrgent } from '../../domain/record/vaccinations';
-import { useDueDates } from '../../hooks/record/useDueDates';
+import { useDueDateLists } from '../../hooks/record/useDueDateLists';
 import { usePersonEntries } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useToday } from '../../hooks/useToday';
 import { toLocalDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
 
+/** Returns the earliest of `dueDates` with their `overdueCount`, if any is urgent. */
+function summarizeDueDates(dueDates) {
+  const overdueCount = dueDates.filter(({ status }) => status === 'overdue').length;
+  return dueDates.some(isUrgent) ? { ...dueDates[0], overdueCount } : undefined;
+}
+
 export function PersonCard({ person }) {
   const { t } = useTranslation();
   const { openEntry } = useRecordNavigation();
-  const { name, relation, birthDate } = person.value;
-  const age = differenceInYears(toLocalDate(useToday()), toLocalDate(birthDate));
+  const today = useToday();
   const entryCount = usePersonEntries(person.id).length;
-  const dueDates = useDueDates(person.id);
-  const overdueCount = dueDates.filter(({ status }) => status === 'overdue').length;
-  const hasBadge = dueDates.some(isUrgent);
+  const dueDates = useDueDateLists(person.id).map(summarizeDueDates);
+  const isDue = dueDates.some(Boolean);
+  const isStacked = person.isConflicted || dueDates.length > 1;
+
+  function describeRelation({ relation, birthDate }) {
+    const age = differenceInYears(toLocalDate(today), toLocalDate(birthDate));
+    return relation === 'child' && age > 0
+      ? t('record.childOfAge', { age })
+      : t(`record.relations.${relation}`);
+  }
+
+  const badges = (person.isConflicted || isDue) && (
+    <Row flexShrink={1} flexWrap="wrap" gap="$xs">
+      {person.isConflicted && <ConflictChip />}
+      {isDue && <DueChip dueDates={dueDates} />}
+    </Row>
+  );
   return (
     <Card paddingVertical="$xs" marginBottom="$sm">
       <ListRow
-        isClamped
+        isClamped={!person.isConflicted}
         leading={<PersonAvatar person={person} />}
-        title={name}
+        title={describeName(person, t)}
         titleProps={{ variant: 'heading' }}
         subtitle={joinLabels(
-          relation === 'child' && age > 0
-            ? t('record.childOfAge', { age })
-            : t(`record.relations.${relation}`),
+          describeAlternatives(person, describeRelation, t),
           entryCount > 0 ? t('record.counts.entry', { count: entryCount }) : t('record.noEntries'),
         )}
-        badge={hasBadge && <DueChip dueDate={dueDates[0]} overdueCount={overdueCount} />}
-        trailing={hasBadge ? null : undefined}
+        badge={badges}
+        isBadgeBelow={isStacked}
+        trailing={isDue && !isStacked ? null : undefined}
         onPress={() => openEntry(person)}
       />
     </Card>

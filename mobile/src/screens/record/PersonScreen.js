@@ -23,7 +23,14 @@ import { UnavailableEntryScreen } from '../../components/record/UnavailableEntry
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { SECTIONS, SECTION_KINDS } from '../../domain/record/sections';
+import {
+  describeAlternatives,
+  describeName,
+  listPossibleLists,
+  listPossibleValues,
+  stackAlternatives,
+} from '../../domain/record/fieldTexts';
+import { SECTIONS, SECTION_KINDS, sortEntries } from '../../domain/record/sections';
 import { useLoadedEntry, useSectionEntries } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import {
@@ -46,12 +53,15 @@ function SectionRow({ personId, section }) {
   const context = useTextContext();
   const { summarizeEntries } = useRecordViews().kinds[SECTION_KINDS[section]];
   const entries = useSectionEntries(section, personId);
+  const summaries = listPossibleLists(entries).map((list) =>
+    list.length > 0 ? summarizeEntries(sortEntries(list), context) : t('record.noneYet'),
+  );
   return (
     <ListRow
-      isClamped
+      isClamped={summaries.length === 1}
       {...getSectionAppearance(section)}
       title={t(`record.sections.${section}.title`)}
-      subtitle={entries.length > 0 ? summarizeEntries(entries, context) : t('record.noneYet')}
+      subtitle={stackAlternatives(summaries, t)}
       trailing={
         <Row gap="$sm">
           {entries.length > 0 && (
@@ -70,7 +80,8 @@ function SectionRow({ personId, section }) {
 function PersonHeading({ person }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { name, relation, birthDate } = person.value;
+  const name = describeName(person, t);
+  const date = describeAlternatives(person, ({ birthDate }) => formatDate(birthDate), t);
   return (
     <Row gap="$lg" marginBottom="$xs">
       <PersonAvatar person={person} size={68} />
@@ -78,8 +89,8 @@ function PersonHeading({ person }) {
         <Headline title={name} variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} />
         <Text variant="caption">
           {joinLabels(
-            t(`record.relations.${relation}`),
-            t('record.born', { date: formatDate(birthDate) }),
+            describeAlternatives(person, ({ relation }) => t(`record.relations.${relation}`), t),
+            t('record.born', { date }),
           )}
         </Text>
       </Column>
@@ -97,7 +108,10 @@ export function PersonScreen({ route }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!person) return <UnavailableEntryScreen />;
 
-  const { allergies } = person.value;
+  const allergies = stackAlternatives(
+    listPossibleValues(person).map((value) => value.allergies),
+    t,
+  );
   const headerActions = (
     <>
       <IconButton

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '../../components/StatusChip';
-import { getPlanStatus } from '../../domain/record/plans';
-import { useToday } from '../../hooks/useToday';
+import { joinAlternatives } from '../../domain/record/fieldTexts';
 
 const STATUS_TONES = { upcoming: 'info', current: 'brand', ended: 'neutral' };
 
-export function PlanStatusChip({ plan }) {
+/** `statuses` has one result of `getPlanStatus` for each possible value of the plan. */
+export function PlanStatusChip({ statuses }) {
   const { t } = useTranslation();
-  const status = getPlanStatus(plan.value, useToday());
-  return <StatusChip tone={STATUS_TONES[status]} label={t(`record.plan.${status}`)} />;
+  const labels = statuses.map((status) => t(`record.plan.${status}`));
+  const tone = new Set(statuses).size > 1 ? 'warning' : STATUS_TONES[statuses[0]];
+  return <StatusChip tone={tone} label={joinAlternatives(labels, t)} />;
 }

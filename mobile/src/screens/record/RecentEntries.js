@@ -19,7 +19,7 @@ function RecentEntryRow({ entry }) {
   const { openEntry } = useRecordNavigation();
   return (
     <ListRow
-      isClamped
+      isClamped={!entry.isConflicted}
       leading={<DateColumn date={entry.versions[0].createdAt} />}
       title={useRowDescription(entry).title}
       subtitle={joinLabels(

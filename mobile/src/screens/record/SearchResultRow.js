@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PersonAvatar } from './PersonAvatar';
 import { ListRow } from '../../components/ListRow';
+import { describeAlternatives, describeName } from '../../domain/record/fieldTexts';
 import { getEntryDate, getSection } from '../../domain/record/sections';
-import { useEntry } from '../../hooks/record/useRecord';
+import { usePersonName } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useRowDescription, useSectionAppearance } from '../../hooks/record/useRecordViews';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -11,13 +12,15 @@ import { joinLabels } from '../../utils/joinLabels';
 
 function PersonResultRow({ entry, onPress }) {
   const { t } = useTranslation();
-  const { name, relation, allergies } = entry.value;
   return (
     <ListRow
-      isClamped
+      isClamped={!entry.isConflicted}
       leading={<PersonAvatar person={entry} size={40} />}
-      title={name}
-      subtitle={joinLabels(t(`record.relations.${relation}`), allergies)}
+      title={describeName(entry, t)}
+      subtitle={joinLabels(
+        describeAlternatives(entry, ({ relation }) => t(`record.relations.${relation}`), t),
+        describeAlternatives(entry, ({ allergies }) => allergies, t),
+      )}
       onPress={onPress}
     />
   );
@@ -27,19 +30,22 @@ function EntryResultRow({ entry, onPress }) {
   const { t } = useTranslation();
   const { formatPattern } = useFormatters();
   const getSectionAppearance = useSectionAppearance();
-  const person = useEntry('person', entry.value.personId);
+  const personName = usePersonName(entry.value.personId);
   const { title } = useRowDescription(entry);
   const section = getSection(entry);
-  const date = getEntryDate(entry);
+  function describeDate(value) {
+    const date = getEntryDate({ ...entry, value });
+    return date && formatPattern(date, 'P');
+  }
   return (
     <ListRow
-      isClamped
+      isClamped={!entry.isConflicted}
       {...getSectionAppearance(section)}
       title={title}
       subtitle={joinLabels(
-        person?.value.name,
+        personName,
         t(`record.sections.${section}.one`),
-        date && formatPattern(date, 'P'),
+        describeAlternatives(entry, describeDate, t),
       )}
       onPress={onPress}
     />

@@ -4,6 +4,7 @@ import { EntryFrame } from './EntryFrame';
 import { Center } from '../../../components/layout';
 import { AttachmentThumbnail } from '../../../components/record/AttachmentThumbnail';
 import { Touchable } from '../../../components/Touchable';
+import { describeAlternatives } from '../../../domain/record/fieldTexts';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinLabels } from '../../../utils/joinLabels';
 import { useAttachmentViewer } from '../useAttachmentViewer';
@@ -13,10 +14,14 @@ const PREVIEW_WIDTH = 240;
 export function DocumentDetail({ entry }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { kind, title, date, attachments } = entry.value;
+  const { kind, attachments } = entry.value;
+  const title = describeAlternatives(entry, (value) => value.title, t);
   const { availableAttachments, openAttachment } = useAttachmentViewer(attachments, title);
   const [firstAttachment] = availableAttachments;
-  const overline = joinLabels(t(`record.sections.${kind}.one`), formatDate(date));
+  const overline = joinLabels(
+    t(`record.sections.${kind}.one`),
+    describeAlternatives(entry, ({ date }) => formatDate(date), t),
+  );
   const preview = (
     <Center padding="$screen" borderRadius="$card" backgroundColor="$surfaceMuted">
       <AttachmentThumbnail attachment={firstAttachment ?? attachments[0]} width={PREVIEW_WIDTH} />

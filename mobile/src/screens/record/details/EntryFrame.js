@@ -8,8 +8,10 @@ import { ConflictNotice } from '../../../components/record/ConflictNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
-import { getEntryName, getSection } from '../../../domain/record/sections';
-import { useEntry } from '../../../hooks/record/useRecord';
+import { describeAlternatives } from '../../../domain/record/fieldTexts';
+import { KINDS } from '../../../domain/record/kinds';
+import { getSection } from '../../../domain/record/sections';
+import { usePersonName } from '../../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../../hooks/record/useRecordNavigation';
 import { AttachmentList } from '../AttachmentList';
 import { DeleteEntryButton } from '../DeleteEntryButton';
@@ -20,17 +22,14 @@ export function EntryFrame({ entry, headline, footer, children }) {
   const navigation = useNavigation();
   const { openEditor } = useRecordNavigation();
   const { personId, attachments } = entry.value;
-  const person = useEntry('person', personId);
+  const personName = usePersonName(personId);
   const sectionLabel = t(`record.sections.${getSection(entry)}.one`);
-  const title = getEntryName(entry) ?? sectionLabel;
+  const title = describeAlternatives(entry, KINDS[entry.kind].getName, t) || sectionLabel;
   const editButton = (
     <IconButton icon={Pencil} label={t('common.edit')} onPress={() => openEditor(entry)} />
   );
   return (
-    <Screen
-      header={<ScreenHeader title={person?.value.name} actions={editButton} />}
-      footer={footer}
-    >
+    <Screen header={<ScreenHeader title={personName} actions={editButton} />} footer={footer}>
       <Headline overline={sectionLabel} title={title} {...headline} />
       <ConflictNotice entry={entry} />
       {children}

@@ -4,6 +4,7 @@ import { EntryFrame } from './EntryFrame';
 import { FieldCard } from './FieldCard';
 import { CardList } from '../../../components/Card';
 import { Section } from '../../../components/Section';
+import { listPossibleValues } from '../../../domain/record/fieldTexts';
 import { getPlanStatus } from '../../../domain/record/plans';
 import { useSectionEntries } from '../../../hooks/record/useRecord';
 import { useRecordViews } from '../../../hooks/record/useRecordViews';
@@ -15,10 +16,12 @@ export function MedicineDetail({ entry }) {
   const { MedicineReminders } = useRecordViews();
   const today = useToday();
   const { personId } = entry.value;
-  const plans = useSectionEntries('plan', personId).filter(
-    ({ value }) =>
-      getPlanStatus(value, today) !== 'ended' &&
-      value.items.some((item) => item.medicineId === entry.id),
+  const plans = useSectionEntries('plan', personId).filter((plan) =>
+    listPossibleValues(plan).some(
+      (value) =>
+        getPlanStatus(value, today) !== 'ended' &&
+        value.items.some((item) => item.medicineId === entry.id),
+    ),
   );
   return (
     <EntryFrame entry={entry}>

@@ -5,6 +5,7 @@ import { EntryFrame } from './EntryFrame';
 import { PlanItemCard } from './PlanItemCard';
 import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/layout';
+import { describeAlternatives, listPossibleValues } from '../../../domain/record/fieldTexts';
 import { describeValidity, getPlanStatus } from '../../../domain/record/plans';
 import { useEntries } from '../../../hooks/record/useRecord';
 import { useRecordViews } from '../../../hooks/record/useRecordViews';
@@ -20,7 +21,7 @@ export function PlanDetail({ entry }) {
   const { formatDate } = useFormatters();
   const today = useToday();
   const sharing = useMutationWithErrorToast(useServices().recordSharing.sharePdf);
-  const status = getPlanStatus(entry.value, today);
+  const statuses = listPossibleValues(entry).map((value) => getPlanStatus(value, today));
   const hasActiveReminder = useEntries('reminder').some(
     ({ value }) => value.refId === entry.id && value.isActive,
   );
@@ -28,7 +29,11 @@ export function PlanDetail({ entry }) {
     <EntryFrame
       entry={entry}
       headline={{
-        overline: describeValidity(entry.value, { t, formatDate, today }),
+        overline: describeAlternatives(
+          entry,
+          (value) => describeValidity(value, { t, formatDate, today }),
+          t,
+        ),
         title: t('record.plan.headline'),
         accent: t('record.plan.headlineAccent'),
       }}
@@ -42,12 +47,12 @@ export function PlanDetail({ entry }) {
         />
       }
     >
-      {status !== 'current' && (
+      {statuses.some((status) => status !== 'current') && (
         <Row>
-          <PlanStatusChip plan={entry} />
+          <PlanStatusChip statuses={statuses} />
         </Row>
       )}
-      {hasActiveReminder && status !== 'ended' && <DeliveryNotice />}
+      {hasActiveReminder && statuses.some((status) => status !== 'ended') && <DeliveryNotice />}
       <Column gap="$sm">
         {entry.value.items.map((item) => (
           <PlanItemCard key={item.id} plan={entry} item={item} />

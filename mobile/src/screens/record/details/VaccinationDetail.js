@@ -7,8 +7,9 @@ import { FieldCard } from './FieldCard';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/layout';
 import { StatusChip } from '../../../components/StatusChip';
+import { listPossibleLists } from '../../../domain/record/fieldTexts';
 import { listVaccineSeries } from '../../../domain/record/vaccinations';
-import { useDueDates } from '../../../hooks/record/useDueDates';
+import { useDueDateLists } from '../../../hooks/record/useDueDateLists';
 import { useEntries } from '../../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../../hooks/record/useRecordNavigation';
 import { useRecordViews } from '../../../hooks/record/useRecordViews';
@@ -19,9 +20,13 @@ export function VaccinationDetail({ entry }) {
   const { VaccinationReminders } = useRecordViews();
   const { openNewEditor } = useRecordNavigation();
   const { personId, vaccine } = entry.value;
-  const dueDate = useDueDates(personId).find(({ entryId }) => entryId === entry.id);
+  const dueDates = useDueDateLists(personId).map((list) =>
+    list.find(({ entryId }) => entryId === entry.id),
+  );
   const vaccinations = useEntries('vaccination', personId);
-  const isLatestDose = listVaccineSeries(vaccinations).some(({ latest }) => latest === entry);
+  const isLatestDose = listPossibleLists(vaccinations)
+    .flatMap(listVaccineSeries)
+    .some(({ latest }) => latest.id === entry.id);
   const nextDoseButton = (
     <Button
       icon={Plus}
@@ -31,9 +36,9 @@ export function VaccinationDetail({ entry }) {
   );
   return (
     <EntryFrame entry={entry} footer={isLatestDose && nextDoseButton}>
-      {dueDate && (
+      {dueDates.some(Boolean) && (
         <Row>
-          <DueChip dueDate={dueDate} />
+          <DueChip dueDates={dueDates} />
         </Row>
       )}
       {!isLatestDose && (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
 import { AttachmentsField } from './AttachmentsField';
+import { DisputedValuesNotice } from './DisputedValuesNotice';
 import { useEntryAttachmentPicker } from './useEntryAttachmentPicker';
 import { useEntrySubmission } from './useEntrySubmission';
 import { ErrorNotice } from '../../../components/ErrorNotice';
@@ -19,7 +20,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { MAX_ATTACHMENT_COUNT } from '../../../domain/record/fieldSchemas';
 import { KINDS } from '../../../domain/record/kinds';
-import { useEntry } from '../../../hooks/record/useRecord';
+import { usePersonName } from '../../../hooks/record/useRecord';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useServices } from '../../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
@@ -115,7 +116,7 @@ export function EditorForm({
 }) {
   const { t } = useTranslation();
   const { section } = draft;
-  const person = useEntry('person', draft.values.personId);
+  const personName = usePersonName(draft.values.personId);
   const submission = useEntrySubmission({ kind, draft, isNew, onSaved });
   const form = useSchemaForm({
     schema: KINDS[kind].schema,
@@ -141,12 +142,10 @@ export function EditorForm({
         isSubmitted={isSubmitted}
       />
       <Column flex={1} opacity={isCameraOpen ? 0 : 1} aria-hidden={isCameraOpen}>
-        <Screen
-          header={<ScreenHeader navigationType="close" title={person?.value.name} />}
-          footer={footer}
-        >
+        <Screen header={<ScreenHeader navigationType="close" title={personName} />} footer={footer}>
           <Headline title={title ?? t(`record.sections.${section}.${isNew ? 'new' : 'edit'}`)} />
           {draft.isChanged && <RestoredDraftNotice onDiscard={onDiscardRestoredDraft} />}
+          <DisputedValuesNotice kind={kind} entryId={draft.route.params.entryId} />
           {children(form)}
           {'attachments' in initialValues && (
             <form.AppField name="attachments">

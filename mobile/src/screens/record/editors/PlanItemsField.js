@@ -14,23 +14,22 @@ import { Column } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
 import { DoseField } from '../../../components/record/DoseField';
 import { DoseTimesField } from '../../../components/record/DoseTimesField';
-import { getItemMedicine } from '../../../domain/record/plans';
+import { describeItemMedicine } from '../../../domain/record/fieldTexts';
 import { useEntries, useRecordStore } from '../../../hooks/record/useRecord';
 import { useSectionAppearance } from '../../../hooks/record/useRecordViews';
 import { useServices } from '../../../hooks/useServices';
-import { joinLabels } from '../../../utils/joinLabels';
 
 function PlanItemFields({ form, item, index, onRemove }) {
   const getSectionAppearance = useSectionAppearance();
   const { t } = useTranslation();
   const medicinesById = useRecordStore((state) => state.entries.medicine);
-  const { name, strength, form: dosageForm } = getItemMedicine(item, medicinesById, t);
+  const { name, details } = describeItemMedicine(item, medicinesById, t);
   return (
     <Card role="group" aria-label={name} gap="$sm" paddingTop={2}>
       <ListRow
         {...getSectionAppearance('medicine')}
         title={name}
-        subtitle={joinLabels(strength, dosageForm)}
+        subtitle={details}
         trailing={<IconButton icon={X} label={t('record.remove', { name })} onPress={onRemove} />}
       />
       <form.AppField name={`items[${index}].dose`}>

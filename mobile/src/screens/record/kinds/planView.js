@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
-import { describeValidity, getItemMedicine, getPlanStatus } from '../../../domain/record/plans';
+import { describeItemMedicine } from '../../../domain/record/fieldTexts';
+import { describeValidity, getPlanStatus } from '../../../domain/record/plans';
 import { abbreviateNames } from '../../../domain/record/sections';
 import { PlanDetail } from '../details/PlanDetail';
 import { PlanEditorScreen } from '../editors/PlanEditorScreen';
@@ -13,11 +14,11 @@ const describeDates = (value, { t, formatters, today }) =>
 export const planView = {
   sections: { plan: { icon: CalendarClock, tone: 'warning', Editor: PlanEditorScreen } },
   describeRow(value, context) {
-    const getName = (item) => getItemMedicine(item, context.entries.medicine, context.t).name;
+    const getName = (item) => describeItemMedicine(item, context.entries.medicine, context.t).name;
     return {
       title: abbreviateNames(value.items.map(getName)),
       subtitle: describeDates(value, context),
-      badge: <PlanStatusChip plan={{ value }} />,
+      badge: <PlanStatusChip statuses={[getPlanStatus(value, context.today)]} />,
     };
   },
   summarizeEntries(plans, context) {

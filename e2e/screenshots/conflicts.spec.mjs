@@ -1,0 +1,40 @@
+import { captureScreen } from '../support/captureScreen.mjs';
+import { openTab, pressButton, pressButtonContaining } from '../support/controls.mjs';
+import { test } from '../support/fixtures.mjs';
+import {
+  openPerson,
+  openSection,
+  SAMPLE_TIME,
+  signInWithSampleRecord,
+} from '../support/record.mjs';
+import { translate } from '../support/translate.mjs';
+
+test('conflicts in the record', async ({ page, createPolicyholder }) => {
+  await page.clock.setSystemTime(SAMPLE_TIME);
+  await signInWithSampleRecord(page, await createPolicyholder(), { isMidSync: true });
+  await captureScreen(page, 'conflict-home');
+  await openTab(page, 'Record');
+  await captureScreen(page, 'conflict-people');
+  await pressButtonContaining(page, translate('record.conflict.summary', { count: 4 }));
+  await page.getByRole('radio').last().click();
+  await captureScreen(page, 'conflict-sheet-several');
+  await pressButton(page, 'common.close');
+
+  await openPerson(page, 'Mila');
+  await captureScreen(page, 'conflict-person');
+  await openSection(page, 'plan');
+  await pressButtonContaining(page, 'Budesonide');
+  await captureScreen(page, 'conflict-plan');
+  await pressButton(page, 'common.back');
+  await pressButton(page, 'common.back');
+
+  await openSection(page, 'medicine');
+  await captureScreen(page, 'conflict-list');
+  await pressButtonContaining(page, 'Cetirizine');
+  await captureScreen(page, 'conflict-detail');
+  await pressButton(page, 'record.conflict.compare');
+  await captureScreen(page, 'conflict-sheet');
+  await pressButton(page, 'common.close');
+  await pressButton(page, 'common.edit');
+  await captureScreen(page, 'conflict-editor');
+});

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { EntryScreen } from './details/EntryScreen';
+import { MedicineEditorScreen } from './editors/MedicineEditorScreen';
+import { EntryListScreen } from './EntryListScreen';
+import { PeopleScreen } from './PeopleScreen';
+import { PersonScreen } from './PersonScreen';
+import { buildMergedEntry } from '../../../test/factories/conflicts';
+import { buildAttachment, buildPlanItem, mergeVersions } from '../../../test/factories/record';
+import { launchSignedInServices } from '../../../test/launchServices';
+import { renderScreen } from '../../../test/renderScreen';
+
+const personId = 'mila';
+const person = buildMergedEntry(
+  'person',
+  [
+    { name: 'Milla', allergies: 'Pollen' },
+    { name: 'Mia', allergies: 'Penicillin' },
+  ],
+  { entryId: personId },
+);
+const medicine = buildMergedEntry('medicine', [{ strength: '5 mg' }, { strength: '20 mg' }], {
+  fields: { personId, form: null },
+});
+const item = buildPlanItem({ medicineId: medicine.id });
+const plan = buildMergedEntry(
+  'plan',
+  [
+    { items: [{ ...item, dose: '5 ml' }], validTo: '2021-01-01' },
+    { items: [{ ...item, dose: '2.5 ml' }], validTo: '2099-01-01' },
+  ],
+  { fields: { personId, items: [item] } },
+);
+const vaccination = buildMergedEntry(
+  'vaccination',
+  [{ nextDue: '2099-01-01' }, { nextDue: '2021-01-01' }],
+  { fields: { personId } },
+);
+
+async function renderWithEntries(Screen, params, entryList = [medicine, plan, vaccination]) {
+  const services = await launchSignedInServices();
+  await mergeVersions(
+    services,
+    [person, ...entryList].flatMap(({ versions }) => versions),
+  );
+  return renderScreen(Screen, { services, params });
+}
+
+const getParams = ({ kind, id }) => ({ kind, entryId: id });
+
+it.each([
+  ['the people list', PeopleScreen, {}, ['Milla or Mia', 'nothing due or 1 overdue']],
+  ['a person', PersonScreen, { personId }, ['Pollen or Penicillin', /2099 or 1 overdue/]],
+  ['a list', EntryListScreen, { personId, section: 'medicine' }, ['5 mg or 20 mg']],
+  ['a medicine', EntryScreen, getParams(medicine), ['5 mg or 20 mg']],
+  ['a plan', EntryScreen, getParams(plan), ['5 ml', '2.5 ml', '5 mg or 20 mg', 'Ended or Current']],
+  ['a vaccination', EntryScreen, getParams(vaccination), [/2099 or Overdue/]],
+  ['an editor', MedicineEditorScreen, { entryId: medicine.id }, ['5 mg or 20 mg']],
+])('%s shows both disputed values', async (_name, Screen, params, expectedTexts) => {
+  await renderWithEntries(Screen, params);
+
+  expectedTexts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen());
+});
+
+it('the search finds a value that is not in force', async () => {
+  const { user } = await renderWithEntries(PeopleScreen, {});
+
+  await user.paste(screen.getByLabelText(/^Search medicines/), 'penicillin');
+
+  expect(await screen.findByText(/Pollen or Penicillin/)).toBeOnTheScreen();
+});
+
+it('a vaccination keeps the file that each phone added, with no question', async () => {
+  const changes = ['Front.jpg', 'Back.jpg'].map((name) => ({
+    attachments: [buildAttachment({ name, mediaType: 'image/jpeg' })],
+  }));
+  const entry = buildMergedEntry('vaccination', changes, { fields: { personId } });
+
+  await renderWithEntries(EntryScreen, getParams(entry), [entry]);
+
+  expect(screen.getAllByText(/^(Front|Back)\.jpg$/)).toHaveLength(2);
+  expect(screen.queryByText('Changed on two phones')).not.toBeOnTheScreen();
+});
