@@ -22,6 +22,9 @@ import { Notice } from '../Notice';
 import { RadioRow } from '../RadioRow';
 import { Text } from '../Text';
 
+// Free texts to which each phone may have added something true.
+const ADDITIVE_FIELD_NAMES = ['allergies', 'notes'];
+
 /** "Mila · Medicine · Cetirizine". */
 function describeSubject(entry, { t, entries }) {
   if (entry.kind === 'person') return describeName(entry, t);
@@ -112,6 +115,9 @@ function ConflictForm({ openedEntry, isLast, onNext }) {
           onChoose={(optionIndex) => chooseOption(disputeKeys[index], optionIndex)}
         />
       ))}
+      {entry.disputes.some(({ fieldNames }) => ADDITIVE_FIELD_NAMES.includes(fieldNames[0])) && (
+        <Text variant="caption">{t('record.conflict.bothRight')}</Text>
+      )}
       <ErrorNotice error={resolution.error} />
       <Button
         label={t('record.conflict.keep')}

@@ -36,6 +36,8 @@ async function keepOptions(...names) {
   await pressButtons(user, 'Keep my choice');
 }
 
+const getOption = (name) => screen.getByRole('radio', { name });
+
 const mergeSuccessor = (version, supersededVersions) =>
   act(() =>
     mergeVersions(
@@ -51,23 +53,19 @@ it('shows only the disputed field, with each phone and time', async () => {
   );
 
   expect(screen.getAllByRole('radio')).toHaveLength(2);
-  expect(
-    screen.getByRole('radio', { name: /^5 mg\s*Hanna’s phone · 7 Jan.*10:00$/ }),
-  ).toBeOnTheScreen();
-  expect(
-    screen.getByRole('radio', { name: /^Not specified\s*Jonas’s phone · 6 Jan/ }),
-  ).toBeOnTheScreen();
+  expect(getOption('5 mg')).toHaveTextContent(/Hanna’s phone · 7 January, 10:00$/);
+  expect(getOption('Not specified')).toHaveTextContent(/Jonas’s phone · 6 January, 10:00$/);
 });
 
 it.each([
-  [[null, 'Pixel'], /^5 mg\s*Phone without a name/],
-  [['iPhone', 'iPhone'], /^20 mg\s*iPhone.*earlier change$/],
-])('tells the phones %j apart', async (deviceNames, name) => {
+  [['Pixel', null], /Phone without a name/],
+  [['iPhone', 'iPhone'], /iPhone.*earlier change$/],
+])('tells the phones %j apart', async (deviceNames, expectedLabel) => {
   const authors = deviceNames.map((deviceName) => ({ deviceName }));
 
   await openConflicts(buildMergedEntry('medicine', STRENGTHS, { authors }));
 
-  expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
+  expect(getOption('20 mg')).toHaveTextContent(expectedLabel);
 });
 
 describe('two disputed fields', () => {

@@ -49,7 +49,7 @@ async function renderWithEntries(Screen, params, entryList = [medicine, plan, va
 const getParams = ({ kind, id }) => ({ kind, entryId: id });
 
 it.each([
-  ['the people list', PeopleScreen, {}, ['Milla or Mia', 'nothing due or 1 overdue']],
+  ['the people list', PeopleScreen, {}, ['Milla or Mia', 'Nothing due or 1 overdue']],
   ['a person', PersonScreen, { personId }, ['Pollen or Penicillin', /2099 or 1 overdue/]],
   ['a list', EntryListScreen, { personId, section: 'medicine' }, ['5 mg or 20 mg']],
   ['a medicine', EntryScreen, getParams(medicine), ['5 mg or 20 mg']],
