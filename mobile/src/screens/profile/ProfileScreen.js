@@ -18,12 +18,14 @@ import { MailboxSettingsSection } from '../../components/mailbox/MailboxSettings
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
+import { DeviceNameRow } from '../../components/sync/DeviceNameRow';
 import { SyncSettingsRow } from '../../components/sync/SyncSettingsRow';
 import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useBiometrics } from '../../hooks/access/useBiometrics';
 import { useLocalDataDeletion, useSignOut } from '../../hooks/access/useSessionEnd';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 
@@ -82,6 +84,7 @@ export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { version } = useServices().adapters.config;
   const { account, isSignedIn } = useSession();
+  const { isEnabled: isSyncEnabled } = useSyncState();
   const biometrics = useBiometrics();
 
   return (
@@ -100,6 +103,7 @@ export function ProfileScreen({ navigation }) {
       <Section variant="overline" title={t('profile.thisPhone')}>
         <CardList>
           {isSignedIn && <SyncSettingsRow />}
+          {isSyncEnabled && <DeviceNameRow />}
           <ListRow
             icon={Bell}
             tone="info"

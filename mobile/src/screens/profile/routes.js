@@ -2,6 +2,7 @@ import { AppearanceScreen } from './AppearanceScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ChangePinScreen } from './ChangePinScreen';
 import { ContractScreen } from './ContractScreen';
+import { DeviceNameScreen } from './DeviceNameScreen';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 import { SecurityScreen } from './SecurityScreen';
@@ -11,6 +12,7 @@ export const SETTINGS_ROUTES = [
   { name: 'ChangePin', component: ChangePinScreen },
   { name: 'Appearance', component: AppearanceScreen },
   { name: 'NotificationSettings', component: NotificationSettingsScreen },
+  { name: 'DeviceName', component: DeviceNameScreen },
   { name: 'Privacy', component: PrivacyScreen },
 ];
 
