@@ -1,12 +1,18 @@
 import { ConflictSummary } from './ConflictSummary';
+import { DuplicatePeopleNotice } from './DuplicatePeopleNotice';
+import { RestoredEntryNotices } from './RestoredEntryNotices';
 import { UnsupportedEntriesNotice } from './UnsupportedEntriesNotice';
+import { useRecordStatus } from '../../hooks/record/useRecord';
 
 /** What a sync has brought that needs the user's attention. */
 export function RecordNotices() {
+  const { isLoaded } = useRecordStatus();
   return (
     <>
       <UnsupportedEntriesNotice />
       <ConflictSummary />
+      {isLoaded && <RestoredEntryNotices />}
+      {isLoaded && <DuplicatePeopleNotice />}
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { findEntry } from './entries';
+import { getSuccessorIds } from './formerIds';
 import { KINDS, readVersion } from './kinds';
 import { buildFirstVersion } from './reviseVersions';
-import { copyVersion } from './versions';
+import { copyVersion, sortNewestFirst } from './versions';
 
 const DELETION_KIND = 'deletion';
 
@@ -30,11 +31,40 @@ export function buildRestoredRecord(version, { id, missingCount }) {
   return { ...copyVersion(version, id), value };
 }
 
-/** Returns the records of the deleted entries that take their log with them. */
+/** Returns each entry that has returned, with the phone and time of its latest deletion. */
+export function listRestorations(entries) {
+  const records = [...entries.deletion.values()].filter(({ value }) => value.isRestored);
+  return [...new Set(records.map(({ value }) => value.entryId))]
+    .sort()
+    .map((entryId) => findEntry(entries, entryId))
+    .filter((entry) => entry?.isSupported)
+    .map((entry) => {
+      const ownRecords = records.filter(({ value }) => value.entryId === entry.id);
+      const [{ deviceName, savedAt }] = sortNewestFirst(
+        ownRecords.flatMap(({ versions }) => versions),
+      );
+      return {
+        entry,
+        deletionIds: ownRecords.map(({ id }) => id),
+        deviceName,
+        deletedAt: savedAt,
+        missingCount: Math.max(...ownRecords.map(({ value }) => value.missingCount)),
+      };
+    });
+}
+
+/**
+ * Returns the records of the deleted entries that take their log with them. The log of a person
+ * who was merged into another belongs to the successor.
+ */
 export function listLogDeletions(entries) {
+  const successorIds = getSuccessorIds(entries);
   return [...entries.deletion.values()].filter(
     ({ value }) =>
-      !value.isRestored && KINDS[value.kind]?.hasLog && !findEntry(entries, value.entryId),
+      !value.isRestored &&
+      KINDS[value.kind]?.hasLog &&
+      !findEntry(entries, value.entryId) &&
+      !successorIds.has(value.entryId),
   );
 }
 

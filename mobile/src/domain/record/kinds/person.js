@@ -1,10 +1,17 @@
 import * as z from 'zod';
 
 import { PERSONAL_ENTRY } from './common';
-import { calendarDateSchema, optionalNotesSchema, requiredTextSchema } from '../fieldSchemas';
+import {
+  calendarDateSchema,
+  entryIdSchema,
+  optionalNotesSchema,
+  requiredTextSchema,
+} from '../fieldSchemas';
 import { createFieldDescribers } from '../fieldTexts';
 
 export const RELATIONS = ['self', 'partner', 'child', 'other'];
+
+export const uniteLists = (lists) => [...new Set(lists.flat())].sort();
 
 /** @type {import('./common').Kind} */
 export const personKind = {
@@ -14,10 +21,22 @@ export const personKind = {
     birthDate: calendarDateSchema,
     relation: z.enum(RELATIONS),
     allergies: optionalNotesSchema,
+    /** The people merged into this one. Their marks in the log keep these ids. */
+    formerIds: z.array(entryIdSchema).optional(),
+    /** For each medicine that such a merge removed, the id of the one that it kept. */
+    medicineSuccessorIds: z.record(entryIdSchema, entryIdSchema).optional(),
+    /** The people with the same name and birthDate whom the user declined to merge. */
+    distinctIds: z.array(entryIdSchema).optional(),
   }),
   isLoadedFirst: true,
   hasDependents: true,
   hasLog: true,
+  fieldCombiners: {
+    formerIds: uniteLists,
+    medicineSuccessorIds: (mappings) => Object.assign({}, ...mappings),
+    distinctIds: uniteLists,
+  },
+  listPartIds: ({ formerIds = [] }) => formerIds,
   listSearchTexts: ({ name, allergies }) => [name, allergies],
   getName: ({ name }) => name,
   describeFields(value, context) {

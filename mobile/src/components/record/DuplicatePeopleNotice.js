@@ -1,0 +1,162 @@
+import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createReminderLabels } from '../../domain/record/createReminderLabels';
+import { listDuplicatePeople } from '../../domain/record/duplicatePeople';
+import { formatMedicineName } from '../../domain/record/fieldTexts';
+import { planPeopleMerge } from '../../domain/record/mergePeople';
+import { useAllEntries } from '../../hooks/record/useRecord';
+import { useTextContext } from '../../hooks/record/useRecordViews';
+import { showToast } from '../../hooks/toasts';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
+import { useServices } from '../../hooks/useServices';
+import { declinePeopleMerge, mergePeople } from '../../services/record/peopleMerge';
+import { joinLabels } from '../../utils/joinLabels';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Column } from '../layout';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+
+/** `details` are `{ label, text }`. */
+function DetailCard({ details }) {
+  return (
+    <Card gap="$md">
+      {details.map(({ label, text }, index) => (
+        <Column key={index}>
+          <Text variant="caption">{label}</Text>
+          <Text variant="bodyStrong">{text}</Text>
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+function MergePreview({ plan: { person, sharedMedicines, hasTwoPlans, oversizedEntries } }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { name, relation, birthDate, allergies } = person.value;
+  const details = [
+    { label: joinLabels(t(`record.relations.${relation}`), formatDate(birthDate)), text: name },
+    { label: t('record.fields.allergies'), text: allergies },
+    {
+      label: t('people.merge.sharedMedicines'),
+      text: sharedMedicines.map(({ value }) => formatMedicineName(value)).join('\n'),
+    },
+  ];
+  const warnings = [
+    ...oversizedEntries.map(({ kind, value }) =>
+      t(`people.merge.tooLong.${kind}`, { name: value.name }),
+    ),
+    ...(hasTwoPlans ? [t('people.merge.twoPlans')] : []),
+  ];
+  return (
+    <>
+      <Text color="$textMuted">{t('people.merge.explanation')}</Text>
+      {warnings.map((message) => (
+        <Notice key={message} tone="warning" icon={TriangleAlert} message={message} />
+      ))}
+      <DetailCard details={details.filter(({ text }) => text)} />
+    </>
+  );
+}
+
+function DosageComparison({ schedules }) {
+  const context = useTextContext();
+  const { t, entries } = context;
+  const { describeReminder } = createReminderLabels(context);
+  const details = schedules.map(({ reminderId, dose }) => {
+    const { title, summary } = describeReminder(entries.reminder.get(reminderId));
+    return { label: title, text: joinLabels(dose, summary) };
+  });
+  return (
+    <>
+      <Notice
+        tone="warning"
+        icon={TriangleAlert}
+        title={t('people.merge.dosagesDiffer')}
+        message={t('people.merge.dosagesDifferHint')}
+      />
+      <DetailCard details={details} />
+    </>
+  );
+}
+
+function MergeSheet({ pair, onClose }) {
+  const { t, entries, today } = useTextContext();
+  const navigation = useNavigation();
+  const { record } = useServices();
+  const { name } = pair.keptPerson.value;
+  const plan = planPeopleMerge(entries, pair, today);
+  const hasContradictions = plan.contradictorySchedules.length > 0;
+  const merging = useMutationWithErrorToast(() => mergePeople(record, pair), {
+    onSuccess: () => showToast({ title: t('people.merge.done', { name }) }),
+  });
+  const refusal = useMutationWithErrorToast(() => declinePeopleMerge(record, pair), {
+    onSuccess: () => showToast({ title: t('people.merge.declined') }),
+  });
+
+  function openReminders() {
+    onClose();
+    navigation.navigate('Reminders');
+  }
+
+  return (
+    <BottomSheet isOpen title={t('people.merge.question')} onClose={onClose}>
+      {hasContradictions ? (
+        <>
+          <DosageComparison schedules={plan.contradictorySchedules} />
+          <Button label={t('people.merge.openReminders')} onPress={openReminders} />
+        </>
+      ) : (
+        <>
+          <MergePreview plan={plan} />
+          <Button
+            label={t('people.merge.confirm')}
+            isBusy={merging.isPending}
+            isDisabled={!plan.isPossible || refusal.isPending}
+            onPress={() => merging.mutate()}
+          />
+        </>
+      )}
+      <Button
+        variant="link"
+        label={t('people.merge.decline')}
+        isBusy={refusal.isPending}
+        isDisabled={merging.isPending}
+        onPress={() => refusal.mutate()}
+      />
+    </BottomSheet>
+  );
+}
+
+function MergeOffer({ pair }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Notice
+        tone="warning"
+        icon={Users}
+        title={t('people.merge.title', { name: pair.keptPerson.value.name })}
+        message={t('people.merge.message')}
+        actions={[{ label: t('people.merge.review'), onPress: () => setIsSheetOpen(true) }]}
+      />
+      {isSheetOpen && <MergeSheet pair={pair} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+/** Offers to merge people with the same name and date of birth, one pair at a time. */
+export function DuplicatePeopleNotice() {
+  const entries = useAllEntries();
+  const [pair] = useMemo(() => listDuplicatePeople(entries), [entries]);
+  return pair ? (
+    <MergeOffer key={`${pair.keptPerson.id}/${pair.duplicate.id}`} pair={pair} />
+  ) : null;
+}

@@ -1,0 +1,72 @@
+import { buildSave } from './edits';
+import { SELF_PERSON_ID, listEntries } from './entries';
+import { sortByKey } from '../../utils/sortByKey';
+import { normalizeText } from '../normalizeText';
+
+/**
+ * Two entries that seem to be one person. Every phone assigns the same roles, so concurrent merges
+ * write the same values.
+ *
+ * @typedef {import('./versions').Entry} Entry
+ * @typedef {{ keptPerson: Entry, duplicate: Entry }} PersonPair
+ */
+
+/** "Müller-Lindt" is also typed as "Muller Lindt" or "Mueller-Lindt". */
+const normalizeName = (name) =>
+  normalizeText(name)
+    .replace(/([aou])e/g, '$1')
+    .replace(/[\s-]/g, '');
+
+const isDeclaredDistinct = (person, otherPerson) =>
+  person.value.distinctIds?.includes(otherPerson.id);
+
+const isSamePerson = (first, second) =>
+  first.value.birthDate === second.value.birthDate &&
+  normalizeName(first.value.name) === normalizeName(second.value.name) &&
+  !isDeclaredDistinct(first, second) &&
+  !isDeclaredDistinct(second, first);
+
+/** A merge would drop a dispute's other options, and cannot rewrite a newer app's entry. */
+const isMergeable = (entries, personId) =>
+  listEntries(entries)
+    .filter(({ id, value }) => id === personId || value.personId === personId)
+    .every(({ isSupported, isConflicted }) => isSupported && !isConflicted);
+
+/** @returns {PersonPair[]} */
+export function listDuplicatePeople(entries) {
+  const people = sortByKey([...entries.person.values()], ({ id }) =>
+    id === SELF_PERSON_ID ? '' : id,
+  );
+  return people
+    .flatMap((keptPerson, index) =>
+      people.slice(index + 1).map((duplicate) => ({ keptPerson, duplicate })),
+    )
+    .filter(
+      ({ keptPerson, duplicate }) =>
+        isSamePerson(keptPerson, duplicate) &&
+        isMergeable(entries, keptPerson.id) &&
+        isMergeable(entries, duplicate.id),
+    );
+}
+
+/** Returns the current state of `pair`, or undefined if it is no longer offered. */
+export function findCurrentPair(entries, pair) {
+  return listDuplicatePeople(entries).find(
+    ({ keptPerson, duplicate }) =>
+      keptPerson.id === pair.keptPerson.id && duplicate.id === pair.duplicate.id,
+  );
+}
+
+/** Returns the edit that gives `entry` its new `value`. */
+export const buildUpdate = (entries, { id, kind, versions, value }, author) =>
+  buildSave(entries, { kind, entryId: id, value, openedVersions: versions }, author);
+
+/** Returns the edit that ends the offer to merge the pair, on every phone. */
+export function buildMergeRefusal(entries, { keptPerson, duplicate }, author) {
+  const distinctIds = [...(keptPerson.value.distinctIds ?? []), duplicate.id];
+  return buildUpdate(
+    entries,
+    { ...keptPerson, value: { ...keptPerson.value, distinctIds } },
+    author,
+  );
+}

@@ -1,0 +1,206 @@
+import isEqual from 'fast-deep-equal';
+
+import { buildUpdate } from './duplicatePeople';
+import { combineEdits } from './edits';
+import { listEntries } from './entries';
+import { replaceFormerIds } from './formerIds';
+import { KINDS } from './kinds';
+import { uniteLists } from './kinds/person';
+import { getPlanStatus } from './plans';
+import { hasEndedBefore, listActiveAppointments, listActiveSchedules } from './schedules';
+import { LISTED_KINDS } from './sections';
+import { getLatestDate } from '../../utils/calendar';
+import { sortByKey } from '../../utils/sortByKey';
+import { normalizeText } from '../normalizeText';
+
+/** "2,5 ML" equals "2.5ml". */
+const toComparable = (text) =>
+  normalizeText(text ?? '')
+    .replace(/,/g, '.')
+    .replace(/\s/g, '');
+
+/** Returns both texts, unless one already lists everything in the other. */
+function joinTexts(first, second) {
+  const listItems = (text) => (text ?? '').split(/[;\n]|,(?!\d)/).map(toComparable);
+  const isContained = (part, whole) =>
+    listItems(part).every((item) => item === '' || listItems(whole).includes(item));
+  if (isContained(second, first)) return first;
+  return isContained(first, second) ? second : `${first}\n${second}`;
+}
+
+/** Returns `[keptItem, duplicateItem]` for each match. No item is in two matches. */
+function matchItems(keptItems, duplicateItems, isMatch) {
+  const matches = new Map();
+  for (const duplicateItem of duplicateItems) {
+    const keptItem = keptItems.find((item) => !matches.has(item) && isMatch(item, duplicateItem));
+    if (keptItem) matches.set(keptItem, duplicateItem);
+  }
+  return [...matches];
+}
+
+const hasSameName = (first, second) =>
+  toComparable(first.value.name) === toComparable(second.value.name);
+
+/** A `strength` or `form` that is missing on one side matches, unless another medicine fits too. */
+function matchMedicines(keptMedicines, duplicateMedicines) {
+  const countNamesakes = (medicine, list) =>
+    list.filter((other) => hasSameName(medicine, other)).length;
+  function isMatch(first, second) {
+    if (!hasSameName(first, second)) return false;
+    const isUnambiguous = countNamesakes(first, [...keptMedicines, ...duplicateMedicines]) === 2;
+    return ['strength', 'form'].every((name) => {
+      const texts = [first, second].map(({ value }) => toComparable(value[name]));
+      return texts[0] === texts[1] || (isUnambiguous && texts.includes(''));
+    });
+  }
+  return matchItems(keptMedicines, duplicateMedicines, isMatch);
+}
+
+function combineMedicines([kept, { value }]) {
+  const isNewAttachment = ({ id }) => !kept.value.attachments.some((other) => other.id === id);
+  return {
+    ...kept,
+    value: {
+      ...value,
+      ...kept.value,
+      strength: kept.value.strength ?? value.strength,
+      form: kept.value.form ?? value.form,
+      notes: joinTexts(kept.value.notes, value.notes),
+      attachments: [...kept.value.attachments, ...value.attachments.filter(isNewAttachment)],
+    },
+  };
+}
+
+function combinePeople(entries, { keptPerson: kept, duplicate: { id, value } }, successorIds) {
+  // A concurrent edit can bring a merged medicine back, which is then matched anew.
+  const earlierMedicineIds = Object.entries({
+    ...value.medicineSuccessorIds,
+    ...kept.value.medicineSuccessorIds,
+  })
+    .filter(([formerId]) => !entries.medicine.has(formerId))
+    .map(([formerId, successorId]) => [formerId, successorIds.get(successorId) ?? successorId]);
+  const newMedicineIds = [...successorIds].filter(([formerId]) => formerId !== id);
+  return {
+    ...kept,
+    value: {
+      ...value,
+      ...kept.value,
+      allergies: joinTexts(kept.value.allergies, value.allergies),
+      formerIds: uniteLists([kept.value.formerIds ?? [], value.formerIds ?? [], [id]]),
+      distinctIds: uniteLists([kept.value.distinctIds ?? [], value.distinctIds ?? []]),
+      medicineSuccessorIds: Object.fromEntries([...earlierMedicineIds, ...newMedicineIds]),
+    },
+  };
+}
+
+const splitByPerson = (items, { keptPerson, duplicate }) =>
+  [keptPerson, duplicate].map(({ id }) =>
+    sortByKey(items, ({ reminderId }) => reminderId).filter(({ personId }) => personId === id),
+  );
+
+/** Schedules that ask for the same doses from `today` on are matched. */
+function compareSchedules(entries, pair, { successorIds, today }) {
+  const describeDoses = (schedule) => ({
+    medicineId: replaceFormerIds(schedule, successorIds).medicineId,
+    dose: toComparable(schedule.dose),
+    times: schedule.times.map(({ time }) => time).sort(),
+    weekdays: [...schedule.weekdays].sort(),
+    startDate: getLatestDate([schedule.startDate, today]),
+    endDate: schedule.endDate,
+  });
+  const schedules = listActiveSchedules(entries).filter(
+    (schedule) => !hasEndedBefore(schedule, today) && entries.medicine.has(schedule.medicineId),
+  );
+  const sides = splitByPerson(schedules, pair);
+  const matches = matchItems(...sides, (first, second) =>
+    isEqual(describeDoses(first), describeDoses(second)),
+  );
+  const unmatchedSchedules = sides.flat().filter((schedule) => !matches.flat().includes(schedule));
+  const isContradiction = (first, second) =>
+    first.personId !== second.personId &&
+    hasSameName(entries.medicine.get(first.medicineId), entries.medicine.get(second.medicineId));
+  return {
+    matches,
+    contradictorySchedules: unmatchedSchedules.filter((schedule) =>
+      unmatchedSchedules.some((other) => isContradiction(schedule, other)),
+    ),
+  };
+}
+
+function matchAppointments(entries, pair) {
+  const getKey = ({ date, time, vaccine }) => `${date}/${time}/${toComparable(vaccine)}`;
+  return matchItems(
+    ...splitByPerson(listActiveAppointments(entries), pair),
+    (first, second) => getKey(first) === getKey(second),
+  );
+}
+
+/**
+ * Works out what merging `pair` does. A medicine or reminder that both have is kept once. It is not
+ * `isPossible` while the two have `contradictorySchedules`, because only the user knows which
+ * dosage is right, or while `oversizedEntries` have a joined text that exceeds their schema's limit.
+ *
+ * @param {import('./duplicatePeople').PersonPair} pair
+ */
+export function planPeopleMerge(entries, pair, today) {
+  const listOwnEntries = (person, kinds) =>
+    sortByKey(listEntries(entries, kinds), ({ id }) => id).filter(
+      ({ value }) => value.personId === person.id,
+    );
+  const { keptPerson, duplicate } = pair;
+  const medicineMatches = matchMedicines(
+    listOwnEntries(keptPerson, ['medicine']),
+    listOwnEntries(duplicate, ['medicine']),
+  );
+  const successorIds = new Map([
+    [duplicate.id, keptPerson.id],
+    ...medicineMatches.map(([kept, removed]) => [removed.id, kept.id]),
+  ]);
+  const { matches, contradictorySchedules } = compareSchedules(entries, pair, {
+    successorIds,
+    today,
+  });
+  const removedEntries = [
+    duplicate,
+    ...medicineMatches.map(([, removed]) => removed),
+    ...[...matches, ...matchAppointments(entries, pair)].map(([, { reminderId }]) =>
+      entries.reminder.get(reminderId),
+    ),
+  ];
+  const person = combinePeople(entries, pair, successorIds);
+  const sharedMedicines = medicineMatches.map(combineMedicines);
+  const movedEntries = listOwnEntries(duplicate, [...LISTED_KINDS, 'reminder'])
+    .filter((entry) => !removedEntries.includes(entry))
+    .map((entry) => ({ ...entry, value: replaceFormerIds(entry.value, successorIds) }));
+  const oversizedEntries = [person, ...sharedMedicines].filter(
+    ({ kind, value }) => !KINDS[kind].schema.safeParse(value).success,
+  );
+  const hasOpenPlan = (owner) =>
+    listOwnEntries(owner, ['plan']).some(({ value }) => getPlanStatus(value, today) !== 'ended');
+
+  return {
+    person,
+    sharedMedicines,
+    movedEntries,
+    removedEntries,
+    hasTwoPlans: hasOpenPlan(keptPerson) && hasOpenPlan(duplicate),
+    contradictorySchedules,
+    oversizedEntries,
+    isPossible: contradictorySchedules.length === 0 && oversizedEntries.length === 0,
+  };
+}
+
+/**
+ * Records no deletion, so the duplicate's log stays and is found through `formerIds`.
+ *
+ * @returns {import('./reviseVersions').Edit} The edit for a result of `planPeopleMerge`.
+ */
+export function buildPeopleMerge(entries, plan, author) {
+  const { person, sharedMedicines, movedEntries, removedEntries } = plan;
+  return combineEdits([
+    ...[person, ...sharedMedicines, ...movedEntries].map((entry) =>
+      buildUpdate(entries, entry, author),
+    ),
+    { newVersions: [], supersededVersions: removedEntries.flatMap(({ versions }) => versions) },
+  ]);
+}

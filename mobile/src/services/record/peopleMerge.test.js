@@ -1,0 +1,296 @@
+import { declinePeopleMerge, mergePeople } from './peopleMerge';
+import {
+  addChildWithReminder,
+  getEntries,
+  listPairs,
+  listValues,
+  mergeFirstPair,
+} from '../../../test/factories/duplicatePeople';
+import {
+  addEntry,
+  buildPlanItem,
+  buildRevision,
+  buildVersion,
+  editEntry,
+  getEntry,
+  mergeVersions,
+  storeAttachment,
+} from '../../../test/factories/record';
+import {
+  addReminder,
+  buildMark,
+  buildMedicationReminder,
+  buildPlanItemReminder,
+  buildVaccinationReminder,
+  listTodaysAgenda,
+} from '../../../test/factories/reminders';
+import { launchSignedInServices } from '../../../test/launchServices';
+import { launchSyncedDevice, readDocument, syncDevices } from '../../../test/syncDevices';
+import { listLogDeletions } from '../../domain/record/deletions';
+import { SELF_PERSON_ID, listEntries } from '../../domain/record/entries';
+import { getLogPartition } from '../../domain/record/partitions';
+import { toCalendarDate } from '../../utils/dates';
+
+jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
+
+const listChildIds = (device) =>
+  [...getEntries(device).person.keys()].filter((id) => id !== SELF_PERSON_ID).sort();
+
+describe('on one phone', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await launchSignedInServices();
+  });
+
+  async function addPair(keptFields, duplicateFields) {
+    return [
+      await addChildWithReminder(services, 'a', keptFields),
+      await addChildWithReminder(services, 'b', duplicateFields),
+    ];
+  }
+
+  it.each([
+    [{ name: 'mila  MÜLLER-lindt' }, 1],
+    [{ name: 'Mila Mueller Lindt' }, 1],
+    [{ name: 'Mia Müller-Lindt' }, 0],
+    [{ name: 'Mila Müller-Lindt', birthDate: '2017-05-04' }, 0],
+  ])('beside Mila Müller-Lindt, person=%j yields %i offers', async (person, expectedCount) => {
+    await addPair({ person: { name: 'Mila Müller-Lindt' } }, { person });
+
+    expect(listPairs(services)).toHaveLength(expectedCount);
+  });
+
+  it('makes no offer while a reminder of the pair is disputed', async () => {
+    const [, { reminder }] = await addPair();
+    const [version] = reminder.versions;
+    await editEntry(services, reminder, { dose: '2 tablets' });
+
+    await mergeVersions(services, [buildRevision(version, { dose: '3 tablets' })]);
+
+    expect(listPairs(services)).toEqual([]);
+  });
+
+  it("makes no offer while one of the pair has a newer app's entry", async () => {
+    await addPair();
+
+    await mergeVersions(services, [buildVersion('bloodTest', { personId: 'b' })]);
+
+    expect(listPairs(services)).toEqual([]);
+  });
+
+  it('keeps self, even while it is only prefilled', async () => {
+    const { value } = getEntries(services).person.get(SELF_PERSON_ID);
+    await addEntry(services, 'person', { ...value, relation: 'partner', allergies: 'Nuts' }, 'a');
+
+    await mergeFirstPair(services);
+
+    expect([...getEntries(services).person.values()]).toMatchObject([
+      { id: SELF_PERSON_ID, value: { relation: 'self', allergies: 'Nuts' } },
+    ]);
+  });
+
+  it.each([
+    ['Penicillin', 'Nuts', 'Penicillin\nNuts'],
+    [null, 'Nuts', 'Nuts'],
+    ['Nuts', null, 'Nuts'],
+    ['nuts', 'Pollen, Nuts', 'Pollen, Nuts'],
+    ['Peanuts', 'nuts', 'Peanuts\nnuts'],
+  ])('joins allergies %p and %p to %p', async (first, second, expectedAllergies) => {
+    await addPair({ person: { allergies: first } }, { person: { allergies: second } });
+
+    await mergeFirstPair(services);
+
+    expect(getEntries(services).person.get('a').value.allergies).toBe(expectedAllergies);
+  });
+
+  it('refuses allergies that are too long together', async () => {
+    await addPair(
+      { person: { allergies: 'a'.repeat(600) } },
+      { person: { allergies: 'b'.repeat(600) } },
+    );
+
+    await expect(mergeFirstPair(services)).rejects.toMatchObject({ code: 'people_merge_outdated' });
+  });
+
+  it.each(['vaccination', 'document'])("moves the duplicate's %s", async (kind) => {
+    await addPair();
+    const entry = await addEntry(services, kind, { personId: 'b' });
+
+    await mergeFirstPair(services);
+
+    expect(getEntry(services, entry).value).toEqual({ ...entry.value, personId: 'a' });
+  });
+
+  it('keeps the notes and files of a medicine that both have', async () => {
+    const attachments = [await storeAttachment(services, 'leaflet')];
+    const [{ medicine }] = await addPair(
+      { medicine: { notes: 'With food', strength: null } },
+      { medicine: { name: 'cetirizine', notes: 'Keep cool', attachments } },
+    );
+
+    await mergeFirstPair(services);
+
+    expect(listValues(services, 'medicine')).toMatchObject([
+      { notes: 'With food\nKeep cool', strength: '10 mg' },
+    ]);
+    expect(await readDocument(services, getEntry(services, medicine))).toBe('leaflet');
+  });
+
+  it('keeps medicines of different strengths apart', async () => {
+    await addPair({}, { medicine: { strength: '5 mg' }, reminder: { isActive: false } });
+
+    await mergeFirstPair(services);
+
+    expect(listValues(services, 'medicine').map(({ personId }) => personId)).toEqual(['a', 'a']);
+  });
+
+  it('lists a dose once that both were reminded of', async () => {
+    await addPair({}, { reminder: { dose: '1 Tablet', startDate: '2020-02-02' } });
+
+    await mergeFirstPair(services);
+
+    expect(listTodaysAgenda(services)).toMatchObject([{ personId: 'a' }]);
+  });
+
+  it('keeps a further reminder that only the duplicate has', async () => {
+    const [, { medicine }] = await addPair();
+    const fields = { personId: 'b', refId: medicine.id, times: ['20:00'], startDate: '2020-01-01' };
+    await addReminder(services, buildMedicationReminder(fields));
+
+    await mergeFirstPair(services);
+
+    expect(listTodaysAgenda(services).map(({ time }) => time)).toEqual(['08:00', '20:00']);
+  });
+
+  it("points the duplicate's plan to the kept medicine, and reminds once", async () => {
+    const [kept, duplicate] = await addPair({}, { reminder: { isActive: false } });
+    const item = buildPlanItem({ medicineId: duplicate.medicine.id });
+    const plan = await addEntry(services, 'plan', { personId: 'b', items: [item] });
+    await addReminder(services, buildPlanItemReminder({ personId: 'b', planId: plan.id, item }));
+
+    await mergeFirstPair(services);
+
+    expect(getEntry(services, plan).value.items).toMatchObject([{ medicineId: kept.medicine.id }]);
+    expect(listTodaysAgenda(services)).toHaveLength(1);
+  });
+
+  it('keeps an appointment once that both have', async () => {
+    await addPair();
+    await addReminder(services, buildVaccinationReminder({ personId: 'a' }));
+    await addReminder(services, buildVaccinationReminder({ personId: 'b' }));
+
+    await mergeFirstPair(services);
+
+    expect(listValues(services, 'reminder').filter(({ vaccine }) => vaccine)).toHaveLength(1);
+  });
+
+  it.each([
+    { reminder: { dose: '2 tablets' } },
+    { reminder: { times: ['08:30'] } },
+    { reminder: { weekdays: [1] } },
+    { reminder: { endDate: '2099-01-01' } },
+    { medicine: { strength: '5 mg' } },
+  ])('refuses dosages that differ by %j', async (duplicateFields) => {
+    await addPair({}, duplicateFields);
+
+    await expect(mergeFirstPair(services)).rejects.toMatchObject({ code: 'people_merge_outdated' });
+
+    expect(listChildIds(services)).toEqual(['a', 'b']);
+  });
+
+  it('refuses a pair that was renamed since it was shown', async () => {
+    const [, { person }] = await addPair();
+    const [pair] = listPairs(services);
+    await editEntry(services, person, { name: 'Mia' });
+
+    await expect(mergePeople(services.record, pair)).rejects.toMatchObject({
+      code: 'people_merge_outdated',
+    });
+  });
+
+  it("keeps formerIds through an edit by the person's editor", async () => {
+    const [{ person }] = await addPair();
+    await mergeFirstPair(services);
+
+    await services.record.saveEntry({
+      kind: 'person',
+      entryId: 'a',
+      value: { ...person.value, name: 'Mila Marie' },
+      openedVersions: getEntry(services, person).versions,
+    });
+
+    expect(getEntry(services, person).value.formerIds).toEqual(['b']);
+  });
+
+  it("removes the duplicate's marks when the kept person is deleted", async () => {
+    await addPair();
+    const date = toCalendarDate(new Date());
+    await addEntry(services, 'doseLog', buildMark({ personId: 'b', date }));
+    await mergeFirstPair(services);
+
+    await services.record.deleteEntries('person', ['a']);
+    await services.record.mergePartition(getLogPartition(date), {
+      versions: [],
+      supersededIds: [],
+    });
+
+    expect(listValues(services, 'doseLog')).toEqual([]);
+  });
+});
+
+describe('on two phones', () => {
+  let first;
+  let second;
+
+  beforeEach(async () => {
+    first = await launchSyncedDevice();
+    second = await launchSyncedDevice(first.syncServer);
+    await addChildWithReminder(first, 'a', { person: { allergies: 'Penicillin' } });
+    await addChildWithReminder(second, 'b', { person: { allergies: 'Nuts' } });
+    await syncDevices(first, second, first);
+  });
+
+  it('ends concurrent merges with one person and no conflict', async () => {
+    await mergeFirstPair(first);
+    await mergeFirstPair(second);
+
+    await syncDevices(first, second, first);
+
+    for (const device of [first, second]) {
+      expect(listChildIds(device)).toEqual(['a']);
+      expect(listEntries(getEntries(device)).filter((entry) => entry.isConflicted)).toEqual([]);
+      expect(listTodaysAgenda(device)).toHaveLength(1);
+    }
+  });
+
+  it('ends the offer on both after one declines', async () => {
+    await declinePeopleMerge(first.record, listPairs(first)[0]);
+
+    await syncDevices(first, second);
+
+    expect(listPairs(second)).toEqual([]);
+    expect(listChildIds(second)).toEqual(['a', 'b']);
+  });
+
+  it('merges again after a concurrent entry brought the duplicate back', async () => {
+    await mergeFirstPair(first);
+    await addEntry(second, 'vaccination', { personId: 'b' });
+    await syncDevices(first, second, first);
+
+    await mergeFirstPair(first);
+
+    expect(listValues(first, 'vaccination')).toMatchObject([{ personId: 'a' }]);
+    expect(getEntries(first).person.get('a').value.allergies).toBe('Penicillin\nNuts');
+  });
+
+  it('keeps the log when a duplicate that came back is deleted', async () => {
+    await mergeFirstPair(first);
+    await addEntry(second, 'vaccination', { personId: 'b' });
+    await syncDevices(first, second, first);
+
+    await first.record.deleteEntries('person', ['b']);
+
+    expect(listLogDeletions(getEntries(first))).toEqual([]);
+  });
+});

@@ -1,0 +1,26 @@
+import { addEntry } from './record';
+import { addReminder, buildMedicationReminder } from './reminders';
+import { listDuplicatePeople } from '../../src/domain/record/duplicatePeople';
+import { mergePeople } from '../../src/services/record/peopleMerge';
+
+export const getEntries = ({ record }) => record.store.getState().entries;
+export const listValues = (services, kind) =>
+  [...getEntries(services)[kind].values()].map(({ value }) => value);
+export const listPairs = (services) => listDuplicatePeople(getEntries(services));
+export const mergeFirstPair = (services) => mergePeople(services.record, listPairs(services)[0]);
+
+/** Saves the child `personId` with a medicine and its reminder. A merge keeps the lowest id. */
+export async function addChildWithReminder(services, personId, fields = {}) {
+  const person = await addEntry(services, 'person', fields.person, personId);
+  const medicine = await addEntry(services, 'medicine', { personId, ...fields.medicine });
+  const reminder = await addReminder(
+    services,
+    buildMedicationReminder({
+      personId,
+      refId: medicine.id,
+      startDate: '2020-01-01',
+      ...fields.reminder,
+    }),
+  );
+  return { person, medicine, reminder };
+}
