@@ -2,37 +2,53 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AgendaRow } from './AgendaRow';
+import { DoseCheck } from './DoseCheck';
 import { DoseRow } from './DoseRow';
+import { WarningLine } from './WarningLine';
+import { useEntry } from '../../hooks/record/useRecord';
+import { useDoseCheck } from '../../hooks/reminders/useDoseSync';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { joinLabels } from '../../utils/joinLabels';
 import { CardList } from '../Card';
 
-function AppointmentRow({ appointment: { reminderId, personId, vaccine, time } }) {
+function AppointmentRow({ appointment: { reminderId, personId, time } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const labels = useReminderLabels();
+  const reminder = useEntry('reminder', reminderId);
+  const { title, summary } = labels.describeReminder(reminder);
+  const caption = reminder.isConflicted ? summary : t('reminders.appointment.caption');
   return (
     <AgendaRow
       time={time}
-      title={t('reminders.appointment.title', { vaccine })}
-      subtitle={joinLabels(labels.getPersonName(personId), t('reminders.appointment.caption'))}
+      title={title}
+      subtitle={
+        <>
+          {joinLabels(labels.getPersonName(personId), caption)}
+          <WarningLine text={reminder.isConflicted && t('record.conflict.title')} />
+        </>
+      }
       onPress={() => navigation.navigate('VaccinationReminderEditor', { reminderId })}
     />
   );
 }
 
 /** The doses and appointments of one day. `children` are appended as rows. */
-export function AgendaCard({ items, children }) {
+export function AgendaCard({ items, shouldSync, children }) {
+  const checkStatus = useDoseCheck(shouldSync);
+  const isUnchecked = !['off', 'checked'].includes(checkStatus);
   return (
-    <CardList>
-      {items.map((item) =>
-        item.type === 'dose' ? (
-          <DoseRow key={item.key} dose={item} />
-        ) : (
-          <AppointmentRow key={item.key} appointment={item} />
-        ),
-      )}
-      {children}
-    </CardList>
+    <DoseCheck status={checkStatus}>
+      <CardList>
+        {items.map((item) =>
+          item.type === 'dose' ? (
+            <DoseRow key={item.key} dose={item} isUnchecked={isUnchecked} />
+          ) : (
+            <AppointmentRow key={item.key} appointment={item} />
+          ),
+        )}
+        {children}
+      </CardList>
+    </DoseCheck>
   );
 }

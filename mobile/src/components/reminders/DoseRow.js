@@ -1,16 +1,16 @@
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import Minus from 'lucide-react-native/icons/minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgendaRow } from './AgendaRow';
 import { DoseSheet } from './DoseSheet';
+import { WarningLine } from './WarningLine';
 import { needsConfirmation } from '../../domain/reminders/agenda';
-import { isTakenOrSkipped } from '../../domain/reminders/doses';
+import { getMarkWarning, isTakenOrSkipped } from '../../domain/reminders/doses';
+import { useDoseActions } from '../../hooks/reminders/useDoseActions';
+import { useUploadStatus } from '../../hooks/reminders/useDoseSync';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
-import { useServices } from '../../hooks/useServices';
 import { toCalendarDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
 import { CheckMark } from '../CheckMark';
@@ -21,41 +21,55 @@ import { Touchable } from '../Touchable';
 const DOSE_STATUS_COLORS = { due: '$accent', snoozed: '$warning', unrecorded: '$warning' };
 const SKIPPED_CHECK_MARK_PROPS = { icon: Minus, color: '$textMuted' };
 
-function useDoseActions(dose) {
-  const { reminders } = useServices();
-  const takeMutation = useMutationWithErrorToast(() => reminders.markDose(dose, 'taken'), {
-    onSuccess() {
-      notificationAsync(NotificationFeedbackType.Success);
-    },
-  });
-  const skipMutation = useMutationWithErrorToast(() => reminders.markDose(dose, 'skipped'));
-  const snoozeMutation = useMutationWithErrorToast((untilDate) =>
-    reminders.snoozeDose(dose, untilDate),
-  );
-  const undoMutation = useMutationWithErrorToast(() => reminders.undoMark(dose));
-
-  return {
-    takeDose: takeMutation.mutate,
-    skipDose: skipMutation.mutate,
-    snoozeDose: snoozeMutation.mutate,
-    undoMark: undoMutation.mutate,
-  };
-}
-
-function DoseCaption({ dose, today }) {
+/** `isUnchecked` questions an open dose, because another phone may have marked it. */
+function OpenDoseCaption({ dose, today, isUnchecked }) {
+  const { t } = useTranslation();
   const labels = useReminderLabels();
   const personName = labels.getPersonName(dose.personId);
-  if (isTakenOrSkipped(dose)) return joinLabels(personName, labels.formatDoseStatus(dose));
-  if (dose.status === 'upcoming') return joinLabels(personName, dose.dose);
+  const amount = labels.formatDoseAmount(dose);
+  if (dose.status === 'upcoming') return joinLabels(personName, amount);
 
-  const amount = dose.status === 'due' && dose.dose;
-  const isCarriedOver = dose.status !== 'unrecorded' && dose.date < today;
+  const hasAmount = dose.status === 'due' || dose.isDisputed;
+  const day = dose.status !== 'unrecorded' && dose.date < today && labels.formatDay(dose.date);
+  const isQuestioned = isUnchecked && dose.status !== 'snoozed' && !dose.isPossibleDuplicate;
   return (
     <>
-      {`${joinLabels(personName, amount, isCarriedOver && labels.formatDay(dose.date))} · `}
+      {`${joinLabels(personName, hasAmount && amount, day)} · `}
       <Text variant="captionStrong" color={DOSE_STATUS_COLORS[dose.status]}>
-        {labels.formatDoseStatus(dose)}
+        {isQuestioned ? t(`reminders.check.${dose.status}`) : labels.formatDoseStatus(dose)}
       </Text>
+    </>
+  );
+}
+
+function MarkedDoseCaption({ dose, isSending }) {
+  const { t } = useTranslation();
+  const labels = useReminderLabels();
+  const personName = labels.getPersonName(dose.personId);
+  if (getMarkWarning(dose)) {
+    return [personName, ...dose.marks.map(labels.formatMark)].join('\n');
+  }
+  // A slow upload shows after the tap, so it replaces the status rather than move the rows below.
+  const status = isSending ? t('reminders.upload.sending') : labels.formatDoseStatus(dose);
+  return joinLabels(personName, status);
+}
+
+function DoseCaption({ dose, today, isUnchecked }) {
+  const { t } = useTranslation();
+  const uploadStatus = useUploadStatus(dose.marks);
+  const markWarning = getMarkWarning(dose);
+  const hasPlainMark = isTakenOrSkipped(dose) && !markWarning;
+  const isSending = uploadStatus === 'sending' && hasPlainMark;
+  return (
+    <>
+      {isTakenOrSkipped(dose) ? (
+        <MarkedDoseCaption dose={dose} isSending={isSending} />
+      ) : (
+        <OpenDoseCaption dose={dose} today={today} isUnchecked={isUnchecked} />
+      )}
+      <WarningLine text={markWarning && t(`reminders.marks.${markWarning}.title`)} />
+      <WarningLine text={dose.isDisputed && t('record.conflict.title')} />
+      <WarningLine text={uploadStatus && !isSending && t('reminders.upload.unsent')} />
     </>
   );
 }
@@ -85,7 +99,7 @@ function DoseCheckbox({ dose, onPress }) {
   );
 }
 
-export function DoseRow({ dose }) {
+export function DoseRow({ dose, isUnchecked }) {
   const labels = useReminderLabels();
   const now = useCurrentTime();
   const actions = useDoseActions(dose);
@@ -94,20 +108,23 @@ export function DoseRow({ dose }) {
   const rowProps = {
     time: dose.time,
     title: labels.getMedicineName(dose.medicineId),
-    subtitle: <DoseCaption dose={dose} today={today} />,
+    subtitle: <DoseCaption dose={dose} today={today} isUnchecked={isUnchecked} />,
   };
-  if (dose.date > today) return <AgendaRow {...rowProps} />;
+  const isPreview = dose.date > today;
+  if (isPreview && !dose.isDisputed) return <AgendaRow {...rowProps} />;
 
   const openSheet = () => setIsSheetOpen(true);
   return (
     <Row>
       <Column flex={1}>
-        <AgendaRow {...rowProps} trailing={null} onPress={openSheet} />
+        <AgendaRow {...rowProps} trailing={isPreview ? undefined : null} onPress={openSheet} />
       </Column>
-      <DoseCheckbox
-        dose={dose}
-        onPress={needsConfirmation(dose, now) ? openSheet : actions.takeDose}
-      />
+      {!isPreview && (
+        <DoseCheckbox
+          dose={dose}
+          onPress={needsConfirmation(dose, now) ? openSheet : () => actions.takeDose()}
+        />
+      )}
       {isSheetOpen && (
         <DoseSheet dose={dose} now={now} actions={actions} onClose={() => setIsSheetOpen(false)} />
       )}

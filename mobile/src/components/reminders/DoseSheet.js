@@ -1,15 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import History from 'lucide-react-native/icons/history';
-import Minus from 'lucide-react-native/icons/minus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
+import { DoseMarks, hasSeveralMarks } from './DoseMarks';
+import { ReminderConflicts } from './ReminderConflicts';
 import { isEarlyDose, listSnoozeDates } from '../../domain/reminders/agenda';
 import { findLastTakenMark, isTakenOrSkipped } from '../../domain/reminders/doses';
-import { useEntry, useRecordStore } from '../../hooks/record/useRecord';
+import { useAllEntries } from '../../hooks/record/useRecord';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useFormatters } from '../../hooks/useFormatters';
+import { toCalendarDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -19,28 +21,10 @@ import { Notice } from '../Notice';
 import { Section } from '../Section';
 import { Text } from '../Text';
 
-const MARK_NOTICE_PROPS = {
-  taken: { tone: 'brand', icon: Check },
-  skipped: { tone: 'neutral', icon: Minus },
-  snoozed: { tone: 'warning', icon: Clock },
-};
-
-function MarkNotice({ mark }) {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
-  const time = formatDateTime(mark.snoozedUntil ?? mark.markedAt);
-  return (
-    <Notice
-      {...MARK_NOTICE_PROPS[mark.status]}
-      message={t(`reminders.dose.marked.${mark.status}`, { time })}
-    />
-  );
-}
-
 function LastDoseNotice({ dose, now }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
-  const lastMark = useRecordStore((state) => findLastTakenMark(state.entries, dose.medicineId));
+  const lastMark = findLastTakenMark(useAllEntries(), dose.medicineId, toCalendarDate(now));
   const message =
     lastMark &&
     t('reminders.dose.lastTaken', {
@@ -77,54 +61,81 @@ function SnoozeOptions({ dose, now, onSelect }) {
   );
 }
 
-export function DoseSheet({ dose, now, actions, onClose }) {
+/** A disputed dose has one button for each option, so that the user states what was taken. */
+function TakeButtons({ dose: { options }, onTake }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
-  const notes = useEntry('medicine', dose.medicineId)?.value.notes;
+  if (options.length < 2) {
+    return <Button icon={Check} label={t('reminders.dose.take')} onPress={() => onTake()} />;
+  }
+  return options
+    .filter(Boolean)
+    .map((option, index) => (
+      <Button
+        key={index}
+        variant="outline"
+        icon={Check}
+        label={t('reminders.dispute.take', { option: labels.formatDoseOption(option, options) })}
+        onPress={() => onTake(option)}
+      />
+    ));
+}
+
+function DoseActions({ dose, now, actions }) {
+  const { t } = useTranslation();
   const { status, mark } = dose;
   const canSkip = !isTakenOrSkipped(dose);
   const canSnooze = canSkip && status !== 'unrecorded';
   const hasCurrentMark = status === mark?.status;
+  return (
+    <>
+      {hasCurrentMark ? (
+        <DoseMarks dose={dose} onRemove={actions.undoMark} />
+      ) : (
+        <LastDoseNotice dose={dose} now={now} />
+      )}
+      {status !== 'taken' && <TakeButtons dose={dose} onTake={actions.takeDose} />}
+      {canSkip && (
+        <Button variant="outline" label={t('reminders.dose.skip')} onPress={actions.skipDose} />
+      )}
+      {hasCurrentMark && !hasSeveralMarks(dose) && (
+        <Button
+          variant="outline"
+          icon={Undo2}
+          label={t('reminders.dose.undo')}
+          onPress={() => actions.undoMark(mark)}
+        />
+      )}
+      {canSnooze && <SnoozeOptions dose={dose} now={now} onSelect={actions.snoozeDose} />}
+    </>
+  );
+}
+
+/** A dose of a later day has no actions. Its sheet only leads to a conflict. */
+export function DoseSheet({ dose, now, actions, onClose }) {
+  const labels = useReminderLabels();
+  const notes = labels.getMedicineNotes(dose.medicineId);
   const closeAndRun = (action) => (argument) => {
     onClose();
     action(argument);
   };
+  const closingActions = Object.fromEntries(
+    Object.entries(actions).map(([name, action]) => [name, closeAndRun(action)]),
+  );
 
   return (
     <BottomSheet isOpen title={labels.getMedicineName(dose.medicineId)} onClose={onClose}>
       <Text color="$textMuted" marginTop={-4}>
         {joinLabels(
           labels.getPersonName(dose.personId),
-          dose.dose,
+          labels.formatDoseAmount(dose),
           `${labels.formatDay(dose.date)} ${dose.time}`,
         )}
       </Text>
       {notes ? <Text>{notes}</Text> : null}
-      {hasCurrentMark ? <MarkNotice mark={mark} /> : <LastDoseNotice dose={dose} now={now} />}
-      {status !== 'taken' && (
-        <Button
-          icon={Check}
-          label={t('reminders.dose.take')}
-          onPress={closeAndRun(actions.takeDose)}
-        />
-      )}
-      {canSkip && (
-        <Button
-          variant="outline"
-          label={t('reminders.dose.skip')}
-          onPress={closeAndRun(actions.skipDose)}
-        />
-      )}
-      {hasCurrentMark && (
-        <Button
-          variant="outline"
-          icon={Undo2}
-          label={t('reminders.dose.undo')}
-          onPress={closeAndRun(actions.undoMark)}
-        />
-      )}
-      {canSnooze && (
-        <SnoozeOptions dose={dose} now={now} onSelect={closeAndRun(actions.snoozeDose)} />
+      <ReminderConflicts reminderId={dose.reminderId} />
+      {dose.date <= toCalendarDate(now) && (
+        <DoseActions dose={dose} now={now} actions={closingActions} />
       )}
     </BottomSheet>
   );

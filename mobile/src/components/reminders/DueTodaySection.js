@@ -6,29 +6,26 @@ import { AgendaCard } from './AgendaCard';
 import { DeliveryNotice } from './DeliveryNotice';
 import { PendingAgenda } from './PendingAgenda';
 import { truncateAgenda } from '../../domain/reminders/agenda';
-import { useRecordStatus } from '../../hooks/record/useRecord';
-import { useAgenda, useReminders } from '../../hooks/reminders/useReminders';
+import { useAgenda } from '../../hooks/reminders/useAgenda';
+import { useReminders } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useToday } from '../../hooks/useToday';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
-import { DoseSyncNotice } from '../sync/DoseSyncNotice';
 
 const MAX_ROW_COUNT = 5;
 
-function TodayAgenda({ onOpenAll }) {
+function TodayAgenda({ items, onOpenAll }) {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const items = useAgenda(useToday());
   const hasActiveReminder = useReminders().some(({ value }) => value.isActive);
   const visibleItems = truncateAgenda(items, MAX_ROW_COUNT, now);
   const omittedCount = items.length - visibleItems.length;
   return (
     <>
       {hasActiveReminder && <DeliveryNotice />}
-      {items.some(({ type }) => type === 'dose') && <DoseSyncNotice />}
-      <AgendaCard items={visibleItems}>
+      <AgendaCard items={visibleItems} shouldSync={items.some(({ type }) => type === 'dose')}>
         {items.length === 0 && (
           <ListRow
             icon={Bell}
@@ -48,14 +45,18 @@ function TodayAgenda({ onOpenAll }) {
 export function DueTodaySection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isScheduleLoaded } = useRecordStatus();
+  const { items, error, retryLoad } = useAgenda(useToday());
   const openReminders = () => navigation.navigate('Reminders');
   return (
     <Section
       title={t('reminders.home.title')}
       accessory={<Button variant="link" label={t('reminders.all')} onPress={openReminders} />}
     >
-      {isScheduleLoaded ? <TodayAgenda onOpenAll={openReminders} /> : <PendingAgenda />}
+      {items ? (
+        <TodayAgenda items={items} onOpenAll={openReminders} />
+      ) : (
+        <PendingAgenda error={error} retryLoad={retryLoad} />
+      )}
     </Section>
   );
 }

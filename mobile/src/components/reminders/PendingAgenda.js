@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRecordStatus } from '../../hooks/record/useRecord';
 import { ErrorNotice } from '../ErrorNotice';
 import { ListSkeleton } from '../Skeleton';
 
 /** The fallback for doses whose part of the record is still loading or failed to load. */
-export function PendingAgenda() {
+export function PendingAgenda({ error, retryLoad }) {
   const { t } = useTranslation();
-  const { error, retryLoad } = useRecordStatus();
   if (!error) return <ListSkeleton rowCount={2} />;
   return (
     <ErrorNotice

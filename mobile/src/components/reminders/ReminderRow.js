@@ -4,6 +4,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { REMINDER_TYPES } from './reminderTypes';
+import { WarningLine } from './WarningLine';
+import { listConflictedEntries } from '../../domain/reminders/reminderOptions';
+import { useAllEntries } from '../../hooks/record/useRecord';
 import { useOverlappingSchedule, useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useReminderSwitch } from '../../hooks/reminders/useReminderSwitch';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
@@ -11,12 +14,12 @@ import { joinLabels } from '../../utils/joinLabels';
 import { Column, Row } from '../layout';
 import { ListRow } from '../ListRow';
 import { Switch } from '../Switch';
-import { Text } from '../Text';
 
 function useReminderWarning(reminder) {
   const { t } = useTranslation();
   const overlappingSchedule = useOverlappingSchedule(reminder);
-  if (reminder.isConflicted) return { icon: Split, text: t('record.conflict.title') };
+  const isDisputed = listConflictedEntries(useAllEntries(), reminder).length > 0;
+  if (isDisputed) return { icon: Split, text: t('record.conflict.title') };
   return overlappingSchedule && { icon: TriangleAlert, text: t('reminders.overlap.caption') };
 }
 
@@ -34,7 +37,7 @@ export function ReminderRow({ reminder }) {
   const subtitle = (
     <>
       {caption}
-      {warning && <Text variant="captionStrong" color="$warning">{`\n${warning.text}`}</Text>}
+      <WarningLine text={warning?.text} />
     </>
   );
 

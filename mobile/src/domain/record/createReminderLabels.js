@@ -7,6 +7,7 @@ import { joinLabels } from '../../utils/joinLabels';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const LABEL_KEYS = { personId: 'person', refId: 'medicine' };
 
 const getFirstWord = (name) => name.split(/\s/)[0];
 
@@ -82,9 +83,9 @@ export function createReminderLabels({ t, formatters, entries, today }) {
     return time ? t('reminders.status.takenAt', { time }) : t(`reminders.status.${status}`);
   }
 
-  /** Returns the `title` and the `summary` of a reminder entry. */
-  function describeReminder(reminder) {
-    const { type, vaccine, date, time, leadMinutes } = reminder.value;
+  /** Returns the `title` and the `summary` of an appointment or a schedule. */
+  function describeOption(option) {
+    const { type, vaccine, date, time, leadMinutes } = option;
     if (type === 'vaccination') {
       const summary = joinLabels(
         `${formatDay(date)} ${time}`,
@@ -94,15 +95,19 @@ export function createReminderLabels({ t, formatters, entries, today }) {
       );
       return { title: t('reminders.appointment.title', { vaccine }), summary };
     }
-    const schedule = resolveSchedule(entries, reminder);
-    const summary = joinLabels(formatTimes(schedule), formatPeriod(schedule));
-    return { title: getMedicineName(schedule.medicineId), summary };
+    const summary = joinLabels(formatTimes(option), formatPeriod(option));
+    return { title: getMedicineName(option.medicineId), summary };
+  }
+
+  function describeReminder(reminder) {
+    return describeOption(resolveSchedule(entries, reminder) ?? reminder.value);
   }
 
   function listTypeFields(value) {
     switch (value.type) {
       case 'medication':
         return {
+          refId: getMedicineName(value.refId),
           dose: value.dose,
           times: formatTimes(value),
           startDate: formatDate(value.startDate),
@@ -124,8 +129,9 @@ export function createReminderLabels({ t, formatters, entries, today }) {
   function listFields(value) {
     const isActive = t(value.isActive ? 'reminders.on' : 'reminders.off');
     const activeSince = value.activeSince && formatDate(value.activeSince);
-    return Object.entries({ ...listTypeFields(value), isActive, activeSince }).map(
-      ([name, text]) => ({ name, label: t(`reminders.fields.${name}`), text }),
+    const personId = getPersonName(value.personId);
+    return Object.entries({ personId, ...listTypeFields(value), isActive, activeSince }).map(
+      ([name, text]) => ({ name, label: t(`reminders.fields.${LABEL_KEYS[name] ?? name}`), text }),
     );
   }
 
@@ -138,6 +144,7 @@ export function createReminderLabels({ t, formatters, entries, today }) {
     formatTimes,
     formatLeadTime,
     formatDoseStatus,
+    describeOption,
     describeReminder,
     listFields,
   };

@@ -2,13 +2,13 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
-import { isTakenOrSkipped, listDoses, listMarks } from './doses';
+import { addDisputes } from './doseDisputes';
+import { getMarkWarning, isTakenOrSkipped, listDoses, listMarks } from './doses';
+import { listPossibleAppointments, listPossibleSchedules } from './reminderOptions';
 import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate, toLocalDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
-import { listActiveAppointments, listActiveSchedules } from '../record/schedules';
 
-export const LOG_DAY_COUNT = 30;
 const CARRY_OVER_HOURS = 6;
 const EARLY_DOSE_HOURS = 2;
 const PAST_STATUSES = ['taken', 'skipped', 'unrecorded'];
@@ -26,9 +26,11 @@ export function isEarlyDose({ date, time }, now) {
   return differenceInHours(toLocalDate(date, time), now) >= EARLY_DOSE_HOURS;
 }
 
-/** One tap must not undo a mark, mark a much later dose, or skip the warning of a duplicate. */
+/** One tap must not undo a mark, mark a much later dose, or skip a duplicate or a dispute. */
 export function needsConfirmation(dose, now) {
-  return isTakenOrSkipped(dose) || isEarlyDose(dose, now) || dose.isPossibleDuplicate;
+  return (
+    isTakenOrSkipped(dose) || isEarlyDose(dose, now) || dose.isPossibleDuplicate || dose.isDisputed
+  );
 }
 
 /** Returns the instants to which the dose can be snoozed. None is before its scheduled time. */
@@ -50,12 +52,19 @@ function getDoseStatus(dose, { now, today }) {
 }
 
 function listDoseItems(entries, { date, now, today }) {
-  const schedules = listActiveSchedules(entries).filter(
+  const schedules = listPossibleSchedules(entries).filter(
     ({ activeSince }) => date >= today || date >= activeSince,
   );
-  return listDoses({ schedules, marks: listMarks(entries, date) }, date)
-    .filter(({ medicineId }) => entries.medicine.has(medicineId))
-    .map((dose) => ({ ...dose, type: 'dose', status: getDoseStatus(dose, { now, today }) }));
+  const doses = listDoses({ schedules, marks: listMarks(entries, date) }, date).filter(
+    ({ medicineId }) => entries.medicine.has(medicineId),
+  );
+  return addDisputes(entries, doses).map((dose) => ({
+    ...dose,
+    type: 'dose',
+    // A mark keeps the `personId` of a person who has since been merged into another.
+    personId: entries.medicine.get(dose.medicineId).value.personId,
+    status: getDoseStatus(dose, { now, today }),
+  }));
 }
 
 /** Lists yesterday's doses that were pending at midnight, or the user would mark today's instead. */
@@ -80,9 +89,15 @@ function expireSupersededDoses(doses, now) {
   );
 }
 
+/** A disputed appointment is listed once on each of its possible dates, at the earliest time. */
 function listAppointmentItems(entries, date) {
-  return listActiveAppointments(entries)
-    .filter((appointment) => appointment.date === date)
+  const appointments = sortByKey(
+    listPossibleAppointments(entries).filter((appointment) => appointment.date === date),
+    ({ time }) => time,
+  );
+  const findFirst = (id) => appointments.find(({ reminderId }) => reminderId === id);
+  return appointments
+    .filter((appointment) => findFirst(appointment.reminderId) === appointment)
     .map((appointment) => ({ ...appointment, type: 'appointment', key: appointment.reminderId }));
 }
 
@@ -100,13 +115,16 @@ export function listAgenda(entries, { date, now }) {
 }
 
 /**
- * Truncates `items` towards `maxCount`, omitting PAST_STATUSES first. It keeps status=due, and doses
- * marked within the last hour, or a second tap would hit the next row.
+ * Truncates `items` towards `maxCount`, omitting PAST_STATUSES first. It keeps status=due, every
+ * warning, and doses marked within the last hour, or a second tap would hit the next row.
  */
 export function truncateAgenda(items, maxCount, now) {
   const isRecentlyMarked = ({ mark }) => mark && differenceInHours(now, mark.markedAt) === 0;
   const isPast = ({ status }) => PAST_STATUSES.includes(status);
-  const candidates = items.filter((item) => item.status !== 'due' && !isRecentlyMarked(item));
+  const hasWarning = (item) => item.type === 'dose' && (item.isDisputed || getMarkWarning(item));
+  const candidates = items.filter(
+    (item) => item.status !== 'due' && !hasWarning(item) && !isRecentlyMarked(item),
+  );
   const omittedItems = [
     ...candidates.filter(isPast),
     ...candidates.filter((item) => !isPast(item)).reverse(),

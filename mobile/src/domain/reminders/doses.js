@@ -1,17 +1,25 @@
+import { addCalendarDays } from '../../utils/calendar';
 import { toLocalDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
 import { filterSchedulesByDate } from '../record/schedules';
 
 // If two phones mark one dose differently, showing it as taken prevents a second dose.
 const STATUS_PRIORITIES = { taken: 0, skipped: 1, snoozed: 2 };
+// Older months of the log are not always loaded, so an older mark may not be the latest.
+const LAST_TAKEN_DAY_COUNT = 28;
+
+/**
+ * @typedef {import('zod').infer<typeof import('../record/reminderSchemas').doseLogSchema> &
+ *   { id: string, deviceName: string | null }} Mark
+ */
 
 /**
  * One occurrence of a schedule.
  *
  * @typedef {object} Dose
  * @property {string} key Reminder, local date and time id. No edit or time zone changes it.
- * @property {import('zod').infer<typeof import('../record/reminderSchemas').doseLogSchema> | null} mark
- * @property {string[]} markIds The log entries that have the status of `mark`.
+ * @property {Mark | null} mark The mark that decides the status.
+ * @property {Mark[]} marks The marks in effect, the earliest first: taken and skipped, or else snoozes.
  * @property {boolean} [isPossibleDuplicate] The dose is neither taken nor skipped, but its medicine was taken that day
  *   under a schedule that has since been replaced.
  */
@@ -37,25 +45,47 @@ function isObsoleteSnooze(mark, { date, time }) {
   return mark.status === 'snoozed' && new Date(mark.snoozedUntil) <= toLocalDate(date, time);
 }
 
+/** A phone corrects its own skip by marking the dose as taken later. */
+function isCorrectedSkip(mark, marks) {
+  const isCorrection = ({ status, deviceName, markedAt }) =>
+    status === 'taken' && deviceName === mark.deviceName && markedAt >= mark.markedAt;
+  return mark.status === 'skipped' && marks.some(isCorrection);
+}
+
+function listEffectiveMarks(marks) {
+  const finalMarks = marks.filter(
+    (mark) => mark.status !== 'snoozed' && !isCorrectedSkip(mark, marks),
+  );
+  return sortByKey(finalMarks.length > 0 ? finalMarks : marks, ({ markedAt }) => markedAt);
+}
+
 function buildDose(occurrence, dayMarks) {
   const { personId, medicineId, reminderId, date, timeId, time, dose } = occurrence;
-  const marks = dayMarks
+  const sortedMarks = dayMarks
     .filter((mark) => isMarkOfOccurrence(mark, occurrence) && !isObsoleteSnooze(mark, occurrence))
     .sort(compareMarks);
-  const mark = marks[0] ?? null;
-  const markIds = marks.filter(({ status }) => status === mark.status).map(({ id }) => id);
+  const mark = sortedMarks[0] ?? null;
+  const marks = listEffectiveMarks(sortedMarks);
   const key = getDoseKey(occurrence);
-  return { key, personId, medicineId, reminderId, date, timeId, time, dose, mark, markIds };
+  return { key, personId, medicineId, reminderId, date, timeId, time, dose, mark, marks };
 }
 
 export function isTakenOrSkipped({ mark }) {
   return mark !== null && mark.status !== 'snoozed';
 }
 
+/** @returns {'takenTwice' | 'takenAndSkipped' | null} */
+export function getMarkWarning({ marks }) {
+  const takenCount = marks.filter(({ status }) => status === 'taken').length;
+  if (takenCount > 1) return 'takenTwice';
+  return takenCount === 1 && marks.length > 1 ? 'takenAndSkipped' : null;
+}
+
+/** @returns {Mark[]} */
 export function listMarks(entries, firstDate) {
   return [...entries.doseLog.values()]
     .filter(({ value }) => value.date >= firstDate)
-    .map(({ id, value }) => ({ ...value, id }));
+    .map(({ id, value, versions }) => ({ ...value, id, deviceName: versions[0].deviceName }));
 }
 
 /** @returns {Dose[]} */
@@ -68,14 +98,21 @@ export function listScheduledDoses({ schedules, marks }, date) {
   );
 }
 
+/** The options of a disputed reminder can have one dose at several times. The earliest counts. */
+function omitRepeatedDoses(doses) {
+  return sortByKey(doses, ({ time }) => time).filter(
+    (dose, index, sortedDoses) => sortedDoses.findIndex(({ key }) => key === dose.key) === index,
+  );
+}
+
 /**
  * Also lists the taken and skipped doses that no schedule contains any more. A taken or skipped
- * dose has the `time` and `dose` of its mark.
+ * dose has the `medicineId`, `time` and `dose` of its mark.
  *
  * @returns {Dose[]}
  */
 export function listDoses({ schedules, marks }, date) {
-  const scheduledDoses = listScheduledDoses({ schedules, marks }, date);
+  const scheduledDoses = omitRepeatedDoses(listScheduledDoses({ schedules, marks }, date));
   const otherMarks = marks.filter(
     (mark) => mark.date === date && !scheduledDoses.some((dose) => isMarkOfOccurrence(mark, dose)),
   );
@@ -86,15 +123,15 @@ export function listDoses({ schedules, marks }, date) {
     otherMarks.some((mark) => mark.status === 'taken' && mark.medicineId === dose.medicineId);
   return [...scheduledDoses, ...[...otherDoses.values()].filter(isTakenOrSkipped)].map((dose) =>
     isTakenOrSkipped(dose)
-      ? { ...dose, time: dose.mark.time, dose: dose.mark.dose }
+      ? { ...dose, medicineId: dose.mark.medicineId, time: dose.mark.time, dose: dose.mark.dose }
       : { ...dose, isPossibleDuplicate: isPossibleDuplicate(dose) },
   );
 }
 
-/** Returns the mark of the medicine's latest taken dose, whichever reminder it belongs to. */
-export function findLastTakenMark(entries, medicineId) {
-  const takenMarks = [...entries.doseLog.values()]
-    .map(({ value }) => value)
-    .filter((mark) => mark.medicineId === medicineId && mark.status === 'taken');
+/** Returns the mark of the medicine's latest taken dose of the LAST_TAKEN_DAY_COUNT days to `today`. */
+export function findLastTakenMark(entries, medicineId, today) {
+  const takenMarks = listMarks(entries, addCalendarDays(today, -LAST_TAKEN_DAY_COUNT)).filter(
+    (mark) => mark.medicineId === medicineId && mark.status === 'taken' && mark.date <= today,
+  );
   return sortByKey(takenMarks, ({ date, time }) => `${date}/${time}`).pop();
 }

@@ -1,13 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createReminderLabels } from '../../domain/record/createReminderLabels';
 import { findOverlappingSchedule } from '../../domain/record/schedules';
-import { listAgenda } from '../../domain/reminders/agenda';
+import { createDoseLabels } from '../../domain/reminders/createDoseLabels';
 import { listReminders } from '../../domain/reminders/listReminders';
-import { addCalendarDays } from '../../utils/calendar';
-import { useAllEntries, useLogMonth } from '../record/useRecord';
-import { useCurrentTime } from '../useCurrentTime';
+import { useAllEntries } from '../record/useRecord';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 
@@ -17,14 +14,6 @@ export function useReminders() {
   return useMemo(() => listReminders(entries, today), [entries, today]);
 }
 
-export function useAgenda(date) {
-  useLogMonth(date);
-  useLogMonth(addCalendarDays(date, -1));
-  const entries = useAllEntries();
-  const now = useCurrentTime();
-  return useMemo(() => listAgenda(entries, { date, now }), [entries, date, now]);
-}
-
 export function useOverlappingSchedule(reminder) {
   return findOverlappingSchedule(useAllEntries(), reminder, useToday());
 }
@@ -32,5 +21,5 @@ export function useOverlappingSchedule(reminder) {
 export function useReminderLabels() {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  return createReminderLabels({ t, formatters, entries: useAllEntries(), today: useToday() });
+  return createDoseLabels({ t, formatters, entries: useAllEntries(), today: useToday() });
 }

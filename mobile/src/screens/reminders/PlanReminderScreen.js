@@ -7,12 +7,12 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Headline } from '../../components/Headline';
-import { ConflictNotice } from '../../components/record/ConflictNotice';
 import { UnavailableEntryScreen } from '../../components/record/UnavailableEntryScreen';
+import { ReminderConflicts } from '../../components/reminders/ReminderConflicts';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { describeValidity } from '../../domain/record/plans';
-import { resolveSchedule } from '../../domain/record/schedules';
+import { listReminderOptions } from '../../domain/reminders/reminderOptions';
 import { useAllEntries } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
@@ -30,11 +30,14 @@ export function PlanReminderScreen({ navigation, route }) {
   const entries = useAllEntries();
   const reminder = entries.reminder.get(route.params.reminderId);
   const setActive = useReminderSwitch(reminder);
-  const schedule = reminder && resolveSchedule(entries, reminder);
+  const schedules = reminder ? listReminderOptions(entries, reminder) : [];
+  const [schedule] = schedules;
   if (!schedule) return <UnavailableEntryScreen />;
 
   const plan = entries.plan.get(reminder.value.refId);
-  const period = describeValidity(plan.value, { t, formatDate, today });
+  const formatOptions = (format) => labels.formatAlternatives(schedules.map(format), '\n');
+  const formatPeriod = ({ startDate, endDate }) =>
+    describeValidity({ validFrom: startDate, validTo: endDate }, { t, formatDate, today });
   return (
     <Screen
       header={
@@ -52,15 +55,15 @@ export function PlanReminderScreen({ navigation, route }) {
     >
       <Headline
         overline={labels.getPersonName(schedule.personId)}
-        title={labels.getMedicineName(schedule.medicineId)}
+        title={labels.describeReminder(reminder).title}
         subtitle={t('reminders.plan.explanation')}
       />
-      <ConflictNotice entry={reminder} describeValue={labels.listFields} />
+      <ReminderConflicts reminderId={reminder.id} />
       <OverlapNotice reminder={reminder} />
       <CardList>
-        <DetailRow label={t('reminders.fields.times')} value={labels.formatTimes(schedule)} />
-        <DetailRow label={t('record.fields.dose')} value={schedule.dose} />
-        <DetailRow label={t('reminders.plan.period')} value={period} />
+        <DetailRow label={t('reminders.fields.times')} value={formatOptions(labels.formatTimes)} />
+        <DetailRow label={t('record.fields.dose')} value={formatOptions(({ dose }) => dose)} />
+        <DetailRow label={t('reminders.plan.period')} value={formatOptions(formatPeriod)} />
       </CardList>
       <ActiveSwitchCard isActive={schedule.isActive} onChange={setActive} />
     </Screen>

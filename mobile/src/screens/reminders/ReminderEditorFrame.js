@@ -4,15 +4,13 @@ import { ActiveSwitchCard } from './ActiveSwitchCard';
 import { DeleteReminderButton } from './DeleteReminderButton';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Headline } from '../../components/Headline';
-import { ConflictNotice } from '../../components/record/ConflictNotice';
+import { ReminderConflicts } from '../../components/reminders/ReminderConflicts';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useReminderLabels } from '../../hooks/reminders/useReminders';
 
 /** The screen layout for the fields of an `editor` from `useReminderEditor`. */
 export function ReminderEditorFrame({ editor, headlineProps, footerNotice, children }) {
   const { t } = useTranslation();
-  const labels = useReminderLabels();
   const { form, reminder, saveMutation, closeEditor } = editor;
   return (
     <Screen
@@ -31,7 +29,7 @@ export function ReminderEditorFrame({ editor, headlineProps, footerNotice, child
       }
     >
       <Headline {...headlineProps} />
-      <ConflictNotice entry={reminder} describeValue={labels.listFields} />
+      <ReminderConflicts reminderId={reminder?.id} />
       {children}
       <form.AppField name="isActive">
         {(field) => <ActiveSwitchCard isActive={field.state.value} onChange={field.handleChange} />}

@@ -26,12 +26,12 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { ListSkeleton } from '../../components/Skeleton';
-import { DoseSyncNotice } from '../../components/sync/DoseSyncNotice';
 import { Text } from '../../components/Text';
-import { LOG_DAY_COUNT } from '../../domain/reminders/agenda';
+import { listLogPartitions } from '../../domain/record/partitions';
 import { useRecordStatus, useRecordStore } from '../../hooks/record/useRecord';
+import { useAgenda } from '../../hooks/reminders/useAgenda';
 import { useExactAlarmSetting } from '../../hooks/reminders/useExactAlarmSetting';
-import { useAgenda, useReminders } from '../../hooks/reminders/useReminders';
+import { useReminders } from '../../hooks/reminders/useReminders';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 
@@ -65,29 +65,25 @@ function DoseProgress({ items }) {
 function DaySection({ date, today }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const { isLoaded } = useRecordStatus();
-  const items = useAgenda(date);
+  const { items, error, retryLoad } = useAgenda(date);
   const title = date === today ? t('reminders.agenda.today') : formatShortDate(date);
 
-  if (date < today && !isLoaded) {
+  if (!items) {
     return (
       <Section title={title}>
-        <PendingAgenda />
+        <PendingAgenda error={error} retryLoad={retryLoad} />
       </Section>
     );
   }
   return (
     <Section title={title} accessory={date <= today && <DoseProgress items={items} />}>
-      <AgendaCard items={items}>
+      <AgendaCard items={items} shouldSync>
         {items.length === 0 && (
           <Text color="$textMuted" paddingVertical="$screen">
             {t(date < today ? 'reminders.agenda.emptyLog' : 'reminders.agenda.empty')}
           </Text>
         )}
       </AgendaCard>
-      {date < today && (
-        <Text variant="caption">{t('reminders.agenda.logRange', { dayCount: LOG_DAY_COUNT })}</Text>
-      )}
     </Section>
   );
 }
@@ -124,7 +120,9 @@ function PendingRemindersScreen() {
 export function RemindersScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { isScheduleLoaded } = useRecordStatus();
-  const hasDoseLog = useRecordStore((state) => state.entries.doseLog.size > 0);
+  const hasDoseLog = useRecordStore(
+    ({ partitions }) => listLogPartitions(Object.keys(partitions)).length > 0,
+  );
   const reminders = useReminders();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -155,7 +153,6 @@ export function RemindersScreen({ navigation, route }) {
       <WeekPicker heading={headline} date={date} today={today} onChange={selectDate} />
       {hasReminders && <DeliveryNotice />}
       <UnsupportedEntriesNotice />
-      <DoseSyncNotice />
       <DaySection date={date} today={today} />
       {hasReminders && <Section title={t('reminders.all')} />}
     </>

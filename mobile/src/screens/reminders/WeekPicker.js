@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { DayStrip } from '../../components/DayStrip';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
-import { LOG_DAY_COUNT } from '../../domain/reminders/agenda';
+import { getFirstLogDate } from '../../domain/reminders/logRange';
+import { useRecordStore } from '../../hooks/record/useRecord';
 import { WEEKDAYS, addCalendarDays, getLatestDate, listWeekDates } from '../../utils/calendar';
 
-/** Selects a date at most LOG_DAY_COUNT days ago. `heading` is rendered beside the week buttons. */
+/** Selects a date from the start of the log on. `heading` is rendered beside the week buttons. */
 export function WeekPicker({ heading, date, today, onChange }) {
   const { t } = useTranslation();
-  const firstLogDate = addCalendarDays(today, -LOG_DAY_COUNT);
+  const firstLogDate = useRecordStore((state) => getFirstLogDate(state, today));
   const weekDates = listWeekDates(date);
   const shiftWeek = (weekCount) =>
     onChange(getLatestDate([firstLogDate, addCalendarDays(date, weekCount * WEEKDAYS.length)]));

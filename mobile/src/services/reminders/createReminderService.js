@@ -24,6 +24,15 @@ export function createReminderService({ record }) {
     });
   }
 
+  /** Deletes only `mark`, except that the snoozes of a dose end together. */
+  function undoMark(dose, mark = dose.mark) {
+    const marks = mark.status === 'snoozed' ? dose.marks : [mark];
+    return record.deleteEntries(
+      'doseLog',
+      marks.map(({ id }) => id),
+    );
+  }
+
   return {
     saveReminder,
     deleteReminder: (reminderId) => record.deleteEntries('reminder', [reminderId]),
@@ -31,6 +40,6 @@ export function createReminderService({ record }) {
     markDose: (dose, status) => addMark(dose, { status }),
     snoozeDose: (dose, untilDate) =>
       addMark(dose, { status: 'snoozed', snoozedUntil: untilDate.toISOString() }),
-    undoMark: (dose) => record.deleteEntries('doseLog', dose.markIds),
+    undoMark,
   };
 }

@@ -58,7 +58,7 @@ describe('a dose on two phones', () => {
     expect(getDose(firstDevice).status).toBe('taken');
   });
 
-  it('is due on both after an undo that has seen both marks', async () => {
+  it('stays taken after an undo that has seen both marks', async () => {
     await markDose(firstDevice, 'taken');
     await markDose(secondDevice, 'taken');
     await syncBothDevices();
@@ -66,7 +66,7 @@ describe('a dose on two phones', () => {
     await firstDevice.reminders.undoMark(getDose(firstDevice));
     await syncBothDevices();
 
-    expect(getDose(secondDevice).status).toBe('due');
+    expect(getDose(secondDevice)).toMatchObject({ status: 'taken', marks: [{ status: 'taken' }] });
   });
 });
 

@@ -1,0 +1,71 @@
+import { captureScreen } from '../support/captureScreen.mjs';
+import { pressButton } from '../support/controls.mjs';
+import { delayRequests } from '../support/delayRequests.mjs';
+import { getDoseCheckbox, openRemindersOnTwoPhones } from '../support/doses.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { setNotificationPermission } from '../support/notifications.mjs';
+import { translate } from '../support/translate.mjs';
+
+const getText = (page, key) => page.getByText(translate(key)).last();
+
+async function captureText(page, key, name) {
+  await getText(page, key).scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+async function changePlanDose(page, dose) {
+  await page.getByRole('button', { name: /^Budesonide/ }).click();
+  await pressButton(page, 'reminders.plan.open');
+  await pressButton(page, 'common.edit');
+  await page
+    .getByRole('textbox', { name: translate('record.fields.dose') })
+    .first()
+    .fill(dose);
+  await pressButton(page, 'common.save');
+  await expect(page.getByRole('button', { name: translate('common.save') })).toBeHidden();
+  await pressButton(page, 'common.back');
+  await pressButton(page, 'common.back');
+}
+
+test('doses on two phones', async ({ page, context, createDevice, createPolicyholder }) => {
+  const { page: secondPage } = await createDevice();
+  await openRemindersOnTwoPhones([page, secondPage], await createPolicyholder());
+  await setNotificationPermission(page, 'granted');
+
+  await context.setOffline(true);
+  await getDoseCheckbox(page, 'Cetirizine').click();
+  await captureText(page, 'reminders.upload.unsent', 'doses-unsent');
+  await getDoseCheckbox(secondPage, 'Cetirizine').click();
+  const resumeRequests = await delayRequests(page, '**/sync/partitions');
+  await context.setOffline(false);
+  await expect(getText(page, 'sync.doses.slowTitle')).toBeVisible();
+  await captureText(page, 'reminders.upload.sending', 'doses-checking');
+  resumeRequests();
+
+  await captureText(page, 'reminders.marks.takenTwice.title', 'doses-taken-twice');
+  await getDoseCheckbox(page, 'Cetirizine').click();
+  await captureScreen(page, 'doses-taken-twice-sheet');
+  await page
+    .getByRole('button', { name: translate('reminders.marks.remove') })
+    .last()
+    .click();
+  await expect(getText(page, 'reminders.marks.removal.confirm')).toBeVisible();
+  await captureScreen(page, 'doses-confirm-removal');
+  await pressButton(page, 'reminders.marks.removal.confirm');
+
+  await context.setOffline(true);
+  await changePlanDose(page, '1 puff');
+  await changePlanDose(secondPage, '3 puffs');
+  await context.setOffline(false);
+  await expect(getText(page, 'record.conflict.title')).toBeVisible();
+  await captureText(page, 'record.conflict.title', 'doses-disputed-reminder');
+  await page
+    .getByRole('checkbox', { name: '19:00' })
+    .evaluate((box) => box.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'doses-disputed');
+  await getDoseCheckbox(page, '19:00').click();
+  await captureScreen(page, 'doses-disputed-sheet');
+  await pressButton(page, 'common.close');
+  await page.getByRole('button', { name: /^Budesonide/ }).click();
+  await captureScreen(page, 'doses-disputed-plan-reminder');
+});
