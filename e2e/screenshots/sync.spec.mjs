@@ -16,6 +16,7 @@ import {
 import { translate } from '../support/translate.mjs';
 
 const BLOB_URL = '**/sync/blob';
+const PARTITIONS_URL = '**/sync/partitions';
 const ATTACHMENT_URL = '**/sync/attachments/*';
 
 const getText = (page, key) =>
@@ -59,12 +60,12 @@ test('setting up and switching off sync', async ({
   await expectSyncStatus(page, 'synced');
   await captureScreen(page, 'sync-overview-synced');
 
-  await page.route(BLOB_URL, (route) => route.fulfill({ status: 503 }));
+  await page.route(PARTITIONS_URL, (route) => route.fulfill({ status: 503 }));
   await pressButton(page, 'sync.overview.syncNow');
   await expectSyncStatus(page, 'failed');
   await captureScreen(page, 'sync-overview-failed');
   await context.setOffline(true);
-  await page.unroute(BLOB_URL);
+  await page.unroute(PARTITIONS_URL);
   await pressButton(page, 'common.back');
   await getText(page, 'sync.doses.failedTitle').scrollIntoViewIfNeeded();
   await captureScreen(page, 'sync-home-doses-offline');
