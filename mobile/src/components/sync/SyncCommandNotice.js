@@ -4,6 +4,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudCog from 'lucide-react-native/icons/cloud-cog';
 import { useTranslation } from 'react-i18next';
 
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { Notice } from '../Notice';
 
 export const APPEARANCE_BY_COMMAND_STATUS = {
@@ -11,6 +12,12 @@ export const APPEARANCE_BY_COMMAND_STATUS = {
   succeeded: { icon: CloudCheck, tone: 'brand' },
   failed: { icon: CloudAlert, tone: 'accent' },
 };
+
+/** Returns the command to show, or null. A sync that has paused since makes a success obsolete. */
+export function useVisibleCommand() {
+  const { command, isPaused } = useSyncState();
+  return isPaused && command?.status === 'succeeded' ? null : command;
+}
 
 /** Returns the `title`, `accent` and `message` for the sync store's `command`. */
 export function useCommandTexts({ name, status, errorCode }) {

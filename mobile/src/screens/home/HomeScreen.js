@@ -16,12 +16,11 @@ import { SubmissionNotices } from '../../components/submissions/SubmissionNotice
 import { SubmitCard } from '../../components/submissions/SubmitCard';
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
 import { SyncAlert } from '../../components/sync/SyncAlert';
-import { SyncCommandNotice } from '../../components/sync/SyncCommandNotice';
+import { SyncCommandNotice, useVisibleCommand } from '../../components/sync/SyncCommandNotice';
 import { SyncSuggestion } from '../../components/sync/SyncSuggestion';
 import { OpenVisitCards } from '../../components/visits/OpenVisitCards';
 import { VisitTile } from '../../components/visits/VisitTile';
 import { useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
-import { useSyncState } from '../../hooks/sync/useSyncState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
@@ -54,8 +53,13 @@ function ConnectionNotice() {
 }
 
 function SyncNotice() {
-  const { command } = useSyncState();
-  return command ? <SyncCommandNotice command={command} /> : <SyncAlert />;
+  const command = useVisibleCommand();
+  return (
+    <>
+      {command && <SyncCommandNotice command={command} />}
+      {(!command || command.status === 'succeeded') && <SyncAlert />}
+    </>
+  );
 }
 
 export function HomeScreen() {

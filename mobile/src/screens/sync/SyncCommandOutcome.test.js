@@ -54,3 +54,13 @@ it.each([
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });
+
+it('shows a later pause instead of an undismissed success', async () => {
+  await renderOfflineCommand('restore', SYNC_KEY);
+  await reconnect();
+  device.syncServer.blob = null;
+
+  await act(() => syncDevices(device));
+
+  expect(screen.getByText('Your cloud copy is gone')).toBeVisible();
+});
