@@ -33,14 +33,14 @@ it('returns to the list after a deletion', async () => {
   expect(await screen.findByText('No medicines yet')).toBeOnTheScreen();
 });
 
-it('opens a conflicted entry from the conflict summary', async () => {
+it('opens the choice of values from the conflict summary', async () => {
   const medicine = await addEntry(services, 'medicine');
   await editEntry(services, medicine, { strength: '5 mg' });
   await editEntry(services, medicine, { strength: '20 mg' });
 
-  await openRecord(services, 'Review');
+  await openRecord(services, '1 entry changed on two phones');
 
-  expect(screen.getByRole('button', { name: 'Compare and choose' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /^20 mg/ })).toBeOnTheScreen();
 });
 
 it.each([

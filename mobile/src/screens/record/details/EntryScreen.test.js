@@ -62,8 +62,8 @@ describe('a file that is not downloaded', () => {
     await renderEntry({ kind: 'document', id: version.entryId });
   });
 
-  it('is shown as pending', () => {
-    expect(screen.getByText(/On its way/)).toBeOnTheScreen();
+  it('names the phone that has it', () => {
+    expect(screen.getByText(/Look on “Other phone”/)).toBeOnTheScreen();
   });
 
   it('becomes a button once it is downloaded', async () => {
