@@ -18,24 +18,11 @@ import { declinePeopleMerge, mergePeople } from '../../services/record/peopleMer
 import { joinLabels } from '../../utils/joinLabels';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { Card } from '../Card';
+import { Card, CardList } from '../Card';
 import { Column } from '../layout';
+import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
-
-/** `details` are `{ label, text }`. */
-function DetailCard({ details }) {
-  return (
-    <Card gap="$md">
-      {details.map(({ label, text }, index) => (
-        <Column key={index}>
-          <Text variant="caption">{label}</Text>
-          <Text variant="bodyStrong">{text}</Text>
-        </Column>
-      ))}
-    </Card>
-  );
-}
 
 function MergePreview({ plan: { person, sharedMedicines, hasTwoPlans, oversizedEntries } }) {
   const { t } = useTranslation();
@@ -61,19 +48,25 @@ function MergePreview({ plan: { person, sharedMedicines, hasTwoPlans, oversizedE
       {warnings.map((message) => (
         <Notice key={message} tone="warning" icon={TriangleAlert} message={message} />
       ))}
-      <DetailCard details={details.filter(({ text }) => text)} />
+      <Card gap="$md">
+        {details
+          .filter(({ text }) => text)
+          .map(({ label, text }) => (
+            <Column key={label}>
+              <Text variant="caption">{label}</Text>
+              <Text variant="bodyStrong">{text}</Text>
+            </Column>
+          ))}
+      </Card>
     </>
   );
 }
 
-function DosageComparison({ schedules }) {
+/** Each row opens its reminder, because the list of all reminders does not show their doses. */
+function DosageComparison({ schedules, onOpenReminder }) {
   const context = useTextContext();
   const { t, entries } = context;
   const { describeReminder } = createReminderLabels(context);
-  const details = schedules.map(({ reminderId, dose }) => {
-    const { title, summary } = describeReminder(entries.reminder.get(reminderId));
-    return { label: title, text: joinLabels(dose, summary) };
-  });
   return (
     <>
       <Notice
@@ -82,7 +75,19 @@ function DosageComparison({ schedules }) {
         title={t('people.merge.dosagesDiffer')}
         message={t('people.merge.dosagesDifferHint')}
       />
-      <DetailCard details={details} />
+      <CardList>
+        {schedules.map((schedule) => {
+          const { title, summary } = describeReminder(entries.reminder.get(schedule.reminderId));
+          return (
+            <ListRow
+              key={schedule.reminderId}
+              title={joinLabels(title, schedule.dose)}
+              subtitle={summary}
+              onPress={() => onOpenReminder(schedule)}
+            />
+          );
+        })}
+      </CardList>
     </>
   );
 }
@@ -101,18 +106,17 @@ function MergeSheet({ pair, onClose }) {
     onSuccess: () => showToast({ title: t('people.merge.declined') }),
   });
 
-  function openReminders() {
+  function openReminder({ type, reminderId }) {
     onClose();
-    navigation.navigate('Reminders');
+    navigation.navigate(type === 'planItem' ? 'PlanReminder' : 'MedicationReminderEditor', {
+      reminderId,
+    });
   }
 
   return (
     <BottomSheet isOpen title={t('people.merge.question')} onClose={onClose}>
       {hasContradictions ? (
-        <>
-          <DosageComparison schedules={plan.contradictorySchedules} />
-          <Button label={t('people.merge.openReminders')} onPress={openReminders} />
-        </>
+        <DosageComparison schedules={plan.contradictorySchedules} onOpenReminder={openReminder} />
       ) : (
         <>
           <MergePreview plan={plan} />

@@ -113,10 +113,10 @@ describe('two people with one name and date of birth', () => {
   async function openOffer(duplicateFields) {
     const services = await launchSignedInServices();
     await addChildWithReminder(services, 'a', { person: { allergies: 'Penicillin' } });
-    await addChildWithReminder(services, 'b', duplicateFields);
+    const duplicate = await addChildWithReminder(services, 'b', duplicateFields);
     const view = await renderNotices(services);
     await pressButtons(view.user, 'Review and merge');
-    return { ...view, services };
+    return { ...view, services, duplicate };
   }
 
   it('previews the joined allergies and the shared medicine', async () => {
@@ -147,17 +147,22 @@ describe('two people with one name and date of birth', () => {
   it('shows both dosages instead of merging when they differ', async () => {
     await openOffer({ reminder: { dose: '2 tablets' } });
 
-    expect(screen.getByText(/^1 tablet.*08:00/)).toBeVisible();
-    expect(screen.getByText(/^2 tablets.*08:00/)).toBeVisible();
+    expect(screen.getByText(/^Cetirizine 10 mg.*1 tablet$/)).toBeVisible();
+    expect(screen.getByText(/^Cetirizine 10 mg.*2 tablets$/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Merge' })).toBeNull();
   });
 
-  it('leads to the reminders when the dosages differ', async () => {
-    const { user, getCurrentRoute } = await openOffer({ reminder: { dose: '2 tablets' } });
+  it('opens the chosen one of two reminders that differ', async () => {
+    const { user, getCurrentRoute, duplicate } = await openOffer({
+      reminder: { dose: '2 tablets' },
+    });
 
-    await pressButtons(user, 'Open reminders');
+    await user.press(screen.getByRole('button', { name: /2 tablets/ }));
 
-    expect(getCurrentRoute().name).toBe('Reminders');
+    expect(getCurrentRoute()).toEqual({
+      name: 'MedicationReminderEditor',
+      params: { reminderId: duplicate.reminder.id },
+    });
   });
 
   it('says why allergies that are too long together cannot be merged', async () => {
