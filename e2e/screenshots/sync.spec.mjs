@@ -115,7 +115,8 @@ test('restoring and replacing the key', async ({
   await submitSyncKey(page, WRONG_SYNC_KEY);
   await expectText(page, 'sync.errors.sync_key_mismatch');
   await captureScreen(page, 'sync-restore-mismatch');
-  await page.route(BLOB_URL, (route) => route.fulfill({ body: 'damaged' }), { times: 1 });
+  const headers = { ETag: '"damaged"', 'Access-Control-Expose-Headers': 'ETag' };
+  await page.route(BLOB_URL, (route) => route.fulfill({ body: 'damaged', headers }), { times: 1 });
   await submitSyncKey(page, syncKey);
   await expectText(page, 'sync.errors.sync_blob_damaged');
   await captureScreen(page, 'sync-restore-damaged');
