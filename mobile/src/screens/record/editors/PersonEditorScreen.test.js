@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { PersonEditorScreen } from './PersonEditorScreen';
-import { addEntry } from '../../../../test/factories/record';
+import { addEntry, getEntry } from '../../../../test/factories/record';
 import { launchSignedInServices } from '../../../../test/launchServices';
 import { pressButtons } from '../../../../test/recordScreens';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -36,7 +36,7 @@ it('deletes a family member without asking about unsaved changes', async () => {
   await waitFor(() =>
     expect(getCurrentRoute()).toEqual({ name: 'Tabs', params: { screen: 'Record' } }),
   );
-  expect((await services.record.getSnapshot()).versions).toEqual([]);
+  expect(getEntry(services, child)).toBeUndefined();
 });
 
 it('does not offer to delete self', async () => {
