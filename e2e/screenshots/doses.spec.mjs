@@ -53,6 +53,12 @@ test('doses on two phones', async ({ page, context, createDevice, createPolicyho
   await captureScreen(page, 'doses-confirm-removal');
   await pressButton(page, 'reminders.marks.removal.confirm');
 
+  await getDoseCheckbox(page, '19:00').click();
+  await captureScreen(page, 'doses-other-phone-sheet');
+  await pressButton(page, 'reminders.dose.undo');
+  await expect(getText(page, 'reminders.marks.removal.confirm')).toBeVisible();
+  await pressButton(page, 'reminders.marks.removal.confirm');
+
   await context.setOffline(true);
   await changePlanDose(page, '1 puff');
   await changePlanDose(secondPage, '3 puffs');

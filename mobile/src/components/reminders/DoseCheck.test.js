@@ -78,7 +78,9 @@ describe('the due list', () => {
     await renderHome(secondDevice);
     const resumeRequest = delayRequest('GET /sync/partitions/log', secondDevice);
 
-    secondDevice.sync.restore(SYNC_KEY);
+    await act(async () => {
+      secondDevice.sync.restore(SYNC_KEY);
+    });
 
     expect(await screen.findByText('due?')).toBeOnTheScreen();
     resumeRequest();

@@ -172,8 +172,7 @@ it('names the differing medicine and person in the conflict of a reminder', asyn
 
   await pressButtons(user, /Cetirizine/, 'Compare and choose');
 
-  expect(await screen.findByText('Ibuprofen 10 mg')).toBeOnTheScreen();
-  expect(screen.getByText('Mila')).toBeOnTheScreen();
+  expect(await screen.findByText(/: Mila\sMedicine: Ibuprofen 10 mg/)).toBeOnTheScreen();
 });
 
 describe('a disputed plan', () => {

@@ -7,7 +7,7 @@ import { joinLabels } from '../../utils/joinLabels';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
-const LABEL_KEYS = { personId: 'person', refId: 'medicine' };
+const LABEL_KEYS = { refId: 'medicine' };
 
 const getFirstWord = (name) => name.split(/\s/)[0];
 
@@ -129,8 +129,7 @@ export function createReminderLabels({ t, formatters, entries, today }) {
   function listFields(value) {
     const isActive = t(value.isActive ? 'reminders.on' : 'reminders.off');
     const activeSince = value.activeSince && formatDate(value.activeSince);
-    const personId = getPersonName(value.personId);
-    return Object.entries({ personId, ...listTypeFields(value), isActive, activeSince }).map(
+    return Object.entries({ ...listTypeFields(value), isActive, activeSince }).map(
       ([name, text]) => ({ name, label: t(`reminders.fields.${LABEL_KEYS[name] ?? name}`), text }),
     );
   }
