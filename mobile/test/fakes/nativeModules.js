@@ -42,6 +42,11 @@ export function installFakeNativeModules() {
     ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
     ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
     ExpoNotificationsEmitter: { removeListeners() {}, getLastNotificationResponse: () => null },
+    ExpoSecureStore: {
+      getValueWithKeyAsync: async () => null,
+      setValueWithKeyAsync: async () => {},
+      deleteValueWithKeyAsync: async () => {},
+    },
     ExpoTopicSubscriptionModule: {},
   });
 }
