@@ -213,6 +213,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       uploadWorker.start,
       liveUpdates.start,
       readReceiptQueue.start,
+      recordDrafts.start,
       record.start,
       sync.start,
       notificationScheduler.start,

@@ -1,6 +1,7 @@
 import { addCalendarDays } from '../../utils/calendar';
 import { toLocalDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
+import { getSuccessorIds, replaceFormerIds } from '../record/formerIds';
 import { filterSchedulesByDate } from '../record/schedules';
 
 // If two phones mark one dose differently, showing it as taken prevents a second dose.
@@ -83,9 +84,14 @@ export function getMarkWarning({ marks }) {
 
 /** @returns {Mark[]} */
 export function listMarks(entries, firstDate) {
+  const successorIds = getSuccessorIds(entries);
   return [...entries.doseLog.values()]
     .filter(({ value }) => value.date >= firstDate)
-    .map(({ id, value, versions }) => ({ ...value, id, deviceName: versions[0].deviceName }));
+    .map(({ id, value, versions }) => ({
+      ...replaceFormerIds(value, successorIds),
+      id,
+      deviceName: versions[0].deviceName,
+    }));
 }
 
 /** @returns {Dose[]} */

@@ -2,6 +2,8 @@ import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
 import { getAttachmentFileIds } from '../../domain/media/attachments';
+import { findEntry } from '../../domain/record/entries';
+import { getSuccessorIds, redirectDraft, replaceFormerIds } from '../../domain/record/formerIds';
 
 const COLLECTION = 'recordDrafts';
 
@@ -55,6 +57,20 @@ export function createRecordDrafts({ crashReporter, record, storage }) {
     await deleteDrafts(listDraftIds((draft) => !draft.isChanged));
   }
 
+  /** A merged entry that a concurrent edit has brought back keeps its own drafts. */
+  function getDraftSuccessorIds() {
+    const { entries } = record.store.getState();
+    return new Map([...getSuccessorIds(entries)].filter(([id]) => !findEntry(entries, id)));
+  }
+
+  // The rows keep their ids, so each launch redirects the drafts again.
+  function redirectDrafts({ isLoaded }) {
+    if (!isLoaded) return;
+    const successorIds = getDraftSuccessorIds();
+    const drafts = listDrafts().map((draft) => redirectDraft(draft, successorIds));
+    if (!isEqual(drafts, listDrafts())) store.setState({ drafts });
+  }
+
   /** @param {Draft} draft */
   async function saveDraft(draft) {
     store.setState({ drafts: [...omitDrafts([draft.id]), draft] });
@@ -65,7 +81,8 @@ export function createRecordDrafts({ crashReporter, record, storage }) {
 
   /** Saves the entry and deletes its draft in one transaction. Returns the entry's id. */
   async function submitDraft(draftId, entryInput) {
-    const entryId = await record.saveEntry(entryInput, buildRowDeletion([draftId]));
+    const value = replaceFormerIds(entryInput.value, getDraftSuccessorIds());
+    const entryId = await record.saveEntry({ ...entryInput, value }, buildRowDeletion([draftId]));
     store.setState({ drafts: omitDrafts([draftId]) });
     return entryId;
   }
@@ -81,6 +98,7 @@ export function createRecordDrafts({ crashReporter, record, storage }) {
   return {
     store,
     load,
+    start: () => [record.store.subscribe(redirectDrafts)],
     findDraft: (route) =>
       listDrafts().find((draft) => draft.isChanged && isSameRoute(draft.route, route)),
     saveDraft,
