@@ -3,7 +3,6 @@ import { buildMark } from './factories/reminders';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { createFakeSyncServer } from './fakes/syncServer';
 import { launchSignedInServices } from './launchServices';
-import { describeSync } from '../src/domain/sync/syncStatus';
 
 export const SYNC_KEY = '7KQ4M2XD9HTBW6RAF3ZNC810';
 
@@ -30,14 +29,7 @@ export async function launchSyncedDevice(syncServer) {
   return device;
 }
 
-export function getSyncState({ deviceStatus, record, session, sync }) {
-  return describeSync({
-    deviceStatus: deviceStatus.store.getState(),
-    record: record.store.getState(),
-    session: session.store.getState(),
-    sync: sync.store.getState(),
-  });
-}
+export const getSyncState = ({ sync }) => sync.describeState();
 
 export const getStatus = (device) => getSyncState(device).status;
 

@@ -64,7 +64,7 @@ function countFiles({ attachments, missingFileIds }, remoteFiles) {
   };
 }
 
-export function getSyncStatus({ isSignedIn, isOnline, pendingChangeCount, ...state }) {
+function getSyncStatus({ isSignedIn, isOnline, pendingChangeCount, ...state }) {
   if (!state.isEnabled) return 'off';
   if (!isSignedIn) return 'signedOut';
   if (isPausingError(state.blobError)) return PAUSED_STATUS_BY_ERROR_CODE[state.blobError.code];

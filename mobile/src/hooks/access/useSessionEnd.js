@@ -1,13 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { describeSyncCounts } from '../../i18n/describeSyncCounts';
 import { useConfirmation } from '../useConfirmation';
 import { useServices } from '../useServices';
 
-/** Runs `mutationFn` after the confirmation under `textKey`, which warns of unsent submissions. */
-function useSessionEnd({ textKey, getWarning, mutationFn, ...confirmationOptions }) {
+function describeUnsentItems({ isEnabled, pendingChangeCount, pendingUploadCount }, t) {
+  const counts = { changeCount: pendingChangeCount, fileCount: pendingUploadCount };
+  return isEnabled && describeSyncCounts(counts, t);
+}
+
+/** Runs `mutationFn` after the confirmation under `textKey`, which warns of all that is unsent. */
+function useSessionEnd({ textKey, getSyncWarning, mutationFn, ...confirmationOptions }) {
   const { t } = useTranslation();
-  const { uploadQueue } = useServices();
+  const { sync, uploadQueue } = useServices();
   const requestConfirmation = useConfirmation();
   const { mutate, isPending, error } = useMutation({ mutationFn });
 
@@ -16,7 +22,7 @@ function useSessionEnd({ textKey, getWarning, mutationFn, ...confirmationOptions
     const unsentCount = submissions.filter(({ status }) => status !== 'sent').length;
     const paragraphs = [
       unsentCount > 0 && t(`${textKey}.unsent`, { count: unsentCount }),
-      getWarning?.(),
+      getSyncWarning(sync.describeState()),
       t(`${textKey}.message`),
     ];
     const isConfirmed = await requestConfirmation({
@@ -32,9 +38,17 @@ function useSessionEnd({ textKey, getWarning, mutationFn, ...confirmationOptions
 }
 
 export function useSignOut() {
+  const { t } = useTranslation();
   const { auth } = useServices();
+
+  function getSyncWarning(syncState) {
+    const items = describeUnsentItems(syncState, t);
+    return items && t('sync.unsentBeforeSignOut', { items });
+  }
+
   return useSessionEnd({
     textKey: 'profile.signOut',
+    getSyncWarning,
     variant: 'primary',
     mutationFn: auth.signOut,
   });
@@ -42,7 +56,14 @@ export function useSignOut() {
 
 export function useLocalDataDeletion() {
   const { t } = useTranslation();
-  const { lifecycle, session, sync } = useServices();
+  const { lifecycle, session } = useServices();
+
+  function getSyncWarning(syncState) {
+    const items = describeUnsentItems(syncState, t);
+    if (items) return t('sync.unsentBeforeErasure', { items });
+    const isVerified = ['off', 'synced', 'waitingForFiles'].includes(syncState.status);
+    return !isVerified && t('profile.deleteData.unsynced');
+  }
 
   async function deleteLocalData() {
     await session.revokeSession();
@@ -53,7 +74,7 @@ export function useLocalDataDeletion() {
     textKey: 'profile.deleteData',
     variant: 'danger',
     requiresAcknowledgement: true,
-    getWarning: () => sync.hasUnsyncedChanges() && t('profile.deleteData.unsynced'),
+    getSyncWarning,
     mutationFn: deleteLocalData,
   });
 }

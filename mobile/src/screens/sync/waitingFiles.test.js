@@ -3,8 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { SyncOverview } from './SyncOverview';
 import { renderScreen } from '../../../test/renderScreen';
 import { addDocument, launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
+import { Button } from '../../components/Button';
 import { RecordPrivacyNotice } from '../../components/sync/RecordPrivacyNotice';
 import { SyncSettingsRow } from '../../components/sync/SyncSettingsRow';
+import { useLocalDataDeletion, useSignOut } from '../../hooks/access/useSessionEnd';
 import { AttachmentList } from '../record/AttachmentList';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
@@ -14,6 +16,9 @@ let deviceA;
 beforeEach(async () => {
   deviceA = await launchSyncedDevice();
 });
+
+const SignOutButton = () => <Button label="Start" onPress={useSignOut().confirmAction} />;
+const ErasureButton = () => <Button label="Start" onPress={useLocalDataDeletion().confirmAction} />;
 
 async function chooseCloudDeletion(services) {
   const { user } = await renderScreen(SyncOverview, { services });
@@ -39,6 +44,17 @@ describe('a file that is added offline', () => {
     await renderScreen(Component, { services: deviceA });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['sign-out', SignOutButton],
+    ['erasure', ErasureButton],
+  ])('is counted in the warning before %s', async (_name, Component) => {
+    const { user } = await renderScreen(Component, { services: deviceA });
+
+    await user.press(screen.getByRole('button', { name: 'Start' }));
+
+    expect(await screen.findByText(/1 change and 1 file/)).toBeOnTheScreen();
   });
 
   it('is counted in the warning before the cloud copy is deleted', async () => {

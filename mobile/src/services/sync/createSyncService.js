@@ -8,7 +8,7 @@ import { createSyncApi } from './createSyncApi';
 import { createSyncCommands } from './createSyncCommands';
 import { createSyncScheduler } from './createSyncScheduler';
 import { createSyncState } from './createSyncState';
-import { countPendingChanges, getSyncStatus } from '../../domain/sync/syncStatus';
+import { describeSync } from '../../domain/sync/syncStatus';
 
 /** Syncs the health record. Screens reach the other modules of this directory only through it. */
 export function createSyncService({
@@ -63,17 +63,13 @@ export function createSyncService({
     syncState,
   });
 
-  /** Whether sync is on, but the server is not known to have the whole record. */
-  function hasUnsyncedChanges() {
-    const state = syncState.store.getState();
-    const status = getSyncStatus({
-      ...state,
-      isSignedIn: session.store.getState().status === 'signedIn',
-      isOnline: deviceStatus.store.getState().isOnline,
-      pendingChangeCount: countPendingChanges(record.store.getState().partitions, state.partitions),
+  const describeState = () =>
+    describeSync({
+      deviceStatus: deviceStatus.store.getState(),
+      record: record.store.getState(),
+      session: session.store.getState(),
+      sync: syncState.store.getState(),
     });
-    return status !== 'off' && status !== 'synced';
-  }
 
   return {
     store: syncState.store,
@@ -81,7 +77,7 @@ export function createSyncService({
     start: () => [...syncScheduler.start(), ...backgroundSync.start()],
     syncNow: syncScheduler.syncNow,
     waitUntilIdle: syncScheduler.waitUntilIdle,
-    hasUnsyncedChanges,
+    describeState,
     hasBlob: syncApi.hasBlob,
     generateSyncKey: blobCipher.generateSyncKey,
     computeFingerprint: blobCipher.computeFingerprint,
