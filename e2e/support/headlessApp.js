@@ -25,7 +25,9 @@ export function createHeadlessDevice() {
 export async function launchHeadlessApp(device, apiUrl) {
   const { files, secureStore } = device;
   const database = { ...device.database };
+  const crashReporter = { recordError: console.error };
   const storage = createStorage({
+    crashReporter,
     crypto,
     database,
     files,
@@ -33,7 +35,6 @@ export async function launchHeadlessApp(device, apiUrl) {
     migrations: STORAGE_MIGRATIONS,
   });
   const api = createApiClient({ apiUrl, httpTransport: 'http', secrets: storage.secrets });
-  const crashReporter = { recordError: console.error };
   const media = createMediaService({ api, crashReporter, files, storage });
   const uploadQueue = createUploadQueue({ storage });
   const submissionDraft = createDraftService({ crypto, media, storage, uploadQueue });

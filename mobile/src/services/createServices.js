@@ -67,6 +67,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   } = adapters;
 
   const storage = createStorage({
+    crashReporter,
     crypto,
     database,
     files,

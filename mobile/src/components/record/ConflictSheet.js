@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeDisputes } from './describeDisputes';
-import { describeAlternatives, describeName } from '../../domain/record/fieldTexts';
+import { describeAlternatives, describeName } from '../../domain/record/alternatives';
 import { KINDS } from '../../domain/record/kinds';
 import { resolveSchedule } from '../../domain/record/schedules';
 import { getSection } from '../../domain/record/sections';

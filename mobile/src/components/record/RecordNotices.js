@@ -1,5 +1,6 @@
 import { ConflictSummary } from './ConflictSummary';
 import { DuplicatePeopleNotice } from './DuplicatePeopleNotice';
+import { MissingPeopleNotices } from './MissingPeopleNotices';
 import { RestoredEntryNotices } from './RestoredEntryNotices';
 import { UnsupportedEntriesNotice } from './UnsupportedEntriesNotice';
 import { useRecordStatus } from '../../hooks/record/useRecord';
@@ -11,6 +12,7 @@ export function RecordNotices() {
     <>
       <UnsupportedEntriesNotice />
       <ConflictSummary />
+      {isLoaded && <MissingPeopleNotices />}
       {isLoaded && <RestoredEntryNotices />}
       {isLoaded && <DuplicatePeopleNotice />}
     </>

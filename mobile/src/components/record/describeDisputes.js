@@ -1,4 +1,4 @@
-import { compareFields, describeName } from '../../domain/record/fieldTexts';
+import { describeName, compareFields } from '../../domain/record/alternatives';
 import { KINDS } from '../../domain/record/kinds';
 import { joinLabels } from '../../utils/joinLabels';
 

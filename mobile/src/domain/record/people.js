@@ -1,7 +1,8 @@
-import { SELF_PERSON_ID } from './entries';
+import { SELF_PERSON_ID, findEntry, listEntries } from './entries';
 import { sortByKey } from '../../utils/sortByKey';
 import { getFullName } from '../getFullName';
 import { RELATIONS } from './kinds/person';
+import { LISTED_KINDS } from './sections';
 
 /** The policyholder is not stored until their first edit, so that a new phone causes no conflict. */
 export function createPrefilledSelf(account) {
@@ -27,4 +28,15 @@ const getSortKey = ({ id, value }) =>
 /** Sorts by relation, then the oldest first. */
 export function sortPeople(people) {
   return sortByKey(people, getSortKey);
+}
+
+/** Returns `{ personId, entryList }` for each person whom listed entries name but the record lacks. */
+export function listMissingPeople(entries) {
+  const entryList = listEntries(entries, LISTED_KINDS).filter(
+    ({ value }) => !findEntry(entries, value.personId),
+  );
+  return [...new Set(entryList.map(({ value }) => value.personId))].map((personId) => ({
+    personId,
+    entryList: entryList.filter(({ value }) => value.personId === personId),
+  }));
 }

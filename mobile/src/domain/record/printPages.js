@@ -1,12 +1,6 @@
 import { createReminderLabels } from './createReminderLabels';
 import { listEntries } from './entries';
-import {
-  formatMedicineName,
-  listAlternatives,
-  listItemMedicines,
-  listPossibleLists,
-  listPossibleValues,
-} from './fieldTexts';
+import { formatMedicineName } from './fieldTexts';
 import { describeTimes, describeValidity, getPlanStatus } from './plans';
 import { renderPrintPage } from './printLayout';
 import { hasEndedBefore } from './schedules';
@@ -15,6 +9,12 @@ import { listVaccineSeries } from './vaccinations';
 import { joinLabels } from '../../utils/joinLabels';
 import { sortByKey } from '../../utils/sortByKey';
 import { normalizeText } from '../normalizeText';
+import {
+  listPossibleValues,
+  listPossibleLists,
+  listAlternatives,
+  listItemMedicines,
+} from './alternatives';
 
 /** @typedef {{ t: Function, formatters: object, today: string }} PrintContext */
 

@@ -1,5 +1,5 @@
+import { listPossibleValues } from './alternatives';
 import { findEntry, listEntries } from './entries';
-import { listPossibleValues } from './fieldTexts';
 import { LISTED_KINDS, sortEntries } from './sections';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 import { normalizeText } from '../normalizeText';

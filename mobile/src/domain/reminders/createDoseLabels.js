@@ -12,7 +12,7 @@ export function createDoseLabels({ t, formatters, entries, today }) {
 
   /** Joins the distinct `texts` with "or". */
   function formatAlternatives(texts, separator = ' ') {
-    return [...new Set(texts)].join(`${separator}${t('reminders.dispute.or')} `);
+    return [...new Set(texts)].join(`${separator}${t('record.conflict.or')} `);
   }
 
   function listMedicineValues(medicineId) {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useEntries } from './useRecord';
-import { listPossibleLists } from '../../domain/record/fieldTexts';
+import { listPossibleLists } from '../../domain/record/alternatives';
 import { listDueDates } from '../../domain/record/vaccinations';
 import { useToday } from '../useToday';
 

@@ -1,11 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { describeName } from '../../domain/record/alternatives';
 import { listEntries } from '../../domain/record/entries';
-import { describeName } from '../../domain/record/fieldTexts';
-import { getLogPartition } from '../../domain/record/partitions';
 import { sortPeople } from '../../domain/record/people';
 import { getSection, LISTED_KINDS, SECTION_KINDS, sortEntries } from '../../domain/record/sections';
 import { useServices } from '../useServices';
@@ -79,15 +78,4 @@ export function usePersonEntries(personId) {
 export function usePeople() {
   const people = useEntries('person');
   return useMemo(() => sortPeople(people), [people]);
-}
-
-/** Loads the month of the log that holds `date`, and returns whether it is there. */
-export function useLogMonth(date) {
-  const { record, adapters } = useServices();
-  useEffect(() => {
-    record
-      .loadLogMonth(date)
-      .catch((error) => adapters.crashReporter.recordError('log_load', error));
-  }, [record, adapters, date]);
-  return useRecordStore((state) => state.loadedMonths.includes(getLogPartition(date)));
 }

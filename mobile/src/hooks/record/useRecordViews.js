@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAllEntries } from './useRecord';
 import {
-  joinAlternatives,
   listPossibleValues,
+  joinAlternatives,
   stackAlternatives,
-} from '../../domain/record/fieldTexts';
+} from '../../domain/record/alternatives';
 import { SECTION_KINDS } from '../../domain/record/sections';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';

@@ -2,8 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { describeAlternatives } from '../../domain/record/alternatives';
 import { describeDeletion } from '../../domain/record/describeDeletion';
-import { describeAlternatives } from '../../domain/record/fieldTexts';
 import { KINDS } from '../../domain/record/kinds';
 import { getSection } from '../../domain/record/sections';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';

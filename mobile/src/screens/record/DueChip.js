@@ -2,7 +2,7 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '../../components/StatusChip';
-import { joinAlternatives } from '../../domain/record/fieldTexts';
+import { joinAlternatives } from '../../domain/record/alternatives';
 import { useFormatters } from '../../hooks/useFormatters';
 
 // The most urgent first.

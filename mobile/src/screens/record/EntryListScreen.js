@@ -10,7 +10,7 @@ import { Headline } from '../../components/Headline';
 import { ListScreen } from '../../components/ListScreen';
 import { UnavailableEntryScreen } from '../../components/record/UnavailableEntryScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { describeName } from '../../domain/record/fieldTexts';
+import { describeName } from '../../domain/record/alternatives';
 import { useDueDateLists } from '../../hooks/record/useDueDateLists';
 import { useLoadedEntry, useSectionEntries } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';

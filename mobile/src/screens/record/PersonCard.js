@@ -7,7 +7,7 @@ import { PersonAvatar } from './PersonAvatar';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
-import { describeAlternatives, describeName } from '../../domain/record/fieldTexts';
+import { describeAlternatives, describeName } from '../../domain/record/alternatives';
 import { isUrgent } from '../../domain/record/vaccinations';
 import { useDueDateLists } from '../../hooks/record/useDueDateLists';
 import { usePersonEntries } from '../../hooks/record/useRecord';

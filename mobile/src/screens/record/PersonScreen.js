@@ -24,12 +24,12 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import {
+  listPossibleValues,
+  listPossibleLists,
+  stackAlternatives,
   describeAlternatives,
   describeName,
-  listPossibleLists,
-  listPossibleValues,
-  stackAlternatives,
-} from '../../domain/record/fieldTexts';
+} from '../../domain/record/alternatives';
 import { SECTIONS, SECTION_KINDS, sortEntries } from '../../domain/record/sections';
 import { useLoadedEntry, useSectionEntries } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';

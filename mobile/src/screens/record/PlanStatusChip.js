@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '../../components/StatusChip';
-import { joinAlternatives } from '../../domain/record/fieldTexts';
+import { joinAlternatives } from '../../domain/record/alternatives';
 
 const STATUS_TONES = { upcoming: 'info', current: 'brand', ended: 'neutral' };
 

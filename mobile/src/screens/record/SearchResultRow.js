@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PersonAvatar } from './PersonAvatar';
 import { ListRow } from '../../components/ListRow';
-import { describeAlternatives, describeName } from '../../domain/record/fieldTexts';
+import { describeAlternatives, describeName } from '../../domain/record/alternatives';
 import { getEntryDate, getSection } from '../../domain/record/sections';
 import { usePersonName } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';

@@ -23,6 +23,7 @@ import { Column } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
+import { DeviceNameRow } from '../../components/sync/DeviceNameRow';
 import { PausedSyncNotice } from '../../components/sync/PausedSyncNotice';
 import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -142,6 +143,7 @@ export function SyncOverview() {
       {status === 'failed' && <ErrorNotice isBackground error={summary.error} />}
       {!isPaused && <SyncDetails summary={summary} />}
       <CardList>
+        <DeviceNameRow />
         <ListRow
           icon={KeyRound}
           tone="info"

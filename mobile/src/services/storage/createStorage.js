@@ -91,7 +91,7 @@ export function createStorage({
         .map((id, index) => ({ collection, id, payload: payloads[index] }))
         .filter(({ payload }) => payload && cipher.decryptValue(payload) === undefined);
       if (rows.length === 0) return;
-      crashReporter?.recordError(
+      crashReporter.recordError(
         'storage_row_damaged',
         new Error(`rowCount=${rows.length} rows of collection=${collection} fail decryption`),
       );

@@ -142,7 +142,7 @@ export function createSyncScheduler({
       await blobMutex.runExclusive(() =>
         fileMutex.runExclusive(async () => {
           await command(createAssertion(isServerReachable));
-          store.setState({ blobError: null, fileError: null, awaitedFileCount: 0 });
+          store.setState({ blobError: null, fileError: null });
         }),
       );
     } finally {

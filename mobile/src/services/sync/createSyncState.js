@@ -38,7 +38,7 @@ export function createSyncState({ storage }) {
     keyFingerprint: null,
     /** @type {Command | null} */
     command: null,
-    /** @type {{ revision: string, checkedAt: number } | null} Both sides had every file. */
+    /** @type {import('../../domain/sync/syncStatus').FileCheck | null} */
     fileCheck: null,
 
     /** @type {'downloading' | 'decrypting' | 'saving'} */
@@ -50,8 +50,6 @@ export function createSyncState({ storage }) {
     fileError: null,
     /** @type {{ completedCount: number, totalCount: number } | null} */
     fileProgress: null,
-    /** Attachments that neither this phone nor the server has. */
-    awaitedFileCount: 0,
   }));
   let persistedState = DISABLED_STATE;
   let derivedKey = null;

@@ -4,7 +4,7 @@ import { EntryFrame } from './EntryFrame';
 import { Center } from '../../../components/layout';
 import { AttachmentThumbnail } from '../../../components/record/AttachmentThumbnail';
 import { Touchable } from '../../../components/Touchable';
-import { describeAlternatives } from '../../../domain/record/fieldTexts';
+import { describeAlternatives } from '../../../domain/record/alternatives';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinLabels } from '../../../utils/joinLabels';
 import { useAttachmentViewer } from '../useAttachmentViewer';

@@ -8,7 +8,7 @@ import { ConflictNotice } from '../../../components/record/ConflictNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
-import { describeAlternatives } from '../../../domain/record/fieldTexts';
+import { describeAlternatives } from '../../../domain/record/alternatives';
 import { KINDS } from '../../../domain/record/kinds';
 import { getSection } from '../../../domain/record/sections';
 import { usePersonName } from '../../../hooks/record/useRecord';

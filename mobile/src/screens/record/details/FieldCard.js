@@ -1,10 +1,10 @@
 import { CardList } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import {
-  compareFields,
   listPossibleValues,
   stackAlternatives,
-} from '../../../domain/record/fieldTexts';
+  compareFields,
+} from '../../../domain/record/alternatives';
 import { KINDS } from '../../../domain/record/kinds';
 import { useTextContext } from '../../../hooks/record/useRecordViews';
 

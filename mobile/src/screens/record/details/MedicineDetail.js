@@ -4,7 +4,7 @@ import { EntryFrame } from './EntryFrame';
 import { FieldCard } from './FieldCard';
 import { CardList } from '../../../components/Card';
 import { Section } from '../../../components/Section';
-import { listPossibleValues } from '../../../domain/record/fieldTexts';
+import { listPossibleValues } from '../../../domain/record/alternatives';
 import { getPlanStatus } from '../../../domain/record/plans';
 import { useSectionEntries } from '../../../hooks/record/useRecord';
 import { useRecordViews } from '../../../hooks/record/useRecordViews';

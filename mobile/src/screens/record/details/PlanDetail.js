@@ -5,7 +5,7 @@ import { EntryFrame } from './EntryFrame';
 import { PlanItemCard } from './PlanItemCard';
 import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/layout';
-import { describeAlternatives, listPossibleValues } from '../../../domain/record/fieldTexts';
+import { listPossibleValues, describeAlternatives } from '../../../domain/record/alternatives';
 import { describeValidity, getPlanStatus } from '../../../domain/record/plans';
 import { useEntries } from '../../../hooks/record/useRecord';
 import { useRecordViews } from '../../../hooks/record/useRecordViews';

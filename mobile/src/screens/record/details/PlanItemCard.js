@@ -12,7 +12,7 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { describeItemMedicine, listPossibleValues } from '../../../domain/record/fieldTexts';
+import { listPossibleValues, describeItemMedicine } from '../../../domain/record/alternatives';
 import { useRecordStore } from '../../../hooks/record/useRecord';
 import { useRecordViews, useSectionAppearance } from '../../../hooks/record/useRecordViews';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';

@@ -7,7 +7,7 @@ import { FieldCard } from './FieldCard';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/layout';
 import { StatusChip } from '../../../components/StatusChip';
-import { listPossibleLists } from '../../../domain/record/fieldTexts';
+import { listPossibleLists } from '../../../domain/record/alternatives';
 import { listVaccineSeries } from '../../../domain/record/vaccinations';
 import { useDueDateLists } from '../../../hooks/record/useDueDateLists';
 import { useEntries } from '../../../hooks/record/useRecord';

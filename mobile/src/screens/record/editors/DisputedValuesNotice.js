@@ -5,7 +5,7 @@ import { Column } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { listDifferentFields } from '../../../components/record/describeDisputes';
 import { Text } from '../../../components/Text';
-import { listPossibleValues, stackAlternatives } from '../../../domain/record/fieldTexts';
+import { listPossibleValues, stackAlternatives } from '../../../domain/record/alternatives';
 import { useEntry } from '../../../hooks/record/useRecord';
 import { useTextContext } from '../../../hooks/record/useRecordViews';
 

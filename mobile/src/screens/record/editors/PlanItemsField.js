@@ -14,7 +14,7 @@ import { Column } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
 import { DoseField } from '../../../components/record/DoseField';
 import { DoseTimesField } from '../../../components/record/DoseTimesField';
-import { describeItemMedicine } from '../../../domain/record/fieldTexts';
+import { describeItemMedicine } from '../../../domain/record/alternatives';
 import { useEntries, useRecordStore } from '../../../hooks/record/useRecord';
 import { useSectionAppearance } from '../../../hooks/record/useRecordViews';
 import { useServices } from '../../../hooks/useServices';

@@ -1,6 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
-import { describeItemMedicine } from '../../../domain/record/fieldTexts';
+import { describeItemMedicine } from '../../../domain/record/alternatives';
 import { describeValidity, getPlanStatus } from '../../../domain/record/plans';
 import { abbreviateNames } from '../../../domain/record/sections';
 import { PlanDetail } from '../details/PlanDetail';
