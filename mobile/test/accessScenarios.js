@@ -3,7 +3,11 @@ import { launchServices, launchSignedInServices } from './launchServices';
 import { TEST_PIN } from './signInTestAccount';
 
 export const WRONG_PIN = '135790';
-export const OTHER_ACCOUNT = { id: '0b7d5a40-3c1e-4f6b-8a27-5e9c4d1f2a02', givenName: 'Jonas' };
+export const OTHER_ACCOUNT = {
+  id: '0b7d5a40-3c1e-4f6b-8a27-5e9c4d1f2a02',
+  givenName: 'Jonas',
+  policyNumber: 'KV 3000 4000',
+};
 
 /** Simulates a kill: returns new services on the same device storage, without entering the PIN. */
 export function relaunchServices(services) {

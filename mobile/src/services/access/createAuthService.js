@@ -1,4 +1,9 @@
 import { zRegistration } from '../../api/generated/schemas';
+import { normalizeIdentifier } from '../../domain/normalizeInput';
+
+// A contract has one account at a time, and one that replaces a deleted account may have a new id.
+const isSameContract = (first, second) =>
+  normalizeIdentifier(first.policyNumber) === normalizeIdentifier(second.policyNumber);
 
 /**
  * The flows that change both the session and the lock. `pendingSignIn` is a sign-in for which the
@@ -25,7 +30,7 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
   /** Whether the phone holds data that `account` has not proved to be its own. */
   function hasOtherAccountData(account) {
     const { account: owner, wasAccountLost } = session.store.getState();
-    if (owner) return owner.id !== account?.id;
+    if (owner) return !account || !isSameContract(owner, account);
     // Data entered on a rooted phone has no owning account, so only its PIN proves ownership.
     // The same holds for data whose account is unreadable.
     const { hasPin, status } = lock.store.getState();
@@ -77,5 +82,7 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
     continueWithoutAccount,
     changePassword: (data) => api.request({ method: 'post', url: '/account/password', data }),
     signOut,
+    /** Keeps the PIN and the record, which then belongs to no account. */
+    leaveDeletedAccount: session.forgetAccount,
   };
 }

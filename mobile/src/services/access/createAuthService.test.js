@@ -21,6 +21,8 @@ import { SECRET_NAMES } from '../../constants/secretNames';
 
 const ACCESS_DATA = { ...TEST_CREDENTIALS, activationCode: 'ACDE-FHJK-MNPR' };
 
+const NEW_ACCOUNT = { id: OTHER_ACCOUNT.id, userId: 'NEWUSER2', policyNumber: 'kv-1000-2000' };
+
 const getLockStatus = ({ lock }) => lock.store.getState().status;
 const getSessionStatus = ({ session }) => session.store.getState().status;
 
@@ -72,6 +74,14 @@ describe.each([
     await signIn(services);
 
     expect(getLockStatus(await relaunchServices(services))).toBe(initialStatus);
+  });
+
+  it('lets a new account of the same contract choose a new PIN', async () => {
+    const services = await launchScenario();
+
+    await signIn(services, NEW_ACCOUNT);
+
+    expect(getLockStatus(services)).toBe('pinSetup');
   });
 
   it('refuses to open the data for another account', async () => {
@@ -174,6 +184,39 @@ describe('after a refused session', () => {
     await signIn(services);
 
     expect([getSessionStatus(services), getLockStatus(services)]).toEqual(['signedIn', 'unlocked']);
+  });
+});
+
+describe('after leaving a deleted account', () => {
+  let services;
+  beforeEach(async () => {
+    services = await launchSignedInServices();
+    await services.auth.leaveDeletedAccount();
+  });
+
+  it('the phone holds no refresh token', () => {
+    expect(services.adapters.secureStore.items.has(SECRET_NAMES.refreshToken)).toBe(false);
+  });
+
+  it('the PIN unlocks without an account after a restart', async () => {
+    services = await restartServices(services);
+
+    expect([services.session.store.getState().account, getLockStatus(services)]).toEqual([
+      null,
+      'unlocked',
+    ]);
+  });
+
+  it('the data joins the account that signs in after the PIN', async () => {
+    await signIn(services, NEW_ACCOUNT);
+
+    expect(getSessionStatus(services)).toBe('signedIn');
+  });
+
+  it('the data stays closed to a sign-in without the PIN', async () => {
+    await expect(signIn(await relaunchServices(services), OTHER_ACCOUNT)).rejects.toThrow(
+      'does not belong',
+    );
   });
 });
 

@@ -116,6 +116,12 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
     store.setState({ status: 'signedOut' });
   }
 
+  async function forgetAccount() {
+    await api.clearTokens();
+    await storage.commit({ deletes: ACCOUNT_ROWS });
+    store.setState({ account: null, status: 'signedOut', wasAccountLost: false });
+  }
+
   // A revocation may fail offline. The phone discards the tokens, so the session expires unused.
   async function revokeSession() {
     if (store.getState().status !== 'signedIn') return;
@@ -141,6 +147,7 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
     saveSession,
     saveAccount,
     clearSession,
+    forgetAccount,
     revokeSession,
     revokePendingSession,
     canOwnerSignIn,
