@@ -20,7 +20,8 @@ export function createAccountRefresh({ api, crashReporter, localization, serverA
     refreshMutex.runExclusive(async () => {
       if (!serverAccess.store.getState().isAvailable) return;
       try {
-        await session.saveAccount(await fetchAccount());
+        const account = await fetchAccount();
+        if (session.store.getState().status === 'signedIn') await session.saveAccount(account);
       } catch (error) {
         if (!(error instanceof ApiError)) crashReporter.recordError('account_refresh', error);
       }

@@ -117,9 +117,11 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
   }
 
   async function forgetAccount() {
+    // The status changes first, so that an account refresh in progress stores nothing.
+    store.setState({ status: 'signedOut' });
     await api.clearTokens();
     await storage.commit({ deletes: ACCOUNT_ROWS });
-    store.setState({ account: null, status: 'signedOut', wasAccountLost: false });
+    store.setState({ account: null, wasAccountLost: false });
   }
 
   // A revocation may fail offline. The phone discards the tokens, so the session expires unused.
