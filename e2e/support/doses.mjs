@@ -7,7 +7,7 @@ import { enableSync, restoreRecord } from './sync.mjs';
 import { translate } from './translate.mjs';
 
 /** Five minutes before the sample family's Cetirizine is due. */
-export const EVENING_TIME = '2027-01-12T19:55+01:00';
+const EVENING_TIME = '2027-01-12T19:55+01:00';
 
 export const getDoseCheckbox = (page, medicine) => page.getByRole('checkbox', { name: medicine });
 

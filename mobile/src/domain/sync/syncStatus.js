@@ -16,7 +16,7 @@ export const isTransientError = (error) => error.isPermanent === false || error.
 export const isPersistentError = (error) =>
   !isTransientError(error) || error.code === 'upload_limit_exceeded';
 
-export const isPausedStatus = (status) =>
+const isPausedStatus = (status) =>
   Object.values(PAUSED_STATUS_BY_ERROR_CODE).includes(status);
 
 /**
@@ -31,7 +31,7 @@ export function isFileCheckCurrent({ partitions, fileCheck }) {
 }
 
 /** Counts the edits in the record's partitions that their synced counterparts lack. */
-export function countPendingChanges(recordPartitions, syncedPartitions) {
+function countPendingChanges(recordPartitions, syncedPartitions) {
   return Object.values(recordPartitions)
     .map(({ name, editCount }) =>
       Math.max(0, editCount - (syncedPartitions[name]?.syncedEditCount ?? 0)),

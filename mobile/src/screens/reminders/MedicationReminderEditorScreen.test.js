@@ -90,7 +90,7 @@ it('requires a medicine', async () => {
   expect(await screen.findByText('Please choose a medicine.')).toBeOnTheScreen();
 });
 
-it('shows the chosen version after a conflict is resolved', async () => {
+it('shows the chosen time after a conflict is resolved', async () => {
   const reminder = await addMedicationReminder(services);
   await editEntry(services, reminder, { times: [{ id: 0, time: '09:00' }] });
   jest.advanceTimersByTime(1000);
@@ -98,7 +98,8 @@ it('shows the chosen version after a conflict is resolved', async () => {
   const { user } = await renderEditor({ reminderId: reminder.id });
   await pressButtons(user, 'Compare and choose');
 
-  await user.press(screen.getAllByRole('button', { name: 'Keep this version' })[1]);
+  await user.press(screen.getByRole('radio', { name: /09:00/ }));
+  await pressButtons(user, 'Keep my choice');
 
   expect(await screen.findByRole('button', { name: 'Change 09:00' })).toBeOnTheScreen();
 });

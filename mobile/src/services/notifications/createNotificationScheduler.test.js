@@ -14,6 +14,7 @@ import {
   restartServices,
 } from '../../../test/launchServices';
 import { listFiringTimestamps } from '../../../test/listFiringTimestamps';
+import { SCHEDULE_COLLECTION } from '../record/recordRows';
 
 let services;
 let notifications;
@@ -148,10 +149,14 @@ describe('launch and foreground', () => {
   });
 
   it('keeps the requests when the record cannot be read', async () => {
-    const reminder = await addMedicationReminder(services);
+    await addMedicationReminder(services);
     const expectedRequests = await listRequests();
-    const rows = [...services.adapters.database.rows.values()];
-    rows.find(({ id }) => id === reminder.id).payload.fill(0);
+    const { database } = services.adapters;
+    const { readRows } = database;
+    database.readRows = async (collection) => {
+      if (collection === SCHEDULE_COLLECTION) throw new Error('The database is busy');
+      return readRows(collection);
+    };
 
     services = await restartServices(services);
     await simulateBackground();
