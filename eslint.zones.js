@@ -13,7 +13,16 @@ const ROLES = [
 ];
 
 // An area imports only those before it, in whichever role.
-const AREAS = ['access', 'record', 'sync', 'reminders', 'submissions', 'mailbox', 'visits'];
+const AREAS = [
+  'access',
+  'record',
+  'sync',
+  'reminders',
+  'submissions',
+  'mailbox',
+  'visits',
+  'dataExport',
+];
 
 // These serve every area, so they import none.
 const SHARED_PATHS = [

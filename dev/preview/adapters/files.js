@@ -3,7 +3,18 @@ import { createStore, del, get, keys, set } from 'idb-keyval';
 const fileStore = createStore('tilia-files', 'files');
 const namesByUri = new Map();
 
-const fetchBlob = async (uri) => (await fetch(uri)).blob();
+// An object URL is immutable, so the parts that were appended to its file are kept beside it.
+const appendedPartsByUri = new Map();
+
+export async function fetchBlob(uri) {
+  const blob = await (await fetch(uri)).blob();
+  return appendedPartsByUri.has(uri) ? new Blob([blob, ...appendedPartsByUri.get(uri)]) : blob;
+}
+
+function deleteTemporaryFile(uri) {
+  URL.revokeObjectURL(uri);
+  appendedPartsByUri.delete(uri);
+}
 
 export const getTemporaryFileName = (uri) => namesByUri.get(uri);
 
@@ -23,10 +34,14 @@ export const files = {
     namesByUri.set(uri, name);
     return uri;
   },
+  async appendToTemporaryFile(uri, bytes) {
+    if (!appendedPartsByUri.has(uri)) appendedPartsByUri.set(uri, []);
+    appendedPartsByUri.get(uri).push(new Blob([bytes]));
+  },
   readTemporaryFile: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
   getTemporaryFileSize: async (uri) => (await fetchBlob(uri)).size,
-  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
-  clearTemporaryFiles: async () => namesByUri.forEach((_name, uri) => URL.revokeObjectURL(uri)),
+  deleteTemporaryFile: async (uri) => deleteTemporaryFile(uri),
+  clearTemporaryFiles: async () => namesByUri.forEach((_name, uri) => deleteTemporaryFile(uri)),
   createFormDataPart: async ({ uri, name, mediaType }) =>
     new File([await fetchBlob(uri)], name, { type: mediaType }),
 };

@@ -1,11 +1,12 @@
-import { getTemporaryFileName } from './files';
+import { fetchBlob, getTemporaryFileName } from './files';
 
 /** Sharing downloads the file. */
 export const sharing = {
   async shareFile({ uri }) {
     const link = document.createElement('a');
-    link.href = uri;
+    link.href = URL.createObjectURL(await fetchBlob(uri));
     link.download = getTemporaryFileName(uri);
     link.click();
+    URL.revokeObjectURL(link.href);
   },
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 // The cache subdirectories in which the camera, the pickers and the printer leave plaintext.
@@ -63,6 +63,15 @@ export function createFiles() {
         .map((file) => file.name),
 
     writeTemporaryFile: async ({ name, bytes }) => createTemporaryFile(name, bytes).uri,
+    async appendToTemporaryFile(uri, bytes) {
+      // A handle throws on a full disk on both platforms, and completes a partial write.
+      const handle = new File(uri).open(FileMode.Append);
+      try {
+        handle.writeBytes(bytes);
+      } finally {
+        handle.close();
+      }
+    },
     readTemporaryFile: async (uri) => new File(uri).bytes(),
     getTemporaryFileSize: async (uri) => new File(uri).size,
     deleteTemporaryFile: async (uri) => deleteTemporaryFile(new File(uri)),

@@ -42,6 +42,14 @@ it('keeps stored files when the temporary ones are cleared', async () => {
   expect(await files.listStoredFileIds()).toContain('third');
 });
 
+it('appends to a temporary file', async () => {
+  const uri = await writeTemporaryFile();
+
+  await files.appendToTemporaryFile(uri, new Uint8Array([4, 5]));
+
+  expect(await files.readTemporaryFile(uri)).toEqual(new Uint8Array([1, 2, 3, 4, 5]));
+});
+
 it('clears its own plaintext copies', async () => {
   const uri = await writeTemporaryFile();
 

@@ -1,4 +1,5 @@
 import { VIEWER_SCREEN_OPTIONS } from '../components/media/FileViewer';
+import { DataExportScreen } from '../screens/dataExport/DataExportScreen';
 import { MAILBOX_ROUTES } from '../screens/mailbox/routes';
 import { RECORD_ROUTES } from '../screens/record/routes';
 import { REMINDER_ROUTES } from '../screens/reminders/routes';
@@ -10,6 +11,7 @@ import { VISIT_ROUTES } from '../screens/visits/routes';
 /** Stack screens that need only the PIN. */
 export const LOCAL_ROUTES = [
   { name: 'Viewer', component: ViewerScreen, options: VIEWER_SCREEN_OPTIONS },
+  { name: 'DataExport', component: DataExportScreen },
   ...RECORD_ROUTES,
   ...REMINDER_ROUTES,
 ];

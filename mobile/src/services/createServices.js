@@ -12,6 +12,8 @@ import { createLocalization } from './createLocalization';
 import { createPreferenceService } from './createPreferenceService';
 import { createQueryClient } from './createQueryClient';
 import { createServerAccess } from './createServerAccess';
+import { createDataExport } from './dataExport/createDataExport';
+import { createExportSources } from './dataExport/createExportSources';
 import { createMailboxService } from './mailbox/createMailboxService';
 import { createReadReceiptQueue } from './mailbox/createReadReceiptQueue';
 import { createStatementService } from './mailbox/createStatementService';
@@ -171,6 +173,25 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   const visits = createVisitService({ api, config, scheduledVisits });
   const prescriptions = createPrescriptionService({ api });
 
+  const dataExport = createDataExport({
+    crashReporter,
+    files,
+    localization,
+    media,
+    recordSharing,
+    sources: createExportSources({
+      deviceStatus,
+      media,
+      record,
+      session,
+      statements,
+      submissionApi,
+      submissionDraft,
+      uploadQueue,
+    }),
+    storage,
+  });
+
   const notificationScheduler = createNotificationScheduler({
     crashReporter,
     deviceStatus,
@@ -230,6 +251,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     attachmentImporter,
     auth,
     biometricUnlock,
+    dataExport,
     deviceName,
     deviceStatus,
     flags,

@@ -23,6 +23,10 @@ export function createFakeFiles() {
       temporaryFiles.set(uri, bytes);
       return uri;
     },
+    async appendToTemporaryFile(uri, bytes) {
+      const content = Buffer.concat([getExistingFile(temporaryFiles, uri), bytes]);
+      temporaryFiles.set(uri, new Uint8Array(content));
+    },
     readTemporaryFile: async (uri) => getExistingFile(temporaryFiles, uri),
     getTemporaryFileSize: async (uri) => getExistingFile(temporaryFiles, uri).length,
     deleteTemporaryFile: async (uri) => void temporaryFiles.delete(uri),

@@ -18,6 +18,15 @@ export function createMediaService({ api, crashReporter, files, imageEditor, sha
   const readBytes = (file) =>
     file.url ? downloadCache.readBytes(file.url) : storage.readFile(file);
 
+  /** For bulk reads, which would evict what the user has opened. `beforeDownload` may throw. */
+  async function readBytesWithoutCaching(file, { beforeDownload }) {
+    if (!file.url) return storage.readFile(file);
+    const cachedBytes = await downloadCache.readCachedBytes(file.url);
+    if (cachedBytes) return cachedBytes;
+    beforeDownload();
+    return api.downloadBytes(file.url);
+  }
+
   /** Returns the URI of a plaintext copy. `baseName` becomes part of a path: never the user's text. */
   async function createPlaintextCopy(file, baseName = 'document') {
     const name = `${baseName}.${FILE_EXTENSIONS[file.mediaType]}`;
@@ -52,12 +61,17 @@ export function createMediaService({ api, crashReporter, files, imageEditor, sha
     }
   }
 
+  /** Deletes the temporary file at `uri` after SHARED_FILE_RETENTION_MS. */
+  function deleteSharedCopy(uri) {
+    deletionTimeoutIds.push(setTimeout(() => deletePlaintextCopy(uri), SHARED_FILE_RETENTION_MS));
+  }
+
   /** Opens the share sheet for the temporary file at `uri`, and deletes that file afterwards. */
   async function sharePlaintextCopy({ uri, mediaType }) {
     try {
       await sharing.shareFile({ uri, mediaType });
     } finally {
-      deletionTimeoutIds.push(setTimeout(() => deletePlaintextCopy(uri), SHARED_FILE_RETENTION_MS));
+      deleteSharedCopy(uri);
     }
   }
 
@@ -74,10 +88,12 @@ export function createMediaService({ api, crashReporter, files, imageEditor, sha
   return {
     start,
     readBytes,
+    readBytesWithoutCaching,
     cacheDownload: downloadCache.addFile,
     createPlaintextCopy,
     createDisplayCopy,
     deletePlaintextCopy,
+    deleteSharedCopy,
     sharePlaintextCopy,
     shareFile,
   };

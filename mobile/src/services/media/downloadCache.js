@@ -83,11 +83,15 @@ export function createDownloadCache({ api, storage, crashReporter }) {
   const recordUse = (url) =>
     runWrite(() => filesByUrl.has(url) && commitFile(url, filesByUrl.get(url)));
 
-  async function readOrDownload(url) {
-    const cachedBytes = await ignoreCacheFailure(async () => {
+  /** Resolves to null for a file that is not cached. It does not count as a use. */
+  const readCachedBytes = (url) =>
+    ignoreCacheFailure(async () => {
       const storedFile = await storage.readRow(COLLECTION, url);
       return storedFile && storage.readFile(storedFile);
     });
+
+  async function readOrDownload(url) {
+    const cachedBytes = await readCachedBytes(url);
     if (cachedBytes) {
       // Opening a cached file does not wait for a write.
       recordUse(url);
@@ -109,5 +113,5 @@ export function createDownloadCache({ api, storage, crashReporter }) {
     return pendingReads.get(url);
   }
 
-  return { addFile, readBytes };
+  return { addFile, readBytes, readCachedBytes };
 }

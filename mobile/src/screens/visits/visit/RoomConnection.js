@@ -5,8 +5,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { IdleInhibitor } from './IdleInhibitor';
 import { EmptyView } from '../../../components/EmptyView';
+import { IdleInhibitor } from '../../../components/IdleInhibitor';
 import { Column, Overlay } from '../../../components/layout';
 import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';

@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { useIdleLockSuspension } from '../../../hooks/useIdleLockSuspension';
+import { useIdleLockSuspension } from '../hooks/useIdleLockSuspension';
 
 /** Keeps the screen awake and the app unlocked while it is mounted. */
 export function IdleInhibitor() {

@@ -1,0 +1,30 @@
+const FORMAT_VERSION = 1;
+
+const isFile = (value) => typeof value?.byteCount === 'number';
+
+/**
+ * Serializes `data`. A file, at any depth and in any kind, is reduced to a list of known fields, so
+ * that no key leaves the phone. `getPath(file)` returns its path in the archive, or undefined.
+ */
+export function serializeJson(data, getPath) {
+  function replaceFile(_name, value) {
+    if (!isFile(value)) return value;
+    const { name, mediaType, pageCount, byteCount } = value;
+    return { name, mediaType, pageCount, byteCount, path: getPath(value) ?? null };
+  }
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...data }, replaceFile, 2);
+}
+
+/** This app cannot merge the versions of a newer app's entry, so it lists their values. */
+export function describeEntry({ id, kind, value, versions, disputes, isSupported }) {
+  return {
+    id,
+    kind,
+    createdAt: versions[0]?.createdAt ?? null,
+    savedAt: versions[0]?.savedAt ?? null,
+    deviceName: versions[0]?.deviceName ?? null,
+    value,
+    disputes,
+    ...(!isSupported && { concurrentValues: versions.slice(1).map((version) => version.value) }),
+  };
+}

@@ -1,0 +1,158 @@
+import { strToU8 } from 'fflate';
+
+import { createExportRun } from './createExportRun';
+import { assertWithinZipLimits, createZipWriter } from './zipWriter';
+import { groupDamagedRows } from '../../domain/damagedRows';
+import { buildInvoiceCsv } from '../../domain/dataExport/invoiceList';
+import { describeEntry, serializeJson } from '../../domain/dataExport/json';
+import { layOutRecord, layOutStatements, layOutSubmissions } from '../../domain/dataExport/layout';
+import { createPathAllocator } from '../../domain/dataExport/paths';
+import { listEntries } from '../../domain/record/entries';
+import { ENTRIES_PARTITION, getPartition } from '../../domain/record/partitions';
+import { AppError } from '../../utils/AppError';
+import { toCalendarDate } from '../../utils/dates';
+
+const DATA_DIRECTORY = 'data';
+
+const toWriteError = (cause) =>
+  new AppError('export_write_failed', 'A write to the archive failed', { cause });
+
+/** Writes everything that the phone and the insurer hold into one unencrypted, temporary ZIP. */
+export function createDataExport({
+  crashReporter,
+  files,
+  localization: { i18n },
+  media,
+  recordSharing,
+  sources,
+  storage,
+}) {
+  /**
+   * Returns the archive's items as `{ path, byteCount?, read }`. The JSON comes last, since it
+   * names only those paths that are in `writtenPaths` by then.
+   */
+  async function listItems(run, writtenPaths) {
+    const { t } = run;
+    const context = { t, allocatePath: createPathAllocator() };
+    const submissions = layOutSubmissions(await sources.loadSubmissions(run), context);
+    const statements = layOutStatements(await sources.loadStatements(run), context);
+    const { entries, logPartitions } = await sources.loadRecord(run);
+    const { summaries, attachments } = layOutRecord(entries, context);
+
+    const attachmentPaths = new Map(attachments.map(({ file, path }) => [file.id, path]));
+    const getWrittenPath = (path) => (writtenPaths.has(path) ? path : null);
+    const getFilePath = (file) => getWrittenPath(file.path ?? attachmentPaths.get(file.id));
+    const buildFileItem = (file, path) => ({
+      path,
+      byteCount: file.byteCount,
+      read: () => sources.readFile(file),
+    });
+    const buildJsonItem = (name, loadData) => ({
+      path: `${DATA_DIRECTORY}/${name}.json`,
+      read: async () => strToU8(serializeJson(await loadData(), getFilePath)),
+    });
+
+    return [
+      ...summaries.map(({ person, path }) => ({
+        path,
+        read: () => recordSharing.createPdf(person),
+      })),
+      ...attachments.map(({ file, path }) => buildFileItem(file, path)),
+      ...submissions.flatMap((item) => item.files).map((file) => buildFileItem(file, file.path)),
+      ...statements.map((item) => ({
+        path: item.path,
+        read: () => sources.readStatementFile(item),
+      })),
+      {
+        path: `${t('dataExport.names.invoices')}.csv`,
+        read: () => strToU8(buildInvoiceCsv(submissions, t)),
+      },
+      buildJsonItem('record', () => ({
+        entries: listEntries(entries)
+          .filter(({ id }) => getPartition(id) === ENTRIES_PARTITION)
+          .map(describeEntry),
+      })),
+      ...logPartitions.map((partition) =>
+        buildJsonItem(partition, async () => ({
+          entries: (await sources.readLogEntries(partition)).map(describeEntry),
+        })),
+      ),
+      buildJsonItem('submissions', () => ({ submissions })),
+      buildJsonItem('statements', () => ({
+        statements: statements.map((item) => ({ ...item, path: getWrittenPath(item.path) })),
+      })),
+    ];
+  }
+
+  // Reading an old month of the log can reveal damage, so this follows the last read.
+  function addDamageOmissions({ t, addOmission }) {
+    const groups = groupDamagedRows(storage.damageStore.getState().rows, { isSyncEnabled: false });
+    for (const { subject, rows } of groups) {
+      const name = t(`common.damage.${subject}.title`, { count: rows.length });
+      addOmission({ name, reason: 'damaged' });
+    }
+  }
+
+  function buildOmissionText({ t, omissions }) {
+    const lines = omissions.flatMap(({ name, reason }) => [
+      name,
+      `  ${t(`dataExport.reasons.${reason}`)}`,
+    ]);
+    return [t('dataExport.omissions.fileHeading'), '', ...lines, ''].join('\r\n');
+  }
+
+  async function writeArchive(run, uri) {
+    const writtenPaths = new Set();
+    const items = await listItems(run, writtenPaths);
+    const knownByteCount = items.reduce((sum, { byteCount = 0 }) => sum + byteCount, 0);
+    assertWithinZipLimits({ entryCount: items.length, byteCount: knownByteCount });
+
+    const writer = createZipWriter({
+      async appendBytes(bytes) {
+        run.throwIfCancelled();
+        await files.appendToTemporaryFile(uri, bytes).catch((cause) => {
+          throw toWriteError(cause);
+        });
+      },
+    });
+    for (const [index, { path, read }] of items.entries()) {
+      const fileCount = items.length;
+      const progress = index / fileCount;
+      run.reportProgress({ stage: 'writing', progress, fileNumber: index + 1, fileCount });
+      const bytes = await run.attempt(path, read);
+      if (!bytes) continue;
+      await writer.addFile(path, bytes);
+      writtenPaths.add(path);
+    }
+
+    addDamageOmissions(run);
+    if (run.omissions.length > 0) {
+      const path = `${run.t('dataExport.names.omissions')}.txt`;
+      await writer.addFile(path, strToU8(buildOmissionText(run)));
+    }
+    return writer.finishArchive();
+  }
+
+  /**
+   * Resolves to `{ uri, name, entryCount, byteCount, omissions }`, and the caller deletes `uri`.
+   * A failure, or a cancellation through `signal`, rejects and leaves no file.
+   */
+  async function createArchive({ signal, onProgress }) {
+    const t = i18n.getFixedT(i18n.language);
+    const run = createExportRun({ crashReporter, t, signal, onProgress });
+    const name = `${t('dataExport.names.archive')} ${toCalendarDate(new Date())}.zip`;
+    const uri = await files.writeTemporaryFile({ name, bytes: new Uint8Array() }).catch((cause) => {
+      throw toWriteError(cause);
+    });
+    try {
+      const totals = await writeArchive(run, uri);
+      run.throwIfCancelled();
+      return { uri, name, ...totals, omissions: run.omissions };
+    } catch (error) {
+      await media.deletePlaintextCopy(uri);
+      throw error;
+    }
+  }
+
+  return { createArchive };
+}

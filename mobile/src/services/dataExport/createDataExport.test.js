@@ -1,0 +1,248 @@
+import { buildStatement } from '../../../test/factories/mailbox';
+import {
+  addEntry,
+  buildAttachment,
+  buildRevision,
+  buildVersion,
+  mergeVersions,
+  storeAttachment,
+} from '../../../test/factories/record';
+import {
+  addDraftFile,
+  buildSubmission,
+  queueSubmission,
+  serveSubmissions,
+} from '../../../test/factories/submissions';
+import { launchSignedInServices, restartServices } from '../../../test/launchServices';
+import { readExport } from '../../../test/readExport';
+
+const LETTER = { kind: 'doctorLetter', title: 'Befund 1/2', date: '2026-03-04' };
+const LETTER_PATH = 'Health record/Jörg/Doctor’s letters/2026-03-04 Befund 1-2.pdf';
+const STATEMENT_PATH = 'Statements/2027-01-04 Benefit statement 1.pdf';
+
+let services;
+let server;
+let person;
+
+function serveStatements(pages) {
+  server.onGet('/statements').reply(({ params: { cursor = '0' } }) => {
+    const nextIndex = Number(cursor) + 1;
+    return [200, { items: pages[cursor], nextCursor: pages[nextIndex] ? `${nextIndex}` : null }];
+  });
+  server.onGet(/\/statements\/.+\/file/).reply(200, new TextEncoder().encode('statement').buffer);
+}
+
+const addLetter = (attachment, personId = person.id) =>
+  addEntry(services, 'document', { ...LETTER, personId, attachments: [attachment] });
+const findEntry = (archive, entryId) =>
+  archive.readJson('record').entries.find(({ id }) => id === entryId);
+
+beforeEach(async () => {
+  services = await launchSignedInServices();
+  server = services.adapters.server;
+  serveSubmissions(services, []);
+  serveStatements([[]]);
+  person = await addEntry(services, 'person', { name: 'Jörg' });
+});
+
+describe('the record', () => {
+  it("holds each person's summary", async () => {
+    const archive = await readExport(services);
+
+    expect(archive.readText('Health record/Jörg/Health summary.pdf')).toContain('Jörg');
+  });
+
+  it('holds an attachment under the names of its person and entry', async () => {
+    await addLetter(await storeAttachment(services, 'letter'));
+
+    expect((await readExport(services)).readText(LETTER_PATH)).toBe('letter');
+  });
+
+  it('gives people of the same name a directory each', async () => {
+    await addEntry(services, 'person', { name: 'Jörg' });
+
+    expect((await readExport(services)).paths).toContain(
+      'Health record/Jörg (2)/Health summary.pdf',
+    );
+  });
+
+  it("gives the JSON an attachment's path in place of its keys", async () => {
+    const thumbnail = await services.storage.writeFile(new Uint8Array(1));
+    const letter = await addLetter(await storeAttachment(services, 'letter', { thumbnail }));
+
+    expect(findEntry(await readExport(services), letter.id).value.attachments).toEqual([
+      {
+        name: 'Letter.pdf',
+        mediaType: 'application/pdf',
+        pageCount: 1,
+        byteCount: 6,
+        path: LETTER_PATH,
+      },
+    ]);
+  });
+
+  it('holds every option of a disputed value', async () => {
+    const [version] = person.versions;
+    const revisions = ['Nuts', 'Pollen'].map((allergies) => buildRevision(version, { allergies }));
+    await mergeVersions(services, revisions, [version.id]);
+
+    const [{ options }] = findEntry(await readExport(services), person.id).disputes;
+
+    expect(options.map(({ value }) => value.allergies).sort()).toEqual(['Nuts', 'Pollen']);
+  });
+
+  it("holds a newer app's entry with its file and without its key", async () => {
+    const attachment = await storeAttachment(services, 'scan');
+    const value = { personId: person.id, attachments: [attachment] };
+    await mergeVersions(services, [{ ...buildVersion('medicine'), kind: 'scan', value }]);
+
+    const archive = await readExport(services);
+
+    expect(archive.readText('Health record/Jörg/Other files/scan.pdf')).toBe('scan');
+    expect(archive.readText('data/record.json')).not.toContain(attachment.key);
+  });
+
+  it('holds a month of the log that is not loaded', async () => {
+    const mark = await addEntry(services, 'doseLog', { date: '2020-02-03' });
+    services = await restartServices(services);
+
+    const { entries } = (await readExport(services)).readJson('log-2020-02');
+
+    expect(entries).toMatchObject([{ id: mark.id, value: mark.value }]);
+  });
+});
+
+describe('submissions and statements', () => {
+  it('holds the pages of a sent submission', async () => {
+    serveSubmissions(services, [buildSubmission()]);
+
+    expect((await readExport(services)).paths).toContain(
+      'Submissions/2027-01-04 Invoice S-27-004183/01.jpg',
+    );
+  });
+
+  it('holds queued and draft submissions without their keys', async () => {
+    server.onPost('/submissions').networkError();
+    await queueSubmission(services, ['queued page']);
+    await addDraftFile(services, 'draft page');
+
+    const archive = await readExport(services);
+
+    const { submissions } = archive.readJson('submissions');
+    expect(submissions.map(({ files }) => archive.readText(files[0].path))).toEqual([
+      'queued page',
+      'draft page',
+    ]);
+    expect(archive.readText('data/submissions.json')).not.toContain('"key"');
+  });
+
+  it('holds the statements of every page of the list', async () => {
+    serveStatements([[buildStatement()], [], [buildStatement()]]);
+
+    const { paths } = await readExport(services);
+
+    expect(paths.filter((path) => path.startsWith('Statements/'))).toHaveLength(2);
+  });
+
+  it('marks no statement as read and caches no download', async () => {
+    serveStatements([[buildStatement()]]);
+    server.resetHistory();
+
+    await readExport(services);
+
+    expect(server.history.patch).toEqual([]);
+    expect(await services.storage.listRowIds('downloads')).toEqual([]);
+  });
+});
+
+describe('omissions', () => {
+  it('adds no list to a complete export', async () => {
+    expect((await readExport(services)).paths).not.toContain('Not included.txt');
+  });
+
+  it('names a file that has not been synced yet, in the result and in the archive', async () => {
+    const letter = await addLetter(buildAttachment());
+
+    const archive = await readExport(services);
+
+    expect(archive.omissions).toEqual([{ name: LETTER_PATH, reason: 'notSynced' }]);
+    expect(archive.readText('Not included.txt')).toContain(LETTER_PATH);
+    expect(findEntry(archive, letter.id).value.attachments[0].path).toBeNull();
+  });
+
+  it('names a damaged file', async () => {
+    const attachment = await storeAttachment(services);
+    await addLetter(attachment);
+    services.adapters.files.storedFiles.set(attachment.id, new Uint8Array(40));
+
+    expect((await readExport(services)).omissions).toEqual([
+      { name: LETTER_PATH, reason: 'damaged' },
+    ]);
+  });
+
+  it('names a download that fails', async () => {
+    serveStatements([[buildStatement()]]);
+    server.onGet(/\/statements\/.+\/file/).reply(500);
+
+    expect((await readExport(services)).omissions).toEqual([
+      { name: STATEMENT_PATH, reason: 'failed' },
+    ]);
+  });
+
+  it('names the submissions that need a newer app', async () => {
+    serveSubmissions(services, [buildSubmission({ type: 'voucher' })]);
+
+    expect((await readExport(services)).omissions).toEqual([
+      { name: 'Sent submissions', reason: 'update' },
+    ]);
+  });
+
+  it.each([
+    ['offline', () => services.deviceStatus.store.setState({ isOnline: false })],
+    ['signedOut', () => services.session.store.setState({ status: 'signedOut' })],
+  ])('exports the record and names the rest with reason=%s', async (reason, loseServerAccess) => {
+    await addLetter(await storeAttachment(services));
+    loseServerAccess();
+
+    const { paths, omissions } = await readExport(services);
+
+    expect(paths).toContain(LETTER_PATH);
+    expect(omissions).toEqual([
+      { name: 'Sent submissions', reason },
+      { name: 'Statements', reason },
+    ]);
+  });
+});
+
+describe('an export that does not finish', () => {
+  it('leaves no plaintext after a cancellation during a stalled download', async () => {
+    const abortController = new AbortController();
+    serveStatements([[buildStatement()]]);
+    jest.spyOn(services.api, 'downloadBytes').mockImplementation(() => {
+      abortController.abort();
+      return new Promise(() => {});
+    });
+
+    const result = readExport(services, { signal: abortController.signal });
+
+    await expect(result).rejects.toMatchObject({ code: 'export_cancelled' });
+    expect(services.adapters.files.temporaryFiles.size).toBe(0);
+  });
+
+  it('leaves no plaintext on a full disk', async () => {
+    const { files } = services.adapters;
+    jest.spyOn(files, 'appendToTemporaryFile').mockRejectedValue(new Error('ENOSPC'));
+
+    await expect(readExport(services)).rejects.toMatchObject({ code: 'export_write_failed' });
+    expect(files.temporaryFiles.size).toBe(0);
+  });
+
+  it('refuses more than 4 GiB before writing anything', async () => {
+    const appendSpy = jest.spyOn(services.adapters.files, 'appendToTemporaryFile');
+    const file = { ...buildSubmission().files[0], byteCount: 2 ** 32 };
+    serveSubmissions(services, [buildSubmission({ files: [file] })]);
+
+    await expect(readExport(services)).rejects.toMatchObject({ code: 'export_too_large' });
+    expect(appendSpy).not.toHaveBeenCalled();
+  });
+});
