@@ -73,6 +73,7 @@ const VALUE_BUILDERS = {
       isActive: true,
       activeSince: '2027-01-01',
     },
+  checkup: () => ({ ...OWN_ENTRY, name: 'U9', isDismissed: false, date: '2027-01-05' }),
   doseLog: () => ({
     personId: SELF_PERSON_ID,
     medicineId: 'medicine-1',

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { describeDisputes } from './describeDisputes';
 import { describeAlternatives, describeName } from '../../domain/record/alternatives';
 import { KINDS } from '../../domain/record/kinds';
-import { resolveSchedule } from '../../domain/record/schedules';
+import { getAppointmentSubject, resolveSchedule } from '../../domain/record/schedules';
 import { getSection } from '../../domain/record/sections';
 import { useEntry } from '../../hooks/record/useRecord';
 import { useTextContext } from '../../hooks/record/useRecordViews';
@@ -38,7 +38,7 @@ function describeSubject(entry, { t, entries }) {
     );
   }
   const medicine = entries.medicine.get(resolveSchedule(entries, entry)?.medicineId);
-  const name = entry.value.vaccine ?? describeName(medicine, t);
+  const name = getAppointmentSubject(entry.value) ?? describeName(medicine, t);
   return joinLabels(personName, t('record.conflict.reminder'), name);
 }
 

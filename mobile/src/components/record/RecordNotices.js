@@ -1,3 +1,4 @@
+import { CheckupNotices } from './CheckupNotices';
 import { ConflictSummary } from './ConflictSummary';
 import { DuplicatePeopleNotice } from './DuplicatePeopleNotice';
 import { MissingPeopleNotices } from './MissingPeopleNotices';
@@ -5,7 +6,7 @@ import { RestoredEntryNotices } from './RestoredEntryNotices';
 import { UnsupportedEntriesNotice } from './UnsupportedEntriesNotice';
 import { useRecordStatus } from '../../hooks/record/useRecord';
 
-/** What a sync has brought that needs the user's attention. */
+/** What in the record needs the user's attention. */
 export function RecordNotices() {
   const { isLoaded } = useRecordStatus();
   return (
@@ -15,6 +16,7 @@ export function RecordNotices() {
       {isLoaded && <MissingPeopleNotices />}
       {isLoaded && <RestoredEntryNotices />}
       {isLoaded && <DuplicatePeopleNotice />}
+      {isLoaded && <CheckupNotices />}
     </>
   );
 }

@@ -28,7 +28,7 @@ function AppointmentRow({ appointment: { reminderId, personId, time } }) {
           <WarningLine text={reminder.isConflicted && t('record.conflict.title')} />
         </>
       }
-      onPress={() => navigation.navigate('VaccinationReminderEditor', { reminderId })}
+      onPress={() => navigation.navigate('AppointmentEditor', { reminderId })}
     />
   );
 }

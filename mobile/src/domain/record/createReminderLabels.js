@@ -1,6 +1,12 @@
 import { formatMedicineName } from './fieldTexts';
 import { getItemMedicine } from './plans';
-import { hasEndedBefore, resolveSchedule } from './schedules';
+import {
+  APPOINTMENT_SUBJECT_FIELDS,
+  getAppointmentSubject,
+  hasEndedBefore,
+  isAppointment,
+  resolveSchedule,
+} from './schedules';
 import { WEEKDAYS, addCalendarDays, listWeekDates } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
@@ -85,15 +91,16 @@ export function createReminderLabels({ t, formatters, entries, today }) {
 
   /** Returns the `title` and the `summary` of an appointment or a schedule. */
   function describeOption(option) {
-    const { type, vaccine, date, time, leadMinutes } = option;
-    if (type === 'vaccination') {
+    const { type, date, time, leadMinutes } = option;
+    if (isAppointment(option)) {
       const summary = joinLabels(
         `${formatDay(date)} ${time}`,
         date < today
           ? t('reminders.appointment.past')
           : leadMinutes > 0 && formatLeadTime(leadMinutes),
       );
-      return { title: t('reminders.appointment.title', { vaccine }), summary };
+      const subject = getAppointmentSubject(option);
+      return { title: t(`reminders.appointment.titles.${type}`, { subject }), summary };
     }
     const summary = joinLabels(formatTimes(option), formatPeriod(option));
     return { title: getMedicineName(option.medicineId), summary };
@@ -104,25 +111,22 @@ export function createReminderLabels({ t, formatters, entries, today }) {
   }
 
   function listTypeFields(value) {
-    switch (value.type) {
-      case 'medication':
-        return {
-          refId: getMedicineName(value.refId),
-          dose: value.dose,
-          times: formatTimes(value),
-          startDate: formatDate(value.startDate),
-          endDate: value.endDate && formatDate(value.endDate),
-        };
-      case 'vaccination':
-        return {
-          vaccine: value.vaccine,
-          date: formatDate(value.date),
-          time: value.time,
-          leadMinutes: formatLeadTime(value.leadMinutes),
-        };
-      default:
-        return {};
+    if (isAppointment(value)) {
+      return {
+        [APPOINTMENT_SUBJECT_FIELDS[value.type]]: getAppointmentSubject(value),
+        date: formatDate(value.date),
+        time: value.time,
+        leadMinutes: formatLeadTime(value.leadMinutes),
+      };
     }
+    if (value.type !== 'medication') return {};
+    return {
+      refId: getMedicineName(value.refId),
+      dose: value.dose,
+      times: formatTimes(value),
+      startDate: formatDate(value.startDate),
+      endDate: value.endDate && formatDate(value.endDate),
+    };
   }
 
   /** Lists a reminder's fields, to compare its versions in a conflict. */

@@ -20,6 +20,7 @@ export function describeDeletion(entries, entry, t) {
       .filter(({ kind }) => kind === 'plan')
       .flatMap((plan) => entries.plan.get(plan.id).value.items)
       .filter((item) => item.medicineId === entry.id).length,
+    checkup: countDependents('checkup'),
     reminder: countDependents('reminder'),
     file: deletedEntries.flatMap(({ value }) => value.attachments ?? []).length,
   };

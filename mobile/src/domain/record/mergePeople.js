@@ -6,8 +6,14 @@ import { listEntries } from './entries';
 import { replaceFormerIds } from './formerIds';
 import { KINDS } from './kinds';
 import { uniteLists } from './kinds/person';
+import { mergeCheckups } from './mergeCheckups';
 import { getPlanStatus } from './plans';
-import { hasEndedBefore, listActiveAppointments, listActiveSchedules } from './schedules';
+import {
+  getAppointmentSubject,
+  hasEndedBefore,
+  listActiveAppointments,
+  listActiveSchedules,
+} from './schedules';
 import { LISTED_KINDS } from './sections';
 import { getLatestDate } from '../../utils/calendar';
 import { sortByKey } from '../../utils/sortByKey';
@@ -128,7 +134,8 @@ function compareSchedules(entries, pair, { successorIds, today }) {
 }
 
 function matchAppointments(entries, pair) {
-  const getKey = ({ date, time, vaccine }) => `${date}/${time}/${toComparable(vaccine)}`;
+  const getKey = ({ date, time, ...appointment }) =>
+    `${date}/${time}/${toComparable(getAppointmentSubject(appointment))}`;
   return matchItems(
     ...splitByPerson(listActiveAppointments(entries), pair),
     (first, second) => getKey(first) === getKey(second),
@@ -136,9 +143,9 @@ function matchAppointments(entries, pair) {
 }
 
 /**
- * Works out what merging `pair` does. A medicine or reminder that both have is kept once. It is not
- * `isPossible` while the two have `contradictorySchedules`, because only the user knows which
- * dosage is right, or while `oversizedEntries` have a joined text that exceeds their schema's limit.
+ * Works out what merging `pair` does. A medicine, reminder or check-up that both have is kept once.
+ * It is not `isPossible` while the two have `contradictorySchedules`, because only the user knows
+ * which dosage is right, or while `oversizedEntries` have a joined text over their schema's limit.
  *
  * @param {import('./duplicatePeople').PersonPair} pair
  */
@@ -160,8 +167,15 @@ export function planPeopleMerge(entries, pair, today) {
     successorIds,
     today,
   });
+  const duplicateCheckups = listOwnEntries(duplicate, ['checkup']);
+  const checkups = mergeCheckups(
+    keptPerson.id,
+    listOwnEntries(keptPerson, ['checkup']),
+    duplicateCheckups,
+  );
   const removedEntries = [
     duplicate,
+    ...duplicateCheckups,
     ...medicineMatches.map(([, removed]) => removed),
     ...[...matches, ...matchAppointments(entries, pair)].map(([, { reminderId }]) =>
       entries.reminder.get(reminderId),
@@ -181,7 +195,7 @@ export function planPeopleMerge(entries, pair, today) {
   return {
     person,
     sharedMedicines,
-    movedEntries,
+    movedEntries: [...movedEntries, ...checkups],
     removedEntries,
     hasTwoPlans: hasOpenPlan(keptPerson) && hasOpenPlan(duplicate),
     contradictorySchedules,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { CHECKUP_NAMES } from './checkupPeriods';
 import { calendarDateSchema, requiredTextSchema, textSchema } from './fieldSchemas';
 import { toLocalDate } from '../../utils/dates';
 
@@ -39,17 +40,24 @@ export const medicationReminderFormSchema = medicationScheduleSchema
 const appointmentSchema = z.object({
   personId: z.string(),
   refId: z.string().nullable().default(null),
-  vaccine: requiredTextSchema,
   date: calendarDateSchema,
   time: clockTimeSchema,
   leadMinutes: z.int().min(0),
   isActive: z.boolean(),
 });
 
-export const vaccinationReminderFormSchema = appointmentSchema.refine(
-  ({ date, time, isActive }) => !isActive || toLocalDate(date, time) > new Date(),
-  { path: ['time'], message: 'reminders.validation.appointmentInPast' },
-);
+const appointmentSchemas = [
+  appointmentSchema.extend({ type: z.literal('vaccination'), vaccine: requiredTextSchema }),
+  appointmentSchema.extend({ type: z.literal('checkup'), checkupName: z.enum(CHECKUP_NAMES) }),
+  appointmentSchema.extend({ type: z.literal('visit'), title: requiredTextSchema }),
+];
+
+export const appointmentFormSchema = z
+  .discriminatedUnion('type', appointmentSchemas)
+  .refine(({ date, time, isActive }) => !isActive || toLocalDate(date, time) > new Date(), {
+    path: ['time'],
+    message: 'reminders.validation.appointmentInPast',
+  });
 
 /**
  * `refId` is the id of the medicine, plan or vaccination. Days before `activeSince` have no
@@ -68,9 +76,7 @@ export const reminderSchema = z.discriminatedUnion('type', [
     isActive: z.boolean(),
     activeSince: calendarDateSchema,
   }),
-  appointmentSchema.extend({
-    type: z.literal('vaccination'),
-  }),
+  ...appointmentSchemas,
 ]);
 
 /** One mark of one dose. It copies the dose's details, so it survives any change of the reminder. */

@@ -19,6 +19,20 @@ import { toLocalDate } from '../../utils/dates';
  * @property {string} activeSince
  */
 
+export const LEAD_MINUTE_OPTIONS = [0, 30, 60, 3 * 60, 24 * 60, 7 * 24 * 60];
+
+/** For each `type` of appointment, the field that says what it is for. */
+export const APPOINTMENT_SUBJECT_FIELDS = {
+  vaccination: 'vaccine',
+  checkup: 'checkupName',
+  visit: 'title',
+};
+
+export const isAppointment = ({ type }) => type in APPOINTMENT_SUBJECT_FIELDS;
+
+/** Returns undefined for the value of a reminder that is no appointment. */
+export const getAppointmentSubject = (value) => value[APPOINTMENT_SUBJECT_FIELDS[value.type]];
+
 /** The id is derived, so that two phones that switch on the same item create one reminder. */
 export function getPlanItemReminderId(planItemId) {
   return `reminder-${planItemId}`;
@@ -41,7 +55,7 @@ function resolvePlanItem(entries, { refId, planItemId }) {
 
 /** @returns {Schedule | null} Null for an appointment, and when a merge removed the plan item. */
 export function resolveSchedule(entries, { id, value }) {
-  if (value.type === 'vaccination') return null;
+  if (isAppointment(value)) return null;
   const derivedFields =
     value.type === 'planItem' ? resolvePlanItem(entries, value) : { medicineId: value.refId };
   return derivedFields && { ...value, ...derivedFields, reminderId: id };
@@ -55,17 +69,25 @@ export function listActiveSchedules(entries) {
 
 export function listActiveAppointments(entries) {
   return [...entries.reminder.values()]
-    .filter(({ value }) => value.type === 'vaccination' && value.isActive)
+    .filter(({ value }) => isAppointment(value) && value.isActive)
     .map(({ id, value }) => ({ ...value, reminderId: id }));
 }
 
-export function getAppointmentReminderDate({ date, time, leadMinutes }) {
+export function getAppointmentReminderDate({ date, time }, leadMinutes) {
   return subMinutes(toLocalDate(date, time), leadMinutes);
 }
 
-export function isWithinLeadTime(appointment, now) {
-  const { date, time } = appointment;
-  return getAppointmentReminderDate(appointment) <= now && now < toLocalDate(date, time);
+/**
+ * Returns `appointment.leadMinutes`, or if that instant had passed at `savedDate`, the longest
+ * shorter option that had not. It depends on no current time, so the notification comes once.
+ */
+export function getEffectiveLeadMinutes(appointment, savedDate) {
+  const { leadMinutes } = appointment;
+  const possibleMinutes = [leadMinutes, ...LEAD_MINUTE_OPTIONS].filter(
+    (minutes) =>
+      minutes <= leadMinutes && getAppointmentReminderDate(appointment, minutes) > savedDate,
+  );
+  return Math.max(0, ...possibleMinutes);
 }
 
 export function hasEndedBefore({ endDate }, date) {

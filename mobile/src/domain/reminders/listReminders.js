@@ -1,5 +1,5 @@
 import { sortByKey } from '../../utils/sortByKey';
-import { hasEndedBefore, resolveSchedule } from '../record/schedules';
+import { hasEndedBefore, isAppointment, resolveSchedule } from '../record/schedules';
 
 const GROUP_ORDER = { appointment: 0, medicine: 1, endedMedicine: 2, pastAppointment: 3 };
 
@@ -15,12 +15,11 @@ function getScheduleSortKey(schedule, today) {
 
 /** Returns the reminder entries in display order, without those whose plan item is gone. */
 export function listReminders(entries, today) {
-  const isAppointment = ({ value }) => value.type === 'vaccination';
   const reminders = [...entries.reminder.values()].filter(
-    (reminder) => isAppointment(reminder) || resolveSchedule(entries, reminder),
+    (reminder) => isAppointment(reminder.value) || resolveSchedule(entries, reminder),
   );
   return sortByKey(reminders, (reminder) =>
-    isAppointment(reminder)
+    isAppointment(reminder.value)
       ? getAppointmentSortKey(reminder.value, today)
       : getScheduleSortKey(resolveSchedule(entries, reminder), today),
   );

@@ -1,7 +1,7 @@
 // What a reminder may mean while the phones disagree about it, its plan or its medicine.
 import isEqual from 'fast-deep-equal';
 
-import { resolveSchedule } from '../record/schedules';
+import { isAppointment, resolveSchedule } from '../record/schedules';
 
 const MEDICINE_FIELD_NAMES = ['name', 'strength', 'notes'];
 
@@ -30,7 +30,7 @@ function listAnswers(entry, resolveValue) {
 }
 
 function resolveReminder(entries, { id, value }) {
-  return value.type === 'vaccination'
+  return isAppointment(value)
     ? { ...value, reminderId: id }
     : resolveSchedule(entries, { id, value });
 }
@@ -75,13 +75,11 @@ function listActiveOptions(entries) {
 
 /** Lists the active schedules. A disputed reminder has one for each option. */
 export const listPossibleSchedules = (entries) =>
-  listActiveOptions(entries).filter(
-    ({ type, times }) => type !== 'vaccination' && times.length > 0,
-  );
+  listActiveOptions(entries).filter((option) => !isAppointment(option) && option.times.length > 0);
 
 /** Lists the active appointments. A disputed reminder has one for each option. */
 export const listPossibleAppointments = (entries) =>
-  listActiveOptions(entries).filter(({ type }) => type === 'vaccination');
+  listActiveOptions(entries).filter(isAppointment);
 
 /** Returns those of `reminder`, its plan and its medicines whose conflict concerns the reminder. */
 export function listConflictedEntries(entries, reminder) {

@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CurrentCheckupRow } from './checkups/CurrentCheckupRow';
 import { PersonAvatar } from './PersonAvatar';
 import { RecentEntries } from './RecentEntries';
 import { ActionSheet } from '../../components/ActionSheet';
@@ -145,6 +146,7 @@ export function PersonScreen({ route }) {
           <SectionRow key={section} personId={personId} section={section} />
         ))}
       </CardList>
+      <CurrentCheckupRow person={person} />
       <RecentEntries personId={personId} />
       <ActionSheet
         isOpen={isSheetOpen}

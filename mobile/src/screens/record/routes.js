@@ -1,3 +1,5 @@
+import { CheckupEditorScreen } from './checkups/CheckupEditorScreen';
+import { CheckupsScreen } from './checkups/CheckupsScreen';
 import { EntryScreen } from './details/EntryScreen';
 import { PersonEditorScreen } from './editors/PersonEditorScreen';
 import { PlanMedicineScreen } from './editors/PlanMedicineScreen';
@@ -17,6 +19,8 @@ export const RECORD_ROUTES = [
   { name: 'EntryList', component: EntryListScreen },
   { name: 'Entry', component: EntryScreen },
   { name: 'PlanMedicine', component: PlanMedicineScreen },
+  { name: 'Checkups', component: CheckupsScreen },
+  buildEditorRoute('checkup', CheckupEditorScreen),
   buildEditorRoute('person', PersonEditorScreen),
   ...Object.values(KIND_VIEWS)
     .flatMap(({ sections }) => Object.entries(sections))

@@ -38,14 +38,14 @@ import { useToday } from '../../hooks/useToday';
 function NewReminderSheet({ isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const actions = ['medication', 'vaccination'].map((type) => {
+  const actions = ['medication', 'vaccination', 'visit'].map((type) => {
     const { icon, tone, routeName } = REMINDER_TYPES[type];
     return {
       icon,
       tone,
       title: t(`reminders.new.${type}.title`),
       subtitle: t(`reminders.new.${type}.subtitle`),
-      onPress: () => navigation.navigate(routeName),
+      onPress: () => navigation.navigate(routeName, { type }),
     };
   });
   return (

@@ -55,7 +55,8 @@ it('opens the editor of a reminder', async () => {
 
 it.each([
   [/^Medication/, 'MedicationReminderEditor'],
-  [/^Vaccination appointment/, 'VaccinationReminderEditor'],
+  [/^Vaccination appointment/, 'AppointmentEditor'],
+  [/^Other appointment/, 'AppointmentEditor'],
 ])('opens the editor for a new reminder of type %s', async (typeName, expectedRouteName) => {
   const { user, getCurrentRoute } = await renderScreen(RemindersScreen, { services });
 

@@ -5,5 +5,6 @@ const openReminders = ({ navigation }) => navigation.navigate('Reminders', {});
 export const REMINDER_TAP_HANDLERS = {
   dose: openReminders,
   appointment: openReminders,
+  checkup: ({ navigation }) => navigation.popTo('Tabs', { screen: 'Record' }),
   continuation: openReminders,
 };

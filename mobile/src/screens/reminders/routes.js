@@ -1,8 +1,8 @@
+import { AppointmentEditorScreen } from './AppointmentEditorScreen';
 import { MedicationReminderEditorScreen } from './MedicationReminderEditorScreen';
 import { PlanReminderScreen } from './PlanReminderScreen';
 import { ReminderEditorGuard } from './ReminderEditorGuard';
 import { RemindersScreen } from './RemindersScreen';
-import { VaccinationReminderEditorScreen } from './VaccinationReminderEditorScreen';
 
 const EDITOR_ROUTE_PROPS = {
   options: { animation: 'slide_from_bottom' },
@@ -18,8 +18,8 @@ export const REMINDER_ROUTES = [
     ...EDITOR_ROUTE_PROPS,
   },
   {
-    name: 'VaccinationReminderEditor',
-    component: VaccinationReminderEditorScreen,
+    name: 'AppointmentEditor',
+    component: AppointmentEditorScreen,
     ...EDITOR_ROUTE_PROPS,
   },
 ];

@@ -25,7 +25,8 @@ export function useReminderEditor({ reminderId, type, schema, defaultValues }) {
 
   const saveMutation = useMutation({
     async mutationFn(fields) {
-      const isSaved = await saveReminder({ ...openedReminder, value: { ...fields, type } });
+      const value = { ...fields, type: openedReminder.value.type };
+      const isSaved = await saveReminder({ ...openedReminder, value });
       if (!isSaved) return;
       showToast({ title: t('reminders.editor.saved') });
       closeEditor();

@@ -1,24 +1,11 @@
 import { getLogPartition } from '../../domain/record/partitions';
-import { getAppointmentReminderDate } from '../../domain/record/schedules';
+import { listAppointmentEvents, listCheckupEvents } from '../../domain/reminders/dateNotifications';
 import { buildDoseNotifications } from '../../domain/reminders/doseNotifications';
 import { listMarks } from '../../domain/reminders/doses';
-import {
-  listPossibleAppointments,
-  listPossibleSchedules,
-} from '../../domain/reminders/reminderOptions';
+import { listPossibleSchedules } from '../../domain/reminders/reminderOptions';
 import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { subscribeToSelection } from '../../utils/subscribeToSelection';
-
-/** A disputed appointment has one event for each distinct instant. */
-function listAppointmentEvents(entries) {
-  const events = listPossibleAppointments(entries).map((appointment) => {
-    const timestamp = getAppointmentReminderDate(appointment).getTime();
-    const id = `appointment-${appointment.reminderId}-${timestamp}`;
-    return [id, { id, timestamp, data: { topic: 'appointment' } }];
-  });
-  return [...new Map(events).values()];
-}
 
 /** @returns {import('../notifications/createNotificationScheduler').NotificationSource} */
 export function createReminderNotifications({ record }) {
@@ -39,9 +26,14 @@ export function createReminderNotifications({ record }) {
     loadMissingMonths([yesterday, today]);
     const schedules = listPossibleSchedules(entries);
     const marks = listMarks(entries, yesterday);
+    const doseNotifications = buildDoseNotifications({ schedules, marks }, now);
     return {
-      ...buildDoseNotifications({ schedules, marks }, now),
+      ...doseNotifications,
       events: listAppointmentEvents(entries),
+      lowPriorityEvents: [
+        ...doseNotifications.lowPriorityEvents,
+        ...listCheckupEvents(entries, today),
+      ],
     };
   }
 

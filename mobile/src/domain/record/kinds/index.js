@@ -1,3 +1,4 @@
+import { checkupKind } from './checkup';
 import { PERSONAL_ENTRY } from './common';
 import { deletionKind } from './deletion';
 import { documentKind } from './document';
@@ -15,6 +16,7 @@ export const KINDS = {
   medicine: medicineKind,
   plan: planKind,
   document: documentKind,
+  checkup: checkupKind,
   reminder: reminderKind,
   doseLog: doseLogKind,
   deletion: deletionKind,

@@ -1,0 +1,37 @@
+import { listPossibleAppointments } from './reminderOptions';
+import { addCalendarDays } from '../../utils/calendar';
+import { toLocalDate } from '../../utils/dates';
+import { listFamilyCheckups } from '../record/checkups';
+import { getAppointmentReminderDate, getEffectiveLeadMinutes } from '../record/schedules';
+
+const CHECKUP_NOTIFICATION_TIME = '09:00';
+const CHECKUP_HORIZON_DAYS = 2 * 365;
+
+const omitDuplicates = (events) => [...new Map(events.map((event) => [event.id, event])).values()];
+
+/** A disputed appointment has one event for each distinct instant. */
+export function listAppointmentEvents(entries) {
+  const events = listPossibleAppointments(entries).map((appointment) => {
+    const [{ savedAt }] = entries.reminder.get(appointment.reminderId).versions;
+    const leadMinutes = getEffectiveLeadMinutes(appointment, new Date(savedAt));
+    const timestamp = getAppointmentReminderDate(appointment, leadMinutes).getTime();
+    const id = `appointment-${appointment.reminderId}-${timestamp}`;
+    return { id, timestamp, data: { topic: 'appointment' } };
+  });
+  return omitDuplicates(events);
+}
+
+/** One event for each day on which a period opens that has no entry and no appointment. */
+export function listCheckupEvents(entries, today) {
+  const lastDate = addCalendarDays(today, CHECKUP_HORIZON_DAYS);
+  const events = listFamilyCheckups(entries, today)
+    .filter(({ entry, appointment }) => !entry && !appointment)
+    .filter(({ startDate }) => today <= startDate && startDate <= lastDate)
+    .map(({ startDate }) => ({
+      id: `checkup-${startDate}`,
+      timestamp: toLocalDate(startDate, CHECKUP_NOTIFICATION_TIME).getTime(),
+      data: { topic: 'checkup' },
+      isTimeSensitive: false,
+    }));
+  return omitDuplicates(events);
+}
