@@ -16,6 +16,7 @@ from tilia.partner.client import PartnerClient
 from tilia.prescriptions.tracking import expire_prescriptions, poll_redemptions
 from tilia.scheduler import JobScheduler
 from tilia.settings import Settings
+from tilia.visits.cancellations import send_cancellations
 from tilia.visits.tracking import poll_visits
 
 
@@ -35,6 +36,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     scheduler.add_job(settings.cleanup_interval_seconds, delete_expired_data, database, storage)
     poll_interval_seconds = settings.partner_poll_interval_seconds
     scheduler.add_job(poll_interval_seconds, poll_visits, database, cipher, partner, settings)
+    scheduler.add_job(poll_interval_seconds, send_cancellations, database, partner, settings)
     scheduler.add_job(poll_interval_seconds, poll_redemptions, database, partner, settings)
     scheduler.add_job(poll_interval_seconds, expire_prescriptions, database)
 

@@ -11,6 +11,8 @@ from fastapi.routing import APIRoute
 from pydantic import ValidationError
 from uvicorn.config import STARTUP_FAILURE
 
+from tilia.account_deletion import pages as deletion_pages
+from tilia.account_deletion import router as account_deletion
 from tilia.account_management import router as account_management
 from tilia.authentication import router as authentication
 from tilia.contracts import router as contracts
@@ -40,6 +42,8 @@ ROUTERS = [
     registration.router,
     authentication.router,
     account_management.router,
+    account_deletion.router,
+    deletion_pages.router,
     submissions.router,
     statements.router,
     mailbox.router,

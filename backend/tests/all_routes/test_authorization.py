@@ -23,6 +23,9 @@ PUBLIC_ROUTES = {
     ("POST", "/session/refresh"),
     ("GET", "/mailbox/confirm"),
     ("POST", "/mailbox/confirm"),
+    ("POST", "/account/deletion/status"),
+    ("GET", "/delete-account"),
+    ("POST", "/delete-account"),
 }
 BACKOFFICE_ROUTES = {(method, path) for method, path in ROUTES if path.startswith("/backoffice/")}
 METRICS_ROUTES = {("GET", "/metrics")}

@@ -7,15 +7,7 @@ from fastapi.responses import HTMLResponse
 from tilia.accounts.models import AccountRow, Language
 from tilia.database import Reader
 from tilia.mailbox.models import MailboxRow
-from tilia.templating import TRANSLATIONS, render_template
-
-PAGE_HEADERS = {
-    "Content-Security-Policy": (
-        "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
-    ),
-    "Referrer-Policy": "no-referrer",
-    "X-Robots-Tag": "noindex",
-}
+from tilia.templating import PAGE_HEADERS, TRANSLATIONS, render_template
 
 
 async def render_mailbox_page(

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from tilia.database import Reader
 from tilia.emails.models import OutboxEmailRow
 from tilia.prescriptions.models import PrescriptionRow
-from tilia.visits.models import VisitRow
+from tilia.visits.models import VisitCancellationRow, VisitRow
 
 
 async def measure_overdue_seconds(
@@ -36,7 +36,7 @@ async def collect_backlog_metrics(session: Reader) -> list[GaugeMetricFamily]:
         "Time since the oldest outstanding or failing partner poll became due",
         labels=["resource"],
     )
-    for model in (VisitRow, PrescriptionRow):
+    for model in (VisitRow, VisitCancellationRow, PrescriptionRow):
         due_at = func.coalesce(model.poll_failing_since, model.next_poll_at)
         lag_seconds = await measure_overdue_seconds(
             session, due_at, model.next_poll_at.is_not(None)

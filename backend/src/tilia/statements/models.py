@@ -10,7 +10,7 @@ from tilia.contracts.models import ContractRow
 from tilia.database import Base, InsertTimestamp
 
 # The columns that an item's link needs. `submissions` imports this package, not the reverse.
-SUBMISSIONS = table("submissions", column("id", Uuid), column("account_id", Uuid))
+SUBMISSIONS = table("submissions", column("id", Uuid), column("contract_id", Uuid))
 
 
 class DeliveryChannel(StrEnum):

@@ -69,9 +69,9 @@ async def check_submission_ids(
 ) -> None:
     linked_ids = {item.submission_id for item in items if item.submission_id}
     known_ids = await session.scalars(
-        select(SUBMISSIONS.c.id)
-        .join(AccountRow, AccountRow.id == SUBMISSIONS.c.account_id)
-        .where(SUBMISSIONS.c.id.in_(linked_ids), AccountRow.contract_id == contract_id)
+        select(SUBMISSIONS.c.id).where(
+            SUBMISSIONS.c.id.in_(linked_ids), SUBMISSIONS.c.contract_id == contract_id
+        )
     )
     if unknown_ids := linked_ids.difference(known_ids):
         raise InvalidInputError(

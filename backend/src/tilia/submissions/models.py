@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Computed, ForeignKey, Index, Sequence, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tilia.accounts.models import AccountRow
+from tilia.contracts.models import ContractRow
 from tilia.database import Base, InsertTimestamp
 from tilia.files.inspection import MediaType
 
@@ -27,14 +27,16 @@ class SubmissionStatus(StrEnum):
 
 
 class SubmissionRow(Base):
+    """Belongs to the contract, because the insurer keeps it when the account is deleted."""
+
     __tablename__ = "submissions"
     __table_args__ = (
-        Index(None, "account_id", "created_at", "id"),
+        Index(None, "contract_id", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "created_at", "id"),
         Index(
             "ix_submissions_needs_attention",
-            "account_id",
+            "contract_id",
             "created_at",
             "id",
             postgresql_where=text("needs_attention"),
@@ -42,7 +44,7 @@ class SubmissionRow(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    account_id: Mapped[UUID] = mapped_column(ForeignKey(AccountRow.id))
+    contract_id: Mapped[UUID] = mapped_column(ForeignKey(ContractRow.id))
     reference: Mapped[str] = mapped_column(unique=True)
     type: Mapped[SubmissionType]
     foreign: Mapped[bool] = mapped_column("is_foreign")

@@ -2,11 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.models import AccountRow
-from tilia.accounts.queries import load_account
 from tilia.contracts.models import ContractRow
 from tilia.contracts.service import match_policy_number
 from tilia.database import Reader
@@ -33,11 +32,7 @@ OLDEST_FIRST = Keyset(SubmissionRow.created_at, SubmissionRow.id, descending=Fal
 async def list_submissions(
     session: Reader, filters: BackofficeSubmissionFilter
 ) -> BackofficeSubmissionListPage:
-    query = (
-        LIST_QUERY.add_columns(ContractRow.policy_number)
-        .join_from(SubmissionRow, AccountRow)
-        .join(AccountRow.contract)
-    )
+    query = LIST_QUERY.add_columns(ContractRow.policy_number).join_from(SubmissionRow, ContractRow)
     if filters.status:
         query = query.where(SubmissionRow.status == filters.status)
     if filters.policy_number:
@@ -59,11 +54,9 @@ async def get_submission(
     session: Reader, cipher: Cipher, submission_id: UUID
 ) -> BackofficeSubmissionDetail:
     submission = await load_submission(session, submission_id)
-    account = await load_account(session, submission.account_id)
+    contract = await session.get_one(ContractRow, submission.contract_id)
     detail = await build_detail(session, cipher, submission)
-    return BackofficeSubmissionDetail(
-        **detail.model_dump(), policy_number=account.contract.policy_number
-    )
+    return BackofficeSubmissionDetail(**detail.model_dump(), policy_number=contract.policy_number)
 
 
 async def decide_submission(
@@ -71,21 +64,29 @@ async def decide_submission(
 ) -> None:
     """A decision is final. Repeating it changes nothing and notifies no one."""
     async with session.begin():
-        account_id = await session.scalar(
+        contract_id = await session.scalar(
             update(SubmissionRow)
             .filter_by(id=submission_id, status=SubmissionStatus.SENT)
             .values(
                 status=decision.status, reject_reason=decision.reject_reason, decided_at=func.now()
             )
-            .returning(SubmissionRow.account_id)
+            .returning(SubmissionRow.contract_id)
         )
-        if account_id is None:
+        if contract_id is None:
             submission = await load_submission(session, submission_id)
             if submission.status != decision.status:
                 raise ConflictError(
                     ErrorCode.INVALID_STATUS_TRANSITION,
                     f"status={submission.status} cannot change to status={decision.status}",
                 )
+            return
+        # FOR KEY SHARE keeps the account, if there is one, until its notice is queued.
+        account_id = await session.scalar(
+            select(AccountRow.id)
+            .filter_by(contract_id=contract_id)
+            .with_for_update(read=True, key_share=True)
+        )
+        if account_id is None:
             return
         if decision.status == SubmissionStatus.REJECTED:
             await queue_notice(session, account_id, EmailKind.REJECTION_NOTICE)

@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from tilia.accounts.models import AccountRow
 from tilia.database import Reader
 from tilia.encryption import Cipher
 from tilia.errors import NotFoundError
@@ -41,10 +42,19 @@ LIST_QUERY = select(
 )
 
 
+def select_contract_id(account_id: UUID) -> ScalarSelect[UUID]:
+    accounts = AccountRow.__table__.columns
+    return select(accounts.contract_id).where(accounts.id == account_id).scalar_subquery()
+
+
+def match_account(account_id: UUID) -> ColumnElement[bool]:
+    return COLUMNS.contract_id == select_contract_id(account_id)
+
+
 async def list_submissions(
     session: Reader, account_id: UUID, filters: SubmissionFilter
 ) -> SubmissionListPage:
-    query = LIST_QUERY.where(COLUMNS.account_id == account_id)
+    query = LIST_QUERY.where(match_account(account_id))
     if filters.status:
         query = query.where(COLUMNS.status == filters.status)
     if filters.needs_attention is not None:
@@ -70,7 +80,7 @@ async def load_submission(
 async def load_own_submission(
     session: Reader, account_id: UUID, submission_id: UUID
 ) -> SubmissionRow:
-    return await load_submission(session, submission_id, SubmissionRow.account_id == account_id)
+    return await load_submission(session, submission_id, match_account(account_id))
 
 
 def get_file(submission: SubmissionRow, index: int) -> SubmissionFileRow:
@@ -125,7 +135,7 @@ async def find_duplicate(
         select(func.max(SubmissionRow.created_at))
         .join(SubmissionRow.files)
         .where(
-            SubmissionRow.account_id == account_id,
+            match_account(account_id),
             SubmissionRow.status != SubmissionStatus.REJECTED,
             SubmissionFileRow.content_digest == cipher.compute_digest(sha256),
         )

@@ -26,6 +26,7 @@ from tilia.submissions.schemas import (
     SubmissionForm,
     SubmissionIdForm,
 )
+from tilia.submissions.service import match_account, select_contract_id
 
 
 async def receive_submission(
@@ -50,12 +51,12 @@ async def receive_submission(
 async def is_repeated(session: AsyncSession, account_id: UUID, receiver: FormReceiver) -> bool:
     submission_id = receiver.validate_fields(SubmissionIdForm).id
     async with session.begin():
-        owner_id = await session.scalar(
-            select(SubmissionRow.account_id).where(SubmissionRow.id == submission_id)
+        is_own = await session.scalar(
+            select(match_account(account_id)).where(SubmissionRow.id == submission_id)
         )
-    if owner_id not in {None, account_id}:
+    if is_own is False:
         raise ConflictError(ErrorCode.ID_CONFLICT, f"id={submission_id} is not available")
-    return owner_id is not None
+    return is_own is not None
 
 
 async def create_submission(
@@ -119,7 +120,7 @@ async def insert_submission(
         insert(SubmissionRow)
         .values(
             id=form.id,
-            account_id=account_id,
+            contract_id=select_contract_id(account_id),
             reference=f"S-{datetime.now(UTC):%y}-{serial_number:06}",
             type=form.type,
             foreign=form.foreign,
@@ -137,6 +138,7 @@ async def insert_submission(
     if form.replaces_id:
         await session.execute(
             update(SubmissionRow)
-            .filter_by(id=form.replaces_id, account_id=account_id, status=SubmissionStatus.REJECTED)
+            .filter_by(id=form.replaces_id, status=SubmissionStatus.REJECTED)
+            .where(match_account(account_id))
             .values(dismissed=True)
         )

@@ -47,3 +47,11 @@ class VisitRow(PolledRow):
     slot_at: Mapped[datetime | None]
     started_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
+
+
+class VisitCancellationRow(PolledRow):
+    """A deleted account's visit that the partner has yet to cancel."""
+
+    __tablename__ = "visit_cancellations"
+
+    partner_id: Mapped[str]

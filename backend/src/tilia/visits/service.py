@@ -12,8 +12,16 @@ from tilia.encryption import Cipher
 from tilia.errors import ConflictError, ErrorCode
 from tilia.pagination import Keyset
 from tilia.partner.client import PartnerClient
-from tilia.partner.schemas import PartnerVisitRequest, Patient, SlotList, VisitContent, VisitMode
+from tilia.partner.schemas import (
+    PartnerVisit,
+    PartnerVisitRequest,
+    Patient,
+    SlotList,
+    VisitContent,
+    VisitMode,
+)
 from tilia.prescriptions.service import list_visit_prescriptions
+from tilia.visits.cancellations import queue_cancellation
 from tilia.visits.models import OPEN_STATUSES, VisitConsentRow, VisitRow
 from tilia.visits.schemas import Visit, VisitDetail, VisitFilter, VisitListPage, VisitRequest
 from tilia.visits.tracking import apply_partner_visit, extract_content
@@ -46,20 +54,38 @@ async def request_visit(
         build_partner_request(account, request), str(request.id)
     )
     async with session.begin():
-        await session.execute(
-            insert(VisitRow)
-            .values(
-                id=request.id,
-                account_id=account_id,
-                partner_id=partner_visit.id,
-                # After a lost response and an edited retry, the doctor has the first text.
-                encrypted_symptoms=cipher.encrypt_text(partner_visit.symptoms, request.id),
-                encrypted_content=cipher.encrypt_model(extract_content(partner_visit), request.id),
-                next_poll_at=func.now(),
-            )
-            .on_conflict_do_nothing()
+        # FOR KEY SHARE keeps the account, if it still exists, until the visit is stored.
+        if await session.scalar(
+            select(AccountRow.id)
+            .filter_by(id=account_id)
+            .with_for_update(read=True, key_share=True)
+        ):
+            await store_visit(session, cipher, account_id, request.id, partner_visit)
+        else:
+            queue_cancellation(session, partner_visit.id)
+
+
+async def store_visit(
+    session: AsyncSession,
+    cipher: Cipher,
+    account_id: UUID,
+    visit_id: UUID,
+    partner_visit: PartnerVisit,
+) -> None:
+    await session.execute(
+        insert(VisitRow)
+        .values(
+            id=visit_id,
+            account_id=account_id,
+            partner_id=partner_visit.id,
+            # After a lost response and an edited retry, the doctor has the first text.
+            encrypted_symptoms=cipher.encrypt_text(partner_visit.symptoms, visit_id),
+            encrypted_content=cipher.encrypt_model(extract_content(partner_visit), visit_id),
+            next_poll_at=func.now(),
         )
-        await apply_partner_visit(session, cipher, request.id, partner_visit)
+        .on_conflict_do_nothing()
+    )
+    await apply_partner_visit(session, cipher, visit_id, partner_visit)
 
 
 async def record_consent(session: AsyncSession, account_id: UUID, request: VisitRequest) -> None:

@@ -83,6 +83,9 @@ async def poll_visits(
     async def poll_visit(claimed_visit: VisitRow) -> None:
         partner_visit = await partner.get_visit(claimed_visit.partner_id)
         async with database.open_session.begin() as session:
+            if not await session.get(VisitRow, claimed_visit.id, with_for_update=True):
+                # The account was deleted during the call.
+                return
             visit = await apply_partner_visit(session, cipher, claimed_visit.id, partner_visit)
             if visit.status == VisitStatus.REQUESTED and visit.slot_at and visit.next_poll_at:
                 due_at = min(datetime.now(UTC) + slow_interval, visit.slot_at - SLOT_LEAD_TIME)

@@ -1,0 +1,68 @@
+"""Deletes an account's rows. The contract and its submissions do not refer to the account."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.accounts.models import AccountRow
+from tilia.authentication.service import revoke_sessions
+from tilia.emails.models import OutboxEmailRow
+from tilia.files.service import release_files
+from tilia.mailbox.models import MailboxRow
+from tilia.prescriptions.models import PrescriptionRow
+from tilia.registration.models import LetterRow
+from tilia.statements.models import ReimbursementItemRow, StatementRow
+from tilia.sync.models import SyncAttachmentRow, SyncBlobRow, SyncMonthRow
+from tilia.sync.quota import lock_sync_data
+from tilia.visits.cancellations import queue_cancellation
+from tilia.visits.models import OPEN_STATUSES, VisitConsentRow, VisitRow
+
+# Both list a table before those that it refers to.
+MODELS_WITH_FILES = (StatementRow, SyncAttachmentRow, SyncMonthRow, SyncBlobRow)
+MODELS_WITHOUT_FILES = (
+    PrescriptionRow,
+    VisitRow,
+    VisitConsentRow,
+    OutboxEmailRow,
+    MailboxRow,
+    LetterRow,
+)
+
+
+async def lock_account_data(session: AsyncSession, account_id: UUID) -> AccountRow | None:
+    """Block every insert that refers to the account, and return it unless it is deleted.
+
+    Writers take the other locks before such an insert, so the same order avoids a deadlock.
+    """
+    await lock_sync_data(session, account_id)
+    for model in (MailboxRow, VisitRow):
+        await session.execute(
+            select(model.account_id).filter_by(account_id=account_id).with_for_update()
+        )
+    return await session.get(AccountRow, account_id, with_for_update=True, populate_existing=True)
+
+
+async def erase_account(session: AsyncSession, account_id: UUID) -> None:
+    """Run in the caller's transaction, after `lock_account_data`. Jobs finish the rest."""
+    open_visits = await session.execute(
+        select(VisitRow.partner_id).where(
+            VisitRow.account_id == account_id, VisitRow.status.in_(OPEN_STATUSES)
+        )
+    )
+    for partner_id in open_visits.scalars():
+        queue_cancellation(session, partner_id)
+
+    statement_ids = select(StatementRow.id).filter_by(account_id=account_id)
+    await session.execute(
+        delete(ReimbursementItemRow).where(ReimbursementItemRow.statement_id.in_(statement_ids))
+    )
+    for file_model in MODELS_WITH_FILES:
+        file_keys = await session.scalars(
+            delete(file_model).filter_by(account_id=account_id).returning(file_model.file_key)
+        )
+        release_files(session, [file_key for file_key in file_keys if file_key])
+    for model in MODELS_WITHOUT_FILES:
+        await session.execute(delete(model).filter_by(account_id=account_id))
+    await revoke_sessions(session, account_id)
+    await session.execute(delete(AccountRow).filter_by(id=account_id))

@@ -1,0 +1,163 @@
+from datetime import timedelta
+
+import pytest
+from fastapi import Response
+
+from tests.support.api import PASSWORD, read_ids, read_json
+from tests.support.database import backdate_column, count_rows, dump_database
+from tests.support.mailbox import EMAIL_ADDRESS
+from tests.support.statements import post_statement
+from tests.support.submissions import create_submission
+from tests.support.sync import create_blob, upload_month
+from tests.support.visits import IN_CALL_VISIT_FIELDS, request_visit
+from tilia.cleanup import delete_expired_data
+from tilia.database import Base
+from tilia.visits.cancellations import send_cancellations
+
+ALL_TABLES = set(Base.metadata.tables)
+SERVER_TABLES = {"installation", "encryption_keys"}
+INSURER_TABLES = {"contracts", "submissions", "submission_files", "statement_deliveries"}
+
+
+async def list_used_tables(connection):
+    return {table for table in ALL_TABLES if await count_rows(connection, table)}
+
+
+@pytest.fixture
+def run_jobs(app, connection):
+    async def run_jobs():
+        """Run the cancellations and the clean-up as they would two hours later."""
+        for table, column in [
+            ("orphaned_files", "expires_at"),
+            ("throttle_counters", "expires_at"),
+            ("visit_cancellations", "next_poll_at"),
+        ]:
+            await backdate_column(connection, table, column, timedelta(hours=2))
+        await send_cancellations(app.state.database, app.state.partner, app.state.settings)
+        await delete_expired_data(app.state.database, app.state.storage)
+
+    return run_jobs
+
+
+@pytest.fixture
+async def submission(policyholder):
+    return await create_submission(policyholder)
+
+
+def build_items(submission):
+    return [{"submissionId": submission["id"], "invoicedCents": 900, "reimbursedCents": 700}]
+
+
+@pytest.fixture
+async def used_account(api, mailbox_policyholder, prescription, submission):
+    """The account of `policyholder`, after it has used every feature."""
+    policyholder = mailbox_policyholder
+    read_json(await post_statement(api, policyholder.policy_number, items=build_items(submission)))
+    await upload_month(policyholder, (await create_blob(policyholder)).headers["ETag"])
+    for name in ("x-ray", "letter"):
+        await policyholder.client.put(f"/sync/attachments/{name}", content=b"ciphertext")
+    await policyholder.client.delete("/sync/attachments/letter")
+    read_json(await request_visit(policyholder))
+    return read_json(await policyholder.client.get("/account"))
+
+
+async def test_the_used_account_has_rows_in_every_table(connection, used_account):
+    """A new table fails this until `used_account` fills it, so the next test covers it."""
+    assert ALL_TABLES - await list_used_tables(connection) == {"visit_cancellations"}
+
+
+async def test_only_the_contract_and_the_sent_documents_stay(
+    app, connection, used_account, delete_account, run_jobs
+):
+    submitted_keys = {
+        row[0] for row in await connection.fetch("SELECT file_key FROM submission_files")
+    }
+
+    await delete_account()
+    await run_jobs()
+
+    assert await list_used_tables(connection) == SERVER_TABLES | INSURER_TABLES
+    stored_names = {path.name for path in app.state.storage.directory.rglob("*") if path.is_file()}
+    assert stored_names == {key.hex for key in submitted_keys}
+    dump = await dump_database(connection)
+    for value in (used_account["id"], used_account["userId"], EMAIL_ADDRESS):
+        assert value.encode() not in dump
+
+
+async def test_another_account_keeps_its_data(connection, used_account, other_policyholder):
+    used_tables = await list_used_tables(connection)
+
+    await other_policyholder.client.post("/account/deletion", json={"password": PASSWORD})
+
+    assert await count_rows(connection, "accounts") == 1
+    assert await list_used_tables(connection) == used_tables
+
+
+async def test_the_back_office_still_processes_a_submission(
+    api, backoffice, policyholder, submission, delete_account
+):
+    await delete_account()
+    path = f"/backoffice/submissions/{submission['id']}"
+    policy_number = policyholder.policy_number
+
+    listing = await backoffice.get(
+        "/backoffice/submissions", params={"policyNumber": policy_number}
+    )
+    download = await backoffice.get(f"{path}/files/0")
+    decision = await backoffice.patch(path, json={"status": "rejected", "rejectReason": "Blurred"})
+    delivery = await post_statement(api, policy_number, items=build_items(submission))
+
+    assert read_ids(listing) == [submission["id"]]
+    assert download.status_code == 200
+    assert read_json(decision)["status"] == "rejected"
+    assert read_json(delivery)["delivery"] == "post"
+
+
+async def test_a_new_account_of_the_contract_sees_its_submissions(
+    api, policyholder, submission, delete_account
+):
+    await delete_account()
+
+    tokens = read_json(await api.activate_account(await api.request_letter(policyholder.contract)))
+
+    client = api.create_client(tokens["accessToken"])
+    assert read_ids(await client.get("/submissions")) == [submission["id"]]
+
+
+async def test_a_visit_is_cancelled_after_an_outage(partner, visit, delete_account, run_jobs):
+    partner.fixed_response = Response(status_code=503)
+    assert (await delete_account()).status_code == 204
+    await run_jobs()
+    partner.fixed_response = None
+
+    await run_jobs()
+
+    assert partner.visits[visit["id"]]["status"] == "cancelled"
+
+
+async def test_a_started_call_ends_the_cancellation(
+    connection, partner, visit, delete_account, run_jobs
+):
+    await delete_account()
+    partner.visits[visit["id"]].update(IN_CALL_VISIT_FIELDS)
+
+    await run_jobs()
+
+    assert await count_rows(connection, "visit_cancellations") == 0
+
+
+async def test_a_visit_booked_during_the_deletion_is_cancelled(
+    app, monkeypatch, partner, policyholder, delete_account, run_jobs
+):
+    create_visit = app.state.partner.create_visit
+
+    async def delete_account_and_create_visit(*arguments):
+        await delete_account()
+        return await create_visit(*arguments)
+
+    monkeypatch.setattr(app.state.partner, "create_visit", delete_account_and_create_visit)
+
+    await request_visit(policyholder)
+    await run_jobs()
+
+    assert [visit["status"] for visit in partner.visits.values()] == ["cancelled"]
