@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { MainTabs } from './MainTabs';
 import { LOCAL_ROUTES, SERVER_ROUTES } from './routes';
 import { RouteStack } from './RouteStack';
+import { useAccountDeletionCheck } from '../hooks/account/useAccountDeletion';
 import { useSession } from '../hooks/useSession';
 import { FORGOTTEN_PIN_ROUTE, SIGN_IN_ROUTES } from '../screens/access/routes';
 import { HELP_ROUTES } from '../screens/help/routes';
@@ -23,6 +24,7 @@ function useSignInOnRefusal(status) {
 export function RootNavigator() {
   const { status, isSignedIn, isRooted, signInCount } = useSession();
   useSignInOnRefusal(status);
+  useAccountDeletionCheck();
   // A new navigationKey removes the screens of a finished sign-in from the stack.
   const signInRoutes = SIGN_IN_ROUTES.map((route) => ({
     ...route,

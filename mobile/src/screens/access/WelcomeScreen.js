@@ -109,6 +109,11 @@ export function WelcomeScreen({ navigation }) {
               label={t('help.faq.link')}
               onPress={() => navigation.navigate('Faq')}
             />
+            <Button
+              variant="link"
+              label={t('profile.legal.title')}
+              onPress={() => navigation.navigate('Legal')}
+            />
           </Row>
         </Column>
       </Column>

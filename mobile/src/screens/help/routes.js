@@ -1,9 +1,15 @@
 import { FaqScreen } from './FaqScreen';
 import { FaqTopicScreen } from './FaqTopicScreen';
 import { SupportScreen } from './SupportScreen';
+import { LegalScreen } from './LegalScreen';
+import { LicenseScreen } from './LicenseScreen';
+import { LicensesScreen } from './LicensesScreen';
 
 export const HELP_ROUTES = [
   { name: 'Faq', component: FaqScreen },
   { name: 'FaqTopic', component: FaqTopicScreen },
   { name: 'Support', component: SupportScreen },
+  { name: 'Legal', component: LegalScreen },
+  { name: 'Licenses', component: LicensesScreen },
+  { name: 'License', component: LicenseScreen },
 ];

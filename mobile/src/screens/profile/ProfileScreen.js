@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Download from 'lucide-react-native/icons/download';
 import Headset from 'lucide-react-native/icons/headset';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 
 import { ContractCard } from './ContractCard';
@@ -60,6 +63,13 @@ function AccountSection() {
             onPress={() => navigation.navigate('ChangePassword')}
           />
         )}
+        <ListRow
+          icon={Download}
+          tone="neutral"
+          title={t('profile.export.label')}
+          subtitle={t('profile.export.hint')}
+          onPress={() => navigation.navigate('DataExport')}
+        />
         {account && !isRooted && (
           <ActionRow
             action={signOut}
@@ -75,6 +85,15 @@ function AccountSection() {
           title={t('profile.deleteData.label')}
           titleProps={{ color: '$danger' }}
         />
+        {isSignedIn && (
+          <ListRow
+            icon={UserX}
+            tone="danger"
+            title={t('profile.deleteAccount.label')}
+            titleProps={{ color: '$danger' }}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
       </CardList>
     </Section>
   );
@@ -143,6 +162,13 @@ export function ProfileScreen({ navigation }) {
             tone="warning"
             title={t('help.support.link')}
             onPress={() => navigation.navigate('Support')}
+          />
+          <ListRow
+            icon={Scale}
+            tone="warning"
+            title={t('profile.legal.title')}
+            subtitle={t('profile.legal.hint')}
+            onPress={() => navigation.navigate('Legal')}
           />
         </CardList>
       </Section>

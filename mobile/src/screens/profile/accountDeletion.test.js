@@ -1,0 +1,132 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { ConfirmAccountDeletionScreen } from './ConfirmAccountDeletionScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { fillFields, findHeading, pressButton } from '../../../test/accessActions';
+import { launchSignedInServices, restartServices } from '../../../test/launchServices';
+import { renderApp } from '../../../test/renderApp';
+import { renderScreen } from '../../../test/renderScreen';
+
+const DELETION_URL = '/account/deletion';
+const STATUS_URL = '/account/deletion/status';
+
+let services;
+let server;
+
+beforeEach(async () => {
+  services = await launchSignedInServices();
+  server = services.adapters.server;
+});
+
+async function submitPassword(recordOption = 'keep') {
+  const params = { recordOption };
+  const rendered = await renderScreen(ConfirmAccountDeletionScreen, { services, params });
+  await fillFields(rendered.user, { Password: 'linden leaf 27' });
+  await pressButton(rendered.user, 'Delete account for good');
+  return rendered;
+}
+
+async function refuseSession() {
+  await services.api.clearTokens();
+  services = await restartServices(services);
+}
+
+it('keeps the record unless the user chooses otherwise', async () => {
+  const { user, getCurrentRoute } = await renderScreen(DeleteAccountScreen, { services });
+
+  await pressButton(user, 'Continue');
+
+  expect(getCurrentRoute().params).toEqual({ recordOption: 'keep' });
+});
+
+it('warns of an unsent submission', async () => {
+  await renderScreen(DeleteAccountScreen, { services });
+
+  await act(async () =>
+    services.uploadQueue.store.setState({ submissions: [{ id: '1', status: 'rejected' }] }),
+  );
+
+  expect(screen.getByText(/1 submission hasn’t been sent yet/)).toBeOnTheScreen();
+});
+
+it('removes the account, its caches and its visit reminders, and keeps the PIN', async () => {
+  server.onPost(DELETION_URL).reply(204);
+  await services.storage.commit({ puts: [{ collection: 'cachedQueries', id: '1', value: {} }] });
+  services.scheduledVisits.store.setState({ visits: [{ id: '1', slotAt: '2099-01-01T09:00Z' }] });
+
+  const { getCurrentRoute } = await submitPassword();
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('AccountDeleted'));
+  expect(services.session.store.getState().account).toBeNull();
+  expect(await services.storage.listRowIds('cachedQueries')).toEqual([]);
+  expect(services.scheduledVisits.store.getState().visits).toEqual([]);
+  expect(services.lock.store.getState().hasPin).toBe(true);
+});
+
+it('erases the phone on request', async () => {
+  server.onPost(DELETION_URL).reply(204);
+
+  await submitPassword('erase');
+
+  await waitFor(() => expect(services.lifecycle.store.getState().status).toBe('erased'));
+});
+
+it('erases nothing after a wrong password', async () => {
+  server.onPost(DELETION_URL).reply(403, { code: 'wrong_password' });
+  server.onPost(STATUS_URL).reply(200, { isDeleted: false });
+
+  await submitPassword('erase');
+
+  expect(await screen.findByText('Your current password is wrong.')).toBeOnTheScreen();
+  expect(services.lifecycle.store.getState().status).toBe('ready');
+});
+
+it('finds the outcome of a request whose response was lost', async () => {
+  server.onPost(DELETION_URL).networkError();
+  server.onPost(STATUS_URL).reply(200, { isDeleted: true });
+
+  const { getCurrentRoute } = await submitPassword();
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('AccountDeleted'));
+});
+
+it('says that the outcome is unknown while the server is unreachable', async () => {
+  server.onPost(/deletion/).networkError();
+
+  await submitPassword();
+
+  expect(await screen.findByText(/can’t tell yet/)).toBeOnTheScreen();
+});
+
+it('finishes a requested erasure after a restart', async () => {
+  server.onPost(DELETION_URL).networkError();
+  server.onPost(STATUS_URL).networkError();
+  await submitPassword('erase');
+  await screen.findByText(/can’t tell yet/);
+  screen.unmount();
+  await refuseSession();
+  server.onPost(STATUS_URL).reply(200, { isDeleted: true });
+
+  await renderApp(services);
+
+  await waitFor(() => expect(services.lifecycle.store.getState().status).toBe('erased'));
+});
+
+it('reports a deletion from another phone', async () => {
+  server.onPost(STATUS_URL).reply(200, { isDeleted: true });
+  await refuseSession();
+
+  await renderApp(services);
+
+  expect(await findHeading('Your account is deleted')).toBeOnTheScreen();
+});
+
+it('keeps the account of a session that was only revoked', async () => {
+  server.onPost(STATUS_URL).reply(200, { isDeleted: false });
+  await refuseSession();
+
+  await renderApp(services);
+
+  await waitFor(() => expect(server.history.post.map(({ url }) => url)).toContain(STATUS_URL));
+  expect(services.session.store.getState().account).not.toBeNull();
+});

@@ -1,0 +1,73 @@
+import { zDeletionStatus } from '../../api/generated/schemas';
+import { parseResponse } from '../../api/parseResponse';
+import { STORAGE_CACHES } from '../storageMigrations';
+
+/** Set from a request that also erases the phone until its outcome is known. */
+export const ERASURE_FLAG_NAME = 'erasureAfterAccountDeletion';
+
+/** Deletes the account, and removes what the phone holds of an account that is deleted. */
+export function createAccountDeletion({
+  api,
+  auth,
+  flags,
+  lifecycle,
+  queryClient,
+  scheduledVisits,
+  session,
+  storage,
+  sync,
+  uploadQueue,
+}) {
+  const isErasureRequested = () => Boolean(flags.store.getState()[ERASURE_FLAG_NAME]);
+
+  // A deletion of the account needs no free space on the phone unless the flag changes.
+  async function setErasureRequested(isRequested) {
+    if (isRequested !== isErasureRequested()) await flags.setFlag(ERASURE_FLAG_NAME, isRequested);
+  }
+
+  async function deleteCachedRows() {
+    for (const { collection } of STORAGE_CACHES) {
+      const ids = await storage.listRowIds(collection);
+      await storage.commit({ deletes: ids.map((id) => ({ collection, id })) });
+    }
+  }
+
+  /** The account is dropped last, so that `checkDeletion` resumes an interrupted run. */
+  async function removeAccountData() {
+    if (isErasureRequested()) return lifecycle.eraseLocalData();
+    await sync.disable({ isBlobGone: true });
+    await scheduledVisits.replaceVisits([]);
+    for (const { id } of uploadQueue.store.getState().submissions) {
+      await uploadQueue.removeSubmission(id);
+    }
+    await deleteCachedRows();
+    await auth.leaveDeletedAccount();
+    queryClient.resetQueries();
+  }
+
+  /** Resolves with whether the account is deleted, by any phone or the web page. */
+  async function checkDeletion() {
+    const response = await api.requestPublic({
+      method: 'post',
+      url: '/account/deletion/status',
+      data: { accountId: session.store.getState().account.id },
+    });
+    const { isDeleted } = parseResponse(zDeletionStatus, response.data);
+    await (isDeleted ? removeAccountData() : setErasureRequested(false));
+    return isDeleted;
+  }
+
+  async function deleteAccount({ password, shouldEraseLocalData }) {
+    await setErasureRequested(shouldEraseLocalData);
+    try {
+      await api.request({ method: 'post', url: '/account/deletion', data: { password } });
+    } catch (error) {
+      // The response to this request, or to an earlier one, may have been lost.
+      if (await checkDeletion()) return;
+      throw error;
+    }
+    await removeAccountData();
+  }
+
+  return { checkDeletion, deleteAccount };
+}
