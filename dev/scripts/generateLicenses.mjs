@@ -16,8 +16,11 @@ const MIT_TERMS_PATH = path.join(ROOT_DIRECTORY, 'node_modules/react/LICENSE');
 const readJson = (filePath) => JSON.parse(readFileSync(filePath, 'utf8'));
 
 function listBundledDirectories() {
-  return readdirSync(BUILD_DIRECTORY, { recursive: true })
-    .filter((fileName) => fileName.endsWith('.map'))
+  const mapNames = readdirSync(BUILD_DIRECTORY, { recursive: true }).filter((fileName) =>
+    fileName.endsWith('.map'),
+  );
+  if (mapNames.length === 0) throw new Error('mobile/dist has no source map. Run: npm run build');
+  return mapNames
     .flatMap((fileName) => readJson(path.join(BUILD_DIRECTORY, fileName)).sources)
     .flatMap((source) => source.match(PACKAGE_PATH_PATTERN) ?? [])
     .map((directory) => path.resolve(ROOT_DIRECTORY, directory));
