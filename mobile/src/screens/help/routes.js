@@ -1,9 +1,9 @@
 import { FaqScreen } from './FaqScreen';
 import { FaqTopicScreen } from './FaqTopicScreen';
-import { SupportScreen } from './SupportScreen';
 import { LegalScreen } from './LegalScreen';
 import { LicenseScreen } from './LicenseScreen';
 import { LicensesScreen } from './LicensesScreen';
+import { SupportScreen } from './SupportScreen';
 
 export const HELP_ROUTES = [
   { name: 'Faq', component: FaqScreen },
