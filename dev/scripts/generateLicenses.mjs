@@ -12,6 +12,8 @@ const PACKAGE_PATH_PATTERN = /(?:mobile\/)?(?:node_modules\/(?:@[^/]+\/)?[^/]+\/
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)(?!.*\.m?js$)/i;
 // Supplies the terms for an MIT-licensed package that is published without a licence file.
 const MIT_TERMS_PATH = path.join(ROOT_DIRECTORY, 'node_modules/react/LICENSE');
+// Some packages of these scopes state no licence. The named one comes from the same repository.
+const LICENSED_PACKAGES_BY_SCOPE = { '@tamagui': '@tamagui/core' };
 
 const readJson = (filePath) => JSON.parse(readFileSync(filePath, 'utf8'));
 
@@ -49,6 +51,10 @@ function readParagraphs(filePath) {
 
 function readPackage(directory) {
   const { name, license, author } = readJson(path.join(directory, 'package.json'));
+  const licensedName = LICENSED_PACKAGES_BY_SCOPE[name.split('/')[0]];
+  if (!license && licensedName) {
+    return { ...readPackage(path.join(ROOT_DIRECTORY, 'node_modules', licensedName)), name };
+  }
   const paragraphs = readdirSync(directory)
     .filter((fileName) => LICENSE_FILE_PATTERN.test(fileName))
     .sort()
