@@ -41,6 +41,20 @@ async def test_change_password_requires_the_current_password(policyholder):
     assert read_error(await change_password(policyholder, "wrong")) == (403, "wrong_password")
 
 
+async def test_change_password_refuses_the_current_password(policyholder):
+    body = {"currentPassword": PASSWORD, "newPassword": PASSWORD}
+
+    response = await policyholder.client.post("/account/password", json=body)
+
+    assert read_error(response) == (422, "password_unchanged")
+
+
+async def test_repeated_change_reports_that_the_new_password_is_set(policyholder):
+    await change_password(policyholder)
+
+    assert read_error(await change_password(policyholder)) == (422, "password_unchanged")
+
+
 @pytest.mark.settings(throttle_identifier_limit=1)
 async def test_change_password_is_throttled(policyholder):
     await change_password(policyholder, "wrong")

@@ -38,6 +38,7 @@ export function addAccountCommands(program, backoffice) {
         .choices(['full', 'supplementary', 'abroadOnly'])
         .default('full'),
     )
+    .option('--ends-on <date>', 'the last day of cover, as YYYY-MM-DD')
     .option('--no-telemed', 'exclude online doctor visits from a full contract')
     .action(async (policyNumber, { type, telemed, ...policyholder }) => {
       await backoffice.putContract({

@@ -53,7 +53,7 @@ async def get_backoffice_account(policy_number: PolicyNumberPath, session: ReadS
 async def update_account_status(
     policy_number: PolicyNumberPath, body: AccountStatusUpdate, session: WriteSession
 ) -> Account:
-    """Lock an account, which revokes its sessions, or unlock it.
+    """Lock an account, which ends its sessions, or unlock it.
 
     An unlocked account that was never activated returns to `lettered`.
     """

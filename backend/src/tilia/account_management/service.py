@@ -10,7 +10,8 @@ from tilia.authentication.service import revoke_sessions
 from tilia.contracts.schemas import Contract
 from tilia.contracts.service import match_policy_number
 from tilia.database import Reader
-from tilia.errors import ErrorCode, ForbiddenError, NotFoundError
+from tilia.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
+from tilia.events.service import publish_revocation
 from tilia.sessions.tokens import Principal
 from tilia.throttling.service import Throttle
 
@@ -51,6 +52,9 @@ async def change_password(
         account = await load_account(session, principal.account_id)
     current_hash = account.password_hash
     await throttle.record_attempt("change_password", account.user_id)
+    # Checked first, so that a request repeated after a lost response learns the outcome.
+    if await verify_password(request.new_password, current_hash):
+        raise InvalidInputError(ErrorCode.PASSWORD_UNCHANGED, "newPassword is already set")
     is_verified = await verify_password(request.current_password, current_hash)
     new_hash = await hash_password(request.new_password)
 
@@ -68,9 +72,11 @@ async def set_status(session: AsyncSession, policy_number: str, status: AccountS
         account = await load_account_by_policy_number(session, policy_number)
         account = await load_account_for_update(session, account.id)
         if status == AccountStatus.LOCKED:
+            # The sessions are invalid from now on. Their rows let a refresh name the lock.
             account.status = AccountStatus.LOCKED
+            await publish_revocation(session, account.id)
+        elif account.status == AccountStatus.LOCKED:
             await revoke_sessions(session, account.id)
-        else:
             account.status = (
                 AccountStatus.ACTIVE if account.password_hash else AccountStatus.LETTERED
             )

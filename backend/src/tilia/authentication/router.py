@@ -22,7 +22,10 @@ async def log_in(
 async def refresh_session(
     body: RefreshRequest, session: WriteSession, settings: AppSettings
 ) -> SessionTokens:
-    """Rotate the tokens. Repeating a request whose response was lost is safe."""
+    """Rotate the tokens. Repeating a request whose response was lost is safe.
+
+    A refusal is a 401 with `account_locked`, `abroad_only` or `invalid_token`.
+    """
     return await service.refresh_session(session, settings.jwt_secret, body.refresh_token)
 
 

@@ -3,15 +3,16 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import delete, func, or_, select, update
+from sqlalchemy import ColumnElement, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.models import AccountRow, AccountStatus
 from tilia.accounts.passwords import verify_password
-from tilia.accounts.queries import load_account_for_update
+from tilia.accounts.queries import load_account_for_update, select_accounts
 from tilia.authentication.schemas import LoginRequest, SessionTokens
 from tilia.contracts.service import check_contract_type
-from tilia.errors import ErrorCode, ForbiddenError, UnauthorizedError
+from tilia.database import Reader
+from tilia.errors import ApiError, ErrorCode, ForbiddenError, UnauthorizedError
 from tilia.events.service import publish_revocation
 from tilia.sessions.models import DeviceSessionRow
 from tilia.sessions.service import IS_SESSION_VALID
@@ -26,11 +27,15 @@ from tilia.throttling.service import Throttle
 SESSION_IDLE_LIFETIME = timedelta(days=180)
 
 
-def start_session(session: AsyncSession, secret: SecretStr, account: AccountRow) -> SessionTokens:
-    """Add a device session to the caller's transaction, which holds the account's row lock."""
+def check_app_access(account: AccountRow) -> None:
     if account.status == AccountStatus.LOCKED:
         raise ForbiddenError(ErrorCode.ACCOUNT_LOCKED, "The account has status=locked")
     check_contract_type(account.contract)
+
+
+def start_session(session: AsyncSession, secret: SecretStr, account: AccountRow) -> SessionTokens:
+    """Add a device session to the caller's transaction, which holds the account's row lock."""
+    check_app_access(account)
     principal = Principal(account_id=account.id, session_id=uuid4())
     refresh_token = secrets.token_hex(32)
     session.add(
@@ -69,6 +74,28 @@ async def log_in(
     return tokens
 
 
+def match_token_digest(token_digest: bytes) -> ColumnElement[bool]:
+    return or_(
+        DeviceSessionRow.token_digest == token_digest,
+        DeviceSessionRow.previous_token_digest == token_digest,
+    )
+
+
+async def build_refresh_error(session: Reader, token_digest: bytes) -> UnauthorizedError:
+    """The status is 401 for every reason, because the app ends its session only on that status."""
+    account = await session.scalar(
+        select_accounts()
+        .join(DeviceSessionRow, DeviceSessionRow.account_id == AccountRow.id)
+        .where(match_token_digest(token_digest), DeviceSessionRow.expires_at > func.now())
+    )
+    if account is not None:
+        try:
+            check_app_access(account)
+        except ApiError as error:
+            return UnauthorizedError(error.code, error.detail)
+    return UnauthorizedError(ErrorCode.INVALID_TOKEN, "refreshToken is revoked or expired")
+
+
 async def refresh_session(
     session: AsyncSession, secret: SecretStr, refresh_token: str
 ) -> SessionTokens:
@@ -78,13 +105,7 @@ async def refresh_session(
     async with session.begin():
         result = await session.execute(
             update(DeviceSessionRow)
-            .where(
-                or_(
-                    DeviceSessionRow.token_digest == token_digest,
-                    DeviceSessionRow.previous_token_digest == token_digest,
-                ),
-                IS_SESSION_VALID,
-            )
+            .where(match_token_digest(token_digest), IS_SESSION_VALID)
             .values(
                 token_digest=hash_refresh_token(next_token),
                 previous_token_digest=token_digest,
@@ -94,7 +115,7 @@ async def refresh_session(
         )
         row = result.one_or_none()
         if row is None:
-            raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "refreshToken is revoked or expired")
+            raise await build_refresh_error(session, token_digest)
     principal = Principal(account_id=row.account_id, session_id=row.id)
     return SessionTokens(
         access_token=encode_access_token(principal, secret), refresh_token=next_token

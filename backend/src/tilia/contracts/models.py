@@ -2,9 +2,12 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import Date, cast, func
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from tilia.database import Base
+
+INSURER_TODAY = cast(func.timezone("Europe/Berlin", func.now()), Date)
 
 
 class ContractType(StrEnum):
@@ -27,3 +30,6 @@ class ContractRow(Base):
     city: Mapped[str]
     contract_type: Mapped[ContractType]
     telemed_eligible: Mapped[bool]
+    # The last day of cover.
+    ends_on: Mapped[date | None] = mapped_column()
+    has_cover_ended: Mapped[bool] = column_property(func.coalesce(ends_on < INSURER_TODAY, False))

@@ -30,6 +30,7 @@ class ContractFields(Schema):
     city: ShortText
     contract_type: ContractType
     telemed_eligible: bool
+    ends_on: CalendarDate | None = None
 
 
 class ContractRequest(ContractFields):

@@ -20,11 +20,17 @@ def check_contract_type(contract: ContractRow) -> None:
         )
 
 
+def check_cover(contract: ContractRow, error_code: ErrorCode) -> None:
+    if contract.has_cover_ended:
+        raise ForbiddenError(error_code, f"The contract ended with endsOn={contract.ends_on}")
+
+
 def check_telemed_eligibility(contract: ContractRow) -> None:
     if not contract.telemed_eligible:
         raise ForbiddenError(
             ErrorCode.TELEMED_NOT_ELIGIBLE, "The contract has telemedEligible=false"
         )
+    check_cover(contract, ErrorCode.TELEMED_NOT_ELIGIBLE)
 
 
 async def load_contract(session: Reader, policy_number: str) -> ContractRow:

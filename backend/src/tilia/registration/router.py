@@ -23,7 +23,7 @@ router = APIRouter(tags=["registration"], responses=describe_errors(429))
 backoffice_router = create_backoffice_router()
 
 
-@router.post("/register")
+@router.post("/register", responses=describe_errors(403))
 async def register_account(
     body: RegisterRequest, session: WriteSession, cipher: AppCipher, throttle: RequestThrottle
 ) -> Registration:

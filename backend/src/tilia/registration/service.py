@@ -10,9 +10,9 @@ from tilia.accounts.models import AccountRow, AccountStatus
 from tilia.accounts.passwords import hash_password
 from tilia.accounts.queries import load_account_for_update
 from tilia.authentication.schemas import SessionTokens
-from tilia.authentication.service import revoke_sessions, start_session
+from tilia.authentication.service import check_app_access, revoke_sessions, start_session
 from tilia.contracts.models import ContractRow
-from tilia.contracts.service import check_contract_type, match_policy_number
+from tilia.contracts.service import check_cover, match_policy_number
 from tilia.database import Reader
 from tilia.encryption import Cipher
 from tilia.errors import ErrorCode, InvalidInputError, UnauthorizedError
@@ -34,8 +34,12 @@ async def register_account(
     await throttle.record_attempt("register", normalize_identifier(request.policy_number))
     async with session.begin():
         contract = await find_contract(session, request)
-        check_contract_type(contract)
         account = await load_account_for_update(session, await ensure_account(session, contract.id))
+        # A refusal also rolls back a new account.
+        check_app_access(account)
+        # An activated account stays recoverable, for late invoices and its statements.
+        if account.password_hash is None:
+            check_cover(contract, ErrorCode.CONTRACT_ENDED)
 
         letter = await session.scalar(select(LetterRow).where(LetterRow.account_id == account.id))
         if letter and datetime.now(UTC) - letter.queued_at < MIN_LETTER_INTERVAL:
