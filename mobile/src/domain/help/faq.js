@@ -1,11 +1,14 @@
 import { normalizeText } from '../normalizeText';
+import { includesWord, listSpellings } from '../textSearch';
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 const listWithIds = (valuesById) =>
   Object.entries(valuesById).map(([id, value]) => ({ id, ...value }));
 
 /**
  * Returns the translated topics, each `{ id, title, summary, entries }`. An entry is
- * `{ id, question, answer, keywords? }`; its `keywords` are synonyms that only the search reads.
+ * `{ id, question, answer, keywords }`; its `keywords` are synonyms that only the search reads.
  */
 export function listFaqTopics(t) {
   return listWithIds(t('help.faq.topics', { returnObjects: true })).map((topic) => ({
@@ -14,21 +17,42 @@ export function listFaqTopics(t) {
   }));
 }
 
-/** Keeps the entries that contain every word of `query`, and the topics that still have one. */
-export function searchFaqTopics(topics, query) {
-  const words = normalizeText(query).split(/[\s?!.,]+/);
+function listQueryWords(query, stopWords) {
+  const words = query.split(/[\s?!.,"“”„]+/).filter(Boolean);
+  const normalizedStopWords = normalizeText(stopWords).split(' ');
+  const significantWords = words.filter(
+    (word) => !normalizedStopWords.includes(normalizeText(word)),
+  );
+  return (significantWords.length > 0 ? significantWords : words).map(listSpellings);
+}
 
-  function matchesQuery(...texts) {
-    const text = normalizeText(texts.join(' '));
-    return words.every((word) => text.includes(word));
-  }
+/** Sums the weights of the fields that contain each word. The score is 0 if a word is in none. */
+function scoreEntry({ question, answer, keywords }, topicTitle, words) {
+  const fields = [
+    { text: question, weight: 3 },
+    { text: keywords, weight: 3 },
+    { text: `${topicTitle} ${answer}`, weight: 1 },
+  ].map(({ text, weight }) => ({ searchText: listSpellings(text).join(' '), weight }));
+  const wordScores = words.map((spellings) =>
+    sum(fields.map(({ searchText, weight }) => (includesWord(searchText, spellings) ? weight : 0))),
+  );
+  return wordScores.includes(0) ? 0 : sum(wordScores);
+}
 
+/**
+ * Keeps the entries that contain every word of `query` except the space-separated `stopWords`,
+ * and the topics that still have one. The best match comes first.
+ */
+export function searchFaqTopics(topics, query, stopWords) {
+  const words = listQueryWords(query, stopWords);
   return topics
     .map((topic) => ({
       ...topic,
-      entries: topic.entries.filter(({ question, answer, keywords }) =>
-        matchesQuery(topic.title, question, answer, keywords),
-      ),
+      entries: topic.entries
+        .map((entry) => ({ ...entry, score: scoreEntry(entry, topic.title, words) }))
+        .filter(({ score }) => score > 0)
+        .sort((first, second) => second.score - first.score),
     }))
-    .filter((topic) => topic.entries.length > 0);
+    .filter((topic) => topic.entries.length > 0)
+    .sort((first, second) => second.entries[0].score - first.entries[0].score);
 }

@@ -64,7 +64,7 @@ export function FaqScreen({ navigation }) {
       <Headline title={t('help.faq.title')} accent={t('help.faq.titleAccent')} />
       <SearchField label={t('help.faq.search')} value={searchText} onChangeText={setSearchText} />
       {query ? (
-        <SearchResults topics={searchFaqTopics(topics, query)} />
+        <SearchResults topics={searchFaqTopics(topics, query, t('help.faq.stopWords'))} />
       ) : (
         <CardList>
           {topics.map(({ id, title, summary }) => (

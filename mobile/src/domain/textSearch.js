@@ -1,0 +1,16 @@
+import { normalizeText } from './normalizeText';
+
+const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue' };
+
+/** "Müller" is also typed as "Muller" or "Mueller". */
+export function listSpellings(text) {
+  const transcribedText = text
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]);
+  return [normalizeText(text), normalizeText(transcribedText)];
+}
+
+/** Whether `searchText`, which joins the spellings of a text, has one of a word's `spellings`. */
+export const includesWord = (searchText, spellings) =>
+  spellings.some((spelling) => searchText.includes(spelling));
