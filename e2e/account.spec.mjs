@@ -38,7 +38,7 @@ test('the PIN opens the health record of a locked account', async ({
   const policyholder = await createPolicyholder();
   await signIn(page, policyholder);
   await backoffice.lockAccount(policyholder.policyNumber);
-  await expectText(page, 'auth.signIn.reasons.refused.title');
+  await expectText(page, 'auth.signIn.reasons.account_locked.title');
 
   await restartApp(page);
   await openTab(page, 'Record');

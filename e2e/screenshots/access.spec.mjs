@@ -83,10 +83,10 @@ test('sign-in', async ({ page, context, captureScreen, createPolicyholder, backo
   const policyholder = await createPolicyholder();
   await signIn(page, policyholder);
   await backoffice.lockAccount(policyholder.policyNumber);
-  await expectText(page, 'auth.signIn.reasons.refused.title');
-  await captureScreen(page, 'auth-sign-in-refused');
+  await expectText(page, 'auth.signIn.reasons.account_locked.title');
+  await captureScreen(page, 'auth-sign-in-locked');
   await pressButton(page, 'common.back');
-  await captureScreen(page, 'auth-home-refused');
+  await captureScreen(page, 'auth-home-locked');
 
   await openTab(page, 'Profile');
   await pressButton(page, 'profile.signOut.label');
@@ -95,7 +95,9 @@ test('sign-in', async ({ page, context, captureScreen, createPolicyholder, backo
   await expectText(page, 'auth.welcome.subtitle');
   await pressButton(page, 'auth.welcome.signIn');
   await captureScreen(page, 'auth-sign-in-empty');
-  await submitCredentials(page, policyholder);
+  const otherPolicyholder = await createPolicyholder();
+  await backoffice.lockAccount(otherPolicyholder.policyNumber);
+  await submitCredentials(page, otherPolicyholder);
   await expectText(page, 'auth.errors.account_locked');
   await captureScreen(page, 'auth-sign-in-account-locked');
   await context.setOffline(true);

@@ -52,8 +52,8 @@ export function submitWrongPins({ lock }, attemptCount) {
   );
 }
 
-export async function refuseSession({ adapters, accountRefresh }) {
+export async function refuseSession({ adapters, accountRefresh }, code = 'invalid_token') {
   adapters.server.onGet('/account').reply(401, { code: 'invalid_token' });
-  adapters.server.onPost('/session/refresh').reply(401, { code: 'invalid_token' });
+  adapters.server.onPost('/session/refresh').reply(401, { code });
   await accountRefresh.refreshAccount();
 }

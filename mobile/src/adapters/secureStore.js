@@ -10,8 +10,9 @@ import { SECRET_NAMES } from '../constants/secretNames';
 
 // An iOS backup can carry keychain items to another phone. The restored data needs its keys and its
 // PIN there, but a session belongs to one phone. iOS applies the level only to a new item.
+const DEVICE_ONLY_NAMES = [SECRET_NAMES.refreshToken, SECRET_NAMES.revocationQueue];
 const getAccessibility = (name) =>
-  name === SECRET_NAMES.refreshToken ? AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY : AFTER_FIRST_UNLOCK;
+  DEVICE_ONLY_NAMES.includes(name) ? AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY : AFTER_FIRST_UNLOCK;
 
 export const secureStore = {
   getItem: (name) => getItemAsync(name),

@@ -20,10 +20,10 @@ it.each(['deviceKey', 'pinHash', 'pinAttempts', 'syncKey'])(
   },
 );
 
-it('stores refreshToken for this device only', async () => {
-  await secureStore.setItem(SECRET_NAMES.refreshToken, 'value');
+it.each(['refreshToken', 'revocationQueue'])('stores %s for this device only', async (secret) => {
+  await secureStore.setItem(SECRET_NAMES[secret], 'value');
 
-  expect(setItemAsync).toHaveBeenLastCalledWith(SECRET_NAMES.refreshToken, 'value', {
+  expect(setItemAsync).toHaveBeenLastCalledWith(SECRET_NAMES[secret], 'value', {
     keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
   });
 });

@@ -71,7 +71,7 @@ export function createApiClient({ apiUrl, httpTransport, binaryHttpTransport, se
       await assertCurrentSession(refreshToken);
       if (error.status === 401) {
         await clearTokens();
-        refusalListeners.forEach((listener) => listener());
+        refusalListeners.forEach((listener) => listener(error.code));
       }
       // A proxy's 4xx for the refresh says nothing about the request that waits for it.
       throw error.isPermanent
@@ -143,6 +143,7 @@ export function createApiClient({ apiUrl, httpTransport, binaryHttpTransport, se
     return new Uint8Array(response.data);
   }
 
+  /** Calls `listener(errorCode)` when the server refuses the refresh token. */
   function subscribeToSessionRefusal(listener) {
     refusalListeners.add(listener);
     return () => refusalListeners.delete(listener);

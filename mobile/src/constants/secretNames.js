@@ -4,6 +4,8 @@ export const SECRET_NAMES = {
   refreshToken: 'tilia.deviceOnlyRefreshToken',
   /** Written by version 1.0.0, and read only by `migrateRefreshToken`. */
   legacyRefreshToken: 'tilia.refreshToken',
+  /** The refresh tokens of sessions that have ended on the phone but not yet on the server. */
+  revocationQueue: 'tilia.revocationQueue',
   pinHash: 'tilia.pinHash',
   pinAttempts: 'tilia.pinAttempts',
   syncKey: 'tilia.syncKey',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +12,24 @@ import { Notice } from '../Notice';
 export function SessionNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isRooted } = useSession();
+  const { isRooted, denialCode } = useSession();
   const { supportAction } = useRecoveryActions();
+  const signInAction = {
+    label: t('auth.welcome.signIn'),
+    onPress: () => navigation.navigate('SignIn'),
+  };
 
+  if (denialCode) {
+    return (
+      <Notice
+        tone="warning"
+        icon={Lock}
+        title={t(`auth.signIn.reasons.${denialCode}.title`)}
+        message={t(`auth.signIn.reasons.${denialCode}.message`)}
+        actions={[supportAction, signInAction]}
+      />
+    );
+  }
   return isRooted ? (
     <Notice
       tone="warning"
@@ -28,7 +44,7 @@ export function SessionNotice() {
       icon={KeyRound}
       title={t('auth.sessionNotice.signedOutTitle')}
       message={t('auth.sessionNotice.signedOutMessage')}
-      actions={[{ label: t('auth.welcome.signIn'), onPress: () => navigation.navigate('SignIn') }]}
+      actions={[signInAction]}
     />
   );
 }

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeTile } from '../HomeTile';
 
-export function VisitTile() {
+/** Opens the booking, or only the past visits unless `isBookable`. */
+export function VisitTile({ isBookable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -12,8 +13,8 @@ export function VisitTile() {
       icon={Video}
       tone="info"
       title={t('visits.title')}
-      subtitle={t('visits.home.tileSubtitle')}
-      onPress={() => navigation.navigate('BookVisit')}
+      subtitle={t(isBookable ? 'visits.home.tileSubtitle' : 'auth.cover.pastVisitsOnly')}
+      onPress={() => navigation.navigate(isBookable ? 'BookVisit' : 'PastVisits')}
     />
   );
 }

@@ -11,6 +11,11 @@ it.each([
   [null, { sessionStatus: 'signedOut' }],
   [null, { lockStatus: 'unlocked' }],
   ['refused', { lockStatus: 'unlocked', sessionStatus: 'refused' }],
+  [
+    'account_locked',
+    { lockStatus: 'unlocked', sessionStatus: 'refused', denialCode: 'account_locked' },
+  ],
+  ['forgottenPin', { sessionStatus: 'refused', denialCode: 'account_locked' }],
   ['unfinishedSetup', { hasPin: false }],
   ['forgottenPin', { failedAttemptCount: 4 }],
   ['pinBlocked', { failedAttemptCount: 5 }],

@@ -51,9 +51,14 @@ export const activationSchema = zActivateRequest.extend({
 
 export const signInSchema = zLoginRequest.extend({ userId: userIdSchema });
 
-export const passwordChangeSchema = zChangePasswordRequest.extend({
-  newPassword: newPasswordSchema,
-});
+export const passwordChangeSchema = zChangePasswordRequest
+  .extend({
+    newPassword: newPasswordSchema,
+  })
+  .refine(({ currentPassword, newPassword }) => newPassword !== currentPassword, {
+    path: ['newPassword'],
+    message: 'errors.password_unchanged',
+  });
 
 /** The server's password rule as the items of a checklist. */
 export function checkPasswordRules(password) {

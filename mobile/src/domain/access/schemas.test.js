@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { activationSchema, checkPasswordRules, registrationSchema } from './schemas';
+import {
+  activationSchema,
+  checkPasswordRules,
+  registrationSchema,
+  passwordChangeSchema,
+} from './schemas';
 
 const { activationCode, password, userId } = activationSchema.shape;
 
@@ -43,4 +48,12 @@ it('completes the checklist for exactly the passwords that the form accepts', ()
     }),
     { seed: 27, numRuns: 500 },
   );
+});
+
+it('refuses a new password that equals the current one', () => {
+  const passwords = { currentPassword: 'linden leaf 27', newPassword: 'linden leaf 27' };
+
+  expect(passwordChangeSchema.safeParse(passwords).error.issues).toMatchObject([
+    { path: ['newPassword'], message: 'errors.password_unchanged' },
+  ]);
 });

@@ -7,9 +7,9 @@ import { useServices } from '../useServices';
 
 /**
  * A mutation that signs in through `requestSession(credentials)`. If the phone holds another
- * account's data, the user first confirms its deletion.
+ * account's data, the user first confirms its deletion; declining calls `onDeclined(account)`.
  */
-export function useSignIn(requestSession) {
+export function useSignIn(requestSession, { onDeclined } = {}) {
   const { t } = useTranslation();
   const { auth, lifecycle, lock } = useServices();
   const requestConfirmation = useConfirmation();
@@ -30,9 +30,9 @@ export function useSignIn(requestSession) {
       confirmLabel: t('auth.otherAccount.confirm'),
       requiresAcknowledgement: true,
     });
-    return isConfirmed
-      ? lifecycle.eraseLocalData({ pendingSignIn })
-      : auth.cancelSignIn(pendingSignIn);
+    if (isConfirmed) return lifecycle.eraseLocalData({ pendingSignIn });
+    await auth.cancelSignIn(pendingSignIn);
+    onDeclined?.(pendingSignIn.account);
   }
 
   return useMutation({ mutationFn: signIn });

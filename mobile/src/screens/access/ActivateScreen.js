@@ -19,7 +19,10 @@ export function ActivateScreen({ navigation }) {
   const { supportAction, newLetterAction } = useRecoveryActions();
   const codeRef = useRef(null);
   const passwordRef = useRef(null);
-  const activation = useSignIn(auth.requestActivation);
+  const activation = useSignIn(auth.requestActivation, {
+    // The code is consumed and the password is set, whatever becomes of this phone.
+    onDeclined: ({ userId }) => openSignIn({ activatedUserId: userId }),
+  });
   const form = useSchemaForm({
     schema: activationSchema,
     defaultValues: { userId: '', activationCode: '', password: '' },
@@ -34,10 +37,11 @@ export function ActivateScreen({ navigation }) {
   }
   const letterActions = [{ label: newLetterAction.label, onPress: requestNewLetter }];
 
-  function openSignIn() {
+  function openSignIn(params) {
     disableGuard();
-    navigation.popTo('SignIn');
+    navigation.popTo('SignIn', params);
   }
+  const signInAction = { label: t('auth.welcome.signIn'), onPress: () => openSignIn() };
 
   return (
     <AccessFormScreen
@@ -46,9 +50,10 @@ export function ActivateScreen({ navigation }) {
       textKey="auth.activate"
       submitLabel={t('auth.activate.submit')}
       errorActions={{
-        invalid_activation_code: letterActions,
+        invalid_activation_code: [signInAction, ...letterActions],
         activation_code_expired: letterActions,
         account_locked: [supportAction],
+        abroad_only: [supportAction],
       }}
     >
       <form.AppField name="userId">
@@ -81,7 +86,7 @@ export function ActivateScreen({ navigation }) {
       </form.AppField>
       <Column>
         <Button variant="link" label={t('auth.activate.lostLetter')} onPress={requestNewLetter} />
-        <Button variant="link" label={t('auth.activate.signIn')} onPress={openSignIn} />
+        <Button variant="link" label={t('auth.activate.signIn')} onPress={signInAction.onPress} />
       </Column>
     </AccessFormScreen>
   );

@@ -47,7 +47,12 @@ export function RegisterScreen({ navigation, route }) {
       mutation={registration}
       textKey={isRecovery ? 'auth.recovery' : 'auth.register'}
       submitLabel={t('auth.register.submit')}
-      errorActions={{ contract_not_found: [supportAction], abroad_only: [supportAction] }}
+      errorActions={{
+        contract_not_found: [supportAction],
+        contract_ended: [supportAction],
+        abroad_only: [supportAction],
+        account_locked: [supportAction],
+      }}
     >
       <form.AppField name="policyNumber">
         {() => (

@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Column } from '../../components/layout';
 import { Notice } from '../../components/Notice';
+import { isDenialCode } from '../../domain/access/denials';
 import { getSignInReason } from '../../domain/access/getSignInReason';
 import { signInSchema } from '../../domain/access/schemas';
 import { useRecoveryActions } from '../../hooks/access/useRecoveryActions';
@@ -19,15 +20,17 @@ import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 
 /** Explains why a phone that has an account requires a sign-in. */
-function SignInReasonNotice() {
+function SignInReasonNotice({ isActivated }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { lock, session } = useServices();
+  const { supportAction } = useRecoveryActions();
   // Read once: the states change again while the sign-in completes.
   const [reason] = useState(() => {
+    if (isActivated) return 'activated';
     const { status: lockStatus, hasPin, failedAttemptCount } = lock.store.getState();
-    const { status: sessionStatus } = session.store.getState();
-    return getSignInReason({ sessionStatus, lockStatus, hasPin, failedAttemptCount });
+    const { status: sessionStatus, denialCode } = session.store.getState();
+    return getSignInReason({ sessionStatus, denialCode, lockStatus, hasPin, failedAttemptCount });
   });
   const title = reason && t(`auth.signIn.reasons.${reason}.title`);
   const message = reason && t(`auth.signIn.reasons.${reason}.message`);
@@ -38,23 +41,28 @@ function SignInReasonNotice() {
     label: t('auth.signIn.openRecord'),
     onPress: () => navigation.popTo('Tabs', { screen: 'Record' }),
   };
+  const isDenied = isDenialCode(reason);
+  const actions = [isDenied && supportAction, (isDenied || reason === 'refused') && recordAction];
   return (
     <Notice
-      tone={reason === 'pinBlocked' ? 'warning' : 'info'}
+      tone={isDenied || reason === 'pinBlocked' ? 'warning' : 'info'}
       icon={KeyRound}
       title={title}
       message={message}
-      actions={reason === 'refused' ? [recordAction] : []}
+      actions={actions.filter(Boolean)}
     />
   );
 }
 
-export function SignInScreen({ navigation }) {
+function SignInForm({ activatedUserId }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { auth } = useServices();
   const { status, account } = useSession();
   // After a sign-out, account.userId is not disclosed to the phone's next user.
-  const [initialUserId] = useState(status === 'signedOut' ? '' : account.userId);
+  const [initialUserId] = useState(
+    activatedUserId ?? (status === 'signedOut' ? '' : account.userId),
+  );
   const { supportAction, newLetterAction } = useRecoveryActions();
   const passwordRef = useRef(null);
   const signIn = useSignIn(auth.requestSignIn);
@@ -70,9 +78,11 @@ export function SignInScreen({ navigation }) {
       mutation={signIn}
       textKey="auth.signIn"
       submitLabel={t('auth.signIn.submit')}
-      errorActions={{ account_locked: [supportAction] }}
+      errorActions={{ account_locked: [supportAction], abroad_only: [supportAction] }}
     >
-      <SignInReasonNotice />
+      {!isDenialCode(signIn.error?.code) && (
+        <SignInReasonNotice isActivated={Boolean(activatedUserId)} />
+      )}
       <form.AppField name="userId">
         {() => (
           <IdentifierField
@@ -105,4 +115,10 @@ export function SignInScreen({ navigation }) {
       </Column>
     </AccessFormScreen>
   );
+}
+
+/** The parameter `activatedUserId` names an account that was activated without signing in. */
+export function SignInScreen({ route }) {
+  const activatedUserId = route.params?.activatedUserId;
+  return <SignInForm key={activatedUserId} activatedUserId={activatedUserId} />;
 }

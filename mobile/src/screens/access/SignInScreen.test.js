@@ -1,9 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { SignInScreen } from './SignInScreen';
-import { confirmErasure, pressButton, submitCredentials } from '../../../test/accessActions';
+import {
+  confirmErasure,
+  pressButton,
+  submitActivation,
+  submitCredentials,
+} from '../../../test/accessActions';
 import { OTHER_ACCOUNT, launchLockedServices } from '../../../test/accessScenarios';
 import { launchSignedInServices } from '../../../test/launchServices';
+import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
 import { mockAccountRoutes } from '../../../test/signInTestAccount';
 
@@ -65,4 +71,17 @@ describe('another account', () => {
     await screen.findByRole('button', { name: 'Sign in', busy: false });
     expect(session.store.getState().account.givenName).toBe('Erika');
   });
+});
+
+it('follows an activation that keeps the other account’s data', async () => {
+  const services = await launchSignedInServices();
+  await services.auth.signOut();
+  mockAccountRoutes(services.adapters.server, OTHER_ACCOUNT);
+  const user = await renderApp(services);
+  await pressButton(user, 'I have access data');
+  await submitActivation(user);
+
+  await pressButton(user, 'Cancel');
+
+  expect(await screen.findByText('Your access is active: sign in')).toBeVisible();
 });

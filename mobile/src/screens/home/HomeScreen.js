@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { BlockedUploadNotice } from './BlockedUploadNotice';
 import { DamageNotices } from './DamageNotices';
 import { SessionNotice } from '../../components/access/SessionNotice';
 import { Headline } from '../../components/Headline';
@@ -20,6 +21,7 @@ import { SyncCommandNotice, useVisibleCommand } from '../../components/sync/Sync
 import { SyncSuggestion } from '../../components/sync/SyncSuggestion';
 import { OpenVisitCards } from '../../components/visits/OpenVisitCards';
 import { VisitTile } from '../../components/visits/VisitTile';
+import { hasCoverEnded } from '../../domain/access/contracts';
 import { useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -71,7 +73,7 @@ export function HomeScreen() {
   return (
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
       <Greeting name={account?.givenName} />
-      {isSignedIn && <ConnectionNotice />}
+      {isSignedIn ? <ConnectionNotice /> : <BlockedUploadNotice />}
       {isSignedIn && <SyncNotice />}
       <DamageNotices />
       <Column gap={10}>
@@ -80,7 +82,7 @@ export function HomeScreen() {
         <Column flexDirection={isCompact ? 'column' : 'row'} gap="$sm">
           {isSignedIn && <MailboxTile />}
           <RecordTile />
-          {canVisitDoctor && <VisitTile />}
+          {canVisitDoctor && <VisitTile isBookable={!hasCoverEnded(account, new Date())} />}
         </Column>
       </Column>
       <RecordNotices />

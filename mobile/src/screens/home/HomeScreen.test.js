@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { HomeScreen } from './HomeScreen';
-import { relaunchAsRooted } from '../../../test/accessScenarios';
+import { refuseSession, relaunchAsRooted } from '../../../test/accessScenarios';
+import { queueSubmission } from '../../../test/factories/submissions';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 import { unlockTestDevice } from '../../../test/signInTestAccount';
@@ -29,4 +30,40 @@ it('warns when a signed-in phone was rooted', async () => {
   await renderScreen(HomeScreen, { services });
 
   expect(screen.getByText('This phone seems to be modified')).toBeVisible();
+});
+
+describe('a queued submission', () => {
+  let services;
+  beforeEach(async () => {
+    services = await launchSignedInServices();
+    services.adapters.server.onPost('/submissions').reply(503);
+    await queueSubmission(services);
+  });
+
+  it.each([
+    ['invalid_token', /as soon as you sign in/],
+    ['account_locked', /while your access is locked/],
+    ['abroad_only', /documents for a travel-only contract/],
+  ])('is reported as unsent after a refusal with %s', async (code, expectedReason) => {
+    await refuseSession(services, code);
+
+    await renderScreen(HomeScreen, { services });
+
+    expect(screen.getByText('A submission has not been sent')).toBeVisible();
+    expect(screen.getByText(expectedReason)).toBeVisible();
+  });
+
+  it('is reported as unsent on a rooted phone', async () => {
+    await renderScreen(HomeScreen, { services: await relaunchAsRooted(services) });
+
+    expect(screen.getByText(/documents from a modified phone/)).toBeVisible();
+  });
+});
+
+it('offers only past visits after the cover has ended', async () => {
+  const services = await launchSignedInServices({ account: { endsOn: '2020-12-31' } });
+
+  await renderScreen(HomeScreen, { services });
+
+  expect(screen.getByRole('button', { name: /Past visits/ })).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Notice } from '../../components/Notice';
 import { SettingsScreen } from '../../components/SettingsScreen';
+import { hasCoverEnded } from '../../domain/access/contracts';
 import { useRecoveryActions } from '../../hooks/access/useRecoveryActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
@@ -15,10 +17,23 @@ export function ContractScreen() {
   const { formatDate } = useFormatters();
   const { account } = useSession();
   const { supportAction } = useRecoveryActions();
+  const hasEnded = hasCoverEnded(account, new Date());
+  const includesVisits = account.telemedEligible && !hasEnded;
   return (
     <SettingsScreen title={t('profile.contract.title')}>
       <ContractCard account={account} />
+      {hasEnded && (
+        <Notice
+          tone="warning"
+          icon={CalendarX}
+          title={t('auth.cover.ended', { date: formatDate(account.endsOn) })}
+          message={t('auth.cover.endedHint')}
+        />
+      )}
       <CardList>
+        {account.endsOn && !hasEnded && (
+          <DetailRow label={t('auth.cover.endsOn')} value={formatDate(account.endsOn)} />
+        )}
         <DetailRow label={t('auth.userId')} value={account.userId} />
         <DetailRow label={t('auth.register.birthDate')} value={formatDate(account.birthDate)} />
         <DetailRow
@@ -27,9 +42,7 @@ export function ContractScreen() {
         />
         <DetailRow
           label={t('profile.contract.visits')}
-          value={t(
-            account.telemedEligible ? 'profile.contract.included' : 'profile.contract.notIncluded',
-          )}
+          value={t(includesVisits ? 'profile.contract.included' : 'profile.contract.notIncluded')}
         />
       </CardList>
       <Notice

@@ -1,27 +1,51 @@
 import { zRegistration } from '../../api/generated/schemas';
+import { isSameContract } from '../../domain/access/contracts';
+import { isDenialCode } from '../../domain/access/denials';
 import { normalizeIdentifier } from '../../domain/normalizeInput';
+import { AppError } from '../../utils/AppError';
 
-// A contract has one account at a time, and one that replaces a deleted account may have a new id.
-const isSameContract = (first, second) =>
-  normalizeIdentifier(first.policyNumber) === normalizeIdentifier(second.policyNumber);
+const PASSWORD_CHANGE_ATTEMPT_COUNT = 2;
+
+const isOutcomeUnknown = (error) => error.code === 'network_unreachable' || error.status >= 500;
 
 /**
  * The flows that change both the session and the lock. `pendingSignIn` is a sign-in for which the
  * previous services erased another account's data.
  */
 export function createAuthService({ api, session, lock, biometricUnlock, pendingSignIn }) {
-  let hasInterruptedActivation = false;
+  let mayBeActivated = false;
+  let mayHaveChangedPassword = false;
 
-  const requestSignIn = (credentials) => session.requestSession('/login', credentials);
+  async function startPinSetup() {
+    if (lock.store.getState().status === 'unlocked') return;
+    await biometricUnlock.disableBiometrics();
+    lock.allowPinSetup();
+  }
+
+  /**
+   * The server denies access only after it has verified the password. A denial for the owner's
+   * user ID therefore proves ownership: it opens the local data, and still rejects.
+   */
+  async function requestSignIn(credentials) {
+    try {
+      return await session.requestSession('/login', credentials);
+    } catch (error) {
+      const { account: owner } = session.store.getState();
+      if (isDenialCode(error.code) && owner?.userId === normalizeIdentifier(credentials.userId)) {
+        await session.saveDenial(error.code);
+        await startPinSetup();
+      }
+      throw error;
+    }
+  }
 
   // An activation whose response was lost has consumed the code and set the password.
   async function requestActivation(accessData) {
     try {
       return await session.requestSession('/activate', accessData);
     } catch (error) {
-      if (error.code === 'network_unreachable' || error.status >= 500)
-        hasInterruptedActivation = true;
-      if (error.code !== 'invalid_activation_code' || !hasInterruptedActivation) throw error;
+      if (isOutcomeUnknown(error)) mayBeActivated = true;
+      if (error.code !== 'invalid_activation_code' || !mayBeActivated) throw error;
       const { userId, password } = accessData;
       return requestSignIn({ userId, password }).catch(() => Promise.reject(error));
     }
@@ -47,9 +71,33 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
     assertDataOwnership(account);
     await session.revokeSession();
     await session.saveSession({ account, tokens });
-    if (lock.store.getState().status === 'unlocked') return;
-    await biometricUnlock.disableBiometrics();
-    lock.allowPinSetup();
+    await startPinSetup();
+  }
+
+  async function postPasswordChange(passwords) {
+    try {
+      await api.request({ method: 'post', url: '/account/password', data: passwords });
+    } catch (error) {
+      if (isOutcomeUnknown(error)) mayHaveChangedPassword = true;
+      // The server reports the repetition of a change that it has made as `password_unchanged`.
+      if (error.code !== 'password_unchanged' || !mayHaveChangedPassword) throw error;
+    }
+    mayHaveChangedPassword = false;
+  }
+
+  /** Repeats a request of unknown outcome once, to learn whether it changed the password. */
+  async function changePassword(passwords) {
+    for (let attemptCount = 0; attemptCount < PASSWORD_CHANGE_ATTEMPT_COUNT; attemptCount += 1) {
+      try {
+        return await postPasswordChange(passwords);
+      } catch (error) {
+        if (!isOutcomeUnknown(error)) throw error;
+      }
+    }
+    throw new AppError(
+      'password_change_unconfirmed',
+      'POST /account/password has no known outcome',
+    );
   }
 
   /** Starts the health record on a rooted phone that holds no data. */
@@ -80,7 +128,7 @@ export function createAuthService({ api, session, lock, biometricUnlock, pending
     completeSignIn,
     cancelSignIn: session.revokePendingSession,
     continueWithoutAccount,
-    changePassword: (data) => api.request({ method: 'post', url: '/account/password', data }),
+    changePassword,
     signOut,
     /** Keeps the PIN and the record, which then belongs to no account. */
     leaveDeletedAccount: session.forgetAccount,

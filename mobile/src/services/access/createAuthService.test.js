@@ -35,6 +35,11 @@ async function signIn(services, accountOverrides) {
   await services.auth.completeSignIn(await requestSignIn(services, accountOverrides));
 }
 
+async function submitRefusedSignIn({ adapters, auth }, { status, code, userId }) {
+  adapters.server.onPost('/login').reply(status, { code });
+  await Promise.allSettled([auth.requestSignIn({ ...TEST_CREDENTIALS, userId })]);
+}
+
 async function launchBlockedServices() {
   const services = await launchLockedServices();
   await submitWrongPins(services, 5);
@@ -82,6 +87,28 @@ describe.each([
     await signIn(services, NEW_ACCOUNT);
 
     expect(getLockStatus(services)).toBe('pinSetup');
+  });
+
+  it.each([
+    [403, 'account_locked'],
+    [422, 'abroad_only'],
+  ])('lets the owner choose a new PIN despite a %i %s', async (status, code) => {
+    const services = await launchScenario();
+
+    await submitRefusedSignIn(services, { status, code, userId: 'test user' });
+
+    expect(getLockStatus(services)).toBe('pinSetup');
+  });
+
+  it.each([
+    ['a wrong password', { status: 401, code: 'invalid_credentials', userId: 'TESTUSER' }],
+    ['another locked account', { status: 403, code: 'account_locked', userId: 'OTHERONE' }],
+  ])('opens nothing for %s', async (_name, refusal) => {
+    const services = await launchScenario();
+
+    await submitRefusedSignIn(services, refusal);
+
+    expect(getLockStatus(services)).toBe(initialStatus);
   });
 
   it('refuses to open the data for another account', async () => {
@@ -184,6 +211,67 @@ describe('after a refused session', () => {
     await signIn(services);
 
     expect([getSessionStatus(services), getLockStatus(services)]).toEqual(['signedIn', 'unlocked']);
+  });
+});
+
+describe('after a lock', () => {
+  let services;
+  beforeEach(async () => {
+    services = await launchSignedInServices();
+    await refuseSession(services, 'account_locked');
+  });
+  const getDenialCode = ({ session }) => session.store.getState().denialCode;
+
+  it('the reason survives a restart', async () => {
+    expect(getDenialCode(await restartServices(services))).toBe('account_locked');
+  });
+
+  it('a sign-out hides the reason', async () => {
+    await services.auth.signOut();
+
+    expect(getDenialCode(await restartServices(services))).toBeNull();
+  });
+
+  it('a sign-in discards the reason', async () => {
+    await signIn(services);
+
+    await refuseSession(services);
+
+    expect(getDenialCode(await restartServices(services))).toBeNull();
+  });
+});
+
+describe('a password change', () => {
+  const PASSWORDS = { currentPassword: 'old password 1', newPassword: 'new password 2' };
+  const UNCHANGED_RESPONSE = [422, { code: 'password_unchanged' }];
+  let auth, onChange;
+  beforeEach(async () => {
+    const services = await launchSignedInServices();
+    auth = services.auth;
+    onChange = () => services.adapters.server.onPost('/account/password');
+  });
+
+  it('succeeds if its repetition finds the new password set', async () => {
+    onChange().networkErrorOnce();
+    onChange().reply(...UNCHANGED_RESPONSE);
+
+    await expect(auth.changePassword(PASSWORDS)).resolves.toBeUndefined();
+  });
+
+  it('is unconfirmed while no response arrives', async () => {
+    onChange().networkError();
+
+    await expect(auth.changePassword(PASSWORDS)).rejects.toMatchObject({
+      code: 'password_change_unconfirmed',
+    });
+  });
+
+  it('to the current password is refused', async () => {
+    onChange().reply(...UNCHANGED_RESPONSE);
+
+    await expect(auth.changePassword(PASSWORDS)).rejects.toMatchObject({
+      code: 'password_unchanged',
+    });
   });
 });
 

@@ -1,15 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 
+import { REVOCATION_REQUEST, createRevocationQueue } from './createRevocationQueue';
 import { zAccount, zSessionTokens } from '../../api/generated/schemas';
 import { parseResponse } from '../../api/parseResponse';
 import { SECRET_NAMES } from '../../constants/secretNames';
+import { isDenialCode } from '../../domain/access/denials';
 import { AppError } from '../../utils/AppError';
 
 const COLLECTION = 'session';
 // The account is stored twice, because nothing else on the phone names the owner of the data.
 const ACCOUNT_ROWS = ['account', 'accountCopy'].map((id) => ({ collection: COLLECTION, id }));
 const SIGN_OUT_ROW = { collection: COLLECTION, id: 'signOut' };
-const REVOCATION_REQUEST = { method: 'delete', url: '/session', timeout: 5000 };
+const DENIAL_ROW = { collection: COLLECTION, id: 'denial' };
 
 /**
  * @typedef {import('zod').infer<typeof zAccount>} Account
@@ -21,9 +23,12 @@ const buildAccountPuts = (account) => ACCOUNT_ROWS.map((row) => ({ ...row, value
 
 /** The server session, and the account that owns the local data. */
 export function createSessionService({ api, storage, deviceIntegrity }) {
+  const revocationQueue = createRevocationQueue({ api, secrets: storage.secrets });
   const store = createStore(() => ({
     /** @type {'signedOut' | 'signedIn' | 'refused' | 'blocked'} 'blocked' on a rooted phone. */
     status: 'signedOut',
+    /** @type {'account_locked' | 'abroad_only' | null} The server's reason for 'refused'. */
+    denialCode: null,
     /** @type {Account | null} */
     account: null,
     /** Whether the phone had an account when it launched, of which no row was readable. */
@@ -33,8 +38,8 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
   }));
 
   const readRow = ({ collection, id }) => storage.readRow(collection, id);
-  const hasRefreshToken = async () =>
-    Boolean(await storage.secrets.getItem(SECRET_NAMES.refreshToken));
+  const readRefreshToken = () => storage.secrets.getItem(SECRET_NAMES.refreshToken);
+  const hasRefreshToken = async () => Boolean(await readRefreshToken());
 
   async function readStatus(account) {
     if (await deviceIntegrity.isRooted()) return 'blocked';
@@ -58,15 +63,26 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
   async function restoreState() {
     const account = await readAccount();
     const status = await readStatus(account);
-    if (status === 'blocked') await api.clearTokens();
-    store.setState({ account, status, wasAccountLost: !account && hasDamagedRow() });
+    if (status === 'blocked') await Promise.all([api.clearTokens(), revocationQueue.clearQueue()]);
+    const denialCode = status === 'refused' ? await readRow(DENIAL_ROW) : null;
+    store.setState({ account, status, denialCode, wasAccountLost: !account && hasDamagedRow() });
   }
 
-  const start = () => [
-    api.subscribeToSessionRefusal(() => {
-      if (store.getState().status === 'signedIn') store.setState({ status: 'refused' });
-    }),
-  ];
+  /** Ends the session, because the server denies its account access with `denialCode`. */
+  async function saveDenial(denialCode) {
+    store.setState({ status: 'refused', denialCode });
+    await api.clearTokens();
+    await storage.commit({ puts: [{ ...DENIAL_ROW, value: denialCode }], deletes: [SIGN_OUT_ROW] });
+  }
+
+  async function handleRefusal(errorCode) {
+    if (store.getState().status !== 'signedIn') return;
+    // After a failed write, the next launch shows a refusal without its reason.
+    if (isDenialCode(errorCode)) await Promise.allSettled([saveDenial(errorCode)]);
+    else store.setState({ status: 'refused' });
+  }
+
+  const start = () => [api.subscribeToSessionRefusal(handleRefusal), ...revocationQueue.start()];
 
   async function postCredentials(url, data) {
     if (store.getState().status === 'blocked') {
@@ -96,11 +112,12 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
 
   /** @param {PendingSignIn} pendingSignIn */
   async function saveSession({ account, tokens }) {
-    await storage.commit({ puts: buildAccountPuts(account), deletes: [SIGN_OUT_ROW] });
+    await storage.commit({ puts: buildAccountPuts(account), deletes: [SIGN_OUT_ROW, DENIAL_ROW] });
     await api.setTokens(tokens);
     store.setState(({ signInCount }) => ({
       account,
       status: 'signedIn',
+      denialCode: null,
       signInCount: signInCount + 1,
     }));
   }
@@ -113,7 +130,7 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
   async function clearSession() {
     await api.clearTokens();
     await storage.commit({ puts: [{ ...SIGN_OUT_ROW, value: true }] });
-    store.setState({ status: 'signedOut' });
+    store.setState({ status: 'signedOut', denialCode: null });
   }
 
   async function forgetAccount() {
@@ -124,14 +141,23 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
     store.setState({ account: null, wasAccountLost: false });
   }
 
-  // A revocation may fail offline. The phone discards the tokens, so the session expires unused.
   async function revokeSession() {
     if (store.getState().status !== 'signedIn') return;
-    await Promise.allSettled([api.request(REVOCATION_REQUEST)]);
+    try {
+      await api.request(REVOCATION_REQUEST);
+    } catch {
+      // A refused refresh has deleted the token, and its session is over.
+      const refreshToken = await readRefreshToken();
+      if (refreshToken) await revocationQueue.enqueueToken(refreshToken);
+    }
   }
 
   async function revokePendingSession({ tokens }) {
-    await Promise.allSettled([api.requestWithToken(REVOCATION_REQUEST, tokens.accessToken)]);
+    try {
+      await api.requestWithToken(REVOCATION_REQUEST, tokens.accessToken);
+    } catch {
+      await revocationQueue.enqueueToken(tokens.refreshToken);
+    }
   }
 
   /** Whether a sign-in can prove ownership of the local data. */
@@ -148,6 +174,7 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
     requestSession,
     saveSession,
     saveAccount,
+    saveDenial,
     clearSession,
     forgetAccount,
     revokeSession,
