@@ -88,3 +88,15 @@ it('shows an error at each field of an empty form', async () => {
   );
   expect(screen.getByText(/Enter just the postcode/)).toBeVisible();
 });
+
+it('shows the format of the policy number', async () => {
+  await renderScreen(RegisterScreen, { services: await launchServices() });
+
+  expect(screen.getByText(/such as KV 1234 5678/)).toBeVisible();
+});
+
+it.each(['account_locked', 'contract_ended'])('offers support after %s', async (code) => {
+  await submitRegistration({ response: [403, { code }] });
+
+  expect(await screen.findByRole('button', { name: 'Contact support' })).toBeVisible();
+});
