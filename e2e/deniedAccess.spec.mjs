@@ -1,5 +1,5 @@
 import { enterWrongPins, submitRegistration } from './support/access.mjs';
-import { expectText, restartApp, setUpPin, signIn, submitCredentials } from './support/app.mjs';
+import { enterPin, expectText, restartApp, signIn, submitCredentials } from './support/app.mjs';
 import { openTab, pressButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
@@ -25,7 +25,8 @@ test.describe('a locked account', () => {
     await enterWrongPins(page, 5);
 
     await submitCredentials(page, policyholder);
-    await setUpPin(page);
+    await enterPin(page, 'auth.pin.choose');
+    await enterPin(page, 'auth.pin.repeat');
 
     await openTab(page, 'Record');
     await expect(page.getByRole('button', { name: /Hanna/ })).toBeVisible();
