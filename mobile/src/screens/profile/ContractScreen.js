@@ -18,7 +18,6 @@ export function ContractScreen() {
   const { account } = useSession();
   const { supportAction } = useRecoveryActions();
   const hasEnded = hasCoverEnded(account, new Date());
-  const includesVisits = account.telemedEligible && !hasEnded;
   return (
     <SettingsScreen title={t('profile.contract.title')}>
       <ContractCard account={account} />
@@ -40,10 +39,16 @@ export function ContractScreen() {
           label={t('profile.contract.address')}
           value={`${account.street}\n${account.postcode} ${account.city}`}
         />
-        <DetailRow
-          label={t('profile.contract.visits')}
-          value={t(includesVisits ? 'profile.contract.included' : 'profile.contract.notIncluded')}
-        />
+        {!hasEnded && (
+          <DetailRow
+            label={t('profile.contract.visits')}
+            value={t(
+              account.telemedEligible
+                ? 'profile.contract.included'
+                : 'profile.contract.notIncluded',
+            )}
+          />
+        )}
       </CardList>
       <Notice
         tone="info"
