@@ -26,11 +26,12 @@ export function DateField({
   maximumDate,
   initialDate,
   isClearable = false,
+  isInitiallyOpen = false,
 }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const field = useFieldContext();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(isInitiallyOpen);
   const { value } = field.state;
   const lowerBound = minimumDate ?? EARLIEST_DATE;
   const upperBound = maximumDate ?? LATEST_DATE;

@@ -5,16 +5,11 @@ import { describeTimes, describeValidity, getPlanStatus } from './plans';
 import { renderPrintPage } from './printLayout';
 import { hasEndedBefore } from './schedules';
 import { sortEntries } from './sections';
-import { listVaccineSeries } from './vaccinations';
+import { listSeriesAlternatives } from './vaccinations';
 import { joinLabels } from '../../utils/joinLabels';
-import { sortByKey } from '../../utils/sortByKey';
-import { normalizeText } from '../normalizeText';
-import {
-  listPossibleValues,
-  listPossibleLists,
-  listAlternatives,
-  listItemMedicines,
-} from './alternatives';
+import { listPossibleValues, listAlternatives, listItemMedicines } from './alternatives';
+
+const MAX_EARLIER_DOSE_COUNT = 3;
 
 /** @typedef {{ t: Function, formatters: object, today: string }} PrintContext */
 
@@ -101,29 +96,32 @@ function buildVaccinationTable(vaccinations, { t, formatters, today }) {
   const formatDate = (date) => date && formatters.formatPattern(date, 'P');
   const describeNextDue = (date) =>
     date && joinLabels(formatDate(date), date < today && t('record.due.overdue'));
-  const getVaccineKey = ({ latest }) => normalizeText(latest.value.vaccine);
-  const seriesLists = listPossibleLists(vaccinations).map(listVaccineSeries);
-  const sortedSeries = sortByKey(seriesLists.flat(), ({ latest }) => latest.value.date).reverse();
+  const describeDose = ({ date, dose }) => joinLabels(formatDate(date), dose);
 
-  // With a disputed vaccine, a series can be missing from some of `seriesLists`.
-  function buildCells(vaccineKey) {
-    const series = seriesLists.map((list) => list.find((one) => getVaccineKey(one) === vaccineKey));
-    const values = series.map((one) => one?.latest.value);
+  function describeEarlierDoses({ doses }) {
+    const dates = doses.map(({ value }) => formatDate(value.date)).reverse();
+    const omittedCount = dates.length - 1 - MAX_EARLIER_DOSE_COUNT;
+    const listedDates = dates.slice(1, 1 + MAX_EARLIER_DOSE_COUNT);
+    return (omittedCount > 0 ? [...listedDates, `+${omittedCount}`] : listedDates).join(', ');
+  }
+
+  function buildCells({ alternatives }) {
+    const values = alternatives.map((series) => series?.latest.value);
     return [
-      values.filter(Boolean).map(({ vaccine }) => vaccine),
-      series.map((one) => String(one?.doseCount ?? 0)),
-      values.map((value) => formatDate(value?.date)),
+      alternatives.filter(Boolean).map(({ names }) => names.join(' / ')),
+      values.map((value) => value && describeDose(value)),
+      alternatives.map((series) => series && describeEarlierDoses(series)),
       values.map((value) => describeNextDue(value?.nextDue)),
     ].map((texts) => listAlternatives(texts, t));
   }
   return {
     columns: [
       t('record.fields.vaccine'),
-      t('record.print.doseCount'),
       t('record.print.lastDose'),
+      t('record.print.earlierDoses'),
       t('record.fields.nextDue'),
     ],
-    rows: [...new Set(sortedSeries.map(getVaccineKey))].map(buildCells),
+    rows: listSeriesAlternatives(vaccinations).map(buildCells),
   };
 }
 

@@ -55,7 +55,35 @@ describe('the summary', () => {
       buildEntry('vaccination', { date: '2016-05-01', nextDue: '2026-05-01' }),
     );
 
-    expect(text).toContain('Next due|Tetanus|2|01/05/2016|01/05/2026 · Overdue|Created');
+    expect(text).toContain('Next due|Tetanus|01/05/2016|01/05/2006|01/05/2026 · Overdue|Created');
+  });
+
+  it('shows the label of the last dose', () => {
+    expect(renderSummaryText(buildEntry('vaccination', { dose: '3rd dose' }))).toContain(
+      'Tetanus|02/03/2020 · 3rd dose|–|–|Created',
+    );
+  });
+
+  it.each([
+    ['COVID-19', 'Covid 19'],
+    ['TBE', 'FSME'],
+  ])('has one series for %s and a later %s', (vaccine, laterVaccine) => {
+    const text = renderSummaryText(
+      buildEntry('vaccination', { vaccine, date: '2021-05-01', nextDue: '2021-06-01' }),
+      buildEntry('vaccination', { vaccine: laterVaccine, date: '2021-06-05' }),
+    );
+
+    expect(text).toContain(`Next due|${laterVaccine}|05/06/2021|01/05/2021|–|Created`);
+  });
+
+  it('counts the earlier doses that it does not list', () => {
+    const doses = [2020, 2021, 2022, 2023, 2024, 2025].map((year) =>
+      buildEntry('vaccination', { date: `${year}-10-01` }),
+    );
+
+    expect(renderSummaryText(...doses)).toContain(
+      '01/10/2025|01/10/2024, 01/10/2023, 01/10/2022, +2|',
+    );
   });
 
   it('leaves out the entries of other people', () => {
@@ -135,7 +163,7 @@ describe('after edits on two phones', () => {
     const changes = [{ date: '2020-03-03' }, { date: '2021-03-03' }];
 
     expect(renderSummaryText(buildMergedEntry('vaccination', changes))).toContain(
-      'Tetanus|1|03/03/2020|or|03/03/2021',
+      'Tetanus|03/03/2020|or|03/03/2021',
     );
   });
 

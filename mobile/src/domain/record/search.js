@@ -1,6 +1,8 @@
 import { listPossibleValues } from './alternatives';
 import { findEntry, listEntries } from './entries';
-import { LISTED_KINDS, sortEntries } from './sections';
+import { getSection, LISTED_KINDS, SECTIONS, sortEntries } from './sections';
+import { createFormatters } from '../../i18n/createFormatters';
+import { resources } from '../../i18n/resources';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 import { normalizeText } from '../normalizeText';
 import { KINDS } from './kinds';
@@ -8,8 +10,12 @@ import { KINDS } from './kinds';
 const SEARCHED_KINDS = ['person', ...LISTED_KINDS];
 const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue' };
 
+const DATE_FIELD_NAMES = ['date', 'nextDue', 'validFrom', 'validTo'];
+const FORMATTERS = Object.keys(resources).map((language) => createFormatters(language));
+
 // Entries are immutable, so each is normalized once.
 const searchTexts = new WeakMap();
+const dateTexts = new Map();
 
 /** "Müller" is also typed as "Muller" or "Mueller". */
 function listSpellings(text) {
@@ -18,6 +24,34 @@ function listSpellings(text) {
     .toLowerCase()
     .replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]);
   return [normalizeText(text), normalizeText(transcribedText)];
+}
+
+const SECTION_TEXTS = new Map(
+  SECTIONS.map((section) => {
+    const labels = Object.values(resources)
+      .map(({ translation }) => translation.record.sections[section])
+      .flatMap(({ title, one }) => [title, one]);
+    return [section, listSpellings([section, ...labels].join(' ')).join(' ')];
+  }),
+);
+
+function getDateText(date) {
+  if (!dateTexts.has(date)) {
+    const texts = FORMATTERS.flatMap(({ formatDate, formatPattern }) => [
+      formatDate(date),
+      formatPattern(date, 'P'),
+    ]);
+    dateTexts.set(date, listSpellings([date, ...texts].join(' ')).join(' '));
+  }
+  return dateTexts.get(date);
+}
+
+/** The entry's section and dates, in every language. */
+function getMetadataText(entry) {
+  const dates = listPossibleValues(entry)
+    .flatMap((value) => DATE_FIELD_NAMES.map((name) => value[name]))
+    .filter(Boolean);
+  return [SECTION_TEXTS.get(getSection(entry)), ...dates.map(getDateText)].join(' ');
 }
 
 function getOwnSearchText(entry) {
@@ -30,7 +64,7 @@ function getOwnSearchText(entry) {
 
 /**
  * Returns the people and entries that contain every word of `query`, grouped by kind. An entry is
- * also found by its person's name, and a plan by its medicines.
+ * also found by its section, its dates and its person's name, and a plan by its medicines.
  */
 export async function searchEntries(entries, query) {
   const words = query
@@ -56,7 +90,7 @@ export async function searchEntries(entries, query) {
       .flatMap(KINDS[entry.kind].listReferencedIds)
       .map(getReferencedText)
       .join(' ');
-    const text = `${getOwnSearchText(entry)} ${referencedText}`;
+    const text = `${getOwnSearchText(entry)} ${getMetadataText(entry)} ${referencedText}`;
     return words.every((spellings) => spellings.some((spelling) => text.includes(spelling)));
   }
 

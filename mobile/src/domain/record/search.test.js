@@ -42,3 +42,39 @@ it('finds a plan by its medicine', async () => {
 
   expect(await searchEntries(buildEntries([medicine, plan]), 'budes')).toEqual([medicine, plan]);
 });
+
+describe('by kind and date', () => {
+  const entriesByName = {
+    xray: buildEntry('document', {
+      kind: 'xray',
+      title: 'Wrist',
+      date: '2026-03-14',
+      attachments: [{ id: 'image' }],
+    }),
+    letter: buildEntry('document', {
+      title: 'Findings',
+      date: '2027-01-05',
+      attachments: [{ id: 'photo' }],
+    }),
+    vaccination: buildEntry('vaccination', { vaccine: 'TBE', nextDue: '2030-10-01' }),
+  };
+
+  it.each([
+    ['x-ray', 'xray'],
+    ['xray', 'xray'],
+    ['Röntgen', 'xray'],
+    ['letter', 'letter'],
+    ['Arztbrief', 'letter'],
+    ['Impfung', 'vaccination'],
+    ['FSME', 'vaccination'],
+    ['2027', 'letter'],
+    ['March 2026', 'xray'],
+    ['März 2026', 'xray'],
+    ['14.03.2026', 'xray'],
+    ['2030', 'vaccination'],
+  ])('"%s" finds only the %s', async (query, name) => {
+    const entries = buildEntries(Object.values(entriesByName));
+
+    expect(await searchEntries(entries, query)).toEqual([entriesByName[name]]);
+  });
+});

@@ -20,6 +20,7 @@ import { useToday } from '../useToday';
  * @property {(sortedEntries: object[], context: object) => string} summarizeEntries The caption of
  *   a section that has entries.
  * @property {Function} Detail
+ * @property {Function} [List] Replaces the plain list of a `person`'s entries.
  */
 
 /** `kinds` holds each `KindView`. The other values are parts that later areas add to the screens. */

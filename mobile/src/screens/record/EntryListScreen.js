@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryRow } from './EntryRow';
@@ -11,47 +10,20 @@ import { ListScreen } from '../../components/ListScreen';
 import { UnavailableEntryScreen } from '../../components/record/UnavailableEntryScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { describeName } from '../../domain/record/alternatives';
-import { useDueDateLists } from '../../hooks/record/useDueDateLists';
+import { SECTION_KINDS } from '../../domain/record/sections';
 import { useLoadedEntry, useSectionEntries } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
-import { useSectionAppearance } from '../../hooks/record/useRecordViews';
-import { sortByKey } from '../../utils/sortByKey';
+import { useRecordViews, useSectionAppearance } from '../../hooks/record/useRecordViews';
 
-/** Returns `{ id, entry, dueDates }` for each entry. Due vaccinations come first, however old. */
-function useRows(section, personId) {
-  const entries = useSectionEntries(section, personId);
-  const dueDateLists = useDueDateLists(personId);
-  return useMemo(() => {
-    const rows = entries.map((entry) => ({
-      id: entry.id,
-      entry,
-      dueDates: dueDateLists.map((list) => list.find(({ entryId }) => entryId === entry.id)),
-    }));
-    const getNextDue = (row) =>
-      row.dueDates
-        .filter(Boolean)
-        .map(({ nextDue }) => nextDue)
-        .sort()[0];
-    return [
-      ...sortByKey(rows.filter(getNextDue), getNextDue),
-      ...rows.filter((row) => !getNextDue(row)),
-    ];
-  }, [entries, dueDateLists]);
-}
-
-export function EntryListScreen({ route }) {
+function EntryList({ person, section }) {
   const getSectionAppearance = useSectionAppearance();
   const { t } = useTranslation();
-  const { personId, section } = route.params;
   const { openNewEditor } = useRecordNavigation();
-  const person = useLoadedEntry('person', personId);
-  const rows = useRows(section, personId);
-  if (!person) return <UnavailableEntryScreen />;
-
+  const rows = useSectionEntries(section, person.id);
   const addButtonProps = {
     icon: Plus,
     label: t(`record.sections.${section}.add`),
-    onPress: () => openNewEditor(section, { personId }),
+    onPress: () => openNewEditor(section, { personId: person.id }),
   };
   return (
     <ListScreen
@@ -61,7 +33,7 @@ export function EntryListScreen({ route }) {
       data={rows}
       renderItem={({ item, index }) => (
         <CardListItem isFirst={index === 0} isLast={index === rows.length - 1}>
-          <EntryRow entry={item.entry} dueDates={item.dueDates} />
+          <EntryRow entry={item} />
         </CardListItem>
       )}
       emptyView={
@@ -74,4 +46,11 @@ export function EntryListScreen({ route }) {
       }
     />
   );
+}
+
+export function EntryListScreen({ route }) {
+  const { personId, section } = route.params;
+  const { List = EntryList } = useRecordViews().kinds[SECTION_KINDS[section]];
+  const person = useLoadedEntry('person', personId);
+  return person ? <List person={person} section={section} /> : <UnavailableEntryScreen />;
 }

@@ -2,9 +2,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
 
 import { ConflictChip } from './ConflictChip';
-import { DueChip } from './DueChip';
 import { IconTile } from '../../components/IconTile';
-import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { AttachmentThumbnail } from '../../components/record/AttachmentThumbnail';
 import { StatusChip } from '../../components/StatusChip';
@@ -13,20 +11,12 @@ import { useRecordStore } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useRowDescription, useSectionAppearance } from '../../hooks/record/useRecordViews';
 
-function useBadge(entry, dueDates) {
+function useBadge(entry) {
   const { t } = useTranslation();
   const hasMissingFile = useRecordStore(({ missingFileIds }) =>
     entry.value.attachments.some(({ id }) => missingFileIds.has(id)),
   );
-  const dueChip = dueDates.some(Boolean) && <DueChip dueDates={dueDates} />;
-  if (entry.isConflicted)
-    return (
-      <Row flexShrink={1} flexWrap="wrap" gap="$xs">
-        <ConflictChip />
-        {dueChip}
-      </Row>
-    );
-  if (dueChip) return dueChip;
+  if (entry.isConflicted) return <ConflictChip />;
   if (hasMissingFile)
     return (
       <StatusChip
@@ -38,8 +28,8 @@ function useBadge(entry, dueDates) {
   return null;
 }
 
-/** A row of one of a person's lists. `dueDates` marks a vaccination whose next dose is open. */
-export function EntryRow({ entry, dueDates = [], ...props }) {
+/** A row of one of a person's lists. */
+export function EntryRow({ entry, ...props }) {
   const getSectionAppearance = useSectionAppearance();
   const { openEntry } = useRecordNavigation();
   const { title, subtitle, badge } = useRowDescription(entry);
@@ -56,7 +46,7 @@ export function EntryRow({ entry, dueDates = [], ...props }) {
       }
       title={title}
       subtitle={subtitle}
-      badge={useBadge(entry, dueDates) ?? badge}
+      badge={useBadge(entry) ?? badge}
       isBadgeBelow
       onPress={() => openEntry(entry)}
       {...props}

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { PERSONAL_ENTRY } from './common';
 import {
+  attachmentsSchema,
   calendarDateSchema,
   entryIdSchema,
   optionalNotesSchema,
@@ -21,6 +22,8 @@ export const personKind = {
     birthDate: calendarDateSchema,
     relation: z.enum(RELATIONS),
     allergies: optionalNotesSchema,
+    /** The pages of the vaccination booklet. Without a default, a save that omits them keeps them. */
+    attachments: attachmentsSchema.unwrap().optional(),
     /** The people merged into this one. Their marks in the log keep these ids. */
     formerIds: z.array(entryIdSchema).optional(),
     /** For each medicine that such a merge removed, the id of the one that it kept. */
@@ -31,6 +34,7 @@ export const personKind = {
   isLoadedFirst: true,
   hasDependents: true,
   hasLog: true,
+  listFields: ['attachments'],
   fieldCombiners: {
     formerIds: uniteLists,
     medicineSuccessorIds: (mappings) => Object.assign({}, ...mappings),
@@ -40,12 +44,13 @@ export const personKind = {
   listSearchTexts: ({ name, allergies }) => [name, allergies],
   getName: ({ name }) => name,
   describeFields(value, context) {
-    const { describeText, describeDate } = createFieldDescribers(value, context);
+    const { describeText, describeDate, describeFiles } = createFieldDescribers(value, context);
     return [
       describeText('name'),
       describeDate('birthDate'),
       describeText('relation', (relation) => context.t(`record.relations.${relation}`)),
       describeText('allergies'),
+      describeFiles(),
     ];
   },
 };

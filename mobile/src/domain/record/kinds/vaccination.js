@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { PERSONAL_ENTRY } from './common';
+import { uniteLists } from './person';
 import {
   attachmentsSchema,
   calendarDateSchema,
@@ -10,6 +11,7 @@ import {
   requiredTextSchema,
 } from '../fieldSchemas';
 import { createFieldDescribers, listFileNames } from '../fieldTexts';
+import { listVaccineSynonyms } from '../vaccineNames';
 
 /** @type {import('./common').Kind} */
 export const vaccinationKind = {
@@ -22,6 +24,8 @@ export const vaccinationKind = {
       date: calendarDateSchema,
       nextDue: optionalDateSchema,
       attachments: attachmentsSchema,
+      /** The names that the user declared to be one vaccine. */
+      mergedVaccines: z.array(requiredTextSchema).optional(),
     })
     .refine(({ date, nextDue }) => !nextDue || nextDue > date, {
       path: ['nextDue'],
@@ -29,7 +33,13 @@ export const vaccinationKind = {
     }),
   hasDependents: true,
   listFields: ['attachments'],
-  listSearchTexts: (value) => [value.vaccine, value.dose, ...listFileNames(value)],
+  fieldCombiners: { mergedVaccines: uniteLists },
+  listSearchTexts: (value) => [
+    value.vaccine,
+    ...listVaccineSynonyms(value.vaccine),
+    value.dose,
+    ...listFileNames(value),
+  ],
   sections: ['vaccination'],
   getName: ({ vaccine }) => vaccine,
   getDate: ({ date }) => date,

@@ -10,16 +10,16 @@ import { Column } from '../../../components/layout';
 import { AttachmentFailures } from '../../../components/media/AttachmentFailures';
 import { AttachmentSourceSheet } from '../../../components/media/AttachmentSourceSheet';
 import { KINDS } from '../../../domain/record/kinds';
-import { SECTION_KINDS } from '../../../domain/record/sections';
+import { getSectionKind } from '../../../domain/record/sections';
 import { AttachmentList } from '../AttachmentList';
 
-export function AttachmentsField({ section, picker, onOpenCamera }) {
+export function AttachmentsField({ section, title, picker, onOpenCamera }) {
   const { t } = useTranslation();
   const field = useFieldContext();
   const error = useFieldError();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const attachments = field.state.value;
-  const isRequired = !KINDS[SECTION_KINDS[section]].schema.shape.attachments.safeParse([]).success;
+  const isRequired = !KINDS[getSectionKind(section)].schema.shape.attachments.safeParse([]).success;
   return (
     <FieldFrame
       label={t(isRequired ? 'record.fields.attachments' : 'record.optionalFields.attachments')}
@@ -30,7 +30,7 @@ export function AttachmentsField({ section, picker, onOpenCamera }) {
         {attachments.length > 0 && (
           <AttachmentList
             attachments={attachments}
-            title={t(`record.sections.${section}.one`)}
+            title={title}
             onRemove={({ id }) =>
               field.handleChange(attachments.filter((other) => other.id !== id))
             }

@@ -9,6 +9,7 @@ import { AttachmentsField } from './AttachmentsField';
 import { DisputedValuesNotice } from './DisputedValuesNotice';
 import { useEntryAttachmentPicker } from './useEntryAttachmentPicker';
 import { useEntrySubmission } from './useEntrySubmission';
+import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { useFormContext } from '../../../components/form/formContext';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
@@ -110,6 +111,11 @@ export function EditorForm({
   initialValues,
   isNew,
   title,
+  attachmentTitle,
+  schema = KINDS[kind].schema,
+  saveValues,
+  continueLabel,
+  onContinue,
   onSaved,
   onDiscardRestoredDraft,
   children,
@@ -117,20 +123,47 @@ export function EditorForm({
   const { t } = useTranslation();
   const { section } = draft;
   const personName = usePersonName(draft.values.personId);
-  const submission = useEntrySubmission({ kind, draft, isNew, onSaved });
+  const [shouldContinue, setShouldContinue] = useState(false);
+  const submission = useEntrySubmission({
+    kind,
+    draft,
+    isNew,
+    saveValues,
+    onSaved: shouldContinue ? (_entryId, values) => onContinue(values) : onSaved,
+  });
   const form = useSchemaForm({
-    schema: KINDS[kind].schema,
-    defaultValues: draft.values,
+    schema,
+    // A draft of an earlier release lacks the fields that were added since.
+    defaultValues: { ...initialValues, ...draft.values },
     onSubmit: submission.mutate,
   });
   const picker = useEntryAttachmentPicker(form, draft);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const isSubmitted = submission.isPending || submission.isSuccess;
+  const filesTitle = attachmentTitle ?? t(`record.sections.${section}.one`);
+
+  function submitForm(isContinued) {
+    setShouldContinue(isContinued);
+    return form.handleSubmit();
+  }
 
   const footer = (
     <>
       <ErrorNotice error={submission.error} />
-      <form.SubmitButton label={t('common.save')} isBusy={isSubmitted} isDisabled={picker.isBusy} />
+      <form.SubmitButton
+        label={t('common.save')}
+        isBusy={isSubmitted}
+        isDisabled={picker.isBusy}
+        onPress={() => submitForm(false)}
+      />
+      {continueLabel && (
+        <Button
+          variant="link"
+          label={continueLabel}
+          isDisabled={isSubmitted || picker.isBusy}
+          onPress={() => submitForm(true)}
+        />
+      )}
     </>
   );
   return (
@@ -152,6 +185,7 @@ export function EditorForm({
               {() => (
                 <AttachmentsField
                   section={section}
+                  title={filesTitle}
                   picker={picker}
                   onOpenCamera={() => setIsCameraOpen(true)}
                 />
@@ -161,11 +195,7 @@ export function EditorForm({
         </Screen>
       </Column>
       {isCameraOpen && (
-        <EditorCamera
-          title={t(`record.sections.${section}.one`)}
-          picker={picker}
-          onClose={() => setIsCameraOpen(false)}
-        />
+        <EditorCamera title={filesTitle} picker={picker} onClose={() => setIsCameraOpen(false)} />
       )}
     </form.AppForm>
   );

@@ -14,28 +14,28 @@ function toFormValues(emptyValues, value) {
   );
 }
 
-function LoadedEntryEditor({ section, emptyValues, ...props }) {
+function LoadedEntryEditor({ section, emptyValues, continuation, ...props }) {
   const { record, recordDrafts, adapters } = useServices();
   const route = useRoute();
-  const { entryId, personId, prefill } = route.params ?? {};
+  const { entryId, personId, prefill, page } = route.params ?? {};
   const kind = getSectionKind(section);
-  const draftRoute = { name: route.name, params: { entryId, personId, prefill } };
+  const draftRoute = { name: route.name, params: { entryId, personId, prefill, page } };
 
   // The editor keeps the entry as it was on opening, so that a merge cannot change the form.
   const [openedEntry] = useState(() => record.store.getState().entries[kind].get(entryId));
   const [restoredDraft] = useState(() => recordDrafts.findDraft(draftRoute));
   // If a merge has deleted the entry, only its draft still knows the person.
-  const [initialValues] = useState(() =>
+  const [initialValues, setInitialValues] = useState(() =>
     toFormValues(
       emptyValues,
       openedEntry?.value ?? { ...prefill, personId: restoredDraft?.values.personId },
     ),
   );
-  const createDraft = () => ({
+  const createDraft = (values = initialValues) => ({
     id: adapters.crypto.createUuid(),
     route: draftRoute,
     section,
-    values: initialValues,
+    values,
     openedVersions: openedEntry?.versions ?? [],
     isChanged: false,
   });
@@ -46,6 +46,12 @@ function LoadedEntryEditor({ section, emptyValues, ...props }) {
     setDraft(createDraft());
   }
 
+  function continueEditing(savedValues) {
+    const nextValues = toFormValues(emptyValues, continuation.onContinue(savedValues));
+    setInitialValues(nextValues);
+    setDraft(createDraft(nextValues));
+  }
+
   return (
     <EditorForm
       key={draft.id}
@@ -53,6 +59,8 @@ function LoadedEntryEditor({ section, emptyValues, ...props }) {
       draft={draft}
       initialValues={initialValues}
       isNew={!openedEntry}
+      continueLabel={continuation?.label}
+      onContinue={continueEditing}
       onDiscardRestoredDraft={discardRestoredDraft}
       {...props}
     />
@@ -60,9 +68,15 @@ function LoadedEntryEditor({ section, emptyValues, ...props }) {
 }
 
 /**
- * The frame of every editor. It reads `entryId`, `personId` and `prefill` from the route, restores
- * the route's draft, and calls `children(form)` for the fields. `emptyValues` names all fields.
- * `onSaved(entryId)` replaces the default navigation after saving.
+ * The frame of every editor. It reads `entryId`, `personId`, `prefill` and `page` from the route,
+ * restores the route's draft, and calls `children(form)` for the fields. `emptyValues` names all
+ * fields. These props are optional:
+ *
+ * - `onSaved(entryId, values)` replaces the default navigation after saving.
+ * - `schema` validates a form that has more fields than its kind, and `saveValues(values,
+ *   submitDraft)` saves them. It returns the entry's id, as `submitDraft()` does.
+ * - `continuation`, `{ label, onContinue }`, adds a button that saves and stays in the editor.
+ *   `onContinue(savedValues)` returns the values that the next entry starts with.
  */
 export function EntryEditor(props) {
   const { isLoaded } = useRecordStatus();

@@ -10,7 +10,24 @@ import { DeleteEntryButton } from '../DeleteEntryButton';
 
 const FAMILY_RELATIONS = RELATIONS.filter((relation) => relation !== 'self');
 
-export function PersonEditorScreen({ navigation, route }) {
+const EMPTY_VALUES = { name: '', birthDate: null, relation: 'child', allergies: '' };
+
+function BookletEditor() {
+  const { t } = useTranslation();
+  const title = t('record.booklet.title');
+  return (
+    <EntryEditor
+      section="person"
+      title={title}
+      attachmentTitle={title}
+      emptyValues={{ ...EMPTY_VALUES, attachments: [] }}
+    >
+      {() => null}
+    </EntryEditor>
+  );
+}
+
+function DetailsEditor({ navigation, route }) {
   const { t } = useTranslation();
   const today = useToday();
   const entryId = route.params?.entryId;
@@ -32,12 +49,7 @@ export function PersonEditorScreen({ navigation, route }) {
     <EntryEditor
       section="person"
       title={isSelf ? t('record.self.editorTitle') : undefined}
-      emptyValues={{
-        name: '',
-        birthDate: null,
-        relation: isSelf ? 'self' : 'child',
-        allergies: '',
-      }}
+      emptyValues={isSelf ? { ...EMPTY_VALUES, relation: 'self' } : EMPTY_VALUES}
     >
       {(form) => (
         <>
@@ -80,4 +92,9 @@ export function PersonEditorScreen({ navigation, route }) {
       )}
     </EntryEditor>
   );
+}
+
+/** With the parameter `page: 'booklet'`, it edits only the photos of the vaccination booklet. */
+export function PersonEditorScreen(props) {
+  return props.route.params?.page === 'booklet' ? <BookletEditor /> : <DetailsEditor {...props} />;
 }

@@ -10,26 +10,26 @@ import { useServices } from '../../../hooks/useServices';
  * A mutation that saves the form's value and then leaves the editor. A new entry opens, unless the
  * route has the parameter `shouldReturn`.
  */
-export function useEntrySubmission({ kind, draft, isNew, onSaved }) {
+export function useEntrySubmission({ kind, draft, isNew, saveValues, onSaved }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shouldReturn = useRoute().params?.shouldReturn ?? !isNew;
   const { recordDrafts } = useServices();
   const { id: draftId, route, openedVersions } = draft;
-  const submission = useMutation({
-    mutationFn: (value) =>
-      recordDrafts.submitDraft(draftId, {
-        kind,
-        // With a fixed id, a second tap before the next render creates no second entry.
-        entryId: route.params.entryId ?? draftId,
-        value,
-        openedVersions,
-      }),
-  });
+
+  function saveForm(values) {
+    // With a fixed id, a second tap before the next render creates no second entry.
+    const entryId = route.params.entryId ?? draftId;
+    const submitDraft = () =>
+      recordDrafts.submitDraft(draftId, { kind, entryId, value: values, openedVersions });
+    return saveValues ? saveValues(values, submitDraft) : submitDraft();
+  }
+
+  const submission = useMutation({ mutationFn: saveForm });
 
   const leaveEditor = useEffectEvent((entryId) => {
     AccessibilityInfo.announceForAccessibility(t('record.saved'));
-    if (onSaved) onSaved(entryId);
+    if (onSaved) onSaved(entryId, submission.variables);
     else if (shouldReturn) navigation.goBack();
     else if (kind === 'person') navigation.replace('Person', { personId: entryId });
     else navigation.replace('Entry', { kind, entryId });

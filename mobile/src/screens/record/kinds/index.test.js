@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { KIND_VIEWS } from '.';
-import { buildEntries, buildValue } from '../../../../test/factories/record';
+import { buildAttachment, buildEntries, buildValue } from '../../../../test/factories/record';
 import { translateToEnglish } from '../../../../test/translateToEnglish';
 import { KINDS } from '../../../domain/record/kinds';
 import { LISTED_KINDS, SECTION_KINDS } from '../../../domain/record/sections';
@@ -44,7 +44,9 @@ describe.each(Object.keys(KINDS))('the kind %s', (kind) => {
   });
 
   it('merges its attachments one by one', () => {
-    expect(KINDS[kind].listFields.includes('attachments')).toBe('attachments' in buildValue(kind));
+    const value = KINDS[kind].schema.parse(buildValue(kind, { attachments: [buildAttachment()] }));
+
+    expect(KINDS[kind].listFields.includes('attachments')).toBe('attachments' in value);
   });
 
   it('has a translated label for each field', () => {

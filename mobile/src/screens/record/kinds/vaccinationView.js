@@ -4,6 +4,7 @@ import { listDueDates } from '../../../domain/record/vaccinations';
 import { joinLabels } from '../../../utils/joinLabels';
 import { VaccinationDetail } from '../details/VaccinationDetail';
 import { VaccinationEditorScreen } from '../editors/VaccinationEditorScreen';
+import { VaccinationList } from '../vaccinations/VaccinationList';
 
 function summarizeEntries(vaccinations, { t, formatters, today }) {
   const dueDates = listDueDates(vaccinations, today);
@@ -28,4 +29,5 @@ export const vaccinationView = {
   }),
   summarizeEntries,
   Detail: VaccinationDetail,
+  List: VaccinationList,
 };
