@@ -10,14 +10,32 @@ import { EmptyView } from '../../../components/EmptyView';
 import { Headline } from '../../../components/Headline';
 import { ListRow } from '../../../components/ListRow';
 import { ListScreen } from '../../../components/ListScreen';
+import { CheckupCard } from '../../../components/record/CheckupCard';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
 import { describeName } from '../../../domain/record/alternatives';
 import { listSeriesAlternatives, sortByUrgency } from '../../../domain/record/vaccinations';
+import { useCheckups } from '../../../hooks/record/useCheckups';
 import { useEntries } from '../../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../../hooks/record/useRecordNavigation';
 import { useSectionAppearance } from '../../../hooks/record/useRecordViews';
 import { AttachmentList } from '../AttachmentList';
+
+function ListHeader({ person }) {
+  const { t } = useTranslation();
+  const title = t('record.sections.vaccination.title');
+  if (useCheckups(person).length === 0) return <Headline title={title} />;
+  return (
+    <>
+      <Headline
+        title={t('record.vaccination.checkupsTitle')}
+        accent={t('record.vaccination.checkupsAccent')}
+      />
+      <CheckupCard person={person} />
+      <Section title={title} />
+    </>
+  );
+}
 
 function BookletSection({ person }) {
   const { t } = useTranslation();
@@ -65,7 +83,7 @@ export function VaccinationList({ person }) {
     <ListScreen
       header={<ScreenHeader title={describeName(person, t)} />}
       footer={addButton}
-      listHeader={<Headline title={t('record.sections.vaccination.title')} />}
+      listHeader={<ListHeader person={person} />}
       data={rows}
       renderItem={({ item, index }) => (
         <CardListItem isFirst={index === 0} isLast={index === rows.length - 1}>
