@@ -53,7 +53,6 @@ test('a booklet of 20 doses takes at most three taps a dose', async ({
 
   await expect(page.getByRole('button', { name: /^TBE.*5 February 2024.*3 doses/ })).toBeVisible();
   const tapCount = await page.evaluate(() => globalThis.tapCount);
-  console.log('TAPS', tapCount);
   await pressButton(page, 'common.back');
   await expect(page.getByRole('button', { name: /^Vaccinations.* 20$/ })).toBeVisible();
   expect(tapCount).toBeLessThanOrEqual(20 * MAX_TAPS_PER_DOSE);

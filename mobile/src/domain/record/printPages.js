@@ -1,3 +1,4 @@
+import { listPossibleValues, listAlternatives, listItemMedicines } from './alternatives';
 import { createReminderLabels } from './createReminderLabels';
 import { listEntries } from './entries';
 import { formatMedicineName } from './fieldTexts';
@@ -7,7 +8,6 @@ import { hasEndedBefore } from './schedules';
 import { sortEntries } from './sections';
 import { listSeriesAlternatives } from './vaccinations';
 import { joinLabels } from '../../utils/joinLabels';
-import { listPossibleValues, listAlternatives, listItemMedicines } from './alternatives';
 
 const MAX_EARLIER_DOSE_COUNT = 3;
 
@@ -99,7 +99,7 @@ function buildVaccinationTable(vaccinations, { t, formatters, today }) {
   const describeDose = ({ date, dose }) => joinLabels(formatDate(date), dose);
 
   function describeEarlierDoses({ doses }) {
-    const dates = doses.map(({ value }) => formatDate(value.date)).reverse();
+    const dates = doses.map(({ value }) => formatDate(value.date));
     const omittedCount = dates.length - 1 - MAX_EARLIER_DOSE_COUNT;
     const listedDates = dates.slice(1, 1 + MAX_EARLIER_DOSE_COUNT);
     return (omittedCount > 0 ? [...listedDates, `+${omittedCount}`] : listedDates).join(', ');

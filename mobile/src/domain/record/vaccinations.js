@@ -6,7 +6,7 @@ import { sortByKey } from '../../utils/sortByKey';
 const DUE_SOON_DAY_COUNT = 30;
 
 /**
- * The doses of one vaccine, the oldest first. `names` has one spelling of each name that belongs
+ * The doses of one vaccine, the newest first. `names` has one spelling of each name that belongs
  * to it, and `keys` their sorted keys.
  *
  * @typedef {import('./versions').Entry} Entry
@@ -21,26 +21,33 @@ function listLinkedNames({ vaccine, mergedVaccines = [] }) {
   return isMerged ? [vaccine, ...mergedVaccines] : [vaccine];
 }
 
+/** Returns, for the key of each merged name, the sorted keys of all names that it is merged with. */
+function indexMergedKeys(vaccinations) {
+  const mergedKeysByKey = new Map();
+  for (const { value } of vaccinations.filter((dose) => dose.value.mergedVaccines)) {
+    const linkedKeys = listLinkedNames(value)
+      .map(getVaccineKey)
+      .flatMap((key) => mergedKeysByKey.get(key) ?? key);
+    const keys = [...new Set(linkedKeys)].sort();
+    keys.forEach((key) => mergedKeysByKey.set(key, keys));
+  }
+  return mergedKeysByKey;
+}
+
 /** @returns {Series[]} The series among one person's `vaccinations`, the most recent first. */
 export function listVaccineSeries(vaccinations) {
-  let seriesList = [];
-  for (const dose of sortByKey(vaccinations, getRecencyKey)) {
-    const linkedNames = listLinkedNames(dose.value);
-    const linkedKeys = linkedNames.map(getVaccineKey);
-    const linkedSeries = seriesList.filter(({ keys }) =>
-      keys.some((key) => linkedKeys.includes(key)),
-    );
-    const names = listDistinctVaccines([
-      ...linkedNames,
-      ...linkedSeries.flatMap((series) => series.names),
-    ]);
-    const doses = [...linkedSeries.flatMap((series) => series.doses), dose];
-    seriesList = [
-      { keys: names.map(getVaccineKey).sort(), names, doses, latest: dose },
-      ...seriesList.filter((series) => !linkedSeries.includes(series)),
-    ];
+  const mergedKeysByKey = indexMergedKeys(vaccinations);
+  const seriesById = new Map();
+  for (const dose of sortByKey(vaccinations, getRecencyKey).reverse()) {
+    const key = getVaccineKey(dose.value.vaccine);
+    const keys = mergedKeysByKey.get(key) ?? [key];
+    if (!seriesById.has(keys[0])) seriesById.set(keys[0], { keys, doses: [], latest: dose });
+    seriesById.get(keys[0]).doses.push(dose);
   }
-  return seriesList.map((series) => ({ ...series, doses: sortByKey(series.doses, getRecencyKey) }));
+  return [...seriesById.values()].map((series) => ({
+    ...series,
+    names: listDistinctVaccines(series.doses.flatMap(({ value }) => listLinkedNames(value))),
+  }));
 }
 
 /** Returns the series that a dose named `vaccine` belongs to, if `seriesList` has one. */

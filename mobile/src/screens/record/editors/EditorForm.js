@@ -122,7 +122,7 @@ export function EditorForm({
 }) {
   const { t } = useTranslation();
   const { section } = draft;
-  const personName = usePersonName(draft.values.personId);
+  const personName = usePersonName(draft.values.personId ?? draft.route.params.personId);
   const [shouldContinue, setShouldContinue] = useState(false);
   const submission = useEntrySubmission({
     kind,

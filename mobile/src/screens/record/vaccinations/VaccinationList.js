@@ -42,7 +42,8 @@ function BookletSection({ person }) {
   const { openNewEditor } = useRecordNavigation();
   const { attachments = [] } = person.value;
   const title = t('record.booklet.title');
-  const openEditor = () => openNewEditor('person', { entryId: person.id, page: 'booklet' });
+  const openEditor = () =>
+    openNewEditor('person', { entryId: person.id, personId: person.id, page: 'booklet' });
   if (attachments.length === 0) {
     return (
       <CardList>

@@ -7,12 +7,15 @@ import { launchSignedInServices, restartServices } from '../../../../test/launch
 import { pickDateOrTime } from '../../../../test/pickDateOrTime';
 import { openRecord, pressButtons } from '../../../../test/recordScreens';
 import { renderScreen } from '../../../../test/renderScreen';
+import { launchSyncedDevice, syncDevices } from '../../../../test/syncDevices';
 import { SELF_PERSON_ID, updateEntries } from '../../../domain/record/entries';
 import { buildSeriesMerge } from '../../../domain/record/vaccinationEdits';
 import { listVaccineSeries } from '../../../domain/record/vaccinations';
 import { PersonEditorScreen } from '../editors/PersonEditorScreen';
 import { VaccinationEditorScreen } from '../editors/VaccinationEditorScreen';
 import { EntryListScreen } from '../EntryListScreen';
+
+jest.mock('@noble/hashes/argon2.js', () => require('../../../../test/fakes/argon2'));
 
 const personId = SELF_PERSON_ID;
 const CONTINUE = 'Save and go to next date';
@@ -246,6 +249,17 @@ describe('the booklet', () => {
       isConflicted: false,
       value: { attachments: { length: 2 } },
     });
+  });
+
+  it('reaches a second phone', async () => {
+    const phones = [await launchSyncedDevice()];
+    phones.push(await launchSyncedDevice(phones[0].syncServer));
+    const page = await storeAttachment(phones[0], 'booklet page');
+    await addEntry(phones[0], 'person', { attachments: [page] });
+
+    await syncDevices(...phones);
+
+    expect(new TextDecoder().decode(await phones[1].storage.readFile(page))).toBe('booklet page');
   });
 
   it('is deleted with its person', async () => {
