@@ -1,5 +1,6 @@
 import { addChildWithDueCheckup, getCheckupRow } from './support/checkups.mjs';
-import { openTab, pressButton, pressButtonContaining } from './support/controls.mjs';
+import { chooseFiles, openTab, pressButton, pressButtonContaining } from './support/controls.mjs';
+import { createInvoicePdf } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { connectPhones, setOffline } from './support/people.mjs';
 import { SAMPLE_TIME } from './support/record.mjs';
@@ -21,6 +22,9 @@ test('a check-up done on one phone and dismissed on the other is done on both', 
 
   await getCheckupRow(page, 'U9').click();
   await pressButtonContaining(page, 'Mark as done');
+  await pressButton(page, 'record.attachments.add');
+  await chooseFiles(page, 'media.attachPdf', [await createInvoicePdf({ name: 'U9.pdf' })]);
+  await expect(page.getByText('U9.pdf')).toBeVisible();
   await pressButton(page, 'common.save');
   await getCheckupRow(secondPage, 'U9').click();
   await pressButtonContaining(secondPage, 'Dismiss');
@@ -28,6 +32,6 @@ test('a check-up done on one phone and dismissed on the other is done on both', 
   await setOffline(pages, false);
 
   for (const device of pages) {
-    await expect(getCheckupRow(device, 'U9')).toContainText(/On 12 January.*Done/);
+    await expect(getCheckupRow(device, 'U9')).toContainText(/On 12 January.*PDF.*Done/);
   }
 });

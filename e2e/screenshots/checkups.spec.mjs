@@ -22,6 +22,7 @@ test('check-ups', async ({ page, createPolicyholder }) => {
   await pressButton(page, 'common.back');
   await pressButton(page, 'common.back');
   await openTab(page, 'Home');
+  await page.getByText(translate('checkups.notice.hide')).first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'checkups-home');
 
   await pressButton(page, 'checkups.notice.open');

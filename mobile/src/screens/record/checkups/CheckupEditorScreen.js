@@ -23,7 +23,7 @@ export function CheckupEditorScreen({ navigation, route }) {
     <EntryEditor
       section="checkup"
       title={t('checkups.editorTitle', { name: prefill.name })}
-      emptyValues={{ personId, name: prefill.name, date: null }}
+      emptyValues={{ personId, name: prefill.name, date: null, attachments: [] }}
       onSaved={closeEditor}
     >
       {(form) => (
