@@ -9,7 +9,7 @@ import { launchSignedInServices } from '../../../test/launchServices';
 import { PREVIOUS_ROUTE, renderScreen } from '../../../test/renderScreen';
 import { TEST_PIN } from '../../../test/signInTestAccount';
 
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake');
 
 let services;
 let view;
