@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
+import Info from 'lucide-react-native/icons/info';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import Mail from 'lucide-react-native/icons/mail';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
 import { ExportResult } from './ExportResult';
@@ -34,7 +34,7 @@ const CONTENTS = [
 
 function ExportIntroduction({ error, onContinue }) {
   const { t } = useTranslation();
-  const { isSignedIn } = useSession();
+  const { account, isSignedIn } = useSession();
   const isOnline = useIsOnline();
   return (
     <Screen
@@ -46,7 +46,7 @@ function ExportIntroduction({ error, onContinue }) {
       {!(isSignedIn && isOnline) && (
         <Notice
           tone="info"
-          icon={WifiOff}
+          icon={Info}
           title={t('dataExport.localOnly.title')}
           message={t(`dataExport.localOnly.${isSignedIn ? 'offline' : 'signedOut'}`)}
         />
@@ -61,6 +61,9 @@ function ExportIntroduction({ error, onContinue }) {
           />
         ))}
       </CardList>
+      {account?.telemedEligible && (
+        <Text variant="caption">{t('dataExport.contents.withoutVisits')}</Text>
+      )}
       <Notice
         tone="warning"
         icon={LockKeyholeOpen}

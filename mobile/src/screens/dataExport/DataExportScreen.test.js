@@ -41,6 +41,10 @@ beforeEach(async () => {
   view = await renderScreen(DataExportScreen, { services });
 });
 
+it('says that doctor visits are not exported', () => {
+  expect(screen.getByText(/Doctor visits .* not part of the export/)).toBeVisible();
+});
+
 it('writes nothing after a wrong PIN', async () => {
   await startExport(WRONG_PIN);
 

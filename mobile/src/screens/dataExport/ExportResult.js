@@ -23,12 +23,6 @@ function OmissionSection({ omissions, onRepeat }) {
   const hiddenCount = omissions.length - MAX_SHOWN_OMISSION_COUNT;
   return (
     <Section title={t('dataExport.names.omissions')}>
-      <Notice
-        tone="warning"
-        icon={TriangleAlert}
-        message={t('dataExport.omissions.message', { name: t('dataExport.names.omissions') })}
-        actions={[{ label: t('dataExport.omissions.repeat'), onPress: onRepeat }]}
-      />
       <CardList>
         {omissions.slice(0, MAX_SHOWN_OMISSION_COUNT).map(({ name, reason }) => (
           <ListRow
@@ -41,6 +35,12 @@ function OmissionSection({ omissions, onRepeat }) {
       {hiddenCount > 0 && (
         <Text variant="caption">{t('dataExport.omissions.more', { hiddenCount })}</Text>
       )}
+      <Notice
+        tone="warning"
+        icon={TriangleAlert}
+        message={t('dataExport.omissions.message', { name: t('dataExport.names.omissions') })}
+        actions={[{ label: t('dataExport.omissions.repeat'), onPress: onRepeat }]}
+      />
     </Section>
   );
 }
