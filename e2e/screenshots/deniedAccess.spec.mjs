@@ -1,5 +1,5 @@
 import { submitActivation, submitRegistration } from '../support/access.mjs';
-import { expectText, restartApp, signIn } from '../support/app.mjs';
+import { expectText, restartApp, signIn, unlockApp } from '../support/app.mjs';
 import { openTab, pressButton } from '../support/controls.mjs';
 import { test } from '../support/fixtures.mjs';
 import { draftPdf } from '../support/submissions.mjs';
@@ -30,8 +30,10 @@ test('ended and travel-only contracts', async ({
   await pressButton(page, 'submissions.review.send');
   await openTab(page, 'Home');
   await backoffice.putContract({ ...contract, contractType: 'abroadOnly', telemedEligible: false });
+  // The phone learns of the change with its next request.
+  await page.reload();
+  await unlockApp(page);
   await expectText(page, 'auth.signIn.reasons.abroad_only.title');
-  await captureScreen(page, 'denied-sign-in-travel-only');
   await restartApp(page);
   await expectText(page, 'auth.blockedUploads.abroad_only');
   await captureScreen(page, 'denied-home-unsent');
