@@ -20,6 +20,10 @@ function listAttachments({ isSupported, value, disputes, versions }) {
 function describeEntry(entry, t) {
   const otherTitle = t('dataExport.names.otherFiles');
   if (!entry.isSupported) return { sectionTitle: otherTitle, title: entry.kind };
+  if (entry.kind === 'person') {
+    const title = t('dataExport.names.vaccinationBooklet');
+    return { sectionTitle: t('record.sections.vaccination.title'), title };
+  }
   return {
     sectionTitle: t(`record.sections.${getSection(entry)}.title`, { defaultValue: otherTitle }),
     title: joinWords(getEntryDate(entry), getEntryName(entry)),

@@ -58,6 +58,17 @@ describe('the record', () => {
     expect((await readExport(services)).readText(LETTER_PATH)).toBe('letter');
   });
 
+  it("holds a person's vaccination booklet", async () => {
+    const attachments = [await storeAttachment(services, 'card')];
+    await addEntry(services, 'person', { name: 'Mila', attachments });
+
+    const archive = await readExport(services);
+
+    expect(archive.readText('Health record/Mila/Vaccinations/Vaccination booklet.pdf')).toBe(
+      'card',
+    );
+  });
+
   it('gives people of the same name a directory each', async () => {
     await addEntry(services, 'person', { name: 'Jörg' });
 
