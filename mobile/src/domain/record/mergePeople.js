@@ -62,8 +62,11 @@ function matchMedicines(keptMedicines, duplicateMedicines) {
   return matchItems(keptMedicines, duplicateMedicines, isMatch);
 }
 
+function uniteAttachments(first = [], second = []) {
+  return [...first, ...second.filter(({ id }) => !first.some((other) => other.id === id))];
+}
+
 function combineMedicines([kept, { value }]) {
-  const isNewAttachment = ({ id }) => !kept.value.attachments.some((other) => other.id === id);
   return {
     ...kept,
     value: {
@@ -72,7 +75,7 @@ function combineMedicines([kept, { value }]) {
       strength: kept.value.strength ?? value.strength,
       form: kept.value.form ?? value.form,
       notes: joinTexts(kept.value.notes, value.notes),
-      attachments: [...kept.value.attachments, ...value.attachments.filter(isNewAttachment)],
+      attachments: uniteAttachments(kept.value.attachments, value.attachments),
     },
   };
 }
@@ -92,6 +95,7 @@ function combinePeople(entries, { keptPerson: kept, duplicate: { id, value } }, 
       ...value,
       ...kept.value,
       allergies: joinTexts(kept.value.allergies, value.allergies),
+      attachments: uniteAttachments(kept.value.attachments, value.attachments),
       formerIds: uniteLists([kept.value.formerIds ?? [], value.formerIds ?? [], [id]]),
       distinctIds: uniteLists([kept.value.distinctIds ?? [], value.distinctIds ?? []]),
       medicineSuccessorIds: Object.fromEntries([...earlierMedicineIds, ...newMedicineIds]),

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMergedEntry } from '../../../../test/factories/conflicts';
+import { getEntries, mergeFirstPair } from '../../../../test/factories/duplicatePeople';
 import { addEntry, buildAttachment, storeAttachment } from '../../../../test/factories/record';
 import { buildVaccinationReminder } from '../../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../../test/launchServices';
@@ -260,6 +261,16 @@ describe('the booklet', () => {
     await syncDevices(...phones);
 
     expect(new TextDecoder().decode(await phones[1].storage.readFile(page))).toBe('booklet page');
+  });
+
+  it('keeps the pages of both people in a merge', async () => {
+    const pages = [await storeAttachment(services), await storeAttachment(services)];
+    await addEntry(services, 'person', { attachments: [pages[0]] }, 'a');
+    await addEntry(services, 'person', { attachments: [pages[1]] }, 'b');
+
+    await mergeFirstPair(services);
+
+    expect(getEntries(services).person.get('a').value.attachments).toEqual(pages);
   });
 
   it('is deleted with its person', async () => {
