@@ -4,27 +4,16 @@ import { getSection, LISTED_KINDS, SECTIONS, sortEntries } from './sections';
 import { createFormatters } from '../../i18n/createFormatters';
 import { resources } from '../../i18n/resources';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
-import { normalizeText } from '../normalizeText';
+import { includesWord, listSpellings } from '../textSearch';
 import { KINDS } from './kinds';
 
 const SEARCHED_KINDS = ['person', ...LISTED_KINDS];
-const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue' };
-
 const DATE_FIELD_NAMES = ['date', 'nextDue', 'validFrom', 'validTo'];
 const FORMATTERS = Object.keys(resources).map((language) => createFormatters(language));
 
 // Entries are immutable, so each is normalized once.
 const searchTexts = new WeakMap();
 const dateTexts = new Map();
-
-/** "Müller" is also typed as "Muller" or "Mueller". */
-function listSpellings(text) {
-  const transcribedText = text
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut]);
-  return [normalizeText(text), normalizeText(transcribedText)];
-}
 
 const SECTION_TEXTS = new Map(
   SECTIONS.map((section) => {
@@ -91,7 +80,7 @@ export async function searchEntries(entries, query) {
       .map(getReferencedText)
       .join(' ');
     const text = `${getOwnSearchText(entry)} ${getMetadataText(entry)} ${referencedText}`;
-    return words.every((spellings) => spellings.some((spelling) => text.includes(spelling)));
+    return words.every((spellings) => includesWord(text, spellings));
   }
 
   const candidates = listEntries(entries, SEARCHED_KINDS);
