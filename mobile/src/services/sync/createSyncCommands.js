@@ -94,14 +94,14 @@ export function createSyncCommands({
     await fileSync.downloadMissingFiles(assertActive);
   }
 
-  async function disableSync({ shouldDeleteBlob }, assertActive) {
+  async function disableSync({ shouldDeleteBlob, isBlobGone = false }, assertActive) {
     const hasPendingDownloads =
       record.store.getState().missingFileIds.size > 0 &&
       !isPausingError(store.getState().blobError);
     if (shouldDeleteBlob) {
       await pullBeforeDeletion(assertActive);
       await syncApi.deleteBlob();
-    } else if (hasPendingDownloads) {
+    } else if (hasPendingDownloads && !isBlobGone) {
       await fileSync.downloadMissingFiles(assertActive);
     }
     await syncState.deleteCommand();
