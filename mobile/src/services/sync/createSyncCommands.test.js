@@ -466,6 +466,16 @@ describe('disable', () => {
       expect(syncServer.blob).toBeNull();
     });
 
+    it('turns off without a download if the cloud copy is gone', async () => {
+      syncedDevice.connection.interceptOnce('GET /sync/attachments/', dropResponse);
+      await syncDevices(syncedDevice);
+      syncedDevice.connection.interceptOnce('GET /sync/attachments/', dropResponse);
+
+      await syncedDevice.sync.disable({ isBlobGone: true });
+
+      expect(getStatus(syncedDevice)).toBe('off');
+    });
+
     it('deletes nothing if the download fails', async () => {
       syncedDevice.connection.interceptOnce('GET /sync/attachments/', dropResponse);
 
