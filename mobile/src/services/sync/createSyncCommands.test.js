@@ -467,9 +467,9 @@ describe('disable', () => {
     });
 
     it('turns off without a download if the cloud copy is gone', async () => {
-      syncedDevice.connection.interceptOnce('GET /sync/attachments/', dropResponse);
+      syncedDevice.connection.interceptOnce('GET /sync/attachments/', () => [503]);
       await syncDevices(syncedDevice);
-      syncedDevice.connection.interceptOnce('GET /sync/attachments/', dropResponse);
+      syncedDevice.connection.interceptOnce('GET /sync/attachments/', () => [503]);
 
       await syncedDevice.sync.disable({ isBlobGone: true });
 
