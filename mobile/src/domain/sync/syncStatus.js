@@ -16,8 +16,7 @@ export const isTransientError = (error) => error.isPermanent === false || error.
 export const isPersistentError = (error) =>
   !isTransientError(error) || error.code === 'upload_limit_exceeded';
 
-const isPausedStatus = (status) =>
-  Object.values(PAUSED_STATUS_BY_ERROR_CODE).includes(status);
+const isPausedStatus = (status) => Object.values(PAUSED_STATUS_BY_ERROR_CODE).includes(status);
 
 /**
  * The server's list of files at the `entries` blob's `revision`, with this phone's later transfers.
