@@ -49,7 +49,7 @@ test('activation on a shared phone', async ({
   await signIn(page, await createPolicyholder());
   await openTab(page, 'Profile');
   await pressButton(page, 'profile.signOut.label');
-  await pressButton(page, 'profile.signOut.confirm');
+  await pressButton(page.getByRole('dialog'), 'profile.signOut.confirm');
   await pressButton(page, 'auth.welcome.register');
   await submitRegistration(page, await createContract({ endsOn: '2020-12-31' }));
   await expectText(page, 'auth.errors.contract_ended');
