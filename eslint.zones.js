@@ -18,8 +18,10 @@ const AREAS = [
   'record',
   'sync',
   'reminders',
+  'invoices',
   'submissions',
   'mailbox',
+  'costs',
   'visits',
   'dataExport',
 ];
