@@ -7,7 +7,7 @@ import {
   joinAlternatives,
   stackAlternatives,
 } from '../../domain/record/alternatives';
-import { SECTION_KINDS } from '../../domain/record/sections';
+import { SECTION_KINDS, getSection } from '../../domain/record/sections';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 
@@ -19,6 +19,8 @@ import { useToday } from '../useToday';
  * @property {(value: object, context: object) => { title: string, subtitle: string, badge?: object }} describeRow
  * @property {(sortedEntries: object[], context: object) => string} summarizeEntries The caption of
  *   a section that has entries.
+ * @property {(value: object) => { icon: Function, tone: string }} [getAppearance] Replaces the
+ *   section's icon for one entry.
  * @property {Function} Detail
  * @property {Function} [List] Replaces the plain list of a `person`'s entries.
  */
@@ -35,6 +37,13 @@ export function useSectionAppearance() {
     const { icon, tone } = kinds[SECTION_KINDS[section]].sections[section];
     return { icon, tone };
   };
+}
+
+/** Returns the `icon` and `tone` of an entry's row. */
+export function useEntryAppearance(entry) {
+  const { getAppearance } = useRecordViews().kinds[entry.kind];
+  const getSectionAppearance = useSectionAppearance();
+  return getAppearance?.(entry.value) ?? getSectionAppearance(getSection(entry));
 }
 
 /** Returns what a kind needs to describe a value in the user's language. */

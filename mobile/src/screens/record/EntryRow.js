@@ -6,10 +6,9 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { AttachmentThumbnail } from '../../components/record/AttachmentThumbnail';
 import { StatusChip } from '../../components/StatusChip';
-import { getSection } from '../../domain/record/sections';
 import { useRecordStore } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
-import { useRowDescription, useSectionAppearance } from '../../hooks/record/useRecordViews';
+import { useEntryAppearance, useRowDescription } from '../../hooks/record/useRecordViews';
 
 function useBadge(entry) {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ function useBadge(entry) {
 
 /** A row of one of a person's lists. */
 export function EntryRow({ entry, ...props }) {
-  const getSectionAppearance = useSectionAppearance();
+  const appearance = useEntryAppearance(entry);
   const { openEntry } = useRecordNavigation();
   const { title, subtitle, badge } = useRowDescription(entry);
   const photo = entry.value.attachments.find((attachment) => attachment.thumbnail);
@@ -38,11 +37,7 @@ export function EntryRow({ entry, ...props }) {
     <ListRow
       isClamped={!entry.isConflicted}
       leading={
-        photo ? (
-          <AttachmentThumbnail attachment={photo} width={40} />
-        ) : (
-          <IconTile {...getSectionAppearance(getSection(entry))} />
-        )
+        photo ? <AttachmentThumbnail attachment={photo} width={40} /> : <IconTile {...appearance} />
       }
       title={title}
       subtitle={subtitle}

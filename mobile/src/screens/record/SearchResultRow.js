@@ -6,7 +6,7 @@ import { describeAlternatives, describeName } from '../../domain/record/alternat
 import { getEntryDate, getSection } from '../../domain/record/sections';
 import { usePersonName } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
-import { useRowDescription, useSectionAppearance } from '../../hooks/record/useRecordViews';
+import { useEntryAppearance, useRowDescription } from '../../hooks/record/useRecordViews';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
 
@@ -29,7 +29,7 @@ function PersonResultRow({ entry, onPress }) {
 function EntryResultRow({ entry, onPress }) {
   const { t } = useTranslation();
   const { formatPattern } = useFormatters();
-  const getSectionAppearance = useSectionAppearance();
+  const appearance = useEntryAppearance(entry);
   const personName = usePersonName(entry.value.personId);
   const { title } = useRowDescription(entry);
   const section = getSection(entry);
@@ -40,7 +40,7 @@ function EntryResultRow({ entry, onPress }) {
   return (
     <ListRow
       isClamped={!entry.isConflicted}
-      {...getSectionAppearance(section)}
+      {...appearance}
       title={title}
       subtitle={joinLabels(
         personName,

@@ -1,5 +1,6 @@
 import Pill from 'lucide-react-native/icons/pill';
 
+import { getMedicineAppearance } from '../../../components/record/medicineAppearance';
 import { abbreviateNames, getEntryName } from '../../../domain/record/sections';
 import { joinLabels } from '../../../utils/joinLabels';
 import { MedicineDetail } from '../details/MedicineDetail';
@@ -8,6 +9,7 @@ import { MedicineEditorScreen } from '../editors/MedicineEditorScreen';
 /** @type {import('../../../hooks/record/useRecordViews').KindView} */
 export const medicineView = {
   sections: { medicine: { icon: Pill, tone: 'accent', Editor: MedicineEditorScreen } },
+  getAppearance: getMedicineAppearance,
   describeRow: ({ name, strength, form }) => ({
     title: name,
     subtitle: joinLabels(strength, form),
