@@ -1,4 +1,5 @@
 import { formatCents, formatDate, PAGE } from './drawing.mjs';
+import { drawGiroCode } from './giroCode.mjs';
 import { buildTablePages, getPolicyholderAddress } from './layout.mjs';
 
 const COLUMNS = [
@@ -25,10 +26,15 @@ export function sumItemCents(items) {
   return items.reduce((total, [, , cents]) => total + cents, 0);
 }
 
-/** Each of `items` is `[code, description, cents]`. */
+/**
+ * Each of `items` is `[code, description, cents]`. With `bankAccount`, which is `{payee, iban}`, the
+ * last page has a GiroCode for the total.
+ */
 export function buildInvoicePages(invoice) {
   const { type = 'invoice', contract, provider, patientName, number, date, items } = invoice;
   const { title, closingLines } = TEXTS_BY_TYPE[type];
+  const totalCents = sumItemCents(items);
+  const payment = { ...invoice.bankAccount, amountCents: totalCents, reference: number };
   return buildTablePages({
     letterhead: {
       sender: provider,
@@ -38,7 +44,8 @@ export function buildInvoicePages(invoice) {
     },
     columns: COLUMNS,
     rows: items.map(([code, description, cents]) => [code, description, formatCents(cents)]),
-    totalRow: ['', 'Gesamtbetrag', formatCents(sumItemCents(items))],
+    totalRow: ['', 'Gesamtbetrag', formatCents(totalCents)],
     closingLines,
+    drawEnclosure: invoice.bankAccount && ((context) => drawGiroCode(context, payment)),
   });
 }

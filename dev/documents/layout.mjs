@@ -68,7 +68,14 @@ function drawRow(context, columns, cells, y, style) {
 }
 
 /** Returns the pages of a letter whose body is a table, followed by totals and closing lines. */
-export function buildTablePages({ letterhead, columns, rows, totalRow, closingLines }) {
+export function buildTablePages({
+  letterhead,
+  columns,
+  rows,
+  totalRow,
+  closingLines,
+  drawEnclosure,
+}) {
   const pageCount = Math.ceil(rows.length / ROWS_PER_PAGE);
   const headings = columns.map(({ heading }) => heading);
 
@@ -87,6 +94,7 @@ export function buildTablePages({ letterhead, columns, rows, totalRow, closingLi
     if (pageIndex === pageCount - 1) {
       drawRow(context, columns, totalRow, y + 34, { size: 12, font: 'strong' });
       drawLines(context, closingLines, PAGE.left, y + 84);
+      drawEnclosure?.(context);
     }
   });
 }

@@ -13,6 +13,7 @@ import { network } from './adapters/network';
 import { createNotifications } from './adapters/notifications';
 import { PdfView } from './adapters/PdfView';
 import { printer } from './adapters/printer';
+import { qrScanner } from './adapters/qrScanner';
 import { RoomView } from './adapters/RoomView';
 import { secureStore } from './adapters/secureStore';
 import { sharing } from './adapters/sharing';
@@ -40,6 +41,7 @@ export function createPreviewAdapters() {
     notifications: createNotifications(),
     preferenceStorage: localStorage,
     printer,
+    qrScanner,
     secureStore,
     sharing,
     systemSettings,

@@ -6,6 +6,7 @@ import { renderDeskPhoto, renderPortrait } from '../../dev/documents/photos.mjs'
 
 const RENDERERS = {
   invoice: async () => renderDeskPhoto((await createInvoiceJpeg()).buffer),
+  giroCode: async () => renderDeskPhoto((await createInvoiceJpeg({ giroCode: true })).buffer),
   portrait: renderPortrait,
 };
 

@@ -1,5 +1,5 @@
 // Each function returns `{name, mimeType, buffer}`, which a file chooser's `setFiles` and
-// `sendSubmission` accept. No two results have the same bytes.
+// `sendSubmission` accept. No two PDFs have the same bytes.
 import { randomBytes, randomInt } from 'node:crypto';
 
 import { PDFDocument, PDFHexString } from 'pdf-lib';
@@ -8,11 +8,26 @@ import { renderJpeg, renderPdf } from '../../dev/documents/drawing.mjs';
 import { buildInvoicePages } from '../../dev/documents/invoice.mjs';
 import { ROWS_PER_PAGE } from '../../dev/documents/layout.mjs';
 import { FULL_ACCOUNT } from '../../dev/seed/contracts.mjs';
-import { PHYSIOTHERAPIST } from '../../dev/seed/providers.mjs';
+import { GENERAL_PRACTICE, PHYSIOTHERAPIST } from '../../dev/seed/providers.mjs';
 
 const MEBIBYTE = 1024 * 1024;
 
-function buildPages(pageCount) {
+/** What the GiroCode of `createInvoiceJpeg({ giroCode: true })` holds. */
+export const GIRO_CODE_PAYMENT = {
+  payee: 'Dr. med. Clara Weiß',
+  iban: 'DE89370400440532013000',
+  amountCents: 18420,
+  reference: 'RE 2027-0042',
+};
+
+const GIRO_CODE_INVOICE = {
+  provider: GENERAL_PRACTICE,
+  number: GIRO_CODE_PAYMENT.reference,
+  items: [['29', 'Gesundheitsuntersuchung', GIRO_CODE_PAYMENT.amountCents]],
+  bankAccount: { payee: GIRO_CODE_PAYMENT.payee, iban: GIRO_CODE_PAYMENT.iban },
+};
+
+function buildPages(pageCount, overrides) {
   const { contract } = FULL_ACCOUNT;
   return buildInvoicePages({
     contract,
@@ -25,6 +40,7 @@ function buildPages(pageCount) {
       `Manuelle Therapie, ${index + 1}. Termin`,
       3850,
     ]),
+    ...overrides,
   });
 }
 
@@ -32,8 +48,8 @@ export async function createInvoicePdf({ pageCount = 1, name = 'invoice.pdf' } =
   return renderPdf(buildPages(pageCount), name);
 }
 
-export async function createInvoiceJpeg({ name = 'invoice.jpg' } = {}) {
-  return renderJpeg(buildPages(1)[0], name);
+export async function createInvoiceJpeg({ name = 'invoice.jpg', giroCode = false } = {}) {
+  return renderJpeg(buildPages(1, giroCode ? GIRO_CODE_INVOICE : {})[0], name);
 }
 
 /** Returns a valid one-page PDF of slightly more than `byteCount` bytes. */

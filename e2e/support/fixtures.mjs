@@ -54,7 +54,7 @@ export const test = baseTest.extend({
   },
 
   page: async ({ page, cameraImage, safeAreaInsets }, provide) => {
-    if (cameraImage === 'invoice') await disableCameraMirroring(page);
+    if (['invoice', 'giroCode'].includes(cameraImage)) await disableCameraMirroring(page);
     await emulateSafeArea(page, safeAreaInsets);
     await provide(page);
   },

@@ -16,6 +16,7 @@ import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { printer } from './printer';
 import { createPushGateway } from './pushGateway';
+import { qrScanner } from './qrScanner';
 import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
 import { RoomView } from './RoomView';
 import { screenPrivacy } from './screenPrivacy';
@@ -44,6 +45,7 @@ export function createNativeAdapters() {
     notifications: createNotifications(),
     preferenceStorage: AsyncStorage,
     printer,
+    qrScanner,
     screenPrivacy,
     secureStore,
     sharing,

@@ -14,6 +14,7 @@ import { createQueryClient } from './createQueryClient';
 import { createServerAccess } from './createServerAccess';
 import { createDataExport } from './dataExport/createDataExport';
 import { createExportSources } from './dataExport/createExportSources';
+import { createPaymentCodeReader } from './invoices/createPaymentCodeReader';
 import { createMailboxService } from './mailbox/createMailboxService';
 import { createReadReceiptQueue } from './mailbox/createReadReceiptQueue';
 import { createStatementService } from './mailbox/createStatementService';
@@ -63,6 +64,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     notifications,
     preferenceStorage,
     printer,
+    qrScanner,
     secureStore,
     sharing,
     systemSettings,
@@ -140,6 +142,8 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     storage,
   });
   const reminders = createReminderService({ record });
+
+  const paymentCodes = createPaymentCodeReader({ crashReporter, media, qrScanner });
 
   const submissionApi = createSubmissionApi({ api });
   const uploadQueue = createUploadQueue({ storage });
@@ -264,6 +268,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     media,
     notificationScheduler,
     notificationTaps,
+    paymentCodes,
     pdfInspection,
     preferences,
     prescriptions,

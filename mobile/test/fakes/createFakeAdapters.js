@@ -67,6 +67,7 @@ export function createFakeAdapters(overrides) {
     preferenceStorage: createFakeKeyValueStore(),
     printer: createFakePrinter(files),
     pushGateway,
+    qrScanner: { scanImage: jest.fn(async () => []) },
     secureStore: createFakeKeyValueStore(),
     server,
     sharing: { shareFile: jest.fn() },
