@@ -9,6 +9,14 @@ export function addCalendarDays(date, dayCount) {
   return toCalendarDate(addDays(toLocalDate(date), dayCount));
 }
 
+/** The last day of a shorter month stands in for a missing one. Long lists call this per row. */
+export function addCalendarMonths(date, monthCount) {
+  const [year, month, day] = date.split('-').map(Number);
+  const result = new Date(Date.UTC(year, month + monthCount, 0));
+  result.setUTCDate(Math.min(day, result.getUTCDate()));
+  return result.toISOString().slice(0, 10);
+}
+
 export function getWeekday(date) {
   return toLocalDate(date).getDay();
 }

@@ -1,17 +1,5 @@
-import { format } from 'date-fns/format';
-import Papa from 'papaparse';
+import { formatAmountCell, formatDateCell, formatTextCell, serializeCsv } from '../csv';
 
-// Without it, Excel reads the file as Windows-1252.
-const BYTE_ORDER_MARK = '\ufeff';
-const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
-const NUMBER_OR_DATE_PATTERN = /^[\d\s.,:/%€()e+-]+$/i;
-
-/** Quotes do not keep a spreadsheet from evaluating or converting a cell. An apostrophe does. */
-const formatText = (text) =>
-  text && (FORMULA_PATTERN.test(text) || NUMBER_OR_DATE_PATTERN.test(text)) ? `'${text}` : text;
-const formatDate = (timestamp) => timestamp && format(new Date(timestamp), 'dd.MM.yyyy');
-const formatAmount = (cents) =>
-  cents === undefined ? null : (cents / 100).toFixed(2).replace('.', ',');
 const formatBoolean = (value, t) => t(value ? 'dataExport.csv.yes' : 'dataExport.csv.no');
 
 /** By the key of the heading, under `dataExport.csv.columns`. */
@@ -19,16 +7,16 @@ const COLUMNS = {
   reference: ({ reference }) => reference,
   type: ({ type }, t) => t(`submissions.types.${type}`),
   status: ({ status }, t) => t([`submissions.statuses.${status}`, 'dataExport.csv.draft']),
-  sentAt: ({ sentAt }) => formatDate(sentAt),
-  invoiced: ({ reimbursement }) => formatAmount(reimbursement?.invoicedCents),
-  reimbursed: ({ reimbursement }) => formatAmount(reimbursement?.reimbursedCents),
-  reimbursedAt: ({ reimbursement }) => formatDate(reimbursement?.postedAt),
+  sentAt: ({ sentAt }) => formatDateCell(sentAt),
+  invoiced: ({ reimbursement }) => formatAmountCell(reimbursement?.invoicedCents),
+  reimbursed: ({ reimbursement }) => formatAmountCell(reimbursement?.reimbursedCents),
+  reimbursedAt: ({ reimbursement }) => formatDateCell(reimbursement?.postedAt),
   foreign: ({ foreign }, t) => formatBoolean(foreign, t),
   originalPosted: ({ foreign, originalPosted }, t) =>
     foreign ? formatBoolean(originalPosted, t) : null,
   pageCount: ({ pageCount }) => pageCount,
-  note: ({ note }) => formatText(note),
-  rejectReason: ({ rejectReason }) => formatText(rejectReason),
+  note: ({ note }) => formatTextCell(note),
+  rejectReason: ({ rejectReason }) => formatTextCell(rejectReason),
   directory: ({ directory }) => directory,
 };
 
@@ -38,5 +26,5 @@ export function buildInvoiceCsv(submissions, t) {
   const rows = submissions
     .filter(({ type }) => type !== 'contractDoc')
     .map((submission) => Object.values(COLUMNS).map((getCell) => getCell(submission, t)));
-  return `${BYTE_ORDER_MARK}${Papa.unparse([headings, ...rows], { delimiter: ';' })}\r\n`;
+  return serializeCsv([headings, ...rows]);
 }

@@ -1,21 +1,18 @@
 import { strToU8 } from 'fflate';
 
 import { createExportRun } from './createExportRun';
-import { assertWithinZipLimits, createZipWriter } from './zipWriter';
+import { createPathAllocator } from '../../domain/archivePaths';
 import { groupDamagedRows } from '../../domain/damagedRows';
 import { buildInvoiceCsv } from '../../domain/dataExport/invoiceList';
 import { describeEntry, serializeJson } from '../../domain/dataExport/json';
 import { layOutRecord, layOutStatements, layOutSubmissions } from '../../domain/dataExport/layout';
-import { createPathAllocator } from '../../domain/dataExport/paths';
 import { listEntries } from '../../domain/record/entries';
 import { ENTRIES_PARTITION, getPartition } from '../../domain/record/partitions';
-import { AppError } from '../../utils/AppError';
 import { toCalendarDate } from '../../utils/dates';
+import { createTemporaryArchive } from '../media/createTemporaryArchive';
+import { assertWithinZipLimits } from '../media/zipWriter';
 
 const DATA_DIRECTORY = 'data';
-
-const toWriteError = (cause) =>
-  new AppError('export_write_failed', 'A write to the archive failed', { cause });
 
 /** Writes everything that the phone and the insurer hold into one unencrypted, temporary ZIP. */
 export function createDataExport({
@@ -101,20 +98,12 @@ export function createDataExport({
     return [t('dataExport.omissions.fileHeading'), '', ...lines, ''].join('\r\n');
   }
 
-  async function writeArchive(run, uri) {
+  async function writeItems(run, writer) {
     const writtenPaths = new Set();
     const items = await listItems(run, writtenPaths);
     const knownByteCount = items.reduce((sum, { byteCount = 0 }) => sum + byteCount, 0);
     assertWithinZipLimits({ entryCount: items.length, byteCount: knownByteCount });
 
-    const writer = createZipWriter({
-      async appendBytes(bytes) {
-        run.throwIfCancelled();
-        await files.appendToTemporaryFile(uri, bytes).catch((cause) => {
-          throw toWriteError(cause);
-        });
-      },
-    });
     for (const [index, { path, read }] of items.entries()) {
       const fileCount = items.length;
       const progress = index / fileCount;
@@ -130,7 +119,6 @@ export function createDataExport({
       const path = `${run.t('dataExport.names.omissions')}.txt`;
       await writer.addFile(path, strToU8(buildOmissionText(run)));
     }
-    return writer.finishArchive();
   }
 
   /**
@@ -141,17 +129,15 @@ export function createDataExport({
     const t = i18n.getFixedT(i18n.language);
     const run = createExportRun({ crashReporter, t, signal, onProgress });
     const name = `${t('dataExport.names.archive')} ${toCalendarDate(new Date())}.zip`;
-    const uri = await files.writeTemporaryFile({ name, bytes: new Uint8Array() }).catch((cause) => {
-      throw toWriteError(cause);
-    });
-    try {
-      const totals = await writeArchive(run, uri);
-      run.throwIfCancelled();
-      return { uri, name, ...totals, omissions: run.omissions };
-    } catch (error) {
-      await media.deletePlaintextCopy(uri);
-      throw error;
-    }
+    const archive = await createTemporaryArchive(
+      { files, media },
+      {
+        name,
+        writeFiles: (writer) => writeItems(run, writer),
+        throwIfCancelled: run.throwIfCancelled,
+      },
+    );
+    return { ...archive, omissions: run.omissions };
   }
 
   return { createArchive };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createPathAllocator, toSafeName } from './paths';
+import { createPathAllocator, toSafeName } from './archivePaths';
 
 it.each([
   ['Jörg Weiß', 'Jörg Weiß'],
