@@ -25,6 +25,11 @@ export function createFormatters(language) {
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   });
+  const amountFormat = new Intl.NumberFormat(locale.code, {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+    useGrouping: false,
+  });
   const decimalFormat = new Intl.NumberFormat(locale.code, { maximumFractionDigits: 1 });
 
   const formatPattern = (value, pattern) => format(toDate(value), pattern, { locale });
@@ -43,6 +48,8 @@ export function createFormatters(language) {
     formatMonth: (value) => formatPattern(value, 'LLLL yyyy'),
     formatRelativeTime: (value, now) =>
       formatDistance(toDate(value), now, { locale, addSuffix: true }),
+    /** Without a currency or grouping, as a money field and a banking app take it. */
+    formatAmount: (cents) => amountFormat.format(cents / 100),
     formatMoney: (cents) => moneyFormat.format(cents / 100),
     formatRoundedMoney: (cents) => roundedMoneyFormat.format(cents / 100),
     formatByteCount: (byteCount) =>

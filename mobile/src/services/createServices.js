@@ -14,6 +14,7 @@ import { createQueryClient } from './createQueryClient';
 import { createServerAccess } from './createServerAccess';
 import { createDataExport } from './dataExport/createDataExport';
 import { createExportSources } from './dataExport/createExportSources';
+import { createInvoiceService } from './invoices/createInvoiceService';
 import { createPaymentCodeReader } from './invoices/createPaymentCodeReader';
 import { createMailboxService } from './mailbox/createMailboxService';
 import { createReadReceiptQueue } from './mailbox/createReadReceiptQueue';
@@ -23,6 +24,7 @@ import { createMediaService } from './media/createMediaService';
 import { createPdfInspection } from './media/createPdfInspection';
 import { createNotificationScheduler } from './notifications/createNotificationScheduler';
 import { createNotificationTaps } from './notifications/createNotificationTaps';
+import { createDeviceName } from './record/createDeviceName';
 import { createRecordDrafts } from './record/createRecordDrafts';
 import { createRecordService } from './record/createRecordService';
 import { createRecordSharing } from './record/createRecordSharing';
@@ -31,6 +33,7 @@ import { createReminderService } from './reminders/createReminderService';
 import { createStorage } from './storage/createStorage';
 import { STORAGE_CACHES, STORAGE_MIGRATIONS } from './storageMigrations';
 import { createDraftService } from './submissions/createDraftService';
+import { createKeptInvoices } from './submissions/createKeptInvoices';
 import { createSubmissionApi } from './submissions/createSubmissionApi';
 import { createSubmissionNotifications } from './submissions/createSubmissionNotifications';
 import { createSubmissionUploader } from './submissions/createSubmissionUploader';
@@ -42,7 +45,6 @@ import { createScheduledVisits } from './visits/createScheduledVisits';
 import { createVisitNotifications } from './visits/createVisitNotifications';
 import { createVisitService } from './visits/createVisitService';
 import { createApiClient } from '../api/createApiClient';
-import { createDeviceName } from './record/createDeviceName';
 
 /** Builds every service from `adapters`, in dependency order. `lifecycle.launch` runs them. */
 export function createServices(adapters, { pendingSignIn } = {}) {
@@ -145,8 +147,11 @@ export function createServices(adapters, { pendingSignIn } = {}) {
 
   const paymentCodes = createPaymentCodeReader({ crashReporter, media, qrScanner });
 
+  const invoices = createInvoiceService({ record });
+
   const submissionApi = createSubmissionApi({ api });
   const uploadQueue = createUploadQueue({ storage });
+  const keptInvoices = createKeptInvoices({ crypto, invoices, record, uploadQueue });
   const submissionDraft = createDraftService({
     attachmentImporter,
     crypto,
@@ -260,6 +265,8 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     deviceStatus,
     flags,
     idleLock,
+    invoices,
+    keptInvoices,
     lifecycle,
     liveUpdates,
     localization,

@@ -86,6 +86,7 @@ const VALUE_BUILDERS = {
     markedAt: '2027-01-12T07:04:00.000Z',
     snoozedUntil: null,
   }),
+  invoice: () => KINDS.invoice.schema.parse({ provider: 'Dr. Sommer', amountCents: 18420 }),
   deletion: () => ({
     entryId: 'deleted',
     kind: 'person',

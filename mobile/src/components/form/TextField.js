@@ -24,7 +24,7 @@ function CharacterCounter({ text, limit }) {
  * `characterLimit` shows a counter; unlike `maxLength`, it does not cut pasted text. `accessory`
  * sits at the end of the input. Remaining props, `ref` included, go to the `TextInput`.
  */
-export function TextField({ label, hint, characterLimit, accessory, multiline, ...props }) {
+export function TextField({ label, hint, characterLimit, accessory, multiline, onBlur, ...props }) {
   const field = useFieldContext();
   const error = useFieldError();
   const colors = useThemeColors();
@@ -33,6 +33,7 @@ export function TextField({ label, hint, characterLimit, accessory, multiline, .
 
   function handleBlur() {
     setIsFocused(false);
+    onBlur?.();
     field.handleBlur();
   }
 

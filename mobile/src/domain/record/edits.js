@@ -63,10 +63,17 @@ function restrictToEntry(entry, { newVersions, supersededVersions }) {
   return { newVersions, supersededVersions: supersededVersions.filter(isPresent) };
 }
 
-/** An entry without a version is prefilled. Its origin has no ids, so any edit replaces its fields. */
-function listPrefilledVersions(entry, author) {
-  if (!entry || entry.versions.length > 0) return [];
-  const version = buildFirstVersion({ ...entry, entryId: entry.id }, author);
+/** Returns what an entry holds before its first version, if it is prefilled or `startsBlank`. */
+function getInitialValue(kind, entry) {
+  if (KINDS[kind].startsBlank) return KINDS[kind].schema.parse({});
+  return entry?.versions.length === 0 ? entry.value : null;
+}
+
+/** The origin of an initial value has no ids, so any edit replaces its fields. */
+function listInitialVersions({ kind, entryId }, entry, author) {
+  const value = getInitialValue(kind, entry);
+  if (!value) return [];
+  const version = buildFirstVersion({ entryId, kind, value }, author);
   return [{ ...version, origin: { ids: [], savedAt: version.savedAt, deviceName: null } }];
 }
 
@@ -78,7 +85,9 @@ export function buildSave(entries, { kind, entryId, value, openedVersions }, aut
   }
   const entry = findEntry(entries, entryId);
   const baseVersions =
-    openedVersions.length > 0 ? openedVersions : listPrefilledVersions(entry, author);
+    openedVersions.length > 0
+      ? openedVersions
+      : listInitialVersions({ kind, entryId }, entry, author);
   if (baseVersions.length === 0) {
     return { ...EMPTY_EDIT, newVersions: [buildFirstVersion({ entryId, kind, value }, author)] };
   }
@@ -86,7 +95,8 @@ export function buildSave(entries, { kind, entryId, value, openedVersions }, aut
   // The opened value adds the fields that the editor does not know.
   const openedValue = createEntry(baseVersions).value;
   const completeValue = { ...openedValue, ...value };
-  if (entry && isEqual(completeValue, openedValue)) return EMPTY_EDIT;
+  const isDeleted = !entry && openedVersions.length > 0;
+  if (!isDeleted && isEqual(completeValue, openedValue)) return EMPTY_EDIT;
   const edit = restrictToEntry(entry, reviseVersions(baseVersions, completeValue, author));
   return addDependentEdits(entries, edit, author);
 }

@@ -18,8 +18,9 @@ const makeOptional = (schema) =>
     .transform((text) => text || null)
     .pipe(schema.nullable());
 
-export const optionalTextSchema = makeOptional(textSchema);
-export const optionalNotesSchema = makeOptional(z.string().max(MAX_NOTES_LENGTH));
+export const createOptionalTextSchema = (maxLength) => makeOptional(z.string().max(maxLength));
+export const optionalTextSchema = createOptionalTextSchema(MAX_TEXT_LENGTH);
+export const optionalNotesSchema = createOptionalTextSchema(MAX_NOTES_LENGTH);
 export const optionalDateSchema = makeOptional(calendarDateSchema);
 
 /** Only an editor limits the count: two phones' additions together may exceed it. */

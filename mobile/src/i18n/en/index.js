@@ -3,6 +3,7 @@ export { default as checkups } from './checkups.json';
 export { default as common } from './common.json';
 export { default as dataExport } from './dataExport.json';
 export { default as help } from './help.json';
+export { default as invoices } from './invoices.json';
 export { default as mailbox } from './mailbox.json';
 export { default as media } from './media.json';
 export { default as people } from './people.json';

@@ -52,9 +52,9 @@ export function createDraftService({ attachmentImporter, crypto, media, storage,
     return mutex.runExclusive(async () => {
       const draft = store.getState();
       if (draft.files.length === 0) return;
-      await uploadQueue.enqueueDraft(
-        { ...draft, note: note.trim(), id: crypto.createUuid() },
-        DRAFT_ROW,
+      await uploadQueue.enqueueSubmissions(
+        [{ ...draft, note: note.trim(), id: crypto.createUuid() }],
+        ({ puts, deletes }) => storage.commit({ puts, deletes: [...deletes, DRAFT_ROW] }),
       );
       store.setState(EMPTY_DRAFT);
     });

@@ -46,19 +46,29 @@ export function createUploadQueue({ storage }) {
     store.setState({ submissions });
   }
 
-  /** Queues `draft` and, in the same transaction, deletes `draftRow` and the submission it replaces. */
-  async function enqueueDraft(draft, draftRow) {
-    const submission = {
+  /**
+   * Queues `drafts`, each with an `id`, a `type` and `files`, in place of the local submissions that
+   * they repeat or replace. `commitRows` can add other changes to the transaction.
+   */
+  async function enqueueSubmissions(drafts, commitRows = storage.commit) {
+    const queuedSubmissions = drafts.map((draft) => ({
+      foreign: false,
+      note: '',
+      replacesId: null,
       ...draft,
       pageCount: countPages(draft.files),
       status: 'queued',
       createdAt: new Date().toISOString(),
-    };
-    const replacedRows = draft.replacesId ? [{ collection: COLLECTION, id: draft.replacesId }] : [];
-    await storage.commit({ puts: [buildRow(submission)], deletes: [draftRow, ...replacedRows] });
+    }));
+    const replacedIds = drafts.flatMap(({ replacesId }) => replacesId ?? []);
+    await commitRows({
+      puts: queuedSubmissions.map(buildRow),
+      deletes: replacedIds.map((id) => ({ collection: COLLECTION, id })),
+    });
+    const removedIds = [...replacedIds, ...drafts.map(({ id }) => id)];
     updateSubmissions((submissions) => [
-      ...submissions.filter(({ id }) => id !== draft.replacesId),
-      submission,
+      ...submissions.filter(({ id }) => !removedIds.includes(id)),
+      ...queuedSubmissions,
     ]);
   }
 
@@ -93,7 +103,7 @@ export function createUploadQueue({ storage }) {
   return {
     store,
     load,
-    enqueueDraft,
+    enqueueSubmissions,
     markUploading: ({ id }) => updateInMemory(id, { status: 'uploading' }),
     markQueued: ({ id }) => updateInMemory(id, { status: 'queued' }),
     markSent,

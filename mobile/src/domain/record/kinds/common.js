@@ -7,6 +7,8 @@
  * @property {boolean} isLoadedFirst Home needs it, so it loads before the rest of the record.
  * @property {boolean} hasDependents Its deletion is recorded, so that it can return with them.
  * @property {boolean} hasLog Its deletion also removes the log entries that depend on it.
+ * @property {boolean} startsBlank Two phones can create it under one id, so a new entry counts as an
+ *   edit of its schema's defaults, and each phone's fields apply.
  * @property {string[]} listFields Lists whose elements, each with an `id`, merge as fields of their own.
  * @property {Record<string, string[]>} fieldGroups Properties that are only right together, and so
  *   merge as one field.
@@ -31,6 +33,7 @@ export const PERSONAL_ENTRY = {
   isLoadedFirst: false,
   hasDependents: false,
   hasLog: false,
+  startsBlank: false,
   listFields: [],
   fieldGroups: {},
   fieldCombiners: {},

@@ -3,6 +3,7 @@ import { PERSONAL_ENTRY } from './common';
 import { deletionKind } from './deletion';
 import { documentKind } from './document';
 import { doseLogKind } from './doseLog';
+import { invoiceKind } from './invoice';
 import { medicineKind } from './medicine';
 import { personKind } from './person';
 import { planKind } from './plan';
@@ -19,6 +20,7 @@ export const KINDS = {
   checkup: checkupKind,
   reminder: reminderKind,
   doseLog: doseLogKind,
+  invoice: invoiceKind,
   deletion: deletionKind,
 };
 
