@@ -1,5 +1,46 @@
 export const PASSWORD = 'lindenblatt1';
 
+const CHILD_TARIFF = { name: 'Beihilfe Komfort 20', coveragePercent: 20, beihilfePercent: 80 };
+
+/** A civil servant's family. The names and birth dates equal those of the sample record. */
+export const FAMILY_COVERAGE = {
+  tariff: { name: 'Beihilfe Komfort 30', coveragePercent: 30, beihilfePercent: 70 },
+  coInsuredPersons: [
+    {
+      id: 'P-02',
+      givenName: 'Jonas',
+      surname: 'Müller-Lindt',
+      birthDate: '1984-09-27',
+      relation: 'partner',
+      telemedEligible: true,
+      tariff: {
+        name: 'Komfort 600',
+        coveragePercent: 100,
+        deductibleCents: 60_000,
+        premiumRefundCents: 90_000,
+      },
+    },
+    {
+      id: 'P-03',
+      givenName: 'Mila',
+      surname: 'Müller-Lindt',
+      birthDate: '2017-05-03',
+      relation: 'child',
+      telemedEligible: true,
+      tariff: CHILD_TARIFF,
+    },
+    {
+      id: 'P-04',
+      givenName: 'Emil',
+      surname: 'Müller-Lindt',
+      birthDate: '2021-08-19',
+      relation: 'child',
+      telemedEligible: true,
+      tariff: CHILD_TARIFF,
+    },
+  ],
+};
+
 export const FULL_ACCOUNT = {
   userId: 'HANNA347',
   email: 'hanna@example.org',

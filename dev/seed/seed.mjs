@@ -1,5 +1,6 @@
 // Every step can be repeated, so the next start completes an interrupted seed.
 import {
+  FAMILY_COVERAGE,
   FULL_ACCOUNT,
   PASSWORD,
   SUPPLEMENTARY_ACCOUNT,
@@ -37,10 +38,12 @@ async function seedAccount(endpoints, database, { contract, userId, email }) {
   return { ...contract, ...(await signInPolicyholder(endpoints, userId, PASSWORD)), email };
 }
 
-/** Gives `policyholder` a year of submissions and statements, and a mailbox at its `email`. */
+/** Gives `policyholder` the family's tariffs, a year of documents, and a mailbox at its `email`. */
 export function seedHistory(endpoints, policyholder, language = 'en') {
   return withDatabaseClient(endpoints.databaseUrl, async (database) => {
     const backoffice = createBackofficeClient(endpoints);
+    const contract = await backoffice.getContract(policyholder.policyNumber);
+    await backoffice.putContract({ ...contract, ...FAMILY_COVERAGE });
     const seedContext = { backoffice, database, policyholder, language };
     const submissions = await seedSubmissions(seedContext);
     const { emailVerified } = await policyholder.api.patch('/mailbox', {

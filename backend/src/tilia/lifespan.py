@@ -8,7 +8,6 @@ from fastapi import FastAPI
 from tilia.cleanup import delete_expired_data
 from tilia.database import Database
 from tilia.encryption import Cipher
-from tilia.events.listener import EventListener
 from tilia.files.storage import FileStorage
 from tilia.installation.guard import connect_at_start, guard_connections
 from tilia.mailbox.delivery import deliver_emails
@@ -16,6 +15,7 @@ from tilia.partner.client import PartnerClient
 from tilia.prescriptions.tracking import expire_prescriptions, poll_redemptions
 from tilia.scheduler import JobScheduler
 from tilia.settings import Settings
+from tilia.subscriptions.listener import EventListener
 from tilia.visits.cancellations import send_cancellations
 from tilia.visits.tracking import poll_visits
 

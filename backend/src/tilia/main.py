@@ -18,7 +18,6 @@ from tilia.authentication import router as authentication
 from tilia.contracts import router as contracts
 from tilia.error_handlers import register_error_handlers
 from tilia.errors import describe_errors
-from tilia.events import router as events
 from tilia.health import router as health
 from tilia.instruments import LogRecordCounter, is_shared_directory_missing
 from tilia.lifespan import manage_resources
@@ -32,6 +31,7 @@ from tilia.registration import router as registration
 from tilia.settings import Settings
 from tilia.statements import router as statements
 from tilia.submissions import router as submissions
+from tilia.subscriptions import router as subscriptions
 from tilia.sync import router as sync
 from tilia.visits import router as visits
 
@@ -48,7 +48,7 @@ ROUTERS = [
     statements.router,
     mailbox.router,
     mailbox.confirmation_router,
-    events.router,
+    subscriptions.router,
     sync.router,
     visits.router,
     prescriptions.router,

@@ -6,10 +6,19 @@ from collections.abc import Callable
 from datetime import date
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, StringConstraints
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 
 from tilia.normalization import normalize_input, normalize_postcode
+
+MAX_CENTS = 1_000_000_000
 
 
 class Schema(BaseModel):
@@ -62,3 +71,4 @@ GermanPostcode = Annotated[
     str, StringConstraints(pattern=r"^[0-9]{5}$"), apply_normalizer(normalize_postcode)
 ]
 CalendarDate = Annotated[date, BeforeValidator(check_date_format), NormalizedInput]
+Cents = Annotated[int, Field(ge=0, le=MAX_CENTS, strict=True)]

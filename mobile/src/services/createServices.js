@@ -121,6 +121,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   const accountRefresh = createAccountRefresh({
     api,
     crashReporter,
+    liveUpdates,
     localization,
     serverAccess,
     session,

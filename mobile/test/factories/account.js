@@ -11,9 +11,35 @@ export function buildAccount(overrides) {
     city: 'Dresden',
     contractType: 'full',
     telemedEligible: true,
+    tariff: null,
+    coInsuredPersons: [],
     status: 'active',
     language: 'en',
     createdAt: '2026-01-05T09:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildTariff(overrides) {
+  return {
+    name: 'Beihilfe Komfort 30',
+    coveragePercent: 30,
+    beihilfePercent: 70,
+    deductibleCents: 0,
+    premiumRefundCents: 0,
+    ...overrides,
+  };
+}
+
+export function buildCoInsuredPerson(overrides) {
+  return {
+    id: 'P-03',
+    givenName: 'Mila',
+    surname: 'Mustermann',
+    birthDate: '2017-05-03',
+    relation: 'child',
+    telemedEligible: true,
+    tariff: null,
     ...overrides,
   };
 }

@@ -7,9 +7,11 @@ from tilia.account_management.schemas import (
     AccountUpdate,
     ChangePasswordRequest,
 )
+from tilia.accounts.queries import load_account
 from tilia.backoffice import create_backoffice_router
 from tilia.contracts.schemas import PolicyNumberPath
 from tilia.database import ReadSession, WriteSession
+from tilia.encryption import AppCipher
 from tilia.errors import describe_errors
 from tilia.sessions.dependencies import CurrentPrincipal
 from tilia.throttling.service import RequestThrottle
@@ -19,16 +21,19 @@ backoffice_router = create_backoffice_router()
 
 
 @router.get("/account")
-async def get_account(principal: CurrentPrincipal, session: ReadSession) -> Account:
-    return await service.get_account(session, principal.account_id)
+async def get_account(
+    principal: CurrentPrincipal, session: ReadSession, cipher: AppCipher
+) -> Account:
+    return service.build_account(cipher, await load_account(session, principal.account_id))
 
 
 @router.patch("/account")
 async def update_account(
-    body: AccountUpdate, principal: CurrentPrincipal, session: WriteSession
+    body: AccountUpdate, principal: CurrentPrincipal, session: WriteSession, cipher: AppCipher
 ) -> Account:
     """Set the language of e-mails."""
-    return await service.set_language(session, principal.account_id, body.language)
+    account = await service.set_language(session, principal.account_id, body.language)
+    return service.build_account(cipher, account)
 
 
 @router.post("/account/password", status_code=204, responses=describe_errors(403, 429))
@@ -43,18 +48,23 @@ async def change_password(
 
 
 @backoffice_router.get("/accounts/{policyNumber:path}", responses=describe_errors(404))
-async def get_backoffice_account(policy_number: PolicyNumberPath, session: ReadSession) -> Account:
-    return service.build_account(
-        await service.load_account_by_policy_number(session, policy_number)
-    )
+async def get_backoffice_account(
+    policy_number: PolicyNumberPath, session: ReadSession, cipher: AppCipher
+) -> Account:
+    account = await service.load_account_by_policy_number(session, policy_number)
+    return service.build_account(cipher, account)
 
 
 @backoffice_router.patch("/accounts/{policyNumber:path}", responses=describe_errors(404))
 async def update_account_status(
-    policy_number: PolicyNumberPath, body: AccountStatusUpdate, session: WriteSession
+    policy_number: PolicyNumberPath,
+    body: AccountStatusUpdate,
+    session: WriteSession,
+    cipher: AppCipher,
 ) -> Account:
     """Lock an account, which ends its sessions, or unlock it.
 
     An unlocked account that was never activated returns to `lettered`.
     """
-    return await service.set_status(session, policy_number, body.status)
+    account = await service.set_status(session, policy_number, body.status)
+    return service.build_account(cipher, account)

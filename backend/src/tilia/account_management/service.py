@@ -7,28 +7,24 @@ from tilia.accounts.models import AccountRow, AccountStatus, Language
 from tilia.accounts.passwords import hash_password, verify_password
 from tilia.accounts.queries import load_account, load_account_for_update, select_accounts
 from tilia.authentication.service import revoke_sessions
-from tilia.contracts.schemas import Contract
-from tilia.contracts.service import match_policy_number
+from tilia.contracts.service import build_contract, match_policy_number
 from tilia.database import Reader
+from tilia.encryption import Cipher
 from tilia.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from tilia.events.service import publish_revocation
 from tilia.sessions.tokens import Principal
 from tilia.throttling.service import Throttle
 
 
-def build_account(account: AccountRow) -> Account:
+def build_account(cipher: Cipher, account: AccountRow) -> Account:
     return Account(
-        **Contract.model_validate(account.contract).model_dump(),
+        **build_contract(cipher, account.contract).model_dump(),
         id=account.id,
         user_id=account.user_id,
         status=account.status,
         language=account.language,
         created_at=account.created_at,
     )
-
-
-async def get_account(session: Reader, account_id: UUID) -> Account:
-    return build_account(await load_account(session, account_id))
 
 
 async def load_account_by_policy_number(session: Reader, policy_number: str) -> AccountRow:
@@ -38,11 +34,11 @@ async def load_account_by_policy_number(session: Reader, policy_number: str) -> 
     return account
 
 
-async def set_language(session: AsyncSession, account_id: UUID, language: Language) -> Account:
+async def set_language(session: AsyncSession, account_id: UUID, language: Language) -> AccountRow:
     async with session.begin():
         account = await load_account(session, account_id)
         account.language = language
-    return build_account(account)
+    return account
 
 
 async def change_password(
@@ -67,7 +63,9 @@ async def change_password(
     await throttle.reset_attempts("change_password", account.user_id)
 
 
-async def set_status(session: AsyncSession, policy_number: str, status: AccountStatus) -> Account:
+async def set_status(
+    session: AsyncSession, policy_number: str, status: AccountStatus
+) -> AccountRow:
     async with session.begin():
         account = await load_account_by_policy_number(session, policy_number)
         account = await load_account_for_update(session, account.id)
@@ -80,4 +78,4 @@ async def set_status(session: AsyncSession, policy_number: str, status: AccountS
             account.status = (
                 AccountStatus.ACTIVE if account.password_hash else AccountStatus.LETTERED
             )
-    return build_account(account)
+    return account

@@ -1,11 +1,22 @@
+from enum import StrEnum, auto
 from typing import Annotated, Self
 
 from fastapi import Path
-from pydantic import AfterValidator, model_validator
+from pydantic import AfterValidator, Field, RootModel, model_validator
 
 from tilia.contracts.models import ContractType
 from tilia.normalization import normalize_identifier
-from tilia.schemas import CalendarDate, NormalizedText, Postcode, Schema, ShortText, limit_length
+from tilia.schemas import (
+    CalendarDate,
+    Cents,
+    NormalizedText,
+    Postcode,
+    Schema,
+    ShortText,
+    limit_length,
+)
+
+MAX_CO_INSURED_COUNT = 30
 
 
 def require_alphanumerics(text: str) -> str:
@@ -19,6 +30,43 @@ PolicyNumber = Annotated[
 ]
 # Routes declare it as `{policyNumber:path}`, because a policy number may contain a slash.
 PolicyNumberPath = Annotated[PolicyNumber, Path(alias="policyNumber")]
+CoInsuredId = Annotated[str, limit_length(64), NormalizedText]
+
+Percent = Annotated[int, Field(ge=0, le=100, strict=True)]
+
+
+class Tariff(Schema):
+    name: ShortText
+    coverage_percent: Percent
+    beihilfe_percent: Percent = 0
+    deductible_cents: Cents = Field(0, description="Per treatment year.")
+    premium_refund_cents: Cents = Field(0, description="Paid for a year without claims.")
+
+    @model_validator(mode="after")
+    def check_percentages(self) -> Self:
+        if self.coverage_percent + self.beihilfe_percent > 100:
+            raise ValueError("coveragePercent plus beihilfePercent must not exceed 100")
+        return self
+
+
+class Relation(StrEnum):
+    PARTNER = auto()
+    CHILD = auto()
+    OTHER = auto()
+
+
+class CoInsuredPerson(Schema):
+    id: CoInsuredId
+    given_name: ShortText
+    surname: ShortText
+    birth_date: CalendarDate
+    relation: Relation
+    telemed_eligible: bool
+    tariff: Tariff | None = None
+
+
+class CoInsuredPersonList(RootModel[list[CoInsuredPerson]]):
+    pass
 
 
 class ContractFields(Schema):
@@ -34,12 +82,29 @@ class ContractFields(Schema):
 
 
 class ContractRequest(ContractFields):
+    tariff: Tariff | None = Field(None, description="If omitted, the stored one is kept.")
+    co_insured_persons: list[CoInsuredPerson] | None = Field(
+        None, max_length=MAX_CO_INSURED_COUNT, description="If omitted, the stored ones are kept."
+    )
+
+    @model_validator(mode="after")
+    def check_co_insured_ids(self) -> Self:
+        ids = [person.id for person in self.co_insured_persons or []]
+        if len(set(ids)) != len(ids):
+            raise ValueError("coInsuredPersons must not repeat an id")
+        return self
+
     @model_validator(mode="after")
     def check_eligibility(self) -> Self:
-        if self.telemed_eligible and self.contract_type != ContractType.FULL:
+        is_anyone_eligible = self.telemed_eligible or any(
+            person.telemed_eligible for person in self.co_insured_persons or []
+        )
+        if is_anyone_eligible and self.contract_type != ContractType.FULL:
             raise ValueError("telemedEligible=true requires contractType=full")
         return self
 
 
 class Contract(ContractFields):
     policy_number: str
+    tariff: Tariff | None
+    co_insured_persons: list[CoInsuredPerson]

@@ -1,12 +1,27 @@
+import logging
+from uuid import UUID
+
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tilia.contracts.models import ContractRow, ContractType
-from tilia.contracts.schemas import Contract, ContractRequest
+from tilia.contracts.models import ACCOUNTS, ContractRow, ContractType
+from tilia.contracts.schemas import (
+    CoInsuredPerson,
+    CoInsuredPersonList,
+    Contract,
+    ContractFields,
+    ContractRequest,
+    Tariff,
+)
 from tilia.database import Reader
+from tilia.encryption import Cipher, DecryptionError, ModelT
 from tilia.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
+from tilia.events.schemas import EventType
+from tilia.events.service import publish_event
 from tilia.normalization import normalize_identifier
+
+logger = logging.getLogger(__name__)
 
 
 def match_policy_number(policy_number: str) -> ColumnElement[bool]:
@@ -40,16 +55,70 @@ async def load_contract(session: Reader, policy_number: str) -> ContractRow:
     return contract
 
 
+def read_optional_model(
+    cipher: Cipher, model_class: type[ModelT], encrypted: bytes | None, contract_id: UUID
+) -> ModelT | None:
+    """An unreadable value counts as absent, because signing in reads the contract."""
+    try:
+        return cipher.decrypt_model(model_class, encrypted, contract_id) if encrypted else None
+    except DecryptionError as error:
+        logger.error("A %s is unreadable and omitted: %s", model_class.__name__, error)
+        return None
+
+
+def read_co_insured_persons(cipher: Cipher, contract: ContractRow) -> list[CoInsuredPerson]:
+    stored = read_optional_model(
+        cipher, CoInsuredPersonList, contract.encrypted_co_insured_persons, contract.id
+    )
+    persons = stored.root if stored else []
+    # A request can change contractType and keep the stored persons.
+    if contract.contract_type != ContractType.FULL:
+        return [person.model_copy(update={"telemed_eligible": False}) for person in persons]
+    return persons
+
+
+def build_contract(cipher: Cipher, contract: ContractRow) -> Contract:
+    return Contract(
+        **ContractFields.model_validate(contract).model_dump(),
+        policy_number=contract.policy_number,
+        tariff=read_optional_model(cipher, Tariff, contract.encrypted_tariff, contract.id),
+        co_insured_persons=read_co_insured_persons(cipher, contract),
+    )
+
+
 async def save_contract(
-    session: AsyncSession, policy_number: str, request: ContractRequest
+    session: AsyncSession, cipher: Cipher, policy_number: str, request: ContractRequest
 ) -> Contract:
-    values = {**request.model_dump(), "policy_number": policy_number}
+    values = request.model_dump(include=set(ContractFields.model_fields))
+    values["policy_number"] = policy_number
     async with session.begin():
-        await session.execute(
+        contracts = await session.scalars(
             insert(ContractRow)
             .values(normalized_policy_number=normalize_identifier(policy_number), **values)
             .on_conflict_do_update(
                 index_elements=[ContractRow.normalized_policy_number], set_=values
             )
+            .returning(ContractRow)
         )
-    return Contract.model_validate(values)
+        contract = contracts.one()
+        update_encrypted_fields(cipher, contract, request)
+        account_id = await session.scalar(
+            select(ACCOUNTS.c.id).where(ACCOUNTS.c.contract_id == contract.id)
+        )
+        if account_id:
+            await publish_event(session, account_id, EventType.CONTRACT_UPDATED, account_id)
+    return build_contract(cipher, contract)
+
+
+def update_encrypted_fields(
+    cipher: Cipher, contract: ContractRow, request: ContractRequest
+) -> None:
+    """A field that `request` omits keeps its value; null removes it."""
+    if "tariff" in request.model_fields_set:
+        tariff = request.tariff
+        contract.encrypted_tariff = cipher.encrypt_model(tariff, contract.id) if tariff else None
+    if "co_insured_persons" in request.model_fields_set:
+        persons = request.co_insured_persons
+        contract.encrypted_co_insured_persons = (
+            cipher.encrypt_model(CoInsuredPersonList(persons), contract.id) if persons else None
+        )

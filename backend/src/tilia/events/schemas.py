@@ -11,6 +11,8 @@ class EventType(StrEnum):
     STATEMENT_READ = "statementRead"
     SUBMISSION_UPDATED = "submissionUpdated"
     MAILBOX_UPDATED = "mailboxUpdated"
+    CONTRACT_UPDATED = "contractUpdated"
+    REIMBURSEMENTS_UPDATED = "reimbursementsUpdated"
     SYNC_UPDATED = "syncUpdated"
     VISIT_UPDATED = "visitUpdated"
     DOCTOR_READY = "doctorReady"
@@ -23,7 +25,7 @@ class Event(Schema):
     """A message on the WebSocket `/events`, beside the id-less types `ready` and `heartbeat`."""
 
     type: EventType
-    id: UUID = Field(description="The changed resource; the account for mailbox and sync events.")
+    id: UUID = Field(description="The changed resource; the account if there is no single one.")
 
 
 class SubscribeRequest(Schema):

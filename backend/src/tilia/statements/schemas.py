@@ -7,13 +7,11 @@ from pydantic import AfterValidator, Field, Json, model_validator
 from tilia.contracts.schemas import PolicyNumber
 from tilia.files.forms import FormFile
 from tilia.pagination import Page, PageRequest
-from tilia.schemas import CalendarDate, NormalizedText, Schema, limit_length
+from tilia.schemas import CalendarDate, Cents, NormalizedText, Schema, limit_length
 from tilia.statements.models import DeliveryChannel
 
 MIN_ISSUE_YEAR = 1900
 MAX_ISSUE_YEAR = 2199
-
-Cents = Annotated[int, Field(ge=0, le=1_000_000_000, strict=True)]
 
 
 def check_issue_year(issued_at: date) -> date:

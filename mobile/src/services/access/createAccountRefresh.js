@@ -4,7 +4,14 @@ import { ApiError } from '../../api/ApiError';
 import { zAccount } from '../../api/generated/schemas';
 
 /** Keeps the stored account current, and the language of its e-mails equal to the app's. */
-export function createAccountRefresh({ api, crashReporter, localization, serverAccess, session }) {
+export function createAccountRefresh({
+  api,
+  crashReporter,
+  liveUpdates,
+  localization,
+  serverAccess,
+  session,
+}) {
   const { i18n } = localization;
   const refreshMutex = new Mutex();
 
@@ -27,10 +34,15 @@ export function createAccountRefresh({ api, crashReporter, localization, serverA
       }
     });
 
+  function handleEvent({ type }) {
+    if (type === 'contractUpdated' || type === 'ready') refreshAccount();
+  }
+
   function start() {
     i18n.on('languageChanged', refreshAccount);
     return [
       serverAccess.store.subscribe(refreshAccount),
+      liveUpdates.subscribe(handleEvent),
       () => i18n.off('languageChanged', refreshAccount),
     ];
   }

@@ -25,6 +25,16 @@ it('stores the fetched account for the next launch', async () => {
   expect(getAccount(await relaunchServices(services)).surname).toBe('Lindt');
 });
 
+it.each(['contractUpdated', 'ready'])('fetches the account after a %s event', async (type) => {
+  const services = await launchSignedInServices();
+  await services.accountRefresh.refreshAccount();
+  mockAccountRoutes(services.adapters.server, { surname: 'Lindt' });
+
+  services.adapters.pushGateway.emit({ type });
+
+  await waitFor(() => expect(getAccount(services).surname).toBe('Lindt'));
+});
+
 it('keeps the stored account when the request fails', async () => {
   const services = await launchSignedInServices();
   services.adapters.server.onGet('/account').reply(503);

@@ -24,6 +24,8 @@ export const personKind = {
     allergies: optionalNotesSchema,
     /** The pages of the vaccination booklet. Without a default, a save that omits them keeps them. */
     attachments: attachmentsSchema.unwrap().optional(),
+    /** The insurer's id of the co-insured person on the contract that this person is. */
+    coInsuredId: z.string().nullish(),
     /** The people merged into this one. Their marks in the log keep these ids. */
     formerIds: z.array(entryIdSchema).optional(),
     /** For each medicine that such a merge removed, the id of the one that it kept. */

@@ -9,11 +9,11 @@ from pydantic import ValidationError
 from tilia.database import Database
 from tilia.error_handlers import INFRASTRUCTURE_ERRORS, is_outage
 from tilia.errors import UnauthorizedError
-from tilia.events.listener import EventListener, Subscription, SubscriptionLimitError
 from tilia.events.schemas import SubscribeRequest
 from tilia.sessions.service import check_session
 from tilia.sessions.tokens import Principal, decode_access_token
 from tilia.settings import AppSettings, Settings
+from tilia.subscriptions.listener import EventListener, Subscription, SubscriptionLimitError
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 # A revocation is checked at once. This covers access that ends without one.

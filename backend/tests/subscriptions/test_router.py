@@ -17,7 +17,10 @@ from tests.support.servers import open_loopback_socket
 from tests.support.statements import post_statement
 from tests.support.submissions import RECEIVED_DECISION, create_submission, decide_submission
 from tests.support.sync import create_blob, upload_month
-from tilia.events.listener import MAX_ACTIVE_SUBSCRIPTION_COUNT, MAX_PENDING_SUBSCRIPTION_COUNT
+from tilia.subscriptions.listener import (
+    MAX_ACTIVE_SUBSCRIPTION_COUNT,
+    MAX_PENDING_SUBSCRIPTION_COUNT,
+)
 
 
 @pytest.fixture
@@ -159,7 +162,7 @@ async def test_event_needs_no_session_check(api, policyholder, stream, connectio
 async def test_access_that_ends_without_a_revocation_closes_the_stream(
     api, policyholder, stream, connection, monkeypatch
 ):
-    monkeypatch.setattr("tilia.events.router.SESSION_CHECK_INTERVAL_SECONDS", 0)
+    monkeypatch.setattr("tilia.subscriptions.router.SESSION_CHECK_INTERVAL_SECONDS", 0)
     await connection.execute("UPDATE device_sessions SET expires_at = now()")
 
     await post_statement(api, policyholder.policy_number)
