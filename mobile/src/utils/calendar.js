@@ -1,12 +1,16 @@
-import { addDays } from 'date-fns/addDays';
-
-import { toCalendarDate, toLocalDate } from './dates';
+// A calendar date parses as midnight UTC, where every day has 24 hours.
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** Monday first, numbered as in `Date.getDay`. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 export function addCalendarDays(date, dayCount) {
-  return toCalendarDate(addDays(toLocalDate(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** Returns the number of days from `earlierDate` to `date`. */
+export function getDayDifference(date, earlierDate) {
+  return (Date.parse(date) - Date.parse(earlierDate)) / millisecondsInDay;
 }
 
 /** The last day of a shorter month stands in for a missing one. Long lists call this per row. */
@@ -18,7 +22,7 @@ export function addCalendarMonths(date, monthCount) {
 }
 
 export function getWeekday(date) {
-  return toLocalDate(date).getDay();
+  return new Date(date).getUTCDay();
 }
 
 /** Returns the dates from Monday to Sunday of the week that contains `date`. */

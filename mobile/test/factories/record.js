@@ -42,6 +42,23 @@ export function buildPlanItem({ times = ['08:00'], ...overrides } = {}) {
   };
 }
 
+/** `times` get one `amount`, unless `doses` are given or the `recurrence` is as needed. */
+export function buildPeriod({ times = ['08:00'], amount = '1 tablet', ...overrides } = {}) {
+  const isAsNeeded = overrides.recurrence?.type === 'asNeeded';
+  return {
+    startDate: '2027-01-01',
+    endDate: null,
+    recurrence: { type: 'daily' },
+    doses: isAsNeeded ? [] : times.map((time) => ({ time, amount })),
+    ...overrides,
+  };
+}
+
+/** Takes `periods`, or the arguments of `buildPeriod` for a single one. */
+export function buildDosage({ periods, stoppedOn = null, ...periodFields } = {}) {
+  return { periods: periods ?? [buildPeriod(periodFields)], stoppedOn };
+}
+
 const OWN_ENTRY = { personId: SELF_PERSON_ID, attachments: [] };
 const VALUE_BUILDERS = {
   person: () => ({ name: 'Mila', birthDate: '2017-05-03', relation: 'child', allergies: null }),
@@ -85,6 +102,29 @@ const VALUE_BUILDERS = {
     status: 'taken',
     markedAt: '2027-01-12T07:04:00.000Z',
     snoozedUntil: null,
+  }),
+  schedule: ({ dosage = buildDosage() } = {}) => ({
+    personId: SELF_PERSON_ID,
+    medicineId: 'medicine-1',
+    planId: null,
+    planIndex: 0,
+    isNotifying: true,
+    dosage,
+    history: [{ fromDate: '2027-01-01', dosage }],
+    compatibleIds: [],
+  }),
+  intake: () => ({
+    personId: SELF_PERSON_ID,
+    medicineId: 'medicine-1',
+    medicineName: 'Cetirizine',
+    strength: '10 mg',
+    date: '2027-01-12',
+    status: 'taken',
+    amount: '1 tablet',
+    takenAt: '2027-01-12T07:04:00.000Z',
+    markedAt: '2027-01-12T07:04:00.000Z',
+    snoozedUntil: null,
+    occurrence: null,
   }),
   invoice: () => KINDS.invoice.schema.parse({ provider: 'Dr. Sommer', amountCents: 18420 }),
   deletion: () => ({

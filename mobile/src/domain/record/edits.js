@@ -1,12 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
 import { buildDeletionRecord, isDeletionRecord } from './deletions';
-import { findEntry, listEntries } from './entries';
+import { findEntry, listEntries, updateEntries } from './entries';
 import { KINDS, readVersion } from './kinds';
 import { getPartition } from './partitions';
 import { buildFirstVersion, resolveDisputes, reviseVersions } from './reviseVersions';
 import { createEntry, listReferencedEntryIds } from './versions';
 import { AppError } from '../../utils/AppError';
+import { toCalendarDate } from '../../utils/dates';
 
 /** @typedef {import('./reviseVersions').Edit} Edit */
 
@@ -88,17 +89,34 @@ export function buildSave(entries, { kind, entryId, value, openedVersions }, aut
     openedVersions.length > 0
       ? openedVersions
       : listInitialVersions({ kind, entryId }, entry, author);
+  const { keepHistory } = KINDS[kind];
+  const today = toCalendarDate(new Date(author.savedAt));
   if (baseVersions.length === 0) {
-    return { ...EMPTY_EDIT, newVersions: [buildFirstVersion({ entryId, kind, value }, author)] };
+    const newEntry = { entryId, kind, value: keepHistory(value, null, today) };
+    return { ...EMPTY_EDIT, newVersions: [buildFirstVersion(newEntry, author)] };
   }
 
   // The opened value adds the fields that the editor does not know.
   const openedValue = createEntry(baseVersions).value;
-  const completeValue = { ...openedValue, ...value };
+  const completeValue = keepHistory({ ...openedValue, ...value }, openedValue, today);
   const isDeleted = !entry && openedVersions.length > 0;
   if (!isDeleted && isEqual(completeValue, openedValue)) return EMPTY_EDIT;
   const edit = restrictToEntry(entry, reviseVersions(baseVersions, completeValue, author));
   return addDependentEdits(entries, edit, author);
+}
+
+/** @returns {Edit} All `saves`, each of another entry. A save may refer to an earlier one's entry. */
+export function buildSaves(entries, saves, author) {
+  const edits = [];
+  let currentEntries = entries;
+  for (const save of saves) {
+    const edit = buildSave(currentEntries, save, author);
+    edits.push(edit);
+    if (save !== saves.at(-1)) {
+      currentEntries = updateEntries(currentEntries, listEntryChanges(currentEntries, edit));
+    }
+  }
+  return combineEdits(edits);
 }
 
 /** @returns {Edit} `optionIndexes` holds the chosen option of each of `openedEntry.disputes`. */

@@ -1,12 +1,15 @@
 import * as z from 'zod';
 
 import { CHECKUP_NAMES } from './checkupPeriods';
-import { calendarDateSchema, requiredTextSchema, textSchema } from './fieldSchemas';
+import {
+  calendarDateSchema,
+  clockTimeSchema,
+  requiredTextSchema,
+  textSchema,
+} from './fieldSchemas';
 import { toLocalDate } from '../../utils/dates';
 
 export const MAX_DOSE_TIME_COUNT = 12;
-
-const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** The `id` of a time survives edits, because the dose log refers to it. */
 export const doseTimesSchema = z

@@ -1,7 +1,9 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { findPeriod, isAsNeeded } from './dosages';
 import { WEEKDAYS, addCalendarDays, getLatestDate, getWeekday } from '../../utils/calendar';
 import { toLocalDate } from '../../utils/dates';
+import { sortByKey } from '../../utils/sortByKey';
 
 /**
  * When a medicine is due, whether its reminder holds the times or derives them from a plan item.
@@ -146,4 +148,37 @@ function hasAdditionalDoses(previousValue, value) {
 export function getActiveSince(previousValue, value, today) {
   const isContinued = previousValue?.isActive && !hasAdditionalDoses(previousValue, value);
   return isContinued ? previousValue.activeSince : today;
+}
+
+const listSchedules = (entries, isMatch) =>
+  [...entries.schedule.values()].filter(({ value }) => isMatch(value));
+
+/** The one that starts last comes first. */
+export function listMedicineSchedules(entries, medicineId) {
+  const schedules = listSchedules(entries, (value) => value.medicineId === medicineId);
+  return sortByKey(
+    schedules,
+    ({ id, value }) => `${value.dosage.periods[0].startDate}/${id}`,
+  ).reverse();
+}
+
+export function listPlanSchedules(entries, planId) {
+  const schedules = listSchedules(entries, (value) => value.planId === planId);
+  return sortByKey(
+    sortByKey(schedules, ({ id }) => id),
+    ({ value }) => value.planIndex,
+  );
+}
+
+/** A newer app's schedules, such as one with an unknown recurrence. Their doses are never guessed. */
+export function listUnsupportedSchedules(entries) {
+  return [...entries.unsupported.values()].filter(({ kind }) => kind === 'schedule');
+}
+
+/** Returns `{ schedule, recurrence }` for each schedule that is taken as needed on `date`. */
+export function listAsNeededSchedules(entries, date) {
+  return [...entries.schedule.values()].flatMap((schedule) => {
+    const period = findPeriod(schedule.value.dosage, date);
+    return period && isAsNeeded(period) ? [{ schedule, recurrence: period.recurrence }] : [];
+  });
 }

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { createPartitionMerger } from './createPartitionMerger';
 import { createRecordRepository } from './createRecordRepository';
 import { createRecordState } from './createRecordState';
-import { buildConflictResolution, buildDeletion, buildSave } from '../../domain/record/edits';
+import { buildConflictResolution, buildDeletion, buildSaves } from '../../domain/record/edits';
 import { SELF_PERSON_ID, findEntry, updateEntries } from '../../domain/record/entries';
 import { KINDS } from '../../domain/record/kinds';
 import { ENTRIES_PARTITION, buildLogEntryId, getPartition } from '../../domain/record/partitions';
@@ -98,13 +98,26 @@ export function createRecordService({ crashReporter, crypto, deviceName, session
     return KINDS[kind].partition === 'log' ? buildLogEntryId(value.date, uuid) : uuid;
   }
 
-  /** `openedVersions` are the entry's versions at the time its editor opened. Returns the entry's id. */
-  async function saveEntry(
-    { kind, value, entryId = createEntryId(kind, value), openedVersions = [] },
-    otherRows,
-  ) {
-    const save = { kind, entryId, value: KINDS[kind].schema.parse(value), openedVersions };
-    await applyEdit([entryId], (entries, author) => buildSave(entries, save, author), otherRows);
+  /**
+   * Saves entries of one partition in order, and returns their ids. `openedVersions` are an entry's
+   * versions at the time its editor opened.
+   */
+  async function saveEntries(inputs, otherRows) {
+    const saves = inputs.map(
+      ({ kind, value, entryId = createEntryId(kind, value), openedVersions = [] }) => ({
+        kind,
+        entryId,
+        value: KINDS[kind].schema.parse(value),
+        openedVersions,
+      }),
+    );
+    const entryIds = saves.map(({ entryId }) => entryId);
+    await applyEdit(entryIds, (entries, author) => buildSaves(entries, saves, author), otherRows);
+    return entryIds;
+  }
+
+  async function saveEntry(input, otherRows) {
+    const [entryId] = await saveEntries([input], otherRows);
     return entryId;
   }
 
@@ -136,6 +149,7 @@ export function createRecordService({ crashReporter, crypto, deviceName, session
     loadLogMonth: recordState.loadLogMonth,
     applyEdit,
     saveEntry,
+    saveEntries,
     deleteEntries,
     resolveConflict,
     subscribeToEdits,

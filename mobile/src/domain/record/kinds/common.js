@@ -14,6 +14,8 @@
  *   merge as one field.
  * @property {Record<string, (values: unknown[]) => unknown>} fieldCombiners Settles the unrelated
  *   values of a field that the user did not enter.
+ * @property {(value: object, openedValue: object | null, today: string) => object} keepHistory Adds
+ *   to a value that is being saved what earlier days need of `openedValue`, which is null if it is new.
  * @property {(value: object) => string[]} listReferencedIds Entries that must exist while it does.
  * @property {(value: object) => string[]} listPartIds Parts on which other entries can depend.
  * @property {(value: object, deletedIds: Set<string>) => object | null} applyDeletions The value
@@ -37,6 +39,7 @@ export const PERSONAL_ENTRY = {
   listFields: [],
   fieldGroups: {},
   fieldCombiners: {},
+  keepHistory: (value) => value,
   listReferencedIds: ({ personId }) => (personId ? [personId] : []),
   listPartIds: () => [],
   applyDeletions: (value, deletedIds) => (deletedIds.has(value.personId) ? null : value),

@@ -3,11 +3,13 @@ import { PERSONAL_ENTRY } from './common';
 import { deletionKind } from './deletion';
 import { documentKind } from './document';
 import { doseLogKind } from './doseLog';
+import { intakeKind } from './intake';
 import { invoiceKind } from './invoice';
 import { medicineKind } from './medicine';
 import { personKind } from './person';
 import { planKind } from './plan';
 import { reminderKind } from './reminder';
+import { scheduleKind } from './schedule';
 import { vaccinationKind } from './vaccination';
 
 /** By the name that versions store, in the order in which a person's sections are shown. */
@@ -20,6 +22,8 @@ export const KINDS = {
   checkup: checkupKind,
   reminder: reminderKind,
   doseLog: doseLogKind,
+  schedule: scheduleKind,
+  intake: intakeKind,
   invoice: invoiceKind,
   deletion: deletionKind,
 };
