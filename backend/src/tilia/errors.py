@@ -31,6 +31,7 @@ class ErrorCode(StrEnum):
 
     ID_CONFLICT = auto()
     INVALID_STATUS_TRANSITION = auto()
+    ALREADY_REPLACED = auto()
     UNSUPPORTED_FILE_TYPE = auto()
     PDF_TOO_LARGE = auto()
     PDF_DAMAGED = auto()

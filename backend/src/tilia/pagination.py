@@ -40,7 +40,13 @@ class Page(Schema, Generic[ItemT]):
 @dataclass(frozen=True)
 class RowPage(Generic[ItemT]):
     items: Sequence[ItemT]
-    next_cursor: str | None
+    # Continues after the last row, also when no further row exists yet.
+    end_cursor: str | None
+    has_more: bool
+
+    @property
+    def next_cursor(self) -> str | None:
+        return self.end_cursor if self.has_more else None
 
 
 def build_readable_items(
@@ -79,9 +85,12 @@ class Keyset:
         """Pass each row to `build_item` as a dictionary, which Pydantic validates fastest."""
         result = await session.execute(self._restrict_query(query, request))
         names, rows = tuple(result.keys()), result.all()
-        page_rows = (dict(zip(names, row, strict=True)) for row in rows[: request.limit])
-        items = build_readable_items(page_rows, build_item)
-        return RowPage(items, self._encode_next_cursor(rows, request))
+        page_rows = [dict(zip(names, row, strict=True)) for row in rows[: request.limit]]
+        return RowPage(
+            items=build_readable_items(page_rows, build_item),
+            end_cursor=self._encode_cursor(page_rows[-1]) if page_rows else request.cursor,
+            has_more=len(rows) > request.limit,
+        )
 
     def _restrict_query(self, query: SelectT, request: PageRequest) -> SelectT:
         if request.cursor:
@@ -90,10 +99,8 @@ class Keyset:
         # The extra row indicates whether another page follows.
         return query.order_by(*self._order).limit(request.limit + 1)
 
-    def _encode_next_cursor(self, rows: Sequence[object], request: PageRequest) -> str | None:
-        if len(rows) <= request.limit:
-            return None
-        values = [getattr(rows[request.limit - 1], column.key) for column in self._columns]
+    def _encode_cursor(self, row: dict[str, Any]) -> str:
+        values = [row[column.key] for column in self._columns]
         return urlsafe_b64encode(to_json(values)).decode()
 
     def _decode_cursor(self, cursor: str) -> tuple[Any, ...]:

@@ -33,3 +33,9 @@ async def download_pages(policyholder, submission):
         (await policyholder.client.get(f"{path}/{file['index']}")).content
         for file in submission["files"]
     ]
+
+
+async def update_submission(policyholder, submission, **changes):
+    return read_json(
+        await policyholder.client.patch(f"/submissions/{submission['id']}", json=changes)
+    )

@@ -13,6 +13,8 @@ export function buildSubmission(overrides) {
     rejectReason: null,
     createdAt: sentAt,
     sentAt,
+    replacesId: null,
+    replacedById: null,
     originalPosted: false,
     needsAttention: false,
     note: null,

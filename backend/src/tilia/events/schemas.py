@@ -10,6 +10,7 @@ class EventType(StrEnum):
     STATEMENT_POSTED = "statementPosted"
     STATEMENT_READ = "statementRead"
     SUBMISSION_UPDATED = "submissionUpdated"
+    SUBMISSION_SAVED = "submissionSaved"
     MAILBOX_UPDATED = "mailboxUpdated"
     CONTRACT_UPDATED = "contractUpdated"
     REIMBURSEMENTS_UPDATED = "reimbursementsUpdated"

@@ -28,6 +28,7 @@ from tilia.statements.models import (
     StatementRow,
 )
 from tilia.statements.schemas import ReimbursementItem, StatementDelivery, StatementForm
+from tilia.submission_changes import mark_submissions_changed
 
 # For the limit on inspector processes, the back office is one client.
 BACKOFFICE_CLIENT_ID = "backoffice"
@@ -61,6 +62,8 @@ async def deliver_statement(session: AsyncSession, form: StatementForm) -> State
         session.add(build_statement_row(form, account_id))
         await queue_notice(session, account_id, EmailKind.STATEMENT_NOTICE)
         await publish_event(session, account_id, EventType.STATEMENT_POSTED, form.id)
+    submission_ids = {item.submission_id for item in form.reimbursement_items or []}
+    await mark_submissions_changed(session, contract.id, [id for id in submission_ids if id])
     return StatementDelivery(id=form.id, delivery=channel)
 
 

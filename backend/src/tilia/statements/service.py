@@ -79,18 +79,24 @@ async def set_read_state(
     return Statement.model_validate(statement)
 
 
-async def find_reimbursement(session: Reader, submission_id: UUID) -> Reimbursement | None:
+async def find_reimbursements(
+    session: Reader, submission_ids: list[UUID]
+) -> dict[UUID, Reimbursement]:
+    item = ReimbursementItemRow
     result = await session.execute(
         select(
-            func.sum(ReimbursementItemRow.invoiced_cents).over().label("invoiced_cents"),
-            func.sum(ReimbursementItemRow.reimbursed_cents).over().label("reimbursed_cents"),
-            ReimbursementItemRow.statement_id,
+            item.submission_id,
+            func.sum(item.invoiced_cents)
+            .over(partition_by=item.submission_id)
+            .label("invoiced_cents"),
+            func.sum(item.reimbursed_cents)
+            .over(partition_by=item.submission_id)
+            .label("reimbursed_cents"),
+            item.statement_id,
             StatementRow.posted_at,
         )
-        .join_from(ReimbursementItemRow, StatementRow)
-        .where(ReimbursementItemRow.submission_id == submission_id)
-        .order_by(StatementRow.posted_at.desc())
-        .limit(1)
+        .join_from(item, StatementRow)
+        .where(item.submission_id.in_(submission_ids))
+        .order_by(StatementRow.posted_at)
     )
-    row = result.one_or_none()
-    return Reimbursement.model_validate(row) if row else None
+    return {row.submission_id: Reimbursement.model_validate(row) for row in result}

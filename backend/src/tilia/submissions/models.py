@@ -32,6 +32,7 @@ class SubmissionRow(Base):
     __tablename__ = "submissions"
     __table_args__ = (
         Index(None, "contract_id", "created_at", "id"),
+        Index(None, "contract_id", "changed_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "created_at", "id"),
         Index(
@@ -61,7 +62,10 @@ class SubmissionRow(Base):
             persisted=True,
         )
     )
+    replaces_id: Mapped[UUID | None] = mapped_column(ForeignKey("submissions.id"))
+    replaced_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("submissions.id"))
     created_at: Mapped[InsertTimestamp]
+    changed_at: Mapped[InsertTimestamp]
     decided_at: Mapped[datetime | None]
 
     files: Mapped[list["SubmissionFileRow"]] = relationship(

@@ -16,6 +16,7 @@ from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.mailbox.notices import queue_notice
 from tilia.pagination import Keyset
+from tilia.submission_changes import lock_submissions, mark_submissions_changed
 from tilia.submissions.models import SubmissionRow, SubmissionStatus
 from tilia.submissions.schemas import (
     BackofficeSubmission,
@@ -64,28 +65,30 @@ async def decide_submission(
 ) -> None:
     """A decision is final. Repeating it changes nothing and notifies no one."""
     async with session.begin():
-        contract_id = await session.scalar(
-            update(SubmissionRow)
-            .filter_by(id=submission_id, status=SubmissionStatus.SENT)
-            .values(
-                status=decision.status, reject_reason=decision.reject_reason, decided_at=func.now()
-            )
-            .returning(SubmissionRow.contract_id)
-        )
-        if contract_id is None:
-            submission = await load_submission(session, submission_id)
-            if submission.status != decision.status:
-                raise ConflictError(
-                    ErrorCode.INVALID_STATUS_TRANSITION,
-                    f"status={submission.status} cannot change to status={decision.status}",
-                )
-            return
+        submission = await load_submission(session, submission_id)
         # FOR KEY SHARE keeps the account, if there is one, until its notice is queued.
         account_id = await session.scalar(
             select(AccountRow.id)
-            .filter_by(contract_id=contract_id)
+            .filter_by(contract_id=submission.contract_id)
             .with_for_update(read=True, key_share=True)
         )
+        await lock_submissions(session, submission.contract_id)
+        await session.refresh(submission, ["status"])
+        if submission.status == decision.status:
+            return
+        if submission.status != SubmissionStatus.SENT:
+            raise ConflictError(
+                ErrorCode.INVALID_STATUS_TRANSITION,
+                f"status={submission.status} cannot change to status={decision.status}",
+            )
+        await session.execute(
+            update(SubmissionRow)
+            .filter_by(id=submission_id)
+            .values(
+                status=decision.status, reject_reason=decision.reject_reason, decided_at=func.now()
+            )
+        )
+        await mark_submissions_changed(session, submission.contract_id, [submission_id])
         if account_id is None:
             return
         if decision.status == SubmissionStatus.REJECTED:

@@ -12,6 +12,7 @@ from tilia.files.inspection import MEBIBYTE, MediaType
 from tilia.files.storage import AppStorage
 from tilia.files.transfer import build_download, describe_download
 from tilia.middleware import BodyLimit
+from tilia.pagination import PageRequest
 from tilia.sessions.dependencies import CurrentPrincipal
 from tilia.submissions import review, service, upload
 from tilia.submissions.schemas import (
@@ -22,6 +23,7 @@ from tilia.submissions.schemas import (
     Duplicate,
     DuplicateRequest,
     FileIndex,
+    SubmissionChangePage,
     SubmissionDecision,
     SubmissionDetail,
     SubmissionFilter,
@@ -54,7 +56,10 @@ async def create_submission(
     cipher: AppCipher,
     storage: AppStorage,
 ) -> SubmissionDetail:
-    """Submit documents. A repeated `id` returns the first submission, before any validation."""
+    """Submit documents. A repeated `id` returns the first submission, before any validation.
+
+    A `replacesId` that already has a replacement answers 409 `already_replaced`.
+    """
     account_id = principal.account_id
     metered_request = meter_upload(request, account_id, DAILY_UPLOAD_LIMIT)
     async with open_form(metered_request, session, storage, BODY_LIMIT) as receiver:
@@ -71,6 +76,17 @@ async def list_submissions(
 ) -> SubmissionListPage:
     """List the account's submissions, newest first."""
     return await service.list_submissions(session, principal.account_id, filters)
+
+
+@router.get("/submissions/changes")
+async def list_submission_changes(
+    request: Annotated[PageRequest, Query()],
+    principal: CurrentPrincipal,
+    session: ReadSession,
+    cipher: AppCipher,
+) -> SubmissionChangePage:
+    """List the submissions that were created or changed after `cursor`, in that order."""
+    return await service.list_changes(session, cipher, principal.account_id, request)
 
 
 @router.post("/submissions/duplicates")

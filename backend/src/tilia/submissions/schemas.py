@@ -41,7 +41,9 @@ class SubmissionForm(SubmissionIdForm):
     file_names: list[FileName] = Field(
         [], description="Parallel to `pages`; replaces the parts' own names. Empty for no name."
     )
-    replaces_id: UUID | None = Field(None, description="The rejected submission that this fixes.")
+    replaces_id: UUID | None = Field(
+        None, description="The rejected submission that this fixes. Any other id is ignored."
+    )
 
     @model_validator(mode="after")
     def complete_file_names(self) -> Self:
@@ -68,6 +70,8 @@ class Submission(Schema):
     sent_at: datetime
     original_posted: bool
     needs_attention: bool
+    replaces_id: UUID | None
+    replaced_by_id: UUID | None
 
 
 class SubmissionListPage(Page[Submission]):
@@ -92,6 +96,12 @@ class SubmissionDetail(Submission):
     files: list[SubmissionFile]
     history: list[StatusChange]
     reimbursement: Reimbursement | None
+
+
+class SubmissionChangePage(Schema):
+    items: list[SubmissionDetail]
+    end_cursor: str | None = Field(description="The `cursor` that returns all later changes.")
+    has_more: bool
 
 
 class SubmissionUpdate(Schema):

@@ -1,5 +1,6 @@
 """A policyholder's view of their submissions."""
 
+from collections.abc import Callable
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
@@ -10,13 +11,17 @@ from tilia.accounts.models import AccountRow
 from tilia.database import Reader
 from tilia.encryption import Cipher
 from tilia.errors import NotFoundError
-from tilia.pagination import Keyset
-from tilia.statements.service import find_reimbursement
+from tilia.events.schemas import EventType
+from tilia.events.service import publish_event
+from tilia.pagination import Keyset, PageRequest, build_readable_items
+from tilia.statements.service import find_reimbursements
+from tilia.submission_changes import lock_submissions, mark_submissions_changed
 from tilia.submissions.models import SubmissionFileRow, SubmissionRow, SubmissionStatus
 from tilia.submissions.schemas import (
     Duplicate,
     StatusChange,
     Submission,
+    SubmissionChangePage,
     SubmissionDetail,
     SubmissionFile,
     SubmissionFilter,
@@ -27,6 +32,7 @@ from tilia.submissions.schemas import (
 # A query without ORM attributes skips the ORM's compilation and row loading.
 COLUMNS = SubmissionRow.__table__.columns
 NEWEST_FIRST = Keyset(COLUMNS.created_at, COLUMNS.id, descending=True)
+CHANGE_ORDER = Keyset(COLUMNS.changed_at, COLUMNS.id, descending=False)
 LIST_QUERY = select(
     COLUMNS.id,
     COLUMNS.reference,
@@ -39,6 +45,8 @@ LIST_QUERY = select(
     COLUMNS.created_at.label("sent_at"),
     COLUMNS.original_posted,
     COLUMNS.needs_attention,
+    COLUMNS.replaces_id,
+    COLUMNS.replaced_by_id,
 )
 
 
@@ -63,6 +71,28 @@ async def list_submissions(
     return SubmissionListPage.model_validate(page)
 
 
+async def list_changes(
+    session: Reader, cipher: Cipher, account_id: UUID, request: PageRequest
+) -> SubmissionChangePage:
+    query = select(COLUMNS.changed_at, COLUMNS.id).where(match_account(account_id))
+    page = await CHANGE_ORDER.fetch_page(session, query, request, dict)
+    ids = [row["id"] for row in page.items]
+    submissions = await session.scalars(
+        select(SubmissionRow)
+        .where(SubmissionRow.id.in_(ids))
+        .options(joinedload(SubmissionRow.files))
+    )
+    submissions_by_id = {submission.id: submission for submission in submissions.unique()}
+    build_item = await prepare_details(session, cipher, ids)
+    return SubmissionChangePage(
+        items=build_readable_items(
+            page.items, lambda row: build_item(submissions_by_id[row["id"]])
+        ),
+        end_cursor=page.end_cursor,
+        has_more=page.has_more,
+    )
+
+
 async def load_submission(
     session: Reader, submission_id: UUID, *conditions: ColumnElement[bool]
 ) -> SubmissionRow:
@@ -70,6 +100,7 @@ async def load_submission(
         select(SubmissionRow)
         .where(SubmissionRow.id == submission_id, *conditions)
         .options(joinedload(SubmissionRow.files))
+        .execution_options(populate_existing=True)
     )
     submission = submissions.unique().one_or_none()
     if submission is None:
@@ -89,42 +120,72 @@ def get_file(submission: SubmissionRow, index: int) -> SubmissionFileRow:
     return submission.files[index]
 
 
-async def build_detail(
-    session: Reader, cipher: Cipher, submission: SubmissionRow
-) -> SubmissionDetail:
+def list_history(submission: SubmissionRow) -> list[StatusChange]:
     history = [StatusChange(status=SubmissionStatus.SENT, occurred_at=submission.sent_at)]
     if submission.decided_at:
         history.append(StatusChange(status=submission.status, occurred_at=submission.decided_at))
-    return SubmissionDetail(
+    return history
+
+
+def list_files(cipher: Cipher, submission: SubmissionRow) -> list[SubmissionFile]:
+    return [
+        SubmissionFile(
+            index=file.index,
+            name=cipher.decrypt_optional_text(file.encrypted_name, submission.id),
+            media_type=file.media_type,
+            page_count=file.page_count,
+            byte_count=file.byte_count,
+        )
+        for file in submission.files
+    ]
+
+
+async def prepare_details(
+    session: Reader, cipher: Cipher, submission_ids: list[UUID]
+) -> Callable[[SubmissionRow], SubmissionDetail]:
+    """Load the statements' data for all `submission_ids`, and return the builder of a detail."""
+    reimbursements = await find_reimbursements(session, submission_ids)
+    return lambda submission: SubmissionDetail(
         **Submission.model_validate(submission).model_dump(),
         note=cipher.decrypt_optional_text(submission.encrypted_note, submission.id),
-        files=[
-            SubmissionFile(
-                index=file.index,
-                name=cipher.decrypt_optional_text(file.encrypted_name, submission.id),
-                media_type=file.media_type,
-                page_count=file.page_count,
-                byte_count=file.byte_count,
-            )
-            for file in submission.files
-        ],
-        history=history,
-        reimbursement=await find_reimbursement(session, submission.id),
+        files=list_files(cipher, submission),
+        history=list_history(submission),
+        reimbursement=reimbursements.get(submission.id),
     )
+
+
+async def build_detail(
+    session: Reader, cipher: Cipher, submission: SubmissionRow
+) -> SubmissionDetail:
+    build_item = await prepare_details(session, cipher, [submission.id])
+    return build_item(submission)
+
+
+async def lock_own_submissions(session: AsyncSession, account_id: UUID) -> UUID:
+    """Lock the submissions of the account's contract, and return the contract's id."""
+    contract_id = await session.scalar(select(select_contract_id(account_id)))
+    if contract_id is None:
+        raise NotFoundError(f"No account has id={account_id}")
+    await lock_submissions(session, contract_id)
+    return contract_id
 
 
 async def update_submission(
     session: AsyncSession, account_id: UUID, submission_id: UUID, changes: SubmissionUpdate
 ) -> SubmissionRow:
     async with session.begin():
+        contract_id = await lock_own_submissions(session, account_id)
         submission = await load_own_submission(session, account_id, submission_id)
         if changes.original_posted is not None:
             submission.original_posted = changes.original_posted
-        # Dismissing in advance would hide a later rejection.
-        if changes.dismissed is not None and submission.status == SubmissionStatus.REJECTED:
+        # Dismissing in advance would hide a later rejection, and a replaced one stays dismissed.
+        is_rejected = submission.status == SubmissionStatus.REJECTED
+        if changes.dismissed is not None and is_rejected and submission.replaced_by_id is None:
             submission.dismissed = changes.dismissed
         await session.flush()
         await session.refresh(submission, ["needs_attention"])
+        await mark_submissions_changed(session, contract_id, [submission_id])
+        await publish_event(session, account_id, EventType.SUBMISSION_SAVED, submission_id)
     return submission
 
 

@@ -3,17 +3,20 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.encryption import Cipher
 from tilia.errors import ConflictError, ContentTooLargeError, ErrorCode, InvalidInputError
+from tilia.events.schemas import EventType
+from tilia.events.service import publish_event
 from tilia.files.forms import FormReceiver, UploadedFile
 from tilia.files.inspection import FileProperties
 from tilia.files.inspector import inspect_files
 from tilia.files.service import retain_files
 from tilia.files.storage import FileStorage
+from tilia.submission_changes import mark_submissions_changed
 from tilia.submissions.models import (
     REFERENCE_SEQUENCE,
     SubmissionFileRow,
@@ -26,7 +29,7 @@ from tilia.submissions.schemas import (
     SubmissionForm,
     SubmissionIdForm,
 )
-from tilia.submissions.service import match_account, select_contract_id
+from tilia.submissions.service import lock_own_submissions, match_account
 
 
 async def receive_submission(
@@ -108,6 +111,22 @@ def build_file_row(
     )
 
 
+async def find_replaced_submission(
+    session: AsyncSession, contract_id: UUID, form: SubmissionForm
+) -> SubmissionRow | None:
+    replaced = await session.scalar(
+        select(SubmissionRow).filter_by(
+            id=form.replaces_id, contract_id=contract_id, status=SubmissionStatus.REJECTED
+        )
+    )
+    if replaced and replaced.replaced_by_id not in {None, form.id}:
+        raise ConflictError(
+            ErrorCode.ALREADY_REPLACED,
+            f"replacesId={replaced.id} has replacedById={replaced.replaced_by_id}",
+        )
+    return replaced
+
+
 async def insert_submission(
     session: AsyncSession,
     cipher: Cipher,
@@ -115,17 +134,21 @@ async def insert_submission(
     form: SubmissionForm,
     files: list[SubmissionFileRow],
 ) -> None:
+    contract_id = await lock_own_submissions(session, account_id)
+    replaced = await find_replaced_submission(session, contract_id, form)
     serial_number = await session.scalar(REFERENCE_SEQUENCE.next_value())
     inserted_id = await session.scalar(
         insert(SubmissionRow)
         .values(
             id=form.id,
-            contract_id=select_contract_id(account_id),
+            contract_id=contract_id,
             reference=f"S-{datetime.now(UTC):%y}-{serial_number:06}",
             type=form.type,
             foreign=form.foreign,
             encrypted_note=cipher.encrypt_optional_text(form.note, form.id),
             page_count=sum(file.page_count for file in files),
+            replaces_id=replaced.id if replaced else None,
+            original_posted=bool(replaced and replaced.original_posted and form.foreign),
         )
         .on_conflict_do_nothing(index_elements=[SubmissionRow.id])
         .returning(SubmissionRow.id)
@@ -135,10 +158,10 @@ async def insert_submission(
         return
     session.add_all(files)
     await retain_files(session, [file.file_key for file in files])
-    if form.replaces_id:
-        await session.execute(
-            update(SubmissionRow)
-            .filter_by(id=form.replaces_id, status=SubmissionStatus.REJECTED)
-            .where(match_account(account_id))
-            .values(dismissed=True)
-        )
+    changed_ids = [form.id]
+    if replaced:
+        replaced.replaced_by_id = form.id
+        replaced.dismissed = True
+        changed_ids.append(replaced.id)
+    await mark_submissions_changed(session, contract_id, changed_ids)
+    await publish_event(session, account_id, EventType.SUBMISSION_SAVED, form.id)
