@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useExactAlarmSetting } from '../../hooks/reminders/useExactAlarmSetting';
+import { useExactAlarmSetting } from '../../hooks/useExactAlarmSetting';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
 import { Notice } from '../Notice';

@@ -1,33 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useExactAlarmSetting } from './useExactAlarmSetting';
 import { findOverlappingSchedule } from '../../domain/record/schedules';
 import { toCalendarDate } from '../../utils/dates';
 import { useConfirmation } from '../useConfirmation';
-import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
-import { useNotificationPermission } from '../useNotificationPermission';
+import { useNotificationRequest } from '../useNotificationRequest';
 import { useReminderLabels } from './useReminders';
 import { useServices } from '../useServices';
-
-function usePermissionRequest() {
-  const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const { request } = useNotificationPermission();
-  const exactAlarmSetting = useExactAlarmSetting();
-
-  return useMutationWithErrorToast(async () => {
-    const { granted } = await request.mutateAsync();
-    if (!granted || !exactAlarmSetting.isPending) return;
-    const isConfirmed = await requestConfirmation({
-      title: t('reminders.exactAlarm.title'),
-      message: t('reminders.exactAlarm.message'),
-      confirmLabel: t('common.openSettings'),
-      cancelLabel: t('common.notNow'),
-      variant: 'primary',
-    });
-    if (isConfirmed) exactAlarmSetting.openSetting();
-  });
-}
 
 /**
  * Returns `saveReminder(reminder)`, which confirms an overlapping schedule, saves, and then requests
@@ -38,7 +16,7 @@ export function useSaveReminder() {
   const { record, reminders } = useServices();
   const labels = useReminderLabels();
   const requestConfirmation = useConfirmation();
-  const permissionRequest = usePermissionRequest();
+  const permissionRequest = useNotificationRequest();
 
   async function confirmOverlap(reminder) {
     const { entries } = record.store.getState();

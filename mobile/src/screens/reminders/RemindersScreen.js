@@ -30,8 +30,8 @@ import { Text } from '../../components/Text';
 import { listLogPartitions } from '../../domain/record/partitions';
 import { useRecordStatus, useRecordStore } from '../../hooks/record/useRecord';
 import { useAgenda } from '../../hooks/reminders/useAgenda';
-import { useExactAlarmSetting } from '../../hooks/reminders/useExactAlarmSetting';
 import { useReminders } from '../../hooks/reminders/useReminders';
+import { useExactAlarmSetting } from '../../hooks/useExactAlarmSetting';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 

@@ -1,12 +1,11 @@
 import { useSelector } from '@tanstack/react-form';
-import isEqual from 'fast-deep-equal';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
 import { AttachmentsField } from './AttachmentsField';
 import { DisputedValuesNotice } from './DisputedValuesNotice';
+import { DraftPersistence, RestoredDraftNotice } from './EditorDraft';
 import { useEntryAttachmentPicker } from './useEntryAttachmentPicker';
 import { useEntrySubmission } from './useEntrySubmission';
 import { Button } from '../../../components/Button';
@@ -16,15 +15,11 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Headline } from '../../../components/Headline';
 import { Column, Overlay } from '../../../components/layout';
 import { CaptureView } from '../../../components/media/CaptureView';
-import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { MAX_ATTACHMENT_COUNT } from '../../../domain/record/fieldSchemas';
 import { KINDS } from '../../../domain/record/kinds';
 import { usePersonName } from '../../../hooks/record/useRecord';
-import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useServices } from '../../../hooks/useServices';
-import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 
 /** Covers the editor, which keeps its input and scroll position. */
 function EditorCamera({ title, picker, onClose }) {
@@ -51,57 +46,6 @@ function EditorCamera({ title, picker, onClose }) {
         onClose={onClose}
       />
     </Overlay>
-  );
-}
-
-/**
- * Saves the form's values as its draft and asks before they are discarded. It is a component so
- * that a keystroke renders it alone and not the form.
- */
-function DraftPersistence({ form, draft, initialValues, isSubmitted }) {
-  const { recordDrafts } = useServices();
-  const values = useSelector(form.store, (state) => state.values);
-  const isChanged = !isEqual(values, initialValues);
-
-  useUnsavedChangesGuard(isChanged && !isSubmitted, {
-    onDiscard: () => recordDrafts.deleteDraft(draft.id),
-  });
-
-  useEffect(() => {
-    if (!isSubmitted) recordDrafts.saveDraft({ ...draft, values, isChanged });
-  }, [recordDrafts, draft, values, isChanged, isSubmitted]);
-
-  useEffect(
-    () => () => {
-      recordDrafts.deleteDraftIfUnchanged(draft.id);
-    },
-    [recordDrafts, draft.id],
-  );
-
-  return null;
-}
-
-function RestoredDraftNotice({ onDiscard }) {
-  const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-
-  async function confirmDiscard() {
-    const isConfirmed = await requestConfirmation({
-      title: t('record.draft.discardQuestion'),
-      message: t('common.unsavedChanges.message'),
-      confirmLabel: t('common.discard'),
-    });
-    if (isConfirmed) onDiscard();
-  }
-
-  return (
-    <Notice
-      tone="info"
-      icon={RotateCcw}
-      title={t('record.draft.restoredTitle')}
-      message={t('record.draft.restoredMessage')}
-      actions={[{ label: t('record.draft.discard'), onPress: confirmDiscard }]}
-    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useEditorDraft } from './EditorDraft';
 import { EditorForm } from './EditorForm';
 import { PendingRecordScreen } from '../../../components/record/PendingRecordScreen';
 import { getSectionKind } from '../../../domain/record/sections';
@@ -15,7 +16,7 @@ function toFormValues(emptyValues, value) {
 }
 
 function LoadedEntryEditor({ section, emptyValues, continuation, ...props }) {
-  const { record, recordDrafts, adapters } = useServices();
+  const { record } = useServices();
   const route = useRoute();
   const { entryId, personId, prefill, page } = route.params ?? {};
   const kind = getSectionKind(section);
@@ -23,34 +24,19 @@ function LoadedEntryEditor({ section, emptyValues, continuation, ...props }) {
 
   // The editor keeps the entry as it was on opening, so that a merge cannot change the form.
   const [openedEntry] = useState(() => record.store.getState().entries[kind].get(entryId));
-  const [restoredDraft] = useState(() => recordDrafts.findDraft(draftRoute));
-  // If a merge has deleted the entry, only its draft still knows the person.
-  const [initialValues, setInitialValues] = useState(() =>
-    toFormValues(
-      emptyValues,
-      openedEntry?.value ?? { ...prefill, personId: restoredDraft?.values.personId },
-    ),
-  );
-  const createDraft = (values = initialValues) => ({
-    id: adapters.crypto.createUuid(),
+  const { draft, initialValues, startDraft, discardRestoredDraft } = useEditorDraft({
     route: draftRoute,
     section,
-    values,
-    openedVersions: openedEntry?.versions ?? [],
-    isChanged: false,
+    openedEntry,
+    // If a merge has deleted the entry, only its draft still knows the person.
+    buildInitialValues: (restoredDraft) =>
+      toFormValues(
+        emptyValues,
+        openedEntry?.value ?? { ...prefill, personId: restoredDraft?.values.personId },
+      ),
   });
-  const [draft, setDraft] = useState(() => restoredDraft ?? createDraft());
-
-  function discardRestoredDraft() {
-    recordDrafts.deleteDraft(draft.id);
-    setDraft(createDraft());
-  }
-
-  function continueEditing(savedValues) {
-    const nextValues = toFormValues(emptyValues, continuation.onContinue(savedValues));
-    setInitialValues(nextValues);
-    setDraft(createDraft(nextValues));
-  }
+  const continueEditing = (savedValues) =>
+    startDraft(toFormValues(emptyValues, continuation.onContinue(savedValues)));
 
   return (
     <EditorForm

@@ -1,6 +1,6 @@
-import { useFlag } from '../useFlag';
-import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
-import { useServices } from '../useServices';
+import { useFlag } from './useFlag';
+import { useMutationWithErrorToast } from './useMutationWithErrorToast';
+import { useServices } from './useServices';
 
 /** The exact-alarm permission cannot be queried, so it is pending until its setting is opened. */
 export function useExactAlarmSetting() {
