@@ -6,6 +6,7 @@ export { default as help } from './help.json';
 export { default as invoices } from './invoices.json';
 export { default as mailbox } from './mailbox.json';
 export { default as media } from './media.json';
+export { default as medicines } from './medicines.json';
 export { default as people } from './people.json';
 export { default as profile } from './profile.json';
 export { default as record } from './record.json';

@@ -1,10 +1,40 @@
 import { PERSONAL_ENTRY } from './common';
 import { uniteLists } from './person';
+import { describeDates, describeWholeDosage } from '../describeDosage';
 import { keepDosageHistory, uniteHistories } from '../dosageHistory';
+import { formatMedicineName } from '../fieldTexts';
 import { scheduleSchema } from '../scheduleSchemas';
 
 const listReferencedIds = ({ personId, medicineId, planId }) =>
   [personId, medicineId, planId].filter(Boolean);
+
+function describeFields({ medicineId, planId, dosage, isNotifying }, context) {
+  const { t, entries } = context;
+  const medicine = entries.medicine.get(medicineId)?.value;
+  const plan = entries.plan.get(planId)?.value;
+  return [
+    {
+      name: 'medicineId',
+      label: t('record.sections.medicine.one'),
+      text: medicine && formatMedicineName(medicine),
+    },
+    {
+      name: 'dosage',
+      label: t('medicines.fields.dosage'),
+      text: describeWholeDosage(dosage, context),
+    },
+    {
+      name: 'isNotifying',
+      label: t('medicines.fields.isNotifying'),
+      text: t(isNotifying ? 'reminders.on' : 'reminders.off'),
+    },
+    {
+      name: 'planId',
+      label: t('record.sections.plan.one'),
+      text: plan && describeDates({ startDate: plan.validFrom, endDate: plan.validTo }, context),
+    },
+  ];
+}
 
 /**
  * How a person takes a medicine. A plan lists it as an item, and Reminders as a reminder.
@@ -25,5 +55,5 @@ export const scheduleKind = {
   listReferencedIds,
   applyDeletions: (value, deletedIds) =>
     listReferencedIds(value).some((id) => deletedIds.has(id)) ? null : value,
-  describeFields: () => [],
+  describeFields,
 };
