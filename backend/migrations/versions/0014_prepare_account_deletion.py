@@ -39,10 +39,12 @@ def upgrade() -> None:
         sa.Column("next_poll_at", sa.DateTime(timezone=True), index=True),
         sa.Column("poll_failing_since", sa.DateTime(timezone=True)),
     )
+    op.create_table("deleted_accounts", sa.Column("id_digest", sa.LargeBinary(), primary_key=True))
 
 
 def downgrade() -> None:
     """Fails, and changes nothing, while a submission's contract has no account."""
+    op.drop_table("deleted_accounts")
     op.drop_table("visit_cancellations")
     replace_owner_column(
         "contract_id",

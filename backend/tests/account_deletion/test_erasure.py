@@ -63,7 +63,10 @@ async def used_account(api, mailbox_policyholder, prescription, submission):
 
 async def test_the_used_account_has_rows_in_every_table(connection, used_account):
     """A new table fails this until `used_account` fills it, so the next test covers it."""
-    assert ALL_TABLES - await list_used_tables(connection) == {"visit_cancellations"}
+    assert ALL_TABLES - await list_used_tables(connection) == {
+        "visit_cancellations",
+        "deleted_accounts",
+    }
 
 
 async def test_only_the_contract_and_the_sent_documents_stay(
@@ -76,7 +79,9 @@ async def test_only_the_contract_and_the_sent_documents_stay(
     await delete_account()
     await run_jobs()
 
-    assert await list_used_tables(connection) == SERVER_TABLES | INSURER_TABLES
+    assert await list_used_tables(connection) == SERVER_TABLES | INSURER_TABLES | {
+        "deleted_accounts"
+    }
     stored_names = {path.name for path in app.state.storage.directory.rglob("*") if path.is_file()}
     assert stored_names == {key.hex for key in submitted_keys}
     dump = await dump_database(connection)
@@ -90,7 +95,7 @@ async def test_another_account_keeps_its_data(connection, used_account, other_po
     await other_policyholder.client.post("/account/deletion", json={"password": PASSWORD})
 
     assert await count_rows(connection, "accounts") == 1
-    assert await list_used_tables(connection) == used_tables
+    assert await list_used_tables(connection) == used_tables | {"deleted_accounts"}
 
 
 async def test_the_back_office_still_processes_a_submission(

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.api import PASSWORD, read_error, read_json
@@ -41,6 +43,12 @@ async def test_the_status_needs_no_session(client, policyholder, delete_account)
     after = read_json(await client.post("/account/deletion/status", json=body))
 
     assert (before, after) == ({"isDeleted": False}, {"isDeleted": True})
+
+
+async def test_an_account_that_a_restored_backup_lacks_is_not_deleted(client):
+    response = await client.post("/account/deletion/status", json={"accountId": str(uuid4())})
+
+    assert read_json(response) == {"isDeleted": False}
 
 
 @pytest.mark.parametrize(

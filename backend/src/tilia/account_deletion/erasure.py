@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.account_deletion.models import DeletedAccountRow, hash_account_id
 from tilia.accounts.models import AccountRow
 from tilia.authentication.service import revoke_sessions
 from tilia.emails.models import OutboxEmailRow
@@ -66,3 +67,4 @@ async def erase_account(session: AsyncSession, account_id: UUID) -> None:
         await session.execute(delete(model).filter_by(account_id=account_id))
     await revoke_sessions(session, account_id)
     await session.execute(delete(AccountRow).filter_by(id=account_id))
+    session.add(DeletedAccountRow(id_digest=hash_account_id(account_id)))

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.account_deletion.erasure import erase_account, lock_account_data
+from tilia.account_deletion.models import DeletedAccountRow, hash_account_id
 from tilia.accounts.models import AccountRow
 from tilia.accounts.passwords import verify_password
 from tilia.authentication.schemas import LoginRequest
@@ -13,7 +14,7 @@ from tilia.throttling.service import Throttle
 
 
 async def is_account_deleted(session: Reader, account_id: UUID) -> bool:
-    return not await session.scalar(select(exists().where(AccountRow.id == account_id)))
+    return await session.get(DeletedAccountRow, hash_account_id(account_id)) is not None
 
 
 async def delete_own_account(
