@@ -163,3 +163,33 @@ async def test_concurrently_repeated_id_leaves_one_file(policyholder, storage_di
 
     assert (await upload_attachment(policyholder, "a", generate_chunks())).status_code == 204
     assert len(list_stored_files(storage_directory)) == file_count + 1
+
+
+async def upload_large_attachment(app, policyholder, connection):
+    await upload_attachment(policyholder, "x-ray", bytes(3 * MEBIBYTE))
+    key = await connection.fetchval("SELECT file_key FROM sync_attachments")
+    return app.state.storage.get_path(key)
+
+
+@pytest.mark.parametrize(
+    "damage_file",
+    [lambda path: path.write_bytes(path.read_bytes()[:-1]), lambda path: path.unlink()],
+    ids=["truncated", "deleted"],
+)
+async def test_a_damaged_file_is_reported_before_its_first_byte(
+    app, policyholder, connection, damage_file
+):
+    damage_file(await upload_large_attachment(app, policyholder, connection))
+
+    response = await policyholder.client.get("/sync/attachments/x-ray")
+
+    assert read_error(response) == (404, "not_found")
+
+
+async def test_a_file_on_an_unmounted_volume_does_not_count_as_lost(app, policyholder, connection):
+    (await upload_large_attachment(app, policyholder, connection)).unlink()
+    app.state.storage.marker_path.rmdir()
+
+    response = await policyholder.client.get("/sync/attachments/x-ray")
+
+    assert response.status_code == 503

@@ -14,7 +14,7 @@ from uuid import UUID
 import aiofiles.os
 from fastapi import Depends, Request
 
-from tilia.encryption import Cipher
+from tilia.encryption import Cipher, DecryptionError
 from tilia.file_encryption import FileEncryptor, decrypt_file
 
 MARKER_PREFIX = "installation-"
@@ -116,6 +116,21 @@ class FileStorage:
         """
         with await asyncio.to_thread(self.open_ciphertext, key) as file:
             yield iterate_in_thread(await asyncio.to_thread(decrypt_file, file, self.cipher, key))
+
+    async def is_file_intact(self, key: UUID) -> bool:
+        """Authenticate the whole file. Raise OSError if the storage itself is unavailable."""
+
+        def read_file() -> None:
+            with self.open_ciphertext(key) as file:
+                for _chunk in decrypt_file(file, self.cipher, key):
+                    pass
+
+        try:
+            await asyncio.to_thread(read_file)
+        except (DecryptionError, FileNotFoundError):
+            await self.check_health()
+            return False
+        return True
 
     async def delete_file(self, key: UUID) -> None:
         # On an unmounted volume, every file would count as deleted.

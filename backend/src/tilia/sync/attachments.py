@@ -1,5 +1,6 @@
 """The end-to-end encrypted files of an account's record. They exist only beside its blob."""
 
+import logging
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select
@@ -16,18 +17,25 @@ from tilia.sync.files import Upload, release_sync_files, reserve_file, write_res
 from tilia.sync.models import SyncAttachmentRow, SyncBlobRow
 from tilia.sync.quota import MAX_ACCOUNT_BYTE_COUNT, check_quota, lock_sync_data
 
+logger = logging.getLogger(__name__)
+
 
 async def list_attachment_ids(session: Reader, account_id: UUID) -> list[str]:
     query = select(SyncAttachmentRow.id).filter_by(account_id=account_id)
     return list(await session.scalars(query.order_by(SyncAttachmentRow.id)))
 
 
-async def load_attachment(
-    session: Reader, account_id: UUID, attachment_id: str
+async def load_intact_attachment(
+    session: Reader, storage: FileStorage, account_id: UUID, attachment_id: str
 ) -> SyncAttachmentRow:
+    """Damage found during the download would look like a broken connection to the phone."""
     attachment = await session.get(SyncAttachmentRow, (account_id, attachment_id))
     if attachment is None:
         raise NotFoundError(f"No attachment has id={attachment_id}")
+    await session.close()
+    if not await storage.is_file_intact(attachment.file_key):
+        logger.error("file_key=%s is missing or damaged", attachment.file_key)
+        raise NotFoundError(f"The file of the attachment id={attachment_id} is missing or damaged")
     return attachment
 
 

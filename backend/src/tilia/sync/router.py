@@ -220,7 +220,9 @@ async def list_sync_attachments(
 async def download_sync_attachment(
     id: AttachmentId, principal: CurrentPrincipal, session: ReadSession, storage: AppStorage
 ) -> Response:
-    attachment = await attachments.load_attachment(session, principal.account_id, id)
+    attachment = await attachments.load_intact_attachment(
+        session, storage, principal.account_id, id
+    )
     return StoredFileResponse(storage, attachment.file_key, OCTET_STREAM, attachment.byte_count)
 
 

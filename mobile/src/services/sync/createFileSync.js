@@ -30,7 +30,6 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
   let checkedAt = null;
 
   const isMissing = ({ id }) => record.store.getState().missingFileIds.has(id);
-  const getRemoteState = ({ id }) => store.getState().fileCheck?.remoteFiles?.[id];
 
   function setRemoteState({ id }, remoteState) {
     store.setState(({ fileCheck }) => ({
@@ -152,16 +151,12 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
     checkedAt = Date.now();
   }
 
-  /**
-   * Downloads every intact file that the server has and this phone lacks. A file that is known to be
-   * unreadable may fail again, because the user has been warned of it.
-   */
+  /** Downloads every intact file that the server has and this phone lacks, or rejects. */
   async function downloadMissingFiles(assertActive) {
     const files = listFiles((await record.getSnapshot()).versions).filter(isMissing);
     const transferFile = (file) =>
       transfers.downloadFile(file).catch((error) => {
-        const isKnownFailure = isFileFailure(error) && getRemoteState(file) === 'unreadable';
-        if (error.code !== 'sync_file_damaged' && !isKnownFailure) throw error;
+        if (error.code !== 'sync_file_damaged') throw error;
       });
     await runQueues([{ files, transferFile }], assertActive);
   }

@@ -10,9 +10,8 @@ const REPAIR_REQUEST_BODY = Uint8Array.of(1);
  */
 export const getRepairRequestId = (fileId) => `repair-${fileId}`;
 
-/** Whether a download's `error` can be the fault of that file. A 502 is a proxy's broken stream. */
-export const isFileFailure = ({ code, status }) =>
-  ['sync_file_damaged', 'network_unreachable'].includes(code) || [500, 502].includes(status);
+/** Whether a download's `error` can be the fault of that file. */
+export const isFileFailure = ({ code, status }) => code === 'sync_file_damaged' || status === 500;
 
 /** Moves one file as its stored ciphertext, which is authenticated first in both directions. */
 export function createFileTransfers({ crypto, record, storage, syncApi }) {
