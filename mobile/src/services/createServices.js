@@ -148,7 +148,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
 
   const paymentCodes = createPaymentCodeReader({ crashReporter, media, qrScanner });
 
-  const invoices = createInvoiceService({ record });
+  const invoices = createInvoiceService({ record, session });
 
   const submissionApi = createSubmissionApi({ api });
   const uploadQueue = createUploadQueue({ storage });

@@ -7,6 +7,7 @@ export const MAX_ATTACHMENT_COUNT = 30;
 export const entryIdSchema = z.string().min(1);
 export const calendarDateSchema = z.iso.date();
 export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+export const percentSchema = z.int().min(0).max(100);
 export const textSchema = z.string().trim().max(MAX_TEXT_LENGTH);
 export const requiredTextSchema = textSchema.min(1);
 

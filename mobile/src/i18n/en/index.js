@@ -1,6 +1,8 @@
 export { default as auth } from './auth.json';
+export { default as beihilfe } from './beihilfe.json';
 export { default as checkups } from './checkups.json';
 export { default as common } from './common.json';
+export { default as costs } from './costs.json';
 export { default as dataExport } from './dataExport.json';
 export { default as help } from './help.json';
 export { default as invoices } from './invoices.json';

@@ -1,33 +1,49 @@
-import { BLANK_INVOICE } from '../../domain/invoices/invoices';
+import { BLANK_INVOICE, getInvoices } from '../../domain/invoices/invoices';
+import { buildRateTable, getRates } from '../../domain/invoices/rates';
 import { buildSave, combineEdits } from '../../domain/record/edits';
 import { KINDS } from '../../domain/record/kinds';
 import { toCalendarDate } from '../../utils/dates';
 
 const KIND = 'invoice';
 
-function buildInvoiceEdit(entries, { invoiceId, changes }, author) {
+/** An invoice keeps its rates for as long as it keeps its person. */
+function applyRates(entries, { invoiceId, value }, rateTable) {
+  const previousValue = getInvoices(entries).get(invoiceId)?.value ?? value;
+  const storedPersonId = entries.invoice.get(invoiceId)?.value.personId;
+  const isSamePerson = [previousValue.personId, storedPersonId].includes(value.personId);
+  if (value.rates && isSamePerson) return value;
+  return { ...value, rates: getRates(rateTable, value.personId) };
+}
+
+function buildInvoiceEdit(entries, { invoiceId, changes, rateTable }, author) {
   const { value = BLANK_INVOICE, versions = [] } = entries.invoice.get(invoiceId) ?? {};
   const changedFields = typeof changes === 'function' ? changes(value) : changes;
+  const changedValue = KINDS[KIND].schema.parse({ ...value, ...changedFields });
   const save = {
     kind: KIND,
     entryId: invoiceId,
-    value: KINDS[KIND].schema.parse({ ...value, ...changedFields }),
+    value: applyRates(entries, { invoiceId, value: changedValue }, rateTable),
     openedVersions: versions,
   };
   return buildSave(entries, save, author);
 }
 
 /** Writes the private details of submissions to the record. */
-export function createInvoiceService({ record }) {
+export function createInvoiceService({ record, session }) {
   /**
    * Applies `changes`, an object of fields or a function from the current value to one, in one
    * transaction with `otherRows`. A submission gets its entry with its first detail.
    */
   function updateInvoices(invoiceIds, changes, otherRows) {
-    const buildEdit = (entries, author) =>
-      combineEdits(
-        invoiceIds.map((invoiceId) => buildInvoiceEdit(entries, { invoiceId, changes }, author)),
+    function buildEdit(entries, author) {
+      const { account } = session.store.getState();
+      const rateTable = buildRateTable(account, [...entries.person.values()]);
+      return combineEdits(
+        invoiceIds.map((invoiceId) =>
+          buildInvoiceEdit(entries, { invoiceId, changes, rateTable }, author),
+        ),
       );
+    }
     return record.applyEdit(invoiceIds, buildEdit, otherRows);
   }
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { PERSONAL_ENTRY } from './common';
+import { joinLabels } from '../../../utils/joinLabels';
 import {
   attachmentsSchema,
   createOptionalTextSchema,
@@ -8,6 +9,7 @@ import {
   optionalDateSchema,
   optionalNotesSchema,
   optionalTextSchema,
+  percentSchema,
 } from '../fieldSchemas';
 import { createFieldDescribers } from '../fieldTexts';
 
@@ -17,7 +19,22 @@ const MAX_IBAN_LENGTH = 34;
 const MAX_REFERENCE_LENGTH = 140;
 
 const withNullDefault = (schema) => schema.nullable().default(null);
+const centsSchema = z.int().min(0).max(MAX_AMOUNT_CENTS);
 const getEarliestKnown = (values) => values.filter(Boolean).sort()[0] ?? null;
+
+const ratesSchema = z.looseObject({
+  coveragePercent: percentSchema,
+  beihilfePercent: percentSchema,
+  deductibleCents: centsSchema,
+  premiumRefundCents: centsSchema,
+});
+
+function describeRates({ coveragePercent, beihilfePercent }, t) {
+  return joinLabels(
+    t('costs.payerRates.insurer', { percent: coveragePercent }),
+    beihilfePercent > 0 && t('costs.payerRates.beihilfe', { percent: beihilfePercent }),
+  );
+}
 
 /**
  * The private details of a submission. Its id is that of the first submission, and stays through
@@ -32,7 +49,7 @@ export const invoiceKind = {
   schema: z.object({
     personId: withNullDefault(entryIdSchema),
     provider: optionalTextSchema,
-    amountCents: withNullDefault(z.int().min(0).max(MAX_AMOUNT_CENTS)),
+    amountCents: withNullDefault(centsSchema),
     invoiceDate: optionalDateSchema,
     treatmentDate: optionalDateSchema,
     dueDate: optionalDateSchema,
@@ -41,6 +58,15 @@ export const invoiceKind = {
     iban: createOptionalTextSchema(MAX_IBAN_LENGTH),
     reference: createOptionalTextSchema(MAX_REFERENCE_LENGTH),
     privateNote: optionalNotesSchema,
+
+    /** The person's rates when the invoice was entered. A later tariff does not change them. */
+    rates: withNullDefault(ratesSchema),
+    /** What the insurer paid according to a statement that came by post. */
+    postalReimbursementCents: withNullDefault(centsSchema),
+    beihilfeFiledDate: optionalDateSchema,
+    beihilfePaidCents: withNullDefault(centsSchema),
+    /** The family does not claim this invoice from Beihilfe. */
+    isBeihilfeWaived: z.boolean().default(false),
 
     keptAt: withNullDefault(z.iso.datetime()),
     type: withNullDefault(z.string()),
@@ -52,7 +78,7 @@ export const invoiceKind = {
   }),
   startsBlank: true,
   listFields: ['attachments'],
-  fieldCombiners: { paidDate: getEarliestKnown },
+  fieldCombiners: { paidDate: getEarliestKnown, beihilfeFiledDate: getEarliestKnown },
   listReferencedIds: () => [],
   applyDeletions: (value) => value,
   getName: ({ provider, payee }) => provider ?? payee,
@@ -72,6 +98,9 @@ export const invoiceKind = {
         describeField(name, formatters.formatDate),
       ),
       ...['payee', 'iban', 'reference', 'privateNote', 'note'].map((name) => describeField(name)),
+      describeField('rates', (rates) => describeRates(rates, t)),
+      describeField('postalReimbursementCents', formatters.formatMoney),
+      describeField('beihilfePaidCents', formatters.formatMoney),
       describeField('type', (type) => t(`submissions.types.${type}`)),
       createFieldDescribers(value, context).describeFiles(),
     ];

@@ -6,10 +6,12 @@ import {
   calendarDateSchema,
   entryIdSchema,
   optionalNotesSchema,
+  percentSchema,
   requiredTextSchema,
 } from '../fieldSchemas';
 import { createFieldDescribers } from '../fieldTexts';
 
+export const MAX_BEIHILFE_DEADLINE_MONTHS = 60;
 export const RELATIONS = ['self', 'partner', 'child', 'other'];
 
 export const uniteLists = (lists) => [...new Set(lists.flat())].sort();
@@ -26,6 +28,10 @@ export const personKind = {
     attachments: attachmentsSchema.unwrap().optional(),
     /** The insurer's id of the co-insured person on the contract that this person is. */
     coInsuredId: z.string().nullish(),
+    /** Overrides the Beihilfe rate of the person's tariff. */
+    beihilfePercent: percentSchema.nullish(),
+    /** The family's filing deadline. Only the policyholder's entry has it. */
+    beihilfeDeadlineMonths: z.int().min(1).max(MAX_BEIHILFE_DEADLINE_MONTHS).nullish(),
     /** The people merged into this one. Their marks in the log keep these ids. */
     formerIds: z.array(entryIdSchema).optional(),
     /** For each medicine that such a merge removed, the id of the one that it kept. */
@@ -52,6 +58,8 @@ export const personKind = {
       describeDate('birthDate'),
       describeText('relation', (relation) => context.t(`record.relations.${relation}`)),
       describeText('allergies'),
+      describeText('beihilfePercent', (percent) => context.t('costs.percent', { percent })),
+      describeText('beihilfeDeadlineMonths'),
       describeFiles(),
     ];
   },

@@ -1,0 +1,209 @@
+import { getRates } from './rates';
+import { addCalendarMonths } from '../../utils/calendar';
+import { toCalendarDate } from '../../utils/dates';
+import { sortByKey } from '../../utils/sortByKey';
+
+// A payer may round half a cent the other way.
+const ROUNDING_TOLERANCE_CENTS = 1;
+const INSURER_STATES_BY_STATUS = { draft: 'kept', rejected: 'rejected' };
+const DECIDED_STATES = ['paid', 'reduced', 'refused'];
+
+/**
+ * @typedef {object} PayerShare
+ * @property {string} state
+ * @property {number | null} expectedCents The estimate of the payer's whole share, if there is one.
+ * @property {number} receivedCents
+ * @property {number} pendingCents The part of the estimate that is still awaited.
+ * @property {number} shortfallCents By how much a decided payment is below the estimate.
+ *
+ * @typedef {object} Shares The payers' `receivedCents` and `pendingCents`, `ownCents` and
+ *   `unassignedCents` add up to `amountCents`.
+ * @property {number | null} amountCents
+ * @property {string | null} personId
+ * @property {string | null} insuredId The person whose deductible and premium refund apply.
+ * @property {string} date The treatment date, or the closest date that is known.
+ * @property {import('./rates').Rates | null} rates
+ * @property {PayerShare & { deductedCents: number }} insurer
+ *   Its `state` is kept, rejected, pending, paid, reduced or refused.
+ * @property {PayerShare & { deadline: string } | null} beihilfe
+ *   Its `state` is toFile, overdue, waived, filed, paid, reduced or refused.
+ * @property {number} ownCents Negative if the payments exceed the amount.
+ * @property {number} unassignedCents The remainder, if it may be another payer's as well.
+ * @property {number} pendingCents
+ * @property {boolean} isSettled No payer is awaited.
+ */
+
+export const applyPercent = (cents, percent) => Math.round((cents * percent) / 100);
+export const getYear = (date) => Number(date.slice(0, 4));
+export const isDecided = ({ state }) => DECIDED_STATES.includes(state);
+export const isShort = ({ state }) => state === 'reduced' || state === 'refused';
+
+function getShortfallCents(expectedCents, receivedCents) {
+  const differenceCents = (expectedCents ?? 0) - receivedCents;
+  return differenceCents > ROUNDING_TOLERANCE_CENTS ? differenceCents : 0;
+}
+
+function decideShare(expectedCents, receivedCents) {
+  const shortfallCents = getShortfallCents(expectedCents, receivedCents);
+  const isRefused = receivedCents === 0 && (expectedCents === null || shortfallCents > 0);
+  const paidState = shortfallCents > 0 ? 'reduced' : 'paid';
+  const state = isRefused ? 'refused' : paidState;
+  return { state, expectedCents, receivedCents, pendingCents: 0, shortfallCents };
+}
+
+/**
+ * A `reimbursement` with invoicedCents=0 holds only further payments and reclaims. The first
+ * payment then came by post, and the user enters it as `postalReimbursementCents`.
+ */
+function readInsurerPayment({ reimbursement, invoice }) {
+  const hasFirstPayment = reimbursement?.invoicedCents > 0;
+  const postalCents = hasFirstPayment ? null : (invoice?.postalReimbursementCents ?? null);
+  return {
+    hasDecision: hasFirstPayment || postalCents !== null,
+    receivedCents: Math.max(0, (postalCents ?? 0) + (reimbursement?.reimbursedCents ?? 0)),
+  };
+}
+
+function buildClaim(row, rateTable) {
+  const { invoice, reimbursement, createdAt } = row;
+  const personId = invoice?.personId ?? null;
+  const rates = invoice?.rates ?? getRates(rateTable, personId);
+  const amountCents = invoice?.amountCents ?? (reimbursement?.invoicedCents || null);
+  const hasEstimate = rates !== null && amountCents !== null;
+  return {
+    row,
+    personId,
+    insuredId: personId ?? rateTable.soleInsuredId,
+    rates,
+    amountCents,
+    date: invoice?.treatmentDate ?? invoice?.invoiceDate ?? toCalendarDate(new Date(createdAt)),
+    coveredCents: hasEstimate ? applyPercent(amountCents, rates.coveragePercent) : null,
+    ...readInsurerPayment(row),
+  };
+}
+
+/**
+ * The insurer chooses from which invoices it takes the deductible, so the deductible first explains
+ * the gaps in payments without a stated reason, then those with one. Sent and kept invoices follow.
+ */
+function getDeductionRank({ row, hasDecision }) {
+  if (hasDecision) return row.reimbursement?.items?.some(({ reason }) => reason) ? 1 : 0;
+  return row.status === 'draft' ? 3 : 2;
+}
+
+/** Returns the part of its person's yearly deductible that falls on each claim. */
+function allocateDeductibles(claims) {
+  const deductibleClaims = claims.filter(
+    ({ row, rates, coveredCents, hasDecision }) =>
+      coveredCents !== null &&
+      rates.deductibleCents > 0 &&
+      (hasDecision || row.status !== 'rejected'),
+  );
+  const getOrder = (claim) => `${getDeductionRank(claim)}/${claim.date}/${claim.row.id}`;
+  const usedCentsByYear = new Map();
+  const deductions = new Map();
+  for (const claim of sortByKey(deductibleClaims, getOrder)) {
+    const yearKey = `${claim.insuredId}/${getYear(claim.date)}`;
+    const usedCents = usedCentsByYear.get(yearKey) ?? 0;
+    const gapCents = claim.coveredCents - claim.receivedCents;
+    const deductedCents = Math.max(0, Math.min(gapCents, claim.rates.deductibleCents - usedCents));
+    usedCentsByYear.set(yearKey, usedCents + deductedCents);
+    deductions.set(claim, deductedCents);
+  }
+  return deductions;
+}
+
+function buildInsurerShare(claim, deductedCents) {
+  const { row, amountCents, coveredCents, hasDecision, receivedCents } = claim;
+  const expectedCents = coveredCents === null ? null : coveredCents - deductedCents;
+  if (hasDecision) return { ...decideShare(expectedCents, receivedCents), deductedCents };
+
+  const state = INSURER_STATES_BY_STATUS[row.status] ?? 'pending';
+  const isAwaited = state === 'pending' && expectedCents !== null;
+  const unpaidCents = amountCents - (row.invoice?.beihilfePaidCents ?? 0);
+  const pendingCents = isAwaited
+    ? Math.max(0, Math.min(expectedCents, unpaidCents) - receivedCents)
+    : 0;
+  return { state, expectedCents, receivedCents, pendingCents, shortfallCents: 0, deductedCents };
+}
+
+/** Beihilfe pays at most what the insurer leaves. */
+function estimateBeihilfeCents({ amountCents, rates }, insurer) {
+  if (insurer.expectedCents === null) return null;
+  const insurerCents = isDecided(insurer)
+    ? insurer.receivedCents
+    : Math.max(insurer.expectedCents, insurer.receivedCents);
+  const shareCents = applyPercent(amountCents, rates.beihilfePercent);
+  return Math.max(0, Math.min(shareCents, amountCents - insurerCents));
+}
+
+function getFilingState(invoice, deadline, today) {
+  if (invoice?.beihilfeFiledDate) return 'filed';
+  if (invoice?.isBeihilfeWaived) return 'waived';
+  return deadline < today ? 'overdue' : 'toFile';
+}
+
+function buildBeihilfeShare(claim, insurer, { rateTable, today }) {
+  const { invoice } = claim.row;
+  const paidCents = invoice?.beihilfePaidCents ?? null;
+  const isClaimed = paidCents !== null || Boolean(invoice?.beihilfeFiledDate);
+  if (!isClaimed && !(claim.rates?.beihilfePercent > 0)) return null;
+
+  const expectedCents = estimateBeihilfeCents(claim, insurer);
+  const deadline = addCalendarMonths(
+    invoice?.invoiceDate ?? claim.date,
+    rateTable.beihilfeDeadlineMonths,
+  );
+  if (paidCents !== null) return { ...decideShare(expectedCents, paidCents), deadline };
+
+  const state = getFilingState(invoice, deadline, today);
+  const pendingCents = isBeihilfeAwaited({ state }) ? (expectedCents ?? 0) : 0;
+  return { state, expectedCents, receivedCents: 0, pendingCents, shortfallCents: 0, deadline };
+}
+
+function isBeihilfeAwaited(beihilfe) {
+  return beihilfe?.state === 'toFile' || beihilfe?.state === 'filed';
+}
+
+function buildShares(claim, deductedCents, context) {
+  const { amountCents, personId, insuredId, date, rates } = claim;
+  const insurer = buildInsurerShare(claim, deductedCents);
+  const beihilfe = buildBeihilfeShare(claim, insurer, context);
+  const pendingCents = insurer.pendingCents + (beihilfe?.pendingCents ?? 0);
+  const receivedCents = insurer.receivedCents + (beihilfe?.receivedCents ?? 0);
+  const remainderCents = amountCents === null ? 0 : amountCents - receivedCents - pendingCents;
+  // After the deadline, the family may have filed the invoice without recording it.
+  const overdueCents = beihilfe?.state === 'overdue' ? (beihilfe.expectedCents ?? 0) : 0;
+  const unassignedCents = rates === null ? Math.max(0, remainderCents) : overdueCents;
+  return {
+    amountCents,
+    personId,
+    insuredId,
+    date,
+    rates,
+    insurer,
+    beihilfe,
+    ownCents: remainderCents - unassignedCents,
+    unassignedCents,
+    pendingCents,
+    isSettled: isDecided(insurer) && !isBeihilfeAwaited(beihilfe),
+  };
+}
+
+/**
+ * Splits each invoice between the insurer, Beihilfe and the family. `rows` must be all of the
+ * family's, since a deductible spans a year, and must not include one that was resent.
+ *
+ * @param {{ id, type, status, createdAt, reimbursement, invoice }[]} rows
+ * @param {{ rateTable: object, today: string }} context
+ * @returns {Map<string, Shares>} By row id. A contract document has none.
+ */
+export function computeShares(rows, context) {
+  const claims = rows
+    .filter(({ type }) => type !== 'contractDoc')
+    .map((row) => buildClaim(row, context.rateTable));
+  const deductions = allocateDeductibles(claims);
+  return new Map(
+    claims.map((claim) => [claim.row.id, buildShares(claim, deductions.get(claim) ?? 0, context)]),
+  );
+}
