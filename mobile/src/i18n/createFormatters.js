@@ -51,6 +51,9 @@ export function createFormatters(language) {
     /** Without a currency or grouping, as a money field and a banking app take it. */
     formatAmount: (cents) => amountFormat.format(cents / 100),
     formatMoney: (cents) => moneyFormat.format(cents / 100),
+    /** Omits the cents of a whole amount, and never rounds. */
+    formatShortMoney: (cents) =>
+      (cents % 100 === 0 ? roundedMoneyFormat : moneyFormat).format(cents / 100),
     formatRoundedMoney: (cents) => roundedMoneyFormat.format(cents / 100),
     formatByteCount: (byteCount) =>
       byteCount < MEBIBYTE

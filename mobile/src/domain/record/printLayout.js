@@ -26,6 +26,12 @@ const STYLES = `
   th:first-child { width: 37%; }
   th:last-child { width: 30%; }
   td:first-child { font-weight: 600; }
+  .figures { table-layout: auto; }
+  .figures th { width: auto; }
+  .figures td { font-weight: normal; overflow-wrap: anywhere; }
+  .figures td:first-child, .figures td.figure { white-space: nowrap; }
+  .figures .total td { font-weight: 600; }
+  .figure { text-align: right; }
   th, footer, .muted { color: ${textMuted}; font-weight: normal; }
   th, footer, .overline { font-size: 0.85em; }
   footer { margin-top: 2em; }
@@ -47,20 +53,31 @@ function renderText(printText, orLabel) {
   return `<mark><span>${first}</span> ${otherSpans.join(' ')}</mark>`;
 }
 
-function renderSection({ heading, items = [], isAlert, columns, rows = [] }, render) {
-  const renderCells = (tagName, cells) =>
-    `<tr>${cells.map((cell) => `<${tagName}>${render(cell)}</${tagName}>`).join('')}</tr>`;
+function renderTable({ columns, rows, totalRow, figureColumnCount = 0 }, render) {
+  const renderClass = (name, isSet) => (isSet ? ` class="${name}"` : '');
+  function renderRow(tagName, cells) {
+    const renderCell = (cell, index) =>
+      `<${tagName}${renderClass('figure', index >= columns.length - figureColumnCount)}>${render(cell)}</${tagName}>`;
+    return `<tr${renderClass('total', cells === totalRow)}>${cells.map(renderCell).join('')}</tr>`;
+  }
+  const bodyRows = totalRow ? [...rows, totalRow] : rows;
+  return `<table${renderClass('figures', figureColumnCount > 0)}><thead>${renderRow('th', columns)}</thead>
+         <tbody>${bodyRows.map((cells) => renderRow('td', cells)).join('')}</tbody></table>`;
+}
+
+function renderSection(section, render) {
+  const { heading, items = [], isAlert, rows = [] } = section;
   const content =
     rows.length > 0
-      ? `<table><thead>${renderCells('th', columns)}</thead>
-         <tbody>${rows.map((cells) => renderCells('td', cells)).join('')}</tbody></table>`
+      ? renderTable(section, render)
       : `<p class="${isAlert ? 'alert' : 'muted'}">${items.map(render).join(', ')}</p>`;
   return `<h2>${render(heading)}</h2>${content}`;
 }
 
 /**
  * Returns a printable HTML page from `PrintText`s. A section is `{ heading, columns, rows }`, and
- * shows its `items` as a paragraph when it has no rows. `conflictNote` appears with alternatives.
+ * shows its `items` as a paragraph when it has no rows. Its last `figureColumnCount` columns hold
+ * amounts, which a `totalRow` can sum. `conflictNote` appears with alternatives.
  */
 export function renderPrintPage({
   overline,

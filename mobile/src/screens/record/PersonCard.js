@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ConflictChip } from './ConflictChip';
 import { DueChip } from './DueChip';
-import { PersonAvatar } from './PersonAvatar';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
+import { PersonAvatar } from '../../components/record/PersonAvatar';
 import { describeAlternatives, describeName } from '../../domain/record/alternatives';
 import { isUrgent } from '../../domain/record/vaccinations';
 import { useDueDateLists } from '../../hooks/record/useDueDateLists';

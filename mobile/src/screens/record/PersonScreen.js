@@ -8,7 +8,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CurrentCheckupRow } from './checkups/CurrentCheckupRow';
-import { PersonAvatar } from './PersonAvatar';
 import { RecentEntries } from './RecentEntries';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
@@ -20,6 +19,7 @@ import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ConflictNotice } from '../../components/record/ConflictNotice';
+import { PersonAvatar } from '../../components/record/PersonAvatar';
 import { UnavailableEntryScreen } from '../../components/record/UnavailableEntryScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

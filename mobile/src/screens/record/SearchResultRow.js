@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { PersonAvatar } from './PersonAvatar';
 import { ListRow } from '../../components/ListRow';
+import { PersonAvatar } from '../../components/record/PersonAvatar';
 import { describeAlternatives, describeName } from '../../domain/record/alternatives';
 import { getEntryDate, getSection } from '../../domain/record/sections';
 import { usePersonName } from '../../hooks/record/useRecord';

@@ -7,13 +7,14 @@ import { toCalendarDate } from '../../utils/dates';
 const PAGE_RENDERERS = { person: renderSummaryPage, plan: renderPlanPage };
 
 export function createRecordSharing({ files, localization: { i18n }, media, printer, record }) {
-  /** Returns the bytes of a PDF of a plan, or of a person's summary. */
-  async function createPdf(entry) {
-    const html = PAGE_RENDERERS[entry.kind](record.store.getState().entries, entry, {
+  const renderEntry = (entry) =>
+    PAGE_RENDERERS[entry.kind](record.store.getState().entries, entry, {
       t: i18n.t,
       formatters: createFormatters(i18n.language),
       today: toCalendarDate(new Date()),
     });
+
+  async function printHtml(html) {
     const uri = await printer.createPdf(html);
     try {
       return await files.readTemporaryFile(uri);
@@ -22,17 +23,24 @@ export function createRecordSharing({ files, localization: { i18n }, media, prin
     }
   }
 
-  /** Opens the share sheet with the PDF of `createPdf`. */
-  async function sharePdf(entry) {
+  /** Opens the share sheet with a PDF of `html`. `baseName` becomes part of a path. */
+  async function shareHtmlAsPdf(html, baseName) {
     // The printer gives its file a random name, which the recipient would see.
-    const name = `${i18n.t(`record.print.fileNames.${entry.kind}`)}.pdf`;
-    const uri = await createPdf(entry)
-      .then((bytes) => files.writeTemporaryFile({ name, bytes }))
+    const uri = await printHtml(html)
+      .then((bytes) => files.writeTemporaryFile({ name: `${baseName}.pdf`, bytes }))
       .catch((cause) => {
-        throw new AppError('pdf_creation_failed', `Printing kind=${entry.kind} failed`, { cause });
+        throw new AppError('pdf_creation_failed', `Printing baseName=${baseName} failed`, {
+          cause,
+        });
       });
     await media.sharePlaintextCopy({ uri, mediaType: MEDIA_TYPES.pdf });
   }
 
-  return { createPdf, sharePdf };
+  return {
+    /** Returns the bytes of a PDF of a plan, or of a person's summary. */
+    createPdf: async (entry) => printHtml(renderEntry(entry)),
+    sharePdf: async (entry) =>
+      shareHtmlAsPdf(renderEntry(entry), i18n.t(`record.print.fileNames.${entry.kind}`)),
+    shareHtmlAsPdf,
+  };
 }

@@ -1,5 +1,5 @@
-import { Avatar } from '../../components/Avatar';
 import { usePeople } from '../../hooks/record/useRecord';
+import { Avatar } from '../Avatar';
 
 const PERSON_TONES = ['brand', 'info', 'accent', 'warning'];
 
