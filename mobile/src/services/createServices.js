@@ -35,7 +35,9 @@ import { STORAGE_CACHES, STORAGE_MIGRATIONS } from './storageMigrations';
 import { createDraftService } from './submissions/createDraftService';
 import { createKeptInvoices } from './submissions/createKeptInvoices';
 import { createSubmissionApi } from './submissions/createSubmissionApi';
+import { createSubmissionIndex } from './submissions/createSubmissionIndex';
 import { createSubmissionNotifications } from './submissions/createSubmissionNotifications';
+import { createSubmissionRows } from './submissions/createSubmissionRows';
 import { createSubmissionUploader } from './submissions/createSubmissionUploader';
 import { createUploadQueue } from './submissions/createUploadQueue';
 import { createUploadWorker } from './submissions/createUploadWorker';
@@ -152,6 +154,15 @@ export function createServices(adapters, { pendingSignIn } = {}) {
 
   const submissionApi = createSubmissionApi({ api });
   const uploadQueue = createUploadQueue({ storage });
+  const submissionIndex = createSubmissionIndex({
+    crashReporter,
+    liveUpdates,
+    serverAccess,
+    storage,
+    submissionApi,
+    uploadQueue,
+  });
+  const submissionRows = createSubmissionRows({ record, session, submissionIndex, uploadQueue });
   const keptInvoices = createKeptInvoices({ crypto, invoices, record, uploadQueue });
   const submissionDraft = createDraftService({
     attachmentImporter,
@@ -247,6 +258,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       readReceiptQueue.start,
       recordDrafts.start,
       record.start,
+      submissionIndex.start,
       sync.start,
       notificationScheduler.start,
       notificationTaps.start,
@@ -293,6 +305,8 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     storage,
     submissionApi,
     submissionDraft,
+    submissionIndex,
+    submissionRows,
     sync,
     uploadQueue,
     uploadWorker,

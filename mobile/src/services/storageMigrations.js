@@ -1,4 +1,5 @@
 import { migrateToVersion2 } from './record/migrateToVersion2';
+import { SUBMISSION_INDEX_COLLECTIONS } from './submissions/createSubmissionIndex';
 
 /**
  * The device storage's migrations, in ascending order of `version`. A released one never changes.
@@ -15,4 +16,5 @@ const STATEMENT_QUERY_ID = /^tanstack-query-\["(mailbox|statements)"/;
 export const STORAGE_CACHES = [
   { collection: 'cachedQueries', isRetained: (id) => STATEMENT_QUERY_ID.test(id) },
   { collection: 'downloads', isRetained: (id) => STATEMENT_DOWNLOAD_ID.test(id) },
+  ...SUBMISSION_INDEX_COLLECTIONS.map((collection) => ({ collection, isRetained: () => false })),
 ];

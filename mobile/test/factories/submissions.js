@@ -25,8 +25,25 @@ export function buildSubmission(overrides) {
   };
 }
 
-/** Makes the mock server list `submissions` and serve their details and files. */
-export function serveSubmissions({ adapters: { server } }, submissions) {
+/** Returns a handler of `GET /submissions/changes` that notices changes to `submissions`. */
+function createChangeFeed(submissions) {
+  const servedTexts = new Map();
+  return ({ params: { cursor, limit } }) => {
+    const knownTexts = servedTexts.get(cursor) ?? [];
+    const changedItems = submissions.filter((item) => !knownTexts.includes(JSON.stringify(item)));
+    const items = changedItems.slice(0, limit);
+    const endCursor = items.length > 0 ? randomUUID() : cursor;
+    servedTexts.set(endCursor, [...knownTexts, ...items.map((item) => JSON.stringify(item))]);
+    return [200, { items, endCursor, hasMore: changedItems.length > limit }];
+  };
+}
+
+/**
+ * Makes the mock server serve `submissions`, which the test may change later, and their files.
+ * Resolves once the index of launched services has them.
+ */
+export async function serveSubmissions({ adapters: { server }, submissionIndex }, submissions) {
+  server.onGet('/submissions/changes').reply(createChangeFeed(submissions));
   server.onGet('/submissions').reply(({ params: { cursor, ...filters } }) => {
     const items = submissions.filter((item) =>
       Object.entries(filters).every(([name, value]) => item[name] === value),
@@ -36,6 +53,7 @@ export function serveSubmissions({ adapters: { server } }, submissions) {
   for (const submission of submissions)
     server.onGet(`/submissions/${submission.id}`).reply(() => [200, submission]);
   server.onGet(/\/submissions\/.+\/files\/\d+/).reply(200, new Uint8Array([1, 2, 3]).buffer);
+  await submissionIndex?.refresh();
 }
 
 /** Adds a photo, whose content is `text`, to the draft. `overrides` can make it a PDF. */

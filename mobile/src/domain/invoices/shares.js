@@ -161,7 +161,7 @@ function buildBeihilfeShare(claim, insurer, { rateTable, today }) {
   return { state, expectedCents, receivedCents: 0, pendingCents, shortfallCents: 0, deadline };
 }
 
-function isBeihilfeAwaited(beihilfe) {
+export function isBeihilfeAwaited(beihilfe) {
   return beihilfe?.state === 'toFile' || beihilfe?.state === 'filed';
 }
 

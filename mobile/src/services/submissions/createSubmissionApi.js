@@ -1,19 +1,36 @@
-import { zDuplicate, zSubmissionDetail, zSubmissionListPage } from '../../api/generated/schemas';
+import {
+  zDuplicate,
+  zSubmissionChangePage,
+  zSubmissionDetail,
+  zSubmissionListPage,
+} from '../../api/generated/schemas';
+
+const CHANGE_PAGE_SIZE = 100;
 
 export const getSubmissionFileUrl = (id, index) => `/submissions/${id}/files/${index}`;
+
+const addFileUrls = (submission) => ({
+  ...submission,
+  files: submission.files.map((file) => ({
+    ...file,
+    url: getSubmissionFileUrl(submission.id, file.index),
+  })),
+});
 
 export function createSubmissionApi({ api }) {
   const listSubmissions = (params) =>
     api.requestJson(zSubmissionListPage, { url: '/submissions', params });
 
-  async function getSubmission(id) {
-    const submission = await api.requestJson(zSubmissionDetail, { url: `/submissions/${id}` });
-    const files = submission.files.map((file) => ({
-      ...file,
-      url: getSubmissionFileUrl(id, file.index),
-    }));
-    return { ...submission, files };
+  async function listChanges(cursor) {
+    const page = await api.requestJson(zSubmissionChangePage, {
+      url: '/submissions/changes',
+      params: { cursor, limit: CHANGE_PAGE_SIZE },
+    });
+    return { ...page, items: page.items.map(addFileUrls) };
   }
+
+  const getSubmission = async (id) =>
+    addFileUrls(await api.requestJson(zSubmissionDetail, { url: `/submissions/${id}` }));
 
   const updateSubmission = (id, changes) =>
     api.request({ method: 'patch', url: `/submissions/${id}`, data: changes });
@@ -25,5 +42,5 @@ export function createSubmissionApi({ api }) {
       data: { sha256 },
     });
 
-  return { listSubmissions, getSubmission, updateSubmission, findDuplicate };
+  return { listSubmissions, listChanges, getSubmission, updateSubmission, findDuplicate };
 }

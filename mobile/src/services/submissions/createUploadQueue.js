@@ -79,8 +79,9 @@ export function createUploadQueue({ storage }) {
     saveChanges(submission, { status: 'rejected', rejectCode });
 
   async function removeSubmission(id) {
-    await storage.commit({ deletes: [{ collection: COLLECTION, id }] });
+    // The worker must not start the upload while the row is being deleted.
     removeFromMemory(id);
+    await storage.commit({ deletes: [{ collection: COLLECTION, id }] });
   }
 
   /** Deletes a submission for the user, unless its upload began while they were confirming. */
@@ -90,8 +91,6 @@ export function createUploadQueue({ storage }) {
     if (status !== 'queued' && status !== 'rejected') {
       throw new AppError('submission_in_transit', `The submission id=${id} has status=${status}`);
     }
-    // The worker must not start the upload while the row is being deleted.
-    removeFromMemory(id);
     try {
       await removeSubmission(id);
     } catch (error) {
