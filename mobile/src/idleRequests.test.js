@@ -17,7 +17,7 @@ const buildPage = (items) => ({ items, nextCursor: null });
 
 function mockHomeRoutes(server) {
   server.onGet('/mailbox').reply(200, buildMailbox());
-  server.onGet('/statements/summary').reply(200, { unreadCount: 0, years: [] });
+  server.onGet('/statements/summary').reply(200, { unreadCount: 0, years: [], unlinkedItems: [] });
   server.onGet('/statements').reply(200, buildPage([]));
   server.onGet('/submissions').reply(200, buildPage([]));
   server.onGet('/visits').reply(200, buildPage([buildScheduledVisit()]));

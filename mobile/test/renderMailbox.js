@@ -18,11 +18,12 @@ function mockStatementRoutes(server, statements) {
   server.onGet('/statements/summary').reply(() => {
     const years = [...new Set(statements.map(getStatementYear))].map((year) => ({
       year,
+      mailboxCount: filterByYear(year).length,
       unreadCount: countUnread(filterByYear(year)),
       invoicedCents: sumField(filterByYear(year), 'invoicedCents'),
       reimbursedCents: sumField(filterByYear(year), 'reimbursedCents'),
     }));
-    return [200, { unreadCount: countUnread(statements), years }];
+    return [200, { unreadCount: countUnread(statements), years, unlinkedItems: [] }];
   });
   server.onGet('/statements').reply(({ params }) => replyWithPage(filterByYear(params.year)));
   server.onPost('/statements/search').reply(({ data }) => {

@@ -43,6 +43,8 @@ class ErrorCode(StrEnum):
 
     NO_PENDING_EMAIL = auto()
     UNKNOWN_SUBMISSION = auto()
+    UNKNOWN_STATEMENT = auto()
+    REIMBURSEMENT_OUT_OF_RANGE = auto()
 
     REVISION_REQUIRED = auto()
     REVISION_CONFLICT = auto()

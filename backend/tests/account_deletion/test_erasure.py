@@ -5,7 +5,7 @@ from fastapi import Response
 
 from tests.support.api import PASSWORD, read_ids, read_json
 from tests.support.database import backdate_column, count_rows, dump_database
-from tests.support.mailbox import EMAIL_ADDRESS
+from tests.support.mailbox import EMAIL_ADDRESS, update_mailbox
 from tests.support.statements import post_statement
 from tests.support.submissions import create_submission
 from tests.support.sync import create_blob, upload_month
@@ -16,7 +16,13 @@ from tilia.visits.cancellations import send_cancellations
 
 ALL_TABLES = set(Base.metadata.tables)
 SERVER_TABLES = {"installation", "encryption_keys"}
-INSURER_TABLES = {"contracts", "submissions", "submission_files", "statement_deliveries"}
+INSURER_TABLES = {
+    "contracts",
+    "submissions",
+    "submission_files",
+    "statement_deliveries",
+    "postal_items",
+}
 
 
 async def list_used_tables(connection):
@@ -52,6 +58,8 @@ def build_items(submission):
 async def used_account(api, mailbox_policyholder, prescription, submission):
     """The account of `policyholder`, after it has used every feature."""
     policyholder = mailbox_policyholder
+    read_json(await post_statement(api, policyholder.policy_number, items=build_items(submission)))
+    await update_mailbox(policyholder, enabled=False)
     read_json(await post_statement(api, policyholder.policy_number, items=build_items(submission)))
     await upload_month(policyholder, (await create_blob(policyholder)).headers["ETag"])
     for name in ("x-ray", "letter"):

@@ -17,6 +17,7 @@ from tests.support.database import create_temporary_database, upgrade_database
 from tests.support.documents import list_stored_files
 from tests.support.environment import OTHER_ENCRYPTION_KEY
 from tests.support.mailbox import confirm_email
+from tests.support.statements import post_statement
 from tilia.installation.checks import InstallationError
 from tilia.mailbox.delivery import deliver_emails
 
@@ -104,6 +105,16 @@ EXPECTED_DATA = {
 async def test_data_opens_without_manual_steps(run_worker, smtp_server):
     async with run_worker() as api:
         assert await read_all_data(api, smtp_server) == EXPECTED_DATA
+
+
+async def test_released_statement_can_be_replaced(run_worker):
+    async with run_worker() as api:
+        client = api.create_client(read_json(await api.log_in(EXPECTED["userId"]))["accessToken"])
+        policy_number = read_json(await client.get("/account"))["policyNumber"]
+
+        read_json(await post_statement(api, policy_number, replacesId=EXPECTED["statementId"]))
+
+        assert read_json(await client.get(f"/statements/{EXPECTED['statementId']}"))["replaced"]
 
 
 async def test_data_opens_under_the_new_key_alone_after_a_rotation(

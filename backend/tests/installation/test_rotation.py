@@ -5,10 +5,14 @@ from uuid import UUID, uuid4
 import pytest
 from sqlalchemy import LargeBinary
 
+from tests.support.api import read_json
+from tests.support.contracts import TARIFF, build_co_insured_person
 from tests.support.documents import JPEG, list_stored_files
 from tests.support.environment import BACKOFFICE_API_KEY, SECRET_SETTINGS
 from tests.support.environment import OTHER_ENCRYPTION_KEY as NEW_KEY
+from tests.support.mailbox import update_mailbox
 from tests.support.servers import wait_until
+from tests.support.statements import post_statement
 from tests.support.submissions import create_submission, download_pages, get_submission
 from tilia.installation import reencryption
 from tilia.installation.checks import InstallationError
@@ -117,6 +121,25 @@ async def test_reencryption_covers_more_rows_than_one_batch(run_worker, monkeypa
     async with run_worker(**OLD_KEY_REMOVED) as api:
         submission = await get_submission(await api.add_device(policyholder), submission)
     assert [file["name"] for file in submission["files"]] == names
+
+
+async def test_reencryption_covers_the_coverage_and_the_reasons(run_worker):
+    coverage = {"tariff": TARIFF, "coInsuredPersons": [build_co_insured_person()]}
+    items = [{"invoicedCents": 900, "reimbursedCents": 0, "reason": NOTE}]
+    async with run_worker() as api:
+        policyholder = await api.create_policyholder(**coverage)
+        await update_mailbox(policyholder, enabled=True)
+        delivery = read_json(await post_statement(api, policyholder.policy_number, items=items))
+
+    async with run_worker(**NEW_KEY_ACTIVE) as api:
+        await reencrypt(api)
+
+    async with run_worker(**OLD_KEY_REMOVED) as api:
+        client = (await api.add_device(policyholder)).client
+        account = read_json(await client.get("/account"))
+        statement = read_json(await client.get(f"/statements/{delivery['id']}"))
+    assert account.items() >= coverage.items()
+    assert statement["items"][0]["reason"] == NOTE
 
 
 async def test_second_reencryption_rewrites_nothing(run_worker, old_submission):

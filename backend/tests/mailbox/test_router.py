@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -29,6 +29,7 @@ async def test_mailbox_starts_off_without_an_address(policyholder):
         "email": None,
         "emailVerified": False,
         "pendingEmail": None,
+        "linkExpiresAt": None,
         "notifyOnStatement": True,
         "notifyOnRejection": True,
     }
@@ -121,6 +122,13 @@ async def test_link_expires_after_24_hours(client, confirmation, connection):
     await backdate_column(connection, "mailboxes", "token_expires_at", timedelta(hours=24))
 
     assert (await confirm_email(client, confirmation)).status_code == 404
+
+
+async def test_mailbox_tells_when_the_link_expires(policyholder, confirmation):
+    mailbox = read_json(await policyholder.client.get("/mailbox"))
+
+    lifetime = datetime.fromisoformat(mailbox["linkExpiresAt"]) - datetime.now(UTC)
+    assert timedelta(hours=23) < lifetime <= timedelta(hours=24)
 
 
 async def test_resend_replaces_the_link(client, policyholder, confirmation, flush_outbox):

@@ -84,6 +84,9 @@ async def test_id_cannot_be_reused_for_another_policy(api, other_policyholder, c
         ({"issuedAt": "9999-12-31"}, "validation_failed"),
         ({"reimbursementItems": "["}, "validation_failed"),
         ({"items": [{"invoicedCents": 1, "reimbursedCents": 2}]}, "validation_failed"),
+        ({"items": [{"invoicedCents": 0, "reimbursedCents": 2}]}, "validation_failed"),
+        ({"items": [{"invoicedCents": 1, "reimbursedCents": -1}]}, "validation_failed"),
+        ({"replacesId": "8c5d1f0a-3b72-4e69-9f14-a60e2d7b5c83"}, "unknown_statement"),
         ({"items": [{"invoicedCents": 18.5, "reimbursedCents": 0}]}, "validation_failed"),
     ],
 )

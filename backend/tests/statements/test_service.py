@@ -79,9 +79,12 @@ async def test_summary_sums_each_year(policyholder, create_statement):
     await create_statement(issuedAt="2027-01-01", items=[ITEM])
     await create_statement(issuedAt="2027-01-02", items=[ITEM])
 
-    assert read_json(await policyholder.client.get("/statements/summary"))["years"] == [
-        {"year": 2027, "unreadCount": 2, "invoicedCents": 37100, "reimbursedCents": 29680},
-        {"year": 2026, "unreadCount": 1, "invoicedCents": 0, "reimbursedCents": 0},
+    years = read_json(await policyholder.client.get("/statements/summary"))["years"]
+
+    names = ("year", "mailboxCount", "unreadCount", "invoicedCents", "reimbursedCents")
+    assert [[totals[name] for name in names] for totals in years] == [
+        [2027, 2, 2, 37100, 29680],
+        [2026, 1, 1, 0, 0],
     ]
 
 

@@ -6,6 +6,7 @@ export function buildMailbox(overrides) {
     email: 'erika@example.org',
     emailVerified: true,
     pendingEmail: null,
+    linkExpiresAt: null,
     notifyOnStatement: true,
     notifyOnRejection: true,
     ...overrides,
@@ -15,6 +16,7 @@ export function buildMailbox(overrides) {
 /** The settings of a new account. */
 export const UNUSED_MAILBOX = { enabled: false, email: null, emailVerified: false };
 
+/** A statement as the server lists it, with the fields of its detail too. */
 export function buildStatement(overrides) {
   return {
     id: randomUUID(),
@@ -22,8 +24,12 @@ export function buildStatement(overrides) {
     issuedAt: '2027-01-04',
     postedAt: '2027-01-04T08:25:00Z',
     read: false,
+    replaced: false,
+    replacesId: null,
+    replacedById: null,
     invoicedCents: 18_550,
     reimbursedCents: 14_840,
+    items: [],
     ...overrides,
   };
 }

@@ -21,6 +21,7 @@ export function buildSubmission(overrides) {
     files: [{ index: 0, name: null, mediaType: 'image/jpeg', pageCount: 1, byteCount: 3 }],
     history: [{ status: 'sent', occurredAt: sentAt }],
     reimbursement: null,
+    postalStatementOn: null,
     ...overrides,
   };
 }

@@ -102,11 +102,7 @@ async def save_contract(
         )
         contract = contracts.one()
         update_encrypted_fields(cipher, contract, request)
-        account_id = await session.scalar(
-            select(ACCOUNTS.c.id).where(ACCOUNTS.c.contract_id == contract.id)
-        )
-        if account_id:
-            await publish_event(session, account_id, EventType.CONTRACT_UPDATED, account_id)
+        await publish_contract_event(session, contract.id, EventType.CONTRACT_UPDATED)
     return build_contract(cipher, contract)
 
 
@@ -122,3 +118,12 @@ def update_encrypted_fields(
         contract.encrypted_co_insured_persons = (
             cipher.encrypt_model(CoInsuredPersonList(persons), contract.id) if persons else None
         )
+
+
+async def publish_contract_event(
+    session: AsyncSession, contract_id: UUID, event_type: EventType
+) -> None:
+    """Publish the event to the contract's account, if it has one."""
+    query = select(ACCOUNTS.c.id).where(ACCOUNTS.c.contract_id == contract_id)
+    if account_id := await session.scalar(query):
+        await publish_event(session, account_id, event_type, account_id)

@@ -16,6 +16,7 @@ OWNER_COLUMN_NAMES = {
     "letters.encrypted_code": "id",
     "outbox_emails.encrypted_token": "account_id",
     "prescriptions.encrypted_content": "id",
+    "reimbursement_items.encrypted_reason": "statement_id",
     "submission_files.encrypted_name": "submission_id",
     "submissions.encrypted_note": "id",
     "visits.encrypted_content": "id",

@@ -25,3 +25,7 @@ class MailboxRow(Base):
     @property
     def email_verified(self) -> bool:
         return self.email is not None
+
+    @property
+    def link_expires_at(self) -> datetime | None:
+        return self.token_expires_at

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 
 from pydantic import AfterValidator, EmailStr, Field
@@ -26,6 +27,7 @@ class Mailbox(Schema):
     email: str | None
     email_verified: bool
     pending_email: str | None
+    link_expires_at: datetime | None = Field(description="Of the link sent to `pendingEmail`.")
     notify_on_statement: bool
     notify_on_rejection: bool
 

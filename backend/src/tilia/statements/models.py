@@ -2,7 +2,7 @@ from datetime import date
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Uuid, column, table
+from sqlalchemy import BigInteger, ForeignKey, Index, Text, Uuid, column, false, table
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tilia.accounts.models import AccountRow
@@ -10,7 +10,9 @@ from tilia.contracts.models import ContractRow
 from tilia.database import Base, InsertTimestamp
 
 # The columns that an item's link needs. `submissions` imports this package, not the reverse.
-SUBMISSIONS = table("submissions", column("id", Uuid), column("contract_id", Uuid))
+SUBMISSIONS = table(
+    "submissions", column("id", Uuid), column("contract_id", Uuid), column("reference", Text)
+)
 
 
 class DeliveryChannel(StrEnum):
@@ -24,8 +26,26 @@ class StatementDeliveryRow(Base):
     __tablename__ = "statement_deliveries"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    contract_id: Mapped[UUID] = mapped_column(ForeignKey(ContractRow.id))
+    contract_id: Mapped[UUID] = mapped_column(ForeignKey(ContractRow.id), index=True)
     delivery: Mapped[DeliveryChannel]
+    # Null if version 1.0.0 answered delivery=post.
+    issued_at: Mapped[date | None]
+    replaced_by_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("statement_deliveries.id"), unique=True
+    )
+
+
+class PostalItemRow(Base):
+    """Says that a statement with delivery=post covers a submission. Its amounts are not stored."""
+
+    __tablename__ = "postal_items"
+
+    statement_id: Mapped[UUID] = mapped_column(
+        ForeignKey(StatementDeliveryRow.id), primary_key=True
+    )
+    submission_id: Mapped[UUID] = mapped_column(
+        ForeignKey("submissions.id"), primary_key=True, index=True
+    )
 
 
 class StatementRow(Base):
@@ -40,7 +60,8 @@ class StatementRow(Base):
     posted_at: Mapped[InsertTimestamp]
     file_key: Mapped[UUID]
     read: Mapped[bool] = mapped_column(default=False)
-    # The sums of the immutable items, stored so that lists need no join.
+    # These follow from the delivery and the items, and are stored so that lists need no join.
+    replaced: Mapped[bool] = mapped_column(server_default=false())
     invoiced_cents: Mapped[int | None] = mapped_column(BigInteger)
     reimbursed_cents: Mapped[int | None] = mapped_column(BigInteger)
 
@@ -55,3 +76,4 @@ class ReimbursementItemRow(Base):
     submission_id: Mapped[UUID | None] = mapped_column(ForeignKey("submissions.id"), index=True)
     invoiced_cents: Mapped[int]
     reimbursed_cents: Mapped[int]
+    encrypted_reason: Mapped[bytes | None]

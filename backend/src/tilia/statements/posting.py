@@ -8,8 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.models import AccountRow
 from tilia.accounts.queries import HAS_APP_ACCESS
-from tilia.contracts.service import load_contract
+from tilia.contracts.service import load_contract, publish_contract_event
 from tilia.emails.models import EmailKind
+from tilia.encryption import Cipher
 from tilia.errors import ConflictError, ErrorCode, InvalidInputError
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
@@ -20,57 +21,72 @@ from tilia.files.storage import FileStorage
 from tilia.mailbox.models import MailboxRow
 from tilia.mailbox.notices import queue_notice
 from tilia.normalization import build_search_text
+from tilia.statements.corrections import check_totals, replace_statement
 from tilia.statements.models import (
     SUBMISSIONS,
     DeliveryChannel,
+    PostalItemRow,
     ReimbursementItemRow,
     StatementDeliveryRow,
     StatementRow,
 )
-from tilia.statements.schemas import ReimbursementItem, StatementDelivery, StatementForm
-from tilia.submission_changes import mark_submissions_changed
+from tilia.statements.schemas import StatementDelivery, StatementForm
+from tilia.submission_changes import lock_submissions, mark_submissions_changed
 
 # For the limit on inspector processes, the back office is one client.
 BACKOFFICE_CLIENT_ID = "backoffice"
 
 
 async def post_statement(
-    session: AsyncSession, storage: FileStorage, form: StatementForm
+    session: AsyncSession, cipher: Cipher, storage: FileStorage, form: StatementForm
 ) -> StatementDelivery:
     [properties] = await inspect_files(storage, BACKOFFICE_CLIENT_ID, [form.file])
     if properties.media_type != MediaType.PDF:
         raise InvalidInputError(ErrorCode.UNSUPPORTED_FILE_TYPE, "file must be a PDF")
     async with session.begin():
-        return await deliver_statement(session, form)
+        return await deliver_statement(session, cipher, form)
 
 
-async def deliver_statement(session: AsyncSession, form: StatementForm) -> StatementDelivery:
+async def deliver_statement(
+    session: AsyncSession, cipher: Cipher, form: StatementForm
+) -> StatementDelivery:
     contract = await load_contract(session, form.policy_number)
-    await check_submission_ids(session, contract.id, form.reimbursement_items or [])
+    linked_ids = {
+        item.submission_id for item in form.reimbursement_items or [] if item.submission_id
+    }
+    await check_submission_ids(session, contract.id, linked_ids)
     account_id = await find_receiving_account(session, contract.id)
+    await lock_submissions(session, contract.id)
     channel = DeliveryChannel.MAILBOX if account_id else DeliveryChannel.POST
     inserted_id = await session.scalar(
         insert(StatementDeliveryRow)
-        .values(id=form.id, contract_id=contract.id, delivery=channel)
+        .values(id=form.id, contract_id=contract.id, delivery=channel, issued_at=form.issued_at)
         .on_conflict_do_nothing()
         .returning(StatementDeliveryRow.id)
     )
     if inserted_id is None:
         return await get_first_delivery(session, contract.id, form.id)
+
     if account_id:
         await retain_files(session, [form.file.key])
-        session.add(build_statement_row(form, account_id))
+        session.add(build_statement_row(cipher, form, account_id))
         await queue_notice(session, account_id, EmailKind.STATEMENT_NOTICE)
         await publish_event(session, account_id, EventType.STATEMENT_POSTED, form.id)
-    submission_ids = {item.submission_id for item in form.reimbursement_items or []}
-    await mark_submissions_changed(session, contract.id, [id for id in submission_ids if id])
+    else:
+        session.add_all(PostalItemRow(statement_id=form.id, submission_id=id) for id in linked_ids)
+
+    changed_ids = set(linked_ids)
+    if form.replaces_id:
+        changed_ids |= await replace_statement(session, contract.id, form.replaces_id, form.id)
+    await check_totals(session, cipher, changed_ids)
+    await mark_submissions_changed(session, contract.id, changed_ids)
+    await publish_contract_event(session, contract.id, EventType.REIMBURSEMENTS_UPDATED)
     return StatementDelivery(id=form.id, delivery=channel)
 
 
 async def check_submission_ids(
-    session: AsyncSession, contract_id: UUID, items: list[ReimbursementItem]
+    session: AsyncSession, contract_id: UUID, linked_ids: set[UUID]
 ) -> None:
-    linked_ids = {item.submission_id for item in items if item.submission_id}
     known_ids = await session.scalars(
         select(SUBMISSIONS.c.id).where(
             SUBMISSIONS.c.id.in_(linked_ids), SUBMISSIONS.c.contract_id == contract_id
@@ -105,7 +121,7 @@ async def get_first_delivery(
     return StatementDelivery.model_validate(delivery)
 
 
-def build_statement_row(form: StatementForm, account_id: UUID) -> StatementRow:
+def build_statement_row(cipher: Cipher, form: StatementForm, account_id: UUID) -> StatementRow:
     items = form.reimbursement_items or []
     return StatementRow(
         id=form.id,
@@ -117,7 +133,11 @@ def build_statement_row(form: StatementForm, account_id: UUID) -> StatementRow:
         invoiced_cents=sum(item.invoiced_cents for item in items) if items else None,
         reimbursed_cents=sum(item.reimbursed_cents for item in items) if items else None,
         items=[
-            ReimbursementItemRow(index=index, **item.model_dump())
+            ReimbursementItemRow(
+                index=index,
+                encrypted_reason=cipher.encrypt_optional_text(item.reason, form.id),
+                **item.model_dump(exclude={"reason"}),
+            )
             for index, item in enumerate(items)
         ],
     )

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query, Request, Response
 from tilia.accounts.queries import load_own_row
 from tilia.backoffice import create_backoffice_router
 from tilia.database import ReadSession, WriteSession
+from tilia.encryption import AppCipher
 from tilia.errors import ErrorCode, describe_errors
 from tilia.files.forms import FORM_OVERHEAD_BYTE_COUNT, describe_form, open_form
 from tilia.files.inspection import MAX_PDF_BYTE_COUNT, MediaType
@@ -13,11 +14,12 @@ from tilia.files.storage import AppStorage
 from tilia.files.transfer import build_download, describe_download
 from tilia.middleware import BodyLimit
 from tilia.sessions.dependencies import CurrentPrincipal
-from tilia.statements import posting, service
+from tilia.statements import posting, service, summary
 from tilia.statements.models import StatementRow
 from tilia.statements.schemas import (
     Statement,
     StatementDelivery,
+    StatementDetail,
     StatementFilter,
     StatementForm,
     StatementListPage,
@@ -54,14 +56,14 @@ async def search_statements(
 async def get_statement_summary(
     principal: CurrentPrincipal, session: ReadSession
 ) -> StatementSummary:
-    return await service.get_summary(session, principal.account_id)
+    return await summary.get_summary(session, principal.account_id)
 
 
 @router.get("/statements/{id}", responses=describe_errors(404))
-async def get_statement(id: UUID, principal: CurrentPrincipal, session: ReadSession) -> Statement:
-    return Statement.model_validate(
-        await load_own_row(session, StatementRow, principal.account_id, id)
-    )
+async def get_statement(
+    id: UUID, principal: CurrentPrincipal, session: ReadSession, cipher: AppCipher
+) -> StatementDetail:
+    return await service.get_statement(session, cipher, principal.account_id, id)
 
 
 @router.patch("/statements/{id}", responses=describe_errors(404))
@@ -90,13 +92,14 @@ async def download_statement_file(
     openapi_extra=describe_form(StatementForm),
 )
 async def post_statement(
-    request: Request, session: WriteSession, storage: AppStorage
+    request: Request, session: WriteSession, cipher: AppCipher, storage: AppStorage
 ) -> StatementDelivery:
     """Deliver a statement. With `delivery: post` it is not stored and must go out on paper.
 
-    A repeated `id` returns the first response and has no further effect.
+    A repeated `id` returns the first response and has no further effect. A `replacesId` that
+    already has a replacement answers 409 `already_replaced`.
     """
     async with open_form(request, session, storage, BODY_LIMIT) as receiver:
         await receiver.receive_remaining_parts()
         form = receiver.validate_fields(StatementForm)
-        return await posting.post_statement(session, storage, form)
+        return await posting.post_statement(session, cipher, storage, form)

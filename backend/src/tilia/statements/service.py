@@ -3,23 +3,29 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import extract, func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.queries import load_own_row
 from tilia.database import Reader
+from tilia.encryption import Cipher
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.normalization import normalize_spelling
 from tilia.pagination import Keyset
-from tilia.statements.models import ReimbursementItemRow, StatementRow
+from tilia.statements.models import (
+    SUBMISSIONS,
+    ReimbursementItemRow,
+    StatementDeliveryRow,
+    StatementRow,
+)
+from tilia.statements.reimbursements import read_reason
 from tilia.statements.schemas import (
-    Reimbursement,
     Statement,
+    StatementDetail,
     StatementFilter,
+    StatementItem,
     StatementListPage,
-    StatementSummary,
-    YearTotals,
 )
 
 # A query without ORM attributes skips the ORM's compilation and row loading.
@@ -31,6 +37,7 @@ LIST_QUERY = select(
     COLUMNS.issued_at,
     COLUMNS.posted_at,
     COLUMNS.read,
+    COLUMNS.replaced,
     COLUMNS.invoiced_cents,
     COLUMNS.reimbursed_cents,
 )
@@ -48,23 +55,41 @@ async def list_statements(
     return StatementListPage.model_validate(page)
 
 
-async def get_summary(session: Reader, account_id: UUID) -> StatementSummary:
-    year = extract("year", StatementRow.issued_at).label("year")
-    result = await session.execute(
-        select(
-            year,
-            func.count().filter(~StatementRow.read).label("unread_count"),
-            func.coalesce(func.sum(StatementRow.invoiced_cents), 0).label("invoiced_cents"),
-            func.coalesce(func.sum(StatementRow.reimbursed_cents), 0).label("reimbursed_cents"),
-        )
-        .where(StatementRow.account_id == account_id)
-        .group_by(year)
-        .order_by(year.desc())
+async def get_statement(
+    session: Reader, cipher: Cipher, account_id: UUID, statement_id: UUID
+) -> StatementDetail:
+    statement = await load_own_row(session, StatementRow, account_id, statement_id)
+    items = await session.execute(
+        select(ReimbursementItemRow, SUBMISSIONS.c.reference)
+        .outerjoin(SUBMISSIONS, SUBMISSIONS.c.id == ReimbursementItemRow.submission_id)
+        .where(ReimbursementItemRow.statement_id == statement_id)
+        .order_by(ReimbursementItemRow.index)
     )
-    rows = result.all()
-    return StatementSummary(
-        unread_count=sum(row.unread_count for row in rows),
-        years=[YearTotals.model_validate(row) for row in rows],
+    # The joins leave out a statement that is not in the mailbox.
+    predecessor_query = (
+        select(StatementRow.id)
+        .join(StatementDeliveryRow, StatementDeliveryRow.id == StatementRow.id)
+        .where(StatementDeliveryRow.replaced_by_id == statement_id)
+    )
+    successor_query = (
+        select(StatementRow.id)
+        .join(StatementDeliveryRow, StatementDeliveryRow.replaced_by_id == StatementRow.id)
+        .where(StatementDeliveryRow.id == statement_id)
+    )
+    return StatementDetail(
+        **Statement.model_validate(statement).model_dump(),
+        replaces_id=await session.scalar(predecessor_query),
+        replaced_by_id=await session.scalar(successor_query) if statement.replaced else None,
+        items=[
+            StatementItem(
+                submission_id=item.submission_id,
+                reference=reference,
+                invoiced_cents=item.invoiced_cents,
+                reimbursed_cents=item.reimbursed_cents,
+                reason=read_reason(cipher, item),
+            )
+            for item, reference in items
+        ],
     )
 
 
@@ -77,26 +102,3 @@ async def set_read_state(
             statement.read = is_read
             await publish_event(session, account_id, EventType.STATEMENT_READ, statement_id)
     return Statement.model_validate(statement)
-
-
-async def find_reimbursements(
-    session: Reader, submission_ids: list[UUID]
-) -> dict[UUID, Reimbursement]:
-    item = ReimbursementItemRow
-    result = await session.execute(
-        select(
-            item.submission_id,
-            func.sum(item.invoiced_cents)
-            .over(partition_by=item.submission_id)
-            .label("invoiced_cents"),
-            func.sum(item.reimbursed_cents)
-            .over(partition_by=item.submission_id)
-            .label("reimbursed_cents"),
-            item.statement_id,
-            StatementRow.posted_at,
-        )
-        .join_from(item, StatementRow)
-        .where(item.submission_id.in_(submission_ids))
-        .order_by(StatementRow.posted_at)
-    )
-    return {row.submission_id: Reimbursement.model_validate(row) for row in result}

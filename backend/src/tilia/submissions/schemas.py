@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
@@ -96,6 +96,9 @@ class SubmissionDetail(Submission):
     files: list[SubmissionFile]
     history: list[StatusChange]
     reimbursement: Reimbursement | None
+    postal_statement_on: date | None = Field(
+        description="The issue date of the latest statement for it that went by post."
+    )
 
 
 class SubmissionChangePage(Schema):

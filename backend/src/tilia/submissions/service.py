@@ -14,7 +14,7 @@ from tilia.errors import NotFoundError
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.pagination import Keyset, PageRequest, build_readable_items
-from tilia.statements.service import find_reimbursements
+from tilia.statements.reimbursements import load_postal_statement_dates, load_reimbursements
 from tilia.submission_changes import lock_submissions, mark_submissions_changed
 from tilia.submissions.models import SubmissionFileRow, SubmissionRow, SubmissionStatus
 from tilia.submissions.schemas import (
@@ -144,13 +144,15 @@ async def prepare_details(
     session: Reader, cipher: Cipher, submission_ids: list[UUID]
 ) -> Callable[[SubmissionRow], SubmissionDetail]:
     """Load the statements' data for all `submission_ids`, and return the builder of a detail."""
-    reimbursements = await find_reimbursements(session, submission_ids)
+    reimbursements = await load_reimbursements(session, cipher, submission_ids)
+    postal_dates = await load_postal_statement_dates(session, submission_ids)
     return lambda submission: SubmissionDetail(
         **Submission.model_validate(submission).model_dump(),
         note=cipher.decrypt_optional_text(submission.encrypted_note, submission.id),
         files=list_files(cipher, submission),
         history=list_history(submission),
         reimbursement=reimbursements.get(submission.id),
+        postal_statement_on=postal_dates.get(submission.id),
     )
 
 

@@ -10,6 +10,7 @@ export const MAILBOX_EVENT_HANDLERS = {
     staleQueryKeys: [statements.all, submissions.all],
     toast: { routeName: 'Statement' },
   },
+  reimbursementsUpdated: { staleQueryKeys: [statements.all] },
   statementRead: { staleQueryKeys: [statements.all] },
   mailboxUpdated: { staleQueryKeys: [mailbox.all] },
 };

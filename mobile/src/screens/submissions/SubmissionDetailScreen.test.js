@@ -36,7 +36,13 @@ it('shows what was reimbursed', async () => {
 
   await renderServerSubmission({
     status: 'received',
-    reimbursement: { invoicedCents: 18550, reimbursedCents: 14840, statementId, postedAt },
+    reimbursement: {
+      invoicedCents: 18550,
+      reimbursedCents: 14840,
+      statementId,
+      postedAt,
+      items: [],
+    },
   });
 
   expect(screen.getByText('€148.40')).toBeVisible();
