@@ -18,6 +18,22 @@ function clampDate(date, minimumDate, maximumDate) {
   return date > maximumDate ? maximumDate : date;
 }
 
+/** The platform's date picker, open while it is mounted. All dates are `YYYY-MM-DD` strings. */
+export function CalendarDateDialog({ initialDate, minimumDate, maximumDate, onConfirm, ...props }) {
+  const lowerBound = minimumDate ?? EARLIEST_DATE;
+  const upperBound = maximumDate ?? LATEST_DATE;
+  return (
+    <DatePickerDialog
+      mode="date"
+      initialDate={toLocalDate(clampDate(initialDate, lowerBound, upperBound), '12:00')}
+      minimumDate={toLocalDate(lowerBound)}
+      maximumDate={toLocalDate(upperBound, '23:59')}
+      onConfirm={(date) => onConfirm(toCalendarDate(date))}
+      {...props}
+    />
+  );
+}
+
 /** The value, the bounds and `initialDate` are `YYYY-MM-DD` strings. An empty value is null. */
 export function DateField({
   label,
@@ -33,13 +49,6 @@ export function DateField({
   const field = useFieldContext();
   const [isPickerOpen, setIsPickerOpen] = useState(isInitiallyOpen);
   const { value } = field.state;
-  const lowerBound = minimumDate ?? EARLIEST_DATE;
-  const upperBound = maximumDate ?? LATEST_DATE;
-  const pickerDate = clampDate(
-    value ?? initialDate ?? toCalendarDate(new Date()),
-    lowerBound,
-    upperBound,
-  );
 
   const changeValue = (nextValue) => commitFieldValue(field, nextValue);
 
@@ -55,13 +64,12 @@ export function DateField({
         onClear={isClearable ? () => changeValue(null) : undefined}
       />
       {isPickerOpen && (
-        <DatePickerDialog
-          mode="date"
+        <CalendarDateDialog
           title={label}
-          initialDate={toLocalDate(pickerDate, '12:00')}
-          minimumDate={toLocalDate(lowerBound)}
-          maximumDate={toLocalDate(upperBound, '23:59')}
-          onConfirm={(date) => changeValue(toCalendarDate(date))}
+          initialDate={value ?? initialDate ?? toCalendarDate(new Date())}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          onConfirm={changeValue}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

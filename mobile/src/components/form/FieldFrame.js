@@ -41,7 +41,7 @@ function InvalidFieldScroller({ form, frameRef, isInvalid }) {
   return null;
 }
 
-/** The label above a control and the error or hint below it. */
+/** The label above a control, unless a heading names it, and the error or hint below it. */
 export function FieldFrame({ label, labelAccessory, hint, error, children }) {
   const form = useContext(fieldContext)?.form;
   const frameRef = useRef(null);
@@ -49,12 +49,14 @@ export function FieldFrame({ label, labelAccessory, hint, error, children }) {
   return (
     <View ref={frameRef} collapsable={false} style={styles.frame}>
       {form && <InvalidFieldScroller form={form} frameRef={frameRef} isInvalid={Boolean(error)} />}
-      <Row justifyContent="space-between" gap="$md">
-        <Text variant="captionStrong" flexShrink={1}>
-          {label}
-        </Text>
-        {labelAccessory}
-      </Row>
+      {label ? (
+        <Row justifyContent="space-between" gap="$md">
+          <Text variant="captionStrong" flexShrink={1}>
+            {label}
+          </Text>
+          {labelAccessory}
+        </Row>
+      ) : null}
       {children}
       {error ? (
         <Text role="alert" variant="caption" color="$danger">

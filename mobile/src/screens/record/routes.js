@@ -6,6 +6,7 @@ import { PlanMedicineScreen } from './editors/PlanMedicineScreen';
 import { EntryListScreen } from './EntryListScreen';
 import { KIND_VIEWS } from './kinds';
 import { PersonScreen } from './PersonScreen';
+import { ScheduleEditorScreen } from './schedules/ScheduleEditorScreen';
 import { getEditorRouteName } from '../../hooks/record/useRecordNavigation';
 
 const buildEditorRoute = (section, component) => ({
@@ -21,6 +22,7 @@ export const RECORD_ROUTES = [
   { name: 'PlanMedicine', component: PlanMedicineScreen },
   { name: 'Checkups', component: CheckupsScreen },
   buildEditorRoute('checkup', CheckupEditorScreen),
+  buildEditorRoute('schedule', ScheduleEditorScreen),
   buildEditorRoute('person', PersonEditorScreen),
   ...Object.values(KIND_VIEWS)
     .flatMap(({ sections }) => Object.entries(sections))

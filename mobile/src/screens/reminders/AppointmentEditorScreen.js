@@ -1,10 +1,10 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
-import { PersonField } from './PersonField';
 import { ReminderEditorFrame } from './ReminderEditorFrame';
 import { useReminderEditor } from './useReminderEditor';
 import { Notice } from '../../components/Notice';
+import { PersonField } from '../../components/record/PersonField';
 import { SuggestedTextField } from '../../components/record/SuggestedTextField';
 import { appointmentFormSchema } from '../../domain/record/reminderSchemas';
 import {

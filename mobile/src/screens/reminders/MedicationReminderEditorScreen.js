@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { MedicineField } from './MedicineField';
 import { OverlapNotice } from './OverlapNotice';
-import { PersonField } from './PersonField';
 import { ReminderEditorFrame } from './ReminderEditorFrame';
 import { useReminderEditor } from './useReminderEditor';
 import { WeekdaysField } from './WeekdaysField';
 import { DoseField } from '../../components/record/DoseField';
 import { DoseTimesField } from '../../components/record/DoseTimesField';
+import { PersonField } from '../../components/record/PersonField';
 import { createDoseTime } from '../../domain/record/doseTimes';
 import { medicationReminderFormSchema } from '../../domain/record/reminderSchemas';
 import { usePeople } from '../../hooks/record/useRecord';

@@ -79,17 +79,23 @@ export function createRecordDrafts({ crashReporter, record, storage }) {
     await storage.commit({ puts: [row] }).catch(reportFailure);
   }
 
-  /** Saves the entry and deletes its draft in one transaction. Returns the entry's id. */
-  async function submitDraft(draftId, entryInput) {
-    const value = replaceFormerIds(entryInput.value, getDraftSuccessorIds());
-    const entryId = await record.saveEntry({ ...entryInput, value }, buildRowDeletion([draftId]));
+  /** Saves the entries and deletes the draft in one transaction. Returns the first entry's id. */
+  async function submitDraft(draftId, ...entryInputs) {
+    const successorIds = getDraftSuccessorIds();
+    const [entryId] = await record.saveEntries(
+      entryInputs.map((input) => ({
+        ...input,
+        value: replaceFormerIds(input.value, successorIds),
+      })),
+      buildRowDeletion([draftId]),
+    );
     store.setState({ drafts: omitDrafts([draftId]) });
     return entryId;
   }
 
   async function deleteEntryWithDrafts({ kind, id }) {
-    const draftIds = listDraftIds(
-      ({ route, values }) => route.params.entryId === id || values.personId === id,
+    const draftIds = listDraftIds(({ route, values }) =>
+      [route.params.entryId, values.personId, values.medicineId].includes(id),
     );
     await record.deleteEntries(kind, [id], buildRowDeletion(draftIds));
     store.setState({ drafts: omitDrafts(draftIds) });

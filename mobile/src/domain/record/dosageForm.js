@@ -1,0 +1,254 @@
+// The schedule editor's fields, their rules, and their conversion from and to a dosage.
+import { daysInWeek, minutesInHour } from 'date-fns/constants';
+import * as z from 'zod';
+
+import { findNextDoseDate, getDosageRange } from './dosages';
+import {
+  createDoseRow,
+  isZeroAmount,
+  listStepAmounts,
+  listStepDoses,
+  toDoseRows,
+} from './doseRows';
+import { textSchema } from './fieldSchemas';
+import { MAX_INTERVAL_COUNT } from './scheduleSchemas';
+import { addCalendarDays, getDayDifference } from '../../utils/calendar';
+import { normalizeInput } from '../normalizeInput';
+
+export const FREQUENCIES = ['daily', 'weekdays', 'weekly', 'interval', 'steps', 'asNeeded'];
+export const MIN_STEP_COUNT = 2;
+
+const MAX_STEP_LENGTH = 365;
+const MAX_INTERVAL_HOURS = 168;
+const MAX_COUNT_PER_24_HOURS = 48;
+const UNIT_DAY_COUNTS = { day: 1, week: daysInWeek };
+// "1-0-½" is a whole day. "1-2 tablets" is an amount.
+const WHOLE_DAY_PATTERN = /^[\d½¼¾.,/ ]+(?:[-–][\d½¼¾.,/ ]+){2,}/;
+
+/** Returns null for an empty `text`, and NaN for anything but a decimal number. */
+function parseNumber(text) {
+  const normalizedText = normalizeInput(text).replace(',', '.');
+  if (normalizedText === '') return null;
+  return /^\d*\.?\d+$/.test(normalizedText) ? Number(normalizedText) : NaN;
+}
+
+function isCount(text, maximum) {
+  const number = parseNumber(text);
+  return Number.isInteger(number) && number >= 1 && number <= maximum;
+}
+
+function parseIntervalMinutes(hoursText) {
+  const hours = parseNumber(hoursText);
+  return hours === null ? null : Math.round(hours * minutesInHour);
+}
+
+export const hasOneWeekday = ({ frequency, stepUnit }) =>
+  frequency === 'weekly' || (frequency === 'steps' && stepUnit === 'week');
+
+/** No amount, weekday, interval or limit has a default. */
+export function createDosageFields({ frequency = 'daily', startDate, endDate = null }) {
+  return {
+    frequency,
+    weekdays: [],
+    intervalCount: '',
+    intervalUnit: 'day',
+    doseRows: [createDoseRow()],
+    stepUnit: 'day',
+    stepLengths: Array(MIN_STEP_COUNT).fill(''),
+    asNeededAmount: '',
+    minIntervalHours: '',
+    maxCount: '',
+    startDate,
+    endDate,
+  };
+}
+
+function toRecurrenceFields(recurrence) {
+  const { type, weekdays, count, unit, amount, minIntervalMinutes, maxCountPer24Hours } =
+    recurrence;
+  if (type === 'weekdays') {
+    return { frequency: weekdays.length === 1 ? 'weekly' : 'weekdays', weekdays };
+  }
+  if (type === 'interval') {
+    return { frequency: type, intervalCount: String(count), intervalUnit: unit };
+  }
+  if (type === 'daily') return { frequency: type };
+  const hours = minIntervalMinutes && Number((minIntervalMinutes / minutesInHour).toFixed(2));
+  return {
+    frequency: type,
+    asNeededAmount: amount,
+    minIntervalHours: String(hours ?? ''),
+    maxCount: String(maxCountPer24Hours ?? ''),
+  };
+}
+
+function toStepFields(periods) {
+  const stepUnit = periods[0].recurrence.type === 'weekdays' ? 'week' : 'day';
+  const getLength = ({ startDate, endDate }) =>
+    Math.ceil((getDayDifference(endDate, startDate) + 1) / UNIT_DAY_COUNTS[stepUnit]);
+  return {
+    frequency: 'steps',
+    stepUnit,
+    stepLengths: periods.map((period) => (period.endDate ? String(getLength(period)) : '')),
+  };
+}
+
+export function toDosageFields(dosage) {
+  const { periods } = dosage;
+  return {
+    ...createDosageFields(getDosageRange(dosage)),
+    ...toRecurrenceFields(periods[0].recurrence),
+    ...(periods[0].doses.length > 0 && { doseRows: toDoseRows(periods) }),
+    ...(periods.length > 1 && toStepFields(periods)),
+  };
+}
+
+function toRecurrence(fields) {
+  const { frequency, weekdays } = fields;
+  if (frequency === 'weekdays' || hasOneWeekday(fields)) return { type: 'weekdays', weekdays };
+  if (frequency === 'interval') {
+    return { type: frequency, count: parseNumber(fields.intervalCount), unit: fields.intervalUnit };
+  }
+  if (frequency !== 'asNeeded') return { type: 'daily' };
+  return {
+    type: frequency,
+    amount: normalizeInput(fields.asNeededAmount),
+    minIntervalMinutes: parseIntervalMinutes(fields.minIntervalHours),
+    maxCountPer24Hours: parseNumber(fields.maxCount),
+  };
+}
+
+/** Each step starts on the day after the previous one. Only the last can lack a length. */
+function listStepRanges({ startDate, stepUnit, stepLengths }) {
+  const ranges = [];
+  for (const length of stepLengths.map(parseNumber)) {
+    const firstDate = ranges.length > 0 ? addCalendarDays(ranges.at(-1).endDate, 1) : startDate;
+    ranges.push({
+      startDate: firstDate,
+      endDate: length && addCalendarDays(firstDate, length * UNIT_DAY_COUNTS[stepUnit] - 1),
+    });
+  }
+  return ranges;
+}
+
+/** `fields` must have no issue. */
+export function toDosage(fields) {
+  const { frequency, doseRows, startDate, endDate } = fields;
+  const ranges = frequency === 'steps' ? listStepRanges(fields) : [{ startDate, endDate }];
+  return {
+    periods: ranges.map((range, stepIndex) => ({
+      ...range,
+      recurrence: toRecurrence(fields),
+      doses: frequency === 'asNeeded' ? [] : listStepDoses(doseRows, stepIndex),
+    })),
+    stoppedOn: null,
+  };
+}
+
+/** Returns the translation key of what is wrong with the `amounts` of one step, if anything is. */
+export function findAmountError(amounts, isRequired) {
+  if (amounts.every((amount) => amount === '')) {
+    return isRequired ? 'medicines.validation.amountRequired' : undefined;
+  }
+  if (amounts.some((amount) => WHOLE_DAY_PATTERN.test(amount))) {
+    return 'medicines.validation.wholeDay';
+  }
+  if (amounts.includes('')) return 'medicines.validation.amountMissing';
+  if (amounts.every(isZeroAmount)) return 'medicines.validation.onlyZeros';
+  const isTooLong = amounts.some((amount) => !textSchema.safeParse(amount).success);
+  return isTooLong ? 'medicines.validation.amountTooLong' : undefined;
+}
+
+/** Returns the translation key of what is wrong with one step, if anything is. */
+export function findStepError({ doseRows, stepLengths }, stepIndex) {
+  const length = stepLengths[stepIndex];
+  const isOpenEnd = stepIndex === stepLengths.length - 1 && parseNumber(length) === null;
+  const isLengthValid = isOpenEnd || isCount(length, MAX_STEP_LENGTH);
+  return (
+    findAmountError(listStepAmounts(doseRows, stepIndex), true) ??
+    (isLengthValid ? undefined : 'medicines.validation.stepLength')
+  );
+}
+
+function findAsNeededErrors({ asNeededAmount, minIntervalHours, maxCount }) {
+  const minutes = parseIntervalMinutes(minIntervalHours);
+  const isIntervalValid =
+    minutes === null || (minutes >= 1 && minutes <= MAX_INTERVAL_HOURS * minutesInHour);
+  const isMaxCountValid =
+    parseNumber(maxCount) === null || isCount(maxCount, MAX_COUNT_PER_24_HOURS);
+  return {
+    asNeededAmount: findAmountError([normalizeInput(asNeededAmount)], true),
+    minIntervalHours: !isIntervalValid && 'medicines.validation.minInterval',
+    maxCount: !isMaxCountValid && 'medicines.validation.maxCount',
+  };
+}
+
+function findRegularErrors(fields, isAmountRequired) {
+  const { frequency, weekdays, intervalCount, doseRows, stepLengths } = fields;
+  const isStepped = frequency === 'steps';
+  const hasWeekdayError = hasOneWeekday(fields)
+    ? weekdays.length !== 1
+    : frequency === 'weekdays' && weekdays.length === 0;
+  const hasDuplicateTime = new Set(doseRows.map(({ time }) => time)).size < doseRows.length;
+  return {
+    weekdays: hasWeekdayError && 'medicines.validation.weekday',
+    intervalCount:
+      frequency === 'interval' &&
+      !isCount(intervalCount, MAX_INTERVAL_COUNT) &&
+      'medicines.validation.intervalCount',
+    doseRows: hasDuplicateTime
+      ? 'reminders.validation.duplicateTime'
+      : !isStepped && findAmountError(listStepAmounts(doseRows, 0), isAmountRequired),
+    stepLengths:
+      isStepped && stepLengths.map((_, index) => findStepError(fields, index)).find(Boolean),
+  };
+}
+
+/** Returns `[fieldName, translationKey]` for each invalid field. Hidden fields are ignored. */
+export function listDosageErrors(fields, { isAmountRequired = false } = {}) {
+  const { frequency, startDate, endDate } = fields;
+  const isAsNeeded = frequency === 'asNeeded';
+  const errors = Object.entries({
+    ...(isAsNeeded ? findAsNeededErrors(fields) : findRegularErrors(fields, isAmountRequired)),
+    endDate:
+      frequency !== 'steps' &&
+      endDate !== null &&
+      endDate < startDate &&
+      'reminders.validation.endBeforeStart',
+  }).filter(([, key]) => key);
+  if (errors.length > 0 || isAsNeeded) return errors;
+  return findNextDoseDate(toDosage(fields), startDate)
+    ? []
+    : [['endDate', 'medicines.validation.noDose']];
+}
+
+/** The form names a medicine while it has no `medicineId`. An item of a plan needs an amount. */
+export const scheduleFormSchema = z
+  .looseObject({ name: textSchema, strength: textSchema, form: textSchema })
+  .superRefine((values, context) => {
+    const addError = (name, message) => context.addIssue({ code: 'custom', path: [name], message });
+    if (!values.medicineId && normalizeInput(values.name) === '') {
+      addError('name', 'common.validation.required');
+    }
+    const errors = listDosageErrors(values, { isAmountRequired: values.planId !== null });
+    errors.forEach(([name, message]) => addError(name, message));
+  });
+
+/** Returns the fields that change when the user chooses `frequency` in place of `fields.frequency`. */
+export function getFrequencyChanges(fields, frequency, { initialFields, today }) {
+  // Steps and intervals count from the first day, so a new rhythm must not start in the past.
+  const isNewRhythm = frequency !== initialFields.frequency;
+  const isRestarted = initialFields.startDate < today && fields.startDate <= today;
+  return {
+    frequency,
+    weekdays: isNewRhythm ? [] : initialFields.weekdays,
+    ...(isRestarted && { startDate: isNewRhythm ? today : initialFields.startDate }),
+  };
+}
+
+/** Returns the dates of a course of `dayCount` days. It starts today if it would be over already. */
+export function getCourseDates(startDate, dayCount, today) {
+  const getEndDate = (firstDate) => addCalendarDays(firstDate, dayCount - 1);
+  const firstDate = getEndDate(startDate) < today ? today : startDate;
+  return { startDate: firstDate, endDate: getEndDate(firstDate) };
+}

@@ -1,0 +1,126 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { ScheduleForm } from './ScheduleForm';
+import { PendingRecordScreen } from '../../../components/record/PendingRecordScreen';
+import { UnavailableEntryScreen } from '../../../components/record/UnavailableEntryScreen';
+import { createDosageFields, toDosageFields } from '../../../domain/record/dosageForm';
+import { SELF_PERSON_ID } from '../../../domain/record/entries';
+import { isRunning } from '../../../domain/record/medication';
+import { getPlanStatus } from '../../../domain/record/plans';
+import { listMedicineSchedules } from '../../../domain/record/schedules';
+import { findEqualMedicine } from '../../../domain/record/scheduleSaves';
+import { useAllEntries, useEntry, useRecordStatus } from '../../../hooks/record/useRecord';
+import { useServices } from '../../../hooks/useServices';
+import { useToday } from '../../../hooks/useToday';
+import { useEditorDraft } from '../editors/EditorDraft';
+
+/** A medicine that is added to a current plan starts today, and otherwise with the plan. */
+function getNewDates(plan, today) {
+  if (!plan) return { startDate: today };
+  const isCurrent = getPlanStatus(plan, today) === 'current';
+  return { startDate: isCurrent ? today : plan.validFrom, endDate: plan.validTo };
+}
+
+function buildFormValues(entries, { params, schedule, today }) {
+  const { prefill, frequency } = params;
+  const medicineId = schedule?.medicineId ?? params.medicineId ?? null;
+  const plan = entries.plan.get(params.planId)?.value;
+  const owner = schedule ?? entries.medicine.get(medicineId)?.value ?? plan ?? params;
+  return {
+    personId: owner.personId ?? SELF_PERSON_ID,
+    medicineId,
+    planId: params.planId ?? schedule?.planId ?? null,
+    name: prefill?.name ?? '',
+    strength: prefill?.strength ?? '',
+    form: prefill?.form ?? '',
+    notes: prefill?.notes ?? '',
+    isNotifying: schedule?.isNotifying ?? true,
+    ...(schedule
+      ? toDosageFields(schedule.dosage)
+      : createDosageFields({ frequency, ...getNewDates(plan, today) })),
+  };
+}
+
+/** A medicine that has a running schedule opens that one, so that it keeps one dosage. */
+function resolveParams(entries, params, today) {
+  const { entryId, prefill, personId = SELF_PERSON_ID, isAdditional } = params;
+  if (entryId || isAdditional) return params;
+  const medicineId =
+    params.medicineId ?? (prefill && findEqualMedicine(entries, { ...prefill, personId })?.id);
+  const schedule = listMedicineSchedules(entries, medicineId).find((candidate) =>
+    isRunning(candidate, today),
+  );
+  return schedule ? { entryId: schedule.id } : { ...params, medicineId };
+}
+
+function DraftLoader({ route, openedEntry, ...formProps }) {
+  const entries = useAllEntries();
+  const today = useToday();
+  const { params } = route;
+  const { draft, initialValues, discardRestoredDraft } = useEditorDraft({
+    route,
+    section: 'schedule',
+    openedEntry,
+    buildInitialValues: () =>
+      buildFormValues(entries, { params, schedule: openedEntry?.value, today }),
+  });
+  if (params.entryId && draft.openedVersions.length === 0 && !openedEntry) {
+    return <UnavailableEntryScreen />;
+  }
+  return (
+    <ScheduleForm
+      key={draft.id}
+      draft={draft}
+      initialValues={initialValues}
+      onDiscardRestoredDraft={discardRestoredDraft}
+      {...formProps}
+    />
+  );
+}
+
+function LoadedScheduleEditor({ navigation, route }) {
+  const { recordDrafts } = useServices();
+  const entries = useAllEntries();
+  const today = useToday();
+  const [draftRoute] = useState(() => ({
+    name: route.name,
+    params: resolveParams(entries, route.params ?? {}, today),
+  }));
+  const entry = useEntry('schedule', draftRoute.params.entryId);
+  const hasChanges = useStore(recordDrafts.store, () =>
+    Boolean(recordDrafts.findDraft(draftRoute)),
+  );
+  const [openedEntry, setOpenedEntry] = useState(entry);
+  const [isFinished, setIsFinished] = useState(false);
+
+  // An effect runs only after the guard against unsaved changes has seen `isFinished`.
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  // An unchanged form adopts a merged value. Saving a changed one keeps both as a conflict.
+  if (entry && entry !== openedEntry && !hasChanges && !isFinished) setOpenedEntry(entry);
+
+  const versionKey = openedEntry?.versions.map(({ id }) => id).join();
+  return (
+    <DraftLoader
+      key={versionKey}
+      route={draftRoute}
+      openedEntry={openedEntry}
+      isFinished={isFinished}
+      onFinish={() => setIsFinished(true)}
+    />
+  );
+}
+
+/**
+ * Route parameters, all optional: `entryId` edits a schedule. `medicineId` opens the medicine's
+ * running schedule, or a new one if it has none or `isAdditional` is set. Without either, the form
+ * also creates the medicine, for `personId` and from `prefill`. `planId` makes the schedule an item
+ * of that plan, and `frequency` preselects one of `FREQUENCIES`.
+ */
+export function ScheduleEditorScreen(props) {
+  const { isLoaded } = useRecordStatus();
+  return isLoaded ? <LoadedScheduleEditor {...props} /> : <PendingRecordScreen />;
+}
