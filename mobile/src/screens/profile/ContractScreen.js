@@ -12,11 +12,15 @@ import { useRecoveryActions } from '../../hooks/access/useRecoveryActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 
-export function ContractScreen() {
+export function ContractScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { account } = useSession();
   const { supportAction } = useRecoveryActions();
+  const changeAction = {
+    label: t('changeNotice.open'),
+    onPress: () => navigation.navigate('ChangeNotice'),
+  };
   const hasEnded = hasCoverEnded(account, new Date());
   return (
     <SettingsScreen title={t('profile.contract.title')}>
@@ -54,7 +58,7 @@ export function ContractScreen() {
         tone="info"
         icon={Info}
         message={t('profile.contract.changeHint')}
-        actions={[supportAction]}
+        actions={[changeAction, supportAction]}
       />
     </SettingsScreen>
   );

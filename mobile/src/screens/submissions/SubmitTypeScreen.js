@@ -1,10 +1,12 @@
 import Globe from 'lucide-react-native/icons/globe';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Headline } from '../../components/Headline';
 import { Column } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
 import { AttachmentFailures } from '../../components/media/AttachmentFailures';
 import { RadioRow } from '../../components/RadioRow';
 import { Screen } from '../../components/Screen';
@@ -73,6 +75,19 @@ export function SubmitTypeScreen({ navigation, route }) {
           />
         ))}
       </Column>
+      {draft.type === 'contractDoc' && draft.pageCount === 0 && (
+        <ScrollIntoView>
+          <Card paddingVertical={1}>
+            <ListRow
+              icon={PenLine}
+              tone="info"
+              title={t('changeNotice.open')}
+              subtitle={t('changeNotice.openHint')}
+              onPress={() => navigation.navigate('ChangeNotice')}
+            />
+          </Card>
+        </ScrollIntoView>
+      )}
       {canBeForeign(draft.type) && (
         <Column gap="$sm">
           <Card paddingVertical={1}>
