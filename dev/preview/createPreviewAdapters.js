@@ -9,6 +9,7 @@ import { accessAdapters } from './adapters/accessAdapters';
 import { database } from './adapters/database';
 import { DatePicker } from './adapters/DatePicker';
 import { files } from './adapters/files';
+import { incomingFiles } from './adapters/incomingFiles';
 import { network } from './adapters/network';
 import { createNotifications } from './adapters/notifications';
 import { PdfView } from './adapters/PdfView';
@@ -37,6 +38,7 @@ export function createPreviewAdapters() {
     httpTransport: 'xhr',
     binaryHttpTransport: 'fetch',
     imageEditor,
+    incomingFiles,
     network,
     notifications: createNotifications(),
     preferenceStorage: localStorage,

@@ -6,6 +6,7 @@ const englishLocale = require('./locales/en.json');
 const { light, dark } = require('../src/constants/colors.json');
 
 const APPLICATION_ID = 'app.tilia.mobile';
+const SHARED_MEDIA_TYPES = ['application/pdf', 'image/*'];
 
 // The Firebase plugins fail the prebuild without the Google services files.
 function getFirebasePlugins() {
@@ -38,6 +39,16 @@ function createAppConfig({ apiUrl, projectDirectory }) {
       googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
       infoPlist: {
         CFBundleAllowMixedLocalizations: true,
+        // Lists the app in the share sheet. It receives a copy of the file, never the original.
+        CFBundleDocumentTypes: [
+          {
+            CFBundleTypeName: 'Invoice',
+            CFBundleTypeRole: 'Viewer',
+            LSHandlerRank: 'Alternate',
+            LSItemContentTypes: ['com.adobe.pdf', 'public.image'],
+          },
+        ],
+        LSSupportsOpeningDocumentsInPlace: false,
         NSAppTransportSecurity: {
           NSAllowsArbitraryLoads: false,
           NSAllowsLocalNetworking: allowsCleartext,
@@ -84,6 +95,16 @@ function createAppConfig({ apiUrl, projectDirectory }) {
       // Since Android 12, allowBackup does not stop a device-to-device transfer. This plugin's
       // extraction rules leave out the rows and files, whose Keystore key cannot be transferred.
       'expo-secure-store',
+      [
+        'expo-sharing',
+        {
+          android: {
+            enabled: true,
+            singleShareMimeTypes: SHARED_MEDIA_TYPES,
+            multipleShareMimeTypes: SHARED_MEDIA_TYPES,
+          },
+        },
+      ],
       [
         'expo-splash-screen',
         {

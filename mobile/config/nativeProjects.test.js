@@ -110,6 +110,13 @@ describe('Info.plist', () => {
     expect(strings.match(/NS\w+UsageDescription/g).sort()).toEqual(USAGE_DESCRIPTION_KEYS);
   });
 
+  it('receives copies of shared PDFs and images', () => {
+    expect(plist.parse(readIosFile('Info.plist'))).toMatchObject({
+      CFBundleDocumentTypes: [{ LSItemContentTypes: ['com.adobe.pdf', 'public.image'] }],
+      LSSupportsOpeningDocumentsInPlace: false,
+    });
+  });
+
   it('allows no cleartext traffic', () => {
     expect(plist.parse(readIosFile('Info.plist')).NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
@@ -119,6 +126,20 @@ describe('Info.plist', () => {
 });
 
 describe('AndroidManifest.xml', () => {
+  it.each(['SEND', 'SEND_MULTIPLE'])('receives PDFs and images with %s', async (actionName) => {
+    const manifest = await readManifest(appManifestPath);
+
+    const filters = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest })['intent-filter'];
+    const { data } = filters.find(
+      ({ action }) => action[0].$['android:name'] === `android.intent.action.${actionName}`,
+    );
+
+    expect(data.map((element) => element.$['android:mimeType'])).toEqual([
+      'application/pdf',
+      'image/*',
+    ]);
+  });
+
   it("has exactly the permissions that the features need, counting the libraries' manifests", async () => {
     const libraryManifestPaths = Object.keys(dependencies)
       .map((name) => path.join(MODULES_DIRECTORY, name, 'android/src/main/AndroidManifest.xml'))

@@ -11,6 +11,7 @@ import { DatePicker } from './DatePicker';
 import { deviceIntegrity } from './deviceIntegrity';
 import { createFiles } from './files';
 import { imageEditor } from './imageEditor';
+import { incomingFiles } from './incomingFiles';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
@@ -41,6 +42,7 @@ export function createNativeAdapters() {
     httpTransport: 'xhr',
     binaryHttpTransport: 'fetch',
     imageEditor,
+    incomingFiles,
     network: createNetwork(),
     notifications: createNotifications(),
     preferenceStorage: AsyncStorage,

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from './TabBar';
 import { useLiveUpdateToasts } from './useLiveUpdateToasts';
 import { useNotificationRouting } from './useNotificationRouting';
+import { useSharedFileRouting } from './useSharedFileRouting';
 import { blockSecondTap } from '../components/TapGuard';
 import { useUnreadStatementCount } from '../hooks/mailbox/useUnreadStatementCount';
 import { useSession } from '../hooks/useSession';
@@ -19,6 +20,7 @@ export function MainTabs() {
   const unreadCount = useUnreadStatementCount();
   useLiveUpdateToasts();
   useNotificationRouting();
+  useSharedFileRouting();
 
   return (
     <Tabs.Navigator

@@ -32,8 +32,10 @@ import { createReminderNotifications } from './reminders/createReminderNotificat
 import { createReminderService } from './reminders/createReminderService';
 import { createStorage } from './storage/createStorage';
 import { STORAGE_CACHES, STORAGE_MIGRATIONS } from './storageMigrations';
+import { createChangeNotices } from './submissions/createChangeNotices';
 import { createDraftService } from './submissions/createDraftService';
 import { createKeptInvoices } from './submissions/createKeptInvoices';
+import { createSharedFiles } from './submissions/createSharedFiles';
 import { createSubmissionApi } from './submissions/createSubmissionApi';
 import { createSubmissionIndex } from './submissions/createSubmissionIndex';
 import { createSubmissionNotifications } from './submissions/createSubmissionNotifications';
@@ -64,6 +66,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     files,
     httpTransport,
     imageEditor,
+    incomingFiles,
     network,
     notifications,
     preferenceStorage,
@@ -171,6 +174,26 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     storage,
     uploadQueue,
   });
+  const sharedFiles = createSharedFiles({
+    attachmentImporter,
+    crashReporter,
+    crypto,
+    deviceStatus,
+    files,
+    incomingFiles,
+    keptInvoices,
+    paymentCodes,
+    storage,
+    submissionDraft,
+  });
+  const changeNotices = createChangeNotices({
+    attachmentImporter,
+    crypto,
+    localization,
+    printer,
+    session,
+    uploadQueue,
+  });
   const uploader = createSubmissionUploader({ api, files, media });
   const uploadWorker = createUploadWorker({
     crashReporter,
@@ -239,6 +262,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       recordDrafts.load,
       sync.load,
       submissionDraft.load,
+      sharedFiles.load,
       uploadQueue.load,
       scheduledVisits.load,
     ],
@@ -254,6 +278,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       serverAccess.start,
       accountRefresh.start,
       uploadWorker.start,
+      sharedFiles.start,
       liveUpdates.start,
       readReceiptQueue.start,
       recordDrafts.start,
@@ -273,6 +298,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     attachmentImporter,
     auth,
     biometricUnlock,
+    changeNotices,
     dataExport,
     deviceName,
     deviceStatus,
@@ -301,6 +327,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     scheduledVisits,
     serverAccess,
     session,
+    sharedFiles,
     statements,
     storage,
     submissionApi,

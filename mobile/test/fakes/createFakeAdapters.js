@@ -7,6 +7,7 @@ import { createFakeDatabase } from './database';
 import { DatePicker } from './DatePicker';
 import { createFakeFiles } from './files';
 import { createFakeImageEditor } from './imageEditor';
+import { createFakeIncomingFiles } from './incomingFiles';
 import { createFakeKeyValueStore } from './keyValueStore';
 import { createFakeNotifications } from './notifications';
 import { createFakePdfView } from './PdfView';
@@ -62,6 +63,7 @@ export function createFakeAdapters(overrides) {
     httpTransport: server.adapter(),
     binaryHttpTransport: server.adapter(),
     imageEditor: createFakeImageEditor(files),
+    incomingFiles: createFakeIncomingFiles(files),
     network: createFakeSignal(true),
     notifications: createFakeNotifications(),
     preferenceStorage: createFakeKeyValueStore(),
