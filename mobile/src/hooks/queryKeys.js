@@ -4,11 +4,7 @@
  */
 export const queryKeys = {
   submissions: {
-    all: ['submissions'],
-    lists: ['submissions', 'list'],
-    list: (params) => ['submissions', 'list', params],
     duplicate: (sha256) => ['submissions', 'duplicate', sha256],
-    detail: (id) => ['submissions', 'detail', id],
   },
   mailbox: {
     all: ['mailbox'],

@@ -6,6 +6,7 @@ import { useNotificationRouting } from './useNotificationRouting';
 import { useSharedFileRouting } from './useSharedFileRouting';
 import { blockSecondTap } from '../components/TapGuard';
 import { useUnreadStatementCount } from '../hooks/mailbox/useUnreadStatementCount';
+import { useSubmissionRowStore } from '../hooks/submissions/useSubmissionRows';
 import { useSession } from '../hooks/useSession';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MailboxScreen } from '../screens/mailbox/MailboxScreen';
@@ -15,9 +16,12 @@ import { SubmissionsScreen } from '../screens/submissions/SubmissionsScreen';
 
 const Tabs = createBottomTabNavigator();
 
+const countRejections = ({ rows }) => rows.filter(({ needsFix }) => needsFix).length;
+
 export function MainTabs() {
   const { isSignedIn } = useSession();
   const unreadCount = useUnreadStatementCount();
+  const rejectionCount = useSubmissionRowStore(countRejections);
   useLiveUpdateToasts();
   useNotificationRouting();
   useSharedFileRouting();
@@ -31,7 +35,11 @@ export function MainTabs() {
       <Tabs.Screen name="Home" component={HomeScreen} />
       {isSignedIn && (
         <>
-          <Tabs.Screen name="Submissions" component={SubmissionsScreen} />
+          <Tabs.Screen
+            name="Submissions"
+            component={SubmissionsScreen}
+            options={{ tabBarBadge: rejectionCount }}
+          />
           <Tabs.Screen
             name="Mailbox"
             component={MailboxScreen}

@@ -27,7 +27,7 @@ function Tab({ name, badgeCount, isSelected, onPress }) {
   return (
     <Touchable
       role="tab"
-      label={badgeCount ? t('common.tabWithUnread', { title, count: badgeCount }) : title}
+      label={badgeCount ? t(`common.tabBadges.${name}`, { title, count: badgeCount }) : title}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}

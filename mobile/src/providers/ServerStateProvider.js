@@ -2,7 +2,6 @@ import { QueryClientProvider, focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useSentSubmissionCleanup } from '../hooks/submissions/useSentSubmissionCleanup';
 import { useServices } from '../hooks/useServices';
 import { useLiveInvalidation } from '../navigation/useLiveInvalidation';
 
@@ -13,7 +12,6 @@ export function ServerStateProvider({ children }) {
 
   useEffect(() => focusManager.setFocused(isAvailable), [isAvailable]);
   useLiveInvalidation();
-  useSentSubmissionCleanup();
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { Text } from '../Text';
 
 /** Shown after sending, until the user marks the original as posted. */
-export function PostOriginalCard({ submission: { id, reference, sentAt } }) {
+export function PostOriginalCard({ row: { id, reference, sentAt } }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const { postalAddress } = useServices().adapters.config;

@@ -6,11 +6,6 @@ import { countPages } from '../../domain/submissions/submissions';
 
 export const TYPE_ICONS = { invoice: ReceiptText, prescription: Pill, contractDoc: FilePenLine };
 
-/** Returns the back office's reason, or the translation of the upload's `rejectCode`. */
-export function getRejectReason({ rejectReason, rejectCode }, t) {
-  return rejectReason ?? t([`errors.${rejectCode}`, 'submissions.rejection.unknownReason']);
-}
-
 /** Returns the page numbers that the file at `index` covers: "3" or "3–5". */
 export function formatPageRange(files, index) {
   const firstPageNumber = countPages(files.slice(0, index)) + 1;

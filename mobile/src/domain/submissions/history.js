@@ -1,26 +1,38 @@
+import { isDecided } from '../invoices/shares';
+
 const PENDING_STATUSES = {
   queued: ['sent', 'received'],
   uploading: ['sent', 'received'],
   sent: ['received'],
-  received: [],
-  rejected: [],
 };
 
-/** Derives the events from `status`, `createdAt` and `sentAt`, for a submission without `history`. */
+/** Derives the events of a submission that the index does not have yet. */
 function deriveHistory({ status, createdAt, sentAt }) {
   const firstEvent = sentAt
     ? { status: 'sent', occurredAt: sentAt }
     : { status: 'queued', occurredAt: createdAt };
-  return status === 'received' || status === 'rejected' ? [firstEvent, { status }] : [firstEvent];
+  return status === 'rejected' ? [firstEvent, { status }] : [firstEvent];
 }
 
-/** Returns the past events as `{ status, occurredAt }`, oldest first. */
-export function listHistoryEvents(submission) {
-  const { history = deriveHistory(submission), reimbursement } = submission;
-  return reimbursement
-    ? [...history, { status: 'reimbursed', occurredAt: reimbursement.postedAt }]
-    : history;
+function listStatementEvents({ reimbursement, postalStatementOn }) {
+  if (!reimbursement)
+    return postalStatementOn ? [{ status: 'postalStatement', occurredOn: postalStatementOn }] : [];
+  const status = reimbursement.reimbursedCents > 0 ? 'reimbursed' : 'statement';
+  return [{ status, occurredAt: reimbursement.postedAt }];
 }
 
-/** Returns the statuses that are expected to follow `status`. */
-export const listPendingStatuses = ({ status }) => PENDING_STATUSES[status];
+/** Returns the past events of `row`, oldest first, each with `occurredAt` or a date `occurredOn`. */
+export function listHistoryEvents(row, replacement) {
+  return [
+    ...(row.history ?? deriveHistory(row)),
+    ...listStatementEvents(row),
+    ...(replacement ? [{ status: 'resent', occurredAt: replacement.createdAt }] : []),
+  ];
+}
+
+/** Returns the statuses that are expected to follow. A statement makes a receipt unnecessary. */
+export function listPendingStatuses(row) {
+  const isAnswered =
+    listStatementEvents(row).length > 0 || (row.shares && isDecided(row.shares.insurer));
+  return row.status === 'sent' && isAnswered ? [] : (PENDING_STATUSES[row.status] ?? []);
+}

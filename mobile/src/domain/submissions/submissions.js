@@ -9,9 +9,8 @@ export const isUnsent = ({ status }) => status === 'queued' || status === 'uploa
 
 export const canBeForeign = (type) => type !== 'contractDoc';
 
-/** Whether the paper original of a foreign invoice is not yet marked as posted. */
-export const isOriginalDue = ({ status, needsAttention = false }) =>
-  needsAttention && status !== 'rejected';
+/** False if `files` lacks one whose type only a newer app knows. */
+export const hasAllFiles = ({ files, pageCount }) => countPages(files) >= pageCount;
 
 /** Returns `files` with `file` appended, or throws if the result exceeds a submission's limits. */
 export function appendFile(files, file) {
@@ -40,37 +39,9 @@ export function moveFile(files, fileId, toIndex) {
   return [...otherFiles.slice(0, toIndex), ...movedFiles, ...otherFiles.slice(toIndex)];
 }
 
-/** Merges by id and sorts by createdAt, descending. `serverSubmissions` take precedence. */
-export function mergeSubmissions(localSubmissions, serverSubmissions) {
-  const submissionsById = new Map(
-    [...localSubmissions, ...serverSubmissions].map((submission) => [submission.id, submission]),
-  );
-  return [...submissionsById.values()].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
-}
-
-/**
- * Returns the local rejections and `serverSubmissions`, which are those with needsAttention=true,
- * except any whose id is the `replacesId` of a local submission.
- */
-export function listSubmissionsNeedingAttention(localSubmissions, serverSubmissions) {
-  const localRejections = localSubmissions.filter(({ status }) => status === 'rejected');
-  const replacedIds = localSubmissions.map(({ replacesId }) => replacesId);
-  return mergeSubmissions(localRejections, serverSubmissions).filter(
-    ({ id }) => !replacedIds.includes(id),
-  );
-}
-
 /** Returns a submission that contains a file with the hash `sha256` and was not rejected. */
 export function findDuplicateSubmission(submissions, sha256) {
   return submissions.find(
     ({ status, files }) => status !== 'rejected' && files.some((file) => file.sha256 === sha256),
   );
-}
-
-/** Returns `detail` with the newer fields of `listItem`. Without a `detail`, `files` is empty. */
-export function applyListItem(detail, listItem) {
-  const history = detail?.status === listItem.status ? detail.history : undefined;
-  return { files: [], ...detail, ...listItem, history };
 }

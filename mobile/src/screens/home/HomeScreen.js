@@ -1,8 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { BlockedUploadNotice } from './BlockedUploadNotice';
 import { DamageNotices } from './DamageNotices';
+import { TodoSection, useTodos } from './TodoSection';
 import { SessionNotice } from '../../components/access/SessionNotice';
 import { Headline } from '../../components/Headline';
 import { Column } from '../../components/layout';
@@ -13,7 +15,6 @@ import { RecordNotices } from '../../components/record/RecordNotices';
 import { RecordTile } from '../../components/record/RecordTile';
 import { DueTodaySection } from '../../components/reminders/DueTodaySection';
 import { Screen } from '../../components/Screen';
-import { SubmissionNotices } from '../../components/submissions/SubmissionNotices';
 import { SubmitCard } from '../../components/submissions/SubmitCard';
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
 import { SyncAlert } from '../../components/sync/SyncAlert';
@@ -26,8 +27,13 @@ import { useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { joinLabels } from '../../utils/joinLabels';
+
+// From this window height, a few doses and a to-do fit below the greeting and the card.
+const MIN_TALL_HEIGHT = 780;
+const DOSE_ROW_COUNT_ABOVE_TODOS = 3;
 
 function getDayPeriod(hour) {
   if (hour < 4 || hour >= 18) return 'evening';
@@ -37,11 +43,12 @@ function getDayPeriod(hour) {
 function Greeting({ name }) {
   const { t } = useTranslation();
   const { formatPattern, formatShortDate } = useFormatters();
+  const isCompact = useIsCompactLayout();
   const now = useCurrentTime();
   const greeting = t(`common.greeting.${getDayPeriod(now.getHours())}`);
   return (
     <Headline
-      variant="display"
+      variant={isCompact ? 'heading' : 'title'}
       overline={joinLabels(formatPattern(now, 'EEEE'), formatShortDate(now))}
       title={name ? `${greeting},` : `${greeting}.`}
       accent={name && `${name}.`}
@@ -64,14 +71,37 @@ function SyncNotice() {
   );
 }
 
+/** Keeps both the doses and the to-dos on the first screen. */
+function DosesAndTodos() {
+  const todos = useTodos();
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale < MIN_TALL_HEIGHT) {
+    return (
+      <>
+        <TodoSection todos={todos} maxRowCount={1} />
+        <DueTodaySection />
+      </>
+    );
+  }
+  return (
+    <>
+      <DueTodaySection maxRowCount={todos.length > 0 ? DOSE_ROW_COUNT_ABOVE_TODOS : undefined} />
+      <TodoSection todos={todos} maxRowCount={3} />
+    </>
+  );
+}
+
 export function HomeScreen() {
   const queryClient = useQueryClient();
+  const { submissionIndex } = useServices();
   const isCompact = useIsCompactLayout();
   const { account, isSignedIn } = useSession();
   const canVisitDoctor = isSignedIn && account.telemedEligible;
+  const refresh = () =>
+    Promise.all([queryClient.invalidateQueries(), isSignedIn && submissionIndex.refresh()]);
 
   return (
-    <Screen onRefresh={() => queryClient.invalidateQueries()}>
+    <Screen onRefresh={refresh}>
       <Greeting name={account?.givenName} />
       {isSignedIn ? <ConnectionNotice /> : <BlockedUploadNotice />}
       {isSignedIn && <SyncNotice />}
@@ -79,17 +109,16 @@ export function HomeScreen() {
       <Column gap={10}>
         {canVisitDoctor && <OpenVisitCards />}
         {isSignedIn ? <SubmitCard /> : <SessionNotice />}
-        <Column flexDirection={isCompact ? 'column' : 'row'} gap="$sm">
-          {isSignedIn && <MailboxTile />}
-          <RecordTile />
-          {canVisitDoctor && <VisitTile isBookable={!hasCoverEnded(account, new Date())} />}
-        </Column>
       </Column>
       <RecordNotices />
-      <DueTodaySection />
+      {isSignedIn ? <DosesAndTodos /> : <DueTodaySection />}
+      <Column flexDirection={isCompact ? 'column' : 'row'} gap="$sm">
+        {isSignedIn && <MailboxTile />}
+        <RecordTile />
+        {canVisitDoctor && <VisitTile isBookable={!hasCoverEnded(account, new Date())} />}
+      </Column>
       {isSignedIn && (
         <>
-          <SubmissionNotices />
           <SyncSuggestion />
           <MailboxSuggestion />
         </>

@@ -2,20 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { hasAllFiles } from '../../domain/submissions/submissions';
+import {
+  returnsToKept,
+  useSubmissionDeletion,
+} from '../../hooks/submissions/useSubmissionDeletion';
 import { useDraftDiscardConfirmation } from '../../hooks/submissions/useSubmissionDraft';
 import { useSubmissionUpdate } from '../../hooks/submissions/useSubmissions';
-import { useConfirmation } from '../../hooks/useConfirmation';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 
-function ResendButton({ submission }) {
+function ResendButton({ row }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { submissionDraft } = useServices();
   const confirmDraftDiscard = useDraftDiscardConfirmation();
   const resend = useMutationWithErrorToast(async () => {
     if (!(await confirmDraftDiscard())) return;
-    await submissionDraft.copySubmission(submission);
+    await submissionDraft.copySubmission(row);
     navigation.navigate('SubmitReview');
   });
   return (
@@ -27,9 +31,9 @@ function ResendButton({ submission }) {
   );
 }
 
-function DismissButton({ submission }) {
+function DismissButton({ row }) {
   const { t } = useTranslation();
-  const update = useSubmissionUpdate(submission.id, { dismissed: true });
+  const update = useSubmissionUpdate(row.id, { dismissed: true });
   return (
     <Button
       variant="link"
@@ -40,33 +44,44 @@ function DismissButton({ submission }) {
   );
 }
 
-function DeleteButton({ submission }) {
+function DeleteButton({ row }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { uploadQueue } = useServices();
-  const requestConfirmation = useConfirmation();
-  const deletion = useMutationWithErrorToast(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('submissions.deletion.title'),
-      message: t('submissions.deletion.message', { count: submission.pageCount }),
-      confirmLabel: t('common.delete'),
-    });
-    if (!isConfirmed) return;
-    await uploadQueue.cancelSubmission(submission.id);
-    navigation.goBack();
-  });
+  const deletion = useSubmissionDeletion(row);
+  const isKept = returnsToKept(row);
+
+  async function deleteSubmission() {
+    // The mutation shows its own error. It outlives this button, which leaves with its row.
+    const isDeleted = await deletion.mutateAsync().catch(() => false);
+    if (isDeleted && !isKept) navigation.goBack();
+  }
+
   return (
-    <Button variant="danger" label={t('submissions.deletion.action')} onPress={deletion.mutate} />
+    <Button
+      variant={isKept ? 'outline' : 'danger'}
+      label={t(isKept ? 'submissions.cancellation.action' : 'submissions.deletion.action')}
+      isBusy={deletion.isPending}
+      onPress={deleteSubmission}
+    />
   );
 }
 
-/** The footer of a queued or rejected submission. Only the server's copy has a reference. */
-export function SubmissionActions({ submission }) {
+// A resend would lose a file of a type that this app does not know.
+const canResend = (row) => row.status === 'rejected' && row.isCounted && hasAllFiles(row);
+// Only the server's copy has a reference.
+const canDismiss = (row) => row.needsFix && row.reference !== null;
+const canDelete = ({ status, reference, isOnOtherPhone }) =>
+  (status === 'queued' || status === 'rejected') && reference === null && !isOnOtherPhone;
+
+export const hasSubmissionActions = (row) => canResend(row) || canDismiss(row) || canDelete(row);
+
+/** The footer of a queued or rejected submission. */
+export function SubmissionActions({ row }) {
   return (
     <>
-      {submission.status === 'rejected' && <ResendButton submission={submission} />}
-      {submission.needsAttention && <DismissButton submission={submission} />}
-      {!submission.reference && <DeleteButton submission={submission} />}
+      {canResend(row) && <ResendButton row={row} />}
+      {canDismiss(row) && <DismissButton row={row} />}
+      {canDelete(row) && <DeleteButton row={row} />}
     </>
   );
 }

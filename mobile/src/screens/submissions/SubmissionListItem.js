@@ -1,57 +1,117 @@
-import { useNavigation } from '@react-navigation/native';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { useTranslation } from 'react-i18next';
 
 import { SubmissionStatusChip } from './SubmissionStatusChip';
 import { UploadProgress } from './UploadProgress';
 import { CardListItem } from '../../components/Card';
+import { CheckMark } from '../../components/CheckMark';
 import { DateColumn } from '../../components/DateColumn';
-import { Column } from '../../components/layout';
-import { ListRow } from '../../components/ListRow';
-import { getRejectReason } from '../../components/submissions/submissionLabels';
+import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { getProvider, getRejectReason } from '../../domain/submissions/labels';
+import { usePersonName } from '../../hooks/record/useRecord';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { joinLabels } from '../../utils/joinLabels';
 
-/** A row of the list. The rows of one month form a card below that month's heading. */
-export function SubmissionListItem({ submission, previousSubmission, nextSubmission }) {
+/** The line for what the status does not say: a rejection's reason, a payment, an original. */
+function Remarks({ row }) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
-  const navigation = useNavigation();
-  const { id, type, foreign, pageCount, status, createdAt } = submission;
-  const isInOtherMonth = (neighbor) => !neighbor || !isSameMonth(neighbor.createdAt, createdAt);
-  const isFirst = isInOtherMonth(previousSubmission);
-  const subtitle =
-    status === 'rejected'
-      ? getRejectReason(submission, t)
-      : joinLabels(
-          t('media.pageCount', { count: pageCount }),
-          foreign && t('submissions.foreign.label'),
-        );
+  const { formatShortDate } = useFormatters();
+  const dueDate = row.isToPay && row.invoice.dueDate;
+  const text = joinLabels(
+    row.state === 'rejected' && getRejectReason(row, t),
+    dueDate && t('submissions.list.payBy', { date: formatShortDate(dueDate) }),
+    row.isOriginalDue && t('submissions.foreign.todo'),
+    row.originalPosted && t('submissions.foreign.posted'),
+  );
+  const needsAction = dueDate || row.isOriginalDue;
+  const taskColor = needsAction ? '$warning' : '$textMuted';
+  return text ? (
+    <Text variant="caption" color={row.needsFix ? '$accent' : taskColor} numberOfLines={2}>
+      {text}
+    </Text>
+  ) : null;
+}
 
+function RowContent({ row, isSelected }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const isCompact = useIsCompactLayout();
+  const personName = usePersonName(row.invoice?.personId);
+  const provider = getProvider(row);
+  const isSelectable = isSelected !== undefined;
+  const subtitle = joinLabels(
+    personName,
+    provider && t(`submissions.inlineTypes.${row.type}`),
+    row.pageCount > 0 && t('media.pageCount', { count: row.pageCount }),
+    row.foreign && t('submissions.foreign.label'),
+  );
+  const amountAndStatus = (
+    <>
+      {row.isCounted && row.amountCents !== null && (
+        <Text variant="figure">{formatMoney(row.amountCents)}</Text>
+      )}
+      {!isSelectable && <SubmissionStatusChip row={row} />}
+    </>
+  );
+  return (
+    <Row gap={10} minHeight={62} paddingVertical={10}>
+      <DateColumn date={row.createdAt} />
+      <Column flex={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {provider ?? t(`submissions.types.${row.type}`)}
+        </Text>
+        <Text variant="caption" numberOfLines={isCompact ? 3 : 2}>
+          {subtitle}
+        </Text>
+        <Remarks row={row} />
+        {isCompact && (
+          <Row flexWrap="wrap" columnGap="$sm" rowGap={2} marginTop="$xs">
+            {amountAndStatus}
+          </Row>
+        )}
+      </Column>
+      {!isCompact && (
+        <Column alignItems="flex-end" gap={2}>
+          {amountAndStatus}
+        </Column>
+      )}
+      {isSelectable && <CheckMark isChecked={isSelected} />}
+    </Row>
+  );
+}
+
+/**
+ * A row of the list. The rows of one month form a card below that month's heading. With a boolean
+ * `isSelected`, it is a checkbox.
+ */
+export function SubmissionListItem({ row, previousRow, nextRow, isSelected, onPress }) {
+  const { formatMonth } = useFormatters();
+  const isInOtherMonth = (neighbor) => !neighbor || !isSameMonth(neighbor.createdAt, row.createdAt);
+  const isFirst = isInOtherMonth(previousRow);
   return (
     <>
       {isFirst && (
         <Text
           role="heading"
           variant="overline"
-          marginTop={previousSubmission ? '$screen' : '$xs'}
+          marginTop={previousRow ? '$screen' : 0}
           marginBottom="$sm"
         >
-          {formatMonth(createdAt)}
+          {formatMonth(row.createdAt)}
         </Text>
       )}
-      <CardListItem isFirst={isFirst} isLast={isInOtherMonth(nextSubmission)}>
-        <ListRow
-          isClamped
-          leading={<DateColumn date={createdAt} />}
-          title={t(`submissions.types.${type}`)}
-          subtitle={subtitle}
-          badge={<SubmissionStatusChip status={status} />}
-          trailing={null}
-          onPress={() => navigation.navigate('SubmissionDetail', { id })}
-        />
-        {status === 'uploading' && (
+      <CardListItem isFirst={isFirst} isLast={isInOtherMonth(nextRow)}>
+        <Touchable
+          role={isSelected === undefined ? 'button' : 'checkbox'}
+          aria-checked={isSelected}
+          onPress={onPress}
+        >
+          <RowContent row={row} isSelected={isSelected} />
+        </Touchable>
+        {row.status === 'uploading' && (
           <Column paddingBottom="$md">
             <UploadProgress />
           </Column>

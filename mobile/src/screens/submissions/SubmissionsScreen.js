@@ -1,12 +1,15 @@
-import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useEffect, useRef } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SelectButton, SelectionFooter } from './KeptSelectionControls';
 import { SubmissionListItem } from './SubmissionListItem';
+import { SubmissionsHeader } from './SubmissionsHeader';
+import { ResultSummary, SubmissionTotals } from './SubmissionTotals';
+import { useKeptSelection } from './useKeptSelection';
 import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
-import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
@@ -15,10 +18,12 @@ import { DraftNotice } from '../../components/submissions/DraftNotice';
 import { PostOriginalCard } from '../../components/submissions/PostOriginalCard';
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
 import { useSubmitFlow } from '../../components/submissions/useSubmitFlow';
-import { TabHeader } from '../../components/TabHeader';
+import { UnsupportedItemsNotice } from '../../components/UpdateNotice';
 import { SUBMISSION_FILTERS } from '../../domain/submissions/filters';
-import { isOriginalDue } from '../../domain/submissions/submissions';
-import { useSubmissions, useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
+import { searchRows } from '../../domain/submissions/search';
+import { useRecordStore } from '../../hooks/record/useRecord';
+import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
+import { useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
 import { showToast } from '../../hooks/toasts';
 import { useServices } from '../../hooks/useServices';
 
@@ -42,14 +47,64 @@ function useSentToast() {
   );
 }
 
+/** New `params` clear the text, so that it hides no submission that another screen leads to. */
+function useSearchText(params) {
+  const [searchText, setSearchText] = useState('');
+  const [previousParams, setPreviousParams] = useState(params);
+  if (params !== previousParams) {
+    setPreviousParams(params);
+    if (!params?.keepsSearch) setSearchText('');
+  }
+  return [searchText, setSearchText];
+}
+
+function EmptyList({ filter, isSearching, onShowAll, onAdd }) {
+  const { t } = useTranslation();
+  const { isLoaded, error, refresh, unsupportedItemCount } = useSubmissionRows();
+  if (!isLoaded) return error ? <ErrorView error={error} onRetry={refresh} /> : <ListSkeleton />;
+  const textName = isSearching ? 'search' : filter;
+  if (textName === 'all' && unsupportedItemCount > 0) return null;
+  return (
+    <EmptyView
+      icon={isSearching ? Search : ReceiptText}
+      title={t(`submissions.empty.${textName}.title`)}
+      message={t(`submissions.empty.${textName}.message`)}
+      action={
+        textName === 'all'
+          ? { label: t('submissions.card.title'), onPress: onAdd }
+          : { label: t('submissions.empty.showAll'), variant: 'outline', onPress: onShowAll }
+      }
+    />
+  );
+}
+
+function ListNotices() {
+  const { rows, isLoaded, query, unsupportedItemCount } = useSubmissionRows();
+  const unsentCount = useUnsentSubmissionCount();
+  return (
+    <>
+      {unsentCount > 0 && <UnsentNotice count={unsentCount} />}
+      {unsentCount === 0 && (isLoaded || rows.length > 0) && <OfflineNotice query={query} />}
+      <UnsupportedItemsNotice count={unsupportedItemCount} />
+      <DraftNotice />
+    </>
+  );
+}
+
+/** The route can name a `filter`. */
 export function SubmissionsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const filter = route.params?.filter ?? 'all';
-  const { query, submissions, hasServerData } = useSubmissions(filter);
-  const unsentCount = useUnsentSubmissionCount();
+  const [searchText, setSearchText] = useSearchText(route.params);
+  const { rows, isLoaded, refresh } = useSubmissionRows();
+  const people = useRecordStore(({ entries }) => entries.person);
+  const visibleRows = useMemo(
+    () => searchRows(rows.filter(SUBMISSION_FILTERS[filter]), searchText, people),
+    [rows, filter, searchText, people],
+  );
+  const selection = useKeptSelection(filter === 'kept' ? visibleRows : []);
   const { startSubmission, draftSheet } = useSubmitFlow();
   const listRef = useRef(null);
-  const [newestSubmission] = submissions;
   useSentToast();
 
   // `route.params` changes after sending or filtering, whose result is at the top of the list.
@@ -57,61 +112,46 @@ export function SubmissionsScreen({ navigation, route }) {
     listRef.current.scrollToTop();
   }, [route.params]);
 
-  const setFilter = (nextFilter) => navigation.setParams({ filter: nextFilter });
+  const isSearching = searchText.trim() !== '';
+  const setFilter = (nextFilter) => navigation.setParams({ filter: nextFilter, keepsSearch: true });
   const startWithCamera = () => startSubmission('camera');
+  const openDetail = (id) => navigation.navigate('SubmissionDetail', { id });
   const filterOptions = Object.keys(SUBMISSION_FILTERS).map((value) => ({
     value,
     label: t(`submissions.filters.${value}`),
   }));
 
-  function renderEmptyView() {
-    if (query.isPending) return <ListSkeleton />;
-    if (!hasServerData) return <ErrorView error={query.error} onRetry={query.refetch} />;
-    const action =
-      filter === 'all'
-        ? { label: t('submissions.card.title'), onPress: startWithCamera }
-        : {
-            label: t('submissions.empty.showAll'),
-            variant: 'outline',
-            onPress: () => setFilter('all'),
-          };
-    return (
-      <EmptyView
-        icon={ReceiptText}
-        title={t(`submissions.empty.${filter}.title`)}
-        message={t(`submissions.empty.${filter}.message`)}
-        action={action}
-      />
-    );
+  function showAll() {
+    setSearchText('');
+    setFilter('all');
   }
 
+  const isNarrowed = filter !== 'all' || isSearching;
   const listHeader = (
     <>
-      <TabHeader
-        title={t('common.tabs.Submissions')}
-        action={
-          <IconButton
-            variant="primary"
-            icon={Plus}
-            label={t('submissions.new')}
-            onPress={startWithCamera}
-          />
-        }
+      <SubmissionsHeader
+        hasRows={rows.length > 0}
+        searchText={searchText}
+        onChangeSearchText={setSearchText}
+        onAdd={startWithCamera}
       />
-      {unsentCount > 0 && <UnsentNotice count={unsentCount} />}
-      {unsentCount === 0 && (hasServerData || submissions.length > 0) && (
-        <OfflineNotice query={query} />
+      <ListNotices />
+      {isLoaded && !isSearching && <SubmissionTotals rows={rows} onSelectFilter={setFilter} />}
+      {rows.length > 0 && (
+        <ScrollingChipGroup
+          label={t('submissions.filterLabel')}
+          options={filterOptions}
+          value={filter}
+          onChange={setFilter}
+        />
       )}
-      <DraftNotice />
-      <ScrollingChipGroup
-        label={t('submissions.filterLabel')}
-        options={filterOptions}
-        value={filter}
-        onChange={setFilter}
-      />
-      {newestSubmission && isOriginalDue(newestSubmission) && (
-        <PostOriginalCard submission={newestSubmission} />
+      {isLoaded && isNarrowed && visibleRows.length > 0 && (
+        <ResultSummary
+          rows={visibleRows}
+          accessory={filter === 'kept' && <SelectButton selection={selection} />}
+        />
       )}
+      {!isNarrowed && rows[0]?.isOriginalDue && <PostOriginalCard row={rows[0]} />}
       {draftSheet}
     </>
   );
@@ -120,17 +160,26 @@ export function SubmissionsScreen({ navigation, route }) {
     <ListScreen
       ref={listRef}
       listHeader={listHeader}
-      emptyView={renderEmptyView()}
-      data={submissions}
+      emptyView={
+        <EmptyList
+          filter={filter}
+          isSearching={isSearching}
+          onShowAll={showAll}
+          onAdd={startWithCamera}
+        />
+      }
+      footer={selection.isActive && <SelectionFooter selection={selection} onSent={showAll} />}
+      data={visibleRows}
       renderItem={({ item, index }) => (
         <SubmissionListItem
-          submission={item}
-          previousSubmission={submissions[index - 1]}
-          nextSubmission={submissions[index + 1]}
+          row={item}
+          previousRow={visibleRows[index - 1]}
+          nextRow={visibleRows[index + 1]}
+          isSelected={selection.isActive ? selection.selectedIds.includes(item.id) : undefined}
+          onPress={() => (selection.isActive ? selection.toggle(item.id) : openDetail(item.id))}
         />
       )}
-      paginatedQuery={query}
-      onRefresh={query.refetch}
+      onRefresh={refresh}
     />
   );
 }

@@ -1,18 +1,15 @@
-import { queryKeys } from '../../hooks/queryKeys';
-
-const { submissions } = queryKeys;
-
-// The event carries no status. If this request fails, the toast says only that the status changed.
-async function fetchStatus({ submissionApi }, id) {
-  const submission = await submissionApi.getSubmission(id).catch(() => null);
-  return submission?.status;
+// The event carries no status. If the refresh fails, the toast says only that the status changed.
+async function fetchStatus({ submissionIndex }, id) {
+  await submissionIndex.refresh();
+  const { submissions, error } = submissionIndex.store.getState();
+  return error ? undefined : submissions.get(id)?.status;
 }
 
 /** @type {Record<string, import('../../navigation/liveEventHandlers').LiveEventHandler>} */
 export const SUBMISSION_EVENT_HANDLERS = {
-  ready: { staleQueryKeys: [submissions.all] },
+  // The index follows the events itself.
   submissionUpdated: {
-    staleQueryKeys: [submissions.all],
+    staleQueryKeys: [],
     toast: { routeName: 'SubmissionDetail', fetchTextContext: fetchStatus },
   },
 };

@@ -14,7 +14,7 @@ const buildRow = (submission) => ({
 });
 
 /**
- * The submissions that the server's list does not show yet. Their status is 'queued', 'uploading'
+ * The submissions that the index does not have yet. Their status is 'queued', 'uploading'
  * (never stored, so that a kill requeues), 'sent', or 'rejected' with a `rejectCode`.
  * `pausedUntil` is the time at which the account's upload limit ends, or null.
  */
@@ -43,7 +43,10 @@ export function createUploadQueue({ storage }) {
   async function load() {
     const submissions = await storage.readRows(COLLECTION);
     submissions.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
-    store.setState({ submissions });
+    // Release 1.0.0 did not store `wasAttempted`.
+    store.setState({
+      submissions: submissions.map((submission) => ({ wasAttempted: true, ...submission })),
+    });
   }
 
   /**
@@ -58,6 +61,7 @@ export function createUploadQueue({ storage }) {
       ...draft,
       pageCount: countPages(draft.files),
       status: 'queued',
+      wasAttempted: false,
       createdAt: new Date().toISOString(),
     }));
     const replacedIds = drafts.flatMap(({ replacesId }) => replacesId ?? []);
@@ -72,6 +76,12 @@ export function createUploadQueue({ storage }) {
     ]);
   }
 
+  /** Stores `wasAttempted` before the request starts, since its response may never arrive. */
+  async function markUploading(submission) {
+    updateInMemory(submission.id, { status: 'uploading' });
+    if (!submission.wasAttempted) await saveChanges(submission, { wasAttempted: true });
+  }
+
   const markSent = (submission, { reference, sentAt }) =>
     saveChanges(submission, { status: 'sent', reference, sentAt });
 
@@ -84,12 +94,19 @@ export function createUploadQueue({ storage }) {
     await storage.commit({ deletes: [{ collection: COLLECTION, id }] });
   }
 
-  /** Deletes a submission for the user, unless its upload began while they were confirming. */
-  async function cancelSubmission(id) {
+  /**
+   * Deletes a submission for the user, unless an upload began while they were confirming. After an
+   * earlier upload, it needs `isAttemptExpected`: the user knows that the server may have it.
+   */
+  async function cancelSubmission(id, { isAttemptExpected = false } = {}) {
     const submission = store.getState().submissions.find((candidate) => candidate.id === id);
     const status = submission?.status;
-    if (status !== 'queued' && status !== 'rejected') {
-      throw new AppError('submission_in_transit', `The submission id=${id} has status=${status}`);
+    const isCancellable =
+      status === 'rejected' ||
+      (status === 'queued' && (isAttemptExpected || !submission.wasAttempted));
+    if (!isCancellable) {
+      const code = !status || status === 'sent' ? 'submission_arrived' : 'submission_in_transit';
+      throw new AppError(code, `The submission id=${id} has status=${status}`);
     }
     try {
       await removeSubmission(id);
@@ -103,7 +120,7 @@ export function createUploadQueue({ storage }) {
     store,
     load,
     enqueueSubmissions,
-    markUploading: ({ id }) => updateInMemory(id, { status: 'uploading' }),
+    markUploading,
     markQueued: ({ id }) => updateInMemory(id, { status: 'queued' }),
     markSent,
     markRejected,

@@ -35,8 +35,8 @@ export function createUploadWorker({
   async function uploadSubmission(submission) {
     abortController = new AbortController();
     uploadQueue.setUploadProgress(0);
-    uploadQueue.markUploading(submission);
     try {
+      await uploadQueue.markUploading(submission);
       const response = await uploader.uploadSubmission(submission, {
         abortController,
         onProgress: uploadQueue.setUploadProgress,
