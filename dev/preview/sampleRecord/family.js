@@ -1,6 +1,7 @@
 import { SELF_PERSON_ID } from '@tilia/mobile/src/domain/record/entries';
 
 import { deriveUuid, getRelativeDate } from './derive';
+import { FAMILY_COVERAGE } from '../../seed/contracts.mjs';
 
 const FLU = 'Influenza (flu)';
 const MMR = 'Measles, mumps, rubella (MMR)';
@@ -87,10 +88,13 @@ const PLANS = [
 
 export const getPersonId = (name) => (name === 'Hanna' ? SELF_PERSON_ID : deriveUuid(name));
 
+const findCoInsuredId = (name) =>
+  FAMILY_COVERAGE.coInsuredPersons.find(({ givenName }) => givenName === name)?.id ?? null;
+
 const buildPerson = ([name, relation, birthDate, allergies = null]) => ({
   kind: 'person',
   id: getPersonId(name),
-  value: { name, birthDate, relation, allergies },
+  value: { name, birthDate, relation, allergies, coInsuredId: findCoInsuredId(name) },
   savedOn: getRelativeDate({ days: -300 }),
 });
 

@@ -1,7 +1,7 @@
 import { buildSave } from './edits';
 import { SELF_PERSON_ID, listEntries } from './entries';
+import { hasSameGivenName, hasSameName } from './personNames';
 import { sortByKey } from '../../utils/sortByKey';
-import { normalizeText } from '../normalizeText';
 
 /**
  * Two entries that seem to be one person. Every phone assigns the same roles, so concurrent merges
@@ -11,18 +11,19 @@ import { normalizeText } from '../normalizeText';
  * @typedef {{ keptPerson: Entry, duplicate: Entry }} PersonPair
  */
 
-/** "Müller-Lindt" is also typed as "Muller Lindt" or "Mueller-Lindt". */
-const normalizeName = (name) =>
-  normalizeText(name)
-    .replace(/([aou])e/g, '$1')
-    .replace(/[\s-]/g, '');
+/** A person added from the contract has a full name, where the user may have typed a given name. */
+function hasSameIdentity({ value: first }, { value: second }) {
+  if (first.coInsuredId && first.coInsuredId === second.coInsuredId) return true;
+  const isOneLinked = Boolean(first.coInsuredId) !== Boolean(second.coInsuredId);
+  const hasEqualNames = isOneLinked ? hasSameGivenName : hasSameName;
+  return first.birthDate === second.birthDate && hasEqualNames(first.name, second.name);
+}
 
 const isDeclaredDistinct = (person, otherPerson) =>
   person.value.distinctIds?.includes(otherPerson.id);
 
 const isSamePerson = (first, second) =>
-  first.value.birthDate === second.value.birthDate &&
-  normalizeName(first.value.name) === normalizeName(second.value.name) &&
+  hasSameIdentity(first, second) &&
   !isDeclaredDistinct(first, second) &&
   !isDeclaredDistinct(second, first);
 

@@ -4,7 +4,12 @@ import { buildDeletionRecord, isDeletionRecord } from './deletions';
 import { findEntry, listEntries, updateEntries } from './entries';
 import { KINDS, readVersion } from './kinds';
 import { getPartition } from './partitions';
-import { buildFirstVersion, resolveDisputes, reviseVersions } from './reviseVersions';
+import {
+  buildFirstVersion,
+  buildInitialVersion,
+  resolveDisputes,
+  reviseVersions,
+} from './reviseVersions';
 import { createEntry, listReferencedEntryIds } from './versions';
 import { AppError } from '../../utils/AppError';
 import { toCalendarDate } from '../../utils/dates';
@@ -70,12 +75,9 @@ function getInitialValue(kind, entry) {
   return entry?.versions.length === 0 ? entry.value : null;
 }
 
-/** The origin of an initial value has no ids, so any edit replaces its fields. */
 function listInitialVersions({ kind, entryId }, entry, author) {
   const value = getInitialValue(kind, entry);
-  if (!value) return [];
-  const version = buildFirstVersion({ entryId, kind, value }, author);
-  return [{ ...version, origin: { ids: [], savedAt: version.savedAt, deviceName: null } }];
+  return value ? [buildInitialVersion({ entryId, kind, value }, author)] : [];
 }
 
 /** @returns {Edit} `value` in place of `openedVersions`, those of the entry when its editor opened. */

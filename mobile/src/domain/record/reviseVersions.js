@@ -25,6 +25,12 @@ export function buildFirstVersion(
   return { id: createVersionId(), entryId, kind, value, createdAt: savedAt, savedAt, deviceName };
 }
 
+/** For a value that the user did not enter. Its origin has no ids, so any edit replaces its fields. */
+export function buildInitialVersion(entry, author) {
+  const version = buildFirstVersion(entry, author);
+  return { ...version, origin: { ids: [], savedAt: version.savedAt, deviceName: null } };
+}
+
 /** Keeps what the user saves in force over a dispute's other options, whatever the clocks say. */
 function buildSortOverride(versions, fields, savedAt) {
   const revisions = [...fields.values()].map(({ revision }) => revision);

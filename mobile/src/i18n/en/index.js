@@ -3,6 +3,7 @@ export { default as beihilfe } from './beihilfe.json';
 export { default as changeNotice } from './changeNotice.json';
 export { default as checkups } from './checkups.json';
 export { default as common } from './common.json';
+export { default as contract } from './contract.json';
 export { default as costs } from './costs.json';
 export { default as dataExport } from './dataExport.json';
 export { default as help } from './help.json';

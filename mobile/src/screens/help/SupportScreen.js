@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -20,12 +21,18 @@ import { useServices } from '../../hooks/useServices';
 
 const EMERGENCY_NUMBERS = ['112', '116117'];
 
-export function SupportScreen() {
+/** The optional parameter `reference` names the submission or statement that the question is about. */
+export function SupportScreen({ route }) {
+  const reference = route.params?.reference;
   const { t } = useTranslation();
   const { supportPhone, supportEmail, postalAddress, version } = useServices().adapters.config;
   const [copyMessage, setCopyMessage] = useState(null);
   useAnnouncement(copyMessage);
-  const subject = encodeURIComponent(t('help.support.emailSubject', { version }));
+  const subject = encodeURIComponent(
+    reference
+      ? t('help.support.referenceSubject', { reference })
+      : t('help.support.emailSubject', { version }),
+  );
 
   // openURL rejects on a phone that has no app for the URL's scheme.
   async function openContact(url, contact) {
@@ -42,6 +49,11 @@ export function SupportScreen() {
   return (
     <Screen header={<ScreenHeader />}>
       <TranslatedHeadline textKey="help.support" />
+      {reference ? (
+        <CardList>
+          <DetailRow label={t('help.support.reference')} value={reference} />
+        </CardList>
+      ) : null}
       <CardList>
         <ListRow
           icon={Phone}

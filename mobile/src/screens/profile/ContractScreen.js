@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
 import { ContractCard } from './ContractCard';
+import { InsuredPeople } from './InsuredPeople';
 import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Notice } from '../../components/Notice';
@@ -54,6 +55,7 @@ export function ContractScreen({ navigation }) {
           />
         )}
       </CardList>
+      <InsuredPeople account={account} />
       <Notice
         tone="info"
         icon={Info}

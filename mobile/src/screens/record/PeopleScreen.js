@@ -15,6 +15,7 @@ import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
 import { Notice } from '../../components/Notice';
+import { DeclinableContractLinkOffer } from '../../components/record/ContractLinkOffer';
 import { RecordErrorView } from '../../components/record/RecordErrorView';
 import { RecordNotices } from '../../components/record/RecordNotices';
 import { SearchField } from '../../components/SearchField';
@@ -128,6 +129,7 @@ export function PeopleScreen() {
           )}
           {isOverview && <RecordNotices />}
           {isOverview && <DraftNotices />}
+          {isOverview && <DeclinableContractLinkOffer />}
         </>
       }
       emptyView={<EmptyRecordView isSearching={Boolean(matches)} />}

@@ -44,6 +44,7 @@ export const personKind = {
   hasLog: true,
   listFields: ['attachments'],
   fieldCombiners: {
+    coInsuredId: (ids) => ids.filter(Boolean).sort()[0] ?? null,
     formerIds: uniteLists,
     medicineSuccessorIds: (mappings) => Object.assign({}, ...mappings),
     distinctIds: uniteLists,
