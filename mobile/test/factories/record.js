@@ -127,6 +127,20 @@ const VALUE_BUILDERS = {
     occurrence: null,
   }),
   invoice: () => KINDS.invoice.schema.parse({ provider: 'Dr. Sommer', amountCents: 18420 }),
+  temperature: ({ measuredAt = '2027-01-12T08:20:00.000Z' } = {}) => ({
+    personId: SELF_PERSON_ID,
+    date: measuredAt.slice(0, 'YYYY-MM-DD'.length),
+    measuredAt,
+    celsius: 38.9,
+  }),
+  stock: () => ({
+    personId: SELF_PERSON_ID,
+    medicineId: 'medicine-1',
+    type: 'count',
+    quantity: 30,
+    unit: 'tablets',
+    recordedAt: SAVED_AT,
+  }),
   deletion: () => ({
     entryId: 'deleted',
     kind: 'person',

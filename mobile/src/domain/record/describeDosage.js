@@ -61,7 +61,7 @@ export function describeFrequency({ recurrence, startDate }, context) {
 }
 
 /** "6 h" or "4 h 30 min". */
-function formatMinutes(totalMinutes, t) {
+export function formatMinutes(totalMinutes, t) {
   const hours = Math.floor(totalMinutes / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
   return [

@@ -30,6 +30,11 @@ export function listLogPartitions(partitions) {
     .reverse();
 }
 
+/** Returns the `YYYY-MM` of each log partition in `partitionsByName`, the newest first. */
+export function listLogMonths(partitionsByName) {
+  return listLogPartitions(Object.keys(partitionsByName)).map((name) => name.slice('log-'.length));
+}
+
 /** @returns {Record<string, Snapshot>} `entries` comes first, and holds all `supersededIds`. */
 export function splitIntoPartitions({ versions, supersededIds }) {
   const snapshots = { [ENTRIES_PARTITION]: { versions: [], supersededIds } };

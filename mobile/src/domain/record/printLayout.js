@@ -66,18 +66,19 @@ function renderTable({ columns, rows, totalRow, figureColumnCount = 0 }, render)
 }
 
 function renderSection(section, render) {
-  const { heading, items = [], isAlert, rows = [] } = section;
+  const { heading, chartHtml = '', items = [], isAlert, rows = [] } = section;
   const content =
     rows.length > 0
       ? renderTable(section, render)
       : `<p class="${isAlert ? 'alert' : 'muted'}">${items.map(render).join(', ')}</p>`;
-  return `<h2>${render(heading)}</h2>${content}`;
+  return `<h2>${render(heading)}</h2>${chartHtml}${content}`;
 }
 
 /**
  * Returns a printable HTML page from `PrintText`s. A section is `{ heading, columns, rows }`, and
  * shows its `items` as a paragraph when it has no rows. Its last `figureColumnCount` columns hold
- * amounts, which a `totalRow` can sum. `conflictNote` appears with alternatives.
+ * amounts, which a `totalRow` can sum. Its `chartHtml` is inserted unescaped. `conflictNote`
+ * appears with alternatives.
  */
 export function renderPrintPage({
   overline,

@@ -125,7 +125,7 @@ function buildVaccinationTable(vaccinations, { t, formatters, today }) {
   };
 }
 
-function renderPersonPage(
+export function renderPersonPage(
   person,
   { overline, sections },
   { t, formatters: { formatDate }, today },

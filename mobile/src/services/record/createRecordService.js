@@ -147,6 +147,7 @@ export function createRecordService({ crashReporter, crypto, deviceName, session
     retryLoad,
     waitUntilLoaded: recordState.waitUntilLoaded,
     loadLogMonth: recordState.loadLogMonth,
+    readLogMonth: recordState.readLogMonth,
     applyEdit,
     saveEntry,
     saveEntries,

@@ -41,6 +41,7 @@ export function createRecordSharing({ files, localization: { i18n }, media, prin
     createPdf: async (entry) => printHtml(renderEntry(entry)),
     sharePdf: async (entry) =>
       shareHtmlAsPdf(renderEntry(entry), i18n.t(`record.print.fileNames.${entry.kind}`)),
+    printHtml,
     shareHtmlAsPdf,
   };
 }

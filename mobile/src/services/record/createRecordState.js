@@ -143,6 +143,12 @@ export function createRecordState({ crashReporter, repository, storage }) {
     return { entryList, isInStore };
   }
 
+  /** Returns only that month's entries, by kind. */
+  async function readLogMonth(partition) {
+    const { entryList } = await runExclusive(() => readPartition(partition));
+    return updateEntries(EMPTY_ENTRIES, { savedEntries: entryList });
+  }
+
   async function publishChanges(changes, partition) {
     const entries = updateEntries(store.getState().entries, changes);
     const fileState = partition === ENTRIES_PARTITION && (await recordFiles.buildState(entries));
@@ -155,8 +161,10 @@ export function createRecordState({ crashReporter, repository, storage }) {
       ? updateEntries(EMPTY_ENTRIES, { savedEntries: unloadedEntries })
       : store.getState().entries;
     const changes = listEntryChanges(entries, edit);
-    await repository.writeChanges({ ...changes, state, supersededIds }, otherRows);
-    store.setState({ partitions: addPartitionState(state) });
+    const hasChanges = changes.savedEntries.length + changes.deletedEntries.length > 0;
+    const newState = hasChanges ? { ...state, changeCount: state.changeCount + 1 } : state;
+    await repository.writeChanges({ ...changes, state: newState, supersededIds }, otherRows);
+    store.setState({ partitions: addPartitionState(newState) });
     if (!unloadedEntries) await publishChanges(changes, state.name);
   }
 
@@ -164,6 +172,7 @@ export function createRecordState({ crashReporter, repository, storage }) {
     store,
     loadEntries,
     loadLogMonth: (date) => runExclusive(() => loadMonth(getLogPartition(date))),
+    readLogMonth,
     waitUntilLoaded,
     runExclusive,
     runEdit,

@@ -16,6 +16,7 @@ const SUPERSEDED_IDS_PER_ROW = 100;
  * @typedef {object} PartitionState
  * @property {string} name
  * @property {number} editCount The edits made on this phone, across restarts.
+ * @property {number} changeCount The edits and merges that changed its entries. Caches depend on it.
  * @property {string[]} recentEditIds The entry of each of the last edits, the newest last.
  * @property {boolean} isIncomplete It lost versions without superseding them, so it must be merged
  *   with the cloud copy before it may replace it.
@@ -26,6 +27,7 @@ const SUPERSEDED_IDS_PER_ROW = 100;
 export const createPartitionState = (name) => ({
   name,
   editCount: 0,
+  changeCount: 0,
   recentEditIds: [],
   isIncomplete: false,
   appliedDeletionIds: [],

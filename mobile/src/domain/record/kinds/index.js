@@ -10,6 +10,8 @@ import { personKind } from './person';
 import { planKind } from './plan';
 import { reminderKind } from './reminder';
 import { scheduleKind } from './schedule';
+import { stockKind } from './stock';
+import { temperatureKind } from './temperature';
 import { vaccinationKind } from './vaccination';
 
 /** By the name that versions store, in the order in which a person's sections are shown. */
@@ -25,6 +27,8 @@ export const KINDS = {
   schedule: scheduleKind,
   intake: intakeKind,
   invoice: invoiceKind,
+  temperature: temperatureKind,
+  stock: stockKind,
   deletion: deletionKind,
 };
 
