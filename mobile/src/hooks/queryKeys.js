@@ -3,9 +3,6 @@
  * enum values, never the user's text.
  */
 export const queryKeys = {
-  submissions: {
-    duplicate: (sha256) => ['submissions', 'duplicate', sha256],
-  },
   mailbox: {
     all: ['mailbox'],
   },

@@ -1,5 +1,6 @@
 import { VIEWER_SCREEN_OPTIONS } from '../components/media/FileViewer';
 import { DataExportScreen } from '../screens/dataExport/DataExportScreen';
+import { INVOICE_ROUTES } from '../screens/invoices/routes';
 import { MAILBOX_ROUTES } from '../screens/mailbox/routes';
 import { RECORD_ROUTES } from '../screens/record/routes';
 import { REMINDER_ROUTES } from '../screens/reminders/routes';
@@ -18,6 +19,7 @@ export const LOCAL_ROUTES = [
 
 /** Stack screens that need a session as well. */
 export const SERVER_ROUTES = [
+  ...INVOICE_ROUTES,
   ...SUBMISSION_ROUTES,
   ...MAILBOX_ROUTES,
   ...VISIT_ROUTES,

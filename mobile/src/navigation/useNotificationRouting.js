@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
+import { INVOICE_TAP_HANDLERS } from '../screens/invoices/notificationTapHandlers';
 import { REMINDER_TAP_HANDLERS } from '../screens/reminders/notificationTapHandlers';
 import { SUBMISSION_TAP_HANDLERS } from '../screens/submissions/notificationTapHandlers';
 import { VISIT_TAP_HANDLERS } from '../screens/visits/notificationTapHandlers';
@@ -15,6 +16,7 @@ import { VISIT_TAP_HANDLERS } from '../screens/visits/notificationTapHandlers';
 
 const TAP_HANDLERS = {
   ...REMINDER_TAP_HANDLERS,
+  ...INVOICE_TAP_HANDLERS,
   ...SUBMISSION_TAP_HANDLERS,
   ...VISIT_TAP_HANDLERS,
 };

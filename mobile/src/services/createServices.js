@@ -16,6 +16,7 @@ import { createDataExport } from './dataExport/createDataExport';
 import { createExportSources } from './dataExport/createExportSources';
 import { createInvoiceService } from './invoices/createInvoiceService';
 import { createPaymentCodeReader } from './invoices/createPaymentCodeReader';
+import { createPaymentNotifications } from './invoices/createPaymentNotifications';
 import { createMailboxService } from './mailbox/createMailboxService';
 import { createReadReceiptQueue } from './mailbox/createReadReceiptQueue';
 import { createStatementService } from './mailbox/createStatementService';
@@ -154,6 +155,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   const paymentCodes = createPaymentCodeReader({ crashReporter, media, qrScanner });
 
   const invoices = createInvoiceService({ record, session });
+  const paymentNotifications = createPaymentNotifications({ crashReporter, record, storage });
 
   const submissionApi = createSubmissionApi({ api });
   const uploadQueue = createUploadQueue({ storage });
@@ -166,11 +168,22 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     uploadQueue,
   });
   const submissionRows = createSubmissionRows({ record, session, submissionIndex, uploadQueue });
-  const keptInvoices = createKeptInvoices({ crypto, invoices, record, uploadQueue });
+  const keptInvoices = createKeptInvoices({
+    crashReporter,
+    crypto,
+    invoices,
+    record,
+    submissionIndex,
+    uploadQueue,
+  });
   const submissionDraft = createDraftService({
     attachmentImporter,
+    crashReporter,
     crypto,
+    invoices,
     media,
+    paymentCodes,
+    record,
     storage,
     uploadQueue,
   });
@@ -245,6 +258,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       createReminderNotifications({ record }),
       createVisitNotifications({ scheduledVisits }),
       createSubmissionNotifications({ uploadQueue }),
+      paymentNotifications,
     ],
   });
   const notificationTaps = createNotificationTaps({ notifications });
@@ -261,6 +275,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       deviceName.load,
       recordDrafts.load,
       sync.load,
+      paymentNotifications.load,
       submissionDraft.load,
       sharedFiles.load,
       uploadQueue.load,
@@ -282,6 +297,8 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       liveUpdates.start,
       readReceiptQueue.start,
       recordDrafts.start,
+      paymentNotifications.start,
+      keptInvoices.start,
       record.start,
       submissionIndex.start,
       sync.start,

@@ -30,7 +30,7 @@ export function useSchemaForm({ schema, onSubmit, ...options }) {
   return useAppForm({
     validators: { onChange: validateValues },
     canSubmitWhenInvalid: true,
-    onSubmit: ({ value }) => onSubmit(schema.parse(value)),
+    onSubmit: ({ value, meta }) => onSubmit(schema.parse(value), meta),
     ...options,
   });
 }

@@ -29,6 +29,10 @@ const ADDITIVE_FIELD_NAMES = ['allergies', 'notes'];
 function describeSubject(entry, { t, entries }) {
   if (entry.kind === 'person') return describeName(entry, t);
   const personName = describeName(entries.person.get(entry.value.personId), t);
+  if (entry.kind === 'invoice') {
+    const title = describeAlternatives(entry, KINDS.invoice.getName, t);
+    return joinLabels(personName, t('submissions.types.invoice'), title);
+  }
   if (entry.kind !== 'reminder') {
     const sectionLabel = t(`record.sections.${getSection(entry)}.one`);
     return joinLabels(

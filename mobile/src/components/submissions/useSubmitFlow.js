@@ -4,7 +4,10 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
+import {
+  useDraftDiscardMessage,
+  useSubmissionDraft,
+} from '../../hooks/submissions/useSubmissionDraft';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { ActionSheet } from '../ActionSheet';
@@ -18,6 +21,7 @@ export function useSubmitFlow() {
   const navigation = useNavigation();
   const { submissionDraft } = useServices();
   const { pageCount } = useSubmissionDraft();
+  const discardMessage = useDraftDiscardMessage();
   const [pendingSource, setPendingSource] = useState(null);
   const draftReset = useMutationWithErrorToast(submissionDraft.discardDraft, {
     onSuccess: (_result, source) => navigation.navigate('SubmitType', { source }),
@@ -34,7 +38,7 @@ export function useSubmitFlow() {
       icon: FilePlus,
       tone: 'accent',
       title: t('submissions.draft.startNew'),
-      subtitle: t('submissions.draft.discardMessage', { count: pageCount }),
+      subtitle: discardMessage,
       onPress: () => draftReset.mutate(pendingSource),
     },
   ];

@@ -27,7 +27,14 @@ export function describeDeletion(entries, entry, t) {
   const lines = Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([name, count]) => `• ${t(`record.counts.${name}`, { count })}`);
-  const warning = t('record.deletion.permanent');
+  const ownIds = [entry.id, ...(entry.value.formerIds ?? [])];
+  const invoiceCount = [...entries.invoice.values()].filter(({ value }) =>
+    ownIds.includes(value.personId),
+  ).length;
+  const warning = [
+    ...(invoiceCount > 0 ? [t('invoices.personDeletion', { count: invoiceCount })] : []),
+    t('record.deletion.permanent'),
+  ].join(' ');
   return lines.length > 0
     ? [t('record.deletion.includes'), ...lines, '', warning].join('\n')
     : warning;

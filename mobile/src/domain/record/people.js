@@ -1,3 +1,4 @@
+import { describeAlternatives, describeName } from './alternatives';
 import { SELF_PERSON_ID, findEntry, listEntries } from './entries';
 import { sortByKey } from '../../utils/sortByKey';
 import { getFullName } from '../getFullName';
@@ -39,4 +40,13 @@ export function listMissingPeople(entries) {
     personId,
     entryList: entryList.filter(({ value }) => value.personId === personId),
   }));
+}
+
+/** Returns the first word of the name of `person`, or all of it if another of `people` shares that. */
+export function getShortName(person, people, t) {
+  const getFirstWord = ({ name }) => name.split(' ')[0];
+  const hasNamesake = people.some(
+    ({ id, value }) => id !== person.id && getFirstWord(value) === getFirstWord(person.value),
+  );
+  return hasNamesake ? describeName(person, t) : describeAlternatives(person, getFirstWord, t);
 }

@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { describeName } from '../../domain/record/alternatives';
 import { listEntries } from '../../domain/record/entries';
-import { sortPeople } from '../../domain/record/people';
+import { getShortName, sortPeople } from '../../domain/record/people';
 import { getSection, LISTED_KINDS, SECTION_KINDS, sortEntries } from '../../domain/record/sections';
 import { useServices } from '../useServices';
 
@@ -78,4 +78,12 @@ export function usePersonEntries(personId) {
 export function usePeople() {
   const people = useEntries('person');
   return useMemo(() => sortPeople(people), [people]);
+}
+
+/** Like `usePersonName`, with only the given name where that is unambiguous. */
+export function useShortPersonName(personId) {
+  const { t } = useTranslation();
+  const people = usePeople();
+  const person = people.find(({ id }) => id === personId);
+  return person ? getShortName(person, people, t) : null;
 }

@@ -1,9 +1,17 @@
+import isEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { PHOTO_PROFILES } from '../../constants/attachmentLimits';
+import { BLANK_INVOICE } from '../../domain/invoices/invoices';
+import {
+  getDraftDetails,
+  getScannedDetails,
+  listPaymentCodes,
+} from '../../domain/submissions/drafts';
 import { MAX_PAGE_COUNT } from '../../domain/submissions/limits';
 import { countPages } from '../../domain/submissions/submissions';
+import { useInvoice } from '../invoices/useInvoices';
 import { useAttachmentPicker } from '../useAttachmentPicker';
 import { useConfirmation } from '../useConfirmation';
 import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
@@ -13,6 +21,19 @@ export function useSubmissionDraft() {
   const draft = useStore(useServices().submissionDraft.store);
   const pageCount = countPages(draft.files);
   return { ...draft, pageCount, isFull: pageCount >= MAX_PAGE_COUNT };
+}
+
+/** The draft's private details as they will be saved, in the shape of an invoice entry's `value`. */
+export function useDraftInvoice() {
+  const draft = useSubmissionDraft();
+  const savedValue = useInvoice(draft.invoiceId)?.value ?? BLANK_INVOICE;
+  const [firstCode, ...otherCodes] = listPaymentCodes(draft);
+  return {
+    invoiceId: draft.invoiceId,
+    value: { ...savedValue, ...getDraftDetails(draft, savedValue) },
+    isScanned: !isEqual(getScannedDetails(draft, savedValue), {}),
+    hasDifferentCodes: otherCodes.some((code) => !isEqual(code, firstCode)),
+  };
 }
 
 export function usePagePicker() {
@@ -43,16 +64,26 @@ export function usePageRemoval() {
   });
 }
 
+/** Returns the sentence that says what discarding the draft loses. */
+export function useDraftDiscardMessage() {
+  const { t } = useTranslation();
+  const { pageCount, keptFileIds } = useSubmissionDraft();
+  return keptFileIds
+    ? t('invoices.kept.discardMessage')
+    : t('submissions.draft.discardMessage', { count: pageCount });
+}
+
 /** Returns a function that resolves to true if the draft is empty or its deletion is confirmed. */
 export function useDraftDiscardConfirmation() {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { pageCount } = useSubmissionDraft();
+  const message = useDraftDiscardMessage();
   return async () =>
     pageCount === 0 ||
     requestConfirmation({
       title: t('submissions.draft.discardTitle'),
-      message: t('submissions.draft.discardMessage', { count: pageCount }),
+      message,
       confirmLabel: t('submissions.draft.discard'),
     });
 }

@@ -1,8 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { findDuplicateSubmission, isUnsent } from '../../domain/submissions/submissions';
-import { queryKeys } from '../queryKeys';
+import { isUnsent } from '../../domain/submissions/submissions';
 import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
 import { useServices } from '../useServices';
 
@@ -20,16 +18,4 @@ export function useSubmissionUpdate(id, changes) {
   return useMutationWithErrorToast(() => submissionApi.updateSubmission(id, changes), {
     onSuccess: submissionIndex.refresh,
   });
-}
-
-/** Returns when the file with the hash `sha256` was last submitted, or null. */
-export function useDuplicateSubmissionTime(sha256) {
-  const { submissionApi } = useServices();
-  const localDuplicate = findDuplicateSubmission(useLocalSubmissions(), sha256);
-  const { data } = useQuery({
-    queryKey: queryKeys.submissions.duplicate(sha256),
-    queryFn: () => submissionApi.findDuplicate(sha256),
-    staleTime: 0,
-  });
-  return localDuplicate?.createdAt ?? data?.sentAt ?? null;
 }

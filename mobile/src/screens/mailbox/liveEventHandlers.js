@@ -1,13 +1,12 @@
 import { queryKeys } from '../../hooks/queryKeys';
 
-const { mailbox, statements, submissions } = queryKeys;
+const { mailbox, statements } = queryKeys;
 
 /** @type {Record<string, import('../../navigation/liveEventHandlers').LiveEventHandler>} */
 export const MAILBOX_EVENT_HANDLERS = {
   ready: { staleQueryKeys: [mailbox.all, statements.all] },
   statementPosted: {
-    // A statement carries the reimbursements of submissions.
-    staleQueryKeys: [statements.all, submissions.all],
+    staleQueryKeys: [statements.all],
     toast: { routeName: 'Statement' },
   },
   reimbursementsUpdated: { staleQueryKeys: [statements.all] },

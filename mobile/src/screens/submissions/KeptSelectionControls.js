@@ -2,8 +2,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
-import { useServices } from '../../hooks/useServices';
+import { useKeptInvoiceSending } from '../../hooks/submissions/useKeptInvoices';
 
 /** Starts the `selection` of `useKeptSelection`, and then selects all or none. */
 export function SelectButton({ selection: { isActive, isComplete, selectAll, selectNone } }) {
@@ -20,7 +19,7 @@ export function SelectButton({ selection: { isActive, isComplete, selectAll, sel
 
 export function SelectionFooter({ selection: { selectedIds, end }, onSent }) {
   const { t } = useTranslation();
-  const sending = useMutationWithErrorToast(useServices().keptInvoices.sendInvoices);
+  const sending = useKeptInvoiceSending();
 
   async function sendSelection() {
     // The mutation shows its own error.

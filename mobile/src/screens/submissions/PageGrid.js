@@ -10,7 +10,6 @@ import { usePageRemoval, useSubmissionDraft } from '../../hooks/submissions/useS
 import { useServices } from '../../hooks/useServices';
 import { useShowError } from '../../hooks/useShowError';
 
-const COLUMN_COUNT = 3;
 const GAP = 14;
 const DRAG_DELAY_MS = 200;
 const ADD_PAGE_ITEM = { id: 'addPage' };
@@ -18,19 +17,16 @@ const ADD_PAGE_ITEM = { id: 'addPage' };
 const DRAGGABLE_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress() {} };
 
 /** The draft's pages. Holding a page drags it; its own screen has buttons for the same. */
-export function PageGrid({ isAdding, onAdd }) {
+export function PageGrid({ columnCount, isAdding, onAdd }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { submissionDraft } = useServices();
-  const { files, isFull } = useSubmissionDraft();
+  const { files, pageCount, isFull } = useSubmissionDraft();
   const removal = usePageRemoval();
   const showError = useShowError();
-  const [tileWidth, setTileWidth] = useState(0);
+  const [gridWidth, setGridWidth] = useState(0);
   const [failedMoveCount, setFailedMoveCount] = useState(0);
-
-  function updateTileWidth({ nativeEvent: { layout } }) {
-    setTileWidth(Math.max(Math.floor((layout.width - GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT), 0));
-  }
+  const tileWidth = Math.max(Math.floor((gridWidth - GAP * (columnCount - 1)) / columnCount), 0);
 
   async function moveFile({ fromIndex, toIndex }) {
     try {
@@ -58,7 +54,7 @@ export function PageGrid({ isAdding, onAdd }) {
           file={item}
           width={tileWidth}
           label={label}
-          pageRange={formatPageRange(files, index)}
+          pageRange={pageCount > 1 && formatPageRange(files, index)}
           onOpen={() => navigation.navigate('SubmitPage', { index })}
           onRemove={() => removal.mutate({ file: item, label })}
         />
@@ -67,12 +63,12 @@ export function PageGrid({ isAdding, onAdd }) {
   }
 
   return (
-    <View style={styles.grid} onLayout={updateTileWidth}>
+    <View style={styles.grid} onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}>
       <Sortable.Grid
         key={failedMoveCount}
         data={isFull ? files : [...files, ADD_PAGE_ITEM]}
         renderItem={renderTile}
-        columns={COLUMN_COUNT}
+        columns={columnCount}
         columnGap={GAP}
         rowGap={GAP}
         customHandle

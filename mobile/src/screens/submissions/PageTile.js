@@ -74,7 +74,7 @@ export function AddPageTile({ width, isBusy, onPress }) {
       >
         {isBusy ? <Spinner /> : <Icon icon={Plus} color="$brand" size={24} />}
         <Text variant="captionStrong" color="$brand" textAlign="center" maxFontSizeMultiplier={1.2}>
-          {t('submissions.page.add')}
+          {t('invoices.review.add')}
         </Text>
       </Center>
     </Touchable>

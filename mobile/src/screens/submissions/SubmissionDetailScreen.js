@@ -1,115 +1,177 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import Archive from 'lucide-react-native/icons/archive';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PageTile } from './PageTile';
+import {
+  DeleteInvoiceButton,
+  KeptInvoiceActions,
+  SendKeptButton,
+  UnsentPagesNotice,
+} from './KeptInvoiceActions';
 import { ReimbursementCard } from './ReimbursementCard';
 import { SubmissionActions, hasSubmissionActions } from './SubmissionActions';
 import { SubmissionHistory } from './SubmissionHistory';
+import { CoverPage, PageShareButton, PagesSection } from './SubmissionPages';
 import { SubmissionStatusChip } from './SubmissionStatusChip';
 import { SubmissionStatusNotices } from './SubmissionStatusNotices';
-import { ActionSheet } from '../../components/ActionSheet';
 import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
+import { EmptyView } from '../../components/EmptyView';
 import { Headline } from '../../components/Headline';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/layout';
+import { DuplicateInvoiceNotice } from '../../components/invoices/DuplicateInvoiceNotice';
+import { InvoiceDetailsSection } from '../../components/invoices/InvoiceDetailsSection';
+import { MarkPaidButton, PaymentSection } from '../../components/invoices/PaymentSection';
+import { Column, Row } from '../../components/layout';
+import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
+import { ConflictNotice } from '../../components/record/ConflictNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { getFileLabel } from '../../components/submissions/submissionLabels';
+import { Text } from '../../components/Text';
+import { getInvoiceTitle } from '../../domain/invoices/invoices';
+import { describeAlternatives } from '../../domain/record/alternatives';
+import { canHaveDetails } from '../../domain/submissions/drafts';
+import { useInvoice } from '../../hooks/invoices/useInvoices';
+import { useShortPersonName } from '../../hooks/record/useRecord';
 import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
-import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
-import { useServices } from '../../hooks/useServices';
+import { useFormatters } from '../../hooks/useFormatters';
+import { joinLabels } from '../../utils/joinLabels';
 
-/** The share sheet takes one file, so the user first chooses among several. */
-function SubmissionShareButton({ files, shareName }) {
+const LONG_TITLE_LENGTH = 24;
+
+function SubmissionHeadline({ row, invoice }) {
   const { t } = useTranslation();
-  const { media } = useServices();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const share = useMutationWithErrorToast((index) =>
-    media.shareFile(files[index], `${shareName}-${index + 1}`),
-  );
-  const actions = files.map((_file, index) => ({
-    icon: FileText,
-    title: getFileLabel(files, index, t),
-    onPress: () => share.mutate(index),
-  }));
+  const { formatMoney } = useFormatters();
+  const personName = useShortPersonName(invoice?.value.personId);
+  const describe = (getText) => (invoice ? describeAlternatives(invoice, getText, t) : '');
+  const formatKnownAmount = ({ amountCents }) =>
+    amountCents === null ? null : formatMoney(amountCents);
+  const typeLabel = t(`submissions.types.${row.type}`);
+  const provider = describe(getInvoiceTitle);
+  const amount = describe(formatKnownAmount) || formatKnownAmount(row);
   return (
-    <>
-      <IconButton
-        icon={Share}
-        label={t('media.share')}
-        isBusy={share.isPending}
-        onPress={() => (files.length > 1 ? setIsSheetOpen(true) : share.mutate(0))}
-      />
-      <ActionSheet
-        isOpen={isSheetOpen}
-        title={t('media.share')}
-        actions={actions}
-        onClose={() => setIsSheetOpen(false)}
-      />
-    </>
+    <Row alignItems="flex-start" gap="$md">
+      <Column flex={1} gap={6}>
+        <Headline
+          overline={joinLabels(
+            personName,
+            provider && row.type !== 'invoice' && typeLabel,
+            row.reference ?? t('submissions.notSent'),
+          )}
+          title={provider || typeLabel}
+          variant={provider.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+        />
+        <Row flexWrap="wrap" columnGap="$md" rowGap="$xs">
+          {amount ? <Text variant="heading">{amount}</Text> : null}
+          <SubmissionStatusChip row={row} />
+        </Row>
+      </Column>
+      <CoverPage row={row} />
+    </Row>
   );
 }
 
-export function SubmissionDetailScreen({ navigation, route }) {
+function StatusNotices({ row }) {
   const { t } = useTranslation();
-  const { query, rowsById } = useSubmissionRows();
-  const submission = rowsById.get(route.params.id);
-  if (!submission) return <PendingScreen query={query} />;
+  if (row.status === 'draft') {
+    return <Notice tone="neutral" icon={Archive} message={t('invoices.kept.notice')} />;
+  }
+  if (!row.isOnOtherPhone) return <SubmissionStatusNotices row={row} />;
+  return (
+    <Notice
+      tone="info"
+      icon={Smartphone}
+      title={t('invoices.otherPhone.title')}
+      message={t('invoices.otherPhone.message')}
+    />
+  );
+}
 
-  const { reference, type, note, files, reimbursement } = submission;
-  const title = t(`submissions.types.${type}`);
-  const shareName = reference ?? 'Tilia';
+/** Sending comes before paying, whose button then moves to the payment's section. */
+function getSendingActions(row) {
+  if (row.status === 'draft') return <SendKeptButton row={row} />;
+  return hasSubmissionActions(row) ? <SubmissionActions row={row} /> : null;
+}
 
+function SubmissionDetail({ row, onRefresh, onEdit }) {
+  const { t } = useTranslation();
+  const invoice = useInvoice(row.invoiceId);
+  const hasDetails = canHaveDetails(row.type);
+  const sendingActions = getSendingActions(row);
+  const headerActions = (
+    <>
+      <PageShareButton row={row} />
+      {hasDetails && (
+        <IconButton icon={Pencil} label={t('invoices.details.edit')} onPress={onEdit} />
+      )}
+    </>
+  );
   return (
     <Screen
-      header={
-        <ScreenHeader
-          actions={
-            files.length > 0 && <SubmissionShareButton files={files} shareName={shareName} />
-          }
-        />
-      }
-      footer={hasSubmissionActions(submission) && <SubmissionActions row={submission} />}
-      onRefresh={reference && query.refetch}
+      header={<ScreenHeader actions={headerActions} />}
+      footer={sendingActions ?? (row.isToPay && <MarkPaidButton invoiceId={row.invoiceId} />)}
+      onRefresh={onRefresh}
     >
-      <Row alignItems="flex-end" justifyContent="space-between" flexWrap="wrap" gap="$sm">
-        <Headline
-          overline={
-            reference ? t('submissions.reference', { reference }) : t('submissions.notSent')
-          }
-          title={title}
-        />
-        <Row marginBottom="$xs">
-          <SubmissionStatusChip row={submission} />
-        </Row>
-      </Row>
-      <SubmissionStatusNotices row={submission} />
-      {files.length > 0 && (
-        <Row alignItems="flex-start" flexWrap="wrap" gap={10}>
-          {files.map((file, index) => (
-            <PageTile
-              key={index}
-              file={file}
-              width={80}
-              label={getFileLabel(files, index, t)}
-              onOpen={() =>
-                navigation.navigate('Viewer', { files, initialIndex: index, title, shareName })
-              }
-            />
-          ))}
-        </Row>
+      <SubmissionHeadline row={row} invoice={invoice} />
+      <StatusNotices row={row} />
+      <UnsentPagesNotice row={row} />
+      <ConflictNotice entry={invoice} />
+      {(row.isToPay || row.status === 'draft') && (
+        <DuplicateInvoiceNotice invoiceId={row.invoiceId} value={row.invoice} />
       )}
-      {reimbursement && <ReimbursementCard reimbursement={reimbursement} />}
-      {note ? (
+      {invoice && row.isCounted && (
+        <PaymentSection invoice={invoice}>
+          {sendingActions && <MarkPaidButton invoiceId={row.invoiceId} variant="outline" />}
+        </PaymentSection>
+      )}
+      {row.reimbursement && <ReimbursementCard reimbursement={row.reimbursement} />}
+      {hasDetails && <InvoiceDetailsSection invoice={invoice} onEdit={onEdit} />}
+      <PagesSection row={row} />
+      {row.note ? (
         <CardList>
-          <DetailRow label={t('submissions.note')} value={note} />
+          <DetailRow label={t('invoices.fields.note')} value={row.note} />
         </CardList>
       ) : null}
-      <SubmissionHistory row={submission} />
+      {row.status === 'draft' && <KeptInvoiceActions row={row} />}
+      {row.isOnOtherPhone && (
+        <DeleteInvoiceButton row={row} message={t('invoices.otherPhone.deleteMessage')} />
+      )}
+      {row.status !== 'draft' && !row.isOnOtherPhone && <SubmissionHistory row={row} />}
     </Screen>
   );
+}
+
+/** A link can be newer than the index, so the screen refreshes that before it gives up. */
+function MissingSubmissionScreen() {
+  const { t } = useTranslation();
+  const { isLoaded, query, refresh } = useSubmissionRows();
+  const [isRefreshed, setIsRefreshed] = useState(false);
+  useEffect(() => {
+    refresh().then(() => setIsRefreshed(true));
+  }, [refresh]);
+  if (!isLoaded || !isRefreshed || query.isError) return <PendingScreen query={query} />;
+  return (
+    <Screen header={<ScreenHeader />} onRefresh={refresh}>
+      <EmptyView
+        icon={Trash}
+        tone="neutral"
+        title={t('invoices.missing.title')}
+        message={t('invoices.missing.message')}
+      />
+    </Screen>
+  );
+}
+
+/** The route has a submission's `id`, or an `invoiceId` for the latest submission of that invoice. */
+export function SubmissionDetailScreen({ navigation, route }) {
+  const { id, invoiceId } = route.params;
+  const { countedRows, rowsById, refresh } = useSubmissionRows();
+  const row = id ? rowsById.get(id) : countedRows.find((other) => other.invoiceId === invoiceId);
+  if (!row) return <MissingSubmissionScreen />;
+  const openEditor = () => navigation.navigate('InvoiceEditor', { invoiceId: row.invoiceId });
+  return <SubmissionDetail row={row} onRefresh={refresh} onEdit={openEditor} />;
 }

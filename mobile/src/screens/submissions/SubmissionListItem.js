@@ -10,7 +10,7 @@ import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getProvider, getRejectReason } from '../../domain/submissions/labels';
-import { usePersonName } from '../../hooks/record/useRecord';
+import { useShortPersonName } from '../../hooks/record/useRecord';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { joinLabels } from '../../utils/joinLabels';
@@ -39,7 +39,7 @@ function RowContent({ row, isSelected }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isCompact = useIsCompactLayout();
-  const personName = usePersonName(row.invoice?.personId);
+  const personName = useShortPersonName(row.invoice?.personId);
   const provider = getProvider(row);
   const isSelectable = isSelected !== undefined;
   const subtitle = joinLabels(

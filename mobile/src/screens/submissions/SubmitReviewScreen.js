@@ -1,88 +1,132 @@
 import { notificationAsync } from 'expo-haptics';
-import Copy from 'lucide-react-native/icons/copy';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Send from 'lucide-react-native/icons/send';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftDetails } from './DraftDetails';
+import { DuplicateFileNotices } from './DuplicateFileNotices';
 import { PageGrid } from './PageGrid';
-import { Card } from '../../components/Card';
+import { Button } from '../../components/Button';
 import { FooterNote } from '../../components/FooterNote';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Headline } from '../../components/Headline';
-import { ListRow } from '../../components/ListRow';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/layout';
 import { AttachmentFailures } from '../../components/media/AttachmentFailures';
 import { AttachmentSourceSheet } from '../../components/media/AttachmentSourceSheet';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollIntoView } from '../../components/ScrollArea';
 import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
-import { TYPE_ICONS } from '../../components/submissions/submissionLabels';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { canHaveDetails } from '../../domain/submissions/drafts';
+import { getRejectReason } from '../../domain/submissions/labels';
 import { MAX_NOTE_LENGTH, noteSchema } from '../../domain/submissions/schemas';
 import { countBytes } from '../../domain/submissions/submissions';
+import { useDuplicateConfirmation } from '../../hooks/submissions/useDuplicateConfirmation';
 import { usePagePicker, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
-import { useDuplicateSubmissionTime } from '../../hooks/submissions/useSubmissions';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSubmissionRow } from '../../hooks/submissions/useSubmissionRows';
+import { showToast } from '../../hooks/toasts';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { joinLabels } from '../../utils/joinLabels';
 
-function DuplicateWarning({ file }) {
+const SINGLE_PAGE_GRID_WIDTH = 186;
+
+function DraftSummary({ draft, onChangeType, onAddNote }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const submittedAt = useDuplicateSubmissionTime(file.sha256);
-  const message =
-    submittedAt && t('submissions.review.duplicate', { date: formatDate(submittedAt) });
-  useAnnouncement(message);
+  const { formatByteCount } = useFormatters();
+  const typeLabel = joinLabels(
+    t(`submissions.types.${draft.type}`),
+    draft.foreign && t('submissions.foreign.label'),
+  );
   return (
-    message && (
-      <ScrollIntoView>
-        <Notice
-          role="alert"
-          tone="warning"
-          icon={Copy}
-          title={file.name}
-          titleLineCount={2}
-          message={message}
-        />
-      </ScrollIntoView>
-    )
+    <Row flex={1} minWidth={130} flexWrap="wrap" justifyContent="space-between" columnGap="$xl">
+      <Touchable
+        label={t('invoices.review.changeType', { type: typeLabel })}
+        style={{ flexShrink: 1 }}
+        onPress={onChangeType}
+      >
+        <Column minHeight="$target" justifyContent="center">
+          <Row gap="$xs">
+            <Text variant="bodyStrong" flexShrink={1}>
+              {typeLabel}
+            </Text>
+            <Icon icon={ChevronDown} color="$textMuted" size={16} />
+          </Row>
+          <Text variant="caption">
+            {joinLabels(
+              t('media.pageCount', { count: draft.pageCount }),
+              draft.pageCount > 0 && formatByteCount(countBytes(draft.files)),
+            )}
+          </Text>
+        </Column>
+      </Touchable>
+      {onAddNote && (
+        <Button variant="link" label={t('invoices.review.addNote')} onPress={onAddNote} />
+      )}
+    </Row>
   );
 }
 
-/** Warns of each PDF among `files` that was submitted before. */
-function DuplicateWarnings({ files }) {
-  return files
-    .filter((file) => file.sha256)
-    .map((file) => <DuplicateWarning key={file.id} file={file} />);
+/** The pages, with `summary` beside a single one and below several. */
+function DraftPages({ fileCount, summary, ...gridProps }) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  const isBeside = fileCount <= 1 && !isCompact;
+  const fullColumnCount = isCompact ? 3 : 4;
+  return (
+    <Row flexWrap="wrap" columnGap="$lg" rowGap="$sm" zIndex={1}>
+      <Column width={isBeside ? SINGLE_PAGE_GRID_WIDTH : '100%'} gap="$sm" zIndex={1}>
+        <PageGrid columnCount={isBeside ? 2 : fullColumnCount} {...gridProps} />
+        {fileCount > 1 && <Text variant="caption">{t('submissions.review.hint')}</Text>}
+      </Column>
+      {summary}
+    </Row>
+  );
 }
 
-function DraftSummary({ draft, onChangeType }) {
+/** Returns the rejected submission that the draft fixes, if any. */
+function useRejectedRow({ submissionId, replacesId }) {
+  const row = useSubmissionRow(submissionId ?? replacesId);
+  return row?.status === 'rejected' ? row : undefined;
+}
+
+/** A mutation that sends or keeps the draft, and then shows the list. */
+function useDraftCompletion(navigation) {
   const { t } = useTranslation();
-  const { formatByteCount } = useFormatters();
-  return (
-    <Card paddingVertical={0}>
-      <ListRow
-        icon={TYPE_ICONS[draft.type]}
-        title={joinLabels(
-          t(`submissions.types.${draft.type}`),
-          draft.foreign && t('submissions.foreign.label'),
-        )}
-        subtitle={joinLabels(
-          t('media.pageCount', { count: draft.pageCount }),
-          draft.pageCount > 0 && formatByteCount(countBytes(draft.files)),
-        )}
-        badge={
-          <Text variant="bodyStrong" color="$brand">
-            {t('common.change')}
-          </Text>
-        }
-        trailing={null}
-        onPress={onChangeType}
-      />
-    </Card>
+  const { submissionDraft } = useServices();
+  const confirmNewFiles = useDuplicateConfirmation();
+  return useMutationWithErrorToast(async ({ action, note }) => {
+    if (action === 'keep') {
+      await submissionDraft.keepDraft({ note });
+      showToast({ title: t('invoices.kept.done'), message: t('invoices.kept.doneMessage') });
+    } else {
+      if (!(await confirmNewFiles(submissionDraft.store.getState().files))) return;
+      await submissionDraft.sendDraft({ note });
+      notificationAsync();
+    }
+    navigation.popTo('Tabs', { screen: 'Submissions', params: { filter: 'all' } });
+  });
+}
+
+/** A kept invoice that the user only looked at leaves no draft behind. */
+function useUnchangedInvoiceClosing(navigation) {
+  const { submissionDraft } = useServices();
+  const { mutate } = useMutationWithErrorToast(submissionDraft.closeUnchangedInvoice);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data }) => {
+        // A change of type replaces this screen and continues with the draft.
+        if (data.action.type !== 'POP_TO') mutate();
+      }),
+    [mutate, navigation],
   );
 }
 
@@ -90,66 +134,100 @@ export function SubmitReviewScreen({ navigation }) {
   const { t } = useTranslation();
   const { submissionDraft } = useServices();
   const draft = useSubmissionDraft();
+  const rejectedRow = useRejectedRow(draft);
   const picker = usePagePicker();
+  const isOnline = useIsOnline();
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+  const [isNoteOpen, setIsNoteOpen] = useState(draft.note !== '');
   const noteChange = useMutationWithErrorToast(submissionDraft.setNote);
-  const send = useMutationWithErrorToast(submissionDraft.sendDraft, {
-    onSuccess() {
-      notificationAsync();
-      navigation.popTo('Tabs', { screen: 'Submissions', params: { filter: 'all' } });
-    },
-  });
+  const completion = useDraftCompletion(navigation);
   const form = useSchemaForm({
     schema: noteSchema,
     defaultValues: { note: draft.note },
-    onSubmit: send.mutate,
+    onSubmit: ({ note }, { action }) => completion.mutate({ action, note }),
   });
+  useUnchangedInvoiceClosing(navigation);
+
   const isEmpty = draft.pageCount === 0;
+  const isKept = draft.keptFileIds !== null;
+  const canKeep = canHaveDetails(draft.type) && !rejectedRow && draft.replacesId === null;
+  const getButtonProps = (action) => ({
+    isBusy: completion.isPending && completion.variables.action === action,
+    isDisabled: isEmpty || picker.isBusy,
+    onPress: () => !completion.isPending && form.handleSubmit({ action }),
+  });
 
   const footer = (
     <>
+      {!isOnline && <FooterNote>{t('submissions.review.offlineHint')}</FooterNote>}
       <form.SubmitButton
         variant="accent"
         icon={Send}
         label={t('submissions.review.send')}
-        isBusy={send.isPending}
-        isDisabled={isEmpty || picker.isBusy}
+        {...getButtonProps('send')}
       />
-      <FooterNote>{t('submissions.review.offlineHint')}</FooterNote>
+      {canKeep && (
+        <Button
+          variant="link"
+          label={t(isKept ? 'invoices.review.saveKept' : 'invoices.review.keep')}
+          {...getButtonProps('keep')}
+        />
+      )}
     </>
+  );
+  const header = isKept ? (
+    <ScreenHeader title={t('invoices.kept.title')} />
+  ) : (
+    <ScreenHeader title={t('submissions.new')} step={3} stepCount={3} />
   );
 
   return (
     <form.AppForm>
-      <Screen
-        header={<ScreenHeader title={t('submissions.new')} step={3} stepCount={3} />}
-        footer={footer}
-      >
+      <Screen header={header} footer={footer}>
         <Headline
           title={t('submissions.review.title')}
           accent={t('submissions.review.titleAccent')}
-          subtitle={t(isEmpty ? 'submissions.review.emptyHint' : 'submissions.review.hint')}
+          subtitle={isEmpty && t('submissions.review.emptyHint')}
         />
-        <PageGrid isAdding={picker.isBusy} onAdd={() => setIsSourceSheetOpen(true)} />
-        <AttachmentFailures failures={picker.failures} />
-        <DuplicateWarnings files={draft.files} />
-        <DraftSummary
-          draft={draft}
-          onChangeType={() => navigation.popTo('SubmitType', undefined, { merge: true })}
-        />
-        <form.AppField
-          name="note"
-          listeners={{ onChange: ({ value }) => noteChange.mutate(value) }}
-        >
-          {(field) => (
-            <field.TextField
-              label={t('submissions.review.note')}
-              multiline
-              characterLimit={MAX_NOTE_LENGTH}
+        {rejectedRow && (
+          <Notice
+            tone="accent"
+            icon={CircleAlert}
+            title={t('submissions.rejection.title')}
+            message={getRejectReason(rejectedRow, t)}
+          />
+        )}
+        <DraftPages
+          fileCount={draft.files.length}
+          isAdding={picker.isBusy}
+          onAdd={() => setIsSourceSheetOpen(true)}
+          summary={
+            <DraftSummary
+              draft={draft}
+              onChangeType={() => navigation.popTo('SubmitType', undefined, { merge: true })}
+              onAddNote={isNoteOpen ? undefined : () => setIsNoteOpen(true)}
             />
-          )}
-        </form.AppField>
-        {draft.foreign && <ForeignInvoiceNotice />}
+          }
+        />
+        <AttachmentFailures failures={picker.failures} />
+        <DuplicateFileNotices />
+        {isNoteOpen && (
+          <form.AppField
+            name="note"
+            listeners={{ onChange: ({ value }) => noteChange.mutate(value) }}
+          >
+            {(field) => (
+              <field.TextField
+                label={t('invoices.fields.note')}
+                multiline
+                autoFocus={draft.note === ''}
+                characterLimit={MAX_NOTE_LENGTH}
+              />
+            )}
+          </form.AppField>
+        )}
+        {draft.foreign && !rejectedRow?.originalPosted && <ForeignInvoiceNotice />}
+        {canHaveDetails(draft.type) && <DraftDetails />}
       </Screen>
       <AttachmentSourceSheet
         isOpen={isSourceSheetOpen}

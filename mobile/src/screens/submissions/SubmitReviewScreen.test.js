@@ -3,13 +3,23 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync } from 'expo-image-picker';
 
 import { SubmitReviewScreen } from './SubmitReviewScreen';
-import { addDraftFile } from '../../../test/factories/submissions';
+import { SAMPLE_PAYMENT, buildGiroCode } from '../../../test/factories/giroCode';
+import { addInvoice, listInvoices } from '../../../test/factories/invoices';
+import { storeAttachment } from '../../../test/factories/record';
+import {
+  addDraftFile,
+  buildSubmission,
+  serveSubmissions,
+} from '../../../test/factories/submissions';
 import { buildPdfBytes } from '../../../test/fakes/PdfView';
 import { launchSignedInServices } from '../../../test/launchServices';
+import { pickDateOrTime } from '../../../test/pickDateOrTime';
 import { renderScreen } from '../../../test/renderScreen';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn() }));
+
+const PDF_FIELDS = { mediaType: 'application/pdf', name: 'invoice.pdf', sha256: 'a'.repeat(64) };
 
 let services;
 let user;
@@ -61,17 +71,125 @@ it.each([
   expect(getDraft().files).toEqual([firstFile, secondFile]);
 });
 
-it('warns with the earlier date of a PDF that was already submitted', async () => {
-  services.adapters.server
-    .onPost('/submissions/duplicates')
-    .reply(200, { sentAt: '2026-12-02T10:00:00Z' });
+describe('a PDF that was already submitted', () => {
+  const listHashRequests = () =>
+    services.adapters.server.history.post.filter(({ url }) => url === '/submissions/duplicates');
+
+  beforeEach(async () => {
+    services.adapters.server
+      .onPost('/submissions/duplicates')
+      .reply(200, { sentAt: '2026-12-02T10:00:00Z' });
+    await addDraftFile(services, 'pdf', PDF_FIELDS);
+    await renderReview();
+  });
+
+  it('is not sent before a warning with the earlier date', async () => {
+    await pressButton('Send to insurer');
+
+    expect(
+      await screen.findByText('You already submitted “invoice.pdf” on 2 December 2026.'),
+    ).toBeOnTheScreen();
+    expect(getDraft().files).toHaveLength(3);
+  });
+
+  it('is sent after the warning is confirmed', async () => {
+    await pressButton('Send to insurer');
+    await pressButton('Send anyway');
+
+    await waitFor(() => expect(getDraft().files).toEqual([]));
+  });
+
+  it('is kept without telling the server its hash', async () => {
+    await pressButton('Keep for later');
+
+    await waitFor(() => expect(listInvoices(services)).toHaveLength(1));
+    expect(listHashRequests()).toEqual([]);
+  });
+});
+
+it('warns of the same PDF twice in one draft', async () => {
+  await addDraftFile(services, 'pdf', PDF_FIELDS);
+  await addDraftFile(services, 'pdf', PDF_FIELDS);
+
   await renderReview();
 
-  await attachPdf();
+  expect(screen.getByText('This PDF is in this submission twice.')).toBeVisible();
+});
 
-  expect(
-    await screen.findByText('You already submitted this PDF on 2 December 2026.'),
-  ).toBeVisible();
+it('warns of a PDF that is already kept', async () => {
+  await services.keptInvoices.keepFiles([await storeAttachment(services, 'pdf', PDF_FIELDS)]);
+  await addDraftFile(services, 'pdf', PDF_FIELDS);
+
+  await renderReview();
+
+  expect(screen.getByText(/You already kept this PDF/)).toBeVisible();
+});
+
+describe('a page with a payment code', () => {
+  beforeEach(() => services.adapters.qrScanner.scanImage.mockResolvedValue([buildGiroCode()]));
+
+  it('shows what was filled in', async () => {
+    await addDraftFile(services);
+
+    await renderReview();
+
+    expect(await screen.findByText('Filled in from the payment code')).toBeVisible();
+    expect(screen.getByRole('button', { name: /Dr. med. Anke Sommer.*€184.20/ })).toBeVisible();
+  });
+
+  it('warns of an earlier invoice with the same provider, amount and reference', async () => {
+    await addInvoice(services, { ...SAMPLE_PAYMENT, paidDate: '2020-03-02' });
+    await addDraftFile(services);
+
+    await renderReview();
+
+    expect(await screen.findByText('You may have this invoice already')).toBeVisible();
+    expect(screen.getByText(/paid on 2 March 2020/)).toBeVisible();
+  });
+
+  it('warns when another page has a different code', async () => {
+    services.adapters.qrScanner.scanImage.mockResolvedValueOnce([
+      buildGiroCode({ amount: 'EUR5' }),
+    ]);
+    await addDraftFile(services);
+    await addDraftFile(services);
+
+    await renderReview();
+
+    expect(await screen.findByText(/different payment codes/)).toBeVisible();
+  });
+});
+
+it('keeps the invoice with its person and due date', async () => {
+  await renderReview();
+  await user.press(await screen.findByRole('radio', { name: 'Hanna' }));
+  await pickDateOrTime(user, /^Pay by/, '2099-01-15');
+
+  await pressButton('Keep for later');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
+  expect(listInvoices(services)).toMatchObject([
+    { value: { personId: 'self', dueDate: '2099-01-15', attachments: [firstFile, secondFile] } },
+  ]);
+});
+
+it('offers neither details nor keeping for a contract document', async () => {
+  await services.submissionDraft.setType('contractDoc');
+
+  await renderReview();
+
+  expect(screen.queryByText('Your details')).toBeNull();
+  expect(screen.queryByText('Keep for later')).toBeNull();
+});
+
+it('shows the reason while a rejection is being fixed', async () => {
+  const submission = buildSubmission({ status: 'rejected', rejectReason: 'Page 2 is unreadable' });
+  await serveSubmissions(services, [submission]);
+  await services.submissionDraft.copySubmission({ ...submission, files: [firstFile] });
+
+  await renderReview();
+
+  expect(screen.getByText('Page 2 is unreadable')).toBeVisible();
 });
 
 it('adds the photos chosen while Android destroyed the app', async () => {
@@ -104,7 +222,8 @@ it('removes a page after confirmation', async () => {
 
 it('does not send a note of 501 characters', async () => {
   await renderReview();
-  await user.paste(screen.getByLabelText('Note (optional)'), 'x'.repeat(501));
+  await pressButton('Add a note');
+  await user.paste(screen.getByLabelText('Note for the insurer'), 'x'.repeat(501));
 
   await pressButton('Send to insurer');
 

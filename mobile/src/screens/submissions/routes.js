@@ -1,5 +1,6 @@
 import { SubmissionDetailScreen } from './SubmissionDetailScreen';
 import { SubmitCaptureScreen } from './SubmitCaptureScreen';
+import { SubmitDetailsScreen } from './SubmitDetailsScreen';
 import { SubmitPageScreen } from './SubmitPageScreen';
 import { SubmitReviewScreen } from './SubmitReviewScreen';
 import { SubmitTypeScreen } from './SubmitTypeScreen';
@@ -9,6 +10,7 @@ export const SUBMISSION_ROUTES = [
   { name: 'SubmitType', component: SubmitTypeScreen, options: { animation: 'slide_from_bottom' } },
   { name: 'SubmitCapture', component: SubmitCaptureScreen, options: { animation: 'fade' } },
   { name: 'SubmitReview', component: SubmitReviewScreen },
+  { name: 'SubmitDetails', component: SubmitDetailsScreen },
   { name: 'SubmitPage', component: SubmitPageScreen, options: VIEWER_SCREEN_OPTIONS },
   { name: 'SubmissionDetail', component: SubmissionDetailScreen },
 ];

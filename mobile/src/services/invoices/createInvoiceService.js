@@ -17,7 +17,7 @@ function applyRates(entries, { invoiceId, value }, rateTable) {
 
 function buildInvoiceEdit(entries, { invoiceId, changes, rateTable }, author) {
   const { value = BLANK_INVOICE, versions = [] } = entries.invoice.get(invoiceId) ?? {};
-  const changedFields = typeof changes === 'function' ? changes(value) : changes;
+  const changedFields = typeof changes === 'function' ? changes(value, invoiceId) : changes;
   const changedValue = KINDS[KIND].schema.parse({ ...value, ...changedFields });
   const save = {
     kind: KIND,
@@ -31,7 +31,7 @@ function buildInvoiceEdit(entries, { invoiceId, changes, rateTable }, author) {
 /** Writes the private details of submissions to the record. */
 export function createInvoiceService({ record, session }) {
   /**
-   * Applies `changes`, an object of fields or a function from the current value to one, in one
+   * Applies `changes`, an object of fields or a function of the current value and id, in one
    * transaction with `otherRows`. A submission gets its entry with its first detail.
    */
   function updateInvoices(invoiceIds, changes, otherRows) {

@@ -35,11 +35,12 @@ export function createSubmissionApi({ api }) {
   const updateSubmission = (id, changes) =>
     api.request({ method: 'patch', url: `/submissions/${id}`, data: changes });
 
-  const findDuplicate = (sha256) =>
+  const findDuplicate = (sha256, { timeout }) =>
     api.requestJson(zDuplicate, {
       method: 'post',
       url: '/submissions/duplicates',
       data: { sha256 },
+      timeout,
     });
 
   return { listSubmissions, listChanges, getSubmission, updateSubmission, findDuplicate };

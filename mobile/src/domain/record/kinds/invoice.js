@@ -78,20 +78,23 @@ export const invoiceKind = {
   }),
   startsBlank: true,
   listFields: ['attachments'],
-  fieldCombiners: { paidDate: getEarliestKnown, beihilfeFiledDate: getEarliestKnown },
+  fieldCombiners: {
+    paidDate: getEarliestKnown,
+    keptAt: getEarliestKnown,
+    beihilfeFiledDate: getEarliestKnown,
+  },
   listReferencedIds: () => [],
   applyDeletions: (value) => value,
   getName: ({ provider, payee }) => provider ?? payee,
   getDate: ({ invoiceDate }) => invoiceDate,
   describeFields(value, context) {
-    const { t, formatters, entries } = context;
+    const { t, formatters } = context;
     const describeField = (name, formatValue = String) => ({
       name,
       label: t(`invoices.fields.${name}`),
       text: value[name] === null ? null : formatValue(value[name]),
     });
     return [
-      describeField('personId', (id) => entries.person.get(id)?.value.name ?? null),
       describeField('provider'),
       describeField('amountCents', formatters.formatMoney),
       ...['invoiceDate', 'treatmentDate', 'dueDate', 'paidDate'].map((name) =>

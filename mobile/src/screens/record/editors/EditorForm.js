@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
 import { AttachmentsField } from './AttachmentsField';
-import { DisputedValuesNotice } from './DisputedValuesNotice';
 import { DraftPersistence, RestoredDraftNotice } from './EditorDraft';
 import { useEntryAttachmentPicker } from './useEntryAttachmentPicker';
 import { useEntrySubmission } from './useEntrySubmission';
@@ -15,6 +14,7 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Headline } from '../../../components/Headline';
 import { Column, Overlay } from '../../../components/layout';
 import { CaptureView } from '../../../components/media/CaptureView';
+import { DisputedValuesNotice } from '../../../components/record/DisputedValuesNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { MAX_ATTACHMENT_COUNT } from '../../../domain/record/fieldSchemas';

@@ -1,13 +1,13 @@
 import Split from 'lucide-react-native/icons/split';
 import { useTranslation } from 'react-i18next';
 
-import { Column } from '../../../components/layout';
-import { Notice } from '../../../components/Notice';
-import { listDifferentFields } from '../../../components/record/describeDisputes';
-import { Text } from '../../../components/Text';
-import { listPossibleValues, stackAlternatives } from '../../../domain/record/alternatives';
-import { useEntry } from '../../../hooks/record/useRecord';
-import { useTextContext } from '../../../hooks/record/useRecordViews';
+import { Column } from '../layout';
+import { Notice } from '../Notice';
+import { listDifferentFields } from './describeDisputes';
+import { listPossibleValues, stackAlternatives } from '../../domain/record/alternatives';
+import { useEntry } from '../../hooks/record/useRecord';
+import { useTextContext } from '../../hooks/record/useRecordViews';
+import { Text } from '../Text';
 
 /** Lists the disputed values above a form, whose inputs hold only one of each. */
 export function DisputedValuesNotice({ kind, entryId }) {

@@ -1,0 +1,42 @@
+import { notificationAsync } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+
+import { useDuplicateConfirmation } from './useDuplicateConfirmation';
+import { useInvoices } from '../invoices/useInvoices';
+import { showToast } from '../toasts';
+import { useConfirmation } from '../useConfirmation';
+import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
+import { useServices } from '../useServices';
+
+/** A mutation that sends the kept invoices `invoiceIds`, and resolves to false if the user declines. */
+export function useKeptInvoiceSending() {
+  const { t } = useTranslation();
+  const { keptInvoices } = useServices();
+  const invoices = useInvoices();
+  const requestConfirmation = useConfirmation();
+  const confirmNewFiles = useDuplicateConfirmation();
+
+  const confirmSeveral = (count) =>
+    requestConfirmation({
+      title: t('invoices.kept.sendQuestion', { count }),
+      message: t('invoices.kept.sendMessage'),
+      confirmLabel: t('submissions.review.send'),
+      variant: 'accent',
+    });
+
+  return useMutationWithErrorToast(async (invoiceIds) => {
+    if (invoiceIds.length > 1 && !(await confirmSeveral(invoiceIds.length))) return false;
+    const files = invoiceIds.flatMap((id) => invoices.get(id)?.value.attachments ?? []);
+    if (!(await confirmNewFiles(files))) return false;
+    const { queuedIds, waitingIds } = await keptInvoices.sendInvoices(invoiceIds);
+    if (queuedIds.length > 0) notificationAsync();
+    if (waitingIds.length > 0) {
+      showToast({
+        type: 'error',
+        title: t('invoices.kept.waitingTitle', { count: waitingIds.length }),
+        message: t('invoices.kept.waitingMessage'),
+      });
+    }
+    return true;
+  });
+}

@@ -1,0 +1,3 @@
+import { InvoiceEditorScreen } from './InvoiceEditorScreen';
+
+export const INVOICE_ROUTES = [{ name: 'InvoiceEditor', component: InvoiceEditorScreen }];

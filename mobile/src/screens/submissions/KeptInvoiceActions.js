@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
+import Files from 'lucide-react-native/icons/files';
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+
+import { usePages } from './SubmissionPages';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { FooterNote } from '../../components/FooterNote';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { listUnsentPages } from '../../domain/submissions/keptInvoices';
+import { countPages } from '../../domain/submissions/submissions';
+import { useKeptInvoiceSending } from '../../hooks/submissions/useKeptInvoices';
+import { useDraftDiscardConfirmation } from '../../hooks/submissions/useSubmissionDraft';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
+import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
+import { useServices } from '../../hooks/useServices';
+
+export function SendKeptButton({ row }) {
+  const { t } = useTranslation();
+  const sending = useKeptInvoiceSending();
+  const isIncomplete = usePages(row).missingPages.length > 0;
+  return (
+    <>
+      <Button
+        variant="accent"
+        icon={Send}
+        label={t('submissions.review.send')}
+        isBusy={sending.isPending}
+        isDisabled={isIncomplete}
+        onPress={() => sending.mutate([row.id])}
+      />
+      {isIncomplete && <FooterNote>{t('invoices.kept.incomplete')}</FooterNote>}
+    </>
+  );
+}
+
+function EditPagesRow({ row }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { submissionDraft } = useServices();
+  const confirmDraftDiscard = useDraftDiscardConfirmation();
+  const opening = useMutationWithErrorToast(async () => {
+    if (submissionDraft.store.getState().submissionId !== row.id) {
+      if (!(await confirmDraftDiscard())) return;
+      await submissionDraft.openKeptInvoice(row.id);
+    }
+    navigation.navigate('SubmitReview');
+  });
+  return (
+    <CardList>
+      <ListRow icon={Files} title={t('invoices.kept.edit')} onPress={opening.mutate} />
+    </CardList>
+  );
+}
+
+/** Deletes an invoice entry that has no submission. `message` names what is lost. */
+export function DeleteInvoiceButton({ row, message }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { invoices } = useServices();
+  const { confirmDeletion, isPending } = useConfirmedDeletion({
+    deleteEntry: () => invoices.deleteInvoice(row.invoiceId),
+    successMessage: t('invoices.kept.deleted'),
+    onDeleted: navigation.goBack,
+  });
+  return (
+    <Button
+      variant="dangerLink"
+      label={t('invoices.kept.delete')}
+      isBusy={isPending}
+      onPress={() => confirmDeletion({ title: t('invoices.kept.deleteQuestion'), message })}
+    />
+  );
+}
+
+export function KeptInvoiceActions({ row }) {
+  const { t } = useTranslation();
+  const isComplete = usePages(row).missingPages.length === 0;
+  return (
+    <>
+      {isComplete && <EditPagesRow row={row} />}
+      <DeleteInvoiceButton
+        row={row}
+        message={t('invoices.kept.deleteMessage', { count: row.pageCount })}
+      />
+    </>
+  );
+}
+
+/** Tells of pages that one phone added to a kept invoice while another sent it. */
+export function UnsentPagesNotice({ row }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { keptInvoices } = useServices();
+  const count = countPages(listUnsentPages(row));
+  const separation = useMutationWithErrorToast(() => keptInvoices.separateUnsentPages(row), {
+    onSuccess: (id) => navigation.push('SubmissionDetail', { id }),
+  });
+  if (count === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={FileExclamationPoint}
+      title={t('invoices.unsentPages.title', { count })}
+      message={t('invoices.unsentPages.message', { count })}
+      actions={[
+        {
+          label: t('invoices.unsentPages.separate', { count }),
+          isBusy: separation.isPending,
+          onPress: separation.mutate,
+        },
+      ]}
+    />
+  );
+}
