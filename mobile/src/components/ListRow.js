@@ -11,7 +11,8 @@ import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
  * A row of a card. It starts with `icon` in a tile or with any `leading` element. `badge` follows
  * the text, or stands below it in a compact layout or with `isBadgeBelow`. `trailing` replaces a
  * pressable row's chevron, and `trailing={null}` removes it. `isClamped` limits the lines of
- * text that people wrote and a detail screen shows whole. Remaining props go to the `Touchable`.
+ * text that people wrote and a detail screen shows whole; `note` is never cut. Remaining
+ * props go to the `Touchable`.
  */
 export function ListRow({
   icon,
@@ -20,6 +21,7 @@ export function ListRow({
   title,
   titleProps,
   subtitle,
+  note,
   badge,
   isBadgeBelow = false,
   isClamped = false,
@@ -42,6 +44,11 @@ export function ListRow({
         {subtitle ? (
           <Text variant="caption" numberOfLines={numberOfLines}>
             {subtitle}
+          </Text>
+        ) : null}
+        {note ? (
+          <Text variant="caption" color="$text">
+            {note}
           </Text>
         ) : null}
         {isStacked && badge ? <Row marginTop="$xs">{badge}</Row> : null}

@@ -1,6 +1,4 @@
 import { DeliveryNotice } from '../components/reminders/DeliveryNotice';
-import { MedicineReminders } from '../components/reminders/MedicineReminders';
-import { PlanItemReminderChip } from '../components/reminders/PlanItemReminderChip';
 import { VaccinationReminders } from '../components/reminders/VaccinationReminders';
 import { MissingFileRow } from '../components/sync/MissingFileRow';
 import { RecordPrivacyNotice } from '../components/sync/RecordPrivacyNotice';
@@ -10,9 +8,7 @@ import { KIND_VIEWS } from '../screens/record/kinds';
 export const RECORD_VIEWS = {
   kinds: KIND_VIEWS,
   DeliveryNotice,
-  MedicineReminders,
   MissingFileRow,
-  PlanItemReminderChip,
   RecordPrivacyNotice,
   VaccinationReminders,
 };

@@ -76,7 +76,7 @@ const VALUE_BUILDERS = {
     form: 'tablet',
     notes: null,
   }),
-  plan: () => ({ ...OWN_ENTRY, items: [buildPlanItem()], validFrom: '2020-11-02', validTo: null }),
+  plan: () => ({ ...OWN_ENTRY, validFrom: '2020-11-02', validTo: null }),
   reminder: ({ type = 'medication' } = {}) =>
     type === 'medication' && {
       type,

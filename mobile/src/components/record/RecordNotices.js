@@ -1,5 +1,6 @@
 import { CheckupNotices } from './CheckupNotices';
 import { ConflictSummary } from './ConflictSummary';
+import { ContradictionNotices } from './ContradictionNotices';
 import { DuplicatePeopleNotice } from './DuplicatePeopleNotice';
 import { MissingPeopleNotices } from './MissingPeopleNotices';
 import { RestoredEntryNotices } from './RestoredEntryNotices';
@@ -13,6 +14,7 @@ export function RecordNotices() {
     <>
       <UnsupportedEntriesNotice />
       <ConflictSummary />
+      <ContradictionNotices />
       {isLoaded && <MissingPeopleNotices />}
       {isLoaded && <RestoredEntryNotices />}
       {isLoaded && <DuplicatePeopleNotice />}

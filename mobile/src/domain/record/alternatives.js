@@ -1,7 +1,6 @@
 // The values that an entry may have while its phones disagree, and the texts that name them all.
 import isEqual from 'fast-deep-equal';
 
-import { getItemMedicine } from './plans';
 import { joinLabels } from '../../utils/joinLabels';
 
 /** Returns `value` with the answer that the dispute's option `optionIndex` gives, if it has one. */
@@ -64,15 +63,14 @@ export const describeAlternatives = (entry, describeValue, t) =>
 export const describeName = (entry, t) =>
   entry ? describeAlternatives(entry, ({ name }) => name, t) : null;
 
-/** Returns the possible values of the medicine of a plan item. */
-export function listItemMedicines(item, medicinesById, t) {
-  const medicine = medicinesById.get(item.medicineId);
-  return medicine ? listPossibleValues(medicine) : [getItemMedicine(item, medicinesById, t)];
+/** Returns the possible values of `medicine`, which is missing if its row was damaged. */
+export function listMedicineValues(medicine, t) {
+  return medicine ? listPossibleValues(medicine) : [{ name: t('record.plan.deletedMedicine') }];
 }
 
-/** Returns the `name` and the `details` of the medicine of a plan item. */
-export function describeItemMedicine(item, medicinesById, t) {
-  const medicines = listItemMedicines(item, medicinesById, t);
+/** Returns the `name` of `medicine`, and its strength and form as `details`. */
+export function describeMedicine(medicine, t) {
+  const medicines = listMedicineValues(medicine, t);
   return {
     name: joinAlternatives(
       medicines.map(({ name }) => name),

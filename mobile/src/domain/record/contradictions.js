@@ -45,7 +45,10 @@ export function listContradictions(entries, today) {
   );
 }
 
-/** Returns the saves that stop the schedule outside `keptIds`, or record that both apply. */
+/**
+ * Returns the saves that stop the schedule outside `keptIds`, or record that both apply. The kept
+ * one takes over the other's notifications and its place in a plan.
+ */
 export function listContradictionSaves({ schedules }, keptIds, today) {
   const buildSave = ({ id, value, versions }, changes) => ({
     kind: 'schedule',
@@ -53,11 +56,21 @@ export function listContradictionSaves({ schedules }, keptIds, today) {
     value: { ...value, ...changes },
     openedVersions: versions,
   });
-  const stoppedSchedules = schedules.filter(({ id }) => !keptIds.includes(id));
-  if (stoppedSchedules.length > 0) {
-    return stoppedSchedules.map((schedule) =>
-      buildSave(schedule, { dosage: { ...schedule.value.dosage, stoppedOn: today } }),
-    );
+  const stoppedSchedule = schedules.find(({ id }) => !keptIds.includes(id));
+  if (stoppedSchedule) {
+    const keptSchedule = schedules.find((schedule) => schedule !== stoppedSchedule);
+    const { dosage, planId, planIndex, isNotifying } = stoppedSchedule.value;
+    const isPlanInherited = keptSchedule.value.planId === null && planId !== null;
+    return [
+      buildSave(keptSchedule, {
+        isNotifying: keptSchedule.value.isNotifying || isNotifying,
+        ...(isPlanInherited && { planId, planIndex }),
+      }),
+      buildSave(stoppedSchedule, {
+        dosage: { ...dosage, stoppedOn: today },
+        ...(isPlanInherited && { planId: null }),
+      }),
+    ];
   }
   return schedules.map((schedule) => {
     const otherIds = keptIds.filter((id) => id !== schedule.id);

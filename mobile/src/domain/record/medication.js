@@ -1,14 +1,25 @@
 // Which medicines a person takes.
-import { listPossibleValues } from './alternatives';
-import { listRemainingPeriods } from './dosages';
+import { listPossibleValues, stackAlternatives } from './alternatives';
+import { listContradictions } from './contradictions';
+import { describeDosage, formatOnDay } from './describeDosage';
+import { isAsNeeded, listRemainingPeriods } from './dosages';
 import { listMedicineSchedules, listUnsupportedSchedules } from './schedules';
+import { capitalizeText } from '../../utils/capitalizeText';
 
-/** True for a dosage that applies today or later. */
-export const isRemaining = (dosage, today) => listRemainingPeriods(dosage, today).length > 0;
+const listPossiblePeriods = (schedule, today) =>
+  listPossibleValues(schedule).flatMap(({ dosage }) => listRemainingPeriods(dosage, today));
 
-/** A disputed schedule is running if it is so on any phone. */
-export const isRunning = (schedule, today) =>
-  listPossibleValues(schedule).some(({ dosage }) => isRemaining(dosage, today));
+/** True if the schedule applies today or later, on any phone that disputes it. */
+export const isRunning = (schedule, today) => listPossiblePeriods(schedule, today).length > 0;
+
+export const canNotify = (schedule, today) =>
+  listPossiblePeriods(schedule, today).some((period) => !isAsNeeded(period));
+
+/** The schedule's dosage for a row, with every disputed value. */
+export function describeSchedule(schedule, context) {
+  const texts = listPossibleValues(schedule).map(({ dosage }) => describeDosage(dosage, context));
+  return stackAlternatives(texts, context.t);
+}
 
 /**
  * Returns the medicine's `runningSchedules` and `pastSchedules`, the latest first. It `isCurrent`
@@ -29,4 +40,23 @@ export function getMedication(entries, medicine, today) {
     hasUnsupportedSchedule,
     isCurrent: runningSchedules.length > 0 || hasUnsupportedSchedule || isUnscheduled,
   };
+}
+
+/** The lines of a medicine's row: its running dosages, or else how it ended. */
+export function describeMedication(medicine, context) {
+  const { t, entries, today } = context;
+  const medication = getMedication(entries, medicine, today);
+  const { runningSchedules, pastSchedules, hasUnsupportedSchedule, isCurrent } = medication;
+  if (hasUnsupportedSchedule) return t('medicines.unsupported');
+  if (runningSchedules.length > 0) {
+    const texts = runningSchedules.map((schedule) => describeSchedule(schedule, context));
+    const schedulesById = new Map(runningSchedules.map((schedule) => [schedule.id, schedule]));
+    const isContradictory =
+      listContradictions({ ...entries, schedule: schedulesById }, today).length > 0;
+    return isContradictory ? stackAlternatives(texts, t) : texts.join('\n');
+  }
+  if (pastSchedules.length > 0) return describeSchedule(pastSchedules[0], context);
+  if (isCurrent) return t('medicines.noDosage');
+  const day = formatOnDay(medicine.value.stoppedOn, context);
+  return capitalizeText(t('medicines.dosage.stopped', { day }));
 }

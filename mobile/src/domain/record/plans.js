@@ -10,10 +10,6 @@ export function describeValidity(plan, { t, formatDate, today }) {
   return t(plan.validFrom > today ? 'record.plan.from' : 'record.plan.since', { from });
 }
 
-export function describeTimes(times, t) {
-  return times.map(({ time }) => time).join(', ') || t('record.plan.asNeeded');
-}
-
 /** A draft can outlive one of its medicines. */
 export function getItemMedicine(item, medicinesById, t) {
   return medicinesById.get(item.medicineId)?.value ?? { name: t('record.plan.deletedMedicine') };

@@ -1,10 +1,8 @@
-import { listPossibleValues, listAlternatives, listItemMedicines } from './alternatives';
-import { createReminderLabels } from './createReminderLabels';
+import { listPossibleValues, listAlternatives } from './alternatives';
 import { listEntries } from './entries';
-import { formatMedicineName } from './fieldTexts';
-import { describeTimes, describeValidity, getPlanStatus } from './plans';
+import { describeValidity } from './plans';
 import { renderPrintPage } from './printLayout';
-import { hasEndedBefore } from './schedules';
+import { buildMedicationSections, buildPlanTable } from './printMedication';
 import { sortEntries } from './sections';
 import { listSeriesAlternatives } from './vaccinations';
 import { joinLabels } from '../../utils/joinLabels';
@@ -13,12 +11,6 @@ const MAX_EARLIER_DOSE_COUNT = 3;
 
 /** @typedef {{ t: Function, formatters: object, today: string }} PrintContext */
 
-/**
- * One row of a medication table has an intake for each possible value of its plan or reminder.
- *
- * @typedef {{ medicineId: string, dose: string, timing: string, isCurrent: boolean }} Intake
- */
-
 const listPersonEntries = (entries, kind, personId) =>
   listEntries(entries, [kind]).filter((entry) =>
     listPossibleValues(entry).some((value) => value.personId === personId),
@@ -26,71 +18,6 @@ const listPersonEntries = (entries, kind, personId) =>
 
 const listTexts = (entry, describeValue, t) =>
   listAlternatives(listPossibleValues(entry).map(describeValue), t);
-
-/** @returns {Intake[][]} */
-function listPlanRows(plan, isCurrent, t) {
-  // The single options add the combinations of a disputed start and a disputed end.
-  const optionValues = plan.disputes.flatMap(({ options }) => options.map(({ value }) => value));
-  const values = [...listPossibleValues(plan), ...optionValues];
-  const itemIds = new Set(values.flatMap(({ items }) => items.map(({ id }) => id)));
-  return [...itemIds].map((itemId) =>
-    values.flatMap((value) =>
-      value.items
-        .filter(({ id }) => id === itemId)
-        .map((item) => ({
-          ...item,
-          timing: describeTimes(item.times, t),
-          isCurrent: isCurrent(value),
-        })),
-    ),
-  );
-}
-
-/** A medicine counts as current while a plan or an active reminder may cover today. */
-function listCurrentRows(entries, personId, context) {
-  const { t, today } = context;
-  const planRows = sortEntries(listPersonEntries(entries, 'plan', personId)).flatMap((plan) =>
-    listPlanRows(plan, (value) => getPlanStatus(value, today) === 'current', t),
-  );
-  const { formatTimes } = createReminderLabels({ ...context, entries });
-  const toIntake = (value) => ({
-    medicineId: value.refId,
-    dose: value.dose,
-    timing: formatTimes(value),
-    isCurrent:
-      value.isActive &&
-      value.personId === personId &&
-      value.startDate <= today &&
-      !hasEndedBefore(value, today),
-  });
-  const reminderRows = listPersonEntries(entries, 'reminder', personId)
-    .filter(({ value }) => value.type === 'medication')
-    .map((reminder) => listPossibleValues(reminder).map(toIntake));
-  return [...planRows, ...reminderRows].filter((row) => row.some(({ isCurrent }) => isCurrent));
-}
-
-function buildIntakeTable(rows, entries, t) {
-  function buildCells(intakes) {
-    const medicines = intakes.flatMap((intake) => listItemMedicines(intake, entries.medicine, t));
-    return [
-      medicines.map((medicine) => joinLabels(formatMedicineName(medicine), medicine.form)),
-      intakes.map(({ dose }) => dose),
-      intakes.map(({ timing, isCurrent }) =>
-        isCurrent ? timing : t('record.conflict.notCurrent'),
-      ),
-      medicines.map(({ notes }) => notes),
-    ].map((texts) => listAlternatives(texts, t));
-  }
-  return {
-    columns: [
-      t('record.sections.medicine.one'),
-      t('record.fields.dose'),
-      t('record.print.when'),
-      t('record.fields.notes'),
-    ],
-    rows: rows.map(buildCells),
-  };
-}
 
 function buildVaccinationTable(vaccinations, { t, formatters, today }) {
   const formatDate = (date) => date && formatters.formatPattern(date, 'P');
@@ -152,23 +79,16 @@ export function renderPersonPage(
 export function renderSummaryPage(entries, person, context) {
   const { t } = context;
   const items = [t('record.print.noneRecorded')];
-  const rows = listCurrentRows(entries, person.id, context);
-  const otherMedicines = sortEntries(listPersonEntries(entries, 'medicine', person.id)).filter(
-    ({ id }) => !rows.flat().some(({ medicineId }) => medicineId === id),
-  );
+  const medicines = sortEntries(listPersonEntries(entries, 'medicine', person.id));
   const vaccinations = listPersonEntries(entries, 'vaccination', person.id);
   const sections = [
-    { heading: t('record.print.currentMedication'), items, ...buildIntakeTable(rows, entries, t) },
-    otherMedicines.length > 0 && {
-      heading: t('record.print.otherMedicines'),
-      items: otherMedicines.map((medicine) => listTexts(medicine, formatMedicineName, t)),
-    },
+    ...buildMedicationSections(entries, medicines, context),
     {
       heading: t('record.sections.vaccination.title'),
       items,
       ...buildVaccinationTable(vaccinations, context),
     },
-  ].filter(Boolean);
+  ];
   return renderPersonPage(person, { overline: t('record.print.summary'), sections }, context);
 }
 
@@ -179,11 +99,7 @@ export function renderPlanPage(entries, plan, context) {
     describeValidity(value, { t, formatDate: formatters.formatDate, today });
   const planSection = {
     heading: listTexts(plan, describeDates, t),
-    ...buildIntakeTable(
-      listPlanRows(plan, () => true, t),
-      entries,
-      t,
-    ),
+    ...buildPlanTable(entries, plan.id, context),
   };
   return renderPersonPage(
     entries.person.get(plan.value.personId),

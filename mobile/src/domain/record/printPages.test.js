@@ -1,8 +1,7 @@
 import { SELF_PERSON_ID } from './entries';
 import { renderPlanPage, renderSummaryPage } from './printPages';
 import { buildMergedEntry } from '../../../test/factories/conflicts';
-import { buildEntries, buildEntry, buildPlanItem } from '../../../test/factories/record';
-import { buildMedicationReminder } from '../../../test/factories/reminders';
+import { buildDosage, buildEntries, buildEntry, buildPeriod } from '../../../test/factories/record';
 import { translateToEnglish } from '../../../test/translateToEnglish';
 import { createFormatters } from '../../i18n/createFormatters';
 
@@ -10,42 +9,108 @@ const CONTEXT = { t: translateToEnglish, formatters: createFormatters('en'), tod
 
 const person = buildEntry('person', { allergies: 'Penicillin' }, SELF_PERSON_ID);
 const medicine = buildEntry('medicine', { name: 'Budesonide', strength: '200 µg', form: null });
-const items = [
-  buildPlanItem({ medicineId: medicine.id, dose: '2 puffs', times: ['07:00', '19:00'] }),
-];
+const plan = buildEntry('plan');
+
+const buildSchedule = (dosageFields, fields) =>
+  buildEntry('schedule', {
+    medicineId: medicine.id,
+    dosage: buildDosage({ amount: '2 puffs', ...dosageFields }),
+    ...fields,
+  });
+const WEEKLY = { recurrence: { type: 'weekdays', weekdays: [1] } };
 
 const extractText = (html) => html.slice(html.indexOf('<body')).replace(/(\s*<[^>]+>\s*)+/g, '|');
 
 const renderSummaryText = (...entryList) =>
   extractText(renderSummaryPage(buildEntries([person, ...entryList]), person, CONTEXT));
+const renderPlanText = (...entryList) =>
+  extractText(renderPlanPage(buildEntries([person, plan, ...entryList]), plan, CONTEXT));
 
 describe('the summary', () => {
   it('starts with the person and their allergies', () => {
     expect(renderSummaryText()).toContain('Mila|Born 3 May 2017|Allergies|Penicillin');
   });
 
-  it('lists the items of a current plan', () => {
-    expect(renderSummaryText(medicine, buildEntry('plan', { items }))).toContain(
-      'Budesonide 200 µg|2 puffs|07:00, 19:00',
+  it.each([
+    [
+      'a weekly dosage',
+      buildSchedule(WEEKLY),
+      '2 puffs once a week on Monday at 08:00 · From 1 January 2027, no end',
+    ],
+    [
+      'a silenced dosage',
+      buildSchedule({}, { isNotifying: false }),
+      '2 puffs daily at 08:00 · From 1 January 2027, no end',
+    ],
+    [
+      'a dosage that starts tomorrow',
+      buildSchedule({ startDate: '2027-01-13', endDate: '2027-01-19' }),
+      '2 puffs daily at 08:00 · 13 January 2027 to 19 January 2027',
+    ],
+  ])('lists %s as current', (_name, schedule, expectedText) => {
+    expect(renderSummaryText(medicine, schedule)).toContain(
+      `Current medication|Medicine|Dosage|Notes|Budesonide 200 µg|${expectedText}|`,
     );
   });
 
-  it('does not list the items of an ended plan as current', () => {
-    expect(
-      renderSummaryText(medicine, buildEntry('plan', { items, validTo: '2027-01-11' })),
-    ).toContain(
-      'Current medication|None recorded|Medicines without a current schedule|Budesonide 200 µg',
+  it('lists a medicine that has only a note as current', () => {
+    expect(renderSummaryText(buildEntry('medicine', { notes: '1-0-1' }))).toContain(
+      'Notes|Cetirizine 10 mg · tablet|No dosage recorded|1-0-1',
     );
   });
 
-  it('names the weekday of a medicine that is taken weekly', () => {
-    const reminder = buildEntry(
-      'reminder',
-      buildMedicationReminder({ refId: medicine.id, dose: '1 puff', weekdays: [1] }),
+  it.each([
+    ['whose course is over', [medicine, buildSchedule({ endDate: '2027-01-11' })]],
+    ['whose dosage was stopped', [medicine, buildSchedule({ stoppedOn: '2027-01-11' })]],
+    [
+      'that was stopped without a dosage',
+      [buildEntry('medicine', { ...medicine.value, stoppedOn: '2027-01-11' })],
+    ],
+  ])('does not list a medicine %s as current', (_name, entryList) => {
+    expect(renderSummaryText(...entryList)).toContain(
+      'Current medication|None recorded|No longer taken|Budesonide 200 µg (ended on 11 January 2027)',
     );
+  });
 
-    expect(renderSummaryText(medicine, reminder)).toMatch(
-      /Budesonide 200 µg\|1 puff\|Mon[^|]*08:00/,
+  it('lists every step of a taper', () => {
+    const periods = [
+      buildPeriod({ amount: '40 mg', endDate: '2027-01-14' }),
+      buildPeriod({ amount: '20 mg', startDate: '2027-01-15' }),
+    ];
+
+    expect(renderSummaryText(medicine, buildSchedule({ periods }))).toMatch(
+      /40 mg .* to 14 January 2027\n20 mg .* From 15 January 2027/,
+    );
+  });
+
+  it('says when a running dosage was last changed', () => {
+    const dosage = buildDosage({ amount: '1 puff' });
+    const history = [
+      { fromDate: '2027-01-01', dosage: buildDosage() },
+      { fromDate: '2027-01-08', dosage },
+    ];
+
+    expect(renderSummaryText(medicine, buildSchedule({}, { dosage, history }))).toContain(
+      'Last changed on 8 January 2027',
+    );
+  });
+
+  it('shows two contradicting dosages as alternatives in one row', () => {
+    const schedules = [
+      buildSchedule({ amount: '5 ml', startDate: '2026-12-01' }),
+      buildSchedule({ amount: '2.5 ml' }, { planId: plan.id }),
+    ];
+
+    expect(renderSummaryText(medicine, plan, ...schedules)).toMatch(
+      /Please ask.*Budesonide 200 µg\|5 ml [^|]+\|or\|2.5 ml /,
+    );
+  });
+
+  it('guesses no dosage of a newer app', () => {
+    const schedule = buildSchedule({ recurrence: { type: 'monthly' } });
+
+    expect(renderSummaryText(medicine, schedule)).toContain(
+      'Budesonide 200 µg|A dosage from a newer version of Tilia is missing here.',
     );
   });
 
@@ -99,12 +164,24 @@ describe('the summary', () => {
   });
 });
 
-it('prints a plan with its validity and the allergies', () => {
-  const plan = buildEntry('plan', { items: [{ ...items[0], times: [] }] });
+describe('a plan', () => {
+  it('has the allergies and its validity', () => {
+    expect(renderPlanText(medicine, buildSchedule({}, { planId: plan.id }))).toContain(
+      'Penicillin|Since 2 November 2020|',
+    );
+  });
 
-  expect(
-    extractText(renderPlanPage(buildEntries([person, medicine, plan]), plan, CONTEXT)),
-  ).toMatch(/Penicillin\|Since 2 November 2020\|.*Budesonide 200 µg\|2 puffs\|As needed/);
+  it('names the weekday of a weekly medicine', () => {
+    expect(renderPlanText(medicine, buildSchedule(WEEKLY, { planId: plan.id }))).toContain(
+      'Budesonide 200 µg|2 puffs once a week on Monday at 08:00',
+    );
+  });
+
+  it('shows a dosage outside the plan that contradicts its item', () => {
+    const schedules = [buildSchedule({}, { planId: plan.id }), buildSchedule({ amount: '1 puff' })];
+
+    expect(renderPlanText(medicine, ...schedules)).toMatch(/2 puffs [^|]+\|or\|1 puff /);
+  });
 });
 
 describe('after edits on two phones', () => {
@@ -112,8 +189,12 @@ describe('after edits on two phones', () => {
     const child = buildMergedEntry('person', changes);
     return extractText(renderSummaryPage(buildEntries([child]), child, CONTEXT));
   };
-  const buildReminder = (changes) =>
-    buildMergedEntry('reminder', changes, { fields: { refId: medicine.id } });
+  const buildDisputedSchedule = (changes, fields) =>
+    buildMergedEntry(
+      'schedule',
+      changes.map((dosageFields) => ({ dosage: buildDosage(dosageFields) })),
+      { fields: { medicineId: medicine.id, ...fields } },
+    );
 
   it('the summary has the allergy from one and the corrected name from the other', () => {
     expect(renderPersonText([{ name: 'Milla' }, { allergies: 'Penicillin' }])).toContain(
@@ -137,26 +218,18 @@ describe('after edits on two phones', () => {
     expect(renderPersonText([{ name: 'Milla' }, { name: '<b>' }])).toContain('or|&lt;b&gt;');
   });
 
-  it('the summary shows both doses of a reminder in one row', () => {
-    const reminder = buildReminder([{ dose: '5 ml' }, { dose: '2.5 ml' }]);
+  it('the summary shows both amounts of a schedule in one row', () => {
+    const schedule = buildDisputedSchedule([{ amount: '5 ml' }, { amount: '2.5 ml' }]);
 
-    expect(renderSummaryText(medicine, reminder)).toContain('200 µg|5 ml|or|2.5 ml|daily 08:00');
+    expect(renderSummaryText(medicine, schedule)).toMatch(/200 µg\|5 ml [^|]+\|or\|2.5 ml /);
   });
 
-  it('the summary lists a reminder that only one phone has ended', () => {
-    const reminder = buildReminder([{ endDate: '2027-01-05' }, { endDate: '2027-02-05' }]);
+  it('the summary lists a schedule that only one phone has ended', () => {
+    const schedule = buildDisputedSchedule([{ endDate: '2027-01-05' }, { endDate: '2027-02-05' }]);
 
-    expect(renderSummaryText(medicine, reminder)).toContain('not currently taken|or|daily 08:00');
-  });
-
-  it('the summary lists a plan that is current only with one date from each phone', () => {
-    const changes = [
-      { validFrom: '2027-02-01', validTo: '2027-03-01' },
-      { validFrom: '2026-02-01', validTo: '2026-03-01' },
-    ];
-    const plan = buildMergedEntry('plan', changes, { fields: { items } });
-
-    expect(renderSummaryText(medicine, plan)).toContain('not currently taken|or|07:00, 19:00');
+    expect(renderSummaryText(medicine, schedule)).toMatch(
+      /Notes\|Budesonide.* to 5 January 2027\|or\|.* to 5 February 2027/,
+    );
   });
 
   it('the summary shows both dates of a vaccination', () => {
@@ -167,19 +240,16 @@ describe('after edits on two phones', () => {
     );
   });
 
-  it('a plan shows both strengths, and both doses of each item', () => {
+  it('a plan shows both strengths and both amounts of an item', () => {
     const strengths = [{ strength: '5 mg' }, { strength: '20 mg' }];
     const drops = buildMergedEntry('medicine', strengths, { fields: { form: null } });
-    const planItems = [buildPlanItem({ medicineId: drops.id }), items[0]];
-    const changes = ['5 ml', '2.5 ml'].map((dose) => ({
-      items: planItems.map((item) => ({ ...item, dose })),
-    }));
-    const plan = buildMergedEntry('plan', changes, { fields: { items: planItems } });
+    const schedule = buildDisputedSchedule([{ amount: '5 ml' }, { amount: '2.5 ml' }], {
+      medicineId: drops.id,
+      planId: plan.id,
+    });
 
-    const html = renderPlanPage(buildEntries([person, drops, medicine, plan]), plan, CONTEXT);
-
-    expect(extractText(html)).toMatch(
-      /Cetirizine 5 mg\|or\|Cetirizine 20 mg\|5 ml\|or\|2.5 ml.*200 µg\|5 ml\|or\|2.5 ml/,
+    expect(renderPlanText(drops, schedule)).toMatch(
+      /Cetirizine 5 mg\|or\|Cetirizine 20 mg\|5 ml [^|]+\|or\|2.5 ml /,
     );
   });
 });

@@ -83,16 +83,23 @@ function buildEndSave(schedule, startDate, today) {
   });
 }
 
+/** A dosage that replaces an item of a plan joins that plan, unless it has one of its own. */
 function listOverlapOptions(save, otherSchedules, today) {
   const { startDate } = getDosageRange(save.value.dosage);
   const addCompatibleIds = ({ compatibleIds }, ids) => ({
     compatibleIds: [...new Set([...compatibleIds, ...ids])].sort(),
   });
   const otherIds = otherSchedules.map(({ id }) => id);
+  const { planId, planIndex } =
+    [save, ...otherSchedules].find(({ value }) => value.planId)?.value ?? save.value;
+  const replacingSave = { ...save, value: { ...save.value, planId, planIndex } };
   return [
     {
       name: 'replace',
-      saves: [save, ...otherSchedules.map((other) => buildEndSave(other, startDate, today))],
+      saves: [
+        replacingSave,
+        ...otherSchedules.map((other) => buildEndSave(other, startDate, today)),
+      ],
     },
     {
       name: 'both',

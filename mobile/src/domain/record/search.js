@@ -1,5 +1,6 @@
 import { listPossibleValues } from './alternatives';
 import { findEntry, listEntries } from './entries';
+import { listPlanSchedules } from './schedules';
 import { getSection, LISTED_KINDS, SECTIONS, sortEntries } from './sections';
 import { createFormatters } from '../../i18n/createFormatters';
 import { resources } from '../../i18n/resources';
@@ -74,9 +75,13 @@ export async function searchEntries(entries, query) {
     return namesByPersonId.get(entryId) ?? (entry?.isSupported ? getOwnSearchText(entry) : '');
   }
 
+  const listPlanMedicineIds = ({ kind, id }) =>
+    kind === 'plan' ? listPlanSchedules(entries, id).map(({ value }) => value.medicineId) : [];
+
   function isMatch(entry) {
     const referencedText = listPossibleValues(entry)
       .flatMap(KINDS[entry.kind].listReferencedIds)
+      .concat(listPlanMedicineIds(entry))
       .map(getReferencedText)
       .join(' ');
     const text = `${getOwnSearchText(entry)} ${getMetadataText(entry)} ${referencedText}`;

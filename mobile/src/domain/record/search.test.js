@@ -1,5 +1,5 @@
 import { searchEntries } from './search';
-import { buildEntries, buildEntry, buildPlanItem } from '../../../test/factories/record';
+import { buildEntries, buildEntry } from '../../../test/factories/record';
 
 it.each([
   ['Röntgen Knie', 'RONTGEN'],
@@ -38,9 +38,13 @@ it('finds a person by an allergy, without their other entries', async () => {
 
 it('finds a plan by its medicine', async () => {
   const medicine = buildEntry('medicine', { name: 'Budesonide' });
-  const plan = buildEntry('plan', { items: [buildPlanItem({ medicineId: medicine.id })] });
+  const plan = buildEntry('plan');
+  const schedule = buildEntry('schedule', { medicineId: medicine.id, planId: plan.id });
 
-  expect(await searchEntries(buildEntries([medicine, plan]), 'budes')).toEqual([medicine, plan]);
+  expect(await searchEntries(buildEntries([medicine, plan, schedule]), 'budes')).toEqual([
+    medicine,
+    plan,
+  ]);
 });
 
 describe('by kind and date', () => {

@@ -7,7 +7,7 @@ export const getEditorRouteName = (section) =>
   `${section[0].toUpperCase()}${section.slice(1)}Editor`;
 
 export function useRecordNavigation() {
-  const { navigate, popTo, push } = useNavigation();
+  const { navigate, push } = useNavigation();
 
   function openEntry({ kind, id }) {
     if (kind === 'person') push('Person', { personId: id });
@@ -19,7 +19,5 @@ export function useRecordNavigation() {
     openEntry,
     openEditor: (entry) => navigate(getEditorRouteName(getSection(entry)), { entryId: entry.id }),
     openNewEditor: (section, params) => navigate(getEditorRouteName(section), params),
-    returnMedicineToPlan: (chosenMedicineId) =>
-      popTo('PlanEditor', { chosenMedicineId }, { merge: true }),
   };
 }

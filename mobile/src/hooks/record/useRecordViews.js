@@ -16,7 +16,9 @@ import { useToday } from '../useToday';
  *
  * @typedef {object} KindView
  * @property {Record<string, { icon: Function, tone: string, Editor: Function }>} sections
- * @property {(value: object, context: object) => { title: string, subtitle: string, badge?: object }} describeRow
+ * @property {(value: object, context: object, entryId: string) => { title: string, subtitle: string, badge?: object }} describeRow
+ * @property {(entry: object, context: object) => string} [describeNote] Lines of the row that are
+ *   never cut.
  * @property {(sortedEntries: object[], context: object) => string} summarizeEntries The caption of
  *   a section that has entries.
  * @property {(value: object) => { icon: Function, tone: string }} [getAppearance] Replaces the
@@ -52,11 +54,11 @@ export function useTextContext() {
   return { t, formatters: useFormatters(), today: useToday(), entries: useAllEntries() };
 }
 
-/** Returns the `title`, `subtitle` and `badge` of the entry's row, with all disputed values. */
+/** Returns the `title`, `subtitle`, `note` and `badge` of the entry's row, with all disputed values. */
 export function useRowDescription(entry) {
-  const { describeRow } = useRecordViews().kinds[entry.kind];
+  const { describeRow, describeNote } = useRecordViews().kinds[entry.kind];
   const context = useTextContext();
-  const rows = listPossibleValues(entry).map((value) => describeRow(value, context));
+  const rows = listPossibleValues(entry).map((value) => describeRow(value, context, entry.id));
   return {
     title: joinAlternatives(
       rows.map(({ title }) => title),
@@ -66,6 +68,7 @@ export function useRowDescription(entry) {
       rows.map(({ subtitle }) => subtitle),
       context.t,
     ),
+    note: describeNote?.(entry, context),
     badge: rows[0].badge,
   };
 }

@@ -31,7 +31,7 @@ function useBadge(entry) {
 export function EntryRow({ entry, ...props }) {
   const appearance = useEntryAppearance(entry);
   const { openEntry } = useRecordNavigation();
-  const { title, subtitle, badge } = useRowDescription(entry);
+  const { title, subtitle, note, badge } = useRowDescription(entry);
   const photo = entry.value.attachments.find((attachment) => attachment.thumbnail);
   return (
     <ListRow
@@ -41,6 +41,7 @@ export function EntryRow({ entry, ...props }) {
       }
       title={title}
       subtitle={subtitle}
+      note={note}
       badge={useBadge(entry) ?? badge}
       isBadgeBelow
       onPress={() => openEntry(entry)}

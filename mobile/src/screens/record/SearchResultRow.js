@@ -31,7 +31,7 @@ function EntryResultRow({ entry, onPress }) {
   const { formatPattern } = useFormatters();
   const appearance = useEntryAppearance(entry);
   const personName = usePersonName(entry.value.personId);
-  const { title } = useRowDescription(entry);
+  const { title, note } = useRowDescription(entry);
   const section = getSection(entry);
   function describeDate(value) {
     const date = getEntryDate({ ...entry, value });
@@ -42,6 +42,7 @@ function EntryResultRow({ entry, onPress }) {
       isClamped={!entry.isConflicted}
       {...appearance}
       title={title}
+      note={note}
       subtitle={joinLabels(
         personName,
         t(`record.sections.${section}.one`),

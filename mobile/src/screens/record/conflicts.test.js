@@ -6,7 +6,7 @@ import { EntryListScreen } from './EntryListScreen';
 import { PeopleScreen } from './PeopleScreen';
 import { PersonScreen } from './PersonScreen';
 import { buildMergedEntry } from '../../../test/factories/conflicts';
-import { buildAttachment, buildPlanItem, mergeVersions } from '../../../test/factories/record';
+import { buildAttachment, buildDosage, mergeVersions } from '../../../test/factories/record';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 
@@ -22,14 +22,13 @@ const person = buildMergedEntry(
 const medicine = buildMergedEntry('medicine', [{ strength: '5 mg' }, { strength: '20 mg' }], {
   fields: { personId, form: null },
 });
-const item = buildPlanItem({ medicineId: medicine.id });
-const plan = buildMergedEntry(
-  'plan',
-  [
-    { items: [{ ...item, dose: '5 ml' }], validTo: '2021-01-01' },
-    { items: [{ ...item, dose: '2.5 ml' }], validTo: '2099-01-01' },
-  ],
-  { fields: { personId, items: [item] } },
+const plan = buildMergedEntry('plan', [{ validTo: '2021-01-01' }, { validTo: '2099-01-01' }], {
+  fields: { personId },
+});
+const schedule = buildMergedEntry(
+  'schedule',
+  ['5 ml', '2.5 ml'].map((amount) => ({ dosage: buildDosage({ amount }) })),
+  { fields: { personId, medicineId: medicine.id, planId: plan.id } },
 );
 const vaccination = buildMergedEntry(
   'vaccination',
@@ -37,7 +36,11 @@ const vaccination = buildMergedEntry(
   { fields: { personId } },
 );
 
-async function renderWithEntries(Screen, params, entryList = [medicine, plan, vaccination]) {
+async function renderWithEntries(
+  Screen,
+  params,
+  entryList = [medicine, plan, schedule, vaccination],
+) {
   const services = await launchSignedInServices();
   await mergeVersions(
     services,
@@ -51,8 +54,13 @@ const getParams = ({ kind, id }) => ({ kind, entryId: id });
 it.each([
   ['the people list', PeopleScreen, {}, ['Milla or Mia', 'Nothing due or 1 overdue']],
   ['a person', PersonScreen, { personId }, ['Pollen or Penicillin', /2099 or 1 overdue/]],
-  ['a list', EntryListScreen, { personId, section: 'medicine' }, ['5 mg or 20 mg']],
-  ['a medicine', EntryScreen, getParams(medicine), ['5 mg or 20 mg']],
+  [
+    'a list',
+    EntryListScreen,
+    { personId, section: 'medicine' },
+    ['5 mg or 20 mg', /^5 ml .* or 2.5 ml/],
+  ],
+  ['a medicine', EntryScreen, getParams(medicine), ['5 mg or 20 mg', /^5 ml .* or 2.5 ml/]],
   ['a plan', EntryScreen, getParams(plan), ['5 ml', '2.5 ml', '5 mg or 20 mg', 'Ended or Current']],
   ['a vaccination', EntryScreen, getParams(vaccination), [/2099 or Overdue/]],
   ['an editor', MedicineEditorScreen, { entryId: medicine.id }, ['5 mg or 20 mg']],

@@ -79,39 +79,43 @@ it('reopens the editor of a draft after a restart', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ibuprofen');
 });
 
-describe('the plan editor', () => {
-  async function openMedicineSelection() {
+describe('a new plan', () => {
+  const addMedicineToPlan = () =>
+    openRecord(services, /Erika/, 'Add entry', 'Medication plan', 'Save', 'Add medicine');
+
+  it('gets a medicine of the record with a time', async () => {
     await addEntry(services, 'medicine');
-    return openRecord(services, /Erika/, 'Add entry', 'Medication plan', 'Add medicine');
-  }
+    const user = await addMedicineToPlan();
+    await user.press(screen.getByRole('radio', { name: 'Cetirizine 10 mg' }));
 
-  async function savePlan(user) {
+    await user.paste(screen.getByLabelText('Amount at 08:00'), '½ tablet');
+    await pickDateOrTime(user, 'Change 08:00', '20:00');
     await pressButtons(user, 'Save');
-    await screen.findByRole('button', { name: 'Delete medication plan' });
-  }
 
-  it('adds a medicine of the record with a time', async () => {
-    const user = await openMedicineSelection();
-    await pressButtons(user, /Cetirizine/);
-
-    await user.paste(screen.getByLabelText('Dose'), '½ tablet');
-    await pickDateOrTime(user, /Add.* time/, '20:00');
-    await savePlan(user);
-
+    expect(await screen.findByText('½ tablet')).toBeOnTheScreen();
     expect(screen.getByText('20:00')).toBeOnTheScreen();
-    expect(screen.getByText('½ tablet')).toBeOnTheScreen();
   });
 
-  it('adds a new medicine to be taken as needed', async () => {
-    const user = await openMedicineSelection();
-    await pressButtons(user, 'New medicine');
+  it('gets a new medicine to be taken as needed', async () => {
+    const user = await addMedicineToPlan();
 
     await user.paste(screen.getByLabelText('Name'), 'Salbutamol');
+    await user.press(screen.getByRole('radio', { name: 'As needed' }));
+    await user.paste(screen.getByLabelText('Amount'), '1 puff');
     await pressButtons(user, 'Save');
-    await user.paste(await screen.findByLabelText('Dose'), '1 puff');
-    await savePlan(user);
 
+    expect(await screen.findByText('1 puff')).toBeOnTheScreen();
     expect(screen.getByText('Salbutamol')).toBeOnTheScreen();
-    expect(screen.getByText('As needed')).toBeOnTheScreen();
+  });
+
+  it('takes over the dosage of a medicine that is already being taken', async () => {
+    const medicine = await addEntry(services, 'medicine');
+    await addEntry(services, 'schedule', { medicineId: medicine.id });
+    const user = await addMedicineToPlan();
+
+    await pressButtons(user, /^Cetirizine/, 'Save');
+
+    expect(await screen.findByText('1 tablet')).toBeOnTheScreen();
+    expect(services.record.store.getState().entries.schedule.size).toBe(1);
   });
 });

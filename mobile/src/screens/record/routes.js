@@ -2,7 +2,6 @@ import { CheckupEditorScreen } from './checkups/CheckupEditorScreen';
 import { CheckupsScreen } from './checkups/CheckupsScreen';
 import { EntryScreen } from './details/EntryScreen';
 import { PersonEditorScreen } from './editors/PersonEditorScreen';
-import { PlanMedicineScreen } from './editors/PlanMedicineScreen';
 import { EntryListScreen } from './EntryListScreen';
 import { KIND_VIEWS } from './kinds';
 import { PersonScreen } from './PersonScreen';
@@ -19,7 +18,6 @@ export const RECORD_ROUTES = [
   { name: 'Person', component: PersonScreen },
   { name: 'EntryList', component: EntryListScreen },
   { name: 'Entry', component: EntryScreen },
-  { name: 'PlanMedicine', component: PlanMedicineScreen },
   { name: 'Checkups', component: CheckupsScreen },
   buildEditorRoute('checkup', CheckupEditorScreen),
   buildEditorRoute('schedule', ScheduleEditorScreen),

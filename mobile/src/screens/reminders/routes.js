@@ -1,6 +1,4 @@
 import { AppointmentEditorScreen } from './AppointmentEditorScreen';
-import { MedicationReminderEditorScreen } from './MedicationReminderEditorScreen';
-import { PlanReminderScreen } from './PlanReminderScreen';
 import { ReminderEditorGuard } from './ReminderEditorGuard';
 import { RemindersScreen } from './RemindersScreen';
 
@@ -11,12 +9,6 @@ const EDITOR_ROUTE_PROPS = {
 
 export const REMINDER_ROUTES = [
   { name: 'Reminders', component: RemindersScreen },
-  { name: 'PlanReminder', component: PlanReminderScreen },
-  {
-    name: 'MedicationReminderEditor',
-    component: MedicationReminderEditorScreen,
-    ...EDITOR_ROUTE_PROPS,
-  },
   {
     name: 'AppointmentEditor',
     component: AppointmentEditorScreen,

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { PERSONAL_ENTRY } from './common';
 import {
   attachmentsSchema,
+  calendarDateSchema,
   entryIdSchema,
   optionalNotesSchema,
   optionalTextSchema,
@@ -21,6 +22,8 @@ export const medicineKind = {
     strength: optionalTextSchema,
     form: optionalTextSchema,
     notes: optionalNotesSchema,
+    /** Counts only while the medicine has no schedule, since each of those is stopped by itself. */
+    stoppedOn: calendarDateSchema.nullish(),
     attachments: attachmentsSchema,
   }),
   hasDependents: true,
@@ -29,7 +32,11 @@ export const medicineKind = {
   sections: ['medicine'],
   getName: ({ name }) => name,
   describeFields(value, context) {
-    const { describeText, describeFiles } = createFieldDescribers(value, context);
-    return [...TEXT_FIELDS.map((name) => describeText(name)), describeFiles()];
+    const { describeText, describeDate, describeFiles } = createFieldDescribers(value, context);
+    return [
+      ...TEXT_FIELDS.map((name) => describeText(name)),
+      describeDate('stoppedOn'),
+      describeFiles(),
+    ];
   },
 };

@@ -16,8 +16,11 @@ import { useRecordNavigation } from '../../../hooks/record/useRecordNavigation';
 import { AttachmentList } from '../AttachmentList';
 import { DeleteEntryButton } from '../DeleteEntryButton';
 
-/** What the detail screens of all kinds share. `headline` overrides props of the `Headline`. */
-export function EntryFrame({ entry, headline, footer, children }) {
+/**
+ * What the detail screens of all kinds share. `headline` overrides props of the `Headline`, and
+ * `heading` replaces it.
+ */
+export function EntryFrame({ entry, headline, heading, footer, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openEditor } = useRecordNavigation();
@@ -30,7 +33,7 @@ export function EntryFrame({ entry, headline, footer, children }) {
   );
   return (
     <Screen header={<ScreenHeader title={personName} actions={editButton} />} footer={footer}>
-      <Headline overline={sectionLabel} title={title} {...headline} />
+      {heading ?? <Headline overline={sectionLabel} title={title} {...headline} />}
       <ConflictNotice entry={entry} />
       {children}
       {attachments.length > 0 && (

@@ -1,32 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { EntryFrame } from './EntryFrame';
 import { FieldCard } from './FieldCard';
+import { ScheduleCard } from './ScheduleCard';
+import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
+import { Headline } from '../../../components/Headline';
+import { IconTile } from '../../../components/IconTile';
+import { Column, Row } from '../../../components/layout';
+import { ListRow } from '../../../components/ListRow';
+import { ContradictionNotices } from '../../../components/record/ContradictionNotices';
+import { getMedicineAppearance } from '../../../components/record/medicineAppearance';
+import { UnsupportedScheduleNotice } from '../../../components/record/UnsupportedScheduleNotice';
 import { Section } from '../../../components/Section';
-import { listPossibleValues } from '../../../domain/record/alternatives';
-import { getPlanStatus } from '../../../domain/record/plans';
-import { useSectionEntries } from '../../../hooks/record/useRecord';
+import { Text } from '../../../components/Text';
+import { describeMedicine } from '../../../domain/record/alternatives';
+import { canNotify, getMedication } from '../../../domain/record/medication';
+import { buildChangeSave } from '../../../domain/record/scheduleSaves';
+import { useAllEntries } from '../../../hooks/record/useRecord';
 import { useRecordViews } from '../../../hooks/record/useRecordViews';
+import { useStopMedicine } from '../../../hooks/record/useScheduleActions';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useMutationWithErrorToast } from '../../../hooks/useMutationWithErrorToast';
+import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
 import { EntryRow } from '../EntryRow';
 
+// A longer name would wrap beside the icon at the title size.
+const MAX_TITLE_LENGTH = 15;
+
+function MedicineHeading({ medicine }) {
+  const { name, details } = describeMedicine(medicine, useTranslation().t);
+  const isCompact = useIsCompactLayout();
+  const isLong = isCompact || name.length > MAX_TITLE_LENGTH;
+  return (
+    <Row gap="$lg" marginBottom="$xs">
+      <IconTile {...getMedicineAppearance(medicine.value)} size={isCompact ? 48 : 60} />
+      <Column flex={1} gap={2}>
+        <Headline title={name} variant={isLong ? 'heading' : 'title'} />
+        {details ? <Text variant="caption">{details}</Text> : null}
+      </Column>
+    </Row>
+  );
+}
+
+/** Offers a dosage, and says if the user has stopped the medicine. */
+function NoDosageCard({ medicine, isStopped, onAdd }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <CardList>
+      {isStopped && (
+        <ListRow
+          icon={CirclePause}
+          tone="neutral"
+          title={t('medicines.dosage.stoppedOn', { date: formatDate(medicine.value.stoppedOn) })}
+        />
+      )}
+      <ListRow
+        icon={BellPlus}
+        title={t('medicines.add')}
+        subtitle={t('medicines.addHint')}
+        onPress={onAdd}
+      />
+    </CardList>
+  );
+}
+
+function StopOrResumeButton({ medicine, medication }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { record } = useServices();
+  const stop = useStopMedicine();
+  const resumption = useMutationWithErrorToast(() =>
+    record.saveEntry(buildChangeSave(medicine, { stoppedOn: null })),
+  );
+  const { isCurrent, runningSchedules, pastSchedules } = medication;
+  const [lastSchedule] = pastSchedules;
+  if (isCurrent) {
+    return (
+      <Button
+        variant="link"
+        icon={CirclePause}
+        label={t('medicines.stop.action')}
+        onPress={() => stop.mutate({ medicine, schedules: runningSchedules })}
+      />
+    );
+  }
+  // A course that ran out is not resumed: the next one is a new dosage.
+  if (lastSchedule && !lastSchedule.value.dosage.stoppedOn) return null;
+  const resumeSchedule = () => navigation.navigate('ScheduleEditor', { entryId: lastSchedule.id });
+  return (
+    <Button
+      variant="link"
+      icon={CirclePlay}
+      label={t('medicines.resume')}
+      onPress={lastSchedule ? resumeSchedule : resumption.mutate}
+    />
+  );
+}
+
 export function MedicineDetail({ entry }) {
   const { t } = useTranslation();
-  const { MedicineReminders } = useRecordViews();
+  const navigation = useNavigation();
+  const { DeliveryNotice } = useRecordViews();
+  const entries = useAllEntries();
   const today = useToday();
-  const { personId } = entry.value;
-  const plans = useSectionEntries('plan', personId).filter((plan) =>
-    listPossibleValues(plan).some(
-      (value) =>
-        getPlanStatus(value, today) !== 'ended' &&
-        value.items.some((item) => item.medicineId === entry.id),
-    ),
+  const medication = getMedication(entries, entry, today);
+  const { runningSchedules, pastSchedules, hasUnsupportedSchedule, isCurrent } = medication;
+  const isNotifying = runningSchedules.some(
+    (schedule) => schedule.value.isNotifying && canNotify(schedule, today),
   );
+  const plans = [
+    ...new Set(runningSchedules.map(({ value }) => entries.plan.get(value.planId))),
+  ].filter(Boolean);
+  // Without a running dosage, the last one says how the medicine ended.
+  const shownSchedules = runningSchedules.length > 0 ? runningSchedules : pastSchedules.slice(0, 1);
+  const earlierSchedules = pastSchedules.filter((schedule) => !shownSchedules.includes(schedule));
+  const addSchedule = () =>
+    navigation.navigate('ScheduleEditor', { medicineId: entry.id, isAdditional: true });
+
   return (
-    <EntryFrame entry={entry}>
-      <FieldCard entry={entry} fieldNames={['strength', 'form', 'notes']} />
-      <MedicineReminders medicineId={entry.id} personId={personId} />
+    <EntryFrame entry={entry} heading={<MedicineHeading medicine={entry} />}>
+      <ContradictionNotices medicineIds={[entry.id]} />
+      {hasUnsupportedSchedule && <UnsupportedScheduleNotice />}
+      {isNotifying && <DeliveryNotice />}
+      {shownSchedules.map((schedule) => (
+        <ScheduleCard key={schedule.id} schedule={schedule} />
+      ))}
+      {runningSchedules.length === 0 && !hasUnsupportedSchedule && (
+        <NoDosageCard
+          medicine={entry}
+          isStopped={!isCurrent && pastSchedules.length === 0}
+          onAdd={addSchedule}
+        />
+      )}
+      <FieldCard entry={entry} fieldNames={['notes']} />
       {plans.length > 0 && (
         <Section title={t('record.sections.plan.title')}>
           <CardList>
@@ -36,6 +151,24 @@ export function MedicineDetail({ entry }) {
           </CardList>
         </Section>
       )}
+      {earlierSchedules.length > 0 && (
+        <Section title={t('medicines.earlier')}>
+          {earlierSchedules.map((schedule) => (
+            <ScheduleCard key={schedule.id} schedule={schedule} />
+          ))}
+        </Section>
+      )}
+      <Column>
+        {runningSchedules.length > 0 && (
+          <Button
+            variant="link"
+            icon={Plus}
+            label={t('medicines.addAnother')}
+            onPress={addSchedule}
+          />
+        )}
+        {!hasUnsupportedSchedule && <StopOrResumeButton medicine={entry} medication={medication} />}
+      </Column>
     </EntryFrame>
   );
 }

@@ -1,9 +1,8 @@
-import isEqual from 'fast-deep-equal';
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Hand from 'lucide-react-native/icons/hand';
-import Moon from 'lucide-react-native/icons/moon';
-import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import Sunset from 'lucide-react-native/icons/sunset';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,23 +10,31 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
+import { ConflictNotice } from '../../../components/record/ConflictNotice';
+import { DosageSteps } from '../../../components/record/DosageSteps';
+import { getTimeIcon } from '../../../components/record/getTimeIcon';
+import { getMedicineAppearance } from '../../../components/record/medicineAppearance';
+import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
-import { listPossibleValues, describeItemMedicine } from '../../../domain/record/alternatives';
-import { useRecordStore } from '../../../hooks/record/useRecord';
-import { useRecordViews, useSectionAppearance } from '../../../hooks/record/useRecordViews';
+import { Touchable } from '../../../components/Touchable';
+import { describeMedicine, listPossibleValues } from '../../../domain/record/alternatives';
+import {
+  describeFrequency,
+  describeLimits,
+  describeProgress,
+} from '../../../domain/record/describeDosage';
+import { getCurrentPeriod, isAsNeeded } from '../../../domain/record/dosages';
+import { canNotify } from '../../../domain/record/medication';
+import { useEntry } from '../../../hooks/record/useRecord';
+import { useTextContext } from '../../../hooks/record/useRecordViews';
+import { useNotificationSwitch } from '../../../hooks/record/useScheduleActions';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useToday } from '../../../hooks/useToday';
+import { capitalizeText } from '../../../utils/capitalizeText';
+import { joinLabels } from '../../../utils/joinLabels';
+import { listDistinct } from '../../../utils/listDistinct';
 
-const DAY_PERIODS = [
-  { endTime: '05:00', icon: Moon },
-  { endTime: '11:00', icon: Sunrise },
-  { endTime: '17:00', icon: Sun },
-  { endTime: '20:00', icon: Sunset },
-  { endTime: '24:00', icon: Moon },
-];
-
-const getTimeIcon = (time) => DAY_PERIODS.find(({ endTime }) => time < endTime).icon;
-
-function DoseTile({ icon, title, dose }) {
+function DoseTile({ icon, title, amount }) {
   const isCompact = useIsCompactLayout();
   return (
     <Column width={isCompact ? '100%' : '50%'} padding="$xs">
@@ -42,57 +49,101 @@ function DoseTile({ icon, title, dose }) {
         <Icon icon={icon} />
         <Column flex={1}>
           <Text variant="figure">{title}</Text>
-          <Text variant="caption">{dose}</Text>
+          {amount ? <Text variant="caption">{amount}</Text> : null}
         </Column>
       </Row>
     </Column>
   );
 }
 
-function DoseTiles({ item }) {
+function DoseTiles({ period }) {
   const { t } = useTranslation();
   return (
     <Row flexWrap="wrap" alignItems="stretch" marginHorizontal={-4} marginTop={-4}>
-      {item.times.map(({ id, time }) => (
-        <DoseTile key={id} icon={getTimeIcon(time)} title={time} dose={item.dose} />
+      {period.doses.map(({ time, amount }) => (
+        <DoseTile key={time} icon={getTimeIcon(time)} title={time} amount={amount} />
       ))}
-      {item.times.length === 0 && (
-        <DoseTile icon={Hand} title={t('record.plan.asNeeded')} dose={item.dose} />
+      {isAsNeeded(period) && (
+        <DoseTile icon={Hand} title={t('record.plan.asNeeded')} amount={period.recurrence.amount} />
       )}
     </Row>
   );
 }
 
-export function PlanItemCard({ plan, item }) {
-  const getSectionAppearance = useSectionAppearance();
-  const { t } = useTranslation();
-  const { PlanItemReminderChip } = useRecordViews();
-  const medicinesById = useRecordStore((state) => state.entries.medicine);
-  const { name, details } = describeItemMedicine(item, medicinesById, t);
-  const possibleItems = listPossibleValues(plan)
-    .flatMap(({ items }) => items.filter(({ id }) => id === item.id))
-    .filter((one, index, list) => list.findIndex((other) => isEqual(one, other)) === index);
-
+function Dosage({ dosage }) {
+  const context = useTextContext();
+  const period = getCurrentPeriod(dosage, context.today);
+  const rule = isAsNeeded(period)
+    ? describeLimits(period.recurrence, context)
+    : describeFrequency(period, context);
   return (
-    <Card paddingTop={2} paddingBottom={10}>
-      <ListRow
-        {...getSectionAppearance('medicine')}
-        title={name}
-        subtitle={details}
-        badge={
-          <PlanItemReminderChip planId={plan.id} itemId={item.id} personId={plan.value.personId} />
-        }
-      />
-      {possibleItems.map((possibleItem, index) => (
-        <Fragment key={index}>
-          {index > 0 && (
-            <Text variant="overline" color="$warning" marginTop="$xs" marginBottom="$sm">
-              {t('record.conflict.or')}
-            </Text>
-          )}
-          <DoseTiles item={possibleItem} />
-        </Fragment>
-      ))}
-    </Card>
+    <>
+      {dosage.periods.length > 1 ? <DosageSteps dosage={dosage} /> : <DoseTiles period={period} />}
+      <Row gap="$sm" paddingVertical="$xs">
+        <Text variant="captionStrong" flex={1}>
+          {capitalizeText(joinLabels(rule, describeProgress(dosage, context)))}
+        </Text>
+        <Icon icon={ChevronRight} color="$textMuted" size={18} />
+      </Row>
+    </>
+  );
+}
+
+function NotificationChip({ schedule, name }) {
+  const { t } = useTranslation();
+  const setNotifying = useNotificationSwitch(schedule);
+  const { isNotifying } = schedule.value;
+  return (
+    <Touchable
+      role="switch"
+      label={t('medicines.switch', { name })}
+      aria-checked={isNotifying}
+      onPress={() => setNotifying(!isNotifying)}
+    >
+      <Row minHeight="$target">
+        {isNotifying ? (
+          <StatusChip tone="brand" icon={Bell} label={t('medicines.plan.notifying')} />
+        ) : (
+          <StatusChip tone="neutral" icon={BellOff} label={t('medicines.plan.silent')} />
+        )}
+      </Row>
+    </Touchable>
+  );
+}
+
+export function PlanItemCard({ schedule }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const medicine = useEntry('medicine', schedule.value.medicineId);
+  const { name, details } = describeMedicine(medicine, t);
+  const dosages = listDistinct(listPossibleValues(schedule).map(({ dosage }) => dosage));
+  return (
+    <>
+      <ConflictNotice entry={schedule} />
+      <Card role="group" aria-label={name} paddingTop={2} paddingBottom={10}>
+        <ListRow
+          {...getMedicineAppearance(medicine?.value)}
+          title={name}
+          subtitle={details}
+          badge={canNotify(schedule, today) && <NotificationChip schedule={schedule} name={name} />}
+        />
+        <Touchable
+          accessibilityHint={t('medicines.editDosage')}
+          onPress={() => navigation.navigate('ScheduleEditor', { entryId: schedule.id })}
+        >
+          {dosages.map((dosage, index) => (
+            <Fragment key={index}>
+              {index > 0 && (
+                <Text variant="overline" color="$warning" marginTop="$xs" marginBottom="$sm">
+                  {t('record.conflict.or')}
+                </Text>
+              )}
+              <Dosage dosage={dosage} />
+            </Fragment>
+          ))}
+        </Touchable>
+      </Card>
+    </>
   );
 }

@@ -60,7 +60,7 @@ function LoadedEntryEditor({ section, emptyValues, continuation, ...props }) {
  *
  * - `onSaved(entryId, values)` replaces the default navigation after saving.
  * - `schema` validates a form that has more fields than its kind, and `saveValues(values,
- *   submitDraft)` saves them. It returns the entry's id, as `submitDraft()` does.
+ *   submitDraft)` saves them. It returns the entry's id, as `submitDraft(otherSaves?)` does.
  * - `continuation`, `{ label, onContinue }`, adds a button that saves and stays in the editor.
  *   `onContinue(savedValues)` returns the values that the next entry starts with.
  */

@@ -4,20 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { EntryEditor } from './EntryEditor';
 import { SuggestedTextField } from '../../../components/record/SuggestedTextField';
 import { SELF_PERSON_ID } from '../../../domain/record/entries';
-import { useRecordNavigation } from '../../../hooks/record/useRecordNavigation';
 
-/** With the route parameter `isForPlan`, the saved medicine joins the plan that is being edited. */
 export function MedicineEditorScreen({ route }) {
   const { t } = useTranslation();
-  const { returnMedicineToPlan } = useRecordNavigation();
-  const { personId = SELF_PERSON_ID, isForPlan } = route.params ?? {};
+  const { personId = SELF_PERSON_ID } = route.params ?? {};
   const strengthInput = useRef(null);
   const formInput = useRef(null);
   return (
     <EntryEditor
       section="medicine"
       emptyValues={{ personId, name: '', strength: '', form: '', notes: '', attachments: [] }}
-      onSaved={isForPlan ? returnMedicineToPlan : undefined}
     >
       {(form) => (
         <>

@@ -20,8 +20,12 @@ export function useEntrySubmission({ kind, draft, isNew, saveValues, onSaved }) 
   function saveForm(values) {
     // With a fixed id, a second tap before the next render creates no second entry.
     const entryId = route.params.entryId ?? draftId;
-    const submitDraft = () =>
-      recordDrafts.submitDraft(draftId, { kind, entryId, value: values, openedVersions });
+    const submitDraft = (otherSaves = []) =>
+      recordDrafts.submitDraft(
+        draftId,
+        { kind, entryId, value: values, openedVersions },
+        ...otherSaves,
+      );
     return saveValues ? saveValues(values, submitDraft) : submitDraft();
   }
 

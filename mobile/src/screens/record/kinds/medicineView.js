@@ -1,6 +1,7 @@
 import Pill from 'lucide-react-native/icons/pill';
 
 import { getMedicineAppearance } from '../../../components/record/medicineAppearance';
+import { describeMedication } from '../../../domain/record/medication';
 import { abbreviateNames, getEntryName } from '../../../domain/record/sections';
 import { joinLabels } from '../../../utils/joinLabels';
 import { MedicineDetail } from '../details/MedicineDetail';
@@ -14,6 +15,7 @@ export const medicineView = {
     title: name,
     subtitle: joinLabels(strength, form),
   }),
+  describeNote: describeMedication,
   summarizeEntries: (medicines) => abbreviateNames(medicines.map(getEntryName)),
   Detail: MedicineDetail,
 };

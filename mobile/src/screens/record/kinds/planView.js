@@ -1,7 +1,8 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
-import { describeItemMedicine } from '../../../domain/record/alternatives';
+import { describeMedicine } from '../../../domain/record/alternatives';
 import { describeValidity, getPlanStatus } from '../../../domain/record/plans';
+import { listPlanSchedules } from '../../../domain/record/schedules';
 import { abbreviateNames } from '../../../domain/record/sections';
 import { PlanDetail } from '../details/PlanDetail';
 import { PlanEditorScreen } from '../editors/PlanEditorScreen';
@@ -13,10 +14,13 @@ const describeDates = (value, { t, formatters, today }) =>
 /** @type {import('../../../hooks/record/useRecordViews').KindView} */
 export const planView = {
   sections: { plan: { icon: CalendarClock, tone: 'warning', Editor: PlanEditorScreen } },
-  describeRow(value, context) {
-    const getName = (item) => describeItemMedicine(item, context.entries.medicine, context.t).name;
+  describeRow(value, context, planId) {
+    const { t, entries } = context;
+    const names = listPlanSchedules(entries, planId).map(
+      (schedule) => describeMedicine(entries.medicine.get(schedule.value.medicineId), t).name,
+    );
     return {
-      title: abbreviateNames(value.items.map(getName)),
+      title: abbreviateNames([...new Set(names)]) || t('record.sections.medicine.emptyTitle'),
       subtitle: describeDates(value, context),
       badge: <PlanStatusChip statuses={[getPlanStatus(value, context.today)]} />,
     };

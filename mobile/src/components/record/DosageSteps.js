@@ -1,0 +1,40 @@
+import { describePeriod } from '../../domain/record/describeDosage';
+import { findPeriod } from '../../domain/record/dosages';
+import { useTextContext } from '../../hooks/record/useRecordViews';
+import { Column, Row } from '../layout';
+import { Text } from '../Text';
+
+/** Every step of a dosage that has several, with today's highlighted. */
+export function DosageSteps({ dosage }) {
+  const context = useTextContext();
+  const { t, formatters, today } = context;
+  const { formatShortDate } = formatters;
+  const currentPeriod = findPeriod(dosage, today);
+  if (dosage.periods.length === 1) return null;
+
+  const describeRange = ({ startDate, endDate }) =>
+    endDate
+      ? t('record.plan.period', { from: formatShortDate(startDate), to: formatShortDate(endDate) })
+      : t('medicines.dosage.openPeriod', { from: formatShortDate(startDate) });
+  return (
+    <Column gap="$xs" paddingBottom="$sm">
+      {dosage.periods.map((period, index) => (
+        <Row
+          key={period.startDate}
+          aria-current={period === currentPeriod}
+          gap="$md"
+          paddingHorizontal="$md"
+          paddingVertical="$sm"
+          borderRadius="$input"
+          backgroundColor={period === currentPeriod ? '$brandMuted' : '$background'}
+        >
+          <Text variant="figure">{index + 1}</Text>
+          <Column flex={1}>
+            <Text variant="captionStrong">{describePeriod(period, context)}</Text>
+            <Text variant="caption">{describeRange(period)}</Text>
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
