@@ -61,11 +61,11 @@ export const test = baseTest.extend({
 
   createDevice: async ({ browser, baseURL, endpoints, safeAreaInsets }, provide) => {
     const contexts = [];
-    await provide(async (options) => {
+    await provide(async ({ apiUrl = endpoints.apiUrl, ...options } = {}) => {
       // The test runner applies the project's options to every new context.
       const context = await browser.newContext(options);
       contexts.push(context);
-      await installPreview(context, { baseURL, apiUrl: endpoints.apiUrl });
+      await installPreview(context, { baseURL, apiUrl });
       const page = await context.newPage();
       await emulateSafeArea(page, safeAreaInsets);
       return { context, page };
