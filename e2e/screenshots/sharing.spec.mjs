@@ -11,7 +11,7 @@ const waitForImport = (page) =>
 test('shared files', async ({ page, createPolicyholder, files, captureScreen }) => {
   await signIn(page, await createPolicyholder());
   await shareFiles(page, [await files.createProtectedPdf({ name: 'Laborrechnung.pdf' })]);
-  await expectText(page, 'errors.pdf_password_protected');
+  await expectText(page, 'media.errors.pdf_password_protected');
   await captureScreen(page, 'shared-refused');
 
   await pressButton(page, 'common.done');

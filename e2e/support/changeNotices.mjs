@@ -3,7 +3,7 @@ import { openTab, pressButton } from './controls.mjs';
 
 export async function openChangeNotice(page) {
   await openTab(page, 'Profile');
-  await pressRow(page, 'profile.contract.title');
+  await pressRow(page, 'profile.contract.types.full');
   await pressButton(page, 'changeNotice.open');
 }
 
