@@ -2,7 +2,7 @@
 // field, written as `entryId|fieldName|value`.
 
 function listValueFacts({ id, kind }, { attachments = [], ...fields }) {
-  if (kind === 'doseLog') return [`${id}|mark|`];
+  if (kind === 'intake') return [`${id}|mark|`];
   return [
     ...Object.entries(fields).map(([name, content]) => `${id}|${name}|${content}`),
     ...attachments.map(({ name }) => `${id}|attachments/${name}|`),

@@ -53,5 +53,5 @@ export async function readDocument({ storage }, { value }) {
 }
 
 export function addDoseMark(device, date) {
-  return addEntry(device, 'doseLog', buildMark({ date }));
+  return addEntry(device, 'intake', buildMark({ date }));
 }

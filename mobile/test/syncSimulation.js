@@ -69,7 +69,7 @@ async function deleteEntry({ device }, entry) {
     .map((deletedEntry) => ({
       entryId: deletedEntry.id,
       replaced: listFacts(deletedEntry),
-      isDeletion: deletedEntry.kind !== 'doseLog',
+      isDeletion: deletedEntry.kind !== 'intake',
     }));
 }
 
@@ -120,12 +120,12 @@ export const EDITS = {
   async markDose(phone, choice) {
     const personId = selectPersonId(phone, choice);
     const mark = buildMark({ personId, date: select(LOG_DATES, Math.floor(choice / 2)) });
-    const [action] = await addNewEntry(phone, 'doseLog', mark);
+    const [action] = await addNewEntry(phone, 'intake', mark);
     return [{ ...action, ownerId: personId }];
   },
   async undoMark(phone, choice) {
     await loadLog(phone.device);
-    return withEntry(['doseLog'], deleteEntry)(phone, choice);
+    return withEntry(['intake'], deleteEntry)(phone, choice);
   },
 };
 

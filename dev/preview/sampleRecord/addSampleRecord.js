@@ -57,12 +57,14 @@ async function buildDocument(crypto, { attachment, render, renderThumbnail, ...d
 /** Returns Jonas's versions of some entries, which know nothing of Hanna's. */
 function buildConflictingVersions(entries) {
   const findEntry = (isMatch) => entries.find(({ value }) => isMatch(value));
-  const plan = findEntry(({ items }) => items?.length > 1);
-  const [firstItem, ...otherItems] = plan.value.items;
+  const schedule = entries.find(({ id }) => id === deriveUuid('schedule/Budesonide'));
+  const [period] = schedule.value.dosage.periods;
+  const doses = period.doses.map((dose) => ({ ...dose, amount: '1 puff' }));
+  const dosage = { ...schedule.value.dosage, periods: [{ ...period, doses }] };
   return [
     [findEntry(({ name }) => name === 'Mila'), { allergies: 'House dust mites, Penicillin' }],
     [findEntry(({ name }) => name === 'Cetirizine'), { strength: '10 mg/ml', form: 'drops' }],
-    [plan, { items: [{ ...firstItem, dose: '1 puff' }, ...otherItems] }],
+    [schedule, { dosage }],
     [
       findEntry(({ vaccine, dose }) => vaccine === 'TBE' && dose === '1st dose'),
       { nextDue: getRelativeDate({ months: 2 }) },
@@ -85,12 +87,12 @@ export async function addSampleRecord({ adapters, flags, record }, { isMidSync =
     listDocuments().map((document) => buildDocument(adapters.crypto, document)),
   );
   const familyEntries = listFamilyEntries();
-  const sampleVersions = [
-    ...familyEntries,
-    ...documents,
-    ...listReminderEntries(familyEntries),
-  ].map((entry) => buildVersion(entry));
-  if (isMidSync) sampleVersions.push(...buildConflictingVersions(familyEntries));
+  const reminderEntries = listReminderEntries(familyEntries);
+  const sampleVersions = [...familyEntries, ...documents, ...reminderEntries].map((entry) =>
+    buildVersion(entry),
+  );
+  if (isMidSync)
+    sampleVersions.push(...buildConflictingVersions([...familyEntries, ...reminderEntries]));
 
   const snapshots = splitIntoPartitions({ versions: sampleVersions, supersededIds: [] });
   for (const [partition, snapshot] of Object.entries(snapshots))

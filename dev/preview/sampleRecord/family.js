@@ -68,22 +68,14 @@ const MEDICINES = [
   ['Mila', 'Budesonide', '200 µg', 'inhaler', 'Rinse the mouth afterwards'],
   ['Mila', 'Cetirizine', '10 mg', 'tablet'],
   ['Mila', 'Salbutamol', '100 µg', 'inhaler', 'Before sport. A spare is in the school bag.'],
+  ['Emil', 'Amoxicillin', '250 mg/5 ml', 'syrup', 'Shake well and keep in the fridge'],
   ['Emil', 'Paracetamol', '40 mg/ml', 'syrup', 'Dose by weight, see the leaflet'],
 ];
 
 const PLANS = [
-  ['Hanna', { days: -300 }, null, [['Levothyroxine', '1 tablet', ['08:00']]]],
-  ['Jonas', { days: -130 }, { days: -102 }, [['Pantoprazole', '1 tablet', ['07:00']]]],
-  [
-    'Mila',
-    { days: -68 },
-    null,
-    [
-      ['Budesonide', '2 puffs', ['07:00', '19:00']],
-      ['Cetirizine', '½ tablet', ['20:00']],
-      ['Salbutamol', '1 puff', ['14:30']],
-    ],
-  ],
+  ['Hanna', { days: -300 }, null],
+  ['Jonas', { days: -130 }, { days: -102 }],
+  ['Mila', { days: -68 }, null],
 ];
 
 export const getPersonId = (name) => (name === 'Hanna' ? SELF_PERSON_ID : deriveUuid(name));
@@ -112,19 +104,11 @@ const buildMedicine = ([personName, name, strength, form, notes = null]) => ({
   savedOn: getRelativeDate({ days: -300 }),
 });
 
-const buildPlanItem = ([medicineName, dose, times]) => ({
-  id: deriveUuid(`item/${medicineName}`),
-  medicineId: deriveUuid(medicineName),
-  dose,
-  times: times.map((time, id) => ({ id, time })),
-});
-
-const buildRequests = ([personName, start, end, items]) => ({
+const buildPlan = ([personName, start, end]) => ({
   kind: 'plan',
   id: deriveUuid(`plan/${personName}`),
   value: {
     personId: getPersonId(personName),
-    items: items.map(buildPlanItem),
     validFrom: getRelativeDate(start),
     validTo: end && getRelativeDate(end),
     attachments: [],
@@ -136,5 +120,5 @@ export const listFamilyEntries = () => [
   ...PEOPLE.map(buildPerson),
   ...VACCINATIONS.map(buildVaccination),
   ...MEDICINES.map(buildMedicine),
-  ...PLANS.map(buildRequests),
+  ...PLANS.map(buildPlan),
 ];

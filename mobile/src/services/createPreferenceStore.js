@@ -7,6 +7,7 @@ const DEFAULT_PREFERENCES = {
   /** @type {'system' | 'light' | 'dark'} */
   theme: 'system',
   isCrashReportingEnabled: false,
+  isFollowUpEnabled: true,
 };
 
 /** Settings of this phone that need no protection. `setState` persists them. */

@@ -255,7 +255,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     localization,
     notifications,
     sources: [
-      createReminderNotifications({ record }),
+      createReminderNotifications({ preferences, record }),
       createVisitNotifications({ scheduledVisits }),
       createSubmissionNotifications({ uploadQueue }),
       paymentNotifications,

@@ -13,8 +13,11 @@ import {
 } from '../../test/frozenPhones';
 import { listFiringTimestamps } from '../../test/listFiringTimestamps';
 import { getStatus, launchSyncedDevice, syncDevices } from '../../test/syncDevices';
-import { toVersionId } from '../domain/record/versionIds';
+import { listPossibleValues } from '../domain/record/alternatives';
+import { listContradictions } from '../domain/record/contradictions';
+import { deriveVersionId, toVersionId } from '../domain/record/versionIds';
 import { listAgenda } from '../domain/reminders/agenda';
+import { WEEKDAYS } from '../utils/calendar';
 
 const NOTIFICATION_END_DATE = addDays(FROZEN_DATE, 14);
 
@@ -26,14 +29,82 @@ const listVersionValues = ({ versions }) =>
 const readText = async ({ storage }, file) =>
   new TextDecoder().decode(await storage.readFile(file));
 
+const mapValues = (object, mapValue) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
+
+// The kinds that changed are described by the fields of release 1.0.0.
+const VALUE_DESCRIBERS = {
+  plan: ({ items: _items, ...plan }) => plan,
+  intake: ({ occurrence, amount, takenAt: _takenAt, ...mark }) => ({
+    ...mark,
+    reminderId: occurrence.scheduleId,
+    timeId: Number(occurrence.doseId),
+    time: occurrence.time,
+    dose: amount,
+  }),
+};
+
+function describeSchedule({ personId, medicineId, planId, isNotifying, dosage }) {
+  const [{ startDate, endDate, recurrence, doses }] = dosage.periods;
+  return {
+    personId,
+    refId: medicineId,
+    planId,
+    dose: recurrence.amount ?? doses[0].amount,
+    times: doses.map(({ id, time }) => ({ id: Number(id), time })),
+    weekdays: recurrence.weekdays ?? WEEKDAYS,
+    startDate,
+    endDate,
+    isActive: isNotifying,
+  };
+}
+
 function describeEntries(phone) {
   const description = {};
   for (const [kind, entriesById] of Object.entries(getEntries(phone))) {
     for (const [id, entry] of entriesById) {
-      description[kind] = { ...description[kind], [id]: listVersionValues(entry) };
+      const values =
+        kind === 'schedule'
+          ? listPossibleValues(entry).map(describeSchedule)
+          : listVersionValues(entry).map((value) => VALUE_DESCRIBERS[kind]?.(value) ?? value);
+      description[kind] = { ...description[kind], [id]: values };
     }
   }
   return description;
+}
+
+/** Expects a schedule for each medication reminder and each plan item, and an intake for each mark. */
+function getExpectedEntries({ entries: { reminder, doseLog, plan, ...otherKinds } }) {
+  const selectReminders = (expectedType) =>
+    Object.fromEntries(Object.entries(reminder).filter(([, [{ type }]]) => type === expectedType));
+  const itemSchedules = Object.entries(plan).flatMap(([planId, [value]]) =>
+    value.items.map(({ id, medicineId, dose, times }) => [
+      `reminder-${id}`,
+      [
+        {
+          personId: value.personId,
+          refId: medicineId,
+          planId,
+          dose,
+          times,
+          weekdays: WEEKDAYS,
+          startDate: value.validFrom,
+          endDate: value.validTo,
+          isActive: reminder[`reminder-${id}`]?.[0].isActive ?? false,
+        },
+      ],
+    ]),
+  );
+  const ownSchedules = mapValues(selectReminders('medication'), (values) =>
+    values.map(({ type: _type, activeSince: _since, ...value }) => ({ ...value, planId: null })),
+  );
+  return {
+    ...otherKinds,
+    plan: mapValues(plan, (values) => values.map(VALUE_DESCRIBERS.plan)),
+    reminder: selectReminders('vaccination'),
+    schedule: { ...ownSchedules, ...Object.fromEntries(itemSchedules) },
+    intake: doseLog,
+  };
 }
 
 async function describeFiles(phone) {
@@ -48,12 +119,12 @@ async function describeFiles(phone) {
 }
 
 function describeAgendaItem(entries, item) {
-  const { date, time, personId, medicineId, dose, status, mark } = item;
+  const { date, time, personId, medicineId, amount, status, mark } = item;
   const details =
     item.type === 'dose'
       ? [
           entries.medicine.get(medicineId).value.name,
-          dose,
+          amount,
           status,
           mark?.markedAt,
           mark?.snoozedUntil,
@@ -129,7 +200,7 @@ describe.each([
   });
 
   it('has every entry with its conflicting values', () => {
-    expect(describeEntries(phone)).toEqual(expected.entries);
+    expect(describeEntries(phone)).toEqual(getExpectedEntries(expected));
   });
 
   it('reads every attachment and thumbnail', async () => {
@@ -150,6 +221,16 @@ describe.each([
     expect(listFirings(notifications)).toEqual(listFirings(expected.notifications));
   });
 
+  it("asks about Budesonide's two dosages", () => {
+    const entries = getEntries(phone);
+
+    const contradictions = listContradictions(entries, '2027-01-12');
+
+    expect(
+      contradictions.map(({ medicineId }) => entries.medicine.get(medicineId).value.name),
+    ).toEqual(['Budesonide']);
+  });
+
   it('reports no error', () => {
     expect(phone.adapters.crashReporter.recordError).not.toHaveBeenCalled();
   });
@@ -161,7 +242,7 @@ describe('the cloud copy', () => {
   it('restores every entry on a new phone', async () => {
     const phone = await launchSyncedDevice(createFrozenSyncServer());
 
-    expect(describeEntries(phone)).toEqual(expected.entries);
+    expect(describeEntries(phone)).toEqual(getExpectedEntries(expected));
   });
 
   it('restores every file on a new phone', async () => {
@@ -217,7 +298,9 @@ describe('the local data of phone B', () => {
   it('keeps the editor drafts', () => {
     const expectedDrafts = expected.editorDrafts.map(({ openedVersionIds, ...draft }) => ({
       ...draft,
-      openedVersions: openedVersionIds.map((id) => ({ id: toVersionId(id) })),
+      openedVersions: openedVersionIds.map((id) => ({
+        id: deriveVersionId(toVersionId(id), 'plan'),
+      })),
     }));
 
     expect(phone.recordDrafts.store.getState().drafts).toMatchObject(expectedDrafts);

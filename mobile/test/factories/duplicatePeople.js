@@ -1,5 +1,5 @@
 import { addEntry } from './record';
-import { addReminder, buildMedicationReminder } from './reminders';
+import { addSchedule } from './reminders';
 import { listDuplicatePeople } from '../../src/domain/record/duplicatePeople';
 import { mergePeople } from '../../src/services/record/peopleMerge';
 
@@ -9,18 +9,15 @@ export const listValues = (services, kind) =>
 export const listPairs = (services) => listDuplicatePeople(getEntries(services));
 export const mergeFirstPair = (services) => mergePeople(services.record, listPairs(services)[0]);
 
-/** Saves the child `personId` with a medicine and its reminder. A merge keeps the lowest id. */
-export async function addChildWithReminder(services, personId, fields = {}) {
+/** Saves the child `personId` with a medicine and its schedule. A merge keeps the lowest id. */
+export async function addChildWithSchedule(services, personId, fields = {}) {
   const person = await addEntry(services, 'person', fields.person, personId);
   const medicine = await addEntry(services, 'medicine', { personId, ...fields.medicine });
-  const reminder = await addReminder(
-    services,
-    buildMedicationReminder({
-      personId,
-      refId: medicine.id,
-      startDate: '2020-01-01',
-      ...fields.reminder,
-    }),
-  );
-  return { person, medicine, reminder };
+  const schedule = await addSchedule(services, {
+    personId,
+    medicineId: medicine.id,
+    startDate: '2020-01-01',
+    ...fields.schedule,
+  });
+  return { person, medicine, schedule };
 }

@@ -6,7 +6,6 @@ import { buildLogEntryId, splitIntoPartitions } from '../../src/domain/record/pa
 import { reviseVersions } from '../../src/domain/record/reviseVersions';
 import { toVersionId } from '../../src/domain/record/versionIds';
 import { createEntry } from '../../src/domain/record/versions';
-import { WEEKDAYS } from '../../src/utils/calendar';
 
 const SAVED_AT = '2027-01-05T09:00:00.000Z';
 
@@ -30,16 +29,6 @@ export function buildAttachment(overrides) {
 export async function storeAttachment({ storage }, content = 'file content', overrides = {}) {
   const storedFile = await storage.writeFile(new TextEncoder().encode(content));
   return buildAttachment({ ...storedFile, ...overrides });
-}
-
-export function buildPlanItem({ times = ['08:00'], ...overrides } = {}) {
-  return {
-    id: randomUUID(),
-    medicineId: randomUUID(),
-    dose: '1 tablet',
-    times: times.map((time, id) => ({ id, time })),
-    ...overrides,
-  };
 }
 
 /** `times` get one `amount`, unless `doses` are given or the `recurrence` is as needed. */
@@ -77,32 +66,17 @@ const VALUE_BUILDERS = {
     notes: null,
   }),
   plan: () => ({ ...OWN_ENTRY, validFrom: '2020-11-02', validTo: null }),
-  reminder: ({ type = 'medication' } = {}) =>
-    type === 'medication' && {
-      type,
-      personId: SELF_PERSON_ID,
-      refId: 'medicine-1',
-      dose: '1 tablet',
-      times: [{ id: 0, time: '08:00' }],
-      weekdays: WEEKDAYS,
-      startDate: '2027-01-01',
-      endDate: null,
-      isActive: true,
-      activeSince: '2027-01-01',
-    },
-  checkup: () => ({ ...OWN_ENTRY, name: 'U9', isDismissed: false, date: '2027-01-05' }),
-  doseLog: () => ({
+  reminder: () => ({
+    type: 'vaccination',
     personId: SELF_PERSON_ID,
-    medicineId: 'medicine-1',
-    reminderId: 'reminder-1',
+    refId: null,
+    vaccine: 'TBE',
     date: '2027-01-12',
-    timeId: 0,
-    time: '08:00',
-    dose: '1 tablet',
-    status: 'taken',
-    markedAt: '2027-01-12T07:04:00.000Z',
-    snoozedUntil: null,
+    time: '15:30',
+    leadMinutes: 60,
+    isActive: true,
   }),
+  checkup: () => ({ ...OWN_ENTRY, name: 'U9', isDismissed: false, date: '2027-01-05' }),
   schedule: ({ dosage = buildDosage() } = {}) => ({
     personId: SELF_PERSON_ID,
     medicineId: 'medicine-1',

@@ -1,51 +1,31 @@
-import { randomUUID } from 'node:crypto';
-
-import { addEntry, buildValue, getEntry } from './record';
-import { SELF_PERSON_ID } from '../../src/domain/record/entries';
+import { addEntry, buildDosage, buildValue, editEntry, getEntry } from './record';
 import { listAgenda } from '../../src/domain/reminders/agenda';
+import { getEarliestDate } from '../../src/utils/calendar';
 import { toCalendarDate } from '../../src/utils/dates';
 
-/** `times` are `HH:mm` strings, whose indexes become their ids. */
-export function buildMedicationReminder({ times = ['08:00'], ...overrides } = {}) {
-  return buildValue('reminder', { times: times.map((time, id) => ({ id, time })), ...overrides });
+export const onWeekdays = (...weekdays) => ({ recurrence: { type: 'weekdays', weekdays } });
+
+export const buildVaccinationReminder = (overrides) => buildValue('reminder', overrides);
+
+/** Takes fields of a schedule, and the arguments of `buildDosage`. It has held since its start. */
+export function buildSchedule({ personId, medicineId, planId, isNotifying, ...dosageFields } = {}) {
+  const fields = Object.entries({ personId, medicineId, planId, isNotifying });
+  const dosage = buildDosage(dosageFields);
+  const fromDate = getEarliestDate([dosage.periods[0].startDate, '2027-01-01']);
+  return buildValue('schedule', {
+    ...Object.fromEntries(fields.filter(([, content]) => content !== undefined)),
+    dosage,
+    history: [{ fromDate, dosage }],
+  });
 }
 
-export function buildPlanItemReminder({ planId, item, ...overrides }) {
-  return {
-    type: 'planItem',
-    personId: SELF_PERSON_ID,
-    refId: planId,
-    planItemId: item.id,
-    isActive: true,
-    activeSince: '2027-01-01',
+/** An intake that answers the dose at `time`. It was taken when it was marked. */
+export function buildMark({ scheduleId = 'schedule-1', time = '08:00', ...overrides } = {}) {
+  const mark = buildValue('intake', {
+    occurrence: { scheduleId, doseId: time, time },
     ...overrides,
-  };
-}
-
-export function buildVaccinationReminder(overrides) {
-  return {
-    type: 'vaccination',
-    personId: SELF_PERSON_ID,
-    refId: null,
-    vaccine: 'TBE',
-    date: '2027-01-12',
-    time: '15:30',
-    leadMinutes: 60,
-    isActive: true,
-    ...overrides,
-  };
-}
-
-export function buildSchedule(overrides) {
-  return {
-    reminderId: randomUUID(),
-    medicineId: randomUUID(),
-    ...buildMedicationReminder(overrides),
-  };
-}
-
-export function buildMark(overrides) {
-  return buildValue('doseLog', overrides);
+  });
+  return { ...mark, takenAt: mark.status === 'taken' ? mark.markedAt : null, ...overrides };
 }
 
 /** Saves a reminder through the service and returns its entry. */
@@ -54,10 +34,15 @@ export async function addReminder(services, value) {
   return getEntry(services, { kind: 'reminder', id });
 }
 
-/** Saves a medicine with a reminder and returns the reminder's entry. */
-export async function addMedicationReminder(services, overrides) {
-  const medicine = await addEntry(services, 'medicine');
-  return addReminder(services, buildMedicationReminder({ refId: medicine.id, ...overrides }));
+/** Saves a schedule, with a new medicine unless `medicineId` is given, and returns its entry. */
+export async function addSchedule(services, fields = {}) {
+  const medicineId = fields.medicineId ?? (await addEntry(services, 'medicine')).id;
+  return addEntry(services, 'schedule', buildSchedule({ ...fields, medicineId }));
+}
+
+/** Saves `buildDosage(dosageFields)` over `openedSchedule`, and returns the resulting entry. */
+export function editDosage(services, openedSchedule, dosageFields) {
+  return editEntry(services, openedSchedule, { dosage: buildDosage(dosageFields) });
 }
 
 export function listTodaysAgenda({ record }) {

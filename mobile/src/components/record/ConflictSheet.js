@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { describeDisputes } from './describeDisputes';
 import { describeAlternatives, describeName } from '../../domain/record/alternatives';
+import { getAppointmentSubject } from '../../domain/record/appointments';
 import { KINDS } from '../../domain/record/kinds';
-import { getAppointmentSubject, resolveSchedule } from '../../domain/record/schedules';
 import { getSection } from '../../domain/record/sections';
 import { useEntry } from '../../hooks/record/useRecord';
 import { useTextContext } from '../../hooks/record/useRecordViews';
@@ -33,17 +33,22 @@ function describeSubject(entry, { t, entries }) {
     const title = describeAlternatives(entry, KINDS.invoice.getName, t);
     return joinLabels(personName, t('submissions.types.invoice'), title);
   }
-  if (entry.kind !== 'reminder') {
-    const sectionLabel = t(`record.sections.${getSection(entry)}.one`);
+  if (entry.kind === 'reminder') {
     return joinLabels(
       personName,
-      sectionLabel,
-      describeAlternatives(entry, KINDS[entry.kind].getName, t),
+      t('record.conflict.reminder'),
+      getAppointmentSubject(entry.value),
     );
   }
-  const medicine = entries.medicine.get(resolveSchedule(entries, entry)?.medicineId);
-  const name = getAppointmentSubject(entry.value) ?? describeName(medicine, t);
-  return joinLabels(personName, t('record.conflict.reminder'), name);
+  if (entry.kind === 'schedule') {
+    return joinLabels(personName, describeName(entries.medicine.get(entry.value.medicineId), t));
+  }
+  const sectionLabel = t(`record.sections.${getSection(entry)}.one`);
+  return joinLabels(
+    personName,
+    sectionLabel,
+    describeAlternatives(entry, KINDS[entry.kind].getName, t),
+  );
 }
 
 function DisputeChoice({ dispute: { label, options }, chosenIndex, onChoose }) {

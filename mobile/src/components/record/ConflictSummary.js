@@ -13,7 +13,7 @@ import { Row } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const EDITABLE_KINDS = ['person', 'invoice', 'reminder', ...LISTED_KINDS];
+const EDITABLE_KINDS = ['person', 'invoice', 'reminder', 'schedule', ...LISTED_KINDS];
 const { color, backgroundColor } = TONES.warning;
 
 /** Opens all conflicts of the record. It is a single row, because Home lists due doses below it. */

@@ -4,6 +4,7 @@ import { ConflictSummary } from './ConflictSummary';
 import { buildMergedEntry } from '../../../test/factories/conflicts';
 import {
   buildAuthor,
+  buildDosage,
   buildRevision,
   getEntry,
   mergeVersions,
@@ -94,10 +95,13 @@ describe('two disputed fields', () => {
   });
 });
 
-it('leads from the conflict of a reminder to that of a medicine', async () => {
+it('leads from the conflict of a schedule to that of a medicine', async () => {
   await openConflicts(
     buildMergedEntry('medicine', STRENGTHS, { entryId: 'medicine-1' }),
-    buildMergedEntry('reminder', [{ dose: '5 ml' }, { dose: '2.5 ml' }]),
+    buildMergedEntry(
+      'schedule',
+      ['5 ml', '2.5 ml'].map((amount) => ({ dosage: buildDosage({ amount }) })),
+    ),
   );
 
   await keepOptions(/^2\.5 ml/);

@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createReminderLabels } from '../../domain/record/createReminderLabels';
+import { describeDosage } from '../../domain/record/describeDosage';
 import { listDuplicatePeople } from '../../domain/record/duplicatePeople';
 import { formatMedicineName } from '../../domain/record/fieldTexts';
 import { planPeopleMerge } from '../../domain/record/mergePeople';
@@ -62,11 +62,9 @@ function MergePreview({ plan: { person, sharedMedicines, hasTwoPlans, oversizedE
   );
 }
 
-/** Each row opens its reminder, because the list of all reminders does not show their doses. */
-function DosageComparison({ schedules, onOpenReminder }) {
+function DosageComparison({ schedules, onOpen }) {
   const context = useTextContext();
   const { t, entries } = context;
-  const { describeReminder } = createReminderLabels(context);
   return (
     <>
       <Notice
@@ -76,17 +74,14 @@ function DosageComparison({ schedules, onOpenReminder }) {
         message={t('people.merge.dosagesDifferHint')}
       />
       <CardList>
-        {schedules.map((schedule) => {
-          const { title, summary } = describeReminder(entries.reminder.get(schedule.reminderId));
-          return (
-            <ListRow
-              key={schedule.reminderId}
-              title={joinLabels(title, schedule.dose)}
-              subtitle={summary}
-              onPress={() => onOpenReminder(schedule)}
-            />
-          );
-        })}
+        {schedules.map(({ id, value }) => (
+          <ListRow
+            key={id}
+            title={formatMedicineName(entries.medicine.get(value.medicineId).value)}
+            subtitle={describeDosage(value.dosage, context)}
+            onPress={() => onOpen(id)}
+          />
+        ))}
       </CardList>
     </>
   );
@@ -106,17 +101,15 @@ function MergeSheet({ pair, onClose }) {
     onSuccess: () => showToast({ title: t('people.merge.declined') }),
   });
 
-  function openReminder({ type, reminderId }) {
+  function openSchedule(entryId) {
     onClose();
-    navigation.navigate(type === 'planItem' ? 'PlanReminder' : 'MedicationReminderEditor', {
-      reminderId,
-    });
+    navigation.navigate('ScheduleEditor', { entryId });
   }
 
   return (
     <BottomSheet isOpen title={t('people.merge.question')} onClose={onClose}>
       {hasContradictions ? (
-        <DosageComparison schedules={plan.contradictorySchedules} onOpenReminder={openReminder} />
+        <DosageComparison schedules={plan.contradictorySchedules} onOpen={openSchedule} />
       ) : (
         <>
           <MergePreview plan={plan} />

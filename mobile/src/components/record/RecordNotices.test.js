@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { RecordNotices } from './RecordNotices';
 import {
-  addChildWithReminder,
+  addChildWithSchedule,
   getEntries,
   listPairs,
   listValues,
@@ -33,7 +33,7 @@ describe('a deletion concurrent with an edit', () => {
     phones.deleting = await launchSyncedDevice();
     phones.editing = await launchSyncedDevice(phones.deleting.syncServer);
     await phones.deleting.deviceName.saveName('Hanna’s phone');
-    child = await addChildWithReminder(phones.deleting, 'mila');
+    child = await addChildWithSchedule(phones.deleting, 'mila');
     await syncDevices(phones.deleting, phones.editing);
   });
 
@@ -83,7 +83,7 @@ describe('a deletion concurrent with an edit', () => {
     await syncDevices(phones.editing, phones.deleting);
 
     expect(listValues(phones.deleting, 'deletion')).toEqual([]);
-    expect(listValues(phones.deleting, 'reminder')).toHaveLength(1);
+    expect(listValues(phones.deleting, 'schedule')).toHaveLength(1);
   });
 
   it('counts the new entry before deleting again', async () => {
@@ -112,8 +112,8 @@ describe('a deletion concurrent with an edit', () => {
 describe('two people with one name and date of birth', () => {
   async function openOffer(duplicateFields) {
     const services = await launchSignedInServices();
-    await addChildWithReminder(services, 'a', { person: { allergies: 'Penicillin' } });
-    const duplicate = await addChildWithReminder(services, 'b', duplicateFields);
+    await addChildWithSchedule(services, 'a', { person: { allergies: 'Penicillin' } });
+    const duplicate = await addChildWithSchedule(services, 'b', duplicateFields);
     const view = await renderNotices(services);
     await pressButtons(view.user, 'Review and merge');
     return { ...view, services, duplicate };
@@ -145,7 +145,7 @@ describe('two people with one name and date of birth', () => {
   });
 
   it('shows both dosages instead of merging when they differ', async () => {
-    await openOffer({ reminder: { dose: '2 tablets' } });
+    await openOffer({ schedule: { amount: '2 tablets' } });
 
     expect(screen.getByText(/^Cetirizine 10 mg.*1 tablet$/)).toBeVisible();
     expect(screen.getByText(/^Cetirizine 10 mg.*2 tablets$/)).toBeVisible();
@@ -154,7 +154,7 @@ describe('two people with one name and date of birth', () => {
 
   it('opens the chosen one of two reminders that differ', async () => {
     const { user, getCurrentRoute, duplicate } = await openOffer({
-      reminder: { dose: '2 tablets' },
+      schedule: { amount: '2 tablets' },
     });
 
     await user.press(screen.getByRole('button', { name: /2 tablets/ }));

@@ -20,11 +20,11 @@ function AppointmentRow({ appointment: { reminderId, personId, time } }) {
   const caption = reminder.isConflicted ? summary : t('reminders.appointment.caption');
   return (
     <AgendaRow
-      time={time}
+      personId={personId}
       title={title}
       subtitle={
         <>
-          {joinLabels(labels.getPersonName(personId), caption)}
+          {joinLabels(labels.getPersonName(personId), !reminder.isConflicted && time, caption)}
           <WarningLine text={reminder.isConflicted && t('record.conflict.title')} />
         </>
       }
@@ -33,8 +33,8 @@ function AppointmentRow({ appointment: { reminderId, personId, time } }) {
   );
 }
 
-/** The doses and appointments of one day. `children` are appended as rows. */
-export function AgendaCard({ items, shouldSync, children }) {
+/** The doses and appointments listed for `date`. `children` are appended as rows. */
+export function AgendaCard({ date, items, shouldSync, children }) {
   const checkStatus = useDoseCheck(shouldSync);
   const isUnchecked = !['off', 'checked'].includes(checkStatus);
   return (
@@ -42,7 +42,7 @@ export function AgendaCard({ items, shouldSync, children }) {
       <CardList>
         {items.map((item) =>
           item.type === 'dose' ? (
-            <DoseRow key={item.key} dose={item} isUnchecked={isUnchecked} />
+            <DoseRow key={item.key} dose={item} listDate={date} isUnchecked={isUnchecked} />
           ) : (
             <AppointmentRow key={item.key} appointment={item} />
           ),

@@ -1,23 +1,11 @@
+import { useEntry } from '../../hooks/record/useRecord';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { ListRow } from '../ListRow';
-import { Text } from '../Text';
+import { PersonAvatar } from '../record/PersonAvatar';
 
-/** A `ListRow` that starts with a time of day. A compact layout puts the time above the title. */
-export function AgendaRow({ time, title, ...props }) {
-  const isCompact = useIsCompactLayout();
-  if (isCompact) {
-    const stackedTitle = (
-      <>
-        <Text variant="figure">{`${time}\n`}</Text>
-        {title}
-      </>
-    );
-    return <ListRow title={stackedTitle} {...props} />;
-  }
-  const leading = (
-    <Text variant="figure" minWidth={54}>
-      {time}
-    </Text>
-  );
-  return <ListRow leading={leading} title={title} {...props} />;
+/** A `ListRow` that starts with the avatar of the person whom it concerns. */
+export function AgendaRow({ personId, ...props }) {
+  const person = useEntry('person', personId);
+  const size = useIsCompactLayout() ? 28 : 40;
+  return <ListRow leading={person && <PersonAvatar person={person} size={size} />} {...props} />;
 }

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DueTodaySection } from './DueTodaySection';
-import { addMedicationReminder, listTodaysAgenda } from '../../../test/factories/reminders';
+import { addSchedule, listTodaysAgenda } from '../../../test/factories/reminders';
 import { renderScreen } from '../../../test/renderScreen';
 import { SYNC_KEY, launchDevice, launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 
@@ -30,7 +30,7 @@ function delayRequest(prefix, { connection } = device) {
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-12T08:04'), advanceTimers: true });
   device = await launchSyncedDevice();
-  await addMedicationReminder(device);
+  await addSchedule(device);
   await syncDevices(device);
 });
 

@@ -4,7 +4,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { getMarkWarning, isTakenOrSkipped } from '../../domain/reminders/doses';
+import { getMarkWarning, isTakenOrSkipped } from '../../domain/reminders/marks';
 import { useDeviceName, useUploadStatus } from '../../hooks/reminders/useDoseSync';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
@@ -21,7 +21,7 @@ function MarkNotice({ mark, title, actions }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const uploadStatus = useUploadStatus([mark]);
-  const time = formatDateTime(mark.snoozedUntil ?? mark.markedAt);
+  const time = formatDateTime(mark.snoozedUntil ?? mark.takenAt ?? mark.markedAt);
   return (
     <Notice
       {...MARK_NOTICE_PROPS[mark.status]}
@@ -65,7 +65,7 @@ export function DoseMarks({ dose, onRemove }) {
         <MarkNotice
           key={mark.id}
           mark={mark}
-          title={joinLabels(mark.deviceName, mark.status === 'taken' && mark.dose)}
+          title={joinLabels(mark.deviceName, mark.status === 'taken' && mark.amount)}
           actions={[{ label: t('reminders.marks.remove'), onPress: () => onRemove(mark) }]}
         />
       ))}

@@ -2,13 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { DueTodaySection } from './DueTodaySection';
 import { buildVersion, mergeVersions } from '../../../test/factories/record';
-import { addMedicationReminder, listTodaysAgenda } from '../../../test/factories/reminders';
+import { addSchedule, buildMark, listTodaysAgenda } from '../../../test/factories/reminders';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';
 
 let services;
-let reminder;
+let schedule;
 
 const getDose = () => listTodaysAgenda(services)[0];
 const markDose = (status) => services.reminders.markDose(getDose(), status);
@@ -16,18 +16,18 @@ const renderHome = () => renderScreen(DueTodaySection, { services });
 
 function markOnOtherPhone(fields) {
   const mark = {
-    reminderId: reminder.id,
-    medicineId: reminder.value.refId,
+    scheduleId: schedule.id,
+    medicineId: schedule.value.medicineId,
     markedAt: new Date('2027-01-12T08:05').toISOString(),
     ...fields,
   };
-  return mergeVersions(services, [buildVersion('doseLog', mark)]);
+  return mergeVersions(services, [buildVersion('intake', buildMark(mark))]);
 }
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-12T08:04'), advanceTimers: true });
   services = await launchSignedInServices();
-  reminder = await addMedicationReminder(services);
+  schedule = await addSchedule(services);
 });
 
 afterEach(() => jest.useRealTimers());
@@ -84,7 +84,7 @@ it('does not warn when a phone corrects its own skip', async () => {
 
   await renderHome();
 
-  expect(screen.getByText('Erika · taken 08:04')).toBeOnTheScreen();
+  expect(screen.getByText('Erika · 08:00 · taken 08:04')).toBeOnTheScreen();
 });
 
 describe('a single mark from another phone', () => {
@@ -110,9 +110,9 @@ describe('a single mark from another phone', () => {
 
 it('takes the person of a marked dose from its medicine', async () => {
   await markOnOtherPhone({ personId: 'former-id' });
-  await services.reminders.deleteReminder(reminder.id);
+  await services.record.deleteEntries('schedule', [schedule.id]);
 
   await renderHome();
 
-  expect(screen.getByText('Erika · taken 08:05')).toBeOnTheScreen();
+  expect(screen.getByText('Erika · 08:00 · taken 08:05')).toBeOnTheScreen();
 });

@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { AgendaRow } from './AgendaRow';
 import { DoseSheet } from './DoseSheet';
 import { WarningLine } from './WarningLine';
-import { needsConfirmation } from '../../domain/reminders/agenda';
-import { getMarkWarning, isTakenOrSkipped } from '../../domain/reminders/doses';
+import { isMarkable, needsConfirmation } from '../../domain/reminders/agenda';
+import { getMarkWarning, isTakenOrSkipped } from '../../domain/reminders/marks';
 import { useDoseActions } from '../../hooks/reminders/useDoseActions';
 import { useUploadStatus } from '../../hooks/reminders/useDoseSync';
-import { useReminderLabels } from '../../hooks/reminders/useReminders';
+import { useIsContradicted, useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { toCalendarDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
 import { CheckMark } from '../CheckMark';
 import { Center, Column, Row } from '../layout';
@@ -19,67 +18,68 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const DOSE_STATUS_COLORS = { due: '$accent', snoozed: '$warning', unrecorded: '$warning' };
+const OPEN_STATUSES = ['upcoming', 'due', 'snoozed'];
 const SKIPPED_CHECK_MARK_PROPS = { icon: Minus, color: '$textMuted' };
 
-/** `isUnchecked` questions an open dose, because another phone may have marked it. */
-function OpenDoseCaption({ dose, today, isUnchecked }) {
+/** "Emil · due since 08:00 · day 3 of 7". `isUnchecked` questions an open dose. */
+function DoseSummary({ dose, listDate, isUnchecked, isSending }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
-  const personName = labels.getPersonName(dose.personId);
-  const amount = labels.formatDoseAmount(dose);
-  if (dose.status === 'upcoming') return joinLabels(personName, amount);
+  const { status, courseDay } = dose;
+  // The status of a due dose names its time.
+  const prefix = joinLabels(
+    labels.getPersonName(dose.personId),
+    status !== 'due' && labels.formatDoseTime(dose, listDate),
+  );
+  if (getMarkWarning(dose)) {
+    return [prefix, ...dose.marks.map((mark) => labels.formatMark(mark, listDate))].join('\n');
+  }
 
-  const hasAmount = dose.status === 'due' || dose.isDisputed;
-  const day = dose.status !== 'unrecorded' && dose.date < today && labels.formatDay(dose.date);
-  const isQuestioned = isUnchecked && dose.status !== 'snoozed' && !dose.isPossibleDuplicate;
+  // A slow upload shows after the tap, so it replaces the status rather than move the rows below.
+  const statusText = isSending
+    ? t('reminders.upload.sending')
+    : labels.formatDoseStatus(dose, { listDate, isQuestioned: isUnchecked });
+  const color = DOSE_STATUS_COLORS[status];
   return (
     <>
-      {`${joinLabels(personName, hasAmount && amount, day)} · `}
-      <Text variant="captionStrong" color={DOSE_STATUS_COLORS[dose.status]}>
-        {isQuestioned ? t(`reminders.check.${dose.status}`) : labels.formatDoseStatus(dose)}
-      </Text>
+      {prefix}
+      {statusText && ' · '}
+      {color ? (
+        <Text variant="captionStrong" color={color}>
+          {statusText}
+        </Text>
+      ) : (
+        statusText
+      )}
+      {courseDay && ` · ${t('reminders.dose.courseDay', courseDay)}`}
     </>
   );
 }
 
-function MarkedDoseCaption({ dose, isSending }) {
-  const { t } = useTranslation();
-  const labels = useReminderLabels();
-  const personName = labels.getPersonName(dose.personId);
-  if (getMarkWarning(dose)) {
-    return [personName, ...dose.marks.map(labels.formatMark)].join('\n');
-  }
-  // A slow upload shows after the tap, so it replaces the status rather than move the rows below.
-  const status = isSending ? t('reminders.upload.sending') : labels.formatDoseStatus(dose);
-  return joinLabels(personName, status);
-}
-
-function DoseCaption({ dose, today, isUnchecked }) {
+function DoseCaption({ dose, isContradicted, ...summaryProps }) {
   const { t } = useTranslation();
   const uploadStatus = useUploadStatus(dose.marks);
   const markWarning = getMarkWarning(dose);
-  const hasPlainMark = isTakenOrSkipped(dose) && !markWarning;
-  const isSending = uploadStatus === 'sending' && hasPlainMark;
+  const isSending = uploadStatus === 'sending' && isTakenOrSkipped(dose) && !markWarning;
   return (
     <>
-      {isTakenOrSkipped(dose) ? (
-        <MarkedDoseCaption dose={dose} isSending={isSending} />
-      ) : (
-        <OpenDoseCaption dose={dose} today={today} isUnchecked={isUnchecked} />
-      )}
+      <DoseSummary dose={dose} isSending={isSending} {...summaryProps} />
       <WarningLine text={markWarning && t(`reminders.marks.${markWarning}.title`)} />
+      <WarningLine text={dose.isPossibleDuplicate && t('reminders.status.possibleDuplicate')} />
       <WarningLine text={dose.isDisputed && t('record.conflict.title')} />
+      <WarningLine text={isContradicted && t('reminders.contradiction')} />
       <WarningLine text={uploadStatus && !isSending && t('reminders.upload.unsent')} />
     </>
   );
 }
 
-function DoseCheckbox({ dose, onPress }) {
+function DoseCheckbox({ dose, listDate, onPress }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
-  const label = t('reminders.dose.checkbox', {
-    medicine: labels.getMedicineName(dose.medicineId),
+  const label = t(`reminders.dose.${dose.date === listDate ? 'checkbox' : 'checkboxWithDay'}`, {
+    medicine: labels.getDoseMedicineName(dose),
     name: labels.getPersonName(dose.personId),
+    day: labels.formatDay(dose.date),
     time: dose.time,
   });
   return (
@@ -99,19 +99,27 @@ function DoseCheckbox({ dose, onPress }) {
   );
 }
 
-export function DoseRow({ dose, isUnchecked }) {
+/** A dose in the list of `listDate`. One of another day, across midnight, names its day. */
+export function DoseRow({ dose, listDate = dose.date, isUnchecked }) {
   const labels = useReminderLabels();
   const now = useCurrentTime();
   const actions = useDoseActions(dose);
+  const isContradicted = useIsContradicted(dose.scheduleId) && OPEN_STATUSES.includes(dose.status);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const today = toCalendarDate(now);
   const rowProps = {
-    time: dose.time,
-    title: labels.getMedicineName(dose.medicineId),
-    subtitle: <DoseCaption dose={dose} today={today} isUnchecked={isUnchecked} />,
+    personId: dose.personId,
+    title: joinLabels(labels.getDoseMedicineName(dose), labels.formatDoseAmount(dose)),
+    subtitle: (
+      <DoseCaption
+        dose={dose}
+        listDate={listDate}
+        isUnchecked={isUnchecked}
+        isContradicted={isContradicted}
+      />
+    ),
   };
-  const isPreview = dose.date > today;
-  if (isPreview && !dose.isDisputed) return <AgendaRow {...rowProps} />;
+  const isPreview = !isMarkable(dose, now);
+  if (isPreview && !dose.isDisputed && !isContradicted) return <AgendaRow {...rowProps} />;
 
   const openSheet = () => setIsSheetOpen(true);
   return (
@@ -122,7 +130,10 @@ export function DoseRow({ dose, isUnchecked }) {
       {!isPreview && (
         <DoseCheckbox
           dose={dose}
-          onPress={needsConfirmation(dose, now) ? openSheet : () => actions.takeDose()}
+          listDate={listDate}
+          onPress={
+            isContradicted || needsConfirmation(dose, now) ? openSheet : () => actions.takeDose()
+          }
         />
       )}
       {isSheetOpen && (

@@ -5,10 +5,15 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { DoseMarks, hasSeveralMarks } from './DoseMarks';
-import { ReminderConflicts } from './ReminderConflicts';
-import { isEarlyDose, listSnoozeDates } from '../../domain/reminders/agenda';
-import { findLastTakenMark, isTakenOrSkipped } from '../../domain/reminders/doses';
-import { useAllEntries } from '../../hooks/record/useRecord';
+import {
+  findLastTakenDate,
+  isEarlyDose,
+  isMarkable,
+  listSnoozeDates,
+} from '../../domain/reminders/agenda';
+import { isMedicineDisputed } from '../../domain/reminders/intakes';
+import { isTakenOrSkipped } from '../../domain/reminders/marks';
+import { useAllEntries, useEntry } from '../../hooks/record/useRecord';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useFormatters } from '../../hooks/useFormatters';
 import { toCalendarDate } from '../../utils/dates';
@@ -18,25 +23,28 @@ import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { Row } from '../layout';
 import { Notice } from '../Notice';
+import { ConflictNotice } from '../record/ConflictNotice';
+import { ContradictionNotices } from '../record/ContradictionNotices';
 import { Section } from '../Section';
 import { Text } from '../Text';
 
 function LastDoseNotice({ dose, now }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
-  const lastMark = findLastTakenMark(useAllEntries(), dose.medicineId, toCalendarDate(now));
+  const { formatTime } = useFormatters();
+  const lastDate = findLastTakenDate(useAllEntries(), dose.medicineId, now);
   const message =
-    lastMark &&
+    lastDate &&
     t('reminders.dose.lastTaken', {
-      day: labels.formatDay(lastMark.date),
-      time: labels.getTakenTime(lastMark) ?? lastMark.time,
+      day: labels.formatDay(toCalendarDate(lastDate)),
+      time: formatTime(lastDate),
     });
   if (isEarlyDose(dose, now)) {
     const title = t('reminders.dose.notDue', { time: dose.time });
     return <Notice tone="warning" icon={Clock} title={title} message={message} />;
   }
   if (dose.isPossibleDuplicate) {
-    const title = t('reminders.dose.scheduleChanged');
+    const title = t('reminders.dose.alreadyTaken');
     return <Notice tone="warning" icon={History} title={title} message={message} />;
   }
   return message ? <Notice tone="neutral" icon={History} message={message} /> : null;
@@ -45,10 +53,12 @@ function LastDoseNotice({ dose, now }) {
 function SnoozeOptions({ dose, now, onSelect }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const dates = listSnoozeDates(dose, now);
+  if (dates.length === 0) return null;
   return (
     <Section title={t('reminders.dose.snooze')} variant="overline">
       <Row flexWrap="wrap" columnGap="$sm">
-        {listSnoozeDates(dose, now).map((date, index) => (
+        {dates.map((date, index) => (
           <Chip
             key={index}
             text={formatTime(date)}
@@ -85,7 +95,7 @@ function DoseActions({ dose, now, actions }) {
   const { t } = useTranslation();
   const { status, mark } = dose;
   const canSkip = !isTakenOrSkipped(dose);
-  const canSnooze = canSkip && status !== 'unrecorded';
+  const canSnooze = canSkip && status !== 'unrecorded' && dose.isNotifying;
   const hasCurrentMark = status === mark?.status;
   return (
     <>
@@ -111,6 +121,19 @@ function DoseActions({ dose, now, actions }) {
   );
 }
 
+/** Leads to each open question about the dose's schedule and medicine. */
+function DoseQuestions({ dose: { scheduleId, medicineId } }) {
+  const schedule = useEntry('schedule', scheduleId);
+  const medicine = useEntry('medicine', medicineId);
+  return (
+    <>
+      <ConflictNotice entry={schedule} />
+      {medicine && isMedicineDisputed(medicine) && <ConflictNotice entry={medicine} />}
+      <ContradictionNotices medicineIds={[medicineId]} />
+    </>
+  );
+}
+
 /** A dose of a later day has no actions. Its sheet only leads to a conflict. */
 export function DoseSheet({ dose, now, actions, onClose }) {
   const labels = useReminderLabels();
@@ -124,7 +147,7 @@ export function DoseSheet({ dose, now, actions, onClose }) {
   );
 
   return (
-    <BottomSheet isOpen title={labels.getMedicineName(dose.medicineId)} onClose={onClose}>
+    <BottomSheet isOpen title={labels.getDoseMedicineName(dose)} onClose={onClose}>
       <Text color="$textMuted" marginTop={-4}>
         {joinLabels(
           labels.getPersonName(dose.personId),
@@ -133,10 +156,8 @@ export function DoseSheet({ dose, now, actions, onClose }) {
         )}
       </Text>
       {notes ? <Text>{notes}</Text> : null}
-      <ReminderConflicts reminderId={dose.reminderId} />
-      {dose.date <= toCalendarDate(now) && (
-        <DoseActions dose={dose} now={now} actions={closingActions} />
-      )}
+      <DoseQuestions dose={dose} />
+      {isMarkable(dose, now) && <DoseActions dose={dose} now={now} actions={closingActions} />}
     </BottomSheet>
   );
 }

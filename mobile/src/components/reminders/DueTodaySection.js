@@ -1,41 +1,61 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { AgendaCard } from './AgendaCard';
 import { DeliveryNotice } from './DeliveryNotice';
 import { PendingAgenda } from './PendingAgenda';
-import { truncateAgenda } from '../../domain/reminders/agenda';
+import { isSwitchedOn, listUnsupportedSchedules } from '../../domain/record/schedules';
+import { countDoses, truncateAgenda } from '../../domain/reminders/agenda';
+import { useAllEntries } from '../../hooks/record/useRecord';
 import { useAgenda } from '../../hooks/reminders/useAgenda';
 import { useReminders } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useToday } from '../../hooks/useToday';
 import { Button } from '../Button';
+import { Row } from '../layout';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
+import { Text } from '../Text';
+import { UpdateNotice } from '../UpdateNotice';
 
 const MAX_ROW_COUNT = 5;
 
 function TodayAgenda({ items, onOpenAll }) {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const hasActiveReminder = useReminders().some(({ value }) => value.isActive);
-  const visibleItems = truncateAgenda(items, MAX_ROW_COUNT, now);
-  const omittedCount = items.length - visibleItems.length;
+  const today = useToday();
+  const reminders = useReminders();
+  const hasUnsupportedSchedule = listUnsupportedSchedules(useAllEntries()).length > 0;
+  const { visibleItems, omittedCount } = truncateAgenda(items, MAX_ROW_COUNT, now);
+  const { takenCount } = countDoses(items, today);
   return (
     <>
-      {hasActiveReminder && <DeliveryNotice />}
-      <AgendaCard items={visibleItems} shouldSync={items.some(({ type }) => type === 'dose')}>
-        {items.length === 0 && (
+      {reminders.some(isSwitchedOn) && <DeliveryNotice />}
+      {hasUnsupportedSchedule && <UpdateNotice message={t('reminders.unsupportedSchedule')} />}
+      <AgendaCard
+        date={today}
+        items={visibleItems}
+        shouldSync={items.some(({ type }) => type === 'dose')}
+      >
+        {visibleItems.length === 0 && (
           <ListRow
-            icon={Bell}
-            title={t('reminders.home.nothingDue')}
-            subtitle={hasActiveReminder ? null : t('reminders.home.suggestion')}
+            icon={items.length > 0 ? Check : Bell}
+            title={t(`reminders.home.${items.length > 0 ? 'nothingLeft' : 'nothingDue'}`)}
+            subtitle={
+              reminders.length > 0 || items.length > 0 ? null : t('reminders.home.suggestion')
+            }
             onPress={onOpenAll}
           />
         )}
         {omittedCount > 0 && (
           <ListRow title={t('reminders.home.more', { count: omittedCount })} onPress={onOpenAll} />
+        )}
+        {takenCount > 0 && (
+          <Row minHeight="$target" justifyContent="space-between" flexWrap="wrap">
+            <Text variant="caption">{t('reminders.home.taken', { count: takenCount })}</Text>
+          </Row>
         )}
       </AgendaCard>
     </>

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { DueTodaySection } from './DueTodaySection';
-import { addEntry } from '../../../test/factories/record';
-import {
-  addMedicationReminder,
-  addReminder,
-  buildMedicationReminder,
-  listTodaysAgenda,
-} from '../../../test/factories/reminders';
+import { addEntry, buildVersion, mergeVersions } from '../../../test/factories/record';
+import { addSchedule, buildSchedule, listTodaysAgenda } from '../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 import { launchSyncedDevice } from '../../../test/syncDevices';
@@ -40,18 +35,98 @@ it('shows a message when nothing is due', async () => {
   expect(await screen.findByText('Nothing is due today')).toBeOnTheScreen();
 });
 
+it('says whose dose it is, since when it is due and the day of its course', async () => {
+  await addSchedule(services, { amount: '5 ml', startDate: '2027-01-10', endDate: '2027-01-16' });
+
+  await renderScreen(DueTodayScreen, { services });
+
+  expect(getButton(/Cetirizine 10 mg · 5 ml/)).toHaveTextContent(
+    /Erika · due since 08:00 · day 3 of 7$/,
+  );
+});
+
+it('only counts a dose that was taken over an hour ago', async () => {
+  await addSchedule(services);
+  await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
+  jest.setSystemTime(new Date('2027-01-12T09:30'));
+
+  await renderScreen(DueTodayScreen, { services });
+
+  expect(screen.getByText('1 taken')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing more is due today')).toBeOnTheScreen();
+});
+
+it('asks for an update in place of a dose with an unknown recurrence', async () => {
+  const { id: medicineId } = await addEntry(services, 'medicine');
+  const schedule = buildSchedule({ medicineId, recurrence: { type: 'monthly' } });
+  await mergeVersions(services, [buildVersion('schedule', schedule)]);
+
+  await renderScreen(DueTodayScreen, { services });
+
+  expect(screen.getByText(/saved a dosage that this one can’t read/)).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
+it('does not mark a dose with one tap while its medicine has a second dosage', async () => {
+  const { value } = await addSchedule(services, { amount: '5 ml' });
+  await addSchedule(services, { medicineId: value.medicineId, amount: '2.5 ml', times: ['20:00'] });
+  const { user } = await renderScreen(DueTodayScreen, { services });
+
+  await user.press(screen.getByRole('checkbox', { name: /at 08:00$/ }));
+
+  expect(screen.getByRole('button', { name: 'Mark as taken' })).toBeOnTheScreen();
+});
+
+describe('around midnight', () => {
+  it('marks a dose of 00:15 at 23:58', async () => {
+    jest.setSystemTime(new Date('2027-01-12T23:58'));
+    await addSchedule(services, { times: ['00:15'] });
+    const { user } = await renderScreen(DueTodayScreen, { services });
+
+    await user.press(screen.getByRole('checkbox', { name: /tomorrow at 00:15$/ }));
+
+    expect(await screen.findByText('Erika · tomorrow 00:15 · taken 23:58')).toBeOnTheScreen();
+  });
+
+  describe("yesterday's dose that is marked at 01:45", () => {
+    let user;
+
+    beforeEach(async () => {
+      jest.setSystemTime(new Date('2027-01-12T01:45'));
+      await addSchedule(services, { times: ['20:00'] });
+      await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
+      ({ user } = await renderScreen(DueTodayScreen, { services }));
+    });
+
+    it("stays yesterday's, for screen readers too", () => {
+      expect(screen.getByText('Erika · yesterday 20:00 · taken 01:45')).toBeOnTheScreen();
+      expect(screen.getByRole('checkbox', { name: /yesterday at 20:00$/ })).toBeChecked();
+    });
+
+    it('does not count for today', () => {
+      expect(screen.queryByText('1 taken')).toBeNull();
+    });
+
+    it("is last taken at its real time in tonight's sheet", async () => {
+      await user.press(screen.getByRole('checkbox', { checked: false }));
+
+      expect(screen.getByText('Last taken: today, 01:45')).toBeOnTheScreen();
+    });
+  });
+});
+
 it('marks a due dose as taken with one tap', async () => {
-  await addMedicationReminder(services);
+  await addSchedule(services);
   const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(getCheckbox());
 
-  expect(await screen.findByText(/^Erika · taken 08:0\d$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Erika · 08:00 · taken 08:0\d$/)).toBeOnTheScreen();
   expect(getCheckbox()).toBeChecked();
 });
 
 it('asks before it marks a dose that is hours away', async () => {
-  await addMedicationReminder(services, { times: ['20:00'] });
+  await addSchedule(services, { times: ['20:00'] });
   const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(getCheckbox());
@@ -60,22 +135,22 @@ it('asks before it marks a dose that is hours away', async () => {
   expect(listTodaysAgenda(services)).toMatchObject([{ status: 'upcoming' }]);
 });
 
-it('warns before it marks a medicine that was taken under a replaced reminder', async () => {
-  const { id, value } = await addMedicationReminder(services, { times: ['07:00'] });
+it('warns before it marks a medicine that was taken under a replaced schedule', async () => {
+  const { id, value } = await addSchedule(services, { times: ['07:00'] });
   await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
-  await services.reminders.deleteReminder(id);
-  await addReminder(services, buildMedicationReminder({ refId: value.refId }));
+  await services.record.deleteEntries('schedule', [id]);
+  await addSchedule(services, { medicineId: value.medicineId });
   const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(screen.getByRole('checkbox', { checked: false }));
 
-  expect(screen.getByText('Taken before the schedule changed')).toBeOnTheScreen();
+  expect(screen.getByText('Another dose is recorded for this day')).toBeOnTheScreen();
   expect(listTodaysAgenda(services)).toMatchObject([{ status: 'taken' }, { status: 'due' }]);
 });
 
 it('shows the notes of the medicine with its dose', async () => {
   const medicine = await addEntry(services, 'medicine', { notes: 'With a meal' });
-  await addReminder(services, buildMedicationReminder({ refId: medicine.id }));
+  await addSchedule(services, { medicineId: medicine.id });
   const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(getButton(/Cetirizine 10 mg/));
@@ -84,10 +159,10 @@ it('shows the notes of the medicine with its dose', async () => {
 });
 
 it.each([
-  ['Skip this dose', 'Erika · skipped'],
+  ['Skip this dose', 'Erika · 09:00 · skipped'],
   ['Snooze until 09:30', 'snoozed until 09:30'],
 ])('after "%s" shows "%s"', async (actionName, expectedText) => {
-  await addMedicationReminder(services, { times: ['09:00'] });
+  await addSchedule(services, { times: ['09:00'] });
   const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(getButton(/Cetirizine 10 mg/));
@@ -97,18 +172,18 @@ it.each([
 });
 
 it('makes a taken dose due again with Undo', async () => {
-  await addMedicationReminder(services);
+  await addSchedule(services);
   await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
   const { user } = await renderScreen(DueTodayScreen, { services });
 
   await user.press(getCheckbox());
   await user.press(getButton('Undo'));
 
-  expect(await screen.findByText('due')).toBeOnTheScreen();
+  expect(await screen.findByText('due since 08:00')).toBeOnTheScreen();
 });
 
 it('leaves the dose due and shows an error when the mark cannot be saved', async () => {
-  await addMedicationReminder(services);
+  await addSchedule(services);
   const { user } = await renderScreen(DueTodayScreen, { services });
   jest.spyOn(services.adapters.database, 'writeRows').mockRejectedValue(new Error('Disk full'));
 
@@ -119,7 +194,7 @@ it('leaves the dose due and shows an error when the mark cannot be saved', async
 });
 
 it('shows an error instead of an empty list when the record cannot be read', async () => {
-  await addMedicationReminder(services);
+  await addSchedule(services);
   const { database } = services.adapters;
   const { readRows } = database;
   jest
@@ -138,7 +213,7 @@ it('shows an error instead of an empty list when the record cannot be read', asy
 
 it('warns that doses marked on other phones may be missing while offline', async () => {
   const device = await launchSyncedDevice();
-  await addMedicationReminder(device);
+  await addSchedule(device);
   device.adapters.network.emit(false);
 
   await renderScreen(DueTodayScreen, { services: device });

@@ -1,63 +1,62 @@
 import { useNavigation } from '@react-navigation/native';
-import Split from 'lucide-react-native/icons/split';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { REMINDER_TYPES } from './reminderTypes';
+import { AgendaRow } from './AgendaRow';
 import { WarningLine } from './WarningLine';
-import { listConflictedEntries } from '../../domain/reminders/reminderOptions';
-import { useAllEntries } from '../../hooks/record/useRecord';
-import { useOverlappingSchedule, useReminderLabels } from '../../hooks/reminders/useReminders';
+import { canNotify } from '../../domain/record/medication';
+import { isMedicineDisputed } from '../../domain/reminders/intakes';
+import { useEntry } from '../../hooks/record/useRecord';
+import { useIsContradicted, useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useReminderSwitch } from '../../hooks/reminders/useReminderSwitch';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
 import { Column, Row } from '../layout';
-import { ListRow } from '../ListRow';
 import { Switch } from '../Switch';
 
-function useReminderWarning(reminder) {
+function useReminderWarning({ id, value, isConflicted }) {
   const { t } = useTranslation();
-  const overlappingSchedule = useOverlappingSchedule(reminder);
-  const isDisputed = listConflictedEntries(useAllEntries(), reminder).length > 0;
-  if (isDisputed) return { icon: Split, text: t('record.conflict.title') };
-  return overlappingSchedule && { icon: TriangleAlert, text: t('reminders.overlap.caption') };
+  const medicine = useEntry('medicine', value.medicineId);
+  const isContradicted = useIsContradicted(id);
+  if (isConflicted || (medicine && isMedicineDisputed(medicine))) return t('record.conflict.title');
+  return isContradicted && t('reminders.contradiction');
 }
 
+/** `reminder` is the entry of an appointment or a schedule. The switch only silences it. */
 export function ReminderRow({ reminder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCompact = useIsCompactLayout();
+  const today = useToday();
   const labels = useReminderLabels();
-  const setActive = useReminderSwitch(reminder);
+  const { isOn, setIsOn } = useReminderSwitch(reminder);
   const warning = useReminderWarning(reminder);
-  const { type, personId, isActive } = reminder.value;
-  const { icon, tone, routeName } = REMINDER_TYPES[type];
+  const { id, kind, value } = reminder;
   const { title, summary } = labels.describeReminder(reminder);
-  const caption = joinLabels(labels.getPersonName(personId), summary);
-  const subtitle = (
-    <>
-      {caption}
-      <WarningLine text={warning?.text} />
-    </>
-  );
+  const caption = joinLabels(labels.getPersonName(value.personId), summary);
+  const hasSwitch = kind === 'reminder' || canNotify(reminder, today);
+  const openEditor = () =>
+    kind === 'schedule'
+      ? navigation.navigate('ScheduleEditor', { entryId: id })
+      : navigation.navigate('AppointmentEditor', { reminderId: id });
 
   return (
     <Row gap="$sm">
       <Column flex={1}>
-        <ListRow
-          icon={isCompact ? undefined : (warning?.icon ?? icon)}
-          tone={warning ? 'warning' : tone}
+        <AgendaRow
+          personId={value.personId}
           title={title}
-          subtitle={subtitle}
-          trailing={null}
-          onPress={() => navigation.navigate(routeName, { reminderId: reminder.id })}
+          subtitle={
+            <>
+              {caption}
+              <WarningLine text={warning} />
+            </>
+          }
+          trailing={hasSwitch ? null : undefined}
+          onPress={openEditor}
         />
       </Column>
-      <Switch
-        label={t('reminders.switch', { title, caption })}
-        isOn={isActive}
-        onChange={setActive}
-      />
+      {hasSwitch && (
+        <Switch label={t('reminders.switch', { title, caption })} isOn={isOn} onChange={setIsOn} />
+      )}
     </Row>
   );
 }

@@ -4,29 +4,28 @@ import { DueTodaySection } from './DueTodaySection';
 import {
   addEntry,
   buildAuthor,
-  buildPlanItem,
+  buildDosage,
   buildRevision,
   getEntry,
   mergeVersions,
 } from '../../../test/factories/record';
 import {
-  addMedicationReminder,
+  addSchedule,
   addReminder,
-  buildPlanItemReminder,
   buildVaccinationReminder,
   listTodaysAgenda,
+  onWeekdays,
 } from '../../../test/factories/reminders';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';
-import { PlanReminderScreen } from '../../screens/reminders/PlanReminderScreen';
+import { keepDosageHistory } from '../../domain/record/dosageHistory';
 import { RemindersScreen } from '../../screens/reminders/RemindersScreen';
 
 const CONFLICT_TITLE = /Changed on two phones/;
 
 let services;
 
-const buildTimes = (...times) => times.map((time, id) => ({ id, time }));
 const renderHome = () => renderScreen(DueTodaySection, { services });
 const listTriggers = () => services.adapters.notifications.requests.map(({ trigger }) => trigger);
 
@@ -39,6 +38,19 @@ async function addDispute({ versions: [version] }, currentFields, otherFields) {
   await mergeVersions(services, revisions, [version.id]);
 }
 
+/** Like `addDispute`, with the arguments of `buildDosage` for a new schedule. */
+async function addDosageDispute(...dosageFieldsList) {
+  const schedule = await addSchedule(services);
+  const values = dosageFieldsList.map((fields) =>
+    keepDosageHistory(
+      { ...schedule.value, dosage: buildDosage(fields) },
+      schedule.value,
+      '2027-01-12',
+    ),
+  );
+  await addDispute(schedule, ...values);
+}
+
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-12T08:04'), advanceTimers: true });
   services = await launchSignedInServices();
@@ -48,19 +60,21 @@ afterEach(() => jest.useRealTimers());
 
 describe('a disputed amount', () => {
   beforeEach(async () => {
-    await addDispute(await addMedicationReminder(services), { dose: '5 ml' }, { dose: '2.5 ml' });
+    await addDosageDispute({ amount: '5 ml' }, { amount: '2.5 ml' });
   });
 
   it('shows both values on Home', async () => {
     await renderHome();
 
-    expect(screen.getByText(/5 ml or 2.5 ml/)).toHaveTextContent(CONFLICT_TITLE);
+    expect(screen.getByRole('button', { name: /5 ml or 2.5 ml/ })).toHaveTextContent(
+      CONFLICT_TITLE,
+    );
   });
 
   it('shows both values in the row of the reminder', async () => {
     await renderScreen(RemindersScreen, { services });
 
-    expect(screen.getByText(/5 ml · daily 08:00\sor 2.5 ml · daily 08:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/5 ml daily at 08:00.*\sor 2.5 ml daily at 08:00/)).toBeOnTheScreen();
   });
 
   it('is not recorded with one tap', async () => {
@@ -78,7 +92,7 @@ describe('a disputed amount', () => {
     await pressButtons(user, /Cetirizine/, 'Taken: 2.5 ml');
 
     await waitFor(() =>
-      expect(listTodaysAgenda(services)).toMatchObject([{ status: 'taken', dose: '2.5 ml' }]),
+      expect(listTodaysAgenda(services)).toMatchObject([{ status: 'taken', amount: '2.5 ml' }]),
     );
   });
 
@@ -87,7 +101,7 @@ describe('a disputed amount', () => {
 
     await pressButtons(user, /Cetirizine/, 'Compare and choose');
 
-    expect(await screen.findByText('2.5 ml')).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: /^2.5 ml/ })).toBeOnTheScreen();
   });
 
   it('leads to the conflict from a later day', async () => {
@@ -105,37 +119,35 @@ describe('a disputed amount', () => {
 
 describe('a dose that only the other option has', () => {
   it.each([
-    ['time', { weekdays: [1, 2] }, { times: buildTimes('08:00', '20:00') }],
-    ['weekday', { weekdays: [1] }, { weekdays: [2] }],
+    ['time', onWeekdays(1, 2), { times: ['08:00', '20:00'] }],
+    ['weekday', onWeekdays(1), onWeekdays(2)],
     ['later end', { endDate: '2027-01-11' }, { endDate: '2027-01-20' }],
   ])('is listed for another %s', async (_name, currentFields, otherFields) => {
-    await addDispute(await addMedicationReminder(services), currentFields, otherFields);
+    await addDosageDispute(currentFields, otherFields);
 
     await renderHome();
 
-    expect(screen.getByText(/no dose or 1 tablet/)).toHaveTextContent(CONFLICT_TITLE);
+    expect(screen.getByRole('button', { name: /no dose or 1 tablet/ })).toHaveTextContent(
+      CONFLICT_TITLE,
+    );
   });
 
   it('is one row if only its time differs', async () => {
-    const reminder = await addMedicationReminder(services);
-    await addDispute(reminder, { times: buildTimes('09:00') }, { times: buildTimes('07:00') });
+    await addDosageDispute({ times: ['09:00'] }, { times: ['07:00'] });
 
     await renderHome();
 
-    expect(screen.getByText(/1 tablet at 09:00 or 1 tablet at 07:00 · due/)).toBeOnTheScreen();
+    expect(screen.getByText(/1 tablet at 09:00 or 1 tablet at 07:00/)).toBeOnTheScreen();
   });
 
   it('has a notification', async () => {
-    const reminder = await addMedicationReminder(services);
-
-    await addDispute(reminder, { times: buildTimes('09:00') }, { times: buildTimes('07:00') });
+    await addDosageDispute({ times: ['09:00'] }, { times: ['07:00'] });
 
     await waitFor(() => expect(listTriggers()).toMatchObject([{ hour: 7 }, { hour: 9 }]));
   });
 
   it('is a possible duplicate once the dose that it would replace is taken', async () => {
-    const reminder = await addMedicationReminder(services);
-    await addDispute(reminder, { dose: '5 ml' }, { times: [{ id: 1, time: '09:00' }] });
+    await addDosageDispute({ amount: '5 ml' }, { times: ['14:00'] });
 
     await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
 
@@ -144,16 +156,14 @@ describe('a dose that only the other option has', () => {
 });
 
 it('leaves a dose on which both options agree undisputed', async () => {
-  const reminder = await addMedicationReminder(services);
-
-  await addDispute(reminder, { endDate: '2027-02-01' }, { endDate: '2027-03-01' });
+  await addDosageDispute({ endDate: '2027-02-01' }, { endDate: '2027-03-01' });
 
   expect(listTodaysAgenda(services)).toMatchObject([{ isDisputed: false }]);
 });
 
 it('shows both strengths of a disputed medicine', async () => {
-  const { value } = await addMedicationReminder(services);
-  const medicine = getEntry(services, { kind: 'medicine', id: value.refId });
+  const { value } = await addSchedule(services);
+  const medicine = getEntry(services, { kind: 'medicine', id: value.medicineId });
   await addDispute(medicine, { strength: '5 mg' }, { strength: '20 mg' });
 
   await renderHome();
@@ -163,54 +173,20 @@ it('shows both strengths of a disputed medicine', async () => {
   ).toHaveTextContent(CONFLICT_TITLE);
 });
 
-it('names the differing medicine and person in the conflict of a reminder', async () => {
+it('names the differing medicine and person in the conflict of a schedule', async () => {
   const child = await addEntry(services, 'person');
   const medicine = await addEntry(services, 'medicine', { name: 'Ibuprofen', personId: child.id });
-  const reminder = await addMedicationReminder(services);
-  await addDispute(reminder, { dose: '5 ml' }, { personId: child.id, refId: medicine.id });
+  const schedule = await addSchedule(services);
+  await addDispute(
+    schedule,
+    { dosage: buildDosage({ amount: '5 ml' }) },
+    { personId: child.id, medicineId: medicine.id },
+  );
   const { user } = await renderHome();
 
   await pressButtons(user, /Cetirizine/, 'Compare and choose');
 
   expect(await screen.findByText(/: Mila\sMedicine: Ibuprofen 10 mg/)).toBeOnTheScreen();
-});
-
-describe('a disputed plan', () => {
-  let item;
-  let plan;
-  let reminder;
-
-  beforeEach(async () => {
-    item = buildPlanItem({ medicineId: (await addEntry(services, 'medicine')).id });
-    plan = await addEntry(services, 'plan', { items: [item] });
-    reminder = await addReminder(services, buildPlanItemReminder({ planId: plan.id, item }));
-  });
-
-  it('shows both amounts on the screen of its reminder', async () => {
-    await addDispute(
-      plan,
-      { items: [{ ...item, dose: '5 ml' }] },
-      { items: [{ ...item, dose: '2.5 ml' }] },
-    );
-
-    await renderScreen(PlanReminderScreen, { services, params: { reminderId: reminder.id } });
-
-    expect(screen.getByText('5 ml or 2.5 ml')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Compare and choose' })).toBeOnTheScreen();
-  });
-
-  it('lists a dose that needs the other answer to both the item and the last day', async () => {
-    await addDispute(
-      plan,
-      { items: [{ ...item, dose: '5 ml' }], validTo: '2027-01-11' },
-      { items: [{ ...item, times: buildTimes('08:00', '20:00') }], validTo: '2027-01-20' },
-    );
-
-    expect(listTodaysAgenda(services)).toMatchObject([
-      { time: '08:00', isDisputed: true },
-      { time: '20:00', isDisputed: true },
-    ]);
-  });
 });
 
 describe('a disputed appointment', () => {

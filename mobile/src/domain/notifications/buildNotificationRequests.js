@@ -16,6 +16,7 @@ export const MAX_REQUEST_COUNT = 64;
  * @property {RepeatingTrigger[]} [repeatingTriggers] Never omitted, so the area limits their count.
  * @property {NotificationEvent[]} [events]
  * @property {NotificationEvent[]} [lowPriorityEvents] Omitted before any of `events`.
+ * @property {NotificationEvent[]} [followUpEvents] Get only the requests that all others leave.
  */
 
 const compareTimestamps = (first, second) => first.timestamp - second.timestamp;
@@ -23,14 +24,17 @@ const compareTimestamps = (first, second) => first.timestamp - second.timestamp;
 const listUpcomingEvents = (events, now) =>
   events.filter(({ timestamp }) => timestamp > now.getTime()).sort(compareTimestamps);
 
-/** Beyond `maxCount`, a 'continuation' event asks to open the app at the earliest omitted timestamp. */
+/** Asks to open the app at `timestamp`, that of the first notification which is not planned. */
+export const buildContinuationEvent = (timestamp) => ({
+  id: `continuation-${timestamp}`,
+  timestamp,
+  data: { topic: 'continuation' },
+});
+
 function truncateEvents(events, maxCount) {
   if (events.length <= maxCount) return events;
   const [firstOmittedEvent] = events.slice(maxCount - 1).sort(compareTimestamps);
-  return [
-    ...events.slice(0, maxCount - 1),
-    { id: 'continuation', timestamp: firstOmittedEvent.timestamp, data: { topic: 'continuation' } },
-  ];
+  return [...events.slice(0, maxCount - 1), buildContinuationEvent(firstOmittedEvent.timestamp)];
 }
 
 function toRepeatingRequest({ time, weekday, data }) {
@@ -65,8 +69,13 @@ export function buildNotificationRequests(areaNotifications, now) {
     ...listUpcomingEvents(lowPriorityEvents, now),
   ];
   const maxEventCount = MAX_REQUEST_COUNT - repeatingTriggers.length;
+  const plannedEvents = truncateEvents(eventsByPriority, maxEventCount);
+  const followUpEvents = listUpcomingEvents(
+    areaNotifications.flatMap((area) => area.followUpEvents ?? []),
+    now,
+  );
   return [
     ...repeatingTriggers.map(toRepeatingRequest),
-    ...truncateEvents(eventsByPriority, maxEventCount).map(toDateRequest),
+    ...[...plannedEvents, ...followUpEvents].slice(0, maxEventCount).map(toDateRequest),
   ];
 }

@@ -1,6 +1,6 @@
+import { listActiveAppointments } from './appointments';
 import { listCheckupPeriods } from './checkupPeriods';
 import { getCheckupId } from './kinds/checkup';
-import { listActiveAppointments } from './schedules';
 import { getEarliestDate } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';

@@ -29,11 +29,9 @@ function areContradictory(first, second, today) {
 }
 
 /** @returns {Contradiction[]} One for each pair of schedules, in the same order on every phone. */
-export function listContradictions(entries, today) {
+export function findContradictions(allSchedules, today) {
   const schedules = sortByKey(
-    [...entries.schedule.values()].filter(
-      ({ value }) => listRemainingPeriods(value.dosage, today).length > 0,
-    ),
+    allSchedules.filter(({ value }) => listRemainingPeriods(value.dosage, today).length > 0),
     ({ id }) => id,
   );
   return schedules.flatMap((first, index) =>
@@ -44,6 +42,9 @@ export function listContradictions(entries, today) {
       .map((second) => ({ medicineId: first.value.medicineId, schedules: [first, second] })),
   );
 }
+
+export const listContradictions = (entries, today) =>
+  findContradictions([...entries.schedule.values()], today);
 
 /**
  * Returns the saves that stop the schedule outside `keptIds`, or record that both apply. The kept

@@ -5,7 +5,7 @@ const PREVIEW_AUTHOR = { createVersionId: () => 'preview', savedAt: '', deviceNa
 
 /** Returns the confirmation message for deleting `entry`, which counts its dependent entries. */
 export function describeDeletion(entries, entry, t) {
-  const { savedEntries, deletedEntries } = listEntryChanges(
+  const { deletedEntries } = listEntryChanges(
     entries,
     buildDeletion(entries, [entry], PREVIEW_AUTHOR),
   );
@@ -16,12 +16,8 @@ export function describeDeletion(entries, entry, t) {
     dependentEntries.filter((dependent) => getSection(dependent) === section).length;
   const counts = {
     ...Object.fromEntries(SECTIONS.map((section) => [section, countDependents(section)])),
-    planItem: savedEntries
-      .filter(({ kind }) => kind === 'plan')
-      .flatMap((plan) => entries.plan.get(plan.id).value.items)
-      .filter((item) => item.medicineId === entry.id).length,
     checkup: countDependents('checkup'),
-    reminder: countDependents('reminder'),
+    reminder: countDependents('reminder') + countDependents('schedule'),
     file: deletedEntries.flatMap(({ value }) => value.attachments ?? []).length,
   };
   const lines = Object.entries(counts)

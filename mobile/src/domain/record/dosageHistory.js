@@ -25,7 +25,7 @@ function resolveChanges({ dosage, history }) {
 }
 
 /** @returns {DosageChange[]} Oldest first. Empty for a dosage of release 1.0.0 without a reminder. */
-export function listDosageChanges(value) {
+function listDosageChanges(value) {
   if (!changesByValue.has(value)) changesByValue.set(value, resolveChanges(value));
   return changesByValue.get(value);
 }
@@ -40,6 +40,14 @@ export function uniteHistories(histories) {
   return listDistinct(
     sortByKey(histories.flat(), (change) => `${change.fromDate}/${JSON.stringify(change.dosage)}`),
   );
+}
+
+/** Phones that only stopped one dosage on different days agree. The first stop counts. */
+export function combineStops(dosages) {
+  const isSameStop = ({ periods, stoppedOn }) => stoppedOn && isEqual(periods, dosages[0].periods);
+  return dosages.every(isSameStop)
+    ? sortByKey(dosages, ({ stoppedOn }) => stoppedOn)[0]
+    : undefined;
 }
 
 const toMinutes = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -122,6 +130,5 @@ export function keepDosageHistory(value, openedValue, today) {
     ...value,
     dosage,
     history: [...earlierChanges, { fromDate: today, dosage }],
-    compatibleIds: [],
   };
 }

@@ -18,7 +18,8 @@ export const isAsNeeded = ({ recurrence }) => recurrence.type === 'asNeeded';
 
 export const getDoseId = ({ id, time }) => id ?? time;
 
-const getIntervalDayCount = ({ count, unit }) => count * (unit === 'week' ? WEEKDAYS.length : 1);
+export const getIntervalDayCount = ({ count, unit }) =>
+  count * (unit === 'week' ? WEEKDAYS.length : 1);
 
 /** Returns the periods from `firstDate` on, with the end that stopping the dosage gave them. */
 export function listRemainingPeriods({ periods, stoppedOn }, firstDate) {
@@ -47,7 +48,7 @@ export function getCurrentPeriod({ periods }, today) {
 }
 
 /** Returns the first day from `firstDate` on that has doses of `period`, or null. */
-function findNextPeriodDate({ startDate, endDate, recurrence }, firstDate) {
+export function findNextPeriodDate({ startDate, endDate, recurrence }, firstDate) {
   const date = getLatestDate([startDate, firstDate]);
   function getDayOffset() {
     if (recurrence.type === 'daily') return 0;

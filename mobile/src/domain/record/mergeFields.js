@@ -58,14 +58,14 @@ function mergeEachField(names, sources, { fieldCombiners }) {
   for (const name of names) {
     const options = listFieldOptions(name, sources);
     const { part, revision } = options[0].fields.get(name);
-    const combineValues = fieldCombiners[name];
-    if (options.length > 1 && !combineValues) {
+    const listValues = () => options.map((option) => option.fields.get(name).part[name]);
+    const combinedValue = options.length > 1 ? fieldCombiners[name]?.(listValues()) : undefined;
+    if (options.length > 1 && combinedValue === undefined) {
       disputes.push({ names: [name], options });
       fields.set(name, { part, revision });
     } else {
-      const listValues = () => options.map((option) => option.fields.get(name).part[name]);
       fields.set(name, {
-        part: options.length > 1 ? { [name]: combineValues(listValues()) } : part,
+        part: options.length > 1 ? { ...part, [name]: combinedValue } : part,
         revision: { ...revision, ids: uniteIds(sources.map(({ getField }) => getField(name))) },
       });
     }

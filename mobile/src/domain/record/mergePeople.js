@@ -1,5 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
+import { getAppointmentSubject } from './appointments';
+import { isAsNeeded, listRemainingPeriods } from './dosages';
 import { buildUpdate } from './duplicatePeople';
 import { combineEdits } from './edits';
 import { listEntries } from './entries';
@@ -8,12 +10,6 @@ import { KINDS } from './kinds';
 import { uniteLists } from './kinds/person';
 import { mergeCheckups } from './mergeCheckups';
 import { getPlanStatus } from './plans';
-import {
-  getAppointmentSubject,
-  hasEndedBefore,
-  listActiveAppointments,
-  listActiveSchedules,
-} from './schedules';
 import { LISTED_KINDS } from './sections';
 import { getLatestDate } from '../../utils/calendar';
 import { sortByKey } from '../../utils/sortByKey';
@@ -104,47 +100,70 @@ function combinePeople(entries, { keptPerson: kept, duplicate: { id, value } }, 
   };
 }
 
-const splitByPerson = (items, { keptPerson, duplicate }) =>
-  [keptPerson, duplicate].map(({ id }) =>
-    sortByKey(items, ({ reminderId }) => reminderId).filter(({ personId }) => personId === id),
+const splitByPerson = (entryList, { keptPerson, duplicate }) =>
+  [keptPerson, duplicate].map((person) =>
+    sortByKey(entryList, ({ id }) => id).filter(({ value }) => value.personId === person.id),
   );
 
-/** Schedules that ask for the same doses from `today` on are matched. */
+function describeRemainingDoses({ dosage }, today) {
+  return listRemainingPeriods(dosage, today).map(({ startDate, endDate, recurrence, doses }) => ({
+    // An interval counts from its start.
+    startDate: recurrence.type === 'interval' ? startDate : getLatestDate([startDate, today]),
+    endDate,
+    recurrence: {
+      ...recurrence,
+      weekdays: [...(recurrence.weekdays ?? [])].sort(),
+      amount: toComparable(recurrence.amount),
+    },
+    doses: doses.map(({ time, amount }) => `${time}/${toComparable(amount)}`).sort(),
+  }));
+}
+
+/**
+ * Of two schedules that ask for the same doses from `today` on, one is redundant. It is to be
+ * stopped and not deleted, so that its earlier days stay.
+ */
 function compareSchedules(entries, pair, { successorIds, today }) {
-  const describeDoses = (schedule) => ({
-    medicineId: replaceFormerIds(schedule, successorIds).medicineId,
-    dose: toComparable(schedule.dose),
-    times: schedule.times.map(({ time }) => time).sort(),
-    weekdays: [...schedule.weekdays].sort(),
-    startDate: getLatestDate([schedule.startDate, today]),
-    endDate: schedule.endDate,
+  const describeSchedule = ({ value }) => ({
+    medicineId: replaceFormerIds(value, successorIds).medicineId,
+    periods: describeRemainingDoses(value, today),
   });
-  const schedules = listActiveSchedules(entries).filter(
-    (schedule) => !hasEndedBefore(schedule, today) && entries.medicine.has(schedule.medicineId),
+  const schedules = listEntries(entries, ['schedule']).filter(
+    ({ value }) =>
+      listRemainingPeriods(value.dosage, today).length > 0 &&
+      entries.medicine.has(value.medicineId),
   );
   const sides = splitByPerson(schedules, pair);
   const matches = matchItems(...sides, (first, second) =>
-    isEqual(describeDoses(first), describeDoses(second)),
+    isEqual(describeSchedule(first), describeSchedule(second)),
   );
-  const unmatchedSchedules = sides.flat().filter((schedule) => !matches.flat().includes(schedule));
-  const isContradiction = (first, second) =>
+  const listsDoses = ({ value }) =>
+    value.history.length > 0 && !value.dosage.periods.every(isAsNeeded);
+  const getRank = (schedule) => Number(schedule.value.isNotifying) + Number(listsDoses(schedule));
+  const unmatchedSchedules = sides
+    .flat()
+    .filter((schedule) => !matches.flat().includes(schedule) && listsDoses(schedule));
+  const isContradiction = ({ value: first }, { value: second }) =>
     first.personId !== second.personId &&
     hasSameName(entries.medicine.get(first.medicineId), entries.medicine.get(second.medicineId));
   return {
-    matches,
+    redundantSchedules: matches.map(([kept, other]) =>
+      getRank(other) > getRank(kept) ? kept : other,
+    ),
     contradictorySchedules: unmatchedSchedules.filter((schedule) =>
       unmatchedSchedules.some((other) => isContradiction(schedule, other)),
     ),
   };
 }
 
-function matchAppointments(entries, pair) {
-  const getKey = ({ date, time, ...appointment }) =>
-    `${date}/${time}/${toComparable(getAppointmentSubject(appointment))}`;
+function listRedundantAppointments(entries, pair) {
+  const getKey = ({ value }) =>
+    `${value.date}/${value.time}/${toComparable(getAppointmentSubject(value))}`;
+  const reminders = listEntries(entries, ['reminder']).filter(({ value }) => value.isActive);
   return matchItems(
-    ...splitByPerson(listActiveAppointments(entries), pair),
+    ...splitByPerson(reminders, pair),
     (first, second) => getKey(first) === getKey(second),
-  );
+  ).map(([, redundant]) => redundant);
 }
 
 /**
@@ -168,7 +187,7 @@ export function planPeopleMerge(entries, pair, today) {
     [duplicate.id, keptPerson.id],
     ...medicineMatches.map(([kept, removed]) => [removed.id, kept.id]),
   ]);
-  const { matches, contradictorySchedules } = compareSchedules(entries, pair, {
+  const { redundantSchedules, contradictorySchedules } = compareSchedules(entries, pair, {
     successorIds,
     today,
   });
@@ -182,15 +201,20 @@ export function planPeopleMerge(entries, pair, today) {
     duplicate,
     ...duplicateCheckups,
     ...medicineMatches.map(([, removed]) => removed),
-    ...[...matches, ...matchAppointments(entries, pair)].map(([, { reminderId }]) =>
-      entries.reminder.get(reminderId),
-    ),
+    ...listRedundantAppointments(entries, pair),
   ];
   const person = combinePeople(entries, pair, successorIds);
   const sharedMedicines = medicineMatches.map(combineMedicines);
-  const movedEntries = listOwnEntries(duplicate, [...LISTED_KINDS, 'reminder'])
-    .filter((entry) => !removedEntries.includes(entry))
+  const movedEntries = listOwnEntries(duplicate, [...LISTED_KINDS, 'reminder', 'schedule'])
+    .filter((entry) => !removedEntries.includes(entry) && !redundantSchedules.includes(entry))
     .map((entry) => ({ ...entry, value: replaceFormerIds(entry.value, successorIds) }));
+  const stoppedSchedules = redundantSchedules.map(({ value, ...entry }) => ({
+    ...entry,
+    value: {
+      ...replaceFormerIds(value, successorIds),
+      dosage: { ...value.dosage, stoppedOn: today },
+    },
+  }));
   const oversizedEntries = [person, ...sharedMedicines].filter(
     ({ kind, value }) => !KINDS[kind].schema.safeParse(value).success,
   );
@@ -200,7 +224,7 @@ export function planPeopleMerge(entries, pair, today) {
   return {
     person,
     sharedMedicines,
-    movedEntries: [...movedEntries, ...checkups],
+    movedEntries: [...movedEntries, ...stoppedSchedules, ...checkups],
     removedEntries,
     hasTwoPlans: hasOpenPlan(keptPerson) && hasOpenPlan(duplicate),
     contradictorySchedules,

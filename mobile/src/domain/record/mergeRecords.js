@@ -1,4 +1,5 @@
 import { buildRestoredRecord, readPendingDeletion } from './deletions';
+import { getSourceId } from './versionIds';
 import { copyVersion, groupByEntryId, listReferencedEntryIds } from './versions';
 
 /** @typedef {import('./partitions').Snapshot} Snapshot */
@@ -65,7 +66,8 @@ export function mergeRecords(local, remote, { createVersionId, damagedEntryIds =
   const supersededIds = new Set(local.supersededIds.concat(remote.supersededIds));
   const localIds = new Set(local.versions.map((version) => version.id));
   const allVersions = local.versions.concat(remote.versions.filter(({ id }) => !localIds.has(id)));
-  const isSurviving = ({ id }) => !supersededIds.has(id);
+  // An edit in release 1.0.0 superseded a version before its conversion, and so all that it became.
+  const isSurviving = ({ id }) => !supersededIds.has(id) && !supersededIds.has(getSourceId(id));
   const repairedVersions = remote.versions
     .filter((version) => damagedEntryIds.includes(version.entryId) && !isSurviving(version))
     .map((version) => copyVersion(version, createVersionId()));

@@ -10,6 +10,7 @@ import {
   buildVersion,
   createVersionId,
 } from '../../../test/factories/record';
+import { buildMark } from '../../../test/factories/reminders';
 
 const buildSnapshot = (versions, supersededVersions = []) => ({
   versions,
@@ -132,14 +133,14 @@ it('restores the version that the lost version of a damaged entry had superseded
 
 it('restores nothing for a dose log entry', () => {
   const reminder = buildVersion('reminder', { personId, refId: medicine.entryId });
-  const doseMark = buildVersion('doseLog', { personId, reminderId: reminder.entryId });
+  const doseMark = buildVersion('intake', buildMark({ personId, scheduleId: reminder.entryId }));
 
   const merged = mergeSnapshots(
     buildSnapshot([person, medicine, reminder, doseMark]),
     buildSnapshot([], [person, medicine, reminder]),
   );
 
-  expect(listKinds(merged)).toEqual(['doseLog']);
+  expect(listKinds(merged)).toEqual(['intake']);
 });
 
 it.each([

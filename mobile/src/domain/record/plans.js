@@ -9,8 +9,3 @@ export function describeValidity(plan, { t, formatDate, today }) {
   if (plan.validTo) return t('record.plan.period', { from, to: formatDate(plan.validTo) });
   return t(plan.validFrom > today ? 'record.plan.from' : 'record.plan.since', { from });
 }
-
-/** A draft can outlive one of its medicines. */
-export function getItemMedicine(item, medicinesById, t) {
-  return medicinesById.get(item.medicineId)?.value ?? { name: t('record.plan.deletedMedicine') };
-}

@@ -89,13 +89,14 @@ export const scheduleSchema = z.object({
 export const intakeSchema = z.object({
   personId: entryIdSchema,
   medicineId: entryIdSchema,
-  /** Null in a mark of release 1.0.0, and then `strength` is unknown too. */
+  /** Null, with `strength`, in a mark of release 1.0.0 and for a disputed medicine. */
   medicineName: z.string().nullable().default(null),
   strength: z.string().nullable().default(null),
   /** The day of the `occurrence`, or without one the local day of `takenAt`. */
   date: calendarDateSchema,
   status: z.enum(['taken', 'skipped', 'snoozed']),
   amount: z.string(),
+  /** Null unless status=taken, and for a dose of an earlier day that was marked afterwards. */
   takenAt: z.iso.datetime().nullable().default(null),
   markedAt: z.iso.datetime(),
   snoozedUntil: z.iso.datetime().nullable().default(null),

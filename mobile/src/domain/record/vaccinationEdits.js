@@ -1,9 +1,9 @@
+import { listActiveAppointments } from './appointments';
 import { buildUpdate } from './duplicatePeople';
 import { buildSave, combineEdits } from './edits';
 import { findEntry } from './entries';
 import { getSuccessorIds } from './formerIds';
 import { KINDS } from './kinds';
-import { listActiveAppointments } from './schedules';
 import { findSeries, listVaccineSeries } from './vaccinations';
 import { getVaccineKey, listDistinctVaccines } from './vaccineNames';
 import { toCalendarDate, toLocalDate } from '../../utils/dates';

@@ -8,5 +8,11 @@ export function toVersionId(uuid) {
   return base64urlnopad.encode(hex.decode(uuid.slice(0, 8) + uuid.slice(-8)));
 }
 
+/** Returns the id of one of the versions into which a version of release 1.0.0 is converted. */
+export const deriveVersionId = (sourceId, suffix) => `${sourceId}.${suffix}`;
+
+/** Returns the id from which `id` was derived, otherwise `id`. */
+export const getSourceId = (id) => (id.includes('.') ? id.slice(0, id.indexOf('.')) : id);
+
 export const packIds = (ids) => ids.join(' ');
 export const unpackIds = (text) => text.split(' ');

@@ -6,6 +6,7 @@ import { createEntry, listReferencedEntryIds } from './versions';
 import {
   buildAttachment,
   buildAuthor,
+  buildDosage,
   buildPlanItem,
   buildRevision,
   buildVersion,
@@ -81,32 +82,37 @@ describe('concurrent edits', () => {
   });
 
   it('never combine the amount of one dosage with the times of another', () => {
-    const entry = editConcurrently(buildVersion('reminder'), { dose: '2.5 ml' }, { weekdays: [1] });
+    const entry = editConcurrently(
+      buildVersion('schedule'),
+      { dosage: buildDosage({ amount: '2.5 ml' }) },
+      { dosage: buildDosage({ times: ['09:00'] }) },
+    );
 
     expect(entry.disputes).toMatchObject([{ fieldNames: ['dosage'] }]);
   });
 
-  it('apply a dosage and the switch of a reminder', () => {
-    const entry = editConcurrently(
-      buildVersion('reminder'),
-      { dose: '2.5 ml' },
-      { isActive: false },
-    );
+  it('apply a dosage and the switch of a schedule', () => {
+    const dosage = buildDosage({ amount: '2.5 ml' });
+
+    const entry = editConcurrently(buildVersion('schedule'), { dosage }, { isNotifying: false });
 
     expect(entry).toMatchObject({
-      value: { dose: '2.5 ml', isActive: false },
+      value: { dosage, isNotifying: false },
       isConflicted: false,
     });
   });
 
-  it('ask nothing about a date that the user did not enter', () => {
+  it('ask nothing about a dosage that both stopped, on different days', () => {
     const entry = editConcurrently(
-      buildVersion('reminder'),
-      { activeSince: '2027-01-09' },
-      { activeSince: '2027-01-08' },
+      buildVersion('schedule'),
+      { dosage: buildDosage({ stoppedOn: '2027-01-09' }) },
+      { dosage: buildDosage({ stoppedOn: '2027-01-08' }) },
     );
 
-    expect(entry).toMatchObject({ value: { activeSince: '2027-01-09' }, isConflicted: false });
+    expect(entry).toMatchObject({
+      value: { medicineId: 'medicine-1', dosage: { stoppedOn: '2027-01-08' } },
+      isConflicted: false,
+    });
   });
 
   it('keep the photo that each added', () => {
@@ -238,8 +244,13 @@ it.each([
     { personId: 'mila', items: [buildPlanItem({ medicineId: 'drops' })] },
     ['mila', 'drops'],
   ],
-  ['reminder', { personId: 'mila', refId: 'plan' }, ['mila', 'plan']],
-  ['doseLog', { personId: 'mila' }, []],
+  ['reminder', { personId: 'mila', refId: 'tbe' }, ['mila', 'tbe']],
+  [
+    'schedule',
+    { personId: 'mila', medicineId: 'drops', planId: 'plan' },
+    ['mila', 'drops', 'plan'],
+  ],
+  ['intake', { personId: 'mila' }, []],
 ])('lists the references of a %s', (kind, fields, expectedIds) => {
   expect(listReferencedEntryIds(buildVersion(kind, fields))).toEqual(expectedIds);
 });

@@ -2,28 +2,47 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
-import { addDisputes } from './doseDisputes';
-import { getMarkWarning, isTakenOrSkipped, listDoses, listMarks } from './doses';
-import { listPossibleAppointments, listPossibleSchedules } from './reminderOptions';
-import { addCalendarDays } from '../../utils/calendar';
+import { listDoses } from './doses';
+import { listIntakes } from './intakes';
+import { listPossibleAppointments } from './listReminders';
+import { getMarkWarning, isTakenOrSkipped } from './marks';
+import { addCalendarDays, getDayDifference } from '../../utils/calendar';
 import { toCalendarDate, toLocalDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
+import { listPossibleValues } from '../record/alternatives';
+import { listRemainingPeriods } from '../record/dosages';
 
 const CARRY_OVER_HOURS = 6;
 const EARLY_DOSE_HOURS = 2;
-const PAST_STATUSES = ['taken', 'skipped', 'unrecorded'];
 const SNOOZE_MINUTES = [10, 30, 60];
+// Older months of the log are not always loaded, so an older intake may not be the latest.
+const LAST_TAKEN_DAY_COUNT = 28;
 
 const getSortKey = ({ date, time, key }) => `${date}/${time}/${key}`;
+const getScheduledDate = ({ date, time }) => toLocalDate(date, time);
 
 /** Returns when the dose is due, which a snooze postpones. */
-function getDueDate({ date, time, mark }) {
-  return mark?.status === 'snoozed' ? new Date(mark.snoozedUntil) : toLocalDate(date, time);
+export function getDueDate(dose) {
+  return dose.mark?.status === 'snoozed'
+    ? new Date(dose.mark.snoozedUntil)
+    : getScheduledDate(dose);
 }
 
 /** True while marking the dose as taken is more likely a tap on the wrong row. */
-export function isEarlyDose({ date, time }, now) {
-  return differenceInHours(toLocalDate(date, time), now) >= EARLY_DOSE_HOURS;
+export function isEarlyDose(dose, now) {
+  return differenceInHours(getScheduledDate(dose), now) >= EARLY_DOSE_HOURS;
+}
+
+/** A later day's dose can be marked shortly before its time. Until then it is only a preview. */
+export function isMarkable(dose, now) {
+  return dose.date <= toCalendarDate(now) || !isEarlyDose(dose, now);
+}
+
+/** Whether a mark made at `now` also tells when the dose was taken. */
+export function isCurrentDose(dose, now) {
+  return (
+    dose.date >= toCalendarDate(now) || differenceInHours(now, getDueDate(dose)) < CARRY_OVER_HOURS
+  );
 }
 
 /** One tap must not undo a mark, mark a much later dose, or skip a duplicate or a dispute. */
@@ -33,59 +52,84 @@ export function needsConfirmation(dose, now) {
   );
 }
 
-/** Returns the instants to which the dose can be snoozed. None is before its scheduled time. */
-export function listSnoozeDates({ date, time }, now) {
+/** Returns the instants to which the dose can be snoozed: after its time, and before it lapses. */
+export function listSnoozeDates(dose, now) {
   // startOfMinute would go back an hour in the hour that repeats when daylight saving ends.
   const minuteTimestamp = now - (now % millisecondsInMinute);
-  const startTimestamp = Math.max(toLocalDate(date, time), minuteTimestamp);
-  return SNOOZE_MINUTES.map((minutes) => addMinutes(startTimestamp, minutes));
+  const startTimestamp = Math.max(getScheduledDate(dose), minuteTimestamp);
+  return SNOOZE_MINUTES.map((minutes) => addMinutes(startTimestamp, minutes)).filter(
+    (date) => date < dose.lapseTimestamp,
+  );
 }
 
-const isCurrentDose = (dose, { now, today }) =>
-  dose.date >= today || differenceInHours(now, getDueDate(dose)) < CARRY_OVER_HOURS;
+/** An open dose lapses when a later one of its schedule is due or taken, so that nobody gives both. */
+function getLapseTimestamp(dose, doses) {
+  const scheduledTimestamp = getScheduledDate(dose).getTime();
+  const timestamps = doses
+    .filter((other) => other.scheduleId === dose.scheduleId && getSortKey(other) > getSortKey(dose))
+    .flatMap((other) => [getScheduledDate(other).getTime(), Date.parse(other.mark?.takenAt)])
+    .filter((timestamp) => timestamp > scheduledTimestamp);
+  return Math.min(...timestamps);
+}
 
-/** @returns {'taken' | 'skipped' | 'snoozed' | 'upcoming' | 'due' | 'unrecorded'} */
-function getDoseStatus(dose, { now, today }) {
-  if (isTakenOrSkipped(dose)) return dose.mark.status;
+/** @returns {'snoozed' | 'upcoming' | 'due' | 'unrecorded'} */
+function getOpenStatus(dose, lapseTimestamp, now) {
+  if (lapseTimestamp <= now) return 'unrecorded';
   if (getDueDate(dose) > now) return dose.mark ? 'snoozed' : 'upcoming';
-  return isCurrentDose(dose, { now, today }) ? 'due' : 'unrecorded';
+  return isCurrentDose(dose, now) ? 'due' : 'unrecorded';
 }
 
-function listDoseItems(entries, { date, now, today }) {
-  const schedules = listPossibleSchedules(entries).filter(
-    ({ activeSince }) => date >= today || date >= activeSince,
-  );
-  const doses = listDoses({ schedules, marks: listMarks(entries, date) }, date).filter(
-    ({ medicineId }) => entries.medicine.has(medicineId),
-  );
-  return addDisputes(entries, doses).map((dose) => ({
-    ...dose,
-    type: 'dose',
-    // A mark keeps the `personId` of a person who has since been merged into another.
-    personId: entries.medicine.get(dose.medicineId).value.personId,
-    status: getDoseStatus(dose, { now, today }),
-  }));
-}
-
-/** Lists yesterday's doses that were pending at midnight, or the user would mark today's instead. */
-function listCarriedOverItems(entries, { now, today }) {
-  const wasPendingAtMidnight = (dose) =>
-    !isTakenOrSkipped(dose) || toCalendarDate(new Date(dose.mark.markedAt)) === today;
-  return listDoseItems(entries, { date: addCalendarDays(today, -1), now, today }).filter(
-    (dose) => isCurrentDose(dose, { now, today }) && wasPendingAtMidnight(dose),
+/** Ten years leave hundreds of ended schedules, which no listed day needs to look at. */
+function listSchedules(entries, { firstDate, medicineId }) {
+  const hasDoses = ({ dosage, history }) =>
+    history.at(-1)?.fromDate > firstDate || listRemainingPeriods(dosage, firstDate).length > 0;
+  return [...entries.schedule.values()].filter((schedule) =>
+    listPossibleValues(schedule).some(
+      (value) => (!medicineId || value.medicineId === medicineId) && hasDoses(value),
+    ),
   );
 }
 
-/** A dose stops being due when the next one of its reminder is, so that nobody gives both. */
-function expireSupersededDoses(doses, now) {
-  const isSupersededBy = (dose, { reminderId, date, time }) =>
-    reminderId === dose.reminderId &&
-    getDueDate(dose) < toLocalDate(date, time) &&
-    toLocalDate(date, time) <= now;
-  return doses.map((dose) =>
-    dose.status === 'due' && doses.some((otherDose) => isSupersededBy(dose, otherDose))
-      ? { ...dose, status: 'unrecorded' }
-      : dose,
+/** Returns the doses from `firstDate` to `lastDate` with their `status`, in order of time. */
+export function listDoseItems(entries, { firstDate, lastDate, now, medicineId }) {
+  const today = toCalendarDate(now);
+  const yesterday = addCalendarDays(today, -1);
+  // The next day's first dose decides when the last one lapses.
+  const range = { firstDate, lastDate: addCalendarDays(lastDate, 1), medicineId };
+  const schedules = listSchedules(entries, range);
+  const allIntakes = listIntakes(entries, range);
+  const doses = Array.from(
+    { length: getDayDifference(range.lastDate, firstDate) + 1 },
+    (_, index) => addCalendarDays(firstDate, index),
+  ).flatMap((date) => {
+    const intakes = allIntakes.filter((intake) => intake.date === date);
+    return listDoses(entries, { schedules, intakes }, { date, today });
+  });
+
+  function getStatusFields(dose) {
+    if (isTakenOrSkipped(dose)) return { status: dose.mark.status };
+    if (dose.date < yesterday) return { status: 'unrecorded' };
+    const lapseTimestamp = getLapseTimestamp(dose, doses);
+    return { status: getOpenStatus(dose, lapseTimestamp, now), lapseTimestamp };
+  }
+  return sortByKey(doses, getSortKey)
+    .filter(({ date }) => date <= lastDate)
+    .map((dose) => ({ ...dose, type: 'dose', ...getStatusFields(dose) }));
+}
+
+/** Yesterday's dose stays listed if it was pending at midnight, or the user would mark today's instead. */
+function isCarriedOver(dose, now) {
+  const wasPendingAtMidnight =
+    !isTakenOrSkipped(dose) || toCalendarDate(new Date(dose.mark.markedAt)) === toCalendarDate(now);
+  return dose.status !== 'unrecorded' && wasPendingAtMidnight && isCurrentDose(dose, now);
+}
+
+/** Today's list reaches across both midnights. */
+function listTodaysDoses(entries, now) {
+  const today = toCalendarDate(now);
+  const range = { firstDate: addCalendarDays(today, -1), lastDate: addCalendarDays(today, 1) };
+  return listDoseItems(entries, { ...range, now }).filter((dose) =>
+    dose.date < today ? isCarriedOver(dose, now) : isMarkable(dose, now),
   );
 }
 
@@ -103,31 +147,52 @@ function listAppointmentItems(entries, date) {
 
 /** Returns the family's doses and appointments of the local `date`, in order of time. */
 export function listAgenda(entries, { date, now }) {
-  const today = toCalendarDate(now);
-  const doses = [
-    ...(date === today ? listCarriedOverItems(entries, { now, today }) : []),
-    ...listDoseItems(entries, { date, now, today }),
-  ];
-  const doseItems = expireSupersededDoses(doses, now).filter(
-    (dose) => dose.date === date || dose.status !== 'unrecorded',
-  );
-  return sortByKey([...doseItems, ...listAppointmentItems(entries, date)], getSortKey);
+  const doses =
+    date === toCalendarDate(now)
+      ? listTodaysDoses(entries, now)
+      : listDoseItems(entries, { firstDate: date, lastDate: date, now });
+  return sortByKey([...doses, ...listAppointmentItems(entries, date)], getSortKey);
+}
+
+/** A dose that is listed across midnight counts for its own day only. */
+export function countDoses(items, date) {
+  const doses = items.filter((item) => item.type === 'dose' && item.date === date);
+  return {
+    doseCount: doses.length,
+    takenCount: doses.filter(({ status }) => status === 'taken').length,
+  };
 }
 
 /**
- * Truncates `items` towards `maxCount`, omitting PAST_STATUSES first. It keeps status=due, every
+ * Returns what Home shows of `items`. It omits taken and skipped doses, and towards `maxCount` the
+ * unrecorded and then the latest ones, which `omittedCount` counts. It keeps status=due, every
  * warning, and doses marked within the last hour, or a second tap would hit the next row.
  */
 export function truncateAgenda(items, maxCount, now) {
   const isRecentlyMarked = ({ mark }) => mark && differenceInHours(now, mark.markedAt) === 0;
-  const isPast = ({ status }) => PAST_STATUSES.includes(status);
   const hasWarning = (item) => item.type === 'dose' && (item.isDisputed || getMarkWarning(item));
-  const candidates = items.filter(
-    (item) => item.status !== 'due' && !hasWarning(item) && !isRecentlyMarked(item),
+  const isPinned = (item) => item.status === 'due' || hasWarning(item) || isRecentlyMarked(item);
+  const openItems = items.filter(
+    (item) => isPinned(item) || !['taken', 'skipped'].includes(item.status),
   );
+  const candidates = openItems.filter((item) => !isPinned(item));
   const omittedItems = [
-    ...candidates.filter(isPast),
-    ...candidates.filter((item) => !isPast(item)).reverse(),
-  ].slice(0, Math.max(0, items.length - maxCount));
-  return items.filter((item) => !omittedItems.includes(item));
+    ...candidates.filter(({ status }) => status === 'unrecorded'),
+    ...candidates.filter(({ status }) => status !== 'unrecorded').reverse(),
+  ].slice(0, Math.max(0, openItems.length - maxCount));
+  return {
+    visibleItems: openItems.filter((item) => !omittedItems.includes(item)),
+    omittedCount: omittedItems.length,
+  };
+}
+
+/** Returns when the medicine was last taken within LAST_TAKEN_DAY_COUNT days, or undefined. */
+export function findLastTakenDate(entries, medicineId, now) {
+  const firstDate = addCalendarDays(toCalendarDate(now), -LAST_TAKEN_DAY_COUNT);
+  const dates = listIntakes(entries, { firstDate, medicineId })
+    .filter(({ status }) => status === 'taken')
+    .map(({ takenAt, date, occurrence }) =>
+      takenAt ? new Date(takenAt) : toLocalDate(date, occurrence.time),
+    );
+  return sortByKey(dates, (date) => date.getTime()).pop();
 }

@@ -1,30 +1,44 @@
 /** @jest-environment ./test/TimeZoneEnvironment.js */
 /* global setTimeZone */
 import { listAgenda, listSnoozeDates, truncateAgenda } from './agenda';
-import { buildEntries, buildEntry, buildPlanItem } from '../../../test/factories/record';
+import { buildDosage, buildEntries, buildEntry } from '../../../test/factories/record';
 import {
   buildMark,
-  buildMedicationReminder,
-  buildPlanItemReminder,
+  buildSchedule,
+  onWeekdays,
   buildVaccinationReminder,
 } from '../../../test/factories/reminders';
+import { keepDosageHistory } from '../record/dosageHistory';
 
 const TODAY = '2027-01-12';
 const YESTERDAY = '2027-01-11';
 
-const buildReminderEntry = (fields, id = 'reminder-1') =>
-  buildEntry('reminder', buildMedicationReminder(fields), id);
-const buildMarkEntry = (fields) => buildEntry('doseLog', buildMark(fields));
+const buildScheduleEntry = (fields, id = 'schedule-1') =>
+  buildEntry('schedule', buildSchedule(fields), id);
+const medicine = buildEntry('medicine', {}, 'medicine-1');
+
+/** The schedule of 08:00, after today's edit to `buildDosage(dosageFields)`. */
+function buildEditedEntry(dosageFields) {
+  const value = buildSchedule();
+  const editedValue = keepDosageHistory(
+    { ...value, dosage: buildDosage(dosageFields) },
+    value,
+    TODAY,
+  );
+  return buildEntry('schedule', editedValue, 'schedule-1');
+}
+
+const buildMarkEntry = (fields) => buildEntry('intake', buildMark(fields));
 
 function listItems(savedEntries, { date = TODAY, time = '12:00' } = {}) {
-  const entries = buildEntries([buildEntry('medicine', {}, 'medicine-1'), ...savedEntries]);
+  const entries = buildEntries([medicine, ...savedEntries]);
   return listAgenda(entries, { date, now: new Date(`${TODAY}T${time}`) });
 }
 
 describe('today', () => {
   it('lists doses and appointments in order of time', () => {
     const items = listItems([
-      buildReminderEntry({ times: ['08:00', '20:00'] }),
+      buildScheduleEntry({ times: ['08:00', '20:00'] }),
       buildEntry('reminder', buildVaccinationReminder()),
     ]);
 
@@ -35,19 +49,19 @@ describe('today', () => {
     ]);
   });
 
-  it('never shows two doses of one reminder as due', () => {
-    const items = listItems([buildReminderEntry({ times: ['08:00', '20:00'] })], { time: '20:00' });
+  it('never shows two doses of one schedule as due', () => {
+    const items = listItems([buildScheduleEntry({ times: ['08:00', '20:00'] })], { time: '20:00' });
 
     expect(items).toMatchObject([{ status: 'unrecorded' }, { status: 'due' }]);
   });
 
   it.each([
-    ['is switched off', { isActive: false }],
+    ['was stopped today', { stoppedOn: TODAY }],
     ['starts tomorrow', { startDate: '2027-01-13' }],
     ['ended yesterday', { endDate: YESTERDAY }],
-    ['is for another weekday', { weekdays: [1] }],
-  ])('omits a reminder that %s', (_name, fields) => {
-    expect(listItems([buildReminderEntry(fields)])).toEqual([]);
+    ['is for another weekday', onWeekdays(1)],
+  ])('omits a schedule that %s', (_name, fields) => {
+    expect(listItems([buildScheduleEntry(fields)])).toEqual([]);
   });
 
   it.each([
@@ -56,80 +70,100 @@ describe('today', () => {
   ])('at %s shows a dose that is snoozed until 12:30 as %s', (time, status) => {
     const mark = buildMarkEntry({ status: 'snoozed', snoozedUntil: '2027-01-12T11:30:00.000Z' });
 
-    expect(listItems([buildReminderEntry(), mark], { time })).toMatchObject([{ status }]);
+    expect(listItems([buildScheduleEntry(), mark], { time })).toMatchObject([{ status }]);
   });
 });
 
 describe('a snoozed dose', () => {
+  const twiceDaily = buildScheduleEntry({ times: ['08:00', '20:00'] });
+  const snooze = buildMarkEntry({ status: 'snoozed', snoozedUntil: '2027-01-12T19:30:00.000Z' });
+
+  it.each(['19:56', '20:30'])('has lapsed at %s if the next dose was taken at 19:55', (time) => {
+    const mark = buildMarkEntry({ time: '20:00', markedAt: '2027-01-12T18:55:00.000Z' });
+
+    expect(listItems([twiceDaily, snooze, mark], { time })).toMatchObject([
+      { status: 'unrecorded' },
+      { status: 'taken' },
+    ]);
+  });
+
+  it('lapses when the next dose is due', () => {
+    expect(listItems([twiceDaily, snooze], { time: '20:30' })).toMatchObject([
+      { status: 'unrecorded' },
+      { status: 'due' },
+    ]);
+  });
+
   it('is upcoming again after its time is moved past the snooze', () => {
     const mark = buildMarkEntry({ status: 'snoozed', snoozedUntil: '2027-01-12T07:30:00.000Z' });
 
-    expect(listItems([buildReminderEntry({ times: ['16:00'] }), mark])).toMatchObject([
-      { time: '16:00', status: 'upcoming' },
+    expect(
+      listItems([buildEditedEntry({ times: ['10:00'] }), mark], { time: '09:00' }),
+    ).toMatchObject([{ time: '10:00', status: 'upcoming' }]);
+  });
+});
+
+describe("after this morning's dose was taken", () => {
+  it('lists a dose that replaces it tonight, as a possible duplicate', () => {
+    expect(listItems([buildEditedEntry({ times: ['22:00'] }), buildMarkEntry()])).toMatchObject([
+      { time: '08:00', status: 'taken' },
+      { time: '22:00', status: 'upcoming', isPossibleDuplicate: true },
+    ]);
+  });
+
+  it("lists tonight's dose with an amount of its own", () => {
+    const doses = [
+      { time: '08:00', amount: '1 tablet' },
+      { time: '20:00', amount: '½ tablet' },
+    ];
+
+    expect(listItems([buildEditedEntry({ doses }), buildMarkEntry()])).toMatchObject([
+      { amount: '1 tablet', status: 'taken' },
+      { amount: '½ tablet', status: 'upcoming', isPossibleDuplicate: false },
     ]);
   });
 });
 
 describe('an open dose', () => {
-  const replacement = buildReminderEntry({ times: ['09:00'] }, 'reminder-2');
+  const replacement = buildScheduleEntry({ times: ['09:00'] }, 'schedule-2');
 
   it.each([
-    [true, 'the dose of a replaced reminder was taken', replacement, {}],
-    [false, 'the dose of a replaced reminder was skipped', replacement, { status: 'skipped' }],
+    [true, 'the dose of a replaced schedule was taken', replacement, {}],
+    [false, 'the dose of a replaced schedule was skipped', replacement, { status: 'skipped' }],
+    [true, 'an extra dose was logged', replacement, { occurrence: null }],
     [false, 'another medicine was taken', replacement, { medicineId: 'medicine-2' }],
-    [false, 'its previous dose was taken', buildReminderEntry({ times: ['08:00', '09:00'] }), {}],
-  ])('has isPossibleDuplicate=%s if %s', (isPossibleDuplicate, _name, reminder, markFields) => {
-    expect(listItems([reminder, buildMarkEntry(markFields)]).at(-1)).toMatchObject({
+    [false, 'its previous dose was taken', buildScheduleEntry({ times: ['08:00', '09:00'] }), {}],
+  ])('has isPossibleDuplicate=%s if %s', (isPossibleDuplicate, _name, schedule, markFields) => {
+    expect(listItems([schedule, buildMarkEntry(markFields)]).at(-1)).toMatchObject({
       time: '09:00',
       isPossibleDuplicate,
     });
   });
 });
 
-describe('the reminder of a plan item', () => {
-  const item = buildPlanItem({ medicineId: 'medicine-1', dose: '2 puffs', times: ['07:00'] });
-  const reminder = buildEntry('reminder', buildPlanItemReminder({ planId: 'plan-1', item }));
-
-  it('takes its times and dose from the item', () => {
-    const plan = buildEntry('plan', { items: [item] }, 'plan-1');
-
-    expect(listItems([plan, reminder])).toMatchObject([{ time: '07:00', dose: '2 puffs' }]);
-  });
-
-  it('ends with the plan', () => {
-    const plan = buildEntry('plan', { items: [item], validTo: YESTERDAY }, 'plan-1');
-
-    expect(listItems([plan, reminder])).toEqual([]);
-  });
-
-  it('is ignored after a merge has removed the item', () => {
-    expect(listItems([buildEntry('plan', {}, 'plan-1'), reminder])).toEqual([]);
-  });
-});
-
 describe('a taken dose', () => {
   it.each([
-    ['its time is changed', [buildReminderEntry({ times: ['11:00'] })]],
-    ['its amount is changed', [buildReminderEntry({ dose: '2 tablets' })]],
-    ['its reminder is switched off', [buildReminderEntry({ isActive: false })]],
-    ['its reminder is deleted', []],
-    ['its reminder is deleted and created again', [buildReminderEntry({}, 'reminder-2')]],
-  ])('stays as it was marked after %s', (_name, reminders) => {
-    expect(listItems([...reminders, buildMarkEntry()])).toMatchObject([
-      { time: '08:00', dose: '1 tablet', status: 'taken' },
+    ['its time is moved by up to three hours', [buildEditedEntry({ times: ['11:00'] })]],
+    ['its amount is changed', [buildEditedEntry({ amount: '2 tablets' })]],
+    ['its schedule is stopped', [buildEditedEntry({ stoppedOn: TODAY })]],
+    ['its schedule is deleted', []],
+    ['its schedule is deleted and created again', [buildScheduleEntry({}, 'schedule-2')]],
+  ])('stays as it was marked after %s', (_name, schedules) => {
+    expect(listItems([...schedules, buildMarkEntry()])).toMatchObject([
+      { time: '08:00', amount: '1 tablet', status: 'taken' },
     ]);
   });
 
   it.each(['Pacific/Honolulu', 'Pacific/Auckland'])('stays taken in %s', (timeZone) => {
     setTimeZone(timeZone);
 
-    expect(listItems([buildReminderEntry(), buildMarkEntry()])).toMatchObject([
+    expect(listItems([buildScheduleEntry(), buildMarkEntry()])).toMatchObject([
       { status: 'taken' },
     ]);
   });
 
   it('does not mark the dose of the day on which it was marked late', () => {
-    const items = listItems([buildReminderEntry(), buildMarkEntry({ date: YESTERDAY })]);
+    const items = listItems([buildScheduleEntry(), buildMarkEntry({ date: YESTERDAY })]);
 
     expect(items).toMatchObject([{ date: TODAY, status: 'due' }]);
   });
@@ -139,7 +173,7 @@ describe('a taken dose', () => {
     (status) => {
       const laterMark = buildMarkEntry({ status, markedAt: '2027-01-12T07:30:00.000Z' });
 
-      expect(listItems([buildReminderEntry(), laterMark, buildMarkEntry()])).toMatchObject([
+      expect(listItems([buildScheduleEntry(), laterMark, buildMarkEntry()])).toMatchObject([
         { status: 'taken', mark: { markedAt: '2027-01-12T07:04:00.000Z' } },
       ]);
     },
@@ -147,10 +181,10 @@ describe('a taken dose', () => {
 });
 
 describe('after midnight', () => {
-  const reminder = buildReminderEntry({ times: ['23:30'] });
+  const schedule = buildScheduleEntry({ times: ['23:30'] });
 
   it('keeps the open dose of the evening due', () => {
-    expect(listItems([reminder], { time: '00:10' })).toMatchObject([
+    expect(listItems([schedule], { time: '00:10' })).toMatchObject([
       { date: YESTERDAY, status: 'due' },
       { date: TODAY, status: 'upcoming' },
     ]);
@@ -163,34 +197,43 @@ describe('after midnight', () => {
       markedAt: '2027-01-11T22:35:00.000Z',
     });
 
-    expect(listItems([reminder, mark], { time: '00:10' })).toMatchObject([{ date: TODAY }]);
+    expect(listItems([schedule, mark], { time: '00:10' })).toMatchObject([{ date: TODAY }]);
   });
 
   it('leaves the open dose to the log after six hours', () => {
-    expect(listItems([reminder], { time: '05:30' })).toMatchObject([{ date: TODAY }]);
+    expect(listItems([schedule], { time: '05:30' })).toMatchObject([{ date: TODAY }]);
   });
 });
 
 describe('an earlier day', () => {
   it('shows an unmarked dose as unrecorded', () => {
-    expect(listItems([buildReminderEntry()], { date: YESTERDAY })).toMatchObject([
+    expect(listItems([buildScheduleEntry()], { date: YESTERDAY })).toMatchObject([
       { status: 'unrecorded' },
     ]);
   });
 
-  it('shows no dose from before the reminder was switched on', () => {
-    expect(listItems([buildReminderEntry({ activeSince: TODAY })], { date: YESTERDAY })).toEqual(
-      [],
-    );
+  it('shows no dose from before the schedule was entered', () => {
+    const value = keepDosageHistory({ ...buildSchedule(), history: [] }, null, TODAY);
+
+    expect(listItems([buildEntry('schedule', value)], { date: YESTERDAY })).toEqual([]);
   });
 });
 
 describe('listSnoozeDates', () => {
+  it('offers no time at which the next dose is due', () => {
+    const [dose] = listItems([buildScheduleEntry({ times: ['08:00', '12:30'] })]);
+
+    expect(listSnoozeDates(dose, new Date(`${TODAY}T12:00`))).toEqual([new Date(`${TODAY}T12:10`)]);
+  });
+
   it.each([
     ['07:00:00', '08:10'],
     ['09:00:45', '09:10'],
   ])('at %s first offers %s for a dose at 08:00', (time, expectedTime) => {
-    const dates = listSnoozeDates({ date: TODAY, time: '08:00' }, new Date(`${TODAY}T${time}`));
+    const dates = listSnoozeDates(
+      { date: TODAY, time: '08:00', lapseTimestamp: Infinity },
+      new Date(`${TODAY}T${time}`),
+    );
 
     expect(dates[0]).toEqual(new Date(`${TODAY}T${expectedTime}`));
   });
@@ -201,25 +244,26 @@ describe('truncateAgenda', () => {
 
   it('keeps a dose that was just marked', () => {
     const items = listItems([
-      buildReminderEntry({ times: ['08:00', '20:00'] }),
+      buildScheduleEntry({ times: ['08:00', '20:00'] }),
       buildMarkEntry({ markedAt: now.toISOString() }),
     ]);
 
-    expect(truncateAgenda(items, 1, now)).toMatchObject([{ status: 'taken' }]);
+    expect(truncateAgenda(items, 1, now).visibleItems).toMatchObject([{ status: 'taken' }]);
   });
 
   it.each([
-    ['keeps a list that fits', 5, ['08:00', '09:00', '10:00', '18:00', '20:00']],
-    ['omits taken doses first', 4, ['09:00', '10:00', '18:00', '20:00']],
+    ['omits taken doses', 5, ['09:00', '10:00', '18:00', '20:00']],
     ['omits the latest doses next', 3, ['09:00', '10:00', '18:00']],
     ['never omits a due dose', 1, ['09:00', '10:00']],
   ])('%s', (_name, maxCount, expectedTimes) => {
     const items = listItems([
-      buildReminderEntry({ times: ['08:00', '09:00', '20:00'] }),
-      buildReminderEntry({ times: ['10:00', '18:00'] }, 'reminder-2'),
+      buildScheduleEntry({ times: ['08:00', '09:00', '20:00'] }),
+      buildScheduleEntry({ times: ['10:00', '18:00'] }, 'schedule-2'),
       buildMarkEntry(),
     ]);
 
-    expect(truncateAgenda(items, maxCount, now).map(({ time }) => time)).toEqual(expectedTimes);
+    expect(truncateAgenda(items, maxCount, now).visibleItems.map(({ time }) => time)).toEqual(
+      expectedTimes,
+    );
   });
 });

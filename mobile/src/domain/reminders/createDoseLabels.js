@@ -1,44 +1,50 @@
-import { listMedicineOptions, listReminderOptions } from './reminderOptions';
+import { toCalendarDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
+import {
+  joinAlternatives,
+  listMedicineValues,
+  listPossibleValues,
+  stackAlternatives,
+} from '../record/alternatives';
 import { createReminderLabels } from '../record/createReminderLabels';
+import { describeDosage } from '../record/describeDosage';
 import { formatMedicineName } from '../record/fieldTexts';
-import { getItemMedicine } from '../record/plans';
+import { getStrengthOn } from '../record/strengths';
 
-/** Extends `createReminderLabels` with the labels that name every option of a dispute. */
-export function createDoseLabels({ t, formatters, entries, today }) {
-  const labels = createReminderLabels({ t, formatters, entries, today });
-  const { getPersonName } = labels;
+/** Extends `createReminderLabels` with the labels of doses. They name every option of a dispute. */
+export function createDoseLabels(context) {
+  const { t, formatters, entries, today } = context;
+  const labels = createReminderLabels(context);
+  const { getPersonName, formatDay } = labels;
   const { formatTime } = formatters;
 
-  /** Joins the distinct `texts` with "or". */
-  function formatAlternatives(texts, separator = ' ') {
-    return [...new Set(texts)].join(`${separator}${t('record.conflict.or')} `);
+  const listValues = (medicineId) => listMedicineValues(entries.medicine.get(medicineId), t);
+
+  /** The name and the strength that the medicine had on `date`. */
+  function getMedicineName(medicineId, date = today) {
+    const names = listValues(medicineId).map((value) =>
+      formatMedicineName({ name: value.name, strength: getStrengthOn(value, date) }),
+    );
+    return joinAlternatives(names, t);
   }
 
-  function listMedicineValues(medicineId) {
-    const medicine = entries.medicine.get(medicineId);
-    return medicine
-      ? listMedicineOptions(medicine)
-      : [getItemMedicine({ medicineId }, entries.medicine, t)];
-  }
-
-  /** Names every option while the medicine's name or strength is disputed. */
-  function getMedicineName(medicineId) {
-    return formatAlternatives(listMedicineValues(medicineId).map(formatMedicineName));
+  function getDoseMedicineName({ medicineId, date, mark }) {
+    return mark?.medicineName && mark.status !== 'snoozed'
+      ? formatMedicineName({ name: mark.medicineName, strength: mark.strength })
+      : getMedicineName(medicineId, date);
   }
 
   function getMedicineNotes(medicineId) {
-    const notesList = listMedicineValues(medicineId).map(({ notes }) => notes);
-    return formatAlternatives(notesList.filter(Boolean), '\n');
+    const notesList = listValues(medicineId).map(({ notes }) => notes);
+    return stackAlternatives(notesList.filter(Boolean), t);
   }
 
   /** States the amount of one of a dose's `options`, and whatever else differs among them. */
   function formatDoseOption(option, options) {
     if (!option) return t('reminders.dispute.noDose');
     const isDifferent = (name) => options.some((other) => other && other[name] !== option[name]);
-    const amount = option.dose || (isDifferent('dose') && t('reminders.dispute.noAmount'));
+    const amount = option.amount || (isDifferent('amount') && t('reminders.dispute.noAmount'));
     const parts = [
-      isDifferent('personId') && getPersonName(option.personId),
       isDifferent('medicineId') && getMedicineName(option.medicineId),
       amount,
       (isDifferent('time') || !amount) && t('reminders.dispute.atTime', { time: option.time }),
@@ -47,47 +53,88 @@ export function createDoseLabels({ t, formatters, entries, today }) {
   }
 
   /** Returns the amount of a dose, or all of its `options` while they differ. */
-  function formatDoseAmount({ dose, options }) {
-    if (options.length < 2) return dose;
-    return formatAlternatives(options.map((option) => formatDoseOption(option, options)));
+  function formatDoseAmount({ amount, options }) {
+    if (options.length < 2) return amount;
+    return joinAlternatives(
+      options.map((option) => formatDoseOption(option, options)),
+      t,
+    );
+  }
+
+  /** "20:00" in the list of `listDate`, and "yesterday 20:00" in another day's. */
+  const formatDoseTime = ({ date, time }, listDate) =>
+    date === listDate ? time : `${formatDay(date)} ${time}`;
+
+  function formatInstant(instant, listDate) {
+    return formatDoseTime(
+      { date: toCalendarDate(new Date(instant)), time: formatTime(instant) },
+      listDate,
+    );
+  }
+
+  /** "taken 08:04". A dose that was marked on a later day has no time. */
+  function formatMarkStatus({ status, takenAt, markedAt }, listDate) {
+    const instant = status === 'taken' ? takenAt : markedAt;
+    return instant
+      ? t(`reminders.status.${status}At`, { time: formatInstant(instant, listDate) })
+      : t('reminders.status.taken');
   }
 
   /** States one of several marks of a dose: "Anna’s phone: taken 08:04". */
-  function formatMark({ status, markedAt, deviceName }) {
-    const text = t(`reminders.status.${status}At`, { time: formatTime(markedAt) });
-    return deviceName ? `${deviceName}: ${text}` : text;
+  function formatMark(mark, listDate) {
+    const text = formatMarkStatus(mark, listDate);
+    return mark.deviceName ? `${mark.deviceName}: ${text}` : text;
   }
 
-  function describeOption(option) {
-    const { title, summary } = labels.describeOption(option);
-    return { title: option.medicineId ? getMedicineName(option.medicineId) : title, summary };
+  /** `isQuestioned` adds a question mark, because another phone may have marked the open dose. */
+  function formatDoseStatus(dose, { listDate, isQuestioned }) {
+    const { status, mark } = dose;
+    if (status === 'upcoming') return null;
+    if (status === 'taken') return formatMarkStatus(mark, listDate);
+    if (status === 'skipped') return t('reminders.status.skipped');
+    if (status === 'snoozed')
+      return t('reminders.status.snoozed', { time: formatTime(mark.snoozedUntil) });
+    return t(`reminders.${isQuestioned ? 'check' : 'status'}.${status}`, {
+      time: formatDoseTime(dose, listDate),
+    });
   }
 
-  /** Returns the `title` and the `summary` of a reminder entry, with every option of a dispute. */
-  function describeReminder(reminder) {
-    const options = listReminderOptions(entries, reminder);
-    if (options.length === 1) return describeOption(options[0]);
-    const hasSeveralPeople = options.some(({ personId }) => personId !== options[0].personId);
-    const summarizeOption = (option) =>
+  function describeValue(kind, value) {
+    if (kind === 'reminder') return labels.describeAppointment(value);
+    return {
+      title: getMedicineName(value.medicineId),
+      summary: describeDosage(value.dosage, context),
+    };
+  }
+
+  /** Returns the `title` and the `summary` of an appointment or a schedule. */
+  function describeReminder(entry) {
+    const values = listPossibleValues(entry);
+    const hasSeveralPeople = values.some(({ personId }) => personId !== entry.value.personId);
+    const summarize = (value) =>
       joinLabels(
-        hasSeveralPeople && getPersonName(option.personId),
-        option.dose,
-        describeOption(option).summary,
-        !option.isActive && t('reminders.off'),
+        hasSeveralPeople && getPersonName(value.personId),
+        describeValue(entry.kind, value).summary,
+        values.length > 1 && !(value.isNotifying ?? value.isActive) && t('reminders.off'),
       );
     return {
-      title: formatAlternatives(options.map((option) => describeOption(option).title)),
-      summary: formatAlternatives(options.map(summarizeOption), '\n'),
+      title: joinAlternatives(
+        values.map((value) => describeValue(entry.kind, value).title),
+        t,
+      ),
+      summary: stackAlternatives(values.map(summarize), t),
     };
   }
 
   return {
     ...labels,
     getMedicineName,
+    getDoseMedicineName,
     getMedicineNotes,
-    formatAlternatives,
     formatDoseOption,
     formatDoseAmount,
+    formatDoseTime,
+    formatDoseStatus,
     formatMark,
     describeReminder,
   };

@@ -1,8 +1,8 @@
-import { listPossibleAppointments } from './reminderOptions';
+import { listPossibleAppointments } from './listReminders';
 import { addCalendarDays } from '../../utils/calendar';
 import { toLocalDate } from '../../utils/dates';
+import { getAppointmentReminderDate, getEffectiveLeadMinutes } from '../record/appointments';
 import { listFamilyCheckups } from '../record/checkups';
-import { getAppointmentReminderDate, getEffectiveLeadMinutes } from '../record/schedules';
 
 const CHECKUP_NOTIFICATION_TIME = '09:00';
 const CHECKUP_HORIZON_DAYS = 2 * 365;

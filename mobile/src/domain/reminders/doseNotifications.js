@@ -1,21 +1,84 @@
-import { listScheduledDoses } from './doses';
-import { WEEKDAYS, addCalendarDays, getEarliestDate, getLatestDate } from '../../utils/calendar';
-import { toCalendarDate, toClockTime, toLocalDate } from '../../utils/dates';
-import { MAX_REQUEST_COUNT } from '../notifications/buildNotificationRequests';
-import { hasEndedBefore } from '../record/schedules';
+import { millisecondsInMinute } from 'date-fns/constants';
 
+import { getDueDate, listDoseItems } from './agenda';
+import { WEEKDAYS, addCalendarDays, getEarliestDate, getWeekday } from '../../utils/calendar';
+import { toCalendarDate, toClockTime, toLocalDate } from '../../utils/dates';
+import {
+  MAX_REQUEST_COUNT,
+  buildContinuationEvent,
+} from '../notifications/buildNotificationRequests';
+import { listPossibleValues } from '../record/alternatives';
+import {
+  findNextPeriodDate,
+  getIntervalDayCount,
+  isAsNeeded,
+  listRemainingPeriods,
+} from '../record/dosages';
+import { isSwitchedOn } from '../record/schedules';
+
+export const FOLLOW_UP_MINUTES = 30;
+const FOLLOW_UP_DAY_COUNT = 7;
 const MAX_REPEATING_REQUEST_COUNT = 40;
+// Without a horizon, one dose a fortnight would take all requests for years ahead.
+const HORIZON_DAY_COUNT = 90;
+const MIN_EVENT_COUNT = 8;
 const DOSE_DATA = { topic: 'dose' };
 
 /** @typedef {import('../notifications/buildNotificationRequests').RepeatingTrigger} RepeatingTrigger */
 
-/** @returns {RepeatingTrigger[]} Daily triggers come first, because each of them covers the most doses. */
-function listRepeatingTriggers(schedules, today) {
+/** Lists the remaining periods that notify, of every option of a disputed dosage. */
+function listPeriods(entries, today) {
+  return [...entries.schedule.values()]
+    .filter(isSwitchedOn)
+    .flatMap(listPossibleValues)
+    .filter(({ medicineId, history }) => history.length > 0 && entries.medicine.has(medicineId))
+    .flatMap(({ dosage }) => listRemainingPeriods(dosage, today))
+    .filter((period) => !isAsNeeded(period));
+}
+
+/** Returns the `weekdays` on which the period can have doses. If it `isWeekly`, it has them every week. */
+function getWeeklyPattern({ startDate, recurrence }) {
+  if (recurrence.type !== 'interval')
+    return { weekdays: recurrence.weekdays ?? WEEKDAYS, isWeekly: true };
+  const dayCount = getIntervalDayCount(recurrence);
+  return {
+    weekdays: dayCount % WEEKDAYS.length === 0 ? [getWeekday(startDate)] : WEEKDAYS,
+    isWeekly: WEEKDAYS.length % dayCount === 0,
+  };
+}
+
+/**
+ * Returns `isOpen(date, time)` for a scheduled time: whether one of its doses has no mark.
+ * Only `recentDoses`, which end on `lastDate`, can have one.
+ */
+function createOpenCheck(recentDoses, lastDate) {
+  const openKeys = new Set(
+    recentDoses
+      .filter(({ mark }) => mark === null)
+      .flatMap(({ date, options }) => options.filter(Boolean).map(({ time }) => `${date}/${time}`)),
+  );
+  return (date, time) => date > lastDate || openKeys.has(`${date}/${time}`);
+}
+
+/**
+ * A repeating trigger cannot omit one day, so a weekday whose next doses are all marked gets none.
+ *
+ * @returns {RepeatingTrigger[]} Daily triggers come first, because each of them covers the most doses.
+ */
+function listRepeatingTriggers(periods, isOpen, now) {
+  const today = toCalendarDate(now);
+  const isSilenced = (weekday, time) =>
+    [today, addCalendarDays(today, 1)].some(
+      (date) =>
+        getWeekday(date) === weekday && !isOpen(date, time) && toLocalDate(date, time) > now,
+    );
   const weekdaysByTime = new Map();
-  for (const { startDate, endDate, times, weekdays } of schedules) {
-    if (startDate > today || endDate !== null) continue;
-    for (const { time } of times) {
-      weekdaysByTime.set(time, new Set([...(weekdaysByTime.get(time) ?? []), ...weekdays]));
+  for (const period of periods) {
+    const { weekdays, isWeekly } = getWeeklyPattern(period);
+    if (period.startDate > today || period.endDate !== null || !isWeekly) continue;
+    for (const { time } of period.doses) {
+      const openWeekdays = weekdays.filter((weekday) => !isSilenced(weekday, time));
+      weekdaysByTime.set(time, new Set([...(weekdaysByTime.get(time) ?? []), ...openWeekdays]));
     }
   }
 
@@ -44,62 +107,112 @@ function isInstantCovered(triggers, timestamp) {
   );
 }
 
-const isScheduleCovered = (triggers, { weekdays, times }) =>
-  weekdays.every((weekday) => times.every(({ time }) => hasTrigger(triggers, weekday, time)));
+const isPeriodCovered = (triggers, period) =>
+  getWeeklyPattern(period).weekdays.every((weekday) =>
+    period.doses.every(({ time }) => hasTrigger(triggers, weekday, time)),
+  );
 
-function listUnmarkedTimestamps({ schedules, marks }, triggers, date) {
-  const weekday = toLocalDate(date).getDay();
-  const times = listScheduledDoses({ schedules, marks }, date)
-    .filter(({ mark, time }) => mark === null && !hasTrigger(triggers, weekday, time))
-    .map(({ time }) => time);
-  return [...new Set(times)].map((time) => toLocalDate(date, time).getTime());
+/** Yields `{ date, times }` for each day from `firstDate` on that has doses, possibly without end. */
+function* iterateDoseDays(periods, firstDate) {
+  let nextDates = periods.map((period) => findNextPeriodDate(period, firstDate));
+  while (nextDates.some(Boolean)) {
+    const date = getEarliestDate(nextDates.filter(Boolean));
+    const duePeriods = periods.filter((_period, index) => nextDates[index] === date);
+    const times = new Set(duePeriods.flatMap(({ doses }) => doses.map(({ time }) => time)));
+    yield { date, times: [...times].sort() };
+    nextDates = nextDates.map((nextDate, index) =>
+      nextDate === date ? findNextPeriodDate(periods[index], addCalendarDays(date, 1)) : nextDate,
+    );
+  }
 }
 
-function listSnoozeTimestamps({ schedules, marks }) {
-  const snoozeMarks = marks.filter(({ status }) => status === 'snoozed');
-  return [...new Set(snoozeMarks.map(({ date }) => date))]
-    .flatMap((date) => listScheduledDoses({ schedules, marks }, date))
-    .filter(({ mark }) => mark?.status === 'snoozed')
-    .map(({ mark }) => Date.parse(mark.snoozedUntil));
+const buildEvents = (timestamps, topic) =>
+  [...new Set(timestamps)].map((timestamp) => ({
+    id: `${topic}-${timestamp}`,
+    timestamp,
+    data: { topic },
+  }));
+
+/** Lists the open doses that `triggers` do not cover, until MAX_REQUEST_COUNT or the horizon is exceeded. */
+function listDoseTimestamps({ periods, triggers, isOpen, needsRequest }, today) {
+  const horizonDate = addCalendarDays(today, HORIZON_DAY_COUNT);
+  const uncoveredPeriods = periods.filter((period) => !isPeriodCovered(triggers, period));
+  const timestamps = [];
+  for (const { date, times } of iterateDoseDays(uncoveredPeriods, today)) {
+    const dayTimestamps = times
+      .filter((time) => !hasTrigger(triggers, getWeekday(date), time) && isOpen(date, time))
+      .map((time) => toLocalDate(date, time).getTime())
+      .filter(needsRequest);
+    const isFull =
+      timestamps.length > MAX_REQUEST_COUNT ||
+      (date > horizonDate && timestamps.length >= MIN_EVENT_COUNT);
+    if (isFull && dayTimestamps.length > 0)
+      return { timestamps, omittedTimestamp: Math.min(...dayTimestamps) };
+    timestamps.push(...dayTimestamps);
+  }
+  return { timestamps, omittedTimestamp: null };
 }
 
-/** Lists the doses that `triggers` do not cover, day by day until MAX_REQUEST_COUNT is exceeded. */
-function listDoseEvents({ schedules, marks }, triggers, now) {
+/** A snooze that would end after its dose has lapsed does not notify. */
+function listSnoozeTimestamps(recentDoses) {
+  return recentDoses
+    .filter((dose) => dose.status === 'snoozed' && getDueDate(dose) < dose.lapseTimestamp)
+    .map((dose) => getDueDate(dose).getTime());
+}
+
+function listFollowUpTimestamps({ periods, recentDoses }, laterDate) {
+  const delayMs = FOLLOW_UP_MINUTES * millisecondsInMinute;
+  const timestamps = recentDoses
+    .filter(
+      (dose) => dose.mark === null && getDueDate(dose).getTime() + delayMs < dose.lapseTimestamp,
+    )
+    .map((dose) => getDueDate(dose).getTime());
+  const lastDate = addCalendarDays(laterDate, FOLLOW_UP_DAY_COUNT - 2);
+  for (const { date, times } of iterateDoseDays(periods, laterDate)) {
+    if (date > lastDate) break;
+    timestamps.push(...times.map((time) => toLocalDate(date, time).getTime()));
+  }
+  return timestamps.map((timestamp) => timestamp + delayMs);
+}
+
+/** @returns {import('../notifications/buildNotificationRequests').AreaNotifications} */
+export function buildDoseNotifications(entries, { now, isFollowUpEnabled }) {
+  const today = toCalendarDate(now);
+  const recentRange = {
+    firstDate: addCalendarDays(today, -1),
+    lastDate: addCalendarDays(today, 1),
+  };
+  const recentDoses = listDoseItems(entries, { ...recentRange, now }).filter(
+    ({ isNotifying }) => isNotifying,
+  );
+  const periods = listPeriods(entries, today);
+  const isOpen = createOpenCheck(recentDoses, recentRange.lastDate);
+  const triggers = listRepeatingTriggers(periods, isOpen, now);
   const needsRequest = (timestamp) =>
     timestamp > now.getTime() && !isInstantCovered(triggers, timestamp);
-  const timestamps = new Set();
-  let remainingSchedules = schedules.filter((schedule) => !isScheduleCovered(triggers, schedule));
-  let date = toCalendarDate(now);
 
-  while (remainingSchedules.length > 0 && timestamps.size <= MAX_REQUEST_COUNT) {
-    const nextStartDate = getEarliestDate(remainingSchedules.map(({ startDate }) => startDate));
-    date = getLatestDate([date, nextStartDate]);
-    listUnmarkedTimestamps({ schedules: remainingSchedules, marks }, triggers, date)
-      .filter(needsRequest)
-      .forEach((timestamp) => timestamps.add(timestamp));
-    date = addCalendarDays(date, 1);
-    remainingSchedules = remainingSchedules.filter((schedule) => !hasEndedBefore(schedule, date));
-  }
-
-  const snoozeTimestamps = listSnoozeTimestamps({ schedules, marks }).filter(needsRequest);
-  return [...new Set([...timestamps, ...snoozeTimestamps])].map((timestamp) => ({
-    id: `dose-${timestamp}`,
-    timestamp,
-    data: DOSE_DATA,
-  }));
-}
-
-/**
- * @param {object} reminders
- * @param {import('../record/schedules').Schedule[]} reminders.schedules The active schedules.
- * @param {object[]} reminders.marks The dose log from yesterday on.
- * @param {Date} now
- * @returns {import('../notifications/buildNotificationRequests').AreaNotifications}
- */
-export function buildDoseNotifications({ schedules, marks }, now) {
-  const repeatingTriggers = listRepeatingTriggers(schedules, toCalendarDate(now));
+  const { timestamps, omittedTimestamp } = listDoseTimestamps(
+    { periods, triggers, isOpen, needsRequest },
+    today,
+  );
+  const firstTimestamps = [
+    ...timestamps,
+    ...listSnoozeTimestamps(recentDoses).filter(needsRequest),
+  ];
+  const followUpTimestamps = isFollowUpEnabled
+    ? listFollowUpTimestamps({ periods, recentDoses }, addCalendarDays(recentRange.lastDate, 1))
+    : [];
   return {
-    repeatingTriggers,
-    lowPriorityEvents: listDoseEvents({ schedules, marks }, repeatingTriggers, now),
+    repeatingTriggers: triggers,
+    lowPriorityEvents: [
+      ...buildEvents(firstTimestamps, 'dose'),
+      ...(omittedTimestamp ? [buildContinuationEvent(omittedTimestamp)] : []),
+    ],
+    followUpEvents: buildEvents(
+      [...new Set(followUpTimestamps)].filter(
+        (timestamp) => needsRequest(timestamp) && !firstTimestamps.includes(timestamp),
+      ),
+      'doseFollowUp',
+    ),
   };
 }

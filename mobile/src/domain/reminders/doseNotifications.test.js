@@ -1,5 +1,6 @@
 import { buildDoseNotifications } from './doseNotifications';
-import { buildMark, buildSchedule } from '../../../test/factories/reminders';
+import { buildEntries, buildEntry } from '../../../test/factories/record';
+import { buildMark, buildSchedule, onWeekdays } from '../../../test/factories/reminders';
 import { listFiringTimestamps } from '../../../test/listFiringTimestamps';
 import { buildNotificationRequests } from '../notifications/buildNotificationRequests';
 
@@ -7,8 +8,19 @@ const NOON = new Date('2027-01-12T12:00');
 
 const toTimestamp = (localTime) => new Date(localTime).getTime();
 
-const buildRequests = ({ schedules = [], marks = [], events = [] }, now = NOON) =>
-  buildNotificationRequests([buildDoseNotifications({ schedules, marks }, now), { events }], now);
+/** The first schedule has the id that `buildMark` refers to. */
+function buildRequests(
+  { schedules = [], marks = [], events = [], isFollowUpEnabled = false },
+  now = NOON,
+) {
+  const entries = buildEntries([
+    ...['medicine-1', 'medicine-2'].map((id) => buildEntry('medicine', {}, id)),
+    ...schedules.map((value, index) => buildEntry('schedule', value, `schedule-${index + 1}`)),
+    ...marks.map((value) => buildEntry('intake', value)),
+  ]);
+  const doseNotifications = buildDoseNotifications(entries, { now, isFollowUpEnabled });
+  return buildNotificationRequests([doseNotifications, { events }], now);
+}
 
 const listTriggers = (reminders) => buildRequests(reminders).map(({ trigger }) => trigger);
 const listTimestamps = (reminders) => listTriggers(reminders).map(({ timestamp }) => timestamp);
@@ -27,24 +39,21 @@ describe('repeating triggers', () => {
   });
 
   it('uses one weekly trigger for each chosen weekday', () => {
-    expect(listTriggers({ schedules: [buildSchedule({ weekdays: [1, 0] })] })).toEqual([
+    expect(listTriggers({ schedules: [buildSchedule(onWeekdays(1, 0))] })).toEqual([
       { type: 'weekly', weekday: 1, hour: 8, minute: 0 },
       { type: 'weekly', weekday: 0, hour: 8, minute: 0 },
     ]);
   });
 
   it('uses a daily trigger when the weekdays of the family add up to a week', () => {
-    const schedules = [
-      buildSchedule({ weekdays: [1, 2, 3] }),
-      buildSchedule({ weekdays: [4, 5, 6, 0] }),
-    ];
+    const schedules = [buildSchedule(onWeekdays(1, 2, 3)), buildSchedule(onWeekdays(4, 5, 6, 0))];
 
     expect(listTriggers({ schedules })).toEqual([{ type: 'daily', hour: 8, minute: 0 }]);
   });
 
   it('uses at most 40', () => {
     const times = Array.from({ length: 9 }, (_, index) => `1${index}:00`);
-    const schedules = [buildSchedule({ times, weekdays: [1, 2, 3, 4, 5] })];
+    const schedules = [buildSchedule({ times, ...onWeekdays(1, 2, 3, 4, 5) })];
 
     const triggers = listTriggers({ schedules });
 
@@ -53,7 +62,7 @@ describe('repeating triggers', () => {
 
   it('uses date triggers for the times beyond the 40th', () => {
     const times = Array.from({ length: 9 }, (_, index) => `1${index}:00`);
-    const schedules = [buildSchedule({ times, weekdays: [1, 2, 3, 4, 5] })];
+    const schedules = [buildSchedule({ times, ...onWeekdays(1, 2, 3, 4, 5) })];
 
     const triggers = listTriggers({ schedules });
 
@@ -92,6 +101,18 @@ describe('date triggers', () => {
     expect(requests.map(({ data }) => data.topic)).toEqual(Array(64).fill('dose'));
   });
 
+  it('asks to open the app at the first dose beyond 90 days and 8 doses', () => {
+    const recurrence = { type: 'interval', count: 2, unit: 'week' };
+
+    const requests = buildRequests({ schedules: [buildSchedule({ recurrence })] });
+
+    expect(requests.map(({ data }) => data.topic)).toEqual([
+      ...Array(8).fill('dose'),
+      'continuation',
+    ]);
+    expect(requests.at(-1).trigger.timestamp).toBe(toTimestamp('2027-05-07T08:00'));
+  });
+
   it('gives a distant appointment priority over doses', () => {
     const events = [{ id: 'appointment', timestamp: toTimestamp('2029-01-01T09:00'), data: {} }];
     const schedules = [buildSchedule({ endDate: '2027-12-31' })];
@@ -101,13 +122,15 @@ describe('date triggers', () => {
 });
 
 describe('marks', () => {
-  const schedules = [
-    buildSchedule({ reminderId: 'reminder-1', times: ['13:00'], endDate: '2027-01-12' }),
-  ];
-  const snoozeMark = buildMark({ status: 'snoozed', snoozedUntil: '2027-01-12T12:30:00.000Z' });
+  const schedules = [buildSchedule({ times: ['13:00'], endDate: '2027-01-12' })];
+  const snoozeMark = buildMark({
+    time: '13:00',
+    status: 'snoozed',
+    snoozedUntil: '2027-01-12T12:30:00.000Z',
+  });
 
   it.each(['taken', 'skipped'])('omits a dose that was %s early', (status) => {
-    expect(listTriggers({ schedules, marks: [buildMark({ status })] })).toEqual([]);
+    expect(listTriggers({ schedules, marks: [buildMark({ time: '13:00', status })] })).toEqual([]);
   });
 
   it('moves a snoozed dose to the end of its snooze', () => {
@@ -123,11 +146,98 @@ describe('marks', () => {
   });
 
   it('omits the snooze of a dose that has since been taken', () => {
-    expect(listTriggers({ schedules, marks: [snoozeMark, buildMark()] })).toEqual([]);
+    expect(listTriggers({ schedules, marks: [snoozeMark, buildMark({ time: '13:00' })] })).toEqual(
+      [],
+    );
   });
 
-  it('omits the snooze of a reminder that is switched off', () => {
-    expect(listTriggers({ schedules: [], marks: [snoozeMark] })).toEqual([]);
+  it('omits the snooze of a schedule that is silenced', () => {
+    const silencedSchedules = [{ ...schedules[0], isNotifying: false }];
+
+    expect(listTriggers({ schedules: silencedSchedules, marks: [snoozeMark] })).toEqual([]);
+  });
+
+  it('omits a snooze that ends after the next dose is due', () => {
+    const twoDoses = [buildSchedule({ times: ['13:00', '13:15'], endDate: '2027-01-12' })];
+
+    expect(listTimestamps({ schedules: twoDoses, marks: [snoozeMark] })).toEqual([
+      toTimestamp('2027-01-12T13:15'),
+    ]);
+  });
+});
+
+describe('a daily dose of 23:30 that is taken at 23:25', () => {
+  const now = new Date('2027-01-12T23:25');
+  const schedule = buildSchedule({ times: ['23:30'] });
+  const marks = [buildMark({ time: '23:30', markedAt: now.toISOString() })];
+
+  it('is silent that night, and notifies on each of the next 60', () => {
+    const requests = buildRequests({ schedules: [schedule], marks }, now);
+
+    expect(listFiringTimestamps(requests, now, new Date('2027-03-13T23:59'))).toEqual(
+      Array.from({ length: 60 }, (_, index) => new Date(2027, 0, 13 + index, 23, 30).getTime()),
+    );
+  });
+
+  it('still notifies of an open dose at the same time', () => {
+    const schedules = [schedule, buildSchedule({ times: ['23:30'], medicineId: 'medicine-2' })];
+
+    expect(buildRequests({ schedules, marks }, now)).toMatchObject([
+      { trigger: { type: 'daily' } },
+    ]);
+  });
+
+  it('has its daily trigger again once the time has passed', () => {
+    const requests = buildRequests({ schedules: [schedule], marks }, new Date('2027-01-12T23:31'));
+
+    expect(requests).toMatchObject([{ trigger: { type: 'daily' } }]);
+  });
+});
+
+describe('follow-ups', () => {
+  const listFollowUps = (input, now) =>
+    buildRequests({ ...input, isFollowUpEnabled: true }, now)
+      .filter(({ data }) => data.topic === 'doseFollowUp')
+      .map(({ trigger }) => trigger.timestamp);
+  const buildTodaysSchedule = (...times) => buildSchedule({ times, endDate: '2027-01-12' });
+
+  it('come once, 30 minutes after each time with an unmarked dose', () => {
+    const schedules = [buildTodaysSchedule('11:45', '20:00'), buildTodaysSchedule('20:00')];
+
+    expect(listFollowUps({ schedules })).toEqual(
+      ['2027-01-12T12:15', '2027-01-12T20:30'].map(toTimestamp),
+    );
+  });
+
+  it("follow last night's dose across midnight", () => {
+    const timestamps = listFollowUps(
+      { schedules: [buildTodaysSchedule('23:45')] },
+      new Date('2027-01-13T00:05'),
+    );
+
+    expect(timestamps).toEqual([toTimestamp('2027-01-13T00:15')]);
+  });
+
+  it.each([
+    { status: 'taken' },
+    { status: 'skipped' },
+    { status: 'snoozed', snoozedUntil: '2027-01-12T12:00:00.000Z' },
+  ])('omit a dose that is $status', (fields) => {
+    const marks = [buildMark({ time: '11:45', ...fields })];
+
+    expect(listFollowUps({ schedules: [buildTodaysSchedule('11:45')], marks })).toEqual([]);
+  });
+
+  it('omit an instant that has a first notification', () => {
+    const schedules = [buildTodaysSchedule('20:00'), buildTodaysSchedule('20:30')];
+
+    expect(listFollowUps({ schedules })).toEqual([toTimestamp('2027-01-12T21:00')]);
+  });
+
+  it('get only the requests that the first notifications leave', () => {
+    expect(listFollowUps({ schedules: [buildSchedule({ endDate: '2027-03-15' })] })).toEqual(
+      ['2027-01-13T08:30', '2027-01-14T08:30'].map(toTimestamp),
+    );
   });
 });
 
@@ -155,8 +265,10 @@ describe('daylight saving', () => {
 
   it('keeps a snooze that ends at the same time of day in the repeated hour', () => {
     const snoozedUntil = '2027-10-31T01:30:00.000Z';
-    const schedules = [buildSchedule({ reminderId: 'reminder-1', times: ['02:30'] })];
-    const marks = [buildMark({ date: '2027-10-31', status: 'snoozed', snoozedUntil })];
+    const schedules = [buildSchedule({ times: ['02:30'] })];
+    const marks = [
+      buildMark({ date: '2027-10-31', time: '02:30', status: 'snoozed', snoozedUntil }),
+    ];
 
     const requests = buildRequests({ schedules, marks }, new Date('2027-10-31T00:30:20Z'));
 

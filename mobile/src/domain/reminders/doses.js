@@ -1,143 +1,160 @@
-import { addCalendarDays } from '../../utils/calendar';
-import { toLocalDate } from '../../utils/dates';
+// The doses of one day: what the schedules ask for, joined with the intakes.
+import { isMedicineDisputed } from './intakes';
+import { addMarks, isTakenOrSkipped } from './marks';
+import { listDistinct } from '../../utils/listDistinct';
 import { sortByKey } from '../../utils/sortByKey';
-import { getSuccessorIds, replaceFormerIds } from '../record/formerIds';
-import { filterSchedulesByDate } from '../record/schedules';
-
-// If two phones mark one dose differently, showing it as taken prevents a second dose.
-const STATUS_PRIORITIES = { taken: 0, skipped: 1, snoozed: 2 };
-// Older months of the log are not always loaded, so an older mark may not be the latest.
-const LAST_TAKEN_DAY_COUNT = 28;
+import { listPossibleValues } from '../record/alternatives';
+import { getDosageOn } from '../record/dosageHistory';
+import { getCourseDay, listDosageDoses } from '../record/dosages';
+import { isSwitchedOn } from '../record/schedules';
 
 /**
- * @typedef {import('zod').infer<typeof import('../record/reminderSchemas').doseLogSchema> &
- *   { id: string, deviceName: string | null }} Mark
- */
-
-/**
- * One occurrence of a schedule.
+ * @typedef {{ medicineId: string, time: string, amount: string }} DoseOption
  *
  * @typedef {object} Dose
- * @property {string} key Reminder, local date and time id. No edit or time zone changes it.
- * @property {Mark | null} mark The mark that decides the status.
- * @property {Mark[]} marks The marks in effect, the earliest first: taken and skipped, or else snoozes.
- * @property {boolean} [isPossibleDuplicate] The dose is neither taken nor skipped, but its medicine was taken that day
- *   under a schedule that has since been replaced.
+ * @property {string} key Schedule, local date and dose id. No time zone changes it.
+ * @property {(DoseOption | null)[]} options Several while the dosage is disputed. Null means no dose.
+ * @property {{ day: number, dayCount: number } | null} courseDay
+ * @property {import('./intakes').Intake | null} mark See `addMarks`.
+ * @property {import('./intakes').Intake[]} marks
+ * @property {boolean} isPossibleDuplicate It is open, but an intake of that day may have been meant for it.
  */
 
-const getDoseKey = ({ reminderId, date, timeId }) => `${reminderId}/${date}/${timeId}`;
+const getDoseKey = ({ scheduleId, doseId }, date) => `${scheduleId}/${date}/${doseId}`;
 
-/** Sorts by STATUS_PRIORITIES, then by markedAt: descending for status=snoozed, otherwise ascending. */
-function compareMarks(first, second) {
-  const priorityOrder = STATUS_PRIORITIES[first.status] - STATUS_PRIORITIES[second.status];
-  const timeOrder = Date.parse(first.markedAt) - Date.parse(second.markedAt);
-  return priorityOrder || (first.status === 'snoozed' ? -timeOrder : timeOrder);
+/** The latest dosage holds from `today` on, even if the clock of the phone that saved it was ahead. */
+function findDosage(value, date, today) {
+  if (date < today) return getDosageOn(value, date);
+  return value.history.length > 0 ? value.dosage : null;
 }
 
-/** A mark also counts for a second or recreated reminder of the same medicine at the same time. */
-function isMarkOfOccurrence(mark, occurrence) {
-  return mark.reminderId === occurrence.reminderId
-    ? mark.timeId === occurrence.timeId
-    : mark.medicineId === occurrence.medicineId && mark.time === occurrence.time;
+/** Lists a dose that any value of the schedule contains, at the earliest of its times. */
+function listScheduleDoses(schedule, date, today) {
+  const variants = listPossibleValues(schedule).map((value) => {
+    const dosage = findDosage(value, date, today);
+    return {
+      medicineId: value.medicineId,
+      dosage,
+      doses: dosage ? listDosageDoses(dosage, date) : [],
+    };
+  });
+  const doseIds = new Set(variants.flatMap(({ doses }) => doses.map(({ id }) => id)));
+  return [...doseIds].map((doseId) => {
+    const variantOptions = variants.map(({ medicineId, doses }) => {
+      const dose = doses.find(({ id }) => id === doseId);
+      return dose ? { medicineId, time: dose.time, amount: dose.amount } : null;
+    });
+    const occurrence = { scheduleId: schedule.id, doseId };
+    return {
+      ...occurrence,
+      ...sortByKey(variantOptions.filter(Boolean), ({ time }) => time)[0],
+      key: getDoseKey(occurrence, date),
+      date,
+      variantOptions,
+      options: listDistinct(variantOptions),
+      courseDay: variants.length === 1 ? getCourseDay(variants[0].dosage, date) : null,
+      isNotifying: isSwitchedOn(schedule),
+    };
+  });
 }
 
-/** A snooze only postpones, so it has no effect on a dose whose `time` was moved past `snoozedUntil`. */
-function isObsoleteSnooze(mark, { date, time }) {
-  return mark.status === 'snoozed' && new Date(mark.snoozedUntil) <= toLocalDate(date, time);
-}
-
-/** A phone corrects its own skip by marking the dose as taken later. */
-function isCorrectedSkip(mark, marks) {
-  const isCorrection = ({ status, deviceName, markedAt }) =>
-    status === 'taken' && deviceName === mark.deviceName && markedAt >= mark.markedAt;
-  return mark.status === 'skipped' && marks.some(isCorrection);
-}
-
-function listEffectiveMarks(marks) {
-  const finalMarks = marks.filter(
-    (mark) => mark.status !== 'snoozed' && !isCorrectedSkip(mark, marks),
-  );
-  return sortByKey(finalMarks.length > 0 ? finalMarks : marks, ({ markedAt }) => markedAt);
-}
-
-function buildDose(occurrence, dayMarks) {
-  const { personId, medicineId, reminderId, date, timeId, time, dose } = occurrence;
-  const sortedMarks = dayMarks
-    .filter((mark) => isMarkOfOccurrence(mark, occurrence) && !isObsoleteSnooze(mark, occurrence))
-    .sort(compareMarks);
-  const mark = sortedMarks[0] ?? null;
-  const marks = listEffectiveMarks(sortedMarks);
-  const key = getDoseKey(occurrence);
-  return { key, personId, medicineId, reminderId, date, timeId, time, dose, mark, marks };
-}
-
-export function isTakenOrSkipped({ mark }) {
-  return mark !== null && mark.status !== 'snoozed';
-}
-
-/** @returns {'takenTwice' | 'takenAndSkipped' | null} */
-export function getMarkWarning({ marks }) {
-  const takenCount = marks.filter(({ status }) => status === 'taken').length;
-  if (takenCount > 1) return 'takenTwice';
-  return takenCount === 1 && marks.length > 1 ? 'takenAndSkipped' : null;
-}
-
-/** @returns {Mark[]} */
-export function listMarks(entries, firstDate) {
-  const successorIds = getSuccessorIds(entries);
-  return [...entries.doseLog.values()]
-    .filter(({ value }) => value.date >= firstDate)
-    .map(({ id, value, versions }) => ({
-      ...replaceFormerIds(value, successorIds),
-      id,
-      deviceName: versions[0].deviceName,
-    }));
-}
-
-/** @returns {Dose[]} */
-export function listScheduledDoses({ schedules, marks }, date) {
-  const dayMarks = marks.filter((mark) => mark.date === date);
-  return filterSchedulesByDate(schedules, date).flatMap((schedule) =>
-    schedule.times.map(({ id, time }) =>
-      buildDose({ ...schedule, date, timeId: id, time }, dayMarks),
-    ),
-  );
-}
-
-/** The options of a disputed reminder can have one dose at several times. The earliest counts. */
+/** Two schedules that ask for the same amount of a medicine at the same time mean one dose. */
 function omitRepeatedDoses(doses) {
-  return sortByKey(doses, ({ time }) => time).filter(
-    (dose, index, sortedDoses) => sortedDoses.findIndex(({ key }) => key === dose.key) === index,
+  const dosesByOptions = new Map();
+  for (const dose of sortByKey(doses, ({ isNotifying, key }) => `${Number(!isNotifying)}/${key}`)) {
+    const optionsKey = JSON.stringify(dose.options);
+    if (!dosesByOptions.has(optionsKey)) dosesByOptions.set(optionsKey, dose);
+  }
+  return [...dosesByOptions.values()];
+}
+
+/** An intake answers its medicine's doses at its time, in any schedule, or else its dose that has moved. */
+function listAnsweredDoses({ medicineId, occurrence }, doses) {
+  if (!occurrence) return [];
+  const sameTimeDoses = doses.filter(
+    (dose) => dose.medicineId === medicineId && dose.time === occurrence.time,
+  );
+  const isOwnDose = ({ scheduleId }) => scheduleId === occurrence.scheduleId;
+  if (sameTimeDoses.some(isOwnDose)) return sameTimeDoses;
+  return [
+    ...sameTimeDoses,
+    ...doses.filter((dose) => isOwnDose(dose) && dose.doseId === occurrence.doseId),
+  ];
+}
+
+/** Lists the taken and skipped doses that no schedule contains any more. */
+function listUnscheduledDoses(intakes, date) {
+  const marks = intakes.filter(({ occurrence }) => occurrence);
+  const marksByKey = new Map(marks.map((mark) => [getDoseKey(mark.occurrence, date), mark]));
+  return [...marksByKey]
+    .map(([key, { medicineId, occurrence }]) =>
+      addMarks(
+        {
+          ...occurrence,
+          key,
+          date,
+          medicineId,
+          variantOptions: [],
+          options: [],
+          courseDay: null,
+          isNotifying: false,
+        },
+        marks.filter((mark) => getDoseKey(mark.occurrence, date) === key),
+      ),
+    )
+    .filter(isTakenOrSkipped);
+}
+
+/** Whether one option of a disputed dosage has only `dose`, and another only `otherDose`. */
+function areAlternatives(dose, otherDose) {
+  const hasOnly = (first, second) =>
+    first.variantOptions.some((option, index) => option && !second.variantOptions[index]);
+  return (
+    dose.scheduleId === otherDose.scheduleId && hasOnly(dose, otherDose) && hasOnly(otherDose, dose)
   );
 }
 
 /**
- * Also lists the taken and skipped doses that no schedule contains any more. A taken or skipped
- * dose has the `medicineId`, `time` and `dose` of its mark.
+ * A taken or skipped dose has the `medicineId`, `time` and `amount` of its mark.
  *
+ * @param {{ schedules: object[], intakes: object[] }} source The schedule entries, and the intakes of `date`.
  * @returns {Dose[]}
  */
-export function listDoses({ schedules, marks }, date) {
-  const scheduledDoses = omitRepeatedDoses(listScheduledDoses({ schedules, marks }, date));
-  const otherMarks = marks.filter(
-    (mark) => mark.date === date && !scheduledDoses.some((dose) => isMarkOfOccurrence(mark, dose)),
+export function listDoses(entries, { schedules, intakes }, { date, today }) {
+  const scheduledDoses = omitRepeatedDoses(
+    schedules.flatMap((schedule) => listScheduleDoses(schedule, date, today)),
   );
-  const otherDoses = new Map(
-    otherMarks.map((mark) => [getDoseKey(mark), buildDose(mark, otherMarks)]),
+  const answeredDoses = new Map(
+    intakes.map((intake) => [intake, listAnsweredDoses(intake, scheduledDoses)]),
   );
-  const isPossibleDuplicate = (dose) =>
-    otherMarks.some((mark) => mark.status === 'taken' && mark.medicineId === dose.medicineId);
-  return [...scheduledDoses, ...[...otherDoses.values()].filter(isTakenOrSkipped)].map((dose) =>
-    isTakenOrSkipped(dose)
-      ? { ...dose, medicineId: dose.mark.medicineId, time: dose.mark.time, dose: dose.mark.dose }
-      : { ...dose, isPossibleDuplicate: isPossibleDuplicate(dose) },
-  );
-}
+  const otherIntakes = intakes.filter((intake) => answeredDoses.get(intake).length === 0);
+  const doses = [
+    ...scheduledDoses.map((dose) =>
+      addMarks(
+        dose,
+        intakes.filter((intake) => answeredDoses.get(intake).includes(dose)),
+      ),
+    ),
+    ...listUnscheduledDoses(otherIntakes, date),
+  ].filter(({ medicineId }) => entries.medicine.has(medicineId));
 
-/** Returns the mark of the medicine's latest taken dose of the LAST_TAKEN_DAY_COUNT days to `today`. */
-export function findLastTakenMark(entries, medicineId, today) {
-  const takenMarks = listMarks(entries, addCalendarDays(today, -LAST_TAKEN_DAY_COUNT)).filter(
-    (mark) => mark.medicineId === medicineId && mark.status === 'taken' && mark.date <= today,
-  );
-  return sortByKey(takenMarks, ({ date, time }) => `${date}/${time}`).pop();
+  const isPossibleDuplicate = (dose) =>
+    otherIntakes.some(
+      ({ status, medicineId }) => status === 'taken' && medicineId === dose.medicineId,
+    ) || doses.some((other) => other.mark?.status === 'taken' && areAlternatives(dose, other));
+  return doses.map((dose) => {
+    const { mark } = dose;
+    const options = mark?.status === 'taken' ? [] : dose.options;
+    const medicine = entries.medicine.get(dose.medicineId);
+    return {
+      ...dose,
+      ...(isTakenOrSkipped(dose) && { time: mark.occurrence.time, amount: mark.amount }),
+      ...(isTakenOrSkipped(dose) &&
+        entries.medicine.has(mark.medicineId) && { medicineId: mark.medicineId }),
+      personId: medicine.value.personId,
+      options,
+      isDisputed: options.length > 1 || (options.length > 0 && isMedicineDisputed(medicine)),
+      isPossibleDuplicate: !isTakenOrSkipped(dose) && isPossibleDuplicate(dose),
+    };
+  });
 }

@@ -1,26 +1,35 @@
 import { sortByKey } from '../../utils/sortByKey';
-import { hasEndedBefore, isAppointment, resolveSchedule } from '../record/schedules';
+import { listPossibleValues } from '../record/alternatives';
+import { getCurrentPeriod } from '../record/dosages';
+import { isRunning } from '../record/medication';
+import { isSwitchedOn } from '../record/schedules';
 
-const GROUP_ORDER = { appointment: 0, medicine: 1, endedMedicine: 2, pastAppointment: 3 };
+const GROUP_ORDER = { appointment: 0, timed: 1, asNeeded: 2, pastAppointment: 3 };
 
-function getAppointmentSortKey({ date, time }, today) {
-  const group = date < today ? GROUP_ORDER.pastAppointment : GROUP_ORDER.appointment;
-  return `${group}/${date}/${time}`;
+function getSortKey({ id, kind, value }, today) {
+  if (kind === 'reminder') {
+    const group = value.date < today ? GROUP_ORDER.pastAppointment : GROUP_ORDER.appointment;
+    return `${group}/${value.date}/${value.time}`;
+  }
+  const [firstTime] = getCurrentPeriod(value.dosage, today)
+    .doses.map(({ time }) => time)
+    .sort();
+  return `${firstTime ? GROUP_ORDER.timed : GROUP_ORDER.asNeeded}/${firstTime}/${id}`;
 }
 
-function getScheduleSortKey(schedule, today) {
-  const group = hasEndedBefore(schedule, today) ? GROUP_ORDER.endedMedicine : GROUP_ORDER.medicine;
-  return `${group}/${schedule.times[0]?.time}/${schedule.reminderId}`;
-}
-
-/** Returns the reminder entries in display order, without those whose plan item is gone. */
+/** Returns the appointments and the running schedules in display order. */
 export function listReminders(entries, today) {
-  const reminders = [...entries.reminder.values()].filter(
-    (reminder) => isAppointment(reminder.value) || resolveSchedule(entries, reminder),
+  const schedules = [...entries.schedule.values()].filter((entry) => isRunning(entry, today));
+  return sortByKey([...entries.reminder.values(), ...schedules], (entry) =>
+    getSortKey(entry, today),
   );
-  return sortByKey(reminders, (reminder) =>
-    isAppointment(reminder.value)
-      ? getAppointmentSortKey(reminder.value, today)
-      : getScheduleSortKey(resolveSchedule(entries, reminder), today),
-  );
+}
+
+/** Lists the active appointments. A disputed one is listed once for each of its values. */
+export function listPossibleAppointments(entries) {
+  return [...entries.reminder.values()]
+    .filter(isSwitchedOn)
+    .flatMap((reminder) =>
+      listPossibleValues(reminder).map((value) => ({ ...value, reminderId: reminder.id })),
+    );
 }

@@ -2,7 +2,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceName } from './useDoseSync';
-import { isTakenOrSkipped } from '../../domain/reminders/doses';
+import { isTakenOrSkipped } from '../../domain/reminders/marks';
 import { useConfirmation } from '../useConfirmation';
 import { useFormatters } from '../useFormatters';
 import { useMutationWithErrorToast } from '../useMutationWithErrorToast';

@@ -1,13 +1,20 @@
-import { useSaveReminder } from './useSaveReminder';
 import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
+import { useNotificationRequest } from '../useNotificationRequest';
+import { useServices } from '../useServices';
 
-/** Returns `setActive(isActive)` for a reminder entry. It ignores calls while one is saving. */
-export function useReminderSwitch(reminder) {
-  const saveReminder = useSaveReminder();
-  const { mutate, isPending } = useMutationWithErrorToast((isActive) =>
-    saveReminder({ ...reminder, value: { ...reminder.value, isActive } }),
-  );
-  return function setActive(isActive) {
-    if (!isPending) mutate(isActive);
+/** The notification switch of an appointment or a schedule. It ignores changes while one is saving. */
+export function useReminderSwitch(entry) {
+  const { reminders } = useServices();
+  const permissionRequest = useNotificationRequest();
+  const fieldName = entry.kind === 'schedule' ? 'isNotifying' : 'isActive';
+  const { mutate, isPending } = useMutationWithErrorToast(async (isOn) => {
+    await reminders.saveReminder({ ...entry, value: { ...entry.value, [fieldName]: isOn } });
+    if (isOn) permissionRequest.mutate();
+  });
+  return {
+    isOn: entry.value[fieldName],
+    setIsOn(isOn) {
+      if (!isPending) mutate(isOn);
+    },
   };
 }

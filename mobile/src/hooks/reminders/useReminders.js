@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findOverlappingSchedule } from '../../domain/record/schedules';
+import { findContradictions } from '../../domain/record/contradictions';
+import { listMedicineSchedules } from '../../domain/record/schedules';
 import { createDoseLabels } from '../../domain/reminders/createDoseLabels';
 import { listReminders } from '../../domain/reminders/listReminders';
 import { useAllEntries } from '../record/useRecord';
@@ -14,8 +15,15 @@ export function useReminders() {
   return useMemo(() => listReminders(entries, today), [entries, today]);
 }
 
-export function useOverlappingSchedule(reminder) {
-  return findOverlappingSchedule(useAllEntries(), reminder, useToday());
+/** Whether another schedule of the same medicine contradicts the entry `scheduleId`. */
+export function useIsContradicted(scheduleId) {
+  const entries = useAllEntries();
+  const today = useToday();
+  const medicineId = entries.schedule.get(scheduleId)?.value.medicineId;
+  const schedules = medicineId ? listMedicineSchedules(entries, medicineId) : [];
+  return findContradictions(schedules, today).some((pair) =>
+    pair.schedules.some(({ id }) => id === scheduleId),
+  );
 }
 
 export function useReminderLabels() {

@@ -6,13 +6,13 @@ import { useReminderEditor } from './useReminderEditor';
 import { Notice } from '../../components/Notice';
 import { PersonField } from '../../components/record/PersonField';
 import { SuggestedTextField } from '../../components/record/SuggestedTextField';
-import { appointmentFormSchema } from '../../domain/record/reminderSchemas';
 import {
   APPOINTMENT_SUBJECT_FIELDS,
   LEAD_MINUTE_OPTIONS,
   getAppointmentReminderDate,
   getEffectiveLeadMinutes,
-} from '../../domain/record/schedules';
+} from '../../domain/record/appointments';
+import { appointmentFormSchema } from '../../domain/record/reminderSchemas';
 import { usePeople } from '../../hooks/record/useRecord';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

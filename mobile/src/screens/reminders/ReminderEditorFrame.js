@@ -4,7 +4,7 @@ import { ActiveSwitchCard } from './ActiveSwitchCard';
 import { DeleteReminderButton } from './DeleteReminderButton';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Headline } from '../../components/Headline';
-import { ReminderConflicts } from '../../components/reminders/ReminderConflicts';
+import { ConflictNotice } from '../../components/record/ConflictNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 
@@ -29,7 +29,7 @@ export function ReminderEditorFrame({ editor, headlineProps, footerNotice, child
       }
     >
       <Headline {...headlineProps} />
-      <ReminderConflicts reminderId={reminder?.id} />
+      <ConflictNotice entry={reminder} />
       {children}
       <form.AppField name="isActive">
         {(field) => <ActiveSwitchCard isActive={field.state.value} onChange={field.handleChange} />}

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
+import Syringe from 'lucide-react-native/icons/syringe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,51 +24,76 @@ import { AgendaCard } from '../../components/reminders/AgendaCard';
 import { DeliveryNotice } from '../../components/reminders/DeliveryNotice';
 import { PendingAgenda } from '../../components/reminders/PendingAgenda';
 import { ReminderRow } from '../../components/reminders/ReminderRow';
-import { REMINDER_TYPES } from '../../components/reminders/reminderTypes';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
 import { Section } from '../../components/Section';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { listLogPartitions } from '../../domain/record/partitions';
-import { useRecordStatus, useRecordStore } from '../../hooks/record/useRecord';
+import { countDoses } from '../../domain/reminders/agenda';
+import { usePeople, useRecordStatus, useRecordStore } from '../../hooks/record/useRecord';
 import { useAgenda } from '../../hooks/reminders/useAgenda';
-import { useReminders } from '../../hooks/reminders/useReminders';
+import { useReminderLabels, useReminders } from '../../hooks/reminders/useReminders';
 import { useExactAlarmSetting } from '../../hooks/useExactAlarmSetting';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 
-function NewReminderSheet({ isOpen, onClose }) {
+const NEW_REMINDER_TYPES = [
+  { type: 'medication', icon: Pill, tone: 'accent' },
+  { type: 'vaccination', icon: Syringe, tone: 'brand' },
+  { type: 'visit', icon: CalendarClock, tone: 'info' },
+];
+const ALL_PEOPLE = 'all';
+
+function NewReminderSheet({ personId, isOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const actions = ['medication', 'vaccination', 'visit'].map((type) => {
-    const { icon, tone, routeName } = REMINDER_TYPES[type];
-    return {
-      icon,
-      tone,
-      title: t(`reminders.new.${type}.title`),
-      subtitle: t(`reminders.new.${type}.subtitle`),
-      onPress: () => navigation.navigate(routeName, { type }),
-    };
-  });
+  const openEditor = (type) =>
+    type === 'medication'
+      ? navigation.navigate('ScheduleEditor', { personId })
+      : navigation.navigate('AppointmentEditor', { type, prefill: personId && { personId } });
+  const actions = NEW_REMINDER_TYPES.map(({ type, icon, tone }) => ({
+    icon,
+    tone,
+    title: t(`reminders.new.${type}.title`),
+    subtitle: t(`reminders.new.${type}.subtitle`),
+    onPress: () => openEditor(type),
+  }));
   return (
     <ActionSheet isOpen={isOpen} title={t('reminders.add')} actions={actions} onClose={onClose} />
   );
 }
 
-function DoseProgress({ items }) {
+function PersonFilter({ people, personId, onChange }) {
   const { t } = useTranslation();
-  const doseCount = items.filter(({ type }) => type === 'dose').length;
-  const takenCount = items.filter(({ status }) => status === 'taken').length;
+  const labels = useReminderLabels();
+  return (
+    <ScrollingChipGroup
+      label={t('reminders.filter.label')}
+      options={[
+        { value: ALL_PEOPLE, label: t('reminders.filter.all') },
+        ...people.map(({ id }) => ({ value: id, label: labels.getPersonName(id) })),
+      ]}
+      value={personId ?? ALL_PEOPLE}
+      onChange={(value) => onChange(value === ALL_PEOPLE ? undefined : value)}
+    />
+  );
+}
+
+function DoseProgress({ items, date }) {
+  const { t } = useTranslation();
+  const { doseCount, takenCount } = countDoses(items, date);
   if (doseCount === 0) return null;
   return <Text variant="caption">{t('reminders.agenda.progress', { takenCount, doseCount })}</Text>;
 }
 
 /** Today's doses, the log of an earlier day, or the preview of a later one. */
-function DaySection({ date, today }) {
+function DaySection({ date, today, personId }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const { items, error, retryLoad } = useAgenda(date);
+  const { items: familyItems, error, retryLoad } = useAgenda(date);
+  const items = familyItems?.filter((item) => !personId || item.personId === personId);
   const title = date === today ? t('reminders.agenda.today') : formatShortDate(date);
 
   if (!items) {
@@ -76,8 +104,8 @@ function DaySection({ date, today }) {
     );
   }
   return (
-    <Section title={title} accessory={date <= today && <DoseProgress items={items} />}>
-      <AgendaCard items={items} shouldSync>
+    <Section title={title} accessory={date <= today && <DoseProgress items={items} date={date} />}>
+      <AgendaCard date={date} items={items} shouldSync>
         {items.length === 0 && (
           <Text color="$textMuted" paddingVertical="$screen">
             {t(date < today ? 'reminders.agenda.emptyLog' : 'reminders.agenda.empty')}
@@ -123,7 +151,9 @@ export function RemindersScreen({ navigation, route }) {
   const hasDoseLog = useRecordStore(
     ({ partitions }) => listLogPartitions(Object.keys(partitions)).length > 0,
   );
-  const reminders = useReminders();
+  const familyReminders = useReminders();
+  const people = usePeople();
+  const labels = useReminderLabels();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!isScheduleLoaded) return <PendingRemindersScreen />;
@@ -132,7 +162,10 @@ export function RemindersScreen({ navigation, route }) {
   const date = route.params?.date ?? today;
   const selectDate = (nextDate) =>
     navigation.setParams({ date: nextDate === today ? undefined : nextDate });
-  const hasReminders = reminders.length > 0;
+  // The filter ends when its person is deleted or merged.
+  const personId = people.find(({ id }) => id === route.params?.personId)?.id;
+  const reminders = familyReminders.filter(({ value }) => !personId || value.personId === personId);
+  const hasReminders = familyReminders.length > 0;
   const addAction = { icon: Plus, label: t('reminders.add'), onPress: () => setIsSheetOpen(true) };
   const headline = <Headline title={t('reminders.title')} />;
 
@@ -151,9 +184,16 @@ export function RemindersScreen({ navigation, route }) {
   const agenda = (
     <>
       <WeekPicker heading={headline} date={date} today={today} onChange={selectDate} />
+      {people.length > 1 && (
+        <PersonFilter
+          people={people}
+          personId={personId}
+          onChange={(id) => navigation.setParams({ personId: id })}
+        />
+      )}
       {hasReminders && <DeliveryNotice />}
       <UnsupportedEntriesNotice />
-      <DaySection date={date} today={today} />
+      <DaySection date={date} today={today} personId={personId} />
       {hasReminders && <Section title={t('reminders.all')} />}
     </>
   );
@@ -162,7 +202,16 @@ export function RemindersScreen({ navigation, route }) {
     <>
       <ListScreen
         header={<ScreenHeader actions={headerActions} />}
-        listHeader={hasReminders || hasDoseLog ? agenda : headline}
+        listHeader={
+          hasReminders || hasDoseLog ? (
+            agenda
+          ) : (
+            <>
+              {headline}
+              <UnsupportedEntriesNotice />
+            </>
+          )
+        }
         data={reminders}
         renderItem={({ item, index }) => (
           <CardListItem isFirst={index === 0} isLast={index === reminders.length - 1}>
@@ -172,14 +221,22 @@ export function RemindersScreen({ navigation, route }) {
         emptyView={
           <EmptyView
             icon={Bell}
-            title={t('reminders.empty.title')}
+            title={
+              personId
+                ? t('reminders.empty.personTitle', { name: labels.getPersonName(personId) })
+                : t('reminders.empty.title')
+            }
             message={t('reminders.empty.message')}
             action={addAction}
           />
         }
         listFooter={hasReminders && <ExactAlarmRow />}
       />
-      <NewReminderSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <NewReminderSheet
+        personId={personId}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

@@ -1,11 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { RemindersScreen } from './RemindersScreen';
+import { addEntry } from '../../../test/factories/record';
 import {
-  addMedicationReminder,
+  addSchedule,
   addReminder,
   buildVaccinationReminder,
   listTodaysAgenda,
+  onWeekdays,
 } from '../../../test/factories/reminders';
 import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
@@ -26,11 +28,11 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 it('lists the times of a medication reminder', async () => {
-  await addMedicationReminder(services, { times: ['16:00', '17:50'] });
+  await addSchedule(services, { times: ['16:00', '17:50'] });
 
   await renderScreen(RemindersScreen, { services });
 
-  expect(screen.getByText('Erika · daily 16:00, 17:50')).toBeOnTheScreen();
+  expect(screen.getByText('Erika · 1 tablet daily at 16:00 and 17:50 · no end')).toBeOnTheScreen();
 });
 
 it('lists the time and lead time of a vaccination reminder', async () => {
@@ -42,19 +44,19 @@ it('lists the time and lead time of a vaccination reminder', async () => {
 });
 
 it('opens the editor of a reminder', async () => {
-  const { id } = await addMedicationReminder(services, { weekdays: [1] });
+  const { id } = await addSchedule(services, onWeekdays(1));
   const { user, getCurrentRoute } = await renderScreen(RemindersScreen, { services });
 
-  await pressButtons(user, /Mon 08:00/);
+  await pressButtons(user, /on Monday at 08:00/);
 
   expect(getCurrentRoute()).toEqual({
-    name: 'MedicationReminderEditor',
-    params: { reminderId: id },
+    name: 'ScheduleEditor',
+    params: { entryId: id },
   });
 });
 
 it.each([
-  [/^Medication/, 'MedicationReminderEditor'],
+  [/^Medication/, 'ScheduleEditor'],
   [/^Vaccination appointment/, 'AppointmentEditor'],
   [/^Other appointment/, 'AppointmentEditor'],
 ])('opens the editor for a new reminder of type %s', async (typeName, expectedRouteName) => {
@@ -66,7 +68,7 @@ it.each([
 });
 
 it('cancels the notification of a reminder that is switched off', async () => {
-  await addMedicationReminder(services);
+  await addSchedule(services);
   const { user } = await renderScreen(RemindersScreen, { services });
 
   await user.press(screen.getByRole('switch', { name: /^Reminder for Cetirizine/ }));
@@ -74,8 +76,45 @@ it('cancels the notification of a reminder that is switched off', async () => {
   await waitFor(() => expect(listTriggers()).toEqual([]));
 });
 
+it('keeps listing the doses of a schedule that is silenced', async () => {
+  await addSchedule(services);
+  const { user } = await renderScreen(RemindersScreen, { services });
+
+  await user.press(screen.getByRole('switch', { name: /^Reminder for Cetirizine/ }));
+
+  await screen.findByRole('switch', { checked: false });
+  expect(screen.getByText('due since 08:00')).toBeOnTheScreen();
+});
+
+describe('filtered by a person', () => {
+  let personId;
+  let view;
+
+  beforeEach(async () => {
+    await addSchedule(services);
+    personId = (await addEntry(services, 'person')).id;
+    const medicine = await addEntry(services, 'medicine', { personId, name: 'Budesonide' });
+    await addSchedule(services, { personId, medicineId: medicine.id });
+    view = await renderScreen(RemindersScreen, { services });
+    await view.user.press(screen.getByRole('radio', { name: 'Mila' }));
+  });
+
+  it('lists only their doses and reminders', () => {
+    expect(screen.getAllByText(/Budesonide/)).toHaveLength(2);
+    expect(screen.queryByText(/Cetirizine/)).toBeNull();
+  });
+
+  it('adds a medicine for them', async () => {
+    await pressButtons(view.user, 'Add reminder', /^Medication/);
+
+    await waitFor(() =>
+      expect(view.getCurrentRoute()).toEqual({ name: 'ScheduleEditor', params: { personId } }),
+    );
+  });
+});
+
 it('shows the log of an earlier day', async () => {
-  await addMedicationReminder(services);
+  await addSchedule(services);
   await services.reminders.markDose(listTodaysAgenda(services)[0], 'skipped');
   jest.setSystemTime(new Date('2027-01-15T09:00'));
   services = await restartServices(services);
@@ -83,12 +122,12 @@ it('shows the log of an earlier day', async () => {
 
   await user.press(screen.getByRole('radio', { name: 'Tuesday, 12 January' }));
 
-  expect(await screen.findByText('Erika · skipped')).toBeOnTheScreen();
+  expect(await screen.findByText('Erika · 08:00 · skipped')).toBeOnTheScreen();
 });
 
 it('warns when the system rejects the notifications', async () => {
   jest.spyOn(notifications, 'replaceRequests').mockRejectedValue(new Error('Refused'));
-  await addMedicationReminder(services);
+  await addSchedule(services);
 
   await renderScreen(RemindersScreen, { services });
 
@@ -98,7 +137,7 @@ it('warns when the system rejects the notifications', async () => {
 describe('while the notification permission is denied', () => {
   beforeEach(async () => {
     notifications.permission = NOTIFICATION_PERMISSIONS.denied;
-    await addMedicationReminder(services);
+    await addSchedule(services);
   });
 
   it('shows a warning', async () => {

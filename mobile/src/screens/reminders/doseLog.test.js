@@ -1,14 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { RemindersScreen } from './RemindersScreen';
-import { addMedicationReminder, listTodaysAgenda } from '../../../test/factories/reminders';
+import { addSchedule, listTodaysAgenda } from '../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';
 
 const MARK_DATE = '2027-01-30';
 const MARK_TIME = `${MARK_DATE}T08:04`;
-const TAKEN_CAPTION = 'Erika · taken 08:04';
+const TAKEN_CAPTION = /^Erika · 09:00 · taken 08:04/;
 
 let services;
 
@@ -24,7 +24,8 @@ const renderDay = (date) => renderScreen(RemindersScreen, { services, params: { 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(MARK_TIME), advanceTimers: true });
   services = await launchSignedInServices();
-  await addMedicationReminder(services, { times: ['09:00'], endDate: '2027-01-31' });
+  services.preferences.store.setState({ isFollowUpEnabled: false });
+  await addSchedule(services, { times: ['09:00'], endDate: '2027-01-31' });
   await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
 });
 

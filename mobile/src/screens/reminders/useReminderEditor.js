@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useEntry } from '../../hooks/record/useRecord';
-import { useSaveReminder } from '../../hooks/reminders/useSaveReminder';
 import { showToast } from '../../hooks/toasts';
+import { useNotificationRequest } from '../../hooks/useNotificationRequest';
 import { useServices } from '../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 
@@ -15,19 +15,19 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 export function useReminderEditor({ reminderId, type, schema, defaultValues }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { crypto } = useServices().adapters;
-  const saveReminder = useSaveReminder();
+  const { adapters, reminders } = useServices();
+  const permissionRequest = useNotificationRequest();
   const reminder = useEntry('reminder', reminderId);
   // With a fixed id, a second tap on Save creates no second reminder.
   const [openedReminder, setOpenedReminder] = useState(
-    () => reminder ?? { id: crypto.createUuid(), value: { ...defaultValues, type } },
+    () => reminder ?? { id: adapters.crypto.createUuid(), value: { ...defaultValues, type } },
   );
 
   const saveMutation = useMutation({
     async mutationFn(fields) {
       const value = { ...fields, type: openedReminder.value.type };
-      const isSaved = await saveReminder({ ...openedReminder, value });
-      if (!isSaved) return;
+      await reminders.saveReminder({ ...openedReminder, value });
+      if (value.isActive) permissionRequest.mutate();
       showToast({ title: t('reminders.editor.saved') });
       closeEditor();
     },

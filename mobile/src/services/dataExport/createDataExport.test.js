@@ -114,7 +114,7 @@ describe('the record', () => {
   });
 
   it('holds a month of the log that is not loaded', async () => {
-    const mark = await addEntry(services, 'doseLog', { date: '2020-02-03' });
+    const mark = await addEntry(services, 'intake', { date: '2020-02-03' });
     services = await restartServices(services);
 
     const { entries } = (await readExport(services)).readJson('log-2020-02');

@@ -1,10 +1,10 @@
 /** @jest-environment ./test/TimeZoneEnvironment.js */
 /* global setTimeZone */
-import { editEntry } from '../../../test/factories/record';
 import {
-  addMedicationReminder,
+  addSchedule,
   addReminder,
   buildVaccinationReminder,
+  editDosage,
   listTodaysAgenda,
 } from '../../../test/factories/reminders';
 import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
@@ -40,6 +40,7 @@ async function simulateBackground() {
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-12T07:00'), advanceTimers: true });
   services = await launchSignedInServices();
+  services.preferences.store.setState({ isFollowUpEnabled: false });
   ({ notifications } = services.adapters);
 });
 
@@ -47,9 +48,9 @@ afterEach(() => jest.useRealTimers());
 
 describe('edits', () => {
   it('fires only at the new time after a time is changed', async () => {
-    const reminder = await addMedicationReminder(services, { times: ['16:00'] });
+    const schedule = await addSchedule(services, { times: ['16:00'] });
 
-    await editEntry(services, reminder, { times: [{ id: 0, time: '17:50' }] });
+    await editDosage(services, schedule, { times: ['17:50'] });
 
     expect(await listFiringTimestampsUntil('2027-01-12T23:59')).toEqual([
       toTimestamp('2027-01-12T17:50'),
@@ -57,11 +58,11 @@ describe('edits', () => {
   });
 
   it('fires the evening dose when the end date is set to today', async () => {
-    const reminder = await addMedicationReminder(services, { times: ['08:00', '20:00'] });
+    const schedule = await addSchedule(services, { times: ['08:00', '20:00'] });
     await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
     jest.setSystemTime(new Date('2027-01-12T12:00'));
 
-    await editEntry(services, reminder, { endDate: '2027-01-12' });
+    await editDosage(services, schedule, { times: ['08:00', '20:00'], endDate: '2027-01-12' });
 
     expect(await listFiringTimestampsUntil('2027-12-31T23:59')).toEqual([
       toTimestamp('2027-01-12T20:00'),
@@ -69,25 +70,25 @@ describe('edits', () => {
   });
 
   it('keeps the marks when the end date is set to today', async () => {
-    const reminder = await addMedicationReminder(services, { times: ['08:00', '20:00'] });
+    const schedule = await addSchedule(services, { times: ['08:00', '20:00'] });
     await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
     jest.setSystemTime(new Date('2027-01-12T12:00'));
 
-    await editEntry(services, reminder, { endDate: '2027-01-12' });
+    await editDosage(services, schedule, { times: ['08:00', '20:00'], endDate: '2027-01-12' });
 
     expect(listTodaysAgenda(services)).toMatchObject([{ status: 'taken' }, { status: 'upcoming' }]);
   });
 
   it('cancels the notifications of a deleted medicine', async () => {
-    const reminder = await addMedicationReminder(services);
+    const schedule = await addSchedule(services);
 
-    await services.record.deleteEntries('medicine', [reminder.value.refId]);
+    await services.record.deleteEntries('medicine', [schedule.value.medicineId]);
 
     expect(await listRequests()).toEqual([]);
   });
 
   it('cancels every notification when the local data is erased', async () => {
-    await addMedicationReminder(services);
+    await addSchedule(services);
 
     await services.lifecycle.eraseLocalData();
 
@@ -99,17 +100,38 @@ describe('edits', () => {
     const replaceRequests = jest.spyOn(notifications, 'replaceRequests');
     replaceRequests.mockReturnValueOnce(new Promise(() => {}));
 
-    await addMedicationReminder(services, { times: ['08:00'] });
-    await addMedicationReminder(services, { times: ['09:00'] });
+    await addSchedule(services, { times: ['08:00'] });
+    await addSchedule(services, { times: ['09:00'] });
     await waitUntilScheduled();
 
     expect(replaceRequests).toHaveBeenCalledTimes(1);
   });
 });
 
+describe('follow-ups', () => {
+  beforeEach(() => addSchedule(services));
+
+  it('are planned once they are switched on', async () => {
+    services.preferences.store.setState({ isFollowUpEnabled: true });
+
+    expect(await listFiringTimestampsUntil('2027-01-12T23:59')).toEqual(
+      ['2027-01-12T08:00', '2027-01-12T08:30'].map(toTimestamp),
+    );
+  });
+
+  it('end for a dose when it is marked', async () => {
+    services.preferences.store.setState({ isFollowUpEnabled: true });
+    jest.setSystemTime(new Date('2027-01-12T08:10'));
+
+    await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
+
+    expect(await listFiringTimestampsUntil('2027-01-12T23:59')).toEqual([]);
+  });
+});
+
 describe('launch and foreground', () => {
   it("fires tomorrow's dose once after a restart", async () => {
-    await addMedicationReminder(services);
+    await addSchedule(services);
     jest.setSystemTime(new Date('2027-01-12T08:10'));
 
     services = await restartServices(services);
@@ -120,7 +142,7 @@ describe('launch and foreground', () => {
   });
 
   it('keeps an unmarked dose due after a restart', async () => {
-    await addMedicationReminder(services);
+    await addSchedule(services);
     jest.setSystemTime(new Date('2027-01-12T08:10'));
 
     services = await restartServices(services);
@@ -129,7 +151,7 @@ describe('launch and foreground', () => {
   });
 
   it('schedules at launch while the app is still locked', async () => {
-    await addMedicationReminder(services);
+    await addSchedule(services);
     await waitUntilScheduled();
     services.lifecycle.stop();
     notifications.requests = [];
@@ -143,13 +165,13 @@ describe('launch and foreground', () => {
   it('schedules after the session is refused', async () => {
     services.session.store.setState({ status: 'refused' });
 
-    await addMedicationReminder(services);
+    await addSchedule(services);
 
     expect(await listRequests()).toHaveLength(1);
   });
 
   it('keeps the requests when the record cannot be read', async () => {
-    await addMedicationReminder(services);
+    await addSchedule(services);
     const expectedRequests = await listRequests();
     const { database } = services.adapters;
     const { readRows } = database;
@@ -166,7 +188,7 @@ describe('launch and foreground', () => {
   });
 
   it('restores lost alarms on returning to the foreground', async () => {
-    await addMedicationReminder(services);
+    await addSchedule(services);
     await waitUntilScheduled();
     notifications.requests = [];
 
@@ -176,7 +198,7 @@ describe('launch and foreground', () => {
   });
 
   it('moves date triggers to the new time zone on returning to the foreground', async () => {
-    await addMedicationReminder(services, { endDate: '2027-01-12' });
+    await addSchedule(services, { endDate: '2027-01-12' });
     await waitUntilScheduled();
     setTimeZone('America/New_York');
 
@@ -192,7 +214,7 @@ describe('failures', () => {
   beforeEach(async () => {
     await waitUntilScheduled();
     jest.spyOn(notifications, 'replaceRequests').mockRejectedValueOnce(new Error('Refused'));
-    await addMedicationReminder(services);
+    await addSchedule(services);
     await waitUntilScheduled();
   });
 
@@ -212,7 +234,7 @@ describe('failures', () => {
 
 describe('content', () => {
   it('names no person, medicine or vaccine', async () => {
-    await addMedicationReminder(services);
+    await addSchedule(services);
     await addReminder(services, buildVaccinationReminder());
 
     const requests = await listRequests();
@@ -222,7 +244,7 @@ describe('content', () => {
   });
 
   it('follows the language of the app', async () => {
-    await addMedicationReminder(services);
+    await addSchedule(services);
 
     services.preferences.store.setState({ language: 'de' });
 
@@ -267,7 +289,7 @@ describe('other notifications', () => {
   });
 
   it('marks only the unsent submission as not time-sensitive', async () => {
-    await addMedicationReminder(services);
+    await addSchedule(services);
 
     setSubmissionStatus('queued');
 

@@ -203,8 +203,8 @@ describe('deleting a person', () => {
   });
 
   it('deletes their log in every month, and that of nobody else', async () => {
-    await addEntry(services, 'doseLog', { personId: person.id, date: '2020-03-02' });
-    const otherMark = await addEntry(services, 'doseLog', { date: '2020-03-02' });
+    await addEntry(services, 'intake', { personId: person.id, date: '2020-03-02' });
+    const otherMark = await addEntry(services, 'intake', { date: '2020-03-02' });
     const { record } = await restartServices(services);
 
     await record.deleteEntries('person', [person.id]);

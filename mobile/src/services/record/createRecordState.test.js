@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import { addEntry, buildPlanItem, getEntry, mergeVersions } from '../../../test/factories/record';
-import { buildPlanItemReminder } from '../../../test/factories/reminders';
+import { addSchedule } from '../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { getPartition } from '../../domain/record/partitions';
 import { toCalendarDate } from '../../utils/dates';
@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 function addLogEntry(targetServices, dayOffset) {
   const date = toCalendarDate(subDays(Date.now(), dayOffset));
-  return addEntry(targetServices, 'doseLog', { date });
+  return addEntry(targetServices, 'intake', { date });
 }
 
 /** Restarts with the second step of the load blocked until `finishLoad` is called. */
@@ -34,7 +34,7 @@ it('loads what the reminders need before the rest', async () => {
   const medicine = await addEntry(services, 'medicine');
   const item = buildPlanItem({ medicineId: medicine.id });
   const plan = await addEntry(services, 'plan', { items: [item] });
-  await addEntry(services, 'reminder', buildPlanItemReminder({ planId: plan.id, item }));
+  await addSchedule(services, { planId: plan.id, medicineId: medicine.id });
   const vaccination = await addEntry(services, 'vaccination');
 
   const { restartedServices } = await restartWithPendingLoad();
@@ -48,7 +48,7 @@ it('keeps the undo of a dose during the load', async () => {
   const mark = await addLogEntry(services, 0);
   const { restartedServices, finishLoad } = await restartWithPendingLoad();
 
-  await restartedServices.record.deleteEntries('doseLog', [mark.id]);
+  await restartedServices.record.deleteEntries('intake', [mark.id]);
   finishLoad();
 
   expect(await restartedServices.record.getSnapshot(getPartition(mark.id))).toMatchObject({

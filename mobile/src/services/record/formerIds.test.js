@@ -1,5 +1,5 @@
 import {
-  addChildWithReminder,
+  addChildWithSchedule,
   getEntries,
   listValues,
   mergeFirstPair,
@@ -18,8 +18,8 @@ let duplicate;
 beforeEach(async () => {
   first = await launchSyncedDevice();
   second = await launchSyncedDevice(first.syncServer);
-  await addChildWithReminder(first, 'a');
-  duplicate = await addChildWithReminder(second, 'b');
+  await addChildWithSchedule(first, 'a');
+  duplicate = await addChildWithSchedule(second, 'b');
   await syncDevices(first, second, first);
 });
 

@@ -4,9 +4,10 @@ import {
   buildSupersededIdRows,
   createPartitionState,
 } from './recordRows';
-import { upgradeVersion } from '../../domain/record/formatVersion1';
+import { upgradeVersions } from '../../domain/record/formatVersion1';
 import { ENTRIES_PARTITION, getPartition } from '../../domain/record/partitions';
-import { toVersionId } from '../../domain/record/versionIds';
+import { getSourceId, toVersionId } from '../../domain/record/versionIds';
+import { groupByEntryId } from '../../domain/record/versions';
 
 // A damaged format row makes the migration run again, so it leaves converted rows as they are.
 const isUpgraded = (versions) => 'deviceName' in versions[0];
@@ -15,10 +16,10 @@ const isUpgraded = (versions) => 'deviceName' in versions[0];
 function upgradeDraft(row, versions) {
   const { openedVersionIds, ...draft } = row.value;
   const openedIds = openedVersionIds.map(toVersionId);
-  return {
-    ...row,
-    value: { ...draft, openedVersions: versions.filter(({ id }) => openedIds.includes(id)) },
-  };
+  const openedVersions = versions.filter(
+    ({ id, kind }) => kind !== 'schedule' && openedIds.includes(getSourceId(id)),
+  );
+  return { ...row, value: { ...draft, openedVersions } };
 }
 
 /** Without a revision, the next sync merges the cloud copy, whichever format that has. */
@@ -27,7 +28,7 @@ function upgradeSyncState(row) {
   return { ...row, value: { isEnabled, lastSyncAt, canReplaceBlob, logKeys: [] } };
 }
 
-/** Splits the record into partitions, and shortens its version ids. */
+/** Converts the record's versions and splits them into partitions. */
 export async function migrateToVersion2({ readRows }) {
   const entryRows = [
     ...(await readRows('recordSchedule')),
@@ -39,7 +40,7 @@ export async function migrateToVersion2({ readRows }) {
   const draftRows = (await readRows('recordDrafts')).filter(({ value }) => value.openedVersionIds);
   const syncRows = (await readRows('sync')).filter(({ value }) => 'syncedEditCount' in value);
 
-  const versionLists = entryRows.map(({ value }) => value.map(upgradeVersion));
+  const versions = upgradeVersions(entryRows.flatMap(({ value }) => value));
   const supersededIds = supersededIdRows.flatMap(({ value }) => value).map(toVersionId);
   const unsentEditCount =
     (headerRows[0]?.value.editCount ?? 0) - (syncRows[0]?.value.syncedEditCount ?? 0);
@@ -50,10 +51,10 @@ export async function migrateToVersion2({ readRows }) {
 
   return {
     puts: [
-      ...versionLists.map(buildEntryRow),
+      ...[...groupByEntryId(versions).values()].map(buildEntryRow),
       ...buildSupersededIdRows(ENTRIES_PARTITION, supersededIds),
       ...partitionStates.map(buildPartitionRow),
-      ...draftRows.map((row) => upgradeDraft(row, versionLists.flat())),
+      ...draftRows.map((row) => upgradeDraft(row, versions)),
       ...syncRows.map(upgradeSyncState),
     ],
     deletes: [...entryRows, ...supersededIdRows, ...headerRows].map(({ collection, id }) => ({

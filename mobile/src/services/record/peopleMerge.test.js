@@ -1,6 +1,6 @@
 import { declinePeopleMerge, mergePeople } from './peopleMerge';
 import {
-  addChildWithReminder,
+  addChildWithSchedule,
   getEntries,
   listPairs,
   listValues,
@@ -8,7 +8,7 @@ import {
 } from '../../../test/factories/duplicatePeople';
 import {
   addEntry,
-  buildPlanItem,
+  buildDosage,
   buildRevision,
   buildVersion,
   editEntry,
@@ -19,8 +19,9 @@ import {
 import {
   addReminder,
   buildMark,
-  buildMedicationReminder,
-  buildPlanItemReminder,
+  addSchedule,
+  editDosage,
+  onWeekdays,
   buildVaccinationReminder,
   listTodaysAgenda,
 } from '../../../test/factories/reminders';
@@ -29,6 +30,7 @@ import { launchSyncedDevice, readDocument, syncDevices } from '../../../test/syn
 import { listLogDeletions } from '../../domain/record/deletions';
 import { SELF_PERSON_ID, listEntries } from '../../domain/record/entries';
 import { getLogPartition } from '../../domain/record/partitions';
+import { listAgenda } from '../../domain/reminders/agenda';
 import { toCalendarDate } from '../../utils/dates';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
@@ -45,8 +47,8 @@ describe('on one phone', () => {
 
   async function addPair(keptFields, duplicateFields) {
     return [
-      await addChildWithReminder(services, 'a', keptFields),
-      await addChildWithReminder(services, 'b', duplicateFields),
+      await addChildWithSchedule(services, 'a', keptFields),
+      await addChildWithSchedule(services, 'b', duplicateFields),
     ];
   }
 
@@ -61,12 +63,14 @@ describe('on one phone', () => {
     expect(listPairs(services)).toHaveLength(expectedCount);
   });
 
-  it('makes no offer while a reminder of the pair is disputed', async () => {
-    const [, { reminder }] = await addPair();
-    const [version] = reminder.versions;
-    await editEntry(services, reminder, { dose: '2 tablets' });
+  it('makes no offer while a schedule of the pair is disputed', async () => {
+    const [, { schedule }] = await addPair();
+    const [version] = schedule.versions;
+    await editDosage(services, schedule, { amount: '2 tablets' });
 
-    await mergeVersions(services, [buildRevision(version, { dose: '3 tablets' })]);
+    await mergeVersions(services, [
+      buildRevision(version, { dosage: buildDosage({ amount: '3 tablets' }) }),
+    ]);
 
     expect(listPairs(services)).toEqual([]);
   });
@@ -138,7 +142,7 @@ describe('on one phone', () => {
   });
 
   it('keeps medicines of different strengths apart', async () => {
-    await addPair({}, { medicine: { strength: '5 mg' }, reminder: { isActive: false } });
+    await addPair({}, { medicine: { strength: '5 mg' }, schedule: { stoppedOn: '2020-06-01' } });
 
     await mergeFirstPair(services);
 
@@ -146,33 +150,51 @@ describe('on one phone', () => {
   });
 
   it('lists a dose once that both were reminded of', async () => {
-    await addPair({}, { reminder: { dose: '1 Tablet', startDate: '2020-02-02' } });
+    await addPair({}, { schedule: { amount: '1 Tablet', startDate: '2020-02-02' } });
 
     await mergeFirstPair(services);
 
     expect(listTodaysAgenda(services)).toMatchObject([{ personId: 'a' }]);
   });
 
-  it('keeps a further reminder that only the duplicate has', async () => {
+  it('keeps a further schedule that only the duplicate has', async () => {
     const [, { medicine }] = await addPair();
-    const fields = { personId: 'b', refId: medicine.id, times: ['20:00'], startDate: '2020-01-01' };
-    await addReminder(services, buildMedicationReminder(fields));
+    const fields = {
+      personId: 'b',
+      medicineId: medicine.id,
+      times: ['20:00'],
+      startDate: '2020-01-01',
+    };
+    await addSchedule(services, fields);
 
     await mergeFirstPair(services);
 
     expect(listTodaysAgenda(services).map(({ time }) => time)).toEqual(['08:00', '20:00']);
   });
 
-  it("points the duplicate's plan to the kept medicine, and reminds once", async () => {
-    const [kept, duplicate] = await addPair({}, { reminder: { isActive: false } });
-    const item = buildPlanItem({ medicineId: duplicate.medicine.id });
-    const plan = await addEntry(services, 'plan', { personId: 'b', items: [item] });
-    await addReminder(services, buildPlanItemReminder({ personId: 'b', planId: plan.id, item }));
+  it("points the duplicate's schedule to the kept medicine", async () => {
+    const [kept, duplicate] = await addPair();
 
     await mergeFirstPair(services);
 
-    expect(getEntry(services, plan).value.items).toMatchObject([{ medicineId: kept.medicine.id }]);
-    expect(listTodaysAgenda(services)).toHaveLength(1);
+    expect(getEntry(services, duplicate.schedule).value.medicineId).toBe(kept.medicine.id);
+  });
+
+  it('keeps the one of two equal schedules that notifies', async () => {
+    await addPair({ schedule: { isNotifying: false } }, {});
+
+    await mergeFirstPair(services);
+
+    expect(listTodaysAgenda(services)).toMatchObject([{ isNotifying: true }]);
+  });
+
+  it("keeps the earlier days of the duplicate's schedule", async () => {
+    await addPair({ schedule: { startDate: '2021-01-01' } }, {});
+
+    await mergeFirstPair(services);
+
+    const items = listAgenda(getEntries(services), { date: '2020-06-01', now: new Date() });
+    expect(items).toMatchObject([{ personId: 'a', status: 'unrecorded' }]);
   });
 
   it('keeps an appointment once that both have', async () => {
@@ -186,10 +208,10 @@ describe('on one phone', () => {
   });
 
   it.each([
-    { reminder: { dose: '2 tablets' } },
-    { reminder: { times: ['08:30'] } },
-    { reminder: { weekdays: [1] } },
-    { reminder: { endDate: '2099-01-01' } },
+    { schedule: { amount: '2 tablets' } },
+    { schedule: { times: ['08:30'] } },
+    { schedule: onWeekdays(1) },
+    { schedule: { endDate: '2099-01-01' } },
     { medicine: { strength: '5 mg' } },
   ])('refuses dosages that differ by %j', async (duplicateFields) => {
     await addPair({}, duplicateFields);
@@ -226,7 +248,7 @@ describe('on one phone', () => {
   it("removes the duplicate's marks when the kept person is deleted", async () => {
     await addPair();
     const date = toCalendarDate(new Date());
-    await addEntry(services, 'doseLog', buildMark({ personId: 'b', date }));
+    await addEntry(services, 'intake', buildMark({ personId: 'b', date }));
     await mergeFirstPair(services);
 
     await services.record.deleteEntries('person', ['a']);
@@ -235,7 +257,7 @@ describe('on one phone', () => {
       supersededIds: [],
     });
 
-    expect(listValues(services, 'doseLog')).toEqual([]);
+    expect(listValues(services, 'intake')).toEqual([]);
   });
 });
 
@@ -246,8 +268,8 @@ describe('on two phones', () => {
   beforeEach(async () => {
     first = await launchSyncedDevice();
     second = await launchSyncedDevice(first.syncServer);
-    await addChildWithReminder(first, 'a', { person: { allergies: 'Penicillin' } });
-    await addChildWithReminder(second, 'b', { person: { allergies: 'Nuts' } });
+    await addChildWithSchedule(first, 'a', { person: { allergies: 'Penicillin' } });
+    await addChildWithSchedule(second, 'b', { person: { allergies: 'Nuts' } });
     await syncDevices(first, second, first);
   });
 

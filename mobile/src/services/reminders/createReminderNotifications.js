@@ -1,14 +1,12 @@
 import { getLogPartition } from '../../domain/record/partitions';
 import { listAppointmentEvents, listCheckupEvents } from '../../domain/reminders/dateNotifications';
 import { buildDoseNotifications } from '../../domain/reminders/doseNotifications';
-import { listMarks } from '../../domain/reminders/doses';
-import { listPossibleSchedules } from '../../domain/reminders/reminderOptions';
 import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { subscribeToSelection } from '../../utils/subscribeToSelection';
 
 /** @returns {import('../notifications/createNotificationScheduler').NotificationSource} */
-export function createReminderNotifications({ record }) {
+export function createReminderNotifications({ preferences, record }) {
   // After a change of the clock, `dates` can lie in a month that the launch did not load. Loading it
   // changes `entries`, which schedules again. After a failure, its marked doses notify once too often.
   function loadMissingMonths(dates) {
@@ -22,11 +20,9 @@ export function createReminderNotifications({ record }) {
     const { entries, isScheduleLoaded } = record.store.getState();
     if (!isScheduleLoaded) return null;
     const today = toCalendarDate(now);
-    const yesterday = addCalendarDays(today, -1);
-    loadMissingMonths([yesterday, today]);
-    const schedules = listPossibleSchedules(entries);
-    const marks = listMarks(entries, yesterday);
-    const doseNotifications = buildDoseNotifications({ schedules, marks }, now);
+    loadMissingMonths([addCalendarDays(today, -1), addCalendarDays(today, 1)]);
+    const { isFollowUpEnabled } = preferences.store.getState();
+    const doseNotifications = buildDoseNotifications(entries, { now, isFollowUpEnabled });
     return {
       ...doseNotifications,
       events: listAppointmentEvents(entries),
@@ -37,8 +33,13 @@ export function createReminderNotifications({ record }) {
     };
   }
 
-  return {
-    buildNotifications,
-    subscribe: (listener) => subscribeToSelection(record.store, (state) => state.entries, listener),
-  };
+  function subscribe(listener) {
+    const unsubscribers = [
+      subscribeToSelection(record.store, (state) => state.entries, listener),
+      subscribeToSelection(preferences.store, (state) => state.isFollowUpEnabled, listener),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return { buildNotifications, subscribe };
 }

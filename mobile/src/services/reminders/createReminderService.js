@@ -1,26 +1,29 @@
-import { getActiveSince } from '../../domain/record/schedules';
-import { toCalendarDate } from '../../utils/dates';
+import { isCurrentDose } from '../../domain/reminders/agenda';
+import { copyMedicine } from '../../domain/reminders/intakes';
 
-/** Reminders and the dose log, which are entries of the health record. */
+/** Appointments and the marks of doses, which are entries of the health record. */
 export function createReminderService({ record }) {
-  /** Takes a record entry with its new `value`. A new reminder needs only the `value`. */
-  async function saveReminder({ id, value, versions }) {
-    const previousValue = record.store.getState().entries.reminder.get(id)?.value;
-    const activeSince = getActiveSince(previousValue, value, toCalendarDate(new Date()));
-    return record.saveEntry({
-      kind: 'reminder',
-      entryId: id,
-      value: { ...value, activeSince },
-      openedVersions: versions,
-    });
+  /** Takes a record entry with its new `value`. A new appointment needs only the `value`. */
+  function saveReminder({ kind = 'reminder', id, value, versions }) {
+    return record.saveEntry({ kind, entryId: id, value, openedVersions: versions });
   }
 
   // Each mark is a new entry, so marks from two phones never conflict.
   async function addMark(dose, { status, snoozedUntil = null }) {
-    const markedAt = new Date().toISOString();
+    const { scheduleId, doseId, medicineId, date, time, amount } = dose;
+    const now = new Date();
     await record.saveEntry({
-      kind: 'doseLog',
-      value: { ...dose, status, markedAt, snoozedUntil },
+      kind: 'intake',
+      value: {
+        ...copyMedicine(record.store.getState().entries, medicineId, date),
+        date,
+        status,
+        amount,
+        takenAt: status === 'taken' && isCurrentDose(dose, now) ? now.toISOString() : null,
+        markedAt: now.toISOString(),
+        snoozedUntil,
+        occurrence: { scheduleId, doseId, time },
+      },
     });
   }
 
@@ -28,7 +31,7 @@ export function createReminderService({ record }) {
   function undoMark(dose, mark = dose.mark) {
     const marks = mark.status === 'snoozed' ? dose.marks : [mark];
     return record.deleteEntries(
-      'doseLog',
+      'intake',
       marks.map(({ id }) => id),
     );
   }

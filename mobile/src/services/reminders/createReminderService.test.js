@@ -1,15 +1,14 @@
-import { addEntry, buildPlanItem, getEntry } from '../../../test/factories/record';
-import {
-  addMedicationReminder,
-  buildPlanItemReminder,
-  listTodaysAgenda,
-} from '../../../test/factories/reminders';
+import { format } from 'date-fns/format';
+
+import { editEntry, getEntry } from '../../../test/factories/record';
+import { addSchedule, listTodaysAgenda } from '../../../test/factories/reminders';
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
-import { getPlanItemReminderId } from '../../domain/record/schedules';
+import { listAgenda } from '../../domain/reminders/agenda';
 
 let firstDevice;
 let secondDevice;
 
+const formatLocalTime = (instant) => format(instant, 'yyyy-MM-dd HH:mm');
 const getDose = (device) => listTodaysAgenda(device)[0];
 const markDose = (device, status) => device.reminders.markDose(getDose(device), status);
 const syncBothDevices = () => syncDevices(firstDevice, secondDevice, firstDevice);
@@ -24,7 +23,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('a dose on two phones', () => {
   beforeEach(async () => {
-    await addMedicationReminder(firstDevice);
+    await addSchedule(firstDevice);
     await syncBothDevices();
   });
 
@@ -43,7 +42,7 @@ describe('a dose on two phones', () => {
 
     await syncBothDevices();
 
-    const logEntries = [...firstDevice.record.store.getState().entries.doseLog.values()];
+    const logEntries = [...firstDevice.record.store.getState().entries.intake.values()];
     expect(logEntries.map(({ isConflicted }) => isConflicted)).toEqual([false, false]);
   });
 
@@ -70,18 +69,40 @@ describe('a dose on two phones', () => {
   });
 });
 
-it('keeps one reminder when two phones switch on the same plan item', async () => {
-  const medicine = await addEntry(firstDevice, 'medicine');
-  const item = buildPlanItem({ medicineId: medicine.id });
-  const plan = await addEntry(firstDevice, 'plan', { items: [item] });
-  await syncBothDevices();
-  const id = getPlanItemReminderId(item.id);
-  const value = buildPlanItemReminder({ planId: plan.id, item });
+describe('a mark', () => {
+  let schedule;
 
-  await firstDevice.reminders.saveReminder({ id, value });
-  await secondDevice.reminders.saveReminder({ id, value });
-  await syncBothDevices();
+  const listDay = (date) =>
+    listAgenda(firstDevice.record.store.getState().entries, { date, now: new Date() });
 
-  expect(listTodaysAgenda(firstDevice)).toHaveLength(1);
-  expect(getEntry(firstDevice, { kind: 'reminder', id }).isConflicted).toBe(false);
+  beforeEach(async () => {
+    schedule = await addSchedule(firstDevice, { times: ['20:00'] });
+  });
+
+  it("has the real time if last night's dose is taken after midnight", async () => {
+    jest.setSystemTime(new Date('2027-01-13T01:45'));
+
+    await markDose(firstDevice, 'taken');
+
+    const [{ mark }] = listDay('2027-01-12');
+    expect(formatLocalTime(mark.takenAt)).toBe('2027-01-13 01:45');
+  });
+
+  it('has no time if it is added to an earlier day', async () => {
+    await firstDevice.reminders.markDose(listDay('2027-01-10')[0], 'taken');
+
+    expect(listDay('2027-01-10')).toMatchObject([{ status: 'taken', mark: { takenAt: null } }]);
+  });
+
+  it('has the strength of its day if it is added after a change of strength', async () => {
+    const medicine = getEntry(firstDevice, { kind: 'medicine', id: schedule.value.medicineId });
+    await editEntry(firstDevice, medicine, { strength: '20 mg' });
+
+    await firstDevice.reminders.markDose(listDay('2027-01-10')[0], 'taken');
+
+    expect(listDay('2027-01-10')[0].mark).toMatchObject({
+      medicineName: 'Cetirizine',
+      strength: '10 mg',
+    });
+  });
 });

@@ -327,8 +327,8 @@ describe('when one phone deletes a child', () => {
   beforeEach(async () => {
     child = await addEntry(deviceA, 'person');
     const insulin = await addEntry(deviceA, 'medicine', { personId: child.id, name: 'Insulin' });
-    await addEntry(deviceA, 'reminder', { personId: child.id, refId: insulin.id });
-    await addEntry(deviceA, 'doseLog', { personId: child.id, date: '2027-01-12' });
+    await addEntry(deviceA, 'schedule', { personId: child.id, medicineId: insulin.id });
+    await addEntry(deviceA, 'intake', { personId: child.id, date: '2027-01-12' });
     await syncDevices(deviceA, deviceB);
     await deviceA.record.deleteEntries('person', [child.id]);
   });
@@ -354,7 +354,7 @@ describe('when one phone deletes a child', () => {
 
       for (const device of listDevices()) {
         expect(listMedicines(device)).toEqual(['Insulin']);
-        expect(listFieldValues(device, 'reminder', 'personId')).toEqual([child.id]);
+        expect(listFieldValues(device, 'schedule', 'personId')).toEqual([child.id]);
         expect(listFieldValues(device, 'deletion', 'isRestored')).toEqual([true]);
         expect(await countMarks(device, 'log-2027-01')).toBe(1);
       }

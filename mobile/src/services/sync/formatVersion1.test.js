@@ -19,7 +19,15 @@ it('restores a cloud copy of format version 1', async () => {
 
   const { versions, supersededIds } = await device.record.getSnapshot();
   const kinds = versions.map(({ kind }) => kind).sort();
-  expect(kinds).toEqual(['document', 'medicine', 'person', 'plan', 'reminder', 'vaccination']);
+  expect(kinds).toEqual([
+    'document',
+    'medicine',
+    'person',
+    'plan',
+    'schedule',
+    'schedule',
+    'vaccination',
+  ]);
   expect(supersededIds).toHaveLength(1);
   expect(listFieldValues(device, 'medicine', 'strength')).toEqual(['200 µg']);
   const document = versions.find(({ kind }) => kind === 'document');

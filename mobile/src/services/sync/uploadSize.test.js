@@ -27,7 +27,7 @@ it('uploads the same bytes for a mark in a new record as in one of ten years', a
   const versions = Array.from({ length: 120 }, (_, index) => [
     buildVersion('medicine'),
     buildVersion(
-      'doseLog',
+      'intake',
       buildMark({ date: addCalendarDays('2017-01-15', Math.round(index * 30.4)) }),
     ),
   ]).flat();

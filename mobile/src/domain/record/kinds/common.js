@@ -13,7 +13,7 @@
  * @property {Record<string, string[]>} fieldGroups Properties that are only right together, and so
  *   merge as one field.
  * @property {Record<string, (values: unknown[]) => unknown>} fieldCombiners Settles the unrelated
- *   values of a field that the user did not enter.
+ *   values of a field, or returns undefined to leave them to the user.
  * @property {(value: object, openedValue: object | null, today: string) => object} keepHistory Adds
  *   to a value that is being saved what earlier days need of `openedValue`, which is null if it is new.
  * @property {(value: object) => string[]} listReferencedIds Entries that must exist while it does.

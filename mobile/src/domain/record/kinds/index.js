@@ -2,7 +2,6 @@ import { checkupKind } from './checkup';
 import { PERSONAL_ENTRY } from './common';
 import { deletionKind } from './deletion';
 import { documentKind } from './document';
-import { doseLogKind } from './doseLog';
 import { intakeKind } from './intake';
 import { invoiceKind } from './invoice';
 import { medicineKind } from './medicine';
@@ -23,7 +22,6 @@ export const KINDS = {
   document: documentKind,
   checkup: checkupKind,
   reminder: reminderKind,
-  doseLog: doseLogKind,
   schedule: scheduleKind,
   intake: intakeKind,
   invoice: invoiceKind,

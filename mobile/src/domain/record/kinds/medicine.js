@@ -10,6 +10,7 @@ import {
   requiredTextSchema,
 } from '../fieldSchemas';
 import { createFieldDescribers, listFileNames } from '../fieldTexts';
+import { keepStrengthHistory, uniteFormerStrengths } from '../strengths';
 
 const TEXT_FIELDS = ['name', 'strength', 'form', 'notes'];
 
@@ -25,9 +26,15 @@ export const medicineKind = {
     /** Counts only while the medicine has no schedule, since each of those is stopped by itself. */
     stoppedOn: calendarDateSchema.nullish(),
     attachments: attachmentsSchema,
+    /** Each strength that was replaced on the day `replacedOn`, oldest first. */
+    formerStrengths: z
+      .array(z.looseObject({ strength: z.string(), replacedOn: calendarDateSchema }))
+      .optional(),
   }),
   hasDependents: true,
   listFields: ['attachments'],
+  fieldCombiners: { formerStrengths: uniteFormerStrengths },
+  keepHistory: keepStrengthHistory,
   listSearchTexts: (value) => [...TEXT_FIELDS.map((name) => value[name]), ...listFileNames(value)],
   sections: ['medicine'],
   getName: ({ name }) => name,

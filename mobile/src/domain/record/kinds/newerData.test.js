@@ -31,8 +31,8 @@ it.each([
   ['medicine', 'notes', null],
   ['plan', 'validTo', null],
   ['person', 'allergies', null],
-  ['reminder', 'endDate', null],
-  ['doseLog', 'snoozedUntil', null],
+  ['schedule', 'planId', null],
+  ['intake', 'snoozedUntil', null],
 ])('reads a %s without %s with the default', (kind, fieldName, expectedValue) => {
   expect(buildEntryWithout(kind, fieldName).value[fieldName]).toEqual(expectedValue);
 });

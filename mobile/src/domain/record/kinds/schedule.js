@@ -1,7 +1,7 @@
 import { PERSONAL_ENTRY } from './common';
 import { uniteLists } from './person';
 import { describeDates, describeWholeDosage } from '../describeDosage';
-import { keepDosageHistory, uniteHistories } from '../dosageHistory';
+import { combineStops, keepDosageHistory, uniteHistories } from '../dosageHistory';
 import { formatMedicineName } from '../fieldTexts';
 import { scheduleSchema } from '../scheduleSchemas';
 
@@ -47,6 +47,7 @@ export const scheduleKind = {
   isLoadedFirst: true,
   fieldGroups: { dosage: ['personId', 'medicineId', 'dosage'] },
   fieldCombiners: {
+    dosage: combineStops,
     history: uniteHistories,
     compatibleIds: uniteLists,
     planIndex: (indexes) => Math.min(...indexes),
