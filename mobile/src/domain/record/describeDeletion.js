@@ -16,6 +16,8 @@ export function describeDeletion(entries, entry, t) {
     dependentEntries.filter((dependent) => getSection(dependent) === section).length;
   const counts = {
     ...Object.fromEntries(SECTIONS.map((section) => [section, countDependents(section)])),
+    planItem: dependentEntries.filter(({ value }) => value.planId && value.medicineId === entry.id)
+      .length,
     checkup: countDependents('checkup'),
     reminder: countDependents('reminder') + countDependents('schedule'),
     file: deletedEntries.flatMap(({ value }) => value.attachments ?? []).length,

@@ -41,7 +41,7 @@ it('deletes a medicine with its schedules, and keeps the rest of its plan', () =
 
 it.each([
   ['a person', person, ['2 medicines', '1 medication plan', '1 X-ray', '3 reminders', '1 file']],
-  ['a medicine', inhaler, ['2 reminders']],
+  ['a medicine', inhaler, ['1 item of a medication plan', '2 reminders']],
   ['a plan', plan, ['2 reminders']],
   ['an unused medicine', otherPersonsMedicine, []],
 ])('counts the dependent entries of %s', (_name, entry, expectedLines) => {

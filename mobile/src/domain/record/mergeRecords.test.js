@@ -5,7 +5,6 @@ import { isAheadOfRemote, mergeRecords } from './mergeRecords';
 import { createEntry } from './versions';
 import {
   buildAuthor,
-  buildPlanItem,
   buildRevision,
   buildVersion,
   createVersionId,
@@ -67,17 +66,20 @@ it('restores the deleted person of a new entry, without an entry that was delete
   expect(merged.supersededIds).not.toContain(merged.versions[1].id);
 });
 
-it('restores the plan, the medicine and the person of a new reminder', () => {
-  const items = [buildPlanItem({ medicineId: medicine.entryId })];
-  const plan = buildVersion('plan', { personId, items });
-  const reminder = buildVersion('reminder', { personId, refId: plan.entryId });
+it('restores the plan, the medicine and the person of a new schedule', () => {
+  const plan = buildVersion('plan', { personId });
+  const schedule = buildVersion('schedule', {
+    personId,
+    medicineId: medicine.entryId,
+    planId: plan.entryId,
+  });
 
   const merged = mergeSnapshots(
     buildSnapshot([], [person, medicine, plan]),
-    buildSnapshot([person, medicine, plan, reminder]),
+    buildSnapshot([person, medicine, plan, schedule]),
   );
 
-  expect(listKinds(merged)).toEqual(['medicine', 'person', 'plan', 'reminder']);
+  expect(listKinds(merged)).toEqual(['medicine', 'person', 'plan', 'schedule']);
 });
 
 describe('when a new entry brings a deleted person back', () => {

@@ -3,7 +3,6 @@ import { waitFor } from '@testing-library/react-native';
 import {
   addEntry,
   buildAttachment,
-  buildPlanItem,
   buildRevision,
   buildVersion,
   editEntry,
@@ -185,10 +184,8 @@ describe('deleting a person', () => {
     person = await addEntry(services, 'person');
     const personId = person.id;
     const medicine = await addEntry(services, 'medicine', { personId });
-    await addEntry(services, 'plan', {
-      personId,
-      items: [buildPlanItem({ medicineId: medicine.id })],
-    });
+    const plan = await addEntry(services, 'plan', { personId });
+    await addEntry(services, 'schedule', { personId, medicineId: medicine.id, planId: plan.id });
     await addEntry(services, 'document', {
       personId,
       attachments: [await storeAttachment(services)],

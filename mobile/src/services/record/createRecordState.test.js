@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
-import { addEntry, buildPlanItem, getEntry, mergeVersions } from '../../../test/factories/record';
+import { addEntry, getEntry, mergeVersions } from '../../../test/factories/record';
 import { addSchedule } from '../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { getPartition } from '../../domain/record/partitions';
@@ -32,8 +32,7 @@ async function restartWithPendingLoad() {
 
 it('loads what the reminders need before the rest', async () => {
   const medicine = await addEntry(services, 'medicine');
-  const item = buildPlanItem({ medicineId: medicine.id });
-  const plan = await addEntry(services, 'plan', { items: [item] });
+  const plan = await addEntry(services, 'plan');
   await addSchedule(services, { planId: plan.id, medicineId: medicine.id });
   const vaccination = await addEntry(services, 'vaccination');
 

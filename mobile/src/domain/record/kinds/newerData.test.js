@@ -4,7 +4,7 @@ import {
   buildAuthor,
   buildEntries,
   buildEntry,
-  buildPlanItem,
+  buildDosage,
   buildVersion,
 } from '../../../../test/factories/record';
 import { buildDeletion, buildSave, listEntryChanges } from '../edits';
@@ -45,15 +45,15 @@ it('keeps an unknown field through an edit', () => {
   expect(value).toMatchObject({ strength: '5 mg', colour: 'blue' });
 });
 
-it('keeps an unknown field of a plan item through an edit', () => {
-  const medicine = buildEntry('medicine');
-  const plan = buildEntry('plan', {
-    items: [buildPlanItem({ medicineId: medicine.id, route: 'oral' })],
+it('keeps an unknown field of a dosage through an edit', () => {
+  const medicine = buildEntry('medicine', {}, 'medicine-1');
+  const schedule = buildEntry('schedule', { dosage: buildDosage({ route: 'oral' }) });
+
+  const value = saveFields(buildEntries([self, medicine, schedule]), schedule, {
+    isNotifying: false,
   });
 
-  const value = saveFields(buildEntries([self, medicine, plan]), plan, { validTo: '2030-01-01' });
-
-  expect(value.items[0].route).toBe('oral');
+  expect(value.dosage.periods[0].route).toBe('oral');
 });
 
 it.each([
