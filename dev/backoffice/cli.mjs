@@ -2,6 +2,7 @@ import { program } from 'commander';
 
 import { createBackofficeClient } from '../clients/backoffice.mjs';
 import { addAccountCommands } from './commands/accounts.mjs';
+import { addContractCommands } from './commands/contracts.mjs';
 import { addPartnerCommand } from './commands/partner.mjs';
 import { addStatementCommand } from './commands/statements.mjs';
 import { addSubmissionCommands } from './commands/submissions.mjs';
@@ -28,6 +29,7 @@ try {
     .name('npm run backoffice --')
     .description("Acts as the insurer's back office on the stack that `npm run dev` starts.")
     .addHelpText('after', EXAMPLES);
+  addContractCommands(program, backoffice);
   addAccountCommands(program, backoffice);
   addSubmissionCommands(program, backoffice);
   addStatementCommand(program, backoffice);

@@ -20,6 +20,7 @@ export function createBackofficeClient({ apiUrl, backofficeApiKey }) {
     title = 'Benefit statement',
     issuedAt = format(new Date(), 'yyyy-MM-dd'),
     reimbursementItems = [],
+    replacesId,
     file,
   }) {
     const contract = await getContract(policyNumber);
@@ -28,10 +29,11 @@ export function createBackofficeClient({ apiUrl, backofficeApiKey }) {
       policyNumber,
       title,
       issuedAt,
+      ...(replacesId && { replacesId }),
       reimbursementItems: JSON.stringify(
         reimbursementItems.map(({ description, ...item }) => item),
       ),
-      file: file ?? createStatementPdf({ contract, issuedAt, reimbursementItems }),
+      file: file ?? createStatementPdf({ contract, issuedAt, reimbursementItems, replacesId }),
     });
     return http.post(buildPath('statements'), formData);
   }

@@ -5,15 +5,13 @@ import { buildLetterPages, buildTablePages, getPolicyholderAddress, INSURER } fr
 
 const COLUMNS = [
   { heading: 'Beleg', x: PAGE.left },
-  { heading: 'Rechnung', x: 375, align: 'right' },
-  { heading: 'Eigenanteil', x: 455, align: 'right' },
+  { heading: 'Rechnung', x: 440, align: 'right' },
   { heading: 'Erstattung', x: PAGE.right, align: 'right' },
 ];
 const SIGNATURE_LINES = ['', 'Mit freundlichen Grüßen', `Ihre ${INSURER.name}`];
 
 function buildRow({ description, invoicedCents, reimbursedCents }) {
-  const amounts = [invoicedCents, invoicedCents - reimbursedCents, reimbursedCents];
-  return [description, ...amounts.map(formatCents)];
+  return [description, formatCents(invoicedCents), formatCents(reimbursedCents)];
 }
 
 function buildPages(letterhead, items) {
@@ -29,19 +27,22 @@ function buildPages(letterhead, items) {
     rows: items.map((item, index) => buildRow({ description: `Beleg ${index + 1}`, ...item })),
     totalRow: buildRow({ description: 'Summe', invoicedCents, reimbursedCents }),
     closingLines: [
-      `Wir überweisen ${formatCents(reimbursedCents)} in den nächsten Tagen auf Ihr Konto.`,
+      ...items.flatMap(({ reason }, index) => (reason ? [`Zu Beleg ${index + 1}: ${reason}`] : [])),
+      reimbursedCents < 0
+        ? `Wir verrechnen ${formatCents(-reimbursedCents)} mit Ihrer nächsten Erstattung.`
+        : `Wir überweisen ${formatCents(reimbursedCents)} in den nächsten Tagen auf Ihr Konto.`,
       'Bitte bewahren Sie diese Abrechnung für Ihre Steuererklärung auf.',
       ...SIGNATURE_LINES,
     ],
   });
 }
 
-export function createStatementPdf({ contract, issuedAt, reimbursementItems }) {
+export function createStatementPdf({ contract, issuedAt, reimbursementItems, replacesId }) {
   const letterhead = {
     sender: INSURER,
     recipient: getPolicyholderAddress(contract),
     details: { Versicherungsnummer: contract.policyNumber, Datum: formatDate(parseISO(issuedAt)) },
-    title: 'Leistungsabrechnung',
+    title: replacesId ? 'Korrigierte Leistungsabrechnung' : 'Leistungsabrechnung',
   };
   return renderPdf(buildPages(letterhead, reimbursementItems), 'statement.pdf');
 }

@@ -1,4 +1,6 @@
 // A year of the fully insured family's documents, oldest first. An item is [code, text, cents].
+// The insurer pays the patient's rate on all but `exclusion.cents`. Jonas sends nothing, which
+// keeps his premium refund.
 import {
   AUSTRIAN_PRACTICE,
   DENTIST,
@@ -28,14 +30,12 @@ const SUBMISSION_DEFAULTS = {
   fileFormat: 'jpeg',
   foreign: false,
   status: 'received',
-  reimbursementRate: 1,
 };
 
 export const SUBMISSIONS = [
   {
     daysAgo: 352,
     provider: DENTIST,
-    reimbursementRate: 0.8,
     items: [
       ['0010', 'Eingehende Untersuchung', 1294],
       ['1040', 'Professionelle Zahnreinigung, 28 Zähne', 10136],
@@ -61,7 +61,6 @@ export const SUBMISSIONS = [
   {
     daysAgo: 274,
     provider: RADIOLOGIST,
-    patient: 'Jonas',
     fileFormat: 'pdf',
     items: [
       CONSULTATION,
@@ -74,11 +73,17 @@ export const SUBMISSIONS = [
   {
     daysAgo: 231,
     provider: PHYSIOTHERAPIST,
-    patient: 'Jonas',
-    reimbursementRate: 0.8,
     note: {
-      en: 'Physiotherapy for Jonas after his knee injury.',
-      de: 'Physiotherapie für Jonas nach seiner Knieverletzung.',
+      en: 'Physiotherapy after my knee injury.',
+      de: 'Physiotherapie nach meiner Knieverletzung.',
+    },
+    exclusion: {
+      cents: 9720,
+      reason: {
+        en: 'The heat packs (€97.20) need a prescription.',
+        de: 'Für die Wärmepackungen (97,20 €) fehlt die Verordnung.',
+      },
+      paidDaysAgo: 154,
     },
     items: buildTherapyItems(6),
   },
@@ -151,14 +156,20 @@ export const SUBMISSIONS = [
   {
     daysAgo: 13,
     provider: DENTIST,
-    patient: 'Jonas',
     fileFormat: 'pdf',
-    reimbursementRate: 0.8,
+    exclusion: {
+      cents: 12_000,
+      reason: {
+        en: 'The shade matching (€120.00) is not part of your tariff.',
+        de: 'Die Farbanpassung (120,00 €) ist in Ihrem Tarif nicht enthalten.',
+      },
+    },
     items: [
       ['0090', 'Infiltrationsanästhesie', 776],
       ['2170', 'Keramikinlay, Zahn 36', 22107],
       ['2197', 'Adhäsive Befestigung', 1682],
-      ['§ 9', 'Zahntechnische Leistungen', 34860],
+      ['§ 9', 'Zahntechnische Leistungen', 22860],
+      ['§ 9', 'Individuelle Farbanpassung', 12000],
     ],
   },
   {
@@ -179,8 +190,6 @@ export const SUBMISSIONS = [
   {
     daysAgo: 7,
     provider: PHYSIOTHERAPIST,
-    patient: 'Jonas',
-    reimbursementRate: 0.8,
     items: buildTherapyItems(10),
   },
   {
@@ -202,15 +211,17 @@ export const SUBMISSIONS = [
 ].map((submission) => ({ ...SUBMISSION_DEFAULTS, ...submission }));
 
 export const STATEMENT_TITLE = { en: 'Benefit statement', de: 'Leistungsabrechnung' };
+export const CORRECTION_LABEL = { en: 'corrected', de: 'korrigiert' };
 
-// A statement settles the invoices and prescriptions received since the previous one.
+// A statement settles the invoices and prescriptions received since the previous one. With
+// `replacesDaysAgo`, it corrects a statement of that day that paid half as much.
 export const STATEMENTS = [
   { daysAgo: 343, read: true },
   { daysAgo: 311, read: true },
   { daysAgo: 266, read: true },
   { daysAgo: 222, read: true },
   { daysAgo: 154, read: true },
-  { daysAgo: 118, read: true },
+  { daysAgo: 118, read: true, replacesDaysAgo: 122 },
   { daysAgo: 78, read: true },
   { daysAgo: 8, read: true },
   { daysAgo: 5, read: false },

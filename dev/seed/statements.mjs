@@ -3,7 +3,8 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 
-import { STATEMENT_TITLE, STATEMENTS } from './history.mjs';
+import { FAMILY_COVERAGE } from './contracts.mjs';
+import { CORRECTION_LABEL, STATEMENT_TITLE, STATEMENTS } from './history.mjs';
 import { deriveId } from './ids.mjs';
 import { sumItemCents } from '../documents/invoice.mjs';
 
@@ -27,33 +28,79 @@ function isSettledBy(statement, submission) {
   );
 }
 
-function buildReimbursementItem({ id, provider, items, reimbursementRate }) {
+function applyRate(cents, { patient }) {
+  const insured = FAMILY_COVERAGE.coInsuredPersons.find(({ givenName }) => givenName === patient);
+  return Math.round((cents * (insured ?? FAMILY_COVERAGE).tariff.coveragePercent) / 100);
+}
+
+function buildPayment(submission, language) {
+  const { id, provider, items, exclusion } = submission;
   const invoicedCents = sumItemCents(items);
   return {
     submissionId: id,
     description: provider.name,
     invoicedCents,
-    reimbursedCents: Math.round(invoicedCents * reimbursementRate),
+    reimbursedCents: applyRate(invoicedCents - (exclusion?.cents ?? 0), submission),
+    reason: exclusion?.reason[language],
   };
 }
 
-export async function seedStatements(
-  { backoffice, database, policyholder, language },
-  submissions,
-) {
+function buildFurtherPayment(submission) {
+  return {
+    submissionId: submission.id,
+    description: `${submission.provider.name}, Nachzahlung`,
+    invoicedCents: 0,
+    reimbursedCents: applyRate(submission.exclusion.cents, submission),
+  };
+}
+
+function listItems(statement, submissions, language) {
+  return [
+    ...submissions
+      .filter((submission) => isSettledBy(statement, submission))
+      .map((submission) => buildPayment(submission, language)),
+    ...submissions
+      .filter(({ exclusion }) => exclusion?.paidDaysAgo === statement.daysAgo)
+      .map(buildFurtherPayment),
+  ];
+}
+
+const halvePayment = (item) => ({ ...item, reimbursedCents: Math.round(item.reimbursedCents / 2) });
+
+async function postStatement({ backoffice, database, policyholder }, statement) {
+  const { id, read } = statement;
+  const postedAt = getPostedAt(statement);
+  await backoffice.postStatement({
+    ...statement,
+    policyNumber: policyholder.policyNumber,
+    issuedAt: format(postedAt, 'yyyy-MM-dd'),
+  });
+  if (read) await policyholder.api.patch(`/statements/${id}`, { read: true });
+  await database.query('UPDATE statements SET posted_at = $2 WHERE id = $1', [id, postedAt]);
+}
+
+export async function seedStatements(seedContext, submissions) {
+  const { policyholder, language } = seedContext;
   for (const [index, statement] of STATEMENTS.entries()) {
     const id = deriveId(policyholder.policyNumber, 'statement', index);
-    const postedAt = getPostedAt(statement);
-    await backoffice.postStatement({
+    const title = buildTitle(statement, language);
+    const reimbursementItems = listItems(statement, submissions, language);
+    const replacesId = statement.replacesDaysAgo && deriveId(id, 'replaced');
+    if (replacesId) {
+      await postStatement(seedContext, {
+        ...statement,
+        id: replacesId,
+        title,
+        daysAgo: statement.replacesDaysAgo,
+        reimbursementItems: reimbursementItems.map(halvePayment),
+      });
+    }
+    await postStatement(seedContext, {
+      ...statement,
       id,
-      policyNumber: policyholder.policyNumber,
-      title: buildTitle(statement, language),
-      issuedAt: format(postedAt, 'yyyy-MM-dd'),
-      reimbursementItems: submissions
-        .filter((submission) => isSettledBy(statement, submission))
-        .map(buildReimbursementItem),
+      title: replacesId ? `${title} (${CORRECTION_LABEL[language]})` : title,
+      reimbursementItems,
+      replacesId,
     });
-    if (statement.read) await policyholder.api.patch(`/statements/${id}`, { read: true });
-    await database.query('UPDATE statements SET posted_at = $2 WHERE id = $1', [id, postedAt]);
   }
 }

@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
 import { activateAccount, registerPolicyholder } from '../../dev/clients/policyholder.mjs';
-import { PASSWORD } from '../../dev/seed/contracts.mjs';
+import { FAMILY_COVERAGE, PASSWORD } from '../../dev/seed/contracts.mjs';
 import { test as baseTest, expect } from '../support/fixtures.mjs';
 import { spawnScript } from '../support/script.mjs';
+
+const POLICYHOLDER = ['--given-name', 'Lena', '--surname', 'Koch', '--birth-date', '1990-05-17'];
 
 const test = baseTest.extend({
   runCommand: async ({ endpoints }, provide) => {
@@ -25,11 +27,35 @@ const test = baseTest.extend({
 });
 
 test('contract accepts an unquoted policy number', async ({ runCommand, backoffice }) => {
-  const policyholder = ['--given-name', 'Lena', '--surname', 'Koch', '--birth-date', '1990-05-17'];
-
-  await runCommand('contract', 'KV', '0100', '0200', ...policyholder);
+  await runCommand('contract', 'KV', '0100', '0200', ...POLICYHOLDER);
 
   expect(await backoffice.getContract('KV 0100 0200')).toMatchObject({ surname: 'Koch' });
+});
+
+test('contract sets the last day of cover and the tariff', async ({ runCommand, backoffice }) => {
+  const options = ['--ends-on', '2027-12-31', '--tariff', 'Komfort 600:100:0:600:900,50'];
+
+  await runCommand('contract', 'KV 0100 0300', ...POLICYHOLDER, ...options);
+
+  expect(await backoffice.getContract('KV 0100 0300')).toMatchObject({
+    endsOn: '2027-12-31',
+    tariff: { coveragePercent: 100, deductibleCents: 60_000, premiumRefundCents: 90_050 },
+  });
+});
+
+test('insure and uninsure change one co-insured person', async ({
+  runCommand,
+  createContract,
+  backoffice,
+}) => {
+  const { policyNumber } = await createContract(FAMILY_COVERAGE);
+  const baby = ['--id', 'P-05', '--given-name', 'Ida', '--birth-date', '2026-12-01'];
+
+  await runCommand('insure', policyNumber, ...baby, '--tariff', 'Komfort 20:20:80');
+  await runCommand('uninsure', policyNumber, '--id', 'P-02');
+
+  const { coInsuredPersons } = await backoffice.getContract(policyNumber);
+  expect(coInsuredPersons.map(({ id }) => id)).toEqual(['P-03', 'P-04', 'P-05']);
 });
 
 test('letters prints access data that activates the account', async ({
@@ -139,6 +165,23 @@ test('statement links a reimbursement to the submission', async ({
 
   const { reimbursement } = await policyholder.api.get(`/submissions/${submission.id}`);
   expect(reimbursement).toMatchObject({ invoicedCents: 18550, reimbursedCents: 14840 });
+});
+
+test('statement replaces the statement whose id it printed', async ({
+  runCommand,
+  policyholder,
+  submission,
+}) => {
+  await policyholder.enableMailbox(policyholder.email);
+  const postStatement = (...options) =>
+    runCommand('statement', policyholder.policyNumber, ...options);
+  const { stdout } = await postStatement('--item', `100:90:${submission.reference}`);
+  const [id] = stdout.match(/[\da-f-]{36}/);
+
+  await postStatement('--replaces', id, '--item', `100:80:${submission.reference}:Rate: 80%`);
+
+  const { reimbursement } = await policyholder.api.get(`/submissions/${submission.id}`);
+  expect(reimbursement.items).toMatchObject([{ reimbursedCents: 8000, reason: 'Rate: 80%' }]);
 });
 
 test('statement reports delivery by post when the mailbox is off', async ({

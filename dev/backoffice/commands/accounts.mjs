@@ -1,5 +1,3 @@
-import { Option } from 'commander';
-
 import { createPolicyNumberArgument } from './arguments.mjs';
 import { formatTable } from '../formatTable.mjs';
 
@@ -23,39 +21,6 @@ function printAccount({ policyNumber, status }) {
 }
 
 export function addAccountCommands(program, backoffice) {
-  program
-    .command('contract')
-    .description('add or replace a contract')
-    .addArgument(createPolicyNumberArgument())
-    .requiredOption('--given-name <name>', "the policyholder's given name")
-    .requiredOption('--surname <name>', "the policyholder's surname")
-    .requiredOption('--birth-date <date>', 'as YYYY-MM-DD')
-    .option('--street <street>', 'with house number', 'Königstraße 1')
-    .option('--postcode <postcode>', 'five digits', '01097')
-    .option('--city <city>', 'town or city', 'Dresden')
-    .addOption(
-      new Option('--type <type>', 'the contract type')
-        .choices(['full', 'supplementary', 'abroadOnly'])
-        .default('full'),
-    )
-    .option('--ends-on <date>', 'the last day of cover, as YYYY-MM-DD')
-    .option('--no-telemed', 'exclude online doctor visits from a full contract')
-    .action(async (policyNumber, { type, telemed, ...policyholder }) => {
-      await backoffice.putContract({
-        ...policyholder,
-        policyNumber,
-        contractType: type,
-        telemedEligible: type === 'full' && telemed,
-      });
-      const details = [
-        policyNumber,
-        policyholder.surname,
-        policyholder.birthDate,
-        policyholder.postcode,
-      ];
-      console.log(`Saved the contract. Register with: ${details.join(', ')}`);
-    });
-
   program
     .command('letters')
     .description('print the pending letters with access data')

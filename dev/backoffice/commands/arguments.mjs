@@ -13,3 +13,10 @@ export function createPolicyNumberArgument() {
 export function resolveUserPath(userPath) {
   return path.resolve(process.env.INIT_CWD ?? '.', userPath);
 }
+
+/** Returns null unless `euros` is an amount such as 185.50 or -5,47. */
+export function parseCents(euros) {
+  return /^-?\d+([.,]\d{1,2})?$/.test(euros)
+    ? Math.round(Number(euros.replace(',', '.')) * 100)
+    : null;
+}

@@ -2,27 +2,21 @@ import { readFileSync } from 'node:fs';
 
 import { InvalidArgumentError } from 'commander';
 
-import { createPolicyNumberArgument, resolveUserPath } from './arguments.mjs';
+import { createPolicyNumberArgument, parseCents, resolveUserPath } from './arguments.mjs';
 import { findSubmissionId } from './submissions.mjs';
-
-const EURO_PATTERN = /^\d+([.,]\d{1,2})?$/;
 
 const DELIVERY_MESSAGES = {
   mailbox: 'The statement is in the mailbox.',
   post: 'The contract has no active mailbox, so the statement must go by post.',
 };
 
-function parseCents(euros) {
-  if (!EURO_PATTERN.test(euros)) {
+function collectItem(value, items = []) {
+  const [invoiced, reimbursed, reference, ...reasonParts] = value.split(':');
+  const [invoicedCents, reimbursedCents] = [invoiced, reimbursed].map(parseCents);
+  if (invoicedCents === null || reimbursedCents === null) {
     throw new InvalidArgumentError('Expected two amounts in euros, such as 185.50:148.40.');
   }
-  return Math.round(Number(euros.replace(',', '.')) * 100);
-}
-
-function collectItem(value, items = []) {
-  const [invoiced, reimbursed, reference] = value.split(':');
-  const amounts = { invoicedCents: parseCents(invoiced), reimbursedCents: parseCents(reimbursed) };
-  return [...items, { ...amounts, reference }];
+  return [...items, { invoicedCents, reimbursedCents, reference, reason: reasonParts.join(':') }];
 }
 
 function readPdf(userPath) {
@@ -34,10 +28,10 @@ function readPdf(userPath) {
   }
 }
 
-async function linkItem(backoffice, { reference, ...amounts }) {
-  if (!reference) return amounts;
+async function linkItem(backoffice, { reference, ...item }) {
+  if (!reference) return item;
   const submissionId = await findSubmissionId(backoffice, reference);
-  return { ...amounts, submissionId, description: `Einreichung ${reference}` };
+  return { ...item, submissionId, description: `Einreichung ${reference}` };
 }
 
 export function addStatementCommand(program, backoffice) {
@@ -49,17 +43,19 @@ export function addStatementCommand(program, backoffice) {
     .option('--issued-at <date>', 'as YYYY-MM-DD (default: today)')
     .option('--file <path>', 'a PDF to post instead of the generated one', readPdf)
     .option(
-      '--item <invoiced:reimbursed[:reference]>',
-      'a reimbursement in euros, with the submission that it settles; repeatable',
+      '--item <invoiced:reimbursed[:reference[:reason]]>',
+      'a reimbursement in euros, with its submission; 0:5.47 pays more and 0:-5.47 reclaims; repeatable',
       collectItem,
     )
-    .action(async (policyNumber, { item: items = [], ...statement }) => {
+    .option('--replaces <id>', 'the id of the statement that this one corrects')
+    .action(async (policyNumber, { item: items = [], replaces, ...statement }) => {
       const reimbursementItems = await Promise.all(items.map((item) => linkItem(backoffice, item)));
-      const { delivery } = await backoffice.postStatement({
+      const { id, delivery } = await backoffice.postStatement({
         ...statement,
         policyNumber,
+        replacesId: replaces,
         reimbursementItems,
       });
-      console.log(DELIVERY_MESSAGES[delivery]);
+      console.log(`${DELIVERY_MESSAGES[delivery]} Its id is ${id}.`);
     });
 }
