@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildMailbox } from './factories/mailbox';
+import { LINK_EXPIRES_AT, buildMailbox } from './factories/mailbox';
 import { buildPdfBytes } from './fakes/PdfView';
 import { launchSignedInServices } from './launchServices';
 import { renderApp } from './renderApp';
 import { renderScreen } from './renderScreen';
-import { getStatementYear } from '../src/domain/mailbox/statements';
+import { getStatementYear, isUnread } from '../src/domain/mailbox/statements';
 
-const countUnread = (statements) => statements.filter(({ read }) => !read).length;
+const countUnread = (statements) => statements.filter(isUnread).length;
 const sumField = (statements, name) => statements.reduce((sum, item) => sum + item[name], 0);
 
 function mockStatementRoutes(server, statements) {
@@ -42,27 +42,39 @@ function mockMailboxRoutes(server, mailbox) {
   server.onGet('/mailbox').reply(() => [200, mailbox]);
   server.onPatch('/mailbox').reply(({ data }) => {
     const { email: pendingEmail = mailbox.pendingEmail, ...changes } = JSON.parse(data);
-    return applyChanges({ ...changes, pendingEmail });
+    return applyChanges({
+      ...changes,
+      pendingEmail,
+      linkExpiresAt: pendingEmail && LINK_EXPIRES_AT,
+    });
   });
-  server.onDelete('/mailbox/pending-email').reply(() => applyChanges({ pendingEmail: null }));
+  server
+    .onPost('/mailbox/pending-email/resend')
+    .reply(() => applyChanges({ linkExpiresAt: LINK_EXPIRES_AT }));
+  server
+    .onDelete('/mailbox/pending-email')
+    .reply(() => applyChanges({ pendingEmail: null, linkExpiresAt: null }));
 }
 
 /**
  * The mocked API serves and changes `statements`, newest first, and the returned `mailbox`.
- * `overrideRoutes(server)` runs before the first request.
+ * `overrideRoutes(server)` and `prepareServices(services)` run before the first request.
  */
 async function launchWithMailbox({
   mailbox: overrides,
   statements = [],
+  account,
   adapters,
   overrideRoutes,
+  prepareServices,
 }) {
-  const services = await launchSignedInServices({ adapters });
+  const services = await launchSignedInServices({ account, adapters });
   const { server } = services.adapters;
   const mailbox = buildMailbox(overrides);
   mockMailboxRoutes(server, mailbox);
   mockStatementRoutes(server, statements);
   overrideRoutes?.(server);
+  await prepareServices?.(services);
   return { services, mailbox };
 }
 

@@ -54,7 +54,6 @@ export function createFormatters(language) {
     /** Omits the cents of a whole amount, and never rounds. */
     formatShortMoney: (cents) =>
       (cents % 100 === 0 ? roundedMoneyFormat : moneyFormat).format(cents / 100),
-    formatRoundedMoney: (cents) => roundedMoneyFormat.format(cents / 100),
     formatByteCount: (byteCount) =>
       byteCount < MEBIBYTE
         ? `${Math.ceil(byteCount / KIBIBYTE)} KB`

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+export const LINK_EXPIRES_AT = '2099-01-01T09:00:00Z';
+
 export function buildMailbox(overrides) {
   return {
     enabled: true,
     email: 'erika@example.org',
     emailVerified: true,
     pendingEmail: null,
-    linkExpiresAt: null,
+    linkExpiresAt: overrides?.pendingEmail ? LINK_EXPIRES_AT : null,
     notifyOnStatement: true,
     notifyOnRejection: true,
     ...overrides,

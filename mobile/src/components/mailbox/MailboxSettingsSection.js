@@ -5,10 +5,12 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 
 import { MailboxSection } from './MailboxSection';
+import { hasLinkExpired } from '../../domain/mailbox/mailbox';
 import { useMailboxMutation } from '../../hooks/mailbox/useMailbox';
 import { useMailboxActivation } from '../../hooks/mailbox/useMailboxActivation';
 import { showToast } from '../../hooks/toasts';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useServices } from '../../hooks/useServices';
 import { CardList } from '../Card';
 import { ListRow } from '../ListRow';
@@ -46,10 +48,11 @@ function MailboxSwitchRow({ isEnabled }) {
 
 export function MailboxSettingsSection() {
   const { t } = useTranslation();
+  const now = useCurrentTime();
   const navigation = useNavigation();
   return (
     <MailboxSection title={t('common.tabs.Mailbox')}>
-      {({ enabled, email, pendingEmail }) => (
+      {({ enabled, email, pendingEmail, linkExpiresAt }) => (
         <CardList>
           <MailboxSwitchRow isEnabled={enabled} />
           {email || !pendingEmail ? (
@@ -64,7 +67,11 @@ export function MailboxSettingsSection() {
             <ListRow
               icon={Clock}
               tone="warning"
-              title={t('mailbox.settings.pending')}
+              title={t(
+                hasLinkExpired({ linkExpiresAt }, now)
+                  ? 'mailbox.expired.title'
+                  : 'mailbox.settings.pending',
+              )}
               subtitle={formatEmail(pendingEmail)}
               onPress={() => navigation.navigate('EmailStatus')}
             />

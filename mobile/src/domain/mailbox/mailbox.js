@@ -7,3 +7,7 @@ export const isMailboxUnused = (mailbox) => !mailbox.enabled && !hasEmailAddress
 /** Whether the server sends an e-mail for each new statement. */
 export const isStatementEmailEnabled = ({ enabled, email, notifyOnStatement }) =>
   enabled && Boolean(email) && notifyOnStatement;
+
+/** Whether the link that confirms `pendingEmail` no longer works. */
+export const hasLinkExpired = ({ linkExpiresAt }, now) =>
+  Boolean(linkExpiresAt) && Date.parse(linkExpiresAt) <= now.getTime();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Check from 'lucide-react-native/icons/check';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +15,20 @@ import { Notice } from '../../components/Notice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { hasLinkExpired } from '../../domain/mailbox/mailbox';
 import { useMailbox, useMailboxMutation } from '../../hooks/mailbox/useMailbox';
 import { showToast } from '../../hooks/toasts';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 
-function PendingEmailView({ mailbox: { email, pendingEmail } }) {
+function PendingEmailView({ mailbox }) {
+  const { email, pendingEmail, linkExpiresAt } = mailbox;
   const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const isExpired = hasLinkExpired(mailbox, useCurrentTime());
+  const keyPrefix = isExpired ? 'mailbox.expired' : 'mailbox.pending';
   const navigation = useNavigation();
   const { resendConfirmation, cancelEmailChange } = useServices().mailbox;
   const resend = useMailboxMutation(resendConfirmation, {
@@ -36,10 +44,10 @@ function PendingEmailView({ mailbox: { email, pendingEmail } }) {
 
   return (
     <EmptyView
-      icon={Send}
-      tone="info"
-      title={t('mailbox.pending.title')}
-      message={t('mailbox.pending.message')}
+      icon={isExpired ? ClockAlert : Send}
+      tone={isExpired ? 'warning' : 'info'}
+      title={t(`${keyPrefix}.title`)}
+      message={t(`${keyPrefix}.message`, { time: formatDateTime(linkExpiresAt) })}
     >
       <CardList>
         <DetailRow label={t('mailbox.settings.pending')} value={pendingEmail} />
@@ -48,7 +56,7 @@ function PendingEmailView({ mailbox: { email, pendingEmail } }) {
       <Column gap="$sm">
         <Button
           variant="outline"
-          label={t('mailbox.pending.resend')}
+          label={t(`${keyPrefix}.resend`)}
           isBusy={resend.isPending}
           onPress={resend.mutate}
         />

@@ -22,6 +22,17 @@ it('asks to confirm the pending address', async () => {
   expect(await screen.findByText('Check your inbox')).toBeVisible();
 });
 
+it('replaces an expired link with a new one', async () => {
+  const { pressButton } = await renderPendingEmail({
+    mailbox: { pendingEmail: PENDING_EMAIL, linkExpiresAt: '2020-01-01T09:00:00Z' },
+  });
+  await screen.findByText('The link has expired');
+
+  await pressButton('Send a new link');
+
+  expect(await screen.findByText('Check your inbox')).toBeVisible();
+});
+
 it('shows the previous address while the new one is pending', async () => {
   await renderPendingEmail();
 

@@ -83,7 +83,9 @@ export function MailboxScreen({ navigation }) {
   const summaryQuery = useStatementSummary();
   const mailbox = mailboxQuery.data;
   const years = summaryQuery.data?.years;
-  const yearTotals = years?.find(({ year }) => year === selectedYear) ?? years?.[0];
+  // A year can have only statements that went by post.
+  const defaultTotals = years?.find(({ mailboxCount }) => mailboxCount > 0);
+  const yearTotals = years?.find(({ year }) => year === selectedYear) ?? defaultTotals;
   const listQuery = useStatements(yearTotals?.year);
 
   const queries = [mailboxQuery, summaryQuery, ...(yearTotals ? [listQuery] : [])];
@@ -94,7 +96,8 @@ export function MailboxScreen({ navigation }) {
 
   function renderEmptyView() {
     if (loadError) return <ErrorView error={loadError} onRetry={refetch} />;
-    return isLoaded ? <EmptyMailboxView mailbox={mailbox} /> : <ListSkeleton />;
+    if (!isLoaded) return <ListSkeleton />;
+    return yearTotals ? null : <EmptyMailboxView mailbox={mailbox} />;
   }
 
   const searchButton = (

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MailboxScreen } from './MailboxScreen';
 import { UNUSED_MAILBOX, buildMailbox, buildStatement } from '../../../test/factories/mailbox';
+import { buildSubmission, serveSubmissions } from '../../../test/factories/submissions';
 import { renderMailboxScreen } from '../../../test/renderMailbox';
 
 const buildTwoYears = () => [
@@ -21,14 +22,70 @@ it('labels only unread statements as new', async () => {
   expect(screen.getByRole('button', { name: /Glasses/ })).not.toHaveTextContent(/New/);
 });
 
-it('shows rounded totals that add up', async () => {
+it('shows exact totals', async () => {
   await renderMailboxScreen(MailboxScreen, {
-    statements: [buildStatement({ invoicedCents: 18_550, reimbursedCents: 14_840 })],
+    statements: [buildStatement({ invoicedCents: 10_049, reimbursedCents: 9950 })],
   });
 
-  expect(await screen.findByText('€186')).toBeVisible();
-  expect(screen.getByText('€148')).toBeVisible();
-  expect(screen.getByText('€38')).toBeVisible();
+  expect(await screen.findByText('€100.49')).toBeVisible();
+  expect(screen.getByText('€99.50')).toBeVisible();
+});
+
+it.each([
+  [{ reimbursedCents: 0 }, 'Nothing reimbursed'],
+  [{ invoicedCents: 0, reimbursedCents: 547 }, 'Further payment of €5.47'],
+  [{ invoicedCents: 0, reimbursedCents: -547 }, '€5.47 reclaimed'],
+  [{ replaced: true }, 'Replaced'],
+])('labels a statement with %j as "%s"', async (fields, expectedText) => {
+  await renderMailboxScreen(MailboxScreen, { statements: [buildStatement(fields)] });
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+describe('with a statement that went by post', () => {
+  const submission = buildSubmission({ postalStatementOn: '2027-01-08' });
+  const renderPostalYear = (statements, mailbox) =>
+    renderMailboxScreen(MailboxScreen, {
+      mailbox,
+      statements,
+      prepareServices: (services) => serveSubmissions(services, [submission]),
+      overrideRoutes: (server) =>
+        server.onGet('/statements/summary').reply(200, {
+          unreadCount: 0,
+          years: [{ year: 2027, mailboxCount: statements.length, postalCount: 1 }],
+          unlinkedItems: [],
+        }),
+    });
+
+  it('says that the totals leave it out', async () => {
+    await renderPostalYear([buildStatement()]);
+
+    expect(await screen.findByText('1 statement went by post')).toBeVisible();
+  });
+
+  it('leads to entering its amount', async () => {
+    const { pressButton, getCurrentRoute } = await renderPostalYear([buildStatement()]);
+    await pressButton('Enter an amount');
+
+    await pressButton(new RegExp(submission.reference));
+
+    expect(getCurrentRoute()).toEqual({ name: 'InsurerPayment', params: { id: submission.id } });
+  });
+
+  it('only explains a mailbox that never had a statement', async () => {
+    await renderPostalYear([], UNUSED_MAILBOX);
+
+    expect(await screen.findByText('Your statements come by post')).toBeVisible();
+    expect(screen.queryByText(/went by post/)).toBeNull();
+  });
+});
+
+it('reports an expired confirmation link', async () => {
+  await renderMailboxScreen(MailboxScreen, {
+    mailbox: { pendingEmail: 'erika@example.com', linkExpiresAt: '2020-01-01T09:00:00Z' },
+  });
+
+  expect(await screen.findByText('The link has expired')).toBeVisible();
 });
 
 it('shows the issue date and no totals for a statement without amounts', async () => {
@@ -37,7 +94,7 @@ it('shows the issue date and no totals for a statement without amounts', async (
   });
 
   expect(await screen.findByText('Issued 4 January 2027')).toBeVisible();
-  expect(screen.queryByText('Your share')).toBeNull();
+  expect(screen.queryByText('Reimbursed')).toBeNull();
 });
 
 it('lists only the selected year', async () => {

@@ -3,20 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { getOwnShareCents } from '../../domain/mailbox/statements';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 const COLUMN_DIVIDER_PROPS = { borderLeftWidth: 1, borderColor: '$border', paddingLeft: '$card' };
 
-/** Invoiced, reimbursed and own share: three columns, or three rows in a compact layout. */
-export function ReimbursementAmounts({ amounts, formatAmount, fontSize }) {
+/** Two columns, or two rows in a compact layout. The difference may be Beihilfe's, so it is left out. */
+export function ReimbursementAmounts({ amounts: { invoicedCents, reimbursedCents } }) {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
   const isCompact = useIsCompactLayout();
   const labeledAmounts = [
-    { name: 'invoiced', cents: amounts.invoicedCents },
-    { name: 'reimbursed', cents: amounts.reimbursedCents },
-    { name: 'ownShare', cents: getOwnShareCents(amounts) },
-  ];
+    invoicedCents > 0 && { name: 'invoiced', cents: invoicedCents },
+    { name: reimbursedCents < 0 ? 'reclaimed' : 'reimbursed', cents: Math.abs(reimbursedCents) },
+  ].filter(Boolean);
 
   return (
     <Column
@@ -27,12 +27,10 @@ export function ReimbursementAmounts({ amounts, formatAmount, fontSize }) {
       borderColor="$border"
     >
       {labeledAmounts.map(({ name, cents }, index) => (
-        <Column key={name} flexGrow={1} {...(!isCompact && index > 0 && COLUMN_DIVIDER_PROPS)}>
+        <Column key={name} {...(!isCompact && { flex: 1, ...(index > 0 && COLUMN_DIVIDER_PROPS) })}>
           <View accessible style={isCompact ? styles.row : styles.column}>
             <Text variant="caption">{t(`mailbox.figures.${name}`)}</Text>
-            <Text variant="figure" {...(!isCompact && { fontSize, lineHeight: fontSize + 6 })}>
-              {formatAmount(cents)}
-            </Text>
+            <Text variant={isCompact ? 'figure' : 'heading'}>{formatMoney(cents)}</Text>
           </View>
         </Column>
       ))}

@@ -4,8 +4,8 @@ import { StatementScreen } from './StatementScreen';
 import { buildStatement } from '../../../test/factories/mailbox';
 import { renderMailboxApp, renderMailboxScreen } from '../../../test/renderMailbox';
 
-async function renderStatement(options) {
-  const statement = buildStatement();
+async function renderStatement({ fields, ...options } = {}) {
+  const statement = buildStatement(fields);
   const view = await renderMailboxScreen(StatementScreen, {
     params: { id: statement.id },
     statements: [statement],
@@ -20,10 +20,28 @@ it('shows the page count', async () => {
   expect(await screen.findByText('Page 1 of 2')).toBeVisible();
 });
 
-it('shows the own share to the cent', async () => {
-  await renderStatement();
+it('has no second view without amounts', async () => {
+  await renderStatement({ fields: { invoicedCents: null, reimbursedCents: null } });
 
-  expect(await screen.findByText('€37.10')).toBeVisible();
+  await screen.findByText('Benefit statement 1');
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
+it('leads from a replaced statement to its replacement', async () => {
+  const replacedById = buildStatement().id;
+  const { pressButton, getCurrentRoute } = await renderStatement({
+    fields: { replaced: true, replacedById },
+  });
+
+  await pressButton('Open the new one');
+
+  expect(getCurrentRoute()).toEqual({ name: 'Statement', params: { id: replacedById } });
+});
+
+it('says that a replacement went by post', async () => {
+  await renderStatement({ fields: { replaced: true } });
+
+  expect(await screen.findByText('The new one went by post.')).toBeVisible();
 });
 
 it("clears the tab's unread count once the PDF is shown", async () => {

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { PostalStatementNotice } from './PostalStatementNotice';
 import { ReimbursementAmounts } from './ReimbursementAmounts';
 import { Row } from '../../components/layout';
 import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
 import { SkeletonBlock } from '../../components/Skeleton';
-import { roundTotals } from '../../domain/mailbox/statements';
-import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
 
 /** The year filter, and the amounts of `yearTotals`, which is the selected one of `years`. */
 export function YearOverview({ years, yearTotals, onSelectYear }) {
   const { t } = useTranslation();
-  const { formatRoundedMoney } = useFormatters();
+  const hasAmounts = yearTotals.invoicedCents > 0 || yearTotals.reimbursedCents !== 0;
 
   // The newest year is selected by default, so only the other years show their unreadCount.
   const options = years.map(({ year, unreadCount }, index) => ({
@@ -31,13 +30,8 @@ export function YearOverview({ years, yearTotals, onSelectYear }) {
         onChange={onSelectYear}
       />
 
-      {yearTotals.invoicedCents > 0 && (
-        <ReimbursementAmounts
-          amounts={roundTotals(yearTotals)}
-          formatAmount={formatRoundedMoney}
-          fontSize={25}
-        />
-      )}
+      {hasAmounts && <ReimbursementAmounts amounts={yearTotals} />}
+      {yearTotals.postalCount > 0 && <PostalStatementNotice yearTotals={yearTotals} />}
     </>
   );
 }

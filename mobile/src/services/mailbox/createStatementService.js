@@ -1,10 +1,14 @@
-import { zStatement, zStatementListPage, zStatementSummary } from '../../api/generated/schemas';
+import {
+  zStatementDetail,
+  zStatementListPage,
+  zStatementSummary,
+} from '../../api/generated/schemas';
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
 
 export function createStatementService({ api }) {
   return {
     fetchSummary: () => api.requestJson(zStatementSummary, { url: '/statements/summary' }),
-    fetchStatement: (id) => api.requestJson(zStatement, { url: `/statements/${id}` }),
+    fetchStatement: (id) => api.requestJson(zStatementDetail, { url: `/statements/${id}` }),
     listStatements: ({ year, cursor }) =>
       api.requestJson(zStatementListPage, { url: '/statements', params: { year, cursor } }),
     searchStatements: ({ query, cursor }) =>

@@ -1,0 +1,12 @@
+import { openTab } from './controls.mjs';
+import { translate } from './translate.mjs';
+
+/** Switches an open statement to its second view. */
+export async function showInvoices(page, count) {
+  await page.getByRole('tab', { name: translate('mailbox.views.invoiceCount', { count }) }).click();
+}
+
+export async function openContract(page, { policyNumber }) {
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: policyNumber }).click();
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '../../components/ActionSheet';
+import { Notice } from '../../components/Notice';
+import { listRowsWithoutPostalAmount } from '../../domain/mailbox/statements';
+import { getProvider } from '../../domain/submissions/labels';
+import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
+import { useFormatters } from '../../hooks/useFormatters';
+import { joinLabels } from '../../utils/joinLabels';
+
+/** Says that the year's totals lack the statements that went by post, and leads to their invoices. */
+export function PostalStatementNotice({ yearTotals: { year, postalCount } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatShortDate } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const rows = listRowsWithoutPostalAmount(useSubmissionRows().countedRows, year);
+  const entry = { label: t('mailbox.postal.enter'), onPress: () => setIsSheetOpen(true) };
+
+  return (
+    <>
+      <Notice
+        tone="info"
+        icon={Mail}
+        title={t('mailbox.postal.title', { count: postalCount })}
+        message={t('mailbox.postal.message', { count: postalCount })}
+        actions={rows.length > 0 ? [entry] : []}
+      />
+      <ActionSheet
+        isOpen={isSheetOpen}
+        title={t('mailbox.postal.question')}
+        actions={rows.map((row) => ({
+          title: getProvider(row) ?? t(`submissions.types.${row.type}`),
+          subtitle: joinLabels(
+            row.reference,
+            t('mailbox.postal.issuedOn', { date: formatShortDate(row.postalStatementOn) }),
+          ),
+          onPress: () => navigation.navigate('InsurerPayment', { id: row.id }),
+        }))}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
