@@ -11,7 +11,7 @@ import { enableSync, expectSyncStatus, openSync, restoreRecord } from './support
 
 const test = baseTest.extend({
   policyholder: async ({ createPolicyholder }, provide) => provide(await createPolicyholder()),
-  proxy: async ({ endpoints }, provide) => {
+  recordingProxy: async ({ endpoints }, provide) => {
     const proxy = await startRecordingProxy(endpoints.apiUrl);
     await provide(proxy);
     proxy.stop();
@@ -91,7 +91,7 @@ test('no request contains a private detail, or anything of an invoice while it i
   createDevice,
   files,
   policyholder,
-  proxy,
+  recordingProxy,
 }) => {
   test.slow();
   const details = {
@@ -109,12 +109,12 @@ test('no request contains a private detail, or anything of an invoice while it i
   const insurerNote = 'Treatment after an accident';
   const pdf = await files.createInvoicePdf({ name: 'Knee surgery.pdf' });
   const pdfHash = createHash('sha256').update(pdf.buffer).digest('hex');
-  const { page } = await createDevice({ apiUrl: proxy.url });
+  const { page } = await createDevice({ apiUrl: recordingProxy.url });
   const frames = [];
   page.on('websocket', (socket) => socket.on('framesent', ({ payload }) => frames.push(payload)));
   function listSentTexts(texts) {
     const bytes = Buffer.concat([
-      proxy.getSentBytes(),
+      recordingProxy.getSentBytes(),
       ...frames.map((frame) => Buffer.from(frame)),
     ]);
     return texts.filter((text) => listEncodings(text).some((form) => bytes.includes(form)));
