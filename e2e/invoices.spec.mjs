@@ -136,6 +136,7 @@ test('no request contains a private detail, or anything of an invoice while it i
   await pressButton(page, 'submissions.review.send');
   await expectText(page, 'submissions.history.pending.received');
   await pressButton(page, 'invoices.payment.undo');
+  await pressButton(page, 'invoices.payment.undoConfirm');
   await pressButton(page, 'common.back');
   await waitForSync(page);
 

@@ -13,6 +13,7 @@ import {
 } from '../../domain/record/alternatives';
 import { usePaymentMark } from '../../hooks/invoices/usePaymentMark';
 import { showToast } from '../../hooks/toasts';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
@@ -36,7 +37,7 @@ function TransferValue({ label, text, icon }) {
   return (
     <Row gap="$sm" minHeight={46} paddingVertical="$sm">
       <Column flex={1} columnGap="$xs" flexDirection={isCompact ? 'column' : 'row'}>
-        <Text variant="caption" width={isCompact ? undefined : LABEL_WIDTH}>
+        <Text variant="caption" minWidth={LABEL_WIDTH} flexShrink={0}>
           {label}
         </Text>
         <Text variant="captionStrong" flexShrink={1}>
@@ -109,17 +110,34 @@ function PaidCard({ invoice: { id, value } }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const mark = usePaymentMark(id);
+  const today = useToday();
+  const requestConfirmation = useConfirmation();
+  const date = formatShortDate(value.paidDate);
+
+  // Marking it again sets today's date, so an earlier one would be lost.
+  async function undoPayment() {
+    const isConfirmed =
+      value.paidDate === today ||
+      (await requestConfirmation({
+        title: t('invoices.payment.undoQuestion'),
+        message: t('invoices.payment.undoMessage', { date }),
+        confirmLabel: t('invoices.payment.undoConfirm'),
+        variant: 'primary',
+      }));
+    if (isConfirmed) mark.mutate(false);
+  }
+
   return (
     <CardList>
       <ListRow
         icon={Check}
-        title={t('invoices.payment.paidOn', { date: formatShortDate(value.paidDate) })}
+        title={t('invoices.payment.paidOn', { date })}
         badge={
           <Button
             variant="link"
             label={t('invoices.payment.undo')}
             isBusy={mark.isPending}
-            onPress={() => mark.mutate(false)}
+            onPress={undoPayment}
           />
         }
       />

@@ -30,6 +30,9 @@ export const EMPTY_DRAFT = {
 
 export const canHaveDetails = (type) => type !== 'contractDoc';
 
+export const isDraftOf = (draft, submissionId) =>
+  draft.submissionId === submissionId && draft.files.length > 0;
+
 /** Returns the payment codes on the draft's present pages, in page order. */
 export const listPaymentCodes = ({ files, paymentCodes }) =>
   files.flatMap(({ id }) => paymentCodes[id] ?? []);

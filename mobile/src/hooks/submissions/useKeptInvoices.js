@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { isDraftOf } from '../../domain/submissions/drafts';
 import { notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +13,8 @@ import { useServices } from '../useServices';
 /** A mutation that sends the kept invoices `invoiceIds`, and resolves to false if the user declines. */
 export function useKeptInvoiceSending() {
   const { t } = useTranslation();
-  const { keptInvoices } = useServices();
+  const navigation = useNavigation();
+  const { keptInvoices, submissionDraft } = useServices();
   const invoices = useInvoices();
   const requestConfirmation = useConfirmation();
   const confirmNewFiles = useDuplicateConfirmation();
@@ -25,6 +28,11 @@ export function useKeptInvoiceSending() {
     });
 
   return useMutationWithErrorToast(async (invoiceIds) => {
+    if (invoiceIds.some((id) => isDraftOf(submissionDraft.store.getState(), id))) {
+      navigation.navigate('SubmitReview');
+      showToast({ type: 'info', title: t('invoices.kept.unsavedChanges') });
+      return false;
+    }
     if (invoiceIds.length > 1 && !(await confirmSeveral(invoiceIds.length))) return false;
     const files = invoiceIds.flatMap((id) => invoices.get(id)?.value.attachments ?? []);
     if (!(await confirmNewFiles(files))) return false;

@@ -10,6 +10,7 @@ import { CardList } from '../../components/Card';
 import { FooterNote } from '../../components/FooterNote';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { isDraftOf } from '../../domain/submissions/drafts';
 import { listUnsentPages } from '../../domain/submissions/keptInvoices';
 import { countPages } from '../../domain/submissions/submissions';
 import { useKeptInvoiceSending } from '../../hooks/submissions/useKeptInvoices';
@@ -43,7 +44,7 @@ function EditPagesRow({ row }) {
   const { submissionDraft } = useServices();
   const confirmDraftDiscard = useDraftDiscardConfirmation();
   const opening = useMutationWithErrorToast(async () => {
-    if (submissionDraft.store.getState().submissionId !== row.id) {
+    if (!isDraftOf(submissionDraft.store.getState(), row.id)) {
       if (!(await confirmDraftDiscard())) return;
       await submissionDraft.openKeptInvoice(row.id);
     }

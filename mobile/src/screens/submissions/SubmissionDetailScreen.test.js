@@ -12,6 +12,7 @@ import {
   mergeVersions,
 } from '../../../test/factories/record';
 import {
+  addDraftFile,
   buildSubmission,
   queueSubmission,
   serveSubmissions,
@@ -140,6 +141,16 @@ describe('an unpaid invoice', () => {
     expect(await screen.findByText('Still to pay')).toBeVisible();
   });
 
+  it('asks before Undo removes an earlier paid date', async () => {
+    await services.invoices.updateInvoice(id, { paidDate: '2020-03-02' });
+    const { user } = await renderServerSubmission({ id });
+
+    await pressButton(user, 'Undo');
+
+    expect(await screen.findByText('Mark as not paid?')).toBeOnTheScreen();
+    expect(getInvoice(services, id).value.paidDate).toBe('2020-03-02');
+  });
+
   it('shows both IBANs that two phones entered, and copies neither', async () => {
     const [version] = getInvoice(services, id).versions;
     await services.invoices.updateInvoice(id, { iban: 'DE37123456780001104471' });
@@ -171,6 +182,18 @@ describe('a kept invoice', () => {
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('SubmitReview'));
     expect(services.submissionDraft.store.getState().submissionId).toBe(id);
+  });
+
+  it('shows unsaved changes to its pages instead of being sent without them', async () => {
+    const id = await addKeptInvoice(services);
+    await services.submissionDraft.openKeptInvoice(id);
+    await addDraftFile(services);
+    const { user, getCurrentRoute } = await renderDetail({ id });
+
+    await pressButton(user, 'Send to insurer');
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('SubmitReview'));
+    expect(getLocalSubmissions()).toEqual([]);
   });
 
   it('is deleted with its pages after confirmation', async () => {
