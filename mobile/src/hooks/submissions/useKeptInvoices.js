@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { isDraftOf } from '../../domain/submissions/drafts';
 import { notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import { useDuplicateConfirmation } from './useDuplicateConfirmation';
+import { isDraftOf } from '../../domain/submissions/drafts';
 import { useInvoices } from '../invoices/useInvoices';
 import { showToast } from '../toasts';
 import { useConfirmation } from '../useConfirmation';
