@@ -6,10 +6,15 @@ import pytest
 from tests.support.api import NEW_PASSWORD, PASSWORD
 from tests.support.submissions import create_submission, download_pages
 from tests.support.sync import create_blob
-from tests.support.visits import PHARMACY_REQUEST, request_visit, run_visit_poll
+from tests.support.visits import (
+    PHARMACY_REQUEST,
+    cancel_visit,
+    request_visit,
+    run_redemption_poll,
+    run_visit_poll,
+)
 from tilia.accounts.passwords import HASHING_EXECUTOR
 from tilia.files.storage import FileStorage, FileWriter
-from tilia.prescriptions.tracking import poll_redemptions
 
 
 @pytest.fixture
@@ -79,7 +84,6 @@ async def test_visit_request_calls_the_partner_without_a_connection(
     ("method", "path", "body"),
     [
         ("GET", "/visits/slots", None),
-        ("POST", "/visits/{visitId}/cancel", None),
         ("POST", "/pharmacies/search", {"query": "Linden"}),
         ("POST", "/prescriptions/{id}/redeem", PHARMACY_REQUEST),
     ],
@@ -90,6 +94,16 @@ async def test_route_calls_the_partner_without_a_connection(
     connection_counts = watch_partner_calls()
 
     await policyholder.client.request(method, path.format(**prescription), json=body)
+
+    assert connection_counts == {0}
+
+
+async def test_cancellation_calls_the_partner_without_a_connection(
+    policyholder, visit, watch_partner_calls
+):
+    connection_counts = watch_partner_calls()
+
+    await cancel_visit(policyholder, visit)
 
     assert connection_counts == {0}
 
@@ -111,7 +125,7 @@ async def test_redemption_poll_calls_the_partner_without_a_connection(
     )
     connection_counts = watch_partner_calls()
 
-    await poll_redemptions(app.state.database, app.state.partner, app.state.settings)
+    await run_redemption_poll(app)
 
     assert connection_counts == {0}
 

@@ -1,10 +1,12 @@
 """One row that fails decryption or validation fails neither its list nor its job."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from tests.support.api import read_ids, read_json
+from tests.support.database import backdate_column
+from tests.support.partner import SLOT
 from tests.support.visits import IN_CALL_VISIT_FIELDS, get_visit, request_visit, run_visit_poll
-from tilia.partner.polling import MAX_CONCURRENT_POLL_COUNT
 
 
 async def replace_content(connection, table, row_id, encrypted_content=b"corrupt"):
@@ -25,7 +27,7 @@ async def test_letter_list_omits_a_letter_with_another_rows_ciphertext(api, conn
 
 
 async def test_visit_list_omits_a_visit_that_fails_validation(app, policyholder, visit, connection):
-    other_visit = read_json(await request_visit(policyholder))
+    other_visit = read_json(await request_visit(policyholder, mode="scheduled", slotAt=SLOT))
     encrypted_content = app.state.cipher.encrypt_text("{}", UUID(visit["id"]))
     await replace_content(connection, "visits", visit["id"], encrypted_content)
 
@@ -41,7 +43,7 @@ async def test_omitted_row_is_logged_with_its_id(policyholder, prescription, con
 
 
 async def test_cursor_continues_after_an_omitted_row(policyholder, visit, connection):
-    newest_visit = read_json(await request_visit(policyholder))
+    newest_visit = read_json(await request_visit(policyholder, mode="scheduled", slotAt=SLOT))
     await replace_content(connection, "visits", newest_visit["id"])
     cursor = read_json(await policyholder.client.get("/visits?limit=1"))["nextCursor"]
 
@@ -58,14 +60,24 @@ async def test_visit_opens_without_its_unreadable_prescription(
     assert (await get_visit(policyholder, visit))["prescriptions"] == []
 
 
-async def test_poll_continues_after_unreadable_visits(app, policyholder, partner, connection):
-    for _ in range(MAX_CONCURRENT_POLL_COUNT):
-        await replace_content(
-            connection, "visits", read_json(await request_visit(policyholder))["id"]
-        )
-    visit = read_json(await request_visit(policyholder))
+async def test_poll_continues_after_an_unreadable_visit(
+    app, policyholder, other_policyholder, visit, partner, connection
+):
+    damaged_visit = read_json(await request_visit(other_policyholder))
+    await replace_content(connection, "visits", damaged_visit["id"])
     partner.visits[visit["id"]].update(IN_CALL_VISIT_FIELDS)
 
     await run_visit_poll(app)
 
     assert (await get_visit(policyholder, visit))["status"] == "inCall"
+
+
+async def test_unreadable_visit_stops_blocking_a_new_one_after_its_timeout(
+    app, policyholder, visit, connection
+):
+    await replace_content(connection, "visits", visit["id"])
+    await backdate_column(connection, "visits", "created_at", timedelta(hours=4))
+
+    await run_visit_poll(app)
+
+    assert (await request_visit(policyholder)).status_code == 201

@@ -26,6 +26,15 @@ export function createApiRouter(state, publicUrl) {
     next();
   });
 
+  router.post(['/visits', '/visits/:id/cancel', '/redemptions'], (_request, response, next) => {
+    const { fault, delaySeconds } = state.scenario;
+    const sendJson = response.json.bind(response);
+    if (fault === 'lateResponse')
+      response.json = (body) => setTimeout(sendJson, delaySeconds * 1000, body);
+    if (fault === 'lostResponse') response.json = () => response.destroy();
+    setTimeout(next, fault === 'lateRequest' ? delaySeconds * 1000 : 0);
+  });
+
   router.get('/slots', (_request, response) => {
     response.json({ items: listFreeSlots(state).map((startsAt) => ({ startsAt })) });
   });

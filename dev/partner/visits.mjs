@@ -3,17 +3,20 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
 import { PartnerError } from './PartnerError.mjs';
-import { buildVisitResult, DOCTOR_NAME, TEXTS } from './results.mjs';
+import { buildVisitResult, DOCTOR_NAME, getTexts, LANGUAGES } from './results.mjs';
 import { DEFAULT_SCENARIO } from './scenario.mjs';
 import { listFreeSlots } from './slots.mjs';
-import { getSecondsSince } from './time.mjs';
+import { getBerlinDate, getSecondsSince } from './time.mjs';
+
+// Up to about this age, the doctor prescribes a suspension.
+const CHILD_DOSAGE_DAY_COUNT = 12 * 365;
 
 const visitRequestSchema = z
   .object({
     mode: z.enum(['now', 'scheduled']),
     slotAt: z.iso.datetime({ offset: true }).nullish(),
     symptoms: z.string().min(1),
-    language: z.enum(Object.keys(TEXTS)),
+    language: z.enum(LANGUAGES),
     patient: z.object({ givenName: z.string(), surname: z.string(), birthDate: z.iso.date() }),
   })
   .refine(
@@ -42,6 +45,7 @@ export function createVisit(state, idempotencyKey, body) {
     roomToken: randomUUID(),
     language: request.language,
     symptoms: request.symptoms,
+    isChild: request.patient.birthDate > getBerlinDate(-CHILD_DOSAGE_DAY_COUNT),
     status: slotAt ? 'scheduled' : 'waiting',
     slotAt,
     queuedAt: slotAt ? null : new Date().toISOString(),
@@ -57,7 +61,7 @@ export function createVisit(state, idempotencyKey, body) {
 
 export function endCall(state, visit) {
   if (visit.status !== 'inCall') return;
-  Object.assign(visit, buildVisitResult(state.scenario.outcome, visit.language));
+  Object.assign(visit, buildVisitResult(state.scenario.outcome, visit));
 }
 
 // Statuses advance when a visit is read, so no timer has to survive a restart.
@@ -91,15 +95,24 @@ export function cancelVisit(state, visit) {
   state.takenSlots = state.takenSlots.filter((slot) => slot !== visit.slotAt);
 }
 
-export function serializeCall({ status, startedAt, language }) {
-  return { status, startedAt, doctor: { name: DOCTOR_NAME, specialty: TEXTS[language].specialty } };
+export function forgetVisit(state, visit) {
+  if (visit.endedAt)
+    throw new PartnerError('invalid_request', `The visit has status=${visit.status}`);
+  state.visits = state.visits.filter((candidate) => candidate !== visit);
+  state.takenSlots = state.takenSlots.filter((slot) => slot !== visit.slotAt);
+}
+
+export function serializeCall(visit) {
+  const { status, startedAt } = visit;
+  return { status, startedAt, doctor: { name: DOCTOR_NAME, specialty: getTexts(visit).specialty } };
 }
 
 export function serializeVisit(visit, publicUrl) {
   const { id, status, slotAt, endedAt, summary, prescriptions } = visit;
-  const texts = TEXTS[visit.language];
+  const texts = getTexts(visit);
   const roomUrl = `${publicUrl}/rooms/${visit.roomToken}`;
-  const video = { title: texts.videoTitle, mediaType: 'video/mp4', url: `${roomUrl}/exercise.mp4` };
+  const url = visit.hasInvalidMedia ? 'exercise.mp4' : `${roomUrl}/exercise.mp4`;
+  const video = { title: texts.videoTitle, mediaType: 'video/mp4', url };
   return {
     ...serializeCall(visit),
     id,

@@ -13,8 +13,10 @@ export const DOCTOR_ABSENT = { waitSeconds: 3600 };
 export const DOCTOR_PRESENT = { waitSeconds: 0 };
 export const CALL_ENDED = { waitSeconds: 0, callSeconds: 0 };
 
-export const getSymptomsInput = (page) =>
-  page.getByRole('textbox', { name: translate('visits.symptoms.label') });
+export const getSymptomsInput = (page, childName) =>
+  page.getByRole('textbox', {
+    name: translate(`visits.symptoms.label${childName ? '_child' : ''}`, { name: childName }),
+  });
 
 export const getSlots = (page) =>
   page.getByRole('radiogroup', { name: translate('visits.time.slotsLabel') }).getByRole('radio');
@@ -49,16 +51,18 @@ export async function endCall(page) {
 }
 
 /** Books a visit through the API and waits until the partner's scenario brings it to `status`. */
-export async function createVisit({ api }, status) {
+export async function createVisit({ api }, status, fields) {
   const id = randomUUID();
   await api.post('/visits', {
     id,
     mode: 'now',
     slotAt: null,
     symptoms: SYMPTOMS,
-    consentVersion: 1,
+    consentVersion: 2,
+    ...fields,
   });
   await expect.poll(async () => (await api.get(`/visits/${id}`)).status).toBe(status);
+  return id;
 }
 
 /** Ends on Home with a visit whose doctor joins only after the scenario changes. */

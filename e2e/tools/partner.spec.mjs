@@ -39,7 +39,7 @@ function requestVisit(api, fields) {
     id: randomUUID(),
     mode: 'now',
     symptoms: 'Sore throat',
-    consentVersion: 1,
+    consentVersion: 2,
     ...fields,
   });
 }
@@ -48,6 +48,7 @@ const EXPECTED_VISITS = {
   prescription: { status: 'completed', prescriptions: [{ redemption: 'open' }] },
   noPrescription: { status: 'completed', prescriptions: [] },
   referral: { status: 'referredInPerson', prescriptions: [] },
+  invalidMedia: { status: 'completed', media: [], prescriptions: [{ redemption: 'open' }] },
   expiredPrescription: { status: 'completed', prescriptions: [{ redemption: 'expired' }] },
 };
 

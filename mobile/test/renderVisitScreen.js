@@ -9,6 +9,8 @@ const NOW = new Date('2027-01-12T08:00:00Z');
 
 const toPageResponse = (items) => [200, { items, nextCursor: null }];
 
+const isVisitCurrent = (visit) => !isVisitFinal(visit) || visit.isOutcomeUnread;
+
 function toDetailResponse(items, url) {
   const item = items.find(({ id }) => url.endsWith(id));
   return item ? [200, item] : [404, { code: 'not_found', detail: url }];
@@ -21,7 +23,7 @@ function mockReadRoutes(server, state) {
   server
     .onGet('/visits')
     .reply(({ params }) =>
-      toPageResponse(state.visits.filter((visit) => isVisitFinal(visit) !== params.open)),
+      toPageResponse(state.visits.filter(params.current ? isVisitCurrent : isVisitFinal)),
     );
   server.onGet(/^\/visits\//).reply(({ url }) => toDetailResponse(state.visits, url));
   server
@@ -44,12 +46,12 @@ function mockReadRoutes(server, state) {
  * Renders `Component` with the route's `params` on 12 January 2027 at 09:00, under fake timers. The
  * server's read routes answer from the returned `serverState`, which a test may change.
  */
-export async function renderVisitScreen(Component, { params, ...initialState } = {}) {
+export async function renderVisitScreen(Component, { params, account, ...initialState } = {}) {
   jest.useFakeTimers({ now: NOW, advanceTimers: true });
   const serverState = { slots: [], visits: [], prescriptions: [], pharmacies: [], ...initialState };
   const adapters = createFakeAdapters();
   mockReadRoutes(adapters.server, serverState);
-  const services = await launchSignedInServices({ adapters });
+  const services = await launchSignedInServices({ adapters, account });
   const { user, getCurrentRoute } = await renderScreen(Component, { services, params });
 
   return {
@@ -64,6 +66,6 @@ export async function renderVisitScreen(Component, { params, ...initialState } =
     getPostedBodies: (url) =>
       adapters.server.history.post
         .filter((request) => request.url === url)
-        .map(({ data }) => JSON.parse(data)),
+        .map(({ data }) => data && JSON.parse(data)),
   };
 }

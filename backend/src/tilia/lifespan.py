@@ -12,12 +12,14 @@ from tilia.files.storage import FileStorage
 from tilia.installation.guard import connect_at_start, guard_connections
 from tilia.mailbox.delivery import deliver_emails
 from tilia.partner.client import PartnerClient
-from tilia.prescriptions.tracking import expire_prescriptions, poll_redemptions
+from tilia.prescriptions.tracking import create_redemption_poller, expire_prescriptions
 from tilia.scheduler import JobScheduler
 from tilia.settings import Settings
 from tilia.subscriptions.listener import EventListener
-from tilia.visits.cancellations import send_cancellations
-from tilia.visits.tracking import poll_visits
+from tilia.visits.cancellations import create_cancellation_poller
+from tilia.visits.polling import create_visit_poller
+
+MAX_POLL_RUN_COUNT = 100
 
 
 @asynccontextmanager
@@ -35,9 +37,12 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     scheduler.add_job(settings.outbox_interval_seconds, deliver_emails, database, cipher, settings)
     scheduler.add_job(settings.cleanup_interval_seconds, delete_expired_data, database, storage)
     poll_interval_seconds = settings.partner_poll_interval_seconds
-    scheduler.add_job(poll_interval_seconds, poll_visits, database, cipher, partner, settings)
-    scheduler.add_job(poll_interval_seconds, send_cancellations, database, partner, settings)
-    scheduler.add_job(poll_interval_seconds, poll_redemptions, database, partner, settings)
+    for poll_due_rows in (
+        create_visit_poller(database, cipher, partner, settings).poll_due_rows,
+        create_cancellation_poller(database, partner, settings).poll_due_rows,
+        create_redemption_poller(database, cipher, partner, settings).poll_due_rows,
+    ):
+        scheduler.add_job(poll_interval_seconds, poll_due_rows, max_run_count=MAX_POLL_RUN_COUNT)
     scheduler.add_job(poll_interval_seconds, expire_prescriptions, database)
 
     async with aclosing(partner), listener.run_in_background(), scheduler.run_in_background():

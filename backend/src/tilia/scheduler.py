@@ -24,14 +24,23 @@ class JobScheduler:
         interval_seconds: float,
         job: Callable[[*ArgumentsT], Coroutine[Any, Any, None]],
         *arguments: *ArgumentsT,
+        max_run_count: int = 1,
     ) -> None:
+        """A run is skipped while `max_run_count` earlier runs are still in progress."""
+
         async def run_job() -> None:
             task = asyncio.create_task(job(*arguments))
             self._running_tasks.add(task)
             task.add_done_callback(self._running_tasks.discard)
             await task
 
-        self._scheduler.add_job(run_job, "interval", seconds=interval_seconds, name=job.__name__)
+        self._scheduler.add_job(
+            run_job,
+            "interval",
+            seconds=interval_seconds,
+            name=job.__name__,
+            max_instances=max_run_count,
+        )
 
     @asynccontextmanager
     async def run_in_background(self) -> AsyncIterator[None]:

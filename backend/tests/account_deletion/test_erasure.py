@@ -12,7 +12,7 @@ from tests.support.sync import create_blob, upload_month
 from tests.support.visits import IN_CALL_VISIT_FIELDS, request_visit
 from tilia.cleanup import delete_expired_data
 from tilia.database import Base
-from tilia.visits.cancellations import send_cancellations
+from tilia.visits.cancellations import create_cancellation_poller
 
 ALL_TABLES = set(Base.metadata.tables)
 SERVER_TABLES = {"installation", "encryption_keys"}
@@ -39,7 +39,10 @@ def run_jobs(app, connection):
             ("visit_cancellations", "next_poll_at"),
         ]:
             await backdate_column(connection, table, column, timedelta(hours=2))
-        await send_cancellations(app.state.database, app.state.partner, app.state.settings)
+        state = app.state
+        await create_cancellation_poller(
+            state.database, state.partner, state.settings
+        ).poll_due_rows()
         await delete_expired_data(app.state.database, app.state.storage)
 
     return run_jobs
@@ -174,3 +177,31 @@ async def test_a_visit_booked_during_the_deletion_is_cancelled(
     await run_jobs()
 
     assert [visit["status"] for visit in partner.visits.values()] == ["cancelled"]
+
+
+async def test_an_unconfirmed_booking_is_cancelled(partner, policyholder, delete_account, run_jobs):
+    partner.is_dropping_responses = True
+    await request_visit(policyholder)
+    partner.is_dropping_responses = False
+    await delete_account()
+
+    await run_jobs()
+
+    assert [visit["status"] for visit in partner.visits.values()] == ["cancelled"]
+
+
+@pytest.mark.parametrize(("minute_count", "expected_count"), [(9, 1), (10, 0)])
+async def test_a_booking_that_never_arrived_is_looked_up_for_ten_minutes(
+    connection, partner, policyholder, delete_account, run_jobs, minute_count, expected_count
+):
+    partner.fixed_response = Response(status_code=503)
+    await request_visit(policyholder)
+    partner.fixed_response = None
+    await delete_account()
+    age = timedelta(minutes=minute_count)
+    await backdate_column(connection, "visit_cancellations", "created_at", age)
+
+    await run_jobs()
+
+    assert await count_rows(connection, "visit_cancellations") == expected_count
+    assert partner.visits == {}

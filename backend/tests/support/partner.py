@@ -29,6 +29,10 @@ def build_refusal(code, status_code=409):
     return JSONResponse({"code": code, "detail": code}, status_code)
 
 
+def build_not_found():
+    return build_refusal("not_found", 404)
+
+
 class PartnerMock:
     def __init__(self):
         self.url = None
@@ -37,16 +41,17 @@ class PartnerMock:
         self.app.get("/slots")(lambda: {"items": [{"startsAt": SLOT}]})
         self.app.post("/pharmacies/search")(lambda: {"items": [PHARMACY]})
         self.app.post("/visits")(self._create_visit)
-        self.app.get("/visits/{key}")(lambda key: self.visits[key])
+        self.app.get("/visits/{key}")(lambda key: self.visits.get(key, build_not_found()))
         self.app.post("/visits/{key}/cancel")(self._cancel_visit)
         self.app.post("/redemptions")(self._create_redemption)
-        self.app.get("/redemptions/{key}")(lambda key: self.redemptions[key])
+        self.app.get("/redemptions/{key}")(lambda key: self.redemptions.get(key, build_not_found()))
         self.reset_state()
 
     def reset_state(self):
         # A resource's id is its idempotency key.
         self.visits = {}
         self.redemptions = {}
+        self.free_slots = [SLOT]
         self.request_bodies = []
         self.fixed_response = None
         self.is_stalled = False
@@ -62,7 +67,9 @@ class PartnerMock:
 
     async def _create_visit(self, request: Request, body: dict):
         key = request.headers["Idempotency-Key"]
-        if body["slotAt"] not in {None, SLOT}:
+        if key in self.visits or not body:
+            return self.visits.get(key, build_refusal("invalid_request", 422))
+        if body["slotAt"] not in {None, *self.free_slots}:
             return build_refusal("slot_unavailable")
         visit = dict.fromkeys(NULLABLE_VISIT_FIELDS) | {
             "id": key,
@@ -75,6 +82,8 @@ class PartnerMock:
         return self.visits.setdefault(key, visit)
 
     async def _cancel_visit(self, key):
+        if key not in self.visits:
+            return build_not_found()
         if self.visits[key]["status"] not in {"scheduled", "waiting", "cancelled"}:
             return build_refusal("visit_not_cancellable")
         self.visits[key]["status"] = "cancelled"
@@ -82,8 +91,10 @@ class PartnerMock:
 
     async def _create_redemption(self, request: Request, body: dict):
         key = request.headers["Idempotency-Key"]
+        if key in self.redemptions or not body:
+            return self.redemptions.get(key, build_refusal("invalid_request", 422))
         redeemed_ids = {redemption["prescriptionId"] for redemption in self.redemptions.values()}
-        if key not in self.redemptions and body["prescriptionId"] in redeemed_ids:
+        if body["prescriptionId"] in redeemed_ids:
             return build_refusal("already_redeemed")
         if body["pharmacyId"] not in {None, PHARMACY["id"]}:
             return build_refusal("pharmacy_not_found", 422)

@@ -2,7 +2,8 @@ from uuid import uuid4
 
 from tests.support.api import read_json
 from tests.support.partner import PHARMACY
-from tilia.visits.tracking import poll_visits
+from tilia.prescriptions.tracking import create_redemption_poller
+from tilia.visits.polling import create_visit_poller
 
 PRESCRIPTION = {
     "id": "prescription-1",
@@ -37,7 +38,7 @@ DELIVERY_REQUEST = {
 
 
 async def request_visit(policyholder, **fields):
-    body = {"id": str(uuid4()), "mode": "now", "symptoms": "Sore throat", "consentVersion": 1}
+    body = {"id": str(uuid4()), "mode": "now", "symptoms": "Sore throat", "consentVersion": 2}
     return await policyholder.client.post("/visits", json=body | fields)
 
 
@@ -45,5 +46,17 @@ async def get_visit(policyholder, visit):
     return read_json(await policyholder.client.get(f"/visits/{visit['id']}"))
 
 
+async def cancel_visit(policyholder, visit):
+    return await policyholder.client.post(f"/visits/{visit['id']}/cancel")
+
+
+def create_poller(app, factory):
+    return factory(app.state.database, app.state.cipher, app.state.partner, app.state.settings)
+
+
 async def run_visit_poll(app):
-    await poll_visits(app.state.database, app.state.cipher, app.state.partner, app.state.settings)
+    await create_poller(app, create_visit_poller).poll_due_rows()
+
+
+async def run_redemption_poll(app):
+    await create_poller(app, create_redemption_poller).poll_due_rows()

@@ -50,6 +50,7 @@ import { createScheduledVisits } from './visits/createScheduledVisits';
 import { createVisitNotifications } from './visits/createVisitNotifications';
 import { createVisitService } from './visits/createVisitService';
 import { createApiClient } from '../api/createApiClient';
+import { createVisitDraft } from './visits/createVisitDraft';
 
 /** Builds every service from `adapters`, in dependency order. `lifecycle.launch` runs them. */
 export function createServices(adapters, { pendingSignIn } = {}) {
@@ -227,7 +228,8 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   });
 
   const scheduledVisits = createScheduledVisits({ crashReporter, storage });
-  const visits = createVisitService({ api, config, scheduledVisits });
+  const visitDraft = createVisitDraft({ crashReporter, storage });
+  const visits = createVisitService({ api, config, scheduledVisits, visitDraft });
   const prescriptions = createPrescriptionService({ api });
 
   const dataExport = createDataExport({
@@ -280,6 +282,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       sharedFiles.load,
       uploadQueue.load,
       scheduledVisits.load,
+      visitDraft.load,
     ],
     startFunctions: [
       deviceStatus.start,
@@ -354,6 +357,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     sync,
     uploadQueue,
     uploadWorker,
+    visitDraft,
     visits,
   };
 }

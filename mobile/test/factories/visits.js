@@ -2,6 +2,13 @@ const VISIT_ID = '0b9f6c1e-52f7-4f0c-9d55-3f1c0a8e7d21';
 
 export const ROOM_URL = 'https://rooms.partner.test/r/4c7e19d2';
 
+export const CHILD_PATIENT = {
+  id: 'P-03',
+  givenName: 'Mila',
+  surname: 'Mustermann',
+  birthDate: '2017-05-03',
+};
+
 export function buildVisit(overrides) {
   return {
     id: VISIT_ID,
@@ -19,6 +26,12 @@ export function buildVisit(overrides) {
     roomUrl: null,
     summary: null,
     media: [],
+    omittedParts: [],
+    patient: null,
+    pendingRequest: null,
+    isPartnerUnavailable: false,
+    cancellationReason: null,
+    isOutcomeUnread: false,
     prescriptions: [],
     ...overrides,
   };
@@ -62,7 +75,10 @@ export function buildPrescription(overrides) {
     instructions: 'One tablet with food.',
     issuedAt: '2027-01-12T08:15:00Z',
     validUntil: '2027-04-12',
+    patient: null,
     redemption: 'open',
+    pendingMethod: null,
+    redemptionFailure: null,
     pharmacy: null,
     deliveryAddress: null,
     ...overrides,

@@ -16,8 +16,8 @@ from tilia.registration.models import LetterRow
 from tilia.statements.models import ReimbursementItemRow, StatementRow
 from tilia.sync.models import SyncAttachmentRow, SyncBlobRow, SyncMonthRow
 from tilia.sync.quota import lock_sync_data
-from tilia.visits.cancellations import queue_cancellation
-from tilia.visits.models import OPEN_STATUSES, VisitConsentRow, VisitRow
+from tilia.visits.cancellations import queue_cancellations
+from tilia.visits.models import VisitConsentRow, VisitRow
 
 # Both list a table before those that it refers to.
 MODELS_WITH_FILES = (StatementRow, SyncAttachmentRow, SyncMonthRow, SyncBlobRow)
@@ -46,13 +46,7 @@ async def lock_account_data(session: AsyncSession, account_id: UUID) -> AccountR
 
 async def erase_account(session: AsyncSession, account_id: UUID) -> None:
     """Run in the caller's transaction, after `lock_account_data`. Jobs finish the rest."""
-    open_visits = await session.execute(
-        select(VisitRow.partner_id).where(
-            VisitRow.account_id == account_id, VisitRow.status.in_(OPEN_STATUSES)
-        )
-    )
-    for partner_id in open_visits.scalars():
-        queue_cancellation(session, partner_id)
+    await queue_cancellations(session, account_id)
 
     statement_ids = select(StatementRow.id).filter_by(account_id=account_id)
     await session.execute(

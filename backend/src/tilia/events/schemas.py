@@ -20,6 +20,7 @@ class EventType(StrEnum):
     VISIT_ENDED = "visitEnded"
     PRESCRIPTION_ISSUED = "prescriptionIssued"
     PRESCRIPTION_UPDATED = "prescriptionUpdated"
+    REDEMPTION_ATTEMPTED = "redemptionAttempted"
 
 
 class Event(Schema):

@@ -2,9 +2,20 @@
 
 from datetime import date
 from enum import StrEnum, auto
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal, Self, TypeVar
 
-from pydantic import AwareDatetime, HttpUrl, StringConstraints
+from pydantic import (
+    AwareDatetime,
+    Field,
+    HttpUrl,
+    ModelWrapValidatorHandler,
+    OnErrorOmit,
+    StringConstraints,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+    model_validator,
+)
 
 from tilia.accounts.models import Language
 from tilia.normalization import normalize_pharmacy_query
@@ -19,10 +30,38 @@ from tilia.schemas import (
 
 PartnerId = Annotated[str, StringConstraints(pattern="^[A-Za-z0-9._~-]{1,64}$")]
 
+ValueT = TypeVar("ValueT")
+
+
+def replace_invalid_value(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    try:
+        return validate(value)
+    except ValidationError:
+        return None
+
+
+OnErrorNone = Annotated[ValueT | None, WrapValidator(replace_invalid_value)]
+
+
+class RefusalCode(StrEnum):
+    NOT_FOUND = auto()
+    SLOT_UNAVAILABLE = auto()
+    VISIT_NOT_CANCELLABLE = auto()
+    ALREADY_REDEEMED = auto()
+    PRESCRIPTION_EXPIRED = auto()
+    PHARMACY_NOT_FOUND = auto()
+    INVALID_REQUEST = auto()
+
 
 class VisitMode(StrEnum):
     NOW = auto()
     SCHEDULED = auto()
+
+
+class VisitPart(StrEnum):
+    SUMMARY = auto()
+    MEDIA = auto()
+    PRESCRIPTION = auto()
 
 
 class RedemptionMethod(StrEnum):
@@ -44,6 +83,12 @@ class Patient(Schema):
     birth_date: date
 
 
+class ChildPatient(Patient):
+    """A co-insured child, as the contract named it at the time of booking."""
+
+    id: str
+
+
 class PartnerVisitRequest(Schema):
     mode: VisitMode
     slot_at: AwareDatetime | None
@@ -63,15 +108,6 @@ class VisitMedia(Schema):
     url: HttpUrl
 
 
-class VisitContent(Schema):
-    doctor: Doctor | None
-    queue_position: int | None
-    estimated_wait_minutes: int | None
-    room_url: HttpUrl | None
-    summary: str | None
-    media: list[VisitMedia]
-
-
 class PrescriptionContent(Schema):
     medication: str
     strength: str | None
@@ -85,14 +121,36 @@ class PartnerPrescription(PrescriptionContent):
     valid_until: date
 
 
-class PartnerVisit(VisitContent):
+class PartnerVisit(Schema):
+    """An invalid part is omitted, so that it cannot withhold the status or a prescription."""
+
     id: PartnerId
     status: Literal["scheduled", "waiting", "inCall", "completed", "referredInPerson", "cancelled"]
-    symptoms: str
-    slot_at: AwareDatetime | None
-    started_at: AwareDatetime | None
-    ended_at: AwareDatetime | None
-    prescriptions: list[PartnerPrescription]
+    slot_at: OnErrorNone[AwareDatetime] = None
+    started_at: OnErrorNone[AwareDatetime] = None
+    ended_at: OnErrorNone[AwareDatetime] = None
+    doctor: OnErrorNone[Doctor] = None
+    queue_position: OnErrorNone[int] = None
+    estimated_wait_minutes: OnErrorNone[int] = None
+    room_url: OnErrorNone[HttpUrl] = None
+    summary: OnErrorNone[str] = None
+    media: list[OnErrorOmit[VisitMedia]]
+    prescriptions: list[OnErrorOmit[PartnerPrescription]]
+    omitted_parts: list[VisitPart] = Field(default_factory=list)
+
+    @model_validator(mode="wrap")
+    @classmethod
+    def list_omitted_parts(cls, body: Any, validate: ModelWrapValidatorHandler[Self]) -> Self:  # noqa: ANN401
+        if isinstance(body, dict) and not isinstance(body.get("media"), list):
+            body = body | {"media": []}
+        visit = validate(body)
+        is_omitted = {
+            VisitPart.SUMMARY: visit.summary != body.get("summary"),
+            VisitPart.MEDIA: len(visit.media) < len(body["media"]),
+            VisitPart.PRESCRIPTION: len(visit.prescriptions) < len(body["prescriptions"]),
+        }
+        visit.omitted_parts = [part for part in VisitPart if is_omitted[part]]
+        return visit
 
 
 class PharmacySearchRequest(Schema):
@@ -136,7 +194,7 @@ class PartnerRedemptionRequest(RedemptionChoice):
 class PartnerRedemption(Schema):
     id: PartnerId
     status: Literal["accepted", "redeemed"]
-    pharmacy: Pharmacy | None
+    pharmacy: OnErrorNone[Pharmacy] = None
 
 
 class PartnerRefusal(Schema):

@@ -17,6 +17,15 @@ class RedemptionStatus(StrEnum):
     EXPIRED = auto()
 
 
+class RedemptionFailure(StrEnum):
+    UNKNOWN_PHARMACY = "unknownPharmacy"
+    REFUSED = "refused"
+    # The partner no longer knows the redemption that it had accepted.
+    LOST = "lost"
+    # The partner never answered the request, or never reported the handover.
+    NOT_CONFIRMED = "notConfirmed"
+
+
 class PrescriptionRow(PolledRow):
     __tablename__ = "prescriptions"
     __table_args__ = (
@@ -32,5 +41,6 @@ class PrescriptionRow(PolledRow):
     valid_until: Mapped[date]
     redemption: Mapped[RedemptionStatus] = mapped_column(default=RedemptionStatus.OPEN)
     partner_redemption_id: Mapped[str | None]
-    # Set while one request is redeeming the prescription at the partner.
-    lease_expires_at: Mapped[datetime | None]
+    # Set until the partner answers the newest attempt in `encrypted_content`.
+    redemption_requested_at: Mapped[datetime | None]
+    redemption_failure: Mapped[RedemptionFailure | None]

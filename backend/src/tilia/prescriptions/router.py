@@ -50,9 +50,9 @@ async def redeem_prescription(
     cipher: AppCipher,
     partner: AppPartner,
 ) -> Prescription:
-    prescription = await redemption.redeem_prescription(
-        session, cipher, partner, principal.account_id, id, body
-    )
+    """Without an answer from the partner, the prescription has a `pendingMethod`."""
+    await redemption.redeem_prescription(session, cipher, partner, principal.account_id, id, body)
+    prescription = await load_own_row(session, PrescriptionRow, principal.account_id, id)
     return service.build_prescription(cipher, prescription)
 
 

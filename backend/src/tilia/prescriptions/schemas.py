@@ -6,13 +6,14 @@ from pydantic import Field, model_validator
 
 from tilia.pagination import Page, PageRequest
 from tilia.partner.schemas import (
+    ChildPatient,
     DeliveryAddress,
     Pharmacy,
     PrescriptionContent,
     RedemptionChoice,
     RedemptionMethod,
 )
-from tilia.prescriptions.models import RedemptionStatus
+from tilia.prescriptions.models import RedemptionFailure, RedemptionStatus
 
 
 class RedeemRequest(RedemptionChoice):
@@ -30,9 +31,10 @@ class RedeemRequest(RedemptionChoice):
 class StoredPrescription(PrescriptionContent):
     """The plaintext of `PrescriptionRow.encrypted_content`."""
 
+    patient: ChildPatient | None = None
     pharmacy: Pharmacy | None = None
     delivery_address: DeliveryAddress | None = None
-    # The partner may have accepted one of these although its response never arrived.
+    # Newest first. The partner may have accepted one of these although its response never arrived.
     attempts: list[RedeemRequest] = Field(default_factory=list)
 
 
@@ -45,7 +47,14 @@ class Prescription(PrescriptionContent):
     visit_id: UUID
     issued_at: datetime
     valid_until: date
+    patient: ChildPatient | None = Field(description="Null for the policyholder.")
     redemption: RedemptionStatus
+    pending_method: RedemptionMethod | None = Field(
+        description="The redemption that the partner has yet to answer. The server repeats it."
+    )
+    redemption_failure: RedemptionFailure | None = Field(
+        description="Why the last redemption came to nothing."
+    )
     pharmacy: Pharmacy | None
     delivery_address: DeliveryAddress | None
 

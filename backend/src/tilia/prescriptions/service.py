@@ -11,7 +11,12 @@ from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.pagination import Keyset, build_readable_items
 from tilia.partner.client import PartnerClient
-from tilia.partner.schemas import PartnerPrescription, PharmacyList, PharmacySearchRequest
+from tilia.partner.schemas import (
+    ChildPatient,
+    PartnerPrescription,
+    PharmacyList,
+    PharmacySearchRequest,
+)
 from tilia.prescriptions.models import PrescriptionRow
 from tilia.prescriptions.schemas import (
     Prescription,
@@ -30,10 +35,12 @@ async def issue_prescription(
     account_id: UUID,
     visit_id: UUID,
     partner_prescription: PartnerPrescription,
+    patient: ChildPatient | None,
 ) -> None:
     """Add a prescription as part of the caller's transaction."""
     prescription_id = uuid4()
     content = StoredPrescription.model_validate(partner_prescription)
+    content.patient = patient
     session.add(
         PrescriptionRow(
             id=prescription_id,
@@ -87,11 +94,14 @@ def decrypt_content(cipher: Cipher, prescription: PrescriptionRow) -> StoredPres
 
 
 def build_prescription(cipher: Cipher, prescription: PrescriptionRow) -> Prescription:
+    content = decrypt_content(cipher, prescription)
     return Prescription(
-        **decrypt_content(cipher, prescription).model_dump(exclude={"attempts"}),
+        **content.model_dump(exclude={"attempts"}),
         id=prescription.id,
         visit_id=prescription.visit_id,
         issued_at=prescription.issued_at,
         valid_until=prescription.valid_until,
         redemption=prescription.redemption,
+        pending_method=content.attempts[0].method if prescription.redemption_requested_at else None,
+        redemption_failure=prescription.redemption_failure,
     )

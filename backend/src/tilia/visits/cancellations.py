@@ -1,32 +1,38 @@
-"""Cancels the open visits of deleted accounts, and repeats each call until the partner answers."""
+"""Cancels the visits of deleted accounts, and repeats each call until the partner answers."""
 
-from contextlib import suppress
-from uuid import uuid4
+from datetime import UTC, datetime
+from uuid import UUID
 
-from sqlalchemy import delete, func
+from sqlalchemy import delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.database import Database
-from tilia.errors import ConflictError
 from tilia.partner.client import PartnerClient
-from tilia.partner.polling import poll_due_rows
+from tilia.partner.polling import LATE_REQUEST_PERIOD, Poller
 from tilia.settings import Settings
-from tilia.visits.models import VisitCancellationRow
+from tilia.visits.models import VisitCancellationRow, VisitRow
+from tilia.visits.tracking import cancel_at_partner
 
 
-def queue_cancellation(session: AsyncSession, partner_id: str) -> None:
-    session.add(VisitCancellationRow(id=uuid4(), partner_id=partner_id, next_poll_at=func.now()))
+async def queue_cancellations(session: AsyncSession, account_id: UUID) -> None:
+    """Queue each visit of the account that may be open at the partner."""
+    visits = select(VisitRow.id, VisitRow.partner_id, func.now()).where(
+        VisitRow.account_id == account_id, VisitRow.next_poll_at.is_not(None)
+    )
+    await session.execute(
+        insert(VisitCancellationRow).from_select(["id", "partner_id", "next_poll_at"], visits)
+    )
 
 
-async def send_cancellations(
+def create_cancellation_poller(
     database: Database, partner: PartnerClient, settings: Settings
-) -> None:
-    async def send_cancellation(cancellation: VisitCancellationRow) -> None:
-        # The partner refuses once the call has started, which leaves nothing to cancel.
-        with suppress(ConflictError):
-            await partner.cancel_visit(cancellation.partner_id)
-        async with database.open_session.begin() as session:
-            await session.execute(delete(VisitCancellationRow).filter_by(id=cancellation.id))
+) -> Poller[VisitCancellationRow]:
+    async def send_cancellation(session: AsyncSession, row: VisitCancellationRow) -> None:
+        partner_visit = await cancel_at_partner(partner, row.id, row.partner_id)
+        may_arrive_late = datetime.now(UTC) - row.created_at < LATE_REQUEST_PERIOD
+        if partner_visit or row.partner_id or not may_arrive_late:
+            async with session.begin():
+                await session.execute(delete(VisitCancellationRow).filter_by(id=row.id))
 
     interval_seconds = settings.partner_poll_interval_seconds
-    await poll_due_rows(database, VisitCancellationRow, interval_seconds, send_cancellation)
+    return Poller(database, VisitCancellationRow, interval_seconds, send_cancellation)

@@ -9,7 +9,7 @@ from tilia.errors import describe_errors
 from tilia.partner.client import AppPartner
 from tilia.partner.schemas import SlotList
 from tilia.sessions.dependencies import CurrentPrincipal
-from tilia.visits import service
+from tilia.visits import booking, service
 from tilia.visits.schemas import VisitDetail, VisitFilter, VisitListPage, VisitRequest
 
 router = APIRouter(tags=["visits"], responses=describe_errors(401))
@@ -30,8 +30,11 @@ async def request_visit(
     cipher: AppCipher,
     partner: AppPartner,
 ) -> VisitDetail:
-    """Record the consent, then join the queue or book a slot. Repeating an `id` is safe."""
-    await service.request_visit(session, cipher, partner, principal.account_id, body)
+    """Record the consent, then join the queue or book a slot. Repeating an `id` is safe.
+
+    Without an answer from the partner, the visit has `pendingRequest=booking`.
+    """
+    await booking.request_visit(session, cipher, partner, principal.account_id, body)
     return await service.get_visit(session, cipher, principal.account_id, body.id)
 
 
@@ -61,6 +64,14 @@ async def cancel_visit(
     cipher: AppCipher,
     partner: AppPartner,
 ) -> VisitDetail:
-    """Cancel a visit whose call has not started."""
-    await service.cancel_visit(session, cipher, partner, principal.account_id, id)
+    """Cancel a visit whose call has not started.
+
+    Without an answer from the partner, the visit has `pendingRequest=cancellation`.
+    """
+    await booking.cancel_visit(session, cipher, partner, principal.account_id, id)
     return await service.get_visit(session, cipher, principal.account_id, id)
+
+
+@router.post("/visits/{id}/read", status_code=204, responses=describe_errors(404))
+async def mark_outcome_read(id: UUID, principal: CurrentPrincipal, session: WriteSession) -> None:
+    await service.mark_outcome_read(session, principal.account_id, id)

@@ -1,23 +1,21 @@
-"""Copies a visit's state from the partner and publishes an event for each change."""
+"""Brings a visit and its counterpart at the partner into agreement, and publishes each change."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tilia.database import Database
 from tilia.encryption import Cipher
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.partner.client import PartnerClient
-from tilia.partner.polling import poll_due_rows
-from tilia.partner.schemas import PartnerVisit, VisitContent
+from tilia.partner.polling import LATE_REQUEST_PERIOD, lock_row
+from tilia.partner.schemas import PartnerVisit
 from tilia.prescriptions.service import issue_prescription
-from tilia.settings import Settings
-from tilia.visits.models import OPEN_STATUSES, VisitRow, VisitStatus
+from tilia.visits.models import OPEN_STATUSES, CancellationReason, VisitRow, VisitStatus
+from tilia.visits.patients import is_minor
+from tilia.visits.schemas import StoredVisit
 
-# From this long before its slot, a booked visit is polled as often as a waiting one.
-SLOT_LEAD_TIME = timedelta(minutes=15)
 STATUS_EVENT_TYPES = {
     VisitStatus.IN_CALL: EventType.DOCTOR_READY,
     VisitStatus.COMPLETED: EventType.VISIT_ENDED,
@@ -25,70 +23,132 @@ STATUS_EVENT_TYPES = {
 }
 
 
+def decrypt_content(cipher: Cipher, visit: VisitRow) -> StoredVisit:
+    return cipher.decrypt_model(StoredVisit, visit.encrypted_content, visit.id)
+
+
+async def synchronize_visit(
+    session: AsyncSession, cipher: Cipher, partner: PartnerClient, visit: VisitRow
+) -> None:
+    """Send the visit's pending request, or else read the visit, and store the answer.
+
+    Raises RefusalError for a refused booking, and PartnerUnavailableError without an answer.
+    """
+    content = decrypt_content(cipher, visit)
+    if visit.cancellation_reason:
+        partner_visit = await cancel_at_partner(partner, visit.id, visit.partner_id)
+    elif visit.partner_id:
+        partner_visit = await partner.get_visit(visit.partner_id)
+    else:
+        assert content.request, "A visit without partner_id keeps its request"
+        partner_visit = await partner.create_visit(content.request, str(visit.id))
+
+    # Most polls end here, without a database round trip.
+    if partner_visit and not has_changed(visit, content, partner_visit):
+        return
+    async with session.begin():
+        locked_visit = await lock_row(session, VisitRow, visit.id)
+        if locked_visit is None or locked_visit.next_poll_at is None:
+            return
+        if partner_visit:
+            await apply_partner_visit(session, cipher, locked_visit, partner_visit)
+        else:
+            await record_missing_visit(session, locked_visit)
+
+
+async def cancel_at_partner(
+    partner: PartnerClient, visit_id: UUID, partner_id: str | None
+) -> PartnerVisit | None:
+    """Never repeats an unconfirmed booking, because its consent is withdrawn or out of date."""
+    if partner_id:
+        return await partner.cancel_visit(partner_id)
+    partner_visit = await partner.find_visit(str(visit_id))
+    return partner_visit and await partner.cancel_visit(partner_visit.id)
+
+
 def convert_status(partner_visit: PartnerVisit) -> VisitStatus:
+    is_scheduled = partner_visit.status == "scheduled"
+    return VisitStatus.REQUESTED if is_scheduled else VisitStatus(partner_visit.status)
+
+
+def merge_content(content: StoredVisit, partner_visit: PartnerVisit) -> StoredVisit:
+    return StoredVisit.model_validate(dict(partner_visit) | {"patient": content.patient})
+
+
+def has_changed(visit: VisitRow, content: StoredVisit, partner_visit: PartnerVisit) -> bool:
+    status = convert_status(partner_visit)
     return (
-        VisitStatus.REQUESTED
-        if partner_visit.status == "scheduled"
-        else VisitStatus(partner_visit.status)
+        status not in OPEN_STATUSES
+        or status != visit.status
+        or partner_visit.slot_at not in {None, visit.slot_at}
+        or merge_content(content, partner_visit) != content
     )
-
-
-def extract_content(partner_visit: PartnerVisit) -> VisitContent:
-    return VisitContent.model_validate(partner_visit.model_dump())
 
 
 def is_stale_status(stored_status: VisitStatus, partner_status: VisitStatus) -> bool:
-    return (
-        stored_status not in OPEN_STATUSES
-        or partner_status in OPEN_STATUSES[: OPEN_STATUSES.index(stored_status)]
-    )
+    if stored_status in OPEN_STATUSES:
+        return partner_status in OPEN_STATUSES[: OPEN_STATUSES.index(stored_status)]
+    # Tilia has ended the visit. Only the partner's final status, with its results, replaces that.
+    return partner_status in OPEN_STATUSES
 
 
 async def apply_partner_visit(
-    session: AsyncSession, cipher: Cipher, visit_id: UUID, partner_visit: PartnerVisit
-) -> VisitRow:
-    """Update the visit in the caller's transaction, unless the partner's status is stale."""
-    visit = await session.get_one(VisitRow, visit_id, with_for_update=True, populate_existing=True)
-    status, content = convert_status(partner_visit), extract_content(partner_visit)
+    session: AsyncSession, cipher: Cipher, visit: VisitRow, partner_visit: PartnerVisit
+) -> None:
+    status, previous_content = convert_status(partner_visit), decrypt_content(cipher, visit)
+    visit.partner_id = partner_visit.id
     if is_stale_status(visit.status, status):
-        return visit
+        return
+    if not has_changed(visit, previous_content, partner_visit):
+        return
 
-    previous_content = cipher.decrypt_model(VisitContent, visit.encrypted_content, visit.id)
-    if status != visit.status and status in STATUS_EVENT_TYPES:
-        await publish_event(session, visit.account_id, STATUS_EVENT_TYPES[status], visit.id)
-    elif (status, content, partner_visit.slot_at) != (
-        visit.status,
-        previous_content,
-        visit.slot_at,
-    ):
-        await publish_event(session, visit.account_id, EventType.VISIT_UPDATED, visit.id)
-
-    visit.status = status
+    content = merge_content(previous_content, partner_visit)
     visit.encrypted_content = cipher.encrypt_model(content, visit.id)
-    visit.slot_at = partner_visit.slot_at
+    visit.slot_at = partner_visit.slot_at or visit.slot_at
     visit.started_at = partner_visit.started_at
-    visit.ended_at = partner_visit.ended_at
+    event_type = EventType.VISIT_UPDATED
+    if status != visit.status:
+        event_type = STATUS_EVENT_TYPES.get(status, event_type)
+        change_status(visit, status)
+    await publish_event(session, visit.account_id, event_type, visit.id)
+
     if status not in OPEN_STATUSES:
+        visit.ended_at = partner_visit.ended_at or visit.ended_at
         visit.next_poll_at = None
         for prescription in partner_visit.prescriptions:
-            await issue_prescription(session, cipher, visit.account_id, visit.id, prescription)
-    return visit
+            await issue_prescription(
+                session, cipher, visit.account_id, visit.id, prescription, content.patient
+            )
+    elif content.patient and not is_minor(content.patient.birth_date, get_planned_start(visit)):
+        await end_visit(session, visit, CancellationReason.PATIENT_OF_AGE)
 
 
-async def poll_visits(
-    database: Database, cipher: Cipher, partner: PartnerClient, settings: Settings
-) -> None:
-    slow_interval = timedelta(seconds=settings.partner_slow_poll_interval_seconds)
+def get_planned_start(visit: VisitRow) -> datetime:
+    return visit.slot_at or visit.created_at
 
-    async def poll_visit(claimed_visit: VisitRow) -> None:
-        partner_visit = await partner.get_visit(claimed_visit.partner_id)
-        async with database.open_session.begin() as session:
-            if not await session.get(VisitRow, claimed_visit.id, with_for_update=True):
-                # The account was deleted during the call.
-                return
-            visit = await apply_partner_visit(session, cipher, claimed_visit.id, partner_visit)
-            if visit.status == VisitStatus.REQUESTED and visit.slot_at and visit.next_poll_at:
-                due_at = min(datetime.now(UTC) + slow_interval, visit.slot_at - SLOT_LEAD_TIME)
-                visit.next_poll_at = max(visit.next_poll_at, due_at)
 
-    await poll_due_rows(database, VisitRow, settings.partner_poll_interval_seconds, poll_visit)
+def change_status(visit: VisitRow, status: VisitStatus) -> None:
+    visit.status = status
+    if status == VisitStatus.CANCELLED:
+        visit.cancellation_reason = visit.cancellation_reason or CancellationReason.PARTNER
+    elif status not in {VisitStatus.REQUESTED, VisitStatus.WAITING}:
+        # The call started before a pending cancellation arrived.
+        visit.cancellation_reason = None
+    if status not in OPEN_STATUSES:
+        visit.is_outcome_unread = visit.cancellation_reason != CancellationReason.PATIENT
+
+
+async def end_visit(session: AsyncSession, visit: VisitRow, reason: CancellationReason) -> None:
+    """End an open visit without the partner. Later polls cancel it there or fetch its result."""
+    if visit.status not in OPEN_STATUSES:
+        return
+    visit.cancellation_reason = visit.cancellation_reason or reason
+    visit.ended_at = datetime.now(UTC)
+    change_status(visit, VisitStatus.CANCELLED)
+    await publish_event(session, visit.account_id, EventType.VISIT_UPDATED, visit.id)
+
+
+async def record_missing_visit(session: AsyncSession, visit: VisitRow) -> None:
+    await end_visit(session, visit, CancellationReason.LOST)
+    if visit.ended_at and datetime.now(UTC) - visit.ended_at >= LATE_REQUEST_PERIOD:
+        visit.next_poll_at = None

@@ -14,6 +14,9 @@ afterEach(() => jest.useRealTimers());
 it.each([
   ['Open waiting room', buildVisit()],
   ['Join the call', buildVisitInCall()],
+  ['View your request', buildVisit({ status: 'requested', pendingRequest: 'booking' })],
+  [/Being confirmed/, buildScheduledVisit({ pendingRequest: 'booking' })],
+  [/Being cancelled/, buildVisit({ pendingRequest: 'cancellation' })],
   [/Tomorrow at 16:30/, buildScheduledVisit()],
 ])('opens the visit from the button %s', async (buttonName, visit) => {
   const { pressButton, getCurrentRoute } = await renderVisitScreen(OpenVisitCards, {
@@ -44,4 +47,13 @@ it('combines several open prescriptions in one row', async () => {
   });
 
   expect(await screen.findByText('2 open prescriptions')).toBeOnTheScreen();
+});
+
+it.each([
+  [{ pendingMethod: 'delivery' }, 'Your order is being confirmed'],
+  [{ redemptionFailure: 'lost' }, 'Your order didn’t go through'],
+])('does not call a prescription with %j ready', async (overrides, expectedTitle) => {
+  await renderVisitScreen(OpenVisitCards, { prescriptions: [buildPrescription(overrides)] });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-const MAX_TEXT_LENGTH = 100;
-const MAX_NOTES_LENGTH = 1000;
+export const MAX_TEXT_LENGTH = 100;
+export const MAX_NOTES_LENGTH = 1000;
 export const MAX_ATTACHMENT_COUNT = 30;
 
 export const entryIdSchema = z.string().min(1);

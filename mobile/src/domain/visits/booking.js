@@ -4,6 +4,7 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 
+import { isVisitActive, isVisitScheduled } from './visits';
 import { toCalendarDate } from '../../utils/dates';
 
 /**
@@ -33,9 +34,40 @@ export function listUnmentionedSymptoms(symptoms, text) {
 
 const toTimestamp = (instant) => instant && Date.parse(instant);
 
+const getPatientId = ({ patient }) => patient?.id ?? null;
+
 /** False when the server answers a changed retry with the visit that an earlier attempt created. */
 export function doesVisitMatchRequest(visit, request) {
   return (
-    visit.symptoms === request.symptoms && toTimestamp(visit.slotAt) === toTimestamp(request.slotAt)
+    // The server stores composed characters.
+    visit.symptoms.normalize() === request.symptoms.normalize() &&
+    toTimestamp(visit.slotAt) === toTimestamp(request.slotAt) &&
+    getPatientId(visit) === request.patientId
   );
+}
+
+/** Returns the patient's visit for which the server would refuse this request. */
+export function findCompetingVisit(visits, { patientId, mode, slotAt }) {
+  const isSimultaneous = (visit) =>
+    mode === 'now'
+      ? isVisitActive(visit)
+      : isVisitScheduled(visit) && toTimestamp(visit.slotAt) === toTimestamp(slotAt);
+  return visits.find(
+    (visit) =>
+      getPatientId(visit) === patientId &&
+      (visit.pendingRequest === 'booking' || isSimultaneous(visit)),
+  );
+}
+
+/**
+ * Returns the `patientId` and `symptoms` that a booking opens with. `request` and `draft` may each
+ * hold both. Symptoms never pass from one patient to another.
+ */
+export function getInitialInput(request, draft, children) {
+  const { patientId = draft?.patientId ?? null } = request;
+  if (patientId !== null && !children.some(({ id }) => id === patientId)) {
+    return { patientId: null, symptoms: '' };
+  }
+  const draftSymptoms = draft?.patientId === patientId ? draft.symptoms : undefined;
+  return { patientId, symptoms: draftSymptoms ?? request.symptoms ?? '' };
 }

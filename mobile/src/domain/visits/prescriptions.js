@@ -1,6 +1,18 @@
-const FINAL_ERROR_CODES = ['prescription_expired', 'prescription_already_redeemed'];
+const FINAL_ERROR_CODES = [
+  'prescription_expired',
+  'prescription_already_redeemed',
+  'redemption_in_progress',
+];
 
-export const isRedeemable = ({ redemption }) => redemption === 'open';
+export const isRedeemable = ({ redemption, pendingMethod }) =>
+  redemption === 'open' && !pendingMethod;
+
+/** Returns `redemption`, or else `pending`, `failed` (and open again) or `unconfirmed` (and over). */
+export function getRedemptionState({ redemption, pendingMethod, redemptionFailure }) {
+  if (pendingMethod) return 'pending';
+  if (!redemptionFailure) return redemption;
+  return redemption === 'open' ? 'failed' : 'unconfirmed';
+}
 
 /** Whether a retry with another pharmacy or address would fail too. */
 export const isFinalRedemptionError = ({ code }) => FINAL_ERROR_CODES.includes(code);
@@ -12,11 +24,3 @@ export function getPrescriptionTitle({ medication, strength }) {
 export function formatStreetAddress({ street, postcode, city }) {
   return `${street}\n${postcode} ${city}`;
 }
-
-/** Converts a prescription to the fields of a medicine in the record. */
-export const toMedicineFields = ({ medication, strength, form, instructions }) => ({
-  name: medication,
-  strength: strength ?? '',
-  form: form ?? '',
-  notes: instructions ?? '',
-});

@@ -5,9 +5,11 @@ const FINAL_STATUSES = ['completed', 'referredInPerson', 'cancelled'];
 /** The time between a scheduled visit's first reminder and its slot. */
 export const VISIT_LEAD_MINUTES = 15;
 
-/** The slot is booked, and the waiting room has not opened. */
-export function isVisitScheduled({ status, mode }) {
-  return status === 'requested' && mode === 'scheduled';
+const isBeingCancelled = ({ pendingRequest }) => pendingRequest === 'cancellation';
+
+/** The slot is booked or being confirmed, and the waiting room has not opened. */
+export function isVisitScheduled(visit) {
+  return visit.status === 'requested' && visit.mode === 'scheduled' && !isBeingCancelled(visit);
 }
 
 export function isVisitFinal({ status }) {
@@ -16,7 +18,7 @@ export function isVisitFinal({ status }) {
 
 /** The policyholder is expected in the waiting room or in the call. */
 export function isVisitActive(visit) {
-  return !isVisitScheduled(visit) && !isVisitFinal(visit);
+  return !isVisitScheduled(visit) && !isVisitFinal(visit) && !isBeingCancelled(visit);
 }
 
 /** The call has not started, and the visit is queued or within VISIT_LEAD_MINUTES of its slot. */
@@ -26,11 +28,11 @@ export function isCallImminent(visit, now) {
     : isVisitActive(visit) && visit.status !== 'inCall';
 }
 
-/** Returns the scheduled ones of `visits`, sorted by slotAt. */
-export function listScheduledVisits(visits) {
+/** Returns the open ones of `visits` that are not active, earliest first. */
+export function listInactiveVisits(visits) {
   return visits
-    .filter(isVisitScheduled)
-    .sort((first, second) => Date.parse(first.slotAt) - Date.parse(second.slotAt));
+    .filter((visit) => !isVisitFinal(visit) && !isVisitActive(visit))
+    .sort((first, second) => Date.parse(getVisitTime(first)) - Date.parse(getVisitTime(second)));
 }
 
 /** The visit is active, or its slot starts within a minute. */
@@ -56,3 +58,7 @@ export function getCallDurationMinutes({ startedAt, endedAt }) {
 export function removeAcademicTitles(name) {
   return name.replace(/^(\S+\.\s+)+(?=\S)/, '');
 }
+
+/** The options of a text that has a `_child` variant. `patient` is null for the policyholder. */
+export const getPatientTextOptions = (patient) =>
+  patient ? { context: 'child', name: patient.givenName } : {};

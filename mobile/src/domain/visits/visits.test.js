@@ -1,7 +1,7 @@
 import {
   getCallDurationMinutes,
   isVisitUnderWay,
-  listScheduledVisits,
+  listInactiveVisits,
   removeAcademicTitles,
 } from './visits';
 import {
@@ -29,7 +29,7 @@ it('lists the scheduled visits by slot', () => {
   const firstVisit = buildScheduledVisit({ slotAt: '2027-01-13T10:00:00+01:00' });
   const secondVisit = buildScheduledVisit({ slotAt: '2027-01-13T09:30:00Z' });
 
-  const visits = listScheduledVisits([secondVisit, buildVisit(), firstVisit]);
+  const visits = listInactiveVisits([secondVisit, buildVisit(), firstVisit]);
 
   expect(visits).toEqual([firstVisit, secondVisit]);
 });

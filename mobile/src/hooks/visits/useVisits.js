@@ -24,11 +24,11 @@ export function useSlots() {
   });
 }
 
-export function useOpenVisits() {
+export function useCurrentVisits() {
   const { visits } = useServices();
   return useQuery({
-    queryKey: queryKeys.visits.list('ongoing'),
-    queryFn: visits.listOpenVisits,
+    queryKey: queryKeys.visits.list('current'),
+    queryFn: visits.listCurrentVisits,
     refetchInterval: (query) => getPollIntervalMs(query, query.state.data?.items ?? []),
     meta: { isPersisted: true },
   });
@@ -60,7 +60,7 @@ export function useVisit(id) {
   // A status from a poll arrives without the live event that invalidates these lists.
   useEffect(() => {
     if (!status) return;
-    queryClient.invalidateQueries({ queryKey: queryKeys.visits.list('ongoing') });
+    queryClient.invalidateQueries({ queryKey: queryKeys.visits.list('current') });
     queryClient.invalidateQueries({ queryKey: queryKeys.visits.list('past') });
     queryClient.invalidateQueries({ queryKey: queryKeys.prescriptions.all });
   }, [queryClient, status]);
@@ -87,4 +87,19 @@ export function useBookVisit() {
 export function useCancelVisit() {
   const { visits } = useServices();
   return useMutationWithErrorToast(visits.cancelVisit, useVisitMutationOptions());
+}
+
+/** Marks the outcome as read while `isShown`. After a failure, Home keeps its notice. */
+export function useOutcomeReadReceipt(visit, isShown) {
+  const { visits } = useServices();
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationFn: visits.markOutcomeRead,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.visits.all }),
+  });
+  const unreadId = isShown && visit?.isOutcomeUnread ? visit.id : null;
+
+  useEffect(() => {
+    if (unreadId) mutate(unreadId);
+  }, [mutate, unreadId]);
 }

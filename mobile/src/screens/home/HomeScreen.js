@@ -22,7 +22,6 @@ import { SyncCommandNotice, useVisibleCommand } from '../../components/sync/Sync
 import { SyncSuggestion } from '../../components/sync/SyncSuggestion';
 import { OpenVisitCards } from '../../components/visits/OpenVisitCards';
 import { VisitTile } from '../../components/visits/VisitTile';
-import { hasCoverEnded } from '../../domain/access/contracts';
 import { useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -96,7 +95,6 @@ export function HomeScreen() {
   const { submissionIndex } = useServices();
   const isCompact = useIsCompactLayout();
   const { account, isSignedIn } = useSession();
-  const canVisitDoctor = isSignedIn && account.telemedEligible;
   const refresh = () =>
     Promise.all([queryClient.invalidateQueries(), isSignedIn && submissionIndex.refresh()]);
 
@@ -107,7 +105,7 @@ export function HomeScreen() {
       {isSignedIn && <SyncNotice />}
       <DamageNotices />
       <Column gap={10}>
-        {canVisitDoctor && <OpenVisitCards />}
+        {isSignedIn && <OpenVisitCards />}
         {isSignedIn ? <SubmitCard /> : <SessionNotice />}
       </Column>
       <RecordNotices />
@@ -115,7 +113,7 @@ export function HomeScreen() {
       <Column flexDirection={isCompact ? 'column' : 'row'} gap="$sm">
         {isSignedIn && <MailboxTile />}
         <RecordTile />
-        {canVisitDoctor && <VisitTile isBookable={!hasCoverEnded(account, new Date())} />}
+        {isSignedIn && <VisitTile />}
       </Column>
       {isSignedIn && (
         <>

@@ -8,6 +8,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useSubmissionTodos } from '../../hooks/submissions/useSubmissionTodos';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useVisitTodos } from '../../hooks/visits/useVisitTodos';
 import { sortByKey } from '../../utils/sortByKey';
 
 const LAST_DATE = '9999-12-31';
@@ -29,6 +30,7 @@ const LAST_DATE = '9999-12-31';
 export function useTodos() {
   const todos = [
     // Each area supplies a hook.
+    ...useVisitTodos(),
     ...useSubmissionTodos(),
   ];
   return sortByKey(todos, ({ isUrgent, dueDate }) => (isUrgent ? '' : (dueDate ?? LAST_DATE)));

@@ -13,6 +13,7 @@ export const VISIT_EVENT_HANDLERS = {
     // A visit's summary lists its prescriptions.
     toast: { routeName: 'Prescription', suppressedOnRouteName: 'Visit' },
   },
+  redemptionAttempted: { staleQueryKeys: [prescriptions.all, visits.all] },
   prescriptionUpdated: {
     staleQueryKeys: [prescriptions.all, visits.all],
     toast: { routeName: 'Prescription' },

@@ -17,6 +17,7 @@ export function createAccountDeletion({
   storage,
   sync,
   uploadQueue,
+  visitDraft,
 }) {
   const isErasureRequested = () => Boolean(flags.store.getState()[ERASURE_FLAG_NAME]);
 
@@ -37,6 +38,7 @@ export function createAccountDeletion({
     if (isErasureRequested()) return lifecycle.eraseLocalData();
     await sync.disable({ isBlobGone: true });
     await scheduledVisits.replaceVisits([]);
+    await visitDraft.deleteDraft();
     for (const { id } of uploadQueue.store.getState().submissions) {
       await uploadQueue.removeSubmission(id);
     }

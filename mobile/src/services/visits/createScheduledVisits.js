@@ -30,7 +30,7 @@ export function createScheduledVisits({ storage, crashReporter }) {
       .catch((error) => crashReporter.recordError('scheduled_visits_write', error));
   }
 
-  const replaceVisits = (openVisits) => saveVisits(toScheduledVisits(openVisits));
+  const replaceVisits = (currentVisits) => saveVisits(toScheduledVisits(currentVisits));
 
   function updateVisit(visit) {
     const otherVisits = store.getState().visits.filter(({ id }) => id !== visit.id);

@@ -3,9 +3,9 @@ import { AppError } from '../../utils/AppError';
 import { isAllowedPartnerUrl } from '../../utils/webUrls';
 
 // The version of the text under `visits.consent`. The server stores it with the time of consent.
-const CONSENT_VERSION = 1;
+const CONSENT_VERSION = 2;
 
-export function createVisitService({ api, config, scheduledVisits }) {
+export function createVisitService({ api, config, scheduledVisits, visitDraft }) {
   const fetchVisit = (id) => api.requestJson(zVisitDetail, { url: `/visits/${id}` });
 
   /** Omits `roomUrl`, so that a cached visit can never open a room. */
@@ -23,12 +23,13 @@ export function createVisitService({ api, config, scheduledVisits }) {
     return items.map((slot) => slot.startsAt);
   }
 
-  async function listOpenVisits() {
+  /** Lists the visits that are open or have an unread outcome. */
+  async function listCurrentVisits() {
     const items = [];
     let unsupportedItemCount = 0;
     let cursor;
     do {
-      const page = await fetchPage({ open: true, cursor });
+      const page = await fetchPage({ current: true, cursor });
       items.push(...page.items);
       unsupportedItemCount += page.unsupportedItemCount ?? 0;
       cursor = page.nextCursor;
@@ -36,6 +37,7 @@ export function createVisitService({ api, config, scheduledVisits }) {
     // An omitted visit may be a booked one, which must keep its reminder.
     if (unsupportedItemCount === 0) await scheduledVisits.replaceVisits(items);
     else for (const visit of items) await scheduledVisits.updateVisit(visit);
+    await visitDraft.deleteDraftIfBooked(items);
     return { items, unsupportedItemCount };
   }
 
@@ -51,12 +53,13 @@ export function createVisitService({ api, config, scheduledVisits }) {
   async function postVisitChange(url, data) {
     const visit = await api.requestJson(zVisitDetail, { method: 'post', url, data });
     await scheduledVisits.updateVisit(visit);
+    await visitDraft.deleteDraftIfBooked([visit]);
     return sanitizeVisit(visit);
   }
 
   return {
     listSlots,
-    listOpenVisits,
+    listCurrentVisits,
     listPastVisits: (cursor) => fetchPage({ open: false, cursor }),
     getVisit: async (id) => sanitizeVisit(await fetchVisit(id)),
     getRoomUrl,
@@ -64,5 +67,6 @@ export function createVisitService({ api, config, scheduledVisits }) {
     bookVisit: (request) =>
       postVisitChange('/visits', { ...request, consentVersion: CONSENT_VERSION }),
     cancelVisit: (id) => postVisitChange(`/visits/${id}/cancel`),
+    markOutcomeRead: (id) => api.request({ method: 'post', url: `/visits/${id}/read` }),
   };
 }

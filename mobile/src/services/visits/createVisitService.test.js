@@ -47,7 +47,7 @@ describe('scheduled visits', () => {
     const services = await launchWithBooking();
     services.adapters.server.onGet('/visits').reply(200, { items: [], nextCursor: null });
 
-    await services.visits.listOpenVisits();
+    await services.visits.listCurrentVisits();
 
     expect(getScheduledVisits(services)).toEqual([]);
   });
@@ -57,7 +57,7 @@ describe('scheduled visits', () => {
     const items = [{ ...scheduledVisit, status: 'rescheduled' }];
     services.adapters.server.onGet('/visits').reply(200, { items, nextCursor: null });
 
-    await services.visits.listOpenVisits();
+    await services.visits.listCurrentVisits();
 
     expect(getScheduledVisits(services)).toEqual([scheduledSlot]);
   });
@@ -73,7 +73,7 @@ describe('scheduled visits', () => {
           : { items: [buildVisit({ id: OTHER_ID })], nextCursor: 'page-2' },
       ]);
 
-    await services.visits.listOpenVisits();
+    await services.visits.listCurrentVisits();
 
     expect(getScheduledVisits(services)).toEqual([scheduledSlot]);
   });
@@ -86,7 +86,7 @@ describe('scheduled visits', () => {
       .onGet('/visits')
       .reply(200, { items: [scheduledVisit], nextCursor: null });
 
-    await services.visits.listOpenVisits();
+    await services.visits.listCurrentVisits();
 
     expect(listener).not.toHaveBeenCalled();
   });

@@ -1,5 +1,6 @@
 import { notificationAsync } from 'expo-haptics';
 import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +13,10 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Illustration } from '../../../components/Illustration';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { getFullName } from '../../../domain/getFullName';
 import { doesVisitMatchRequest } from '../../../domain/visits/booking';
-import { isVisitScheduled } from '../../../domain/visits/visits';
+import { getPatientTextOptions, isVisitScheduled } from '../../../domain/visits/visits';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useSlotFormatter } from '../../../hooks/visits/useSlotFormatter';
 
@@ -23,12 +26,14 @@ function BookingConfirmation({ visit, request, onContinue }) {
   const { t } = useTranslation();
   const formatSlot = useSlotFormatter();
   const matchesRequest = doesVisitMatchRequest(visit, request);
+  const isPending = visit.pendingRequest === 'booking';
+  const state = isPending ? 'pending' : visit.mode;
   const continuesAutomatically = visit.mode === 'now' && matchesRequest;
   const handleTimeout = useEffectEvent(onContinue);
 
   useEffect(() => {
-    notificationAsync();
-  }, []);
+    if (!isPending) notificationAsync();
+  }, [isPending]);
 
   // The doctor may join at any moment, so the waiting room opens without another press.
   useEffect(() => {
@@ -39,17 +44,23 @@ function BookingConfirmation({ visit, request, onContinue }) {
 
   return (
     <BottomSheet isOpen title={t('visits.confirmation.title')} onClose={onContinue}>
-      <Illustration icon={Check} size={150} />
+      <Illustration
+        icon={isPending ? Hourglass : Check}
+        tone={isPending ? 'warning' : 'brand'}
+        size={150}
+      />
       <Text variant="heading" textAlign="center">
-        {visit.slotAt ? formatSlot(visit.slotAt) : t('visits.confirmation.inQueue')}
+        {state === 'scheduled'
+          ? formatSlot(visit.slotAt)
+          : t(`visits.confirmation.heading.${state}`)}
       </Text>
       <Text color="$textMuted" textAlign="center" marginBottom="$sm">
-        {t(`visits.confirmation.message.${visit.mode}`)}
+        {t(`visits.confirmation.message.${state}`)}
       </Text>
       {!matchesRequest && (
         <Notice tone="warning" icon={Info} message={t('visits.confirmation.earlierRequest')} />
       )}
-      <Button label={t(`visits.confirmation.continue.${visit.mode}`)} onPress={onContinue} />
+      <Button label={t(`visits.confirmation.continue.${state}`)} onPress={onContinue} />
     </BottomSheet>
   );
 }
@@ -59,8 +70,14 @@ export function BookingConsent({ booking, onSlotUnavailable }) {
   const { t } = useTranslation();
   const formatSlot = useSlotFormatter();
   const notificationPermission = useNotificationPermission();
-  const { consentRequest, mutation } = booking;
+  const { formatDate } = useFormatters();
+  const { consentRequest, mutation, patient, competingVisit } = booking;
   const { mode, slotAt } = consentRequest;
+  const textOptions = getPatientTextOptions(patient);
+  const returnAction = {
+    label: t('visits.time.returnToVisit'),
+    onPress: () => booking.openVisit(competingVisit.id),
+  };
 
   function openBookedVisit() {
     if (isVisitScheduled(mutation.data)) notificationPermission.request.mutate();
@@ -85,19 +102,34 @@ export function BookingConsent({ booking, onSlotUnavailable }) {
   return (
     <BottomSheet isOpen title={t('visits.consent.title')} onClose={closeSheet}>
       <CardList>
+        {patient && (
+          <DetailRow
+            label={t('visits.consent.childLabel')}
+            value={t('visits.consent.child', {
+              name: getFullName(patient),
+              date: formatDate(patient.birthDate),
+            })}
+          />
+        )}
         <DetailRow
           label={t('visits.videoVisit')}
           value={slotAt ? formatSlot(slotAt) : t('visits.consent.now')}
         />
         <DetailRow
-          label={t('visits.consent.recipientLabel')}
+          label={t('visits.consent.recipientLabel', textOptions)}
           value={t('visits.consent.recipient')}
         />
-        <DetailRow label={t('visits.consent.sharedLabel')} value={t('visits.consent.shared')} />
-        <DetailRow label={t('visits.consent.privateLabel')} value={t('visits.consent.private')} />
+        <DetailRow
+          label={t('visits.consent.sharedLabel')}
+          value={t('visits.consent.shared', textOptions)}
+        />
+        <DetailRow
+          label={t('visits.consent.privateLabel')}
+          value={t('visits.consent.private', textOptions)}
+        />
       </CardList>
-      <Text variant="caption">{t('visits.consent.declaration')}</Text>
-      <ErrorNotice error={mutation.error} />
+      <Text variant="caption">{t('visits.consent.declaration', textOptions)}</Text>
+      <ErrorNotice error={mutation.error} actions={competingVisit ? [returnAction] : []} />
       <Button
         variant="accent"
         label={t(`visits.consent.agree.${mode}`)}

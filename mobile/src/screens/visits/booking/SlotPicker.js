@@ -1,3 +1,4 @@
+import Cake from 'lucide-react-native/icons/cake';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { ScrollIntoView } from '../../../components/ScrollArea';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { isMinor } from '../../../domain/record/patients';
 import { groupSlotsByDate } from '../../../domain/visits/booking';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -52,7 +54,7 @@ function SlotGrid({ slots, value, onChange }) {
 }
 
 /** `error` is the server's slot_unavailable response for the previously selected slot. */
-export function SlotPicker({ value, error, onChange }) {
+export function SlotPicker({ patient, value, error, onChange }) {
   const { t } = useTranslation();
   const query = useSlots();
   const now = useCurrentTime();
@@ -75,18 +77,28 @@ export function SlotPicker({ value, error, onChange }) {
     );
   }
 
-  const days = groupSlotsByDate(query.data, now);
+  const slots = query.data.filter((slot) => !patient || isMinor(patient, slot));
+  const birthdayNotice = slots.length < query.data.length && (
+    <Notice
+      tone="info"
+      icon={Cake}
+      message={t('visits.time.comesOfAge', { name: patient.givenName })}
+    />
+  );
+  const days = groupSlotsByDate(slots, now);
   const availableDays = days.filter((day) => day.slots.length > 0);
   const visibleDay = availableDays.find((day) => day.date === selectedDate) ?? availableDays[0];
   if (!visibleDay) {
     return (
       <ScrollIntoView>
-        <Notice
-          tone="warning"
-          icon={CalendarX}
-          title={t('visits.time.noSlotsTitle')}
-          message={t('visits.time.noSlotsMessage')}
-        />
+        {birthdayNotice || (
+          <Notice
+            tone="warning"
+            icon={CalendarX}
+            title={t('visits.time.noSlotsTitle')}
+            message={t('visits.time.noSlotsMessage')}
+          />
+        )}
       </ScrollIntoView>
     );
   }
@@ -106,6 +118,7 @@ export function SlotPicker({ value, error, onChange }) {
           <SlotGrid slots={visibleDay.slots} value={value} onChange={onChange} />
         </Column>
       </ScrollIntoView>
+      {birthdayNotice}
     </>
   );
 }

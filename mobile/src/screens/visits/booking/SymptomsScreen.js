@@ -13,13 +13,15 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { getFullName } from '../../../domain/getFullName';
 import { appendSymptom, listUnmentionedSymptoms } from '../../../domain/visits/booking';
 import { MAX_SYMPTOMS_LENGTH } from '../../../domain/visits/schemas';
+import { getPatientTextOptions } from '../../../domain/visits/visits';
 import { useSession } from '../../../hooks/useSession';
 
 const COMMON_SYMPTOMS = ['cough', 'soreThroat', 'fever', 'headache', 'nausea', 'rash', 'backPain'];
+const CHILD_SYMPTOMS = ['fever', 'cough', 'soreThroat', 'earache', 'vomiting', 'diarrhoea', 'rash'];
 
-function SymptomSuggestions({ text, onChange }) {
+function SymptomSuggestions({ names, text, onChange }) {
   const { t } = useTranslation();
-  const commonSymptoms = COMMON_SYMPTOMS.map((name) => t(`visits.symptoms.common.${name}`));
+  const commonSymptoms = names.map((name) => t(`visits.symptoms.common.${name}`));
   return (
     <Row flexWrap="wrap" columnGap="$sm">
       {listUnmentionedSymptoms(commonSymptoms, text).map((symptom) => (
@@ -38,7 +40,8 @@ export function SymptomsScreen({ navigation, booking }) {
   const { t } = useTranslation();
   const { account } = useSession();
   const isFocused = useIsFocused();
-  const { form, consentRequest } = booking;
+  const { form, consentRequest, patient } = booking;
+  const textOptions = getPatientTextOptions(patient);
 
   return (
     <form.AppForm>
@@ -53,25 +56,32 @@ export function SymptomsScreen({ navigation, booking }) {
           </>
         }
       >
-        <Headline title={t('visits.symptoms.title')} accent={t('visits.symptoms.titleAccent')} />
+        <Headline
+          title={t('visits.symptoms.title', textOptions)}
+          accent={t('visits.symptoms.titleAccent', textOptions)}
+        />
         <form.AppField name="symptoms">
           {(field) => (
             <>
               <field.TextField
-                label={t('visits.symptoms.label')}
-                hint={t('visits.symptoms.hint')}
+                label={t('visits.symptoms.label', textOptions)}
+                hint={t('visits.symptoms.hint', textOptions)}
                 characterLimit={MAX_SYMPTOMS_LENGTH}
                 multiline
               />
-              <SymptomSuggestions text={field.state.value} onChange={field.handleChange} />
+              <SymptomSuggestions
+                names={patient ? CHILD_SYMPTOMS : COMMON_SYMPTOMS}
+                text={field.state.value}
+                onChange={field.handleChange}
+              />
             </>
           )}
         </form.AppField>
         <Notice
           tone="info"
           icon={UserRound}
-          title={t('visits.symptoms.patient', { name: getFullName(account) })}
-          message={t('visits.symptoms.patientMessage')}
+          title={t('visits.symptoms.patient', { name: getFullName(patient ?? account) })}
+          message={t('visits.symptoms.patientMessage', textOptions)}
         />
       </Screen>
       {consentRequest && isFocused && (

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import History from 'lucide-react-native/icons/history';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pill from 'lucide-react-native/icons/pill';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +13,8 @@ import { SlotPicker } from './SlotPicker';
 import { zVisitMode } from '../../../api/generated/schemas';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
+import { ChipGroup } from '../../../components/Chip';
+import { FieldFrame } from '../../../components/form/FieldFrame';
 import { Headline } from '../../../components/Headline';
 import { Icon } from '../../../components/Icon';
 import { Center, Column, Row } from '../../../components/layout';
@@ -21,9 +25,8 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { isVisitActive } from '../../../domain/visits/visits';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useOpenVisits } from '../../../hooks/visits/useVisits';
+import { useSession } from '../../../hooks/useSession';
 import { EmergencyNumbers } from '../EmergencyNumbers';
 
 function ModeSelector({ value, onChange }) {
@@ -66,6 +69,42 @@ function ModeSelector({ value, onChange }) {
   );
 }
 
+function PatientSelector({ booking: { children, patient, selectPatient } }) {
+  const { t } = useTranslation();
+  const { account } = useSession();
+  const label = t('visits.patient.question');
+  const options = [
+    { value: null, label: t('visits.patient.self', { name: account.givenName }) },
+    ...children.map(({ id, givenName }) => ({ value: id, label: givenName })),
+  ];
+  return (
+    <FieldFrame label={label}>
+      <ChipGroup
+        label={label}
+        options={options}
+        value={patient?.id ?? null}
+        onChange={selectPatient}
+      />
+    </FieldFrame>
+  );
+}
+
+function RestoredSymptomsNotice({ booking: { form, restoredSymptoms } }) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="info"
+      icon={NotebookPen}
+      title={t('visits.symptoms.restored')}
+      actions={[{ label: t('common.discard'), onPress: () => form.setFieldValue('symptoms', '') }]}
+    >
+      <Text variant="caption" color="$text" numberOfLines={2}>
+        {restoredSymptoms}
+      </Text>
+    </Notice>
+  );
+}
+
 function HistoryLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -105,12 +144,11 @@ function ScopeNotice() {
 function ContinueButton({ booking, onPress }) {
   const { t } = useTranslation();
   const { formatPattern } = useFormatters();
-  const activeVisit = useOpenVisits().data?.items.find(isVisitActive);
-  const { mode, selectedSlot, openVisit } = booking;
+  const { mode, selectedSlot, competingVisit, openVisit } = booking;
 
-  if (mode === 'now' && activeVisit) {
+  if (competingVisit) {
     return (
-      <Button label={t('visits.time.returnToVisit')} onPress={() => openVisit(activeVisit.id)} />
+      <Button label={t('visits.time.returnToVisit')} onPress={() => openVisit(competingVisit.id)} />
     );
   }
   if (mode === 'now') return <Button label={t('common.continue')} onPress={onPress} />;
@@ -139,9 +177,20 @@ export function TimeScreen({ navigation, booking }) {
         title={t('visits.time.eligibility')}
         message={t('visits.time.reimbursement')}
       />
+      {booking.children.length > 0 && <PatientSelector booking={booking} />}
+      {booking.restoredSymptoms !== '' && <RestoredSymptomsNotice booking={booking} />}
+      {booking.competingVisit?.pendingRequest && (
+        <Notice
+          tone="warning"
+          icon={Hourglass}
+          title={t('visits.home.pending.title')}
+          message={t('visits.home.pending.subtitle')}
+        />
+      )}
       <ModeSelector value={booking.mode} onChange={booking.setMode} />
       {booking.mode === 'scheduled' ? (
         <SlotPicker
+          patient={booking.patient}
           value={booking.selectedSlot}
           error={booking.slotError}
           onChange={booking.setSelectedSlot}

@@ -1,23 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import FolderHeart from 'lucide-react-native/icons/folder-heart';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 
+import { ActionRow } from './ActionRow';
+import { AddMedicineRow } from './AddMedicineRow';
 import { CardList } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Center } from '../../../components/layout';
-import { ListRow } from '../../../components/ListRow';
-import { isRedeemable, toMedicineFields } from '../../../domain/visits/prescriptions';
-
-function ActionRow({ icon, ...props }) {
-  const leading = (
-    <Center width={40}>
-      <Icon icon={icon} />
-    </Center>
-  );
-  return <ListRow leading={leading} {...props} />;
-}
+import { isRedeemable } from '../../../domain/visits/prescriptions';
 
 /** The actions for `prescription`. `children` is an optional first row. */
 export function PrescriptionActions({ prescription, children }) {
@@ -41,13 +30,7 @@ export function PrescriptionActions({ prescription, children }) {
           onPress={() => navigation.navigate('Delivery', { id })}
         />
       )}
-      <ActionRow
-        icon={FolderHeart}
-        title={t('visits.prescription.addToMedicines')}
-        onPress={() =>
-          navigation.navigate('MedicineEditor', { prefill: toMedicineFields(prescription) })
-        }
-      />
+      <AddMedicineRow prescription={prescription} />
     </CardList>
   );
 }

@@ -11,16 +11,36 @@ import { OfflineNotice } from '../../../components/OfflineNotice';
 import { PendingScreen } from '../../../components/PendingScreen';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { formatStreetAddress } from '../../../domain/visits/prescriptions';
+import { getFullName } from '../../../domain/getFullName';
+import { formatStreetAddress, getRedemptionState } from '../../../domain/visits/prescriptions';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useSession } from '../../../hooks/useSession';
 import { usePrescription } from '../../../hooks/visits/usePrescriptions';
+import { useBookingAction } from '../useBookingAction';
 
 const formatRecipient = (address) => address && `${address.name}\n${formatStreetAddress(address)}`;
+
+function RedemptionNotice({ prescription }) {
+  const { t } = useTranslation();
+  const { patient, redemption, redemptionFailure } = prescription;
+  const state = getRedemptionState(prescription);
+  const bookingAction = useBookingAction(t('visits.seeDoctor'), { patientId: patient?.id ?? null });
+  return (
+    <Notice
+      title={t(`visits.redemption.${state}.title`)}
+      message={t(`visits.redemption.${state}.message`, { context: redemptionFailure })}
+      actions={redemption === 'expired' && bookingAction ? [bookingAction] : []}
+      {...REDEMPTION_STYLES[state]}
+    />
+  );
+}
 
 function PrescriptionDetails({ prescription }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { account } = useSession();
   const details = {
+    patient: getFullName(prescription.patient ?? account),
     pharmacy: formatRecipient(prescription.pharmacy),
     deliveryAddress: formatRecipient(prescription.deliveryAddress),
     instructions: prescription.instructions,
@@ -44,11 +64,7 @@ export function PrescriptionScreen({ navigation, route }) {
   const header = <ScreenHeader title={t('visits.prescription.title')} />;
   const prescription = query.data;
   if (!prescription) return <PendingScreen header={header} query={query} />;
-  const { redemption, issuedAt, visitId } = prescription;
-  const bookingAction = {
-    label: t('visits.seeDoctor'),
-    onPress: () => navigation.popTo('BookVisit'),
-  };
+  const { issuedAt, visitId } = prescription;
 
   return (
     <Screen header={header} onRefresh={query.refetch}>
@@ -59,12 +75,7 @@ export function PrescriptionScreen({ navigation, route }) {
         accent={prescription.strength}
         subtitle={prescription.form}
       />
-      <Notice
-        title={t(`visits.redemption.${redemption}.title`)}
-        message={t(`visits.redemption.${redemption}.message`)}
-        actions={redemption === 'expired' ? [bookingAction] : []}
-        {...REDEMPTION_STYLES[redemption]}
-      />
+      <RedemptionNotice prescription={prescription} />
       <PrescriptionDetails prescription={prescription} />
       <PrescriptionActions prescription={prescription} />
       <Button

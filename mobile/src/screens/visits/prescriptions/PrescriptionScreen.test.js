@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { PrescriptionScreen } from './PrescriptionScreen';
-import { buildPharmacy, buildPrescription } from '../../../../test/factories/visits';
+import { addEntry } from '../../../../test/factories/record';
+import { CHILD_PATIENT, buildPharmacy, buildPrescription } from '../../../../test/factories/visits';
 import { renderVisitScreen } from '../../../../test/renderVisitScreen';
 
 afterEach(() => jest.useRealTimers());
@@ -50,20 +51,63 @@ it('opens a new booking from an expired prescription', async () => {
   expect(getCurrentRoute().name).toBe('BookVisit');
 });
 
-it("opens the record's medicine editor with the prescription's values", async () => {
-  const { pressButton, getCurrentRoute } = await renderPrescription();
+it('shows a pending redemption as in progress, and offers no second one', async () => {
+  await renderPrescription({ pendingMethod: 'delivery' });
 
-  await pressButton('Add to my medicines');
+  expect(await screen.findByText('Your order is being confirmed')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Redeem|Deliver)/ })).toBeNull();
+});
 
-  expect(getCurrentRoute()).toEqual({
-    name: 'MedicineEditor',
-    params: {
-      prefill: {
-        name: 'Ibuprofen',
-        strength: '600 mg',
-        form: 'Film-coated tablets',
-        notes: 'One tablet with food.',
-      },
-    },
+it.each([
+  ['open', 'unknownPharmacy', /pharmacy is no longer available/],
+  ['open', 'lost', /no longer has a record of it/],
+  ['open', 'refused', /partner refused it/],
+  ['expired', 'notConfirmed', /handover was never confirmed/],
+])('explains redemption=%s with failure=%s', async (redemption, redemptionFailure, text) => {
+  await renderPrescription({ redemption, redemptionFailure });
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it('names the patient', async () => {
+  await renderPrescription({ patient: CHILD_PATIENT });
+
+  expect(await screen.findByText('Mila Mustermann')).toBeOnTheScreen();
+});
+
+describe('adding the medicine', () => {
+  const listMedicines = ({ record }) => [...record.store.getState().entries.medicine.values()];
+
+  it('offers a schedule', async () => {
+    const { services, pressButton, getCurrentRoute } = await renderPrescription();
+
+    await pressButton('Add to my medicines');
+    await pressButton('Set up a schedule');
+
+    const [{ id: medicineId }] = listMedicines(services);
+    expect(getCurrentRoute()).toEqual({ name: 'ScheduleEditor', params: { medicineId } });
+  });
+
+  it('replaces the action with a link to the medicine', async () => {
+    const { pressButton, getCurrentRoute } = await renderPrescription();
+    await pressButton('Add to my medicines');
+    await pressButton('Not now');
+
+    await pressButton('In your medicines');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'Entry', params: { kind: 'medicine' } });
+  });
+
+  it('asks who the child is if somebody in the record only resembles it', async () => {
+    const { services, pressButton } = await renderPrescription({ patient: CHILD_PATIENT });
+    const person = await act(() =>
+      addEntry(services, 'person', { name: 'Mimi', birthDate: CHILD_PATIENT.birthDate }),
+    );
+
+    await pressButton('Add to Mila’s medicines');
+    await pressButton(/Mimi/);
+
+    await screen.findByText('Added to Mila’s medicines');
+    expect(listMedicines(services)).toMatchObject([{ value: { personId: person.id } }]);
   });
 });

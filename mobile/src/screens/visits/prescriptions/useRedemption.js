@@ -3,7 +3,7 @@ import { notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { isFinalRedemptionError } from '../../../domain/visits/prescriptions';
+import { getRedemptionState, isFinalRedemptionError } from '../../../domain/visits/prescriptions';
 import { useShowError } from '../../../hooks/useShowError';
 import { useRedeemPrescription } from '../../../hooks/visits/usePrescriptions';
 
@@ -21,9 +21,10 @@ export function useRedemption(id) {
     }
 
     mutate(request, {
-      onSuccess({ redemption }) {
-        notificationAsync();
-        AccessibilityInfo.announceForAccessibility(t(`visits.redemption.${redemption}.title`));
+      onSuccess(prescription) {
+        const state = getRedemptionState(prescription);
+        if (state !== 'pending') notificationAsync();
+        AccessibilityInfo.announceForAccessibility(t(`visits.redemption.${state}.title`));
         openPrescription();
       },
       onError(redemptionError) {

@@ -52,14 +52,14 @@ function ReminderRow() {
   return <PermissionRow name="reminder" icon={Bell} {...useNotificationPermission()} />;
 }
 
-export function CallChecklist({ symptoms, hasReminder = false }) {
+export function CallChecklist({ visit, hasReminder = false }) {
   const { camera, microphone } = useCallPermissions();
   return (
     <CardList>
       {hasReminder && <ReminderRow />}
       <PermissionRow name="camera" icon={Camera} {...camera} />
       <PermissionRow name="microphone" icon={Mic} {...microphone} />
-      <SymptomsRow symptoms={symptoms} />
+      <SymptomsRow visit={visit} />
     </CardList>
   );
 }

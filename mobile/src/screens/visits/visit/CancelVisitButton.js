@@ -5,6 +5,11 @@ import { isVisitScheduled } from '../../../domain/visits/visits';
 import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useCancelVisit } from '../../../hooks/visits/useVisits';
 
+function getMessageKey(visit) {
+  if (visit.pendingRequest) return 'visits.cancel.pendingMessage';
+  return isVisitScheduled(visit) ? 'visits.cancel.slotMessage' : 'visits.cancel.queueMessage';
+}
+
 export function CancelVisitButton({ visit }) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
@@ -13,9 +18,7 @@ export function CancelVisitButton({ visit }) {
   async function confirmCancellation() {
     const isConfirmed = await requestConfirmation({
       title: t('visits.cancel.title'),
-      message: t(
-        isVisitScheduled(visit) ? 'visits.cancel.slotMessage' : 'visits.cancel.queueMessage',
-      ),
+      message: t(getMessageKey(visit)),
       confirmLabel: t('visits.cancel.confirm'),
       cancelLabel: t('visits.cancel.keep'),
     });

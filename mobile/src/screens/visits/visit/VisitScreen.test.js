@@ -4,6 +4,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { VisitScreen } from './VisitScreen';
 import {
+  CHILD_PATIENT,
   ROOM_URL,
   buildCompletedVisit,
   buildPrescription,
@@ -256,5 +257,65 @@ describe('summary', () => {
     await pressButton('Retry');
 
     expect(screen.queryByText(/video didn’t load/)).toBeNull();
+  });
+});
+
+it.each([
+  ['Being confirmed', buildVisit({ status: 'requested', pendingRequest: 'booking' })],
+  ['Being confirmed', buildScheduledVisit({ pendingRequest: 'booking' })],
+  ['Being cancelled', buildVisit({ pendingRequest: 'cancellation' })],
+])('shows an unanswered request as "%s"', async (name, visit) => {
+  await renderVisit(visit);
+
+  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+});
+
+it('replaces the estimate with a notice while the partner is unavailable', async () => {
+  await renderWaitingRoom({ isPartnerUnavailable: true });
+
+  expect(screen.getByText('We can’t reach our telemedicine partner')).toBeOnTheScreen();
+  expect(screen.queryByText(/About 4 minutes/)).toBeNull();
+});
+
+it.each([buildScheduledVisit, buildVisit, buildCompletedVisit])(
+  'names the child in the view for %p',
+  async (buildItem) => {
+    await renderVisit(buildItem({ patient: CHILD_PATIENT }));
+
+    expect(await screen.findByText(/^For Mila/)).toBeOnTheScreen();
+  },
+);
+
+it('says which part of the result is missing', async () => {
+  await renderSummary({ omittedParts: ['prescription'] });
+
+  expect(screen.getByText(/A prescription arrived damaged/)).toBeOnTheScreen();
+});
+
+describe('a visit that the partner cancelled', () => {
+  const visit = buildVisit({
+    status: 'cancelled',
+    cancellationReason: 'partner',
+    patient: CHILD_PATIENT,
+    isOutcomeUnread: true,
+  });
+
+  it('is marked as read when it is shown', async () => {
+    const { getPostedBodies } = await renderVisit(visit);
+
+    await screen.findByRole('heading', { name: 'Our partner cancelled your visit' });
+
+    await waitFor(() => expect(getPostedBodies(`/visits/${visit.id}/read`)).toHaveLength(1));
+  });
+
+  it('books again with its patient and symptoms', async () => {
+    const { pressButton, getCurrentRoute } = await renderVisit(visit);
+
+    await pressButton('Book another visit');
+
+    expect(getCurrentRoute()).toEqual({
+      name: 'BookVisit',
+      params: { patientId: 'P-03', symptoms: visit.symptoms },
+    });
   });
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { VideoView, useVideoPlayer } from 'expo-video';
+import FileX from 'lucide-react-native/icons/file-x';
 import Hospital from 'lucide-react-native/icons/hospital';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect } from 'react';
@@ -20,10 +21,15 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { UnsupportedItemsNotice } from '../../../components/UpdateNotice';
-import { getCallDurationMinutes, getVisitTime } from '../../../domain/visits/visits';
+import {
+  getCallDurationMinutes,
+  getPatientTextOptions,
+  getVisitTime,
+} from '../../../domain/visits/visits';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
+import { usePatientLabel } from '../../../hooks/visits/usePatientLabel';
 import { joinLabels } from '../../../utils/joinLabels';
 import { EmergencyNumbers } from '../EmergencyNumbers';
 import { PrescriptionActions } from '../prescriptions/PrescriptionActions';
@@ -72,8 +78,10 @@ function VisitVideo({ url, title }) {
 function SummaryHeadline({ visit }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const title = t(`visits.summary.${visit.status}.title`);
-  const accent = t(`visits.summary.${visit.status}.accent`);
+  const getPatientLabel = usePatientLabel();
+  const textOptions = getPatientTextOptions(visit.patient);
+  const title = t(`visits.summary.${visit.status}.title`, textOptions);
+  const accent = t(`visits.summary.${visit.status}.accent`, textOptions);
   const duration =
     visit.startedAt &&
     visit.endedAt &&
@@ -81,7 +89,11 @@ function SummaryHeadline({ visit }) {
   useAnnouncement(`${title} ${accent}`);
   return (
     <Headline
-      overline={joinLabels(formatShortDate(getVisitTime(visit)), duration)}
+      overline={joinLabels(
+        getPatientLabel(visit.patient),
+        formatShortDate(getVisitTime(visit)),
+        duration,
+      )}
       title={title}
       accent={accent}
     />
@@ -91,7 +103,8 @@ function SummaryHeadline({ visit }) {
 export function VisitSummary({ visit, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { prescriptions, media } = visit;
+  const { prescriptions, media, omittedParts } = visit;
+  const textOptions = getPatientTextOptions(visit.patient);
   const isReferral = visit.status === 'referredInPerson';
 
   return (
@@ -108,13 +121,15 @@ export function VisitSummary({ visit, query }) {
           tone="warning"
           icon={Hospital}
           title={t('visits.summary.referralTitle')}
-          message={t('visits.summary.referralMessage')}
+          message={t('visits.summary.referralMessage', textOptions)}
         />
       )}
       <DoctorCard visit={visit} />
       {isReferral && <EmergencyNumbers />}
       {prescriptions.length > 0 && (
-        <Section title={t('visits.summary.prescriptions', { count: prescriptions.length })}>
+        <Section
+          title={t('visits.summary.prescriptions', { count: prescriptions.length, ...textOptions })}
+        >
           {prescriptions.map((prescription) => (
             <PrescriptionActions key={prescription.id} prescription={prescription}>
               <PrescriptionRow prescription={prescription} />
@@ -122,6 +137,17 @@ export function VisitSummary({ visit, query }) {
           ))}
         </Section>
       )}
+      {omittedParts.map((part) => (
+        <Notice
+          key={part}
+          tone="warning"
+          icon={FileX}
+          message={t(`visits.summary.omitted.${part}`)}
+          actions={[
+            { label: t('visits.contactSupport'), onPress: () => navigation.navigate('Support') },
+          ]}
+        />
+      ))}
       {media.length > 0 && (
         <Section title={t('visits.summary.media')}>
           {media.map(({ url, title }) => (
@@ -130,7 +156,7 @@ export function VisitSummary({ visit, query }) {
         </Section>
       )}
       <CardList>
-        <SymptomsRow symptoms={visit.symptoms} />
+        <SymptomsRow visit={visit} />
       </CardList>
     </Screen>
   );

@@ -10,6 +10,7 @@ import Animated, {
 
 import { CallChecklist } from './CallChecklist';
 import { CancelVisitButton } from './CancelVisitButton';
+import { PartnerOutageNotice } from './PartnerOutageNotice';
 import { FooterNote } from '../../../components/FooterNote';
 import { Headline } from '../../../components/Headline';
 import { Illustration } from '../../../components/Illustration';
@@ -18,6 +19,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { usePatientLabel } from '../../../hooks/visits/usePatientLabel';
 import { EmergencyNumbers } from '../EmergencyNumbers';
 
 function WaitingIllustration() {
@@ -43,7 +45,9 @@ function getQueueKey(queuePosition) {
 
 export function WaitingRoom({ visit, query }) {
   const { t } = useTranslation();
-  const { queuePosition, estimatedWaitMinutes } = visit;
+  const getPatientLabel = usePatientLabel();
+  // During an outage, the last position and estimate are out of date.
+  const { queuePosition, estimatedWaitMinutes } = visit.isPartnerUnavailable ? {} : visit;
   const title = t(`${getQueueKey(queuePosition)}.title`);
   const accent = t(`${getQueueKey(queuePosition)}.accent`, { queuePosition });
   useAnnouncement(`${title} ${accent}`);
@@ -60,9 +64,10 @@ export function WaitingRoom({ visit, query }) {
       onRefresh={query.refetch}
     >
       <OfflineNotice query={query} message={t('visits.waiting.offline')} />
-      <WaitingIllustration />
+      {visit.isPartnerUnavailable ? <PartnerOutageNotice /> : <WaitingIllustration />}
       <Headline
         isCentered
+        overline={getPatientLabel(visit.patient)}
         title={title}
         accent={accent}
         subtitle={
@@ -71,7 +76,7 @@ export function WaitingRoom({ visit, query }) {
             : t('visits.waiting.noEstimate')
         }
       />
-      <CallChecklist symptoms={visit.symptoms} />
+      <CallChecklist visit={visit} />
       <EmergencyNumbers />
     </Screen>
   );

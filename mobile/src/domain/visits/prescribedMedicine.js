@@ -1,0 +1,73 @@
+// How a prescription becomes one medicine in the record, however often it is added.
+import { listContractLinks } from '../record/contractLinks';
+import { listCoInsuredPersons } from '../record/coverage';
+import { SELF_PERSON_ID } from '../record/entries';
+import { MAX_NOTES_LENGTH, MAX_TEXT_LENGTH } from '../record/fieldSchemas';
+import { buildChangeSave, findEqualMedicine } from '../record/scheduleSaves';
+
+/**
+ * Returns how a prescription's `patient` relates to the record, also after leaving the contract.
+ *
+ * @returns {import('../record/contractLinks').ContractLink}
+ */
+export function getPatientLink(entries, account, patient) {
+  if (!patient)
+    return { coInsured: null, status: 'linked', person: entries.person.get(SELF_PERSON_ID) };
+  const coInsuredPersons = listCoInsuredPersons(account);
+  const hasLeft = !coInsuredPersons.some(({ id }) => id === patient.id);
+  const candidates = [...coInsuredPersons, ...(hasLeft ? [{ ...patient, relation: 'child' }] : [])];
+  return listContractLinks([...entries.person.values()], candidates).find(
+    ({ coInsured }) => coInsured.id === patient.id,
+  );
+}
+
+/**
+ * The id is derived, so that two phones create one entry. That of a deleted medicine is not reused,
+ * because its log still refers to it.
+ */
+function deriveMedicineId(entries, prescription) {
+  const deletedIds = [...entries.deletion.values()].map(({ value }) => value.entryId);
+  for (let attempt = 1; ; attempt += 1) {
+    const id = `prescribed${attempt}-${prescription.id}`;
+    if (entries.medicine.has(id) || !deletedIds.includes(id)) return id;
+  }
+}
+
+const truncateText = (text, maxLength) =>
+  text?.length > maxLength ? `${text.slice(0, maxLength - 1)}…` : text;
+
+const toMedicineValue = ({ medication, strength, form, instructions }, personId) => ({
+  personId,
+  name: truncateText(medication, MAX_TEXT_LENGTH),
+  strength: truncateText(strength, MAX_TEXT_LENGTH),
+  form: truncateText(form, MAX_TEXT_LENGTH),
+  notes: truncateText(instructions?.trim(), MAX_NOTES_LENGTH),
+});
+
+const hasNotes = (medicine, notes) => !notes || Boolean(medicine.value.notes?.includes(notes));
+
+/** Returns the medicine that already holds `prescription`, or undefined. */
+export function findPrescribedMedicine(entries, prescription, personId) {
+  const addedMedicine = entries.medicine.get(deriveMedicineId(entries, prescription));
+  if (addedMedicine) return addedMedicine;
+  const value = toMedicineValue(prescription, personId);
+  const medicine = findEqualMedicine(entries, value);
+  const isUpToDate = medicine && !medicine.value.stoppedOn && hasNotes(medicine, value.notes);
+  return isUpToDate ? medicine : undefined;
+}
+
+/**
+ * Returns the input of `record.saveEntry`. A medicine that the person has already is reused, so
+ * that its doses count together. Its notes then start with the instructions under `dateLabel`.
+ */
+export function buildMedicineSave(entries, prescription, { personId, dateLabel }) {
+  const value = toMedicineValue(prescription, personId);
+  const medicine = findEqualMedicine(entries, value);
+  if (!medicine)
+    return { kind: 'medicine', entryId: deriveMedicineId(entries, prescription), value };
+
+  const { notes } = medicine.value;
+  const extendedNotes = [`${dateLabel}: ${value.notes}`, notes].filter(Boolean).join('\n\n');
+  const canExtend = !hasNotes(medicine, value.notes) && extendedNotes.length <= MAX_NOTES_LENGTH;
+  return buildChangeSave(medicine, { notes: canExtend ? extendedNotes : notes, stoppedOn: null });
+}

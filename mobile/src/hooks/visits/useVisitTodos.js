@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Hospital from 'lucide-react-native/icons/hospital';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useTranslation } from 'react-i18next';
+
+import { usePatientLabel } from './usePatientLabel';
+import { useCurrentVisits } from './useVisits';
+import { joinLabels } from '../../utils/joinLabels';
+
+const STYLES_BY_STATUS = {
+  cancelled: { icon: CalendarX, tone: 'warning' },
+  referredInPerson: { icon: Hospital, tone: 'warning' },
+  completed: { icon: Stethoscope, tone: 'info' },
+};
+
+/** Returns a row for each visit that ended without the user having seen how. */
+export function useVisitTodos() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getPatientLabel = usePatientLabel();
+  const visits = useCurrentVisits().data?.items ?? [];
+
+  return visits
+    .filter(({ isOutcomeUnread }) => isOutcomeUnread)
+    .map(({ id, status, cancellationReason, patient }) => {
+      const keyPrefix = cancellationReason
+        ? `visits.cancelled.${cancellationReason}`
+        : `visits.outcome.${status}`;
+      return {
+        id,
+        ...STYLES_BY_STATUS[status],
+        isUrgent: true,
+        title: t(`${keyPrefix}.title`),
+        subtitle: joinLabels(getPatientLabel(patient), t(`${keyPrefix}.nextStep`)),
+        onPress: () => navigation.navigate('Visit', { id }),
+      };
+    });
+}

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { HomeScreen } from './HomeScreen';
+import {
+  buildCompletedVisit,
+  buildPrescription,
+  buildScheduledVisit,
+  buildVisit,
+} from '../../../test/factories/visits';
+import { renderVisitScreen } from '../../../test/renderVisitScreen';
+
+const SUPPLEMENTARY_ACCOUNT = { contractType: 'supplementary', telemedEligible: false };
+
+afterEach(() => jest.useRealTimers());
+
+it.each([
+  [{ status: 'cancelled', cancellationReason: 'partner' }, /Book another one/],
+  [{ status: 'referredInPerson' }, /Please go to a practice/],
+])('opens the unread outcome %j from a notice with the next step', async (overrides, name) => {
+  const visit = buildVisit({ ...overrides, isOutcomeUnread: true });
+  const { pressButton, getCurrentRoute } = await renderVisitScreen(HomeScreen, { visits: [visit] });
+
+  await pressButton(name);
+
+  expect(getCurrentRoute()).toEqual({ name: 'Visit', params: { id: visit.id } });
+});
+
+it.each([
+  ['a booking', { visits: [buildScheduledVisit()] }, /Tomorrow at 16:30/],
+  ['an open prescription', { prescriptions: [buildPrescription()] }, /Ibuprofen/],
+  ['past visits', { visits: [buildCompletedVisit()] }, /Past visits/],
+])('keeps %s reachable under a supplementary contract', async (_description, state, name) => {
+  await renderVisitScreen(HomeScreen, { account: SUPPLEMENTARY_ACCOUNT, ...state });
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('has no visit tile for a supplementary contract without visits', async () => {
+  const { advanceTime } = await renderVisitScreen(HomeScreen, { account: SUPPLEMENTARY_ACCOUNT });
+
+  await advanceTime(1000);
+
+  expect(screen.queryByText('Doctor visit')).toBeNull();
+});
