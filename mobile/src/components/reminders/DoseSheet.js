@@ -5,12 +5,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { DoseMarks, hasSeveralMarks } from './DoseMarks';
-import {
-  findLastTakenDate,
-  isEarlyDose,
-  isMarkable,
-  listSnoozeDates,
-} from '../../domain/reminders/agenda';
+import { findLastTakenDate } from '../../domain/record/lastIntake';
+import { isEarlyDose, isMarkable, listSnoozeDates } from '../../domain/reminders/agenda';
 import { isMedicineDisputed } from '../../domain/reminders/intakes';
 import { isTakenOrSkipped } from '../../domain/reminders/marks';
 import { useAllEntries, useEntry } from '../../hooks/record/useRecord';
@@ -32,7 +28,7 @@ function LastDoseNotice({ dose, now }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
   const { formatTime } = useFormatters();
-  const lastDate = findLastTakenDate(useAllEntries(), dose.medicineId, now);
+  const lastDate = findLastTakenDate(useAllEntries(), dose.medicineId, toCalendarDate(now));
   const message =
     lastDate &&
     t('reminders.dose.lastTaken', {

@@ -25,6 +25,7 @@ const STYLES = `
     vertical-align: top; }
   th:first-child { width: 37%; }
   th:last-child { width: 30%; }
+  td { white-space: pre-line; }
   td:first-child { font-weight: 600; }
   .figures { table-layout: auto; }
   .figures th { width: auto; }

@@ -9,6 +9,7 @@ import {
   formatOnDay,
   prependAmount,
 } from './describeDosage';
+import { getDosageOn } from './dosageHistory';
 import {
   findNextDoseDate,
   getDosageRange,
@@ -18,7 +19,15 @@ import {
   summarizeCourse,
 } from './dosages';
 import { USUAL_TIME_COUNTS } from './doseRows';
-import { WEEKDAYS, getDayDifference } from '../../utils/calendar';
+import { describeLastTaken, findLastTakenDate } from './lastIntake';
+import { listMedicineSchedules } from './schedules';
+import { WEEKDAYS, addCalendarDays, getDayDifference } from '../../utils/calendar';
+import { toCalendarDate } from '../../utils/dates';
+
+const MAX_PREVIOUS_DOSE_DAY_COUNT = 92;
+
+const hasDayGaps = ({ periods }) =>
+  periods.some(({ recurrence }) => ['weekdays', 'interval'].includes(recurrence.type));
 
 function appendLength(text, { startDate, endDate, recurrence }, t) {
   if (endDate === null) return text;
@@ -42,7 +51,38 @@ function describeRhythm(period, context) {
     : describePeriod(period, context);
 }
 
-function describeFirstDose(dosage, context) {
+/** Returns the last day before `today` on which one of the schedule values had a dose, if any. */
+function findPreviousDoseDate(values, today) {
+  const hasDose = (date) =>
+    values.some((value) => {
+      const dosage = getDosageOn(value, date);
+      return dosage && listDosageDoses(dosage, date).length > 0;
+    });
+  return Array.from({ length: MAX_PREVIOUS_DOSE_DAY_COUNT }, (_, index) =>
+    addCalendarDays(today, -index - 1),
+  ).find(hasDose);
+}
+
+/**
+ * Returns the `text` about the medicine's last dose, taken or else planned, and whether one of its
+ * dosages `hasDayGaps`. Null if it has had no dose lately.
+ */
+export function describePreviousDose(medicineId, context) {
+  const { t, entries, today } = context;
+  const values = listMedicineSchedules(entries, medicineId).map(({ value }) => value);
+  const takenDate = findLastTakenDate(entries, medicineId, today);
+  const plannedDate = findPreviousDoseDate(values, today);
+  if (!takenDate && !plannedDate) return null;
+  const isTaken = takenDate && toCalendarDate(takenDate) >= (plannedDate ?? '');
+  return {
+    text: isTaken
+      ? `${describeLastTaken(takenDate, context)}.`
+      : t('medicines.summary.previous', { day: formatOnDay(plannedDate, context) }),
+    hasDayGaps: values.some(({ dosage }) => hasDayGaps(dosage)),
+  };
+}
+
+function describeFirstDose(dosage, previousDose, context) {
   const { t, today } = context;
   const { startDate } = getDosageRange(dosage);
   const [period] = dosage.periods;
@@ -50,11 +90,14 @@ function describeFirstDose(dosage, context) {
     return startDate > today && t('medicines.summary.from', { day: formatDay(startDate, context) });
   }
   const date = findNextDoseDate(dosage, today);
-  if (!date || (date === today && period.recurrence.type === 'daily')) return null;
-  return t(startDate < today ? 'medicines.summary.next' : 'medicines.summary.first', {
+  // A new weekday or interval can bring the next dose close to the last one.
+  const isGapShown = previousDose && (previousDose.hasDayGaps || hasDayGaps(dosage));
+  if (!date || (date === today && !hasDayGaps(dosage) && !isGapShown)) return null;
+  const text = t(`medicines.summary.${previousDose || startDate < today ? 'next' : 'first'}`, {
     day: formatOnDay(date, context),
     time: listDosageDoses(dosage, date)[0].time,
   });
+  return isGapShown ? `${previousDose.text} ${text}` : text;
 }
 
 function describeEnd(dosage, context) {
@@ -88,15 +131,18 @@ function describeToday(dosage, openedDosage, context) {
     : t('medicines.summary.nothingToday');
 }
 
-/** Returns a `title` and further `lines`. `openedDosage` is the one that `dosage` replaces, if any. */
-export function summarizeDosage(dosage, openedDosage, context) {
+/**
+ * Returns a `title` and further `lines`. `openedDosage` is the one that `dosage` replaces, and
+ * `previousDose` the result of `describePreviousDose`. Both are optional.
+ */
+export function summarizeDosage(dosage, { openedDosage, previousDose }, context) {
   const { t } = context;
   const { periods } = dosage;
   const [title, ...stepLines] = periods.map((period, index) => {
     const text = appendLength(describeRhythm(period, context), period, t);
     return index === 0 ? text : t('medicines.summary.then', { text });
   });
-  const dates = [describeFirstDose(dosage, context), describeEnd(dosage, context)];
+  const dates = [describeFirstDose(dosage, previousDose, context), describeEnd(dosage, context)];
   return {
     title: [title, ...stepLines].join(', '),
     lines: [

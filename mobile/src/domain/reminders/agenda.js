@@ -15,8 +15,6 @@ import { listRemainingPeriods } from '../record/dosages';
 const CARRY_OVER_HOURS = 6;
 const EARLY_DOSE_HOURS = 2;
 const SNOOZE_MINUTES = [10, 30, 60];
-// Older months of the log are not always loaded, so an older intake may not be the latest.
-const LAST_TAKEN_DAY_COUNT = 28;
 
 const getSortKey = ({ date, time, key }) => `${date}/${time}/${key}`;
 const getScheduledDate = ({ date, time }) => toLocalDate(date, time);
@@ -184,15 +182,4 @@ export function truncateAgenda(items, maxCount, now) {
     visibleItems: openItems.filter((item) => !omittedItems.includes(item)),
     omittedCount: omittedItems.length,
   };
-}
-
-/** Returns when the medicine was last taken within LAST_TAKEN_DAY_COUNT days, or undefined. */
-export function findLastTakenDate(entries, medicineId, now) {
-  const firstDate = addCalendarDays(toCalendarDate(now), -LAST_TAKEN_DAY_COUNT);
-  const dates = listIntakes(entries, { firstDate, medicineId })
-    .filter(({ status }) => status === 'taken')
-    .map(({ takenAt, date, occurrence }) =>
-      takenAt ? new Date(takenAt) : toLocalDate(date, occurrence.time),
-    );
-  return sortByKey(dates, (date) => date.getTime()).pop();
 }

@@ -6,6 +6,7 @@ import {
 } from './recordRows';
 import { upgradeVersions } from '../../domain/record/formatVersion1';
 import { ENTRIES_PARTITION, getPartition } from '../../domain/record/partitions';
+import { splitPlanDraft } from '../../domain/record/planDraftVersion1';
 import { getSourceId, toVersionId } from '../../domain/record/versionIds';
 import { groupByEntryId } from '../../domain/record/versions';
 
@@ -19,7 +20,13 @@ function upgradeDraft(row, versions) {
   const openedVersions = versions.filter(
     ({ id, kind }) => kind !== 'schedule' && openedIds.includes(getSourceId(id)),
   );
-  return { ...row, value: { ...draft, openedVersions } };
+  const value = { ...draft, openedVersions };
+  if (draft.section !== 'plan') return { ...row, value };
+  const [planDraft, ...scheduleDrafts] = splitPlanDraft(value, versions);
+  return [
+    { ...row, value: planDraft },
+    ...scheduleDrafts.map((item) => ({ collection: row.collection, id: item.id, value: item })),
+  ];
 }
 
 /** Without a revision, the next sync merges the cloud copy, whichever format that has. */
@@ -54,7 +61,7 @@ export async function migrateToVersion2({ readRows }) {
       ...[...groupByEntryId(versions).values()].map(buildEntryRow),
       ...buildSupersededIdRows(ENTRIES_PARTITION, supersededIds),
       ...partitionStates.map(buildPartitionRow),
-      ...draftRows.map((row) => upgradeDraft(row, versions)),
+      ...draftRows.flatMap((row) => upgradeDraft(row, versions)),
       ...syncRows.map(upgradeSyncState),
     ],
     deletes: [...entryRows, ...supersededIdRows, ...headerRows].map(({ collection, id }) => ({

@@ -31,7 +31,7 @@ it('keeps the value that the user chooses', async () => {
   await pressButtons(user, 'Keep my choice');
 
   expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
-  expect(screen.getByText('5 mg')).toBeOnTheScreen();
+  expect(screen.getByText('5 mg · tablet')).toBeOnTheScreen();
   expect(screen.queryByText('Changed on two phones')).not.toBeOnTheScreen();
 });
 

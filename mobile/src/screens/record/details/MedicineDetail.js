@@ -20,16 +20,15 @@ import { UnsupportedScheduleNotice } from '../../../components/record/Unsupporte
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { describeMedicine } from '../../../domain/record/alternatives';
+import { describeLastTaken, findLastTakenDate } from '../../../domain/record/lastIntake';
 import { canNotify, getMedication } from '../../../domain/record/medication';
 import { buildChangeSave } from '../../../domain/record/scheduleSaves';
-import { useAllEntries } from '../../../hooks/record/useRecord';
-import { useRecordViews } from '../../../hooks/record/useRecordViews';
+import { useRecordViews, useTextContext } from '../../../hooks/record/useRecordViews';
 import { useStopMedicine } from '../../../hooks/record/useScheduleActions';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useMutationWithErrorToast } from '../../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../../hooks/useServices';
-import { useToday } from '../../../hooks/useToday';
 import { EntryRow } from '../EntryRow';
 
 // A longer name would wrap beside the icon at the title size.
@@ -110,8 +109,9 @@ export function MedicineDetail({ entry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { DeliveryNotice } = useRecordViews();
-  const entries = useAllEntries();
-  const today = useToday();
+  const context = useTextContext();
+  const { entries, today } = context;
+  const takenDate = findLastTakenDate(entries, entry.id, today);
   const medication = getMedication(entries, entry, today);
   const { runningSchedules, pastSchedules, hasUnsupportedSchedule, isCurrent } = medication;
   const isNotifying = runningSchedules.some(
@@ -131,8 +131,12 @@ export function MedicineDetail({ entry }) {
       <ContradictionNotices medicineIds={[entry.id]} />
       {hasUnsupportedSchedule && <UnsupportedScheduleNotice />}
       {isNotifying && <DeliveryNotice />}
-      {shownSchedules.map((schedule) => (
-        <ScheduleCard key={schedule.id} schedule={schedule} />
+      {shownSchedules.map((schedule, index) => (
+        <ScheduleCard
+          key={schedule.id}
+          schedule={schedule}
+          note={index === 0 && takenDate && describeLastTaken(takenDate, context)}
+        />
       ))}
       {runningSchedules.length === 0 && !hasUnsupportedSchedule && (
         <NoDosageCard

@@ -2,15 +2,16 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { ScheduleForm } from './ScheduleForm';
-import { PendingRecordScreen } from '../../../components/record/PendingRecordScreen';
+import { PeopleGuard } from '../../../components/record/PeopleGuard';
 import { UnavailableEntryScreen } from '../../../components/record/UnavailableEntryScreen';
 import { createDosageFields, toDosageFields } from '../../../domain/record/dosageForm';
 import { SELF_PERSON_ID } from '../../../domain/record/entries';
 import { isRunning } from '../../../domain/record/medication';
+import { sortPeople } from '../../../domain/record/people';
 import { getPlanStatus } from '../../../domain/record/plans';
 import { listMedicineSchedules } from '../../../domain/record/schedules';
 import { findEqualMedicine } from '../../../domain/record/scheduleSaves';
-import { useAllEntries, useEntry, useRecordStatus } from '../../../hooks/record/useRecord';
+import { useAllEntries, useEntry } from '../../../hooks/record/useRecord';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
 import { useEditorDraft } from '../editors/EditorDraft';
@@ -28,7 +29,7 @@ function buildFormValues(entries, { params, schedule, today }) {
   const plan = entries.plan.get(params.planId)?.value;
   const owner = schedule ?? entries.medicine.get(medicineId)?.value ?? plan ?? params;
   return {
-    personId: owner.personId ?? SELF_PERSON_ID,
+    personId: owner.personId ?? sortPeople([...entries.person.values()])[0].id,
     medicineId,
     planId: params.planId ?? schedule?.planId ?? null,
     name: prefill?.name ?? '',
@@ -65,9 +66,8 @@ function DraftLoader({ route, openedEntry, ...formProps }) {
     buildInitialValues: () =>
       buildFormValues(entries, { params, schedule: openedEntry?.value, today }),
   });
-  if (params.entryId && draft.openedVersions.length === 0 && !openedEntry) {
+  if (params.entryId && draft.openedVersions.length === 0 && !openedEntry)
     return <UnavailableEntryScreen />;
-  }
   return (
     <ScheduleForm
       key={draft.id}
@@ -121,6 +121,9 @@ function LoadedScheduleEditor({ navigation, route }) {
  * of that plan, and `frequency` preselects one of `FREQUENCIES`.
  */
 export function ScheduleEditorScreen(props) {
-  const { isLoaded } = useRecordStatus();
-  return isLoaded ? <LoadedScheduleEditor {...props} /> : <PendingRecordScreen />;
+  return (
+    <PeopleGuard>
+      <LoadedScheduleEditor {...props} />
+    </PeopleGuard>
+  );
 }

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView } from '../../components/EmptyView';
-import { PendingRecordScreen } from '../../components/record/PendingRecordScreen';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { EmptyView } from '../EmptyView';
+import { PendingRecordScreen } from './PendingRecordScreen';
 import { usePeople, useRecordStatus } from '../../hooks/record/useRecord';
+import { Screen } from '../Screen';
+import { ScreenHeader } from '../ScreenHeader';
 
 /** Renders an editor once the record has loaded and contains at least one person. */
-export function ReminderEditorGuard({ children }) {
+export function PeopleGuard({ children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isLoaded } = useRecordStatus();
