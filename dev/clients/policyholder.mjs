@@ -35,11 +35,19 @@ function createPolicyholderClient(endpoints, accessToken) {
   const api = createHttpClient(endpoints.apiUrl, accessToken);
   const mail = createMailClient(endpoints);
 
-  function sendSubmission({ id = randomUUID(), type = 'invoice', foreign = false, note, files }) {
+  function sendSubmission(submission) {
+    const {
+      id = randomUUID(),
+      type = 'invoice',
+      foreign = false,
+      note,
+      replacesId,
+      files,
+    } = submission;
     const fileNames = files.map((file) => (file.mimeType === 'application/pdf' ? file.name : ''));
     return api.post(
       '/submissions',
-      buildFormData({ id, type, foreign, note, fileNames, pages: files }),
+      buildFormData({ id, type, foreign, note, replacesId, fileNames, pages: files }),
     );
   }
 

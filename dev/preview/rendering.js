@@ -26,10 +26,12 @@ function wrapPageInSvg(html) {
   </svg>`;
 }
 
+export const renderHtmlToJpeg = (html, scale) => renderSvgToJpeg(wrapPageInSvg(html), scale);
+
 /** A web page cannot print to a file, so the PDF holds a picture of the first A4 page. */
 export async function renderHtmlToPdf(html) {
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  const image = await pdf.embedJpg(await renderSvgToJpeg(wrapPageInSvg(html), PAGE_SCALE));
+  const image = await pdf.embedJpg(await renderHtmlToJpeg(html, PAGE_SCALE));
   const { width, height } = PAGE;
   pdf.addPage([width, height]).drawImage(image, { width, height });
   return pdf.save();

@@ -1,6 +1,6 @@
 // A year of the fully insured family's documents, oldest first. An item is [code, text, cents].
 // The insurer pays the patient's rate on all but `exclusion.cents`. Jonas sends nothing, which
-// keeps his premium refund.
+// keeps his premium refund. Only an invoice that the family has not paid has `dueInDays`.
 import {
   AUSTRIAN_PRACTICE,
   DENTIST,
@@ -113,6 +113,7 @@ export const SUBMISSIONS = [
   },
   {
     daysAgo: 88,
+    firstRejectReason: { en: 'The page is unreadable', de: 'Die Seite ist nicht lesbar' },
     provider: GENERAL_PRACTICE,
     fileFormat: 'pdf',
     items: [
@@ -155,6 +156,8 @@ export const SUBMISSIONS = [
   },
   {
     daysAgo: 13,
+    dueInDays: 16,
+    privateNote: 'Ask about the shade matching at the next check-up.',
     provider: DENTIST,
     fileFormat: 'pdf',
     exclusion: {
@@ -194,6 +197,7 @@ export const SUBMISSIONS = [
   },
   {
     daysAgo: 6,
+    dueInDays: 3,
     provider: GENERAL_PRACTICE,
     items: [LONG_CONSULTATION, EXAMINATION, ['298', 'Rachenabstrich', 536]],
   },
@@ -209,6 +213,38 @@ export const SUBMISSIONS = [
     ],
   },
 ].map((submission) => ({ ...SUBMISSION_DEFAULTS, ...submission }));
+
+/** They exist only in the preview's sample record. */
+export const KEPT_INVOICES = [
+  {
+    daysAgo: 204,
+    provider: DENTIST,
+    items: [
+      ['0010', 'Eingehende Untersuchung', 1294],
+      ['1040', 'Professionelle Zahnreinigung, 28 Zähne', 10136],
+    ],
+  },
+  {
+    daysAgo: 109,
+    provider: RADIOLOGIST,
+    privateNote: 'Shoulder, after the bike accident.',
+    items: [
+      CONSULTATION,
+      ['5729', 'MRT des linken Schultergelenks', 25180],
+      ['5731', 'Ergänzende Serie', 10492],
+      REPORT,
+    ],
+  },
+  { daysAgo: 31, provider: PHYSIOTHERAPIST, dueInDays: -2, items: buildTherapyItems(4) },
+  {
+    daysAgo: 2,
+    provider: GENERAL_PRACTICE,
+    dueInDays: 27,
+    items: [LONG_CONSULTATION, ORGAN_EXAMINATION, ['375', 'Schutzimpfung', 1072]],
+  },
+].map((invoice) => ({ ...invoice, patient: 'Jonas' }));
+
+export const getInvoiceNumber = ({ daysAgo }) => String(58_400 - daysAgo * 37);
 
 export const STATEMENT_TITLE = { en: 'Benefit statement', de: 'Leistungsabrechnung' };
 export const CORRECTION_LABEL = { en: 'corrected', de: 'korrigiert' };

@@ -1,5 +1,9 @@
+// `shortName` is what the family calls a provider. One without an `iban` is paid on the spot.
+
 export const GENERAL_PRACTICE = {
   name: 'Dr. med. Clara Weiß',
+  shortName: 'Dr. Weiß',
+  iban: 'DE37123456780001104471',
   subtitle: 'Fachärztin für Allgemeinmedizin',
   street: 'Hauptstraße 21',
   locality: '01097 Dresden',
@@ -8,6 +12,8 @@ export const GENERAL_PRACTICE = {
 
 export const PEDIATRICIAN = {
   name: 'Kinderarztpraxis am Alaunpark',
+  shortName: 'Dr. Richter',
+  iban: 'DE81123456780002208315',
   subtitle: 'Dr. med. Paul Richter · Kinder- und Jugendmedizin',
   street: 'Bischofsweg 46',
   locality: '01099 Dresden',
@@ -16,6 +22,8 @@ export const PEDIATRICIAN = {
 
 export const DENTIST = {
   name: 'Zahnarztpraxis Elbblick',
+  shortName: 'Dr. Lehmann',
+  iban: 'DE61123456780003301962',
   subtitle: 'Dr. med. dent. Sofia Lehmann',
   street: 'Wigardstraße 9',
   locality: '01097 Dresden',
@@ -24,6 +32,8 @@ export const DENTIST = {
 
 export const PHYSIOTHERAPIST = {
   name: 'Physiotherapie Neustadt',
+  shortName: 'Physio Neustadt',
+  iban: 'DE09123456780004407728',
   subtitle: 'Inhaber Tobias Kranz · Manuelle Therapie',
   street: 'Louisenstraße 33',
   locality: '01099 Dresden',
@@ -32,6 +42,8 @@ export const PHYSIOTHERAPIST = {
 
 export const RADIOLOGIST = {
   name: 'Radiologie am Großen Garten',
+  shortName: 'Radiologie Vogel',
+  iban: 'DE90123456780005503146',
   subtitle: 'Gemeinschaftspraxis Dr. Vogel und Dr. Hartmann',
   street: 'Stübelallee 17',
   locality: '01307 Dresden',
@@ -48,6 +60,7 @@ export const PHARMACY = {
 
 export const AUSTRIAN_PRACTICE = {
   name: 'Ordination Dr. Lukas Gruber',
+  shortName: 'Dr. Gruber',
   subtitle: 'Unfall- und Sportmedizin',
   street: 'Seegasse 6',
   locality: '5700 Zell am See, Österreich',

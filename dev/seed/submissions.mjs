@@ -1,11 +1,13 @@
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 
-import { SUBMISSIONS } from './history.mjs';
+import { SUBMISSIONS, getInvoiceNumber } from './history.mjs';
 import { deriveId } from './ids.mjs';
 import { renderJpeg, renderPdf } from '../documents/drawing.mjs';
 import { buildInvoicePages } from '../documents/invoice.mjs';
 import { buildLetterPages, getPolicyholderAddress, INSURER } from '../documents/layout.mjs';
+
+const RESEND_DAY_COUNT = 2;
 
 function buildPages(contract, submission, number) {
   const { type, title, lines, daysAgo, patient = contract.givenName } = submission;
@@ -22,7 +24,7 @@ function buildPages(contract, submission, number) {
     contract,
     number,
     patientName: `${patient} ${contract.surname}`,
-    date: subDays(new Date(), daysAgo + 1),
+    date: subDays(new Date(), daysAgo + 1 + (submission.firstRejectReason ? RESEND_DAY_COUNT : 0)),
   });
 }
 
@@ -34,8 +36,8 @@ function blurPage(drawPage) {
 }
 
 function renderFiles(contract, submission) {
-  const { title = 'Rechnung', daysAgo, fileFormat, blurredPageIndex } = submission;
-  const number = String(58_400 - daysAgo * 37);
+  const { title = 'Rechnung', fileFormat, blurredPageIndex } = submission;
+  const number = getInvoiceNumber(submission);
   const pages = buildPages(contract, submission, number);
   if (fileFormat === 'pdf') return [renderPdf(pages, `${title} ${number}.pdf`)];
   return Promise.all(
@@ -59,8 +61,22 @@ async function backdateSubmission(database, id, daysAgo) {
   );
 }
 
+/** Sends a blurred photo of `submission` ahead of it, rejects that, and returns its id. */
+async function seedRejectedAttempt({ backoffice, database, policyholder, language }, submission) {
+  const id = deriveId(submission.id, 'rejected');
+  const attempt = { ...submission, id, fileFormat: 'jpeg', blurredPageIndex: 0 };
+  await policyholder.sendSubmission({
+    ...attempt,
+    files: await renderFiles(policyholder, attempt),
+  });
+  await backoffice.rejectSubmission(id, submission.firstRejectReason[language]);
+  await backdateSubmission(database, id, submission.daysAgo + RESEND_DAY_COUNT);
+  return id;
+}
+
 /** Sends SUBMISSIONS in order, and returns them with their ids. */
-export async function seedSubmissions({ backoffice, database, policyholder, language }) {
+export async function seedSubmissions(seedContext) {
+  const { backoffice, database, policyholder, language } = seedContext;
   const submissions = await Promise.all(
     SUBMISSIONS.map(async (submission, index) => ({
       ...submission,
@@ -71,7 +87,9 @@ export async function seedSubmissions({ backoffice, database, policyholder, lang
   );
   for (const submission of submissions) {
     const { id, status, rejectReason, foreign, daysAgo } = submission;
-    await policyholder.sendSubmission(submission);
+    const replacesId =
+      submission.firstRejectReason && (await seedRejectedAttempt(seedContext, submission));
+    await policyholder.sendSubmission({ ...submission, replacesId });
     if (status === 'received') await backoffice.receiveSubmission(id);
     if (status === 'rejected') await backoffice.rejectSubmission(id, rejectReason[language]);
     if (foreign) await policyholder.api.patch(`/submissions/${id}`, { originalPosted: true });

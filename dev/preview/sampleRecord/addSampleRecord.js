@@ -4,6 +4,7 @@ import { toVersionId } from '@tilia/mobile/src/domain/record/versionIds';
 import { deriveBytes, deriveUuid, getRelativeDate } from './derive';
 import { listDocuments } from './documents';
 import { listFamilyEntries } from './family';
+import { listKeptInvoices, listSentInvoices } from './invoices';
 import { listReminderEntries } from './reminders';
 
 const FLAG_NAME = 'hasSampleRecord';
@@ -77,19 +78,34 @@ function buildConflictingVersions(entries) {
   );
 }
 
+/** Only an account with the seeded submissions has invoices. */
+async function listInvoices({ session, submissionIndex }) {
+  const { policyNumber } = session.store.getState().account;
+  await submissionIndex.refresh();
+  const sentInvoices = listSentInvoices(policyNumber, submissionIndex.store.getState().submissions);
+  return {
+    sentInvoices,
+    keptInvoices: sentInvoices.length > 0 ? listKeptInvoices(policyNumber) : [],
+  };
+}
+
 /**
  * Adds the sample family once. Ids and keys are the same in every browser, so two of them merge
  * without duplicates. `isMidSync` adds conflicts and leaves out the files.
  */
-export async function addSampleRecord({ adapters, flags, record }, { isMidSync = false } = {}) {
+export async function addSampleRecord(services, { isMidSync = false } = {}) {
+  const { adapters, flags, record } = services;
   if (flags.store.getState()[FLAG_NAME]) return;
+  const { sentInvoices, keptInvoices } = await listInvoices(services);
   const documents = await Promise.all(
-    listDocuments().map((document) => buildDocument(adapters.crypto, document)),
+    [...listDocuments(), ...keptInvoices].map((document) =>
+      buildDocument(adapters.crypto, document),
+    ),
   );
   const familyEntries = listFamilyEntries();
   const reminderEntries = listReminderEntries(familyEntries);
-  const sampleVersions = [...familyEntries, ...documents, ...reminderEntries].map((entry) =>
-    buildVersion(entry),
+  const sampleVersions = [...familyEntries, ...documents, ...reminderEntries, ...sentInvoices].map(
+    (entry) => buildVersion(entry),
   );
   if (isMidSync)
     sampleVersions.push(...buildConflictingVersions([...familyEntries, ...reminderEntries]));
