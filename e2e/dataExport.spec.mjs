@@ -61,7 +61,10 @@ test("the sample family's export holds every file byte for byte", async ({
     thumbnailCount,
   );
 
-  const serverPaths = Object.keys(files).filter((path) => /^(Submissions|Statements)\//.test(path));
+  // The pages of kept invoices are attachments below `Submissions/`.
+  const serverPaths = Object.keys(files)
+    .filter((path) => /^(Submissions|Statements)\//.test(path))
+    .filter((path) => !attachments.some((attachment) => attachment.path === path));
   expect(serverPaths.map((path) => files[path].sha256).sort()).toEqual(
     (await listServerFileHashes(policyholder.api)).sort(),
   );

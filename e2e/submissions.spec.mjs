@@ -75,9 +75,7 @@ test('a sent page opens after a restart in airplane mode', async ({
   backoffice,
 }) => {
   await draftPhotos(page, 1);
-  const detailResponse = page.waitForResponse(/submissions\/[\da-f-]{36}$/);
   await sendDraft(page, backoffice);
-  await detailResponse;
   await openTab(page, 'Home');
   await context.setOffline(true);
   await restartApp(page);
@@ -111,16 +109,18 @@ test('a foreign invoice shows the notice about the original before and after sen
   await expect(page.getByText('Tilia Krankenversicherung').last()).toContainText(reference);
 });
 
-test('Home hides the card for a foreign original once it is marked as posted', async ({
+test('Home drops the to-do for a foreign original once it is marked as posted', async ({
   page,
   files,
 }) => {
   await policyholder.sendSubmission({ foreign: true, files: [await files.createInvoicePdf()] });
-  await restartApp(page);
+  await page.getByRole('button', { name: 'Post the original' }).click();
 
   await pressButton(page, 'submissions.foreign.markPosted');
 
-  await expect(page.getByText('Please also post the original')).toBeHidden();
+  await expect(page.getByText('Original posted')).toBeVisible();
+  await pressButton(page, 'common.back');
+  await expect(page.getByRole('heading', { name: 'To do' })).toBeHidden();
 });
 
 test('dragging a page changes the order in which the back office gets it', async ({

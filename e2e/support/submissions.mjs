@@ -45,3 +45,7 @@ export function getSubmissionRows(page, status) {
     name: new RegExp(`${translate(`submissions.statuses.${status}`)}$`),
   });
 }
+
+export function selectFilter(page, filterName) {
+  return page.getByRole('radio', { name: translate(`submissions.filters.${filterName}`) }).click();
+}

@@ -3,6 +3,7 @@ import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
 import { buildMailbox } from '../test/factories/mailbox';
+import { serveSubmissions } from '../test/factories/submissions';
 import { buildPrescription, buildScheduledVisit } from '../test/factories/visits';
 import { createFakeAdapters } from '../test/fakes/createFakeAdapters';
 import { createFakeSyncServer } from '../test/fakes/syncServer';
@@ -19,7 +20,7 @@ function mockHomeRoutes(server) {
   server.onGet('/mailbox').reply(200, buildMailbox());
   server.onGet('/statements/summary').reply(200, { unreadCount: 0, years: [], unlinkedItems: [] });
   server.onGet('/statements').reply(200, buildPage([]));
-  server.onGet('/submissions').reply(200, buildPage([]));
+  serveSubmissions({ adapters: { server } }, []);
   server.onGet('/visits').reply(200, buildPage([buildScheduledVisit()]));
   server.onGet('/prescriptions').reply(200, buildPage([buildPrescription()]));
 }
@@ -86,7 +87,7 @@ it('polls the lists and the cloud copy while the WebSocket is down', async () =>
     expect.arrayContaining([
       '/visits',
       '/prescriptions',
-      '/submissions',
+      '/submissions/changes',
       '/statements/summary',
       expect.stringMatching(/^\/sync\//),
     ]),

@@ -1,14 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildStatement } from '../../test/factories/mailbox';
-import { buildSubmission } from '../../test/factories/submissions';
+import { buildSubmission, serveSubmissions } from '../../test/factories/submissions';
 import { renderMailboxApp } from '../../test/renderMailbox';
 
 const ITEM_ID = '0b0e7f0c-5d0a-4c53-8f5e-3a1d2c4b6e01';
 
 it.each([
   ['statementPosted', /A new statement has arrived/, '/statements'],
-  ['submissionUpdated', /A submission has a new status/, '/submissions'],
   ['doctorReady', /Your doctor is ready/, '/visits'],
   ['visitEnded', /Your visit has ended/, '/visits'],
   ['prescriptionIssued', /You have a new prescription/, '/prescriptions'],
@@ -21,6 +20,16 @@ it.each([
 
   const requestedUrls = services.adapters.server.history.get.map(({ url }) => url);
   expect(requestedUrls).toContain(`${listUrl}/${ITEM_ID}`);
+});
+
+it('opens a changed submission from its toast', async () => {
+  const { services, emitEvent, pressButton } = await renderMailboxApp({ tabName: 'Home' });
+  await act(() => serveSubmissions(services, [buildSubmission({ id: ITEM_ID })]));
+  await emitEvent({ type: 'submissionUpdated', id: ITEM_ID });
+
+  await pressButton(/A submission has a new status/);
+
+  expect(await screen.findByText(/S-27-004183/)).toBeVisible();
 });
 
 it('shows no toast for the item that is already open', async () => {
@@ -39,9 +48,9 @@ it.each([
   ['rejected', 'A submission was rejected'],
 ])('names the status of a %s submission', async (status, expectedTitle) => {
   const { services, emitEvent } = await renderMailboxApp({ tabName: 'Home' });
-  services.adapters.server
-    .onGet(`/submissions/${ITEM_ID}`)
-    .reply(200, buildSubmission({ id: ITEM_ID, status }));
+  const submission = buildSubmission({ id: ITEM_ID });
+  await act(() => serveSubmissions(services, [submission]));
+  submission.status = status;
 
   await emitEvent({ type: 'submissionUpdated', id: ITEM_ID });
 

@@ -244,9 +244,9 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       record,
       session,
       statements,
-      submissionApi,
       submissionDraft,
-      uploadQueue,
+      submissionIndex,
+      submissionRows,
     }),
     storage,
   });

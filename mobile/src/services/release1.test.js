@@ -324,7 +324,9 @@ describe('the local data of phone B', () => {
   });
 
   it('keeps the upload queue', () => {
-    expect(phone.uploadQueue.store.getState().submissions).toEqual(expected.uploadQueue);
+    expect(phone.uploadQueue.store.getState().submissions).toEqual(
+      expected.uploadQueue.map((submission) => ({ ...submission, wasAttempted: true })),
+    );
   });
 
   it('sends the queued submission with its bytes', async () => {

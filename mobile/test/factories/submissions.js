@@ -45,14 +45,6 @@ function createChangeFeed(submissions) {
  */
 export async function serveSubmissions({ adapters: { server }, submissionIndex }, submissions) {
   server.onGet('/submissions/changes').reply(createChangeFeed(submissions));
-  server.onGet('/submissions').reply(({ params: { cursor, ...filters } }) => {
-    const items = submissions.filter((item) =>
-      Object.entries(filters).every(([name, value]) => item[name] === value),
-    );
-    return [200, { items, nextCursor: null }];
-  });
-  for (const submission of submissions)
-    server.onGet(`/submissions/${submission.id}`).reply(() => [200, submission]);
   server.onGet(/\/submissions\/.+\/files\/\d+/).reply(200, new Uint8Array([1, 2, 3]).buffer);
   await submissionIndex?.refresh();
 }

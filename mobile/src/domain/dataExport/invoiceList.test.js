@@ -1,10 +1,20 @@
 import Papa from 'papaparse';
 
 import { buildInvoiceCsv } from './invoiceList';
+import { buildEntry } from '../../../test/factories/record';
+import { BEIHILFE_RATES } from '../../../test/factories/shares';
+import { joinRows } from '../../../test/factories/submissionRows';
 import { buildSubmission } from '../../../test/factories/submissions';
 import { translateToEnglish } from '../../../test/translateToEnglish';
 
-const buildCsv = (fields) => buildInvoiceCsv([buildSubmission(fields)], translateToEnglish);
+const people = new Map([['mila', buildEntry('person', { name: 'Mila' }, 'mila')]]);
+
+const joinCsv = (sources) => buildInvoiceCsv(joinRows(sources), { t: translateToEnglish, people });
+const buildCsv = (fields, invoice) =>
+  joinCsv({
+    server: [buildSubmission({ id: 'a', ...fields })],
+    invoices: invoice && { a: invoice },
+  });
 const parseRows = (csv) =>
   Papa.parse(csv, { delimiter: ';', header: true, skipEmptyLines: true }).data;
 
@@ -43,4 +53,51 @@ it.each([
 
 it('leaves out contract documents', () => {
   expect(parseRows(buildCsv({ type: 'contractDoc' }))).toEqual([]);
+});
+
+it('lists the private details as text', () => {
+  const invoice = {
+    personId: 'mila',
+    provider: '=Dr. X',
+    paidDate: '2027-01-06',
+    reference: '0042',
+  };
+
+  expect(parseRows(buildCsv({}, invoice))[0]).toMatchObject({
+    Person: 'Mila',
+    Provider: "'=Dr. X",
+    'Paid on': '06.01.2027',
+    'Payment reference': "'0042",
+  });
+});
+
+it('keeps received and expected shares apart', () => {
+  const invoice = { amountCents: 18_420, rates: BEIHILFE_RATES, beihilfePaidCents: 14_000 };
+
+  expect(parseRows(buildCsv({}, invoice))[0]).toMatchObject({
+    'Reimbursed (EUR)': '',
+    'Still expected from the insurer (EUR)': '36,84',
+    'Paid by Beihilfe (EUR)': '140,00',
+    'Still expected from Beihilfe (EUR)': '',
+    'Own share (EUR)': '7,36',
+  });
+});
+
+it('does not mention Beihilfe to a family without it', () => {
+  expect(buildCsv({}, { amountCents: 100 })).not.toContain('Beihilfe');
+});
+
+it('gives the amount of a resent invoice once', () => {
+  const csv = joinCsv({
+    server: [
+      buildSubmission({ id: 'a', status: 'rejected', replacedById: 'b', reference: 'S-27-1' }),
+      buildSubmission({ id: 'b', replacesId: 'a' }),
+    ],
+    invoices: { a: { amountCents: 6240 } },
+  });
+
+  expect(parseRows(csv)).toMatchObject([
+    { Status: 'Resent', 'Invoiced (EUR)': '' },
+    { Replaces: 'S-27-1', 'Invoiced (EUR)': '62,40' },
+  ]);
 });

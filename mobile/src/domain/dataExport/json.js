@@ -1,4 +1,27 @@
 const FORMAT_VERSION = 1;
+const SUBMISSION_FIELD_NAMES = [
+  'id',
+  'reference',
+  'type',
+  'status',
+  'foreign',
+  'originalPosted',
+  'pageCount',
+  'note',
+  'files',
+  'directory',
+  'createdAt',
+  'sentAt',
+  'history',
+  'rejectReason',
+  'replacesId',
+  'replacedById',
+  'reimbursement',
+  'postalStatementOn',
+  'invoiceId',
+  'invoice',
+  'shares',
+];
 
 const isFile = (value) => typeof value?.byteCount === 'number';
 
@@ -28,3 +51,7 @@ export function describeEntry({ id, kind, value, versions, disputes, isSupported
     ...(!isSupported && { concurrentValues: versions.slice(1).map((version) => version.value) }),
   };
 }
+
+/** Returns the facts of a joined row, without the flags that only the screens need. */
+export const describeSubmission = (row) =>
+  Object.fromEntries(SUBMISSION_FIELD_NAMES.map((name) => [name, row[name]]));

@@ -5,6 +5,7 @@ import { sortByKey } from '../../utils/sortByKey';
 import { listEntries } from '../record/entries';
 import { sortPeople } from '../record/people';
 import { getEntryDate, getEntryName, getSection } from '../record/sections';
+import { getProvider } from '../submissions/labels';
 
 const joinWords = (...words) => words.filter(Boolean).join(' ');
 const getExtension = ({ mediaType }) => FILE_EXTENSIONS[mediaType] ?? 'bin';
@@ -50,8 +51,11 @@ function layOutAttachments(entryList, personDirectory, { t, allocatePath }) {
   });
 }
 
-/** Returns the `summaries` as `{ person, path }` and the `attachments` as `{ file, path }`. */
-export function layOutRecord(entries, context) {
+/**
+ * Returns the `summaries` as `{ person, path }` and the `attachments` as `{ file, path }`, except
+ * those whose id is a key of `pagePaths`.
+ */
+export function layOutRecord(entries, context, pagePaths) {
   const { t, allocatePath } = context;
   const recordDirectory = allocatePath({ name: t('dataExport.names.record') });
   const people = sortPeople([...entries.person.values()]).map((person) => ({
@@ -75,7 +79,7 @@ export function layOutRecord(entries, context) {
         entriesWithFiles.filter((entry) => findOwner(entry) === owner),
         owner.directory,
         context,
-      ),
+      ).filter(({ file }) => !pagePaths.has(file.id)),
     ),
   };
 }
@@ -89,6 +93,7 @@ export function layOutSubmissions(submissions, { t, allocatePath }) {
       createdAt && toCalendarDate(new Date(createdAt)),
       t(`submissions.types.${type}`),
       reference ?? t('dataExport.names.unsent'),
+      submission.invoice && getProvider(submission),
     );
     const directory = allocatePath({ directory: parentDirectory, name });
     const addPath = (file, index) => ({

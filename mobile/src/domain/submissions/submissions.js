@@ -9,9 +9,6 @@ export const isUnsent = ({ status }) => status === 'queued' || status === 'uploa
 
 export const canBeForeign = (type) => type !== 'contractDoc';
 
-/** False if `files` lacks one whose type only a newer app knows. */
-export const hasAllFiles = ({ files, pageCount }) => countPages(files) >= pageCount;
-
 /** Returns `files` with `file` appended, or throws if the result exceeds a submission's limits. */
 export function appendFile(files, file) {
   const nextFiles = [...files, file];

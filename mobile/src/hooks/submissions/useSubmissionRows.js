@@ -6,6 +6,7 @@ import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
 
 const OFFLINE_ERROR = new AppError('network_unreachable', 'isOnline=false and isComplete=false');
+const UPDATE_ERROR = new AppError('update_required', 'unsupportedIds includes openedId');
 
 /** `selector` takes the state of `createSubmissionRows`, and must not return a new object. */
 export function useSubmissionRowStore(selector) {
@@ -15,16 +16,18 @@ export function useSubmissionRowStore(selector) {
 
 /**
  * All submissions and kept invoices, also offline. Totals use `countedRows` and need `isLoaded`.
- * `query` has the fields that `OfflineNotice` and `PendingScreen` read.
+ * `query` has the fields that `OfflineNotice` and `PendingScreen` read. It also fails if the
+ * submission `openedId` needs a newer app.
  */
-export function useSubmissionRows() {
+export function useSubmissionRows(openedId) {
   const { store, refresh } = useServices().submissionIndex;
   const index = useStore(store);
   const isOnline = useIsOnline();
-  const error = index.error ?? (index.isComplete || isOnline ? null : OFFLINE_ERROR);
+  const refreshError = index.error ?? (index.isComplete || isOnline ? null : OFFLINE_ERROR);
+  const error = index.unsupportedIds.has(openedId) ? UPDATE_ERROR : refreshError;
   return {
     ...useSubmissionRowStore((state) => state),
-    unsupportedItemCount: index.unsupportedItemCount,
+    unsupportedItemCount: index.unsupportedIds.size,
     error,
     refresh,
     query: { isError: error !== null, error, refetch: refresh },

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { hasAllFiles } from '../../domain/submissions/submissions';
 import {
   returnsToKept,
   useSubmissionDeletion,
@@ -67,7 +66,7 @@ function DeleteButton({ row }) {
 }
 
 // A resend would lose a file of a type that this app does not know.
-const canResend = (row) => row.status === 'rejected' && row.isCounted && hasAllFiles(row);
+const canResend = (row) => row.status === 'rejected' && row.isCounted && !row.unsupportedItemCount;
 // Only the server's copy has a reference.
 const canDismiss = (row) => row.needsFix && row.reference !== null;
 const canDelete = ({ status, reference, isOnOtherPhone }) =>

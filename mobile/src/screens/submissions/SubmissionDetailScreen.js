@@ -146,9 +146,9 @@ function SubmissionDetail({ row, onRefresh, onEdit }) {
 }
 
 /** A link can be newer than the index, so the screen refreshes that before it gives up. */
-function MissingSubmissionScreen() {
+function MissingSubmissionScreen({ id }) {
   const { t } = useTranslation();
-  const { isLoaded, query, refresh } = useSubmissionRows();
+  const { isLoaded, query, refresh } = useSubmissionRows(id);
   const [isRefreshed, setIsRefreshed] = useState(false);
   useEffect(() => {
     refresh().then(() => setIsRefreshed(true));
@@ -169,9 +169,9 @@ function MissingSubmissionScreen() {
 /** The route has a submission's `id`, or an `invoiceId` for the latest submission of that invoice. */
 export function SubmissionDetailScreen({ navigation, route }) {
   const { id, invoiceId } = route.params;
-  const { countedRows, rowsById, refresh } = useSubmissionRows();
+  const { countedRows, rowsById, refresh } = useSubmissionRows(id);
   const row = id ? rowsById.get(id) : countedRows.find((other) => other.invoiceId === invoiceId);
-  if (!row) return <MissingSubmissionScreen />;
+  if (!row) return <MissingSubmissionScreen id={id} />;
   const openEditor = () => navigation.navigate('InvoiceEditor', { invoiceId: row.invoiceId });
   return <SubmissionDetail row={row} onRefresh={refresh} onEdit={openEditor} />;
 }

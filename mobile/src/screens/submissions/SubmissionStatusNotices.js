@@ -10,9 +10,9 @@ import { OfflineNotice } from '../../components/OfflineNotice';
 import { ForeignInvoiceNotice } from '../../components/submissions/ForeignInvoiceNotice';
 import { PostOriginalCard } from '../../components/submissions/PostOriginalCard';
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
-import { UpdateNotice } from '../../components/UpdateNotice';
+import { UnsupportedItemsNotice } from '../../components/UpdateNotice';
 import { getRejectReason } from '../../domain/submissions/labels';
-import { hasAllFiles, isUnsent } from '../../domain/submissions/submissions';
+import { isUnsent } from '../../domain/submissions/submissions';
 import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
 import { useSubmissionUpdate } from '../../hooks/submissions/useSubmissions';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -60,7 +60,7 @@ function OriginalNotice({ row }) {
 /** What happened to a queued or sent submission, and what it needs from the user. */
 export function SubmissionStatusNotices({ row }) {
   const { t } = useTranslation();
-  const { rowsById, query } = useSubmissionRows();
+  const { rowsById, query } = useSubmissionRows(row.id);
   const replacement = rowsById.get(row.replacedById);
   const replacedRow = rowsById.get(row.replacesId);
   const rejectReason = row.status === 'rejected' && getRejectReason(row, t);
@@ -68,7 +68,7 @@ export function SubmissionStatusNotices({ row }) {
     <>
       {isUnsent(row) ? <UnsentNotice count={1} /> : <OfflineNotice query={query} />}
       {row.status === 'uploading' && <UploadProgress />}
-      {!hasAllFiles(row) && <UpdateNotice message={t('submissions.unsupportedPages')} />}
+      <UnsupportedItemsNotice count={row.unsupportedItemCount} />
       {replacement && (
         <ResendNotice
           textName="replacement"

@@ -4,7 +4,7 @@ import { createExportRun } from './createExportRun';
 import { createPathAllocator } from '../../domain/archivePaths';
 import { groupDamagedRows } from '../../domain/damagedRows';
 import { buildInvoiceCsv } from '../../domain/dataExport/invoiceList';
-import { describeEntry, serializeJson } from '../../domain/dataExport/json';
+import { describeEntry, describeSubmission, serializeJson } from '../../domain/dataExport/json';
 import { layOutRecord, layOutStatements, layOutSubmissions } from '../../domain/dataExport/layout';
 import { listEntries } from '../../domain/record/entries';
 import { ENTRIES_PARTITION, getPartition } from '../../domain/record/partitions';
@@ -31,12 +31,18 @@ export function createDataExport({
   async function listItems(run, writtenPaths) {
     const { t } = run;
     const context = { t, allocatePath: createPathAllocator() };
+    const { entries, logPartitions } = await sources.loadRecord(run);
     const submissions = layOutSubmissions(await sources.loadSubmissions(run), context);
     const statements = layOutStatements(await sources.loadStatements(run), context);
-    const { entries, logPartitions } = await sources.loadRecord(run);
-    const { summaries, attachments } = layOutRecord(entries, context);
+    const pages = submissions.flatMap((item) => item.files);
+    // The pages of a kept invoice are attachments of the record too.
+    const pagePaths = new Map(pages.filter(({ id }) => id).map(({ id, path }) => [id, path]));
+    const { summaries, attachments } = layOutRecord(entries, context, pagePaths);
 
-    const attachmentPaths = new Map(attachments.map(({ file, path }) => [file.id, path]));
+    const attachmentPaths = new Map([
+      ...pagePaths,
+      ...attachments.map(({ file, path }) => [file.id, path]),
+    ]);
     const getWrittenPath = (path) => (writtenPaths.has(path) ? path : null);
     const getFilePath = (file) => getWrittenPath(file.path ?? attachmentPaths.get(file.id));
     const buildFileItem = (file, path) => ({
@@ -55,14 +61,14 @@ export function createDataExport({
         read: () => recordSharing.createPdf(person),
       })),
       ...attachments.map(({ file, path }) => buildFileItem(file, path)),
-      ...submissions.flatMap((item) => item.files).map((file) => buildFileItem(file, file.path)),
+      ...pages.map((file) => buildFileItem(file, file.path)),
       ...statements.map((item) => ({
         path: item.path,
         read: () => sources.readStatementFile(item),
       })),
       {
         path: `${t('dataExport.names.invoices')}.csv`,
-        read: () => strToU8(buildInvoiceCsv(submissions, t)),
+        read: () => strToU8(buildInvoiceCsv(submissions, { t, people: entries.person })),
       },
       buildJsonItem('record', () => ({
         entries: listEntries(entries)
@@ -74,7 +80,7 @@ export function createDataExport({
           entries: (await sources.readLogEntries(partition)).map(describeEntry),
         })),
       ),
-      buildJsonItem('submissions', () => ({ submissions })),
+      buildJsonItem('submissions', () => ({ submissions: submissions.map(describeSubmission) })),
       buildJsonItem('statements', () => ({
         statements: statements.map((item) => ({ ...item, path: getWrittenPath(item.path) })),
       })),

@@ -147,6 +147,28 @@ describe('submissions and statements', () => {
     expect(archive.readText('data/submissions.json')).not.toContain('"key"');
   });
 
+  it("holds a kept invoice's page once, at the path that the record's JSON names", async () => {
+    const files = [await storeAttachment(services, 'kept page')];
+    const invoiceId = await services.keptInvoices.keepFiles(files, { provider: 'Dr. Sommer' });
+
+    const archive = await readExport(services);
+
+    const [{ path }] = findEntry(archive, invoiceId).value.attachments;
+    expect(path).toMatch(/^Submissions\/.+ Dr\. Sommer\/01 Letter\.pdf$/);
+    expect(archive.paths.filter((other) => archive.readText(other) === 'kept page')).toEqual([
+      path,
+    ]);
+  });
+
+  it('lists the sent invoices offline', async () => {
+    await serveSubmissions(services, [buildSubmission()]);
+    services.adapters.network.emit(false);
+
+    const archive = await readExport(await restartServices(services));
+
+    expect(archive.readText('Invoices.csv')).toContain('S-27-004183');
+  });
+
   it('holds the statements of every page of the list', async () => {
     serveStatements([[buildStatement()], [], [buildStatement()]]);
 

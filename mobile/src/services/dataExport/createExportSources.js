@@ -18,9 +18,9 @@ export function createExportSources({
   record,
   session,
   statements,
-  submissionApi,
   submissionDraft,
-  uploadQueue,
+  submissionIndex,
+  submissionRows,
 }) {
   function assertServerAccess() {
     const { status } = session.store.getState();
@@ -47,37 +47,29 @@ export function createExportSources({
     return items;
   }
 
-  function listLocalSubmissions() {
-    const draft = submissionDraft.store.getState();
-    const drafts = draft.files.length > 0 ? [draft] : [];
-    return [
-      ...uploadQueue.store.getState().submissions,
-      ...drafts.map((item) => ({ ...item, status: 'draft', pageCount: countPages(item.files) })),
-    ];
+  function listDrafts() {
+    const { type, foreign, note, files } = submissionDraft.store.getState();
+    const draft = { type, foreign, note, files, status: 'draft', pageCount: countPages(files) };
+    return files.length > 0 ? [draft] : [];
   }
 
-  /** Returns the server's and the phone's submissions, each once, the oldest first. */
+  /** Returns the joined rows, the oldest first, and then the draft. It follows `loadRecord`. */
   async function loadSubmissions(run) {
-    // Read first, since a submission leaves the queue once the server lists it.
-    const submissionsById = new Map(listLocalSubmissions().map((item) => [item.id, item]));
-    const listName = run.t('dataExport.parts.submissions');
-    const items = await listAllItems(run, listName, submissionApi.listSubmissions);
-    for (const [index, item] of items.entries()) {
-      run.reportProgress({ stage: 'listing', progress: index / items.length });
-      const name = run.t('dataExport.parts.submission', { reference: item.reference });
-      const detail = await run.attempt(name, () => {
-        assertServerAccess();
-        return submissionApi.getSubmission(item.id);
-      });
-      if (detail?.unsupportedItemCount > 0) run.addOmission({ name, reason: 'update' });
-      submissionsById.set(
-        item.id,
-        detail ?? { files: [], ...submissionsById.get(item.id), ...item },
-      );
-    }
-    return sortByKey([...submissionsById.values()], ({ createdAt }) =>
-      new Date(createdAt ?? Date.now()).toISOString(),
-    );
+    const name = run.t('dataExport.parts.submissions');
+    run.reportProgress({ stage: 'listing', progress: 0 });
+    await run.attempt(name, async () => {
+      await submissionIndex.waitUntilRead();
+      assertServerAccess();
+      await submissionIndex.refresh();
+      const { error } = submissionIndex.store.getState();
+      if (error) throw error;
+    });
+    const { rows } = submissionRows.store.getState();
+    const hasUnsupportedItems =
+      submissionIndex.store.getState().unsupportedIds.size > 0 ||
+      rows.some(({ unsupportedItemCount }) => unsupportedItemCount > 0);
+    if (hasUnsupportedItems) run.addOmission({ name, reason: 'update' });
+    return [...[...rows].reverse(), ...listDrafts()];
   }
 
   const loadStatements = (run) =>

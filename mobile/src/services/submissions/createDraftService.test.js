@@ -70,9 +70,11 @@ describe('the copy of a rejected submission', () => {
   const { id } = buildSubmission();
 
   beforeEach(async () => {
-    serveSubmissions(services, [buildSubmission({ id, status: 'rejected' })]);
     services.adapters.network.emit(true);
-    await services.submissionDraft.copySubmission(await services.submissionApi.getSubmission(id));
+    await serveSubmissions(services, [buildSubmission({ id, status: 'rejected' })]);
+    await services.submissionDraft.copySubmission(
+      services.submissionRows.store.getState().rowsById.get(id),
+    );
     services.adapters.network.emit(false);
     await sendDraft();
   });

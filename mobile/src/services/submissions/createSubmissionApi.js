@@ -1,11 +1,13 @@
-import {
-  zDuplicate,
-  zSubmissionChangePage,
-  zSubmissionDetail,
-  zSubmissionListPage,
-} from '../../api/generated/schemas';
+import * as z from 'zod';
+
+import { zDuplicate, zSubmissionChangePage, zSubmissionDetail } from '../../api/generated/schemas';
+import { isUpdateRequired, parseResponse } from '../../api/parseResponse';
 
 const CHANGE_PAGE_SIZE = 100;
+
+const changePageSchema = zSubmissionChangePage.extend({
+  items: z.array(zSubmissionDetail.pick({ id: true }).loose()),
+});
 
 export const getSubmissionFileUrl = (id, index) => `/submissions/${id}/files/${index}`;
 
@@ -18,19 +20,24 @@ const addFileUrls = (submission) => ({
 });
 
 export function createSubmissionApi({ api }) {
-  const listSubmissions = (params) =>
-    api.requestJson(zSubmissionListPage, { url: '/submissions', params });
-
+  /** `unsupportedIds` are those of the changed submissions that only a newer app can read. */
   async function listChanges(cursor) {
-    const page = await api.requestJson(zSubmissionChangePage, {
+    const page = await api.requestJson(changePageSchema, {
       url: '/submissions/changes',
       params: { cursor, limit: CHANGE_PAGE_SIZE },
     });
-    return { ...page, items: page.items.map(addFileUrls) };
+    const items = [];
+    const unsupportedIds = [];
+    for (const item of page.items) {
+      try {
+        items.push(addFileUrls(parseResponse(zSubmissionDetail, item)));
+      } catch (error) {
+        if (!isUpdateRequired(error)) throw error;
+        unsupportedIds.push(item.id);
+      }
+    }
+    return { ...page, items, unsupportedIds };
   }
-
-  const getSubmission = async (id) =>
-    addFileUrls(await api.requestJson(zSubmissionDetail, { url: `/submissions/${id}` }));
 
   const updateSubmission = (id, changes) =>
     api.request({ method: 'patch', url: `/submissions/${id}`, data: changes });
@@ -43,5 +50,5 @@ export function createSubmissionApi({ api }) {
       timeout,
     });
 
-  return { listSubmissions, listChanges, getSubmission, updateSubmission, findDuplicate };
+  return { listChanges, updateSubmission, findDuplicate };
 }

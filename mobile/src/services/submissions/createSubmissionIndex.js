@@ -33,12 +33,13 @@ export function createSubmissionIndex({
     submissions: new Map(),
     /** Whether the list of changes has ever been read to its end. */
     isComplete: false,
-    /** The changes that only a newer app can read. */
-    unsupportedItemCount: 0,
+    /** The submissions whose latest change only a newer app can read. */
+    unsupportedIds: new Set(),
     /** Why the last refresh failed. */
     error: null,
   }));
   const mutex = new Mutex();
+  let initialRead;
   let cursor = null;
   let waitingRefresh = null;
   let hasWriteFailed = false;
@@ -49,13 +50,16 @@ export function createSubmissionIndex({
   async function readStoredIndex() {
     const position = await storage.readRow(POSITION_ROW.collection, POSITION_ROW.id);
     const submissions = await storage.readRows(COLLECTION);
-    // Starting over restores a damaged row, and a change that an older app skipped.
+    // Starting over restores a damaged row, and whatever an older app could not read.
     const isIntact =
-      position?.submissionCount === submissions.length && position.unsupportedItemCount === 0;
+      position?.submissionCount === submissions.length &&
+      position.unsupportedIds.length === 0 &&
+      !submissions.some(({ unsupportedItemCount }) => unsupportedItemCount > 0);
     cursor = isIntact ? position.cursor : null;
     store.setState({
       submissions: new Map(submissions.map((submission) => [submission.id, submission])),
       isComplete: position?.isComplete ?? false,
+      unsupportedIds: new Set(position?.unsupportedIds),
     });
   }
 
@@ -76,16 +80,19 @@ export function createSubmissionIndex({
     const isComplete = state.isComplete || !page.hasMore;
     if (page.endCursor === cursor && isComplete === state.isComplete) return;
     const submissions = new Map(state.submissions);
-    page.items.forEach((item) => submissions.set(item.id, item));
-    const unsupportedItemCount = state.unsupportedItemCount + (page.unsupportedItemCount ?? 0);
+    const unsupportedIds = new Set([...state.unsupportedIds, ...page.unsupportedIds]);
+    for (const item of page.items) {
+      submissions.set(item.id, item);
+      unsupportedIds.delete(item.id);
+    }
     cursor = page.endCursor;
     await writeChanges(page.items, {
       cursor,
       isComplete,
       submissionCount: submissions.size,
-      unsupportedItemCount,
+      unsupportedIds: [...unsupportedIds],
     });
-    store.setState({ submissions, isComplete, unsupportedItemCount });
+    store.setState({ submissions, isComplete, unsupportedIds });
   }
 
   function handleFailure(error) {
@@ -152,7 +159,7 @@ export function createSubmissionIndex({
   /** Decrypting hundreds of rows must not delay the launch, so there is no `load`. */
   function start() {
     isStarted = true;
-    mutex
+    initialRead = mutex
       .runExclusive(readStoredIndex)
       .catch((error) => crashReporter.recordError('submission_index_read', error));
     refreshIfAvailable();
@@ -167,5 +174,5 @@ export function createSubmissionIndex({
     ];
   }
 
-  return { store, start, refresh };
+  return { store, start, refresh, waitUntilRead: () => initialRead };
 }
