@@ -4,9 +4,8 @@ import { expectText, signIn } from '../support/app.mjs';
 import { openTab, pressButton, pressButtonContaining } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { getStatementRow, openStatement } from '../support/mailbox.mjs';
-import { signInWithSampleRecord } from '../support/record.mjs';
+import { addChild, signInWithSampleRecord } from '../support/record.mjs';
 import { openContract, showInvoices } from '../support/statements.mjs';
-import { translate } from '../support/translate.mjs';
 
 const REASON = 'Die Zahnaufhellung (120,00 €) ist in Ihrem Tarif nicht enthalten.';
 
@@ -93,15 +92,16 @@ test('expired link', async ({ page, endpoints, createPolicyholder, captureScreen
 test('contract', async ({ page, createPolicyholder, captureScreen }) => {
   const policyholder = await createPolicyholder(FAMILY_COVERAGE);
   await signIn(page, policyholder);
-  await openTab(page, 'Record');
+  await addChild(page, 'Mimi');
+  await pressButton(page, 'common.back');
   await expectText(page, 'contract.offer.title');
   await captureScreen(page, 'contract-offer-in-record');
 
   await openContract(page, policyholder);
   await captureScreen(page, 'contract-tariffs');
-  await pressButton(page, 'contract.link.open', { name: 'Jonas' });
+  await pressButton(page, 'contract.link.open', { name: 'Mila' });
   await captureScreen(page, 'contract-link-sheet');
-  await pressButtonContaining(page, translate('contract.link.add'));
+  await pressButtonContaining(page, 'Mimi');
   await expectText(page, 'contract.link.undo');
   await captureScreen(page, 'contract-linked');
 });

@@ -36,7 +36,7 @@ export async function addChild(page, name) {
   await openTab(page, 'Record');
   await pressButton(page, 'record.sections.person.add');
   await fillField(page, 'record.fields.name', name);
-  await pickDateOrTime(page, 'Date of birth', '2017-05-03');
+  await pickDateOrTime(page, translate('record.fields.birthDate'), '2017-05-03');
   await pressButton(page, 'common.save');
   await expect(getHeading(page, name)).toBeVisible();
 }

@@ -38,7 +38,7 @@ export const getYear = (date) => Number(date.slice(0, 4));
 export const isDecided = ({ state }) => DECIDED_STATES.includes(state);
 export const isShort = ({ state }) => state === 'reduced' || state === 'refused';
 
-function getShortfallCents(expectedCents, receivedCents) {
+export function getShortfallCents(expectedCents, receivedCents) {
   const differenceCents = (expectedCents ?? 0) - receivedCents;
   return differenceCents > ROUNDING_TOLERANCE_CENTS ? differenceCents : 0;
 }

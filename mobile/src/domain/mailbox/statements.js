@@ -1,3 +1,5 @@
+import { getShortfallCents } from '../invoices/shares';
+
 export function getStatementYear({ issuedAt }) {
   return Number(issuedAt.slice(0, 4));
 }
@@ -12,24 +14,43 @@ export function getOutcome({ invoicedCents, reimbursedCents }) {
   return invoicedCents === 0 ? 'furtherPayment' : 'payment';
 }
 
+/** Sums the further payments and reclaims that followed the statement `statementId`. */
+function sumLaterAdjustments(row, statementId) {
+  const payments = row.reimbursement?.items ?? [];
+  const lastIndex = payments.map((payment) => payment.statementId).lastIndexOf(statementId);
+  return payments
+    .filter(
+      ({ invoicedCents }, index) => lastIndex >= 0 && index > lastIndex && invoicedCents === 0,
+    )
+    .reduce((sum, { reimbursedCents }) => sum + reimbursedCents, 0);
+}
+
+/** Returns what has become of the submission's payment. A later reclaim is no shortfall here. */
+function getBalance(row, statementId) {
+  const laterCents = sumLaterAdjustments(row, statementId);
+  const { shortfallCents, expectedCents, receivedCents } = row.shares.insurer;
+  const ownShortfallCents = getShortfallCents(expectedCents, receivedCents - laterCents);
+  return { laterCents, shortfallCents: Math.min(shortfallCents, ownShortfallCents) };
+}
+
 /**
- * Joins the statement's items with their submissions' rows. `shortfallCents` is what the insurer is
- * still short after all current statements. It is on the submission's last item, so that it adds up.
+ * Joins the statement's items with their submissions' rows. `shortfallCents` and `laterCents` are
+ * on a submission's last item only, so that they add up. A replaced statement has neither.
  *
  * @param {Map<string, import('../submissions/rows').SubmissionRow>} rowsById
  */
-export function joinStatementItems({ items, replaced }, rowsById) {
+export function joinStatementItems({ id, items, replaced }, rowsById) {
   const lastIndexes = new Map(items.map(({ submissionId }, index) => [submissionId, index]));
   return items.map((item, index) => {
     const row = rowsById.get(item.submissionId) ?? null;
-    const insurerShare = replaced ? null : (row?.shares?.insurer ?? null);
-    const isLastItem = lastIndexes.get(item.submissionId) === index;
+    const insurerShare = replaced ? undefined : row?.shares?.insurer;
+    const hasBalance = insurerShare && lastIndexes.get(item.submissionId) === index;
     return {
       ...item,
+      ...(hasBalance ? getBalance(row, id) : { laterCents: 0, shortfallCents: 0 }),
       id: String(index),
       row,
       outcome: getOutcome(item),
-      shortfallCents: isLastItem ? (insurerShare?.shortfallCents ?? 0) : 0,
       isDeducted: insurerShare?.state === 'paid' && insurerShare.deductedCents > 0,
     };
   });

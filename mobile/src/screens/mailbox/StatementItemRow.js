@@ -30,6 +30,12 @@ function describeAmounts(item, t, { formatMoney }) {
   return t(isAtRate ? 'mailbox.item.rate' : 'mailbox.item.invoiced', { percent, invoiced });
 }
 
+function describeLaterChange({ laterCents }, t, { formatMoney }) {
+  if (laterCents === 0) return null;
+  const key = laterCents > 0 ? 'mailbox.item.paidLater' : 'mailbox.item.reclaimedLater';
+  return t(key, { amount: formatMoney(Math.abs(laterCents)) });
+}
+
 function ItemAmount({ item: { outcome, reimbursedCents, isDeducted } }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -58,6 +64,7 @@ export function StatementItemRow({ item, statement }) {
     title: statement.title,
     date: formatters.formatDate(statement.issuedAt),
   });
+  const notes = [!provider && reference, describeLaterChange(item, t, formatters)];
 
   return (
     <>
@@ -71,11 +78,8 @@ export function StatementItemRow({ item, statement }) {
           )
         }
         title={provider ?? t(`submissions.types.${type}`)}
-        subtitle={joinLabels(
-          personName,
-          describeAmounts(item, t, formatters),
-          !provider && reference,
-        )}
+        subtitle={joinLabels(personName, describeAmounts(item, t, formatters))}
+        note={notes.filter(Boolean).join('\n')}
         badge={<ItemAmount item={item} />}
         isBadgeBelow={outcome === 'unpaid'}
         onPress={

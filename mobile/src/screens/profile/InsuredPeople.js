@@ -1,12 +1,8 @@
-import Link from 'lucide-react-native/icons/link';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContractLinkSheet } from './ContractLinkSheet';
+import { ContractLinkRow } from './ContractLinkRow';
 import { Avatar } from '../../components/Avatar';
 import { CardList } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { ContractLinkOffer } from '../../components/record/ContractLinkOffer';
@@ -14,7 +10,6 @@ import { PersonAvatar } from '../../components/record/PersonAvatar';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { getFullName } from '../../domain/getFullName';
-import { describeName } from '../../domain/record/alternatives';
 import { listCoInsuredPersons } from '../../domain/record/coverage';
 import { SELF_PERSON_ID } from '../../domain/record/entries';
 import { useContractLinks } from '../../hooks/record/useContractLinks';
@@ -46,26 +41,6 @@ function TariffTerms({ tariff }) {
         </Row>
       ))}
     </Column>
-  );
-}
-
-function LinkRow({ link }) {
-  const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isLinked = link.status === 'linked';
-  const title = isLinked
-    ? t('contract.link.linked', { name: describeName(link.person, t) })
-    : t('contract.link.open', { name: link.coInsured.givenName });
-  return (
-    <>
-      <ListRow
-        leading={<Icon icon={isLinked ? Link : UserPlus} color="$brand" size={18} />}
-        title={title}
-        titleProps={isLinked ? { variant: 'body' } : { color: '$brand' }}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <ContractLinkSheet link={link} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
-    </>
   );
 }
 
@@ -104,7 +79,7 @@ export function InsuredPeople({ account }) {
         person={link?.status === 'linked' ? link.person : null}
         subtitle={joinLabels(relation, formatDate(coInsured.birthDate))}
       >
-        {link && <LinkRow link={link} />}
+        {link && <ContractLinkRow link={link} />}
       </InsuredCard>
     );
   }
