@@ -4,6 +4,7 @@ const SUBJECTS = [
   { name: 'doseMarks', collectionPattern: /^recordLog/, isSynced: true },
   { name: 'submissions', collectionPattern: /^uploadQueue$/, isSynced: false },
   { name: 'submissionDraft', collectionPattern: /^submissionDraft$/, isSynced: false },
+  { name: 'sharedFiles', collectionPattern: /^sharedFiles$/, isSynced: false },
   { name: 'recordDrafts', collectionPattern: /^recordDrafts$/, isSynced: false },
 ];
 

@@ -28,6 +28,10 @@ export const EMPTY_DRAFT = {
   keptFileIds: null,
 };
 
+/** The type alone does not count, since every visit to the first step sets it. */
+export const hasUserInput = ({ files, note, details, invoiceId }) =>
+  files.length > 0 || note !== '' || Object.keys(details).length > 0 || invoiceId !== null;
+
 export const canHaveDetails = (type) => type !== 'contractDoc';
 
 export const isDraftOf = (draft, submissionId) =>

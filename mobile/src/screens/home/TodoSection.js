@@ -6,6 +6,7 @@ import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useSharedFileTodos } from '../../hooks/submissions/useSharedFileTodos';
 import { useSubmissionTodos } from '../../hooks/submissions/useSubmissionTodos';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useVisitTodos } from '../../hooks/visits/useVisitTodos';
@@ -32,6 +33,7 @@ export function useTodos() {
     // Each area supplies a hook.
     ...useVisitTodos(),
     ...useSubmissionTodos(),
+    ...useSharedFileTodos(),
   ];
   return sortByKey(todos, ({ isUrgent, dueDate }) => (isUrgent ? '' : (dueDate ?? LAST_DATE)));
 }

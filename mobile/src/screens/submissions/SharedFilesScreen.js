@@ -22,6 +22,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
+import { hasUserInput } from '../../domain/submissions/drafts';
 import { useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
 import { showToast } from '../../hooks/toasts';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -83,11 +84,10 @@ function GroupingQuestion({ fileCount, grouping, onChange }) {
 function AssignmentActions({ navigation, files, grouping, hasDraft, isDisabled, onAssigned }) {
   const { t } = useTranslation();
   const { sharedFiles } = useServices();
-  const draftAddition = useMutationWithErrorToast(sharedFiles.addToDraft, {
-    onSuccess() {
+  const draftAddition = useMutationWithErrorToast(() => sharedFiles.addToDraft(files), {
+    onSuccess(_result, nextRouteName) {
       onAssigned();
-      if (hasDraft) navigation.popTo('SubmitReview');
-      else navigation.popTo('SubmitType');
+      navigation.popTo(nextRouteName);
     },
   });
   const keeping = useMutationWithErrorToast(sharedFiles.keepAsInvoices, {
@@ -101,7 +101,7 @@ function AssignmentActions({ navigation, files, grouping, hasDraft, isDisabled, 
   const draftProps = {
     isBusy: draftAddition.isPending,
     isDisabled: isDisabled || keeping.isPending,
-    onPress: () => draftAddition.mutate(files),
+    onPress: () => draftAddition.mutate(hasDraft ? 'SubmitReview' : 'SubmitType'),
   };
   const keepProps = {
     isBusy: keeping.isPending,
@@ -139,7 +139,7 @@ export function SharedFilesScreen({ navigation }) {
   const refusedFiles = allFiles.filter(({ error }) => error);
   const pendingCount = files.filter(({ source }) => source).length;
   const grouping = files.length > 1 ? chosenGrouping : 'one';
-  const hasDraft = draft.pageCount > 0;
+  const hasDraft = hasUserInput(draft);
 
   const { mutate: importFiles } = fileImport;
   useEffect(() => {
@@ -178,7 +178,7 @@ export function SharedFilesScreen({ navigation }) {
       <Headline
         title={t('sharedFiles.title')}
         accent={t('sharedFiles.titleAccent')}
-        subtitle={t(files.length > 0 ? 'sharedFiles.hint' : 'sharedFiles.emptyHint')}
+        subtitle={t(allFiles.length > 0 ? 'sharedFiles.hint' : 'sharedFiles.emptyHint')}
       />
       <ErrorNotice
         error={fileImport.error}
@@ -211,7 +211,7 @@ export function SharedFilesScreen({ navigation }) {
           tone="info"
           icon={PencilLine}
           title={t('submissions.draft.title')}
-          message={t('sharedFiles.draftStays', { count: draft.pageCount })}
+          message={t('sharedFiles.draftStays')}
         />
       )}
     </Screen>

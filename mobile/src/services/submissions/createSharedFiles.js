@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { PHOTO_PROFILES } from '../../constants/attachmentLimits';
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
 import { getAttachmentFileIds } from '../../domain/media/attachments';
+import { hasUserInput } from '../../domain/submissions/drafts';
 import { checkSharedFile, getSharedMediaType } from '../../domain/submissions/sharedFiles';
 import { appendFile } from '../../domain/submissions/submissions';
 import { subscribeToSelection } from '../../utils/subscribeToSelection';
@@ -122,7 +123,10 @@ export function createSharedFiles({
   /** Appends all of `importedFiles` to the draft, or none if they exceed its limits. */
   async function addToDraft(importedFiles) {
     const attachments = listAttachments(importedFiles);
-    attachments.reduce(appendFile, submissionDraft.store.getState().files);
+    const draft = submissionDraft.store.getState();
+    attachments.reduce(appendFile, draft.files);
+    // This resets the type that an abandoned first step has left.
+    if (!hasUserInput(draft)) await submissionDraft.discardDraft();
     for (const attachment of attachments) await submissionDraft.addFile(attachment);
     await removeFiles(importedFiles);
   }
