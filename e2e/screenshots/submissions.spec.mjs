@@ -22,6 +22,7 @@ test('submitting', async ({ page, context, createSeededPolicyholder, files, capt
   await captureScreen(page, 'submit-capture');
 
   await pressButton(page, 'submissions.capture.review', { pageCount: 2 });
+  await pressButton(page, 'invoices.review.addNote');
   await page.getByRole('textbox').fill('Emil’s ear infection on holiday in Bolzano.');
   await page.getByRole('heading').click();
   await captureScreen(page, 'submit-review');
@@ -98,9 +99,11 @@ test('a first submission', async ({ page, createPolicyholder, files, captureScre
 
   await openTab(page, 'Home');
   await draftPdf(page, pdf);
-  await expect(page.getByRole('alert')).toBeVisible();
+  await pressButton(page, 'submissions.review.send');
+  await expectText(page, 'invoices.duplicateFile.question');
   await captureScreen(page, 'submit-review-duplicate');
 
+  await pressButton(page, 'common.cancel');
   await pressButton(page, 'common.back');
   await pressButton(page, 'common.close');
   await pressButton(page, 'submissions.card.takePhoto');

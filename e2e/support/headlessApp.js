@@ -37,7 +37,14 @@ export async function launchHeadlessApp(device, apiUrl) {
   const api = createApiClient({ apiUrl, httpTransport: 'http', secrets: storage.secrets });
   const media = createMediaService({ api, crashReporter, files, storage });
   const uploadQueue = createUploadQueue({ storage });
-  const submissionDraft = createDraftService({ crypto, media, storage, uploadQueue });
+  const submissionDraft = createDraftService({
+    crashReporter,
+    crypto,
+    media,
+    paymentCodes: { readPaymentCode: async () => null },
+    storage,
+    uploadQueue,
+  });
   const uploadWorker = createUploadWorker({
     crashReporter,
     deviceStatus: { store: createStore(() => ({ isOnline: true })) },

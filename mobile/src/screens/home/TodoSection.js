@@ -6,6 +6,7 @@ import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useInvoiceTodos } from '../../hooks/submissions/useInvoiceTodos';
 import { useSharedFileTodos } from '../../hooks/submissions/useSharedFileTodos';
 import { useSubmissionTodos } from '../../hooks/submissions/useSubmissionTodos';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -32,6 +33,7 @@ export function useTodos() {
   const todos = [
     // Each area supplies a hook.
     ...useVisitTodos(),
+    ...useInvoiceTodos(),
     ...useSubmissionTodos(),
     ...useSharedFileTodos(),
   ];
