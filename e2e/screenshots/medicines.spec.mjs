@@ -1,6 +1,6 @@
 import { fillField } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
-import { pressButton, pressButtonContaining } from '../support/controls.mjs';
+import { pickDateOrTime, pressButton, pressButtonContaining } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import {
   chooseFrequency,
@@ -60,7 +60,7 @@ test('the schedule editor with each frequency', async ({ page }) => {
 });
 
 test('a course from its first dosage to its stop', async ({ page }) => {
-  await openPerson(page, 'Emil');
+  await openPerson(page, 'Mila');
   await addMedicine(page, 'Amoxicillin');
   await captureScreen(page, 'medicines-detail-without-dosage');
   await pressButtonContaining(page, translate('medicines.add'));
@@ -121,4 +121,42 @@ test('a plan with a taper and a weekly medicine', async ({ page }) => {
   await captureScreen(page, 'medicines-list');
   await pressButtonContaining(page, 'Prednisolone');
   await captureScreen(page, 'medicines-detail-taper');
+});
+
+test('a change from a later day', async ({ page }) => {
+  await openPerson(page, 'Hanna');
+  await openSection(page, 'medicine');
+  await pressButtonContaining(page, 'Levothyroxine');
+  await pressButtonContaining(page, '08:00');
+  await fillAmount(page, '08:00', '1½ tablets');
+  await pickDateOrTime(
+    page,
+    translate('medicines.editor.duration.from', { day: '' }),
+    '2027-01-18',
+  );
+  await pressButton(page, 'common.save');
+  await captureScreen(page, 'medicines-editor-later-change');
+});
+
+test('two dosages after an ended plan is extended', async ({ page }) => {
+  await openPerson(page, 'Jonas');
+  await openSection(page, 'medicine');
+  await pressButtonContaining(page, 'Pantoprazole');
+  await pressButtonContaining(page, translate('medicines.add'));
+  await fillAmount(page, '08:00', '2 tablets');
+  await saveSchedule(page);
+  await pressButton(page, 'common.back');
+  await pressButton(page, 'common.back');
+  await openSection(page, 'plan');
+  await pressButtonContaining(page, 'Pantoprazole');
+  await pressButton(page, 'common.edit');
+  await pressButton(page, 'common.clearField', {
+    label: translate('record.optionalFields.validTo'),
+  });
+  await captureScreen(page, 'medicines-plan-dates');
+  await pressButton(page, 'common.save');
+  await captureScreen(page, 'medicines-plan-contradiction');
+  await pressButton(page, 'record.conflict.compare');
+  await page.getByRole('radio', { name: '2 tablets' }).click();
+  await captureScreen(page, 'medicines-contradiction-question');
 });

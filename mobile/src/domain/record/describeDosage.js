@@ -152,12 +152,13 @@ export function describeProgress(dosage, context) {
   );
 }
 
-/** The amount, frequency and end that apply today, for a row. */
+/** The amount, frequency and end that apply today, for a row. One that is over says so first. */
 export function describeDosage(dosage, context) {
-  return joinLabels(
-    describePeriod(getCurrentPeriod(dosage, context.today), context),
-    describeProgress(dosage, context),
-  );
+  const period = describePeriod(getCurrentPeriod(dosage, context.today), context);
+  const progress = describeProgress(dosage, context);
+  return ['ended', 'stopped'].includes(getDosageStatus(dosage, context.today))
+    ? joinLabels(capitalizeText(progress), period)
+    : joinLabels(period, progress);
 }
 
 /** "12 January 2027 to 18 January 2027". It stays true on a page that is read on another day. */

@@ -239,8 +239,15 @@ export function getFrequencyChanges(fields, frequency, { initialFields, today })
   // Steps and intervals count from the first day, so a new rhythm must not start in the past.
   const isNewRhythm = frequency !== initialFields.frequency;
   const isRestarted = initialFields.startDate < today && fields.startDate <= today;
+  // The first step's amount is long past in a running taper, and must not become the regular one.
+  const taperRows = isNewRhythm
+    ? fields.doseRows.map(({ time }) => createDoseRow(time))
+    : initialFields.doseRows;
+  const isTaperSwitched =
+    initialFields.frequency === 'steps' && [frequency, fields.frequency].includes('steps');
   return {
     frequency,
+    ...(isTaperSwitched && { doseRows: taperRows }),
     weekdays: isNewRhythm ? [] : initialFields.weekdays,
     ...(isRestarted && { startDate: isNewRhythm ? today : initialFields.startDate }),
   };

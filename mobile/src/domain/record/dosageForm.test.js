@@ -101,6 +101,14 @@ it('starts a new rhythm of a running dosage today', () => {
   expect(changes.startDate).toBe(TODAY);
 });
 
+it('carries no amount from a saved taper into another frequency', () => {
+  const fields = buildFields({ frequency: 'steps', doseRows: buildRows(['40 mg', '10 mg']) });
+
+  const changes = getFrequencyChanges(fields, 'daily', { initialFields: fields, today: TODAY });
+
+  expect(changes.doseRows).toEqual([{ time: '08:00', amounts: [] }]);
+});
+
 it.each([
   ['2027-01-10', { startDate: '2027-01-10', endDate: '2027-01-16' }],
   ['2026-11-02', { startDate: TODAY, endDate: '2027-01-18' }],

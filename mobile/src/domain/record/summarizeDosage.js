@@ -126,9 +126,12 @@ function describeToday(dosage, openedDosage, context) {
   // Saving a dosage that starts later asks what applies until then.
   if (getDosageStatus(dosage, today) === 'upcoming') return null;
   if (isEqual(doses, listDoses(openedDosage))) return null;
-  return doses.length > 0
-    ? t('medicines.summary.today', { doses: describeDoses(doses, context) })
-    : t('medicines.summary.nothingToday');
+  if (doses.length === 0) return t('medicines.summary.nothingToday');
+  const isListedInTitle =
+    dosage.periods.length === 1 && findCommonAmount(dosage.periods[0]) === undefined;
+  return isListedInTitle
+    ? t('medicines.summary.fromToday')
+    : t('medicines.summary.today', { doses: describeDoses(doses, context) });
 }
 
 /**
@@ -139,6 +142,7 @@ export function summarizeDosage(dosage, { openedDosage, previousDose }, context)
   const { t } = context;
   const { periods } = dosage;
   const [title, ...stepLines] = periods.map((period, index) => {
+    if (periods.length === 1 && period.endDate === null) return describePeriod(period, context);
     const text = appendLength(describeRhythm(period, context), period, t);
     return index === 0 ? text : t('medicines.summary.then', { text });
   });

@@ -82,6 +82,8 @@ function StopOrResumeButton({ medicine, medication }) {
   );
   const { isCurrent, runningSchedules, pastSchedules } = medication;
   const [lastSchedule] = pastSchedules;
+  // Stopping would reach only one of a disputed schedule's dosages.
+  if (runningSchedules.some(({ isConflicted }) => isConflicted)) return null;
   if (isCurrent) {
     return (
       <Button

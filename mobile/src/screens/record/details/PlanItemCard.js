@@ -78,13 +78,13 @@ function Dosage({ dosage }) {
     : describeFrequency(period, context);
   return (
     <>
-      {dosage.periods.length > 1 ? <DosageSteps dosage={dosage} /> : <DoseTiles period={period} />}
-      <Row gap="$sm" paddingVertical="$xs">
+      <Row gap="$sm" paddingBottom="$sm">
         <Text variant="captionStrong" flex={1}>
           {capitalizeText(joinLabels(rule, describeProgress(dosage, context)))}
         </Text>
         <Icon icon={ChevronRight} color="$textMuted" size={18} />
       </Row>
+      {dosage.periods.length > 1 ? <DosageSteps dosage={dosage} /> : <DoseTiles period={period} />}
     </>
   );
 }

@@ -34,7 +34,9 @@ export function ScheduleCard({ schedule, note }) {
   const setNotifying = useNotificationSwitch(schedule);
   const dosages = listPossibleValues(schedule).map(({ dosage }) => dosage);
   const describeAll = (describe) => stackAlternatives(dosages.map(describe), t);
-  const title = describeAll((dosage) => describePeriod(getCurrentPeriod(dosage, today), context));
+  const progress = capitalizeText(describeAll((dosage) => describeProgress(dosage, context)));
+  const period = describeAll((dosage) => describePeriod(getCurrentPeriod(dosage, today), context));
+  const [title, subtitle] = isRunning(schedule, today) ? [period, progress] : [progress, period];
   return (
     <>
       <ConflictNotice entry={schedule} />
@@ -44,7 +46,7 @@ export function ScheduleCard({ schedule, note }) {
             <ListRow
               {...(!isCompact && getAppearance(schedule, today))}
               title={title}
-              subtitle={capitalizeText(describeAll((dosage) => describeProgress(dosage, context)))}
+              subtitle={subtitle}
               note={note}
               trailing={canNotify(schedule, today) ? null : undefined}
               accessibilityHint={t('medicines.editDosage')}

@@ -52,7 +52,7 @@ function resolveParams(entries, params, today) {
   const schedule = listMedicineSchedules(entries, medicineId).find((candidate) =>
     isRunning(candidate, today),
   );
-  return schedule ? { entryId: schedule.id } : { ...params, medicineId };
+  return schedule ? { entryId: schedule.id, planId: params.planId } : { ...params, medicineId };
 }
 
 function DraftLoader({ route, openedEntry, ...formProps }) {
@@ -83,10 +83,11 @@ function LoadedScheduleEditor({ navigation, route }) {
   const { recordDrafts } = useServices();
   const entries = useAllEntries();
   const today = useToday();
-  const [draftRoute] = useState(() => ({
-    name: route.name,
-    params: resolveParams(entries, route.params ?? {}, today),
-  }));
+  const [draftRoute] = useState(() => {
+    const { name, params = {} } = route;
+    const hasDraft = recordDrafts.findDraft({ name, params });
+    return { name, params: hasDraft ? params : resolveParams(entries, params, today) };
+  });
   const entry = useEntry('schedule', draftRoute.params.entryId);
   const hasChanges = useStore(recordDrafts.store, () =>
     Boolean(recordDrafts.findDraft(draftRoute)),

@@ -172,7 +172,7 @@ describe('a medicine with a running schedule', () => {
 
     await pickDateOrTime(user, 'Change 07:30', '22:00');
 
-    expect(screen.getByText(/Today changes too: 5 ml at 22:00\./)).toBeOnTheScreen();
+    expect(screen.getByText(/Today too: 5 ml at 22:00\./)).toBeOnTheScreen();
   });
 
   it('saves nothing while the question about a second dosage is open', async () => {

@@ -2,7 +2,6 @@ import { useSelector } from '@tanstack/react-form';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { DosageFields } from './DosageFields';
 import { DosageSummary } from './DosageSummary';
@@ -24,7 +23,6 @@ import { formatMedicineName } from '../../../domain/record/fieldTexts';
 import { createEntry } from '../../../domain/record/versions';
 import { useEntry, usePersonName } from '../../../hooks/record/useRecord';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useServices } from '../../../hooks/useServices';
 import { joinLabels } from '../../../utils/joinLabels';
 import { DraftPersistence, RestoredDraftNotice } from '../editors/EditorDraft';
@@ -71,12 +69,9 @@ export function ScheduleForm({
   const schedule = useEntry('schedule', openedEntry?.id);
   const medicine = useEntry('medicine', medicineId);
   const personName = usePersonName(useSelector(form.store, (state) => state.values.personId));
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isSummaryPinned = !useIsCompactLayout() && !isKeyboardVisible;
   const isSubmitted = submission.mutation.isPending || isFinished;
   const openedDosage = openedEntry?.value.dosage;
   const stoppedOn = openedDosage?.stoppedOn;
-  const summary = <DosageSummary openedDosage={openedDosage} />;
   const headlineKey = `medicines.editor.${medicineId ? 'frequency' : 'medicine'}`;
 
   const header = (
@@ -91,7 +86,7 @@ export function ScheduleForm({
   );
   const footer = (
     <>
-      {isSummaryPinned && summary}
+      <DosageSummary openedDosage={openedDosage} isInFooter />
       <ErrorNotice error={submission.mutation.error} />
       <form.SubmitButton
         label={t(stoppedOn ? 'medicines.resume' : 'common.save')}
@@ -119,8 +114,10 @@ export function ScheduleForm({
           </>
         )}
         <DosageFields initialValues={initialValues} firstAmountRef={firstAmountRef} />
-        {schedule && <StopScheduleButton schedule={schedule} onStopped={onFinish} />}
-        {!isSummaryPinned && summary}
+        <DosageSummary openedDosage={openedDosage} />
+        {schedule && !schedule.isConflicted && (
+          <StopScheduleButton schedule={schedule} onStopped={onFinish} />
+        )}
       </Screen>
       {submission.question && (
         <SaveQuestionSheet
