@@ -3,11 +3,19 @@ import { toCalendarDate } from '@tilia/mobile/src/utils/dates';
 
 import { deriveUuid, getRelativeDate } from './derive';
 import { getPersonId } from './family';
+import { FAMILY_COVERAGE } from '../../seed/contracts.mjs';
 import { KEPT_INVOICES, SUBMISSIONS, getInvoiceNumber } from '../../seed/history.mjs';
 import { renderHtmlToJpeg } from '../rendering';
 
 const PAYMENT_TERM_DAY_COUNT = 30;
 const PAYMENT_DELAY_DAY_COUNT = 4;
+
+// The family files in batches. The latest is still waiting, and the oldest invoice was overlooked.
+const BEIHILFE_FILINGS = [
+  { firstDaysAgo: 330, daysAgo: 200, isPaid: true },
+  { firstDaysAgo: 200, daysAgo: 110, isPaid: true },
+  { firstDaysAgo: 110, daysAgo: 35, isPaid: false },
+];
 
 const sumCents = (items) => items.reduce((total, [, , cents]) => total + cents, 0);
 const formatEuros = (cents) => `${(cents / 100).toFixed(2).replace('.', ',')} €`;
@@ -38,6 +46,21 @@ function buildDetails(invoice, invoiceDate) {
   };
 }
 
+/** Beihilfe refuses what the insurer excluded, and is not asked again. */
+function buildBeihilfeDetails({ daysAgo, patient, items, exclusion }) {
+  const filing = BEIHILFE_FILINGS.find(
+    (candidate) => daysAgo <= candidate.firstDaysAgo && daysAgo > candidate.daysAgo,
+  );
+  if (!filing) return {};
+  const insured = FAMILY_COVERAGE.coInsuredPersons.find(({ givenName }) => givenName === patient);
+  const { beihilfePercent } = (insured ?? FAMILY_COVERAGE).tariff;
+  const eligibleCents = sumCents(items) - (exclusion?.cents ?? 0);
+  return {
+    beihilfeFiledDate: getRelativeDate({ days: -filing.daysAgo }),
+    beihilfePaidCents: filing.isPaid ? Math.floor((eligibleCents * beihilfePercent) / 100) : null,
+  };
+}
+
 /** Returns the details of the seeded submissions that are among `submissionsById`. */
 export function listSentInvoices(policyNumber, submissionsById) {
   return SUBMISSIONS.flatMap((submission, index) => {
@@ -46,7 +69,11 @@ export function listSentInvoices(policyNumber, submissionsById) {
     if (!sent || sent.type === 'contractDoc') return [];
     const firstSent = submissionsById.get(sent.replacesId) ?? sent;
     const savedOn = toCalendarDate(new Date(firstSent.createdAt));
-    const value = { ...buildDetails(submission, addCalendarDays(savedOn, -1)), attachments: [] };
+    const value = {
+      ...buildDetails(submission, addCalendarDays(savedOn, -1)),
+      ...buildBeihilfeDetails(submission),
+      attachments: [],
+    };
     return { kind: 'invoice', id: firstSent.id, value, savedOn };
   });
 }

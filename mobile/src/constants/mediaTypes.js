@@ -5,3 +5,7 @@ export const FILE_EXTENSIONS = {
   [MEDIA_TYPES.png]: 'png',
   [MEDIA_TYPES.pdf]: 'pdf',
 };
+
+// Tilia only writes these.
+export const CSV_MEDIA_TYPE = 'text/csv';
+export const ZIP_MEDIA_TYPE = 'application/zip';

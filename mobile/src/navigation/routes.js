@@ -1,4 +1,5 @@
 import { VIEWER_SCREEN_OPTIONS } from '../components/media/FileViewer';
+import { COST_ROUTES } from '../screens/costs/routes';
 import { DataExportScreen } from '../screens/dataExport/DataExportScreen';
 import { INVOICE_ROUTES } from '../screens/invoices/routes';
 import { MAILBOX_ROUTES } from '../screens/mailbox/routes';
@@ -22,6 +23,7 @@ export const SERVER_ROUTES = [
   ...INVOICE_ROUTES,
   ...SUBMISSION_ROUTES,
   ...MAILBOX_ROUTES,
+  ...COST_ROUTES,
   ...VISIT_ROUTES,
   ...SYNC_ROUTES,
 ];

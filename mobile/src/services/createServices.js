@@ -4,6 +4,8 @@ import { createBiometricUnlock } from './access/createBiometricUnlock';
 import { createIdleLock } from './access/createIdleLock';
 import { createLockService } from './access/createLockService';
 import { createSessionService } from './access/createSessionService';
+import { createBeihilfeService } from './costs/createBeihilfeService';
+import { createCostSharing } from './costs/createCostSharing';
 import { createDeviceStatus } from './createDeviceStatus';
 import { createFlagService } from './createFlagService';
 import { createLifecycle } from './createLifecycle';
@@ -227,6 +229,16 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     storage,
   });
 
+  const beihilfe = createBeihilfeService({ invoices, record, session, submissionRows });
+  const costSharing = createCostSharing({
+    files,
+    localization,
+    media,
+    record,
+    recordSharing,
+    session,
+  });
+
   const scheduledVisits = createScheduledVisits({ crashReporter, storage });
   const visitDraft = createVisitDraft({ crashReporter, storage });
   const visits = createVisitService({ api, config, scheduledVisits, visitDraft });
@@ -317,8 +329,10 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     api,
     attachmentImporter,
     auth,
+    beihilfe,
     biometricUnlock,
     changeNotices,
+    costSharing,
     dataExport,
     deviceName,
     deviceStatus,

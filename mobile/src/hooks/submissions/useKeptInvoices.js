@@ -3,6 +3,7 @@ import { notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import { useDuplicateConfirmation } from './useDuplicateConfirmation';
+import { useRefundWarning } from './useRefundWarning';
 import { isDraftOf } from '../../domain/submissions/drafts';
 import { useInvoices } from '../invoices/useInvoices';
 import { showToast } from '../toasts';
@@ -18,11 +19,14 @@ export function useKeptInvoiceSending() {
   const invoices = useInvoices();
   const requestConfirmation = useConfirmation();
   const confirmNewFiles = useDuplicateConfirmation();
+  const describeRefundRisks = useRefundWarning();
 
-  const confirmSeveral = (count) =>
+  const confirmSeveral = (values) =>
     requestConfirmation({
-      title: t('invoices.kept.sendQuestion', { count }),
-      message: t('invoices.kept.sendMessage'),
+      title: t('invoices.kept.sendQuestion', { count: values.length }),
+      message: [t('invoices.kept.sendMessage'), describeRefundRisks(values)]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t('submissions.review.send'),
       variant: 'accent',
     });
@@ -33,8 +37,9 @@ export function useKeptInvoiceSending() {
       showToast({ type: 'info', title: t('invoices.kept.unsavedChanges') });
       return false;
     }
-    if (invoiceIds.length > 1 && !(await confirmSeveral(invoiceIds.length))) return false;
-    const files = invoiceIds.flatMap((id) => invoices.get(id)?.value.attachments ?? []);
+    const values = invoiceIds.flatMap((id) => invoices.get(id)?.value ?? []);
+    if (values.length > 1 && !(await confirmSeveral(values))) return false;
+    const files = values.flatMap(({ attachments }) => attachments);
     if (!(await confirmNewFiles(files))) return false;
     const { queuedIds, waitingIds } = await keptInvoices.sendInvoices(invoiceIds);
     if (queuedIds.length > 0) notificationAsync();

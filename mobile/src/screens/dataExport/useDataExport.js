@@ -1,10 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { ZIP_MEDIA_TYPE } from '../../constants/mediaTypes';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { AppError } from '../../utils/AppError';
-
-const ZIP_MEDIA_TYPE = 'application/zip';
 
 /**
  * `state.step` is 'introduction' (with the last `error`), 'pin', 'running' (with its progress) or

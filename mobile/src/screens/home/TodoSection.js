@@ -6,6 +6,7 @@ import { CardList } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useBeihilfeTodos } from '../../hooks/costs/useBeihilfeTodos';
 import { useInvoiceTodos } from '../../hooks/submissions/useInvoiceTodos';
 import { useSharedFileTodos } from '../../hooks/submissions/useSharedFileTodos';
 import { useSubmissionTodos } from '../../hooks/submissions/useSubmissionTodos';
@@ -36,6 +37,7 @@ export function useTodos() {
     ...useInvoiceTodos(),
     ...useSubmissionTodos(),
     ...useSharedFileTodos(),
+    ...useBeihilfeTodos(),
   ];
   return sortByKey(todos, ({ isUrgent, dueDate }) => (isUrgent ? '' : (dueDate ?? LAST_DATE)));
 }

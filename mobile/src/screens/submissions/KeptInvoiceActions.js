@@ -4,6 +4,7 @@ import Files from 'lucide-react-native/icons/files';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
+import { RefundNote } from './RefundNote';
 import { usePages } from './SubmissionPages';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
@@ -25,6 +26,7 @@ export function SendKeptButton({ row }) {
   const isIncomplete = usePages(row).missingPages.length > 0;
   return (
     <>
+      <RefundNote invoices={[row.invoice]} />
       <Button
         variant="accent"
         icon={Send}

@@ -1,7 +1,9 @@
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
+import { RefundNote } from './RefundNote';
 import { Button } from '../../components/Button';
+import { useInvoices } from '../../hooks/invoices/useInvoices';
 import { useKeptInvoiceSending } from '../../hooks/submissions/useKeptInvoices';
 
 /** Starts the `selection` of `useKeptSelection`, and then selects all or none. */
@@ -20,6 +22,7 @@ export function SelectButton({ selection: { isActive, isComplete, selectAll, sel
 export function SelectionFooter({ selection: { selectedIds, end }, onSent }) {
   const { t } = useTranslation();
   const sending = useKeptInvoiceSending();
+  const invoices = useInvoices();
 
   async function sendSelection() {
     // The mutation shows its own error.
@@ -28,6 +31,7 @@ export function SelectionFooter({ selection: { selectedIds, end }, onSent }) {
 
   return (
     <>
+      <RefundNote invoices={selectedIds.flatMap((id) => invoices.get(id)?.value ?? [])} />
       <Button
         variant="accent"
         icon={Send}

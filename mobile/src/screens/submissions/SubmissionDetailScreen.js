@@ -11,7 +11,7 @@ import {
   SendKeptButton,
   UnsentPagesNotice,
 } from './KeptInvoiceActions';
-import { ReimbursementCard } from './ReimbursementCard';
+import { SharesCard } from './SharesCard';
 import { SubmissionActions, hasSubmissionActions } from './SubmissionActions';
 import { SubmissionHistory } from './SubmissionHistory';
 import { CoverPage, PageShareButton, PagesSection } from './SubmissionPages';
@@ -128,7 +128,7 @@ function SubmissionDetail({ row, onRefresh, onEdit }) {
           {sendingActions && <MarkPaidButton invoiceId={row.invoiceId} variant="outline" />}
         </PaymentSection>
       )}
-      {row.reimbursement && <ReimbursementCard reimbursement={row.reimbursement} />}
+      <SharesCard row={row} />
       {hasDetails && <InvoiceDetailsSection invoice={invoice} onEdit={onEdit} />}
       <PagesSection row={row} />
       {row.note ? (

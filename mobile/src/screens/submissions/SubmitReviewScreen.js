@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { DraftDetails } from './DraftDetails';
 import { DuplicateFileNotices } from './DuplicateFileNotices';
 import { PageGrid } from './PageGrid';
+import { RefundNote } from './RefundNote';
 import { Button } from '../../components/Button';
 import { FooterNote } from '../../components/FooterNote';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -27,7 +28,11 @@ import { getRejectReason } from '../../domain/submissions/labels';
 import { MAX_NOTE_LENGTH, noteSchema } from '../../domain/submissions/schemas';
 import { countBytes } from '../../domain/submissions/submissions';
 import { useDuplicateConfirmation } from '../../hooks/submissions/useDuplicateConfirmation';
-import { usePagePicker, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
+import {
+  useDraftInvoice,
+  usePagePicker,
+  useSubmissionDraft,
+} from '../../hooks/submissions/useSubmissionDraft';
 import { useSubmissionRow } from '../../hooks/submissions/useSubmissionRows';
 import { showToast } from '../../hooks/toasts';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -134,6 +139,7 @@ export function SubmitReviewScreen({ navigation }) {
   const { t } = useTranslation();
   const { submissionDraft } = useServices();
   const draft = useSubmissionDraft();
+  const invoice = useDraftInvoice().value;
   const rejectedRow = useRejectedRow(draft);
   const picker = usePagePicker();
   const isOnline = useIsOnline();
@@ -159,6 +165,7 @@ export function SubmitReviewScreen({ navigation }) {
 
   const footer = (
     <>
+      {canHaveDetails(draft.type) && <RefundNote invoices={[invoice]} />}
       {!isOnline && <FooterNote>{t('submissions.review.offlineHint')}</FooterNote>}
       <form.SubmitButton
         variant="accent"

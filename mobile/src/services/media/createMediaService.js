@@ -19,11 +19,11 @@ export function createMediaService({ api, crashReporter, files, imageEditor, sha
     file.url ? downloadCache.readBytes(file.url) : storage.readFile(file);
 
   /** For bulk reads, which would evict what the user has opened. `beforeDownload` may throw. */
-  async function readBytesWithoutCaching(file, { beforeDownload }) {
+  async function readBytesWithoutCaching(file, { beforeDownload } = {}) {
     if (!file.url) return storage.readFile(file);
     const cachedBytes = await downloadCache.readCachedBytes(file.url);
     if (cachedBytes) return cachedBytes;
-    beforeDownload();
+    beforeDownload?.();
     return api.downloadBytes(file.url);
   }
 

@@ -1,0 +1,120 @@
+import { sortByKey } from '../../utils/sortByKey';
+import { toFigures, ZERO_FIGURES } from '../invoices/figures';
+import { getYear } from '../invoices/shares';
+
+/**
+ * @typedef {object} CostItem An invoice, or a statement's items that belong to no submission.
+ * @property {string} id The id of its row or statement.
+ * @property {object | null} row
+ * @property {string} date The invoice date, or the closest date that is known.
+ * @property {string | null} paidDate
+ * @property {string | null} personId
+ * @property {import('../invoices/figures').Figures | null} figures Null without an amount.
+ */
+
+const FIGURE_NAMES = Object.keys(ZERO_FIGURES);
+
+const buildInvoiceItem = (row) => ({
+  id: row.id,
+  row,
+  date: row.invoice?.invoiceDate ?? row.shares.date,
+  paidDate: row.invoice?.paidDate ?? null,
+  personId: row.shares.personId,
+  figures: toFigures(row.shares),
+});
+
+const buildStatementItem = ({ statementId, issuedAt, invoicedCents, reimbursedCents }) => ({
+  id: statementId,
+  row: null,
+  date: issuedAt,
+  paidDate: null,
+  personId: null,
+  figures: {
+    ...ZERO_FIGURES,
+    amountCents: invoicedCents,
+    insurerReceivedCents: reimbursedCents,
+    unassignedCents: invoicedCents - reimbursedCents,
+  },
+});
+
+// A rejected submission without an amount may not even be an invoice.
+const isCost = ({ shares }) =>
+  shares !== null && (shares.amountCents !== null || shares.insurer.state !== 'rejected');
+
+/** @returns {CostItem[]} Newest first. `unlinkedItems` come from the statements' summary. */
+export function listCostItems(rows, unlinkedItems) {
+  const items = [
+    ...rows.filter(isCost).map(buildInvoiceItem),
+    ...unlinkedItems.map(buildStatementItem),
+  ];
+  return sortByKey(items, ({ date, id }) => `${date}/${id}`).reverse();
+}
+
+/** Returns the summed `Figures`, with the `invoiceCount` of the invoices that have an amount. */
+export function sumFigures(items) {
+  const totals = { ...ZERO_FIGURES, invoiceCount: 0 };
+  for (const { row, figures } of items) {
+    if (!figures) continue;
+    for (const name of FIGURE_NAMES) totals[name] += figures[name];
+    if (row) totals.invoiceCount += 1;
+  }
+  return totals;
+}
+
+/** Returns the years in which something was invoiced or paid, and `otherYears`, the latest first. */
+export function listCostYears(items, otherYears) {
+  const years = new Set(otherYears);
+  for (const { date, paidDate } of items) years.add(getYear(date)).add(getYear(paidDate ?? date));
+  return [...years].sort((first, second) => second - first);
+}
+
+/** `period` is a year or a `YYYY-MM` month. */
+export const filterByPeriod = (items, period) =>
+  items.filter(({ date }) => date.startsWith(String(period)));
+
+/** Returns `{ month, totals }` for each of the twelve `YYYY-MM` months of `year`. */
+export function sumByMonth(items, year) {
+  return Array.from({ length: 12 }, (_, index) => {
+    const month = `${year}-${String(index + 1).padStart(2, '0')}`;
+    return { month, totals: sumFigures(filterByPeriod(items, month)) };
+  });
+}
+
+/** Returns `{ personId, totals }` for each of `personIds` that has items, and last for no person. */
+export function sumByPerson(items, personIds) {
+  return [...personIds, null].flatMap((personId) => {
+    const personItems = items.filter((item) => item.personId === personId);
+    return personItems.length > 0 ? { personId, totals: sumFigures(personItems) } : [];
+  });
+}
+
+/**
+ * Returns why the figures of an invoice are incomplete, or null: it has no `amount`, its
+ * `postalPayment` is not entered, its `rates` are unknown, or its Beihilfe claim is `overdue`.
+ */
+export function findGap({ row }, { hasTariff }) {
+  if (!row) return null;
+  const { amountCents, rates, insurer, beihilfe } = row.shares;
+  if (row.postalStatementOn && insurer.state === 'pending') return 'postalPayment';
+  if (amountCents === null) return 'amount';
+  if (hasTariff && rates === null) return 'rates';
+  return beihilfe?.state === 'overdue' ? 'overdue' : null;
+}
+
+/** Returns the number of items for each result of `findGap` that occurs. */
+export function countGaps(items, rateTable) {
+  const counts = new Map();
+  for (const gap of items.map((item) => findGap(item, rateTable)))
+    if (gap) counts.set(gap, (counts.get(gap) ?? 0) + 1);
+  return counts;
+}
+
+/** Splits what a tax return for `year` needs into the items paid then and those without a date. */
+export function selectByPayment(items, year) {
+  const paidItems = items.filter(({ paidDate }) => paidDate && getYear(paidDate) === year);
+  const undatedItems = filterByPeriod(items, year).filter(({ paidDate }) => !paidDate);
+  return {
+    paidItems: sortByKey(paidItems, ({ paidDate, id }) => `${paidDate}/${id}`),
+    undatedItems: undatedItems.reverse(),
+  };
+}

@@ -1,0 +1,182 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { groupBeihilfeClaims, sumExpectedBeihilfe } from './beihilfe';
+import { buildCostCsv } from './costExports';
+import {
+  filterByPeriod,
+  listCostItems,
+  listCostYears,
+  sumByMonth,
+  sumByPerson,
+  sumFigures,
+} from './costs';
+import { buildReimbursementFromItems, SHARES_TODAY } from '../../../test/factories/shares';
+import { translateToEnglish } from '../../../test/translateToEnglish';
+import { getPendingCents, getReceivedCents, toFigures } from '../invoices/figures';
+import { BLANK_INVOICE } from '../invoices/invoices';
+import { buildRateTable } from '../invoices/rates';
+import { listComparisons } from '../invoices/sendOrKeep';
+import { SUBMISSION_FILTERS } from '../submissions/filters';
+import { buildSubmissionRows } from '../submissions/rows';
+import { sumAmounts, sumPendingCents } from '../submissions/totals';
+
+const PERSON_IDS = ['self', 'partner', 'child'];
+const PEOPLE = PERSON_IDS.map((id) => ({ id, value: { coInsuredId: id } }));
+const PARAMETERS = { seed: 1, numRuns: 200 };
+
+const sumBy = (items, getCents) => items.reduce((sum, item) => sum + getCents(item), 0);
+const optional = (arbitrary) => fc.option(arbitrary, { freq: 3 });
+const percent = fc.oneof(fc.constantFrom(0, 20, 30, 50, 70, 80, 100), fc.nat(100));
+const date = fc.constantFrom('2025-11-30', '2026-01-12', '2026-06-15', '2026-12-31', '2027-01-04');
+
+const tariff = optional(
+  fc.record({
+    coveragePercent: percent,
+    beihilfePercent: percent,
+    deductibleCents: fc.constantFrom(0, 60_000),
+    premiumRefundCents: fc.constantFrom(0, 90_000),
+  }),
+);
+
+// The payers together pay at most the invoice.
+const invoice = fc.record({
+  status: fc.constantFrom('draft', 'sent', 'received', 'rejected'),
+  personId: optional(fc.constantFrom(...PERSON_IDS)),
+  cents: fc.integer({ min: 1, max: 200_000 }),
+  isAmountEntered: fc.boolean(),
+  invoiceDate: optional(date),
+  treatmentDate: optional(date),
+  paidDate: optional(date),
+  beihilfeFiledDate: optional(date),
+  isBeihilfeWaived: fc.boolean(),
+  insurerSource: fc.constantFrom(null, 'statement', 'twoStatements', 'post'),
+  insurerPercent: percent,
+  beihilfePercentOfRest: optional(percent),
+});
+
+function buildSources(sample, index) {
+  const { status, cents, isAmountEntered, insurerSource, ...fields } = sample;
+  const source = status === 'draft' ? null : insurerSource;
+  const insurerCents = source ? Math.floor((cents * fields.insurerPercent) / 100) : 0;
+  const firstCents = source === 'twoStatements' ? Math.floor(insurerCents / 2) : insurerCents;
+  const beihilfeCents = Math.floor(((cents - insurerCents) * fields.beihilfePercentOfRest) / 100);
+  const id = `row-${index}`;
+  const createdAt = '2027-01-05T10:00:00.000Z';
+  const value = {
+    ...BLANK_INVOICE,
+    ...fields,
+    amountCents: isAmountEntered ? cents : null,
+    postalReimbursementCents: source === 'post' ? insurerCents : null,
+    beihilfePaidCents: fields.beihilfePercentOfRest === null ? null : beihilfeCents,
+    keptAt: status === 'draft' ? createdAt : null,
+  };
+  const reimbursement = ['statement', 'twoStatements'].includes(source)
+    ? buildReimbursementFromItems([cents, firstCents], [0, insurerCents - firstCents])
+    : null;
+  const submission = { id, type: 'invoice', status, createdAt, reimbursement };
+  return { entry: { id, value }, submission };
+}
+
+const family = fc
+  .tuple(fc.tuple(tariff, tariff, tariff), fc.array(invoice, { maxLength: 12 }))
+  .map(([tariffs, samples]) => {
+    const coInsuredPersons = [1, 2].map((index) => ({
+      id: PERSON_IDS[index],
+      tariff: tariffs[index],
+    }));
+    const rateTable = buildRateTable({ tariff: tariffs[0], coInsuredPersons }, PEOPLE);
+    const sources = samples.map(buildSources);
+    const rows = buildSubmissionRows({
+      serverSubmissions: sources
+        .map(({ submission }) => submission)
+        .filter(({ status }) => status !== 'draft'),
+      localSubmissions: [],
+      invoices: new Map(sources.map(({ entry }) => [entry.id, entry])),
+      isIndexComplete: true,
+      rateTable,
+      today: SHARES_TODAY,
+    });
+    const items = listCostItems(rows, []);
+    return { rows, rateTable, items, years: listCostYears(items, []), totals: sumFigures(items) };
+  });
+
+const assertForEveryFamily = (check) => fc.assert(fc.property(family, check), PARAMETERS);
+const listFigures = (rows) => rows.flatMap(({ shares }) => toFigures(shares) ?? []);
+
+it("adds up each invoice's shares to its amount", () => {
+  assertForEveryFamily(({ rows }) => {
+    for (const figures of listFigures(rows)) {
+      const { amountCents, ownCents, unassignedCents } = figures;
+      const payerCents = getReceivedCents(figures) + getPendingCents(figures);
+      expect(payerCents + ownCents + unassignedCents).toBe(amountCents);
+    }
+  });
+});
+
+it('makes every share a whole number of cents that is not negative', () => {
+  assertForEveryFamily(({ rows }) => {
+    const allCents = listFigures(rows).flatMap(Object.values);
+    expect(allCents.filter((cents) => !Number.isInteger(cents) || cents < 0)).toEqual([]);
+  });
+});
+
+it('shows the same invoiced and expected totals in the list and in the costs', () => {
+  assertForEveryFamily(({ rows, totals }) => {
+    expect(totals.amountCents).toBe(sumAmounts(rows).cents);
+    expect(getPendingCents(totals)).toBe(sumPendingCents(rows) ?? 0);
+  });
+});
+
+it('awaits money only for the rows that the list calls open', () => {
+  assertForEveryFamily(({ rows, totals }) => {
+    expect(sumPendingCents(rows.filter(SUBMISSION_FILTERS.open)) ?? 0).toBe(
+      getPendingCents(totals),
+    );
+  });
+});
+
+it('expects the same from Beihilfe on its screen and in the costs', () => {
+  assertForEveryFamily(({ rows, totals }) => {
+    const { toFileRows, waitingRows } = groupBeihilfeClaims(rows);
+    expect(sumExpectedBeihilfe([...toFileRows, ...waitingRows])).toBe(totals.beihilfePendingCents);
+  });
+});
+
+it("adds up a year's months, and its people, to the year", () => {
+  assertForEveryFamily(({ items, years }) => {
+    for (const year of years) {
+      const yearItems = filterByPeriod(items, year);
+      const { invoiceCount, ...figures } = sumFigures(yearItems);
+      for (const parts of [sumByMonth(yearItems, year), sumByPerson(yearItems, PERSON_IDS)])
+        expect(sumFigures(parts.map(({ totals }) => ({ figures: totals })))).toMatchObject(figures);
+    }
+  });
+});
+
+it('takes the remaining deductible once from the kept invoices', () => {
+  assertForEveryFamily(({ rows, rateTable, years }) => {
+    const comparisons = years.flatMap((year) => listComparisons(rows, { year, rateTable }));
+    for (const { rates, keptRows, deductibleCents, sendCents } of comparisons) {
+      const coveredCents = sumBy(keptRows, ({ amountCents }) =>
+        Math.round((amountCents * rates.coveragePercent) / 100),
+      );
+      expect(sendCents).toBe(Math.max(0, coveredCents - deductibleCents));
+    }
+  });
+});
+
+it('exports every amount once over all years', () => {
+  assertForEveryFamily(({ items, rateTable, years, totals }) => {
+    const context = { t: translateToEnglish, namesById: new Map(), rateTable };
+    const lines = years.flatMap(
+      (year) =>
+        Papa.parse(buildCostCsv(items, year, context), {
+          delimiter: ';',
+          header: true,
+          skipEmptyLines: true,
+        }).data,
+    );
+    expect(sumBy(lines, ({ Amount }) => Number(Amount.replace(',', '')))).toBe(totals.amountCents);
+  });
+});

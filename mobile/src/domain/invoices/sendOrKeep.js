@@ -1,0 +1,99 @@
+import { getRates, hasYearlyTerms } from './rates';
+import { applyPercent, getYear } from './shares';
+
+const sumBy = (items, getCents) => items.reduce((sum, item) => sum + (getCents(item) ?? 0), 0);
+
+/** A premium refund is paid for a year in which the insurer reimburses nothing. */
+function getRefundState({ premiumRefundCents }, insurerShares) {
+  if (premiumRefundCents === 0) return 'none';
+  if (insurerShares.some(({ receivedCents }) => receivedCents > 0)) return 'lost';
+  return insurerShares.some(({ pendingCents }) => pendingCents > 0) ? 'claimed' : 'intact';
+}
+
+function getVerdict(refundState, leadCents) {
+  if (refundState !== 'intact') return 'noRefund';
+  if (leadCents === 0) return 'even';
+  return leadCents > 0 ? 'send' : 'keep';
+}
+
+/**
+ * Compares sending a person's kept invoices of a treatment `year` with keeping them. Returns null
+ * if their tariff has neither a deductible nor a premium refund.
+ *
+ * `verdict` is send, keep, even or noRefund, and `leadCents` is by how much it is ahead.
+ * `refundState` is none, intact, claimed (a reimbursement is awaited) or lost.
+ */
+export function compareSendAndKeep(rows, { personId, year, rateTable }) {
+  const yearRows = rows.filter(
+    ({ shares }) => shares?.insuredId === personId && getYear(shares.date) === year,
+  );
+  const rates = yearRows[0]?.shares.rates ?? getRates(rateTable, personId);
+  if (!hasYearlyTerms(rates)) return null;
+
+  const keptRows = yearRows.filter(({ shares }) => shares.insurer.state === 'kept');
+  const sentShares = yearRows
+    .map(({ shares }) => shares.insurer)
+    .filter(({ state }) => state !== 'kept');
+  const usedCents = sumBy(sentShares, ({ deductedCents }) => deductedCents);
+  const deductibleCents = Math.max(0, rates.deductibleCents - usedCents);
+  const refundState = getRefundState(rates, sentShares);
+  const keepCents = refundState === 'intact' ? rates.premiumRefundCents : 0;
+  const sendCents = sumBy(keptRows, ({ shares }) => shares.insurer.expectedCents);
+  const thresholdCents = deductibleCents + keepCents;
+  return {
+    personId,
+    year,
+    rates,
+    keptRows,
+    keptCents: sumBy(keptRows, ({ shares }) => shares.amountCents),
+    deductibleCents,
+    refundState,
+    sendCents,
+    keepCents,
+    verdict: getVerdict(refundState, sendCents - keepCents),
+    leadCents: Math.abs(sendCents - keepCents),
+    breakEvenCents:
+      thresholdCents > 0 && rates.coveragePercent > 0
+        ? Math.round((thresholdCents * 100) / rates.coveragePercent)
+        : null,
+  };
+}
+
+/** Returns the comparison of each person whose tariff has a yearly term. */
+export function listComparisons(rows, { year, rateTable }) {
+  return [...rateTable.ratesByPersonId.keys()].flatMap(
+    (personId) => compareSendAndKeep(rows, { personId, year, rateTable }) ?? [],
+  );
+}
+
+function estimateReturnCents({ rates, deductibleCents }, invoices) {
+  if (invoices.some(({ amountCents }) => amountCents === null)) return null;
+  const coveredCents = sumBy(invoices, ({ amountCents }) =>
+    applyPercent(amountCents, rates.coveragePercent),
+  );
+  return Math.max(0, coveredCents - deductibleCents);
+}
+
+/**
+ * Returns the premium refunds that sending `invoices` can cost, each as a comparison with
+ * `isPersonKnown` and the `returnCents` of those invoices. One without a person may be anyone's.
+ */
+export function listRefundRisks(invoices, { rows, rateTable, today }) {
+  const getInvoiceYear = ({ treatmentDate, invoiceDate }) =>
+    getYear(treatmentDate ?? invoiceDate ?? today);
+  const getInsuredId = ({ personId }) => personId ?? rateTable.soleInsuredId;
+
+  return [...new Set(invoices.map(getInvoiceYear))]
+    .flatMap((year) => listComparisons(rows, { year, rateTable }))
+    .filter(({ refundState }) => refundState === 'intact')
+    .flatMap((comparison) => {
+      const yearInvoices = invoices.filter((item) => getInvoiceYear(item) === comparison.year);
+      const ownInvoices = yearInvoices.filter((item) => getInsuredId(item) === comparison.personId);
+      if (ownInvoices.length > 0) {
+        const returnCents = estimateReturnCents(comparison, ownInvoices);
+        return { ...comparison, isPersonKnown: true, returnCents };
+      }
+      const mayBeOwn = yearInvoices.some((item) => getInsuredId(item) === null);
+      return mayBeOwn ? { ...comparison, isPersonKnown: false, returnCents: null } : [];
+    });
+}

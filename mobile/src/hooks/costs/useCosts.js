@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+
+import { listCostItems } from '../../domain/costs/costs';
+import { useStatementSummary } from '../mailbox/useStatements';
+import { useSubmissionRows } from '../submissions/useSubmissionRows';
+
+/** The cost `items` of all years. Without a `summary`, those that belong to no submission are missing. */
+export function useCosts() {
+  const { countedRows, isLoaded, query, refresh } = useSubmissionRows();
+  const summaryQuery = useStatementSummary();
+  const summary = summaryQuery.data;
+  const items = useMemo(
+    () => listCostItems(countedRows, summary?.unlinkedItems ?? []),
+    [countedRows, summary],
+  );
+  return {
+    items,
+    rows: countedRows,
+    summary,
+    isLoaded: isLoaded && !summaryQuery.isLoading,
+    query,
+    refresh: () => Promise.all([refresh(), summaryQuery.refetch()]),
+  };
+}

@@ -1,0 +1,13 @@
+import { PendingScreen } from '../../components/PendingScreen';
+import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
+import { AppError } from '../../utils/AppError';
+
+/** Renders `children(row)`, unless the row `id` has gone or no longer passes `isEditable`. */
+export function RowGuard({ id, isEditable, children }) {
+  const { rowsById, isLoaded, query } = useSubmissionRows();
+  if (!isLoaded) return <PendingScreen query={query} />;
+  const row = rowsById.get(id);
+  if (row && isEditable(row)) return children(row);
+  const error = new AppError('not_found', `The row id=${id} is missing or not editable`);
+  return <PendingScreen query={{ ...query, isError: true, error }} />;
+}

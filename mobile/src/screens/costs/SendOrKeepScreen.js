@@ -1,0 +1,191 @@
+import Scale from 'lucide-react-native/icons/scale';
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Card, CardList } from '../../components/Card';
+import { DateColumn } from '../../components/DateColumn';
+import { EmptyView } from '../../components/EmptyView';
+import { FooterNote } from '../../components/FooterNote';
+import { Headline } from '../../components/Headline';
+import { HeroCard } from '../../components/HeroCard';
+import { Column, Row } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { PendingScreen } from '../../components/PendingScreen';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { getRowName } from '../../domain/costs/labels';
+import { compareSendAndKeep } from '../../domain/invoices/sendOrKeep';
+import { useRateTable } from '../../hooks/invoices/useRateTable';
+import { useShortNames } from '../../hooks/record/useShortNames';
+import { useKeptInvoiceSending } from '../../hooks/submissions/useKeptInvoices';
+import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
+import { useFormatters } from '../../hooks/useFormatters';
+import { joinLabels } from '../../utils/joinLabels';
+import { sortByKey } from '../../utils/sortByKey';
+
+const REFUND_NOTE_KEYS = { lost: 'refundGone', claimed: 'refundGoing' };
+
+function Verdict({ comparison: { verdict, leadCents, breakEvenCents, refundState, year } }) {
+  const { t } = useTranslation();
+  const { formatShortMoney } = useFormatters();
+  const noteKey = REFUND_NOTE_KEYS[refundState] ?? (breakEvenCents !== null && 'breakEven');
+  return (
+    <HeroCard gap="$xs">
+      <Text variant="overline" color="$onHeroMuted">
+        {t(`costs.sendOrKeep.verdicts.${verdict}`)}
+      </Text>
+      <Text variant="display" color="$onHero" maxFontSizeMultiplier={1.4}>
+        {formatShortMoney(leadCents)}
+      </Text>
+      {noteKey && (
+        <Text variant="caption" color="$onHeroMuted">
+          {t(`costs.sendOrKeep.${noteKey}`, {
+            year,
+            amount: formatShortMoney(breakEvenCents ?? 0),
+          })}
+        </Text>
+      )}
+    </HeroCard>
+  );
+}
+
+function Outcome({ title, figure, progress, color, explanation }) {
+  return (
+    <Column gap={6}>
+      <Row justifyContent="space-between" flexWrap="wrap" columnGap="$md">
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="figure">{figure}</Text>
+      </Row>
+      {progress !== null && <ProgressBar label={title} progress={progress} color={color} />}
+      <Text variant="caption">{explanation}</Text>
+    </Column>
+  );
+}
+
+function describeSending({ rates, keptCents, deductibleCents }, t, { formatShortMoney }) {
+  const percent = rates.coveragePercent;
+  const basis = t(`costs.sendOrKeep.${percent === 100 ? 'basis' : 'basisPercent'}`, {
+    percent,
+    amount: formatShortMoney(keptCents),
+  });
+  if (deductibleCents === 0) return basis;
+  const key = deductibleCents < rates.deductibleCents ? 'lessRemainder' : 'lessDeductible';
+  return t(`costs.sendOrKeep.${key}`, { basis, deductible: formatShortMoney(deductibleCents) });
+}
+
+function Outcomes({ comparison }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { sendCents, keepCents } = comparison;
+  const hasRefund = keepCents > 0;
+  const getProgress = (cents) => (hasRefund ? cents / Math.max(sendCents, keepCents) : null);
+  return (
+    <Card gap="$card">
+      <Outcome
+        title={t('costs.sendOrKeep.ifSend')}
+        figure={t('costs.sendOrKeep.about', { amount: formatters.formatShortMoney(sendCents) })}
+        progress={getProgress(sendCents)}
+        color="$info"
+        explanation={describeSending(comparison, t, formatters)}
+      />
+      {hasRefund && (
+        <Outcome
+          title={t('costs.sendOrKeep.ifKeep')}
+          figure={formatters.formatShortMoney(keepCents)}
+          progress={getProgress(keepCents)}
+          explanation={t('costs.sendOrKeep.refund')}
+        />
+      )}
+    </Card>
+  );
+}
+
+function KeptInvoices({ rows, onOpen }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  if (rows.length === 0) return <Text variant="caption">{t('costs.sendOrKeep.noneKept')}</Text>;
+  const unknownCount = rows.filter(({ amountCents }) => amountCents === null).length;
+  const sortedRows = sortByKey(rows, ({ shares }) => shares.date).reverse();
+  return (
+    <Section title={t('costs.sendOrKeep.kept', { count: rows.length })}>
+      <CardList>
+        {sortedRows.map((row) => (
+          <ListRow
+            key={row.id}
+            isClamped
+            leading={<DateColumn date={row.shares.date} />}
+            title={getRowName(row, t)}
+            subtitle={row.amountCents === null && t('costs.overview.noAmount')}
+            badge={
+              row.amountCents !== null && (
+                <Text variant="figure">{formatMoney(row.amountCents)}</Text>
+              )
+            }
+            trailing={null}
+            onPress={() => onOpen(row)}
+          />
+        ))}
+      </CardList>
+      {unknownCount > 0 && (
+        <Text variant="caption">{t('costs.gaps.amount', { count: unknownCount })}</Text>
+      )}
+    </Section>
+  );
+}
+
+export function SendOrKeepScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { personId, year } = route.params;
+  const { countedRows, isLoaded, query } = useSubmissionRows();
+  const rateTable = useRateTable();
+  const sending = useKeptInvoiceSending();
+  const header = <ScreenHeader title={joinLabels(useShortNames().get(personId), year)} />;
+  if (!isLoaded) return <PendingScreen header={header} query={query} />;
+
+  const comparison = compareSendAndKeep(countedRows, { personId, year, rateTable });
+  if (!comparison) {
+    return (
+      <Screen header={header}>
+        <EmptyView
+          icon={Scale}
+          title={t('costs.sendOrKeep.unavailableTitle')}
+          message={t('costs.sendOrKeep.unavailableMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  const { keptRows, verdict, sendCents } = comparison;
+  const isSendingAhead = verdict === 'send' || (verdict === 'noRefund' && sendCents > 0);
+  const footer = (
+    <>
+      {keptRows.length > 0 && (
+        <Button
+          variant={isSendingAhead ? 'accent' : 'outline'}
+          icon={Send}
+          label={t('costs.sendOrKeep.sendAll', { count: keptRows.length })}
+          isBusy={sending.isPending}
+          onPress={() => sending.mutate(keptRows.map(({ invoiceId }) => invoiceId))}
+        />
+      )}
+      <FooterNote>{t('costs.estimateNote')}</FooterNote>
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer} onRefresh={query.refetch}>
+      <Headline title={t('costs.sendOrKeep.title')} accent={t('costs.sendOrKeep.titleAccent')} />
+      <OfflineNotice query={query} />
+      <Verdict comparison={comparison} />
+      <Outcomes comparison={comparison} />
+      <KeptInvoices
+        rows={keptRows}
+        onOpen={({ id }) => navigation.push('SubmissionDetail', { id })}
+      />
+    </Screen>
+  );
+}
