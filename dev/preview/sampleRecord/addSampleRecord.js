@@ -1,6 +1,7 @@
 import { splitIntoPartitions } from '@tilia/mobile/src/domain/record/partitions';
 import { toVersionId } from '@tilia/mobile/src/domain/record/versionIds';
 
+import { listCareLogEntries } from './careLog';
 import { deriveBytes, deriveUuid, getRelativeDate } from './derive';
 import { listDocuments } from './documents';
 import { listFamilyEntries } from './family';
@@ -9,7 +10,7 @@ import { listReminderEntries } from './reminders';
 
 const FLAG_NAME = 'hasSampleRecord';
 
-function buildVersion({ kind, id, value, savedOn }, revision = 'original') {
+function buildVersion({ kind, id, value, savedOn, deviceName }, revision = 'original') {
   const savedAt = new Date(`${savedOn}T07:30`).toISOString();
   return {
     id: toVersionId(deriveUuid(`${id}/${revision}`)),
@@ -18,7 +19,7 @@ function buildVersion({ kind, id, value, savedOn }, revision = 'original') {
     value,
     createdAt: savedAt,
     savedAt,
-    deviceName: revision === 'original' ? 'Hanna’s phone' : 'Jonas’s phone',
+    deviceName: deviceName ?? (revision === 'original' ? 'Hanna’s phone' : 'Jonas’s phone'),
   };
 }
 
@@ -104,9 +105,13 @@ export async function addSampleRecord(services, { isMidSync = false } = {}) {
   );
   const familyEntries = listFamilyEntries();
   const reminderEntries = listReminderEntries(familyEntries);
-  const sampleVersions = [...familyEntries, ...documents, ...reminderEntries, ...sentInvoices].map(
-    (entry) => buildVersion(entry),
-  );
+  const sampleVersions = [
+    ...familyEntries,
+    ...documents,
+    ...reminderEntries,
+    ...listCareLogEntries(),
+    ...sentInvoices,
+  ].map((entry) => buildVersion(entry));
   if (isMidSync)
     sampleVersions.push(...buildConflictingVersions([...familyEntries, ...reminderEntries]));
 

@@ -31,8 +31,11 @@ import { createDeviceName } from './record/createDeviceName';
 import { createRecordDrafts } from './record/createRecordDrafts';
 import { createRecordService } from './record/createRecordService';
 import { createRecordSharing } from './record/createRecordSharing';
+import { createCareLogService } from './reminders/createCareLogService';
+import { createCareLogSharing } from './reminders/createCareLogSharing';
 import { createReminderNotifications } from './reminders/createReminderNotifications';
 import { createReminderService } from './reminders/createReminderService';
+import { createStockService } from './reminders/createStockService';
 import { createStorage } from './storage/createStorage';
 import { STORAGE_CACHES, STORAGE_MIGRATIONS } from './storageMigrations';
 import { createChangeNotices } from './submissions/createChangeNotices';
@@ -154,6 +157,9 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     storage,
   });
   const reminders = createReminderService({ record });
+  const careLog = createCareLogService({ crypto, record });
+  const careLogSharing = createCareLogSharing({ localization, recordSharing, sync });
+  const stock = createStockService({ crashReporter, crypto, deviceStatus, record, storage });
 
   const paymentCodes = createPaymentCodeReader({ crashReporter, media, qrScanner });
 
@@ -245,6 +251,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   const prescriptions = createPrescriptionService({ api });
 
   const dataExport = createDataExport({
+    careLogSharing,
     crashReporter,
     files,
     localization,
@@ -270,6 +277,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     notifications,
     sources: [
       createReminderNotifications({ preferences, record }),
+      stock.notificationSource,
       createVisitNotifications({ scheduledVisits }),
       createSubmissionNotifications({ uploadQueue }),
       paymentNotifications,
@@ -289,6 +297,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       deviceName.load,
       recordDrafts.load,
       sync.load,
+      stock.load,
       paymentNotifications.load,
       submissionDraft.load,
       sharedFiles.load,
@@ -317,6 +326,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       record.start,
       submissionIndex.start,
       sync.start,
+      stock.start,
       notificationScheduler.start,
       notificationTaps.start,
     ],
@@ -333,6 +343,8 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     biometricUnlock,
     changeNotices,
     costSharing,
+    careLog,
+    careLogSharing,
     dataExport,
     deviceName,
     deviceStatus,
@@ -363,6 +375,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     session,
     sharedFiles,
     statements,
+    stock,
     storage,
     submissionApi,
     submissionDraft,

@@ -4,12 +4,14 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { AgendaCard } from './AgendaCard';
+import { AsNeededDoseButton } from './AsNeededDoseButton';
 import { DeliveryNotice } from './DeliveryNotice';
 import { PendingAgenda } from './PendingAgenda';
 import { isSwitchedOn, listUnsupportedSchedules } from '../../domain/record/schedules';
 import { countDoses, truncateAgenda } from '../../domain/reminders/agenda';
 import { useAllEntries } from '../../hooks/record/useRecord';
 import { useAgenda } from '../../hooks/reminders/useAgenda';
+import { useAsNeededMedicines } from '../../hooks/reminders/useCareLog';
 import { useReminders } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useToday } from '../../hooks/useToday';
@@ -29,6 +31,7 @@ function TodayAgenda({ items, onOpenAll }) {
   const reminders = useReminders();
   const hasUnsupportedSchedule = listUnsupportedSchedules(useAllEntries()).length > 0;
   const { visibleItems, omittedCount } = truncateAgenda(items, MAX_ROW_COUNT, now);
+  const hasAsNeededMedicine = useAsNeededMedicines().length > 0;
   const { takenCount } = countDoses(items, today);
   return (
     <>
@@ -52,9 +55,12 @@ function TodayAgenda({ items, onOpenAll }) {
         {omittedCount > 0 && (
           <ListRow title={t('reminders.home.more', { count: omittedCount })} onPress={onOpenAll} />
         )}
-        {takenCount > 0 && (
+        {(takenCount > 0 || hasAsNeededMedicine) && (
           <Row minHeight="$target" justifyContent="space-between" flexWrap="wrap">
-            <Text variant="caption">{t('reminders.home.taken', { count: takenCount })}</Text>
+            <Text variant="caption">
+              {takenCount > 0 && t('reminders.home.taken', { count: takenCount })}
+            </Text>
+            {hasAsNeededMedicine && <AsNeededDoseButton />}
           </Row>
         )}
       </AgendaCard>

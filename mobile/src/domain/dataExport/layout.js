@@ -52,8 +52,8 @@ function layOutAttachments(entryList, personDirectory, { t, allocatePath }) {
 }
 
 /**
- * Returns the `summaries` as `{ person, path }` and the `attachments` as `{ file, path }`, except
- * those whose id is a key of `pagePaths`.
+ * Returns the `summaries` and `careLogs` as `{ person, path }` and the `attachments` as
+ * `{ file, path }`, except those whose id is a key of `pagePaths`.
  */
 export function layOutRecord(entries, context, pagePaths) {
   const { t, allocatePath } = context;
@@ -73,6 +73,10 @@ export function layOutRecord(entries, context, pagePaths) {
     summaries: people.map(({ person, directory }) => ({
       person,
       path: allocatePath({ directory, name: t('dataExport.names.summary'), extension: 'pdf' }),
+    })),
+    careLogs: people.map(({ person, directory }) => ({
+      person,
+      path: allocatePath({ directory, name: t('careLog.title'), extension: 'pdf' }),
     })),
     attachments: [...people, unknownPerson].flatMap((owner) =>
       layOutAttachments(

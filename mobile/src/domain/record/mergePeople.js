@@ -205,7 +205,7 @@ export function planPeopleMerge(entries, pair, today) {
   ];
   const person = combinePeople(entries, pair, successorIds);
   const sharedMedicines = medicineMatches.map(combineMedicines);
-  const movedEntries = listOwnEntries(duplicate, [...LISTED_KINDS, 'reminder', 'schedule'])
+  const movedEntries = listOwnEntries(duplicate, [...LISTED_KINDS, 'reminder', 'schedule', 'stock'])
     .filter((entry) => !removedEntries.includes(entry) && !redundantSchedules.includes(entry))
     .map((entry) => ({ ...entry, value: replaceFormerIds(entry.value, successorIds) }));
   const stoppedSchedules = redundantSchedules.map(({ value, ...entry }) => ({

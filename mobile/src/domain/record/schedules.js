@@ -1,5 +1,4 @@
 import { listPossibleValues } from './alternatives';
-import { findPeriod, isAsNeeded } from './dosages';
 import { sortByKey } from '../../utils/sortByKey';
 
 const listSchedules = (entries, isMatch) =>
@@ -25,14 +24,6 @@ export function listPlanSchedules(entries, planId) {
 /** A newer app's schedules, such as one with an unknown recurrence. Their doses are never guessed. */
 export function listUnsupportedSchedules(entries) {
   return [...entries.unsupported.values()].filter(({ kind }) => kind === 'schedule');
-}
-
-/** Returns `{ schedule, recurrence }` for each schedule that is taken as needed on `date`. */
-export function listAsNeededSchedules(entries, date) {
-  return [...entries.schedule.values()].flatMap((schedule) => {
-    const period = findPeriod(schedule.value.dosage, date);
-    return period && isAsNeeded(period) ? [{ schedule, recurrence: period.recurrence }] : [];
-  });
 }
 
 /** Whether a schedule or an appointment is switched on in any option of its disputes. */

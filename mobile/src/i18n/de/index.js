@@ -1,5 +1,6 @@
 export { default as auth } from './auth.json';
 export { default as beihilfe } from './beihilfe.json';
+export { default as careLog } from './careLog.json';
 export { default as changeNotice } from './changeNotice.json';
 export { default as checkups } from './checkups.json';
 export { default as common } from './common.json';
@@ -16,6 +17,7 @@ export { default as profile } from './profile.json';
 export { default as record } from './record.json';
 export { default as reminders } from './reminders.json';
 export { default as sharedFiles } from './sharedFiles.json';
+export { default as stock } from './stock.json';
 export { default as submissions } from './submissions.json';
 export { default as sync } from './sync.json';
 export { default as syncKeys } from './syncKeys.json';

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useBeihilfeTodos } from '../../hooks/costs/useBeihilfeTodos';
+import { useStockTodos } from '../../hooks/reminders/useStock';
 import { useInvoiceTodos } from '../../hooks/submissions/useInvoiceTodos';
 import { useSharedFileTodos } from '../../hooks/submissions/useSharedFileTodos';
 import { useSubmissionTodos } from '../../hooks/submissions/useSubmissionTodos';
@@ -38,6 +39,7 @@ export function useTodos() {
     ...useSubmissionTodos(),
     ...useSharedFileTodos(),
     ...useBeihilfeTodos(),
+    ...useStockTodos(),
   ];
   return sortByKey(todos, ({ isUrgent, dueDate }) => (isUrgent ? '' : (dueDate ?? LAST_DATE)));
 }

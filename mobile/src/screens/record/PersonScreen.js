@@ -103,6 +103,7 @@ export function PersonScreen({ route }) {
   const getSectionAppearance = useSectionAppearance();
   const { t } = useTranslation();
   const { personId } = route.params;
+  const { CareLogRow } = useRecordViews();
   const { openEditor, openNewEditor } = useRecordNavigation();
   const person = useLoadedEntry('person', personId);
   const sharing = useMutationWithErrorToast(useServices().recordSharing.sharePdf);
@@ -145,6 +146,7 @@ export function PersonScreen({ route }) {
         {SECTIONS.map((section) => (
           <SectionRow key={section} personId={personId} section={section} />
         ))}
+        <CareLogRow person={person} />
       </CardList>
       <CurrentCheckupRow person={person} />
       <RecentEntries personId={personId} />

@@ -7,5 +7,6 @@ export const REMINDER_TAP_HANDLERS = {
   doseFollowUp: openReminders,
   appointment: openReminders,
   checkup: ({ navigation }) => navigation.popTo('Tabs', { screen: 'Record' }),
+  stock: ({ navigation }) => navigation.popTo('Tabs', { screen: 'Home' }),
   continuation: openReminders,
 };

@@ -6,8 +6,9 @@ import { groupDamagedRows } from '../../domain/damagedRows';
 import { buildInvoiceCsv } from '../../domain/dataExport/invoiceList';
 import { describeEntry, describeSubmission, serializeJson } from '../../domain/dataExport/json';
 import { layOutRecord, layOutStatements, layOutSubmissions } from '../../domain/dataExport/layout';
-import { listEntries } from '../../domain/record/entries';
+import { listEntries, updateEntries } from '../../domain/record/entries';
 import { ENTRIES_PARTITION, getPartition } from '../../domain/record/partitions';
+import { isUnscheduled } from '../../domain/reminders/careLog';
 import { toCalendarDate } from '../../utils/dates';
 import { createTemporaryArchive } from '../media/createTemporaryArchive';
 import { assertWithinZipLimits } from '../media/zipWriter';
@@ -16,6 +17,7 @@ const DATA_DIRECTORY = 'data';
 
 /** Writes everything that the phone and the insurer hold into one unencrypted, temporary ZIP. */
 export function createDataExport({
+  careLogSharing,
   crashReporter,
   files,
   localization: { i18n },
@@ -37,7 +39,7 @@ export function createDataExport({
     const pages = submissions.flatMap((item) => item.files);
     // The pages of a kept invoice are attachments of the record too.
     const pagePaths = new Map(pages.filter(({ id }) => id).map(({ id, path }) => [id, path]));
-    const { summaries, attachments } = layOutRecord(entries, context, pagePaths);
+    const { summaries, careLogs, attachments } = layOutRecord(entries, context, pagePaths);
 
     const attachmentPaths = new Map([
       ...pagePaths,
@@ -54,6 +56,14 @@ export function createDataExport({
       path: `${DATA_DIRECTORY}/${name}.json`,
       read: async () => strToU8(serializeJson(await loadData(), getFilePath)),
     });
+
+    // The care logs follow the months, so that each month is decrypted once.
+    const episodeEntries = [];
+    async function readLogEntries(partition) {
+      const entryList = await sources.readLogEntries(partition);
+      episodeEntries.push(...entryList.filter(({ value }) => isUnscheduled(value)));
+      return entryList;
+    }
 
     return [
       ...summaries.map(({ person, path }) => ({
@@ -77,9 +87,17 @@ export function createDataExport({
       })),
       ...logPartitions.map((partition) =>
         buildJsonItem(partition, async () => ({
-          entries: (await sources.readLogEntries(partition)).map(describeEntry),
+          entries: (await readLogEntries(partition)).map(describeEntry),
         })),
       ),
+      ...careLogs.map(({ person, path }) => ({
+        path,
+        read: () =>
+          careLogSharing.createEpisodesPdf(
+            person,
+            updateEntries(entries, { savedEntries: episodeEntries }),
+          ),
+      })),
       buildJsonItem('submissions', () => ({ submissions: submissions.map(describeSubmission) })),
       buildJsonItem('statements', () => ({
         statements: statements.map((item) => ({ ...item, path: getWrittenPath(item.path) })),

@@ -110,7 +110,7 @@ function StopOrResumeButton({ medicine, medication }) {
 export function MedicineDetail({ entry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { DeliveryNotice } = useRecordViews();
+  const { DeliveryNotice, LogDoseButton, MedicineHistory, StockCard } = useRecordViews();
   const context = useTextContext();
   const { entries, today } = context;
   const takenDate = findLastTakenDate(entries, entry.id, today);
@@ -129,7 +129,11 @@ export function MedicineDetail({ entry }) {
     navigation.navigate('ScheduleEditor', { medicineId: entry.id, isAdditional: true });
 
   return (
-    <EntryFrame entry={entry} heading={<MedicineHeading medicine={entry} />}>
+    <EntryFrame
+      entry={entry}
+      heading={<MedicineHeading medicine={entry} />}
+      footer={<LogDoseButton medicine={entry} />}
+    >
       <ContradictionNotices medicineIds={[entry.id]} />
       {hasUnsupportedSchedule && <UnsupportedScheduleNotice />}
       {isNotifying && <DeliveryNotice />}
@@ -148,6 +152,8 @@ export function MedicineDetail({ entry }) {
         />
       )}
       <FieldCard entry={entry} fieldNames={['notes']} />
+      <StockCard medicine={entry} isOffered={isCurrent} />
+      <MedicineHistory medicine={entry} />
       {plans.length > 0 && (
         <Section title={t('record.sections.plan.title')}>
           <CardList>

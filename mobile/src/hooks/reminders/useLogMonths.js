@@ -1,0 +1,33 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { getLogPartition } from '../../domain/record/partitions';
+import { listMonths } from '../../utils/months';
+import { useRecordStatus, useRecordStore } from '../record/useRecord';
+import { useServices } from '../useServices';
+
+/** Loads the record, and the months of its log from `firstDate` to `lastDate`. */
+export function useLogMonths({ firstDate, lastDate }) {
+  const { record, adapters } = useServices();
+  const recordStatus = useRecordStatus();
+  const months = useMemo(() => listMonths(firstDate, lastDate), [firstDate, lastDate]);
+  const areMonthsLoaded = useRecordStore(({ loadedMonths }) =>
+    months.every((month) => loadedMonths.includes(getLogPartition(month))),
+  );
+  const [failure, setFailure] = useState(null);
+  const error = failure?.months === months ? failure.error : null;
+
+  useEffect(() => {
+    if (!recordStatus.isLoaded || areMonthsLoaded || error) return;
+    Promise.all(months.map((month) => record.loadLogMonth(month))).catch((loadError) => {
+      adapters.crashReporter.recordError('log_load', loadError);
+      setFailure({ months, error: loadError });
+    });
+  }, [record, adapters, months, recordStatus.isLoaded, areMonthsLoaded, error]);
+
+  return {
+    areMonthsLoaded,
+    isLoaded: recordStatus.isLoaded && areMonthsLoaded,
+    error: recordStatus.error ?? error,
+    retryLoad: recordStatus.error ? recordStatus.retryLoad : () => setFailure(null),
+  };
+}

@@ -1,0 +1,45 @@
+import { getSuccessorIds } from '../../domain/record/formerIds';
+import { getLogPartition, listLogMonths } from '../../domain/record/partitions';
+import { countUsage } from '../../domain/reminders/stock';
+import { addCalendarDays } from '../../utils/calendar';
+import { toCalendarDate } from '../../utils/dates';
+import { getFirstMonthDate, getLastMonthDate, getMonth } from '../../utils/months';
+
+// A dose can be taken the day after its date, and another phone's time zone can be a day behind.
+const COUNT_MARGIN_DAYS = 2;
+
+function getFirstMonth({ count }) {
+  const countDate = toCalendarDate(new Date(count.value.recordedAt));
+  return getMonth(addCalendarDays(countDate, -COUNT_MARGIN_DAYS));
+}
+
+/**
+ * Returns the `usage` of each of `supplies`, and the `cachedMonths` to pass with it next time. A
+ * month that is not loaded is read only if it has changed since, and does not stay in memory.
+ */
+export async function countUsages({ supplies, recordState, readLogMonth }) {
+  const { entries, loadedMonths, partitions } = recordState;
+  // After a merge of people, the intakes of a former medicine count too.
+  const successorCount = getSuccessorIds(entries).size;
+  const results = supplies.map(() => ({ usage: [], cachedMonths: {} }));
+
+  for (const month of listLogMonths(partitions)) {
+    const partition = getLogPartition(month);
+    const isLoaded = loadedMonths.includes(partition);
+    const cacheKey = `${partitions[partition].changeCount}/${successorCount}`;
+    let monthEntries = isLoaded ? entries : null;
+
+    for (const [index, supply] of supplies.entries()) {
+      if (month < getFirstMonth(supply)) continue;
+      let monthUsage = supply.cachedMonths?.[month];
+      if (monthUsage?.cacheKey !== cacheKey) {
+        monthEntries ??= { ...entries, intake: (await readLogMonth(partition)).intake };
+        const range = { firstDate: getFirstMonthDate(month), lastDate: getLastMonthDate(month) };
+        monthUsage = { cacheKey, usage: countUsage(monthEntries, supply, range) };
+      }
+      results[index].usage.push(...monthUsage.usage);
+      results[index].cachedMonths[month] = monthUsage;
+    }
+  }
+  return results;
+}

@@ -1,0 +1,108 @@
+import { waitFor } from '@testing-library/react-native';
+
+import {
+  addAsNeededMedicine,
+  addDose,
+  addTemperature,
+  buildDoseFields,
+  listValues,
+} from '../../../test/factories/careLog';
+import { addEntry, buildVersion, getEntry, mergeVersions } from '../../../test/factories/record';
+import { launchSignedInServices, restartServices } from '../../../test/launchServices';
+import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
+import { checkDose } from '../../domain/reminders/asNeeded';
+
+const NOW = new Date('2027-02-01T00:20');
+const LAST_MONTH_INSTANT = new Date('2027-01-31T23:50');
+
+let services;
+let medicine;
+
+beforeEach(() => jest.useFakeTimers({ now: NOW, advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+describe('on one phone', () => {
+  beforeEach(async () => {
+    services = await launchSignedInServices();
+    medicine = await addAsNeededMedicine(services);
+  });
+
+  it.each([
+    ['within the day', '2027-02-01T00:05', '2027-02-01'],
+    ['into the previous month', '2027-01-31T23:50', '2027-01-31'],
+    ['into a month that is not loaded', '2026-11-30T23:50', '2026-11-30'],
+  ])('keeps one dose after a correction %s and a restart', async (_name, time, date) => {
+    const dose = await addDose(services, medicine, NOW);
+
+    await services.careLog.correctIntake(dose, { amount: '4 ml', instant: new Date(time) });
+    services = await restartServices(services);
+    await services.record.loadLogMonth(date);
+
+    expect(listValues(services, 'intake')).toEqual([
+      { ...dose.value, date, amount: '4 ml', takenAt: new Date(time).toISOString() },
+    ]);
+  });
+
+  it('keeps a corrected scheduled dose on its planned day', async () => {
+    const occurrence = { scheduleId: 'schedule-1', doseId: '00:15', time: '00:15' };
+    const dose = await addDose(services, medicine, NOW, { occurrence });
+
+    await services.careLog.correctIntake(dose, { amount: '5 ml', instant: LAST_MONTH_INSTANT });
+
+    expect(listValues(services, 'intake')).toMatchObject([{ date: '2027-02-01', occurrence }]);
+  });
+
+  it('keeps the phone that recorded a corrected dose', async () => {
+    const version = buildVersion('intake', buildDoseFields(medicine, NOW));
+    await mergeVersions(services, [version]);
+    const dose = getEntry(services, { kind: 'intake', id: version.entryId });
+
+    await services.careLog.correctIntake(dose, { amount: '4 ml', instant: NOW });
+
+    const [{ versions }] = services.record.store.getState().entries.intake.values();
+    expect(versions).toMatchObject([{ deviceName: 'Other phone', value: { amount: '4 ml' } }]);
+  });
+
+  it('refuses to correct a dose that was deleted meanwhile', async () => {
+    const dose = await addDose(services, medicine, NOW);
+    await services.careLog.deleteEntry(dose);
+
+    const correction = services.careLog.correctIntake(dose, { amount: '4 ml', instant: NOW });
+
+    await expect(correction).rejects.toMatchObject({ code: 'log_entry_missing' });
+  });
+
+  it('keeps only the original if a move to another month cannot delete it', async () => {
+    const temperature = await addTemperature(services, NOW, 38.9);
+    jest.spyOn(services.record, 'deleteEntries').mockRejectedValueOnce(new Error('Disk full'));
+
+    const fields = { celsius: 39.1, instant: LAST_MONTH_INSTANT };
+    await expect(services.careLog.correctTemperature(temperature, fields)).rejects.toThrow();
+
+    expect(listValues(services, 'temperature')).toEqual([temperature.value]);
+  });
+
+  it('deletes the temperatures of a deleted person', async () => {
+    const person = await addEntry(services, 'person');
+    await addTemperature(services, NOW, 38.9, person.id);
+
+    await services.record.deleteEntries('person', [person.id]);
+
+    await waitFor(() => expect(listValues(services, 'temperature')).toEqual([]));
+  });
+});
+
+it('checks a dose against one that another phone recorded last month', async () => {
+  const firstPhone = await launchSyncedDevice();
+  medicine = await addAsNeededMedicine(firstPhone);
+  await syncDevices(firstPhone);
+  const secondPhone = await launchSyncedDevice(firstPhone.syncServer);
+
+  await addDose(firstPhone, medicine, LAST_MONTH_INSTANT);
+  await syncDevices(firstPhone, secondPhone);
+
+  const { entries } = secondPhone.record.store.getState();
+  expect(checkDose(entries, { medicineId: medicine.id, instant: NOW }, '2027-02-01')).toEqual([
+    { type: 'interval', value: 30, limit: 360 },
+  ]);
+});
