@@ -1,7 +1,7 @@
 import { getDoseCheckbox, openRemindersOnTwoPhones } from './support/doses.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
-const getDoseRow = (page) => page.getByRole('button', { name: /20:00.*Cetirizine/ });
+const getDoseRow = (page) => page.getByRole('button', { name: /^Cetirizine.*Mila · 20:00/ });
 
 test('a dose marked offline and a minute later on another phone warns on both', async ({
   page,

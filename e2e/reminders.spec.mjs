@@ -13,10 +13,10 @@ const getDoseCheckbox = (page) =>
   page.getByRole('checkbox', { name: 'Taken: Budesonide for Mila at 09:42' });
 
 async function addReminder(page, time) {
-  await page.getByRole('button', { name: 'Add reminder' }).click();
+  await page.getByRole('button', { name: 'Add dosage and reminder' }).click();
   await pickDateOrTime(page, 'Change 08:00', time);
   await pressButton(page, 'common.save');
-  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(1);
+  await expect.poll(() => listScheduledNotifications(page)).not.toHaveLength(0);
 }
 
 test.beforeEach(async ({ page, context, createPolicyholder }) => {
@@ -56,4 +56,27 @@ test('a taken dose stays taken after a restart', async ({ page }) => {
   await restartApp(page);
 
   await expect(getDoseCheckbox(page)).toBeChecked();
+});
+
+test('an unmarked dose gets a follow-up', async ({ page }) => {
+  await page.clock.setFixedTime('2027-01-12T10:12:00+01:00');
+
+  await expect(
+    page.getByRole('status').filter({ hasText: 'A dose isn’t marked yet' }),
+  ).toBeVisible();
+});
+
+test('a dose that is taken early is silent that day and notifies the next', async ({ page }) => {
+  await restartApp(page);
+
+  await getDoseCheckbox(page).click();
+
+  // 12 January 2027 is a Tuesday, which has weekday=2.
+  await expect
+    .poll(async () =>
+      (await listScheduledNotifications(page))
+        .filter(({ trigger }) => trigger.type !== 'date')
+        .map(({ trigger }) => trigger.weekday),
+    )
+    .toEqual([1, 3, 4, 5, 6, 0]);
 });

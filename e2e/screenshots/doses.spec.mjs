@@ -13,18 +13,14 @@ async function captureText(page, key, name) {
   await captureScreen(page, name);
 }
 
-async function changePlanDose(page, dose) {
-  await page.getByRole('button', { name: /^Budesonide/ }).click();
-  await pressButton(page, 'reminders.plan.open');
-  await pressButton(page, 'common.edit');
+async function changeEveningAmount(page, amount) {
   await page
-    .getByRole('textbox', { name: translate('record.fields.dose') })
-    .first()
-    .fill(dose);
+    .getByRole('button', { name: /^Budesonide/ })
+    .last()
+    .click();
+  await page.getByLabel(translate('medicines.editor.amountAt', { time: '19:00' })).fill(amount);
   await pressButton(page, 'common.save');
   await expect(page.getByRole('button', { name: translate('common.save') })).toBeHidden();
-  await pressButton(page, 'common.back');
-  await pressButton(page, 'common.back');
 }
 
 test('doses on two phones', async ({ page, context, createDevice, createPolicyholder }) => {
@@ -60,8 +56,8 @@ test('doses on two phones', async ({ page, context, createDevice, createPolicyho
   await pressButton(page, 'reminders.marks.removal.confirm');
 
   await context.setOffline(true);
-  await changePlanDose(page, '1 puff');
-  await changePlanDose(secondPage, '3 puffs');
+  await changeEveningAmount(page, '1 puff');
+  await changeEveningAmount(secondPage, '3 puffs');
   await context.setOffline(false);
   await expect(getText(page, 'record.conflict.title')).toBeVisible();
   await captureText(page, 'record.conflict.title', 'doses-disputed-reminder');
@@ -71,7 +67,4 @@ test('doses on two phones', async ({ page, context, createDevice, createPolicyho
   await captureScreen(page, 'doses-disputed');
   await getDoseCheckbox(page, '19:00').click();
   await captureScreen(page, 'doses-disputed-sheet');
-  await pressButton(page, 'common.close');
-  await page.getByRole('button', { name: /^Budesonide/ }).click();
-  await captureScreen(page, 'doses-disputed-plan-reminder');
 });

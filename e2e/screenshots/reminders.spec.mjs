@@ -18,31 +18,10 @@ async function openNewReminder(page, type) {
   await pressButtonContaining(page, translate(`reminders.new.${type}.subtitle`));
 }
 
-async function enterMedicine(page, name, strength) {
-  await pressButtonContaining(page, translate('record.sections.medicine.add'));
-  await fillField(page, 'record.fields.name', name);
-  await fillField(page, 'record.optionalFields.strength', strength);
-  await pressButton(page, 'common.save');
-}
-
-async function chooseMedicine(page, name) {
-  await pressButtonContaining(
-    page,
-    `${translate('reminders.fields.medicine')}: ${translate('common.choose')}`,
-  );
-  await page.getByRole('radio', { name }).click();
-}
-
-async function enterMedicationReminder(page) {
-  await enterMedicine(page, 'Budesonide', '200 µg');
-  await pickDateOrTime(page, translate('reminders.times.change', { time: '08:00' }), '07:00');
-  await pickDateOrTime(page, translate('reminders.times.add'), '19:00');
-  await fillField(page, 'record.optionalFields.dose', '2 puffs');
-}
-
 async function waitUntilSaved(page) {
   await expect(page.getByText(translate('reminders.editor.privacy'))).toBeHidden();
   await expect(page.getByText(translate('reminders.editor.saved'))).toBeHidden();
+  await expect(page.getByText(translate('medicines.editor.saved'))).toBeHidden();
 }
 
 async function saveReminder(page) {
@@ -52,43 +31,25 @@ async function saveReminder(page) {
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(SAMPLE_TIME));
 
-test('reminder editors', async ({ page, createPolicyholder }) => {
+test('appointments', async ({ page, createPolicyholder }) => {
   await signIn(page, await createPolicyholder());
   await captureScreen(page, 'reminders-home-empty');
   await pressButton(page, 'reminders.all');
   await captureScreen(page, 'reminders-list-empty');
   await pressButton(page, 'reminders.add');
   await captureScreen(page, 'reminders-list-choose-type');
-  await pressButtonContaining(page, translate('reminders.new.medication.subtitle'));
-  await pressButton(page, 'common.save');
-  await captureScreen(page, 'reminders-medication-invalid');
-  await enterMedicationReminder(page);
-  await page.getByRole('checkbox').last().click();
-  await captureScreen(page, 'reminders-medication-filled');
-  await saveReminder(page);
-
-  await openNewReminder(page, 'medication');
-  await chooseMedicine(page, 'Budesonide');
-  await captureScreen(page, 'reminders-medication-overlap');
-  await pressButton(page, 'common.save');
-  await captureScreen(page, 'reminders-medication-confirm-overlap');
-  await pressButton(page, 'reminders.overlap.confirm');
-  await waitUntilSaved(page);
-
-  await openNewReminder(page, 'vaccination');
+  await pressButtonContaining(page, translate('reminders.new.vaccination.subtitle'));
   await captureScreen(page, 'reminders-vaccination-new');
   await fillField(page, 'reminders.fields.vaccine', 'TBE');
   await pickDateOrTime(page, translate('common.chooseDate'), '2027-01-12');
   await pickDateOrTime(page, '09:00', '10:30');
   await captureScreen(page, 'reminders-vaccination-lead-time-passed');
   await saveReminder(page);
-  await page.getByRole('switch').last().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'reminders-list-overlap');
+  await captureScreen(page, 'reminders-list-appointment');
 
-  await pressButtonContaining(page, '07:00, 19:00');
-  await captureScreen(page, 'reminders-medication-edit');
+  await pressButtonContaining(page, 'TBE');
   await pressButton(page, 'reminders.deletion.action');
-  await captureScreen(page, 'reminders-medication-confirm-deletion');
+  await captureScreen(page, 'reminders-confirm-deletion');
 });
 
 test('doses', async ({ page, createPolicyholder }) => {
@@ -101,8 +62,12 @@ test('doses', async ({ page, createPolicyholder }) => {
     await captureScreen(page, `reminders-dose-${state}`);
     await pressButton(page, 'common.close');
   }
-  await pressButtonContaining(page, translate('reminders.schedule.daily'));
-  await captureScreen(page, 'reminders-plan-reminder');
+  await page.getByRole('switch').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reminders-list-all');
+  for (const name of ['Emil', 'Jonas']) {
+    await page.getByRole('radio', { name }).click();
+    await captureScreen(page, `reminders-list-${name.toLowerCase()}`);
+  }
 
   await page.clock.setSystemTime('2027-01-13T08:20:00+01:00');
   await restartApp(page);
@@ -126,17 +91,30 @@ test('doses', async ({ page, createPolicyholder }) => {
   await captureScreen(page, 'reminders-list-start-of-log');
 });
 
-test('a dose after its reminder was replaced', async ({ page, createPolicyholder }) => {
+test('a dose after its time was replaced', async ({ page, createPolicyholder }) => {
   await signInWithSampleRecord(page, await createPolicyholder());
   await pressButton(page, 'reminders.all');
-  await page.getByRole('switch', { name: 'Levothyroxine' }).click();
-  await openNewReminder(page, 'medication');
-  await chooseMedicine(page, 'Levothyroxine');
-  await pickDateOrTime(page, translate('reminders.times.change', { time: '08:00' }), '09:00');
+  await page
+    .getByRole('button', { name: /^Levothyroxine/ })
+    .last()
+    .click();
+  await pickDateOrTime(page, translate('reminders.times.change', { time: '08:00' }), '11:15');
   await saveReminder(page);
+  await page.getByRole('checkbox', { name: '11:15' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'reminders-list-possible-duplicate');
-  await page.getByRole('checkbox', { name: '09:00' }).click();
+  await page.getByRole('checkbox', { name: '11:15' }).click();
   await captureScreen(page, 'reminders-dose-possible-duplicate');
+});
+
+test('doses after midnight', async ({ page, createPolicyholder }) => {
+  await signInWithSampleRecord(page, await createPolicyholder());
+  await setNotificationPermission(page, 'granted');
+  await page.clock.setSystemTime('2027-01-13T01:45:00+01:00');
+  await restartApp(page);
+  const checkbox = page.getByRole('checkbox', { name: 'Cetirizine' }).first();
+  await checkbox.click();
+  await expect(checkbox).toBeChecked();
+  await captureScreen(page, 'reminders-home-after-midnight');
 });
 
 for (const [state, impairCollection] of Object.entries({
@@ -172,7 +150,7 @@ test.describe('on Android', () => {
     await signIn(page, await createPolicyholder());
     await pressButton(page, 'reminders.all');
     await openNewReminder(page, 'medication');
-    await enterMedicationReminder(page);
+    await fillField(page, 'record.fields.name', 'Budesonide');
     await saveReminder(page);
     await captureScreen(page, 'reminders-exact-alarm-prompt');
     await pressButton(page, 'common.notNow');

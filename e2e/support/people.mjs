@@ -33,8 +33,8 @@ export async function addChildWithReminder(page, { allergies, dose }) {
   await fillField(page, 'record.optionalFields.allergies', allergies);
   await pressButton(page, 'common.save');
   await addMedicine(page, 'Amoxicillin');
-  await pressButtonContaining(page, translate('reminders.add'));
-  await page.getByRole('textbox').filter({ visible: true }).first().fill(dose);
+  await pressButtonContaining(page, translate('medicines.add'));
+  await page.getByLabel(translate('medicines.editor.amountAt', { time: '08:00' })).fill(dose);
   await pressButton(page, 'common.save');
   await pressButton(page, 'common.back');
   await pressButton(page, 'common.back');

@@ -147,12 +147,12 @@ describe('two people with one name and date of birth', () => {
   it('shows both dosages instead of merging when they differ', async () => {
     await openOffer({ schedule: { amount: '2 tablets' } });
 
-    expect(screen.getByText(/^Cetirizine 10 mg.*1 tablet$/)).toBeVisible();
-    expect(screen.getByText(/^Cetirizine 10 mg.*2 tablets$/)).toBeVisible();
+    expect(screen.getByText(/^1 tablet daily at 08:00/)).toBeVisible();
+    expect(screen.getByText(/^2 tablets daily at 08:00/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Merge' })).toBeNull();
   });
 
-  it('opens the chosen one of two reminders that differ', async () => {
+  it('opens the chosen one of two dosages that differ', async () => {
     const { user, getCurrentRoute, duplicate } = await openOffer({
       schedule: { amount: '2 tablets' },
     });
@@ -160,8 +160,8 @@ describe('two people with one name and date of birth', () => {
     await user.press(screen.getByRole('button', { name: /2 tablets/ }));
 
     expect(getCurrentRoute()).toEqual({
-      name: 'MedicationReminderEditor',
-      params: { reminderId: duplicate.reminder.id },
+      name: 'ScheduleEditor',
+      params: { entryId: duplicate.schedule.id },
     });
   });
 

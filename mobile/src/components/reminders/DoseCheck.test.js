@@ -43,14 +43,14 @@ describe('the due list', () => {
     await renderHome();
 
     expect(screen.getByText(CHECKING)).toBeOnTheScreen();
-    expect(screen.getByText('due?')).toBeOnTheScreen();
+    expect(screen.getByText('due since 08:00?')).toBeOnTheScreen();
   });
 
   it('shows a dose as due once it has synced', async () => {
     await renderHome();
 
     expect(await screen.findByText(CHECKED)).toBeOnTheScreen();
-    expect(screen.getByText('due')).toBeOnTheScreen();
+    expect(screen.getByText('due since 08:00')).toBeOnTheScreen();
   });
 
   it('warns when the check is slow', async () => {
@@ -68,7 +68,7 @@ describe('the due list', () => {
     await renderHome();
 
     expect(await screen.findByText(FAILED)).toBeOnTheScreen();
-    expect(screen.getByText('due?')).toBeOnTheScreen();
+    expect(screen.getByText('due since 08:00?')).toBeOnTheScreen();
   });
 
   it('keeps checking during a restore until the log has arrived', async () => {
@@ -82,9 +82,9 @@ describe('the due list', () => {
       secondDevice.sync.restore(SYNC_KEY);
     });
 
-    expect(await screen.findByText('due?')).toBeOnTheScreen();
+    expect(await screen.findByText('due since 08:00?')).toBeOnTheScreen();
     resumeRequest();
-    expect(await screen.findByText('Erika · taken 08:04')).toBeOnTheScreen();
+    expect(await screen.findByText('Erika · 08:00 · taken 08:04')).toBeOnTheScreen();
   });
 
   it('mentions no other phone without sync', async () => {
@@ -94,7 +94,7 @@ describe('the due list', () => {
     await renderHome();
 
     expect(screen.queryByText(/other phones/)).toBeNull();
-    expect(screen.getByText('due')).toBeOnTheScreen();
+    expect(screen.getByText('due since 08:00')).toBeOnTheScreen();
   });
 });
 
@@ -115,12 +115,12 @@ describe('a mark', () => {
 
     await act(async () => device.adapters.network.emit(true));
 
-    await waitFor(() => expect(screen.getByText('Erika · taken 08:04')).toBeOnTheScreen());
+    await waitFor(() => expect(screen.getByText('Erika · 08:00 · taken 08:04')).toBeOnTheScreen());
   });
 
   it.each([
-    [0, 'Erika · taken 08:04'],
-    [1500, 'Erika · sending…'],
+    [0, 'Erika · 08:00 · taken 08:04'],
+    [1500, 'Erika · 08:00 · sending…'],
   ])('whose upload has taken %i ms shows "%s"', async (durationMs, expectedText) => {
     delayRequest('PUT /sync/partitions');
     await markDose();

@@ -141,6 +141,8 @@ describe('a dose that only the other option has', () => {
   });
 
   it('has a notification', async () => {
+    services.preferences.store.setState({ isFollowUpEnabled: false });
+
     await addDosageDispute({ times: ['09:00'] }, { times: ['07:00'] });
 
     await waitFor(() => expect(listTriggers()).toMatchObject([{ hour: 7 }, { hour: 9 }]));

@@ -1,11 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { RemindersScreen } from './RemindersScreen';
-import { addEntry } from '../../../test/factories/record';
+import { addEntry, editEntry, getEntry } from '../../../test/factories/record';
 import {
   addSchedule,
   addReminder,
   buildVaccinationReminder,
+  editDosage,
   listTodaysAgenda,
   onWeekdays,
 } from '../../../test/factories/reminders';
@@ -123,6 +124,17 @@ it('shows the log of an earlier day', async () => {
   await user.press(screen.getByRole('radio', { name: 'Tuesday, 12 January' }));
 
   expect(await screen.findByText('Erika · 08:00 · skipped')).toBeOnTheScreen();
+});
+
+it('shows an earlier day with the strength and amount of that day', async () => {
+  const schedule = await addSchedule(services);
+  const medicine = getEntry(services, { kind: 'medicine', id: schedule.value.medicineId });
+  await editEntry(services, medicine, { strength: '20 mg' });
+  await editDosage(services, schedule, { amount: '½ tablet' });
+
+  await renderScreen(RemindersScreen, { services, params: { date: '2027-01-11' } });
+
+  expect(await screen.findByText('Cetirizine 10 mg · 1 tablet')).toBeOnTheScreen();
 });
 
 it('warns when the system rejects the notifications', async () => {

@@ -217,7 +217,7 @@ describe('deleting a person', () => {
     await expect(services.record.deleteEntries('person', [person.id])).rejects.toThrow();
 
     const { record } = await restartServices(services);
-    expect((await record.getSnapshot()).versions).toHaveLength(4);
+    expect((await record.getSnapshot()).versions).toHaveLength(5);
     expect(services.adapters.files.storedFiles.size).toBe(1);
   });
 });
