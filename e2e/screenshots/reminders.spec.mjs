@@ -69,6 +69,12 @@ test('doses', async ({ page, createPolicyholder }) => {
     await captureScreen(page, `reminders-list-${name.toLowerCase()}`);
   }
 
+  await page.clock.setSystemTime('2027-01-13T01:45:00+01:00');
+  await restartApp(page);
+  await page.getByRole('checkbox', { name: 'Cetirizine' }).click();
+  await expect(page.getByRole('checkbox', { checked: true })).toBeVisible();
+  await captureScreen(page, 'reminders-home-after-midnight');
+
   await page.clock.setSystemTime('2027-01-13T08:20:00+01:00');
   await restartApp(page);
   await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
@@ -104,17 +110,6 @@ test('a dose after its time was replaced', async ({ page, createPolicyholder }) 
   await captureScreen(page, 'reminders-list-possible-duplicate');
   await page.getByRole('checkbox', { name: '11:15' }).click();
   await captureScreen(page, 'reminders-dose-possible-duplicate');
-});
-
-test('doses after midnight', async ({ page, createPolicyholder }) => {
-  await signInWithSampleRecord(page, await createPolicyholder());
-  await setNotificationPermission(page, 'granted');
-  await page.clock.setSystemTime('2027-01-13T01:45:00+01:00');
-  await restartApp(page);
-  const checkbox = page.getByRole('checkbox', { name: 'Cetirizine' }).first();
-  await checkbox.click();
-  await expect(checkbox).toBeChecked();
-  await captureScreen(page, 'reminders-home-after-midnight');
 });
 
 for (const [state, impairCollection] of Object.entries({

@@ -51,7 +51,7 @@ function DoseSummary({ dose, listDate, isUnchecked, isSending }) {
       ) : (
         statusText
       )}
-      {courseDay && ` · ${t('reminders.dose.courseDay', courseDay)}`}
+      {courseDay && !isTakenOrSkipped(dose) && ` · ${t('medicines.dosage.courseDay', courseDay)}`}
     </>
   );
 }
@@ -108,7 +108,7 @@ export function DoseRow({ dose, listDate = dose.date, isUnchecked }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const rowProps = {
     personId: dose.personId,
-    title: joinLabels(labels.getDoseMedicineName(dose), labels.formatDoseAmount(dose)),
+    title: labels.getDoseTitle(dose),
     subtitle: (
       <DoseCaption
         dose={dose}

@@ -22,7 +22,7 @@ import { Section } from '../Section';
 import { Text } from '../Text';
 import { UpdateNotice } from '../UpdateNotice';
 
-const MAX_ROW_COUNT = 5;
+const MAX_ROW_COUNT = 3;
 
 function TodayAgenda({ items, onOpenAll }) {
   const { t } = useTranslation();

@@ -40,9 +40,18 @@ it('says whose dose it is, since when it is due and the day of its course', asyn
 
   await renderScreen(DueTodayScreen, { services });
 
-  expect(getButton(/Cetirizine 10 mg · 5 ml/)).toHaveTextContent(
-    /Erika · due since 08:00 · day 3 of 7$/,
-  );
+  expect(getButton(/Cetirizine · 5 ml/)).toHaveTextContent(/Erika · due since 08:00 · day 3 of 7$/);
+});
+
+it('names the strengths of two medicines with one name', async () => {
+  await addSchedule(services);
+  const { id: medicineId } = await addEntry(services, 'medicine', { strength: '5 mg' });
+  await addSchedule(services, { medicineId });
+
+  await renderScreen(DueTodayScreen, { services });
+
+  expect(screen.getByText('Cetirizine 10 mg · 1 tablet')).toBeOnTheScreen();
+  expect(screen.getByText('Cetirizine 5 mg · 1 tablet')).toBeOnTheScreen();
 });
 
 it('only counts a dose that was taken over an hour ago', async () => {
@@ -153,7 +162,7 @@ it('shows the notes of the medicine with its dose', async () => {
   await addSchedule(services, { medicineId: medicine.id });
   const { user } = await renderScreen(DueTodayScreen, { services });
 
-  await user.press(getButton(/Cetirizine 10 mg/));
+  await user.press(getButton(/Cetirizine/));
 
   expect(screen.getByText('With a meal')).toBeOnTheScreen();
 });
@@ -165,7 +174,7 @@ it.each([
   await addSchedule(services, { times: ['09:00'] });
   const { user } = await renderScreen(DueTodayScreen, { services });
 
-  await user.press(getButton(/Cetirizine 10 mg/));
+  await user.press(getButton(/Cetirizine/));
   await user.press(getButton(actionName));
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();

@@ -117,8 +117,9 @@ export function listDoseItems(entries, { firstDate, lastDate, now, medicineId })
 
 /** Yesterday's dose stays listed if it was pending at midnight, or the user would mark today's instead. */
 function isCarriedOver(dose, now) {
-  const wasPendingAtMidnight =
-    !isTakenOrSkipped(dose) || toCalendarDate(new Date(dose.mark.markedAt)) === toCalendarDate(now);
+  const isMarkedToday = ({ markedAt }) =>
+    toCalendarDate(new Date(markedAt)) === toCalendarDate(now);
+  const wasPendingAtMidnight = !isTakenOrSkipped(dose) || dose.marks.some(isMarkedToday);
   return dose.status !== 'unrecorded' && wasPendingAtMidnight && isCurrentDose(dose, now);
 }
 
@@ -163,7 +164,7 @@ export function countDoses(items, date) {
 
 /**
  * Returns what Home shows of `items`. It omits taken and skipped doses, and towards `maxCount` the
- * unrecorded and then the latest ones, which `omittedCount` counts. It keeps status=due, every
+ * past and then the latest ones, which `omittedCount` counts. It keeps status=due, every
  * warning, and doses marked within the last hour, or a second tap would hit the next row.
  */
 export function truncateAgenda(items, maxCount, now) {
@@ -174,9 +175,10 @@ export function truncateAgenda(items, maxCount, now) {
     (item) => isPinned(item) || !['taken', 'skipped'].includes(item.status),
   );
   const candidates = openItems.filter((item) => !isPinned(item));
+  const isPast = (item) => item.status !== 'snoozed' && getScheduledDate(item) < now;
   const omittedItems = [
-    ...candidates.filter(({ status }) => status === 'unrecorded'),
-    ...candidates.filter(({ status }) => status !== 'unrecorded').reverse(),
+    ...candidates.filter(isPast),
+    ...candidates.filter((item) => !isPast(item)).reverse(),
   ].slice(0, Math.max(0, openItems.length - maxCount));
   return {
     visibleItems: openItems.filter((item) => !omittedItems.includes(item)),

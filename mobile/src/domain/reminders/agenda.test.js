@@ -200,6 +200,14 @@ describe('after midnight', () => {
     expect(listItems([schedule, mark], { time: '00:10' })).toMatchObject([{ date: TODAY }]);
   });
 
+  it('lists a dose that was taken before midnight and again after it', () => {
+    const marks = ['2027-01-11T22:35:00.000Z', '2027-01-11T23:05:00.000Z'].map((markedAt) =>
+      buildMarkEntry({ date: YESTERDAY, time: '23:30', markedAt }),
+    );
+
+    expect(listItems([schedule, ...marks], { time: '00:10' })[0].marks).toHaveLength(2);
+  });
+
   it('leaves the open dose to the log after six hours', () => {
     expect(listItems([schedule], { time: '05:30' })).toMatchObject([{ date: TODAY }]);
   });

@@ -61,6 +61,27 @@ export function createDoseLabels(context) {
     );
   }
 
+  /** The strength is left out while it is the current one and no other medicine shares the name. */
+  function getShortMedicineName(dose) {
+    const fullName = getDoseMedicineName(dose);
+    const { id, value } = entries.medicine.get(dose.medicineId) ?? {};
+    if (!value) return fullName;
+    const hasNamesake = [...entries.schedule.values()].some(
+      ({ value: { personId, medicineId } }) =>
+        personId === value.personId &&
+        medicineId !== id &&
+        entries.medicine.get(medicineId)?.value.name === value.name,
+    );
+    return fullName === formatMedicineName(value) && !hasNamesake ? value.name : fullName;
+  }
+
+  /** "Amoxicillin · 5 ml". A line never breaks between a number and its unit. */
+  function getDoseTitle(dose) {
+    const amount = formatDoseAmount(dose);
+    if (!amount) return getDoseMedicineName(dose);
+    return joinLabels(getShortMedicineName(dose), amount.replace(/([\d¼½¾]) /g, '$1\u00A0'));
+  }
+
   /** "20:00" in the list of `listDate`, and "yesterday 20:00" in another day's. */
   const formatDoseTime = ({ date, time }, listDate) =>
     date === listDate ? time : `${formatDay(date)} ${time}`;
@@ -130,6 +151,7 @@ export function createDoseLabels(context) {
     ...labels,
     getMedicineName,
     getDoseMedicineName,
+    getDoseTitle,
     getMedicineNotes,
     formatDoseOption,
     formatDoseAmount,

@@ -15,7 +15,7 @@ async function renderSettings({ adapters, mailbox: mailboxOverrides } = {}) {
   server.onGet('/mailbox').reply(() => [200, mailbox]);
   server.onPatch('/mailbox').reply(({ data }) => [200, Object.assign(mailbox, JSON.parse(data))]);
   const { user } = await renderScreen(NotificationSettingsScreen, { services });
-  return { mailbox, user };
+  return { mailbox, services, user };
 }
 
 it.each([
@@ -28,6 +28,14 @@ it.each([
 
   expect(await screen.findByRole('switch', { name, checked: false })).toBeVisible();
   expect(mailbox).toMatchObject(expectedSettings);
+});
+
+it('switches off the follow-ups of doses', async () => {
+  const { services, user } = await renderSettings();
+
+  await user.press(screen.getByRole('switch', { name: /^Remind me again/, checked: true }));
+
+  expect(services.preferences.store.getState().isFollowUpEnabled).toBe(false);
 });
 
 it('disables the e-mail notices while the mailbox is off', async () => {

@@ -194,7 +194,7 @@ export function RemindersScreen({ navigation, route }) {
       {hasReminders && <DeliveryNotice />}
       <UnsupportedEntriesNotice />
       <DaySection date={date} today={today} personId={personId} />
-      {hasReminders && <Section title={t('reminders.all')} />}
+      {reminders.length > 0 && <Section title={t('reminders.all')} />}
     </>
   );
 
