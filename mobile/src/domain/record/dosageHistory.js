@@ -25,7 +25,7 @@ function resolveChanges({ dosage, history }) {
 }
 
 /** @returns {DosageChange[]} Oldest first. Empty for a dosage of release 1.0.0 without a reminder. */
-function listDosageChanges(value) {
+export function listDosageChanges(value) {
   if (!changesByValue.has(value)) changesByValue.set(value, resolveChanges(value));
   return changesByValue.get(value);
 }
