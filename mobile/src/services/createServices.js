@@ -260,12 +260,14 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     sources: createExportSources({
       deviceStatus,
       media,
+      prescriptions,
       record,
       session,
       statements,
       submissionDraft,
       submissionIndex,
       submissionRows,
+      visits,
     }),
     storage,
   });

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import Mail from 'lucide-react-native/icons/mail';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 
 import { ExportResult } from './ExportResult';
@@ -30,6 +31,7 @@ const CONTENTS = [
   { name: 'record', icon: FolderHeart, tone: 'brand' },
   { name: 'submissions', icon: ReceiptText, tone: 'accent' },
   { name: 'statements', icon: Mail, tone: 'info' },
+  { name: 'visits', icon: Video, tone: 'info' },
 ];
 
 function ExportIntroduction({ error, onContinue }) {
@@ -52,18 +54,17 @@ function ExportIntroduction({ error, onContinue }) {
         />
       )}
       <CardList>
-        {CONTENTS.map(({ name, ...iconProps }) => (
-          <ListRow
-            key={name}
-            {...iconProps}
-            title={t(`dataExport.names.${name}`)}
-            subtitle={t(`dataExport.contents.${name}`)}
-          />
-        ))}
+        {CONTENTS.filter(({ name }) => name !== 'visits' || account?.telemedEligible).map(
+          ({ name, ...iconProps }) => (
+            <ListRow
+              key={name}
+              {...iconProps}
+              title={t(`dataExport.names.${name}`)}
+              subtitle={t(`dataExport.contents.${name}`)}
+            />
+          ),
+        )}
       </CardList>
-      {account?.telemedEligible && (
-        <Text variant="caption">{t('dataExport.contents.withoutVisits')}</Text>
-      )}
       <Notice
         tone="warning"
         icon={LockKeyholeOpen}

@@ -6,6 +6,7 @@ import { groupDamagedRows } from '../../domain/damagedRows';
 import { buildInvoiceCsv } from '../../domain/dataExport/invoiceList';
 import { describeEntry, describeSubmission, serializeJson } from '../../domain/dataExport/json';
 import { layOutRecord, layOutStatements, layOutSubmissions } from '../../domain/dataExport/layout';
+import { buildVisitText } from '../../domain/dataExport/visitList';
 import { listEntries, updateEntries } from '../../domain/record/entries';
 import { ENTRIES_PARTITION, getPartition } from '../../domain/record/partitions';
 import { isUnscheduled } from '../../domain/reminders/careLog';
@@ -36,6 +37,7 @@ export function createDataExport({
     const { entries, logPartitions } = await sources.loadRecord(run);
     const submissions = layOutSubmissions(await sources.loadSubmissions(run), context);
     const statements = layOutStatements(await sources.loadStatements(run), context);
+    const visits = await sources.loadVisits(run);
     const pages = submissions.flatMap((item) => item.files);
     // The pages of a kept invoice are attachments of the record too.
     const pagePaths = new Map(pages.filter(({ id }) => id).map(({ id, path }) => [id, path]));
@@ -56,6 +58,11 @@ export function createDataExport({
       path: `${DATA_DIRECTORY}/${name}.json`,
       read: async () => strToU8(serializeJson(await loadData(), getFilePath)),
     });
+
+    const visitTextItem = {
+      path: `${t('dataExport.names.visits')}.txt`,
+      read: () => strToU8(buildVisitText(visits, { t, account: sources.getAccount() })),
+    };
 
     // The care logs follow the months, so that each month is decrypted once.
     const episodeEntries = [];
@@ -80,6 +87,8 @@ export function createDataExport({
         path: `${t('dataExport.names.invoices')}.csv`,
         read: () => strToU8(buildInvoiceCsv(submissions, { t, people: entries.person })),
       },
+      ...(visits.length > 0 ? [visitTextItem] : []),
+      buildJsonItem('visits', () => ({ visits })),
       buildJsonItem('record', () => ({
         entries: listEntries(entries)
           .filter(({ id }) => getPartition(id) === ENTRIES_PARTITION)

@@ -13,6 +13,11 @@ import {
   queueSubmission,
   serveSubmissions,
 } from '../../../test/factories/submissions';
+import {
+  CHILD_PATIENT,
+  buildCompletedVisit,
+  buildPrescription,
+} from '../../../test/factories/visits';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { readExport } from '../../../test/readExport';
 
@@ -32,6 +37,7 @@ function serveStatements(pages) {
   server.onGet(/\/statements\/.+\/file/).reply(200, new TextEncoder().encode('statement').buffer);
 }
 
+const serveList = (url, items) => server.onGet(url).reply(200, { items, nextCursor: null });
 const addLetter = (attachment, personId = person.id) =>
   addEntry(services, 'document', { ...LETTER, personId, attachments: [attachment] });
 const findEntry = (archive, entryId) =>
@@ -42,6 +48,7 @@ beforeEach(async () => {
   server = services.adapters.server;
   serveSubmissions(services, []);
   serveStatements([[]]);
+  serveList('/visits', []);
   person = await addEntry(services, 'person', { name: 'Jörg' });
 });
 
@@ -188,6 +195,37 @@ describe('submissions and statements', () => {
   });
 });
 
+describe('doctor visits', () => {
+  beforeEach(() => {
+    const media = [{ title: 'Exercise', mediaType: 'video/mp4', url: 'https://partner.test/1' }];
+    serveList('/visits', [buildCompletedVisit({ patient: CHILD_PATIENT, media })]);
+    serveList('/prescriptions', [buildPrescription()]);
+  });
+
+  it('holds each visit with its prescriptions as text', async () => {
+    const text = (await readExport(services)).readText('Doctor visits.txt');
+
+    expect(text.split('\r\n')).toEqual([
+      '2027-01-12 09:04, Mila Mustermann, Completed',
+      'Dr. Aylin Demir, General medicine',
+      'Mila’s symptoms: Sore throat since Sunday',
+      'Visit summary: Viral throat infection.',
+      'Prescription: Ibuprofen 600 mg, Film-coated tablets (Open)',
+      'One tablet with food.',
+      '',
+    ]);
+  });
+
+  it("holds them as JSON without the partner's URLs", async () => {
+    const archive = await readExport(services);
+
+    expect(archive.readJson('visits').visits).toMatchObject([
+      { prescriptions: [buildPrescription()] },
+    ]);
+    expect(archive.readText('data/visits.json')).not.toContain('partner.test');
+  });
+});
+
 describe('omissions', () => {
   it('adds no list to a complete export', async () => {
     expect((await readExport(services)).paths).not.toContain('Not included.txt');
@@ -243,6 +281,7 @@ describe('omissions', () => {
     expect(omissions).toEqual([
       { name: 'Sent submissions', reason },
       { name: 'Statements', reason },
+      { name: 'Doctor visits', reason },
     ]);
   });
 });

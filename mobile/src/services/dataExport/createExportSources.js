@@ -15,12 +15,14 @@ import { sortByKey } from '../../utils/sortByKey';
 export function createExportSources({
   deviceStatus,
   media,
+  prescriptions,
   record,
   session,
   statements,
   submissionDraft,
   submissionIndex,
   submissionRows,
+  visits,
 }) {
   function assertServerAccess() {
     const { status } = session.store.getState();
@@ -75,6 +77,18 @@ export function createExportSources({
   const loadStatements = (run) =>
     listAllItems(run, run.t('dataExport.parts.statements'), statements.listStatements);
 
+  /** Returns the visits with their `prescriptions`, and without their media's secret URLs. */
+  async function loadVisits(run) {
+    const visitList = await listAllItems(run, run.t('dataExport.names.visits'), visits.listVisits);
+    if (visitList.length === 0) return [];
+    const name = run.t('visits.prescriptions.title');
+    const prescriptionList = await listAllItems(run, name, prescriptions.listPrescriptions);
+    return visitList.map(({ media: _media, ...visit }) => ({
+      ...visit,
+      prescriptions: prescriptionList.filter(({ visitId }) => visitId === visit.id),
+    }));
+  }
+
   async function loadRecord(run) {
     const loadedRecord = await run.attempt(run.t('dataExport.names.record'), async () => {
       await record.retryLoad();
@@ -104,6 +118,8 @@ export function createExportSources({
     loadRecord,
     loadSubmissions,
     loadStatements,
+    loadVisits,
+    getAccount: () => session.store.getState().account,
     readLogEntries,
     readFile,
     readStatementFile: ({ id }) => readFile(statements.getFile(id)),

@@ -60,6 +60,7 @@ export function createVisitService({ api, config, scheduledVisits, visitDraft })
   return {
     listSlots,
     listCurrentVisits,
+    listVisits: fetchPage,
     listPastVisits: (cursor) => fetchPage({ open: false, cursor }),
     getVisit: async (id) => sanitizeVisit(await fetchVisit(id)),
     getRoomUrl,

@@ -17,6 +17,7 @@ import { ConflictNotice } from '../../../components/record/ConflictNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
 import { describeAlternatives } from '../../../domain/record/alternatives';
 import { scheduleFormSchema } from '../../../domain/record/dosageForm';
 import { formatMedicineName } from '../../../domain/record/fieldTexts';
@@ -104,6 +105,12 @@ export function ScheduleForm({
       />
       <Screen header={header} footer={footer}>
         <Headline title={t(`${headlineKey}.title`)} accent={t(`${headlineKey}.accent`)} />
+        {/* A prescription's instructions are in the notes, and the dosage is typed from them. */}
+        {medicine?.value.notes && (
+          <Text color="$textMuted" numberOfLines={4}>
+            {medicine.value.notes}
+          </Text>
+        )}
         {draft.isChanged && <RestoredDraftNotice onDiscard={onDiscardRestoredDraft} />}
         <ConflictNotice entry={schedule} />
         {stoppedOn && <StoppedNotice date={stoppedOn} />}

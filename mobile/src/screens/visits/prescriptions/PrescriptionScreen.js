@@ -22,12 +22,12 @@ const formatRecipient = (address) => address && `${address.name}\n${formatStreet
 
 function RedemptionNotice({ prescription }) {
   const { t } = useTranslation();
-  const { patient, redemption, redemptionFailure } = prescription;
+  const { patient, redemption, pendingMethod, redemptionFailure } = prescription;
   const state = getRedemptionState(prescription);
   const bookingAction = useBookingAction(t('visits.seeDoctor'), { patientId: patient?.id ?? null });
   return (
     <Notice
-      title={t(`visits.redemption.${state}.title`)}
+      title={t(`visits.redemption.${state}.title`, { context: pendingMethod })}
       message={t(`visits.redemption.${state}.message`, { context: redemptionFailure })}
       actions={redemption === 'expired' && bookingAction ? [bookingAction] : []}
       {...REDEMPTION_STYLES[state]}

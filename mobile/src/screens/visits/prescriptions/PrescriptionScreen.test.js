@@ -54,7 +54,7 @@ it('opens a new booking from an expired prescription', async () => {
 it('shows a pending redemption as in progress, and offers no second one', async () => {
   await renderPrescription({ pendingMethod: 'delivery' });
 
-  expect(await screen.findByText('Your order is being confirmed')).toBeOnTheScreen();
+  expect(await screen.findByText('Your delivery is being confirmed')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Redeem|Deliver)/ })).toBeNull();
 });
 
