@@ -1,21 +1,21 @@
 import { amountTextSchema } from './amounts';
 import { formatIban, ibanTextSchema } from './iban';
 import { invoiceKind } from '../record/kinds/invoice';
+import { createLineSchema } from '../schemaRules';
+
+const { shape } = invoiceKind.schema;
 
 /** Turns the form's input into the fields of an invoice entry. */
 export const detailsFormSchema = invoiceKind.schema
   .pick({
     personId: true,
-    provider: true,
     invoiceDate: true,
     treatmentDate: true,
     dueDate: true,
     paidDate: true,
-    payee: true,
-    reference: true,
     privateNote: true,
   })
-  .extend({ amountCents: amountTextSchema, iban: ibanTextSchema })
+  .extend({ provider: createLineSchema(shape.provider), amountCents: amountTextSchema, payee: createLineSchema(shape.payee), iban: ibanTextSchema, reference: createLineSchema(shape.reference) })
   .refine(({ invoiceDate, dueDate }) => !invoiceDate || !dueDate || dueDate >= invoiceDate, {
     path: ['dueDate'],
     message: 'invoices.validation.dueBeforeInvoice',
