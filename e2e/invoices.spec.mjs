@@ -4,7 +4,7 @@ import { expectText, fillField, pressRow, signIn } from './support/app.mjs';
 import { openTab, pressButton } from './support/controls.mjs';
 import { GIRO_CODE_PAYMENT } from './support/files.mjs';
 import { expect, test as baseTest } from './support/fixtures.mjs';
-import { openInvoice, saveDetails } from './support/invoices.mjs';
+import { expectSentDetail, openInvoice, saveDetails } from './support/invoices.mjs';
 import { startRecordingProxy } from './support/recordingProxy.mjs';
 import { draftPdf, draftPhotos, getSubmissionRows } from './support/submissions.mjs';
 import { enableSync, expectSyncStatus, openSync, restoreRecord } from './support/sync.mjs';
@@ -134,7 +134,7 @@ test('no request contains a private detail, or anything of an invoice while it i
 
   await openInvoice(page, details.provider);
   await pressButton(page, 'submissions.review.send');
-  await expectText(page, 'submissions.history.pending.received');
+  await expectSentDetail(page);
   await pressButton(page, 'invoices.payment.undo');
   await pressButton(page, 'invoices.payment.undoConfirm');
   await pressButton(page, 'common.back');
@@ -167,5 +167,5 @@ test('details that are added to a rejected submission follow its resend', async 
   await expect(getSubmissionRows(page, 'sent')).toHaveText(/Dr\. Sommer.*€184\.20/);
   await openTab(page, 'Home');
   await page.getByRole('button', { name: 'Pay Dr. Sommer' }).click();
-  await expectText(page, 'submissions.history.pending.received');
+  await expectSentDetail(page);
 });

@@ -5,7 +5,7 @@ import { expectText, fillField, signIn } from '../support/app.mjs';
 import { openTab, pressButton, pressButtonContaining } from '../support/controls.mjs';
 import { GIRO_CODE_PAYMENT } from '../support/files.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { openInvoice, saveDetails } from '../support/invoices.mjs';
+import { expectSentDetail, openInvoice, saveDetails } from '../support/invoices.mjs';
 import { signInWithSampleRecord } from '../support/record.mjs';
 import { draftPhotos } from '../support/submissions.mjs';
 import { translate } from '../support/translate.mjs';
@@ -56,7 +56,7 @@ test('an invoice with a payment code', async ({
 
   await pressButton(page, 'common.back');
   await pressButton(page, 'submissions.review.send');
-  await expectText(page, 'submissions.history.pending.received');
+  await expectSentDetail(page);
   await page.getByRole('heading', { name: 'Dr. Sommer' }).scrollIntoViewIfNeeded();
   await expect(page.getByRole('alert')).toHaveCount(0);
   await captureScreen(page, 'invoice-to-pay');

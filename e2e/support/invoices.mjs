@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { fillField } from './app.mjs';
 import { openTab, pickDateOrTime, pressButton, pressButtonContaining } from './controls.mjs';
 import { translate } from './translate.mjs';
@@ -16,4 +18,10 @@ export async function saveDetails(page, fields) {
 export async function openInvoice(page, text) {
   await openTab(page, 'Submissions');
   await pressButtonContaining(page, text);
+}
+
+/** The detail shows a reference only once the server has the submission. */
+export async function expectSentDetail(page) {
+  const references = page.getByText(/S-\d\d-\d{6}/).filter({ visible: true });
+  await expect(references.first()).toBeVisible();
 }

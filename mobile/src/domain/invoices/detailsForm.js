@@ -15,7 +15,13 @@ export const detailsFormSchema = invoiceKind.schema
     paidDate: true,
     privateNote: true,
   })
-  .extend({ provider: createLineSchema(shape.provider), amountCents: amountTextSchema, payee: createLineSchema(shape.payee), iban: ibanTextSchema, reference: createLineSchema(shape.reference) })
+  .extend({
+    provider: createLineSchema(shape.provider),
+    amountCents: amountTextSchema,
+    payee: createLineSchema(shape.payee),
+    iban: ibanTextSchema,
+    reference: createLineSchema(shape.reference),
+  })
   .refine(({ invoiceDate, dueDate }) => !invoiceDate || !dueDate || dueDate >= invoiceDate, {
     path: ['dueDate'],
     message: 'invoices.validation.dueBeforeInvoice',

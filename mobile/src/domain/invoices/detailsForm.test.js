@@ -15,7 +15,9 @@ it.each(['en', 'de'])('finds no change in an untouched form with language=%s', (
 });
 
 it('cleans a pasted reference, which a bank would refuse', () => {
-  expect(parseForm({ reference: ' \u2068RE ٢٠٢٧\u200b-42\u2069' }).data.reference).toBe('RE 2027-42');
+  expect(parseForm({ reference: ' \u2068RE ٢٠٢٧\u200b-42\u2069' }).data.reference).toBe(
+    'RE 2027-42',
+  );
 });
 
 it('refuses a due date before the invoice date', () => {
