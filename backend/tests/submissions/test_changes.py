@@ -39,6 +39,13 @@ async def test_pages_continue_each_other(policyholder):
     assert (list_ids(second_page), second_page["hasMore"]) == (ids[2:], False)
 
 
+async def test_count_covers_own_submissions_on_every_page(policyholder, other_policyholder):
+    for owner in (policyholder, policyholder, other_policyholder):
+        await create_submission(owner)
+
+    assert (await fetch_changes(policyholder, limit=1))["submissionCount"] == 2
+
+
 async def test_cursor_stays_without_a_change(policyholder):
     await create_submission(policyholder)
     page = await fetch_changes(policyholder)

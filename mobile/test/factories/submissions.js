@@ -35,7 +35,8 @@ function createChangeFeed(submissions) {
     const items = changedItems.slice(0, limit);
     const endCursor = items.length > 0 ? randomUUID() : cursor;
     servedTexts.set(endCursor, [...knownTexts, ...items.map((item) => JSON.stringify(item))]);
-    return [200, { items, endCursor, hasMore: changedItems.length > limit }];
+    const hasMore = changedItems.length > limit;
+    return [200, { items, endCursor, hasMore, submissionCount: submissions.length }];
   };
 }
 

@@ -105,6 +105,9 @@ class SubmissionChangePage(Schema):
     items: list[SubmissionDetail]
     end_cursor: str | None = Field(description="The `cursor` that returns all later changes.")
     has_more: bool
+    submission_count: int = Field(
+        description="All submissions. A client that knows more has some that a restore lost."
+    )
 
 
 class SubmissionUpdate(Schema):

@@ -84,12 +84,15 @@ async def list_changes(
     )
     submissions_by_id = {submission.id: submission for submission in submissions.unique()}
     build_item = await prepare_details(session, cipher, ids)
+    # Counted last, so that it includes every item.
+    submission_count = await session.scalar(select(func.count()).where(match_account(account_id)))
     return SubmissionChangePage(
         items=build_readable_items(
             page.items, lambda row: build_item(submissions_by_id[row["id"]])
         ),
         end_cursor=page.end_cursor,
         has_more=page.has_more,
+        submission_count=submission_count or 0,
     )
 
 

@@ -95,6 +95,25 @@ export function createSubmissionIndex({
     store.setState({ submissions, isComplete, unsupportedIds });
   }
 
+  /** Reads the list of changes to its end, and returns how many submissions the server has. */
+  async function fetchPages() {
+    let page;
+    do {
+      page = await submissionApi.listChanges(cursor);
+      await applyPage(page);
+    } while (page.hasMore);
+    return page.submissionCount;
+  }
+
+  async function clearIndex() {
+    const ids = await storage.listRowIds(COLLECTION);
+    await storage.commit({
+      deletes: [...ids.map((id) => ({ collection: COLLECTION, id })), POSITION_ROW],
+    });
+    cursor = null;
+    store.setState(store.getInitialState());
+  }
+
   function handleFailure(error) {
     if (!(error instanceof AppError)) crashReporter.recordError('submission_index', error);
     store.setState({ error });
@@ -107,11 +126,12 @@ export function createSubmissionIndex({
     waitingRefresh = null;
     clearTimeout(retryTimeoutId);
     try {
-      let page;
-      do {
-        page = await submissionApi.listChanges(cursor);
-        await applyPage(page);
-      } while (page.hasMore);
+      const serverCount = await fetchPages();
+      // The server lost submissions, which only the restore of a backup does.
+      if (serverCount < store.getState().submissions.size) {
+        await clearIndex();
+        await fetchPages();
+      }
       failureCount = 0;
       if (store.getState().error) store.setState({ error: null });
     } catch (error) {

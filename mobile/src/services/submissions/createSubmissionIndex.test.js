@@ -97,6 +97,16 @@ it('fetches a change again that a full disk kept from being stored', async () =>
   expect(submissions.map(getStatus)).toEqual(['received', 'received']);
 });
 
+it('drops a submission that the server lost in a restore', async () => {
+  submissions.pop();
+  await services.submissionIndex.refresh();
+  services.adapters.network.emit(false);
+
+  await restartAndRefresh();
+
+  expect([...getIndex().submissions.keys()]).toEqual([submissions[0].id]);
+});
+
 it('retries a failed refresh by itself', async () => {
   jest.useFakeTimers({ advanceTimers: true });
   submissions[0].status = 'received';
