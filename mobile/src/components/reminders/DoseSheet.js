@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import History from 'lucide-react-native/icons/history';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
@@ -103,6 +104,14 @@ function DoseActions({ dose, now, actions }) {
       {status !== 'taken' && <TakeButtons dose={dose} onTake={actions.takeDose} />}
       {canSkip && (
         <Button variant="outline" label={t('reminders.dose.skip')} onPress={actions.skipDose} />
+      )}
+      {status === 'taken' && !hasSeveralMarks(dose) && (
+        <Button
+          variant="outline"
+          icon={Pencil}
+          label={t('reminders.dose.correct')}
+          onPress={() => actions.correctMark(mark)}
+        />
       )}
       {hasCurrentMark && !hasSeveralMarks(dose) && (
         <Button

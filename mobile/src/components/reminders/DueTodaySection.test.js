@@ -191,6 +191,20 @@ it('makes a taken dose due again with Undo', async () => {
   expect(await screen.findByText('due since 08:00')).toBeOnTheScreen();
 });
 
+it('leads from a taken dose to its correction', async () => {
+  await addSchedule(services);
+  await services.reminders.markDose(listTodaysAgenda(services)[0], 'taken');
+  const { user, getCurrentRoute } = await renderScreen(DueTodayScreen, { services });
+
+  await user.press(getCheckbox());
+  await user.press(getButton('Correct time or amount'));
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'IntakeEditor',
+    params: { entryId: listTodaysAgenda(services)[0].mark.id },
+  });
+});
+
 it('leaves the dose due and shows an error when the mark cannot be saved', async () => {
   await addSchedule(services);
   const { user } = await renderScreen(DueTodayScreen, { services });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
@@ -29,6 +30,7 @@ function useRemovalConfirmation(dose) {
 }
 
 export function useDoseActions(dose) {
+  const navigation = useNavigation();
   const { reminders } = useServices();
   const confirmRemoval = useRemovalConfirmation(dose);
   const takeMutation = useMutationWithErrorToast(
@@ -54,6 +56,7 @@ export function useDoseActions(dose) {
     },
     skipDose: skipMutation.mutate,
     snoozeDose: snoozeMutation.mutate,
+    correctMark: ({ id }) => navigation.navigate('IntakeEditor', { entryId: id }),
     undoMark: undoMutation.mutate,
   };
 }
