@@ -30,7 +30,7 @@ test.describe('on one phone', () => {
     await pressButton(page, 'common.save');
 
     await expect(getButton(page, /^09:00.*Ibuprofen · 4 ml/)).toBeVisible();
-    await expect(getButton(page, /^Ibuprofen.*2 of 3 in 24\sh.*From 15:00/)).toBeVisible();
+    await expect(getButton(page, /^Ibuprofen.*2\sof\s3\sin\s24\sh.*From 15:00/)).toBeVisible();
   });
 
   test('a typed temperature joins the care log, which is shared as a PDF', async ({ page }) => {

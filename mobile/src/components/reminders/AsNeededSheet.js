@@ -22,11 +22,13 @@ import { showToast } from '../../hooks/toasts';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
+import { capitalizeText } from '../../utils/capitalizeText';
 import { joinLabels } from '../../utils/joinLabels';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { CardList } from '../Card';
 import { DetailRow } from '../DetailRow';
+import { Column } from '../layout';
 import { Section } from '../Section';
 import { Text } from '../Text';
 
@@ -73,7 +75,9 @@ function LastDoseCard({ status: { lastDose, elapsedMinutes, recentCount }, limit
         label={t('careLog.asNeeded.lastDose')}
         value={lines?.join('\n') ?? t('careLog.asNeeded.noRecentDose')}
       />
-      {limitsText ? <DetailRow label={t('careLog.limits.title')} value={limitsText} /> : null}
+      {limitsText ? (
+        <DetailRow label={t('careLog.limits.title')} value={capitalizeText(limitsText)} />
+      ) : null}
     </CardList>
   );
 }
@@ -117,16 +121,18 @@ function DoseActions({ asNeededMedicine, onNavigate, onClose }) {
           onPress={() => recording.mutate({ amount, status })}
         />
       ))}
-      <Button
-        variant="link"
-        label={t('careLog.asNeeded.change')}
-        onPress={() => onNavigate('IntakeEditor', { medicineId: medicine.id })}
-      />
-      <Button
-        variant="link"
-        label={t('careLog.open')}
-        onPress={() => onNavigate('CareLog', { personId })}
-      />
+      <Column>
+        <Button
+          variant="link"
+          label={t('careLog.asNeeded.change')}
+          onPress={() => onNavigate('IntakeEditor', { medicineId: medicine.id })}
+        />
+        <Button
+          variant="link"
+          label={t('careLog.open')}
+          onPress={() => onNavigate('CareLog', { personId })}
+        />
+      </Column>
     </>
   );
 }

@@ -25,11 +25,14 @@ export function describeDeletion(entries, entry, t) {
   const lines = Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([name, count]) => `• ${t(`record.counts.${name}`, { count })}`);
+  const stockCount = countDependents('stock');
+  if (stockCount > 0) lines.push(`• ${t('stock.entryCount', { count: stockCount })}`);
   const ownIds = [entry.id, ...(entry.value.formerIds ?? [])];
   const invoiceCount = [...entries.invoice.values()].filter(({ value }) =>
     ownIds.includes(value.personId),
   ).length;
   const warning = [
+    ...(entry.kind === 'person' ? [t('careLog.personDeletion')] : []),
     ...(invoiceCount > 0 ? [t('invoices.personDeletion', { count: invoiceCount })] : []),
     t('record.deletion.permanent'),
   ].join(' ');

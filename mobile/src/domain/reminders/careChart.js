@@ -1,6 +1,8 @@
 // The geometry of the care log's chart, which the screen and the PDF both draw.
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { joinLabels } from '../../utils/joinLabels';
+
 const PLOT_LEFT = 30;
 const PLOT_TOP = 10;
 const PLOT_HEIGHT = 96;
@@ -75,7 +77,10 @@ function layOutDoses(doses, getX, top) {
     radius: hasLanes ? 3.5 : MARKER_DIAMETER / 2,
   }));
   const bottom = doses.length > 0 ? medicines.at(-1).y + MARKER_DIAMETER / 2 : top;
-  return { medicines, markers, hasLanes, bottom };
+  const legend = joinLabels(
+    ...medicines.map((item) => `${item.abbreviation}:\u00a0${item.medicineName}`),
+  );
+  return { medicines, markers, hasLanes, legend, bottom };
 }
 
 /** Ticks are at full local hours, so they stay round across a daylight-saving change. */
@@ -91,7 +96,7 @@ function listTicks(startTimestamp, endTimestamp, getX) {
     .map((timestamp) => ({
       timestamp,
       x: getX(timestamp),
-      pattern: hourStep >= 12 && new Date(timestamp).getHours() === 0 ? 'd MMM' : 'HH:mm',
+      isDate: hourStep >= 12 && new Date(timestamp).getHours() === 0,
     }));
 }
 

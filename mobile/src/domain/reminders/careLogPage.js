@@ -21,7 +21,7 @@ const renderLine = (start, end, attributes) =>
 const renderCircle = ({ x, y, radius }, attributes) =>
   `<circle cx="${x}" cy="${y}" r="${radius}" ${attributes}/>`;
 
-function renderChart(events, { formatPattern }) {
+function renderChart(events, labels) {
   const chart = layOutCareChart(events, CHART_WIDTH);
   const { hasLanes, left, width, height, medicines, markers } = chart;
   const shapes = [
@@ -37,13 +37,12 @@ function renderChart(events, { formatPattern }) {
     ...(hasLanes ? medicines : markers).map(({ abbreviation, x, y }) =>
       renderLabel(abbreviation, { x, y, anchor: hasLanes ? 'start' : 'middle', color: brand }),
     ),
-    ...chart.ticks.map(({ timestamp, pattern, x }) =>
-      renderLabel(formatPattern(timestamp, pattern), { x, y: chart.tickY }),
+    ...chart.ticks.map((tick) =>
+      renderLabel(labels.formatTick(tick), { x: tick.x, y: chart.tickY }),
     ),
   ];
-  const legend = medicines.map((item) => `${item.abbreviation}\u00a0${item.medicineName}`);
   return `<svg viewBox="0 0 ${width} ${height}" width="100%" font-size="11">${shapes.join('')}</svg>
-    <p class="muted" style="margin-bottom: 1em">${escapeHtml(joinLabels(...legend))}</p>`;
+    <p class="muted" style="margin-bottom: 1em">${escapeHtml(chart.legend)}</p>`;
 }
 
 function buildSection(events, labels, { t, formatters }) {
@@ -64,7 +63,7 @@ function buildSection(events, labels, { t, formatters }) {
   }
   return {
     heading: labels.describeRange({ firstDate, lastDate }, formatDate),
-    chartHtml: renderChart(events, formatters),
+    chartHtml: renderChart(events, labels),
     columns: ['time', 'entry', 'phone'].map((name) => t(`careLog.print.${name}`)),
     rows: events.map(buildCells),
   };

@@ -32,6 +32,9 @@ export function createCareLabels(context) {
       : `${formatDay(date, context)}, ${formatTime(timestamp)}`;
   }
 
+  const formatTick = ({ timestamp, isDate }) =>
+    isDate ? formatters.formatPattern(timestamp, t('careLog.tickPattern')) : formatTime(timestamp);
+
   function describeExceededLimit({ type, value, limit }) {
     const formatValue = type === 'interval' ? formatDuration : String;
     return t(`careLog.exceeded.${type}`, { value: formatValue(value), limit: formatValue(limit) });
@@ -66,6 +69,7 @@ export function createCareLabels(context) {
     formatDay: (date) => formatDay(date, context),
     formatElapsedTime,
     formatInstant,
+    formatTick,
     describeRange,
     describeEvent,
     describeExceededLimit,

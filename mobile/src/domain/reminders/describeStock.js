@@ -3,11 +3,15 @@ import { joinLabels } from '../../utils/joinLabels';
 import { formatDay, formatOnDay } from '../record/describeDosage';
 import { findUnitName } from '../record/quantities';
 
-/** "9 tablets". A unit that the app does not know keeps the user's spelling. */
-export function formatQuantity(quantity, unit, t) {
+/** A unit that the app does not know keeps the user's spelling. Without a `count` it is plural. */
+export function formatUnit(unit, t, count = 0) {
   const unitName = findUnitName(unit);
-  const unitText = unitName ? t(`stock.units.${unitName}`, { count: quantity }) : unit;
-  return `${t('stock.number', { quantity })} ${unitText}`.trim();
+  return unitName ? t(`stock.units.${unitName}`, { count }) : unit;
+}
+
+/** "9 tablets" */
+export function formatQuantity(quantity, unit, t) {
+  return `${t('stock.number', { quantity })} ${formatUnit(unit, t, quantity)}`.trim();
 }
 
 const isUsedUp = ({ remainingQuantity, forecast }) =>

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
+import { formatUnit } from './describeStock';
 import { findSupply } from './stock';
 import { isAsNeeded, listRemainingPeriods } from '../record/dosages';
 import { textSchema } from '../record/fieldSchemas';
-import { convertAmount, findUnitName, parseQuantity } from '../record/quantities';
+import { convertAmount, parseQuantity } from '../record/quantities';
 import { listMedicineSchedules } from '../record/schedules';
 
 const MAX_QUANTITY = 100_000;
@@ -30,25 +31,21 @@ export function createStockInputSchema(type) {
   });
 }
 
-/** Returns the unit of the medicine's doses, in the plural if the app knows it. */
-function suggestUnit(medicineId, { t, entries, today }) {
-  const unit = listMedicineSchedules(entries, medicineId)
+function findDoseUnit(medicineId, { entries, today }) {
+  return listMedicineSchedules(entries, medicineId)
     .flatMap(({ value }) => listRemainingPeriods(value.dosage, today))
     .flatMap((period) => (isAsNeeded(period) ? [period.recurrence] : period.doses))
     .map(({ amount }) => parseQuantity(amount)?.unit)
     .find(Boolean);
-  const unitName = unit && findUnitName(unit);
-  return unitName ? t(`stock.units.${unitName}_other`) : unit;
 }
 
-/** A pack has the count's unit, and starts with the size of the last pack. */
+/** A count starts with the doses' unit. A pack has the count's unit, and starts with the size of the last pack. */
 export function getInitialInput(medicine, type, context) {
   const { count, packs = [] } = findSupply(context.entries, medicine.id) ?? {};
-  if (type === 'count')
-    return { quantity: '', unit: suggestUnit(medicine.id, context) ?? count?.value.unit ?? '' };
-  const quantity = packs.at(-1)?.value.quantity;
+  const doseUnit = type === 'count' ? findDoseUnit(medicine.id, context) : null;
+  const quantity = type === 'pack' && packs.at(-1)?.value.quantity;
   return {
     quantity: quantity ? context.t('stock.number', { quantity }) : '',
-    unit: count?.value.unit ?? '',
+    unit: formatUnit(doseUnit ?? count?.value.unit ?? '', context.t),
   };
 }

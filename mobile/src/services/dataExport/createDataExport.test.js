@@ -59,6 +59,22 @@ describe('the record', () => {
     expect(archive.readText('Health record/Jörg/Health summary.pdf')).toContain('Jörg');
   });
 
+  it('holds a care log with the temperatures of months that are not loaded', async () => {
+    await addEntry(services, 'temperature', {
+      personId: person.id,
+      measuredAt: '2024-03-04T12:00:00Z',
+    });
+    services = await restartServices(services);
+
+    const archive = await readExport(services);
+
+    expect(archive.readText('Health record/Jörg/Care log.pdf')).toMatch(/4 March 2024.*38\.9/s);
+  });
+
+  it('holds no care log for a person without an episode', async () => {
+    expect((await readExport(services)).paths).not.toContain('Health record/Jörg/Care log.pdf');
+  });
+
   it('holds an attachment under the names of its person and entry', async () => {
     await addLetter(await storeAttachment(services, 'letter'));
 

@@ -1,7 +1,10 @@
 import { addDose, addScheduledMedicine, buildDoseFields } from '../../../test/factories/careLog';
+import { addChildWithSchedule, mergeFirstPair } from '../../../test/factories/duplicatePeople';
 import { buildDosage, buildVersion, mergeVersions } from '../../../test/factories/record';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
+import { translateToEnglish } from '../../../test/translateToEnglish';
+import { describeDeletion } from '../../domain/record/describeDeletion';
 
 const TABLET = { amount: '1 tablet' };
 
@@ -86,6 +89,24 @@ describe('on one phone', () => {
     await services.record.deleteEntries('medicine', [medicine.id]);
 
     expect(services.record.store.getState().entries.stock.size).toBe(0);
+  });
+
+  it('keeps the stock and the doses of a person who is merged into another', async () => {
+    const kept = await addChildWithSchedule(services, 'a');
+    const duplicate = await addChildWithSchedule(services, 'b');
+    await services.stock.saveCount(duplicate.medicine, toTablets(10));
+    await addDose(services, duplicate.medicine, '2027-01-12T08:00', TABLET);
+    medicine = kept.medicine;
+
+    await mergeFirstPair(services);
+
+    expect((await readStock()).remainingQuantity).toBe(9);
+  });
+
+  it('is named in the question before its medicine is deleted', () => {
+    const { entries } = services.record.store.getState();
+
+    expect(describeDeletion(entries, medicine, translateToEnglish)).toContain('1 stock count');
   });
 
   describe('months later', () => {

@@ -7,9 +7,7 @@ import { Text } from '../../../components/Text';
 import { TONES } from '../../../constants/tones';
 import { layOutCareChart } from '../../../domain/reminders/careChart';
 import { useCareLabels } from '../../../hooks/reminders/useCareLog';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useThemeColor, useThemeColors } from '../../../hooks/useThemeColors';
-import { joinLabels } from '../../../utils/joinLabels';
 
 const INITIAL_WIDTH = 250;
 // Moves a label's baseline down so that the label is centred on its position.
@@ -67,10 +65,8 @@ function TemperaturePlot({ chart: { gridLines, lines, points, left, width } }) {
 export function CareChart({ events, getTone }) {
   const { t } = useTranslation();
   const labels = useCareLabels();
-  const { formatPattern } = useFormatters();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const chart = useMemo(() => layOutCareChart(events, width), [events, width]);
-  const legend = chart.medicines.map((item) => `${item.abbreviation}\u00a0${item.medicineName}`);
   return (
     <>
       <View
@@ -95,14 +91,14 @@ export function CareChart({ events, getTone }) {
               hasLabel={!chart.hasLanes}
             />
           ))}
-          {chart.ticks.map(({ timestamp, x, pattern }) => (
-            <Label key={timestamp} x={x} y={chart.tickY} textAnchor="middle">
-              {formatPattern(timestamp, pattern)}
+          {chart.ticks.map((tick) => (
+            <Label key={tick.timestamp} x={tick.x} y={chart.tickY} textAnchor="middle">
+              {labels.formatTick(tick)}
             </Label>
           ))}
         </Svg>
       </View>
-      {legend.length > 0 && <Text variant="small">{joinLabels(...legend)}</Text>}
+      {chart.legend ? <Text variant="small">{chart.legend}</Text> : null}
     </>
   );
 }

@@ -22,7 +22,7 @@ export function CareEventRow({ event }) {
   return (
     <ListRow
       leading={
-        <Text variant="figure" minWidth={50}>
+        <Text variant="figure" minWidth={54}>
           {formatTime(event.timestamp)}
         </Text>
       }

@@ -9,6 +9,7 @@ import { Headline } from '../../../components/Headline';
 import { UnavailableEntryScreen } from '../../../components/record/UnavailableEntryScreen';
 import { DoseCheck } from '../../../components/reminders/DoseCheck';
 import { LimitWarning } from '../../../components/reminders/LimitWarning';
+import { ScrollIntoView } from '../../../components/ScrollArea';
 import { describeAlternatives } from '../../../domain/record/alternatives';
 import { textSchema } from '../../../domain/record/fieldSchemas';
 import { formatMedicineName } from '../../../domain/record/fieldTexts';
@@ -35,8 +36,13 @@ function EnteredDoseWarning({ form, medicineId, intakeId, initialInstant }) {
   const time = useSelector(form.store, (state) => state.values.time);
   const instant = resolveInstant({ date, time }, { initialInstant, now });
   useCheckedLog(date);
+  const exceededLimits = checkDose(entries, { medicineId, intakeId, instant }, today);
   return (
-    <LimitWarning exceededLimits={checkDose(entries, { medicineId, intakeId, instant }, today)} />
+    exceededLimits.length > 0 && (
+      <ScrollIntoView trigger={`${date} ${time}`}>
+        <LimitWarning exceededLimits={exceededLimits} />
+      </ScrollIntoView>
+    )
   );
 }
 
@@ -83,22 +89,22 @@ export function IntakeEditorScreen({ route: { params } }) {
       initialInstant={initialInstant}
       dateRange={getDateRange(value, today)}
       saveValues={saveValues}
-      renderNotice={(form) => (
-        <EnteredDoseWarning
-          form={form}
-          medicineId={medicineId}
-          intakeId={entry?.id}
-          initialInstant={initialInstant}
-        />
-      )}
     >
-      {(form) => (
+      {(form, { isSaving }) => (
         <>
           <Headline
             title={t(`careLog.intake.${entry ? 'correct' : 'log'}`)}
             subtitle={medicineName}
           />
           <DoseCheck status={checkStatus} />
+          {!isSaving && (
+            <EnteredDoseWarning
+              form={form}
+              medicineId={medicineId}
+              intakeId={entry?.id}
+              initialInstant={initialInstant}
+            />
+          )}
           <form.AppField name="amount">
             {(field) => <field.TextField label={t('careLog.fields.amount')} returnKeyType="done" />}
           </form.AppField>

@@ -61,8 +61,8 @@ function TimeFields({ form, minimumDate, maximumDate }) {
 
 /**
  * The editor of a dose or a temperature. It adds the date and the time to `schema` and to the fields
- * of `children(form)`. `saveValues` receives the parsed values with their `instant`. `entry` and its
- * `entryText` are absent for a new one.
+ * of `children(form, { isSaving })`. `saveValues` receives the parsed values with their `instant`.
+ * `entry` and its `entryText` are absent for a new one.
  */
 export function LogEntryForm({
   kind,
@@ -74,7 +74,6 @@ export function LogEntryForm({
   initialInstant,
   dateRange,
   saveValues,
-  renderNotice,
   children,
 }) {
   const { t } = useTranslation();
@@ -121,13 +120,12 @@ export function LogEntryForm({
       }
       footer={
         <form.AppForm>
-          {!isSaving && renderNotice?.(form)}
           <ErrorNotice error={saving.error} />
           <form.SubmitButton label={t('common.save')} isBusy={isSaving} />
         </form.AppForm>
       }
     >
-      {children(form)}
+      {children(form, { isSaving })}
       <TimeFields form={form} maximumDate={today} {...dateRange} />
     </Screen>
   );

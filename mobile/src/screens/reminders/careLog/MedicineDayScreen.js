@@ -16,15 +16,15 @@ import { Text } from '../../../components/Text';
 import { describeName } from '../../../domain/record/alternatives';
 import { listDoseItems } from '../../../domain/reminders/agenda';
 import { addExceededLimits } from '../../../domain/reminders/asNeeded';
-import { getStoredRange, listTakenDoses } from '../../../domain/reminders/careLog';
+import { getStoredRange, isUnscheduled, listTakenDoses } from '../../../domain/reminders/careLog';
 import { useAllEntries, useLoadedEntry } from '../../../hooks/record/useRecord';
 import { useLogMonths } from '../../../hooks/reminders/useLogMonths';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-function DayDoses({ date, doses, takenDoses }) {
+function DayDoses({ date, doses, extraDoses }) {
   const { t } = useTranslation();
-  if (doses.length === 0 && takenDoses.length === 0)
+  if (doses.length === 0 && extraDoses.length === 0)
     return <Text color="$textMuted">{t('careLog.history.emptyDay')}</Text>;
   return (
     <>
@@ -33,10 +33,10 @@ function DayDoses({ date, doses, takenDoses }) {
           <AgendaCard date={date} items={doses} shouldSync />
         </Section>
       )}
-      {takenDoses.length > 0 && (
-        <Section title={t('careLog.history.recorded')} variant="overline">
+      {extraDoses.length > 0 && (
+        <Section title={t('careLog.history.unscheduled')} variant="overline">
           <CardList>
-            {takenDoses.map((dose) => (
+            {extraDoses.map((dose) => (
               <CareEventRow key={dose.id} event={dose} />
             ))}
           </CardList>
@@ -59,7 +59,7 @@ export function MedicineDayScreen({ navigation, route: { params } }) {
     const filter = { medicineId, firstDate: date, lastDate: date };
     return {
       doses: listDoseItems(entries, { ...filter, now }),
-      takenDoses: addExceededLimits(entries, listTakenDoses(entries, filter)),
+      extraDoses: addExceededLimits(entries, listTakenDoses(entries, filter).filter(isUnscheduled)),
     };
   }, [entries, medicineId, date, now]);
   if (!medicine) return <UnavailableEntryScreen />;

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { CareLogScreen } from './CareLogScreen';
 import { IntakeEditorScreen } from './IntakeEditorScreen';
+import { MedicineDayScreen } from './MedicineDayScreen';
 import { TemperatureEditorScreen } from './TemperatureEditorScreen';
 import {
   addAsNeededMedicine,
@@ -98,6 +99,31 @@ describe('the care log', () => {
 
     await screen.findByText('Temperature');
     expect(screen.queryByRole('button', { name: /See a doctor/ })).toBeNull();
+  });
+});
+
+describe('a day of the history', () => {
+  const renderDay = () =>
+    renderScreen(MedicineDayScreen, {
+      services,
+      params: { medicineId: medicine.id, date: '2027-01-20' },
+    });
+
+  it('opens an as-needed dose for correction', async () => {
+    const dose = await addDose(services, medicine, '2027-01-20T22:10');
+    const { user, getCurrentRoute } = await renderDay();
+
+    await pressButtons(user, '22:10');
+
+    expect(getCurrentRoute()).toEqual({ name: 'IntakeEditor', params: { entryId: dose.id } });
+  });
+
+  it('adds a dose on that day', async () => {
+    const { user, getCurrentRoute } = await renderDay();
+
+    await pressButtons(user, 'Log a dose');
+
+    expect(getCurrentRoute().params).toEqual({ medicineId: medicine.id, date: '2027-01-20' });
   });
 });
 
