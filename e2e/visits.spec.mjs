@@ -207,6 +207,8 @@ test("a child's visit leads from Home to the medicine in her record", async ({
   await page.getByRole('radio', { name: 'Mila' }).click();
   await continueToSymptoms(page);
   await getSymptomsInput(page, 'Mila').fill(SYMPTOMS);
+  await pressButton(page, 'visits.symptoms.submit');
+  await expect(getHeading(page, 'Your consent')).toBeVisible();
 
   await restartApp(page);
   await openBooking(page);

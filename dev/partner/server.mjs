@@ -32,7 +32,7 @@ function handleError(error, _request, response, next) {
     response.status(422).json({ code: 'invalid_request', detail: z.prettifyError(error) });
   } else if (error instanceof PartnerError) {
     response.status(error.status).json({ code: error.code, detail: error.message });
-  } else {
+  } else if (error.type !== 'request.aborted') {
     next(error);
   }
 }
