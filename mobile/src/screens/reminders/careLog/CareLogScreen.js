@@ -51,7 +51,7 @@ function CareLogHeading({ person, subtitle }) {
       <Column flex={1}>
         <Headline
           title={t('careLog.headline.title', { name })}
-          accent={t('careLog.headline.accent', { name })}
+          accent={t('careLog.headline.accent')}
         />
         <Text variant="caption">{subtitle}</Text>
       </Column>
