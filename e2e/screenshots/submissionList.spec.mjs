@@ -6,9 +6,6 @@ import { signInWithSampleRecord } from '../support/record.mjs';
 import { draftPdf, getSubmissionRows, selectFilter } from '../support/submissions.mjs';
 import { translate } from '../support/translate.mjs';
 
-const waitForPage = (page) =>
-  expect(page.locator('img:visible, canvas:visible').first()).toBeAttached();
-
 async function search(page, text) {
   const searchField = page.getByRole('searchbox');
   if (!(await searchField.isVisible())) await pressButton(page, 'submissions.search.open');
@@ -35,6 +32,7 @@ test('a year of invoices', async ({ page, context, createSeededPolicyholder, cap
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'submissions-selection');
 
+  await pressButton(page, 'common.cancel');
   await selectFilter(page, 'all');
   await search(page, 'mila');
   await captureScreen(page, 'submissions-search');
@@ -61,7 +59,6 @@ test('a rejection', async ({ page, createPolicyholder, backoffice, files, captur
   await signIn(page, policyholder);
   await openTab(page, 'Submissions');
   await getSubmissionRows(page, 'rejected').click();
-  await waitForPage(page);
   await captureScreen(page, 'submission-rejected');
 
   await pressButton(page, 'submissions.rejection.resend');
@@ -77,7 +74,7 @@ test('a rejection', async ({ page, createPolicyholder, backoffice, files, captur
   await captureScreen(page, 'submission-replacement');
 
   await page.getByRole('button', { name: pdf.name }).first().click();
-  await waitForPage(page);
+  await expect(page.locator('canvas:visible').first()).toBeAttached();
   await captureScreen(page, 'submission-viewer');
 });
 

@@ -25,7 +25,7 @@ export function Chip({ text, isSelected, ...props }) {
 }
 
 /** A single choice among `options`, each `{ value, label }`. */
-export function ChipGroup({ label, options, value, onChange }) {
+export function ChipGroup({ label, options, value, onChange, onChipLayout }) {
   return (
     <Row role="radiogroup" aria-label={label} flexWrap="wrap" columnGap="$sm">
       {options.map((option) => (
@@ -35,6 +35,9 @@ export function ChipGroup({ label, options, value, onChange }) {
           text={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={
+            onChipLayout && ((event) => onChipLayout(option.value, event.nativeEvent.layout))
+          }
         />
       ))}
     </Row>

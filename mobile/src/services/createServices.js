@@ -171,6 +171,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   const submissionIndex = createSubmissionIndex({
     crashReporter,
     liveUpdates,
+    record,
     serverAccess,
     storage,
     submissionApi,

@@ -24,13 +24,13 @@ import { UpdateNotice } from '../UpdateNotice';
 
 const MAX_ROW_COUNT = 3;
 
-function TodayAgenda({ items, onOpenAll }) {
+function TodayAgenda({ items, maxRowCount, onOpenAll }) {
   const { t } = useTranslation();
   const now = useCurrentTime();
   const today = useToday();
   const reminders = useReminders();
   const hasUnsupportedSchedule = listUnsupportedSchedules(useAllEntries()).length > 0;
-  const { visibleItems, omittedCount } = truncateAgenda(items, MAX_ROW_COUNT, now);
+  const { visibleItems, omittedCount } = truncateAgenda(items, maxRowCount, now);
   const hasAsNeededMedicine = useAsNeededMedicines().length > 0;
   const { takenCount } = countDoses(items, today);
   return (
@@ -68,7 +68,7 @@ function TodayAgenda({ items, onOpenAll }) {
   );
 }
 
-export function DueTodaySection() {
+export function DueTodaySection({ maxRowCount = MAX_ROW_COUNT }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { items, error, retryLoad } = useAgenda(useToday());
@@ -79,7 +79,7 @@ export function DueTodaySection() {
       accessory={<Button variant="link" label={t('reminders.all')} onPress={openReminders} />}
     >
       {items ? (
-        <TodayAgenda items={items} onOpenAll={openReminders} />
+        <TodayAgenda items={items} maxRowCount={maxRowCount} onOpenAll={openReminders} />
       ) : (
         <PendingAgenda error={error} retryLoad={retryLoad} />
       )}

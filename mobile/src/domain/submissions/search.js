@@ -7,8 +7,14 @@ import { includesWord, listSpellings } from '../textSearch';
 const LANGUAGES = Object.keys(resources);
 const FORMATTERS = LANGUAGES.map((language) => createFormatters(language));
 const INVOICE_TEXT_NAMES = ['provider', 'payee', 'reference', 'iban', 'privateNote'];
+const ASCII_PATTERN = /^[ -~]*$/;
 
-const buildSearchText = (texts) => listSpellings(texts.filter(Boolean).join(' ')).join(' ');
+// An ASCII text has one spelling, and normalizing hundreds of them would delay the first search.
+const buildSearchText = (texts) =>
+  texts
+    .filter(Boolean)
+    .flatMap((text) => (ASCII_PATTERN.test(text) ? text.toLowerCase() : listSpellings(text)))
+    .join(' ');
 
 /** Returns `buildValue` with a cache by its one argument. */
 function memoize(cache, buildValue) {
@@ -66,10 +72,9 @@ const getPersonText = memoize(new WeakMap(), (person) =>
 );
 
 const getRowText = memoize(new WeakMap(), (row) => {
-  const userTexts = [row.note, row.rejectReason, ...row.files.map(({ name }) => name)];
+  const fileNames = row.files.map(({ name }) => name);
   return [
-    row.reference?.toLowerCase(),
-    userTexts.some(Boolean) ? buildSearchText(userTexts) : '',
+    buildSearchText([row.reference, row.note, row.rejectReason, ...fileNames]),
     row.invoice && getInvoiceText(row.invoice),
     getTypeText(row.type),
     getStateText(row.state),

@@ -22,17 +22,20 @@ import { SyncCommandNotice, useVisibleCommand } from '../../components/sync/Sync
 import { SyncSuggestion } from '../../components/sync/SyncSuggestion';
 import { OpenVisitCards } from '../../components/visits/OpenVisitCards';
 import { VisitTile } from '../../components/visits/VisitTile';
+import { truncateAgenda } from '../../domain/reminders/agenda';
+import { useAgenda } from '../../hooks/reminders/useAgenda';
 import { useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
 
-// From this window height, a few doses and a to-do fit below the greeting and the card.
+// From this window height, DOSE_ROW_COUNT doses and a to-do fit below the greeting and the card.
 const MIN_TALL_HEIGHT = 780;
-const DOSE_ROW_COUNT_ABOVE_TODOS = 3;
+const DOSE_ROW_COUNT = 2;
 
 function getDayPeriod(hour) {
   if (hour < 4 || hour >= 18) return 'evening';
@@ -70,22 +73,19 @@ function SyncNotice() {
   );
 }
 
-/** Keeps both the doses and the to-dos on the first screen. */
+/** Keeps both on the first screen: the to-dos precede doses that would push them out of view. */
 function DosesAndTodos() {
   const todos = useTodos();
   const { height, fontScale } = useWindowDimensions();
-  if (height / fontScale < MIN_TALL_HEIGHT) {
-    return (
-      <>
-        <TodoSection todos={todos} maxRowCount={1} />
-        <DueTodaySection />
-      </>
-    );
-  }
+  const { items } = useAgenda(useToday());
+  const { visibleItems } = truncateAgenda(items ?? [], DOSE_ROW_COUNT, useCurrentTime());
+  const hasRoomBelow =
+    height / fontScale >= MIN_TALL_HEIGHT && visibleItems.length <= DOSE_ROW_COUNT;
   return (
     <>
-      <DueTodaySection maxRowCount={todos.length > 0 ? DOSE_ROW_COUNT_ABOVE_TODOS : undefined} />
-      <TodoSection todos={todos} maxRowCount={3} />
+      {!hasRoomBelow && <TodoSection todos={todos} maxRowCount={1} />}
+      <DueTodaySection maxRowCount={todos.length > 0 ? DOSE_ROW_COUNT : undefined} />
+      {hasRoomBelow && <TodoSection todos={todos} maxRowCount={3} />}
     </>
   );
 }

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { HomeScreen } from './HomeScreen';
 import { refuseSession, relaunchAsRooted } from '../../../test/accessScenarios';
-import { queueSubmission } from '../../../test/factories/submissions';
+import { addSchedule } from '../../../test/factories/reminders';
+import {
+  buildSubmission,
+  queueSubmission,
+  serveSubmissions,
+} from '../../../test/factories/submissions';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 import { unlockTestDevice } from '../../../test/signInTestAccount';
@@ -66,4 +72,24 @@ it('offers only past visits after the cover has ended', async () => {
   await renderScreen(HomeScreen, { services });
 
   expect(screen.getByRole('button', { name: /Past visits/ })).toBeVisible();
+});
+
+it.each([
+  [1, ['Due today', 'To do']],
+  [
+    ['07:00', '08:00', '09:00'],
+    ['To do', 'Due today'],
+  ],
+])('keeps a rejection in view with %i due doses', async (doseCount, expectedHeadings) => {
+  jest.setSystemTime(new Date('2027-01-12T09:30'));
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  const services = await launchSignedInServices();
+  for (let count = 0; count < doseCount; count += 1)
+    await addSchedule(services, { times: ['08:00'] });
+  await serveSubmissions(services, [buildSubmission({ status: 'rejected', needsAttention: true })]);
+
+  await renderScreen(HomeScreen, { services });
+
+  const headings = screen.getAllByRole('heading', { name: /^(Due today|To do)$/ });
+  expect(headings.map(({ children }) => children[0])).toEqual(expectedHeadings);
 });

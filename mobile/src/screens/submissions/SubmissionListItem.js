@@ -13,23 +13,29 @@ import { getProvider, getRejectReason } from '../../domain/submissions/labels';
 import { useShortPersonName } from '../../hooks/record/useRecord';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 /** The line for what the status does not say: a rejection's reason, a payment, an original. */
 function Remarks({ row }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
+  const today = useToday();
   const dueDate = row.isToPay && row.invoice.dueDate;
+  const isOverdue = dueDate && dueDate < today;
   const text = joinLabels(
     row.state === 'rejected' && getRejectReason(row, t),
-    dueDate && t('submissions.list.payBy', { date: formatShortDate(dueDate) }),
+    dueDate &&
+      t(`submissions.list.${isOverdue ? 'overdue' : 'payBy'}`, { date: formatShortDate(dueDate) }),
     row.isOriginalDue && t('submissions.foreign.todo'),
     row.originalPosted && t('submissions.foreign.posted'),
   );
-  const needsAction = dueDate || row.isOriginalDue;
-  const taskColor = needsAction ? '$warning' : '$textMuted';
+  const isUrgent = row.needsFix || isOverdue;
+  const taskColor = dueDate || row.isOriginalDue ? '$warning' : '$textMuted';
   return text ? (
-    <Text variant="caption" color={row.needsFix ? '$accent' : taskColor} numberOfLines={2}>
+    <Text variant="caption" color={isUrgent ? '$accent' : taskColor} numberOfLines={2}>
       {text}
     </Text>
   ) : null;
@@ -45,7 +51,8 @@ function RowContent({ row, isSelected }) {
   const subtitle = joinLabels(
     personName,
     provider && t(`submissions.inlineTypes.${row.type}`),
-    row.pageCount > 0 && t('media.pageCount', { count: row.pageCount }),
+    row.pageCount > 0 &&
+      t('media.pageCount', { count: row.pageCount }).replace(' ', NO_BREAK_SPACE),
     row.foreign && t('submissions.foreign.label'),
   );
   const amountAndStatus = (

@@ -21,7 +21,7 @@ export function SubmissionsHeader({ hasRows, searchText, onChangeSearchText, onA
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [isSearchOpen, setIsSearchOpen] = useState(searchText !== '');
   const title = t('common.tabs.Submissions');
 
   function toggleSearch() {

@@ -18,6 +18,7 @@ import { DraftNotice } from '../../components/submissions/DraftNotice';
 import { PostOriginalCard } from '../../components/submissions/PostOriginalCard';
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
 import { useSubmitFlow } from '../../components/submissions/useSubmitFlow';
+import { TabHeader } from '../../components/TabHeader';
 import { UnsupportedItemsNotice } from '../../components/UpdateNotice';
 import { SUBMISSION_FILTERS } from '../../domain/submissions/filters';
 import { searchRows } from '../../domain/submissions/search';
@@ -127,6 +128,19 @@ export function SubmissionsScreen({ navigation, route }) {
   }
 
   const isNarrowed = filter !== 'all' || isSearching;
+  const summary = (
+    <ResultSummary
+      rows={visibleRows}
+      accessory={filter === 'kept' && <SelectButton selection={selection} />}
+    />
+  );
+  // The selection's footer leaves little room for rows on a small screen.
+  const selectionHeader = (
+    <>
+      <TabHeader title={t('submissions.filters.kept')} />
+      {summary}
+    </>
+  );
   const listHeader = (
     <>
       <SubmissionsHeader
@@ -145,12 +159,7 @@ export function SubmissionsScreen({ navigation, route }) {
           onChange={setFilter}
         />
       )}
-      {isLoaded && isNarrowed && visibleRows.length > 0 && (
-        <ResultSummary
-          rows={visibleRows}
-          accessory={filter === 'kept' && <SelectButton selection={selection} />}
-        />
-      )}
+      {isLoaded && isNarrowed && visibleRows.length > 0 && summary}
       {!isNarrowed && rows[0]?.isOriginalDue && <PostOriginalCard row={rows[0]} />}
       {draftSheet}
     </>
@@ -159,7 +168,7 @@ export function SubmissionsScreen({ navigation, route }) {
   return (
     <ListScreen
       ref={listRef}
-      listHeader={listHeader}
+      listHeader={selection.isActive ? selectionHeader : listHeader}
       emptyView={
         <EmptyList
           filter={filter}

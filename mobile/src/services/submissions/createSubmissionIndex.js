@@ -23,6 +23,7 @@ export const SUBMISSION_INDEX_COLLECTIONS = [COLLECTION, POSITION_ROW.collection
 export function createSubmissionIndex({
   crashReporter,
   liveUpdates,
+  record,
   serverAccess,
   storage,
   submissionApi,
@@ -48,6 +49,8 @@ export function createSubmissionIndex({
   let isStarted = false;
 
   async function readStoredIndex() {
+    // Home's doses are in the record, so decrypting the index must not compete with it.
+    await Promise.allSettled([record.waitUntilLoaded()]);
     const position = await storage.readRow(POSITION_ROW.collection, POSITION_ROW.id);
     const submissions = await storage.readRows(COLLECTION);
     // Starting over restores a damaged row, and whatever an older app could not read.
