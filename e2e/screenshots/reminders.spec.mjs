@@ -79,7 +79,7 @@ test('doses', async ({ page, createPolicyholder }) => {
   await restartApp(page);
   await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'reminders-home-due');
-  await pressButtonContaining(page, 'Levothyroxine');
+  await pressButtonContaining(page, 'Levothyroxine ·');
   await captureScreen(page, 'reminders-dose-due');
   await pressButtonContaining(page, translate('reminders.dose.snooze'));
   await pressButtonContaining(page, 'Budesonide');

@@ -34,7 +34,7 @@ const doseSchema = z.looseObject({
   amount: textSchema,
 });
 
-export const periodSchema = z
+const periodSchema = z
   .looseObject({
     startDate: calendarDateSchema,
     endDate: calendarDateSchema.nullable().default(null),
