@@ -24,7 +24,7 @@ test('submitting', async ({ page, context, createSeededPolicyholder, files, capt
   await pressButton(page, 'submissions.capture.review', { pageCount: 2 });
   await pressButton(page, 'invoices.review.addNote');
   await page.getByRole('textbox').fill('Emil’s ear infection on holiday in Bolzano.');
-  await page.getByRole('heading').click();
+  await page.getByRole('heading').first().click();
   await captureScreen(page, 'submit-review');
 
   await pressButton(page, 'submissions.page.label', { pageRange: 2 });
