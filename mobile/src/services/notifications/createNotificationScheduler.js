@@ -25,6 +25,7 @@ export function createNotificationScheduler({
   const store = createStore(() => ({ hasFailed: false }));
   let isStarted = false;
   let scheduledRequests = null;
+  let queuedRun = null;
   let lastForegroundDate = new Date();
 
   function addContent(request) {
@@ -66,7 +67,14 @@ export function createNotificationScheduler({
 
   /** Also schedules unchanged requests, whose alarms may be gone or set for another time zone. */
   const rescheduleAll = () => mutex.runExclusive(() => scheduleRequests({ isForced: true }));
-  const rescheduleIfChanged = () => mutex.runExclusive(() => scheduleRequests({ isForced: false }));
+
+  /** One edit can notify several sources, so calls before a run starts share it. */
+  function rescheduleIfChanged() {
+    queuedRun ??= mutex.runExclusive(() => {
+      queuedRun = null;
+      return scheduleRequests({ isForced: false });
+    });
+  }
 
   function handleForegroundChange(isForeground) {
     lastForegroundDate = new Date();

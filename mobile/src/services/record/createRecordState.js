@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { INITIAL_FILE_STATE, createRecordFiles } from './createRecordFiles';
 import { listEntryChanges } from '../../domain/record/edits';
-import { EMPTY_ENTRIES, listEntries, updateEntries } from '../../domain/record/entries';
+import { EMPTY_ENTRIES, findEntry, listEntries, updateEntries } from '../../domain/record/entries';
 import {
   ENTRIES_PARTITION,
   getLogDate,
@@ -20,6 +20,8 @@ const RECENT_MONTH_DAY_OFFSETS = [-28, -1, 1];
 const listDates = (dayOffsets) =>
   dayOffsets.map((offset) => addCalendarDays(toCalendarDate(Date.now()), offset));
 const listRecentMonths = () => listDates(RECENT_MONTH_DAY_OFFSETS).map(getLogPartition);
+const hasAttachments = (entry) =>
+  entry?.versions.some(({ value }) => value.attachments?.length > 0);
 
 /**
  * Holds the decrypted record and keeps it equal to its rows.
@@ -149,9 +151,14 @@ export function createRecordState({ crashReporter, repository, storage }) {
     return updateEntries(EMPTY_ENTRIES, { savedEntries: entryList });
   }
 
-  async function publishChanges(changes, partition) {
-    const entries = updateEntries(store.getState().entries, changes);
-    const fileState = partition === ENTRIES_PARTITION && (await recordFiles.buildState(entries));
+  // Indexing the files reads every entry, so a change that involves none skips it.
+  async function publishChanges(changes) {
+    const previousEntries = store.getState().entries;
+    const entries = updateEntries(previousEntries, changes);
+    const involvesFiles = [...changes.savedEntries, ...changes.deletedEntries].some(
+      (entry) => hasAttachments(entry) || hasAttachments(findEntry(previousEntries, entry.id)),
+    );
+    const fileState = involvesFiles && (await recordFiles.buildState(entries));
     store.setState({ entries, ...fileState });
   }
 
@@ -165,7 +172,7 @@ export function createRecordState({ crashReporter, repository, storage }) {
     const newState = hasChanges ? { ...state, changeCount: state.changeCount + 1 } : state;
     await repository.writeChanges({ ...changes, state: newState, supersededIds }, otherRows);
     store.setState({ partitions: addPartitionState(newState) });
-    if (!unloadedEntries) await publishChanges(changes, state.name);
+    if (!unloadedEntries) await publishChanges(changes);
   }
 
   return {
