@@ -2,7 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { SubmissionDetailScreen } from './screens/submissions/SubmissionDetailScreen';
 import { SubmissionsScreen } from './screens/submissions/SubmissionsScreen';
+import { PastVisitsScreen } from './screens/visits/PastVisitsScreen';
 import { buildSubmission, serveSubmissions } from '../test/factories/submissions';
+import { buildCompletedVisit } from '../test/factories/visits';
 import { launchSignedInServices, restartServices } from '../test/launchServices';
 import { renderScreen } from '../test/renderScreen';
 
@@ -35,6 +37,22 @@ it('does not call a list of unsupported submissions empty', async () => {
 
   await screen.findByText(ONE_ITEM_MESSAGE);
   expect(screen.queryByText('Nothing submitted yet')).toBeNull();
+});
+
+it('continues a paginated list after a page without supported items', async () => {
+  const unsupportedVisit = buildCompletedVisit({ status: 'audited' });
+  services.adapters.server
+    .onGet('/visits')
+    .reply(({ params }) => [
+      200,
+      params.cursor
+        ? { items: [unsupportedVisit, buildCompletedVisit()], nextCursor: null }
+        : { items: [unsupportedVisit], nextCursor: 'next' },
+    ]);
+
+  await renderScreen(PastVisitsScreen, { services });
+
+  expect(await screen.findByText(/2 items aren’t shown here/)).toBeVisible();
 });
 
 it('reports an unsupported submission of a persisted list', async () => {

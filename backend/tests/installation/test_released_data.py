@@ -107,6 +107,15 @@ async def test_data_opens_without_manual_steps(run_worker, smtp_server):
         assert await read_all_data(api, smtp_server) == EXPECTED_DATA
 
 
+async def test_released_submission_is_listed_as_a_change(run_worker):
+    async with run_worker() as api:
+        client = api.create_client(read_json(await api.log_in(EXPECTED["userId"]))["accessToken"])
+
+        changes = read_json(await client.get("/submissions/changes"))
+
+        assert [item["id"] for item in changes["items"]] == [EXPECTED["submissionId"]]
+
+
 async def test_released_statement_can_be_replaced(run_worker):
     async with run_worker() as api:
         client = api.create_client(read_json(await api.log_in(EXPECTED["userId"]))["accessToken"])

@@ -20,7 +20,7 @@ function buildRow(submission) {
     submission.policyNumber,
     submission.foreign ? `${submission.type}, foreign` : submission.type,
     submission.pageCount,
-    submission.status,
+    submission.replacedById ? `${submission.status}, resent` : submission.status,
   ];
 }
 

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { ConfirmAccountDeletionScreen } from './ConfirmAccountDeletionScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { fillFields, findHeading, pressButton } from '../../../test/accessActions';
+import { buildSubmission, serveSubmissions } from '../../../test/factories/submissions';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
@@ -61,6 +62,16 @@ it('removes the account, its caches and its visit reminders, and keeps the PIN',
   expect(await services.storage.listRowIds('cachedQueries')).toEqual([]);
   expect(services.scheduledVisits.store.getState().visits).toEqual([]);
   expect(services.lock.store.getState().hasPin).toBe(true);
+});
+
+it('forgets the submissions of the deleted account', async () => {
+  server.onPost(DELETION_URL).reply(204);
+  await serveSubmissions(services, [buildSubmission()]);
+
+  const { getCurrentRoute } = await submitPassword();
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('AccountDeleted'));
+  expect(services.submissionRows.store.getState().rows).toEqual([]);
 });
 
 it('erases the phone on request', async () => {

@@ -15,6 +15,7 @@ export function createAccountDeletion({
   scheduledVisits,
   session,
   storage,
+  submissionIndex,
   sync,
   uploadQueue,
   visitDraft,
@@ -42,6 +43,7 @@ export function createAccountDeletion({
     for (const { id } of uploadQueue.store.getState().submissions) {
       await uploadQueue.removeSubmission(id);
     }
+    await submissionIndex.clear();
     await deleteCachedRows();
     await auth.leaveDeletedAccount();
     queryClient.resetQueries();

@@ -197,5 +197,11 @@ export function createSubmissionIndex({
     ];
   }
 
-  return { store, start, refresh, waitUntilRead: () => initialRead };
+  return {
+    store,
+    start,
+    refresh,
+    clear: () => mutex.runExclusive(clearIndex),
+    waitUntilRead: () => initialRead,
+  };
 }
