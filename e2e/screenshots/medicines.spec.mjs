@@ -21,8 +21,19 @@ import {
 } from '../support/record.mjs';
 import { translate } from '../support/translate.mjs';
 
+/** On a small screen, a long sentence is not above the button but in a sheet that follows it. */
+async function submitSchedule(page) {
+  const getButton = (key) => page.getByRole('button', { name: translate(key), exact: true });
+  const confirmButton = getButton('medicines.summary.confirm');
+  const savedToast = page.getByText(translate('medicines.editor.saved'));
+  await expect(savedToast).toBeHidden();
+  await getButton('common.save').click();
+  await expect(page.getByRole('dialog').or(savedToast)).toBeVisible();
+  if (await confirmButton.isVisible()) await confirmButton.click();
+}
+
 async function saveSchedule(page) {
-  await pressButton(page, 'common.save');
+  await submitSchedule(page);
   await expect(page.getByText(translate('medicines.editor.saved'))).toBeVisible();
 }
 
@@ -76,7 +87,7 @@ test('a course from its first dosage to its stop', async ({ page }) => {
   await captureScreen(page, 'medicines-editor-change');
   await saveSchedule(page);
   await pressButton(page, 'medicines.addAnother');
-  await pressButton(page, 'common.save');
+  await submitSchedule(page);
   await captureScreen(page, 'medicines-editor-second-dosage');
   await page
     .getByRole('dialog')
@@ -134,7 +145,7 @@ test('a change from a later day', async ({ page }) => {
     translate('medicines.editor.duration.from', { day: '' }),
     '2027-01-18',
   );
-  await pressButton(page, 'common.save');
+  await submitSchedule(page);
   await captureScreen(page, 'medicines-editor-later-change');
 });
 

@@ -69,7 +69,7 @@ it.each([
   [
     { recurrence: { ...AS_NEEDED, minIntervalMinutes: 270, maxCountPer24Hours: 3 } },
     '5 ml as needed, at least 4 h 30 min apart, at most 3 times in 24 h',
-    '5 ml bei Bedarf, mindestens 4 Std. 30 Min. Abstand, höchstens 3-mal in 24 Std.',
+    '5 ml bei Bedarf, mindestens 4\u00a0Std. 30\u00a0Min. Abstand, höchstens 3-mal in 24 Std.',
   ],
 ])('describes the period %j in both languages', (fields, ...expectedTexts) => {
   const texts = ['en', 'de'].map((language) =>

@@ -49,8 +49,8 @@ export function findEqualMedicine(entries, { personId, name, strength, form }) {
 function resolveMedicine(entries, values, newMedicineId) {
   const medicineId = values.medicineId ?? findEqualMedicine(entries, values)?.id;
   if (medicineId) return { medicineId, saves: [] };
-  const { personId, name, strength, form, notes } = values;
-  const value = { personId, name, strength, form, notes };
+  const { personId, name, strength, form } = values;
+  const value = { personId, name, strength, form };
   return {
     medicineId: newMedicineId,
     saves: [{ kind: 'medicine', entryId: newMedicineId, value }],

@@ -1,34 +1,35 @@
 import { useSelector } from '@tanstack/react-form';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useFormContext } from '../../../components/form/formContext';
 import { Notice } from '../../../components/Notice';
-import { listDosageErrors, toDosage } from '../../../domain/record/dosageForm';
+import { listDosageErrors, scheduleFormSchema, toDosage } from '../../../domain/record/dosageForm';
 import { findEqualMedicine } from '../../../domain/record/scheduleSaves';
 import { describePreviousDose, summarizeDosage } from '../../../domain/record/summarizeDosage';
 import { useTextContext } from '../../../hooks/record/useRecordViews';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 
-// At the normal font size, a text of one character per this area takes a fifth of the window.
-const WINDOW_AREA_PER_CHARACTER = 1400;
+// What the header, the button and a few fields need of the window's height.
+const RESERVED_HEIGHT = 300;
+// With this much of the remaining area for each character, the text covers about a third of it.
+const AREA_PER_CHARACTER = 780;
 
-function useFitsFooter() {
+function useMaxFooterLength() {
   const { width, height, fontScale } = useWindowDimensions();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const maxLength = (width * height) / (WINDOW_AREA_PER_CHARACTER * fontScale ** 2);
-  return (text) => !isKeyboardVisible && text.length <= maxLength;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const area = width * (height - keyboardHeight - RESERVED_HEIGHT);
+  return area / (AREA_PER_CHARACTER * fontScale ** 2);
 }
 
-/**
- * States what the form will save, once its fields make a dosage. The form has one in its footer and
- * one below its fields, which shows only if the text does not fit the footer.
- */
-export function DosageSummary({ openedDosage, isInFooter = false }) {
+/** Returns what the form will save as `{ title, message, fitsFooter }`, or null while it is invalid. */
+function useDosageSummary(openedDosage) {
   const context = useTextContext();
   const { t, formatters, entries, today } = context;
-  const fitsFooter = useFitsFooter();
+  const maxFooterLength = useMaxFooterLength();
   const values = useSelector(useFormContext().store, (state) => state.values);
   const medicineId = values.medicineId ?? findEqualMedicine(entries, values)?.id;
   const previousDose = useMemo(
@@ -40,6 +41,45 @@ export function DosageSummary({ openedDosage, isInFooter = false }) {
   const dosage = toDosage(values);
   const { title, lines } = summarizeDosage(dosage, { openedDosage, previousDose }, context);
   const message = lines.join('\n');
-  if (fitsFooter(title + message) !== isInFooter) return null;
-  return <Notice icon={CalendarCheck} title={title} message={message} />;
+  return { title, message, fitsFooter: title.length + message.length <= maxFooterLength };
+}
+
+const SummaryNotice = ({ summary: { title, message } }) => (
+  <Notice icon={CalendarCheck} title={title} message={message} />
+);
+
+/** The summary below the fields, when it does not fit the footer. */
+export function InlineSummary({ openedDosage }) {
+  const summary = useDosageSummary(openedDosage);
+  return summary && !summary.fitsFooter ? <SummaryNotice summary={summary} /> : null;
+}
+
+/** The summary above the submit button. One that does not fit there is confirmed in a sheet. */
+export function SummaryFooter({ openedDosage, submitLabel, isBusy }) {
+  const { t } = useTranslation();
+  const form = useFormContext();
+  const requestConfirmation = useConfirmation();
+  const summary = useDosageSummary(openedDosage);
+
+  async function submitForm() {
+    const isValid = scheduleFormSchema.safeParse(form.state.values).success;
+    if (isValid && !summary.fitsFooter) {
+      const isConfirmed = await requestConfirmation({
+        title: t('medicines.summary.question'),
+        message: `${summary.title}\n\n${summary.message}`,
+        confirmLabel: t('medicines.summary.confirm'),
+        cancelLabel: t('common.unsavedChanges.keepEditing'),
+        variant: 'primary',
+      });
+      if (!isConfirmed) return;
+    }
+    await form.handleSubmit();
+  }
+
+  return (
+    <>
+      {summary?.fitsFooter && <SummaryNotice summary={summary} />}
+      <form.SubmitButton label={submitLabel} isBusy={isBusy} onPress={submitForm} />
+    </>
+  );
 }

@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import { useSelector } from '@tanstack/react-form';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,8 +49,7 @@ function MedicineSuggestions() {
 export function MedicineFields({ onFinish }) {
   const { t } = useTranslation();
   const form = useFormContext();
-  const { planId, prefill } = useRoute().params ?? {};
-  const isPersonOpen = usePeople().length > 1 && !planId && !prefill;
+  const canChoosePerson = usePeople().length > 1 && !form.getFieldValue('planId');
   const isCompact = useIsCompactLayout();
   const strengthRef = useRef(null);
   const formRef = useRef(null);
@@ -59,7 +57,7 @@ export function MedicineFields({ onFinish }) {
   const halfProps = isCompact ? {} : { flex: 1, alignSelf: 'flex-start' };
   return (
     <>
-      {isPersonOpen && <form.AppField name="personId">{() => <PersonField />}</form.AppField>}
+      {canChoosePerson && <form.AppField name="personId">{() => <PersonField />}</form.AppField>}
       <form.AppField name="name">
         {(field) => (
           <field.TextField

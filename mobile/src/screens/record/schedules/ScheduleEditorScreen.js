@@ -5,12 +5,10 @@ import { ScheduleForm } from './ScheduleForm';
 import { PeopleGuard } from '../../../components/record/PeopleGuard';
 import { UnavailableEntryScreen } from '../../../components/record/UnavailableEntryScreen';
 import { createDosageFields, toDosageFields } from '../../../domain/record/dosageForm';
-import { SELF_PERSON_ID } from '../../../domain/record/entries';
 import { isRunning } from '../../../domain/record/medication';
 import { sortPeople } from '../../../domain/record/people';
 import { getPlanStatus } from '../../../domain/record/plans';
 import { listMedicineSchedules } from '../../../domain/record/schedules';
-import { findEqualMedicine } from '../../../domain/record/scheduleSaves';
 import { useAllEntries, useEntry } from '../../../hooks/record/useRecord';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
@@ -24,7 +22,6 @@ function getNewDates(plan, today) {
 }
 
 function buildFormValues(entries, { params, schedule, today }) {
-  const { prefill, frequency } = params;
   const medicineId = schedule?.medicineId ?? params.medicineId ?? null;
   const plan = entries.plan.get(params.planId)?.value;
   const owner = schedule ?? entries.medicine.get(medicineId)?.value ?? plan ?? params;
@@ -32,27 +29,24 @@ function buildFormValues(entries, { params, schedule, today }) {
     personId: owner.personId ?? sortPeople([...entries.person.values()])[0].id,
     medicineId,
     planId: params.planId ?? schedule?.planId ?? null,
-    name: prefill?.name ?? '',
-    strength: prefill?.strength ?? '',
-    form: prefill?.form ?? '',
-    notes: prefill?.notes ?? '',
+    name: '',
+    strength: '',
+    form: '',
     isNotifying: schedule?.isNotifying ?? true,
     ...(schedule
       ? toDosageFields(schedule.dosage)
-      : createDosageFields({ frequency, ...getNewDates(plan, today) })),
+      : createDosageFields({ frequency: params.frequency, ...getNewDates(plan, today) })),
   };
 }
 
 /** A medicine that has a running schedule opens that one, so that it keeps one dosage. */
 function resolveParams(entries, params, today) {
-  const { entryId, prefill, personId = SELF_PERSON_ID, isAdditional } = params;
-  if (entryId || isAdditional) return params;
-  const medicineId =
-    params.medicineId ?? (prefill && findEqualMedicine(entries, { ...prefill, personId })?.id);
+  const { medicineId, isAdditional } = params;
+  if (isAdditional) return params;
   const schedule = listMedicineSchedules(entries, medicineId).find((candidate) =>
     isRunning(candidate, today),
   );
-  return schedule ? { entryId: schedule.id, planId: params.planId } : { ...params, medicineId };
+  return schedule ? { entryId: schedule.id } : params;
 }
 
 function DraftLoader({ route, openedEntry, ...formProps }) {
@@ -118,8 +112,8 @@ function LoadedScheduleEditor({ navigation, route }) {
 /**
  * Route parameters, all optional: `entryId` edits a schedule. `medicineId` opens the medicine's
  * running schedule, or a new one if it has none or `isAdditional` is set. Without either, the form
- * also creates the medicine, for `personId` and from `prefill`. `planId` makes the schedule an item
- * of that plan, and `frequency` preselects one of `FREQUENCIES`.
+ * also creates the medicine, at first for `personId`. `planId` makes the schedule an item of that
+ * plan, and `frequency` preselects one of `FREQUENCIES`.
  */
 export function ScheduleEditorScreen(props) {
   return (

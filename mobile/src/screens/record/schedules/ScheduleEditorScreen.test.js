@@ -46,6 +46,18 @@ describe('a new schedule', () => {
     expect(screen.getByText('5 ml three times a day for 7 days')).toBeOnTheScreen();
   });
 
+  it('has a sentence that is too long for the footer confirmed', async () => {
+    const { user } = await renderEditor({ medicineId: medicine.id });
+    await chooseOptions(user, '3');
+    for (const time of ['08:00', '14:00', '20:00']) {
+      await fillField(user, `Amount at ${time}`, time.repeat(20));
+    }
+
+    await pressButtons(user, 'Save');
+
+    expect(await screen.findByText('Is this right?')).toBeOnTheScreen();
+  });
+
   it('creates its medicine', async () => {
     const editor = await renderEditor();
 
@@ -161,8 +173,8 @@ describe('a medicine with a running schedule', () => {
     schedule = await addSchedule({ amount: '5 ml', times: ['07:30'] });
   });
 
-  it('opens that schedule for a prescription of the same medicine', async () => {
-    await renderEditor({ prefill: { name: 'cetirizine', strength: '10mg' } });
+  it('opens that schedule in place of a second one', async () => {
+    await renderEditor({ medicineId: medicine.id });
 
     expect(screen.getByLabelText('Amount at 07:30')).toHaveDisplayValue('5 ml');
   });

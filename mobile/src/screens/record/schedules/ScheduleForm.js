@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DosageFields } from './DosageFields';
-import { DosageSummary } from './DosageSummary';
+import { InlineSummary, SummaryFooter } from './DosageSummary';
 import { MedicineFields } from './MedicineFields';
 import { SaveQuestionSheet } from './SaveQuestionSheet';
 import { DeleteScheduleButton, StopScheduleButton } from './ScheduleButtons';
@@ -87,10 +87,10 @@ export function ScheduleForm({
   );
   const footer = (
     <>
-      <DosageSummary openedDosage={openedDosage} isInFooter />
       <ErrorNotice error={submission.mutation.error} />
-      <form.SubmitButton
-        label={t(stoppedOn ? 'medicines.resume' : 'common.save')}
+      <SummaryFooter
+        openedDosage={openedDosage}
+        submitLabel={t(stoppedOn ? 'medicines.resume' : 'common.save')}
         isBusy={isSubmitted}
       />
     </>
@@ -121,7 +121,7 @@ export function ScheduleForm({
           </>
         )}
         <DosageFields initialValues={initialValues} firstAmountRef={firstAmountRef} />
-        <DosageSummary openedDosage={openedDosage} />
+        <InlineSummary openedDosage={openedDosage} />
         {schedule && !schedule.isConflicted && (
           <StopScheduleButton schedule={schedule} onStopped={onFinish} />
         )}

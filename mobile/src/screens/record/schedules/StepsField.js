@@ -19,6 +19,8 @@ import { MIN_STEP_COUNT, findStepError } from '../../../domain/record/dosageForm
 import { listStepAmounts, removeStepAmounts, setRowAmount } from '../../../domain/record/doseRows';
 import { MAX_PERIOD_COUNT } from '../../../domain/record/scheduleSchemas';
 
+const INPUT_WIDTH = 100;
+
 function Step({ stepIndex, getInputProps }) {
   const { t } = useTranslation();
   const field = useFieldContext();
@@ -45,7 +47,11 @@ function Step({ stepIndex, getInputProps }) {
       </Text>
       <Row flex={1} flexWrap="wrap" gap="$sm">
         {doseRows.map(({ time, amounts: typedAmounts }, rowIndex) => (
-          <Column key={rowIndex} flexGrow={1} flexBasis={doseRows.length > 1 ? '100%' : 110}>
+          <Column
+            key={rowIndex}
+            flexGrow={1}
+            flexBasis={doseRows.length > 1 ? '100%' : INPUT_WIDTH}
+          >
             <InlineInput
               {...getInputProps(firstInputIndex + rowIndex)}
               label={t('medicines.editor.steps.amountAt', { step, time })}
@@ -57,7 +63,7 @@ function Step({ stepIndex, getInputProps }) {
             />
           </Column>
         ))}
-        <Column flexGrow={1} flexBasis={110}>
+        <Column flexGrow={1} flexBasis={INPUT_WIDTH}>
           <InlineInput
             {...getInputProps(firstInputIndex + doseRows.length)}
             label={t(`medicines.editor.steps.length.${stepUnit}`, { step })}
