@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ContradictionNotices } from './ContradictionNotices';
-import { addEntry, buildDosage, getEntry } from '../../../test/factories/record';
+import { addEntry, buildDosage, editEntry, getEntry } from '../../../test/factories/record';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';
@@ -42,6 +42,17 @@ it('stops the dosage that is not chosen', async () => {
   await keepOption(/^2.5 ml/);
 
   expect(getEntry(services, reminder).value.dosage.stoppedOn).toBe('2027-01-12');
+});
+
+it('continues the other dosage until the chosen one starts', async () => {
+  const dosage = buildDosage({ amount: '2.5 ml', startDate: '2027-01-18' });
+  await act(() => editEntry(services, planItem, { dosage }));
+
+  await keepOption(/^2.5 ml/);
+
+  expect(getEntry(services, reminder).value.dosage.periods).toMatchObject([
+    { endDate: '2027-01-17' },
+  ]);
 });
 
 it('keeps notifying when the silent dosage is chosen', async () => {

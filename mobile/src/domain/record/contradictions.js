@@ -1,4 +1,5 @@
 // Two schedules of one medicine that apply at the same time. Only the user knows which is right.
+import { endDosageBefore } from './dosageEnds';
 import { isAsNeeded, listRemainingPeriods } from './dosages';
 import { sortByKey } from '../../utils/sortByKey';
 
@@ -47,7 +48,7 @@ export const listContradictions = (entries, today) =>
   findContradictions([...entries.schedule.values()], today);
 
 /**
- * Returns the saves that stop the schedule outside `keptIds`, or record that both apply. The kept
+ * Returns the saves that end the schedule outside `keptIds`, or record that both apply. The kept
  * one takes over the other's notifications and its place in a plan.
  */
 export function listContradictionSaves({ schedules }, keptIds, today) {
@@ -68,7 +69,7 @@ export function listContradictionSaves({ schedules }, keptIds, today) {
         ...(isPlanInherited && { planId, planIndex }),
       }),
       buildSave(stoppedSchedule, {
-        dosage: { ...dosage, stoppedOn: today },
+        dosage: endDosageBefore(dosage, keptSchedule.value.dosage, today),
         ...(isPlanInherited && { planId: null }),
       }),
     ];

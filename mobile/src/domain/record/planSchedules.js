@@ -1,9 +1,10 @@
 // How the schedules of a plan follow its dates.
 import isEqual from 'fast-deep-equal';
 
+import { truncateDosage } from './dosageEnds';
 import { getDosageRange } from './dosages';
 import { listPlanSchedules } from './schedules';
-import { buildChangeSave, truncateDosage } from './scheduleSaves';
+import { buildChangeSave } from './scheduleSaves';
 import { addCalendarDays, getDayDifference } from '../../utils/calendar';
 
 function shiftPeriods(periods, dayCount) {

@@ -2,10 +2,10 @@
 import isEqual from 'fast-deep-equal';
 
 import { listContradictions } from './contradictions';
+import { endDosageBefore } from './dosageEnds';
 import { toDosage, toDosageFields } from './dosageForm';
-import { getDosageRange, getDosageStatus, listRemainingPeriods } from './dosages';
+import { getDosageStatus } from './dosages';
 import { listMedicineSchedules, listPlanSchedules } from './schedules';
-import { addCalendarDays } from '../../utils/calendar';
 import { normalizeText } from '../normalizeText';
 
 /**
@@ -20,17 +20,6 @@ export const buildChangeSave = ({ kind, id, value, versions }, changes) => ({
   value: { ...value, ...changes },
   openedVersions: versions,
 });
-
-export const stopDosage = (dosage, today) => ({ ...dosage, stoppedOn: dosage.stoppedOn ?? today });
-
-/** Returns `dosage` without the days after `lastDate`. With none left, it is stopped. */
-export function truncateDosage(dosage, lastDate, today) {
-  const periods = listRemainingPeriods(
-    { ...dosage, stoppedOn: addCalendarDays(lastDate, 1) },
-    getDosageRange(dosage).startDate,
-  );
-  return periods.length > 0 ? { ...dosage, periods } : stopDosage(dosage, today);
-}
 
 const toComparisonKey = (text) => normalizeText(text ?? '').replace(/\s/g, '');
 
@@ -72,20 +61,13 @@ function listContradictingSchedules(entries, { entryId, value }, today) {
     .map((contradiction) => contradiction.schedules.find(({ id }) => id !== entryId));
 }
 
-/** Ends `schedule` before `startDate`, on which another takes over. */
-function buildEndSave(schedule, startDate, today) {
-  const { dosage } = schedule.value;
-  return buildChangeSave(schedule, {
-    dosage:
-      startDate > today
-        ? truncateDosage(dosage, addCalendarDays(startDate, -1), today)
-        : stopDosage(dosage, today),
-  });
+function buildEndSave(schedule, successorSave, today) {
+  const dosage = endDosageBefore(schedule.value.dosage, successorSave.value.dosage, today);
+  return buildChangeSave(schedule, { dosage });
 }
 
 /** A dosage that replaces an item of a plan joins that plan, unless it has one of its own. */
 function listOverlapOptions(save, otherSchedules, today) {
-  const { startDate } = getDosageRange(save.value.dosage);
   const addCompatibleIds = ({ compatibleIds }, ids) => ({
     compatibleIds: [...new Set([...compatibleIds, ...ids])].sort(),
   });
@@ -96,10 +78,7 @@ function listOverlapOptions(save, otherSchedules, today) {
   return [
     {
       name: 'replace',
-      saves: [
-        replacingSave,
-        ...otherSchedules.map((other) => buildEndSave(other, startDate, today)),
-      ],
+      saves: [replacingSave, ...otherSchedules.map((other) => buildEndSave(other, save, today))],
     },
     {
       name: 'both',
@@ -115,13 +94,12 @@ function listOverlapOptions(save, otherSchedules, today) {
 
 /** A running dosage that is changed from a later day either goes on until then, or pauses. */
 function listPostponementOptions(save, { openedEntry, newScheduleId, today }) {
-  const { startDate } = getDosageRange(save.value.dosage);
   const value = { ...save.value, history: [] };
   return [
     {
       name: 'continue',
       saves: [
-        buildEndSave(openedEntry, startDate, today),
+        buildEndSave(openedEntry, save, today),
         { kind: 'schedule', entryId: newScheduleId, value },
       ],
     },

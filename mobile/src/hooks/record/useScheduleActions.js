@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { describeName } from '../../domain/record/alternatives';
-import { buildChangeSave, stopDosage } from '../../domain/record/scheduleSaves';
+import { stopDosage } from '../../domain/record/dosageEnds';
+import { buildChangeSave } from '../../domain/record/scheduleSaves';
 import { toCalendarDate } from '../../utils/dates';
 import { showToast } from '../toasts';
 import { useConfirmation } from '../useConfirmation';

@@ -1,0 +1,21 @@
+import { getDosageRange, listRemainingPeriods } from './dosages';
+import { addCalendarDays } from '../../utils/calendar';
+
+export const stopDosage = (dosage, today) => ({ ...dosage, stoppedOn: dosage.stoppedOn ?? today });
+
+/** Returns `dosage` without the days after `lastDate`. With none left, it is stopped. */
+export function truncateDosage(dosage, lastDate, today) {
+  const periods = listRemainingPeriods(
+    { ...dosage, stoppedOn: addCalendarDays(lastDate, 1) },
+    getDosageRange(dosage).startDate,
+  );
+  return periods.length > 0 ? { ...dosage, periods } : stopDosage(dosage, today);
+}
+
+/** Ends `dosage` when its `successor` takes over, so that no day between them is left without one. */
+export function endDosageBefore(dosage, successor, today) {
+  const { startDate } = getDosageRange(successor);
+  return startDate > today
+    ? truncateDosage(dosage, addCalendarDays(startDate, -1), today)
+    : stopDosage(dosage, today);
+}
