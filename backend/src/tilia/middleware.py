@@ -96,7 +96,8 @@ class BodyLimitMiddleware:
 
         if scope["type"] == "http":
             timeout_seconds: float = scope["app"].state.settings.transfer_idle_timeout_seconds
-            if transport := get_transport(receive):
+            transport = get_transport(receive)
+            if transport and transport not in self.transports:
                 self.transports.add(transport)
                 set_send_timeout(transport, timeout_seconds)
             receive = limit_body_size(scope, limit_idle_time(receive, timeout_seconds))

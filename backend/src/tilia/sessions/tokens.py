@@ -4,6 +4,7 @@ import hashlib
 import hmac
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -21,7 +22,9 @@ class Principal:
     session_id: UUID
 
 
+@cache
 def load_signing_key(secret: SecretStr) -> jwt.Key:
+    """Preparing the key takes as long as verifying a token with it."""
     return jwt.Key.load(secret.get_secret_value(), JWT_ALGORITHM)
 
 
