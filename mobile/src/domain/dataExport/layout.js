@@ -119,7 +119,11 @@ export function layOutStatements(statements, { t, allocatePath }) {
     ...statement,
     path: allocatePath({
       directory,
-      name: joinWords(statement.issuedAt, statement.title),
+      name: joinWords(
+        statement.issuedAt,
+        statement.replaced && `(${t('mailbox.replaced.chip')})`,
+        statement.title,
+      ),
       extension: 'pdf',
     }),
   }));

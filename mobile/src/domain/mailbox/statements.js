@@ -56,12 +56,10 @@ export function joinStatementItems({ id, items, replaced }, rowsById) {
   });
 }
 
-/** Returns the rows that a statement of `year` settled by post, and whose amount is not known. */
-export function listRowsWithoutPostalAmount(countedRows, year) {
+/** Returns the rows that a statement of `year` settled by post. */
+export function listPostalRows(countedRows, year) {
   return countedRows.filter(
-    ({ postalStatementOn, shares }) =>
-      postalStatementOn &&
-      getStatementYear({ issuedAt: postalStatementOn }) === year &&
-      shares?.insurer.state === 'pending',
+    ({ postalStatementOn }) =>
+      postalStatementOn && getStatementYear({ issuedAt: postalStatementOn }) === year,
   );
 }

@@ -41,10 +41,19 @@ export function useStatementSearch(searchText) {
 export function useStatement(id) {
   const { statements } = useServices();
   const queryClient = useQueryClient();
+  const findListedStatement = () => findListedItem(queryClient, queryKeys.statements.all, id);
+
+  // Offline, the stored detail can be older than the list. It then cannot name the replacement.
+  function applyListedReplacement(statement) {
+    const isOutdated = !statement.replaced && findListedStatement()?.replaced;
+    return isOutdated ? { ...statement, replaced: true, replacedById: undefined } : statement;
+  }
+
   return useQuery({
     queryKey: queryKeys.statements.detail(id),
     queryFn: () => statements.fetchStatement(id),
-    initialData: () => findListedItem(queryClient, queryKeys.statements.all, id),
+    select: applyListedReplacement,
+    initialData: findListedStatement,
     // Stale initial data is fetched, and only fetched data is persisted.
     initialDataUpdatedAt: 0,
     meta: { isPersisted: true },

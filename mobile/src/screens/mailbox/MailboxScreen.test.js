@@ -72,6 +72,18 @@ describe('with a statement that went by post', () => {
     expect(getCurrentRoute()).toEqual({ name: 'InsurerPayment', params: { id: submission.id } });
   });
 
+  it('stops asking for its amount once that is entered', async () => {
+    const { services } = await renderPostalYear([buildStatement()]);
+    await screen.findByText('Enter an amount');
+
+    await act(() =>
+      services.invoices.updateInvoice(submission.id, { postalReimbursementCents: 900 }),
+    );
+
+    expect(await screen.findByText(/The amounts you entered/)).toBeVisible();
+    expect(screen.queryByText('Enter an amount')).toBeNull();
+  });
+
   it('only explains a mailbox that never had a statement', async () => {
     await renderPostalYear([], UNUSED_MAILBOX);
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../components/ActionSheet';
 import { Notice } from '../../components/Notice';
-import { listRowsWithoutPostalAmount } from '../../domain/mailbox/statements';
+import { listPostalRows } from '../../domain/mailbox/statements';
 import { getProvider } from '../../domain/submissions/labels';
 import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -17,8 +17,15 @@ export function PostalStatementNotice({ yearTotals: { year, postalCount } }) {
   const navigation = useNavigation();
   const { formatShortDate } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const rows = listRowsWithoutPostalAmount(useSubmissionRows().countedRows, year);
-  const entry = { label: t('mailbox.postal.enter'), onPress: () => setIsSheetOpen(true) };
+  const postalRows = listPostalRows(useSubmissionRows().countedRows, year);
+  const rows = postalRows.filter(({ shares }) => shares?.insurer.state === 'pending');
+  const isComplete = postalRows.length > 0 && rows.length === 0;
+
+  // A statement need not name its submissions, and the user then finds them in the list.
+  function chooseInvoice() {
+    if (rows.length > 0) setIsSheetOpen(true);
+    else navigation.navigate('Submissions', { filter: 'open' });
+  }
 
   return (
     <>
@@ -26,8 +33,12 @@ export function PostalStatementNotice({ yearTotals: { year, postalCount } }) {
         tone="info"
         icon={Mail}
         title={t('mailbox.postal.title', { count: postalCount })}
-        message={t('mailbox.postal.message', { count: postalCount })}
-        actions={rows.length > 0 ? [entry] : []}
+        message={
+          isComplete
+            ? t('mailbox.postal.entered')
+            : t('mailbox.postal.message', { count: postalCount })
+        }
+        actions={isComplete ? [] : [{ label: t('mailbox.postal.enter'), onPress: chooseInvoice }]}
       />
       <ActionSheet
         isOpen={isSheetOpen}

@@ -34,7 +34,7 @@ function ReplacedNotice({ statement: { replacedById } }) {
       tone="warning"
       icon={History}
       title={t('mailbox.replaced.title')}
-      // A listed statement lacks the field until its detail has loaded.
+      // It is undefined until the current detail has loaded.
       message={replacedById === null && t('mailbox.replaced.byPost')}
       actions={replacedById ? [openReplacement] : []}
     />

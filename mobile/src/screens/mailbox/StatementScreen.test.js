@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { StatementScreen } from './StatementScreen';
 import { buildStatement } from '../../../test/factories/mailbox';
@@ -36,6 +36,22 @@ it('leads from a replaced statement to its replacement', async () => {
   await pressButton('Open the new one');
 
   expect(getCurrentRoute()).toEqual({ name: 'Statement', params: { id: replacedById } });
+});
+
+it('marks a statement that was replaced since it was last opened, also offline', async () => {
+  const statement = buildStatement();
+  const { services, emitEvent, pressButton } = await renderMailboxApp({ statements: [statement] });
+  await pressButton(/Benefit statement 1/);
+  await screen.findByRole('tab', { name: '0 invoices' });
+  await pressButton('Back');
+  statement.replaced = true;
+  await emitEvent({ type: 'reimbursementsUpdated' });
+  await screen.findByText('No longer counts');
+  await act(async () => services.adapters.network.emit(false));
+
+  await pressButton(/Benefit statement 1/);
+
+  expect(await screen.findByText(/This statement was replaced/)).toBeVisible();
 });
 
 it('says that a replacement went by post', async () => {
