@@ -54,7 +54,10 @@ function renderText(printText, orLabel) {
   return `<mark><span>${first}</span> ${otherSpans.join(' ')}</mark>`;
 }
 
-function renderTable({ columns, rows, totalRow, figureColumnCount = 0 }, render) {
+function renderTable(
+  { columns, columnPercents = [], rows, totalRow, figureColumnCount = 0 },
+  render,
+) {
   const renderClass = (name, isSet) => (isSet ? ` class="${name}"` : '');
   function renderRow(tagName, cells) {
     const renderCell = (cell, index) =>
@@ -62,7 +65,8 @@ function renderTable({ columns, rows, totalRow, figureColumnCount = 0 }, render)
     return `<tr${renderClass('total', cells === totalRow)}>${cells.map(renderCell).join('')}</tr>`;
   }
   const bodyRows = totalRow ? [...rows, totalRow] : rows;
-  return `<table${renderClass('figures', figureColumnCount > 0)}><thead>${renderRow('th', columns)}</thead>
+  const widths = columnPercents.map((percent) => `<col style="width: ${percent}%">`).join('');
+  return `<table${renderClass('figures', figureColumnCount > 0)}>${widths}<thead>${renderRow('th', columns)}</thead>
          <tbody>${bodyRows.map((cells) => renderRow('td', cells)).join('')}</tbody></table>`;
 }
 
@@ -78,8 +82,8 @@ function renderSection(section, render) {
 /**
  * Returns a printable HTML page from `PrintText`s. A section is `{ heading, columns, rows }`, and
  * shows its `items` as a paragraph when it has no rows. Its last `figureColumnCount` columns hold
- * amounts, which a `totalRow` can sum. Its `chartHtml` is inserted unescaped. `conflictNote`
- * appears with alternatives.
+ * amounts, which a `totalRow` can sum, and `columnPercents` sets all widths. Its `chartHtml` is
+ * inserted unescaped. `conflictNote` appears with alternatives.
  */
 export function renderPrintPage({
   overline,

@@ -13,12 +13,17 @@ import { joinLabels } from '../../utils/joinLabels';
 /** A dosage keeps its first day through edits, so the page also says since when it reads like this. */
 function describeValue(value, context) {
   const { t, formatters } = context;
+  // With short dates, each step fits one line.
+  const formatDate = (date) => formatters.formatPattern(date, 'P');
   const { dosage } = value;
   const changes = listDosageChanges(value);
   const changeDate = changes.length > 1 && !dosage.stoppedOn && changes.at(-1).fromDate;
-  const text = describeWholeDosage(dosage, context);
+  const text = describeWholeDosage(dosage, {
+    ...context,
+    formatters: { ...formatters, formatDate },
+  });
   return changeDate && changeDate > getDosageRange(dosage).startDate
-    ? `${text}\n${t('medicines.print.changedOn', { date: formatters.formatDate(changeDate) })}`
+    ? `${text}\n${t('medicines.print.changedOn', { date: formatDate(changeDate) })}`
     : text;
 }
 
@@ -51,6 +56,7 @@ function buildTable(rows, entries, { t }) {
       t('medicines.fields.dosage'),
       t('record.fields.notes'),
     ],
+    columnPercents: [25, 56, 19],
     rows: rows.map(buildCells),
   };
 }

@@ -35,17 +35,17 @@ describe('the summary', () => {
     [
       'a weekly dosage',
       buildSchedule(WEEKLY),
-      '2 puffs once a week on Monday at 08:00 · From 1 January 2027, no end',
+      '2 puffs once a week on Monday at 08:00 · From 01/01/2027, no end',
     ],
     [
       'a silenced dosage',
       buildSchedule({}, { isNotifying: false }),
-      '2 puffs daily at 08:00 · From 1 January 2027, no end',
+      '2 puffs daily at 08:00 · From 01/01/2027, no end',
     ],
     [
       'a dosage that starts tomorrow',
       buildSchedule({ startDate: '2027-01-13', endDate: '2027-01-19' }),
-      '2 puffs daily at 08:00 · 13 January 2027 to 19 January 2027',
+      '2 puffs daily at 08:00 · 13/01/2027 to 19/01/2027',
     ],
   ])('lists %s as current', (_name, schedule, expectedText) => {
     expect(renderSummaryText(medicine, schedule)).toContain(
@@ -79,7 +79,7 @@ describe('the summary', () => {
     ];
 
     expect(renderSummaryText(medicine, buildSchedule({ periods }))).toMatch(
-      /40 mg .* to 14 January 2027\n20 mg .* From 15 January 2027/,
+      /40 mg .* to 14\/01\/2027\n20 mg .* From 15\/01\/2027/,
     );
   });
 
@@ -91,7 +91,7 @@ describe('the summary', () => {
     ];
 
     expect(renderSummaryText(medicine, buildSchedule({}, { dosage, history }))).toContain(
-      'Last changed on 8 January 2027',
+      'Last changed on 08/01/2027',
     );
   });
 
@@ -228,7 +228,7 @@ describe('after edits on two phones', () => {
     const schedule = buildDisputedSchedule([{ endDate: '2027-01-05' }, { endDate: '2027-02-05' }]);
 
     expect(renderSummaryText(medicine, schedule)).toMatch(
-      /Notes\|Budesonide.* to 5 January 2027\|or\|.* to 5 February 2027/,
+      /Notes\|Budesonide.* to 05\/01\/2027\|or\|.* to 05\/02\/2027/,
     );
   });
 
