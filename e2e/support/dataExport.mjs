@@ -25,10 +25,10 @@ export async function startExport(page) {
 export const waitForExport = (page, outcome) =>
   expect(getHeadline(page, `dataExport.${outcome}`)).toBeVisible({ timeout: EXPORT_TIMEOUT_MS });
 
-/** Shares the export and reads it with Python's zipfile. Returns `{ sha256, isPdf, text }` by path. */
-export async function readSharedExport(page) {
+/** Shares a ZIP and reads it with Python's zipfile. Returns `{ sha256, isPdf, text }` by path. */
+export async function readSharedExport(page, buttonKey = 'dataExport.share') {
   const pendingDownload = page.waitForEvent('download');
-  await pressButton(page, 'dataExport.share');
+  await pressButton(page, buttonKey);
   const zipPath = await (await pendingDownload).path();
   const { stdout } = await promisify(execFile)(await findBackendPython(), [READER_PATH, zipPath], {
     maxBuffer: Infinity,

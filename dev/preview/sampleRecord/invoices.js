@@ -53,11 +53,13 @@ function buildBeihilfeDetails({ daysAgo, patient, items, exclusion }) {
   );
   if (!filing) return {};
   const insured = FAMILY_COVERAGE.coInsuredPersons.find(({ givenName }) => givenName === patient);
-  const { beihilfePercent } = (insured ?? FAMILY_COVERAGE).tariff;
+  const { coveragePercent } = (insured ?? FAMILY_COVERAGE).tariff;
   const eligibleCents = sumCents(items) - (exclusion?.cents ?? 0);
   return {
     beihilfeFiledDate: getRelativeDate({ days: -filing.daysAgo }),
-    beihilfePaidCents: filing.isPaid ? Math.floor((eligibleCents * beihilfePercent) / 100) : null,
+    beihilfePaidCents: filing.isPaid
+      ? eligibleCents - Math.round((eligibleCents * coveragePercent) / 100)
+      : null,
   };
 }
 

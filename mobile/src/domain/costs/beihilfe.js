@@ -30,12 +30,9 @@ export const sumExpectedBeihilfe = (rows) =>
   rows.reduce((sum, { shares }) => sum + (shares.beihilfe.expectedCents ?? 0), 0);
 
 /** The rows that a changed rate can still affect: Beihilfe has not been asked for them. */
-export const listUnfiledRows = (rows, personId) =>
-  rows.filter(
-    ({ shares }) =>
-      shares?.rates &&
-      shares.insuredId === personId &&
-      (shares.beihilfe ? shares.beihilfe.state === 'toFile' : !shares.isSettled),
+export const listUnfiledRows = (rows) =>
+  rows.filter(({ shares: { beihilfe, isSettled } }) =>
+    beihilfe ? beihilfe.state === 'toFile' : !isSettled,
   );
 
 /** The rows without rates that could still be filed, if they turn out to have a Beihilfe share. */

@@ -1,6 +1,6 @@
 // The costs of a year by payment date. A `context` is `{ t, formatters, namesById, rateTable, today }`.
-import { findGap, selectByPayment, sumByPerson, sumFigures } from './costs';
-import { getItemName } from './labels';
+import { selectByPayment, sumByPerson, sumFigures } from './costs';
+import { buildRemark, getItemName } from './labels';
 import { joinLabels } from '../../utils/joinLabels';
 import { formatAmountCell, formatDateCell, formatTextCell, serializeCsv } from '../csv';
 import { getPendingCents, getUnassignedLabel, listPayers } from '../invoices/figures';
@@ -34,11 +34,6 @@ function listFigureColumns(items, { t, rateTable }, { isPendingCombined }) {
   ].filter(Boolean);
 }
 
-function describeGap(item, { t, rateTable }) {
-  const gap = findGap(item, rateTable);
-  return gap && t(`costs.gaps.labels.${gap}`);
-}
-
 const TEXT_COLUMNS = {
   paidDate: ({ paidDate }) => formatDateCell(paidDate),
   invoiceDate: ({ row }) => formatDateCell(row?.invoice?.invoiceDate),
@@ -60,7 +55,7 @@ export function buildCostCsv(allItems, year, context) {
     ...figureColumns.map(
       ({ getCents }) => item.figures && formatAmountCell(getCents(item.figures)),
     ),
-    joinLabels(!item.paidDate && t('costs.export.noPaymentDate'), describeGap(item, context)),
+    joinLabels(!item.paidDate && t('costs.export.noPaymentDate'), buildRemark(item, context)),
   ];
   const headings = [
     ...Object.keys(TEXT_COLUMNS).map((name) => getHeading(name, t)),
@@ -101,7 +96,7 @@ export function renderCostPage(allItems, year, context) {
       rows: items.map((item) => [
         formatDateCell(item[dateName]),
         namesById.get(item.personId),
-        joinLabels(getItemName(item, t), describeGap(item, context)),
+        joinLabels(getItemName(item, t), buildRemark(item, context)),
         ...formatFigures(item.figures),
       ]),
     });

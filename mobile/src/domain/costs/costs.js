@@ -89,14 +89,15 @@ export function sumByPerson(items, personIds) {
 }
 
 /**
- * Returns why the figures of an invoice are incomplete, or null: it has no `amount`, its
- * `postalPayment` is not entered, its `rates` are unknown, or its Beihilfe claim is `overdue`.
+ * Returns why the figures of an invoice are incomplete, or null: its `postalPayment` is not entered,
+ * it has no `amount`, it is `rejected`, its `rates` are unknown, or its Beihilfe claim is `overdue`.
  */
 export function findGap({ row }, { hasTariff }) {
   if (!row) return null;
   const { amountCents, rates, insurer, beihilfe } = row.shares;
   if (row.postalStatementOn && insurer.state === 'pending') return 'postalPayment';
   if (amountCents === null) return 'amount';
+  if (insurer.state === 'rejected') return 'rejected';
   if (hasTariff && rates === null) return 'rates';
   return beihilfe?.state === 'overdue' ? 'overdue' : null;
 }

@@ -54,5 +54,4 @@ export const beihilfeSettingsSchema = z.object({
     MAX_BEIHILFE_DEADLINE_MONTHS,
     'costs.validation.months',
   ),
-  appliesToUnfiled: z.boolean(),
 });

@@ -127,12 +127,13 @@ function buildInsurerShare(claim, deductedCents) {
   return { state, expectedCents, receivedCents, pendingCents, shortfallCents: 0, deductedCents };
 }
 
-/** Beihilfe pays at most what the insurer leaves. */
+/** Beihilfe pays at most what the insurer leaves, and makes up for none of its shortfall. */
 function estimateBeihilfeCents({ amountCents, rates }, insurer) {
   if (insurer.expectedCents === null) return null;
-  const insurerCents = isDecided(insurer)
-    ? insurer.receivedCents
-    : Math.max(insurer.expectedCents, insurer.receivedCents);
+  const insurerCents =
+    insurer.state === 'paid'
+      ? insurer.receivedCents
+      : Math.max(insurer.expectedCents, insurer.receivedCents);
   const shareCents = applyPercent(amountCents, rates.beihilfePercent);
   return Math.max(0, Math.min(shareCents, amountCents - insurerCents));
 }

@@ -79,6 +79,15 @@ describe("the insurer's payment", () => {
     });
   });
 
+  it('leaves exactly its shortfall to the family when both shares round up', () => {
+    const rates = buildRates({ coveragePercent: 30, beihilfePercent: 70 });
+
+    expect(getShares({ rates, reimbursement: reimburse([59_425, 14_228]) })).toMatchObject({
+      insurer: { shortfallCents: 3600 },
+      ownCents: 3600,
+    });
+  });
+
   it('is not short by a cent of rounding', () => {
     const rates = buildRates({ coveragePercent: 50 });
 

@@ -1,4 +1,5 @@
 import { useSelector } from '@tanstack/react-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildPaymentValues, PaymentFields } from './PaymentFields';
@@ -25,7 +26,8 @@ function BeihilfeClaimForm({ row, initialStage }) {
   const names = useShortNames();
   const today = useToday();
   const { beihilfe: beihilfeService } = useServices();
-  const { invoice, shares } = row;
+  const [openedRow] = useState(row);
+  const { invoice, shares } = openedRow;
   const { amountCents, beihilfe, rates } = shares;
   const paidCents = invoice?.beihilfePaidCents ?? beihilfe.expectedCents;
   const hasRate = rates?.beihilfePercent > 0;
@@ -37,7 +39,7 @@ function BeihilfeClaimForm({ row, initialStage }) {
       filedDate: invoice?.beihilfeFiledDate ?? today,
       ...buildPaymentValues({ amountCents, paidCents }, formatters),
     },
-    saveValues: (claim) => beihilfeService.saveClaim(row, claim),
+    saveValues: (claim) => beihilfeService.saveClaim(openedRow, claim),
     savedMessage: t('beihilfe.claim.saved'),
   });
   const stage = useSelector(form.store, ({ values }) => values.stage);

@@ -139,7 +139,7 @@ function OverdueHeading() {
 function ClaimLists({ rows, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatShortDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const names = useShortNames();
   const today = useToday();
   const [view, setView] = useState('toFile');
@@ -160,7 +160,7 @@ function ClaimLists({ rows, query }) {
         isFirst={isFirst}
         isLast={isLast}
         personName={names.get(row.shares.personId)}
-        note={t(noteKey, { date: formatShortDate(row.invoice?.beihilfeFiledDate ?? deadline) })}
+        note={t(noteKey, { date: formatDate(row.invoice?.beihilfeFiledDate ?? deadline) })}
         isUrgent={urgentRows.includes(row)}
         isSelected={isFiling ? selection.selectedRows.includes(row) : undefined}
         onPress={() =>

@@ -1,10 +1,7 @@
-import { useSelector } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SavingFormScreen, useSavingForm } from './SavingForm';
-import { CardList } from '../../components/Card';
-import { SwitchRow } from '../../components/Switch';
 import { TranslatedHeadline } from '../../components/TranslatedHeadline';
 import { beihilfeSettingsSchema } from '../../domain/costs/schemas';
 import { getRates } from '../../domain/invoices/rates';
@@ -12,6 +9,7 @@ import { getCoverage } from '../../domain/record/coverage';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { usePeople } from '../../hooks/record/useRecord';
 import { useShortNames } from '../../hooks/record/useShortNames';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 
@@ -38,6 +36,7 @@ function useInsuredPeople(rateTable) {
 export function BeihilfeSettingsScreen() {
   const { t } = useTranslation();
   const { beihilfe } = useServices();
+  const requestConfirmation = useConfirmation();
   const rateTable = useRateTable();
   const people = useInsuredPeople(rateTable);
   const { form, saving } = useSavingForm({
@@ -45,14 +44,20 @@ export function BeihilfeSettingsScreen() {
     initialValues: {
       people: people.map(({ id, percent }) => ({ id, percent })),
       deadlineMonths: String(rateTable.beihilfeDeadlineMonths),
-      appliesToUnfiled: false,
     },
-    saveValues: beihilfe.saveSettings,
+    saveValues: (settings) => beihilfe.saveSettings(settings, { confirmForUnfiled }),
     savedMessage: t('beihilfe.settings.saved'),
   });
-  const hasChangedRate = useSelector(form.store, ({ values }) =>
-    values.people.some(({ percent }, index) => percent !== people[index].percent),
-  );
+
+  function confirmForUnfiled(count) {
+    return requestConfirmation({
+      title: t('beihilfe.settings.unfiled.title', { count }),
+      message: t('beihilfe.settings.unfiled.message'),
+      confirmLabel: t('beihilfe.settings.unfiled.confirm'),
+      cancelLabel: t('beihilfe.settings.unfiled.decline'),
+      variant: 'primary',
+    });
+  }
 
   return (
     <SavingFormScreen
@@ -80,20 +85,6 @@ export function BeihilfeSettingsScreen() {
           )}
         </form.AppField>
       ))}
-      {hasChangedRate && (
-        <form.AppField name="appliesToUnfiled">
-          {(field) => (
-            <CardList>
-              <SwitchRow
-                title={t('beihilfe.settings.apply')}
-                subtitle={t('beihilfe.settings.applyHint')}
-                isOn={field.state.value}
-                onChange={field.handleChange}
-              />
-            </CardList>
-          )}
-        </form.AppField>
-      )}
     </SavingFormScreen>
   );
 }

@@ -13,19 +13,35 @@ import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { usePeople } from '../../hooks/record/useRecord';
 import { useShortNames } from '../../hooks/record/useShortNames';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { joinLabels } from '../../utils/joinLabels';
 
-/** Returns a function that says what came back of `figures`, and what is still expected. */
-export function useReturnLabel() {
+/** Returns a function that says who pays what of `figures`, one amount a line. */
+export function useShareLines() {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const describeAmount = (key, cents) =>
     cents > 0 && t(`costs.overview.${key}`, { amount: formatMoney(cents) });
   return (figures) =>
-    joinLabels(
+    [
       describeAmount('amountReceived', getReceivedCents(figures)),
       describeAmount('amountPending', getPendingCents(figures)),
-    );
+      describeAmount('amountOwn', figures.ownCents),
+    ]
+      .filter(Boolean)
+      .join('\n');
+}
+
+/** In a compact layout the figure leaves the column below its heading, so it repeats the `label`. */
+function RowFigure({ cents, label }) {
+  const amount = useFormatters().formatMoney(cents);
+  const isCompact = useIsCompactLayout();
+  return (
+    <Text variant="figure" flexShrink={1}>
+      {amount}
+      {isCompact && <Text variant="caption"> {label}</Text>}
+    </Text>
+  );
 }
 
 export function PersonCosts({ items, year }) {
@@ -33,14 +49,14 @@ export function PersonCosts({ items, year }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const { hasTariff } = useRateTable();
-  const describeReturn = useReturnLabel();
+  const describeShares = useShareLines();
   const people = usePeople();
   const names = useShortNames();
   const sums = sumByPerson(items, [...names.keys()]);
   if (sums.every(({ personId }) => personId === null)) return null;
 
   function describeTotals(totals) {
-    if (!hasTariff) return { subtitle: describeReturn(totals), cents: totals.amountCents };
+    if (!hasTariff) return { subtitle: describeShares(totals), cents: totals.amountCents };
     const isAllKept = totals.keptCents > 0 && totals.keptCents === totals.amountCents;
     const subtitle = joinLabels(
       t(`costs.overview.${isAllKept ? 'amountKept' : 'amountInvoiced'}`, {
@@ -71,7 +87,7 @@ export function PersonCosts({ items, year }) {
               leading={person && <PersonAvatar person={person} size={40} />}
               title={names.get(personId) ?? t('costs.overview.noPerson')}
               subtitle={subtitle}
-              badge={cents !== null && <Text variant="figure">{formatMoney(cents)}</Text>}
+              badge={cents !== null && <RowFigure cents={cents} label={figureLabel} />}
               onPress={() =>
                 navigation.navigate('CostInvoices', { filter: 'person', year, personId })
               }
@@ -87,22 +103,23 @@ export function PersonCosts({ items, year }) {
 export function MonthCosts({ months }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatPattern } = useFormatters();
-  const describeReturn = useReturnLabel();
+  const { formatPattern } = useFormatters();
+  const describeShares = useShareLines();
   const filledMonths = months.filter(({ totals }) => totals.amountCents > 0);
   if (filledMonths.length === 0) return null;
+  const figureLabel = t('costs.overview.invoiced');
   return (
     <Section
       title={t('costs.overview.byMonth')}
-      accessory={<Text variant="caption">{t('costs.overview.invoiced')}</Text>}
+      accessory={<Text variant="caption">{figureLabel}</Text>}
     >
       <CardList>
         {filledMonths.map(({ month, totals }) => (
           <ListRow
             key={month}
             title={formatPattern(`${month}-01`, 'LLLL')}
-            subtitle={describeReturn(totals)}
-            badge={<Text variant="figure">{formatMoney(totals.amountCents)}</Text>}
+            subtitle={describeShares(totals)}
+            badge={<RowFigure cents={totals.amountCents} label={figureLabel} />}
             onPress={() => navigation.navigate('CostInvoices', { filter: 'month', month })}
           />
         ))}

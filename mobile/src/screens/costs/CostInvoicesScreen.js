@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 
-import { useReturnLabel } from './CostBreakdown';
+import { useShareLines } from './CostBreakdown';
 import { CostSummary } from './CostSummary';
 import { CardListItem } from '../../components/Card';
 import { DateColumn } from '../../components/DateColumn';
@@ -14,7 +14,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { listUnassignedRows } from '../../domain/costs/beihilfe';
 import { filterByPeriod, findGap, sumByMonth, sumFigures } from '../../domain/costs/costs';
-import { getItemName } from '../../domain/costs/labels';
+import { buildRemark, getItemName } from '../../domain/costs/labels';
 import { useCosts } from '../../hooks/costs/useCosts';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { useShortNames } from '../../hooks/record/useShortNames';
@@ -54,7 +54,7 @@ export function CostInvoicesScreen({ navigation, route: { params } }) {
   const names = useShortNames();
   const rateTable = useRateTable();
   const today = useToday();
-  const describeReturn = useReturnLabel();
+  const describeShares = useShareLines();
   const { items: allItems, rows, isLoaded, query, refresh } = useCosts();
   if (!isLoaded) return <PendingScreen query={query} />;
 
@@ -63,16 +63,15 @@ export function CostInvoicesScreen({ navigation, route: { params } }) {
 
   function renderItem({ item, index }) {
     const { id, row, date, personId, figures } = item;
-    const gap = findGap(item, rateTable);
-    const subtitle = joinLabels(
+    const label = joinLabels(
       params.filter !== 'person' && names.get(personId),
-      figures?.keptCents > 0 && t('costs.overview.kept'),
-      gap ? t(`costs.gaps.labels.${gap}`) : describeReturn(figures),
+      buildRemark(item, context),
     );
+    const subtitle = [label, figures && describeShares(figures)].filter(Boolean).join('\n');
     return (
       <CardListItem isFirst={index === 0} isLast={index === items.length - 1}>
         <ListRow
-          isClamped
+          titleProps={{ numberOfLines: 2 }}
           leading={<DateColumn date={date} />}
           title={getItemName(item, t)}
           subtitle={subtitle}

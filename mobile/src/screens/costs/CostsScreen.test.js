@@ -34,7 +34,7 @@ it('keeps received and expected amounts apart', async () => {
 
   await renderCosts(family);
 
-  expect(await screen.findByText('€36.84 received · €147.36 expected')).toBeVisible();
+  expect(await screen.findByText('€36.84 received\n€147.36 expected')).toBeVisible();
 });
 
 it('switches the year', async () => {
@@ -76,6 +76,7 @@ it('includes the items of a statement that belong to no submission', async () =>
 it.each([
   ['an amount', { personId: 'mila' }, {}, /One invoice has no amount/],
   ['a person', { amountCents: 100 }, {}, /doesn’t know whose tariff/],
+  ['a resend', DOCTOR, { status: 'rejected' }, /One invoice was rejected/],
   ['a payment by post', DOCTOR, { postalStatementOn: '2027-01-11' }, /its payment isn’t entered/],
 ])('says that an invoice lacks %s', async (_name, invoice, submission, expectedText) => {
   const family = await launchInsuredFamily();

@@ -38,30 +38,33 @@ export function PayerRow({
   const { formatMoney } = useFormatters();
   return (
     <Column gap="$xs" paddingVertical="$md">
-      <Row alignItems="flex-start" justifyContent="space-between" flexWrap="wrap" columnGap="$md">
-        <Column flexGrow={1} flexShrink={1} flexBasis={120}>
-          <Row gap="$sm">
+      <Column accessible>
+        <Row justifyContent="space-between" flexWrap="wrap" columnGap="$md">
+          <Row gap="$sm" flexShrink={1}>
             <PayerSwatch payer={payer} />
             <Text variant="bodyStrong" flexShrink={1}>
               {title}
             </Text>
           </Row>
+          {cents !== null && (
+            <Text variant="figure" marginLeft="auto">
+              {formatMoney(cents)}
+            </Text>
+          )}
+        </Row>
+        <Row alignItems="flex-start" justifyContent="flex-end" gap="$md">
           {status ? (
             <Text
               variant={isWarning ? 'captionStrong' : 'caption'}
               color={isWarning ? '$warning' : '$textMuted'}
+              flex={1}
             >
               {status}
             </Text>
           ) : null}
-        </Column>
-        {cents !== null && (
-          <Column alignItems="flex-end">
-            <Text variant="figure">{formatMoney(cents)}</Text>
-            {isExpected && <Text variant="caption">{t('costs.expected')}</Text>}
-          </Column>
-        )}
-      </Row>
+          {cents !== null && isExpected && <Text variant="caption">{t('costs.expected')}</Text>}
+        </Row>
+      </Column>
       {notes.filter(Boolean).map((note, index) => (
         <Text key={index} variant="caption">
           {note}

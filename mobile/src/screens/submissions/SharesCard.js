@@ -36,11 +36,12 @@ function describeDecision(share, t, { formatMoney }) {
   return t(`costs.shares.states.${key}`, { amount: formatMoney(share.shortfallCents) });
 }
 
-function describeInsurerState({ shares: { insurer }, postalStatementOn }, t, formatters) {
+function describeInsurerState({ shares: { insurer, rates }, postalStatementOn }, t, formatters) {
   if (isDecided(insurer)) return describeDecision(insurer, t, formatters);
   if (insurer.state === 'pending' && postalStatementOn)
     return t('costs.shares.states.postal', { date: formatters.formatShortDate(postalStatementOn) });
-  if (insurer.state === 'kept' && insurer.expectedCents > 0) {
+  // With a deductible, what a kept invoice returns depends on those that are sent with it.
+  if (insurer.state === 'kept' && insurer.expectedCents > 0 && rates.deductibleCents === 0) {
     const amount = formatters.formatMoney(insurer.expectedCents);
     return t('costs.shares.states.keptEstimate', { amount });
   }
@@ -108,6 +109,7 @@ function InsurerRow({ row }) {
       isWarning={isShort(insurer)}
       notes={[
         insurer.deductedCents > 0 &&
+          insurer.state !== 'kept' &&
           t('costs.shares.deducted', { amount: formatters.formatMoney(insurer.deductedCents) }),
         ...describePayments(row, t, formatters),
         statedCents > 0 &&

@@ -1,19 +1,38 @@
+import isEqual from 'fast-deep-equal';
+
 import { listUnfiledRows } from '../../domain/costs/beihilfe';
+import { BLANK_INVOICE } from '../../domain/invoices/invoices';
 import { buildRateTable, getRates } from '../../domain/invoices/rates';
 import { getCoverage } from '../../domain/record/coverage';
 import { SELF_PERSON_ID } from '../../domain/record/entries';
 
+const listInvoiceIds = (rows) => rows.map(({ invoiceId }) => invoiceId);
+
+function buildClaimFields({ shares }, { stage, percent, filedDate, amountCents, paidCents }) {
+  return {
+    beihilfeFiledDate: stage === 'filed' || stage === 'paid' ? filedDate : null,
+    beihilfePaidCents: stage === 'paid' ? paidCents : null,
+    isBeihilfeWaived: stage === 'waived',
+    ...(stage === 'paid' && shares.amountCents === null && { amountCents }),
+    ...(percent !== null && { rates: { ...shares.rates, beihilfePercent: percent } }),
+  };
+}
+
 /** Records what the family claims from Beihilfe and receives. Tilia never contacts that office. */
 export function createBeihilfeService({ invoices, record, session, submissionRows }) {
-  /** `claim` is a result of `beihilfeClaimSchema`. */
-  function saveClaim({ invoiceId, shares }, { stage, percent, filedDate, amountCents, paidCents }) {
-    return invoices.updateInvoice(invoiceId, {
-      beihilfeFiledDate: stage === 'filed' || stage === 'paid' ? filedDate : null,
-      beihilfePaidCents: stage === 'paid' ? paidCents : null,
-      isBeihilfeWaived: stage === 'waived',
-      ...(stage === 'paid' && shares.amountCents === null && { amountCents }),
-      ...(percent !== null && { rates: { ...shares.rates, beihilfePercent: percent } }),
-    });
+  const getPeople = () => record.store.getState().entries.person;
+  const getAccount = () => session.store.getState().account;
+
+  /**
+   * `claim` is a result of `beihilfeClaimSchema`. Only what differs from `openedRow` is written, so
+   * that another phone's change in the meantime stays.
+   */
+  function saveClaim(openedRow, claim) {
+    const openedValue = openedRow.invoice ?? BLANK_INVOICE;
+    const changedFields = Object.entries(buildClaimFields(openedRow, claim)).filter(
+      ([name, value]) => !isEqual(value, openedValue[name]),
+    );
+    return invoices.updateInvoice(openedRow.invoiceId, Object.fromEntries(changedFields));
   }
 
   /** Leaves an invoice alone whose payment has been entered in the meantime. */
@@ -22,54 +41,65 @@ export function createBeihilfeService({ invoices, record, session, submissionRow
       beihilfePaidCents === null ? { beihilfeFiledDate: null } : {},
     );
 
-  /** `settings` is a result of `beihilfeSettingsSchema`. */
-  async function saveSettings({ people, deadlineMonths, appliesToUnfiled }) {
-    const { account } = session.store.getState();
-    const peopleById = record.store.getState().entries.person;
-    const rateTable = buildRateTable(account, [...peopleById.values()]);
-    const changedPeople = people.filter(
-      ({ id, percent }) =>
-        peopleById.has(id) && getRates(rateTable, id).beihilfePercent !== percent,
-    );
-    const changesById = new Map();
-    for (const { id, percent } of changedPeople) {
-      // A rate that equals the tariff's is not stored, so that it follows the tariff again.
-      const isTariffRate =
-        getCoverage(account, peopleById.get(id)).tariff.beihilfePercent === percent;
-      changesById.set(id, { beihilfePercent: isTariffRate ? null : percent });
-    }
-    if (deadlineMonths !== rateTable.beihilfeDeadlineMonths) {
-      const changes = changesById.get(SELF_PERSON_ID);
-      changesById.set(SELF_PERSON_ID, { ...changes, beihilfeDeadlineMonths: deadlineMonths });
-    }
+  /** Brings the invoices in line with `percentsByPersonId` before those rates take effect. */
+  async function prepareInvoices(percentsByPersonId, confirmForUnfiled) {
+    const rows = submissionRows.store
+      .getState()
+      .countedRows.filter(
+        ({ shares }) => shares?.rates && percentsByPersonId.has(shares.insuredId),
+      );
+    const unfiledRows = listUnfiledRows(rows);
+    const isConfirmed = unfiledRows.length > 0 && (await confirmForUnfiled(unfiledRows.length));
 
-    const { countedRows } = submissionRows.store.getState();
-    for (const { id, percent } of changedPeople)
-      await applyRateChange(countedRows, { personId: id, percent, appliesToUnfiled });
-    await record.saveEntries(
-      [...changesById].map(([entryId, changes]) => {
-        const { value, versions } = peopleById.get(entryId);
-        return {
-          kind: 'person',
-          entryId,
-          value: { ...value, ...changes },
-          openedVersions: versions,
-        };
-      }),
+    // A submission without stored rates would follow the new ones. Any save stores the present ones.
+    await invoices.updateInvoices(
+      listInvoiceIds(rows.filter(({ invoice }) => !invoice?.rates)),
+      {},
     );
+    if (!isConfirmed) return;
+    await invoices.updateInvoices(listInvoiceIds(unfiledRows), ({ rates }, invoiceId) => {
+      const { insuredId } = unfiledRows.find((row) => row.invoiceId === invoiceId).shares;
+      return { rates: { ...rates, beihilfePercent: percentsByPersonId.get(insuredId) } };
+    });
   }
 
-  /** A submission without stored rates would follow the new rate, so it first stores its old ones. */
-  async function applyRateChange(rows, { personId, percent, appliesToUnfiled }) {
-    const listInvoiceIds = (someRows) => someRows.map(({ invoiceId }) => invoiceId);
-    const unstampedRows = rows.filter(
-      ({ invoice, shares }) => shares?.rates && shares.insuredId === personId && !invoice?.rates,
+  /** A rate that equals the tariff's is stored as null, so that it follows the tariff again. */
+  function buildRateChange(personId, percent) {
+    const tariff = getCoverage(getAccount(), getPeople().get(personId))?.tariff;
+    return { beihilfePercent: tariff?.beihilfePercent === percent ? null : percent };
+  }
+
+  function savePeople(changesByPersonId) {
+    const saves = [...getPeople().values()]
+      .filter(({ id }) => changesByPersonId.has(id))
+      .map(({ id, value, versions }) => ({
+        kind: 'person',
+        entryId: id,
+        value: { ...value, ...changesByPersonId.get(id) },
+        openedVersions: versions,
+      }));
+    return record.saveEntries(saves);
+  }
+
+  /**
+   * Takes a result of `beihilfeSettingsSchema`. `confirmForUnfiled(count)` resolves to whether the
+   * changed rates also apply to the invoices that are not filed yet.
+   */
+  async function saveSettings({ people, deadlineMonths }, { confirmForUnfiled }) {
+    const rateTable = buildRateTable(getAccount(), [...getPeople().values()]);
+    const changedRates = people
+      .filter(({ id, percent }) => getRates(rateTable, id)?.beihilfePercent !== percent)
+      .map(({ id, percent }) => [id, percent]);
+    await prepareInvoices(new Map(changedRates), confirmForUnfiled);
+
+    const changes = new Map(
+      changedRates.map(([id, percent]) => [id, buildRateChange(id, percent)]),
     );
-    await invoices.updateInvoices(listInvoiceIds(unstampedRows), {});
-    if (!appliesToUnfiled) return;
-    await invoices.updateInvoices(listInvoiceIds(listUnfiledRows(rows, personId)), ({ rates }) => ({
-      rates: { ...rates, beihilfePercent: percent },
-    }));
+    if (deadlineMonths !== rateTable.beihilfeDeadlineMonths) {
+      const deadlineChange = { beihilfeDeadlineMonths: deadlineMonths };
+      changes.set(SELF_PERSON_ID, { ...changes.get(SELF_PERSON_ID), ...deadlineChange });
+    }
+    await savePeople(changes);
   }
 
   return { saveClaim, undoFiling, saveSettings };
