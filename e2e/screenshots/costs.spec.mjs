@@ -97,6 +97,20 @@ test('reduced and kept invoices', async ({
   await captureScreen(page, 'submit-refund-note');
 });
 
+test('sending kept invoices', async ({ page, createSeededPolicyholder, captureScreen }) => {
+  await signInWithSampleRecord(page, await createSeededPolicyholder());
+  await openSendOrKeep(page, 'Radiologie Vogel');
+  await page.getByRole('button').last().click();
+  await captureScreen(page, 'send-or-keep-question');
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: translate('submissions.review.send') })
+    .click();
+  await expectText(page, 'costs.sendOrKeep.noneKept');
+  await captureScreen(page, 'send-or-keep-sent');
+});
+
 test('a statement by post', async ({
   page,
   backoffice,

@@ -83,6 +83,10 @@ it("includes a statement's items that belong to no submission", () => {
 it.each([
   ['=SUM(A1:A9)', "'=SUM(A1:A9)"],
   ['2027-01', "'2027-01"],
+  ['März 2027', "'März 2027"],
+  ['JAN-27', "'JAN-27"],
+  ['Wahr', "'Wahr"],
+  ['Dr. Maier 2', 'Dr. Maier 2'],
   ['Praxis "Nord"; Haus 2', 'Praxis "Nord"; Haus 2'],
 ])('keeps the provider and reference %s as text', (text, expectedCell) => {
   expect(listLines([{ ...PAID_INVOICE, provider: text, reference: text }])).toMatchObject([

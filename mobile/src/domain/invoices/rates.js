@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { getCoverage, listCoInsuredPersons, listTariffs } from '../record/coverage';
 import { SELF_PERSON_ID } from '../record/entries';
 
-export const DEFAULT_BEIHILFE_DEADLINE_MONTHS = 12;
+const DEFAULT_BEIHILFE_DEADLINE_MONTHS = 12;
 
 /**
  * @typedef {object} Rates The terms of one person's tariff. 0 means that it has no such term.
