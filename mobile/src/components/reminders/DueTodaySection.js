@@ -15,11 +15,13 @@ import { useAsNeededMedicines } from '../../hooks/reminders/useCareLog';
 import { useReminders } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useToday } from '../../hooks/useToday';
+import { joinLabels } from '../../utils/joinLabels';
 import { Button } from '../Button';
 import { Row } from '../layout';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { UpdateNotice } from '../UpdateNotice';
 
 const MAX_ROW_COUNT = 3;
@@ -33,6 +35,10 @@ function TodayAgenda({ items, maxRowCount, onOpenAll }) {
   const { visibleItems, omittedCount } = truncateAgenda(items, maxRowCount, now);
   const hasAsNeededMedicine = useAsNeededMedicines().length > 0;
   const { takenCount } = countDoses(items, today);
+  const summary = joinLabels(
+    takenCount > 0 && t('reminders.home.taken', { count: takenCount }),
+    omittedCount > 0 && t('reminders.home.more', { count: omittedCount }),
+  );
   return (
     <>
       {reminders.some(isSwitchedOn) && <DeliveryNotice />}
@@ -52,14 +58,20 @@ function TodayAgenda({ items, maxRowCount, onOpenAll }) {
             onPress={onOpenAll}
           />
         )}
-        {omittedCount > 0 && (
-          <ListRow title={t('reminders.home.more', { count: omittedCount })} onPress={onOpenAll} />
-        )}
-        {(takenCount > 0 || hasAsNeededMedicine) && (
-          <Row minHeight="$target" justifyContent="space-between" flexWrap="wrap">
-            <Text variant="caption">
-              {takenCount > 0 && t('reminders.home.taken', { count: takenCount })}
-            </Text>
+        {(summary !== '' || hasAsNeededMedicine) && (
+          <Row
+            minHeight="$target"
+            justifyContent={summary ? 'space-between' : 'flex-end'}
+            flexWrap="wrap"
+            columnGap="$md"
+          >
+            {summary !== '' && (
+              <Touchable onPress={onOpenAll}>
+                <Row minHeight="$target">
+                  <Text variant={omittedCount > 0 ? 'captionStrong' : 'caption'}>{summary}</Text>
+                </Row>
+              </Touchable>
+            )}
             {hasAsNeededMedicine && <AsNeededDoseButton />}
           </Row>
         )}

@@ -65,6 +65,15 @@ it('only counts a dose that was taken over an hour ago', async () => {
   expect(screen.getByText('Nothing more is due today')).toBeOnTheScreen();
 });
 
+it('leads to the doses that do not fit', async () => {
+  await addSchedule(services, { times: ['09:00', '12:00', '15:00', '18:00', '21:00'] });
+  const { user, getCurrentRoute } = await renderScreen(DueTodayScreen, { services });
+
+  await user.press(getButton('2 more'));
+
+  expect(getCurrentRoute().name).toBe('Reminders');
+});
+
 it('asks for an update in place of a dose with an unknown recurrence', async () => {
   const { id: medicineId } = await addEntry(services, 'medicine');
   const schedule = buildSchedule({ medicineId, recurrence: { type: 'monthly' } });
