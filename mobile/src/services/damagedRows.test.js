@@ -20,7 +20,11 @@ async function launchPhone(name, fileBytes, flip) {
   if (error) throw new Error(`The launch failed at ${JSON.stringify(flip)}`, { cause: error });
   await unlockTestDevice(phone);
   await phone.record.waitUntilLoaded();
-  const contents = { itemIds: listItemIds(phone), fileIds: await phone.storage.listFileIds() };
+  const contents = {
+    itemIds: listItemIds(phone),
+    planItemIds: mapPlanItemIds(phone),
+    fileIds: await phone.storage.listFileIds(),
+  };
   stopTestServices();
   return { ...contents, fileBytes: await connection.serializeAsync() };
 }
@@ -35,6 +39,20 @@ function listItemIds({ record, recordDrafts, session, submissionDraft, uploadQue
     getState(submissionDraft).files[0]?.id,
     getState(session).account?.userId,
   ].filter(Boolean);
+}
+
+/** In release 1.0.0, the row of a plan or of its draft also held its items. Maps each to that row. */
+function mapPlanItemIds({ record, recordDrafts }) {
+  const schedules = [...record.store.getState().entries.schedule.values()];
+  const { drafts } = recordDrafts.store.getState();
+  const findPlanDraft = ({ planId }) =>
+    drafts.find(({ id, route }) => (route.params.entryId ?? id) === planId);
+  return new Map([
+    ...schedules.filter(({ value }) => value.planId).map(({ id, value }) => [id, value.planId]),
+    ...drafts
+      .filter(({ values }) => values.planId)
+      .map(({ id, values }) => [`draft/${id}`, `draft/${findPlanDraft(values).id}`]),
+  ]);
 }
 
 /** Flips a seeded bit in each row in turn, and returns what each launch lacks. */
@@ -53,9 +71,11 @@ async function listLosses(name, fileBytes, columns) {
   for (const [index, row] of rows.entries()) {
     const flip = { ...row, ...positions[index] };
     const { itemIds, fileIds } = await launchPhone(name, fileBytes, flip);
+    const lostIds = expected.itemIds.filter((id) => !itemIds.includes(id));
     losses.push({
       ...flip,
-      itemCount: expected.itemIds.filter((id) => !itemIds.includes(id)).length,
+      itemCount: lostIds.length,
+      releasedItemCount: new Set(lostIds.map((id) => expected.planItemIds.get(id) ?? id)).size,
       fileCount: row.isDownload ? 0 : expected.fileIds.filter((id) => !fileIds.includes(id)).length,
     });
   }
@@ -77,7 +97,7 @@ describe.each(['phoneA', 'phoneB'])('a flipped bit in any row of %s', (name) => 
     async () => {
       const losses = await listLosses(name, releasedBytes, ['payload', ...HEADER_COLUMNS]);
 
-      expect(listExcessLosses(losses, 1)).toEqual([]);
+      expect(losses.filter((loss) => loss.releasedItemCount > 1 || loss.fileCount > 0)).toEqual([]);
     },
     TIMEOUT_MS,
   );

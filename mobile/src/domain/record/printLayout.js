@@ -59,14 +59,14 @@ function renderTable(
   render,
 ) {
   const renderClass = (name, isSet) => (isSet ? ` class="${name}"` : '');
+  const renderWidth = (percent) => (percent ? ` style="width: ${percent}%"` : '');
   function renderRow(tagName, cells) {
     const renderCell = (cell, index) =>
-      `<${tagName}${renderClass('figure', index >= columns.length - figureColumnCount)}>${render(cell)}</${tagName}>`;
+      `<${tagName}${renderClass('figure', index >= columns.length - figureColumnCount)}${renderWidth(columnPercents[index])}>${render(cell)}</${tagName}>`;
     return `<tr${renderClass('total', cells === totalRow)}>${cells.map(renderCell).join('')}</tr>`;
   }
   const bodyRows = totalRow ? [...rows, totalRow] : rows;
-  const widths = columnPercents.map((percent) => `<col style="width: ${percent}%">`).join('');
-  return `<table${renderClass('figures', figureColumnCount > 0)}>${widths}<thead>${renderRow('th', columns)}</thead>
+  return `<table${renderClass('figures', figureColumnCount > 0)}><thead>${renderRow('th', columns)}</thead>
          <tbody>${bodyRows.map((cells) => renderRow('td', cells)).join('')}</tbody></table>`;
 }
 

@@ -56,7 +56,7 @@ function buildTable(rows, entries, { t }) {
       t('medicines.fields.dosage'),
       t('record.fields.notes'),
     ],
-    columnPercents: [25, 56, 19],
+    columnPercents: [23, 59, 18],
     rows: rows.map(buildCells),
   };
 }
