@@ -51,7 +51,7 @@ function mapPlanItemIds({ record, recordDrafts }) {
     ...schedules.filter(({ value }) => value.planId).map(({ id, value }) => [id, value.planId]),
     ...drafts
       .filter(({ values }) => values.planId)
-      .map(({ id, values }) => [`draft/${id}`, `draft/${findPlanDraft(values).id}`]),
+      .map(({ id, values }) => [`draft/${id}`, `draft/${findPlanDraft(values)?.id}`]),
   ]);
 }
 
