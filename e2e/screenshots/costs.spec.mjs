@@ -107,7 +107,7 @@ test('sending kept invoices', async ({ page, createSeededPolicyholder, captureSc
     .getByRole('dialog')
     .getByRole('button', { name: translate('submissions.review.send') })
     .click();
-  await expectText(page, 'costs.sendOrKeep.noneKept');
+  await expectText(page, 'costs.sendOrKeep.summaries.noneKept');
   await captureScreen(page, 'send-or-keep-sent');
 });
 

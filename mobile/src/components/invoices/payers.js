@@ -26,8 +26,16 @@ export function listSegments(figures) {
   ].filter(({ cents }) => cents > 0);
 }
 
-export function PayerSwatch({ payer }) {
-  return <Column width={9} height={9} borderRadius={3} backgroundColor={PAYER_COLORS[payer]} />;
+export function PayerSwatch({ payer, isPending = false }) {
+  return (
+    <Column
+      width={9}
+      height={9}
+      borderRadius={3}
+      backgroundColor={PAYER_COLORS[payer]}
+      opacity={isPending ? PENDING_OPACITY : 1}
+    />
+  );
 }
 
 /** Only illustrates `figures`, which stand beside it as text. */

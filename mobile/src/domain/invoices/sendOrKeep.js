@@ -22,6 +22,7 @@ function getVerdict(refundState, leadCents) {
  *
  * `verdict` is send, keep, even or noRefund, and `leadCents` is by how much it is ahead.
  * `refundState` is none, intact, claimed (a reimbursement is awaited) or lost.
+ * `pendingCents` is what the invoices that are already sent are expected to return.
  */
 export function compareSendAndKeep(rows, { personId, year, rateTable }) {
   const yearRows = rows.filter(
@@ -46,6 +47,7 @@ export function compareSendAndKeep(rows, { personId, year, rateTable }) {
     rates,
     keptRows,
     keptCents: sumBy(keptRows, ({ shares }) => shares.amountCents),
+    pendingCents: sumBy(sentShares, ({ pendingCents }) => pendingCents),
     deductibleCents,
     refundState,
     sendCents,

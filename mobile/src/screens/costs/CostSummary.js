@@ -30,9 +30,12 @@ function PayerTotal({ payer, totals, rateTable }) {
         </Text>
       </Row>
       {pendingCents > 0 && (
-        <Text variant="caption" textAlign="right">
-          {t('costs.overview.pending', { amount: formatMoney(pendingCents) })}
-        </Text>
+        <Row justifyContent="flex-end" gap={6}>
+          <PayerSwatch payer={payer} isPending />
+          <Text variant="caption" flexShrink={1}>
+            {t('costs.overview.pending', { amount: formatMoney(pendingCents) })}
+          </Text>
+        </Row>
       )}
       {isEstimate && (
         <Text variant="caption" textAlign="right">

@@ -30,27 +30,51 @@ import { sortByKey } from '../../utils/sortByKey';
 
 const REFUND_NOTE_KEYS = { lost: 'refundGone', claimed: 'refundGoing' };
 
-function Verdict({ comparison: { verdict, leadCents, breakEvenCents, refundState, year } }) {
+/** Says what decides the comparison, or returns null if sending simply returns the tariff's share. */
+function describeThreshold({ refundState, breakEvenCents, year }, t, { formatShortMoney }) {
+  if (refundState in REFUND_NOTE_KEYS)
+    return t(`costs.sendOrKeep.${REFUND_NOTE_KEYS[refundState]}`, { year });
+  if (breakEvenCents === null) return null;
+  return t('costs.sendOrKeep.breakEven', { amount: formatShortMoney(breakEvenCents) });
+}
+
+function Verdict({ comparison }) {
   const { t } = useTranslation();
-  const { formatShortMoney } = useFormatters();
-  const noteKey = REFUND_NOTE_KEYS[refundState] ?? (breakEvenCents !== null && 'breakEven');
+  const formatters = useFormatters();
+  const note = describeThreshold(comparison, t, formatters);
   return (
     <HeroCard gap="$xs">
       <Text variant="overline" color="$onHeroMuted">
-        {t(`costs.sendOrKeep.verdicts.${verdict}`)}
+        {t(`costs.sendOrKeep.verdicts.${comparison.verdict}`)}
       </Text>
       <Text variant="display" color="$onHero" maxFontSizeMultiplier={1.4}>
-        {formatShortMoney(leadCents)}
+        {formatters.formatShortMoney(comparison.leadCents)}
       </Text>
-      {noteKey && (
+      {note && (
         <Text variant="caption" color="$onHeroMuted">
-          {t(`costs.sendOrKeep.${noteKey}`, {
-            year,
-            amount: formatShortMoney(breakEvenCents ?? 0),
-          })}
+          {note}
         </Text>
       )}
     </HeroCard>
+  );
+}
+
+function NothingKeptView({ comparison }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { pendingCents, refundState } = comparison;
+  const amount = formatters.formatShortMoney(pendingCents);
+  const sentences = [
+    pendingCents > 0 && t('costs.sendOrKeep.sentReturn', { amount }),
+    describeThreshold(comparison, t, formatters),
+    refundState === 'intact' && t('costs.sendOrKeep.keepHint'),
+  ];
+  return (
+    <EmptyView
+      icon={Scale}
+      title={t('costs.sendOrKeep.summaries.noneKept')}
+      message={sentences.filter(Boolean).join(' ')}
+    />
   );
 }
 
@@ -108,7 +132,6 @@ function Outcomes({ comparison }) {
 function KeptInvoices({ rows, onOpen }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  if (rows.length === 0) return <Text variant="caption">{t('costs.sendOrKeep.noneKept')}</Text>;
   const unknownCount = rows.filter(({ amountCents }) => amountCents === null).length;
   const sortedRows = sortByKey(rows, ({ shares }) => shares.date).reverse();
   return (
@@ -161,24 +184,34 @@ export function SendOrKeepScreen({ navigation, route }) {
   }
 
   const { keptRows, verdict, sendCents } = comparison;
+  const headline = (
+    <Headline title={t('costs.sendOrKeep.title')} accent={t('costs.sendOrKeep.titleAccent')} />
+  );
+  if (keptRows.length === 0) {
+    return (
+      <Screen header={header} onRefresh={query.refetch}>
+        {headline}
+        <NothingKeptView comparison={comparison} />
+      </Screen>
+    );
+  }
+
   const isSendingAhead = verdict === 'send' || (verdict === 'noRefund' && sendCents > 0);
   const footer = (
     <>
-      {keptRows.length > 0 && (
-        <Button
-          variant={isSendingAhead ? 'accent' : 'outline'}
-          icon={Send}
-          label={t('costs.sendOrKeep.sendAll', { count: keptRows.length })}
-          isBusy={sending.isPending}
-          onPress={() => sending.mutate(keptRows.map(({ invoiceId }) => invoiceId))}
-        />
-      )}
+      <Button
+        variant={isSendingAhead ? 'accent' : 'outline'}
+        icon={Send}
+        label={t('costs.sendOrKeep.sendAll', { count: keptRows.length })}
+        isBusy={sending.isPending}
+        onPress={() => sending.mutate(keptRows.map(({ invoiceId }) => invoiceId))}
+      />
       <FooterNote>{t('costs.estimateNote')}</FooterNote>
     </>
   );
   return (
     <Screen header={header} footer={footer} onRefresh={query.refetch}>
-      <Headline title={t('costs.sendOrKeep.title')} accent={t('costs.sendOrKeep.titleAccent')} />
+      {headline}
       <OfflineNotice query={query} />
       <Verdict comparison={comparison} />
       <Outcomes comparison={comparison} />

@@ -42,6 +42,14 @@ it('says that sending costs no refund after a reimbursement', async () => {
   expect(await screen.findByText(/Sending costs no refund/)).toBeVisible();
 });
 
+it('says what the sent invoices return once none is kept', async () => {
+  await family.addSent({ personId: 'jonas', amountCents: 74_000, invoiceDate: '2026-03-14' });
+
+  await renderComparison();
+
+  expect(await screen.findByText(/should return about €140/)).toBeVisible();
+});
+
 it('names the refund when asking whether to send all', async () => {
   await keepInvoice(40_000);
   await keepInvoice(34_000);
