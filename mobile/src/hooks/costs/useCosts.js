@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
+import { useCompleteRows } from './useCompleteRows';
 import { listCostItems } from '../../domain/costs/costs';
 import { useStatementSummary } from '../mailbox/useStatements';
-import { useSubmissionRows } from '../submissions/useSubmissionRows';
 
 /** The cost `items` of all years. Without a `summary`, those that belong to no submission are missing. */
 export function useCosts() {
-  const { countedRows, isLoaded, query, refresh } = useSubmissionRows();
+  const { countedRows, isLoaded, query, refresh } = useCompleteRows();
   const summaryQuery = useStatementSummary();
   const summary = summaryQuery.data;
   const items = useMemo(

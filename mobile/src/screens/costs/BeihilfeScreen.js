@@ -29,9 +29,9 @@ import {
   sumExpectedBeihilfe,
 } from '../../domain/costs/beihilfe';
 import { getRowName } from '../../domain/costs/labels';
+import { useCompleteRows } from '../../hooks/costs/useCompleteRows';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { useShortNames } from '../../hooks/record/useShortNames';
-import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 
@@ -238,7 +238,7 @@ function ClaimLists({ rows, query }) {
 }
 
 export function BeihilfeScreen() {
-  const { countedRows, isLoaded, query } = useSubmissionRows();
+  const { countedRows, isLoaded, query } = useCompleteRows();
   return isLoaded ? (
     <ClaimLists rows={countedRows} query={query} />
   ) : (

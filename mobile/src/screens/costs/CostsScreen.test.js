@@ -87,6 +87,17 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
+it('shows an error in place of totals that would lack the private details', async () => {
+  const family = await launchInsuredFamily();
+  await family.addSent(DOCTOR);
+  family.services.record.store.setState({ isLoaded: false, error: new Error('readRows failed') });
+
+  await renderCosts(family);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+  expect(screen.queryByText(/Invoiced in/)).toBeNull();
+});
+
 it('says so when the statements cannot be loaded', async () => {
   const family = await launchInsuredFamily();
   await family.addSent(DOCTOR);

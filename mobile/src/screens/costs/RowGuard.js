@@ -1,10 +1,10 @@
 import { PendingScreen } from '../../components/PendingScreen';
-import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
+import { useCompleteRows } from '../../hooks/costs/useCompleteRows';
 import { AppError } from '../../utils/AppError';
 
 /** Renders `children(row)`, unless the row `id` has gone or no longer passes `isEditable`. */
 export function RowGuard({ id, isEditable, children }) {
-  const { rowsById, isLoaded, query } = useSubmissionRows();
+  const { rowsById, isLoaded, query } = useCompleteRows();
   if (!isLoaded) return <PendingScreen query={query} />;
   const row = rowsById.get(id);
   if (row && isEditable(row)) return children(row);

@@ -20,10 +20,10 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { getRowName } from '../../domain/costs/labels';
 import { compareSendAndKeep } from '../../domain/invoices/sendOrKeep';
+import { useCompleteRows } from '../../hooks/costs/useCompleteRows';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { useShortNames } from '../../hooks/record/useShortNames';
 import { useKeptInvoiceSending } from '../../hooks/submissions/useKeptInvoices';
-import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
 import { sortByKey } from '../../utils/sortByKey';
@@ -164,7 +164,7 @@ function KeptInvoices({ rows, onOpen }) {
 export function SendOrKeepScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { personId, year } = route.params;
-  const { countedRows, isLoaded, query } = useSubmissionRows();
+  const { countedRows, isLoaded, query } = useCompleteRows();
   const rateTable = useRateTable();
   const sending = useKeptInvoiceSending();
   const header = <ScreenHeader title={joinLabels(useShortNames().get(personId), year)} />;
