@@ -10,6 +10,8 @@ import { renderPersonPage } from '../record/printPages';
 
 const { accent, border, brand, brandMuted, paperWhite, textMuted } = colors.light;
 const CHART_WIDTH = 640;
+const COLUMN_NAMES = ['time', 'temperature', 'medicine', 'amount', 'phone'];
+const COLUMN_PERCENTS = [24, 14, 30, 12, 20];
 const CURVE_ATTRIBUTES = `stroke="${accent}" stroke-width="2"`;
 
 const renderLabel = (text, { x = 0, y, anchor = 'middle', color = textMuted }) =>
@@ -51,20 +53,23 @@ function buildSection(events, labels, { t, formatters }) {
     toCalendarDate(timestamp),
   );
   function buildCells(event) {
-    const medicineName = formatMedicineName({ name: event.medicineName, strength: event.strength });
+    const isTemperature = event.kind === 'temperature';
     return [
       joinLabels(
-        formatPattern(event.timestamp, 'ccc P, HH:mm'),
+        formatPattern(event.timestamp, 'P, HH:mm'),
         hasPlannedTime(event) && t('careLog.plannedTime'),
       ),
-      labels.describeEvent({ ...event, medicineName }),
+      isTemperature ? labels.formatCelsius(event.celsius) : null,
+      formatMedicineName({ name: event.medicineName, strength: event.strength }),
+      event.amount,
       event.deviceName,
     ];
   }
   return {
     heading: labels.describeRange({ firstDate, lastDate }, formatDate),
     chartHtml: renderChart(events, labels),
-    columns: ['time', 'entry', 'phone'].map((name) => t(`careLog.print.${name}`)),
+    columns: COLUMN_NAMES.map((name) => t(`careLog.print.${name}`)),
+    columnPercents: COLUMN_PERCENTS,
     rows: events.map(buildCells),
   };
 }

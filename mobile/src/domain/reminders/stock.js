@@ -32,14 +32,22 @@ export function listSupplies(entries) {
     .filter(Boolean);
 }
 
+/** @returns {Usage} `usage` with each amount once. */
+export function sumUsage(usage) {
+  const doseCounts = new Map();
+  for (const [amount, doseCount] of usage)
+    doseCounts.set(amount, (doseCounts.get(amount) ?? 0) + doseCount);
+  return [...doseCounts];
+}
+
 /** @returns {Usage} The doses after the supply's count, among those stored in `dateRange`. */
 export function countUsage(entries, { medicineId, count }, dateRange) {
   const countTimestamp = Date.parse(count.value.recordedAt);
-  const doseCounts = new Map();
-  for (const { amount, timestamp } of listTakenDoses(entries, { medicineId, ...dateRange })) {
-    if (timestamp > countTimestamp) doseCounts.set(amount, (doseCounts.get(amount) ?? 0) + 1);
-  }
-  return [...doseCounts];
+  return sumUsage(
+    listTakenDoses(entries, { medicineId, ...dateRange })
+      .filter(({ timestamp }) => timestamp > countTimestamp)
+      .map(({ amount }) => [amount, 1]),
+  );
 }
 
 /** Sums of tenths are not exact in binary. */

@@ -1,6 +1,6 @@
 import { getSuccessorIds } from '../../domain/record/formerIds';
 import { getLogPartition, listLogMonths } from '../../domain/record/partitions';
-import { countUsage } from '../../domain/reminders/stock';
+import { countUsage, sumUsage } from '../../domain/reminders/stock';
 import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { getFirstMonthDate, getLastMonthDate, getMonth } from '../../utils/months';
@@ -16,12 +16,14 @@ function getFirstMonth({ count }) {
 /**
  * Returns the `usage` of each of `supplies`, and the `cachedMonths` to pass with it next time. A
  * month that is not loaded is read only if it has changed since, and does not stay in memory.
+ * `hasReadMonth` tells whether the supply needed one.
  */
 export async function countUsages({ supplies, recordState, readLogMonth }) {
   const { entries, loadedMonths, partitions } = recordState;
   // After a merge of people, the intakes of a former medicine count too.
   const successorCount = getSuccessorIds(entries).size;
-  const results = supplies.map(() => ({ usage: [], cachedMonths: {} }));
+  const results = supplies.map(() => ({ cachedMonths: {}, hasReadMonth: false }));
+  const firstMonths = supplies.map(getFirstMonth);
 
   for (const month of listLogMonths(partitions)) {
     const partition = getLogPartition(month);
@@ -30,16 +32,19 @@ export async function countUsages({ supplies, recordState, readLogMonth }) {
     let monthEntries = isLoaded ? entries : null;
 
     for (const [index, supply] of supplies.entries()) {
-      if (month < getFirstMonth(supply)) continue;
+      if (month < firstMonths[index]) continue;
       let monthUsage = supply.cachedMonths?.[month];
       if (monthUsage?.cacheKey !== cacheKey) {
         monthEntries ??= { ...entries, intake: (await readLogMonth(partition)).intake };
         const range = { firstDate: getFirstMonthDate(month), lastDate: getLastMonthDate(month) };
         monthUsage = { cacheKey, usage: countUsage(monthEntries, supply, range) };
+        results[index].hasReadMonth ||= !isLoaded;
       }
-      results[index].usage.push(...monthUsage.usage);
       results[index].cachedMonths[month] = monthUsage;
     }
   }
-  return results;
+  return results.map((result) => ({
+    ...result,
+    usage: sumUsage(Object.values(result.cachedMonths).flatMap(({ usage }) => usage)),
+  }));
 }

@@ -12,6 +12,7 @@ import {
   listSupplies,
 } from '../../domain/reminders/stock';
 import { forecastStock, planNotice } from '../../domain/reminders/stockForecast';
+import { mapWithoutBlocking, yieldToEventLoop } from '../../utils/mapWithoutBlocking';
 import { subscribeToSelection } from '../../utils/subscribeToSelection';
 
 const COLLECTION = 'stockCaches';
@@ -41,17 +42,19 @@ export function createStockService({ crashReporter, crypto, deviceStatus, record
     store.setState({ rows: await storage.readRows(COLLECTION) });
   }
 
-  async function saveRows(rows) {
-    const previousRows = store.getState().rows;
+  const findRow = (countId) => store.getState().rows.find((row) => row.countId === countId);
+
+  /** The usage of a loaded month changes with every dose and is cheap, so it causes no write. */
+  async function saveRows(rows, usages) {
     const toRowKey = ({ countId }) => ({ collection: COLLECTION, id: countId });
-    const puts = rows
-      .filter((row) => !previousRows.some((previousRow) => isEqual(previousRow, row)))
-      .map((row) => ({ ...toRowKey(row), value: row }));
-    const deletes = previousRows
-      .filter(({ countId }) => !rows.some((row) => row.countId === countId))
+    const needsWrite = ({ countId, notice }, index) =>
+      usages[index].hasReadMonth || !isEqual(notice, findRow(countId)?.notice);
+    const puts = rows.filter(needsWrite).map((row) => ({ ...toRowKey(row), value: row }));
+    const deletes = store
+      .getState()
+      .rows.filter(({ countId }) => !rows.some((row) => row.countId === countId))
       .map(toRowKey);
-    if (puts.length === 0 && deletes.length === 0) return;
-    await storage.commit({ puts, deletes });
+    if (puts.length > 0 || deletes.length > 0) await storage.commit({ puts, deletes });
     store.setState({ rows });
   }
 
@@ -59,14 +62,16 @@ export function createStockService({ crashReporter, crypto, deviceStatus, record
     const recordState = record.store.getState();
     const { entries } = recordState;
     const supplies = listSupplies(entries);
-    const findRow = ({ count }) => store.getState().rows.find((row) => row.countId === count.id);
     const usages = await countUsages({
-      supplies: supplies.map((supply) => ({ ...supply, cachedMonths: findRow(supply)?.months })),
+      supplies: supplies.map((supply) => ({
+        ...supply,
+        cachedMonths: findRow(supply.count.id)?.months,
+      })),
       recordState,
       readLogMonth: record.readLogMonth,
     });
     const now = new Date();
-    const stocks = supplies.map((supply, index) => {
+    const stocks = await mapWithoutBlocking(supplies, (supply, index) => {
       const stock = { ...supply, ...computeBalance(supply, usages[index].usage) };
       const options = { now, horizonDayCount: NOTICE_HORIZON_DAY_COUNT };
       const forecast = stock.unknownAmount === null ? forecastStock(entries, stock, options) : null;
@@ -76,13 +81,12 @@ export function createStockService({ crashReporter, crypto, deviceStatus, record
       stocks: new Map(stocks.map((stock) => [stock.medicineId, stock])),
       error: null,
     });
-    await saveRows(
-      stocks.map((stock, index) => ({
-        countId: stock.count.id,
-        months: usages[index].cachedMonths,
-        notice: planNotice(stock, findRow(stock)?.notice, now),
-      })),
-    );
+    const rows = stocks.map((stock, index) => ({
+      countId: stock.count.id,
+      months: usages[index].cachedMonths,
+      notice: planNotice(stock, findRow(stock.count.id)?.notice, now),
+    }));
+    await saveRows(rows, usages);
   }
 
   /** Requests that are made before a run starts share it. */
@@ -90,7 +94,9 @@ export function createStockService({ crashReporter, crypto, deviceStatus, record
     if (isRefreshQueued || !record.store.getState().isLoaded) return;
     isRefreshQueued = true;
     mutex
-      .runExclusive(() => {
+      .runExclusive(async () => {
+        // The screen shows the edit that caused this run first.
+        if (record.store.getState().entries.stock.size > 0) await yieldToEventLoop();
         isRefreshQueued = false;
         return deriveStocks();
       })

@@ -80,7 +80,7 @@ describe('the care log', () => {
 
     await pressButtons(user, 'Share as PDF');
 
-    await waitFor(() => expect(getPrintedHtml()).toMatch(/<svg.*39\.4\s°C.*&lt;b&gt; · 5 ml/s));
+    await waitFor(() => expect(getPrintedHtml()).toMatch(/<svg.*39\.4\s°C.*&lt;b&gt;.*5 ml/s));
     expect(getPrintedHtml()).not.toContain('<b>');
   });
 
