@@ -8,6 +8,7 @@ import { CostsScreen } from './CostsScreen';
 import { pressButton } from '../../../test/accessActions';
 import { buildReimbursementFromItems as reimburse } from '../../../test/factories/shares';
 import { FAMILY_NOW, launchInsuredFamily, readSharedFile } from '../../../test/insuredFamily';
+import { restartServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 
 const DOCTOR = {
@@ -90,9 +91,14 @@ it.each([
 it('shows an error in place of totals that would lack the private details', async () => {
   const family = await launchInsuredFamily();
   await family.addSent(DOCTOR);
-  family.services.record.store.setState({ isLoaded: false, error: new Error('readRows failed') });
+  const { database } = family.services.adapters;
+  const { readRows } = database;
+  jest.spyOn(database, 'readRows').mockImplementation(async (collection) => {
+    if (collection === 'recordEntries') throw new Error('The read failed');
+    return readRows(collection);
+  });
 
-  await renderCosts(family);
+  await renderCosts({ services: await restartServices(family.services) });
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
   expect(screen.queryByText(/Invoiced in/)).toBeNull();
