@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ChipGroup } from './Chip';
@@ -6,18 +6,17 @@ import { Column } from './layout';
 
 const SCREEN_MARGIN = 20;
 
-/** A `ChipGroup` on one line, which scrolls from edge to edge and centers a newly selected chip. */
+/** A `ChipGroup` on one line, which scrolls from edge to edge and centers the selected chip. */
 export function ScrollingChipGroup(props) {
   const { width } = useWindowDimensions();
   const scrollViewRef = useRef(null);
-  const layoutsRef = useRef(new Map());
+  const [layouts, setLayouts] = useState({});
+  const layout = layouts[props.value];
+  const offset = layout && Math.max(0, SCREEN_MARGIN + layout.x + (layout.width - width) / 2);
 
   useEffect(() => {
-    const layout = layoutsRef.current.get(props.value);
-    if (!layout) return;
-    const x = SCREEN_MARGIN + layout.x + (layout.width - width) / 2;
-    scrollViewRef.current.scrollTo({ x: Math.max(0, x) });
-  }, [props.value, width]);
+    if (offset !== undefined) scrollViewRef.current.scrollTo({ x: offset });
+  }, [offset]);
 
   return (
     <ScrollView
@@ -29,7 +28,9 @@ export function ScrollingChipGroup(props) {
       <Column paddingHorizontal="$screen">
         <ChipGroup
           {...props}
-          onChipLayout={(value, layout) => layoutsRef.current.set(value, layout)}
+          onChipLayout={(value, chipLayout) =>
+            setLayouts((others) => ({ ...others, [value]: chipLayout }))
+          }
         />
       </Column>
     </ScrollView>

@@ -13,7 +13,7 @@ import { ErrorView } from '../../components/ErrorView';
 import { ListScreen } from '../../components/ListScreen';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { ScrollingChipGroup } from '../../components/ScrollingChipGroup';
-import { ListSkeleton } from '../../components/Skeleton';
+import { ListSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { DraftNotice } from '../../components/submissions/DraftNotice';
 import { PostOriginalCard } from '../../components/submissions/PostOriginalCard';
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
@@ -97,7 +97,7 @@ export function SubmissionsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const filter = route.params?.filter ?? 'all';
   const [searchText, setSearchText] = useSearchText(route.params);
-  const { rows, isLoaded, refresh } = useSubmissionRows();
+  const { rows, isLoaded, error, refresh } = useSubmissionRows();
   const people = useRecordStore(({ entries }) => entries.person);
   const visibleRows = useMemo(
     () => searchRows(rows.filter(SUBMISSION_FILTERS[filter]), searchText, people),
@@ -150,6 +150,11 @@ export function SubmissionsScreen({ navigation, route }) {
         onAdd={startWithCamera}
       />
       <ListNotices />
+      {!isLoaded && !error && rows.length > 0 && (
+        <Skeleton>
+          <SkeletonBlock height={68} borderRadius="$card" />
+        </Skeleton>
+      )}
       {isLoaded && !isSearching && <SubmissionTotals rows={rows} onSelectFilter={setFilter} />}
       {rows.length > 0 && (
         <ScrollingChipGroup
