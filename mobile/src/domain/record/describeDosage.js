@@ -119,7 +119,7 @@ export function describePeriod(period, context) {
 }
 
 /** "day 3 of 7", or null outside a dosage that has an end. */
-export function describeCourseDay(dosage, { t, today }) {
+function describeCourseDay(dosage, { t, today }) {
   const courseDay = getCourseDay(dosage, today);
   return courseDay && t('medicines.dosage.courseDay', courseDay);
 }

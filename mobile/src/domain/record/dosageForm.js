@@ -146,7 +146,7 @@ export function toDosage(fields) {
 }
 
 /** Returns the translation key of what is wrong with the `amounts` of one step, if anything is. */
-export function findAmountError(amounts, isRequired) {
+function findAmountError(amounts, isRequired) {
   if (amounts.every((amount) => amount === '')) {
     return isRequired ? 'medicines.validation.amountRequired' : undefined;
   }
