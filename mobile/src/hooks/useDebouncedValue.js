@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 const DEBOUNCE_DELAY_MS = 250;
 
 /** Returns `value` once it has stopped changing, so that typing sends one request. */
-export function useDebouncedValue(value) {
+export function useDebouncedValue(value, delayMs = DEBOUNCE_DELAY_MS) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [value]);
+  }, [value, delayMs]);
 
   return debouncedValue;
 }

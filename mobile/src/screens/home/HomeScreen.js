@@ -26,6 +26,7 @@ import { truncateAgenda } from '../../domain/reminders/agenda';
 import { useAgenda } from '../../hooks/reminders/useAgenda';
 import { useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useServices } from '../../hooks/useServices';
@@ -36,6 +37,7 @@ import { joinLabels } from '../../utils/joinLabels';
 // From this window height, DOSE_ROW_COUNT doses and a to-do fit below the greeting and the card.
 const MIN_TALL_HEIGHT = 780;
 const DOSE_ROW_COUNT = 2;
+const TAP_BLOCK_DURATION_MS = 600;
 
 function getDayPeriod(hour) {
   if (hour < 4 || hour >= 18) return 'evening';
@@ -81,10 +83,15 @@ function DosesAndTodos() {
   const { visibleItems } = truncateAgenda(items ?? [], DOSE_ROW_COUNT, useCurrentTime());
   const hasRoomBelow =
     height / fontScale >= MIN_TALL_HEIGHT && visibleItems.length <= DOSE_ROW_COUNT;
+  const layoutKey = todos.length > 0 && (hasRoomBelow ? 'below' : 'above');
+  // To-dos that arrive late move the dose rows, so a tap under way would mark another dose.
+  const hasMoved = useDebouncedValue(layoutKey, TAP_BLOCK_DURATION_MS) !== layoutKey;
   return (
     <>
       {!hasRoomBelow && <TodoSection todos={todos} maxRowCount={1} />}
-      <DueTodaySection maxRowCount={todos.length > 0 ? DOSE_ROW_COUNT : undefined} />
+      <Column pointerEvents={hasMoved ? 'none' : 'auto'}>
+        <DueTodaySection maxRowCount={todos.length > 0 ? DOSE_ROW_COUNT : undefined} />
+      </Column>
       {hasRoomBelow && <TodoSection todos={todos} maxRowCount={3} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { HomeScreen } from './HomeScreen';
@@ -89,4 +89,21 @@ it.each([
 
   const headings = screen.getAllByRole('heading', { name: /^(Due today|To do)$/ });
   expect(headings.map(({ children }) => children[0])).toEqual(expectedHeadings);
+});
+
+it('ignores taps on the doses for a moment after a to-do has moved them', async () => {
+  jest.useFakeTimers();
+  const services = await launchSignedInServices();
+  const { getCurrentRoute } = await renderScreen(HomeScreen, { services });
+  const rejection = buildSubmission({ status: 'rejected', needsAttention: true });
+  await act(() => serveSubmissions(services, [rejection]));
+  const pressLink = () =>
+    fireEvent.press(screen.getByRole('button', { name: 'All reminders' }), { nativeEvent: {} });
+
+  pressLink();
+  expect(getCurrentRoute().name).toBe('Subject');
+
+  await act(() => jest.advanceTimersByTimeAsync(600));
+  pressLink();
+  expect(getCurrentRoute().name).toBe('Reminders');
 });
