@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 
 import { describeCheckup, listFamilyCheckups } from '../../domain/record/checkups';
 import { createReminderLabels } from '../../domain/record/createReminderLabels';
+import { useRecordStatus } from '../../hooks/record/useRecord';
 import { useTextContext } from '../../hooks/record/useRecordViews';
 import { useFlag } from '../../hooks/useFlag';
 import { Notice } from '../Notice';
@@ -38,9 +39,11 @@ function CheckupNotice({ checkup, context }) {
 
 /** Announces each due check-up without an appointment, until the user opens or hides its notice. */
 export function CheckupNotices() {
+  const { isLoaded } = useRecordStatus();
   const context = useTextContext();
   const { entries, today } = context;
   const checkups = useMemo(() => listFamilyCheckups(entries, today), [entries, today]);
+  if (!isLoaded) return null;
   return checkups
     .filter(({ status, appointment }) => status === 'due' && !appointment)
     .map((checkup) => <CheckupNotice key={checkup.entryId} checkup={checkup} context={context} />);

@@ -1,4 +1,3 @@
-import { CheckupNotices } from './CheckupNotices';
 import { ConflictSummary } from './ConflictSummary';
 import { ContradictionNotices } from './ContradictionNotices';
 import { DuplicatePeopleNotice } from './DuplicatePeopleNotice';
@@ -18,7 +17,6 @@ export function RecordNotices() {
       {isLoaded && <MissingPeopleNotices />}
       {isLoaded && <RestoredEntryNotices />}
       {isLoaded && <DuplicatePeopleNotice />}
-      {isLoaded && <CheckupNotices />}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { Column } from '../../components/layout';
 import { MailboxSuggestion } from '../../components/mailbox/MailboxSuggestion';
 import { MailboxTile } from '../../components/mailbox/MailboxTile';
 import { OfflineNotice } from '../../components/OfflineNotice';
+import { CheckupNotices } from '../../components/record/CheckupNotices';
 import { RecordNotices } from '../../components/record/RecordNotices';
 import { RecordTile } from '../../components/record/RecordTile';
 import { DueTodaySection } from '../../components/reminders/DueTodaySection';
@@ -122,6 +123,7 @@ export function HomeScreen() {
         <RecordTile />
         {isSignedIn && <VisitTile />}
       </Column>
+      <CheckupNotices />
       {isSignedIn && (
         <>
           <SyncSuggestion />

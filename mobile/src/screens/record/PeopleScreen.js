@@ -15,6 +15,7 @@ import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
 import { Notice } from '../../components/Notice';
+import { CheckupNotices } from '../../components/record/CheckupNotices';
 import { DeclinableContractLinkOffer } from '../../components/record/ContractLinkOffer';
 import { RecordErrorView } from '../../components/record/RecordErrorView';
 import { RecordNotices } from '../../components/record/RecordNotices';
@@ -128,6 +129,7 @@ export function PeopleScreen() {
             <SearchField label={t('record.search.label')} value={query} onChangeText={setQuery} />
           )}
           {isOverview && <RecordNotices />}
+          {isOverview && <CheckupNotices />}
           {isOverview && <DraftNotices />}
           {isOverview && <DeclinableContractLinkOffer />}
         </>
