@@ -61,7 +61,10 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
     defineScreenshotProject('light', { colorScheme: 'light', safeAreaInsets: SAFE_AREA_INSETS }),
-    defineScreenshotProject('dark', { colorScheme: 'dark', safeAreaInsets: SAFE_AREA_INSETS }),
+    {
+      ...defineScreenshotProject('dark', { colorScheme: 'dark', safeAreaInsets: SAFE_AREA_INSETS }),
+      testIgnore: 'largeText.spec.mjs',
+    },
     defineScreenshotProject('german-320', {
       locale: 'de-DE',
       viewport: { width: 320, height: 640 },

@@ -33,7 +33,7 @@ export const FAMILY_COVERAGE = {
       id: 'P-04',
       givenName: 'Emil',
       surname: 'Müller-Lindt',
-      birthDate: '2021-08-19',
+      birthDate: '2021-12-20',
       relation: 'child',
       telemedEligible: true,
       tariff: CHILD_TARIFF,

@@ -9,6 +9,7 @@ import {
   enterPin,
   expectHome,
   expectText,
+  fillField,
   getHeadline,
   pressRow,
   setUpPin,
@@ -154,7 +155,6 @@ test('profile and help', async ({ page, captureScreen, createPolicyholder }) => 
   await pressButton(page, 'common.back');
   await captureSubscreen('profile.appearance.title', 'profile-appearance');
   await captureSubscreen('profile.privacy.title', 'profile-privacy');
-  await captureSubscreen('profile.changePassword.label', 'profile-change-password');
   await captureSubscreen('help.support.link', 'help-support');
   await pressRow(page, 'profile.deleteData.label');
   await captureScreen(page, 'profile-delete-data');
@@ -171,4 +171,14 @@ test('profile and help', async ({ page, captureScreen, createPolicyholder }) => 
   await captureScreen(page, 'help-faq-results');
   await page.getByRole('searchbox').fill('xylophone');
   await captureScreen(page, 'help-faq-empty');
+  await pressButton(page, 'common.back');
+
+  await pressRow(page, 'profile.changePassword.label');
+  await captureScreen(page, 'profile-change-password');
+  await page.route('**/account/password', (route) => route.abort());
+  await fillField(page, 'profile.changePassword.current', policyholder.password);
+  await fillField(page, 'auth.newPassword', 'linden leaf 27');
+  await pressButton(page, 'profile.changePassword.label');
+  await expectText(page, 'auth.errors.password_change_unconfirmed');
+  await captureScreen(page, 'profile-change-password-unconfirmed');
 });

@@ -1,4 +1,4 @@
-import { signIn } from '../support/app.mjs';
+import { expectText, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { addChildWithDueCheckup, getCheckupRow } from '../support/checkups.mjs';
 import {
@@ -29,6 +29,13 @@ test('check-ups', async ({ page, createPolicyholder }) => {
   await captureScreen(page, 'checkups-list');
   await getCheckupRow(page, 'U9').click();
   await captureScreen(page, 'checkups-actions');
+  await pressButtonContaining(page, translate('checkups.dismissHint'));
+  await expectText(page, 'checkups.status.dismissed');
+  await captureScreen(page, 'checkups-dismissed');
+  await getCheckupRow(page, 'U9').click();
+  await pressButtonContaining(page, translate('checkups.undoDismissal'));
+
+  await getCheckupRow(page, 'U9').click();
   await pressButtonContaining(page, translate('checkups.addAppointment'));
   await pickDateOrTime(page, translate('common.chooseDate'), '2027-01-12');
   await pickDateOrTime(page, '09:00', '10:30');

@@ -20,6 +20,13 @@ test('conflicts in the record', async ({ page, createPolicyholder }) => {
   await captureScreen(page, 'conflict-sheet-several');
   await pressButton(page, 'common.close');
 
+  await openPerson(page, 'Emil');
+  await openSection(page, 'vaccination');
+  await page.getByRole('button', { name: /^TBE/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'conflict-vaccination-series');
+  await pressButton(page, 'common.back');
+  await pressButton(page, 'common.back');
+
   await openPerson(page, 'Mila');
   await captureScreen(page, 'conflict-person');
   await openSection(page, 'plan');

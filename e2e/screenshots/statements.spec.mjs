@@ -5,16 +5,9 @@ import { openTab, pressButton, pressButtonContaining } from '../support/controls
 import { expect, test } from '../support/fixtures.mjs';
 import { getStatementRow, openStatement } from '../support/mailbox.mjs';
 import { addChild, signInWithSampleRecord } from '../support/record.mjs';
-import { openContract, showInvoices } from '../support/statements.mjs';
+import { findReducedStatement, openContract, showInvoices } from '../support/statements.mjs';
 
 const REASON = 'Die Zahnaufhellung (120,00 €) ist in Ihrem Tarif nicht enthalten.';
-
-/** Returns the seeded statement that has a reduction and a second invoice. */
-async function findReducedStatement({ api }) {
-  const { items } = await api.get('/statements');
-  const details = await Promise.all(items.map(({ id }) => api.get(`/statements/${id}`)));
-  return details.find((statement) => statement.items.some(({ reason }) => reason));
-}
 
 test("a statement's invoices", async ({ page, createSeededPolicyholder, captureScreen }) => {
   const policyholder = await createSeededPolicyholder();
@@ -90,7 +83,7 @@ test('expired link', async ({ page, endpoints, createPolicyholder, captureScreen
 });
 
 test('contract', async ({ page, createPolicyholder, captureScreen }) => {
-  const policyholder = await createPolicyholder(FAMILY_COVERAGE);
+  const policyholder = await createPolicyholder({ ...FAMILY_COVERAGE, endsOn: '2040-12-31' });
   await signIn(page, policyholder);
   await addChild(page, 'Mimi');
   await pressButton(page, 'common.back');
@@ -98,7 +91,8 @@ test('contract', async ({ page, createPolicyholder, captureScreen }) => {
   await captureScreen(page, 'contract-offer-in-record');
 
   await openContract(page, policyholder);
-  await captureScreen(page, 'contract-tariffs');
+  await expectText(page, 'auth.cover.endsOn');
+  await captureScreen(page, 'contract-tariffs-and-end-date');
   await pressButton(page, 'contract.link.open', { name: 'Mila' });
   await captureScreen(page, 'contract-link-sheet');
   await pressButtonContaining(page, 'Mimi');

@@ -1,3 +1,4 @@
+import { openAccountDeletion } from '../support/accountDeletion.mjs';
 import { expectText, signIn } from '../support/app.mjs';
 import { openTab, pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
@@ -93,4 +94,12 @@ test('an interrupted upload', async ({
   await pressButton(page, 'submissions.deletion.action');
   await expectText(page, 'submissions.deletion.uncertainMessage', { count: 1 });
   await captureScreen(page, 'submission-deletion-uncertain');
+
+  await pressButton(page, 'common.cancel');
+  await pressButton(page, 'common.back');
+  await openAccountDeletion(page);
+  await page
+    .getByText(translate('profile.deleteData.unsent', { count: 1 }))
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'deletion-loss-warning');
 });

@@ -31,7 +31,8 @@ async function takeStableScreenshot(page) {
 }
 
 async function findAccessibilityViolations(page) {
-  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
+  // The default mode opens a further page for each check, only to cover cross-origin frames.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   // The screen behind an open sheet is dimmed on purpose.
   if ((await page.locator(MODAL_SELECTOR).count()) > 0) axe.include(MODAL_SELECTOR);
   const { violations } = await axe.analyze();

@@ -35,6 +35,7 @@ async function emulateSafeArea(page, insets) {
 
 export const test = baseTest.extend({
   safeAreaInsets: [null, { option: true }],
+  fontScale: [null, { option: true }],
   cameraImage: [null, { option: true, scope: 'worker' }],
 
   launchOptions: async ({ launchOptions, cameraImage }, provide, workerInfo) => {
@@ -48,8 +49,8 @@ export const test = baseTest.extend({
     await provide(JSON.parse(process.env.TILIA_STACK_ENDPOINTS)[testInfo.parallelIndex]);
   },
 
-  context: async ({ context, baseURL, endpoints }, provide) => {
-    await installPreview(context, { baseURL, apiUrl: endpoints.apiUrl });
+  context: async ({ context, baseURL, endpoints, fontScale }, provide) => {
+    await installPreview(context, { baseURL, apiUrl: endpoints.apiUrl, fontScale });
     await provide(context);
   },
 

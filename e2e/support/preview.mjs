@@ -61,12 +61,13 @@ export async function exportPreview() {
  * Serves the export to `context` from disk. Unlike a web server, this also works while the context
  * is offline, as an installed app starts in airplane mode.
  */
-export async function installPreview(context, { baseURL, apiUrl }) {
+export async function installPreview(context, { baseURL, apiUrl, fontScale }) {
   // A page served from disk has no loopback address, so Chromium asks before it may call one.
   await context.grantPermissions(['local-network-access']);
-  await context.addInitScript((url) => {
-    globalThis.TILIA_API_URL = url;
-  }, apiUrl);
+  await context.addInitScript((globals) => Object.assign(globalThis, globals), {
+    TILIA_API_URL: apiUrl,
+    TILIA_FONT_SCALE: fontScale,
+  });
   await context.route(`${baseURL}/**`, (route) => {
     const pathname = decodeURIComponent(new URL(route.request().url()).pathname);
     const filePath = path.join(EXPORT_DIRECTORY, pathname === '/' ? 'index.html' : pathname);

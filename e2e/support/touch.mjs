@@ -31,10 +31,3 @@ export async function swipeDown(page, locator, distance) {
   }
   await dispatchTouch('touchEnd', []);
 }
-
-/** Stands in for the phone's text size setting, which leaves the tab labels nearly unchanged. */
-export async function scaleText(page, scale) {
-  await page.addStyleTag({
-    content: `.is_Text:not(.is_Text .is_Text, [role="tab"] *) { zoom: ${scale} }`,
-  });
-}

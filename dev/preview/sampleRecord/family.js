@@ -1,4 +1,6 @@
+import { listCheckupPeriods } from '@tilia/mobile/src/domain/record/checkupPeriods';
 import { SELF_PERSON_ID } from '@tilia/mobile/src/domain/record/entries';
+import { getCheckupId } from '@tilia/mobile/src/domain/record/kinds/checkup';
 
 import { deriveUuid, getRelativeDate } from './derive';
 import { FAMILY_COVERAGE } from '../../seed/contracts.mjs';
@@ -12,7 +14,7 @@ const PEOPLE = [
   ['Hanna', 'self', '1986-03-14', 'Penicillin (rash)'],
   ['Jonas', 'partner', '1984-09-27'],
   ['Mila', 'child', '2017-05-03', 'House dust mites, birch pollen'],
-  ['Emil', 'child', '2021-08-19'],
+  ['Emil', 'child', '2021-12-20'],
 ];
 
 const VACCINATIONS = [
@@ -50,14 +52,14 @@ const VACCINATIONS = [
   ['Mila', CHICKENPOX, '2nd dose', '2018-08-21'],
   ['Mila', TDAP, 'Booster', '2022-09-13', getRelativeDate({ months: 4 })],
   ['Mila', FLU, null, getRelativeDate({ days: -85 }), getRelativeDate({ days: 280 })],
-  ['Emil', '6-in-1', '1st dose', '2021-10-21'],
-  ['Emil', '6-in-1', '2nd dose', '2021-12-20'],
-  ['Emil', '6-in-1', '3rd dose', '2022-07-25'],
-  ['Emil', 'Pneumococcal', '1st dose', '2021-10-21'],
-  ['Emil', 'Pneumococcal', '2nd dose', '2021-12-20'],
-  ['Emil', 'Pneumococcal', '3rd dose', '2022-07-25'],
-  ['Emil', MMR, '1st dose', '2022-08-22'],
-  ['Emil', MMR, '2nd dose', '2022-11-28'],
+  ['Emil', '6-in-1', '1st dose', '2022-02-21'],
+  ['Emil', '6-in-1', '2nd dose', '2022-04-20'],
+  ['Emil', '6-in-1', '3rd dose', '2022-11-25'],
+  ['Emil', 'Pneumococcal', '1st dose', '2022-02-21'],
+  ['Emil', 'Pneumococcal', '2nd dose', '2022-04-20'],
+  ['Emil', 'Pneumococcal', '3rd dose', '2022-11-25'],
+  ['Emil', MMR, '1st dose', '2022-12-22'],
+  ['Emil', MMR, '2nd dose', '2023-03-28'],
   ['Emil', 'TBE', '1st dose', getRelativeDate({ months: -1 }), getRelativeDate({})],
 ];
 
@@ -116,9 +118,24 @@ const buildPlan = ([personName, start, end]) => ({
   savedOn: getRelativeDate(start),
 });
 
+/** A child has had every check-up whose period is over. */
+function listDoneCheckups([personName, relation, birthDate]) {
+  if (relation !== 'child') return [];
+  const personId = getPersonId(personName);
+  return listCheckupPeriods(birthDate)
+    .filter(({ endDate }) => endDate < getRelativeDate({}))
+    .map(({ name, endDate }) => ({
+      kind: 'checkup',
+      id: getCheckupId(personId, name),
+      value: { personId, name, isDismissed: false, date: endDate, attachments: [] },
+      savedOn: endDate,
+    }));
+}
+
 export const listFamilyEntries = () => [
   ...PEOPLE.map(buildPerson),
   ...VACCINATIONS.map(buildVaccination),
+  ...PEOPLE.flatMap(listDoneCheckups),
   ...MEDICINES.map(buildMedicine),
   ...PLANS.map(buildPlan),
 ];

@@ -1,0 +1,129 @@
+import { expectText, getHeadline, pressRow, signIn } from '../support/app.mjs';
+import { captureScreen } from '../support/captureScreen.mjs';
+import { openCareLog, openMedicine } from '../support/careLog.mjs';
+import { openTab, pressButton, pressButtonContaining } from '../support/controls.mjs';
+import { openBeihilfe, openSendOrKeep } from '../support/costs.mjs';
+import { expect, test } from '../support/fixtures.mjs';
+import { openStatement } from '../support/mailbox.mjs';
+import { openPerson, SAMPLE_TIME, signInWithSampleRecord } from '../support/record.mjs';
+import { findReducedStatement, showInvoices } from '../support/statements.mjs';
+import { photographPages, selectFilter } from '../support/submissions.mjs';
+import { translate } from '../support/translate.mjs';
+import {
+  continueToConsent,
+  DOCTOR_ABSENT,
+  openBooking,
+  selectLastSlot,
+} from '../support/visits.mjs';
+
+const MAX_PAGE_COUNT = 3;
+
+// Runs in the page. Returns whether the screen's content moved.
+function scrollOnePageDown() {
+  const scrollView = document
+    .elementsFromPoint(innerWidth / 2, innerHeight / 3)
+    .find((element) => getComputedStyle(element).overflowY === 'auto');
+  if (!scrollView) return false;
+  const { scrollTop, clientHeight } = scrollView;
+  scrollView.scrollBy(0, clientHeight);
+  return scrollView.scrollTop - scrollTop > clientHeight / 4;
+}
+
+/** Little of a screen fits at this size, so this also captures the pages below. */
+async function capturePages(page, name) {
+  await captureScreen(page, `large-text-${name}-1`);
+  for (let pageNumber = 2; pageNumber <= MAX_PAGE_COUNT; pageNumber += 1) {
+    if (!(await page.evaluate(scrollOnePageDown))) return;
+    await captureScreen(page, `large-text-${name}-${pageNumber}`);
+  }
+}
+
+async function goBack(page, screenCount = 1) {
+  for (let count = 0; count < screenCount; count += 1) await pressButton(page, 'common.back');
+}
+
+test.use({ fontScale: 2 });
+
+test('tabs and the record', async ({ page, createSeededPolicyholder }) => {
+  await page.clock.setSystemTime(SAMPLE_TIME);
+  await signInWithSampleRecord(page, await createSeededPolicyholder());
+  for (const tabName of ['Home', 'Submissions', 'Mailbox', 'Record', 'Profile']) {
+    await openTab(page, tabName);
+    await capturePages(page, tabName.toLowerCase());
+  }
+
+  await openPerson(page, 'Mila');
+  await capturePages(page, 'person');
+  await goBack(page);
+
+  await openMedicine(page, 'Hanna', 'Levothyroxine');
+  await capturePages(page, 'medicine');
+  await pressButtonContaining(page, '08:00');
+  await capturePages(page, 'schedule-editor');
+  await pressButton(page, 'common.close');
+  await goBack(page, 3);
+
+  await openCareLog(page, 'Emil');
+  await capturePages(page, 'care-log');
+  await goBack(page, 2);
+
+  await openTab(page, 'Home');
+  await pressButton(page, 'reminders.all');
+  await capturePages(page, 'reminders');
+
+  await page.reload();
+  await expect(getHeadline(page, 'auth.unlock')).toBeVisible();
+  await capturePages(page, 'unlock');
+});
+
+test('invoices and costs', async ({ page, createSeededPolicyholder }) => {
+  const policyholder = await createSeededPolicyholder();
+  const statement = await findReducedStatement(policyholder);
+  await signInWithSampleRecord(page, policyholder);
+  await openTab(page, 'Submissions');
+  await selectFilter(page, 'toPay');
+  await pressRow(page, 'submissions.statuses.received');
+  await capturePages(page, 'submission');
+  await goBack(page);
+
+  await openTab(page, 'Mailbox');
+  await openStatement(page, statement.title);
+  await showInvoices(page, statement.items.length);
+  await capturePages(page, 'statement');
+  await goBack(page);
+
+  await openSendOrKeep(page, 'Radiologie Vogel');
+  await capturePages(page, 'send-or-keep');
+  await goBack(page, 2);
+
+  await openBeihilfe(page);
+  await capturePages(page, 'beihilfe');
+  await goBack(page, 2);
+  await pressButton(page, 'submissions.list.costs');
+  await capturePages(page, 'costs');
+  await goBack(page);
+
+  await openTab(page, 'Home');
+  await pressButton(page, 'submissions.card.takePhoto');
+  await capturePages(page, 'submit-type');
+  await pressButton(page, 'common.continue');
+  await photographPages(page, 1);
+  await captureScreen(page, 'large-text-submit-capture');
+  await pressButton(page, 'submissions.capture.review', { pageCount: 1 });
+  await capturePages(page, 'submit-review');
+});
+
+test('a doctor visit', async ({ page, partner, createPolicyholder }) => {
+  await partner.updateScenario(DOCTOR_ABSENT);
+  await signIn(page, await createPolicyholder());
+  await openBooking(page);
+  await capturePages(page, 'booking');
+  await selectLastSlot(page);
+  await captureScreen(page, 'large-text-booking-slots');
+
+  await page.getByRole('radio', { name: translate('visits.mode.now') }).click();
+  await continueToConsent(page);
+  await pressButton(page, 'visits.consent.agree.now');
+  await expectText(page, 'visits.waiting.keepOpen');
+  await capturePages(page, 'waiting-room');
+});
