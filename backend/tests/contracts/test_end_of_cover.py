@@ -23,10 +23,18 @@ async def test_ended_contract_cannot_register(api):
     assert await api.list_letters(contract) == []
 
 
-async def test_replacement_without_ends_on_reopens_the_contract(api):
+async def test_replacement_without_ends_on_keeps_the_end(api):
     await api.save_contract("KV-1", endsOn=PAST_DATE)
 
     contract = await api.save_contract("KV-1")
+
+    assert contract["endsOn"] == PAST_DATE
+
+
+async def test_null_ends_on_reopens_the_contract(api):
+    await api.save_contract("KV-1", endsOn=PAST_DATE)
+
+    contract = await api.save_contract("KV-1", endsOn=None)
 
     assert (await api.register_account(contract)).status_code == 200
 

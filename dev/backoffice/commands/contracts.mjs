@@ -40,16 +40,18 @@ function addContractCommand(program, backoffice) {
         .choices(['full', 'supplementary', 'abroadOnly'])
         .default('full'),
     )
-    .option('--ends-on <date>', 'the last day of cover, as YYYY-MM-DD')
+    .option('--ends-on <date>', 'the last day of cover, as YYYY-MM-DD (default: the stored one)')
+    .option('--no-ends-on', 'remove the stored last day')
     .option(TARIFF_FLAGS, `${TARIFF_DESCRIPTION} (default: the stored one)`, parseTariff)
     .option('--no-tariff', 'remove the stored tariff')
     .option('--no-telemed', 'exclude online doctor visits from a full contract')
-    .action(async (policyNumber, { type, telemed, tariff, ...policyholder }) => {
+    .action(async (policyNumber, { type, telemed, endsOn, tariff, ...policyholder }) => {
       await backoffice.putContract({
         ...policyholder,
         policyNumber,
         contractType: type,
         telemedEligible: type === 'full' && telemed,
+        endsOn: endsOn === false ? null : endsOn,
         tariff: tariff === false ? null : tariff,
       });
       const details = [

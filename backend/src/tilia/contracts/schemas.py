@@ -82,6 +82,7 @@ class ContractFields(Schema):
 
 
 class ContractRequest(ContractFields):
+    ends_on: CalendarDate | None = Field(None, description="If omitted, the stored one is kept.")
     tariff: Tariff | None = Field(None, description="If omitted, the stored one is kept.")
     co_insured_persons: list[CoInsuredPerson] | None = Field(
         None, max_length=MAX_CO_INSURED_COUNT, description="If omitted, the stored ones are kept."

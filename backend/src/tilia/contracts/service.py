@@ -89,7 +89,7 @@ def build_contract(cipher: Cipher, contract: ContractRow) -> Contract:
 async def save_contract(
     session: AsyncSession, cipher: Cipher, policy_number: str, request: ContractRequest
 ) -> Contract:
-    values = request.model_dump(include=set(ContractFields.model_fields))
+    values = request.model_dump(include=set(ContractFields.model_fields), exclude_unset=True)
     values["policy_number"] = policy_number
     async with session.begin():
         contracts = await session.scalars(
