@@ -139,7 +139,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     session,
   });
 
-  const deviceName = createDeviceName({ storage, systemSettings });
+  const deviceName = createDeviceName({ crypto, storage, systemSettings });
   const record = createRecordService({ crashReporter, crypto, deviceName, session, storage });
   const recordDrafts = createRecordDrafts({ crashReporter, record, storage });
   const recordSharing = createRecordSharing({ files, localization, media, printer, record });
@@ -156,7 +156,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     session,
     storage,
   });
-  const reminders = createReminderService({ record });
+  const reminders = createReminderService({ deviceName, record });
   const careLog = createCareLogService({ crypto, record });
   const careLogSharing = createCareLogSharing({ localization, recordSharing, sync });
   const stock = createStockService({ crashReporter, crypto, deviceStatus, record, storage });

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { getMarkWarning, isTakenOrSkipped } from '../../domain/reminders/marks';
-import { useDeviceName, useUploadStatus } from '../../hooks/reminders/useDoseSync';
+import { useMarkDevices, useUploadStatus } from '../../hooks/reminders/useDoseSync';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
 import { Notice } from '../Notice';
@@ -43,10 +43,10 @@ export const hasSeveralMarks = (dose) => isTakenOrSkipped(dose) && dose.marks.le
 /** Who marked the dose and when. Each of several marks has its own link to `onRemove(mark)`. */
 export function DoseMarks({ dose, onRemove }) {
   const { t } = useTranslation();
-  const deviceName = useDeviceName();
+  const { isOwnMark, getDeviceLabel } = useMarkDevices();
   if (!hasSeveralMarks(dose)) {
     const { mark } = dose;
-    return <MarkNotice mark={mark} title={mark.deviceName !== deviceName && mark.deviceName} />;
+    return <MarkNotice mark={mark} title={!isOwnMark(mark) && getDeviceLabel(mark)} />;
   }
 
   const warning = getMarkWarning(dose);
@@ -65,7 +65,7 @@ export function DoseMarks({ dose, onRemove }) {
         <MarkNotice
           key={mark.id}
           mark={mark}
-          title={joinLabels(mark.deviceName, mark.status === 'taken' && mark.amount)}
+          title={joinLabels(getDeviceLabel(mark), mark.status === 'taken' && mark.amount)}
           actions={[{ label: t('reminders.marks.remove'), onPress: () => onRemove(mark) }]}
         />
       ))}

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DueTodaySection } from './DueTodaySection';
 import { buildVersion, mergeVersions } from '../../../test/factories/record';
 import { addSchedule, buildMark, listTodaysAgenda } from '../../../test/factories/reminders';
-import { launchSignedInServices } from '../../../test/launchServices';
+import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';
 
@@ -14,14 +14,15 @@ const getDose = () => listTodaysAgenda(services)[0];
 const markDose = (status) => services.reminders.markDose(getDose(), status);
 const renderHome = () => renderScreen(DueTodaySection, { services });
 
-function markOnOtherPhone(fields) {
+function markOnOtherPhone(fields, deviceName = 'Other phone') {
   const mark = {
     scheduleId: schedule.id,
     medicineId: schedule.value.medicineId,
     markedAt: new Date('2027-01-12T08:05').toISOString(),
+    deviceId: 'other-device',
     ...fields,
   };
-  return mergeVersions(services, [buildVersion('intake', buildMark(mark))]);
+  return mergeVersions(services, [{ ...buildVersion('intake', buildMark(mark)), deviceName }]);
 }
 
 beforeEach(async () => {
@@ -106,6 +107,39 @@ describe('a single mark from another phone', () => {
     expect(await screen.findByText('Remove the mark from “Other phone”?')).toBeOnTheScreen();
     expect(getDose().status).toBe('taken');
   });
+});
+
+describe('a mark from another phone with the same name', () => {
+  it('does not correct a skip', async () => {
+    await markDose('skipped');
+    await markOnOtherPhone({}, 'Test phone');
+
+    await renderHome();
+
+    expect(screen.getByText(/Marked as taken and as skipped/)).toBeOnTheScreen();
+  });
+
+  it('is not undone without a question', async () => {
+    await markOnOtherPhone({}, 'Test phone');
+    const { user } = await renderHome();
+
+    await pressButtons(user, /Cetirizine/, 'Undo');
+
+    expect(
+      await screen.findByText('Remove the mark from “Test phone (other phone)”?'),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('undoes its own mark without a question after a renaming and a restart', async () => {
+  await markDose('taken');
+  await services.deviceName.saveName('Kitchen phone');
+  services = await restartServices(services);
+  const { user } = await renderHome();
+
+  await pressButtons(user, /Cetirizine/, 'Undo');
+
+  await waitFor(() => expect(getDose().mark).toBeNull());
 });
 
 it('takes the person of a marked dose from its medicine', async () => {

@@ -100,6 +100,8 @@ export const intakeSchema = z.object({
   takenAt: z.iso.datetime().nullable().default(null),
   markedAt: z.iso.datetime(),
   snoozedUntil: z.iso.datetime().nullable().default(null),
+  /** The phone that marked the `occurrence`. A mark of release 1.0.0 has none. */
+  deviceId: z.string().optional(),
   occurrence: z
     .looseObject({ scheduleId: entryIdSchema, doseId: z.string(), time: clockTimeSchema })
     .nullable()

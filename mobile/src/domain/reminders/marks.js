@@ -19,8 +19,8 @@ function isObsoleteSnooze(mark, { date, time }) {
 
 /** A phone corrects its own skip by marking the dose as taken later. */
 function isCorrectedSkip(mark, marks) {
-  const isCorrection = ({ status, deviceName, markedAt }) =>
-    status === 'taken' && deviceName === mark.deviceName && markedAt >= mark.markedAt;
+  const isCorrection = ({ status, deviceId, markedAt }) =>
+    status === 'taken' && deviceId === mark.deviceId && markedAt >= mark.markedAt;
   return mark.status === 'skipped' && marks.some(isCorrection);
 }
 

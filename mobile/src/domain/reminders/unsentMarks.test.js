@@ -1,7 +1,7 @@
 import { isMarkUnsent } from './unsentMarks';
 
 const PARTITION = 'log-2027-01';
-const MARK = { id: '2027-01-12/1', deviceName: 'Test phone', markedAt: '2027-01-12T07:04:00.000Z' };
+const MARK = { id: '2027-01-12/1', deviceId: 'device-1', markedAt: '2027-01-12T07:04:00.000Z' };
 
 it.each([
   [true, 'is among the pending edits', { editCount: 3, recentEditIds: ['other', MARK.id] }],
@@ -13,7 +13,7 @@ it.each([
     recordPartitions: { [PARTITION]: partitionState },
     syncedPartitions: { [PARTITION]: { syncedEditCount: 2 } },
     lastSyncAt: '2027-01-12T07:00:00.000Z',
-    deviceName: 'Test phone',
+    deviceId: 'device-1',
   };
 
   expect(isMarkUnsent(MARK, state)).toBe(expected);

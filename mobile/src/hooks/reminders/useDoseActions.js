@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
-import { useDeviceName } from './useDoseSync';
+import { useMarkDevices } from './useDoseSync';
 import { isTakenOrSkipped } from '../../domain/reminders/marks';
 import { useConfirmation } from '../useConfirmation';
 import { useFormatters } from '../useFormatters';
@@ -13,15 +13,14 @@ import { useServices } from '../useServices';
 function useRemovalConfirmation(dose) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const deviceName = useDeviceName();
+  const { isOwnMark, getDeviceLabel } = useMarkDevices();
   const requestConfirmation = useConfirmation();
 
   return async function confirmRemoval(mark) {
-    const isOwnMark = (mark.deviceName ?? deviceName) === deviceName;
-    if (isOwnMark && (dose.marks.length === 1 || !isTakenOrSkipped(dose))) return true;
+    if (isOwnMark(mark) && (dose.marks.length === 1 || !isTakenOrSkipped(dose))) return true;
     return requestConfirmation({
       title: t(mark.deviceName ? 'reminders.marks.removal.title' : 'reminders.marks.remove', {
-        deviceName: mark.deviceName,
+        deviceName: getDeviceLabel(mark),
       }),
       message: t('reminders.marks.removal.message', { time: formatDateTime(mark.markedAt) }),
       confirmLabel: t('reminders.marks.removal.confirm'),

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { isMarkUnsent } from '../../domain/reminders/unsentMarks';
@@ -72,8 +73,16 @@ export function useDoseCheck(isNeeded) {
   return isSlow ? 'slow' : 'checking';
 }
 
-export function useDeviceName() {
-  return useStore(useServices().deviceName.store, (state) => state.name);
+/** Tells this phone's marks from the others', also if the phones have the same name. */
+export function useMarkDevices() {
+  const { t } = useTranslation();
+  const { id, name } = useStore(useServices().deviceName.store);
+  const isOwnMark = (mark) => mark.deviceId === id;
+  const getDeviceLabel = (mark) =>
+    mark.deviceName === name && !isOwnMark(mark)
+      ? t('reminders.marks.otherPhone', { deviceName: name })
+      : mark.deviceName;
+  return { isOwnMark, getDeviceLabel };
 }
 
 /** @returns {'sending' | 'unsent' | null} Null if sync is off or the cloud copy has all `marks`. */
@@ -83,7 +92,7 @@ export function useUploadStatus(marks) {
     recordPartitions: useRecordStore((record) => record.partitions),
     syncedPartitions: state.partitions,
     lastSyncAt: state.lastSyncAt,
-    deviceName: useDeviceName(),
+    deviceId: useStore(useServices().deviceName.store, ({ id }) => id),
   };
   const isUnsent = state.isEnabled && marks.some((mark) => isMarkUnsent(mark, uploadState));
   const isSlow = useIsSustained(isUnsent, SLOW_UPLOAD_THRESHOLD_MS);

@@ -1,22 +1,46 @@
 import { createStore } from 'zustand/vanilla';
 
 import { truncateDeviceName } from '../../domain/record/deviceName';
+import { toVersionId } from '../../domain/record/versionIds';
 
-const ROW = { collection: 'device', id: 'name' };
+const NAME_ROW = { collection: 'device', id: 'name' };
+const ID_ROW = { collection: 'device', id: 'id' };
 
-/** The name that labels this phone's edits and marks. It leaves the phone only inside the record. */
-export function createDeviceName({ storage, systemSettings }) {
-  const store = createStore(() => ({ name: truncateDeviceName(systemSettings.getDeviceName()) }));
+/**
+ * The `name` that labels this phone's edits and marks, and the random `id` that tells its marks from
+ * those of a phone with the same name. Both leave the phone only inside the record.
+ */
+export function createDeviceName({ crypto, storage, systemSettings }) {
+  const store = createStore(() => ({
+    name: truncateDeviceName(systemSettings.getDeviceName()),
+    id: null,
+  }));
 
   async function load() {
-    const name = await storage.readRow(ROW.collection, ROW.id);
-    if (name) store.setState({ name });
+    const name = await storage.readRow(NAME_ROW.collection, NAME_ROW.id);
+    const id = await storage.readRow(ID_ROW.collection, ID_ROW.id);
+    store.setState({ ...(name && { name }), ...(id && { id }) });
   }
 
   async function saveName(name) {
-    await storage.commit({ puts: [{ ...ROW, value: name }] });
+    await storage.commit({ puts: [{ ...NAME_ROW, value: name }] });
     store.setState({ name });
   }
 
-  return { store, load, getName: () => store.getState().name, saveName };
+  /** The first mark creates the id, so that a launch writes no row. */
+  async function getOrCreateId() {
+    if (store.getState().id === null) {
+      const id = toVersionId(crypto.createUuid());
+      store.setState({ id });
+      try {
+        await storage.commit({ puts: [{ ...ID_ROW, value: id }] });
+      } catch (error) {
+        store.setState({ id: null });
+        throw error;
+      }
+    }
+    return store.getState().id;
+  }
+
+  return { store, load, getName: () => store.getState().name, saveName, getOrCreateId };
 }

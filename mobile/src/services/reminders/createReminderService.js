@@ -2,7 +2,7 @@ import { isCurrentDose } from '../../domain/reminders/agenda';
 import { copyMedicine } from '../../domain/reminders/intakes';
 
 /** Appointments and the marks of doses, which are entries of the health record. */
-export function createReminderService({ record }) {
+export function createReminderService({ deviceName, record }) {
   /** Takes a record entry with its new `value`. A new appointment needs only the `value`. */
   function saveReminder({ kind = 'reminder', id, value, versions }) {
     return record.saveEntry({ kind, entryId: id, value, openedVersions: versions });
@@ -12,6 +12,7 @@ export function createReminderService({ record }) {
   async function addMark(dose, { status, snoozedUntil = null }) {
     const { scheduleId, doseId, medicineId, date, time, amount } = dose;
     const now = new Date();
+    const deviceId = await deviceName.getOrCreateId();
     await record.saveEntry({
       kind: 'intake',
       value: {
@@ -22,6 +23,7 @@ export function createReminderService({ record }) {
         takenAt: status === 'taken' && isCurrentDose(dose, now) ? now.toISOString() : null,
         markedAt: now.toISOString(),
         snoozedUntil,
+        deviceId,
         occurrence: { scheduleId, doseId, time },
       },
     });
