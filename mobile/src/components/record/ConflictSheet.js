@@ -8,6 +8,7 @@ import { describeDisputes } from './describeDisputes';
 import { describeAlternatives, describeName } from '../../domain/record/alternatives';
 import { getAppointmentSubject } from '../../domain/record/appointments';
 import { KINDS } from '../../domain/record/kinds';
+import { JOINED_OPTION_INDEX, isJoinable } from '../../domain/record/reviseVersions';
 import { getSection } from '../../domain/record/sections';
 import { useEntry } from '../../hooks/record/useRecord';
 import { useTextContext } from '../../hooks/record/useRecordViews';
@@ -21,9 +22,6 @@ import { Column } from '../layout';
 import { Notice } from '../Notice';
 import { RadioRow } from '../RadioRow';
 import { Text } from '../Text';
-
-// Free texts to which each phone may have added something true.
-const ADDITIVE_FIELD_NAMES = ['allergies', 'notes'];
 
 /** "Mila · Medicine · Cetirizine". */
 function describeSubject(entry, { t, entries }) {
@@ -51,7 +49,8 @@ function describeSubject(entry, { t, entries }) {
   );
 }
 
-function DisputeChoice({ dispute: { label, options }, chosenIndex, onChoose }) {
+function DisputeChoice({ dispute: { label, options }, canJoin, chosenIndex, onChoose }) {
+  const { t } = useTranslation();
   return (
     <Column role="radiogroup" aria-label={label} gap="$xs">
       <Text variant="overline">{label}</Text>
@@ -65,6 +64,14 @@ function DisputeChoice({ dispute: { label, options }, chosenIndex, onChoose }) {
             onPress={() => onChoose(index)}
           />
         ))}
+        {canJoin && (
+          <RadioRow
+            title={t('record.conflict.bothRight')}
+            subtitle={t('record.conflict.bothRightHint')}
+            isSelected={chosenIndex === JOINED_OPTION_INDEX}
+            onPress={() => onChoose(JOINED_OPTION_INDEX)}
+          />
+        )}
       </CardList>
     </Column>
   );
@@ -120,13 +127,11 @@ function ConflictForm({ openedEntry, isLast, onNext }) {
         <DisputeChoice
           key={entry.disputes[index].fieldNames[0]}
           dispute={dispute}
+          canJoin={isJoinable(entry.kind, entry.disputes[index])}
           chosenIndex={optionIndexes[index]}
           onChoose={(optionIndex) => chooseOption(disputeKeys[index], optionIndex)}
         />
       ))}
-      {entry.disputes.some(({ fieldNames }) => ADDITIVE_FIELD_NAMES.includes(fieldNames[0])) && (
-        <Text variant="caption">{t('record.conflict.bothRight')}</Text>
-      )}
       <ErrorNotice error={resolution.error} />
       <Button
         label={t('record.conflict.keep')}

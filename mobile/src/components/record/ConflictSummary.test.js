@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ConflictSummary } from './ConflictSummary';
 import { buildMergedEntry } from '../../../test/factories/conflicts';
@@ -143,4 +143,29 @@ it('explains choices that do not fit together', async () => {
   await keepOptions(/^1 May 2024/, /^1 May 2022/);
 
   expect(await screen.findByText(/don’t fit together/)).toBeOnTheScreen();
+});
+
+it('keeps the allergies of both phones', async () => {
+  const person = buildMergedEntry('person', [{ allergies: 'Pollen' }, { allergies: 'Penicillin' }]);
+  await openConflicts(person);
+
+  await keepOptions('Both are right');
+
+  await waitFor(() =>
+    expect(getEntry(services, person)).toMatchObject({
+      value: { allergies: 'Pollen\nPenicillin' },
+      isConflicted: false,
+    }),
+  );
+});
+
+it.each([
+  ['one of them is empty', ['Pollen', null]],
+  ['both together exceed the limit', ['a'.repeat(600), 'b'.repeat(600)]],
+])('does not offer both allergies if %s', async (_name, texts) => {
+  const changes = texts.map((allergies) => ({ allergies }));
+
+  await openConflicts(buildMergedEntry('person', changes, { fields: { allergies: 'Nuts' } }));
+
+  expect(screen.getAllByRole('radio')).toHaveLength(2);
 });

@@ -6,6 +6,7 @@ import { buildUpdate } from './duplicatePeople';
 import { combineEdits } from './edits';
 import { listEntries } from './entries';
 import { replaceFormerIds } from './formerIds';
+import { joinTexts, toComparable } from './freeTexts';
 import { KINDS } from './kinds';
 import { uniteLists } from './kinds/person';
 import { mergeCheckups } from './mergeCheckups';
@@ -13,22 +14,6 @@ import { getPlanStatus } from './plans';
 import { LISTED_KINDS } from './sections';
 import { getLatestDate } from '../../utils/calendar';
 import { sortByKey } from '../../utils/sortByKey';
-import { normalizeText } from '../normalizeText';
-
-/** "2,5 ML" equals "2.5ml". */
-const toComparable = (text) =>
-  normalizeText(text ?? '')
-    .replace(/,/g, '.')
-    .replace(/\s/g, '');
-
-/** Returns both texts, unless one already lists everything in the other. */
-function joinTexts(first, second) {
-  const listItems = (text) => (text ?? '').split(/[;\n]|,(?!\d)/).map(toComparable);
-  const isContained = (part, whole) =>
-    listItems(part).every((item) => item === '' || listItems(whole).includes(item));
-  if (isContained(second, first)) return first;
-  return isContained(first, second) ? second : `${first}\n${second}`;
-}
 
 /** Returns `[keptItem, duplicateItem]` for each match. No item is in two matches. */
 function matchItems(keptItems, duplicateItems, isMatch) {

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { getOrigin, getSortTime, joinFields, readFields, splitValue } from './fields';
+import { joinTexts } from './freeTexts';
 import { KINDS } from './kinds';
 import { mergeFields, uniteIds } from './mergeFields';
 import { sortNewestFirst } from './versions';
@@ -82,6 +83,29 @@ export function reviseVersions(openedVersions, value, author) {
   return buildSuccessor(versions, { value, fields, changedFields, openDisputes: disputes }, author);
 }
 
+/** The option index that keeps the texts of all options. */
+export const JOINED_OPTION_INDEX = -1;
+
+// Free texts to which each phone may have added something true.
+const JOINABLE_FIELD_NAMES = ['allergies', 'notes', 'privateNote'];
+
+/** Whether JOINED_OPTION_INDEX settles `dispute` with a valid text that none of its options has. */
+export function isJoinable(kind, { fieldNames: [name, ...otherNames], options }) {
+  if (otherNames.length > 0 || !JOINABLE_FIELD_NAMES.includes(name)) return false;
+  const texts = options.map(({ value }) => value[name]);
+  const joinedText = texts.reduce(joinTexts);
+  return (
+    !texts.includes(joinedText) &&
+    KINDS[kind].schema.safeParse({ ...options[0].value, [name]: joinedText }).success
+  );
+}
+
+function listChosenFields({ names: [name], options }, optionIndex) {
+  if (optionIndex !== JOINED_OPTION_INDEX) return [...(options[optionIndex]?.fields ?? [])];
+  const texts = options.map(({ fields }) => fields.get(name).part[name]);
+  return [[name, { part: { [name]: texts.reduce(joinTexts) } }]];
+}
+
 /**
  * A chosen value counts as a new edit that follows all of its dispute's options, so opposite
  * choices on two phones are a dispute again.
@@ -93,9 +117,9 @@ export function resolveDisputes(openedVersions, optionIndexes, author) {
   const versions = sortNewestFirst(openedVersions);
   const rules = KINDS[versions[0].kind];
   const { fields, disputes } = mergeFields(versions);
-  const chosenFields = disputes.flatMap(({ options }, index) => [
-    ...(options[optionIndexes[index]]?.fields ?? []),
-  ]);
+  const chosenFields = disputes.flatMap((dispute, index) =>
+    listChosenFields(dispute, optionIndexes[index]),
+  );
   const value = joinFields(new Map([...fields, ...chosenFields]), rules);
   if (!rules.schema.safeParse(value).success) {
     throw new AppError('record_choice_invalid', `optionIndexes=${optionIndexes} fail the schema`);
