@@ -1,4 +1,5 @@
 import { listPossibleValues, listAlternatives } from './alternatives';
+import { listCheckups } from './checkups';
 import { listEntries } from './entries';
 import { describeValidity } from './plans';
 import { renderPrintPage } from './printLayout';
@@ -26,7 +27,8 @@ function buildVaccinationTable(vaccinations, { t, formatters, today }) {
   const describeDose = ({ date, dose }) => joinLabels(formatDate(date), dose);
 
   function describeEarlierDoses({ doses }) {
-    const dates = doses.map(({ value }) => formatDate(value.date));
+    // Two entries of one date are one dose, which two phones or merged people both recorded.
+    const dates = [...new Set(doses.map(({ value }) => formatDate(value.date)))];
     const omittedCount = dates.length - 1 - MAX_EARLIER_DOSE_COUNT;
     const listedDates = dates.slice(1, 1 + MAX_EARLIER_DOSE_COUNT);
     return (omittedCount > 0 ? [...listedDates, `+${omittedCount}`] : listedDates).join(', ');
@@ -50,6 +52,15 @@ function buildVaccinationTable(vaccinations, { t, formatters, today }) {
     ],
     rows: listSeriesAlternatives(vaccinations).map(buildCells),
   };
+}
+
+function buildCheckupSections(entries, person, { t, formatters, today }) {
+  const items = listCheckups(entries, person, today)
+    .filter(({ status }) => status === 'done')
+    .map(({ name, entry: { value } }) =>
+      value.date ? `${name} (${formatters.formatPattern(value.date, 'P')})` : name,
+    );
+  return items.length > 0 ? [{ heading: t('checkups.title'), items }] : [];
 }
 
 export function renderPersonPage(
@@ -88,6 +99,7 @@ export function renderSummaryPage(entries, person, context) {
       items,
       ...buildVaccinationTable(vaccinations, context),
     },
+    ...buildCheckupSections(entries, person, context),
   ];
   return renderPersonPage(person, { overline: t('record.print.summary'), sections }, context);
 }

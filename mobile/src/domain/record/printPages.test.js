@@ -141,6 +141,24 @@ describe('the summary', () => {
     expect(text).toContain(`Next due|${laterVaccine}|05/06/2021|01/05/2021|–|Created`);
   });
 
+  it('lists a dose that was entered twice once', () => {
+    const doses = ['2020-03-02', '2020-03-02', '2019-01-07', '2019-01-07'].map((date) =>
+      buildEntry('vaccination', { date, dose: null, nextDue: null }),
+    );
+
+    expect(renderSummaryText(...doses)).toContain('|02/03/2020|07/01/2019|');
+  });
+
+  it('lists the check-ups that are done, in their order', () => {
+    const checkups = [
+      { name: 'U7', date: '2019-04-02' },
+      { name: 'U6', date: null },
+      { name: 'U5', isDismissed: true },
+    ].map((fields) => buildEntry('checkup', { ...fields, personId: person.id }));
+
+    expect(renderSummaryText(...checkups)).toContain('|Check-ups|U6, U7 (02/04/2019)|');
+  });
+
   it('counts the earlier doses that it does not list', () => {
     const doses = [2020, 2021, 2022, 2023, 2024, 2025].map((year) =>
       buildEntry('vaccination', { date: `${year}-10-01` }),

@@ -8,7 +8,7 @@ import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
 import { includesWord, listSpellings } from '../textSearch';
 import { KINDS } from './kinds';
 
-const SEARCHED_KINDS = ['person', ...LISTED_KINDS];
+const SEARCHED_KINDS = ['person', ...LISTED_KINDS, 'checkup'];
 const DATE_FIELD_NAMES = ['date', 'nextDue', 'validFrom', 'validTo'];
 const FORMATTERS = Object.keys(resources).map((language) => createFormatters(language));
 
@@ -17,7 +17,7 @@ const searchTexts = new WeakMap();
 const dateTexts = new Map();
 
 const SECTION_TEXTS = new Map(
-  SECTIONS.map((section) => {
+  [...SECTIONS, 'checkup'].map((section) => {
     const labels = Object.values(resources)
       .map(({ translation }) => translation.record.sections[section])
       .flatMap(({ title, one }) => [title, one]);
@@ -88,7 +88,7 @@ export async function searchEntries(entries, query) {
     return words.every((spellings) => includesWord(text, spellings));
   }
 
-  const candidates = listEntries(entries, SEARCHED_KINDS);
+  const candidates = listEntries(entries, SEARCHED_KINDS).filter(({ value }) => !value.isDismissed);
   const matchFlags = await mapWithoutBlocking(candidates, isMatch);
   const matches = candidates.filter((_entry, index) => matchFlags[index]);
   return SEARCHED_KINDS.flatMap((kind) =>

@@ -1,5 +1,5 @@
 import { searchEntries } from './search';
-import { buildEntries, buildEntry } from '../../../test/factories/record';
+import { buildAttachment, buildEntries, buildEntry } from '../../../test/factories/record';
 
 it.each([
   ['Röntgen Knie', 'RONTGEN'],
@@ -81,4 +81,17 @@ describe('by kind and date', () => {
 
     expect(await searchEntries(entries, query)).toEqual([entriesByName[name]]);
   });
+});
+
+it.each(['u7', 'check-up', 'booklet'])('finds a check-up that is done by "%s"', async (query) => {
+  const attachments = [buildAttachment({ name: 'Booklet.pdf' })];
+  const checkup = buildEntry('checkup', { name: 'U7', attachments });
+
+  expect(await searchEntries(buildEntries([checkup]), query)).toEqual([checkup]);
+});
+
+it('finds no dismissed check-up', async () => {
+  const checkup = buildEntry('checkup', { name: 'U7', isDismissed: true });
+
+  expect(await searchEntries(buildEntries([checkup]), 'u7')).toEqual([]);
 });

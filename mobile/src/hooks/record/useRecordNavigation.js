@@ -9,8 +9,9 @@ export const getEditorRouteName = (section) =>
 export function useRecordNavigation() {
   const { navigate, push } = useNavigation();
 
-  function openEntry({ kind, id }) {
+  function openEntry({ kind, id, value }) {
     if (kind === 'person') push('Person', { personId: id });
+    else if (kind === 'checkup') push('Checkups', { personId: value.personId });
     else if (kind === 'reminder') navigate('Reminders');
     else push('Entry', { kind, entryId: id });
   }

@@ -1,3 +1,4 @@
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
@@ -20,6 +21,26 @@ function PersonResultRow({ entry, onPress }) {
       subtitle={joinLabels(
         describeAlternatives(entry, ({ relation }) => t(`record.relations.${relation}`), t),
         describeAlternatives(entry, ({ allergies }) => allergies, t),
+      )}
+      onPress={onPress}
+    />
+  );
+}
+
+function CheckupResultRow({ entry: { value }, onPress }) {
+  const { t } = useTranslation();
+  const { formatPattern } = useFormatters();
+  const personName = usePersonName(value.personId);
+  return (
+    <ListRow
+      isClamped
+      icon={Stethoscope}
+      tone="info"
+      title={t('checkups.name', { name: value.name })}
+      subtitle={joinLabels(
+        personName,
+        t('checkups.status.done'),
+        value.date && formatPattern(value.date, 'P'),
       )}
       onPress={onPress}
     />
@@ -53,8 +74,10 @@ function EntryResultRow({ entry, onPress }) {
   );
 }
 
+const RESULT_ROWS = { person: PersonResultRow, checkup: CheckupResultRow };
+
 export function SearchResultRow({ entry }) {
   const { openEntry } = useRecordNavigation();
-  const ResultRow = entry.kind === 'person' ? PersonResultRow : EntryResultRow;
+  const ResultRow = RESULT_ROWS[entry.kind] ?? EntryResultRow;
   return <ResultRow entry={entry} onPress={() => openEntry(entry)} />;
 }

@@ -4,7 +4,7 @@ import { PERSONAL_ENTRY } from './common';
 import { getEarliestDate } from '../../../utils/calendar';
 import { CHECKUP_NAMES } from '../checkupPeriods';
 import { attachmentsSchema, entryIdSchema, optionalDateSchema } from '../fieldSchemas';
-import { createFieldDescribers } from '../fieldTexts';
+import { createFieldDescribers, listFileNames } from '../fieldTexts';
 
 /** The id is derived, so that two phones that record the same check-up create one entry. */
 export const getCheckupId = (personId, name) => `checkup-${personId}-${name}`;
@@ -32,6 +32,7 @@ export const checkupKind = {
   isLoadedFirst: true,
   listFields: ['attachments'],
   fieldCombiners: { isDismissed: (flags) => flags.every(Boolean), date: combineDates },
+  listSearchTexts: (value) => [value.name, ...listFileNames(value)],
   getName: ({ name }) => name,
   getDate: ({ date }) => date,
   describeFields(value, context) {

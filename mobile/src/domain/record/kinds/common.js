@@ -20,7 +20,7 @@
  * @property {(value: object) => string[]} listPartIds Parts on which other entries can depend.
  * @property {(value: object, deletedIds: Set<string>) => object | null} applyDeletions The value
  *   without what depends on the deleted entries and parts, or null if all of it does.
- * @property {(value: object) => (string | null)[]} listSearchTexts Search covers people and the kinds with a section.
+ * @property {(value: object) => (string | null)[]} listSearchTexts Search covers people, check-ups and the kinds with a section.
  * @property {string[]} sections The lists of a person that show it.
  * @property {(value: object) => string} [getSection] Needed with more than one section.
  * @property {(value: object) => string | null} getName
