@@ -2,9 +2,11 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
 import { PrivateLabel } from './PrivateLabel';
+import { UnsavedDetailsNotice } from './UnsavedDetailsNotice';
 import { formatIban } from '../../domain/invoices/iban';
 import { isToPay } from '../../domain/invoices/invoices';
 import { describeAlternatives } from '../../domain/record/alternatives';
+import { useUnsavedInvoiceInput } from '../../hooks/invoices/useUnsavedInvoiceInput';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CardList } from '../Card';
 import { DetailRow } from '../DetailRow';
@@ -12,9 +14,10 @@ import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 
 /** The details of the entry `invoice` that the headline and the payment do not show. */
-export function InvoiceDetailsSection({ invoice, onEdit }) {
+export function InvoiceDetailsSection({ invoiceId, invoice, onEdit }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const unsavedInput = useUnsavedInvoiceInput(invoiceId);
 
   function listRows() {
     const transferFormats = {
@@ -43,6 +46,7 @@ export function InvoiceDetailsSection({ invoice, onEdit }) {
       title={t('invoices.details.title')}
       accessory={<PrivateLabel>{t('invoices.details.private')}</PrivateLabel>}
     >
+      <UnsavedDetailsNotice input={unsavedInput} onContinue={onEdit} />
       <CardList>
         {rows.map(({ name, text }) => (
           <DetailRow key={name} label={t(`invoices.fields.${name}`)} value={text} />

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useRef, useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DuplicateInvoiceNotice } from './DuplicateInvoiceNotice';
@@ -17,9 +19,9 @@ import { formatIban } from '../../domain/invoices/iban';
 import { filterProviders, listProviders } from '../../domain/invoices/suggestions';
 import { useInvoices } from '../../hooks/invoices/useInvoices';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useFormGuard } from '../../hooks/useFormGuard';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useToday } from '../../hooks/useToday';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { addCalendarDays } from '../../utils/calendar';
 import { Button } from '../Button';
 import { ErrorNotice } from '../ErrorNotice';
@@ -27,11 +29,14 @@ import { FieldFrame } from '../form/FieldFrame';
 import { useSchemaForm } from '../form/useSchemaForm';
 import { Headline } from '../Headline';
 import { Column } from '../layout';
+import { Notice } from '../Notice';
 import { SuggestionChips } from '../record/SuggestionChips';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { Section } from '../Section';
 
+// Storing the input of a submission's draft renders its screens, so it waits for a pause in typing.
+const INPUT_SAVE_DELAY_MS = 300;
 const PAYMENT_TERM_DAY_COUNTS = [14, 30];
 const NAME_INPUT_PROPS = { autoComplete: 'off', autoCorrect: false, autoCapitalize: 'words' };
 
@@ -177,11 +182,33 @@ function DuplicateWarning({ form, invoiceId }) {
   return data ? <DuplicateInvoiceNotice invoiceId={invoiceId} value={data} /> : null;
 }
 
+/** Stores the input that differs from `openedInput`. A keystroke renders only this component. */
+function InputPersistence({ form, openedInput, unsavedInput, saveInput }) {
+  const values = useSelector(form.store, (state) => state.values);
+  const input = pickChangedFields(values, openedInput);
+  const isStored = isEqual(input, unsavedInput);
+  const saveCurrentInput = useEffectEvent(() => saveInput(input));
+  useEffect(() => {
+    if (isStored) return undefined;
+    const timeoutId = setTimeout(saveCurrentInput, INPUT_SAVE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [values, isStored]);
+  return null;
+}
+
 /**
  * The form for an invoice's private details. It keeps `value` as it was on opening, and passes only
- * the fields that the user changed to `saveChanges`. `children` precede the fields.
+ * the fields that the user changed to `saveChanges`. Until then `saveInput(input)` stores their
+ * text, which returns as `unsavedInput` after a kill. `children` precede the fields.
  */
-export function InvoiceFormScreen({ invoiceId, value, saveChanges, children }) {
+export function InvoiceFormScreen({
+  invoiceId,
+  value,
+  unsavedInput,
+  saveInput,
+  saveChanges,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
@@ -189,10 +216,24 @@ export function InvoiceFormScreen({ invoiceId, value, saveChanges, children }) {
   const providers = useMemo(() => listProviders(invoices), [invoices]);
   const notificationRequest = useNotificationPermission().request;
   const [openedValue] = useState(value);
-  const [defaultValues] = useState(() => toFormValues(value, formatters));
+  const [openedInput] = useState(() => toFormValues(value, formatters));
+  const [defaultValues] = useState({ ...openedInput, ...unsavedInput });
   const form = useSchemaForm({ schema: detailsFormSchema, defaultValues, onSubmit: saveFields });
-  const disableGuard = useFormGuard(form);
-  const save = useMutation({ mutationFn: (changes) => saveChanges(changes) });
+  const isChanged = useSelector(form.store, ({ values }) => !isEqual(values, openedInput));
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  const disableGuard = useUnsavedChangesGuard(isChanged, { onDiscard: discardInput });
+  const save = useMutation({
+    async mutationFn(changes) {
+      await saveChanges(changes);
+      await saveInput({});
+    },
+  });
+  const isSubmitted = save.isPending || save.isSuccess;
+
+  function discardInput() {
+    setIsDiscarded(true);
+    saveInput({});
+  }
 
   function saveFields(fields) {
     const changes = pickChangedFields(fields, openedValue);
@@ -208,13 +249,29 @@ export function InvoiceFormScreen({ invoiceId, value, saveChanges, children }) {
   const footer = (
     <>
       <ErrorNotice error={save.error} />
-      <form.SubmitButton label={t('common.save')} isBusy={save.isPending || save.isSuccess} />
+      <form.SubmitButton label={t('common.save')} isBusy={isSubmitted} />
     </>
   );
   return (
     <form.AppForm>
+      {!isSubmitted && !isDiscarded && (
+        <InputPersistence
+          form={form}
+          openedInput={openedInput}
+          unsavedInput={unsavedInput}
+          saveInput={saveInput}
+        />
+      )}
       <Screen header={<ScreenHeader navigationType="close" />} footer={footer}>
         <Headline title={t('invoices.details.title')} subtitle={t('invoices.form.privacy')} />
+        {!isEqual(defaultValues, openedInput) && (
+          <Notice
+            tone="info"
+            icon={RotateCcw}
+            title={t('record.draft.restoredTitle')}
+            message={t('record.draft.restoredMessage')}
+          />
+        )}
         {children}
         <InvoiceFields form={form} providers={providers} />
         <Section title={t('invoices.payment.title')}>

@@ -9,6 +9,7 @@ import { BLANK_INVOICE, isKept } from '../invoices/invoices';
  * @property {object} details The fields of an invoice entry that the user has set or cleared.
  * @property {Record<string, import('../invoices/giroCode').PaymentCode>} paymentCodes By file id.
  * @property {string | null} submissionId Set if the draft must be sent under a known id.
+ * @property {object} detailsInput The unsaved text of the details form, by field.
  * @property {string | null} invoiceId Set if the draft continues a kept or rejected submission.
  * @property {string | null} replacesId
  * @property {string[] | null} keptFileIds The pages that the kept invoice had when it was opened.
@@ -23,6 +24,7 @@ export const EMPTY_DRAFT = {
   details: {},
   paymentCodes: {},
   submissionId: null,
+  detailsInput: {},
   invoiceId: null,
   replacesId: null,
   keptFileIds: null,

@@ -31,6 +31,7 @@ export function useDraftInvoice() {
   return {
     invoiceId: draft.invoiceId,
     value: { ...savedValue, ...getDraftDetails(draft, savedValue) },
+    unsavedInput: draft.detailsInput,
     isScanned: !isEqual(getScannedDetails(draft, savedValue), {}),
     hasDifferentCodes: otherCodes.some((code) => !isEqual(code, firstCode)),
   };

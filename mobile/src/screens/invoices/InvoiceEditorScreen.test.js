@@ -5,7 +5,7 @@ import { fillFields, pressButton } from '../../../test/accessActions';
 import { SAMPLE_PAYMENT } from '../../../test/factories/giroCode';
 import { addInvoice, getInvoice } from '../../../test/factories/invoices';
 import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
-import { launchSignedInServices } from '../../../test/launchServices';
+import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { pickDateOrTime } from '../../../test/pickDateOrTime';
 import { PREVIOUS_ROUTE, renderScreen } from '../../../test/renderScreen';
 
@@ -103,4 +103,41 @@ it('asks for the notification permission when a due date is saved', async () => 
   await saveForm();
 
   await waitFor(() => expect(notifications.permission.granted).toBe(true));
+});
+
+describe('after a kill with unsaved input', () => {
+  const listDrafts = () => services.recordDrafts.store.getState().drafts;
+  const waitForStoredInput = () =>
+    waitFor(() => expect(listDrafts()[0]?.values.iban).toBe('DE89 37'));
+
+  beforeEach(async () => {
+    await renderEditor();
+    await fillFields(user, { Amount: '184,2', IBAN: 'DE89 37' });
+    await waitForStoredInput();
+    screen.unmount();
+    services = await restartServices(services);
+  });
+
+  it('restores an incomplete value', async () => {
+    await renderEditor();
+
+    expect(screen.getByLabelText('IBAN')).toHaveDisplayValue('DE89 37');
+  });
+
+  it('saves the input beside a change that arrived meanwhile', async () => {
+    await addInvoice(services, { paidDate: '2020-03-02' }, invoiceId);
+    await renderEditor();
+    fireEvent.changeText(screen.getByLabelText('IBAN'), '');
+
+    expect(await saveForm()).toMatchObject({ amountCents: 18420, paidDate: '2020-03-02' });
+  });
+
+  it('forgets the input once it is discarded', async () => {
+    await renderEditor();
+
+    await pressButton(user, 'Close');
+    await pressButton(user, 'Discard');
+
+    await waitFor(() => expect(listDrafts()).toEqual([]));
+  });
 });

@@ -32,14 +32,14 @@ import { useRecordViews } from '../../hooks/record/useRecordViews';
 import { useServices } from '../../hooks/useServices';
 import { joinLabels } from '../../utils/joinLabels';
 
-/** Links to the editors that were open when the app was closed. */
+/** Links to the editors that were open when the app was closed. An invoice has its own link. */
 function DraftNotices() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { drafts } = useStore(useServices().recordDrafts.store);
   const peopleById = useRecordStore((state) => state.entries.person);
   return drafts
-    .filter((draft) => draft.isChanged)
+    .filter(({ isChanged, section }) => isChanged && section !== 'invoice')
     .map(({ id, route, section, values }) => (
       <Notice
         key={id}

@@ -8,6 +8,7 @@ import { DatePickerDialog } from '../../components/form/DatePickerDialog';
 import { DuplicateInvoiceNotice } from '../../components/invoices/DuplicateInvoiceNotice';
 import { PersonChips } from '../../components/invoices/PersonChips';
 import { PrivateLabel } from '../../components/invoices/PrivateLabel';
+import { UnsavedDetailsNotice } from '../../components/invoices/UnsavedDetailsNotice';
 import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -99,14 +100,19 @@ function DueDateRow({ value: { dueDate, invoiceDate }, onChange }) {
 /** The draft's private details on the review screen. */
 export function DraftDetails() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { submissionDraft } = useServices();
   const today = useToday();
-  const { invoiceId, value, isScanned, hasDifferentCodes } = useDraftInvoice();
+  const { invoiceId, value, unsavedInput, isScanned, hasDifferentCodes } = useDraftInvoice();
   const { mutate: setDetails } = useMutationWithErrorToast(submissionDraft.setDetails);
   const isPaid = value.paidDate !== null;
   return (
     <>
       <DuplicateInvoiceNotice invoiceId={invoiceId} value={value} isRevealed />
+      <UnsavedDetailsNotice
+        input={unsavedInput}
+        onContinue={() => navigation.navigate('SubmitDetails')}
+      />
       {hasDifferentCodes && (
         <Notice tone="warning" icon={QrCode} message={t('invoices.details.differentCodes')} />
       )}

@@ -129,7 +129,9 @@ function SubmissionDetail({ row, onRefresh, onEdit }) {
         </PaymentSection>
       )}
       <SharesCard row={row} />
-      {hasDetails && <InvoiceDetailsSection invoice={invoice} onEdit={onEdit} />}
+      {hasDetails && (
+        <InvoiceDetailsSection invoiceId={row.invoiceId} invoice={invoice} onEdit={onEdit} />
+      )}
       <PagesSection row={row} />
       {row.note ? (
         <CardList>

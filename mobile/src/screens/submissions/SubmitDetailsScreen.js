@@ -4,11 +4,13 @@ import { useServices } from '../../hooks/useServices';
 
 export function SubmitDetailsScreen() {
   const { submissionDraft } = useServices();
-  const { invoiceId, value } = useDraftInvoice();
+  const { invoiceId, value, unsavedInput } = useDraftInvoice();
   return (
     <InvoiceFormScreen
       invoiceId={invoiceId}
       value={value}
+      unsavedInput={unsavedInput}
+      saveInput={submissionDraft.setDetailsInput}
       saveChanges={submissionDraft.setDetails}
     />
   );

@@ -180,6 +180,11 @@ export function createDraftService({
     setNote: (note) => updateDraft(() => ({ note })),
     setDetails: (changes) =>
       updateDraft(({ details }) => ({ details: { ...details, ...changes } })),
+    // The input is only a precaution, so its failure does not block the form.
+    setDetailsInput: (detailsInput) =>
+      updateDraft(() => ({ detailsInput })).catch((error) =>
+        crashReporter.recordError('record_draft', error),
+      ),
     addFile,
     removeFile: (fileId) => updateFiles((files) => files.filter((file) => file.id !== fileId)),
     moveFile: ({ fileId, toIndex }) => updateFiles((files) => moveFile(files, fileId, toIndex)),
