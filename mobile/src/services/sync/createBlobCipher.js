@@ -33,7 +33,7 @@ async function deriveKey(syncKey, kdfParameters) {
   return { key: base64.encode(key), kdfParameters };
 }
 
-/** The sync key and the blob's encryption, as docs/security.md describes them. */
+/** The sync key and the blob's encryption, as docs/sync.md describes them. */
 export function createBlobCipher({ crypto }) {
   const generateSyncKey = async () =>
     encodeSyncKey(await crypto.getRandomBytes(SYNC_KEY_BYTE_COUNT));
