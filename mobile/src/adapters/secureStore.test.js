@@ -20,10 +20,13 @@ it.each(['deviceKey', 'pinHash', 'pinAttempts', 'syncKey'])(
   },
 );
 
-it.each(['refreshToken', 'revocationQueue'])('stores %s for this device only', async (secret) => {
-  await secureStore.setItem(SECRET_NAMES[secret], 'value');
+it.each(['refreshToken', 'revocationQueue', 'deviceId'])(
+  'stores %s for this device only',
+  async (secret) => {
+    await secureStore.setItem(SECRET_NAMES[secret], 'value');
 
-  expect(setItemAsync).toHaveBeenLastCalledWith(SECRET_NAMES[secret], 'value', {
-    keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
-  });
-});
+    expect(setItemAsync).toHaveBeenLastCalledWith(SECRET_NAMES[secret], 'value', {
+      keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
+    });
+  },
+);

@@ -6,6 +6,8 @@ export const SECRET_NAMES = {
   legacyRefreshToken: 'tilia.refreshToken',
   /** The refresh tokens of sessions that have ended on the phone but not yet on the server. */
   revocationQueue: 'tilia.revocationQueue',
+  /** Marks the doses that this phone recorded. It is here so that no backup copies it. */
+  deviceId: 'tilia.deviceId',
   pinHash: 'tilia.pinHash',
   pinAttempts: 'tilia.pinAttempts',
   syncKey: 'tilia.syncKey',

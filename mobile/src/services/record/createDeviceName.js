@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
+import { SECRET_NAMES } from '../../constants/secretNames';
 import { truncateDeviceName } from '../../domain/record/deviceName';
 import { toVersionId } from '../../domain/record/versionIds';
 
 const NAME_ROW = { collection: 'device', id: 'name' };
-const ID_ROW = { collection: 'device', id: 'id' };
 
 /**
  * The `name` that labels this phone's edits and marks, and the random `id` that tells its marks from
@@ -18,7 +18,7 @@ export function createDeviceName({ crypto, storage, systemSettings }) {
 
   async function load() {
     const name = await storage.readRow(NAME_ROW.collection, NAME_ROW.id);
-    const id = await storage.readRow(ID_ROW.collection, ID_ROW.id);
+    const id = await storage.secrets.getItem(SECRET_NAMES.deviceId);
     store.setState({ ...(name && { name }), ...(id && { id }) });
   }
 
@@ -27,13 +27,13 @@ export function createDeviceName({ crypto, storage, systemSettings }) {
     store.setState({ name });
   }
 
-  /** The first mark creates the id, so that a launch writes no row. */
+  /** The first mark creates the id. */
   async function getOrCreateId() {
     if (store.getState().id === null) {
       const id = toVersionId(crypto.createUuid());
       store.setState({ id });
       try {
-        await storage.commit({ puts: [{ ...ID_ROW, value: id }] });
+        await storage.secrets.setItem(SECRET_NAMES.deviceId, id);
       } catch (error) {
         store.setState({ id: null });
         throw error;
