@@ -157,6 +157,7 @@ test('profile and help', async ({ page, captureScreen, createPolicyholder }) => 
   await captureSubscreen('profile.privacy.title', 'profile-privacy');
   await captureSubscreen('help.support.link', 'help-support');
   await pressRow(page, 'profile.deleteData.label');
+  await page.getByRole('checkbox').click();
   await captureScreen(page, 'profile-delete-data');
   await pressButton(page, 'common.cancel');
   await captureScreen(page, 'profile-account');

@@ -27,8 +27,6 @@ test('account deletion', async ({ page, createPolicyholder, captureScreen }) => 
 
 test('legal pages and the public deletion page', async ({ page, endpoints, captureScreen }) => {
   await page.goto('/');
-  await expectText(page, 'profile.legal.title');
-  await captureScreen(page, 'legal-welcome');
   await pressButton(page, 'profile.legal.title');
   await captureScreen(page, 'legal-overview');
   await pressRow(page, 'profile.legal.licenses');

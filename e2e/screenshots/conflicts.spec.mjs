@@ -9,7 +9,7 @@ import {
 } from '../support/record.mjs';
 import { translate } from '../support/translate.mjs';
 
-test('conflicts in the record', async ({ page, createPolicyholder }) => {
+test('conflicts and pending downloads', async ({ page, createPolicyholder }) => {
   await page.clock.setSystemTime(SAMPLE_TIME);
   await signInWithSampleRecord(page, await createPolicyholder(), { isMidSync: true });
   await captureScreen(page, 'conflict-home');
@@ -32,6 +32,13 @@ test('conflicts in the record', async ({ page, createPolicyholder }) => {
   await openSection(page, 'plan');
   await pressButtonContaining(page, 'Budesonide');
   await captureScreen(page, 'conflict-plan');
+  await pressButton(page, 'common.back');
+  await pressButton(page, 'common.back');
+
+  await openSection(page, 'xray');
+  await captureScreen(page, 'record-list-pending-files');
+  await pressButtonContaining(page, 'Left wrist');
+  await captureScreen(page, 'record-detail-pending-file');
   await pressButton(page, 'common.back');
   await pressButton(page, 'common.back');
 

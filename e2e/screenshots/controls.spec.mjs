@@ -1,10 +1,10 @@
-import { pressRow, signIn } from '../support/app.mjs';
-import { openTab, pressButton } from '../support/controls.mjs';
+import { signIn } from '../support/app.mjs';
+import { openTab } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { LONG_FILE_NAME, LONG_REJECT_REASON } from '../support/longTexts.mjs';
 import { addFiles, draftPdf } from '../support/submissions.mjs';
 
-test('captures toasts, long texts and scrolled screens', async ({
+test('a toast and long texts', async ({
   page,
   backoffice,
   createPolicyholder,
@@ -19,16 +19,8 @@ test('captures toasts, long texts and scrolled screens', async ({
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'controls-toast');
 
-  await openTab(page, 'Profile');
-  await expect(page.getByRole('alert')).toHaveCount(0);
-  await pressRow(page, 'profile.deleteData.label');
-  await page.getByRole('checkbox').click();
-  await captureScreen(page, 'controls-erasure');
-
-  await pressButton(page, 'common.cancel');
-  await captureScreen(page, 'controls-scrolled-tab');
-
   await openTab(page, 'Home');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await draftPdf(page, await files.createInvoicePdf({ name: LONG_FILE_NAME }));
   await addFiles(page, 'media.attachPdf', await files.createProtectedPdf());
   await expect(page.getByRole('alert')).toBeInViewport();

@@ -14,6 +14,7 @@ test('a family', async ({ page, context, createSeededPolicyholder, captureScreen
   await setNotificationPermission(page, 'granted');
   await signInWithSampleRecord(page, await createSeededPolicyholder());
   await expect(page.getByRole('tab', { name: /\d/ })).toBeVisible();
+  await expectText(page, 'common.todos.title');
   await captureScreen(page, 'home-default');
 
   await context.setOffline(true);

@@ -33,7 +33,6 @@ test.beforeEach(({ page }) => page.clock.setSystemTime(SAMPLE_TIME));
 
 test('appointments', async ({ page, createPolicyholder }) => {
   await signIn(page, await createPolicyholder());
-  await captureScreen(page, 'reminders-home-empty');
   await pressButton(page, 'reminders.all');
   await captureScreen(page, 'reminders-list-empty');
   await pressButton(page, 'reminders.add');
