@@ -82,7 +82,7 @@ test('invoices and costs', async ({ page, createSeededPolicyholder }) => {
   await signInWithSampleRecord(page, policyholder);
   await openTab(page, 'Submissions');
   await selectFilter(page, 'toPay');
-  await pressRow(page, 'submissions.statuses.received');
+  await pressRow(page, 'submissions.statuses.reimbursed');
   await capturePages(page, 'submission');
   await goBack(page);
 

@@ -13,6 +13,9 @@ const LINK_FRAME = {
 };
 const PILL_FRAME = { minHeight: '$target', borderRadius: '$round', paddingVertical: '$sm' };
 
+// In a row, a label wider than the row wraps.
+const TOUCHABLE_STYLE = { maxWidth: '100%' };
+
 const VARIANTS = {
   primary: { color: '$background', backgroundColor: '$text' },
   /** Only for a binding action: send, consent, redeem. */
@@ -26,10 +29,24 @@ const VARIANTS = {
 };
 
 /** While `isBusy`, the button shows progress and ignores presses. */
-export function Button({ label, icon, variant = 'primary', isBusy = false, onPress, ...props }) {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isBusy = false,
+  style,
+  onPress,
+  ...props
+}) {
   const { color, ...frameProps } = VARIANTS[variant];
   return (
-    <Touchable label={label} aria-busy={isBusy} onPress={isBusy ? undefined : onPress} {...props}>
+    <Touchable
+      label={label}
+      aria-busy={isBusy}
+      style={[TOUCHABLE_STYLE, style]}
+      onPress={isBusy ? undefined : onPress}
+      {...props}
+    >
       <Row
         justifyContent="center"
         gap="$sm"

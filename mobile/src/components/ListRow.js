@@ -5,14 +5,15 @@ import { IconTile } from './IconTile';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 
 /**
- * A row of a card. It starts with `icon` in a tile or with any `leading` element. `badge` follows
- * the text, or stands below it in a compact layout or with `isBadgeBelow`. `trailing` replaces a
- * pressable row's chevron, and `trailing={null}` removes it. `isClamped` limits the lines of
- * text that people wrote and a detail screen shows whole; `note` is never cut. Remaining
- * props go to the `Touchable`.
+ * A row of a card. It starts with `icon` in a tile or with any `leading` element; large text omits
+ * `icon` and puts `leading` above the title. `badge` follows the text, or stands below it in a
+ * compact layout or with `isBadgeBelow`. `trailing` replaces a pressable row's chevron, and
+ * `trailing={null}` removes it. `isClamped` limits the lines of text that people wrote and a detail
+ * screen shows whole; `note` is never cut. Remaining props go to the `Touchable`.
  */
 export function ListRow({
   icon,
@@ -30,14 +31,16 @@ export function ListRow({
   ...props
 }) {
   const isCompact = useIsCompactLayout();
+  const hasLargeText = useHasLargeText();
   const isStacked = isCompact || isBadgeBelow;
   const maxLineCount = isCompact ? 3 : 2;
   const numberOfLines = isClamped ? maxLineCount : undefined;
   const hasChevron = onPress && trailing === undefined;
   const content = (
     <Row gap="$md" minHeight={62} paddingVertical={10}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!hasLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <Column flex={1}>
+        {hasLargeText && leading ? <Row marginBottom="$xs">{leading}</Row> : null}
         <Text variant="bodyStrong" numberOfLines={numberOfLines} {...titleProps}>
           {title}
         </Text>

@@ -66,9 +66,11 @@ function TodayAgenda({ items, maxRowCount, onOpenAll }) {
             columnGap="$md"
           >
             {summary !== '' && (
-              <Touchable onPress={onOpenAll}>
+              <Touchable style={{ flexShrink: 1 }} onPress={onOpenAll}>
                 <Row minHeight="$target">
-                  <Text variant={omittedCount > 0 ? 'captionStrong' : 'caption'}>{summary}</Text>
+                  <Text variant={omittedCount > 0 ? 'captionStrong' : 'caption'} flexShrink={1}>
+                    {summary}
+                  </Text>
                 </Row>
               </Touchable>
             )}

@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { SUBMISSION_FILTERS } from '../../domain/submissions/filters';
 import { sumAmounts, sumPendingCents } from '../../domain/submissions/totals';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { joinLabels } from '../../utils/joinLabels';
 
 /** Formats a result of `sumAmounts`. Returns null if none of its invoices has an amount. */
@@ -36,12 +37,19 @@ export function SubmissionTotals({ rows, onSelectFilter }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const formatSum = useSumFormatter();
+  const hasLargeText = useHasLargeText();
   const toPay = sumAmounts(rows.filter(SUBMISSION_FILTERS.toPay));
   const pendingCents = sumPendingCents(rows);
   if (toPay.count === 0 && !pendingCents) return null;
   return (
     <Card paddingVertical={10}>
-      <Row alignItems="stretch" flexWrap="wrap" columnGap="$card" rowGap="$sm">
+      <Row
+        flexDirection={hasLargeText ? 'column' : 'row'}
+        alignItems="stretch"
+        flexWrap={hasLargeText ? 'nowrap' : 'wrap'}
+        columnGap="$card"
+        rowGap="$sm"
+      >
         <Total
           figure={formatSum(toPay) ?? '–'}
           caption={t('submissions.totals.toPay', { count: toPay.count })}
@@ -49,7 +57,7 @@ export function SubmissionTotals({ rows, onSelectFilter }) {
         />
         {pendingCents !== null && (
           <>
-            <Column width={1} backgroundColor="$border" />
+            <Column minWidth={1} minHeight={1} backgroundColor="$border" />
             <Total
               figure={formatMoney(pendingCents)}
               caption={t('submissions.totals.expected')}

@@ -27,6 +27,7 @@ import {
   setRowTime,
 } from '../../../domain/record/doseRows';
 import { MAX_DOSE_TIME_COUNT } from '../../../domain/record/scheduleSchemas';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 const COUNT_OPTIONS = USUAL_TIME_COUNTS.map((count) => ({ value: count, label: String(count) }));
 
@@ -63,6 +64,7 @@ export function DoseRowsField({ hasAmounts, firstAmountRef }) {
   const { t } = useTranslation();
   const field = useFieldContext();
   const error = useFieldError();
+  const hasLargeText = useHasLargeText();
   const rows = field.state.value;
   const amounts = listStepAmounts(rows, 0);
   const title = t('medicines.editor.timesADay');
@@ -75,7 +77,7 @@ export function DoseRowsField({ hasAmounts, firstAmountRef }) {
         time={time}
         onChange={(nextTime) => commitFieldValue(field, setRowTime(rows, rowIndex, nextTime))}
       />
-      <Column flexGrow={1} flexBasis={100}>
+      <Column flexGrow={1} flexBasis={hasLargeText && hasAmounts ? 180 : 100}>
         {hasAmounts && (
           <InlineInput
             ref={rowIndex === 0 ? firstAmountRef : undefined}

@@ -7,11 +7,13 @@ import { Center, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { FREQUENCIES, getFrequencyChanges } from '../../../domain/record/dosageForm';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useToday } from '../../../hooks/useToday';
 
 function FrequencyTile({ label, isSelected, onPress }) {
-  const width = useIsCompactLayout() ? '50%' : '33.33%';
+  const sharedRowWidth = useIsCompactLayout() ? '50%' : '33.33%';
+  const width = useHasLargeText() ? '100%' : sharedRowWidth;
   return (
     <Touchable role="radio" aria-checked={isSelected} style={{ width }} onPress={onPress}>
       <Center

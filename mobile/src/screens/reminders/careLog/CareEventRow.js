@@ -9,6 +9,7 @@ import { useCareLabels } from '../../../hooks/reminders/useCareLog';
 import { useUploadStatus } from '../../../hooks/reminders/useDoseSync';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinLabels } from '../../../utils/joinLabels';
+import { joinNumberAndUnit } from '../../../utils/joinNumberAndUnit';
 
 const EDITOR_ROUTE_NAMES = { intake: 'IntakeEditor', temperature: 'TemperatureEditor' };
 
@@ -27,7 +28,7 @@ export function CareEventRow({ event }) {
         </Text>
       }
       trailing={null}
-      title={labels.describeEvent(event)}
+      title={joinNumberAndUnit(labels.describeEvent(event))}
       subtitle={
         <>
           {joinLabels(

@@ -2,7 +2,6 @@ import Cake from 'lucide-react-native/icons/cake';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { DayStrip } from '../../../components/DayStrip';
 import { ErrorNotice } from '../../../components/ErrorNotice';
@@ -16,12 +15,14 @@ import { isMinor } from '../../../domain/record/patients';
 import { groupSlotsByDate } from '../../../domain/visits/booking';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useSlots } from '../../../hooks/visits/useVisits';
 import { toCalendarDate } from '../../../utils/dates';
 
 function SlotGrid({ slots, value, onChange }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const cellStyle = { width: useHasLargeText() ? '50%' : '33.3%', padding: 4 };
   return (
     <Row role="radiogroup" aria-label={t('visits.time.slotsLabel')} flexWrap="wrap" margin={-4}>
       {slots.map((slot) => {
@@ -31,12 +32,12 @@ function SlotGrid({ slots, value, onChange }) {
             key={slot}
             role="radio"
             aria-checked={isSelected}
-            style={styles.cell}
+            style={cellStyle}
             onPress={() => onChange(slot)}
           >
             <Center
               minHeight={50}
-              paddingHorizontal="$md"
+              paddingHorizontal="$xs"
               borderRadius="$button"
               borderWidth={isSelected ? 2 : 1}
               borderColor={isSelected ? '$brand' : '$border'}
@@ -122,6 +123,3 @@ export function SlotPicker({ patient, value, error, onChange }) {
     </>
   );
 }
-
-// Three columns, or fewer when large text needs the width.
-const styles = StyleSheet.create({ cell: { minWidth: '33.3%', padding: 4 } });
