@@ -48,6 +48,7 @@ function uniteAttachments(first = [], second = []) {
 }
 
 function combineMedicines([kept, { value }]) {
+  const stopDates = [kept.value.stoppedOn, value.stoppedOn];
   return {
     ...kept,
     value: {
@@ -56,6 +57,7 @@ function combineMedicines([kept, { value }]) {
       strength: kept.value.strength ?? value.strength,
       form: kept.value.form ?? value.form,
       notes: joinTexts(kept.value.notes, value.notes),
+      stoppedOn: stopDates.every(Boolean) ? getLatestDate(stopDates) : null,
       attachments: uniteAttachments(kept.value.attachments, value.attachments),
     },
   };
@@ -78,6 +80,7 @@ function combinePeople(entries, { keptPerson: kept, duplicate: { id, value } }, 
       allergies: joinTexts(kept.value.allergies, value.allergies),
       attachments: uniteAttachments(kept.value.attachments, value.attachments),
       coInsuredId: kept.value.coInsuredId ?? value.coInsuredId ?? null,
+      beihilfePercent: kept.value.beihilfePercent ?? value.beihilfePercent ?? null,
       formerIds: uniteLists([kept.value.formerIds ?? [], value.formerIds ?? [], [id]]),
       distinctIds: uniteLists([kept.value.distinctIds ?? [], value.distinctIds ?? []]),
       medicineSuccessorIds: Object.fromEntries([...earlierMedicineIds, ...newMedicineIds]),

@@ -95,6 +95,27 @@ describe('on one phone', () => {
   });
 
   it.each([
+    ['2026-05-01', undefined, null],
+    [undefined, '2026-05-01', null],
+    ['2026-05-01', '2026-06-01', '2026-06-01'],
+  ])('merges medicines with stoppedOn=%p and %p to %p', async (first, second, expectedDate) => {
+    const buildFields = (stoppedOn) => ({ medicine: stoppedOn && { stoppedOn } });
+    await addPair(buildFields(first), buildFields(second));
+
+    await mergeFirstPair(services);
+
+    expect(listValues(services, 'medicine')).toMatchObject([{ stoppedOn: expectedDate }]);
+  });
+
+  it("takes the duplicate's Beihilfe rate if the kept person has none", async () => {
+    await addPair({ person: { beihilfePercent: null } }, { person: { beihilfePercent: 80 } });
+
+    await mergeFirstPair(services);
+
+    expect(getEntries(services).person.get('a').value.beihilfePercent).toBe(80);
+  });
+
+  it.each([
     ['Penicillin', 'Nuts', 'Penicillin\nNuts'],
     [null, 'Nuts', 'Nuts'],
     ['Nuts', null, 'Nuts'],
