@@ -52,10 +52,10 @@ import { createUploadWorker } from './submissions/createUploadWorker';
 import { createSyncService } from './sync/createSyncService';
 import { createPrescriptionService } from './visits/createPrescriptionService';
 import { createScheduledVisits } from './visits/createScheduledVisits';
+import { createVisitDraft } from './visits/createVisitDraft';
 import { createVisitNotifications } from './visits/createVisitNotifications';
 import { createVisitService } from './visits/createVisitService';
 import { createApiClient } from '../api/createApiClient';
-import { createVisitDraft } from './visits/createVisitDraft';
 
 /** Builds every service from `adapters`, in dependency order. `lifecycle.launch` runs them. */
 export function createServices(adapters, { pendingSignIn } = {}) {
@@ -164,7 +164,12 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   const paymentCodes = createPaymentCodeReader({ crashReporter, media, qrScanner });
 
   const invoices = createInvoiceService({ record, session });
-  const paymentNotifications = createPaymentNotifications({ crashReporter, record, storage });
+  const paymentNotifications = createPaymentNotifications({
+    crashReporter,
+    record,
+    session,
+    storage,
+  });
 
   const submissionApi = createSubmissionApi({ api });
   const uploadQueue = createUploadQueue({ storage });
@@ -344,10 +349,10 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     auth,
     beihilfe,
     biometricUnlock,
-    changeNotices,
-    costSharing,
     careLog,
     careLogSharing,
+    changeNotices,
+    costSharing,
     dataExport,
     deviceName,
     deviceStatus,

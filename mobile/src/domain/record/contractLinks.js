@@ -1,3 +1,7 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { hex } from '@scure/base';
+import nacl from 'tweetnacl';
+
 import { buildUpdate } from './duplicatePeople';
 import { buildDeletion, combineEdits } from './edits';
 import { SELF_PERSON_ID, findEntry, listEntries } from './entries';
@@ -22,6 +26,8 @@ import { getFullName } from '../getFullName';
  *
  * @typedef {{ coInsured: object, personId?: string }} LinkRequest
  */
+
+const ID_DIGEST_LENGTH = 12;
 
 /** Returns those of `people` who are neither the policyholder nor linked to `coInsuredPersons`. */
 export function listLinkablePeople(people, coInsuredPersons) {
@@ -60,13 +66,15 @@ export function listContractLinks(people, coInsuredPersons) {
 
 /**
  * The id is derived, so that two phones that add the same person create one entry. That of a
- * deleted or merged person is not reused, because their log still refers to it.
+ * deleted or merged person is not reused, because their log still refers to it. Row ids are not
+ * encrypted, so it holds only a digest of `coInsuredId`.
  */
 function derivePersonId(entries, coInsuredId) {
+  const digest = hex.encode(nacl.hash(utf8ToBytes(coInsuredId)).slice(0, ID_DIGEST_LENGTH));
   const successorIds = getSuccessorIds(entries);
   const deletedIds = [...entries.deletion.values()].map(({ value }) => value.entryId);
   for (let attempt = 1; ; attempt += 1) {
-    const id = `insured${attempt}-${encodeURIComponent(coInsuredId)}`;
+    const id = `insured${attempt}-${digest}`;
     if (!findEntry(entries, id) && !successorIds.has(id) && !deletedIds.includes(id)) return id;
   }
 }
@@ -107,6 +115,11 @@ export function buildLinks(entries, requests, author) {
 
 export function buildUnlink(entries, coInsuredId, author) {
   const people = listLinkedPeople(entries, coInsuredId);
+  return combineEdits(people.map((person) => buildIdUpdate(entries, person, null, author)));
+}
+
+export function buildUnlinkOfAll(entries, author) {
+  const people = [...entries.person.values()].filter(({ value }) => value.coInsuredId);
   return combineEdits(people.map((person) => buildIdUpdate(entries, person, null, author)));
 }
 

@@ -3,7 +3,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { ConfirmAccountDeletionScreen } from './ConfirmAccountDeletionScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { fillFields, findHeading, pressButton } from '../../../test/accessActions';
-import { buildSubmission, serveSubmissions } from '../../../test/factories/submissions';
+import { addInvoice, addKeptInvoice, listInvoices } from '../../../test/factories/invoices';
+import { addEntry, getEntry } from '../../../test/factories/record';
+import {
+  buildSubmission,
+  queueSubmission,
+  serveSubmissions,
+} from '../../../test/factories/submissions';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
@@ -72,6 +78,45 @@ it('forgets the submissions of the deleted account', async () => {
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('AccountDeleted'));
   expect(services.submissionRows.store.getState().rows).toEqual([]);
+});
+
+describe('with the record kept', () => {
+  async function deleteAccount() {
+    server.onPost(DELETION_URL).reply(204);
+    const { getCurrentRoute } = await submitPassword();
+    await waitFor(() => expect(getCurrentRoute().name).toBe('AccountDeleted'));
+  }
+
+  it('unlinks the people from the contract', async () => {
+    const person = await addEntry(services, 'person', { coInsuredId: 'P-03' });
+
+    await deleteAccount();
+
+    expect(getEntry(services, person).value.coInsuredId).toBeNull();
+  });
+
+  it("deletes a queued invoice's details, unless it was kept for later", async () => {
+    server.onPost('/submissions').networkError();
+    await queueSubmission(services);
+    const [{ id }] = services.uploadQueue.store.getState().submissions;
+    await addInvoice(services, { provider: 'Dr. Albers' }, id);
+    const keptId = await addKeptInvoice(services);
+    await services.keptInvoices.sendInvoices([keptId]);
+
+    await deleteAccount();
+
+    expect(listInvoices(services)).toMatchObject([{ id: keptId }]);
+  });
+
+  it('ends the notifications of payments', async () => {
+    const { notifications } = services.adapters;
+    await addInvoice(services, { dueDate: '2099-01-05' });
+    await waitFor(() => expect(notifications.requests).not.toEqual([]));
+
+    await deleteAccount();
+
+    await waitFor(() => expect(notifications.requests).toEqual([]));
+  });
 });
 
 it('erases the phone on request', async () => {

@@ -1,5 +1,7 @@
 import { zDeletionStatus } from '../../api/generated/schemas';
 import { parseResponse } from '../../api/parseResponse';
+import { isKept } from '../../domain/invoices/invoices';
+import { unlinkAllPeople } from '../record/contractLinks';
 import { STORAGE_CACHES } from '../storageMigrations';
 
 /** Set from a request that also erases the phone until its outcome is known. */
@@ -10,8 +12,10 @@ export function createAccountDeletion({
   api,
   auth,
   flags,
+  invoices,
   lifecycle,
   queryClient,
+  record,
   scheduledVisits,
   session,
   storage,
@@ -34,15 +38,25 @@ export function createAccountDeletion({
     }
   }
 
+  /** The details of an invoice go with its unsent pages. A kept invoice holds its own pages. */
+  async function emptyUploadQueue() {
+    await record.waitUntilLoaded();
+    for (const { id, status } of uploadQueue.store.getState().submissions) {
+      const invoice = record.store.getState().entries.invoice.get(id);
+      if (invoice && status !== 'sent' && !isKept(invoice.value)) await invoices.deleteInvoice(id);
+      await uploadQueue.removeSubmission(id);
+    }
+  }
+
   /** The account is dropped last, so that `checkDeletion` resumes an interrupted run. */
   async function removeAccountData() {
     if (isErasureRequested()) return lifecycle.eraseLocalData();
     await sync.disable({ isBlobGone: true });
     await scheduledVisits.replaceVisits([]);
     await visitDraft.deleteDraft();
-    for (const { id } of uploadQueue.store.getState().submissions) {
-      await uploadQueue.removeSubmission(id);
-    }
+    await emptyUploadQueue();
+    // Another contract may use the same ids for other people.
+    await unlinkAllPeople(record);
     await submissionIndex.clear();
     await deleteCachedRows();
     await auth.leaveDeletedAccount();

@@ -6,11 +6,13 @@ import { subscribeToSelection } from '../../utils/subscribeToSelection';
 
 const DUE_DATES_ROW = { collection: 'paymentDueDates', id: 'current' };
 
+const hasAccount = ({ account }) => account !== null;
+
 /**
  * The invoices load last, and the scheduler waits for every source. So their due dates have a row of
  * their own, which lets it schedule doses at once without cancelling the payments' notifications.
  */
-export function createPaymentNotifications({ crashReporter, record, storage }) {
+export function createPaymentNotifications({ crashReporter, record, session, storage }) {
   const store = createStore(() => ({ dueDates: [] }));
 
   async function load() {
@@ -29,10 +31,24 @@ export function createPaymentNotifications({ crashReporter, record, storage }) {
 
   const selectLoadedInvoices = ({ entries, isLoaded }) => (isLoaded ? entries.invoice : null);
 
+  function buildNotifications() {
+    // Without an account, no screen shows an invoice or marks it as paid.
+    const dueDates = hasAccount(session.store.getState()) ? store.getState().dueDates : [];
+    return { lowPriorityEvents: listPaymentEvents(dueDates) };
+  }
+
+  function subscribe(listener) {
+    const unsubscribeFunctions = [
+      store.subscribe(listener),
+      subscribeToSelection(session.store, hasAccount, listener),
+    ];
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }
+
   return {
     load,
     start: () => [subscribeToSelection(record.store, selectLoadedInvoices, updateDueDates)],
-    buildNotifications: () => ({ lowPriorityEvents: listPaymentEvents(store.getState().dueDates) }),
-    subscribe: store.subscribe,
+    buildNotifications,
+    subscribe,
   };
 }

@@ -1,4 +1,9 @@
-import { buildLinkReversal, buildLinks, buildUnlink } from '../../domain/record/contractLinks';
+import {
+  buildLinkReversal,
+  buildLinks,
+  buildUnlink,
+  buildUnlinkOfAll,
+} from '../../domain/record/contractLinks';
 import { SELF_PERSON_ID } from '../../domain/record/entries';
 
 /** An added person's id is not known before the edit, so the policyholder's stands in for it. */
@@ -24,3 +29,5 @@ export async function linkCoInsuredPersons(record, requests) {
 
 export const unlinkCoInsuredPerson = (record, coInsuredId) =>
   editPeople(record, (entries, author) => buildUnlink(entries, coInsuredId, author));
+
+export const unlinkAllPeople = (record) => editPeople(record, buildUnlinkOfAll);

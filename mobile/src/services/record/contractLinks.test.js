@@ -35,6 +35,12 @@ describe('on one phone', () => {
     ]);
   });
 
+  it("keeps the insurer's id out of the unencrypted row ids", async () => {
+    await linkMila(services);
+
+    expect([...services.adapters.database.rows.keys()].join()).not.toContain(MILA.id);
+  });
+
   it('adds a person once if asked twice', async () => {
     await Promise.all([linkMila(services), linkMila(services)]);
 
