@@ -1,14 +1,25 @@
-import { StyleSheet } from 'react-native';
-
 import { Center, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Switches between the views of one screen. `options` are `{ value, label }`. */
-export function SegmentedControl({ label, options, value, onChange }) {
+const SEGMENT_PROP_BUILDERS = {
+  tablist: (isSelected) => ({ role: 'tab', 'aria-selected': isSelected, style: { flex: 1 } }),
+  radiogroup: (isSelected) => ({
+    role: 'radio',
+    'aria-checked': isSelected,
+    style: { flexGrow: 1, minWidth: '49%' },
+  }),
+};
+
+/**
+ * Switches between the views of one screen, or with `role="radiogroup"` chooses a value. `options`
+ * are `{ value, label }`. A radio whose label needs more than half the width takes a line.
+ */
+export function SegmentedControl({ role = 'tablist', label, options, value, onChange }) {
   return (
     <Row
-      role="tablist"
+      role={role}
+      flexWrap="wrap"
       aria-label={label}
       alignItems="stretch"
       padding={3}
@@ -20,9 +31,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
         return (
           <Touchable
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            style={styles.segment}
+            {...SEGMENT_PROP_BUILDERS[role](isSelected)}
             onPress={() => onChange(option.value)}
           >
             <Center
@@ -31,7 +40,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               padding="$xs"
               borderRadius="$input"
               borderWidth={1}
-              borderColor={isSelected ? '$border' : 'transparent'}
+              borderColor={isSelected ? '$inputBorder' : 'transparent'}
               backgroundColor={isSelected ? '$surface' : 'transparent'}
             >
               <Text
@@ -48,5 +57,3 @@ export function SegmentedControl({ label, options, value, onChange }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ segment: { flex: 1 } });

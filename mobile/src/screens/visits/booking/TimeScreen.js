@@ -7,7 +7,6 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pill from 'lucide-react-native/icons/pill';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { SlotPicker } from './SlotPicker';
 import { zVisitMode } from '../../../api/generated/schemas';
@@ -17,57 +16,17 @@ import { ChipGroup } from '../../../components/Chip';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { Headline } from '../../../components/Headline';
 import { Icon } from '../../../components/Icon';
-import { Center, Column, Row } from '../../../components/layout';
+import { Column, Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 import { EmergencyNumbers } from '../EmergencyNumbers';
-
-function ModeSelector({ value, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <Row
-      role="radiogroup"
-      aria-label={t('visits.time.modeLabel')}
-      flexWrap="wrap"
-      padding={3}
-      borderRadius="$button"
-      backgroundColor="$surfaceMuted"
-    >
-      {zVisitMode.options.map((mode) => {
-        const isSelected = mode === value;
-        return (
-          <Touchable
-            key={mode}
-            role="radio"
-            aria-checked={isSelected}
-            style={styles.segment}
-            onPress={() => onChange(mode)}
-          >
-            <Center
-              minHeight="$target"
-              paddingHorizontal="$sm"
-              borderRadius="$input"
-              borderWidth={1}
-              borderColor={isSelected ? '$inputBorder' : 'transparent'}
-              backgroundColor={isSelected ? '$surface' : 'transparent'}
-            >
-              <Text variant="bodyStrong" color={isSelected ? '$text' : '$textMuted'}>
-                {t(`visits.mode.${mode}`)}
-              </Text>
-            </Center>
-          </Touchable>
-        );
-      })}
-    </Row>
-  );
-}
 
 function PatientSelector({ booking: { children, patient, selectPatient } }) {
   const { t } = useTranslation();
@@ -187,7 +146,13 @@ export function TimeScreen({ navigation, booking }) {
           message={t('visits.home.pending.subtitle')}
         />
       )}
-      <ModeSelector value={booking.mode} onChange={booking.setMode} />
+      <SegmentedControl
+        role="radiogroup"
+        label={t('visits.time.modeLabel')}
+        options={zVisitMode.options.map((value) => ({ value, label: t(`visits.mode.${value}`) }))}
+        value={booking.mode}
+        onChange={booking.setMode}
+      />
       {booking.mode === 'scheduled' ? (
         <SlotPicker
           patient={booking.patient}
@@ -212,5 +177,3 @@ export function TimeScreen({ navigation, booking }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ segment: { flexGrow: 1, minWidth: '49%' } });
