@@ -95,7 +95,7 @@ function PrescriptionsRow({ state, prescriptions }) {
       isClamped
       subtitle={joinLabels(
         count === 1 && getPatientLabel(patient),
-        ...prescriptions.map(getPrescriptionTitle),
+        ...new Set(prescriptions.map(getPrescriptionTitle)),
       )}
       onPress={openPrescriptions}
     />

@@ -1,9 +1,12 @@
 // How a prescription becomes one medicine in the record, however often it is added.
+import { AppError } from '../../utils/AppError';
 import { listContractLinks } from '../record/contractLinks';
 import { listCoInsuredPersons } from '../record/coverage';
 import { SELF_PERSON_ID } from '../record/entries';
 import { MAX_NOTES_LENGTH, MAX_TEXT_LENGTH } from '../record/fieldSchemas';
 import { buildChangeSave, findEqualMedicine } from '../record/scheduleSaves';
+
+const PARAGRAPH_SEPARATOR = '\n\n';
 
 /**
  * Returns how a prescription's `patient` relates to the record, also after leaving the contract.
@@ -44,16 +47,40 @@ const toMedicineValue = ({ medication, strength, form, instructions }, personId)
   notes: truncateText(instructions?.trim(), MAX_NOTES_LENGTH),
 });
 
-const hasNotes = (medicine, notes) => !notes || Boolean(medicine.value.notes?.includes(notes));
+/** Whether the notes hold the prescription itself, or start with the same `instructions`. */
+function hasInstructions({ value: { notes } }, instructions, dateLabel) {
+  if (!instructions) return true;
+  const paragraphs = notes?.split(PARAGRAPH_SEPARATOR) ?? [''];
+  return (
+    paragraphs[0] === instructions ||
+    paragraphs[0].endsWith(`: ${instructions}`) ||
+    Boolean(notes?.includes(`${dateLabel}: ${instructions}`))
+  );
+}
 
 /** Returns the medicine that already holds `prescription`, or undefined. */
-export function findPrescribedMedicine(entries, prescription, personId) {
+export function findPrescribedMedicine(entries, prescription, { personId, dateLabel }) {
   const addedMedicine = entries.medicine.get(deriveMedicineId(entries, prescription));
   if (addedMedicine) return addedMedicine;
   const value = toMedicineValue(prescription, personId);
   const medicine = findEqualMedicine(entries, value);
-  const isUpToDate = medicine && !medicine.value.stoppedOn && hasNotes(medicine, value.notes);
+  const isUpToDate =
+    medicine && !medicine.value.stoppedOn && hasInstructions(medicine, value.notes, dateLabel);
   return isUpToDate ? medicine : undefined;
+}
+
+function prependInstructions(medicine, instructions, dateLabel) {
+  if (hasInstructions(medicine, instructions, dateLabel)) return medicine.value.notes;
+  const notes = [`${dateLabel}: ${instructions}`, medicine.value.notes]
+    .filter(Boolean)
+    .join(PARAGRAPH_SEPARATOR);
+  if (notes.length > MAX_NOTES_LENGTH) {
+    throw new AppError(
+      'medicine_notes_full',
+      `length=${notes.length} exceeds MAX_NOTES_LENGTH=${MAX_NOTES_LENGTH}`,
+    );
+  }
+  return notes;
 }
 
 /**
@@ -66,8 +93,6 @@ export function buildMedicineSave(entries, prescription, { personId, dateLabel }
   if (!medicine)
     return { kind: 'medicine', entryId: deriveMedicineId(entries, prescription), value };
 
-  const { notes } = medicine.value;
-  const extendedNotes = [`${dateLabel}: ${value.notes}`, notes].filter(Boolean).join('\n\n');
-  const canExtend = !hasNotes(medicine, value.notes) && extendedNotes.length <= MAX_NOTES_LENGTH;
-  return buildChangeSave(medicine, { notes: canExtend ? extendedNotes : notes, stoppedOn: null });
+  const notes = prependInstructions(medicine, value.notes, dateLabel);
+  return buildChangeSave(medicine, { notes, stoppedOn: null });
 }

@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { usePatientLabel } from './usePatientLabel';
 import { useCurrentVisits } from './useVisits';
+import { canBookVisits } from '../../domain/record/patients';
 import { joinLabels } from '../../utils/joinLabels';
+import { useSession } from '../useSession';
 
 const STYLES_BY_STATUS = {
   cancelled: { icon: CalendarX, tone: 'warning' },
@@ -20,6 +22,7 @@ export function useVisitTodos() {
   const navigation = useNavigation();
   const getPatientLabel = usePatientLabel();
   const visits = useCurrentVisits().data?.items ?? [];
+  const canBook = canBookVisits(useSession().account, new Date());
 
   return visits
     .filter(({ isOutcomeUnread }) => isOutcomeUnread)
@@ -27,12 +30,14 @@ export function useVisitTodos() {
       const keyPrefix = cancellationReason
         ? `visits.cancelled.${cancellationReason}`
         : `visits.outcome.${status}`;
+      const nextStepKey =
+        cancellationReason && !canBook ? 'visits.cancelled.seeWhy' : `${keyPrefix}.nextStep`;
       return {
         id,
         ...STYLES_BY_STATUS[status],
         isUrgent: true,
         title: t(`${keyPrefix}.title`),
-        subtitle: joinLabels(getPatientLabel(patient), t(`${keyPrefix}.nextStep`)),
+        subtitle: joinLabels(getPatientLabel(patient), t(nextStepKey)),
         onPress: () => navigation.navigate('Visit', { id }),
       };
     });

@@ -25,6 +25,18 @@ it.each([
   expect(getCurrentRoute()).toEqual({ name: 'Visit', params: { id: visit.id } });
 });
 
+it('suggests no new booking to a contract that allows none', async () => {
+  const visit = buildVisit({
+    status: 'cancelled',
+    cancellationReason: 'partner',
+    isOutcomeUnread: true,
+  });
+
+  await renderVisitScreen(HomeScreen, { visits: [visit], account: SUPPLEMENTARY_ACCOUNT });
+
+  expect(await screen.findByRole('button', { name: /See why/ })).toBeOnTheScreen();
+});
+
 it.each([
   ['a booking', { visits: [buildScheduledVisit()] }, /Tomorrow at 16:30/],
   ['an open prescription', { prescriptions: [buildPrescription()] }, /Ibuprofen/],

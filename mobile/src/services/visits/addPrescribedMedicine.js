@@ -14,7 +14,7 @@ export async function addPrescribedMedicine(record, prescription, { dateLabel, .
   const personId = linkRequest.coInsured ? await resolveChild(record, linkRequest) : SELF_PERSON_ID;
   const { entries } = record.store.getState();
   return (
-    findPrescribedMedicine(entries, prescription, personId)?.id ??
+    findPrescribedMedicine(entries, prescription, { personId, dateLabel })?.id ??
     record.saveEntry(buildMedicineSave(entries, prescription, { personId, dateLabel }))
   );
 }

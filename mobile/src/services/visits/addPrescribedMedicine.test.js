@@ -3,6 +3,7 @@ import { addEntry } from '../../../test/factories/record';
 import { CHILD_PATIENT, buildPrescription } from '../../../test/factories/visits';
 import { launchDevice, launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 import { SELF_PERSON_ID } from '../../domain/record/entries';
+import { MAX_NOTES_LENGTH } from '../../domain/record/fieldSchemas';
 import { getPatientLink } from '../../domain/visits/prescribedMedicine';
 
 const CHILD_PRESCRIPTION = buildPrescription({ patient: CHILD_PATIENT });
@@ -10,14 +11,14 @@ const CHILD_PRESCRIPTION = buildPrescription({ patient: CHILD_PATIENT });
 const getEntries = ({ record }) => record.store.getState().entries;
 const listEntries = (device, kind) => [...getEntries(device)[kind].values()];
 
-async function addMedicine(device, prescription) {
+async function addMedicine(device, prescription, dateLabel = 'Prescription of 12 January 2027') {
   await device.record.waitUntilLoaded();
   const { account } = device.session.store.getState();
   const { coInsured, person } = getPatientLink(getEntries(device), account, prescription.patient);
   return addPrescribedMedicine(device.record, prescription, {
     coInsured,
     personId: person?.id,
-    dateLabel: 'Prescription of 12 January 2027',
+    dateLabel,
   });
 }
 
@@ -89,6 +90,45 @@ it('adds the instructions to a medicine that the person has, and resumes it', as
   expect(listEntries(device, 'medicine').map(({ value }) => value)).toMatchObject([
     { notes: 'Prescription of 12 January 2027: One tablet with food.\n\nKnee', stoppedOn: null },
   ]);
+});
+
+describe('after the instructions changed', () => {
+  const prescriptions = ['1 tablet', '2 tablets', '1 tablet'].map((instructions, index) =>
+    buildPrescription({ id: `prescription-${index}`, instructions }),
+  );
+  const getNotes = (device) => listEntries(device, 'medicine')[0].value.notes;
+
+  async function launchWithAllAdded() {
+    const device = await launchDevice();
+    for (const [index, prescription] of prescriptions.entries())
+      await addMedicine(device, prescription, `Month ${index + 1}`);
+    return device;
+  }
+
+  it('starts the notes with a prescription that returns to earlier ones', async () => {
+    const device = await launchWithAllAdded();
+
+    expect(getNotes(device)).toBe('Month 3: 1 tablet\n\nMonth 2: 2 tablets\n\n1 tablet');
+  });
+
+  it('does not add an earlier prescription again', async () => {
+    const device = await launchWithAllAdded();
+    const expectedNotes = getNotes(device);
+
+    await addMedicine(device, prescriptions[1], 'Month 2');
+
+    expect(getNotes(device)).toBe(expectedNotes);
+  });
+});
+
+it('refuses instructions that the notes have no room for', async () => {
+  const device = await launchDevice();
+  const notes = 'x'.repeat(MAX_NOTES_LENGTH);
+  await addEntry(device, 'medicine', { name: 'Ibuprofen', strength: '600 mg', form: null, notes });
+
+  await expect(addMedicine(device, buildPrescription())).rejects.toMatchObject({
+    code: 'medicine_notes_full',
+  });
 });
 
 it('adds a deleted medicine under a new id', async () => {

@@ -37,7 +37,10 @@ export function createVisitService({ api, config, scheduledVisits, visitDraft })
     // An omitted visit may be a booked one, which must keep its reminder.
     if (unsupportedItemCount === 0) await scheduledVisits.replaceVisits(items);
     else for (const visit of items) await scheduledVisits.updateVisit(visit);
-    await visitDraft.deleteDraftIfBooked(items);
+    // A pending booking may be in its first attempt, whose refusal leaves no visit.
+    await visitDraft.deleteDraftIfBooked(
+      items.filter((visit) => visit.pendingRequest !== 'booking'),
+    );
     return { items, unsupportedItemCount };
   }
 

@@ -117,3 +117,20 @@ describe('partner URLs', () => {
     expect((await visits.getVisit(visit.id)).media).toEqual([]);
   });
 });
+
+it.each([
+  ['booking', 'Cough'],
+  [null, undefined],
+])(
+  'a listed visit with pendingRequest=%p leaves the draft %p',
+  async (pendingRequest, expected) => {
+    const { adapters, visitDraft, visits } = await launchSignedInServices();
+    const visit = buildVisit({ pendingRequest });
+    await visitDraft.saveDraft({ visitId: visit.id, patientId: null, symptoms: 'Cough' });
+    adapters.server.onGet('/visits').reply(200, { items: [visit], nextCursor: null });
+
+    await visits.listCurrentVisits();
+
+    expect(visitDraft.store.getState().draft?.symptoms).toBe(expected);
+  },
+);

@@ -53,13 +53,11 @@ function PersonSheet({ child, onSelect, onClose }) {
 }
 
 /** Adds the prescribed medicine to the patient's record, then offers a schedule. */
-function useMedicineAddition(prescription) {
+function useMedicineAddition(prescription, dateLabel) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { record } = useServices();
-  const { formatDate } = useFormatters();
   const requestConfirmation = useConfirmation();
-  const dateLabel = t('visits.prescription.dateLabel', { date: formatDate(prescription.issuedAt) });
 
   async function offerSchedule(medicineId) {
     const isConfirmed = await requestConfirmation({
@@ -87,11 +85,16 @@ export function AddMedicineRow({ prescription }) {
   const entries = useAllEntries();
   const { isLoaded } = useRecordStatus();
   const { openEntry } = useRecordNavigation();
-  const { addMedicine, isPending } = useMedicineAddition(prescription);
+  const { formatDate } = useFormatters();
+  const dateLabel = t('visits.prescription.dateLabel', { date: formatDate(prescription.issuedAt) });
+  const { addMedicine, isPending } = useMedicineAddition(prescription, dateLabel);
   const [isAskingForPerson, setIsAskingForPerson] = useState(false);
   const textOptions = getPatientTextOptions(prescription.patient);
   const { coInsured, status, person } = getPatientLink(entries, account, prescription.patient);
-  const medicine = findPrescribedMedicine(entries, prescription, person?.id);
+  const medicine = findPrescribedMedicine(entries, prescription, {
+    personId: person?.id,
+    dateLabel,
+  });
 
   function addMedicineFor(personId) {
     setIsAskingForPerson(false);
