@@ -54,7 +54,6 @@ function buildSchedule({ medicine, plan, days, ...period }, planIndex, findEntry
       isNotifying: true,
       dosage,
       history: [{ fromDate, dosage }],
-      compatibleIds: [],
     },
     savedOn: fromDate,
   };

@@ -214,10 +214,10 @@ describe.each([
   it('plans the same notifications', async () => {
     await phone.notificationScheduler.rescheduleAll();
 
-    const notifications = phone.adapters.notifications.requests.map(({ data, trigger }) => ({
-      topic: data.topic,
-      trigger,
-    }));
+    // Release 1.0.0 had no follow-ups.
+    const notifications = phone.adapters.notifications.requests
+      .map(({ data, trigger }) => ({ topic: data.topic, trigger }))
+      .filter(({ topic }) => topic !== 'doseFollowUp');
     expect(listFirings(notifications)).toEqual(listFirings(expected.notifications));
   });
 

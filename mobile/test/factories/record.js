@@ -85,7 +85,6 @@ const VALUE_BUILDERS = {
     isNotifying: true,
     dosage,
     history: [{ fromDate: '2027-01-01', dosage }],
-    compatibleIds: [],
   }),
   intake: () => ({
     personId: SELF_PERSON_ID,

@@ -1,17 +1,21 @@
 import { describePeriod } from '../../domain/record/describeDosage';
+import { findLastChangeDate } from '../../domain/record/dosageHistory';
 import { findPeriod } from '../../domain/record/dosages';
 import { useTextContext } from '../../hooks/record/useRecordViews';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
 
-/** Every step of a dosage that has several, with today's highlighted. */
-export function DosageSteps({ dosage }) {
+/** Every step of a schedule's `value` that has several, with today's highlighted. */
+export function DosageSteps({ value }) {
+  const { dosage } = value;
   const context = useTextContext();
   const { t, formatters, today } = context;
   const { formatShortDate } = formatters;
   const currentPeriod = findPeriod(dosage, today);
   if (dosage.periods.length === 1) return null;
 
+  // The days before a change had other steps than those listed.
+  const changeDate = findLastChangeDate(value);
   const describeRange = ({ startDate, endDate }) =>
     endDate
       ? t('record.plan.period', { from: formatShortDate(startDate), to: formatShortDate(endDate) })
@@ -35,6 +39,11 @@ export function DosageSteps({ dosage }) {
           </Column>
         </Row>
       ))}
+      {changeDate && (
+        <Text variant="caption">
+          {t('medicines.editedSteps', { date: formatShortDate(changeDate) })}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -66,6 +66,7 @@ function DoseCaption({ dose, isContradicted, ...summaryProps }) {
       <DoseSummary dose={dose} isSending={isSending} {...summaryProps} />
       <WarningLine text={markWarning && t(`reminders.marks.${markWarning}.title`)} />
       <WarningLine text={dose.isPossibleDuplicate && t('reminders.status.possibleDuplicate')} />
+      <WarningLine text={dose.isTooSoon && t('careLog.exceeded.titles.interval')} />
       <WarningLine text={dose.isDisputed && t('record.conflict.title')} />
       <WarningLine text={isContradicted && t('reminders.contradiction')} />
       <WarningLine text={uploadStatus && !isSending && t('reminders.upload.unsent')} />

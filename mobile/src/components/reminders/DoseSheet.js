@@ -36,6 +36,10 @@ function LastDoseNotice({ dose, now }) {
       day: labels.formatDay(toCalendarDate(lastDate)),
       time: formatTime(lastDate),
     });
+  if (dose.isTooSoon) {
+    const title = t('careLog.exceeded.titles.interval');
+    return <Notice tone="warning" icon={History} title={title} message={message} />;
+  }
   if (isEarlyDose(dose, now)) {
     const title = t('reminders.dose.notDue', { time: dose.time });
     return <Notice tone="warning" icon={Clock} title={title} message={message} />;

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { DueTodaySection } from './DueTodaySection';
 import { addEntry, buildVersion, mergeVersions } from '../../../test/factories/record';
-import { addSchedule, buildSchedule, listTodaysAgenda } from '../../../test/factories/reminders';
+import {
+  addSchedule,
+  buildSchedule,
+  listTodaysAgenda,
+  onWeekdays,
+} from '../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 import { launchSyncedDevice } from '../../../test/syncDevices';
@@ -52,6 +57,18 @@ it('names the strengths of two medicines with one name', async () => {
 
   expect(screen.getByText('Cetirizine 10 mg · 1 tablet')).toBeOnTheScreen();
   expect(screen.getByText('Cetirizine 5 mg · 1 tablet')).toBeOnTheScreen();
+});
+
+it('asks before marking a weekly dose whose medicine was taken yesterday', async () => {
+  const { medicineId } = (await addSchedule(services, onWeekdays(2))).value;
+  const takenAt = new Date('2027-01-11T08:10').toISOString();
+  await addEntry(services, 'intake', { medicineId, date: '2027-01-11', takenAt });
+  const { user } = await renderScreen(DueTodayScreen, { services });
+
+  await user.press(getCheckbox());
+
+  expect(await screen.findByText('Last taken: yesterday, 08:10')).toBeOnTheScreen();
+  expect(screen.getAllByText(/Too soon after another dose/)).not.toHaveLength(0);
 });
 
 it('only counts a dose that was taken over an hour ago', async () => {

@@ -1,14 +1,14 @@
 import { buildDeletion, listEntryChanges } from './edits';
+import { isRunning } from './medication';
+import { listPlanSchedules } from './schedules';
 import { getSection, SECTIONS } from './sections';
-
-const PREVIEW_AUTHOR = { createVersionId: () => 'preview', savedAt: '', deviceName: null };
+import { toCalendarDate } from '../../utils/dates';
 
 /** Returns the confirmation message for deleting `entry`, which counts its dependent entries. */
 export function describeDeletion(entries, entry, t) {
-  const { deletedEntries } = listEntryChanges(
-    entries,
-    buildDeletion(entries, [entry], PREVIEW_AUTHOR),
-  );
+  const now = new Date();
+  const author = { createVersionId: () => 'preview', savedAt: now.toISOString(), deviceName: null };
+  const { deletedEntries } = listEntryChanges(entries, buildDeletion(entries, [entry], author));
   const dependentEntries = deletedEntries.filter(
     ({ id, isSupported }) => isSupported && id !== entry.id,
   );
@@ -31,7 +31,11 @@ export function describeDeletion(entries, entry, t) {
   const invoiceCount = [...entries.invoice.values()].filter(({ value }) =>
     ownIds.includes(value.personId),
   ).length;
+  const stoppedCount = listPlanSchedules(entries, entry.id).filter((schedule) =>
+    isRunning(schedule, toCalendarDate(now)),
+  ).length;
   const warning = [
+    ...(stoppedCount > 0 ? [t('medicines.plan.deletion', { count: stoppedCount })] : []),
     ...(entry.kind === 'person' ? [t('careLog.personDeletion')] : []),
     ...(invoiceCount > 0 ? [t('invoices.personDeletion', { count: invoiceCount })] : []),
     t('record.deletion.permanent'),

@@ -9,7 +9,13 @@ import {
   getDosageStatus,
   isAsNeeded,
 } from './dosages';
-import { WEEKDAYS, getDayDifference, getWeekday, listWeekDates } from '../../utils/calendar';
+import {
+  WEEKDAYS,
+  addCalendarDays,
+  getDayDifference,
+  getWeekday,
+  listWeekDates,
+} from '../../utils/calendar';
 import { capitalizeText } from '../../utils/capitalizeText';
 import { joinLabels } from '../../utils/joinLabels';
 import { sortByKey } from '../../utils/sortByKey';
@@ -124,6 +130,14 @@ function describeCourseDay(dosage, { t, today }) {
   return courseDay && t('medicines.dosage.courseDay', courseDay);
 }
 
+/** The text does not know whether today's dose has been taken, so it never calls that the next. */
+function describeNextDate(dosage, context) {
+  const { t, today } = context;
+  const nextDate = findNextDoseDate(dosage, addCalendarDays(today, 1));
+  const key = findNextDoseDate(dosage, today) === today ? 'todayAndNext' : 'next';
+  return nextDate && t(`medicines.dosage.${key}`, { day: formatOnDay(nextDate, context) });
+}
+
 /** "day 3 of 7 · until 18 January", "from tomorrow · no end" or "stopped today". */
 export function describeProgress(dosage, context) {
   const { t, today } = context;
@@ -136,16 +150,13 @@ export function describeProgress(dosage, context) {
   }
   const period = getCurrentPeriod(dosage, today);
   // The other recurrences name their days.
-  const nextDate =
-    status === 'current' &&
-    period.recurrence.type === 'interval' &&
-    findNextDoseDate(dosage, today);
+  const hasInterval = status === 'current' && period.recurrence.type === 'interval';
   return joinLabels(
     status === 'upcoming' && t('medicines.dosage.from', { day: formatDay(startDate, context) }),
     periods.length > 1 &&
       t('medicines.dosage.step', { step: periods.indexOf(period) + 1, stepCount: periods.length }),
     describeCourseDay(dosage, context),
-    nextDate && t('medicines.dosage.next', { day: formatOnDay(nextDate, context) }),
+    hasInterval && describeNextDate(dosage, context),
     endDate
       ? t('medicines.dosage.until', { day: formatDay(endDate, context) })
       : t('medicines.dosage.noEnd'),

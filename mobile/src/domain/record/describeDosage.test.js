@@ -104,6 +104,14 @@ it('names the next dose of an interval', () => {
   expect(describeDosage(dosage, ENGLISH)).toContain('next dose on Friday, 15 January');
 });
 
+it('does not call today’s dose of an interval the next, because it may have been taken', () => {
+  const recurrence = { type: 'interval', count: 2, unit: 'week' };
+
+  expect(describeDosage(buildDosage({ recurrence, startDate: '2026-12-29' }), ENGLISH)).toContain(
+    'today, then on Tuesday, 26 January',
+  );
+});
+
 it('describes the step of a taper that applies today', () => {
   expect(describeDosage(TAPER, ENGLISH)).toBe(
     '20 mg daily at 08:00 · step 2 of 2 · day 5 of 8 · until 15 January',

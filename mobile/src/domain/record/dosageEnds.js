@@ -1,6 +1,9 @@
 import { getDosageRange, listRemainingPeriods } from './dosages';
 import { addCalendarDays } from '../../utils/calendar';
 
+/** The day on which a dosage that is over was stopped or ran out. */
+export const getEndingDate = (dosage) => dosage.stoppedOn ?? getDosageRange(dosage).endDate;
+
 export const stopDosage = (dosage, today) => ({ ...dosage, stoppedOn: dosage.stoppedOn ?? today });
 
 /** Returns `dosage` without the days after `lastDate`. With none left, it is stopped. */

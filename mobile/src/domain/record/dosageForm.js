@@ -2,7 +2,13 @@
 import { daysInWeek, minutesInHour } from 'date-fns/constants';
 import * as z from 'zod';
 
-import { findNextDoseDate, getDosageRange } from './dosages';
+import {
+  countCourseDays,
+  findNextDoseDate,
+  getDosageRange,
+  getMinuteDistance,
+  listPeriodDoses,
+} from './dosages';
 import {
   createDoseRow,
   isZeroAmount,
@@ -13,10 +19,12 @@ import {
 import { textSchema } from './fieldSchemas';
 import { MAX_INTERVAL_COUNT } from './scheduleSchemas';
 import { addCalendarDays, getDayDifference } from '../../utils/calendar';
+import { sortByKey } from '../../utils/sortByKey';
 import { normalizeInput } from '../normalizeInput';
 
 export const FREQUENCIES = ['daily', 'weekdays', 'weekly', 'interval', 'steps', 'asNeeded'];
 export const MIN_STEP_COUNT = 2;
+export const COURSE_DAY_COUNTS = [5, 7];
 
 const MAX_STEP_LENGTH = 365;
 const MAX_INTERVAL_HOURS = 168;
@@ -45,8 +53,16 @@ function parseIntervalMinutes(hoursText) {
 export const hasOneWeekday = ({ frequency, stepUnit }) =>
   frequency === 'weekly' || (frequency === 'steps' && stepUnit === 'week');
 
-/** No amount, weekday, interval or limit has a default. */
-export function createDosageFields({ frequency = 'daily', startDate, endDate = null }) {
+/**
+ * No amount, weekday, interval or limit has a default. A daily dosage begins with the dose nearest
+ * to `firstDoseTime`. `courseDayCount` is set if `endDate` was chosen as a number of days.
+ */
+export function createDosageFields({
+  frequency = 'daily',
+  startDate,
+  endDate = null,
+  firstDoseTime = null,
+}) {
   return {
     frequency,
     weekdays: [],
@@ -59,7 +75,9 @@ export function createDosageFields({ frequency = 'daily', startDate, endDate = n
     minIntervalHours: '',
     maxCount: '',
     startDate,
+    firstDoseTime,
     endDate,
+    courseDayCount: null,
   };
 }
 
@@ -93,13 +111,24 @@ function toStepFields(periods) {
   };
 }
 
+function toDurationFields(period) {
+  const { startDate, endDate, firstDoseIndex, lastDoseIndex } = period;
+  const dayCount = endDate && countCourseDays([period]);
+  const isWholeCourse = !firstDoseIndex || lastDoseIndex !== undefined;
+  return {
+    firstDoseTime: firstDoseIndex ? listPeriodDoses(period, startDate)[0].time : null,
+    endDate: endDate && addCalendarDays(startDate, dayCount - 1),
+    courseDayCount: isWholeCourse && COURSE_DAY_COUNTS.includes(dayCount) ? dayCount : null,
+  };
+}
+
 export function toDosageFields(dosage) {
   const { periods } = dosage;
   return {
     ...createDosageFields(getDosageRange(dosage)),
     ...toRecurrenceFields(periods[0].recurrence),
     ...(periods[0].doses.length > 0 && { doseRows: toDoseRows(periods) }),
-    ...(periods.length > 1 && toStepFields(periods)),
+    ...(periods.length > 1 ? toStepFields(periods) : toDurationFields(periods[0])),
   };
 }
 
@@ -131,10 +160,32 @@ function listStepRanges({ startDate, stepUnit, stepLengths }) {
   return ranges;
 }
 
+/** Returns the times with which the dosage can begin, and the index of the one that it does. */
+export function getFirstDoseChoice({ frequency, doseRows, firstDoseTime }) {
+  const times = frequency === 'daily' ? listStepDoses(doseRows, 0).map(({ time }) => time) : [];
+  if (!firstDoseTime || times.length === 0) return { times, index: 0 };
+  const [nearestTime] = sortByKey(times, (time) => getMinuteDistance(time, firstDoseTime));
+  return { times, index: times.indexOf(nearestTime) };
+}
+
+/** A course that begins during the day has the doses that its first day lacks on one more day. */
+function toRange(fields) {
+  const { startDate, endDate, courseDayCount } = fields;
+  const firstDoseIndex = getFirstDoseChoice(fields).index;
+  if (firstDoseIndex === 0) return { startDate, endDate };
+  if (!courseDayCount) return { startDate, endDate, firstDoseIndex };
+  return {
+    startDate,
+    endDate: addCalendarDays(endDate, 1),
+    firstDoseIndex,
+    lastDoseIndex: firstDoseIndex - 1,
+  };
+}
+
 /** `fields` must have no issue. */
 export function toDosage(fields) {
-  const { frequency, doseRows, startDate, endDate } = fields;
-  const ranges = frequency === 'steps' ? listStepRanges(fields) : [{ startDate, endDate }];
+  const { frequency, doseRows } = fields;
+  const ranges = frequency === 'steps' ? listStepRanges(fields) : [toRange(fields)];
   return {
     periods: ranges.map((range, stepIndex) => ({
       ...range,
@@ -249,8 +300,31 @@ export function getFrequencyChanges(fields, frequency, { initialFields, today })
     frequency,
     ...(isTaperSwitched && { doseRows: taperRows }),
     weekdays: isNewRhythm ? [] : initialFields.weekdays,
-    ...(isRestarted && { startDate: isNewRhythm ? today : initialFields.startDate }),
+    ...(isRestarted && {
+      startDate: isNewRhythm ? today : initialFields.startDate,
+      firstDoseTime: isNewRhythm ? null : initialFields.firstDoseTime,
+      courseDayCount:
+        !isNewRhythm && fields.endDate === initialFields.endDate
+          ? initialFields.courseDayCount
+          : null,
+    }),
   };
+}
+
+/**
+ * Returns the first day after the user has changed the interval. Counted from the original first
+ * day, a new interval would put the next dose at an arbitrary distance from the last one.
+ */
+export function getIntervalStartDate(fields, { initialFields, today }) {
+  const { frequency, startDate } = initialFields;
+  if (frequency !== 'interval' || startDate >= today) return fields.startDate;
+  const getDayCount = ({ intervalCount, intervalUnit }) =>
+    parseNumber(intervalCount) * UNIT_DAY_COUNTS[intervalUnit];
+  const dayCount = getDayCount(initialFields);
+  const lastDoseDate = addCalendarDays(today, -(getDayDifference(today, startDate) % dayCount));
+  const isChosenByUser = ![startDate, lastDoseDate].includes(fields.startDate);
+  if (isChosenByUser) return fields.startDate;
+  return getDayCount(fields) === dayCount ? startDate : lastDoseDate;
 }
 
 /** Returns the dates of a course of `dayCount` days. It starts today if it would be over already. */

@@ -5,10 +5,12 @@ import {
   createDosageFields,
   getCourseDates,
   getFrequencyChanges,
+  getIntervalStartDate,
   listDosageErrors,
   toDosage,
   toDosageFields,
 } from './dosageForm';
+import { listDosageDoses, summarizeCourse } from './dosages';
 import { resizeRows } from './doseRows';
 import { dosageSchema } from './scheduleSchemas';
 
@@ -127,6 +129,68 @@ it.each([
   expect(resizeRows(rows, count).map(({ time }) => time)).toEqual(expectedTimes);
 });
 
+describe('three doses a day for seven days', () => {
+  const buildCourse = (firstDoseTime) =>
+    toDosage(
+      buildFields({
+        doseRows: buildRows('5 ml', '', ''),
+        ...getCourseDates(TODAY, 7, TODAY),
+        courseDayCount: 7,
+        firstDoseTime,
+      }),
+    );
+  const listTimes = (dosage, date) => listDosageDoses(dosage, date).map(({ time }) => time);
+
+  it.each([
+    ['09:41', TIMES],
+    ['15:00', ['14:00', '20:00']],
+    ['18:30', ['20:00']],
+  ])('entered at %s have the doses %j on the first day', (time, expectedTimes) => {
+    expect(listTimes(buildCourse(time), TODAY)).toEqual(expectedTimes);
+  });
+
+  it.each([
+    ['09:41', { lastDate: '2027-01-18', lastTime: '20:00' }],
+    ['15:00', { lastDate: '2027-01-19', lastTime: '08:00' }],
+    ['18:30', { lastDate: '2027-01-19', lastTime: '14:00' }],
+  ])('entered at %s are 21 doses up to %j', (time, expectedEnd) => {
+    expect(summarizeCourse(buildCourse(time))).toEqual({ doseCount: 21, ...expectedEnd });
+  });
+
+  it('end with the doses that the first day lacked', () => {
+    expect(listTimes(buildCourse('18:30'), '2027-01-19')).toEqual(['08:00', '14:00']);
+  });
+});
+
+it('keeps a chosen last day of a dosage that starts in the evening', () => {
+  const fields = { doseRows: buildRows('1', '1'), firstDoseTime: '14:00', endDate: '2027-01-18' };
+
+  expect(summarizeCourse(toDosage(buildFields(fields)))).toEqual({
+    doseCount: 13,
+    lastDate: '2027-01-18',
+    lastTime: '14:00',
+  });
+});
+
+describe('a dose every 14 days since 2 November', () => {
+  const initialFields = buildFields({
+    frequency: 'interval',
+    intervalCount: '14',
+    startDate: '2026-11-02',
+  });
+
+  it.each([
+    ['a new interval from its last dose', { intervalCount: '10' }, '2027-01-11'],
+    ['a new unit from its last dose', { intervalUnit: 'week' }, '2027-01-11'],
+    ['the restored interval from its first day', { startDate: '2027-01-11' }, '2026-11-02'],
+    ['from a chosen day', { intervalCount: '10', startDate: '2027-01-20' }, '2027-01-20'],
+  ])('counts %s', (_name, changes, expectedDate) => {
+    const fields = { ...initialFields, ...changes };
+
+    expect(getIntervalStartDate(fields, { initialFields, today: TODAY })).toBe(expectedDate);
+  });
+});
+
 describe('any valid fields', () => {
   const OPTIONS = { seed: 16, numRuns: 300 };
   const count = fc.integer({ min: 1, max: 40 }).map(String);
@@ -148,9 +212,13 @@ describe('any valid fields', () => {
       asNeededAmount: fc.constant('5 ml'),
       minIntervalHours: fc.constantFrom('', '6', '0,33', '4.5'),
       maxCount: fc.oneof(count, fc.constant('')),
-      endDate: fc.constantFrom(null, '2027-01-14', '2027-04-01'),
+      firstDoseTime: fc.constantFrom(null, '13:00', '19:00'),
+      duration: fc.constantFrom(
+        ...[null, '2027-01-14', '2027-01-18', '2027-04-01'].map((endDate) => ({ endDate })),
+        { endDate: '2027-01-18', courseDayCount: 7 },
+      ),
     })
-    .map(buildFields)
+    .map(({ duration, ...fields }) => buildFields({ ...fields, ...duration }))
     .filter((fields) => listDosageErrors(fields).length === 0)
     .map(toDosage);
 

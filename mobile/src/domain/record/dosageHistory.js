@@ -1,7 +1,13 @@
 // A schedule's `history` says which dosage held on each day, so that no edit or merge reaches back.
 import isEqual from 'fast-deep-equal';
 
-import { findPeriod, getCurrentPeriod, getDoseId } from './dosages';
+import {
+  findPeriod,
+  getCurrentPeriod,
+  getDosageRange,
+  getDoseId,
+  getMinuteDistance,
+} from './dosages';
 import { listDistinct } from '../../utils/listDistinct';
 import { sortByKey } from '../../utils/sortByKey';
 
@@ -35,6 +41,22 @@ export function getDosageOn(value, date) {
   return listDosageChanges(value).findLast(({ fromDate }) => fromDate <= date)?.dosage ?? null;
 }
 
+/** Like `getDosageOn`, but the latest dosage holds from `today` on, even if the date of the phone that saved it was ahead. */
+export function findDosage(value, date, today) {
+  if (date < today) return getDosageOn(value, date);
+  return value.history.length > 0 ? value.dosage : null;
+}
+
+/** Returns the day since which the dosage reads as it does, or undefined if it has since its start. */
+export function findLastChangeDate(value) {
+  const isCurrent = ({ dosage: { periods, stoppedOn } }) =>
+    isEqual(periods, value.dosage.periods) && stoppedOn === value.dosage.stoppedOn;
+  const changes = listDosageChanges(value);
+  const index = changes.findLastIndex((change) => !isCurrent(change));
+  const date = index >= 0 && changes[index + 1].fromDate;
+  return date && date > getDosageRange(value.dosage).startDate ? date : undefined;
+}
+
 /** Gives the same result in any order of `histories`. */
 export function uniteHistories(histories) {
   return listDistinct(
@@ -50,8 +72,6 @@ export function combineStops(dosages) {
     : undefined;
 }
 
-const toMinutes = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-
 /** Returns the id of the nearest of `previousDoses` for each time that has one. No id is used twice. */
 function matchDoseIds(doses, previousDoses) {
   const pairs = doses
@@ -59,7 +79,7 @@ function matchDoseIds(doses, previousDoses) {
       previousDoses.map((previousDose) => ({
         time,
         id: getDoseId(previousDose),
-        shiftMinutes: Math.abs(toMinutes(time) - toMinutes(previousDose.time)),
+        shiftMinutes: getMinuteDistance(time, previousDose.time),
       })),
     )
     .filter(({ shiftMinutes }) => shiftMinutes <= MAX_DOSE_SHIFT_MINUTES);
@@ -90,7 +110,7 @@ const omitDoseIds = (dosage) => ({
 });
 
 /** Only the doses of `today` can have been marked, so only its period inherits ids. */
-function inheritDoseIds(dosage, previousDosage, today) {
+export function inheritDoseIds(dosage, previousDosage, today) {
   const previousDoses = getCurrentPeriod(previousDosage, today).doses;
   const currentPeriod = findPeriod({ ...dosage, stoppedOn: null }, today);
   return {

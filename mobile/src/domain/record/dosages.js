@@ -3,7 +3,6 @@ import {
   WEEKDAYS,
   addCalendarDays,
   getDayDifference,
-  getEarliestDate,
   getLatestDate,
   getWeekday,
 } from '../../utils/calendar';
@@ -18,16 +17,27 @@ export const isAsNeeded = ({ recurrence }) => recurrence.type === 'asNeeded';
 
 export const getDoseId = ({ id, time }) => id ?? time;
 
+const toMinutes = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export const getMinuteDistance = (time, otherTime) =>
+  Math.abs(toMinutes(time) - toMinutes(otherTime));
+
 export const getIntervalDayCount = ({ count, unit }) =>
   count * (unit === 'week' ? WEEKDAYS.length : 1);
+
+/** Returns `period` up to the whole of `endDate`, or without an end for null. */
+export const setEndDate = ({ lastDoseIndex: _lastDoseIndex, ...period }, endDate) => ({
+  ...period,
+  endDate,
+});
 
 /** Returns the periods from `firstDate` on, with the end that stopping the dosage gave them. */
 export function listRemainingPeriods({ periods, stoppedOn }, firstDate) {
   const lastDate = stoppedOn && addCalendarDays(stoppedOn, -1);
   return periods
     .map((period) =>
-      lastDate
-        ? { ...period, endDate: getEarliestDate([period.endDate ?? lastDate, lastDate]) }
+      lastDate && (period.endDate === null || period.endDate > lastDate)
+        ? setEndDate(period, lastDate)
         : period,
     )
     .filter(
@@ -76,14 +86,34 @@ export function findNextDoseDate(dosage, firstDate) {
 }
 
 /** @returns {{ id: string, time: string, amount: string }[]} In order of time. */
+export function listPeriodDoses(period, date) {
+  if (findNextPeriodDate(period, date) !== date) return [];
+  const { startDate, endDate, firstDoseIndex = 0, lastDoseIndex = Infinity } = period;
+  return sortByKey(period.doses, ({ time }) => time)
+    .slice(date === startDate ? firstDoseIndex : 0, date === endDate ? lastDoseIndex + 1 : Infinity)
+    .map((dose) => ({ id: getDoseId(dose), time: dose.time, amount: dose.amount }));
+}
+
 export function listDosageDoses(dosage, date) {
   const period = findPeriod(dosage, date);
-  if (!period || findNextPeriodDate(period, date) !== date) return [];
-  return sortByKey(period.doses, ({ time }) => time).map((dose) => ({
-    id: getDoseId(dose),
-    time: dose.time,
-    amount: dose.amount,
-  }));
+  return period ? listPeriodDoses(period, date) : [];
+}
+
+/** Returns how many days the period's recurrence leaves between `date`, a day with doses, and the one before. */
+export function getGapDayCount({ recurrence }, date) {
+  if (recurrence.type === 'interval') return getIntervalDayCount(recurrence);
+  if (recurrence.type !== 'weekdays') return 1;
+  const { length } = WEEKDAYS;
+  const weekday = getWeekday(date);
+  return Math.min(
+    ...recurrence.weekdays.map((other) => (weekday - other + length) % length || length),
+  );
+}
+
+/** A last day that only has the doses which the first day lacked does not count. */
+export function countCourseDays(periods) {
+  const { startDate, endDate } = getDosageRange({ periods });
+  return getDayDifference(endDate, startDate) + ('lastDoseIndex' in periods.at(-1) ? 0 : 1);
 }
 
 /** The dates as entered, whether or not the dosage was stopped earlier. */
@@ -103,10 +133,8 @@ export function getDosageStatus(dosage, today) {
 export function getCourseDay(dosage, date) {
   const { startDate, endDate } = getDosageRange(dosage);
   if (endDate === null || getDosageStatus(dosage, date) !== 'current') return null;
-  return {
-    day: getDayDifference(date, startDate) + 1,
-    dayCount: getDayDifference(endDate, startDate) + 1,
-  };
+  const dayCount = countCourseDays(dosage.periods);
+  return { day: Math.min(getDayDifference(date, startDate) + 1, dayCount), dayCount };
 }
 
 /** The pattern of days repeats every `cycleDayCount` days, so a long period is not iterated. */
@@ -137,14 +165,12 @@ export function summarizeCourse(dosage) {
     .map((period) => ({ ...period, ...countPeriodDates(period) }))
     .filter(({ dateCount }) => dateCount > 0);
   if (periods.length === 0) return null;
+  const countDoses = ({ dateCount, doses, firstDoseIndex = 0, lastDoseIndex = doses.length - 1 }) =>
+    (dateCount - 1) * doses.length + lastDoseIndex + 1 - firstDoseIndex;
   const { lastDate } = periods.at(-1);
   return {
-    doseCount: periods.reduce((sum, { dateCount, doses }) => sum + dateCount * doses.length, 0),
+    doseCount: periods.reduce((sum, period) => sum + countDoses(period), 0),
     lastDate,
-    lastTime: periods
-      .at(-1)
-      .doses.map(({ time }) => time)
-      .sort()
-      .pop(),
+    lastTime: listPeriodDoses(periods.at(-1), lastDate).at(-1).time,
   };
 }

@@ -1,6 +1,7 @@
 // The times of day in the schedule editor. A row has one amount for each step of the dosage.
 import isEqual from 'fast-deep-equal';
 
+import { getMinuteDistance } from './dosages';
 import { sortByKey } from '../../utils/sortByKey';
 import { normalizeInput } from '../normalizeInput';
 
@@ -23,12 +24,11 @@ export const createDoseRow = (time = USUAL_TIMES[1][0]) => ({ time, amounts: [] 
 export const isZeroAmount = (amount) => ZERO_PATTERN.test(amount);
 
 const sortRows = (rows) => sortByKey(rows, ({ time }) => time);
-const getHour = (time) => Number(time.slice(0, 2));
 
 /** Returns the one of `candidates` that is furthest from all `times`. */
 function findFurthestTime(candidates, times) {
   const getDistance = (candidate) =>
-    Math.min(...times.map((time) => Math.abs(getHour(time) - getHour(candidate))));
+    Math.min(...times.map((time) => getMinuteDistance(time, candidate)));
   return sortByKey(candidates, (candidate) => -getDistance(candidate))[0];
 }
 

@@ -36,19 +36,28 @@ function listDeletedIds(entries, edit) {
     .filter((id) => !remainingIds.has(id));
 }
 
-function buildDependentEdit(version, deletedIds, author) {
-  const { rules, value } = readVersion(version);
-  const remainingValue = rules.applyDeletions(value, deletedIds);
+const getSaveDate = ({ savedAt }) => toCalendarDate(new Date(savedAt));
+
+function buildDependentEdit({ versions, value }, { deletedIds, today }, author) {
+  const { rules } = readVersion(versions[0]);
+  const remainingValue = rules.applyDeletions(value, deletedIds, today);
   if (remainingValue === value) return EMPTY_EDIT;
   return remainingValue
-    ? reviseVersions([version], remainingValue, author)
-    : { newVersions: [], supersededVersions: [version] };
+    ? reviseVersions(versions, rules.keepHistory(remainingValue, value, today), author)
+    : { newVersions: [], supersededVersions: versions };
 }
+
+/** Versions that do not merge into one value can differ in what they depend on. */
+const splitUnmergedEntry = (entry) =>
+  entry.isSupported && !entry.isConflicted
+    ? [entry]
+    : entry.versions.map((version) => createEntry([version]));
 
 /** Extends `edit` to everything in its partition that depends, directly or not, on what it deletes. */
 function addDependentEdits(entries, edit, author) {
   const editedIds = new Set(edit.supersededVersions.map((version) => version.entryId));
   const partitions = [...editedIds].map(getPartition);
+  const today = getSaveDate(author);
   let extendedEdit = edit;
   let deletedIdCount = 0;
   for (;;) {
@@ -57,8 +66,9 @@ function addDependentEdits(entries, edit, author) {
     deletedIdCount = deletedIds.size;
     const dependentEdits = listEntries(entries)
       .filter(({ id }) => !editedIds.has(id) && partitions.includes(getPartition(id)))
-      .flatMap((entry) => entry.versions)
-      .map((version) => buildDependentEdit(version, deletedIds, author));
+      .filter(({ versions }) => versions.length > 0)
+      .flatMap(splitUnmergedEntry)
+      .map((entry) => buildDependentEdit(entry, { deletedIds, today }, author));
     extendedEdit = combineEdits([edit, ...dependentEdits]);
   }
 }
@@ -92,7 +102,7 @@ export function buildSave(entries, { kind, entryId, value, openedVersions }, aut
       ? openedVersions
       : listInitialVersions({ kind, entryId }, entry, author);
   const { keepHistory } = KINDS[kind];
-  const today = toCalendarDate(new Date(author.savedAt));
+  const today = getSaveDate(author);
   if (baseVersions.length === 0) {
     const newEntry = { entryId, kind, value: keepHistory(value, null, today) };
     return { ...EMPTY_EDIT, newVersions: [buildFirstVersion(newEntry, author)] };

@@ -38,7 +38,6 @@ function toItemSchedule({ entryId: planId, value: plan }, planIndex, reminder) {
     planIndex,
     dosage,
     ...toActivation(reminder, dosage),
-    compatibleIds: [],
   };
 }
 
@@ -88,7 +87,6 @@ function toSchedule(reminder) {
     planIndex: 0,
     dosage,
     ...toActivation(reminder, dosage),
-    compatibleIds: [],
   };
 }
 

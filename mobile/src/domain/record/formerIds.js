@@ -16,8 +16,7 @@ export function replaceFormerIds(value, successorIds) {
     name,
     successorIds.get(value[name]),
   ]);
-  const items = value.items?.map((item) => replaceFormerIds(item, successorIds));
-  return { ...value, ...Object.fromEntries(references), ...(items && { items }) };
+  return { ...value, ...Object.fromEntries(references) };
 }
 
 /**

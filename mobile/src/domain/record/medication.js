@@ -1,10 +1,12 @@
 // Which medicines a person takes.
 import { listPossibleValues, stackAlternatives } from './alternatives';
-import { listContradictions } from './contradictions';
+import { findContradictions } from './contradictions';
 import { describeDosage, formatOnDay } from './describeDosage';
+import { getEndingDate } from './dosageEnds';
 import { isAsNeeded, listRemainingPeriods } from './dosages';
 import { listMedicineSchedules, listUnsupportedSchedules } from './schedules';
 import { capitalizeText } from '../../utils/capitalizeText';
+import { sortByKey } from '../../utils/sortByKey';
 
 const listPossiblePeriods = (schedule, today) =>
   listPossibleValues(schedule).flatMap(({ dosage }) => listRemainingPeriods(dosage, today));
@@ -21,6 +23,13 @@ export function describeSchedule(schedule, context) {
   return stackAlternatives(texts, context.t);
 }
 
+/** The one that ended last comes first, and of one day the one that was stopped last. */
+const sortByEnd = (schedules) =>
+  sortByKey(
+    schedules,
+    ({ value, versions }) => `${getEndingDate(value.dosage)}/${versions[0].savedAt}`,
+  ).reverse();
+
 /**
  * Returns the medicine's `runningSchedules` and `pastSchedules`, the latest first. It `isCurrent`
  * until all its schedules are over, or, without any, until the user stops it. Notifications have no
@@ -36,7 +45,7 @@ export function getMedication(entries, medicine, today) {
     schedules.length === 0 && listPossibleValues(medicine).some(({ stoppedOn }) => !stoppedOn);
   return {
     runningSchedules,
-    pastSchedules: schedules.filter((schedule) => !runningSchedules.includes(schedule)),
+    pastSchedules: sortByEnd(schedules.filter((schedule) => !runningSchedules.includes(schedule))),
     hasUnsupportedSchedule,
     isCurrent: runningSchedules.length > 0 || hasUnsupportedSchedule || isUnscheduled,
   };
@@ -50,9 +59,7 @@ export function describeMedication(medicine, context) {
   if (hasUnsupportedSchedule) return t('medicines.unsupported');
   if (runningSchedules.length > 0) {
     const texts = runningSchedules.map((schedule) => describeSchedule(schedule, context));
-    const schedulesById = new Map(runningSchedules.map((schedule) => [schedule.id, schedule]));
-    const isContradictory =
-      listContradictions({ ...entries, schedule: schedulesById }, today).length > 0;
+    const isContradictory = findContradictions(runningSchedules, today).length > 0;
     return isContradictory ? stackAlternatives(texts, t) : texts.join('\n');
   }
   if (pastSchedules.length > 0) return describeSchedule(pastSchedules[0], context);

@@ -2,9 +2,9 @@
 import isEqual from 'fast-deep-equal';
 
 import { truncateDosage } from './dosageEnds';
-import { getDosageRange } from './dosages';
+import { getDosageRange, setEndDate } from './dosages';
+import { buildChangeSave } from './saves';
 import { listPlanSchedules } from './schedules';
-import { buildChangeSave } from './scheduleSaves';
 import { addCalendarDays, getDayDifference } from '../../utils/calendar';
 
 function shiftPeriods(periods, dayCount) {
@@ -35,7 +35,7 @@ export function followPlanDates(dosage, change) {
   const hasPlanEnd = periods.length === 1 && range.endDate === openedPlan.validTo;
   const shiftedDosage = {
     ...dosage,
-    periods: hasPlanEnd ? [{ ...periods[0], endDate: null }] : periods,
+    periods: hasPlanEnd ? [setEndDate(periods[0], null)] : periods,
   };
   const isLimited = plan.validTo && (hasPlanEnd || plan.validTo !== openedPlan.validTo);
   return isLimited ? truncateDosage(shiftedDosage, plan.validTo, today) : shiftedDosage;

@@ -2,8 +2,8 @@
 import { listAlternatives, listMedicineValues, listPossibleValues } from './alternatives';
 import { listContradictions } from './contradictions';
 import { describeWholeDosage } from './describeDosage';
-import { listDosageChanges } from './dosageHistory';
-import { getDosageRange } from './dosages';
+import { getEndingDate } from './dosageEnds';
+import { findLastChangeDate } from './dosageHistory';
 import { formatMedicineName } from './fieldTexts';
 import { getMedication } from './medication';
 import { listPlanSchedules, listUnsupportedSchedules } from './schedules';
@@ -16,13 +16,12 @@ function describeValue(value, context) {
   // With short dates, each step fits one line.
   const formatDate = (date) => formatters.formatPattern(date, 'P');
   const { dosage } = value;
-  const changes = listDosageChanges(value);
-  const changeDate = changes.length > 1 && !dosage.stoppedOn && changes.at(-1).fromDate;
+  const changeDate = !dosage.stoppedOn && findLastChangeDate(value);
   const text = describeWholeDosage(dosage, {
     ...context,
     formatters: { ...formatters, formatDate },
   });
-  return changeDate && changeDate > getDosageRange(dosage).startDate
+  return changeDate
     ? `${text}\n${t('medicines.print.changedOn', { date: formatDate(changeDate) })}`
     : text;
 }
@@ -65,9 +64,7 @@ const buildNoteRow = (medicineId, text) => ({ medicineId, dosageTexts: [text] })
 
 /** "Amoxicillin (ended on 4 January 2027)". */
 function describePastMedicine({ medicine, pastSchedules }, { t, formatters }) {
-  const endDates = pastSchedules.map(
-    ({ value: { dosage } }) => dosage.stoppedOn ?? getDosageRange(dosage).endDate,
-  );
+  const endDates = pastSchedules.map(({ value }) => getEndingDate(value.dosage));
   const date = endDates.length > 0 ? getLatestDate(endDates) : medicine.value.stoppedOn;
   const texts = listPossibleValues(medicine).map((value) =>
     t('medicines.print.pastMedicine', {

@@ -1,39 +1,20 @@
 // What the user's actions on schedules write. A save is one input of `record.saveEntries`.
 import isEqual from 'fast-deep-equal';
 
-import { listContradictions } from './contradictions';
+import { addCompatibleIds, findContradictions } from './contradictions';
 import { endDosageBefore } from './dosageEnds';
 import { toDosage, toDosageFields } from './dosageForm';
 import { getDosageStatus } from './dosages';
+import { findEqualMedicine } from './medicineNames';
+import { buildChangeSave } from './saves';
 import { listMedicineSchedules, listPlanSchedules } from './schedules';
-import { normalizeText } from '../normalizeText';
+import { WEEKDAYS } from '../../utils/calendar';
 
 /**
  * One answer to the editor's question.
  *
- * @typedef {{ name: 'replace' | 'both' | 'continue' | 'pause', saves: object[] }} SaveOption
+ * @typedef {{ name: 'exception' | 'replace' | 'both' | 'continue' | 'pause', saves: object[] }} SaveOption
  */
-
-export const buildChangeSave = ({ kind, id, value, versions }, changes) => ({
-  kind,
-  entryId: id,
-  value: { ...value, ...changes },
-  openedVersions: versions,
-});
-
-const toComparisonKey = (text) => normalizeText(text ?? '').replace(/\s/g, '');
-
-/** Another strength is another medicine. A form that only one of the two states is no difference. */
-export function findEqualMedicine(entries, { personId, name, strength, form }) {
-  const isSame = (left, right) => toComparisonKey(left) === toComparisonKey(right);
-  return [...entries.medicine.values()].find(
-    ({ value }) =>
-      value.personId === personId &&
-      isSame(value.name, name) &&
-      isSame(value.strength, strength) &&
-      (!value.form || !form || isSame(value.form, form)),
-  );
-}
 
 function resolveMedicine(entries, values, newMedicineId) {
   const medicineId = values.medicineId ?? findEqualMedicine(entries, values)?.id;
@@ -54,9 +35,10 @@ function getPlanFields(entries, planId, openedValue) {
 }
 
 function listContradictingSchedules(entries, { entryId, value }, today) {
-  const schedules = [...listMedicineSchedules(entries, value.medicineId), { id: entryId, value }];
-  const schedulesById = new Map(schedules.map((schedule) => [schedule.id, schedule]));
-  return listContradictions({ ...entries, schedule: schedulesById }, today)
+  const otherSchedules = listMedicineSchedules(entries, value.medicineId).filter(
+    ({ id }) => id !== entryId,
+  );
+  return findContradictions([...otherSchedules, { id: entryId, value }], today)
     .filter((contradiction) => contradiction.schedules.some(({ id }) => id === entryId))
     .map((contradiction) => contradiction.schedules.find(({ id }) => id !== entryId));
 }
@@ -66,11 +48,40 @@ function buildEndSave(schedule, successorSave, today) {
   return buildChangeSave(schedule, { dosage });
 }
 
+/**
+ * Returns `dosage` without the weekdays of `exception`, or null unless the two then divide the week
+ * from `today` to their common end.
+ */
+function omitWeekdays(dosage, exception, today) {
+  const [period, exceptionPeriod] = [dosage, exception].map(({ periods }) => periods[0]);
+  const isDivisible =
+    [dosage, exception].every(({ periods }) => periods.length === 1) &&
+    period.recurrence.type === 'daily' &&
+    exceptionPeriod.recurrence.type === 'weekdays' &&
+    period.lastDoseIndex === undefined &&
+    exceptionPeriod.startDate <= today &&
+    exceptionPeriod.endDate === period.endDate;
+  if (!isDivisible) return null;
+  const weekdays = WEEKDAYS.filter((day) => !exceptionPeriod.recurrence.weekdays.includes(day));
+  const { startDate, endDate, doses } = period;
+  const recurrence = { type: 'weekdays', weekdays };
+  return weekdays.length > 0
+    ? { ...dosage, periods: [{ startDate, endDate, recurrence, doses }] }
+    : null;
+}
+
+/** A dosage for some weekdays can replace a daily one on those days only, as at weekends. */
+function listExceptionOptions(save, otherSchedules, today) {
+  const [schedule] = otherSchedules;
+  const dosage =
+    otherSchedules.length === 1 && omitWeekdays(schedule.value.dosage, save.value.dosage, today);
+  return dosage
+    ? [{ name: 'exception', saves: [save, buildChangeSave(schedule, { dosage })] }]
+    : [];
+}
+
 /** A dosage that replaces an item of a plan joins that plan, unless it has one of its own. */
 function listOverlapOptions(save, otherSchedules, today) {
-  const addCompatibleIds = ({ compatibleIds }, ids) => ({
-    compatibleIds: [...new Set([...compatibleIds, ...ids])].sort(),
-  });
   const otherIds = otherSchedules.map(({ id }) => id);
   const { planId, planIndex } =
     [save, ...otherSchedules].find(({ value }) => value.planId)?.value ?? save.value;
@@ -80,6 +91,7 @@ function listOverlapOptions(save, otherSchedules, today) {
       name: 'replace',
       saves: [replacingSave, ...otherSchedules.map((other) => buildEndSave(other, save, today))],
     },
+    ...listExceptionOptions(replacingSave, otherSchedules, today),
     {
       name: 'both',
       saves: [
@@ -131,7 +143,7 @@ export function prepareScheduleSave(entries, values, context) {
       personId: values.personId,
       medicineId: medicine.medicineId,
       isNotifying: values.isNotifying,
-      ...(!isUnchanged && { dosage, compatibleIds: [] }),
+      ...(!isUnchanged && { dosage }),
     },
   };
 

@@ -9,6 +9,7 @@ import { prepareScheduleSave } from './scheduleSaves';
 import { buildAuthor, buildDosage, buildEntries, buildEntry } from '../../../test/factories/record';
 
 const TODAY = '2027-01-12';
+const ON_WEDNESDAYS = { frequency: 'weekly', weekdays: [3] };
 const medicine = buildEntry('medicine');
 const plan = buildEntry('plan');
 const schedule = buildEntry('schedule', {
@@ -53,6 +54,7 @@ const listAmounts = (savedEntries, date) =>
 it.each([
   ['replace', {}, [['5 ml'], ['2.5 ml'], ['2.5 ml']]],
   ['replace', { startDate: '2027-01-13' }, [['5 ml'], ['5 ml'], ['2.5 ml']]],
+  ['exception', ON_WEDNESDAYS, [['5 ml'], ['5 ml'], ['2.5 ml']]],
   ['both', {}, [['5 ml'], ['2.5 ml', '5 ml'], ['2.5 ml', '5 ml']]],
   [
     'continue',
@@ -73,8 +75,14 @@ it.each([
   },
 );
 
-it('does not ask again once both dosages apply', () => {
-  expect(listContradictions(applyAnswer(prepareSave({}), 'both'), TODAY)).toEqual([]);
+it.each(['both', 'exception'])('does not ask again after the answer %s', (name) => {
+  expect(listContradictions(applyAnswer(prepareSave(ON_WEDNESDAYS), name), TODAY)).toEqual([]);
+});
+
+it('offers no exception that would leave days without a dosage after its end', () => {
+  const { question } = prepareSave({ ...ON_WEDNESDAYS, endDate: '2027-02-28' });
+
+  expect(question.options.map(({ name }) => name)).toEqual(['replace', 'both']);
 });
 
 it('puts a replacement into the plan of the replaced dosage', () => {

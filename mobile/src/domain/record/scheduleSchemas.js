@@ -40,6 +40,9 @@ const periodSchema = z
     endDate: calendarDateSchema.nullable().default(null),
     recurrence: recurrenceSchema,
     doses: z.array(doseSchema).max(MAX_DOSE_TIME_COUNT),
+    /** In order of time, the first dose on `startDate` and the last on `endDate`. Absent for a whole day. */
+    firstDoseIndex: z.int().min(1).optional(),
+    lastDoseIndex: z.int().min(0).optional(),
   })
   .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
     path: ['endDate'],
@@ -68,6 +71,8 @@ export const dosageSchema = z.looseObject({
     .max(MAX_PERIOD_COUNT)
     .refine(arePeriodsConsecutive, 'reminders.validation.endBeforeStart'),
   stoppedOn: calendarDateSchema.nullable().default(null),
+  /** The medicine's other schedules whose doses the user has confirmed to be taken in addition. */
+  compatibleIds: z.array(entryIdSchema).optional(),
 });
 
 export const scheduleSchema = z.object({
@@ -81,8 +86,6 @@ export const scheduleSchema = z.object({
   history: z
     .array(z.looseObject({ fromDate: calendarDateSchema, dosage: dosageSchema }))
     .default(() => []),
-  /** The medicine's other schedules that the user has confirmed to apply as well. */
-  compatibleIds: z.array(entryIdSchema).default(() => []),
 });
 
 /** It copies the medicine and the amount, so that no later edit changes it. */

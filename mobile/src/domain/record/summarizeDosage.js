@@ -9,8 +9,9 @@ import {
   formatOnDay,
   prependAmount,
 } from './describeDosage';
-import { getDosageOn } from './dosageHistory';
+import { getDosageOn, inheritDoseIds } from './dosageHistory';
 import {
+  countCourseDays,
   findNextDoseDate,
   getDosageRange,
   getDosageStatus,
@@ -19,9 +20,9 @@ import {
   summarizeCourse,
 } from './dosages';
 import { USUAL_TIME_COUNTS } from './doseRows';
-import { describeLastTaken, findLastTakenDate } from './lastIntake';
+import { describeLastTaken, findLastTakenDate, listTakenIntakes } from './lastIntake';
 import { listMedicineSchedules } from './schedules';
-import { WEEKDAYS, addCalendarDays, getDayDifference } from '../../utils/calendar';
+import { WEEKDAYS, addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 
 const MAX_PREVIOUS_DOSE_DAY_COUNT = 92;
@@ -29,11 +30,12 @@ const MAX_PREVIOUS_DOSE_DAY_COUNT = 92;
 const hasDayGaps = ({ periods }) =>
   periods.some(({ recurrence }) => ['weekdays', 'interval'].includes(recurrence.type));
 
-function appendLength(text, { startDate, endDate, recurrence }, t) {
+function appendLength(text, period, t) {
+  const { endDate, recurrence } = period;
   if (endDate === null) return text;
-  const dayCount = getDayDifference(endDate, startDate) + 1;
+  const dayCount = countCourseDays([period]);
   const weekCount = dayCount / WEEKDAYS.length;
-  return recurrence?.type === 'weekdays' && Number.isInteger(weekCount)
+  return recurrence.type === 'weekdays' && Number.isInteger(weekCount)
     ? t('medicines.summary.forWeeks', { text, count: weekCount })
     : t('medicines.summary.forDays', { text, count: dayCount });
 }
@@ -64,8 +66,8 @@ function findPreviousDoseDate(values, today) {
 }
 
 /**
- * Returns the `text` about the medicine's last dose, taken or else planned, and whether one of its
- * dosages `hasDayGaps`. Null if it has had no dose lately.
+ * Returns the `text` about the medicine's last dose, taken or else planned, whether one of its
+ * dosages `hasDayGaps`, and today's `takenOccurrences`. Null if it has had no dose lately.
  */
 export function describePreviousDose(medicineId, context) {
   const { t, entries, today } = context;
@@ -79,30 +81,54 @@ export function describePreviousDose(medicineId, context) {
       ? `${describeLastTaken(takenDate, context)}.`
       : t('medicines.summary.previous', { day: formatOnDay(plannedDate, context) }),
     hasDayGaps: values.some(({ dosage }) => hasDayGaps(dosage)),
+    takenOccurrences: listTakenIntakes(entries, medicineId, today)
+      .filter(({ date, occurrence }) => date === today && occurrence)
+      .map(({ occurrence }) => occurrence),
   };
 }
 
-function describeFirstDose(dosage, previousDose, context) {
+/** Returns the `time` and `amount` of today's doses of `dosage` that have not been taken. */
+function listOpenDoses(dosage, { openedDosage, previousDose }, today) {
+  const storedDosage = openedDosage ? inheritDoseIds(dosage, openedDosage, today) : dosage;
+  const isTaken = (dose) =>
+    previousDose?.takenOccurrences.some(
+      ({ doseId, time }) => doseId === dose.id || time === dose.time,
+    );
+  return listDosageDoses(storedDosage, today)
+    .filter((dose) => !isTaken(dose))
+    .map(({ time, amount }) => ({ time, amount }));
+}
+
+function findNextDose(dosage, openDoses, today) {
+  if (openDoses.length > 0) return { date: today, time: openDoses[0].time };
+  const date = findNextDoseDate(dosage, addCalendarDays(today, 1));
+  return date && { date, time: listDosageDoses(dosage, date)[0].time };
+}
+
+function describeFirstDose(dosage, previous, context) {
   const { t, today } = context;
+  const { previousDose } = previous;
   const { startDate } = getDosageRange(dosage);
   const [period] = dosage.periods;
   if (isAsNeeded(period)) {
     return startDate > today && t('medicines.summary.from', { day: formatDay(startDate, context) });
   }
-  const date = findNextDoseDate(dosage, today);
+  const dose = findNextDose(dosage, listOpenDoses(dosage, previous, today), today);
   // A new weekday or interval can bring the next dose close to the last one.
   const isGapShown = previousDose && (previousDose.hasDayGaps || hasDayGaps(dosage));
-  if (!date || (date === today && !hasDayGaps(dosage) && !isGapShown)) return null;
+  const isEveryDay = !hasDayGaps(dosage) && !isGapShown;
+  const startsLater = startDate > today || (startDate === today && period.firstDoseIndex > 0);
+  if (!dose || (isEveryDay && !startsLater)) return null;
   const text = t(`medicines.summary.${previousDose || startDate < today ? 'next' : 'first'}`, {
-    day: formatOnDay(date, context),
-    time: listDosageDoses(dosage, date)[0].time,
+    day: formatOnDay(dose.date, context),
+    time: dose.time,
   });
   return isGapShown ? `${previousDose.text} ${text}` : text;
 }
 
 function describeEnd(dosage, context) {
   const { t, today } = context;
-  const { endDate } = getDosageRange(dosage);
+  const { startDate, endDate } = getDosageRange(dosage);
   if (endDate === null) return t('medicines.summary.noEnd');
   const course = summarizeCourse(dosage);
   const isEnded = getDosageStatus(dosage, today) === 'ended';
@@ -110,22 +136,21 @@ function describeEnd(dosage, context) {
     const key = isEnded ? 'medicines.summary.ended' : 'medicines.summary.ends';
     return t(key, { day: formatOnDay(endDate, context) });
   }
-  return t('medicines.summary.course', {
+  // Earlier days can have had another dosage or a break, so a course under way has no total.
+  return t(`medicines.summary.${startDate < today ? 'last' : 'course'}`, {
     count: course.doseCount,
     day: formatOnDay(course.lastDate, context),
     time: course.lastTime,
   });
 }
 
-/** Lists today's doses if they differ from those of `openedDosage`. */
-function describeToday(dosage, openedDosage, context) {
+/** Lists today's open doses if they differ from those of `previous.openedDosage`. */
+function describeToday(dosage, previous, context) {
   const { t, today } = context;
-  const listDoses = (source) =>
-    listDosageDoses(source, today).map(({ time, amount }) => ({ time, amount }));
-  const doses = listDoses(dosage);
+  const doses = listOpenDoses(dosage, previous, today);
   // Saving a dosage that starts later asks what applies until then.
   if (getDosageStatus(dosage, today) === 'upcoming') return null;
-  if (isEqual(doses, listDoses(openedDosage))) return null;
+  if (isEqual(doses, listOpenDoses(previous.openedDosage, previous, today))) return null;
   if (doses.length === 0) return t('medicines.summary.nothingToday');
   const isListedInTitle =
     dosage.periods.length === 1 && findCommonAmount(dosage.periods[0]) === undefined;
@@ -135,10 +160,10 @@ function describeToday(dosage, openedDosage, context) {
 }
 
 /**
- * Returns a `title` and further `lines`. `openedDosage` is the one that `dosage` replaces, and
- * `previousDose` the result of `describePreviousDose`. Both are optional.
+ * Returns a `title` and further `lines`. `previous.openedDosage` is the one that `dosage` replaces,
+ * and `previous.previousDose` the result of `describePreviousDose`. Both are optional.
  */
-export function summarizeDosage(dosage, { openedDosage, previousDose }, context) {
+export function summarizeDosage(dosage, previous, context) {
   const { t } = context;
   const { periods } = dosage;
   const [title, ...stepLines] = periods.map((period, index) => {
@@ -146,12 +171,12 @@ export function summarizeDosage(dosage, { openedDosage, previousDose }, context)
     const text = appendLength(describeRhythm(period, context), period, t);
     return index === 0 ? text : t('medicines.summary.then', { text });
   });
-  const dates = [describeFirstDose(dosage, previousDose, context), describeEnd(dosage, context)];
+  const dates = [describeFirstDose(dosage, previous, context), describeEnd(dosage, context)];
   return {
     title: [title, ...stepLines].join(', '),
     lines: [
       dates.filter(Boolean).join(' '),
-      openedDosage && describeToday(dosage, openedDosage, context),
+      previous.openedDosage && describeToday(dosage, previous, context),
     ].filter(Boolean),
   };
 }

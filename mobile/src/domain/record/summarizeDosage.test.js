@@ -1,5 +1,6 @@
 import { describePreviousDose, summarizeDosage } from './summarizeDosage';
 import { buildDosage, buildEntries, buildEntry, buildPeriod } from '../../../test/factories/record';
+import { buildMark } from '../../../test/factories/reminders';
 import { translateToEnglish } from '../../../test/translateToEnglish';
 import { createFormatters } from '../../i18n/createFormatters';
 
@@ -24,6 +25,20 @@ it.each([
     ['5 ml three times a day for 7 days', '21 doses. The last is on Monday, 18 January at 20:00.'],
   ],
   [
+    'a course that starts in the evening',
+    {
+      amount: '5 ml',
+      times: ['08:00', '14:00', '20:00'],
+      endDate: '2027-01-19',
+      firstDoseIndex: 2,
+      lastDoseIndex: 1,
+    },
+    [
+      '5 ml three times a day for 7 days',
+      'The first dose is today at 20:00. 21 doses. The last is on Tuesday, 19 January at 14:00.',
+    ],
+  ],
+  [
     'a weekly medicine',
     onWeekday(5),
     [
@@ -40,6 +55,11 @@ it.each([
       ],
     },
     ['40 mg once a day for 3 days, then 5 mg once a day', 'No end date.'],
+  ],
+  [
+    'a course under way',
+    { startDate: '2027-01-10', endDate: '2027-01-13' },
+    ['1 tablet once a day for 4 days', 'The last dose is tomorrow at 08:00.'],
   ],
   [
     'a course in the past',
@@ -72,5 +92,28 @@ describe('a medicine that was weekly on Monday', () => {
     const previousDose = describePreviousDose(schedule.value.medicineId, { ...CONTEXT, entries });
 
     expect(summarize(fields, { previousDose })[1]).toContain(expectedText);
+  });
+});
+
+describe('a weekly dose that was taken this morning', () => {
+  const openedDosage = buildDosage(onWeekday(2));
+  const schedule = buildEntry('schedule', { dosage: openedDosage }, 'schedule-1');
+  const entries = buildEntries([schedule, buildEntry('intake', buildMark())]);
+
+  function summarizeEdit(fields) {
+    const previousDose = describePreviousDose(schedule.value.medicineId, { ...CONTEXT, entries });
+    return summarize({ ...onWeekday(2), ...fields }, { openedDosage, previousDose }).join(' ');
+  }
+
+  it.each([
+    [{ amount: '2 tablets' }, 'on Tuesday, 19 January at 08:00'],
+    [{ times: ['10:00'] }, 'on Tuesday, 19 January at 10:00'],
+    [{ times: ['20:00'] }, 'today at 20:00'],
+  ])('is followed after the edit %j by one %s', (fields, expectedText) => {
+    expect(summarizeEdit(fields)).toContain(`The next dose is ${expectedText}.`);
+  });
+
+  it('is not announced with a new amount', () => {
+    expect(summarizeEdit({ amount: '2 tablets' })).not.toContain('Today too');
   });
 });

@@ -10,7 +10,8 @@ import { addCalendarDays, getDayDifference } from '../../utils/calendar';
 import { toCalendarDate, toLocalDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
 import { listPossibleValues } from '../record/alternatives';
-import { listRemainingPeriods } from '../record/dosages';
+import { findPeriod, listRemainingPeriods } from '../record/dosages';
+import { listTakenIntakes } from '../record/lastIntake';
 
 const CARRY_OVER_HOURS = 6;
 const EARLY_DOSE_HOURS = 2;
@@ -43,10 +44,14 @@ export function isCurrentDose(dose, now) {
   );
 }
 
-/** One tap must not undo a mark, mark a much later dose, or skip a duplicate or a dispute. */
+/** One tap must not undo a mark, mark a much later dose, or skip a warning or a dispute. */
 export function needsConfirmation(dose, now) {
   return (
-    isTakenOrSkipped(dose) || isEarlyDose(dose, now) || dose.isPossibleDuplicate || dose.isDisputed
+    isTakenOrSkipped(dose) ||
+    isEarlyDose(dose, now) ||
+    dose.isPossibleDuplicate ||
+    dose.isTooSoon ||
+    dose.isDisputed
   );
 }
 
@@ -60,11 +65,11 @@ export function listSnoozeDates(dose, now) {
   );
 }
 
-/** An open dose lapses when a later one of its schedule is due or taken, so that nobody gives both. */
+/** An open dose lapses when a later one of its medicine is due or taken, so that nobody gives both. */
 function getLapseTimestamp(dose, doses) {
   const scheduledTimestamp = getScheduledDate(dose).getTime();
   const timestamps = doses
-    .filter((other) => other.scheduleId === dose.scheduleId && getSortKey(other) > getSortKey(dose))
+    .filter((other) => other.medicineId === dose.medicineId && getSortKey(other) > getSortKey(dose))
     .flatMap((other) => [getScheduledDate(other).getTime(), Date.parse(other.mark?.takenAt)])
     .filter((timestamp) => timestamp > scheduledTimestamp);
   return Math.min(...timestamps);
@@ -75,6 +80,21 @@ function getOpenStatus(dose, lapseTimestamp, now) {
   if (lapseTimestamp <= now) return 'unrecorded';
   if (getDueDate(dose) > now) return dose.mark ? 'snoozed' : 'upcoming';
   return isCurrentDose(dose, now) ? 'due' : 'unrecorded';
+}
+
+/**
+ * Whether the medicine was taken on a day that the dose's recurrence leaves out, as after a weekly
+ * dose was moved. The intakes of another schedule that still applies are intended.
+ */
+function isTooSoon(entries, { medicineId, scheduleId, date, gapDayCount }) {
+  if (gapDayCount === 1) return false;
+  function isIntended({ occurrence }) {
+    const schedule = entries.schedule.get(occurrence?.scheduleId);
+    return schedule && schedule.id !== scheduleId && findPeriod(schedule.value.dosage, date);
+  }
+  return listTakenIntakes(entries, medicineId, addCalendarDays(date, 1 - gapDayCount)).some(
+    (intake) => intake.date < date && !isIntended(intake),
+  );
 }
 
 /** Ten years leave hundreds of ended schedules, which no listed day needs to look at. */
@@ -108,7 +128,8 @@ export function listDoseItems(entries, { firstDate, lastDate, now, medicineId })
     if (isTakenOrSkipped(dose)) return { status: dose.mark.status };
     if (dose.date < yesterday) return { status: 'unrecorded' };
     const lapseTimestamp = getLapseTimestamp(dose, doses);
-    return { status: getOpenStatus(dose, lapseTimestamp, now), lapseTimestamp };
+    const status = getOpenStatus(dose, lapseTimestamp, now);
+    return { status, lapseTimestamp, isTooSoon: isTooSoon(entries, dose) };
   }
   return sortByKey(doses, getSortKey)
     .filter(({ date }) => date <= lastDate)
@@ -169,7 +190,8 @@ export function countDoses(items, date) {
  */
 export function truncateAgenda(items, maxCount, now) {
   const isRecentlyMarked = ({ mark }) => mark && differenceInHours(now, mark.markedAt) === 0;
-  const hasWarning = (item) => item.type === 'dose' && (item.isDisputed || getMarkWarning(item));
+  const hasWarning = (item) =>
+    item.type === 'dose' && (item.isDisputed || item.isTooSoon || getMarkWarning(item));
   const isPinned = (item) => item.status === 'due' || hasWarning(item) || isRecentlyMarked(item);
   const openItems = items.filter(
     (item) => isPinned(item) || !['taken', 'skipped'].includes(item.status),

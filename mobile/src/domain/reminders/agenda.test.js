@@ -141,6 +141,80 @@ describe('an open dose', () => {
   });
 });
 
+describe('a weekly dose on Tuesday', () => {
+  const schedule = buildScheduleEntry(onWeekdays(2));
+
+  it.each([
+    [true, 'yesterday, before its weekday was moved', { date: YESTERDAY }],
+    [true, 'on Saturday as an extra dose', { date: '2027-01-09', occurrence: null }],
+    [true, 'on Friday under a replaced schedule', { date: '2027-01-08', scheduleId: 'schedule-2' }],
+    [false, 'a week ago', { date: '2027-01-05' }],
+  ])('has isTooSoon=%s if the medicine was taken %s', (isTooSoon, _name, markFields) => {
+    expect(listItems([schedule, buildMarkEntry(markFields)])).toMatchObject([{ isTooSoon }]);
+  });
+
+  it('is not too soon after the dose of a schedule for the other days', () => {
+    const otherSchedule = buildScheduleEntry(onWeekdays(3, 4, 5, 6, 0, 1), 'schedule-2');
+    const mark = buildMarkEntry({ date: YESTERDAY, scheduleId: 'schedule-2' });
+
+    expect(listItems([schedule, otherSchedule, mark])).toMatchObject([{ isTooSoon: false }]);
+  });
+});
+
+describe('two schedules of one medicine', () => {
+  function buildCompatibleEntry(id, otherId, fields) {
+    const value = buildSchedule(fields);
+    const dosage = { ...value.dosage, compatibleIds: [otherId] };
+    return buildEntry('schedule', keepDosageHistory({ ...value, dosage }, value, TODAY), id);
+  }
+  const buildCompatibleEntries = (amount) => [
+    buildCompatibleEntry('schedule-1', 'schedule-2'),
+    buildCompatibleEntry('schedule-2', 'schedule-1', { amount }),
+  ];
+
+  it('list equal doses twice once both apply', () => {
+    expect(listItems(buildCompatibleEntries('1 tablet'))).toHaveLength(2);
+  });
+
+  it('list equal doses once on the days before both applied', () => {
+    expect(listItems(buildCompatibleEntries('1 tablet'), { date: YESTERDAY })).toHaveLength(1);
+  });
+
+  it('need a mark each if both apply', () => {
+    expect(listItems([...buildCompatibleEntries('½ tablet'), buildMarkEntry()])).toMatchObject([
+      { amount: '1 tablet', status: 'taken' },
+      { amount: '½ tablet', status: 'due', isPossibleDuplicate: false },
+    ]);
+  });
+
+  it('are never due together at different times', () => {
+    const schedules = [buildScheduleEntry(), buildScheduleEntry({ times: ['20:00'] }, 'evening')];
+
+    expect(listItems(schedules, { time: '20:00' })).toMatchObject([
+      { status: 'unrecorded' },
+      { status: 'due' },
+    ]);
+  });
+});
+
+it.each([
+  [true, '10mg'],
+  [true, null],
+  [false, '5 mg'],
+])(
+  'has isPossibleDuplicate=%s after a dose of a second entry of the medicine with the strength %j',
+  (isPossibleDuplicate, strength) => {
+    const items = listItems([
+      buildScheduleEntry(),
+      buildEntry('medicine', { name: 'cetirizine', strength }, 'medicine-2'),
+      buildScheduleEntry({ medicineId: 'medicine-2' }, 'schedule-2'),
+      buildMarkEntry({ medicineId: 'medicine-2', scheduleId: 'schedule-2' }),
+    ]);
+
+    expect(items[0]).toMatchObject({ status: 'due', isPossibleDuplicate });
+  },
+);
+
 describe('a taken dose', () => {
   it.each([
     ['its time is moved by up to three hours', [buildEditedEntry({ times: ['11:00'] })]],
@@ -266,7 +340,8 @@ describe('truncateAgenda', () => {
   ])('%s', (_name, maxCount, expectedTimes) => {
     const items = listItems([
       buildScheduleEntry({ times: ['08:00', '09:00', '20:00'] }),
-      buildScheduleEntry({ times: ['10:00', '18:00'] }, 'schedule-2'),
+      buildEntry('medicine', { name: 'Ibuprofen' }, 'medicine-2'),
+      buildScheduleEntry({ medicineId: 'medicine-2', times: ['10:00', '18:00'] }, 'schedule-2'),
       buildMarkEntry(),
     ]);
 

@@ -4,8 +4,9 @@ import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
 import { listPossibleValues } from '../record/alternatives';
-import { getDosageOn } from '../record/dosageHistory';
+import { findDosage } from '../record/dosageHistory';
 import { findPeriod, isAsNeeded } from '../record/dosages';
+import { listNamesakes } from '../record/medicineNames';
 import { sortPeople } from '../record/people';
 
 /**
@@ -20,8 +21,9 @@ import { sortPeople } from '../record/people';
 
 /** A dosage that was upgraded without a reminder has no history, and holds on all its days. */
 function listRecurrences(entries, date) {
+  const today = toCalendarDate(new Date());
   return [...entries.schedule.values()].flatMap(listPossibleValues).flatMap((value) => {
-    const dosage = value.history.length > 0 ? getDosageOn(value, date) : value.dosage;
+    const dosage = value.history.length > 0 ? findDosage(value, date, today) : value.dosage;
     const period = dosage && findPeriod(dosage, date);
     return period && isAsNeeded(period)
       ? [{ ...period.recurrence, medicineId: value.medicineId }]
@@ -59,9 +61,20 @@ export const getCheckedRange = (date) => ({
   lastDate: addCalendarDays(date, 1),
 });
 
-/** Scheduled doses of the medicine count as well, from whichever phone. */
+/**
+ * Scheduled doses count as well, from whichever phone, and so do those of the person's other
+ * medicines with the same name: its suppositories beside its syrup, or another phone's entry of it.
+ */
+function listCountedDoses(entries, medicineId, dateRange) {
+  const { value } = entries.medicine.get(medicineId);
+  const medicineIds = listNamesakes(entries, value).map(({ id }) => id);
+  return listTakenDoses(entries, { personId: value.personId, ...dateRange }).filter((dose) =>
+    medicineIds.includes(dose.medicineId),
+  );
+}
+
 const listNearbyDoses = (entries, medicineId, date) =>
-  listTakenDoses(entries, { medicineId, ...getCheckedRange(date) });
+  listCountedDoses(entries, medicineId, getCheckedRange(date));
 
 const listTimestamps = (doses) => doses.map(({ timestamp }) => timestamp);
 
@@ -96,7 +109,7 @@ export function addExceededLimits(entries, events) {
   function listEarlierDoses({ id, medicineId }) {
     if (!dosesByMedicineId.has(medicineId)) {
       const { firstDate } = getCheckedRange(events[0].date);
-      dosesByMedicineId.set(medicineId, listTakenDoses(entries, { medicineId, firstDate }));
+      dosesByMedicineId.set(medicineId, listCountedDoses(entries, medicineId, { firstDate }));
     }
     const doses = dosesByMedicineId.get(medicineId);
     return doses.slice(

@@ -4,6 +4,7 @@ import { toCalendarDate, toLocalDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
 import { listPossibleValues } from '../record/alternatives';
 import { getSuccessorIds, replaceFormerIds } from '../record/formerIds';
+import { getIntakeTimestamp } from '../record/lastIntake';
 
 /** A launch loads the log of these days. */
 export const RECENT_DAY_COUNT = 28;
@@ -19,11 +20,6 @@ const MAX_EPISODE_DAY_COUNT = 14;
  * @property {number} timestamp
  * @property {string | null} deviceName
  */
-
-/** A scheduled dose that was marked days later has no `takenAt`, and counts at its planned time. */
-export function getIntakeTimestamp({ takenAt, date, occurrence }) {
-  return takenAt ? Date.parse(takenAt) : toLocalDate(date, occurrence?.time).getTime();
-}
 
 export const hasPlannedTime = ({ kind, takenAt }) => kind === 'intake' && !takenAt;
 

@@ -12,6 +12,7 @@ import {
   findNextPeriodDate,
   getIntervalDayCount,
   isAsNeeded,
+  listPeriodDoses,
   listRemainingPeriods,
 } from '../record/dosages';
 import { isSwitchedOn } from '../record/schedules';
@@ -22,6 +23,8 @@ const MAX_REPEATING_REQUEST_COUNT = 40;
 // Without a horizon, one dose a fortnight would take all requests for years ahead.
 const HORIZON_DAY_COUNT = 90;
 const MIN_EVENT_COUNT = 8;
+// A time of day with a dose on each of this many days can repeat although its dosage has an end.
+const LASTING_DAY_COUNT = 14;
 const DOSE_DATA = { topic: 'dose' };
 
 /** @typedef {import('../notifications/buildNotificationRequests').RepeatingTrigger} RepeatingTrigger */
@@ -60,12 +63,22 @@ function createOpenCheck(recentDoses, lastDate) {
   return (date, time) => date > lastDate || openKeys.has(`${date}/${time}`);
 }
 
+/** Returns `{ time, weekdays }` for each dose that repeats every week, has started and has no end. */
+function listEndlessTimes(periods, today) {
+  return periods
+    .filter(({ startDate, endDate }) => startDate <= today && endDate === null)
+    .flatMap((period) => {
+      const { weekdays, isWeekly } = getWeeklyPattern(period);
+      return isWeekly ? period.doses.map(({ time }) => ({ time, weekdays })) : [];
+    });
+}
+
 /**
  * A repeating trigger cannot omit one day, so a weekday whose next doses are all marked gets none.
  *
  * @returns {RepeatingTrigger[]} Daily triggers come first, because each of them covers the most doses.
  */
-function listRepeatingTriggers(periods, isOpen, now) {
+function listRepeatingTriggers(repeatingTimes, isOpen, now) {
   const today = toCalendarDate(now);
   const isSilenced = (weekday, time) =>
     [today, addCalendarDays(today, 1)].some(
@@ -73,13 +86,9 @@ function listRepeatingTriggers(periods, isOpen, now) {
         getWeekday(date) === weekday && !isOpen(date, time) && toLocalDate(date, time) > now,
     );
   const weekdaysByTime = new Map();
-  for (const period of periods) {
-    const { weekdays, isWeekly } = getWeeklyPattern(period);
-    if (period.startDate > today || period.endDate !== null || !isWeekly) continue;
-    for (const { time } of period.doses) {
-      const openWeekdays = weekdays.filter((weekday) => !isSilenced(weekday, time));
-      weekdaysByTime.set(time, new Set([...(weekdaysByTime.get(time) ?? []), ...openWeekdays]));
-    }
+  for (const { time, weekdays } of repeatingTimes) {
+    const openWeekdays = weekdays.filter((weekday) => !isSilenced(weekday, time));
+    weekdaysByTime.set(time, new Set([...(weekdaysByTime.get(time) ?? []), ...openWeekdays]));
   }
 
   const dailyTriggers = [];
@@ -112,14 +121,42 @@ const isPeriodCovered = (triggers, period) =>
     period.doses.every(({ time }) => hasTrigger(triggers, weekday, time)),
   );
 
+function listTimes(periods, date) {
+  const doses = periods.flatMap((period) => listPeriodDoses(period, date));
+  return [...new Set(doses.map(({ time }) => time))].sort();
+}
+
+/** Returns the times of day that have a dose on each of the LASTING_DAY_COUNT days after `today`. */
+function listLastingTimes(periods, today) {
+  const [firstTimes, ...laterTimes] = Array.from({ length: LASTING_DAY_COUNT }, (_, index) =>
+    listTimes(periods, addCalendarDays(today, index + 1)),
+  );
+  return firstTimes.filter((time) => laterTimes.every((times) => times.includes(time)));
+}
+
+/** Returns the first instant at which a trigger for one of `lastingTimes` would fire without a dose. */
+function findEndTimestamp(periods, lastingTimes, today) {
+  const endDates = periods.map(({ endDate }) => endDate).filter(Boolean);
+  const dates = endDates
+    .flatMap((endDate) =>
+      Array.from({ length: WEEKDAYS.length + 1 }, (_, index) => addCalendarDays(endDate, index)),
+    )
+    .filter((date) => date > today);
+  for (const date of [...new Set(dates)].sort()) {
+    const times = listTimes(periods, date);
+    const endedTime = lastingTimes.find((time) => !times.includes(time));
+    if (endedTime) return toLocalDate(date, endedTime).getTime();
+  }
+  return null;
+}
+
 /** Yields `{ date, times }` for each day from `firstDate` on that has doses, possibly without end. */
 function* iterateDoseDays(periods, firstDate) {
   let nextDates = periods.map((period) => findNextPeriodDate(period, firstDate));
   while (nextDates.some(Boolean)) {
     const date = getEarliestDate(nextDates.filter(Boolean));
     const duePeriods = periods.filter((_period, index) => nextDates[index] === date);
-    const times = new Set(duePeriods.flatMap(({ doses }) => doses.map(({ time }) => time)));
-    yield { date, times: [...times].sort() };
+    yield { date, times: listTimes(duePeriods, date) };
     nextDates = nextDates.map((nextDate, index) =>
       nextDate === date ? findNextPeriodDate(periods[index], addCalendarDays(date, 1)) : nextDate,
     );
@@ -151,6 +188,36 @@ function listDoseTimestamps({ periods, triggers, isOpen, needsRequest }, today) 
     timestamps.push(...dayTimestamps);
   }
   return { timestamps, omittedTimestamp: null };
+}
+
+/** Returns the `triggers` for `repeatingTimes`, and the result of `listDoseTimestamps` for the other doses. */
+function planDoses(repeatingTimes, { periods, isOpen, now }) {
+  const triggers = listRepeatingTriggers(repeatingTimes, isOpen, now);
+  const needsRequest = (timestamp) =>
+    timestamp > now.getTime() && !isInstantCovered(triggers, timestamp);
+  const datedDoses = listDoseTimestamps(
+    { periods, triggers, isOpen, needsRequest },
+    toCalendarDate(now),
+  );
+  return { triggers, needsRequest, ...datedDoses };
+}
+
+/**
+ * If one request for each dose with an end does not fit, the lasting times repeat instead. Their
+ * triggers go on until the app is opened, so `endTimestamp` is when the user must be told.
+ */
+function planFittingDoses(context) {
+  const { periods, now } = context;
+  const today = toCalendarDate(now);
+  const endlessTimes = listEndlessTimes(periods, today);
+  const plan = planDoses(endlessTimes, context);
+  if (plan.triggers.length + plan.timestamps.length <= MAX_REQUEST_COUNT) return plan;
+  const lastingTimes = listLastingTimes(periods, today);
+  const dailyTimes = lastingTimes.map((time) => ({ time, weekdays: WEEKDAYS }));
+  return {
+    ...planDoses([...endlessTimes, ...dailyTimes], context),
+    endTimestamp: findEndTimestamp(periods, lastingTimes, today),
+  };
 }
 
 /** A snooze that would end after its dose has lapsed does not notify. */
@@ -187,14 +254,11 @@ export function buildDoseNotifications(entries, { now, isFollowUpEnabled }) {
   );
   const periods = listPeriods(entries, today);
   const isOpen = createOpenCheck(recentDoses, recentRange.lastDate);
-  const triggers = listRepeatingTriggers(periods, isOpen, now);
-  const needsRequest = (timestamp) =>
-    timestamp > now.getTime() && !isInstantCovered(triggers, timestamp);
-
-  const { timestamps, omittedTimestamp } = listDoseTimestamps(
-    { periods, triggers, isOpen, needsRequest },
-    today,
-  );
+  const { triggers, needsRequest, timestamps, omittedTimestamp, endTimestamp } = planFittingDoses({
+    periods,
+    isOpen,
+    now,
+  });
   const firstTimestamps = [
     ...timestamps,
     ...listSnoozeTimestamps(recentDoses).filter(needsRequest),
@@ -204,6 +268,7 @@ export function buildDoseNotifications(entries, { now, isFollowUpEnabled }) {
     : [];
   return {
     repeatingTriggers: triggers,
+    events: buildEvents(endTimestamp ? [endTimestamp] : [], 'dosageEnd'),
     lowPriorityEvents: [
       ...buildEvents(firstTimestamps, 'dose'),
       ...(omittedTimestamp ? [buildContinuationEvent(omittedTimestamp)] : []),

@@ -131,10 +131,14 @@ function listExpectedTimestamps(rules, now, horizon) {
     .sort((first, second) => first - second);
 }
 
+/** The plan holds through a request to open the app, and until one that says a dosage has ended. */
 function getHorizon(requests, now) {
-  const continuation = requests.find(({ data }) => data.topic === 'continuation');
+  const findTimestamp = (topic) =>
+    requests.find(({ data }) => data.topic === topic)?.trigger.timestamp ?? Infinity;
   const simulationEnd = now.getTime() + SIMULATED_DAY_COUNT * DAY_MS;
-  return new Date(Math.min(continuation?.trigger.timestamp ?? Infinity, simulationEnd));
+  return new Date(
+    Math.min(findTimestamp('continuation'), findTimestamp('dosageEnd') - 1, simulationEnd),
+  );
 }
 
 describe.each(CLOCK_CHANGES)('in $timeZone around $date', ({ timeZone, date, shiftMinutes }) => {

@@ -1,5 +1,5 @@
 import { buildDoseNotifications } from './doseNotifications';
-import { buildEntries, buildEntry } from '../../../test/factories/record';
+import { buildEntries, buildEntry, buildPeriod } from '../../../test/factories/record';
 import { buildMark, buildSchedule, onWeekdays } from '../../../test/factories/reminders';
 import { listFiringTimestamps } from '../../../test/listFiringTimestamps';
 import { buildNotificationRequests } from '../notifications/buildNotificationRequests';
@@ -86,12 +86,14 @@ describe('date triggers', () => {
   });
 
   it('asks to open the app at the first dose that does not fit', () => {
-    const requests = buildRequests({ schedules: [buildSchedule({ endDate: '2027-12-31' })] });
+    const schedules = [buildSchedule({ startDate: '2027-01-14', endDate: '2027-12-31' })];
+
+    const requests = buildRequests({ schedules });
 
     expect(requests).toHaveLength(64);
     expect(requests.slice(-2)).toMatchObject([
-      { data: { topic: 'dose' }, trigger: { timestamp: toTimestamp('2027-03-16T08:00') } },
-      { data: { topic: 'continuation' }, trigger: { timestamp: toTimestamp('2027-03-17T08:00') } },
+      { data: { topic: 'dose' }, trigger: { timestamp: toTimestamp('2027-03-17T08:00') } },
+      { data: { topic: 'continuation' }, trigger: { timestamp: toTimestamp('2027-03-18T08:00') } },
     ]);
   });
 
@@ -115,7 +117,7 @@ describe('date triggers', () => {
 
   it('gives a distant appointment priority over doses', () => {
     const events = [{ id: 'appointment', timestamp: toTimestamp('2029-01-01T09:00'), data: {} }];
-    const schedules = [buildSchedule({ endDate: '2027-12-31' })];
+    const schedules = [buildSchedule({ startDate: '2027-01-14', endDate: '2027-12-31' })];
 
     expect(buildRequests({ schedules, events }).map(({ id }) => id)).toContain('appointment');
   });
@@ -192,6 +194,46 @@ describe('a daily dose of 23:30 that is taken at 23:25', () => {
 
     expect(requests).toMatchObject([{ trigger: { type: 'daily' } }]);
   });
+});
+
+describe.each([
+  ['a course', [{ endDate: '2027-06-30' }]],
+  ['a taper', [{ endDate: '2027-01-15' }, { startDate: '2027-01-16', endDate: '2027-06-30' }]],
+])('%s with more doses than requests', (_name, periods) => {
+  const schedules = [buildSchedule({ periods: periods.map((fields) => buildPeriod(fields)) })];
+
+  it('repeats daily, and tells the user when it has ended', () => {
+    expect(buildRequests({ schedules })).toMatchObject([
+      { trigger: { type: 'daily', hour: 8 } },
+      { data: { topic: 'dosageEnd' }, trigger: { timestamp: toTimestamp('2027-07-01T08:00') } },
+    ]);
+  });
+
+  it('leaves room for follow-ups', () => {
+    const requests = buildRequests({ schedules, isFollowUpEnabled: true });
+
+    expect(requests.map(({ id }) => id)).toContain(
+      `doseFollowUp-${toTimestamp('2027-01-13T08:30')}`,
+    );
+  });
+
+  it('has one request for each dose again when its end is near', () => {
+    const requests = buildRequests({ schedules }, new Date('2027-06-28T12:00'));
+
+    expect(requests.map(({ trigger }) => trigger.timestamp)).toEqual(
+      ['2027-06-29T08:00', '2027-06-30T08:00'].map(toTimestamp),
+    );
+  });
+});
+
+it('notifies only from the first to the last dose of a course that starts in the evening', () => {
+  const dates = { startDate: '2027-01-15', endDate: '2027-01-16' };
+  const indexes = { firstDoseIndex: 1, lastDoseIndex: 0 };
+  const schedules = [buildSchedule({ times: ['08:00', '20:00'], ...dates, ...indexes })];
+
+  expect(listTimestamps({ schedules })).toEqual(
+    ['2027-01-15T20:00', '2027-01-16T08:00'].map(toTimestamp),
+  );
 });
 
 describe('follow-ups', () => {

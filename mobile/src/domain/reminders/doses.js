@@ -4,8 +4,9 @@ import { addMarks, isTakenOrSkipped } from './marks';
 import { listDistinct } from '../../utils/listDistinct';
 import { sortByKey } from '../../utils/sortByKey';
 import { listPossibleValues } from '../record/alternatives';
-import { getDosageOn } from '../record/dosageHistory';
-import { getCourseDay, listDosageDoses } from '../record/dosages';
+import { findDosage } from '../record/dosageHistory';
+import { findPeriod, getCourseDay, getGapDayCount, listDosageDoses } from '../record/dosages';
+import { isCompatibleText, listNamesakes } from '../record/medicineNames';
 import { isSwitchedOn } from '../record/schedules';
 
 /**
@@ -15,18 +16,14 @@ import { isSwitchedOn } from '../record/schedules';
  * @property {string} key Schedule, local date and dose id. No time zone changes it.
  * @property {(DoseOption | null)[]} options Several while the dosage is disputed. Null means no dose.
  * @property {{ day: number, dayCount: number } | null} courseDay
+ * @property {number} gapDayCount The days since the previous day with doses, according to its recurrence.
+ * @property {string[]} compatibleIds The schedules whose doses are taken in addition to it.
  * @property {import('./intakes').Intake | null} mark See `addMarks`.
  * @property {import('./intakes').Intake[]} marks
  * @property {boolean} isPossibleDuplicate It is open, but an intake of that day may have been meant for it.
  */
 
 const getDoseKey = ({ scheduleId, doseId }, date) => `${scheduleId}/${date}/${doseId}`;
-
-/** The latest dosage holds from `today` on, even if the clock of the phone that saved it was ahead. */
-function findDosage(value, date, today) {
-  if (date < today) return getDosageOn(value, date);
-  return value.history.length > 0 ? value.dosage : null;
-}
 
 /** Lists a dose that any value of the schedule contains, at the earliest of its times. */
 function listScheduleDoses(schedule, date, today) {
@@ -38,6 +35,7 @@ function listScheduleDoses(schedule, date, today) {
       doses: dosage ? listDosageDoses(dosage, date) : [],
     };
   });
+  const dosages = variants.filter(({ doses }) => doses.length > 0).map(({ dosage }) => dosage);
   const doseIds = new Set(variants.flatMap(({ doses }) => doses.map(({ id }) => id)));
   return [...doseIds].map((doseId) => {
     const variantOptions = variants.map(({ medicineId, doses }) => {
@@ -53,26 +51,38 @@ function listScheduleDoses(schedule, date, today) {
       variantOptions,
       options: listDistinct(variantOptions),
       courseDay: variants.length === 1 ? getCourseDay(variants[0].dosage, date) : null,
+      gapDayCount: Math.max(
+        ...dosages.map((dosage) => getGapDayCount(findPeriod(dosage, date), date)),
+      ),
+      compatibleIds: dosages.flatMap(({ compatibleIds = [] }) => compatibleIds),
       isNotifying: isSwitchedOn(schedule),
     };
   });
 }
 
-/** Two schedules that ask for the same amount of a medicine at the same time mean one dose. */
+/** Unless both were confirmed, two schedules with the same medicine, amount and time mean one dose. */
 function omitRepeatedDoses(doses) {
   const dosesByOptions = new Map();
   for (const dose of sortByKey(doses, ({ isNotifying, key }) => `${Number(!isNotifying)}/${key}`)) {
     const optionsKey = JSON.stringify(dose.options);
-    if (!dosesByOptions.has(optionsKey)) dosesByOptions.set(optionsKey, dose);
+    const equalDoses = dosesByOptions.get(optionsKey) ?? [];
+    if (equalDoses.every(({ scheduleId }) => dose.compatibleIds.includes(scheduleId)))
+      dosesByOptions.set(optionsKey, [...equalDoses, dose]);
   }
-  return [...dosesByOptions.values()];
+  return [...dosesByOptions.values()].flat();
 }
 
-/** An intake answers its medicine's doses at its time, in any schedule, or else its dose that has moved. */
+/**
+ * An intake answers its medicine's doses at its time, in any schedule that is not taken in addition,
+ * or else its dose that has moved.
+ */
 function listAnsweredDoses({ medicineId, occurrence }, doses) {
   if (!occurrence) return [];
   const sameTimeDoses = doses.filter(
-    (dose) => dose.medicineId === medicineId && dose.time === occurrence.time,
+    (dose) =>
+      dose.medicineId === medicineId &&
+      dose.time === occurrence.time &&
+      !dose.compatibleIds.includes(occurrence.scheduleId),
   );
   const isOwnDose = ({ scheduleId }) => scheduleId === occurrence.scheduleId;
   if (sameTimeDoses.some(isOwnDose)) return sameTimeDoses;
@@ -97,6 +107,8 @@ function listUnscheduledDoses(intakes, date) {
           variantOptions: [],
           options: [],
           courseDay: null,
+          gapDayCount: 1,
+          compatibleIds: [],
           isNotifying: false,
         },
         marks.filter((mark) => getDoseKey(mark.occurrence, date) === key),
@@ -111,6 +123,22 @@ function areAlternatives(dose, otherDose) {
     first.variantOptions.some((option, index) => option && !second.variantOptions[index]);
   return (
     dose.scheduleId === otherDose.scheduleId && hasOnly(dose, otherDose) && hasOnly(otherDose, dose)
+  );
+}
+
+/** Two phones can each have entered the dose's medicine. */
+function isTakenAsNamesake(entries, dose, intakes) {
+  const { value } = entries.medicine.get(dose.medicineId);
+  const otherIds = intakes
+    .filter(({ status, personId }) => status === 'taken' && personId === value.personId)
+    .map(({ medicineId }) => medicineId)
+    .filter((medicineId) => medicineId !== dose.medicineId);
+  return (
+    otherIds.length > 0 &&
+    listNamesakes(entries, value).some(
+      (other) =>
+        otherIds.includes(other.id) && isCompatibleText(other.value.strength, value.strength),
+    )
   );
 }
 
@@ -141,7 +169,9 @@ export function listDoses(entries, { schedules, intakes }, { date, today }) {
   const isPossibleDuplicate = (dose) =>
     otherIntakes.some(
       ({ status, medicineId }) => status === 'taken' && medicineId === dose.medicineId,
-    ) || doses.some((other) => other.mark?.status === 'taken' && areAlternatives(dose, other));
+    ) ||
+    doses.some((other) => other.mark?.status === 'taken' && areAlternatives(dose, other)) ||
+    isTakenAsNamesake(entries, dose, intakes);
   return doses.map((dose) => {
     const { mark } = dose;
     const options = mark?.status === 'taken' ? [] : dose.options;

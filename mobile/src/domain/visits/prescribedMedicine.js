@@ -4,7 +4,8 @@ import { listContractLinks } from '../record/contractLinks';
 import { listCoInsuredPersons } from '../record/coverage';
 import { SELF_PERSON_ID } from '../record/entries';
 import { MAX_NOTES_LENGTH, MAX_TEXT_LENGTH } from '../record/fieldSchemas';
-import { buildChangeSave, findEqualMedicine } from '../record/scheduleSaves';
+import { findEqualMedicine } from '../record/medicineNames';
+import { buildChangeSave } from '../record/saves';
 
 const PARAGRAPH_SEPARATOR = '\n\n';
 

@@ -25,7 +25,7 @@ export function createReminderNotifications({ preferences, record }) {
     const doseNotifications = buildDoseNotifications(entries, { now, isFollowUpEnabled });
     return {
       ...doseNotifications,
-      events: listAppointmentEvents(entries),
+      events: [...doseNotifications.events, ...listAppointmentEvents(entries)],
       lowPriorityEvents: [
         ...doseNotifications.lowPriorityEvents,
         ...listCheckupEvents(entries, today),

@@ -3,9 +3,9 @@ import { copyMedicine } from '../../domain/reminders/intakes';
 
 /** Appointments and the marks of doses, which are entries of the health record. */
 export function createReminderService({ deviceName, record }) {
-  /** Takes a record entry with its new `value`. A new appointment needs only the `value`. */
-  function saveReminder({ kind = 'reminder', id, value, versions }) {
-    return record.saveEntry({ kind, entryId: id, value, openedVersions: versions });
+  /** Takes an appointment's entry with its new `value`. A new one needs only the `value`. */
+  function saveReminder({ id, value, versions }) {
+    return record.saveEntry({ kind: 'reminder', entryId: id, value, openedVersions: versions });
   }
 
   // Each mark is a new entry, so marks from two phones never conflict.

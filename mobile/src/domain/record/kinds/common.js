@@ -18,8 +18,8 @@
  *   to a value that is being saved what earlier days need of `openedValue`, which is null if it is new.
  * @property {(value: object) => string[]} listReferencedIds Entries that must exist while it does.
  * @property {(value: object) => string[]} listPartIds Parts on which other entries can depend.
- * @property {(value: object, deletedIds: Set<string>) => object | null} applyDeletions The value
- *   without what depends on the deleted entries and parts, or null if all of it does.
+ * @property {(value: object, deletedIds: Set<string>, today: string) => object | null} applyDeletions
+ *   The value without what depends on the deleted entries and parts, or null if all of it does.
  * @property {(value: object) => (string | null)[]} listSearchTexts Search covers people, check-ups and the kinds with a section.
  * @property {string[]} sections The lists of a person that show it.
  * @property {(value: object) => string} [getSection] Needed with more than one section.

@@ -1,12 +1,22 @@
 import { PERSONAL_ENTRY } from './common';
-import { uniteLists } from './person';
 import { describeDates, describeWholeDosage } from '../describeDosage';
+import { stopDosage } from '../dosageEnds';
 import { combineStops, keepDosageHistory, uniteHistories } from '../dosageHistory';
+import { listRemainingPeriods } from '../dosages';
 import { formatMedicineName } from '../fieldTexts';
 import { scheduleSchema } from '../scheduleSchemas';
 
 const listReferencedIds = ({ personId, medicineId, planId }) =>
   [personId, medicineId, planId].filter(Boolean);
+
+/** The item of a deleted plan is stopped, so that its earlier days and its medicine's end stay. */
+function applyDeletions(value, deletedIds, today) {
+  const { personId, medicineId, planId, dosage } = value;
+  if (deletedIds.has(personId) || deletedIds.has(medicineId)) return null;
+  if (!deletedIds.has(planId)) return value;
+  const isOver = listRemainingPeriods(dosage, today).length === 0;
+  return { ...value, planId: null, dosage: isOver ? dosage : stopDosage(dosage, today) };
+}
 
 function describeFields({ medicineId, planId, dosage, isNotifying }, context) {
   const { t, entries } = context;
@@ -49,12 +59,10 @@ export const scheduleKind = {
   fieldCombiners: {
     dosage: combineStops,
     history: uniteHistories,
-    compatibleIds: uniteLists,
     planIndex: (indexes) => Math.min(...indexes),
   },
   keepHistory: keepDosageHistory,
   listReferencedIds,
-  applyDeletions: (value, deletedIds) =>
-    listReferencedIds(value).some((id) => deletedIds.has(id)) ? null : value,
+  applyDeletions,
   describeFields,
 };

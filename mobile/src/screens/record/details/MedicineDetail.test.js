@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { EntryScreen } from './EntryScreen';
-import { addEntry, buildDosage, editEntry, getEntry } from '../../../../test/factories/record';
+import {
+  addEntry,
+  buildDosage,
+  buildPeriod,
+  editEntry,
+  getEntry,
+} from '../../../../test/factories/record';
 import { launchSignedInServices } from '../../../../test/launchServices';
 import { pressButtons } from '../../../../test/recordScreens';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -38,6 +44,23 @@ it('says when the medicine was last taken', async () => {
   await renderMedicine();
 
   expect(screen.getByText('Last taken today at 08:04')).toBeOnTheScreen();
+});
+
+it('says since when the steps of an edited taper apply', async () => {
+  const buildTaper = (amount) => ({
+    periods: [
+      buildPeriod({ startDate: '2027-01-08', endDate: '2027-01-10' }),
+      buildPeriod({ startDate: '2027-01-11', amount }),
+    ],
+  });
+  jest.setSystemTime(new Date('2027-01-08T09:00'));
+  const schedule = await addSchedule(buildTaper('10 mg'));
+  jest.setSystemTime(new Date('2027-01-12T09:00'));
+  await editEntry(services, schedule, { dosage: buildDosage(buildTaper('15 mg')) });
+
+  await renderMedicine();
+
+  expect(screen.getByText(/^Changed on 12 January/)).toBeOnTheScreen();
 });
 
 it('silences a dosage without changing it', async () => {

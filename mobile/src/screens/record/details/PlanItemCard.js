@@ -27,7 +27,7 @@ import { getCurrentPeriod, isAsNeeded } from '../../../domain/record/dosages';
 import { canNotify } from '../../../domain/record/medication';
 import { useEntry } from '../../../hooks/record/useRecord';
 import { useTextContext } from '../../../hooks/record/useRecordViews';
-import { useNotificationSwitch } from '../../../hooks/record/useScheduleActions';
+import { useReminderSwitch } from '../../../hooks/record/useReminderSwitch';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useToday } from '../../../hooks/useToday';
 import { capitalizeText } from '../../../utils/capitalizeText';
@@ -70,7 +70,8 @@ function DoseTiles({ period }) {
   );
 }
 
-function Dosage({ dosage }) {
+function Dosage({ value }) {
+  const { dosage } = value;
   const context = useTextContext();
   const period = getCurrentPeriod(dosage, context.today);
   const rule = isAsNeeded(period)
@@ -84,24 +85,23 @@ function Dosage({ dosage }) {
         </Text>
         <Icon icon={ChevronRight} color="$textMuted" size={18} />
       </Row>
-      {dosage.periods.length > 1 ? <DosageSteps dosage={dosage} /> : <DoseTiles period={period} />}
+      {dosage.periods.length > 1 ? <DosageSteps value={value} /> : <DoseTiles period={period} />}
     </>
   );
 }
 
 function NotificationChip({ schedule, name }) {
   const { t } = useTranslation();
-  const setNotifying = useNotificationSwitch(schedule);
-  const { isNotifying } = schedule.value;
+  const { isOn, setIsOn } = useReminderSwitch(schedule);
   return (
     <Touchable
       role="switch"
       label={t('medicines.switch', { name })}
-      aria-checked={isNotifying}
-      onPress={() => setNotifying(!isNotifying)}
+      aria-checked={isOn}
+      onPress={() => setIsOn(!isOn)}
     >
       <Row minHeight="$target">
-        {isNotifying ? (
+        {isOn ? (
           <StatusChip tone="brand" icon={Bell} label={t('medicines.plan.notifying')} />
         ) : (
           <StatusChip tone="neutral" icon={BellOff} label={t('medicines.plan.silent')} />
@@ -117,7 +117,9 @@ export function PlanItemCard({ schedule }) {
   const today = useToday();
   const medicine = useEntry('medicine', schedule.value.medicineId);
   const { name, details } = describeMedicine(medicine, t);
-  const dosages = listDistinct(listPossibleValues(schedule).map(({ dosage }) => dosage));
+  const values = listDistinct(
+    listPossibleValues(schedule).map(({ dosage, history }) => ({ dosage, history })),
+  );
   return (
     <>
       <ConflictNotice entry={schedule} />
@@ -132,14 +134,14 @@ export function PlanItemCard({ schedule }) {
           accessibilityHint={t('medicines.editDosage')}
           onPress={() => navigation.navigate('ScheduleEditor', { entryId: schedule.id })}
         >
-          {dosages.map((dosage, index) => (
+          {values.map((value, index) => (
             <Fragment key={index}>
               {index > 0 && (
                 <Text variant="overline" color="$warning" marginTop="$xs" marginBottom="$sm">
                   {t('record.conflict.or')}
                 </Text>
               )}
-              <Dosage dosage={dosage} />
+              <Dosage value={value} />
             </Fragment>
           ))}
         </Touchable>

@@ -15,7 +15,7 @@ import { describePeriod, describeProgress } from '../../../domain/record/describ
 import { getCurrentPeriod } from '../../../domain/record/dosages';
 import { canNotify, isRunning } from '../../../domain/record/medication';
 import { useTextContext } from '../../../hooks/record/useRecordViews';
-import { useNotificationSwitch } from '../../../hooks/record/useScheduleActions';
+import { useReminderSwitch } from '../../../hooks/record/useReminderSwitch';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { capitalizeText } from '../../../utils/capitalizeText';
 
@@ -31,7 +31,7 @@ export function ScheduleCard({ schedule, note }) {
   const context = useTextContext();
   const { t, today } = context;
   const isCompact = useIsCompactLayout();
-  const setNotifying = useNotificationSwitch(schedule);
+  const { isOn, setIsOn } = useReminderSwitch(schedule);
   const dosages = listPossibleValues(schedule).map(({ dosage }) => dosage);
   const describeAll = (describe) => stackAlternatives(dosages.map(describe), t);
   const progress = capitalizeText(describeAll((dosage) => describeProgress(dosage, context)));
@@ -54,15 +54,11 @@ export function ScheduleCard({ schedule, note }) {
             />
           </Column>
           {canNotify(schedule, today) && (
-            <Switch
-              label={t('medicines.switch', { name: title })}
-              isOn={schedule.value.isNotifying}
-              onChange={setNotifying}
-            />
+            <Switch label={t('medicines.switch', { name: title })} isOn={isOn} onChange={setIsOn} />
           )}
         </Row>
         {!schedule.isConflicted && isRunning(schedule, today) && (
-          <DosageSteps dosage={schedule.value.dosage} />
+          <DosageSteps value={schedule.value} />
         )}
       </Card>
     </>

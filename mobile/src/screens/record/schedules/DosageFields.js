@@ -5,23 +5,32 @@ import { useTranslation } from 'react-i18next';
 import { DoseRowsField } from './DoseRowsField';
 import { DurationField } from './DurationField';
 import { FrequencyField } from './FrequencyField';
+import { setFieldValues } from './setFieldValues';
 import { StepsField } from './StepsField';
 import { WeekdaysField } from './WeekdaysField';
 import { CardList } from '../../../components/Card';
 import { useFormContext } from '../../../components/form/formContext';
 import { SwitchRow } from '../../../components/Switch';
-import { hasOneWeekday } from '../../../domain/record/dosageForm';
+import { getIntervalStartDate, hasOneWeekday } from '../../../domain/record/dosageForm';
+import { useToday } from '../../../hooks/useToday';
 
 const listUnitOptions = (t, textKey) =>
   ['day', 'week'].map((unit) => ({ value: unit, label: t(`${textKey}.${unit}`) }));
 
-function IntervalFields() {
+function IntervalFields({ initialValues }) {
   const { t } = useTranslation();
   const form = useFormContext();
+  const today = useToday();
   const unit = useSelector(form.store, (state) => state.values.intervalUnit);
+  const listeners = {
+    onChange() {
+      const context = { initialFields: initialValues, today };
+      setFieldValues(form, { startDate: getIntervalStartDate(form.state.values, context) });
+    },
+  };
   return (
     <>
-      <form.AppField name="intervalUnit">
+      <form.AppField name="intervalUnit" listeners={listeners}>
         {(field) => (
           <field.ChoiceField
             label={t('medicines.editor.interval.unit')}
@@ -29,7 +38,7 @@ function IntervalFields() {
           />
         )}
       </form.AppField>
-      <form.AppField name="intervalCount">
+      <form.AppField name="intervalCount" listeners={listeners}>
         {(field) => (
           <field.TextField
             label={t(`medicines.editor.interval.${unit}`)}
@@ -102,7 +111,7 @@ export function DosageFields({ initialValues, firstAmountRef }) {
   return (
     <>
       <FrequencyField initialValues={initialValues} />
-      {frequency === 'interval' && <IntervalFields />}
+      {frequency === 'interval' && <IntervalFields initialValues={initialValues} />}
       {isStepped && (
         <form.AppField name="stepUnit">
           {(field) => (
@@ -128,7 +137,9 @@ export function DosageFields({ initialValues, firstAmountRef }) {
           {() => <StepsField firstAmountRef={firstAmountRef} />}
         </form.AppField>
       )}
-      <form.AppField name="endDate">{() => <DurationField frequency={frequency} />}</form.AppField>
+      <form.AppField name="endDate">
+        {() => <DurationField frequency={frequency} initialValues={initialValues} />}
+      </form.AppField>
       {!isAsNeeded && (
         <form.AppField name="isNotifying">
           {(field) => (

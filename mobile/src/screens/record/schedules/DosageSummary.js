@@ -8,7 +8,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useFormContext } from '../../../components/form/formContext';
 import { Notice } from '../../../components/Notice';
 import { listDosageErrors, scheduleFormSchema, toDosage } from '../../../domain/record/dosageForm';
-import { findEqualMedicine } from '../../../domain/record/scheduleSaves';
+import { findEqualMedicine } from '../../../domain/record/medicineNames';
 import { describePreviousDose, summarizeDosage } from '../../../domain/record/summarizeDosage';
 import { useTextContext } from '../../../hooks/record/useRecordViews';
 import { useConfirmation } from '../../../hooks/useConfirmation';

@@ -9,7 +9,7 @@ import { PersonField } from '../../../components/record/PersonField';
 import { ChipLine } from '../../../components/record/SuggestionChips';
 import { normalizeText } from '../../../domain/normalizeText';
 import { formatMedicineName } from '../../../domain/record/fieldTexts';
-import { findEqualMedicine } from '../../../domain/record/scheduleSaves';
+import { findEqualMedicine } from '../../../domain/record/medicineNames';
 import { useAllEntries, usePeople, useSectionEntries } from '../../../hooks/record/useRecord';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 

@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { describeName } from '../../../domain/record/alternatives';
 import { isRunning } from '../../../domain/record/medication';
 import { useEntry } from '../../../hooks/record/useRecord';
-import { useStopMedicine } from '../../../hooks/record/useScheduleActions';
+import { useStopMedicine } from '../../../hooks/record/useStopMedicine';
 import { useConfirmedDeletion } from '../../../hooks/useConfirmedDeletion';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';

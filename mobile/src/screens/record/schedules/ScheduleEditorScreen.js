@@ -12,13 +12,15 @@ import { listMedicineSchedules } from '../../../domain/record/schedules';
 import { useAllEntries, useEntry } from '../../../hooks/record/useRecord';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
+import { toClockTime } from '../../../utils/dates';
 import { useEditorDraft } from '../editors/EditorDraft';
 
-/** A medicine that is added to a current plan starts today, and otherwise with the plan. */
+/** A medicine starts now, unless it is added to a plan that is not current. */
 function getNewDates(plan, today) {
-  if (!plan) return { startDate: today };
-  const isCurrent = getPlanStatus(plan, today) === 'current';
-  return { startDate: isCurrent ? today : plan.validFrom, endDate: plan.validTo };
+  const endDate = plan?.validTo;
+  return !plan || getPlanStatus(plan, today) === 'current'
+    ? { startDate: today, firstDoseTime: toClockTime(new Date()), endDate }
+    : { startDate: plan.validFrom, endDate };
 }
 
 function buildFormValues(entries, { params, schedule, today }) {

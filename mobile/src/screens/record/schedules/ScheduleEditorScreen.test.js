@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { ScheduleEditorScreen } from './ScheduleEditorScreen';
 import { addEntry, buildDosage, editEntry, getEntry } from '../../../../test/factories/record';
@@ -44,6 +45,34 @@ describe('a new schedule', () => {
     await chooseOptions(user, '3', '7 days');
 
     expect(screen.getByText('5 ml three times a day for 7 days')).toBeOnTheScreen();
+  });
+
+  it('begins a course in the evening with the evening dose', async () => {
+    jest.setSystemTime(new Date('2027-01-12T18:30'));
+    const { user } = await renderEditor({ medicineId: medicine.id });
+
+    await chooseOptions(user, '7 days', '3');
+
+    expect(
+      screen.getByText(/21 doses. The last is on Tuesday, 19 January at 14:00/),
+    ).toBeOnTheScreen();
+  });
+
+  it('begins a course with the chosen dose', async () => {
+    const { user } = await renderEditor({ medicineId: medicine.id });
+
+    await chooseOptions(user, '3', '7 days', '14:00');
+
+    expect(screen.getByText(/The first dose is today at 14:00. 21 doses/)).toBeOnTheScreen();
+  });
+
+  it('closes the keyboard when a weekday is chosen, so that the sentence fits', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    const { user } = await renderEditor({ medicineId: medicine.id, frequency: 'weekly' });
+
+    await chooseOptions(user, 'Friday');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('has a sentence that is too long for the footer confirmed', async () => {
@@ -240,4 +269,14 @@ it('resumes a stopped schedule', async () => {
   await finishEditor(await renderEditor({ entryId: schedule.id }), 'Resume');
 
   expect(getEntry(services, schedule).value.dosage.stoppedOn).toBeNull();
+});
+
+it('counts a changed interval from the last dose', async () => {
+  const recurrence = { type: 'interval', count: 14, unit: 'day' };
+  const schedule = await addSchedule({ recurrence, startDate: '2026-11-02' });
+  const { user } = await renderEditor({ entryId: schedule.id });
+
+  await fillField(user, 'Every how many days', '10');
+
+  expect(screen.getByText(/The next dose is on Thursday, 21 January/)).toBeOnTheScreen();
 });

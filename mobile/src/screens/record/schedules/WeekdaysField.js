@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { commitFieldValue } from '../../../components/form/commitFieldValue';
 import { FieldFrame } from '../../../components/form/FieldFrame';
@@ -47,13 +47,15 @@ export function WeekdaysField({ isSingle }) {
   const error = useFieldError();
   const isChecked = (weekday) => field.state.value.includes(weekday);
 
-  function toggleWeekday(toggledWeekday) {
-    commitFieldValue(
-      field,
-      WEEKDAYS.filter((weekday) =>
-        weekday === toggledWeekday ? !isChecked(weekday) : isChecked(weekday),
-      ),
+  const toggleWeekday = (toggledWeekday) =>
+    WEEKDAYS.filter((weekday) =>
+      weekday === toggledWeekday ? !isChecked(weekday) : isChecked(weekday),
     );
+
+  function chooseWeekday(weekday) {
+    // The keyboard would leave no room for the sentence above Save.
+    Keyboard.dismiss();
+    commitFieldValue(field, isSingle ? [weekday] : toggleWeekday(weekday));
   }
 
   return (
@@ -65,7 +67,7 @@ export function WeekdaysField({ isSingle }) {
             key={weekday}
             weekday={weekday}
             isChecked={isChecked(weekday)}
-            onPress={() => (isSingle ? commitFieldValue(field, [weekday]) : toggleWeekday(weekday))}
+            onPress={() => chooseWeekday(weekday)}
           />
         ))}
       </Row>

@@ -2,26 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { describeName } from '../../domain/record/alternatives';
 import { stopDosage } from '../../domain/record/dosageEnds';
-import { buildChangeSave } from '../../domain/record/scheduleSaves';
+import { buildChangeSave } from '../../domain/record/saves';
 import { toCalendarDate } from '../../utils/dates';
 import { showToast } from '../toasts';
 import { useConfirmation } from '../useConfirmation';
 import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
-import { useNotificationRequest } from '../useNotificationRequest';
 import { useServices } from '../useServices';
-
-/** Returns `setNotifying(isNotifying)`, which leaves the dosage and its doses as they are. */
-export function useNotificationSwitch(schedule) {
-  const { record } = useServices();
-  const notificationRequest = useNotificationRequest();
-  const { mutate, isPending } = useMutationWithErrorToast(async (isNotifying) => {
-    await record.saveEntry(buildChangeSave(schedule, { isNotifying }));
-    if (isNotifying) notificationRequest.mutate();
-  });
-  return function setNotifying(isNotifying) {
-    if (!isPending) mutate(isNotifying);
-  };
-}
 
 /**
  * A mutation that asks, and then stops `{ medicine, schedules }`, or the medicine itself if
