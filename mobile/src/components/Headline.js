@@ -1,9 +1,21 @@
+import { useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+
 import { Column } from './layout';
-import { Text } from './Text';
+import { IsHyphenatedContext, Text } from './Text';
 import { useScreenTitle } from '../hooks/useScreenTitle';
 
 // Headlines are already large; a higher scale would break single words across lines.
 const MAX_FONT_SCALE = 1.4;
+// The letters that fit on a line of the narrowest phone at fontScale=1.
+const LINE_LETTER_COUNT = 15;
+
+/** A headline is hyphenated only if one of its words needs more than a line. */
+function useNeedsHyphenation(text) {
+  const isHyphenated = useContext(IsHyphenatedContext);
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return isHyphenated && text.split(' ').some(({ length }) => length * scale > LINE_LETTER_COUNT);
+}
 
 /** A screen's heading: `title` in the serif face, followed by `accent` in italics. */
 export function Headline({
@@ -16,7 +28,9 @@ export function Headline({
 }) {
   const textAlign = isCentered ? 'center' : 'left';
   const separator = variant === 'display' ? '\n' : ' ';
-  useScreenTitle(accent ? `${title} ${accent}` : title);
+  const fullTitle = [title, accent].filter(Boolean).join(' ');
+  const needsHyphenation = useNeedsHyphenation(fullTitle);
+  useScreenTitle(fullTitle);
   return (
     <Column gap={6} flexShrink={1}>
       {overline ? (
@@ -24,25 +38,27 @@ export function Headline({
           {overline}
         </Text>
       ) : null}
-      <Text
-        role="heading"
-        variant={variant}
-        textAlign={textAlign}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {title}
-        {accent ? (
-          <Text
-            variant={variant}
-            fontFamily="$serifItalic"
-            color="$brand"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {separator}
-            {accent}
-          </Text>
-        ) : null}
-      </Text>
+      <IsHyphenatedContext value={needsHyphenation}>
+        <Text
+          role="heading"
+          variant={variant}
+          textAlign={textAlign}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {title}
+          {accent ? (
+            <Text
+              variant={variant}
+              fontFamily="$serifItalic"
+              color="$brand"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {separator}
+              {accent}
+            </Text>
+          ) : null}
+        </Text>
+      </IsHyphenatedContext>
       {subtitle ? (
         <Text color="$textMuted" textAlign={textAlign} marginTop={2}>
           {subtitle}

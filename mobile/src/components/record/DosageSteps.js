@@ -32,7 +32,9 @@ export function DosageSteps({ value }) {
           borderRadius="$input"
           backgroundColor={period === currentPeriod ? '$brandMuted' : '$background'}
         >
-          <Text variant="figure">{index + 1}</Text>
+          <Text variant="figure" minWidth={12}>
+            {index + 1}
+          </Text>
           <Column flex={1}>
             <Text variant="captionStrong">{describePeriod(period, context)}</Text>
             <Text variant="caption">{describeRange(period)}</Text>
