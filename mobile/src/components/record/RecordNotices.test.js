@@ -8,6 +8,7 @@ import {
   listValues,
 } from '../../../test/factories/duplicatePeople';
 import { addEntry, editEntry } from '../../../test/factories/record';
+import { addSchedule, editDosage } from '../../../test/factories/reminders';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';
@@ -170,5 +171,37 @@ describe('two people with one name and date of birth', () => {
 
     expect(screen.getByText(/the allergies are too long/)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Merge' })).toBeDisabled();
+  });
+});
+
+describe('a plan that one phone deletes', () => {
+  const phones = {};
+  let plan;
+  let item;
+
+  beforeEach(async () => {
+    phones.deleting = await launchSyncedDevice();
+    phones.editing = await launchSyncedDevice(phones.deleting.syncServer);
+    plan = await addEntry(phones.deleting, 'plan');
+    item = await addSchedule(phones.deleting, { planId: plan.id });
+    await syncDevices(phones.deleting, phones.editing);
+    await phones.deleting.record.deleteEntries('plan', [plan.id]);
+  });
+
+  it('says that its dosages stay stopped when another phone brings it back', async () => {
+    await addSchedule(phones.editing, { planId: plan.id });
+    await syncDevices(phones.deleting, phones.editing);
+
+    await renderNotices(phones.editing);
+
+    expect(screen.getByText(/dosages that ended with the plan stay stopped/)).toBeOnTheScreen();
+  });
+
+  it('disputes the stop of a dosage that another phone has changed', async () => {
+    await editDosage(phones.editing, item, { amount: '2 tablets' });
+
+    await syncDevices(phones.deleting, phones.editing);
+
+    expect(getEntries(phones.editing).schedule.get(item.id).isConflicted).toBe(true);
   });
 });

@@ -32,7 +32,7 @@ function RestoredEntryNotice({ entry, deletionIds, deviceName, deletedAt, missin
     t('people.restored.cause', { deviceName, time: formatDateTime(deletedAt) }),
     missingCount > 0
       ? t('people.restored.incomplete', { count: missingCount })
-      : t('people.restored.complete'),
+      : t(`people.restored.${entry.kind === 'plan' ? 'plan' : 'complete'}`),
   ];
 
   return (

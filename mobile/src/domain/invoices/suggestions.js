@@ -6,10 +6,10 @@ import { includesWord, listSpellings } from '../textSearch';
 const MAX_SUGGESTION_COUNT = 8;
 
 /** "Dr. Müller" equals "dr mueller". */
-const toComparableName = (name) => normalizeIdentifier(listSpellings(name)[1]);
+const toComparisonKeyName = (name) => normalizeIdentifier(listSpellings(name)[1]);
 
 const isSameName = (first, second) =>
-  first !== null && second !== null && toComparableName(first) === toComparableName(second);
+  first !== null && second !== null && toComparisonKeyName(first) === toComparisonKeyName(second);
 
 /** Returns `{ name, searchText, payee, iban }` for each provider of `invoices`, the latest first. */
 export function listProviders(invoices) {
@@ -23,7 +23,7 @@ export function listProviders(invoices) {
     const name = getInvoiceTitle(value);
     if (seenNames.has(name)) continue;
     seenNames.add(name);
-    const key = toComparableName(name);
+    const key = toComparisonKeyName(name);
     if (providers.has(key)) continue;
     const { payee, iban } = value;
     providers.set(key, { name, searchText: listSpellings(name).join(' '), payee, iban });

@@ -1,11 +1,5 @@
 // Medicines that differ only in how they were typed.
-import { normalizeText } from '../normalizeText';
-
-/** "2,5 ML" equals "2.5ml". */
-export const toComparisonKey = (text) =>
-  normalizeText(text ?? '')
-    .replace(/,/g, '.')
-    .replace(/\s/g, '');
+import { toComparisonKey } from './freeTexts';
 
 const isSameText = (first, second) => toComparisonKey(first) === toComparisonKey(second);
 

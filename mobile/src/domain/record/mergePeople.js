@@ -6,7 +6,7 @@ import { buildUpdate } from './duplicatePeople';
 import { combineEdits } from './edits';
 import { listEntries } from './entries';
 import { replaceFormerIds } from './formerIds';
-import { joinTexts, toComparable } from './freeTexts';
+import { joinTexts, toComparisonKey } from './freeTexts';
 import { KINDS } from './kinds';
 import { uniteLists } from './kinds/person';
 import { mergeCheckups } from './mergeCheckups';
@@ -26,7 +26,7 @@ function matchItems(keptItems, duplicateItems, isMatch) {
 }
 
 const hasSameName = (first, second) =>
-  toComparable(first.value.name) === toComparable(second.value.name);
+  toComparisonKey(first.value.name) === toComparisonKey(second.value.name);
 
 /** A `strength` or `form` that is missing on one side matches, unless another medicine fits too. */
 function matchMedicines(keptMedicines, duplicateMedicines) {
@@ -36,7 +36,7 @@ function matchMedicines(keptMedicines, duplicateMedicines) {
     if (!hasSameName(first, second)) return false;
     const isUnambiguous = countNamesakes(first, [...keptMedicines, ...duplicateMedicines]) === 2;
     return ['strength', 'form'].every((name) => {
-      const texts = [first, second].map(({ value }) => toComparable(value[name]));
+      const texts = [first, second].map(({ value }) => toComparisonKey(value[name]));
       return texts[0] === texts[1] || (isUnambiguous && texts.includes(''));
     });
   }
@@ -101,9 +101,9 @@ function describeRemainingDoses({ dosage }, today) {
     recurrence: {
       ...recurrence,
       weekdays: [...(recurrence.weekdays ?? [])].sort(),
-      amount: toComparable(recurrence.amount),
+      amount: toComparisonKey(recurrence.amount),
     },
-    doses: doses.map(({ time, amount }) => `${time}/${toComparable(amount)}`).sort(),
+    doses: doses.map(({ time, amount }) => `${time}/${toComparisonKey(amount)}`).sort(),
   }));
 }
 
@@ -146,7 +146,7 @@ function compareSchedules(entries, pair, { successorIds, today }) {
 
 function listRedundantAppointments(entries, pair) {
   const getKey = ({ value }) =>
-    `${value.date}/${value.time}/${toComparable(getAppointmentSubject(value))}`;
+    `${value.date}/${value.time}/${toComparisonKey(getAppointmentSubject(value))}`;
   const reminders = listEntries(entries, ['reminder']).filter(({ value }) => value.isActive);
   return matchItems(
     ...splitByPerson(reminders, pair),

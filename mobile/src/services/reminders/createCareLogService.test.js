@@ -106,3 +106,44 @@ it('checks a dose against one that another phone recorded last month', async () 
     { type: 'interval', value: 30, limit: 360 },
   ]);
 });
+
+describe('a dose that two phones correct at once', () => {
+  async function correctOnBothPhones(...corrections) {
+    const firstPhone = await launchSyncedDevice();
+    const dose = await addDose(firstPhone, await addAsNeededMedicine(firstPhone), NOW);
+    await syncDevices(firstPhone);
+    const phones = [firstPhone, await launchSyncedDevice(firstPhone.syncServer)];
+    for (const [index, phone] of phones.entries()) {
+      const fields = { amount: '5 ml', instant: NOW, ...corrections[index] };
+      await phone.careLog.correctIntake(getEntry(phone, dose), fields);
+    }
+    await syncDevices(...phones, firstPhone);
+    return [...firstPhone.record.store.getState().entries.intake.values()];
+  }
+  const [earlierInstant, laterInstant] = ['00:05', '00:10'].map(
+    (time) => new Date(`2027-02-01T${time}`),
+  );
+
+  it.each([
+    [
+      'has one’s amount and the other’s time',
+      [{ amount: '4 ml' }, { instant: earlierInstant }],
+      { amount: '4 ml', takenAt: earlierInstant.toISOString() },
+    ],
+    [
+      'has the later of two times',
+      [{ instant: laterInstant }, { instant: earlierInstant }],
+      { takenAt: laterInstant.toISOString() },
+    ],
+    [
+      'is on the day to which both moved it',
+      [{ instant: LAST_MONTH_INSTANT }, { instant: new Date('2027-01-31T23:40') }],
+      { date: '2027-01-31', takenAt: LAST_MONTH_INSTANT.toISOString() },
+    ],
+    ['names both amounts', [{ amount: '4 ml' }, { amount: '3 ml' }], { amount: '3 ml / 4 ml' }],
+  ])('stays one dose, and %s', async (_name, corrections, expectedValue) => {
+    expect(await correctOnBothPhones(...corrections)).toMatchObject([
+      { value: expectedValue, isConflicted: false },
+    ]);
+  });
+});

@@ -10,6 +10,12 @@ export const intakeKind = {
   ...PERSONAL_ENTRY,
   schema: intakeSchema,
   partition: 'log',
+  // Corrections of two phones are never a question. The later time leaves the shorter interval to
+  // the next dose.
+  fieldCombiners: {
+    takenAt: (instants) => [...instants].sort().pop(),
+    amount: (amounts) => [...amounts].sort().join(' / '),
+  },
   listReferencedIds: () => [],
   getDate: ({ date }) => date,
   describeFields: () => [],

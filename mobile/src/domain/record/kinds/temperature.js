@@ -4,7 +4,7 @@ import { PERSONAL_ENTRY } from './common';
 import { calendarDateSchema, entryIdSchema } from '../fieldSchemas';
 
 /**
- * One measurement. A correction replaces the entry, so two phones never dispute it.
+ * One measurement. Of two phones' corrections, the later time and the higher value count.
  *
  * @type {import('./common').Kind}
  */
@@ -17,6 +17,10 @@ export const temperatureKind = {
     celsius: z.number(),
   }),
   partition: 'log',
+  fieldCombiners: {
+    measuredAt: (instants) => [...instants].sort().pop(),
+    celsius: (values) => Math.max(...values),
+  },
   listReferencedIds: () => [],
   getDate: ({ date }) => date,
   describeFields: () => [],

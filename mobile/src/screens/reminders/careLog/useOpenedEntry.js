@@ -4,7 +4,7 @@ import { getSuccessorIds, replaceFormerIds } from '../../../domain/record/former
 import { useServices } from '../../../hooks/useServices';
 
 /**
- * Returns the log `entry` as it was when its editor opened, because saving replaces it, and its
+ * Returns the log `entry` as it was when its editor opened, because saving can replace it, and its
  * `value` with the ids of merged people and medicines replaced.
  */
 export function useOpenedEntry(kind, entryId) {
