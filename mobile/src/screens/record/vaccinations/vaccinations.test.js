@@ -181,7 +181,7 @@ describe('the editor', () => {
 
   it('makes no duplicate when a save that failed halfway is repeated', async () => {
     const user = await enterTwoVaccines();
-    jest.spyOn(services.record, 'saveEntry').mockRejectedValueOnce(new Error('disk full'));
+    jest.spyOn(services.record, 'saveEntries').mockRejectedValueOnce(new Error('disk full'));
     await pressButtons(user, CONTINUE);
     await screen.findByText(/went wrong/);
 
