@@ -8,13 +8,16 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import DateTime, Uuid, column, func, select, table, update
+from sqlalchemy import DateTime, Text, Uuid, column, func, select, table, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+# The columns that the packages which `submissions` imports need.
 SUBMISSIONS = table(
     "submissions",
     column("id", Uuid),
     column("contract_id", Uuid),
+    column("reference", Text),
+    column("created_at", DateTime(timezone=True)),
     column("changed_at", DateTime(timezone=True)),
 )
 

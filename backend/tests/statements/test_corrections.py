@@ -1,4 +1,5 @@
 import asyncio
+import random
 from uuid import uuid4
 
 import pytest
@@ -263,3 +264,23 @@ async def test_summary_sums_the_current_items_without_a_submission(
             "reimbursedCents": 600,
         }
     ]
+
+
+@pytest.mark.parametrize("seed", range(3))
+async def test_yearly_totals_equal_the_submission_after_any_corrections(
+    policyholder, submission, post_item, send_item, seed
+):
+    generator = random.Random(seed)
+    statement_ids = [await post_item(10_000, 5_000)]
+
+    # The refused ones among these must leave no trace either.
+    for _ in range(8):
+        amounts = generator.choice([(10_000, 5_000), (0, 3_000), (0, -3_000)])
+        fields = generator.choice([{}, {"replacesId": generator.choice(statement_ids)}])
+        response = await send_item(*amounts, **fields)
+        if response.is_success:
+            statement_ids.append(response.json()["id"])
+
+    [year] = (await get_summary(policyholder))["years"]
+    totals = (year["invoicedCents"], year["reimbursedCents"])
+    assert totals == await get_totals(policyholder, submission)

@@ -13,6 +13,7 @@ export function buildAccount(overrides) {
     telemedEligible: true,
     tariff: null,
     coInsuredPersons: [],
+    earlierTariffs: [],
     status: 'active',
     language: 'en',
     createdAt: '2026-01-05T09:00:00Z',

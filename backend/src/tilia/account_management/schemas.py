@@ -2,9 +2,11 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from tilia.accounts.models import AccountStatus, Language
 from tilia.accounts.passwords import NewPassword, Password
-from tilia.contracts.schemas import Contract
+from tilia.contracts.schemas import Contract, EarlierTariffs
 from tilia.schemas import Schema
 
 
@@ -14,6 +16,9 @@ class Account(Contract):
     status: AccountStatus
     language: Language
     created_at: datetime
+    earlier_tariffs: list[EarlierTariffs] = Field(
+        description="The replaced tariffs under which submissions were sent, oldest first."
+    )
 
 
 class AccountUpdate(Schema):

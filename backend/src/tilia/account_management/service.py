@@ -7,7 +7,7 @@ from tilia.accounts.models import AccountRow, AccountStatus, Language
 from tilia.accounts.passwords import hash_password, verify_password
 from tilia.accounts.queries import load_account, load_account_for_update, select_accounts
 from tilia.authentication.service import revoke_sessions
-from tilia.contracts.service import build_contract, match_policy_number
+from tilia.contracts.service import build_contract, match_policy_number, read_earlier_tariffs
 from tilia.database import Reader
 from tilia.encryption import Cipher
 from tilia.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
@@ -24,6 +24,7 @@ def build_account(cipher: Cipher, account: AccountRow) -> Account:
         status=account.status,
         language=account.language,
         created_at=account.created_at,
+        earlier_tariffs=read_earlier_tariffs(cipher, account.contract),
     )
 
 

@@ -37,3 +37,4 @@ class ContractRow(Base):
     has_cover_ended: Mapped[bool] = column_property(func.coalesce(ends_on < INSURER_TODAY, False))
     encrypted_tariff: Mapped[bytes | None]
     encrypted_co_insured_persons: Mapped[bytes | None]
+    encrypted_earlier_tariffs: Mapped[bytes | None]

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated, Self
 
@@ -66,6 +67,24 @@ class CoInsuredPerson(Schema):
 
 
 class CoInsuredPersonList(RootModel[list[CoInsuredPerson]]):
+    pass
+
+
+class CoInsuredTariff(Schema):
+    id: CoInsuredId
+    tariff: Tariff | None
+
+
+class ContractTariffs(Schema):
+    tariff: Tariff | None
+    co_insured_persons: list[CoInsuredTariff]
+
+
+class EarlierTariffs(ContractTariffs):
+    replaced_at: datetime
+
+
+class EarlierTariffsList(RootModel[list[EarlierTariffs]]):
     pass
 
 

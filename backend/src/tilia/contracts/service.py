@@ -1,7 +1,7 @@
 import logging
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +12,9 @@ from tilia.contracts.schemas import (
     Contract,
     ContractFields,
     ContractRequest,
+    ContractTariffs,
+    EarlierTariffs,
+    EarlierTariffsList,
     Tariff,
 )
 from tilia.database import Reader
@@ -20,6 +23,7 @@ from tilia.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundE
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.normalization import normalize_identifier
+from tilia.submission_changes import SUBMISSIONS
 
 logger = logging.getLogger(__name__)
 
@@ -77,6 +81,13 @@ def read_co_insured_persons(cipher: Cipher, contract: ContractRow) -> list[CoIns
     return persons
 
 
+def read_earlier_tariffs(cipher: Cipher, contract: ContractRow) -> list[EarlierTariffs]:
+    stored = read_optional_model(
+        cipher, EarlierTariffsList, contract.encrypted_earlier_tariffs, contract.id
+    )
+    return stored.root if stored else []
+
+
 def build_contract(cipher: Cipher, contract: ContractRow) -> Contract:
     return Contract(
         **ContractFields.model_validate(contract).model_dump(),
@@ -101,9 +112,35 @@ async def save_contract(
             .returning(ContractRow)
         )
         contract = contracts.one()
+        previous_tariffs = read_tariffs(cipher, contract)
         update_encrypted_fields(cipher, contract, request)
+        if read_tariffs(cipher, contract) != previous_tariffs:
+            await keep_earlier_tariffs(session, cipher, contract, previous_tariffs)
         await publish_contract_event(session, contract.id, EventType.CONTRACT_UPDATED)
     return build_contract(cipher, contract)
+
+
+def read_tariffs(cipher: Cipher, contract: ContractRow) -> ContractTariffs:
+    return ContractTariffs.model_validate(build_contract(cipher, contract))
+
+
+async def keep_earlier_tariffs(
+    session: AsyncSession, cipher: Cipher, contract: ContractRow, tariffs: ContractTariffs
+) -> None:
+    """Append `tariffs` to the contract's earlier ones if a submission was sent under them."""
+    earlier_tariffs = read_earlier_tariffs(cipher, contract)
+    result = await session.execute(
+        select(func.max(SUBMISSIONS.c.created_at), func.now()).where(
+            SUBMISSIONS.c.contract_id == contract.id
+        )
+    )
+    last_sent_at, now = result.one()
+    if last_sent_at is None or (earlier_tariffs and last_sent_at < earlier_tariffs[-1].replaced_at):
+        return
+    earlier_tariffs.append(EarlierTariffs(**tariffs.model_dump(), replaced_at=now))
+    contract.encrypted_earlier_tariffs = cipher.encrypt_model(
+        EarlierTariffsList(earlier_tariffs), contract.id
+    )
 
 
 def update_encrypted_fields(

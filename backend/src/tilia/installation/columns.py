@@ -11,6 +11,7 @@ from tilia.database import Base
 # Maps each encrypted column to the column of its row that holds the `owner_id`.
 OWNER_COLUMN_NAMES = {
     "contracts.encrypted_co_insured_persons": "id",
+    "contracts.encrypted_earlier_tariffs": "id",
     "contracts.encrypted_tariff": "id",
     "installation.encrypted_digest_key": "id",
     "letters.encrypted_code": "id",

@@ -2,17 +2,12 @@ from datetime import date
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Text, Uuid, column, false, table
+from sqlalchemy import BigInteger, ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tilia.accounts.models import AccountRow
 from tilia.contracts.models import ContractRow
 from tilia.database import Base, InsertTimestamp
-
-# The columns that an item's link needs. `submissions` imports this package, not the reverse.
-SUBMISSIONS = table(
-    "submissions", column("id", Uuid), column("contract_id", Uuid), column("reference", Text)
-)
 
 
 class DeliveryChannel(StrEnum):

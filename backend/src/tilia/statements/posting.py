@@ -23,7 +23,6 @@ from tilia.mailbox.notices import queue_notice
 from tilia.normalization import build_search_text
 from tilia.statements.corrections import check_totals, replace_statement
 from tilia.statements.models import (
-    SUBMISSIONS,
     DeliveryChannel,
     PostalItemRow,
     ReimbursementItemRow,
@@ -31,7 +30,7 @@ from tilia.statements.models import (
     StatementRow,
 )
 from tilia.statements.schemas import StatementDelivery, StatementForm
-from tilia.submission_changes import lock_submissions, mark_submissions_changed
+from tilia.submission_changes import SUBMISSIONS, lock_submissions, mark_submissions_changed
 
 # For the limit on inspector processes, the back office is one client.
 BACKOFFICE_CLIENT_ID = "backoffice"

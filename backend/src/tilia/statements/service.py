@@ -14,7 +14,6 @@ from tilia.events.service import publish_event
 from tilia.normalization import normalize_spelling
 from tilia.pagination import Keyset
 from tilia.statements.models import (
-    SUBMISSIONS,
     ReimbursementItemRow,
     StatementDeliveryRow,
     StatementRow,
@@ -27,6 +26,7 @@ from tilia.statements.schemas import (
     StatementItem,
     StatementListPage,
 )
+from tilia.submission_changes import SUBMISSIONS
 
 # A query without ORM attributes skips the ORM's compilation and row loading.
 COLUMNS = StatementRow.__table__.columns
