@@ -163,7 +163,6 @@ export function createServices(adapters, { pendingSignIn } = {}) {
 
   const paymentCodes = createPaymentCodeReader({ crashReporter, media, qrScanner });
 
-  const invoices = createInvoiceService({ record, session });
   const paymentNotifications = createPaymentNotifications({
     crashReporter,
     record,
@@ -182,6 +181,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     submissionApi,
     uploadQueue,
   });
+  const invoices = createInvoiceService({ getSentAt: submissionIndex.getSentAt, record, session });
   const submissionRows = createSubmissionRows({ record, session, submissionIndex, uploadQueue });
   const keptInvoices = createKeptInvoices({
     crashReporter,

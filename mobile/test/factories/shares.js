@@ -46,6 +46,7 @@ export function buildClaimRow({ status = 'received', reimbursement = null, ...in
     type: 'invoice',
     status,
     createdAt: '2027-01-05T10:00:00Z',
+    enteredAt: '2027-01-05T10:00:00Z',
     reimbursement,
     invoice: { personId: 'self', invoiceDate: '2027-01-04', ...invoice },
   };

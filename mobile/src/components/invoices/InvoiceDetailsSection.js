@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { PrivateLabel } from './PrivateLabel';
 import { UnsavedDetailsNotice } from './UnsavedDetailsNotice';
 import { formatIban } from '../../domain/invoices/iban';
-import { isToPay } from '../../domain/invoices/invoices';
 import { describeAlternatives } from '../../domain/record/alternatives';
 import { useUnsavedInvoiceInput } from '../../hooks/invoices/useUnsavedInvoiceInput';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -14,7 +13,7 @@ import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 
 /** The details of the entry `invoice` that the headline and the payment do not show. */
-export function InvoiceDetailsSection({ invoiceId, invoice, onEdit }) {
+export function InvoiceDetailsSection({ invoiceId, invoice, isToPay, onEdit }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const unsavedInput = useUnsavedInvoiceInput(invoiceId);
@@ -29,7 +28,7 @@ export function InvoiceDetailsSection({ invoiceId, invoice, onEdit }) {
     const formats = {
       invoiceDate: formatDate,
       treatmentDate: formatDate,
-      ...(!isToPay(invoice.value) && transferFormats),
+      ...(!isToPay && transferFormats),
       privateNote: String,
     };
     return Object.entries(formats)

@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
 import { formatIban } from '../../domain/invoices/iban';
-import { isPaymentDueSoon, isToPay } from '../../domain/invoices/invoices';
+import { isPaymentDueSoon } from '../../domain/invoices/invoices';
 import {
   describeAlternatives,
   listPossibleValues,
@@ -146,19 +146,21 @@ function PaidCard({ invoice: { id, value } }) {
 }
 
 /** What to transfer for the entry `invoice`, or when it was paid. `children` follow the transfer. */
-export function PaymentSection({ invoice, children }) {
+export function PaymentSection({ invoice, isToPay, children }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const { value } = invoice;
   if (value.paidDate) return <PaidCard invoice={invoice} />;
-  if (!isToPay(value)) return null;
+  if (!isToPay) return null;
 
   const date = describeAlternatives(
     invoice,
     ({ dueDate }) => dueDate && formatShortDate(dueDate),
     t,
   );
-  const names = TRANSFER_FIELD_NAMES.filter((name) => value[name] !== null);
+  const names = TRANSFER_FIELD_NAMES.filter((name) =>
+    listPossibleValues(invoice).some((possibleValue) => possibleValue[name] !== null),
+  );
   return (
     <Section
       title={date ? t('invoices.payment.payBy', { date }) : t('invoices.payment.toPay')}

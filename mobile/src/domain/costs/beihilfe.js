@@ -1,5 +1,6 @@
 import { addCalendarMonths } from '../../utils/calendar';
 import { sortByKey } from '../../utils/sortByKey';
+import { sumBy } from '../../utils/sumBy';
 import { createDeadlineCheck } from '../invoices/beihilfeDeadlines';
 
 const listByState = (rows, state) => rows.filter(({ shares }) => shares?.beihilfe?.state === state);
@@ -27,7 +28,7 @@ export function groupBeihilfeClaims(rows) {
 }
 
 export const sumExpectedBeihilfe = (rows) =>
-  rows.reduce((sum, { shares }) => sum + (shares.beihilfe.expectedCents ?? 0), 0);
+  sumBy(rows, ({ shares }) => shares.beihilfe.expectedCents);
 
 /** The rows that a changed rate can still affect: Beihilfe has not been asked for them. */
 export const listUnfiledRows = (rows) =>
@@ -42,5 +43,5 @@ export const listUnassignedRows = (rows, { beihilfeDeadlineMonths }, today) =>
       shares?.rates === null &&
       shares.beihilfe === null &&
       shares.insurer.state !== 'rejected' &&
-      addCalendarMonths(shares.date, beihilfeDeadlineMonths) >= today,
+      addCalendarMonths(shares.invoiceDate, beihilfeDeadlineMonths) >= today,
   );

@@ -1,7 +1,7 @@
-import { getRowName } from './labels';
 import { FILE_EXTENSIONS } from '../../constants/mediaTypes';
 import { createPathAllocator } from '../archivePaths';
 import { formatAmountCell, formatDateCell, formatTextCell, serializeCsv } from '../csv';
+import { getRowName } from '../submissions/labels';
 
 /** By the key of the heading. The private note and the insurer's payment are not for this office. */
 const COLUMNS = {

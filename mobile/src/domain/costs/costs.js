@@ -1,6 +1,8 @@
 import { sortByKey } from '../../utils/sortByKey';
 import { toFigures, ZERO_FIGURES } from '../invoices/figures';
-import { getYear } from '../invoices/shares';
+import { lacksPostalPayment } from '../invoices/insurerPayments';
+import { isPaidAtPharmacy } from '../invoices/invoices';
+import { getYear, isInvoice } from '../invoices/shares';
 
 /**
  * @typedef {object} CostItem An invoice, or a statement's items that belong to no submission.
@@ -14,11 +16,16 @@ import { getYear } from '../invoices/shares';
 
 const FIGURE_NAMES = Object.keys(ZERO_FIGURES);
 
+function getPaidDate({ invoice, type }) {
+  if (!invoice) return null;
+  return invoice.paidDate ?? (isPaidAtPharmacy(invoice, type) ? invoice.invoiceDate : null);
+}
+
 const buildInvoiceItem = (row) => ({
   id: row.id,
   row,
-  date: row.invoice?.invoiceDate ?? row.shares.date,
-  paidDate: row.invoice?.paidDate ?? null,
+  date: row.shares.invoiceDate,
+  paidDate: getPaidDate(row),
   personId: row.shares.personId,
   figures: toFigures(row.shares),
 });
@@ -37,14 +44,10 @@ const buildStatementItem = ({ statementId, issuedAt, invoicedCents, reimbursedCe
   },
 });
 
-// A rejected submission without an amount may not even be an invoice.
-const isCost = ({ shares }) =>
-  shares !== null && (shares.amountCents !== null || shares.insurer.state !== 'rejected');
-
 /** @returns {CostItem[]} Newest first. `unlinkedItems` come from the statements' summary. */
 export function listCostItems(rows, unlinkedItems) {
   const items = [
-    ...rows.filter(isCost).map(buildInvoiceItem),
+    ...rows.filter(({ shares }) => shares && isInvoice(shares)).map(buildInvoiceItem),
     ...unlinkedItems.map(buildStatementItem),
   ];
   return sortByKey(items, ({ date, id }) => `${date}/${id}`).reverse();
@@ -89,13 +92,15 @@ export function sumByPerson(items, personIds) {
 }
 
 /**
- * Returns why the figures of an invoice are incomplete, or null: its `postalPayment` is not entered,
- * it has no `amount`, it is `rejected`, its `rates` are unknown, or its Beihilfe claim is `overdue`.
+ * Returns why the figures of an invoice are incomplete, or null: the phones `dispute` one, its
+ * `postalPayment` is not entered, it has no `amount`, it is `rejected`, its `rates` are unknown, or
+ * its Beihilfe claim is `overdue`.
  */
 export function findGap({ row }, { hasTariff }) {
   if (!row) return null;
   const { amountCents, rates, insurer, beihilfe } = row.shares;
-  if (row.postalStatementOn && insurer.state === 'pending') return 'postalPayment';
+  if (row.isDisputed) return 'dispute';
+  if (lacksPostalPayment(row)) return 'postalPayment';
   if (amountCents === null) return 'amount';
   if (insurer.state === 'rejected') return 'rejected';
   if (hasTariff && rates === null) return 'rates';

@@ -1,8 +1,6 @@
 import { findGap } from './costs';
 import { joinLabels } from '../../utils/joinLabels';
-import { getProvider } from '../submissions/labels';
-
-export const getRowName = (row, t) => getProvider(row) ?? t(`submissions.types.${row.type}`);
+import { getRowName } from '../submissions/labels';
 
 export const getItemName = ({ row }, t) =>
   row ? getRowName(row, t) : t('costs.overview.unlinked');

@@ -11,21 +11,23 @@ import {
   sumByPerson,
   sumFigures,
 } from './costs';
-import { buildReimbursementFromItems, SHARES_TODAY } from '../../../test/factories/shares';
+import { SHARES_TODAY } from '../../../test/factories/shares';
 import { translateToEnglish } from '../../../test/translateToEnglish';
+import { sumBy } from '../../utils/sumBy';
 import { getPendingCents, getReceivedCents, toFigures } from '../invoices/figures';
 import { BLANK_INVOICE } from '../invoices/invoices';
 import { buildRateTable } from '../invoices/rates';
 import { listComparisons } from '../invoices/sendOrKeep';
+import { joinStatementItems } from '../mailbox/statements';
 import { SUBMISSION_FILTERS } from '../submissions/filters';
 import { buildSubmissionRows } from '../submissions/rows';
 import { sumAmounts, sumPendingCents } from '../submissions/totals';
 
 const PERSON_IDS = ['self', 'partner', 'child'];
 const PEOPLE = PERSON_IDS.map((id) => ({ id, value: { coInsuredId: id } }));
+const STATEMENT_IDS = ['first', 'adjustment'];
 const PARAMETERS = { seed: 1, numRuns: 200 };
 
-const sumBy = (items, getCents) => items.reduce((sum, item) => sum + getCents(item), 0);
 const optional = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const percent = fc.oneof(fc.constantFrom(0, 20, 30, 50, 70, 80, 100), fc.nat(100));
 const date = fc.constantFrom('2025-11-30', '2026-01-12', '2026-06-15', '2026-12-31', '2027-01-04');
@@ -50,16 +52,59 @@ const invoice = fc.record({
   paidDate: optional(date),
   beihilfeFiledDate: optional(date),
   isBeihilfeWaived: fc.boolean(),
-  insurerSource: fc.constantFrom(null, 'statement', 'twoStatements', 'post'),
+  insurerSource: fc.constantFrom(null, 'statement', 'furtherPayment', 'reclaim', 'post'),
   insurerPercent: percent,
   beihilfePercentOfRest: optional(percent),
 });
+
+/** The second statement brings the first one's payment to `totalCents`. */
+function buildReimbursement(source, { submissionId, cents, totalCents }) {
+  const firstCents = {
+    statement: totalCents,
+    furtherPayment: Math.floor(totalCents / 2),
+    reclaim: cents,
+  }[source];
+  if (firstCents === undefined) return null;
+  const items = [
+    { invoicedCents: cents, reimbursedCents: firstCents },
+    ...(source === 'statement'
+      ? []
+      : [{ invoicedCents: 0, reimbursedCents: totalCents - firstCents }]),
+  ].map((item, index) => ({ ...item, submissionId, statementId: STATEMENT_IDS[index] }));
+  return { invoicedCents: cents, reimbursedCents: totalCents, items };
+}
+
+/** Returns the mailbox's statements, with the sums that the server reports. */
+function buildStatements(submissions, unlinkedItem) {
+  const allItems = [
+    ...submissions.flatMap(({ reimbursement }) => reimbursement?.items ?? []),
+    unlinkedItem,
+  ];
+  return STATEMENT_IDS.map((id) => {
+    const items = allItems.filter(({ statementId }) => statementId === id);
+    return {
+      id,
+      items,
+      invoicedCents: sumBy(items, ({ invoicedCents }) => invoicedCents),
+      reimbursedCents: sumBy(items, ({ reimbursedCents }) => reimbursedCents),
+    };
+  });
+}
+
+const unlinkedItem = fc
+  .tuple(fc.nat(50_000), fc.nat(50_000), date)
+  .map(([reimbursedCents, unpaidCents, issuedAt]) => ({
+    statementId: STATEMENT_IDS[0],
+    submissionId: null,
+    issuedAt,
+    invoicedCents: reimbursedCents + unpaidCents,
+    reimbursedCents,
+  }));
 
 function buildSources(sample, index) {
   const { status, cents, isAmountEntered, insurerSource, ...fields } = sample;
   const source = status === 'draft' ? null : insurerSource;
   const insurerCents = source ? Math.floor((cents * fields.insurerPercent) / 100) : 0;
-  const firstCents = source === 'twoStatements' ? Math.floor(insurerCents / 2) : insurerCents;
   const beihilfeCents = Math.floor(((cents - insurerCents) * fields.beihilfePercentOfRest) / 100);
   const id = `row-${index}`;
   const createdAt = '2027-01-05T10:00:00.000Z';
@@ -67,38 +112,50 @@ function buildSources(sample, index) {
     ...BLANK_INVOICE,
     ...fields,
     amountCents: isAmountEntered ? cents : null,
+    statedAmountCents: source === 'post' ? cents : null,
     postalReimbursementCents: source === 'post' ? insurerCents : null,
     beihilfePaidCents: fields.beihilfePercentOfRest === null ? null : beihilfeCents,
     keptAt: status === 'draft' ? createdAt : null,
   };
-  const reimbursement = ['statement', 'twoStatements'].includes(source)
-    ? buildReimbursementFromItems([cents, firstCents], [0, insurerCents - firstCents])
-    : null;
+  const reimbursement = buildReimbursement(source, {
+    submissionId: id,
+    cents,
+    totalCents: insurerCents,
+  });
   const submission = { id, type: 'invoice', status, createdAt, reimbursement };
-  return { entry: { id, value }, submission };
+  return { entry: { id, value, versions: [{ createdAt }], disputes: [] }, submission };
 }
 
 const family = fc
-  .tuple(fc.tuple(tariff, tariff, tariff), fc.array(invoice, { maxLength: 12 }))
-  .map(([tariffs, samples]) => {
+  .tuple(fc.tuple(tariff, tariff, tariff), fc.array(invoice, { maxLength: 12 }), unlinkedItem)
+  .map(([tariffs, samples, unlinked]) => {
     const coInsuredPersons = [1, 2].map((index) => ({
       id: PERSON_IDS[index],
       tariff: tariffs[index],
     }));
     const rateTable = buildRateTable({ tariff: tariffs[0], coInsuredPersons }, PEOPLE);
     const sources = samples.map(buildSources);
+    const submissions = sources
+      .map(({ submission }) => submission)
+      .filter(({ status }) => status !== 'draft');
     const rows = buildSubmissionRows({
-      serverSubmissions: sources
-        .map(({ submission }) => submission)
-        .filter(({ status }) => status !== 'draft'),
+      serverSubmissions: submissions,
       localSubmissions: [],
       invoices: new Map(sources.map(({ entry }) => [entry.id, entry])),
       isIndexComplete: true,
       rateTable,
       today: SHARES_TODAY,
     });
-    const items = listCostItems(rows, []);
-    return { rows, rateTable, items, years: listCostYears(items, []), totals: sumFigures(items) };
+    const items = listCostItems(rows, [unlinked]);
+    return {
+      rows,
+      rateTable,
+      items,
+      unlinked,
+      statements: buildStatements(submissions, unlinked),
+      years: listCostYears(items, []),
+      totals: sumFigures(items),
+    };
   });
 
 const assertForEveryFamily = (check) => fc.assert(fc.property(family, check), PARAMETERS);
@@ -122,9 +179,48 @@ it('makes every share a whole number of cents that is not negative', () => {
 });
 
 it('shows the same invoiced and expected totals in the list and in the costs', () => {
-  assertForEveryFamily(({ rows, totals }) => {
-    expect(totals.amountCents).toBe(sumAmounts(rows).cents);
+  assertForEveryFamily(({ rows, totals, unlinked }) => {
+    expect(totals.amountCents).toBe(sumAmounts(rows).cents + unlinked.invoicedCents);
     expect(getPendingCents(totals)).toBe(sumPendingCents(rows) ?? 0);
+  });
+});
+
+it("counts the mailbox's payments, and those by post, once in the costs", () => {
+  assertForEveryFamily(({ rows, statements, totals }) => {
+    const mailboxCents = sumBy(statements, ({ reimbursedCents }) => reimbursedCents);
+    const postalCents = sumBy(rows, ({ invoice }) => invoice.postalReimbursementCents);
+    expect(totals.insurerReceivedCents).toBe(mailboxCents + postalCents);
+  });
+});
+
+it("counts the mailbox's invoices, and those without a statement there, once in the costs", () => {
+  assertForEveryFamily(({ rows, statements, totals }) => {
+    const mailboxCents = sumBy(statements, ({ invoicedCents }) => invoicedCents);
+    const otherRows = rows.filter(({ reimbursement }) => reimbursement === null);
+    expect(totals.amountCents).toBe(mailboxCents + sumAmounts(otherRows).cents);
+  });
+});
+
+describe("a statement's view", () => {
+  function listLinkedItems(statement, rows) {
+    const rowsById = new Map(rows.map((row) => [row.id, row]));
+    return joinStatementItems(statement, rowsById).filter(({ row }) => row !== null);
+  }
+
+  it("adds up an invoice's first and later payments to those on its detail", () => {
+    assertForEveryFamily(({ rows, statements: [first] }) => {
+      for (const { row, reimbursedCents, laterCents } of listLinkedItems(first, rows))
+        expect(reimbursedCents + laterCents).toBe(row.shares.insurer.receivedCents);
+    });
+  });
+
+  it("shows the detail's shortfall on an invoice's latest statement", () => {
+    assertForEveryFamily(({ rows, statements }) => {
+      const items = statements.flatMap((statement) => listLinkedItems(statement, rows));
+      const latestItems = new Map(items.map((item) => [item.row, item]));
+      for (const [row, { shortfallCents }] of latestItems)
+        expect(shortfallCents).toBe(row.shares.insurer.shortfallCents);
+    });
   });
 });
 

@@ -1,9 +1,18 @@
 import { addCalendarDays } from '../../utils/calendar';
+import { toCalendarDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
 import { getSuccessorIds } from '../record/formerIds';
 import { invoiceKind } from '../record/kinds/invoice';
 
 const DUE_SOON_DAY_COUNT = 7;
+const FIGURE_FIELD_NAMES = [
+  'personId',
+  'rates',
+  'amountCents',
+  'statedAmountCents',
+  'postalReimbursementCents',
+  'beihilfePaidCents',
+];
 
 /** The value of a submission without details. */
 export const BLANK_INVOICE = invoiceKind.schema.parse({});
@@ -42,8 +51,38 @@ export const getInvoiceTitle = invoiceKind.getName;
 /** It stays true until the server has the submission, so a queued or sent one takes precedence. */
 export const isKept = ({ keptAt }) => keptAt !== null;
 
-export const isToPay = ({ paidDate, amountCents, dueDate, iban }) =>
-  paidDate === null && (amountCents > 0 || dueDate !== null || iban !== null);
+/**
+ * Returns the entry's `value` with null in each field that the figures depend on and the phones
+ * dispute. Without such a field, it is `value` itself.
+ */
+export function getUndisputedValue({ value, disputes }) {
+  const disputedNames = disputes
+    .flatMap(({ fieldNames }) => fieldNames)
+    .filter((name) => FIGURE_FIELD_NAMES.includes(name));
+  if (disputedNames.length === 0) return value;
+  return { ...value, ...Object.fromEntries(disputedNames.map((name) => [name, null])) };
+}
+
+/** Each date falls back to the other, then to the earliest day on which the invoice existed. */
+export function getInvoiceDates(invoice, enteredAt) {
+  const { invoiceDate, treatmentDate, paidDate, dueDate } = invoice ?? BLANK_INVOICE;
+  const fallbackDate =
+    invoiceDate ??
+    treatmentDate ??
+    [paidDate, dueDate, toCalendarDate(new Date(enteredAt))].filter(Boolean).sort()[0];
+  return { invoiceDate: fallbackDate, treatmentDate: treatmentDate ?? fallbackDate };
+}
+
+const hasPaymentRequest = ({ dueDate, iban }) => Boolean(dueDate || iban);
+
+/** A prescription comes with the pharmacy's receipt, unless it has a `dueDate` or an `iban`. */
+export const isPaidAtPharmacy = (invoice, type) =>
+  type === 'prescription' && !hasPaymentRequest(invoice);
+
+export const isToPay = (invoice, type) =>
+  invoice.paidDate === null &&
+  !isPaidAtPharmacy(invoice, type) &&
+  (invoice.amountCents > 0 || hasPaymentRequest(invoice));
 
 /** Whether the unpaid invoice is overdue or due within DUE_SOON_DAY_COUNT days. */
 export const isPaymentDueSoon = ({ paidDate, dueDate }, today) =>

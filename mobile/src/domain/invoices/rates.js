@@ -35,20 +35,20 @@ function findCommonRates([firstRates, ...otherRates]) {
   return isCommon ? firstRates : null;
 }
 
-/** Collects the rates in force from the contract in `account` and the record's `people`. */
-export function buildRateTable(account, people) {
+/** `contract` is the account, or one of its `earlierTariffs`. */
+function buildContractRates(contract, people) {
   const self = people.find(({ id }) => id === SELF_PERSON_ID);
-  const coInsuredRates = listCoInsuredPersons(account).map(({ id, tariff }) =>
+  const coInsuredRates = listCoInsuredPersons(contract).map(({ id, tariff }) =>
     buildRates(
       tariff,
       people.find(({ value }) => value.coInsuredId === id),
     ),
   );
-  const contractRates = [buildRates(account?.tariff, self), ...coInsuredRates];
+  const contractRates = [buildRates(contract?.tariff, self), ...coInsuredRates];
   const commonRates = findCommonRates(contractRates);
 
   function getPersonRates(person) {
-    const coverage = getCoverage(account, person);
+    const coverage = getCoverage(contract, person);
     if (coverage) return buildRates(coverage.tariff, person);
     // A contract that lists nobody else says nothing about another person's tariff.
     return coInsuredRates.length > 0 ? commonRates : null;
@@ -60,9 +60,21 @@ export function buildRateTable(account, people) {
     /** Whose yearly terms count for an invoice without a person. */
     soleInsuredId: coInsuredRates.length === 0 ? SELF_PERSON_ID : null,
     hasTariff: contractRates.some(Boolean),
-    hasBeihilfe: [...listTariffs(account), ...contractRates].some(
+    hasBeihilfe: [...listTariffs(contract), ...contractRates].some(
       (rates) => rates?.beihilfePercent > 0,
     ),
+  };
+}
+
+/** Collects the present and earlier rates from the contract in `account` and the record's `people`. */
+export function buildRateTable(account, people) {
+  const self = people.find(({ id }) => id === SELF_PERSON_ID);
+  return {
+    ...buildContractRates(account, people),
+    earlierTables: (account?.earlierTariffs ?? []).map((contract) => ({
+      ...buildContractRates(contract, people),
+      replacedAtMs: Date.parse(contract.replacedAt),
+    })),
     beihilfeDeadlineMonths: self?.value.beihilfeDeadlineMonths ?? DEFAULT_BEIHILFE_DEADLINE_MONTHS,
   };
 }
@@ -70,4 +82,23 @@ export function buildRateTable(account, people) {
 /** @returns {Rates | null} Null if nothing can be expected for `personId`, which may be null. */
 export function getRates({ ratesByPersonId, commonRates }, personId) {
   return ratesByPersonId.has(personId) ? ratesByPersonId.get(personId) : commonRates;
+}
+
+/**
+ * Returns the `rates` and the `insuredId` that applied at `sentAt`, or now if it is null. If the
+ * contract had no tariff for the invoice then, they are the first later ones and `isLaterTariff`.
+ */
+export function findTerms(rateTable, { personId, sentAt }) {
+  const earlierTables = rateTable.earlierTables.filter(
+    ({ replacedAtMs }) => sentAt && Date.parse(sentAt) < replacedAtMs,
+  );
+  const table =
+    earlierTables.find((candidate) =>
+      personId === null ? candidate.hasTariff : getRates(candidate, personId),
+    ) ?? rateTable;
+  return {
+    rates: getRates(table, personId),
+    insuredId: personId ?? table.soleInsuredId,
+    isLaterTariff: earlierTables.length > 0 && table !== earlierTables[0],
+  };
 }

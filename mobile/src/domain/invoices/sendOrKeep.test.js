@@ -76,6 +76,22 @@ describe('compareSendAndKeep', () => {
     });
   });
 
+  it('costs no further refund after an invoice without an amount, if no deductible is left', () => {
+    expect(compare([{}], { ...REFUND_RATES, deductibleCents: 0 }).refundState).toBe('claimed');
+  });
+
+  it.each([
+    ['without an amount', {}, 1],
+    ['reimbursed without a person', { personId: null, reimbursement: reimburse([9000, 9000]) }, 1],
+    ['of another person', { personId: 'self' }, 0],
+    ['within the deductible', { amountCents: 9000 }, 0],
+  ])(
+    'counts whether a sent invoice %s may have cost the refund',
+    (_name, fields, expectedCount) => {
+      expect(compare([fields]).unknownCount).toBe(expectedCount);
+    },
+  );
+
   it('counts an invoice in the year of its treatment', () => {
     expect(compare([keep(74_000, { treatmentDate: '2026-12-30' })]).keptRows).toEqual([]);
   });
@@ -97,6 +113,16 @@ describe('listRefundRisks', () => {
 
   it('treats an invoice without a person as a possible risk', () => {
     expect(listRisks({ personId: null })).toMatchObject([{ isPersonKnown: false }]);
+  });
+
+  it('names the year in which an invoice without dates was kept', () => {
+    const context = buildContext([keep(74_000)]);
+    const [row] = context.rows;
+    row.enteredAt = '2026-12-20T10:00:00Z';
+
+    const risks = listRefundRisks([{ personId: 'jonas', invoiceId: row.invoiceId }], context);
+
+    expect(risks).toMatchObject([{ year: 2026 }]);
   });
 
   it('finds none for a person without a refund', () => {

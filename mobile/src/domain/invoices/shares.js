@@ -1,6 +1,7 @@
-import { getRates } from './rates';
+import { getAmountCents, readInsurerPayment } from './insurerPayments';
+import { getInvoiceDates } from './invoices';
+import { findTerms } from './rates';
 import { addCalendarMonths } from '../../utils/calendar';
-import { toCalendarDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
 
 // A payer may round half a cent the other way.
@@ -21,7 +22,8 @@ const DECIDED_STATES = ['paid', 'reduced', 'refused'];
  * @property {number | null} amountCents
  * @property {string | null} personId
  * @property {string | null} insuredId The person whose deductible and premium refund apply.
- * @property {string} date The treatment date, or the closest date that is known.
+ * @property {string} invoiceDate Or the closest date that is known, like `treatmentDate`.
+ * @property {string} treatmentDate
  * @property {import('./rates').Rates | null} rates
  * @property {PayerShare & { deductedCents: number }} insurer
  *   Its `state` is kept, rejected, pending, paid, reduced or refused.
@@ -38,6 +40,10 @@ export const getYear = (date) => Number(date.slice(0, 4));
 export const isDecided = ({ state }) => DECIDED_STATES.includes(state);
 export const isShort = ({ state }) => state === 'reduced' || state === 'refused';
 
+/** A rejected submission without an amount may not be an invoice at all. */
+export const isInvoice = ({ amountCents, insurer }) =>
+  amountCents !== null || insurer.state !== 'rejected';
+
 export function getShortfallCents(expectedCents, receivedCents) {
   const differenceCents = (expectedCents ?? 0) - receivedCents;
   return differenceCents > ROUNDING_TOLERANCE_CENTS ? differenceCents : 0;
@@ -51,33 +57,25 @@ function decideShare(expectedCents, receivedCents) {
   return { state, expectedCents, receivedCents, pendingCents: 0, shortfallCents };
 }
 
-/**
- * A `reimbursement` with invoicedCents=0 holds only further payments and reclaims. The first
- * payment then came by post, and the user enters it as `postalReimbursementCents`.
- */
-function readInsurerPayment({ reimbursement, invoice }) {
-  const hasFirstPayment = reimbursement?.invoicedCents > 0;
-  const postalCents = hasFirstPayment ? null : (invoice?.postalReimbursementCents ?? null);
-  return {
-    hasDecision: hasFirstPayment || postalCents !== null,
-    receivedCents: Math.max(0, (postalCents ?? 0) + (reimbursement?.reimbursedCents ?? 0)),
-  };
-}
-
 function buildClaim(row, rateTable) {
-  const { invoice, reimbursement, createdAt } = row;
+  const { invoice, enteredAt, firstSentAt } = row;
   const personId = invoice?.personId ?? null;
-  const rates = invoice?.rates ?? getRates(rateTable, personId);
-  const amountCents = invoice?.amountCents ?? (reimbursement?.invoicedCents || null);
+  const terms = findTerms(rateTable, { personId, sentAt: firstSentAt });
+  // Nothing confirms that a later tariff applied, or says what the family claimed from Beihilfe.
+  const isTariffAssumed = terms.isLaterTariff && invoice === null;
+  const isShareUnknown = isTariffAssumed && terms.rates?.beihilfePercent > 0;
+  const rates = isShareUnknown ? null : (invoice?.rates ?? terms.rates);
+  const amountCents = getAmountCents(row);
   const hasEstimate = rates !== null && amountCents !== null;
   return {
     row,
     personId,
-    insuredId: personId ?? rateTable.soleInsuredId,
+    insuredId: terms.insuredId,
     rates,
+    isTariffAssumed,
     amountCents,
-    date: invoice?.treatmentDate ?? invoice?.invoiceDate ?? toCalendarDate(new Date(createdAt)),
     coveredCents: hasEstimate ? applyPercent(amountCents, rates.coveragePercent) : null,
+    ...getInvoiceDates(invoice, enteredAt),
     ...readInsurerPayment(row),
   };
 }
@@ -99,11 +97,11 @@ function allocateDeductibles(claims) {
       rates.deductibleCents > 0 &&
       (hasDecision || row.status !== 'rejected'),
   );
-  const getOrder = (claim) => `${getDeductionRank(claim)}/${claim.date}/${claim.row.id}`;
+  const getOrder = (claim) => `${getDeductionRank(claim)}/${claim.treatmentDate}/${claim.row.id}`;
   const usedCentsByYear = new Map();
   const deductions = new Map();
   for (const claim of sortByKey(deductibleClaims, getOrder)) {
-    const yearKey = `${claim.insuredId}/${getYear(claim.date)}`;
+    const yearKey = `${claim.insuredId}/${getYear(claim.treatmentDate)}`;
     const usedCents = usedCentsByYear.get(yearKey) ?? 0;
     const gapCents = claim.coveredCents - claim.receivedCents;
     const deductedCents = Math.max(0, Math.min(gapCents, claim.rates.deductibleCents - usedCents));
@@ -114,9 +112,12 @@ function allocateDeductibles(claims) {
 }
 
 function buildInsurerShare(claim, deductedCents) {
-  const { row, amountCents, coveredCents, hasDecision, receivedCents } = claim;
+  const { row, amountCents, coveredCents, hasDecision, isTariffAssumed, receivedCents } = claim;
   const expectedCents = coveredCents === null ? null : coveredCents - deductedCents;
-  if (hasDecision) return { ...decideShare(expectedCents, receivedCents), deductedCents };
+  if (hasDecision) {
+    const isRefuted = isTariffAssumed && getShortfallCents(expectedCents, receivedCents) > 0;
+    return { ...decideShare(isRefuted ? null : expectedCents, receivedCents), deductedCents };
+  }
 
   const state = INSURER_STATES_BY_STATUS[row.status] ?? 'pending';
   const isAwaited = state === 'pending' && expectedCents !== null;
@@ -148,13 +149,12 @@ function buildBeihilfeShare(claim, insurer, { rateTable, today }) {
   const { invoice } = claim.row;
   const paidCents = invoice?.beihilfePaidCents ?? null;
   const isClaimed = paidCents !== null || Boolean(invoice?.beihilfeFiledDate);
-  if (!isClaimed && !(claim.rates?.beihilfePercent > 0)) return null;
+  const isClaimable =
+    claim.rates?.beihilfePercent > 0 && isInvoice({ amountCents: claim.amountCents, insurer });
+  if (!isClaimed && !isClaimable) return null;
 
   const expectedCents = estimateBeihilfeCents(claim, insurer);
-  const deadline = addCalendarMonths(
-    invoice?.invoiceDate ?? claim.date,
-    rateTable.beihilfeDeadlineMonths,
-  );
+  const deadline = addCalendarMonths(claim.invoiceDate, rateTable.beihilfeDeadlineMonths);
   if (paidCents !== null) return { ...decideShare(expectedCents, paidCents), deadline };
 
   const state = getFilingState(invoice, deadline, today);
@@ -167,7 +167,7 @@ export function isBeihilfeAwaited(beihilfe) {
 }
 
 function buildShares(claim, deductedCents, context) {
-  const { amountCents, personId, insuredId, date, rates } = claim;
+  const { amountCents, personId, insuredId, invoiceDate, treatmentDate, rates } = claim;
   const insurer = buildInsurerShare(claim, deductedCents);
   const beihilfe = buildBeihilfeShare(claim, insurer, context);
   const pendingCents = insurer.pendingCents + (beihilfe?.pendingCents ?? 0);
@@ -180,7 +180,8 @@ function buildShares(claim, deductedCents, context) {
     amountCents,
     personId,
     insuredId,
-    date,
+    invoiceDate,
+    treatmentDate,
     rates,
     insurer,
     beihilfe,
@@ -195,7 +196,7 @@ function buildShares(claim, deductedCents, context) {
  * Splits each invoice between the insurer, Beihilfe and the family. `rows` must be all of the
  * family's, since a deductible spans a year, and must not include one that was resent.
  *
- * @param {{ id, type, status, createdAt, reimbursement, invoice }[]} rows
+ * @param {import('../submissions/rows').SubmissionRow[]} rows Without their `shares` and progress.
  * @param {{ rateTable: object, today: string }} context
  * @returns {Map<string, Shares>} By row id. A contract document has none.
  */

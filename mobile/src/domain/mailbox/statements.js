@@ -1,3 +1,4 @@
+import { sumBy } from '../../utils/sumBy';
 import { getShortfallCents } from '../invoices/shares';
 
 export function getStatementYear({ issuedAt }) {
@@ -18,11 +19,10 @@ export function getOutcome({ invoicedCents, reimbursedCents }) {
 function sumLaterAdjustments(row, statementId) {
   const payments = row.reimbursement?.items ?? [];
   const lastIndex = payments.map((payment) => payment.statementId).lastIndexOf(statementId);
-  return payments
-    .filter(
-      ({ invoicedCents }, index) => lastIndex >= 0 && index > lastIndex && invoicedCents === 0,
-    )
-    .reduce((sum, { reimbursedCents }) => sum + reimbursedCents, 0);
+  const adjustments = payments.filter(
+    ({ invoicedCents }, index) => lastIndex >= 0 && index > lastIndex && invoicedCents === 0,
+  );
+  return sumBy(adjustments, ({ reimbursedCents }) => reimbursedCents);
 }
 
 /** Returns what has become of the submission's payment. A later reclaim is no shortfall here. */

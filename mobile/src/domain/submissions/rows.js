@@ -1,5 +1,7 @@
 import { countPages } from './submissions';
-import { isKept, isToPay } from '../invoices/invoices';
+import { sumBy } from '../../utils/sumBy';
+import { getAmountCents } from '../invoices/insurerPayments';
+import { getUndisputedValue, isKept, isToPay } from '../invoices/invoices';
 import { computeShares, isBeihilfeAwaited, isShort } from '../invoices/shares';
 
 /**
@@ -13,7 +15,10 @@ import { computeShares, isBeihilfeAwaited, isShort } from '../invoices/shares';
  * @property {string | null} replacedById Also set while the replacement is only queued.
  * @property {boolean} isCounted Of all submissions of one invoice, only the latest is counted.
  * @property {string} invoiceId The id of the first submission, which the `invoice` entry has too.
- * @property {object | null} invoice The value of that entry.
+ * @property {object | null} invoice The value of that entry, without disputed figures.
+ * @property {boolean} isDisputed The phones disagree on a figure, which counts as not entered.
+ * @property {string} enteredAt When the invoice was first kept, queued or sent.
+ * @property {string | null} firstSentAt
  * @property {number | null} amountCents
  * @property {import('../invoices/shares').Shares | null} shares
  *   Null for a contract document and a row that is not counted.
@@ -95,28 +100,40 @@ function combineReimbursements(row, chain) {
   return {
     ...reimbursements.at(-1),
     invoicedCents: Math.max(...reimbursements.map(({ invoicedCents }) => invoicedCents)),
-    reimbursedCents: reimbursements.reduce((sum, { reimbursedCents }) => sum + reimbursedCents, 0),
+    reimbursedCents: sumBy(reimbursements, ({ reimbursedCents }) => reimbursedCents),
     items: reimbursements.flatMap(({ items }) => items),
   };
 }
 
+function getEnteredAt({ createdAt }, entry) {
+  const entryCreatedAt = entry?.versions[0].createdAt ?? createdAt;
+  return Date.parse(entryCreatedAt) < Date.parse(createdAt) ? entryCreatedAt : createdAt;
+}
+
 function joinInvoice(row, rowsById, invoices) {
   const chain = listChain(row, rowsById);
+  const [firstRow] = chain;
   // Another phone resent the same rejection first, so the server refuses this one.
   const isDuplicate = chain.length > 1 && chain.at(-2).replacedById !== row.id;
-  const invoice = invoices.get(chain[0].id)?.value ?? null;
+  const isCounted = row.replacedById === null && !isDuplicate;
+  const entry = invoices.get(firstRow.id);
+  const invoice = entry ? getUndisputedValue(entry) : null;
   const reimbursement = combineReimbursements(row, chain);
   return {
     ...row,
-    isCounted: row.replacedById === null && !isDuplicate,
-    invoiceId: chain[0].id,
+    isCounted,
+    invoiceId: firstRow.id,
     invoice,
+    isDisputed: invoice !== null && invoice !== entry.value,
+    isToPay: isCounted && invoice !== null && isToPay(entry.value, row.type),
+    enteredAt: getEnteredAt(firstRow, entry),
+    firstSentAt: firstRow.sentAt,
     reimbursement,
-    amountCents: invoice?.amountCents ?? (reimbursement?.invoicedCents || null),
+    amountCents: getAmountCents({ invoice, reimbursement }),
   };
 }
 
-function getState({ status, replacedById, isOnOtherPhone }, shares) {
+function getState({ status, replacedById, isOnOtherPhone, postalStatementOn }, shares) {
   if (replacedById !== null) return 'resent';
   if (isOnOtherPhone) return 'otherPhone';
   if (status === 'draft') return 'kept';
@@ -125,17 +142,16 @@ function getState({ status, replacedById, isOnOtherPhone }, shares) {
   if (isShort(insurer)) return insurer.state;
   if (isSettled) return beihilfe && isShort(beihilfe) ? 'reduced' : 'settled';
   if (insurer.receivedCents > 0) return 'reimbursed';
-  return insurer.state === 'paid' ? 'received' : status;
+  return insurer.state === 'paid' || postalStatementOn ? 'received' : status;
 }
 
 function deriveProgress(row, shares) {
-  const { status, isCounted, invoice, reference } = row;
+  const { status, isCounted, reference } = row;
   // A statement shows that the insurer has dealt with the invoice.
   const hasStatement = Boolean(row.reimbursement ?? row.postalStatementOn);
   return {
     shares,
     state: getState(row, shares),
-    isToPay: isCounted && invoice !== null && isToPay(invoice),
     isOpen: shares
       ? shares.insurer.state === 'pending' || isBeihilfeAwaited(shares.beihilfe)
       : isCounted && AWAITED_STATUSES.includes(status),

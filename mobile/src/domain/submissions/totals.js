@@ -1,4 +1,4 @@
-const sumBy = (rows, getCents) => rows.reduce((sum, row) => sum + (getCents(row) ?? 0), 0);
+import { sumBy } from '../../utils/sumBy';
 
 /** Counts each invoice of `rows` once. `isPartial` is true if `cents` lacks an invoice's amount. */
 export function sumAmounts(rows) {

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listUrgentClaims, sumExpectedBeihilfe } from '../../domain/costs/beihilfe';
-import { getRowName } from '../../domain/costs/labels';
+import { getRowName } from '../../domain/submissions/labels';
 import { useSubmissionRows } from '../submissions/useSubmissionRows';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';

@@ -4,7 +4,11 @@ import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-poi
 import { useTranslation } from 'react-i18next';
 
 import { useSubmissionRowStore } from './useSubmissionRows';
-import { getInvoiceTitle, listDuePayments } from '../../domain/invoices/invoices';
+import {
+  getInvoiceTitle,
+  getUndisputedValue,
+  listDuePayments,
+} from '../../domain/invoices/invoices';
 import { getShortName } from '../../domain/record/people';
 import { listUnsentPages } from '../../domain/submissions/keptInvoices';
 import { countPages } from '../../domain/submissions/submissions';
@@ -39,7 +43,9 @@ export function useInvoiceTodos() {
   const invoices = useInvoices();
   const rows = useSubmissionRowStore((state) => state.rows);
 
-  function buildPaymentTodo({ id, value }) {
+  function buildPaymentTodo(invoice) {
+    const { id } = invoice;
+    const value = getUndisputedValue(invoice);
     const provider = getInvoiceTitle(value);
     const person = people.find((candidate) => candidate.id === value.personId);
     return {

@@ -6,9 +6,9 @@ import { buildPaymentValues, PaymentFields } from './PaymentFields';
 import { RowGuard } from './RowGuard';
 import { SavingFormScreen, useSavingForm } from './SavingForm';
 import { Headline } from '../../components/Headline';
-import { getRowName } from '../../domain/costs/labels';
 import { beihilfeClaimSchema, CLAIM_STAGES } from '../../domain/costs/schemas';
 import { isDecided } from '../../domain/invoices/shares';
+import { getRowName } from '../../domain/submissions/labels';
 import { useShortNames } from '../../hooks/record/useShortNames';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
@@ -45,7 +45,7 @@ function BeihilfeClaimForm({ row, initialStage }) {
   const stage = useSelector(form.store, ({ values }) => values.stage);
   const subtitle = joinLabels(
     names.get(shares.personId),
-    formatters.formatShortDate(invoice?.invoiceDate ?? shares.date),
+    formatters.formatShortDate(shares.invoiceDate),
     amountCents !== null && formatters.formatMoney(amountCents),
   );
 
@@ -72,7 +72,7 @@ function BeihilfeClaimForm({ row, initialStage }) {
         <PaymentFields
           form={form}
           label={t('beihilfe.claim.amount')}
-          amountCents={amountCents}
+          row={openedRow}
           expectedCents={beihilfe.expectedCents}
         />
       )}

@@ -4,7 +4,7 @@ import { CardListItem } from '../../components/Card';
 import { CheckMark } from '../../components/CheckMark';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { getRowName } from '../../domain/costs/labels';
+import { getRowName } from '../../domain/submissions/labels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
 

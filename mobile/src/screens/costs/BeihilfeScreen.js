@@ -28,7 +28,7 @@ import {
   listUrgentClaims,
   sumExpectedBeihilfe,
 } from '../../domain/costs/beihilfe';
-import { getRowName } from '../../domain/costs/labels';
+import { getRowName } from '../../domain/submissions/labels';
 import { useCompleteRows } from '../../hooks/costs/useCompleteRows';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { useShortNames } from '../../hooks/record/useShortNames';

@@ -5,8 +5,9 @@ import { RowGuard } from './RowGuard';
 import { SavingFormScreen, useSavingForm } from './SavingForm';
 import { Button } from '../../components/Button';
 import { TranslatedHeadline } from '../../components/TranslatedHeadline';
-import { getRowName } from '../../domain/costs/labels';
 import { insurerPaymentSchema } from '../../domain/costs/schemas';
+import { hasFirstPayment, needsStatedAmount } from '../../domain/invoices/insurerPayments';
+import { getRowName } from '../../domain/submissions/labels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
@@ -25,7 +26,7 @@ function InsurerPaymentForm({ row }) {
     saveValues: (values) =>
       invoices.updateInvoice(invoiceId, {
         postalReimbursementCents: values.paidCents,
-        ...(shares.amountCents === null && { amountCents: values.amountCents }),
+        ...(needsStatedAmount(row) && { statedAmountCents: values.amountCents }),
       }),
     savedMessage: t('costs.insurerPayment.saved'),
   });
@@ -42,8 +43,8 @@ function InsurerPaymentForm({ row }) {
     >
       <PaymentFields
         form={form}
-        label={t('costs.insurerPayment.amount')}
-        amountCents={shares.amountCents}
+        label={t(`costs.insurerPayment.${hasFirstPayment(row) ? 'total' : 'amount'}`)}
+        row={row}
         expectedCents={shares.insurer.expectedCents}
       />
       {paidCents !== null && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MoneyField } from '../../components/invoices/MoneyField';
+import { needsStatedAmount } from '../../domain/invoices/insurerPayments';
 import { useFormatters } from '../../hooks/useFormatters';
 
 export const buildPaymentValues = ({ amountCents, paidCents }, { formatAmount }) => ({
@@ -8,8 +9,8 @@ export const buildPaymentValues = ({ amountCents, paidCents }, { formatAmount })
   paidCents: paidCents === null ? '' : formatAmount(paidCents),
 });
 
-/** Asks for a payer's payment, and for the invoice's amount if that is unknown. */
-export function PaymentFields({ form, label, amountCents, expectedCents }) {
+/** Asks for a payer's payment, and for the invoice's amount unless that is known otherwise. */
+export function PaymentFields({ form, label, row, expectedCents }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const hint =
@@ -18,7 +19,7 @@ export function PaymentFields({ form, label, amountCents, expectedCents }) {
       : t('costs.payment.expectedHint', { amount: formatMoney(expectedCents) });
   return (
     <>
-      {amountCents === null && (
+      {needsStatedAmount(row) && (
         <form.AppField name="amountCents">
           {() => <MoneyField label={t('costs.overview.invoiceAmount')} />}
         </form.AppField>

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import Scale from 'lucide-react-native/icons/scale';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +13,7 @@ import { Headline } from '../../components/Headline';
 import { HeroCard } from '../../components/HeroCard';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -18,8 +21,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { getRowName } from '../../domain/costs/labels';
 import { compareSendAndKeep } from '../../domain/invoices/sendOrKeep';
+import { getRowName } from '../../domain/submissions/labels';
 import { useCompleteRows } from '../../hooks/costs/useCompleteRows';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { useShortNames } from '../../hooks/record/useShortNames';
@@ -56,6 +59,24 @@ function Verdict({ comparison }) {
         </Text>
       )}
     </HeroCard>
+  );
+}
+
+function UnknownInvoicesNotice({ comparison: { refundState, unknownCount, year } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (refundState !== 'intact' || unknownCount === 0) return null;
+  const action = {
+    label: t('costs.gaps.show'),
+    onPress: () => navigation.navigate('CostInvoices', { filter: 'incomplete', year }),
+  };
+  return (
+    <Notice
+      tone="warning"
+      icon={Info}
+      message={t('costs.sendOrKeep.unknown', { count: unknownCount, year })}
+      actions={[action]}
+    />
   );
 }
 
@@ -133,7 +154,7 @@ function KeptInvoices({ rows, onOpen }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const unknownCount = rows.filter(({ amountCents }) => amountCents === null).length;
-  const sortedRows = sortByKey(rows, ({ shares }) => shares.date).reverse();
+  const sortedRows = sortByKey(rows, ({ shares }) => shares.treatmentDate).reverse();
   return (
     <Section title={t('costs.sendOrKeep.kept', { count: rows.length })}>
       <CardList>
@@ -141,7 +162,7 @@ function KeptInvoices({ rows, onOpen }) {
           <ListRow
             key={row.id}
             isClamped
-            leading={<DateColumn date={row.shares.date} />}
+            leading={<DateColumn date={row.shares.treatmentDate} />}
             title={getRowName(row, t)}
             subtitle={row.amountCents === null && t('costs.overview.noAmount')}
             badge={
@@ -191,6 +212,7 @@ export function SendOrKeepScreen({ navigation, route }) {
     return (
       <Screen header={header} onRefresh={query.refetch}>
         {headline}
+        <UnknownInvoicesNotice comparison={comparison} />
         <NothingKeptView comparison={comparison} />
       </Screen>
     );
@@ -214,6 +236,7 @@ export function SendOrKeepScreen({ navigation, route }) {
       {headline}
       <OfflineNotice query={query} />
       <Verdict comparison={comparison} />
+      <UnknownInvoicesNotice comparison={comparison} />
       <Outcomes comparison={comparison} />
       <KeptInvoices
         rows={keptRows}

@@ -42,6 +42,15 @@ it('says that sending costs no refund after a reimbursement', async () => {
   expect(await screen.findByText(/Sending costs no refund/)).toBeVisible();
 });
 
+it('says that a reimbursed invoice without a person may have cost the refund', async () => {
+  await family.addSent({ invoiceDate: '2026-03-14' }, { reimbursement: reimburse([9000, 9000]) });
+  await keepInvoice(74_000);
+
+  await renderComparison();
+
+  expect(await screen.findByText(/The refund may be gone already/)).toBeVisible();
+});
+
 it('says what the sent invoices return once none is kept', async () => {
   await family.addSent({ personId: 'jonas', amountCents: 74_000, invoiceDate: '2026-03-14' });
 

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../components/ActionSheet';
 import { Notice } from '../../components/Notice';
+import { lacksPostalPayment } from '../../domain/invoices/insurerPayments';
 import { listPostalRows } from '../../domain/mailbox/statements';
-import { getProvider } from '../../domain/submissions/labels';
+import { getRowName } from '../../domain/submissions/labels';
 import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
@@ -18,7 +19,7 @@ export function PostalStatementNotice({ yearTotals: { year, postalCount } }) {
   const { formatShortDate } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const postalRows = listPostalRows(useSubmissionRows().countedRows, year);
-  const rows = postalRows.filter(({ shares }) => shares?.insurer.state === 'pending');
+  const rows = postalRows.filter((row) => row.shares && lacksPostalPayment(row));
   const isComplete = postalRows.length > 0 && rows.length === 0;
 
   // A statement need not name its submissions, and the user then finds them in the list.
@@ -44,7 +45,7 @@ export function PostalStatementNotice({ yearTotals: { year, postalCount } }) {
         isOpen={isSheetOpen}
         title={t('mailbox.postal.question')}
         actions={rows.map((row) => ({
-          title: getProvider(row) ?? t(`submissions.types.${row.type}`),
+          title: getRowName(row, t),
           subtitle: joinLabels(
             row.reference,
             t('mailbox.postal.issuedOn', { date: formatShortDate(row.postalStatementOn) }),

@@ -14,13 +14,14 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { joinStatementItems } from '../../domain/mailbox/statements';
 import { useSubmissionRows } from '../../hooks/submissions/useSubmissionRows';
 import { useFormatters } from '../../hooks/useFormatters';
+import { sumBy } from '../../utils/sumBy';
 
 function ShortfallNotice({ items }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const shortItems = items.filter(({ shortfallCents }) => shortfallCents > 0);
   if (shortItems.length === 0) return null;
-  const totalCents = shortItems.reduce((sum, { shortfallCents }) => sum + shortfallCents, 0);
+  const totalCents = sumBy(shortItems, ({ shortfallCents }) => shortfallCents);
   return (
     <Notice
       tone="warning"

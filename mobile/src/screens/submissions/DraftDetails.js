@@ -17,7 +17,7 @@ import { StatusChip } from '../../components/StatusChip';
 import { SwitchRow } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { getInvoiceTitle } from '../../domain/invoices/invoices';
-import { useDraftInvoice } from '../../hooks/submissions/useSubmissionDraft';
+import { useDraftInvoice, useSubmissionDraft } from '../../hooks/submissions/useSubmissionDraft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
@@ -97,15 +97,30 @@ function DueDateRow({ value: { dueDate, invoiceDate }, onChange }) {
   );
 }
 
+/** The date decides the year of a tax return, so it is shown. A pharmacy is paid on its receipt's. */
+function PaidRow({ value: { paidDate, invoiceDate }, onChange }) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const today = useToday();
+  const isReceipt = useSubmissionDraft().type === 'prescription';
+  const defaultDate = (isReceipt && invoiceDate) || today;
+  return (
+    <SwitchRow
+      title={t('invoices.details.alreadyPaid')}
+      subtitle={paidDate && t('invoices.payment.paidOn', { date: formatShortDate(paidDate) })}
+      isOn={paidDate !== null}
+      onChange={(isOn) => onChange({ paidDate: isOn ? defaultDate : null })}
+    />
+  );
+}
+
 /** The draft's private details on the review screen. */
 export function DraftDetails() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { submissionDraft } = useServices();
-  const today = useToday();
   const { invoiceId, value, unsavedInput, isScanned, hasDifferentCodes } = useDraftInvoice();
   const { mutate: setDetails } = useMutationWithErrorToast(submissionDraft.setDetails);
-  const isPaid = value.paidDate !== null;
   return (
     <>
       <DuplicateInvoiceNotice invoiceId={invoiceId} value={value} isRevealed />
@@ -125,11 +140,7 @@ export function DraftDetails() {
           {isScanned && <PaymentCodeLabel />}
           <InvoiceRow value={value} />
           <DueDateRow value={value} onChange={setDetails} />
-          <SwitchRow
-            title={t('invoices.details.alreadyPaid')}
-            isOn={isPaid}
-            onChange={(isOn) => setDetails({ paidDate: isOn ? today : null })}
-          />
+          <PaidRow value={value} onChange={setDetails} />
         </CardList>
       </Section>
     </>

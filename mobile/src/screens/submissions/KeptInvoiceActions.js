@@ -26,7 +26,7 @@ export function SendKeptButton({ row }) {
   const isIncomplete = usePages(row).missingPages.length > 0;
   return (
     <>
-      <RefundNote invoices={[row.invoice]} />
+      <RefundNote invoices={[{ ...row.invoice, invoiceId: row.invoiceId }]} />
       <Button
         variant="accent"
         icon={Send}

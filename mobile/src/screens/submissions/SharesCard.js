@@ -9,8 +9,15 @@ import { Column, Divider } from '../../components/layout';
 import { Section } from '../../components/Section';
 import { createDeadlineCheck } from '../../domain/invoices/beihilfeDeadlines';
 import { getUnassignedLabel, toFigures } from '../../domain/invoices/figures';
+import {
+  acceptsPostalPayment,
+  getPostalCents,
+  hasFirstPayment,
+  lacksPostalPayment,
+  listItemsAfterPostal,
+} from '../../domain/invoices/insurerPayments';
 import { hasYearlyTerms } from '../../domain/invoices/rates';
-import { getYear, isDecided, isShort } from '../../domain/invoices/shares';
+import { getShortfallCents, getYear, isDecided, isShort } from '../../domain/invoices/shares';
 import { useBeihilfeFiling } from '../../hooks/invoices/useBeihilfeFiling';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -23,12 +30,15 @@ const getPayerTitle = (payer, percent, t) =>
 function getAmountProps(share) {
   if (isDecided(share)) return { cents: share.receivedCents };
   const isAwaited = ['pending', 'toFile', 'filed'].includes(share.state);
-  return { cents: isAwaited ? share.expectedCents : null, isExpected: true };
+  const hasEstimate = isAwaited && share.expectedCents !== null;
+  return { cents: hasEstimate ? share.receivedCents + share.pendingCents : null, isExpected: true };
 }
 
 function getPaidKey({ expectedCents, receivedCents }) {
   if (receivedCents === 0) return 'withinDeductible';
-  return expectedCents !== null && receivedCents <= expectedCents + 1 ? 'paidAsExpected' : 'paid';
+  const isAsExpected =
+    expectedCents !== null && getShortfallCents(receivedCents, expectedCents) === 0;
+  return isAsExpected ? 'paidAsExpected' : 'paid';
 }
 
 function describeDecision(share, t, { formatMoney }) {
@@ -36,10 +46,13 @@ function describeDecision(share, t, { formatMoney }) {
   return t(`costs.shares.states.${key}`, { amount: formatMoney(share.shortfallCents) });
 }
 
-function describeInsurerState({ shares: { insurer, rates }, postalStatementOn }, t, formatters) {
+function describeInsurerState(row, t, formatters) {
+  const { insurer, rates } = row.shares;
+  if (lacksPostalPayment(row)) {
+    const date = formatters.formatShortDate(row.postalStatementOn);
+    return t('costs.shares.states.postal', { date });
+  }
   if (isDecided(insurer)) return describeDecision(insurer, t, formatters);
-  if (insurer.state === 'pending' && postalStatementOn)
-    return t('costs.shares.states.postal', { date: formatters.formatShortDate(postalStatementOn) });
   // With a deductible, what a kept invoice returns depends on those that are sent with it.
   if (insurer.state === 'kept' && insurer.expectedCents > 0 && rates.deductibleCents === 0) {
     const amount = formatters.formatMoney(insurer.expectedCents);
@@ -54,26 +67,32 @@ function getPaymentKey({ invoicedCents, reimbursedCents }) {
 }
 
 /** Lists the single payments, unless there is only the one that the row's figure shows. */
-function describePayments({ reimbursement, invoice }, t, { formatMoney, formatShortDate }) {
-  const lines = (reimbursement?.items ?? []).map((item) =>
+function describePayments(row, t, { formatMoney, formatShortDate }) {
+  const items = row.reimbursement?.items ?? [];
+  const describeItem = (item) =>
     t(`costs.shares.payments.${getPaymentKey(item)}`, {
       amount: formatMoney(Math.abs(item.reimbursedCents)),
       date: formatShortDate(item.issuedAt),
-    }),
-  );
-  if (reimbursement?.invoicedCents > 0) return lines.length > 1 ? lines : [];
-  const postalCents = invoice?.postalReimbursementCents ?? null;
-  if (postalCents === null || lines.length === 0) return lines;
-  return [t('costs.shares.payments.postal', { amount: formatMoney(postalCents) }), ...lines];
+    });
+  const postalCents = getPostalCents(row);
+  if (postalCents === null || items.length === 0)
+    return hasFirstPayment(row) && items.length === 1 ? [] : items.map(describeItem);
+  const laterItems = listItemsAfterPostal(row);
+  const postalKey = hasFirstPayment(row) ? 'postalTotal' : 'postal';
+  return [
+    ...items.filter((item) => !laterItems.includes(item)).map(describeItem),
+    t(`costs.shares.payments.${postalKey}`, { amount: formatMoney(postalCents) }),
+    ...laterItems.map(describeItem),
+  ];
 }
 
-function useInsurerLinks({ id, reference, reimbursement, shares }) {
+function useInsurerLinks(row) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { insurer, insuredId, rates, date } = shares;
-  const canEnterPayment =
-    reference && insurer.state !== 'rejected' && !(reimbursement?.invoicedCents > 0);
-  const isEntered = isDecided(insurer);
+  const { id, reference, reimbursement, shares } = row;
+  const { insurer, insuredId, rates, treatmentDate } = shares;
+  const canEnterPayment = reference && insurer.state !== 'rejected' && acceptsPostalPayment(row);
+  const isEntered = getPostalCents(row) !== null;
   return [
     reimbursement && {
       text: t('costs.shares.actions.statement'),
@@ -88,7 +107,8 @@ function useInsurerLinks({ id, reference, reimbursement, shares }) {
       insuredId &&
       hasYearlyTerms(rates) && {
         text: t('costs.sendOrKeep.name'),
-        onPress: () => navigate('SendOrKeep', { personId: insuredId, year: getYear(date) }),
+        onPress: () =>
+          navigate('SendOrKeep', { personId: insuredId, year: getYear(treatmentDate) }),
       },
   ];
 }
@@ -175,12 +195,12 @@ function findMissingDetail({ amountCents, rates, personId }, { hasTariff }) {
   return amountCents === null ? 'amount' : null;
 }
 
-function RemainderRow({ row: { invoiceId, shares } }) {
+function RemainderRow({ row: { invoiceId, isDisputed, shares } }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const rateTable = useRateTable();
   const { amountCents, rates, ownCents, unassignedCents, isSettled, pendingCents } = shares;
-  const missingDetail = findMissingDetail(shares, rateTable);
+  const missingDetail = isDisputed ? null : findMissingDetail(shares, rateTable);
   const isOwn = rates !== null || ownCents < 0;
   const link =
     missingDetail === 'tariff'

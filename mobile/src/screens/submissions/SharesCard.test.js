@@ -32,6 +32,18 @@ it('marks a reduced payment and gives the reason', async () => {
   expect(screen.getByText(REASON)).toBeVisible();
 });
 
+it('takes the total of a statement by post that follows one in the mailbox', async () => {
+  const submission = {
+    reimbursement: reimburse([62_000, 15_000]),
+    postalStatementOn: '2027-01-12',
+  };
+  const { user, getCurrentRoute } = await renderDetail({ personId: 'self' }, submission);
+
+  await pressButton(user, 'Enter payment from the insurer');
+
+  expect(getCurrentRoute().name).toBe('InsurerPayment');
+});
+
 it('lets the user ask about a refusal without a reason or tariff', async () => {
   const submission = { reimbursement: reimburse([9000, 0]) };
   const { user, getCurrentRoute } = await renderDetail(null, submission, { account: {} });

@@ -124,13 +124,18 @@ function SubmissionDetail({ row, onRefresh, onEdit }) {
         <DuplicateInvoiceNotice invoiceId={row.invoiceId} value={row.invoice} />
       )}
       {invoice && row.isCounted && (
-        <PaymentSection invoice={invoice}>
+        <PaymentSection invoice={invoice} isToPay={row.isToPay}>
           {sendingActions && <MarkPaidButton invoiceId={row.invoiceId} variant="outline" />}
         </PaymentSection>
       )}
       <SharesCard row={row} />
       {hasDetails && (
-        <InvoiceDetailsSection invoiceId={row.invoiceId} invoice={invoice} onEdit={onEdit} />
+        <InvoiceDetailsSection
+          invoiceId={row.invoiceId}
+          invoice={invoice}
+          isToPay={row.isToPay}
+          onEdit={onEdit}
+        />
       )}
       <PagesSection row={row} />
       {row.note ? (

@@ -9,7 +9,7 @@ import { DateColumn } from '../../components/DateColumn';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { getProvider, getRejectReason } from '../../domain/submissions/labels';
+import { getProvider, getRejectReason, getRowName } from '../../domain/submissions/labels';
 import { useShortPersonName } from '../../hooks/record/useRecord';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
@@ -18,7 +18,7 @@ import { joinLabels } from '../../utils/joinLabels';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-/** The line for what the status does not say: a rejection's reason, a payment, an original. */
+/** The line for what the status does not say, such as a rejection's reason or a due payment. */
 function Remarks({ row }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
@@ -27,13 +27,14 @@ function Remarks({ row }) {
   const isOverdue = dueDate && dueDate < today;
   const text = joinLabels(
     row.state === 'rejected' && getRejectReason(row, t),
+    row.isDisputed && t('record.conflict.title'),
     dueDate &&
       t(`submissions.list.${isOverdue ? 'overdue' : 'payBy'}`, { date: formatShortDate(dueDate) }),
     row.isOriginalDue && t('submissions.foreign.todo'),
     row.originalPosted && t('submissions.foreign.posted'),
   );
   const isUrgent = row.needsFix || isOverdue;
-  const taskColor = dueDate || row.isOriginalDue ? '$warning' : '$textMuted';
+  const taskColor = dueDate || row.isOriginalDue || row.isDisputed ? '$warning' : '$textMuted';
   return text ? (
     <Text variant="caption" color={isUrgent ? '$accent' : taskColor} numberOfLines={2}>
       {text}
@@ -68,7 +69,7 @@ function RowContent({ row, isSelected }) {
       <DateColumn date={row.createdAt} />
       <Column flex={1}>
         <Text variant="bodyStrong" numberOfLines={2}>
-          {provider ?? t(`submissions.types.${row.type}`)}
+          {getRowName(row, t)}
         </Text>
         <Text variant="caption" numberOfLines={isCompact ? 3 : 2}>
           {subtitle}

@@ -165,7 +165,9 @@ export function SubmitReviewScreen({ navigation }) {
 
   const footer = (
     <>
-      {canHaveDetails(draft.type) && <RefundNote invoices={[invoice]} />}
+      {canHaveDetails(draft.type) && (
+        <RefundNote invoices={[{ ...invoice, invoiceId: draft.invoiceId }]} />
+      )}
       {!isOnline && <FooterNote>{t('submissions.review.offlineHint')}</FooterNote>}
       <form.SubmitButton
         variant="accent"

@@ -50,6 +50,16 @@ beforeEach(async () => {
   secondFile = await addDraftFile(services);
 });
 
+it("dates a prescription's payment by its receipt", async () => {
+  await services.submissionDraft.setType('prescription');
+  await services.submissionDraft.setDetails({ invoiceDate: '2025-12-28' });
+  await renderReview();
+
+  await user.press(await screen.findByRole('switch', { name: /Already paid/ }));
+
+  await waitFor(() => expect(getDraft().details.paidDate).toBe('2025-12-28'));
+});
+
 it("shows a PDF's name unchanged", async () => {
   await renderReview();
 

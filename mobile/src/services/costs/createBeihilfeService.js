@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { listUnfiledRows } from '../../domain/costs/beihilfe';
+import { needsStatedAmount } from '../../domain/invoices/insurerPayments';
 import { BLANK_INVOICE } from '../../domain/invoices/invoices';
 import { buildRateTable, getRates } from '../../domain/invoices/rates';
 import { getCoverage } from '../../domain/record/coverage';
@@ -8,13 +9,13 @@ import { SELF_PERSON_ID } from '../../domain/record/entries';
 
 const listInvoiceIds = (rows) => rows.map(({ invoiceId }) => invoiceId);
 
-function buildClaimFields({ shares }, { stage, percent, filedDate, amountCents, paidCents }) {
+function buildClaimFields(row, { stage, percent, filedDate, amountCents, paidCents }) {
   return {
     beihilfeFiledDate: stage === 'filed' || stage === 'paid' ? filedDate : null,
     beihilfePaidCents: stage === 'paid' ? paidCents : null,
     isBeihilfeWaived: stage === 'waived',
-    ...(stage === 'paid' && shares.amountCents === null && { amountCents }),
-    ...(percent !== null && { rates: { ...shares.rates, beihilfePercent: percent } }),
+    ...(stage === 'paid' && needsStatedAmount(row) && { statedAmountCents: amountCents }),
+    ...(percent !== null && { rates: { ...row.shares.rates, beihilfePercent: percent } }),
   };
 }
 

@@ -1,5 +1,5 @@
 import { BLANK_INVOICE, getInvoices } from '../../domain/invoices/invoices';
-import { buildRateTable, getRates } from '../../domain/invoices/rates';
+import { buildRateTable, findTerms } from '../../domain/invoices/rates';
 import { buildSave, combineEdits } from '../../domain/record/edits';
 import { KINDS } from '../../domain/record/kinds';
 import { toCalendarDate } from '../../utils/dates';
@@ -7,29 +7,32 @@ import { toCalendarDate } from '../../utils/dates';
 const KIND = 'invoice';
 
 /** An invoice keeps its rates for as long as it keeps its person. */
-function applyRates(entries, { invoiceId, value }, rateTable) {
+function applyRates(entries, { invoiceId, value, sentAt }, rateTable) {
   const previousValue = getInvoices(entries).get(invoiceId)?.value ?? value;
   const storedPersonId = entries.invoice.get(invoiceId)?.value.personId;
   const isSamePerson = [previousValue.personId, storedPersonId].includes(value.personId);
   if (value.rates && isSamePerson) return value;
-  return { ...value, rates: getRates(rateTable, value.personId) };
+  return { ...value, rates: findTerms(rateTable, { personId: value.personId, sentAt }).rates };
 }
 
-function buildInvoiceEdit(entries, { invoiceId, changes, rateTable }, author) {
+function buildInvoiceEdit(entries, { invoiceId, changes, sentAt, rateTable }, author) {
   const { value = BLANK_INVOICE, versions = [] } = entries.invoice.get(invoiceId) ?? {};
   const changedFields = typeof changes === 'function' ? changes(value, invoiceId) : changes;
   const changedValue = KINDS[KIND].schema.parse({ ...value, ...changedFields });
   const save = {
     kind: KIND,
     entryId: invoiceId,
-    value: applyRates(entries, { invoiceId, value: changedValue }, rateTable),
+    value: applyRates(entries, { invoiceId, value: changedValue, sentAt }, rateTable),
     openedVersions: versions,
   };
   return buildSave(entries, save, author);
 }
 
-/** Writes the private details of submissions to the record. */
-export function createInvoiceService({ record, session }) {
+/**
+ * Writes the private details of submissions to the record. `getSentAt(invoiceId)` returns when the
+ * server got the submission, or null.
+ */
+export function createInvoiceService({ getSentAt, record, session }) {
   /**
    * Applies `changes`, an object of fields or a function of the current value and id, in one
    * transaction with `otherRows`. A submission gets its entry with its first detail.
@@ -40,7 +43,11 @@ export function createInvoiceService({ record, session }) {
       const rateTable = buildRateTable(account, [...entries.person.values()]);
       return combineEdits(
         invoiceIds.map((invoiceId) =>
-          buildInvoiceEdit(entries, { invoiceId, changes, rateTable }, author),
+          buildInvoiceEdit(
+            entries,
+            { invoiceId, changes, sentAt: getSentAt(invoiceId), rateTable },
+            author,
+          ),
         ),
       );
     }

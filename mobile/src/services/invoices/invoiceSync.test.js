@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { mergeFirstPair } from '../../../test/factories/duplicatePeople';
 import { addInvoice, getInvoice } from '../../../test/factories/invoices';
 import { addEntry } from '../../../test/factories/record';
+import { buildSubmission, serveSubmissions } from '../../../test/factories/submissions';
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 import { translateToEnglish } from '../../../test/translateToEnglish';
+import { findGap } from '../../domain/costs/costs';
 import { describeDeletion } from '../../domain/record/describeDeletion';
 
 const invoiceId = randomUUID();
@@ -17,6 +19,30 @@ const syncBoth = () => syncDevices(phoneA, phoneB, phoneA);
 beforeEach(async () => {
   phoneA = await launchSyncedDevice();
   phoneB = await launchSyncedDevice(phoneA.syncServer);
+});
+
+describe('a figure that two phones dispute', () => {
+  async function disputeField(name, fields) {
+    await addInvoice(phoneA, { ...fields, [name]: 18420 }, invoiceId);
+    await addInvoice(phoneB, { ...fields, [name]: 14820 }, invoiceId);
+    await syncBoth();
+    await serveSubmissions(phoneA, [buildSubmission({ id: invoiceId })]);
+    return phoneA.submissionRows.store.getState().rowsById.get(invoiceId);
+  }
+
+  it('leaves an invoice to pay, without an amount', async () => {
+    expect(await disputeField('amountCents')).toMatchObject({ amountCents: null, isToPay: true });
+  });
+
+  it('counts as no payment', async () => {
+    const row = await disputeField('postalReimbursementCents', { amountCents: 20_000 });
+
+    expect(row.shares.insurer).toMatchObject({ state: 'pending', receivedCents: 0 });
+  });
+
+  it('is named in the costs', async () => {
+    expect(findGap({ row: await disputeField('amountCents') }, {})).toBe('dispute');
+  });
 });
 
 describe('two phones that first add details to one submission', () => {

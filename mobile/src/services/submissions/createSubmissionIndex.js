@@ -201,6 +201,7 @@ export function createSubmissionIndex({
     store,
     start,
     refresh,
+    getSentAt: (id) => store.getState().submissions.get(id)?.sentAt ?? null,
     clear: () => mutex.runExclusive(clearIndex),
     waitUntilRead: () => initialRead,
   };

@@ -61,6 +61,8 @@ export const invoiceKind = {
 
     /** The person's rates when the invoice was entered. A later tariff does not change them. */
     rates: withNullDefault(ratesSchema),
+    /** The amount that the user copied from a payer's statement. It makes no invoice one to pay. */
+    statedAmountCents: withNullDefault(centsSchema),
     /** What the insurer paid according to a statement that came by post. */
     postalReimbursementCents: withNullDefault(centsSchema),
     beihilfeFiledDate: optionalDateSchema,
@@ -102,6 +104,7 @@ export const invoiceKind = {
       ),
       ...['payee', 'iban', 'reference', 'privateNote', 'note'].map((name) => describeField(name)),
       describeField('rates', (rates) => describeRates(rates, t)),
+      describeField('statedAmountCents', formatters.formatMoney),
       describeField('postalReimbursementCents', formatters.formatMoney),
       describeField('beihilfePaidCents', formatters.formatMoney),
       describeField('type', (type) => t(`submissions.types.${type}`)),
