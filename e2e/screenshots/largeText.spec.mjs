@@ -1,13 +1,13 @@
-import { expectText, getHeadline, pressRow, signIn } from '../support/app.mjs';
+import { expectText, getHeadline, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { openCareLog, openMedicine } from '../support/careLog.mjs';
 import { openTab, pressButton, pressButtonContaining } from '../support/controls.mjs';
-import { openBeihilfe, openSendOrKeep } from '../support/costs.mjs';
+import { openBeihilfe, openCosts, openSendOrKeep } from '../support/costs.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { openStatement } from '../support/mailbox.mjs';
 import { openPerson, SAMPLE_TIME, signInWithSampleRecord } from '../support/record.mjs';
 import { findReducedStatement, showInvoices } from '../support/statements.mjs';
-import { photographPages, selectFilter } from '../support/submissions.mjs';
+import { photographPages } from '../support/submissions.mjs';
 import { translate } from '../support/translate.mjs';
 import {
   continueToConsent,
@@ -80,28 +80,26 @@ test('invoices and costs', async ({ page, createSeededPolicyholder }) => {
   const policyholder = await createSeededPolicyholder();
   const statement = await findReducedStatement(policyholder);
   await signInWithSampleRecord(page, policyholder);
-  await openTab(page, 'Submissions');
-  await selectFilter(page, 'toPay');
-  await pressRow(page, 'submissions.statuses.reimbursed');
-  await capturePages(page, 'submission');
-  await goBack(page);
-
   await openTab(page, 'Mailbox');
   await openStatement(page, statement.title);
   await showInvoices(page, statement.items.length);
   await capturePages(page, 'statement');
-  await goBack(page);
-
-  await openSendOrKeep(page, 'Radiologie Vogel');
-  await capturePages(page, 'send-or-keep');
+  await pressButtonContaining(page, 'Dr. Lehmann');
+  await capturePages(page, 'submission');
   await goBack(page, 2);
+
+  await openCosts(page);
+  await expect(getHeadline(page, 'costs.overview')).toBeVisible();
+  await capturePages(page, 'costs');
+  await goBack(page);
 
   await openBeihilfe(page);
   await capturePages(page, 'beihilfe');
   await goBack(page, 2);
-  await pressButton(page, 'submissions.list.costs');
-  await capturePages(page, 'costs');
-  await goBack(page);
+
+  await openSendOrKeep(page, 'Dr. Weiß');
+  await capturePages(page, 'send-or-keep');
+  await goBack(page, 2);
 
   await openTab(page, 'Home');
   await pressButton(page, 'submissions.card.takePhoto');
