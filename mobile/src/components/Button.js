@@ -3,6 +3,7 @@ import { Row } from './layout';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 
 const OUTLINE_FRAME = { borderWidth: 1, borderColor: '$inputBorder' };
 const LINK_FRAME = {
@@ -35,10 +36,14 @@ export function Button({
   variant = 'primary',
   isBusy = false,
   style,
+  maxFontSizeMultiplier,
   onPress,
   ...props
 }) {
   const { color, ...frameProps } = VARIANTS[variant];
+  const hasLargeText = useHasLargeText();
+  // A link keeps its icon, which can be part of its meaning, as in "+ As-needed dose".
+  const hasIcon = Boolean(icon) && (!hasLargeText || variant === 'link');
   return (
     <Touchable
       label={label}
@@ -57,8 +62,14 @@ export function Button({
         {...frameProps}
       >
         {isBusy && <Spinner color={color} />}
-        {!isBusy && icon && <Icon icon={icon} color={color} size={19} />}
-        <Text variant="bodyStrong" color={color} textAlign="center" flexShrink={1}>
+        {!isBusy && hasIcon && <Icon icon={icon} color={color} size={19} />}
+        <Text
+          variant="bodyStrong"
+          color={color}
+          textAlign="center"
+          flexShrink={1}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {label}
         </Text>
       </Row>

@@ -3,17 +3,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const SEGMENT_PROP_BUILDERS = {
-  tablist: (isSelected) => ({ role: 'tab', 'aria-selected': isSelected, style: { flex: 1 } }),
-  radiogroup: (isSelected) => ({
-    role: 'radio',
-    'aria-checked': isSelected,
-    style: { flexGrow: 1, minWidth: '49%' },
-  }),
+  tablist: (isSelected) => ({ role: 'tab', 'aria-selected': isSelected }),
+  radiogroup: (isSelected) => ({ role: 'radio', 'aria-checked': isSelected }),
 };
+
+const SEGMENT_STYLE = { flexGrow: 1, minWidth: '49%', maxWidth: '100%' };
 
 /**
  * Switches between the views of one screen, or with `role="radiogroup"` chooses a value. `options`
- * are `{ value, label }`. A radio whose label needs more than half the width takes a line.
+ * are `{ value, label }`. A segment whose label needs more than half the width takes a line.
  */
 export function SegmentedControl({ role = 'tablist', label, options, value, onChange }) {
   return (
@@ -32,6 +30,7 @@ export function SegmentedControl({ role = 'tablist', label, options, value, onCh
           <Touchable
             key={option.value}
             {...SEGMENT_PROP_BUILDERS[role](isSelected)}
+            style={SEGMENT_STYLE}
             onPress={() => onChange(option.value)}
           >
             <Center

@@ -24,6 +24,8 @@ import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+// Larger text would take the camera's room.
+const MAX_FONT_SCALE = 1.2;
 const SHUTTER_RING_WIDTH = 7;
 const CORNERS = [
   { top: 0, left: 0, rotate: '0deg' },
@@ -88,6 +90,7 @@ function CaptureControls({ picker, isShutterDisabled, doneLabel, onShutter, onDo
           <Button
             variant="hero"
             label={doneLabel}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             isDisabled={picker.isBusy}
             style={{ flexShrink: 1 }}
             onPress={onDone}
@@ -198,7 +201,13 @@ export function Viewfinder({
           </Column>
         </Column>
         <Column gap="$sm" paddingTop="$md">
-          <Text variant="caption" color="$text" textAlign="center" paddingHorizontal="$screen">
+          <Text
+            variant="caption"
+            color="$text"
+            textAlign="center"
+            paddingHorizontal="$screen"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {t('media.edgeGuideHint')}
           </Text>
           <Row gap="$sm" height={62} paddingHorizontal="$screen">
