@@ -76,7 +76,7 @@ it('includes the items of a statement that belong to no submission', async () =>
 
 it.each([
   ['an amount', { personId: 'mila' }, {}, /One invoice has no amount/],
-  ['a person', { amountCents: 100 }, {}, /doesn’t know whose tariff/],
+  ['a person', { amountCents: 100 }, {}, /doesn’t know which tariff/],
   ['a resend', DOCTOR, { status: 'rejected' }, /One invoice was rejected/],
   ['a payment by post', DOCTOR, { postalStatementOn: '2027-01-11' }, /its payment isn’t entered/],
 ])('says that an invoice lacks %s', async (_name, invoice, submission, expectedText) => {
