@@ -1,3 +1,4 @@
+import { sortByKey } from '../../utils/sortByKey';
 import { isDecided } from '../invoices/shares';
 
 const PENDING_STATUSES = {
@@ -15,10 +16,14 @@ function deriveHistory({ status, createdAt, sentAt }) {
 }
 
 function listStatementEvents({ reimbursement, postalStatementOn }) {
-  if (!reimbursement)
-    return postalStatementOn ? [{ status: 'postalStatement', occurredOn: postalStatementOn }] : [];
-  const status = reimbursement.reimbursedCents > 0 ? 'reimbursed' : 'statement';
-  return [{ status, occurredAt: reimbursement.postedAt }];
+  const events = [
+    reimbursement && {
+      status: reimbursement.reimbursedCents > 0 ? 'reimbursed' : 'statement',
+      occurredAt: reimbursement.postedAt,
+    },
+    postalStatementOn && { status: 'postalStatement', occurredOn: postalStatementOn },
+  ].filter(Boolean);
+  return sortByKey(events, ({ occurredAt, occurredOn }) => occurredAt ?? occurredOn);
 }
 
 /** Returns the past events of `row`, oldest first, each with `occurredAt` or a date `occurredOn`. */

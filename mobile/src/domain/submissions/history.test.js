@@ -25,6 +25,14 @@ it.each([
   ]);
 });
 
+it('lists a statement by post beside one in the mailbox', () => {
+  const reimbursement = { postedAt, reimbursedCents: 100 };
+
+  const events = listHistoryEvents({ history: [], reimbursement, postalStatementOn: '2027-01-09' });
+
+  expect(events.map(({ status }) => status)).toEqual(['reimbursed', 'postalStatement']);
+});
+
 it('ends with the resend', () => {
   expect(listHistoryEvents({ history: [SENT_EVENT] }, { createdAt: postedAt }).at(-1)).toEqual({
     status: 'resent',

@@ -198,6 +198,7 @@ function findMissingDetail({ amountCents, rates, personId }, { hasTariff }) {
 function RemainderRow({ row: { invoiceId, isDisputed, shares } }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const { formatMoney } = useFormatters();
   const rateTable = useRateTable();
   const { amountCents, rates, ownCents, unassignedCents, isSettled, pendingCents } = shares;
   const missingDetail = isDisputed ? null : findMissingDetail(shares, rateTable);
@@ -217,6 +218,9 @@ function RemainderRow({ row: { invoiceId, isDisputed, shares } }) {
       cents={amountCents === null ? null : remainderCents}
       isExpected={isOwn && !isSettled && pendingCents > 0}
       notes={[
+        isOwn &&
+          unassignedCents > 0 &&
+          t('costs.overview.amountUnclear', { amount: formatMoney(unassignedCents) }),
         ownCents < 0 && t('costs.shares.overpaid'),
         missingDetail && t(`costs.shares.hints.${missingDetail}`),
       ]}

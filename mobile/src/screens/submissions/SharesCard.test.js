@@ -25,6 +25,14 @@ it("shows each payer's share", async () => {
     expect(await screen.findByText(text)).toBeVisible();
 });
 
+it('names the Beihilfe share as unclear once its deadline has passed', async () => {
+  const invoice = { ...DOCTOR, invoiceDate: '2025-11-20' };
+
+  await renderDetail(invoice, { reimbursement: reimburse([18_420, 3684]) });
+
+  expect(await screen.findByText('€147.36 unclear')).toBeVisible();
+});
+
 it('marks a reduced payment and gives the reason', async () => {
   await renderDetail({ personId: 'self' }, { reimbursement: reimburse([62_000, 15_000, REASON]) });
 
