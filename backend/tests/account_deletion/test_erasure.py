@@ -140,6 +140,22 @@ async def test_a_new_account_of_the_contract_sees_its_submissions(
     assert read_ids(await client.get("/submissions")) == [submission["id"]]
 
 
+async def test_a_new_account_learns_that_a_submission_had_a_statement(
+    api, mailbox_policyholder, submission, delete_account
+):
+    policyholder = mailbox_policyholder
+    read_json(await post_statement(api, policyholder.policy_number, items=build_items(submission)))
+    cursor = read_json(await policyholder.client.get("/submissions/changes"))["endCursor"]
+    await delete_account()
+
+    tokens = read_json(await api.activate_account(await api.request_letter(policyholder.contract)))
+
+    client = api.create_client(tokens["accessToken"])
+    [item] = read_json(await client.get("/submissions/changes", params={"cursor": cursor}))["items"]
+    assert item["reimbursement"] is None
+    assert item["postalStatementOn"] is not None
+
+
 async def test_a_visit_is_cancelled_after_an_outage(partner, visit, delete_account, run_jobs):
     partner.fixed_response = Response(status_code=503)
     assert (await delete_account()).status_code == 204

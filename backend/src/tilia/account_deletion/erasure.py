@@ -13,7 +13,8 @@ from tilia.files.service import release_files
 from tilia.mailbox.models import MailboxRow
 from tilia.prescriptions.models import PrescriptionRow
 from tilia.registration.models import LetterRow
-from tilia.statements.models import ReimbursementItemRow, StatementRow
+from tilia.statements.models import PostalItemRow, ReimbursementItemRow, StatementRow
+from tilia.submission_changes import mark_submissions_changed
 from tilia.sync.models import SyncAttachmentRow, SyncBlobRow, SyncMonthRow
 from tilia.sync.quota import lock_sync_data
 from tilia.visits.cancellations import queue_cancellations
@@ -44,14 +45,25 @@ async def lock_account_data(session: AsyncSession, account_id: UUID) -> AccountR
     return await session.get(AccountRow, account_id, with_for_update=True, populate_existing=True)
 
 
+async def erase_reimbursements(session: AsyncSession, account_id: UUID) -> None:
+    """Keep only which submissions had a statement, so that a new account awaits no payment."""
+    statement_ids = select(StatementRow.id).filter_by(account_id=account_id)
+    result = await session.execute(
+        delete(ReimbursementItemRow)
+        .where(ReimbursementItemRow.statement_id.in_(statement_ids))
+        .returning(ReimbursementItemRow.statement_id, ReimbursementItemRow.submission_id)
+    )
+    links = {link for link in result if link.submission_id}
+    session.add_all(PostalItemRow(**link._asdict()) for link in links)
+    account = await session.get_one(AccountRow, account_id)
+    submission_ids = {link.submission_id for link in links}
+    await mark_submissions_changed(session, account.contract_id, submission_ids)
+
+
 async def erase_account(session: AsyncSession, account_id: UUID) -> None:
     """Run in the caller's transaction, after `lock_account_data`. Jobs finish the rest."""
     await queue_cancellations(session, account_id)
-
-    statement_ids = select(StatementRow.id).filter_by(account_id=account_id)
-    await session.execute(
-        delete(ReimbursementItemRow).where(ReimbursementItemRow.statement_id.in_(statement_ids))
-    )
+    await erase_reimbursements(session, account_id)
     for file_model in MODELS_WITH_FILES:
         file_keys = await session.scalars(
             delete(file_model).filter_by(account_id=account_id).returning(file_model.file_key)

@@ -31,7 +31,10 @@ class StatementDeliveryRow(Base):
 
 
 class PostalItemRow(Base):
-    """Says that a statement with delivery=post covers a submission. Its amounts are not stored."""
+    """Says that a statement covers a submission, without its amounts.
+
+    The statement had delivery=post, or was deleted with its account.
+    """
 
     __tablename__ = "postal_items"
 

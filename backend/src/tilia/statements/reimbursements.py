@@ -68,7 +68,7 @@ async def load_reimbursements(
 async def load_postal_statement_dates(
     session: Reader, submission_ids: Collection[UUID]
 ) -> dict[UUID, date]:
-    """Map each submission to the issue date of its latest statement with delivery=post."""
+    """Map each submission to the issue date of its latest statement without stored amounts."""
     result = await session.execute(
         select(PostalItemRow.submission_id, func.max(StatementDeliveryRow.issued_at))
         .join(StatementDeliveryRow)
