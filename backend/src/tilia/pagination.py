@@ -94,7 +94,7 @@ class Keyset:
 
     def _restrict_query(self, query: SelectT, request: PageRequest) -> SelectT:
         if request.cursor:
-            key, last_key = tuple_(*self._columns), self._decode_cursor(request.cursor)
+            key, last_key = tuple_(*self._columns), self.decode_cursor(request.cursor)
             query = query.where(key < last_key if self._descending else key > last_key)
         # The extra row indicates whether another page follows.
         return query.order_by(*self._order).limit(request.limit + 1)
@@ -103,7 +103,7 @@ class Keyset:
         values = [row[column.key] for column in self._columns]
         return urlsafe_b64encode(to_json(values)).decode()
 
-    def _decode_cursor(self, cursor: str) -> tuple[Any, ...]:
+    def decode_cursor(self, cursor: str) -> tuple[Any, ...]:
         try:
             values = self._cursor_adapter.validate_json(urlsafe_b64decode(cursor))
             return tuple(

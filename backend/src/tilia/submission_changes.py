@@ -19,6 +19,7 @@ SUBMISSIONS = table(
     column("reference", Text),
     column("created_at", DateTime(timezone=True)),
     column("changed_at", DateTime(timezone=True)),
+    column("earlier_change_times"),
 )
 
 
@@ -44,5 +45,10 @@ async def mark_submissions_changed(
     await session.execute(
         update(SUBMISSIONS)
         .where(SUBMISSIONS.c.id.in_(submission_ids))
-        .values(changed_at=changed_at)
+        .values(
+            changed_at=changed_at,
+            earlier_change_times=func.array_append(
+                SUBMISSIONS.c.earlier_change_times, SUBMISSIONS.c.changed_at
+            ),
+        )
     )

@@ -39,11 +39,42 @@ async def test_pages_continue_each_other(policyholder):
     assert (list_ids(second_page), second_page["hasMore"]) == (ids[2:], False)
 
 
-async def test_count_covers_own_submissions_on_every_page(policyholder, other_policyholder):
-    for owner in (policyholder, policyholder, other_policyholder):
-        await create_submission(owner)
+async def test_cursor_survives_later_changes_of_its_submission(api, policyholder):
+    submission = await create_submission(policyholder, foreign=True)
+    page = await fetch_changes(policyholder)
 
-    assert (await fetch_changes(policyholder, limit=1))["submissionCount"] == 2
+    await update_submission(policyholder, submission, originalPosted=True)
+    await decide_submission(api, submission, RECEIVED_DECISION)
+
+    assert not (await fetch_changes(policyholder, page))["isRestart"]
+
+
+async def test_list_restarts_after_a_restore_that_lost_a_decision(api, policyholder, connection):
+    submission = await create_submission(policyholder, foreign=True)
+    backup = await connection.fetchrow(
+        "SELECT changed_at, earlier_change_times, id FROM submissions WHERE id = $1",
+        UUID(submission["id"]),
+    )
+    await decide_submission(api, submission, RECEIVED_DECISION)
+    page = await fetch_changes(policyholder)
+    await connection.execute(
+        "UPDATE submissions SET status = 'sent', decided_at = NULL, changed_at = $1,"
+        " earlier_change_times = $2 WHERE id = $3",
+        *backup,
+    )
+
+    restarted_page = await fetch_changes(policyholder, page)
+
+    assert (restarted_page["isRestart"], restarted_page["items"]) == (True, [submission])
+
+
+async def test_list_restarts_at_an_unknown_submission(policyholder, other_policyholder):
+    submission = await create_submission(policyholder)
+    await create_submission(other_policyholder)
+
+    page = await fetch_changes(policyholder, await fetch_changes(other_policyholder))
+
+    assert (page["isRestart"], page["items"]) == (True, [submission])
 
 
 async def test_cursor_stays_without_a_change(policyholder):

@@ -26,17 +26,23 @@ export function buildSubmission(overrides) {
   };
 }
 
-/** Returns a handler of `GET /submissions/changes` that notices changes to `submissions`. */
+/**
+ * Returns a handler of `GET /submissions/changes` that notices changes to `submissions`. A removal
+ * counts as the restore of a backup.
+ */
 function createChangeFeed(submissions) {
   const servedTexts = new Map();
   return ({ params: { cursor, limit } }) => {
-    const knownTexts = servedTexts.get(cursor) ?? [];
+    const servedBefore = servedTexts.get(cursor) ?? [];
+    const ids = new Set(submissions.map(({ id }) => id));
+    const isRestart = servedBefore.some((text) => !ids.has(JSON.parse(text).id));
+    const knownTexts = isRestart ? [] : servedBefore;
     const changedItems = submissions.filter((item) => !knownTexts.includes(JSON.stringify(item)));
     const items = changedItems.slice(0, limit);
-    const endCursor = items.length > 0 ? randomUUID() : cursor;
+    const endCursor = items.length > 0 || isRestart ? randomUUID() : cursor;
     servedTexts.set(endCursor, [...knownTexts, ...items.map((item) => JSON.stringify(item))]);
     const hasMore = changedItems.length > limit;
-    return [200, { items, endCursor, hasMore, submissionCount: submissions.length }];
+    return [200, { items, endCursor, hasMore, isRestart }];
   };
 }
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, Sequence, text
+from sqlalchemy import ARRAY, Computed, DateTime, ForeignKey, Index, Sequence, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tilia.contracts.models import ContractRow
@@ -66,6 +66,9 @@ class SubmissionRow(Base):
     replaced_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("submissions.id"))
     created_at: Mapped[InsertTimestamp]
     changed_at: Mapped[InsertTimestamp]
+    earlier_change_times: Mapped[list[datetime]] = mapped_column(
+        ARRAY(DateTime(timezone=True)), server_default="{}"
+    )
     decided_at: Mapped[datetime | None]
 
     files: Mapped[list["SubmissionFileRow"]] = relationship(

@@ -105,8 +105,9 @@ class SubmissionChangePage(Schema):
     items: list[SubmissionDetail]
     end_cursor: str | None = Field(description="The `cursor` that returns all later changes.")
     has_more: bool
-    submission_count: int = Field(
-        description="All submissions. A client that knows more has some that a restore lost."
+    is_restart: bool = Field(
+        description="A restored backup lacks the change at `cursor`, so this is the first page."
+        " The client drops its earlier items."
     )
 
 

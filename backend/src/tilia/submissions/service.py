@@ -71,9 +71,24 @@ async def list_submissions(
     return SubmissionListPage.model_validate(page)
 
 
+async def is_change_stored(session: Reader, account_id: UUID, cursor: str) -> bool:
+    """A restore loses the latest changes, so the one at `cursor` stands for all before it."""
+    changed_at, submission_id = CHANGE_ORDER.decode_cursor(cursor)
+    result = await session.execute(
+        select(COLUMNS.changed_at, COLUMNS.earlier_change_times).where(
+            match_account(account_id), COLUMNS.id == submission_id
+        )
+    )
+    row = result.one_or_none()
+    return row is not None and changed_at in [row.changed_at, *row.earlier_change_times]
+
+
 async def list_changes(
     session: Reader, cipher: Cipher, account_id: UUID, request: PageRequest
 ) -> SubmissionChangePage:
+    is_restart = False
+    if request.cursor and not await is_change_stored(session, account_id, request.cursor):
+        is_restart, request = True, request.model_copy(update={"cursor": None})
     query = select(COLUMNS.changed_at, COLUMNS.id).where(match_account(account_id))
     page = await CHANGE_ORDER.fetch_page(session, query, request, dict)
     ids = [row["id"] for row in page.items]
@@ -84,15 +99,13 @@ async def list_changes(
     )
     submissions_by_id = {submission.id: submission for submission in submissions.unique()}
     build_item = await prepare_details(session, cipher, ids)
-    # Counted last, so that it includes every item.
-    submission_count = await session.scalar(select(func.count()).where(match_account(account_id)))
     return SubmissionChangePage(
         items=build_readable_items(
             page.items, lambda row: build_item(submissions_by_id[row["id"]])
         ),
         end_cursor=page.end_cursor,
         has_more=page.has_more,
-        submission_count=submission_count or 0,
+        is_restart=is_restart,
     )
 
 

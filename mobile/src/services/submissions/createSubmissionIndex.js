@@ -98,16 +98,6 @@ export function createSubmissionIndex({
     store.setState({ submissions, isComplete, unsupportedIds });
   }
 
-  /** Reads the list of changes to its end, and returns how many submissions the server has. */
-  async function fetchPages() {
-    let page;
-    do {
-      page = await submissionApi.listChanges(cursor);
-      await applyPage(page);
-    } while (page.hasMore);
-    return page.submissionCount;
-  }
-
   async function clearIndex() {
     const ids = await storage.listRowIds(COLLECTION);
     await storage.commit({
@@ -115,6 +105,15 @@ export function createSubmissionIndex({
     });
     cursor = null;
     store.setState(store.getInitialState());
+  }
+
+  async function fetchPages() {
+    let page;
+    do {
+      page = await submissionApi.listChanges(cursor);
+      if (page.isRestart) await clearIndex();
+      await applyPage(page);
+    } while (page.hasMore);
   }
 
   function handleFailure(error) {
@@ -129,12 +128,7 @@ export function createSubmissionIndex({
     waitingRefresh = null;
     clearTimeout(retryTimeoutId);
     try {
-      const serverCount = await fetchPages();
-      // The server lost submissions, which only the restore of a backup does.
-      if (serverCount < store.getState().submissions.size) {
-        await clearIndex();
-        await fetchPages();
-      }
+      await fetchPages();
       failureCount = 0;
       if (store.getState().error) store.setState({ error: null });
     } catch (error) {
