@@ -23,10 +23,10 @@ export function CancelledVisit({ visit }) {
   const { patient, symptoms } = visit;
   // Release 1.0.0 stored no reason, and the text for `patient` names nobody.
   const reason = visit.cancellationReason ?? 'patient';
-  const isUnwanted = reason !== 'patient';
+  const isUnexpected = reason !== 'patient';
   const bookingAction = useBookingAction(t('visits.cancelled.bookAgain'), {
     patientId: patient?.id ?? null,
-    symptoms: isUnwanted ? symptoms : undefined,
+    symptoms: isUnexpected ? symptoms : undefined,
   });
   const title = t(`visits.cancelled.${reason}.title`);
   useAnnouncement(title);
@@ -38,7 +38,7 @@ export function CancelledVisit({ visit }) {
     >
       <EmptyView
         icon={CalendarX}
-        tone={isUnwanted ? 'warning' : 'neutral'}
+        tone={isUnexpected ? 'warning' : 'neutral'}
         title={title}
         message={t(`visits.cancelled.${reason}.message`, getPatientTextOptions(patient))}
       >
@@ -49,7 +49,7 @@ export function CancelledVisit({ visit }) {
           <Button variant="outline" {...bookingAction} />
         )}
       </EmptyView>
-      {isUnwanted && <EmergencyNumbers />}
+      {isUnexpected && <EmergencyNumbers />}
     </Screen>
   );
 }
