@@ -6,11 +6,12 @@ const isSameText = (first, second) => toComparisonKey(first) === toComparisonKey
 /** A text that only one of two medicines states is no difference. */
 export const isCompatibleText = (first, second) => !first || !second || isSameText(first, second);
 
-/** Returns the person's medicines with that name, in any strength and form. */
-export const listNamesakes = (entries, { personId, name }) =>
-  [...entries.medicine.values()].filter(
-    ({ value }) => value.personId === personId && isSameText(value.name, name),
-  );
+/** Whether two medicine values have one person and name, in any strength and form. */
+export const areNamesakes = (first, second) =>
+  first.personId === second.personId && isSameText(first.name, second.name);
+
+export const listNamesakes = (entries, medicine) =>
+  [...entries.medicine.values()].filter(({ value }) => areNamesakes(value, medicine));
 
 /** Another strength is another medicine. */
 export function findEqualMedicine(entries, medicine) {

@@ -66,11 +66,10 @@ export const getCheckedRange = (date) => ({
  * medicines with the same name: its suppositories beside its syrup, or another phone's entry of it.
  */
 function listCountedDoses(entries, medicineId, dateRange) {
-  const { value } = entries.medicine.get(medicineId);
-  const medicineIds = listNamesakes(entries, value).map(({ id }) => id);
-  return listTakenDoses(entries, { personId: value.personId, ...dateRange }).filter((dose) =>
-    medicineIds.includes(dose.medicineId),
+  const doses = listNamesakes(entries, entries.medicine.get(medicineId).value).flatMap(({ id }) =>
+    listTakenDoses(entries, { medicineId: id, ...dateRange }),
   );
+  return sortByKey(doses, ({ timestamp }) => timestamp);
 }
 
 const listNearbyDoses = (entries, medicineId, date) =>

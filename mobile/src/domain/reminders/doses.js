@@ -6,7 +6,7 @@ import { sortByKey } from '../../utils/sortByKey';
 import { listPossibleValues } from '../record/alternatives';
 import { findDosage } from '../record/dosageHistory';
 import { findPeriod, getCourseDay, getGapDayCount, listDosageDoses } from '../record/dosages';
-import { isCompatibleText, listNamesakes } from '../record/medicineNames';
+import { areNamesakes, isCompatibleText } from '../record/medicineNames';
 import { isSwitchedOn } from '../record/schedules';
 
 /**
@@ -129,17 +129,13 @@ function areAlternatives(dose, otherDose) {
 /** Two phones can each have entered the dose's medicine. */
 function isTakenAsNamesake(entries, dose, intakes) {
   const { value } = entries.medicine.get(dose.medicineId);
-  const otherIds = intakes
-    .filter(({ status, personId }) => status === 'taken' && personId === value.personId)
-    .map(({ medicineId }) => medicineId)
-    .filter((medicineId) => medicineId !== dose.medicineId);
-  return (
-    otherIds.length > 0 &&
-    listNamesakes(entries, value).some(
+  return intakes
+    .filter(({ status, medicineId }) => status === 'taken' && medicineId !== dose.medicineId)
+    .map(({ medicineId }) => entries.medicine.get(medicineId)?.value)
+    .some(
       (other) =>
-        otherIds.includes(other.id) && isCompatibleText(other.value.strength, value.strength),
-    )
-  );
+        other && areNamesakes(other, value) && isCompatibleText(other.strength, value.strength),
+    );
 }
 
 /**
