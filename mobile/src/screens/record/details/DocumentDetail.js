@@ -22,9 +22,12 @@ export function DocumentDetail({ entry }) {
     t(`record.sections.${kind}.one`),
     describeAlternatives(entry, ({ date }) => formatDate(date), t),
   );
+  const previewedAttachment = firstAttachment ?? attachments[0];
+  // A PDF has no thumbnail, and its row opens it.
+  if (!previewedAttachment?.thumbnail) return <EntryFrame entry={entry} headline={{ overline }} />;
   const preview = (
     <Center padding="$screen" borderRadius="$card" backgroundColor="$surfaceMuted">
-      <AttachmentThumbnail attachment={firstAttachment ?? attachments[0]} width={PREVIEW_WIDTH} />
+      <AttachmentThumbnail attachment={previewedAttachment} width={PREVIEW_WIDTH} />
     </Center>
   );
   return (
