@@ -12,6 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { getProvider, getRejectReason, getRowName } from '../../domain/submissions/labels';
 import { useShortPersonName } from '../../hooks/record/useRecord';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
@@ -46,6 +47,7 @@ function RowContent({ row, isSelected }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isCompact = useIsCompactLayout();
+  const hasLargeText = useHasLargeText();
   const personName = useShortPersonName(row.invoice?.personId);
   const provider = getProvider(row);
   const isSelectable = isSelected !== undefined;
@@ -66,8 +68,9 @@ function RowContent({ row, isSelected }) {
   );
   return (
     <Row gap={10} minHeight={62} paddingVertical={10}>
-      <DateColumn date={row.createdAt} />
+      {!hasLargeText && <DateColumn date={row.createdAt} />}
       <Column flex={1}>
+        {hasLargeText && <DateColumn date={row.createdAt} />}
         <Text variant="bodyStrong" numberOfLines={2}>
           {getRowName(row, t)}
         </Text>
