@@ -5,6 +5,7 @@ import { openTab, pressButton } from './support/controls.mjs';
 import { GIRO_CODE_PAYMENT } from './support/files.mjs';
 import { expect, test as baseTest } from './support/fixtures.mjs';
 import { expectSentDetail, openInvoice, saveDetails } from './support/invoices.mjs';
+import { addChild } from './support/record.mjs';
 import { startRecordingProxy } from './support/recordingProxy.mjs';
 import { draftPdf, draftPhotos, getSubmissionRows } from './support/submissions.mjs';
 import { enableSync, expectSyncStatus, openSync, restoreRecord } from './support/sync.mjs';
@@ -120,11 +121,14 @@ test('no request contains a private detail, or anything of an invoice while it i
     return texts.filter((text) => listEncodings(text).some((form) => bytes.includes(form)));
   }
   await signInWithSync(page, policyholder);
+  await addChild(page, 'Mila');
+  await pressButton(page, 'common.back');
+  await openTab(page, 'Home');
 
   await draftPdf(page, pdf);
   await pressButton(page, 'invoices.review.addNote');
   await fillField(page, 'invoices.fields.note', insurerNote);
-  await page.getByRole('radio', { name: 'Hanna' }).click();
+  await page.getByRole('radio', { name: 'Mila' }).click();
   await pressRow(page, 'invoices.details.empty');
   await saveDetails(page, details);
   await pressButton(page, 'invoices.review.keep');

@@ -25,7 +25,6 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { addCalendarDays } from '../../utils/calendar';
 import { Button } from '../Button';
 import { ErrorNotice } from '../ErrorNotice';
-import { FieldFrame } from '../form/FieldFrame';
 import { useSchemaForm } from '../form/useSchemaForm';
 import { Headline } from '../Headline';
 import { Column } from '../layout';
@@ -67,9 +66,7 @@ function InvoiceFields({ form, providers }) {
     <>
       <form.AppField name="personId">
         {(field) => (
-          <FieldFrame label={t('invoices.fields.personId')}>
-            <PersonChips personId={field.state.value} onChange={field.handleChange} />
-          </FieldFrame>
+          <PersonChips hasLabel personId={field.state.value} onChange={field.handleChange} />
         )}
       </form.AppField>
       <form.AppField name="provider">

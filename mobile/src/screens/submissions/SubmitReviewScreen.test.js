@@ -5,7 +5,7 @@ import { getPendingResultAsync } from 'expo-image-picker';
 import { SubmitReviewScreen } from './SubmitReviewScreen';
 import { SAMPLE_PAYMENT, buildGiroCode } from '../../../test/factories/giroCode';
 import { addInvoice, listInvoices } from '../../../test/factories/invoices';
-import { storeAttachment } from '../../../test/factories/record';
+import { addEntry, storeAttachment } from '../../../test/factories/record';
 import {
   addDraftFile,
   buildSubmission,
@@ -170,7 +170,15 @@ describe('a page with a payment code', () => {
   });
 });
 
+it('offers no choice of person to someone without family', async () => {
+  await renderReview();
+
+  expect(await screen.findByText('Your details')).toBeVisible();
+  expect(screen.queryByRole('radio', { name: 'Erika' })).toBeNull();
+});
+
 it('keeps the invoice with its person and due date', async () => {
+  await addEntry(services, 'person', { name: 'Emil' }, 'emil');
   await renderReview();
   await user.press(await screen.findByRole('radio', { name: 'Erika' }));
   await pickDateOrTime(user, /^Pay by/, '2099-01-15');
