@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the local calendar date of `date` as `YYYY-MM-DD`. */
 export function toCalendarDate(date) {
-  return format(date, 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
 /** Returns the local time of `date` as `HH:mm`. */

@@ -23,7 +23,8 @@ function applyOption(value, { fieldNames, options }, optionIndex) {
 
 /** Returns the value in force, then copies of it that together hold every option of every dispute. */
 export function listPossibleValues({ value, disputes }) {
-  const valueCount = Math.max(1, ...disputes.map(({ options }) => options.length));
+  if (disputes.length === 0) return [value];
+  const valueCount = Math.max(...disputes.map(({ options }) => options.length));
   return Array.from({ length: valueCount }, (_, optionIndex) =>
     disputes.reduce((result, dispute) => applyOption(result, dispute, optionIndex), value),
   );

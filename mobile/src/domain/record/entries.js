@@ -1,4 +1,5 @@
 import { KINDS } from './kinds';
+import { ENTRIES_PARTITION, getPartition } from './partitions';
 
 /** Every phone uses this id for the policyholder, so a merge never yields two of them. */
 export const SELF_PERSON_ID = 'self';
@@ -37,4 +38,10 @@ export function updateEntries(entries, { savedEntries = [], deletedEntries = [] 
 
 export function listEntries(entries, groupNames = GROUP_NAMES) {
   return [].concat(...groupNames.map((name) => [...entries[name].values()]));
+}
+
+export function listPartitionEntries(entries, partition) {
+  const isInLog = (name) => name === 'unsupported' || KINDS[name].partition === 'log';
+  const groupNames = partition === ENTRIES_PARTITION ? GROUP_NAMES : GROUP_NAMES.filter(isInLog);
+  return listEntries(entries, groupNames).filter(({ id }) => getPartition(id) === partition);
 }

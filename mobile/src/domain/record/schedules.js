@@ -1,4 +1,5 @@
 import { listPossibleValues } from './alternatives';
+import { listRemainingPeriods } from './dosages';
 import { sortByKey } from '../../utils/sortByKey';
 
 const listSchedules = (entries, isMatch) =>
@@ -18,6 +19,17 @@ export function listPlanSchedules(entries, planId) {
   return sortByKey(
     sortByKey(schedules, ({ id }) => id),
     ({ value }) => value.planIndex,
+  );
+}
+
+/** Whether the schedule's `value` can ask for a dose on `firstDate` or later. */
+export const hasDosesFrom = ({ dosage, history }, firstDate) =>
+  history.at(-1)?.fromDate > firstDate || listRemainingPeriods(dosage, firstDate).length > 0;
+
+/** Returns the undisputed schedules that ended before `date`. */
+export function listEndedSchedules(entries, date) {
+  return [...entries.schedule.values()].filter(
+    ({ value, isConflicted }) => !isConflicted && !hasDosesFrom(value, date),
   );
 }
 

@@ -8,10 +8,12 @@ import { listPossibleAppointments } from './listReminders';
 import { getMarkWarning, isTakenOrSkipped } from './marks';
 import { addCalendarDays, getDayDifference } from '../../utils/calendar';
 import { toCalendarDate, toLocalDate } from '../../utils/dates';
+import { memoize } from '../../utils/memoize';
 import { sortByKey } from '../../utils/sortByKey';
 import { listPossibleValues } from '../record/alternatives';
-import { findPeriod, listRemainingPeriods } from '../record/dosages';
+import { findPeriod } from '../record/dosages';
 import { listTakenIntakes } from '../record/lastIntake';
+import { hasDosesFrom } from '../record/schedules';
 
 const CARRY_OVER_HOURS = 6;
 const EARLY_DOSE_HOURS = 2;
@@ -66,11 +68,11 @@ export function listSnoozeDates(dose, now) {
 }
 
 /** An open dose lapses when a later one of its medicine is due or taken, so that nobody gives both. */
-function getLapseTimestamp(dose, doses) {
-  const scheduledTimestamp = getScheduledDate(dose).getTime();
+function getLapseTimestamp(dose, doses, getTimestamp) {
+  const scheduledTimestamp = getTimestamp(dose);
   const timestamps = doses
     .filter((other) => other.medicineId === dose.medicineId && getSortKey(other) > getSortKey(dose))
-    .flatMap((other) => [getScheduledDate(other).getTime(), Date.parse(other.mark?.takenAt)])
+    .flatMap((other) => [getTimestamp(other), Date.parse(other.mark?.takenAt)])
     .filter((timestamp) => timestamp > scheduledTimestamp);
   return Math.min(...timestamps);
 }
@@ -99,11 +101,9 @@ function isTooSoon(entries, { medicineId, scheduleId, date, gapDayCount }) {
 
 /** Ten years leave hundreds of ended schedules, which no listed day needs to look at. */
 function listSchedules(entries, { firstDate, medicineId }) {
-  const hasDoses = ({ dosage, history }) =>
-    history.at(-1)?.fromDate > firstDate || listRemainingPeriods(dosage, firstDate).length > 0;
   return [...entries.schedule.values()].filter((schedule) =>
     listPossibleValues(schedule).some(
-      (value) => (!medicineId || value.medicineId === medicineId) && hasDoses(value),
+      (value) => (!medicineId || value.medicineId === medicineId) && hasDosesFrom(value, firstDate),
     ),
   );
 }
@@ -124,10 +124,12 @@ export function listDoseItems(entries, { firstDate, lastDate, now, medicineId })
     return listDoses(entries, { schedules, intakes }, { date, today });
   });
 
+  const getTimestamp = memoize(new Map(), (dose) => getScheduledDate(dose).getTime());
+
   function getStatusFields(dose) {
     if (isTakenOrSkipped(dose)) return { status: dose.mark.status };
     if (dose.date < yesterday) return { status: 'unrecorded' };
-    const lapseTimestamp = getLapseTimestamp(dose, doses);
+    const lapseTimestamp = getLapseTimestamp(dose, doses, getTimestamp);
     const status = getOpenStatus(dose, lapseTimestamp, now);
     return { status, lapseTimestamp, isTooSoon: isTooSoon(entries, dose) };
   }

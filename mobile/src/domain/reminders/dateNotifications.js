@@ -9,9 +9,10 @@ const CHECKUP_HORIZON_DAYS = 2 * 365;
 
 const omitDuplicates = (events) => [...new Map(events.map((event) => [event.id, event])).values()];
 
-/** A disputed appointment has one event for each distinct instant. */
-export function listAppointmentEvents(entries) {
-  const events = listPossibleAppointments(entries).map((appointment) => {
+/** From `today` on. A disputed appointment has one event for each distinct instant. */
+export function listAppointmentEvents(entries, today) {
+  const appointments = listPossibleAppointments(entries).filter(({ date }) => date >= today);
+  const events = appointments.map((appointment) => {
     const [{ savedAt }] = entries.reminder.get(appointment.reminderId).versions;
     const leadMinutes = getEffectiveLeadMinutes(appointment, new Date(savedAt));
     const timestamp = getAppointmentReminderDate(appointment, leadMinutes).getTime();

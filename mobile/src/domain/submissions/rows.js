@@ -40,7 +40,6 @@ const UNSENT_DEFAULTS = {
   replacesId: null,
   replacedById: null,
   reimbursement: null,
-  isOnOtherPhone: false,
 };
 
 function buildEntrySubmission({ id, value, versions }) {
@@ -58,14 +57,14 @@ function buildEntrySubmission({ id, value, versions }) {
   };
 }
 
-/** Returns new objects by id. The server's copy wins over the queue's, and that over an entry. */
+/** Returns the submissions by id. The server's copy wins over the queue's, and that over an entry. */
 function mergeSources({ serverSubmissions, localSubmissions, invoices, isIndexComplete }) {
   const rowsById = new Map();
   function addRow(submission) {
     if (!rowsById.has(submission.id))
       rowsById.set(submission.id, { ...UNSENT_DEFAULTS, ...submission });
   }
-  serverSubmissions.forEach(addRow);
+  serverSubmissions.forEach((submission) => rowsById.set(submission.id, submission));
   localSubmissions.forEach(addRow);
   for (const entry of invoices.values()) {
     const isListed = isKept(entry.value) || isIndexComplete;
@@ -80,8 +79,9 @@ function linkLocalReplacements(rowsById, localSubmissions) {
     const row = rowsById.get(id);
     const replacedRow = rowsById.get(row.replacesId);
     if (replacedRow?.replacedById !== null) continue;
-    replacedRow.replacedById = id;
-    row.originalPosted ||= row.foreign && replacedRow.originalPosted;
+    const originalPosted = row.originalPosted || (row.foreign && replacedRow.originalPosted);
+    rowsById.set(replacedRow.id, { ...replacedRow, replacedById: id });
+    rowsById.set(id, { ...row, originalPosted });
   }
 }
 
@@ -121,6 +121,7 @@ function joinInvoice(row, rowsById, invoices) {
   const reimbursement = combineReimbursements(row, chain);
   return {
     ...row,
+    isOnOtherPhone: row.isOnOtherPhone ?? false,
     isCounted,
     invoiceId: firstRow.id,
     invoice,

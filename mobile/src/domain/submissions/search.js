@@ -1,5 +1,6 @@
 import { createFormatters } from '../../i18n/createFormatters';
 import { resources } from '../../i18n/resources';
+import { memoize } from '../../utils/memoize';
 import { parseAmount } from '../invoices/amounts';
 import { listPossibleValues } from '../record/alternatives';
 import { includesWord, listSpellings } from '../textSearch';
@@ -15,14 +16,6 @@ const buildSearchText = (texts) =>
     .filter(Boolean)
     .flatMap((text) => (ASCII_PATTERN.test(text) ? text.toLowerCase() : listSpellings(text)))
     .join(' ');
-
-/** Returns `buildValue` with a cache by its one argument. */
-function memoize(cache, buildValue) {
-  return (key) => {
-    if (!cache.has(key)) cache.set(key, buildValue(key));
-    return cache.get(key);
-  };
-}
 
 const createLabelLookup = (group) =>
   memoize(new Map(), (name) =>

@@ -1,6 +1,7 @@
 import { getAttachmentFileIds } from '../../domain/media/attachments';
 import { listEntries } from '../../domain/record/entries';
 import { getOrigin } from '../../domain/record/fields';
+import { memoize } from '../../utils/memoize';
 
 const DAMAGED_COLLECTION = 'recordDamagedFiles';
 
@@ -17,17 +18,20 @@ const toRowKey = (id) => ({ collection: DAMAGED_COLLECTION, id });
 const omitId = (ids, omittedId) => new Set([...ids].filter((id) => id !== omittedId));
 const listFileIds = (attachments) => getAttachmentFileIds([...attachments.values()]);
 
-function indexAttachments(entries) {
-  const attachments = new Map();
-  for (const version of listEntries(entries).flatMap((entry) => entry.versions)) {
-    for (const attachment of version.value.attachments ?? []) {
+function listOwnAttachments({ versions }) {
+  return versions.flatMap((version) =>
+    (version.value.attachments ?? []).map((attachment) => {
       const { deviceName } =
         version.changes?.[`attachments/${attachment.id}`] ?? getOrigin(version);
-      attachments.set(attachment.id, { ...attachment, deviceName });
-    }
-  }
-  return attachments;
+      return [attachment.id, { ...attachment, deviceName }];
+    }),
+  );
 }
+
+// Entries are immutable, and an edit leaves all but a few the same objects.
+const listAttachments = memoize(new WeakMap(), listOwnAttachments);
+
+const indexAttachments = (entries) => new Map(listEntries(entries).flatMap(listAttachments));
 
 /**
  * Knows which of the record's files this phone has. A damaged file keeps its bytes until an intact

@@ -5,10 +5,13 @@ import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { subscribeToSelection } from '../../utils/subscribeToSelection';
 
+// An edit of any other kind changes no notification, and planning them takes a while.
+const NOTIFYING_KINDS = ['person', 'medicine', 'schedule', 'intake', 'reminder', 'checkup'];
+
 /** @returns {import('../notifications/createNotificationScheduler').NotificationSource} */
 export function createReminderNotifications({ preferences, record }) {
   // After a change of the clock, `dates` can lie in a month that the launch did not load. Loading it
-  // changes `entries`, which schedules again. After a failure, its marked doses notify once too often.
+  // changes the intakes, which schedules again. After a failure, its marked doses notify once too often.
   function loadMissingMonths(dates) {
     const { isLoaded, loadedMonths } = record.store.getState();
     if (!isLoaded) return;
@@ -25,7 +28,7 @@ export function createReminderNotifications({ preferences, record }) {
     const doseNotifications = buildDoseNotifications(entries, { now, isFollowUpEnabled });
     return {
       ...doseNotifications,
-      events: [...doseNotifications.events, ...listAppointmentEvents(entries)],
+      events: [...doseNotifications.events, ...listAppointmentEvents(entries, today)],
       lowPriorityEvents: [
         ...doseNotifications.lowPriorityEvents,
         ...listCheckupEvents(entries, today),
@@ -35,7 +38,11 @@ export function createReminderNotifications({ preferences, record }) {
 
   function subscribe(listener) {
     const unsubscribers = [
-      subscribeToSelection(record.store, (state) => state.entries, listener),
+      ...NOTIFYING_KINDS.map((kind) =>
+        subscribeToSelection(record.store, (state) => state.entries[kind], listener),
+      ),
+      subscribeToSelection(record.store, (state) => state.isScheduleLoaded, listener),
+      subscribeToSelection(record.store, (state) => state.isLoaded, listener),
       subscribeToSelection(preferences.store, (state) => state.isFollowUpEnabled, listener),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
