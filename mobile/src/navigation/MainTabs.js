@@ -6,7 +6,7 @@ import { useNotificationRouting } from './useNotificationRouting';
 import { useSharedFileRouting } from './useSharedFileRouting';
 import { blockSecondTap } from '../components/TapGuard';
 import { useUnreadStatementCount } from '../hooks/mailbox/useUnreadStatementCount';
-import { useSubmissionRowStore } from '../hooks/submissions/useSubmissionRows';
+import { useOpenItems } from '../hooks/submissions/useOpenItems';
 import { useSession } from '../hooks/useSession';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MailboxScreen } from '../screens/mailbox/MailboxScreen';
@@ -16,12 +16,10 @@ import { SubmissionsScreen } from '../screens/submissions/SubmissionsScreen';
 
 const Tabs = createBottomTabNavigator();
 
-const countRejections = ({ rows }) => rows.filter(({ needsFix }) => needsFix).length;
-
 export function MainTabs() {
   const { isSignedIn } = useSession();
   const unreadCount = useUnreadStatementCount();
-  const rejectionCount = useSubmissionRowStore(countRejections);
+  const rejectionCount = useOpenItems().rejections.length;
   useLiveUpdateToasts();
   useNotificationRouting();
   useSharedFileRouting();

@@ -41,6 +41,7 @@ import { STORAGE_CACHES, STORAGE_MIGRATIONS } from './storageMigrations';
 import { createChangeNotices } from './submissions/createChangeNotices';
 import { createDraftService } from './submissions/createDraftService';
 import { createKeptInvoices } from './submissions/createKeptInvoices';
+import { createOpenItems } from './submissions/createOpenItems';
 import { createSharedFiles } from './submissions/createSharedFiles';
 import { createSubmissionApi } from './submissions/createSubmissionApi';
 import { createSubmissionIndex } from './submissions/createSubmissionIndex';
@@ -183,6 +184,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   });
   const invoices = createInvoiceService({ getSentAt: submissionIndex.getSentAt, record, session });
   const submissionRows = createSubmissionRows({ record, session, submissionIndex, uploadQueue });
+  const openItems = createOpenItems({ crashReporter, storage, submissionIndex, submissionRows });
   const keptInvoices = createKeptInvoices({
     crashReporter,
     crypto,
@@ -310,6 +312,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       submissionDraft.load,
       sharedFiles.load,
       uploadQueue.load,
+      openItems.load,
       scheduledVisits.load,
       visitDraft.load,
     ],
@@ -331,6 +334,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       recordDrafts.start,
       paymentNotifications.start,
       keptInvoices.start,
+      openItems.start,
       record.start,
       submissionIndex.start,
       sync.start,
@@ -368,6 +372,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     media,
     notificationScheduler,
     notificationTaps,
+    openItems,
     paymentCodes,
     pdfInspection,
     preferences,

@@ -1,4 +1,5 @@
 import { migrateToVersion2 } from './record/migrateToVersion2';
+import { OPEN_ITEMS_COLLECTION } from './submissions/createOpenItems';
 import { SUBMISSION_INDEX_COLLECTIONS } from './submissions/createSubmissionIndex';
 
 /**
@@ -16,5 +17,8 @@ const STATEMENT_QUERY_ID = /^tanstack-query-\["(mailbox|statements)"/;
 export const STORAGE_CACHES = [
   { collection: 'cachedQueries', isRetained: (id) => STATEMENT_QUERY_ID.test(id) },
   { collection: 'downloads', isRetained: (id) => STATEMENT_DOWNLOAD_ID.test(id) },
-  ...SUBMISSION_INDEX_COLLECTIONS.map((collection) => ({ collection, isRetained: () => false })),
+  ...[...SUBMISSION_INDEX_COLLECTIONS, OPEN_ITEMS_COLLECTION].map((collection) => ({
+    collection,
+    isRetained: () => false,
+  })),
 ];

@@ -1,6 +1,5 @@
 import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
-import { sortByKey } from '../../utils/sortByKey';
 import { getSuccessorIds } from '../record/formerIds';
 import { invoiceKind } from '../record/kinds/invoice';
 
@@ -87,9 +86,3 @@ export const isToPay = (invoice, type) =>
 /** Whether the unpaid invoice is overdue or due within DUE_SOON_DAY_COUNT days. */
 export const isPaymentDueSoon = ({ paidDate, dueDate }, today) =>
   paidDate === null && dueDate !== null && dueDate <= addCalendarDays(today, DUE_SOON_DAY_COUNT);
-
-/** Returns the entries of `invoices` whose payment is due soon, the earliest `dueDate` first. */
-export function listDuePayments(invoices, today) {
-  const dueInvoices = [...invoices.values()].filter(({ value }) => isPaymentDueSoon(value, today));
-  return sortByKey(dueInvoices, ({ id, value }) => `${value.dueDate}/${id}`);
-}

@@ -2,13 +2,13 @@ import { listDoseItems } from './agenda';
 import { roundQuantity } from './stock';
 import { addCalendarDays, getDayDifference, getLatestDate } from '../../utils/calendar';
 import { toCalendarDate, toLocalDate } from '../../utils/dates';
-import { listContradictions } from '../record/contradictions';
+import { findContradictions } from '../record/contradictions';
 import { findNextDoseDate, listDosageDoses } from '../record/dosages';
 import { convertAmount } from '../record/quantities';
 import { listMedicineSchedules, listUnsupportedSchedules } from '../record/schedules';
 
 /** Leaves time for an appointment, a weekend and the pharmacy. */
-const NOTICE_DAY_COUNT = 10;
+export const NOTICE_DAY_COUNT = 10;
 const NOTICE_TIME = '09:00';
 const OPEN_STATUSES = ['due', 'upcoming', 'snoozed'];
 
@@ -27,9 +27,10 @@ const OPEN_STATUSES = ['due', 'upcoming', 'snoozed'];
 function isDosageInDoubt(entries, medicineId, today) {
   const hasDosageDispute = ({ disputes }) =>
     disputes.some(({ fieldNames }) => fieldNames.includes('dosage'));
+  const schedules = listMedicineSchedules(entries, medicineId);
   return (
-    listMedicineSchedules(entries, medicineId).some(hasDosageDispute) ||
-    listContradictions(entries, today).some((item) => item.medicineId === medicineId) ||
+    schedules.some(hasDosageDispute) ||
+    findContradictions(schedules, today).length > 0 ||
     listUnsupportedSchedules(entries).some(({ value }) => value.medicineId === medicineId)
   );
 }

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listUrgentClaims, sumExpectedBeihilfe } from '../../domain/costs/beihilfe';
-import { getRowName } from '../../domain/submissions/labels';
-import { useSubmissionRows } from '../submissions/useSubmissionRows';
+import { listDueClaims } from '../../domain/submissions/openItems';
+import { sumBy } from '../../utils/sumBy';
+import { useOpenItems } from '../submissions/useOpenItems';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 
@@ -14,20 +13,19 @@ export function useBeihilfeTodos() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatShortDate } = useFormatters();
-  const { countedRows, isLoaded } = useSubmissionRows();
-  const today = useToday();
-  const rows = useMemo(() => listUrgentClaims(countedRows, today), [countedRows, today]);
-  if (!isLoaded || rows.length === 0) return [];
+  const claims = listDueClaims(useOpenItems(), useToday());
+  if (claims.length === 0) return [];
 
-  const { deadline } = rows[0].shares.beihilfe;
+  const [{ provider, type, deadline }] = claims;
+  const name = provider ?? t(`submissions.types.${type}`);
   return [
     {
       id: 'beihilfe-deadline',
       icon: CalendarClock,
       tone: 'warning',
-      title: t('beihilfe.deadline.todo', { count: rows.length, name: getRowName(rows[0], t) }),
+      title: t('beihilfe.deadline.todo', { count: claims.length, name }),
       subtitle: t('beihilfe.deadline.todoDate', { date: formatShortDate(deadline) }),
-      amountCents: sumExpectedBeihilfe(rows) || null,
+      amountCents: sumBy(claims, ({ expectedCents }) => expectedCents) || null,
       dueDate: deadline,
       onPress: () => navigation.navigate('Beihilfe'),
     },

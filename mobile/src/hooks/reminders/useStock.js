@@ -34,10 +34,10 @@ export function useStock(medicineId) {
 export function useStockTodos() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const stocks = useStore(useServices().stock.store, (state) => state.stocks);
+  const forecasts = useStore(useServices().stock.store, (state) => state.forecasts);
   const entries = useAllEntries();
   const today = useToday();
-  return [...(stocks?.values() ?? [])]
+  return forecasts
     .filter(({ medicineId }) => entries.medicine.has(medicineId))
     .filter(({ forecast }) => isStockLow(forecast, today))
     .map((stock) => {

@@ -3,18 +3,11 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import { useTranslation } from 'react-i18next';
 
-import { useSubmissionRowStore } from './useSubmissionRows';
-import {
-  getInvoiceTitle,
-  getUndisputedValue,
-  listDuePayments,
-} from '../../domain/invoices/invoices';
+import { useOpenItems } from './useOpenItems';
 import { getShortName } from '../../domain/record/people';
-import { listUnsentPages } from '../../domain/submissions/keptInvoices';
-import { countPages } from '../../domain/submissions/submissions';
+import { listDuePayments } from '../../domain/submissions/openItems';
 import { getDayDifference } from '../../utils/calendar';
 import { joinLabels } from '../../utils/joinLabels';
-import { useInvoices } from '../invoices/useInvoices';
 import { usePeople } from '../record/useRecord';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
@@ -40,40 +33,36 @@ export function useInvoiceTodos() {
   const formatters = useFormatters();
   const today = useToday();
   const people = usePeople();
-  const invoices = useInvoices();
-  const rows = useSubmissionRowStore((state) => state.rows);
+  const openItems = useOpenItems();
 
-  function buildPaymentTodo(invoice) {
-    const { id } = invoice;
-    const value = getUndisputedValue(invoice);
-    const provider = getInvoiceTitle(value);
-    const person = people.find((candidate) => candidate.id === value.personId);
+  function buildPaymentTodo({ id, provider, personId, amountCents, dueDate }) {
+    const person = people.find((candidate) => candidate.id === personId);
     return {
       id: `payment-${id}`,
       icon: Banknote,
-      tone: value.dueDate < today ? 'danger' : 'warning',
+      tone: dueDate < today ? 'danger' : 'warning',
       title: provider ? t('invoices.todo.pay', { provider }) : t('invoices.todo.payInvoice'),
       subtitle: joinLabels(
         person && getShortName(person, people, t),
-        describeDueDate(value.dueDate, { t, formatters, today }),
+        describeDueDate(dueDate, { t, formatters, today }),
       ),
-      amountCents: value.amountCents,
-      dueDate: value.dueDate,
+      amountCents,
+      dueDate,
       onPress: () => navigation.navigate('SubmissionDetail', { invoiceId: id }),
     };
   }
 
-  const buildUnsentPagesTodo = (row) => ({
-    id: `unsent-pages-${row.id}`,
+  const buildUnsentPagesTodo = ({ id, provider, reference, pageCount }) => ({
+    id: `unsent-pages-${id}`,
     icon: FileExclamationPoint,
     tone: 'warning',
-    title: t('invoices.unsentPages.title', { count: countPages(listUnsentPages(row)) }),
-    subtitle: joinLabels(getInvoiceTitle(row.invoice), row.reference),
-    onPress: () => navigation.navigate('SubmissionDetail', { id: row.id }),
+    title: t('invoices.unsentPages.title', { count: pageCount }),
+    subtitle: joinLabels(provider, reference),
+    onPress: () => navigation.navigate('SubmissionDetail', { id }),
   });
 
   return [
-    ...listDuePayments(invoices, today).map(buildPaymentTodo),
-    ...rows.filter((row) => listUnsentPages(row).length > 0).map(buildUnsentPagesTodo),
+    ...listDuePayments(openItems, today).map(buildPaymentTodo),
+    ...openItems.unsentPages.map(buildUnsentPagesTodo),
   ];
 }

@@ -4,9 +4,9 @@ import Mailbox from 'lucide-react-native/icons/mailbox';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenItems } from './useOpenItems';
 import { useSubmissionDraft } from './useSubmissionDraft';
-import { useSubmissionRowStore } from './useSubmissionRows';
-import { getProvider, getRejectReason } from '../../domain/submissions/labels';
+import { getRejectReason } from '../../domain/submissions/labels';
 import { joinLabels } from '../../utils/joinLabels';
 import { useFormatters } from '../useFormatters';
 
@@ -15,10 +15,10 @@ export function useSubmissionTodos() {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const navigation = useNavigation();
-  const rows = useSubmissionRowStore((state) => state.rows);
+  const { rejections, originals } = useOpenItems();
   const draft = useSubmissionDraft();
   const openDetail = ({ id }) => navigation.navigate('SubmissionDetail', { id });
-  const getName = (row) => getProvider(row) ?? formatShortDate(row.createdAt);
+  const getName = (row) => row.provider ?? formatShortDate(row.createdAt);
 
   const buildRejectionTodo = (row) => ({
     id: `rejection-${row.id}`,
@@ -52,8 +52,8 @@ export function useSubmissionTodos() {
   };
 
   return [
-    ...rows.filter(({ needsFix }) => needsFix).map(buildRejectionTodo),
-    ...rows.filter(({ isOriginalDue }) => isOriginalDue).map(buildOriginalTodo),
+    ...rejections.map(buildRejectionTodo),
+    ...originals.map(buildOriginalTodo),
     ...(draft.pageCount > 0 ? [draftTodo] : []),
   ];
 }

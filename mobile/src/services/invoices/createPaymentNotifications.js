@@ -1,10 +1,8 @@
-import isEqual from 'fast-deep-equal';
-import { createStore } from 'zustand/vanilla';
-
 import { listDueDates, listPaymentEvents } from '../../domain/invoices/paymentNotifications';
 import { subscribeToSelection } from '../../utils/subscribeToSelection';
+import { createDerivedRow } from '../storage/createDerivedRow';
 
-const DUE_DATES_ROW = { collection: 'paymentDueDates', id: 'current' };
+const selectLoadedInvoices = ({ entries, isLoaded }) => (isLoaded ? entries.invoice : null);
 
 const hasAccount = ({ account }) => account !== null;
 
@@ -13,40 +11,30 @@ const hasAccount = ({ account }) => account !== null;
  * their own, which lets it schedule doses at once without cancelling the payments' notifications.
  */
 export function createPaymentNotifications({ crashReporter, record, session, storage }) {
-  const store = createStore(() => ({ dueDates: [] }));
-
-  async function load() {
-    const dueDates = await storage.readRow(DUE_DATES_ROW.collection, DUE_DATES_ROW.id);
-    store.setState({ dueDates: dueDates ?? [] });
-  }
-
-  function updateDueDates(invoices) {
-    const dueDates = listDueDates(invoices);
-    if (isEqual(dueDates, store.getState().dueDates)) return;
-    store.setState({ dueDates });
-    storage
-      .commit({ puts: [{ ...DUE_DATES_ROW, value: dueDates }] })
-      .catch((error) => crashReporter.recordError('payment_due_dates', error));
-  }
-
-  const selectLoadedInvoices = ({ entries, isLoaded }) => (isLoaded ? entries.invoice : null);
+  const dueDates = createDerivedRow({
+    crashReporter,
+    storage,
+    collection: 'paymentDueDates',
+    initialValue: [],
+  });
+  const updateDueDates = (invoices) => dueDates.saveValue(listDueDates(invoices));
 
   function buildNotifications() {
     // Without an account, no screen shows an invoice or marks it as paid.
-    const dueDates = hasAccount(session.store.getState()) ? store.getState().dueDates : [];
-    return { lowPriorityEvents: listPaymentEvents(dueDates) };
+    const dates = hasAccount(session.store.getState()) ? dueDates.getValue() : [];
+    return { lowPriorityEvents: listPaymentEvents(dates) };
   }
 
   function subscribe(listener) {
     const unsubscribeFunctions = [
-      store.subscribe(listener),
+      dueDates.store.subscribe(listener),
       subscribeToSelection(session.store, hasAccount, listener),
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
   return {
-    load,
+    load: dueDates.load,
     start: () => [subscribeToSelection(record.store, selectLoadedInvoices, updateDueDates)],
     buildNotifications,
     subscribe,

@@ -83,7 +83,7 @@ export function createRecordRepository({ storage }) {
 
   /** Writes the changes of one partition and `otherRows` in one transaction. */
   async function writeChanges({ state, savedEntries, deletedEntries, supersededIds }, otherRows) {
-    // An app that did not know a kind has stored it in the default collection.
+    // The default collection holds an archived entry, and one whose kind an older app did not know.
     const movedRows = [...savedEntries, ...deletedEntries]
       .filter((entry) => getRowKey(entry).collection === SCHEDULE_COLLECTION)
       .map(({ id }) => ({ collection: DEFAULT_COLLECTION, id }));
@@ -100,6 +100,20 @@ export function createRecordRepository({ storage }) {
     if (knownIds) supersededIdsByPartition.set(state.name, knownIds.concat(supersededIds));
   }
 
+  /** Moves `entries` out of those that load first. Their next change moves them back. */
+  async function archiveEntries(entries) {
+    if (entries.length === 0) return;
+    const firstIds = new Set(await storage.listRowIds(SCHEDULE_COLLECTION));
+    const rows = entries
+      .filter(({ id }) => firstIds.has(id))
+      .map(({ versions }) => buildEntryRow(versions));
+    if (rows.length === 0) return;
+    await storage.commit({
+      puts: rows.map((row) => ({ ...row, collection: DEFAULT_COLLECTION })),
+      deletes: rows,
+    });
+  }
+
   return {
     readScheduleEntries,
     readRemainingEntries: () => readCollection(DEFAULT_COLLECTION),
@@ -109,5 +123,6 @@ export function createRecordRepository({ storage }) {
     readPartitionState,
     readSupersededIds,
     writeChanges,
+    archiveEntries,
   };
 }

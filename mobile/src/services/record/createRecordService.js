@@ -145,6 +145,7 @@ export function createRecordService({ crashReporter, crypto, deviceName, session
     store,
     start,
     retryLoad,
+    waitUntilScheduleLoaded: recordState.waitUntilScheduleLoaded,
     waitUntilLoaded: recordState.waitUntilLoaded,
     loadLogMonth: recordState.loadLogMonth,
     readLogMonth: recordState.readLogMonth,

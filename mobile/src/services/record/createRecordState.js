@@ -3,19 +3,27 @@ import { createStore } from 'zustand/vanilla';
 
 import { INITIAL_FILE_STATE, createRecordFiles } from './createRecordFiles';
 import { listEntryChanges } from '../../domain/record/edits';
-import { EMPTY_ENTRIES, findEntry, listEntries, updateEntries } from '../../domain/record/entries';
+import {
+  EMPTY_ENTRIES,
+  findEntry,
+  listPartitionEntries,
+  updateEntries,
+} from '../../domain/record/entries';
 import {
   ENTRIES_PARTITION,
   getLogDate,
   getLogPartition,
   getPartition,
 } from '../../domain/record/partitions';
+import { listEndedSchedules } from '../../domain/record/schedules';
 import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 
 // Home shows yesterday's open doses, and another phone's time zone may be a day ahead.
 const HOME_DAY_OFFSETS = [-1, 0, 1];
 const RECENT_MONTH_DAY_OFFSETS = [-28, -1, 1];
+// A schedule that ended this long ago has no dose on Home, even with a clock that is days off.
+const ARCHIVE_AGE_DAYS = 28;
 
 const listDates = (dayOffsets) =>
   dayOffsets.map((offset) => addCalendarDays(toCalendarDate(Date.now()), offset));
@@ -92,11 +100,21 @@ export function createRecordState({ crashReporter, repository, storage }) {
     store.setState({ entries: addEntries(remainingEntries), ...fileState, isLoaded: true });
   }
 
+  // After a failure, the next launch only takes longer.
+  function archiveEndedSchedules() {
+    const [cutoffDate] = listDates([-ARCHIVE_AGE_DAYS]);
+    const listSchedules = () => listEndedSchedules(store.getState().entries, cutoffDate);
+    return mutex
+      .runExclusive(() => repository.archiveEntries(listSchedules()))
+      .catch((error) => crashReporter.recordError('schedule_archive', error));
+  }
+
   async function loadEntries() {
     store.setState({ error: null });
     try {
       if (!store.getState().isScheduleLoaded) await loadSchedule();
       await loadRemainder();
+      await archiveEndedSchedules();
     } catch (error) {
       crashReporter.recordError('record_load', error);
       store.setState({ error });
@@ -116,6 +134,7 @@ export function createRecordState({ crashReporter, repository, storage }) {
     });
   }
 
+  const waitUntilScheduleLoaded = () => waitUntil((state) => state.isScheduleLoaded);
   const waitUntilLoaded = () => waitUntil((state) => state.isLoaded);
 
   async function runExclusive(task) {
@@ -126,7 +145,7 @@ export function createRecordState({ crashReporter, repository, storage }) {
   /** Runs `task` alone, with `entryIds` loaded. The doses of Home do not wait for the whole record. */
   async function runEdit(entryIds, task) {
     if (entryIds.length > 0 && entryIds.every((id) => homeDates.includes(getLogDate(id)))) {
-      await waitUntil((state) => state.isScheduleLoaded);
+      await waitUntilScheduleLoaded();
       return mutex.runExclusive(task);
     }
     return runExclusive(async () => {
@@ -140,7 +159,7 @@ export function createRecordState({ crashReporter, repository, storage }) {
     if (listRecentMonths().includes(partition)) await loadMonth(partition);
     const isInStore = partition === ENTRIES_PARTITION || isMonthLoaded(partition);
     const entryList = isInStore
-      ? listEntries(store.getState().entries).filter(({ id }) => getPartition(id) === partition)
+      ? listPartitionEntries(store.getState().entries, partition)
       : await repository.readLogMonth(partition);
     return { entryList, isInStore };
   }
@@ -180,6 +199,7 @@ export function createRecordState({ crashReporter, repository, storage }) {
     loadEntries,
     loadLogMonth: (date) => runExclusive(() => loadMonth(getLogPartition(date))),
     readLogMonth,
+    waitUntilScheduleLoaded,
     waitUntilLoaded,
     runExclusive,
     runEdit,

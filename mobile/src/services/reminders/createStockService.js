@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
 import { countUsages } from './countUsages';
@@ -11,61 +10,97 @@ import {
   listStockEntries,
   listSupplies,
 } from '../../domain/reminders/stock';
-import { forecastStock, planNotice } from '../../domain/reminders/stockForecast';
+import { NOTICE_DAY_COUNT, forecastStock, planNotice } from '../../domain/reminders/stockForecast';
 import { mapWithoutBlocking, yieldToEventLoop } from '../../utils/mapWithoutBlocking';
 import { subscribeToSelection } from '../../utils/subscribeToSelection';
+import { createDerivedRow } from '../storage/createDerivedRow';
 
-const COLLECTION = 'stockCaches';
+const CACHE_COLLECTION = 'stockCaches';
 // Each recorded dose and each return to the app moves the horizon along.
 const NOTICE_HORIZON_DAY_COUNT = 60;
 
-const listNoticeTimestamps = ({ rows }) => [
-  ...new Set(rows.flatMap(({ notice }) => notice?.timestamp ?? [])),
+const listNoticeTimestamps = ({ value: balances }) => [
+  ...new Set(balances.flatMap(({ notice }) => notice?.timestamp ?? [])),
 ];
+
+/** Keeps what a forecast needs of `stock`. An unknown quantity is null. */
+const toBalance = ({ medicineId, count, remainingQuantity = null }) => ({
+  medicineId,
+  count: { id: count.id, value: { unit: count.value.unit } },
+  remainingQuantity,
+});
 
 /**
  * Derives each medicine's stock from the record, in the background and after the record has loaded.
- * A row per count caches the usage of old months and remembers the notification. Rows do not sync.
+ * One row keeps the balances and their notifications for the next launch, and a row per count caches
+ * the usage of old months. Rows do not sync.
  */
 export function createStockService({ crashReporter, crypto, deviceStatus, record, storage }) {
   const mutex = new Mutex();
   const store = createStore(() => ({
     /** By medicine id: the supply with its balance and `forecast`. Null until it is first derived. */
     stocks: null,
-    /** @type {{ countId: string, months: object, notice: object | null }[]} */
-    rows: [],
+    /** Each balance with its `forecast`, from the moment that today's doses are loaded. */
+    forecasts: [],
     error: null,
   }));
+  const balances = createDerivedRow({
+    crashReporter,
+    storage,
+    collection: 'stockBalances',
+    initialValue: [],
+  });
+  /** @type {{ countId: string, months: object }[] | null} */
+  let cacheRows = null;
   let isRefreshQueued = false;
 
-  async function load() {
-    store.setState({ rows: await storage.readRows(COLLECTION) });
+  function forecastStoredBalances() {
+    const { entries } = record.store.getState();
+    const options = { now: new Date(), horizonDayCount: NOTICE_DAY_COUNT };
+    const forecasts = balances
+      .getValue()
+      .filter(({ remainingQuantity }) => remainingQuantity !== null)
+      .map((balance) => ({ ...balance, forecast: forecastStock(entries, balance, options) }));
+    store.setState({ forecasts });
   }
 
-  const findRow = (countId) => store.getState().rows.find((row) => row.countId === countId);
-
   /** The usage of a loaded month changes with every dose and is cheap, so it causes no write. */
-  async function saveRows(rows, usages) {
-    const toRowKey = ({ countId }) => ({ collection: COLLECTION, id: countId });
-    const needsWrite = ({ countId, notice }, index) =>
-      usages[index].hasReadMonth || !isEqual(notice, findRow(countId)?.notice);
-    const puts = rows.filter(needsWrite).map((row) => ({ ...toRowKey(row), value: row }));
-    const deletes = store
-      .getState()
-      .rows.filter(({ countId }) => !rows.some((row) => row.countId === countId))
+  async function saveCaches(supplies, usages) {
+    const rows = supplies.map(({ count }, index) => ({
+      countId: count.id,
+      months: usages[index].cachedMonths,
+    }));
+    const toRowKey = ({ countId }) => ({ collection: CACHE_COLLECTION, id: countId });
+    const puts = rows
+      .filter((_row, index) => usages[index].hasReadMonth)
+      .map((row) => ({ ...toRowKey(row), value: row }));
+    const deletes = cacheRows
+      .filter(({ countId }) => !rows.some((row) => row.countId === countId))
       .map(toRowKey);
     if (puts.length > 0 || deletes.length > 0) await storage.commit({ puts, deletes });
-    store.setState({ rows });
+    cacheRows = rows;
+  }
+
+  function saveBalances(stocks, now) {
+    const findNotice = (countId) =>
+      balances.getValue().find(({ count }) => count.id === countId)?.notice;
+    return balances.saveValue(
+      stocks.map((stock) => ({
+        ...toBalance(stock),
+        notice: planNotice(stock, findNotice(stock.count.id), now),
+      })),
+    );
   }
 
   async function deriveStocks() {
     const recordState = record.store.getState();
     const { entries } = recordState;
     const supplies = listSupplies(entries);
+    cacheRows ??= await storage.readRows(CACHE_COLLECTION);
     const usages = await countUsages({
       supplies: supplies.map((supply) => ({
         ...supply,
-        cachedMonths: findRow(supply.count.id)?.months,
+        cachedMonths: cacheRows.find(({ countId }) => countId === supply.count.id)?.months,
       })),
       recordState,
       readLogMonth: record.readLogMonth,
@@ -79,14 +114,11 @@ export function createStockService({ crashReporter, crypto, deviceStatus, record
     });
     store.setState({
       stocks: new Map(stocks.map((stock) => [stock.medicineId, stock])),
+      forecasts: stocks,
       error: null,
     });
-    const rows = stocks.map((stock, index) => ({
-      countId: stock.count.id,
-      months: usages[index].cachedMonths,
-      notice: planNotice(stock, findRow(stock.count.id)?.notice, now),
-    }));
-    await saveRows(rows, usages);
+    await saveBalances(stocks, now);
+    await saveCaches(supplies, usages);
   }
 
   /** Requests that are made before a run starts share it. */
@@ -109,6 +141,7 @@ export function createStockService({ crashReporter, crypto, deviceStatus, record
   function start() {
     refreshStocks();
     return [
+      subscribeToSelection(record.store, (state) => state.isScheduleLoaded, forecastStoredBalances),
       subscribeToSelection(record.store, (state) => state.entries, refreshStocks),
       subscribeToSelection(record.store, (state) => state.partitions, refreshStocks),
       subscribeToSelection(deviceStatus.store, (state) => state.isForeground, refreshStocks),
@@ -155,7 +188,7 @@ export function createStockService({ crashReporter, crypto, deviceStatus, record
   const notificationSource = {
     buildNotifications() {
       return {
-        lowPriorityEvents: listNoticeTimestamps(store.getState()).map((timestamp) => ({
+        lowPriorityEvents: listNoticeTimestamps(balances.store.getState()).map((timestamp) => ({
           id: `stock-${timestamp}`,
           timestamp,
           data: { topic: 'stock' },
@@ -164,12 +197,12 @@ export function createStockService({ crashReporter, crypto, deviceStatus, record
       };
     },
     subscribe: (listener) =>
-      subscribeToSelection(store, (state) => listNoticeTimestamps(state).join(), listener),
+      subscribeToSelection(balances.store, (state) => listNoticeTimestamps(state).join(), listener),
   };
 
   return {
     store,
-    load,
+    load: balances.load,
     start,
     refreshStocks,
     waitUntilIdle: () => mutex.runExclusive(() => {}),

@@ -32,6 +32,8 @@ export function createSubmissionIndex({
   const store = createStore(() => ({
     /** @type {Map<string, object>} The details by id. */
     submissions: new Map(),
+    /** Whether the stored index has been read, or has failed to. */
+    isRead: false,
     /** Whether the list of changes has ever been read to its end. */
     isComplete: false,
     /** The submissions whose latest change only a newer app can read. */
@@ -61,6 +63,7 @@ export function createSubmissionIndex({
     cursor = isIntact ? position.cursor : null;
     store.setState({
       submissions: new Map(submissions.map((submission) => [submission.id, submission])),
+      isRead: true,
       isComplete: position?.isComplete ?? false,
       unsupportedIds: new Set(position?.unsupportedIds),
     });
@@ -104,7 +107,7 @@ export function createSubmissionIndex({
       deletes: [...ids.map((id) => ({ collection: COLLECTION, id })), POSITION_ROW],
     });
     cursor = null;
-    store.setState(store.getInitialState());
+    store.setState({ ...store.getInitialState(), isRead: true });
   }
 
   async function fetchPages() {
@@ -176,9 +179,10 @@ export function createSubmissionIndex({
   /** Decrypting hundreds of rows must not delay the launch, so there is no `load`. */
   function start() {
     isStarted = true;
-    initialRead = mutex
-      .runExclusive(readStoredIndex)
-      .catch((error) => crashReporter.recordError('submission_index_read', error));
+    initialRead = mutex.runExclusive(readStoredIndex).catch((error) => {
+      crashReporter.recordError('submission_index_read', error);
+      store.setState({ isRead: true });
+    });
     refreshIfAvailable();
     return [
       stop,

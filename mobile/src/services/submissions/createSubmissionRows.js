@@ -16,6 +16,7 @@ function buildState({ index, localSubmissions, invoices, people, account, isReco
   });
   return {
     rows,
+    invoices,
     countedRows: rows.filter(({ isCounted }) => isCounted),
     rowsById: new Map(rows.map((row) => [row.id, row])),
     isLoaded: index.isComplete && isRecordRead,

@@ -38,7 +38,7 @@ export function createSyncScheduler({
   record,
   serverAccess,
   session,
-  syncState: { store, getPendingCommand },
+  syncState: { store, getPendingCommand, loadProgress },
 }) {
   const blobMutex = new Mutex();
   const fileMutex = new Mutex();
@@ -157,8 +157,15 @@ export function createSyncScheduler({
     }
   }
 
+  /** Home's doses go first. After a failure, the next sync merges every partition again. */
+  async function loadProgressAfterSchedule() {
+    await Promise.allSettled([record.waitUntilScheduleLoaded()]);
+    await loadProgress().catch((error) => crashReporter.recordError('sync_progress_read', error));
+  }
+
   function start() {
     isStarted = true;
+    blobMutex.runExclusive(loadProgressAfterSchedule);
     syncIfAvailable();
     return [
       serverAccess.store.subscribe(syncIfAvailable),

@@ -98,11 +98,18 @@ export function createSyncState({ storage }) {
     // A phone whose keystore lost the key is offered a restore, like a new one.
     if (state.isEnabled && !secret) return;
     publishKey(secret);
+    publishChanges(state, []);
+  }
+
+  /** Follows `load`. These rows grow with the months and the files, so the launch does not wait. */
+  async function loadProgress() {
+    if (!store.getState().wasEverEnabled) return;
     // Without log keys, as after a damaged row, `entries` has to be downloaded again.
-    const needsDownload = ({ name }) => name === ENTRIES_PARTITION && state.logKeys.length === 0;
+    const needsDownload = ({ name }) =>
+      name === ENTRIES_PARTITION && persistedState.logKeys.length === 0;
     const partitionList = await storage.readRows(PARTITION_COLLECTION);
     publishChanges(
-      state,
+      persistedState,
       partitionList.map((partition) =>
         needsDownload(partition) ? { ...partition, revision: null } : partition,
       ),
@@ -166,6 +173,7 @@ export function createSyncState({ storage }) {
   return {
     store,
     load,
+    loadProgress,
     getPartition,
     saveChanges,
     resetState,
