@@ -6,7 +6,7 @@ import { pickDateOrTime, pressButton, pressButtonContaining } from '../support/c
 import { expect, test } from '../support/fixtures.mjs';
 import { setNotificationPermission } from '../support/notifications.mjs';
 import {
-  addDamagedRow,
+  failReads,
   SAMPLE_TIME,
   signInWithSampleRecord,
   suspendReads,
@@ -113,7 +113,7 @@ test('a dose after its time was replaced', async ({ page, createPolicyholder }) 
 
 for (const [state, impairCollection] of Object.entries({
   loading: suspendReads,
-  error: addDamagedRow,
+  error: failReads,
 })) {
   test(`the ${state} state of the record`, async ({ page, createPolicyholder }) => {
     await signIn(page, await createPolicyholder());

@@ -21,6 +21,7 @@ export async function signInWithSampleRecord(page, policyholder, options = {}) {
   }, options);
   await signIn(page, policyholder);
   await expect(page.getByText(translate('record.counts.person', { count: 4 }))).toBeVisible();
+  await page.evaluate(() => globalThis.TILIA_SAMPLE_RECORD_PROMISE);
 }
 
 export async function openPerson(page, name) {
