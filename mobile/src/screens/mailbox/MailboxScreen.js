@@ -83,8 +83,8 @@ export function MailboxScreen({ navigation }) {
   const summaryQuery = useStatementSummary();
   const mailbox = mailboxQuery.data;
   const years = summaryQuery.data?.years;
-  // A year can have only statements that went by post.
-  const defaultTotals = years?.find(({ mailboxCount }) => mailboxCount > 0);
+  // A year can have only statements that went by post. Release 1.0.0 stored no mailboxCount.
+  const defaultTotals = years?.find(({ mailboxCount }) => mailboxCount !== 0);
   const yearTotals = years?.find(({ year }) => year === selectedYear) ?? defaultTotals;
   const listQuery = useStatements(yearTotals?.year);
 
