@@ -70,6 +70,12 @@ it('lists an invoice without a payment date last and says so', () => {
   expect(lines.map(({ Remark }) => Remark)).toEqual(['', 'No payment date']);
 });
 
+it('says that an invoice without a tariff has no statement yet', () => {
+  const [line] = listLines([PAID_INVOICE], { tariff: null });
+
+  expect(line).toMatchObject({ 'Not reimbursed': '1234,56', Remark: 'No statement yet' });
+});
+
 it("includes a statement's items that belong to no submission", () => {
   const unlinkedItems = [
     { statementId: 'a', issuedAt: '2027-01-11', invoicedCents: 9000, reimbursedCents: 1800 },

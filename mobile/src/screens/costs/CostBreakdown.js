@@ -20,6 +20,7 @@ import { joinLabels } from '../../utils/joinLabels';
 export function useShareLines() {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { hasTariff } = useRateTable();
   const describeAmount = (key, cents) =>
     cents > 0 && t(`costs.overview.${key}`, { amount: formatMoney(cents) });
   return (figures) =>
@@ -27,6 +28,7 @@ export function useShareLines() {
       describeAmount('amountReceived', getReceivedCents(figures)),
       describeAmount('amountPending', getPendingCents(figures)),
       describeAmount('amountOwn', figures.ownCents),
+      hasTariff && describeAmount('amountUnclear', figures.unassignedCents),
     ]
       .filter(Boolean)
       .join('\n');

@@ -38,6 +38,15 @@ it('keeps received and expected amounts apart', async () => {
   expect(await screen.findByText('€36.84 received\n€147.36 expected')).toBeVisible();
 });
 
+it('names the unclear part of a month', async () => {
+  const family = await launchInsuredFamily();
+  await family.addSent(null, { reimbursement: reimburse([10_000, 3000]) });
+
+  await renderCosts(family);
+
+  expect(await screen.findByText('€30.00 received\n€70.00 unclear')).toBeVisible();
+});
+
 it('switches the year', async () => {
   const family = await launchInsuredFamily();
   await family.addSent(DOCTOR);

@@ -238,6 +238,8 @@ export function SharesCard({ row }) {
   const figures = toFigures(shares);
   const isInformative = figures || reimbursement || postalStatementOn;
   if (!isInformative && (!hasTariff || shares.insurer.state === 'rejected')) return null;
+  // Without rates, "Not reimbursed" would read as a refusal while the insurer's answer is open.
+  const hasRemainder = hasTariff || (figures && (shares.rates || isDecided(shares.insurer)));
 
   return (
     <Section title={t('costs.shares.title')}>
@@ -254,7 +256,7 @@ export function SharesCard({ row }) {
             <BeihilfeRow row={row} />
           </>
         )}
-        {(figures || hasTariff) && (
+        {hasRemainder && (
           <>
             <Divider />
             <RemainderRow row={row} />

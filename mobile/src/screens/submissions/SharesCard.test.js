@@ -52,6 +52,13 @@ it('takes the total of a statement by post that follows one in the mailbox', asy
   expect(getCurrentRoute().name).toBe('InsurerPayment');
 });
 
+it('calls nothing unreimbursed before the statement, without a tariff', async () => {
+  await renderDetail({ amountCents: 9000 }, {}, { account: {} });
+
+  expect(await screen.findByText('No statement yet')).toBeVisible();
+  expect(screen.queryByText('Not reimbursed')).toBeNull();
+});
+
 it('lets the user ask about a refusal without a reason or tariff', async () => {
   const submission = { reimbursement: reimburse([9000, 0]) };
   const { user, getCurrentRoute } = await renderDetail(null, submission, { account: {} });
