@@ -158,7 +158,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     storage,
   });
   const reminders = createReminderService({ deviceName, record });
-  const careLog = createCareLogService({ crypto, record });
+  const careLog = createCareLogService({ record });
   const careLogSharing = createCareLogSharing({ localization, recordSharing, sync });
   const stock = createStockService({ crashReporter, crypto, deviceStatus, record, storage });
 

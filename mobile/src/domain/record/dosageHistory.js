@@ -31,7 +31,7 @@ function resolveChanges({ dosage, history }) {
 }
 
 /** @returns {DosageChange[]} Oldest first. Empty for a dosage of release 1.0.0 without a reminder. */
-export function listDosageChanges(value) {
+function listDosageChanges(value) {
   if (!changesByValue.has(value)) changesByValue.set(value, resolveChanges(value));
   return changesByValue.get(value);
 }
