@@ -67,6 +67,7 @@ test('the schedule editor with each frequency', async ({ page }) => {
   await fillField(page, 'medicines.editor.amount', '5 ml');
   await fillField(page, 'medicines.editor.minInterval', '6');
   await fillField(page, 'medicines.editor.maxCount', '3');
+  await page.locator(':focus').evaluate((input) => input.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'medicines-editor-as-needed');
 });
 

@@ -1,5 +1,5 @@
 import { FAMILY_COVERAGE } from '../../dev/seed/contracts.mjs';
-import { expectText, pressRow, restartApp, signIn } from '../support/app.mjs';
+import { expectText, fillField, pressRow, restartApp, signIn } from '../support/app.mjs';
 import { pressButton } from '../support/controls.mjs';
 import { delayRequests } from '../support/delayRequests.mjs';
 import { expect, test } from '../support/fixtures.mjs';
@@ -111,11 +111,10 @@ test('visit now', async ({ page, context, partner, createPolicyholder, captureSc
   await captureScreen(page, 'visits-summary-video');
   await pressButton(page, 'visits.prescription.deliver');
   await captureScreen(page, 'visits-delivery-default');
-  const postcodeInput = page.getByLabel(translate('visits.delivery.postcode'));
-  await postcodeInput.fill('1097');
+  await fillField(page, 'visits.delivery.postcode', '1097');
   await pressButton(page, 'visits.delivery.submit');
   await captureScreen(page, 'visits-delivery-invalid');
-  await postcodeInput.fill('01099');
+  await fillField(page, 'visits.delivery.postcode', '01099');
   await pressButton(page, 'visits.delivery.submit');
   await expectText(page, 'visits.redemption.delivery.title');
   await captureScreen(page, 'visits-prescription-delivery');
