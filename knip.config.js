@@ -6,7 +6,7 @@ module.exports = {
   ignoreBinaries: ['poetry'],
   workspaces: {
     '.': {
-      entry: ['e2e/**/*.spec.mjs', 'load-test/*/run.mjs'],
+      entry: ['e2e/**/*.spec.mjs', 'load-test/*/run.mjs', 'load-test/app/{prepare,benchmark}.mjs'],
       project: ['e2e/**', 'load-test/**'],
       // Pins the version that npm installs for the libraries' peer dependencies.
       ignoreDependencies: ['react-dom'],
