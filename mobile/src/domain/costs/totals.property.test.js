@@ -12,6 +12,7 @@ import {
   sumFigures,
 } from './costs';
 import { SHARES_TODAY } from '../../../test/factories/shares';
+import { buildSubmission } from '../../../test/factories/submissions';
 import { translateToEnglish } from '../../../test/translateToEnglish';
 import { sumBy } from '../../utils/sumBy';
 import { getPendingCents, getReceivedCents, toFigures } from '../invoices/figures';
@@ -122,7 +123,7 @@ function buildSources(sample, index) {
     cents,
     totalCents: insurerCents,
   });
-  const submission = { id, type: 'invoice', status, createdAt, reimbursement };
+  const submission = buildSubmission({ id, status, createdAt, reimbursement });
   return { entry: { id, value, versions: [{ createdAt }], disputes: [] }, submission };
 }
 

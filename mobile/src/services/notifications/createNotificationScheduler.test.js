@@ -7,6 +7,7 @@ import {
   editDosage,
   listTodaysAgenda,
 } from '../../../test/factories/reminders';
+import { buildSubmission } from '../../../test/factories/submissions';
 import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
 import {
   launchServices,
@@ -254,7 +255,7 @@ describe('content', () => {
 
 describe('other notifications', () => {
   const setSubmissionStatus = (status) =>
-    services.uploadQueue.store.setState({ submissions: [{ id: 'submission-1', status }] });
+    services.uploadQueue.store.setState({ submissions: [buildSubmission({ status })] });
 
   beforeEach(() => services.adapters.network.emit(false));
 
