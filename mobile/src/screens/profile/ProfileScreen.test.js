@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ProfileScreen } from './ProfileScreen';
 import { confirmErasure, pressButton } from '../../../test/accessActions';
+import { buildSubmission } from '../../../test/factories/submissions';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 
@@ -31,7 +32,7 @@ it.each(['Sign out', 'Delete local data'])(
     const { adapters, uploadQueue, user } = await renderProfile();
     await act(async () => {
       adapters.network.emit(false);
-      uploadQueue.store.setState({ submissions: [{ id: 'unsent', status: 'queued' }] });
+      uploadQueue.store.setState({ submissions: [buildSubmission({ status: 'queued' })] });
     });
 
     await pressButton(user, rowName);
@@ -44,7 +45,7 @@ it('does not count a submission that the server has accepted as unsent', async (
   const { adapters, uploadQueue, user } = await renderProfile();
   await act(async () => {
     adapters.network.emit(false);
-    uploadQueue.store.setState({ submissions: [{ id: 'accepted', status: 'sent' }] });
+    uploadQueue.store.setState({ submissions: [buildSubmission({ status: 'sent' })] });
   });
 
   await pressButton(user, 'Sign out');

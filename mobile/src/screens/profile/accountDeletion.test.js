@@ -50,7 +50,7 @@ it('warns of an unsent submission', async () => {
   await renderScreen(DeleteAccountScreen, { services });
 
   await act(async () =>
-    services.uploadQueue.store.setState({ submissions: [{ id: '1', status: 'rejected' }] }),
+    services.uploadQueue.store.setState({ submissions: [buildSubmission({ status: 'rejected' })] }),
   );
 
   expect(screen.getByText(/1 submission hasn’t been sent yet/)).toBeOnTheScreen();
