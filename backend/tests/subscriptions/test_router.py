@@ -45,8 +45,15 @@ async def test_posted_statement_publishes_an_event(api, policyholder, stream):
     assert await receive_event(stream) == {"type": "statementPosted", "id": statement["id"]}
 
 
+async def test_new_submission_publishes_an_event(policyholder, stream):
+    submission = await create_submission(policyholder)
+
+    assert await receive_event(stream) == {"type": "submissionSaved", "id": submission["id"]}
+
+
 async def test_decided_submission_publishes_an_event(api, policyholder, stream):
     submission = await create_submission(policyholder)
+    await receive_event(stream)
 
     await decide_submission(api, submission, RECEIVED_DECISION)
 
