@@ -31,7 +31,7 @@ function readPdf(userPath) {
 async function linkItem(backoffice, { reference, ...item }) {
   if (!reference) return item;
   const submissionId = await findSubmissionId(backoffice, reference);
-  return { ...item, submissionId, description: `Einreichung ${reference}` };
+  return { ...item, submissionId, description: `Beleg ${reference}` };
 }
 
 export function addStatementCommand(program, backoffice) {
