@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Center, Row } from './layout';
+import { Center, WeekFrame } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFormatters } from '../hooks/useFormatters';
@@ -12,7 +12,7 @@ const MAX_FONT_SCALE = 1.3;
 export function DayStrip({ label, dates, value, onChange, isDateDisabled }) {
   const { formatPattern, formatShortDate } = useFormatters();
   return (
-    <Row role="radiogroup" aria-label={label} gap={2}>
+    <WeekFrame role="radiogroup" aria-label={label} flexDirection="row">
       {dates.map((date) => {
         const isSelected = date === value;
         return (
@@ -27,6 +27,7 @@ export function DayStrip({ label, dates, value, onChange, isDateDisabled }) {
           >
             <Center
               gap={2}
+              marginHorizontal={1}
               paddingVertical={9}
               borderRadius="$button"
               backgroundColor={isSelected ? '$text' : 'transparent'}
@@ -49,7 +50,7 @@ export function DayStrip({ label, dates, value, onChange, isDateDisabled }) {
           </Touchable>
         );
       })}
-    </Row>
+    </WeekFrame>
   );
 }
 

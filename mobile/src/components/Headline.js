@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { FittedText } from './FittedText';
 import { Column } from './layout';
 import { IsHyphenatedContext, Text } from './Text';
 import { useScreenTitle } from '../hooks/useScreenTitle';
@@ -9,6 +10,7 @@ import { useScreenTitle } from '../hooks/useScreenTitle';
 const MAX_FONT_SCALE = 1.4;
 // The letters that fit on a line of the narrowest phone at fontScale=1.
 const LINE_LETTER_COUNT = 15;
+const MARGINS_WIDTH = 40;
 
 /** A headline is hyphenated only if one of its words needs more than a line. */
 function useNeedsHyphenation(text) {
@@ -17,7 +19,10 @@ function useNeedsHyphenation(text) {
   return isHyphenated && text.split(' ').some(({ length }) => length * scale > LINE_LETTER_COUNT);
 }
 
-/** A screen's heading: `title` in the serif face, followed by `accent` in italics. */
+/**
+ * A screen's heading: `title` in the serif face, followed by `accent` in italics. `inset` is the
+ * width that a picture beside it takes.
+ */
 export function Headline({
   overline,
   title,
@@ -25,6 +30,7 @@ export function Headline({
   subtitle,
   variant = 'title',
   isCentered = false,
+  inset = 0,
 }) {
   const textAlign = isCentered ? 'center' : 'left';
   const separator = variant === 'display' ? '\n' : ' ';
@@ -39,25 +45,21 @@ export function Headline({
         </Text>
       ) : null}
       <IsHyphenatedContext value={needsHyphenation}>
-        <Text
+        <FittedText
           role="heading"
+          inset={MARGINS_WIDTH + inset}
           variant={variant}
           textAlign={textAlign}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
           {accent ? (
-            <Text
-              variant={variant}
-              fontFamily="$serifItalic"
-              color="$brand"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
+            <Text variant={variant} fontFamily="$serifItalic" color="$brand">
               {separator}
               {accent}
             </Text>
           ) : null}
-        </Text>
+        </FittedText>
       </IsHyphenatedContext>
       {subtitle ? (
         <Text color="$textMuted" textAlign={textAlign} marginTop={2}>

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './layout';
@@ -7,6 +8,12 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+
+// The widths beside a row's text, each with its gap.
+const MARGINS_WIDTH = 70;
+const LEADING_WIDTH = 52;
+const CHEVRON_WIDTH = 30;
+const TRAILING_WIDTH = 62;
 
 /**
  * A row of a card. It starts with `icon` in a tile or with any `leading` element; large text omits
@@ -36,18 +43,27 @@ export function ListRow({
   const maxLineCount = isCompact ? 3 : 2;
   const numberOfLines = isClamped ? maxLineCount : undefined;
   const hasChevron = onPress && trailing === undefined;
+  const inset =
+    MARGINS_WIDTH +
+    (!hasLargeText && (icon || leading) ? LEADING_WIDTH : 0) +
+    (trailing === undefined ? CHEVRON_WIDTH : TRAILING_WIDTH);
   const content = (
     <Row gap="$md" minHeight={62} paddingVertical={10}>
       {!hasLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <Column flex={1}>
         {hasLargeText && leading ? <Row marginBottom="$xs">{leading}</Row> : null}
-        <Text variant="bodyStrong" numberOfLines={numberOfLines} {...titleProps}>
+        <FittedText
+          variant="bodyStrong"
+          inset={inset}
+          numberOfLines={numberOfLines}
+          {...titleProps}
+        >
           {title}
-        </Text>
+        </FittedText>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={numberOfLines}>
+          <FittedText variant="caption" inset={inset} numberOfLines={numberOfLines}>
             {subtitle}
-          </Text>
+          </FittedText>
         ) : null}
         {note ? (
           <Text variant="caption" color="$text">

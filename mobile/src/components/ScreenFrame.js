@@ -7,8 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Center, Column, Divider, Overlay } from './layout';
 import { IsBehindSheetContext } from './SheetHost';
 import { useSecondTapBlock } from './TapGuard';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 import { ToastOutlet, useHasToast } from './ToastHost';
+import { useLargeTextScale } from '../hooks/useHasLargeText';
 import { ScrolledTitleContext, SetScreenTitleContext } from '../hooks/useScreenTitle';
 
 /** Replaces the header on a scrolled screen that has none. Screen readers have the headline. */
@@ -36,6 +37,8 @@ export function ScreenFrame({ header, footer, isScrolled = false, onFooterLayout
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const hasToast = useHasToast();
+  // The toast and the footer do not scroll, so large text in them would leave no room for content.
+  const maxFooterFontScale = Math.max(1, useLargeTextScale());
   const [title, setTitle] = useState(null);
   const scrolledTitle = isScrolled ? title : null;
   useSecondTapBlock();
@@ -62,12 +65,14 @@ export function ScreenFrame({ header, footer, isScrolled = false, onFooterLayout
         onLayout={onFooterLayout}
       >
         <Column backgroundColor="$background">
-          {hasToast && <ScreenToast />}
-          {footer ? (
-            <Column gap="$sm" paddingHorizontal="$screen" paddingTop={10} paddingBottom="$md">
-              {footer}
-            </Column>
-          ) : null}
+          <MaxFontScaleContext value={maxFooterFontScale}>
+            {hasToast && <ScreenToast />}
+            {footer ? (
+              <Column gap="$sm" paddingHorizontal="$screen" paddingTop={10} paddingBottom="$md">
+                {footer}
+              </Column>
+            ) : null}
+          </MaxFontScaleContext>
         </Column>
       </KeyboardStickyView>
     </Column>

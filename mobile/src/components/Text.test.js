@@ -33,3 +33,15 @@ it('inserts no soft hyphen into text that can be copied', () => {
 
   expect(screen.getByText('Gesundheitsakte')).toBeOnTheScreen();
 });
+
+it('keeps a number on the line of its unit', () => {
+  renderHyphenated(<Text>Prednisolon 20 mg</Text>);
+
+  expect(screen.getByText('Prednisolon 20 mg').props.children).toBe('Prednisolon 20\u00A0mg');
+});
+
+it('inserts no no-break space into text that can be copied', () => {
+  renderHyphenated(<Text userSelect="text">20 mg</Text>);
+
+  expect(screen.getByText('20 mg').props.children).toBe('20 mg');
+});

@@ -7,3 +7,8 @@ export function useHasLargeText() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_TWO_COLUMN_WIDTH;
 }
+
+/** Returns the font scale from which text counts as large on this phone. */
+export function useLargeTextScale() {
+  return useWindowDimensions().width / MIN_TWO_COLUMN_WIDTH;
+}

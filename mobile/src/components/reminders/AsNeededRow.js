@@ -7,7 +7,6 @@ import { useCareLabels, useDoseStatus } from '../../hooks/reminders/useCareLog';
 import { useToday } from '../../hooks/useToday';
 import { toCalendarDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
-import { joinNumberAndUnit } from '../../utils/joinNumberAndUnit';
 import { Center } from '../layout';
 import { ListRow } from '../ListRow';
 import { getMedicineAppearance } from '../record/medicineAppearance';
@@ -46,7 +45,7 @@ export function AsNeededRow({ asNeededMedicine, tone, onPress }) {
     <ListRow
       icon={appearance.icon}
       tone={tone ?? appearance.tone}
-      title={joinLabels(describeName(medicine, t), joinNumberAndUnit(joinAlternatives(amounts, t)))}
+      title={joinLabels(describeName(medicine, t), joinAlternatives(amounts, t))}
       subtitle={
         lastDose
           ? joinLabels(

@@ -20,7 +20,7 @@ import { useToday } from '../../hooks/useToday';
 import { capitalizeText } from '../../utils/capitalizeText';
 import { joinLabels } from '../../utils/joinLabels';
 import { getFirstMonthDate, getMonth, shiftMonth } from '../../utils/months';
-import { Card, CardList } from '../Card';
+import { CardList } from '../Card';
 import { IconButton } from '../IconButton';
 import { Center, Column, Row } from '../layout';
 import { ListRow } from '../ListRow';
@@ -168,21 +168,12 @@ function MonthCalendar({ medicineId }) {
           onPress={() => setMonth(shiftMonth(month, 1))}
         />
       </Row>
-      {log.error ? (
-        <PendingAgenda {...log} />
-      ) : (
-        <Card paddingHorizontal="$xs" paddingBottom="$sm">
-          {summary ? (
-            <MonthGrid month={month} renderDay={renderDay} />
-          ) : (
-            <Skeleton>
-              <MonthGrid
-                month={month}
-                renderDay={(date) => <DayMark date={date} status="none" />}
-              />
-            </Skeleton>
-          )}
-        </Card>
+      {log.error && <PendingAgenda {...log} />}
+      {!log.error && summary && <MonthGrid month={month} renderDay={renderDay} />}
+      {!log.error && !summary && (
+        <Skeleton>
+          <MonthGrid month={month} renderDay={(date) => <DayMark date={date} status="none" />} />
+        </Skeleton>
       )}
       {summary && <ExceptionsCaption days={summary.days} />}
     </Column>

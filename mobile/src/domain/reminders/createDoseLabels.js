@@ -1,6 +1,5 @@
 import { toCalendarDate } from '../../utils/dates';
 import { joinLabels } from '../../utils/joinLabels';
-import { joinNumberAndUnit } from '../../utils/joinNumberAndUnit';
 import {
   joinAlternatives,
   listMedicineValues,
@@ -80,7 +79,7 @@ export function createDoseLabels(context) {
   function getDoseTitle(dose) {
     const amount = formatDoseAmount(dose);
     if (!amount) return getDoseMedicineName(dose);
-    return joinLabels(getShortMedicineName(dose), joinNumberAndUnit(amount));
+    return joinLabels(getShortMedicineName(dose), amount);
   }
 
   /** "20:00" in the list of `listDate`, and "yesterday 20:00" in another day's. */

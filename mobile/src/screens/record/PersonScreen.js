@@ -87,7 +87,11 @@ function PersonHeading({ person }) {
     <Row gap="$lg" marginBottom="$xs">
       <PersonAvatar person={person} size={68} />
       <Column flex={1} gap={2}>
-        <Headline title={name} variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} />
+        <Headline
+          inset={84}
+          title={name}
+          variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        />
         <Text variant="caption">
           {joinLabels(
             describeAlternatives(person, ({ relation }) => t(`record.relations.${relation}`), t),

@@ -17,8 +17,6 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** The line for what the status does not say, such as a rejection's reason or a due payment. */
 function Remarks({ row }) {
   const { t } = useTranslation();
@@ -54,8 +52,7 @@ function RowContent({ row, isSelected }) {
   const subtitle = joinLabels(
     personName,
     provider && t(`submissions.inlineTypes.${row.type}`),
-    row.pageCount > 0 &&
-      t('media.pageCount', { count: row.pageCount }).replace(' ', NO_BREAK_SPACE),
+    row.pageCount > 0 && t('media.pageCount', { count: row.pageCount }),
     row.foreign && t('submissions.foreign.label'),
   );
   const amountAndStatus = (

@@ -42,7 +42,7 @@ function MedicineHeading({ medicine }) {
     <Row gap="$lg" marginBottom="$xs">
       <IconTile {...getMedicineAppearance(medicine.value)} size={isCompact ? 48 : 60} />
       <Column flex={1} gap={2}>
-        <Headline title={name} variant={isLong ? 'heading' : 'title'} />
+        <Headline inset={isCompact ? 64 : 76} title={name} variant={isLong ? 'heading' : 'title'} />
         {details ? <Text variant="caption">{details}</Text> : null}
       </Column>
     </Row>

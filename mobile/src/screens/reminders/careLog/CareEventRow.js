@@ -9,7 +9,6 @@ import { useCareLabels } from '../../../hooks/reminders/useCareLog';
 import { useUploadStatus } from '../../../hooks/reminders/useDoseSync';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinLabels } from '../../../utils/joinLabels';
-import { joinNumberAndUnit } from '../../../utils/joinNumberAndUnit';
 
 const EDITOR_ROUTE_NAMES = { intake: 'IntakeEditor', temperature: 'TemperatureEditor' };
 
@@ -28,7 +27,7 @@ export function CareEventRow({ event }) {
         </Text>
       }
       trailing={null}
-      title={joinNumberAndUnit(labels.describeEvent(event))}
+      title={labels.describeEvent(event)}
       subtitle={
         <>
           {joinLabels(
