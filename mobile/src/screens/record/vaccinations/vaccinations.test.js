@@ -50,7 +50,7 @@ describe('the list', () => {
 
     expect(
       screen.getAllByText(/covid|overdue|last on/i).map(({ props }) => props.children),
-    ).toEqual(['Covid 19', 'Last on 5 June 2021']);
+    ).toEqual(['Covid 19', 'Last on 5\u00A0June 2021']);
   });
 
   it('shows both of two disputed dates', async () => {
