@@ -47,12 +47,14 @@ function SyncKeyCard({ syncKey, onCopy }) {
           isBusy={printMutation.isPending}
           onPress={() => printMutation.mutate()}
         />
-        <Button
-          variant="heroMuted"
-          icon={isCompact ? undefined : Copy}
-          label={t('sync.key.copy')}
-          onPress={onCopy}
-        />
+        {onCopy && (
+          <Button
+            variant="heroMuted"
+            icon={isCompact ? undefined : Copy}
+            label={t('sync.key.copy')}
+            onPress={onCopy}
+          />
+        )}
       </Row>
     </HeroCard>
   );

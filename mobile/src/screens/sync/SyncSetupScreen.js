@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { KeyConfirmationStep } from './KeyConfirmationStep';
@@ -12,21 +12,26 @@ import { showToast } from '../../hooks/toasts';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
 
-/** Returns a function that copies `syncKey`. Unmounting after a copy clears the clipboard. */
+/** `clearKey` empties the clipboard if `copyKey` has filled it. Unmounting calls it too. */
 function useKeyClipboard(syncKey) {
   const { t } = useTranslation();
-  const [wasCopied, setWasCopied] = useState(false);
+  const isCopiedRef = useRef(false);
   const { mutate } = useMutationWithErrorToast(() => setStringAsync(formatSyncKey(syncKey)), {
     onSuccess() {
-      setWasCopied(true);
+      isCopiedRef.current = true;
       showToast({ title: t('sync.key.copied'), message: t('sync.key.copiedHint') });
     },
   });
 
   // The clipboard is not compared with the key first, because reading it opens a prompt on iOS.
-  useEffect(() => (wasCopied ? () => setStringAsync('') : undefined), [wasCopied]);
+  const clearKey = useCallback(async () => {
+    if (!isCopiedRef.current) return;
+    await setStringAsync('');
+    isCopiedRef.current = false;
+  }, []);
+  useEffect(() => () => void clearKey(), [clearKey]);
 
-  return () => mutate();
+  return { copyKey: () => mutate(), clearKey };
 }
 
 /**
@@ -39,10 +44,11 @@ export function SyncSetupScreen({ route }) {
   const openOverview = useOpenSyncOverview();
   const [isConfirming, setIsConfirming] = useState(false);
   const { data: syncKey, mutate: generateKey } = useMutationWithErrorToast(sync.generateSyncKey);
-  const copyKey = useKeyClipboard(syncKey);
+  const { copyKey, clearKey } = useKeyClipboard(syncKey);
   const { command } = route.params;
   const setupMutation = useMutation({
-    mutationFn: () => sync[command](syncKey),
+    // A kill can leave the key in the clipboard only while that key opens nothing.
+    mutationFn: () => clearKey().then(() => sync[command](syncKey)),
     // The sync screen shows any other status.
     onSuccess(status) {
       if (status === 'succeeded')
@@ -60,6 +66,10 @@ export function SyncSetupScreen({ route }) {
   return isConfirming ? (
     <KeyConfirmationStep syncKey={syncKey} setupMutation={setupMutation} onBack={showKeyStep} />
   ) : (
-    <KeyDisplayStep syncKey={syncKey} onCopy={copyKey} onContinue={() => setIsConfirming(true)} />
+    <KeyDisplayStep
+      syncKey={syncKey}
+      onCopy={setupMutation.isPending ? undefined : copyKey}
+      onContinue={() => setIsConfirming(true)}
+    />
   );
 }

@@ -67,14 +67,36 @@ it('keeps the copied key in the clipboard during the confirmation', async () => 
   expect(setStringAsync).not.toHaveBeenLastCalledWith('');
 });
 
-it('clears the copied key from the clipboard after the setup', async () => {
+it('clears the copied key from the clipboard on leaving the setup', async () => {
   await renderKeyStep();
   await pressButton('Copy');
 
-  await confirmCharacters(SYNC_KEY);
+  screen.unmount();
 
-  await waitForOverview();
   expect(setStringAsync).toHaveBeenLastCalledWith('');
+});
+
+describe('while the confirmed key is being put to use', () => {
+  beforeEach(async () => {
+    const enableCall = new Promise((resolve) => {
+      device.sync.enable = () => new Promise(() => resolve());
+    });
+    await renderKeyStep();
+    await pressButton('Copy');
+    await confirmCharacters(SYNC_KEY);
+    await enableCall;
+  });
+
+  it('has already cleared the clipboard', () => {
+    expect(setStringAsync).toHaveBeenLastCalledWith('');
+  });
+
+  it('offers no further copy', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByText('7KQ4')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Copy' })).toBeNull();
+  });
 });
 
 it('uploads nothing when the retyped characters are wrong', async () => {
