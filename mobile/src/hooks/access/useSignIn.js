@@ -11,7 +11,7 @@ import { useServices } from '../useServices';
  */
 export function useSignIn(requestSession, { onDeclined } = {}) {
   const { t } = useTranslation();
-  const { auth, lifecycle, lock } = useServices();
+  const { auth, lifecycle, lock, session } = useServices();
   const requestConfirmation = useConfirmation();
 
   async function completeSignIn(pendingSignIn) {
@@ -30,7 +30,10 @@ export function useSignIn(requestSession, { onDeclined } = {}) {
       confirmLabel: t('auth.otherAccount.confirm'),
       requiresAcknowledgement: true,
     });
-    if (isConfirmed) return lifecycle.eraseLocalData({ pendingSignIn });
+    if (isConfirmed) {
+      await session.revokeSession();
+      return lifecycle.eraseLocalData({ pendingSignIn });
+    }
     await auth.cancelSignIn(pendingSignIn);
     onDeclined?.(pendingSignIn.account);
   }

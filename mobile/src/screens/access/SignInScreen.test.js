@@ -53,6 +53,16 @@ describe('another account', () => {
     );
   });
 
+  it('revokes the session of the account whose data it erases', async () => {
+    const { adapters, lifecycle, user } = await renderSignIn(OTHER_ACCOUNT);
+    await submitCredentials(user);
+
+    await confirmErasure(user, 'Delete and sign in');
+
+    await waitFor(() => expect(lifecycle.store.getState().status).toBe('erased'));
+    expect(adapters.server.history.delete).toMatchObject([{ url: '/session' }]);
+  });
+
   it('revokes its session when the user cancels', async () => {
     const { adapters, user } = await renderSignIn(OTHER_ACCOUNT);
     await submitCredentials(user);
