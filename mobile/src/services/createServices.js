@@ -4,6 +4,7 @@ import { createBiometricUnlock } from './access/createBiometricUnlock';
 import { createIdleLock } from './access/createIdleLock';
 import { createLockService } from './access/createLockService';
 import { createSessionService } from './access/createSessionService';
+import { createAccountDeletion } from './account/createAccountDeletion';
 import { createBeihilfeService } from './costs/createBeihilfeService';
 import { createCostSharing } from './costs/createCostSharing';
 import { createDeviceStatus } from './createDeviceStatus';
@@ -344,8 +345,25 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     ],
     eraseFunctions: [preferences.erase, notificationScheduler.erase],
   });
+  const accountDeletion = createAccountDeletion({
+    api,
+    auth,
+    flags,
+    invoices,
+    lifecycle,
+    queryClient,
+    record,
+    scheduledVisits,
+    session,
+    storage,
+    submissionIndex,
+    sync,
+    uploadQueue,
+    visitDraft,
+  });
 
   return {
+    accountDeletion,
     accountRefresh,
     adapters,
     api,

@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import {
-  ERASURE_FLAG_NAME,
-  createAccountDeletion,
-} from '../../services/account/createAccountDeletion';
+import { ERASURE_FLAG_NAME } from '../../services/account/createAccountDeletion';
 import { useFlag } from '../useFlag';
 import { useIsOnline } from '../useIsOnline';
 import { useLock } from '../useLock';
@@ -27,18 +24,18 @@ function useOpenOutcome() {
 }
 
 export function useAccountDeletion() {
-  const services = useServices();
+  const { accountDeletion } = useServices();
   return useMutation({
     mutationKey: DELETION_KEY,
     scope: SCOPE,
-    mutationFn: createAccountDeletion(services).deleteAccount,
+    mutationFn: accountDeletion.deleteAccount,
     onSuccess: useOpenOutcome(),
   });
 }
 
 /** Asks whether the account is deleted once its session is refused or an erasure is undecided. */
 export function useAccountDeletionCheck() {
-  const services = useServices();
+  const { accountDeletion } = useServices();
   const queryClient = useQueryClient();
   const openOutcome = useOpenOutcome();
   const { account, status } = useSession();
@@ -49,7 +46,7 @@ export function useAccountDeletionCheck() {
   const { mutate } = useMutation({
     mutationKey: CHECK_KEY,
     scope: SCOPE,
-    mutationFn: createAccountDeletion(services).checkDeletion,
+    mutationFn: accountDeletion.checkDeletion,
     onSuccess: (isDeleted) => isDeleted && openOutcome(),
   });
 

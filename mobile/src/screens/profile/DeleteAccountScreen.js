@@ -19,25 +19,19 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { TranslatedHeadline } from '../../components/TranslatedHeadline';
-import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { useServices } from '../../hooks/useServices';
 
 const DELETED_ICONS = { access: KeyRound, mailbox: Mail, cloudCopy: Cloud, visits: Video };
 const RETAINED_ICONS = { contract: ShieldCheck, documents: FileText };
 const RECORD_OPTIONS = ['keep', 'erase'];
 
-function LossWarning() {
+function UnsentSubmissionsNotice() {
   const { t } = useTranslation();
-  const { pendingDownloadCount } = useSyncSummary();
   const { submissions } = useStore(useServices().uploadQueue.store);
   const unsentCount = submissions.filter(({ status }) => status !== 'sent').length;
-  const warnings = [
-    unsentCount > 0 && t('profile.deleteData.unsent', { count: unsentCount }),
-    pendingDownloadCount > 0 &&
-      t('profile.deleteAccount.cloudOnlyFiles', { count: pendingDownloadCount }),
-  ].filter(Boolean);
-  if (warnings.length === 0) return null;
-  return <Notice tone="warning" icon={CircleAlert} message={warnings.join(' ')} />;
+  if (unsentCount === 0) return null;
+  const message = t('profile.deleteData.unsent', { count: unsentCount });
+  return <Notice tone="warning" icon={CircleAlert} message={message} />;
 }
 
 function DataSection({ textKey, icons, tone }) {
@@ -78,7 +72,7 @@ export function DeleteAccountScreen({ navigation }) {
           onPress={() => navigation.navigate('DataExport')}
         />
       </CardList>
-      <LossWarning />
+      <UnsentSubmissionsNotice />
       <DataSection textKey="profile.deleteAccount.deleted" icons={DELETED_ICONS} tone="danger" />
       <DataSection textKey="profile.deleteAccount.retained" icons={RETAINED_ICONS} tone="neutral" />
       <Section variant="overline" title={t('profile.deleteAccount.record.title')}>

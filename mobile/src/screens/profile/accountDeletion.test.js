@@ -13,6 +13,15 @@ import {
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
+import {
+  addDocument,
+  addDoseMark,
+  launchSyncedDevice,
+  readDocument,
+  syncDevices,
+} from '../../../test/syncDevices';
+
+jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
 
 const DELETION_URL = '/account/deletion';
 const STATUS_URL = '/account/deletion/status';
@@ -119,6 +128,51 @@ describe('with the record kept', () => {
   });
 });
 
+describe('with the record kept and more of it in the cloud copy', () => {
+  let otherDevice;
+  let document;
+
+  beforeEach(async () => {
+    otherDevice = await launchSyncedDevice();
+    services = await launchSyncedDevice(otherDevice.syncServer);
+    server = services.adapters.server;
+    server.onPost(DELETION_URL).reply(() => {
+      Object.assign(services.syncServer, { blob: null, months: new Map(), attachments: new Map() });
+      return [204];
+    });
+    server.onPost(STATUS_URL).reply(200, { isDeleted: false });
+    document = await addDocument(otherDevice, 'Findings');
+    await addDoseMark(otherDevice, '2020-03-04');
+    await syncDevices(otherDevice);
+  });
+
+  const deleteAccount = () =>
+    services.accountDeletion.deleteAccount({ password: 'linden leaf 27' });
+
+  it('downloads the entries, the log and the files first', async () => {
+    await deleteAccount();
+
+    expect(await readDocument(services, getEntry(services, document))).toBe('Findings');
+    expect((await services.record.getSnapshot('log-2020-03')).versions).toHaveLength(1);
+  });
+
+  it('deletes nothing if the download fails', async () => {
+    services.connection.interceptOnce('GET /sync/attachments/', () => [503]);
+
+    await expect(deleteAccount()).rejects.toMatchObject({ status: 503 });
+
+    expect(services.syncServer.blob).not.toBeNull();
+  });
+
+  it('proceeds if this phone lacks the current key', async () => {
+    await otherDevice.sync.rotateKey('ZZZZM2XD9HTBW6RAF3ZNC810');
+
+    await deleteAccount();
+
+    expect(services.session.store.getState().account).toBeNull();
+  });
+});
+
 it('erases the phone on request', async () => {
   server.onPost(DELETION_URL).reply(204);
 
@@ -175,6 +229,15 @@ it('reports a deletion from another phone', async () => {
   await renderApp(services);
 
   expect(await findHeading('Your account is deleted')).toBeOnTheScreen();
+});
+
+it('forgets that a deleted account was locked', async () => {
+  server.onPost(STATUS_URL).reply(200, { isDeleted: true });
+  await services.session.saveDenial('account_locked');
+
+  await services.accountDeletion.checkDeletion();
+
+  expect(services.session.store.getState().denialCode).toBeNull();
 });
 
 it('keeps the account of a session that was only revoked', async () => {

@@ -137,8 +137,8 @@ export function createSessionService({ api, storage, deviceIntegrity }) {
     // The status changes first, so that an account refresh in progress stores nothing.
     store.setState({ status: 'signedOut' });
     await api.clearTokens();
-    await storage.commit({ deletes: ACCOUNT_ROWS });
-    store.setState({ account: null, wasAccountLost: false });
+    await storage.commit({ deletes: [...ACCOUNT_ROWS, DENIAL_ROW] });
+    store.setState({ account: null, denialCode: null, wasAccountLost: false });
   }
 
   async function revokeSession() {

@@ -78,6 +78,7 @@ export function createAccountDeletion({
   async function deleteAccount({ password, shouldEraseLocalData }) {
     await setErasureRequested(shouldEraseLocalData);
     try {
+      if (!shouldEraseLocalData) await sync.pullBeforeAccountDeletion();
       await api.request({ method: 'post', url: '/account/deletion', data: { password } });
     } catch (error) {
       // The response to this request, or to an earlier one, may have been lost.

@@ -83,15 +83,20 @@ export function createSyncCommands({
     throw new AppError(errorCode, `The restore failed with errorCode=${errorCode}`);
   }
 
-  async function pullBeforeDeletion(assertActive) {
+  /** Downloads all that this phone lacks. After an `isIgnoredError`, only the files follow. */
+  async function pullCloudCopy(assertActive, isIgnoredError) {
     await finishKeyChange();
     try {
       await blobSync.pullPartitions();
     } catch (error) {
-      // An earlier attempt may have deleted it and lost the response.
-      if (error.code !== 'sync_blob_missing') throw error;
+      if (!isIgnoredError(error)) throw error;
     }
     await fileSync.downloadMissingFiles(assertActive);
+  }
+
+  async function pullBeforeAccountDeletion() {
+    if (store.getState().isEnabled)
+      await runCommand((assertActive) => pullCloudCopy(assertActive, isPausingError));
   }
 
   async function disableSync({ shouldDeleteBlob, isBlobGone = false }, assertActive) {
@@ -99,7 +104,8 @@ export function createSyncCommands({
       record.store.getState().missingFileIds.size > 0 &&
       !isPausingError(store.getState().blobError);
     if (shouldDeleteBlob) {
-      await pullBeforeDeletion(assertActive);
+      // An earlier attempt may have deleted the blob and lost the response.
+      await pullCloudCopy(assertActive, ({ code }) => code === 'sync_blob_missing');
       await syncApi.deleteBlob();
     } else if (hasPendingDownloads && !isBlobGone) {
       await fileSync.downloadMissingFiles(assertActive);
@@ -126,6 +132,7 @@ export function createSyncCommands({
     dismissOutcome,
     allowBlobReplacement: () =>
       runCommand(() => syncState.saveChanges({ state: { canReplaceBlob: true } })),
+    pullBeforeAccountDeletion,
     disable: (options) => runCommand((assertActive) => disableSync(options, assertActive)),
   };
 }

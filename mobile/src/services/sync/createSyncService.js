@@ -88,6 +88,7 @@ export function createSyncService({
     cancelRestore: commands.cancelRestore,
     dismissOutcome: commands.dismissOutcome,
     allowBlobReplacement: commands.allowBlobReplacement,
+    pullBeforeAccountDeletion: commands.pullBeforeAccountDeletion,
     disable: commands.disable,
   };
 }
