@@ -47,6 +47,6 @@ test('check-ups', async ({ page, createPolicyholder }) => {
   await captureScreen(page, 'checkups-editor');
   await pressButton(page, 'common.save');
   await captureScreen(page, 'checkups-end-appointment');
-  await pressButton(page, 'checkups.endAppointment.confirm');
+  await pressButton(page, 'record.appointment.end');
   await captureScreen(page, 'checkups-done');
 });

@@ -24,7 +24,8 @@ import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 
-function MergePreview({ plan: { person, sharedMedicines, hasTwoPlans, oversizedEntries } }) {
+function MergePreview({ pair: { keptPerson, duplicate }, plan }) {
+  const { person, sharedMedicines, sharedVaccinations, hasTwoPlans, oversizedEntries } = plan;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { name, relation, birthDate, allergies } = person.value;
@@ -32,11 +33,20 @@ function MergePreview({ plan: { person, sharedMedicines, hasTwoPlans, oversizedE
     { label: joinLabels(t(`record.relations.${relation}`), formatDate(birthDate)), text: name },
     { label: t('record.fields.allergies'), text: allergies },
     {
-      label: t('people.merge.sharedMedicines'),
-      text: sharedMedicines.map(({ value }) => formatMedicineName(value)).join('\n'),
+      label: t('people.merge.sharedEntries'),
+      text: [
+        ...sharedMedicines.map(({ value }) => formatMedicineName(value)),
+        ...(sharedVaccinations.length > 0
+          ? [t('record.counts.vaccination', { count: sharedVaccinations.length })]
+          : []),
+      ].join('\n'),
     },
   ];
+  const [first, second] = [keptPerson, duplicate].map(
+    ({ value }) => `${value.name} (${formatDate(value.birthDate)})`,
+  );
   const warnings = [
+    ...(first === second ? [] : [t('people.merge.differentDetails', { first, second })]),
     ...oversizedEntries.map(({ kind, value }) =>
       t(`people.merge.tooLong.${kind}`, { name: value.name }),
     ),
@@ -112,7 +122,7 @@ function MergeSheet({ pair, onClose }) {
         <DosageComparison schedules={plan.contradictorySchedules} onOpen={openSchedule} />
       ) : (
         <>
-          <MergePreview plan={plan} />
+          <MergePreview pair={pair} plan={plan} />
           <Button
             label={t('people.merge.confirm')}
             isBusy={merging.isPending}

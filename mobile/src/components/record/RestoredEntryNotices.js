@@ -2,10 +2,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { listRestorations } from '../../domain/record/deletions';
-import { describeDeletion } from '../../domain/record/describeDeletion';
-import { getEntryName, getSection } from '../../domain/record/sections';
+import { useEntryDeletion } from '../../hooks/record/useEntryDeletion';
 import { useAllEntries, useEntry } from '../../hooks/record/useRecord';
-import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
@@ -14,19 +12,10 @@ import { Notice } from '../Notice';
 function RestoredEntryNotice({ entry, deletionIds, deviceName, deletedAt, missingCount }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { record, recordDrafts } = useServices();
+  const { record } = useServices();
   const owner = useEntry('person', entry.value.personId);
-  const name = getEntryName(entry) ?? t(`record.sections.${getSection(entry)}.one`);
   const keeping = useMutationWithErrorToast(() => record.deleteEntries('deletion', deletionIds));
-  const { confirmDeletion, isPending } = useConfirmedDeletion({
-    deleteEntry: () => recordDrafts.deleteEntryWithDrafts(entry),
-    successMessage: t('record.deletion.done', { name }),
-    onDeleted: () => {},
-  });
-  const buildQuestion = () => ({
-    title: t('record.deletion.question', { name }),
-    message: describeDeletion(record.store.getState().entries, entry, t),
-  });
+  const { name, requestDeletion, isPending } = useEntryDeletion(entry);
   const isBusy = keeping.isPending || isPending;
   const sentences = [
     t('people.restored.cause', { deviceName, time: formatDateTime(deletedAt) }),
@@ -49,7 +38,7 @@ function RestoredEntryNotice({ entry, deletionIds, deviceName, deletedAt, missin
         {
           label: t('people.restored.delete'),
           isBusy,
-          onPress: () => confirmDeletion(buildQuestion()),
+          onPress: requestDeletion,
         },
       ]}
     />

@@ -2,8 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { hex } from '@scure/base';
 import nacl from 'tweetnacl';
 
-import { buildUpdate } from './duplicatePeople';
-import { buildDeletion, combineEdits } from './edits';
+import { buildDeletion, buildUpdate, combineEdits } from './edits';
 import { SELF_PERSON_ID, findEntry, listEntries } from './entries';
 import { requiredTextSchema } from './fieldSchemas';
 import { getSuccessorIds } from './formerIds';

@@ -1,4 +1,4 @@
-import { buildSave } from './edits';
+import { buildUpdate } from './edits';
 import { SELF_PERSON_ID, listEntries } from './entries';
 import { hasSameGivenName, hasSameName } from './personNames';
 import { sortByKey } from '../../utils/sortByKey';
@@ -57,10 +57,6 @@ export function findCurrentPair(entries, pair) {
       keptPerson.id === pair.keptPerson.id && duplicate.id === pair.duplicate.id,
   );
 }
-
-/** Returns the edit that gives `entry` its new `value`. */
-export const buildUpdate = (entries, { id, kind, versions, value }, author) =>
-  buildSave(entries, { kind, entryId: id, value, openedVersions: versions }, author);
 
 /** Returns the edit that ends the offer to merge the pair, on every phone. */
 export function buildMergeRefusal(entries, { keptPerson, duplicate }, author) {

@@ -117,6 +117,10 @@ export function buildSave(entries, { kind, entryId, value, openedVersions }, aut
   return addDependentEdits(entries, edit, author);
 }
 
+/** Returns the edit that gives `entry` its new `value`. */
+export const buildUpdate = (entries, { id, kind, versions, value }, author) =>
+  buildSave(entries, { kind, entryId: id, value, openedVersions: versions }, author);
+
 /** @returns {Edit} All `saves`, each of another entry. A save may refer to an earlier one's entry. */
 export function buildSaves(entries, saves, author) {
   const edits = [];

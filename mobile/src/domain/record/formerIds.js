@@ -1,3 +1,5 @@
+import { findEntry } from './entries';
+
 /** Returns the ids of the people and medicines that were merged away, each with its successor's. */
 export function getSuccessorIds(entries) {
   return new Map(
@@ -7,6 +9,10 @@ export function getSuccessorIds(entries) {
     ]),
   );
 }
+
+/** Like `getSuccessorIds`, without the entries that a concurrent edit has brought back. */
+export const getRedirectedIds = (entries) =>
+  new Map([...getSuccessorIds(entries)].filter(([id]) => !findEntry(entries, id)));
 
 const REFERENCE_NAMES = ['personId', 'medicineId', 'refId', 'entryId'];
 

@@ -1,8 +1,6 @@
 import { listActiveAppointments } from './appointments';
-import { buildUpdate } from './duplicatePeople';
-import { buildSave, combineEdits } from './edits';
-import { findEntry } from './entries';
-import { getSuccessorIds } from './formerIds';
+import { buildSave, buildUpdate, combineEdits } from './edits';
+import { getRedirectedIds } from './formerIds';
 import { KINDS } from './kinds';
 import { findSeries, listVaccineSeries } from './vaccinations';
 import { getVaccineKey, listDistinctVaccines } from './vaccineNames';
@@ -44,11 +42,9 @@ export function buildSeriesSeparation(entries, { personId, vaccine }, author) {
  * whose series has a dose on that date, so that it is safe to repeat.
  */
 export function buildDoseAdditions(entries, { personId: formerId, date, newDoses }, author) {
-  const successorId = !findEntry(entries, formerId) && getSuccessorIds(entries).get(formerId);
-  const personId = successorId || formerId;
+  const personId = getRedirectedIds(entries).get(formerId) ?? formerId;
   const seriesList = listPersonSeries(entries, personId);
-  const isMissing = ({ vaccine }) =>
-    !findSeries(seriesList, vaccine)?.doses.some(({ value }) => value.date === date);
+  const isMissing = ({ vaccine }) => !findSeries(seriesList, vaccine)?.dates.includes(date);
   const edits = newDoses.filter(isMissing).map(({ entryId, vaccine }) => {
     const value = KINDS.vaccination.schema.parse({ personId, vaccine, date });
     return buildSave(entries, { kind: 'vaccination', entryId, value, openedVersions: [] }, author);

@@ -7,13 +7,16 @@ const DUE_SOON_DAY_COUNT = 30;
 
 /**
  * The doses of one vaccine, the newest first. `names` has one spelling of each name that belongs
- * to it, and `keys` their sorted keys.
+ * to it, and `keys` their sorted keys. Entries of one date are one dose that was entered twice, so
+ * `dates` counts the doses given.
  *
  * @typedef {import('./versions').Entry} Entry
- * @typedef {{ keys: string[], names: string[], doses: Entry[], latest: Entry }} Series
+ * @typedef {{ keys: string[], names: string[], doses: Entry[], dates: string[], latest: Entry }} Series
  */
 
-const getRecencyKey = ({ id, value }) => `${value.date}/${value.nextDue ?? '0'}/${id}`;
+// Of two entries of one date, the one that says more counts as the later.
+const getRecencyKey = ({ id, value }) =>
+  `${value.date}/${value.nextDue ?? '0'}/${value.dose ? 1 : 0}/${id}`;
 
 /** A dose that is renamed after a merge leaves the merged series. */
 function listLinkedNames({ vaccine, mergedVaccines = [] }) {
@@ -46,6 +49,7 @@ export function listVaccineSeries(vaccinations) {
   }
   return [...seriesById.values()].map((series) => ({
     ...series,
+    dates: [...new Set(series.doses.map(({ value }) => value.date))],
     names: listDistinctVaccines(series.doses.flatMap(({ value }) => listLinkedNames(value))),
   }));
 }

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppointmentEnding } from './useAppointmentEnding';
 import { useAllEntries } from './useRecord';
 import { listCheckups } from '../../domain/record/checkups';
 import { toLocalDate } from '../../utils/dates';
 import { useConfirmation } from '../useConfirmation';
-import { useFormatters } from '../useFormatters';
 import { useMutationWithErrorToast } from '../useMutationWithErrorToast';
 import { useServices } from '../useServices';
 import { useToday } from '../useToday';
@@ -24,19 +24,11 @@ export function useCheckups(person) {
 export function useCheckupActions() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { formatShortDate } = useFormatters();
   const { record, recordDrafts } = useServices();
   const requestConfirmation = useConfirmation();
   const today = useToday();
 
-  const deactivation = useMutationWithErrorToast(({ id, value, versions }) =>
-    record.saveEntry({
-      kind: 'reminder',
-      entryId: id,
-      value: { ...value, isActive: false },
-      openedVersions: versions,
-    }),
-  );
+  const offerToEndReminder = useAppointmentEnding();
   const deletion = useMutationWithErrorToast(recordDrafts.deleteEntryWithDrafts);
   const dismissal = useMutationWithErrorToast(async (checkup) => {
     const { entryId, personId, name } = checkup;
@@ -45,19 +37,10 @@ export function useCheckupActions() {
     await offerToEndAppointment(checkup);
   });
 
-  async function offerToEndAppointment({ name, appointment }) {
-    if (!appointment) return;
-    const { reminderId, date, time } = appointment;
-    if (toLocalDate(date, time) <= new Date()) return;
-    const reminder = record.store.getState().entries.reminder.get(reminderId);
-    const isConfirmed = await requestConfirmation({
-      title: t('checkups.endAppointment.question'),
-      message: t('checkups.endAppointment.message', { name, date: formatShortDate(date), time }),
-      confirmLabel: t('checkups.endAppointment.confirm'),
-      cancelLabel: t('checkups.endAppointment.cancel'),
-      variant: 'primary',
-    });
-    if (isConfirmed && reminder) deactivation.mutate(reminder);
+  async function offerToEndAppointment({ appointment }) {
+    const reminder = record.store.getState().entries.reminder.get(appointment?.reminderId);
+    if (reminder && toLocalDate(appointment.date, appointment.time) > new Date())
+      await offerToEndReminder(reminder);
   }
 
   /** Undoes "done" or a dismissal. It asks first if that deletes files. */

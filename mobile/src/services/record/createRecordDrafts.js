@@ -2,8 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
 import { getAttachmentFileIds } from '../../domain/media/attachments';
-import { findEntry } from '../../domain/record/entries';
-import { getSuccessorIds, redirectDraft, replaceFormerIds } from '../../domain/record/formerIds';
+import { getRedirectedIds, redirectDraft, replaceFormerIds } from '../../domain/record/formerIds';
 
 const COLLECTION = 'recordDrafts';
 
@@ -57,16 +56,10 @@ export function createRecordDrafts({ crashReporter, record, storage }) {
     await deleteDrafts(listDraftIds((draft) => !draft.isChanged));
   }
 
-  /** A merged entry that a concurrent edit has brought back keeps its own drafts. */
-  function getDraftSuccessorIds() {
-    const { entries } = record.store.getState();
-    return new Map([...getSuccessorIds(entries)].filter(([id]) => !findEntry(entries, id)));
-  }
-
   // The rows keep their ids, so each launch redirects the drafts again.
   function redirectDrafts({ isLoaded }) {
     if (!isLoaded) return;
-    const successorIds = getDraftSuccessorIds();
+    const successorIds = getRedirectedIds(record.store.getState().entries);
     const drafts = listDrafts().map((draft) => redirectDraft(draft, successorIds));
     if (!isEqual(drafts, listDrafts())) store.setState({ drafts });
   }
@@ -81,7 +74,7 @@ export function createRecordDrafts({ crashReporter, record, storage }) {
 
   /** Saves the entries and deletes the draft in one transaction. Returns the first entry's id. */
   async function submitDraft(draftId, ...entryInputs) {
-    const successorIds = getDraftSuccessorIds();
+    const successorIds = getRedirectedIds(record.store.getState().entries);
     const [entryId] = await record.saveEntries(
       entryInputs.map((input) => ({
         ...input,

@@ -30,10 +30,13 @@ import { launchSyncedDevice, readDocument, syncDevices } from '../../../test/syn
 import { listLogDeletions } from '../../domain/record/deletions';
 import { SELF_PERSON_ID, listEntries } from '../../domain/record/entries';
 import { getLogPartition } from '../../domain/record/partitions';
+import { listPlanSchedules } from '../../domain/record/schedules';
 import { listAgenda } from '../../domain/reminders/agenda';
 import { toCalendarDate } from '../../utils/dates';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T12:00'), advanceTimers: true }));
 
 const listChildIds = (device) =>
   [...getEntries(device).person.keys()].filter((id) => id !== SELF_PERSON_ID).sort();
@@ -160,6 +163,75 @@ describe('on one phone', () => {
       { notes: 'With food\nKeep cool', strength: '10 mg' },
     ]);
     expect(await readDocument(services, getEntry(services, medicine))).toBe('leaflet');
+  });
+
+  it('keeps a vaccination that both have once, with the details and files of both', async () => {
+    await addPair();
+    const attachments = [await storeAttachment(services, 'label')];
+    const kept = await addEntry(services, 'vaccination', {
+      personId: 'a',
+      vaccine: 'TBE',
+      dose: '1st dose',
+    });
+    const fields = { personId: 'b', vaccine: 'FSME', nextDue: '2020-04-06', attachments };
+    await addEntry(services, 'vaccination', fields);
+
+    await mergeFirstPair(services);
+
+    expect(listValues(services, 'vaccination')).toMatchObject([
+      { vaccine: 'TBE', dose: '1st dose', nextDue: '2020-04-06' },
+    ]);
+    expect(await readDocument(services, getEntry(services, kept))).toBe('label');
+  });
+
+  it.each([
+    { vaccine: 'Polio' },
+    { date: '2020-03-03' },
+    { dose: 'Booster' },
+    { nextDue: '2031-01-01' },
+  ])('keeps vaccinations apart that differ by %j', async (difference) => {
+    await addPair();
+    const fields = { dose: '1st dose', nextDue: '2030-01-01' };
+    await addEntry(services, 'vaccination', { ...fields, personId: 'a' });
+    await addEntry(services, 'vaccination', { ...fields, ...difference, personId: 'b' });
+
+    await mergeFirstPair(services);
+
+    expect(listValues(services, 'vaccination')).toHaveLength(2);
+  });
+
+  it("points the duplicate's appointment to the kept vaccination", async () => {
+    await addPair();
+    const kept = await addEntry(services, 'vaccination', { personId: 'a' });
+    const removed = await addEntry(services, 'vaccination', { personId: 'b' });
+    await addReminder(services, buildVaccinationReminder({ personId: 'b', refId: removed.id }));
+
+    await mergeFirstPair(services);
+
+    expect(listValues(services, 'reminder')).toMatchObject([{ personId: 'a', refId: kept.id }]);
+  });
+
+  it("keeps a plan's item running when the other person has it outside a plan", async () => {
+    const [kept, duplicate] = await addPair();
+    const plan = await addEntry(services, 'plan', { personId: 'b' });
+    await editEntry(services, duplicate.schedule, { planId: plan.id });
+
+    await mergeFirstPair(services);
+
+    expect(listPlanSchedules(getEntries(services), plan.id)).toMatchObject([
+      { id: kept.schedule.id, value: { dosage: { stoppedOn: null } } },
+    ]);
+  });
+
+  it('keeps a file once that both have on one check-up', async () => {
+    await addPair();
+    const attachments = [await storeAttachment(services)];
+    await addEntry(services, 'checkup', { personId: 'a', attachments });
+    await addEntry(services, 'checkup', { personId: 'b', attachments });
+
+    await mergeFirstPair(services);
+
+    expect(listValues(services, 'checkup')[0].attachments).toEqual(attachments);
   });
 
   it('keeps medicines of different strengths apart', async () => {

@@ -113,7 +113,7 @@ describe('with a child whose U9 is due', () => {
     await addReminder(services, buildVaccinationReminder(fields));
     const user = await openU9Sheet();
 
-    await pressButtons(user, 'Mark as done', 'Save', 'Switch off');
+    await pressButtons(user, 'Mark as done', 'Save', 'End reminder');
 
     await waitFor(() =>
       expect(listValues(services, 'reminder')).toMatchObject([{ isActive: false }]),

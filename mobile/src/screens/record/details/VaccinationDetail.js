@@ -51,6 +51,9 @@ export function VaccinationDetail({ entry }) {
   const vaccinations = useEntries('vaccination', personId);
   const seriesLists = listPossibleLists(vaccinations).map(listVaccineSeries);
   const isLatestDose = seriesLists.flat().some(({ latest }) => latest.id === entry.id);
+  const hasLaterDose =
+    !isLatestDose &&
+    seriesLists.every((seriesList) => findSeries(seriesList, vaccine)?.dates[0] > entry.value.date);
   const nextDoseButton = (
     <Button
       icon={Plus}
@@ -59,13 +62,13 @@ export function VaccinationDetail({ entry }) {
     />
   );
   return (
-    <EntryFrame entry={entry} footer={isLatestDose && nextDoseButton}>
+    <EntryFrame entry={entry} footer={!hasLaterDose && nextDoseButton}>
       {dueDates.some(Boolean) && (
         <Row>
           <DueChip dueDates={dueDates} />
         </Row>
       )}
-      {!isLatestDose && (
+      {hasLaterDose && (
         <Row>
           <StatusChip tone="brand" icon={Check} label={t('record.vaccination.hasLaterDose')} />
         </Row>

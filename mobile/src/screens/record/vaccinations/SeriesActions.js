@@ -53,9 +53,9 @@ export function MergeSeriesButton({ entry }) {
       <ActionSheet
         isOpen={isSheetOpen}
         title={t('record.series.chooseOther', { vaccine })}
-        actions={otherSeries.map(({ latest, doses }) => ({
+        actions={otherSeries.map(({ latest, dates }) => ({
           title: latest.value.vaccine,
-          subtitle: t('record.vaccination.doseCount', { count: doses.length }),
+          subtitle: t('record.vaccination.doseCount', { count: dates.length }),
           onPress: () => confirmMerge(latest.value.vaccine),
         }))}
         onClose={() => setIsSheetOpen(false)}

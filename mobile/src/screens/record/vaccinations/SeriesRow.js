@@ -20,14 +20,14 @@ const MAX_MARK_COUNT = 3;
 const STATUS_COLORS = { overdue: '$danger', dueToday: '$warning', dueSoon: '$warning' };
 
 /** A mark for each recorded dose, and an empty one for a due date that the user entered. */
-function DoseMarks({ series: { doses, latest } }) {
+function DoseMarks({ series: { dates, latest } }) {
   const { t } = useTranslation();
-  const isAbbreviated = doses.length > MAX_MARK_COUNT;
+  const isAbbreviated = dates.length > MAX_MARK_COUNT;
   return (
-    <Row gap={3} role="img" aria-label={t('record.vaccination.doseCount', { count: doses.length })}>
-      {isAbbreviated && <Text variant="captionStrong">{`${doses.length} ×`}</Text>}
-      {(isAbbreviated ? [latest] : doses).map(({ id }) => (
-        <CheckMark key={id} isChecked />
+    <Row gap={3} role="img" aria-label={t('record.vaccination.doseCount', { count: dates.length })}>
+      {isAbbreviated && <Text variant="captionStrong">{`${dates.length} ×`}</Text>}
+      {(isAbbreviated ? dates.slice(0, 1) : dates).map((date) => (
+        <CheckMark key={date} isChecked />
       ))}
       {latest.value.nextDue ? <CheckMark isChecked={false} /> : null}
     </Row>

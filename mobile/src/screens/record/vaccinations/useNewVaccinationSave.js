@@ -1,16 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
-import { describeAlternatives } from '../../../domain/record/alternatives';
 import {
   buildDoseAdditions,
   listAnticipatedAppointments,
 } from '../../../domain/record/vaccinationEdits';
 import { listDistinctVaccines } from '../../../domain/record/vaccineNames';
-import { useConfirmation } from '../../../hooks/useConfirmation';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useAppointmentEnding } from '../../../hooks/record/useAppointmentEnding';
 import { useServices } from '../../../hooks/useServices';
-import { useShowError } from '../../../hooks/useShowError';
-import { toLocalDate } from '../../../utils/dates';
 
 /** Returns every vaccine of the editor's values once, that of the text field first. */
 export const listEnteredVaccines = ({ vaccine, otherVaccines }) =>
@@ -18,35 +12,8 @@ export const listEnteredVaccines = ({ vaccine, otherVaccines }) =>
 
 /** Returns the `saveValues` of the editor of new vaccinations. */
 export function useNewVaccinationSave() {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
   const { adapters, record } = useServices();
-  const requestConfirmation = useConfirmation();
-  const showError = useShowError();
-
-  async function offerToEndAppointment(reminder) {
-    const { id, kind, value, versions } = reminder;
-    const describeTime = ({ date, time }) => formatDateTime(toLocalDate(date, time));
-    const isConfirmed = await requestConfirmation({
-      title: t('record.appointment.endQuestion'),
-      message: t('record.appointment.endMessage', {
-        vaccine: describeAlternatives(reminder, ({ vaccine }) => vaccine, t),
-        time: describeAlternatives(reminder, describeTime, t),
-      }),
-      confirmLabel: t('record.appointment.end'),
-      cancelLabel: t('record.appointment.keep'),
-      variant: 'primary',
-    });
-    if (!isConfirmed) return;
-    await record
-      .saveEntry({
-        kind,
-        entryId: id,
-        value: { ...value, isActive: false },
-        openedVersions: versions,
-      })
-      .catch(showError);
-  }
+  const offerToEndAppointment = useAppointmentEnding();
 
   return async function saveValues(values, submitDraft) {
     const { personId, date } = values;

@@ -66,6 +66,25 @@ describe('the list', () => {
     expect(screen.getByText(/3 March 2020\sor Last on 3 March 2021/)).toBeOnTheScreen();
   });
 
+  it('counts a dose that was entered twice once', async () => {
+    await addDose('TBE', { date: '2020-03-02' });
+    await addDose('FSME', { date: '2020-03-02' });
+
+    await renderList();
+
+    expect(screen.getByLabelText('1 dose recorded')).toBeOnTheScreen();
+  });
+
+  it('does not call the second entry of a dose its next dose', async () => {
+    await addDose('TBE', { date: '2020-03-02', nextDue: '2020-04-06' });
+    await addDose('FSME', { date: '2020-03-02' });
+
+    await openRecord(services, /Erika/, /Vaccinations/, /TBE/, /^FSME/);
+
+    expect(await screen.findByRole('heading', { name: 'FSME' })).toBeOnTheScreen();
+    expect(screen.queryByText('Next dose given')).not.toBeOnTheScreen();
+  });
+
   it('leads to an earlier dose', async () => {
     await addDose('TBE', { date: '2020-03-02' });
     await addDose('FSME', { date: '2020-04-06' });
