@@ -1,7 +1,6 @@
+import { sumBy } from '../../utils/sumBy';
 import { normalizeText } from '../normalizeText';
 import { includesWord, listSpellings } from '../textSearch';
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 const listWithIds = (valuesById) =>
   Object.entries(valuesById).map(([id, value]) => ({ id, ...value }));
@@ -34,9 +33,9 @@ function scoreEntry({ question, answer, keywords }, topicTitle, words) {
     { text: `${topicTitle} ${answer}`, weight: 1 },
   ].map(({ text, weight }) => ({ searchText: listSpellings(text).join(' '), weight }));
   const wordScores = words.map((spellings) =>
-    sum(fields.map(({ searchText, weight }) => (includesWord(searchText, spellings) ? weight : 0))),
+    sumBy(fields, ({ searchText, weight }) => (includesWord(searchText, spellings) ? weight : 0)),
   );
-  return wordScores.includes(0) ? 0 : sum(wordScores);
+  return wordScores.includes(0) ? 0 : sumBy(wordScores, (score) => score);
 }
 
 /**

@@ -1,13 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
-import Copy from 'lucide-react-native/icons/copy';
 import Mail from 'lucide-react-native/icons/mail';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import Phone from 'lucide-react-native/icons/phone';
 import Siren from 'lucide-react-native/icons/siren';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExternalLink } from './useExternalLink';
 import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { ListRow } from '../../components/ListRow';
@@ -16,7 +13,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { TranslatedHeadline } from '../../components/TranslatedHeadline';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 
 const EMERGENCY_NUMBERS = ['112', '116117'];
@@ -26,25 +22,14 @@ export function SupportScreen({ route }) {
   const reference = route.params?.reference;
   const { t } = useTranslation();
   const { supportPhone, supportEmail, postalAddress, version } = useServices().adapters.config;
-  const [copyMessage, setCopyMessage] = useState(null);
-  useAnnouncement(copyMessage);
+  const { openLink, copyNotice } = useExternalLink();
   const subject = encodeURIComponent(
     reference
       ? t('help.support.referenceSubject', { reference })
       : t('help.support.emailSubject', { version }),
   );
 
-  // openURL rejects on a phone that has no app for the URL's scheme.
-  async function openContact(url, contact) {
-    try {
-      await openURL(url);
-    } catch {
-      await setStringAsync(contact);
-      setCopyMessage(t('help.support.copied', { contact }));
-    }
-  }
-
-  const callNumber = (number) => openContact(`tel:${number.replace(/[^+\d]/g, '')}`, number);
+  const callNumber = (number) => openLink(`tel:${number.replace(/[^+\d]/g, '')}`, number);
 
   return (
     <Screen header={<ScreenHeader />}>
@@ -65,7 +50,7 @@ export function SupportScreen({ route }) {
           icon={Mail}
           title={t('help.support.email')}
           subtitle={supportEmail}
-          onPress={() => openContact(`mailto:${supportEmail}?subject=${subject}`, supportEmail)}
+          onPress={() => openLink(`mailto:${supportEmail}?subject=${subject}`, supportEmail)}
         />
         <ListRow
           icon={Mailbox}
@@ -74,7 +59,7 @@ export function SupportScreen({ route }) {
           subtitle={postalAddress.join('\n')}
         />
       </CardList>
-      {copyMessage ? <Notice tone="info" icon={Copy} message={copyMessage} /> : null}
+      {copyNotice}
       <Text variant="caption">{t('help.support.safetyHint')}</Text>
       <Notice
         tone="accent"
