@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { BlockedUploadNotice } from './BlockedUploadNotice';
 import { DamageNotices } from './DamageNotices';
-import { TodoSection, useTodos } from './TodoSection';
+import { TodoSection, useLocalTodos, useTodos } from './TodoSection';
 import { SessionNotice } from '../../components/access/SessionNotice';
 import { Headline } from '../../components/Headline';
 import { Column } from '../../components/layout';
@@ -77,8 +77,7 @@ function SyncNotice() {
 }
 
 /** Keeps both on the first screen: the to-dos precede doses that would push them out of view. */
-function DosesAndTodos() {
-  const todos = useTodos();
+function DosesAndTodos({ todos }) {
   const { height, fontScale } = useWindowDimensions();
   const { items } = useAgenda(useToday());
   const { visibleItems } = truncateAgenda(items ?? [], DOSE_ROW_COUNT, useCurrentTime());
@@ -97,6 +96,9 @@ function DosesAndTodos() {
     </>
   );
 }
+
+const SignedInAgenda = () => <DosesAndTodos todos={useTodos()} />;
+const LocalAgenda = () => <DosesAndTodos todos={useLocalTodos()} />;
 
 export function HomeScreen() {
   const queryClient = useQueryClient();
@@ -117,7 +119,7 @@ export function HomeScreen() {
         {isSignedIn ? <SubmitCard /> : <SessionNotice />}
       </Column>
       <RecordNotices />
-      {isSignedIn ? <DosesAndTodos /> : <DueTodaySection />}
+      {isSignedIn ? <SignedInAgenda /> : <LocalAgenda />}
       <Column flexDirection={isCompact ? 'column' : 'row'} gap="$sm">
         {isSignedIn && <MailboxTile />}
         <RecordTile />

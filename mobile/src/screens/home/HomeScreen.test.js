@@ -3,6 +3,8 @@ import { Dimensions } from 'react-native';
 
 import { HomeScreen } from './HomeScreen';
 import { refuseSession, relaunchAsRooted } from '../../../test/accessScenarios';
+import { addScheduledMedicine } from '../../../test/factories/careLog';
+import { buildDosage } from '../../../test/factories/record';
 import { addSchedule } from '../../../test/factories/reminders';
 import {
   buildSubmission,
@@ -64,6 +66,17 @@ describe('a queued submission', () => {
 
     expect(screen.getByText(/documents from a modified phone/)).toBeVisible();
   });
+});
+
+it('lists a medicine that is running low without a session', async () => {
+  const services = await launchSignedInServices();
+  const medicine = await addScheduledMedicine(services, buildDosage());
+  await services.stock.saveCount(medicine, { quantity: 3, unit: 'tablets' });
+  await refuseSession(services);
+
+  await renderScreen(HomeScreen, { services });
+
+  expect(await screen.findByText('Cetirizine is running low')).toBeVisible();
 });
 
 it('offers only past visits after the cover has ended', async () => {

@@ -30,18 +30,24 @@ const LAST_DATE = '9999-12-31';
  * @property {() => void} onPress
  */
 
+const sortTodos = (todos) =>
+  sortByKey(todos, ({ isUrgent, dueDate }) => (isUrgent ? '' : (dueDate ?? LAST_DATE)));
+
+/** @returns {Todo[]} Those that need no session, in order. */
+export function useLocalTodos() {
+  return sortTodos(useStockTodos());
+}
+
 /** @returns {Todo[]} Those of all areas, in order. Only for a signed-in user. */
 export function useTodos() {
-  const todos = [
-    // Each area supplies a hook.
+  return sortTodos([
     ...useVisitTodos(),
     ...useInvoiceTodos(),
     ...useSubmissionTodos(),
     ...useSharedFileTodos(),
     ...useBeihilfeTodos(),
-    ...useStockTodos(),
-  ];
-  return sortByKey(todos, ({ isUrgent, dueDate }) => (isUrgent ? '' : (dueDate ?? LAST_DATE)));
+    ...useLocalTodos(),
+  ]);
 }
 
 function TodoRow({ todo: { icon, tone, title, subtitle, amountCents = null, onPress } }) {
