@@ -40,6 +40,20 @@ it('leads to sign-in for a restore when rows exist but the keystore has no key',
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
+it('shows why the unreadable data could not be removed', async () => {
+  const { adapters, lifecycle } = await launchSignedInServices();
+  lifecycle.stop();
+  adapters.secureStore.items.clear();
+  render(<App adapters={adapters} />);
+  await pressButton('Sign in and restore');
+  await userEvent.press(await screen.findByRole('checkbox', { name: /lost for good/ }));
+  jest.spyOn(adapters.secureStore, 'deleteItem').mockRejectedValue(new Error('Keystore failed'));
+
+  await pressButton('Remove and sign in');
+
+  expect(await screen.findByText('Something went wrong. Please try again.')).toBeVisible();
+});
+
 it('reports a render error and offers a new start', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const adapters = createFakeAdapters();

@@ -4,10 +4,10 @@ import { act, render, userEvent } from '@testing-library/react-native';
 import { PdfInspector } from '../src/components/media/PdfInspector';
 import { ScreenFrame } from '../src/components/ScreenFrame';
 import { SheetProvider } from '../src/components/SheetProvider';
+import { ThemedNavigationContainer } from '../src/components/ThemedNavigationContainer';
 import { ToastHost } from '../src/components/ToastHost';
 import { LOCAL_ROUTES, SERVER_ROUTES } from '../src/navigation/routes';
 import { RouteStack } from '../src/navigation/RouteStack';
-import { ThemedNavigationContainer } from '../src/navigation/ThemedNavigationContainer';
 import { AppProviders } from '../src/providers/AppProviders';
 import {
   FORGOTTEN_PIN_ROUTE,

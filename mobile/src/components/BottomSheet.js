@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -173,13 +174,18 @@ function SheetPanel({ title, onClose, children }) {
   );
 }
 
-/** A sheet for a choice or a confirmation. Text input belongs on a screen. */
-export function BottomSheet({ isOpen, ...props }) {
-  return isOpen ? (
+/** A toast or a notification can open another screen, which the sheet must not cover. */
+function OpenSheet(props) {
+  return useIsFocused() ? (
     <SheetPortal>
       <SheetPanel {...props} />
     </SheetPortal>
   ) : null;
+}
+
+/** A sheet for a choice or a confirmation. Text input belongs on a screen. */
+export function BottomSheet({ isOpen, ...props }) {
+  return isOpen ? <OpenSheet {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Center, Column } from './layout';
 import { ScreenFrame } from './ScreenFrame';
@@ -7,6 +9,7 @@ import { Spinner } from './Spinner';
 import { UnsupportedItemsNotice } from './UpdateNotice';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useIsScrolled } from '../hooks/useScreenTitle';
+import { useTabReselection } from '../hooks/useTabReselection';
 
 // Scroll anchoring would hide rows that are inserted at the top.
 const SCROLL_ANCHORING = { disabled: true };
@@ -19,6 +22,7 @@ const getItemId = (item) => item.id;
  * the rows. Remaining props go to `FlashList`.
  */
 export function ListScreen({
+  ref,
   header,
   footer,
   listHeader,
@@ -28,9 +32,13 @@ export function ListScreen({
   onRefresh,
   ...props
 }) {
+  const ownRef = useRef(null);
+  const listRef = ref ?? ownRef;
+  const isMotionReduced = useReducedMotion();
   const [isScrolled, handleScroll] = useIsScrolled();
   const refreshControl = useRefreshControl(onRefresh);
   const unsupportedItemCount = paginatedQuery?.unsupportedItemCount ?? 0;
+  useTabReselection(() => listRef.current.scrollToTop({ animated: !isMotionReduced }));
 
   function loadNextPage() {
     if (paginatedQuery?.hasNextPage && !paginatedQuery.isFetchingNextPage)
@@ -40,6 +48,7 @@ export function ListScreen({
   return (
     <ScreenFrame header={header} footer={footer} isScrolled={isScrolled}>
       <FlashList
+        ref={listRef}
         keyExtractor={getItemId}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useTabReselection } from '../hooks/useTabReselection';
 import { getRevealOffset } from '../utils/getRevealOffset';
 
 // Collects the requests of one action, and lets the footer and the content finish their layout.
@@ -25,6 +26,7 @@ export function ScrollArea({ ScrollComponent, onScroll, children, ...props }) {
   const viewport = useRef({ offset: 0, height: 0 });
   const pendingRequests = useRef([]);
   const isMotionReduced = useReducedMotion();
+  useTabReselection(() => scrollRef.current.scrollTo({ y: 0, animated: !isMotionReduced }));
 
   const revealView = useCallback(
     (viewRef, edge) => {

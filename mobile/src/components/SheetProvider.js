@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from './BottomSheet';
@@ -50,21 +50,27 @@ function ConfirmationSheet({ request, onResolve }) {
 /** Hosts the bottom sheets and confirmations of its children. */
 export function SheetProvider({ isSuspended = false, children }) {
   const [request, setRequest] = useState(null);
-  const requestConfirmation = useCallback(
-    (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
-    [],
-  );
-
-  function resolveRequest(isConfirmed) {
-    setRequest(null);
-    request.resolve(isConfirmed);
-  }
+  const resolveRef = useRef(null);
+  const actions = useMemo(() => {
+    function resolveRequest(isConfirmed) {
+      setRequest(null);
+      resolveRef.current?.(isConfirmed);
+    }
+    function requestConfirmation(options) {
+      resolveRequest(false);
+      setRequest({ ...options });
+      return new Promise((resolve) => {
+        resolveRef.current = resolve;
+      });
+    }
+    return { requestConfirmation, resolveRequest, cancelConfirmation: () => resolveRequest(false) };
+  }, []);
 
   return (
-    <ConfirmationContext value={requestConfirmation}>
+    <ConfirmationContext value={actions}>
       <SheetHost isSuspended={isSuspended}>
         <IsContentHiddenContext value={isSuspended}>{children}</IsContentHiddenContext>
-        {request && <ConfirmationSheet request={request} onResolve={resolveRequest} />}
+        {request && <ConfirmationSheet request={request} onResolve={actions.resolveRequest} />}
       </SheetHost>
     </ConfirmationContext>
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { RouteStack } from './RouteStack';
-import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { SheetProvider } from '../components/SheetProvider';
+import { ThemedNavigationContainer } from '../components/ThemedNavigationContainer';
 import { useSession } from '../hooks/useSession';
 import {
   FORGOTTEN_PIN_ROUTE,

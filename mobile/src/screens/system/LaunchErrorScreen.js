@@ -6,6 +6,8 @@ import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
 import { Screen } from '../../components/Screen';
 import { SheetProvider } from '../../components/SheetProvider';
+import { ThemedNavigationContainer } from '../../components/ThemedNavigationContainer';
+import { ToastHost } from '../../components/ToastHost';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
 import { useServices } from '../../hooks/useServices';
@@ -47,14 +49,19 @@ function RestoreOffer({ onRetry }) {
 
 export function LaunchErrorScreen({ error, onRetry }) {
   return (
-    <SheetProvider>
-      <Screen>
-        {UNDECRYPTABLE_DATA_CODES.includes(error.code) ? (
-          <RestoreOffer onRetry={onRetry} />
-        ) : (
-          <ErrorView error={error} onRetry={onRetry} />
-        )}
-      </Screen>
-    </SheetProvider>
+    <ThemedNavigationContainer>
+      <ToastHost>
+        {' '}
+        <SheetProvider>
+          <Screen>
+            {UNDECRYPTABLE_DATA_CODES.includes(error.code) ? (
+              <RestoreOffer onRetry={onRetry} />
+            ) : (
+              <ErrorView error={error} onRetry={onRetry} />
+            )}
+          </Screen>
+        </SheetProvider>
+      </ToastHost>
+    </ThemedNavigationContainer>
   );
 }
