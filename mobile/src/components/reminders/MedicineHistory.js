@@ -13,13 +13,13 @@ import {
   summarizeMonth,
 } from '../../domain/reminders/medicineHistory';
 import { useAllEntries, useRecordStore } from '../../hooks/record/useRecord';
-import { useLogMonths } from '../../hooks/reminders/useLogMonths';
+import { useLogDays } from '../../hooks/reminders/useLogMonths';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { capitalizeText } from '../../utils/capitalizeText';
 import { joinLabels } from '../../utils/joinLabels';
-import { getFirstMonthDate, getMonth, shiftMonth } from '../../utils/months';
+import { getFirstMonthDate, getLastMonthDate, getMonth, shiftMonth } from '../../utils/months';
 import { CardList } from '../Card';
 import { IconButton } from '../IconButton';
 import { Center, Column, Row } from '../layout';
@@ -133,7 +133,7 @@ function MonthCalendar({ medicineId }) {
   const today = useToday();
   const [month, setMonth] = useState(getMonth(today));
   const firstDate = getFirstMonthDate(month);
-  const log = useLogMonths({ firstDate, lastDate: firstDate });
+  const log = useLogDays({ firstDate, lastDate: getLastMonthDate(month) });
   const summary = useMemo(
     () => (log.isLoaded ? summarizeMonth(entries, { medicineId, month, now }) : null),
     [log.isLoaded, entries, medicineId, month, now],

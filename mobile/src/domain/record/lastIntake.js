@@ -1,23 +1,10 @@
 import { formatOnDay } from './describeDosage';
-import { getSuccessorIds } from './formerIds';
+import { listTakenIntakes } from './listIntakes';
 import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate, toLocalDate } from '../../utils/dates';
 
 // Older months of the log are not always loaded, so an older intake may not be the latest.
 const LAST_TAKEN_DAY_COUNT = 28;
-
-/** Returns the values of the medicine's taken intakes from `firstDate` on. */
-export function listTakenIntakes(entries, medicineId, firstDate) {
-  const successorIds = getSuccessorIds(entries);
-  return [...entries.intake.values()]
-    .map(({ value }) => value)
-    .filter(
-      (intake) =>
-        intake.status === 'taken' &&
-        intake.date >= firstDate &&
-        (successorIds.get(intake.medicineId) ?? intake.medicineId) === medicineId,
-    );
-}
 
 /** A scheduled dose that was marked days later has no `takenAt`, and counts at its planned time. */
 export function getIntakeTimestamp({ takenAt, date, occurrence }) {
@@ -27,7 +14,7 @@ export function getIntakeTimestamp({ takenAt, date, occurrence }) {
 /** Returns when the medicine was last taken within LAST_TAKEN_DAY_COUNT days, or undefined. */
 export function findLastTakenDate(entries, medicineId, today) {
   const firstDate = addCalendarDays(today, -LAST_TAKEN_DAY_COUNT);
-  const timestamps = listTakenIntakes(entries, medicineId, firstDate).map(getIntakeTimestamp);
+  const timestamps = listTakenIntakes(entries, { medicineId, firstDate }).map(getIntakeTimestamp);
   return timestamps.length > 0 ? new Date(Math.max(...timestamps)) : undefined;
 }
 

@@ -95,7 +95,7 @@ export const intakeSchema = z.object({
   /** Null, with `strength`, in a mark of release 1.0.0 and for a disputed medicine. */
   medicineName: z.string().nullable().default(null),
   strength: z.string().nullable().default(null),
-  /** The day of the `occurrence`, or without one the local day of `takenAt`. */
+  /** The day of the `occurrence`, or without one the local day of `takenAt` before any correction. */
   date: calendarDateSchema,
   status: z.enum(['taken', 'skipped', 'snoozed']),
   amount: z.string(),

@@ -20,7 +20,8 @@ import {
   summarizeCourse,
 } from './dosages';
 import { USUAL_TIME_COUNTS } from './doseRows';
-import { describeLastTaken, findLastTakenDate, listTakenIntakes } from './lastIntake';
+import { describeLastTaken, findLastTakenDate } from './lastIntake';
+import { listTakenIntakes } from './listIntakes';
 import { listMedicineSchedules } from './schedules';
 import { WEEKDAYS, addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
@@ -81,9 +82,9 @@ export function describePreviousDose(medicineId, context) {
       ? `${describeLastTaken(takenDate, context)}.`
       : t('medicines.summary.previous', { day: formatOnDay(plannedDate, context) }),
     hasDayGaps: values.some(({ dosage }) => hasDayGaps(dosage)),
-    takenOccurrences: listTakenIntakes(entries, medicineId, today)
-      .filter(({ date, occurrence }) => date === today && occurrence)
-      .map(({ occurrence }) => occurrence),
+    takenOccurrences: listTakenIntakes(entries, { medicineId, firstDate: today, lastDate: today })
+      .map(({ occurrence }) => occurrence)
+      .filter(Boolean),
   };
 }
 

@@ -3,7 +3,6 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { listDoses } from './doses';
-import { listIntakes } from './intakes';
 import { listPossibleAppointments } from './listReminders';
 import { getMarkWarning, isTakenOrSkipped } from './marks';
 import { addCalendarDays, getDayDifference } from '../../utils/calendar';
@@ -12,7 +11,7 @@ import { memoize } from '../../utils/memoize';
 import { sortByKey } from '../../utils/sortByKey';
 import { listPossibleValues } from '../record/alternatives';
 import { findPeriod } from '../record/dosages';
-import { listTakenIntakes } from '../record/lastIntake';
+import { listIntakes, listTakenIntakes } from '../record/listIntakes';
 import { hasDosesFrom } from '../record/schedules';
 
 const CARRY_OVER_HOURS = 6;
@@ -94,7 +93,8 @@ function isTooSoon(entries, { medicineId, scheduleId, date, gapDayCount }) {
     const schedule = entries.schedule.get(occurrence?.scheduleId);
     return schedule && schedule.id !== scheduleId && findPeriod(schedule.value.dosage, date);
   }
-  return listTakenIntakes(entries, medicineId, addCalendarDays(date, 1 - gapDayCount)).some(
+  const firstDate = addCalendarDays(date, 1 - gapDayCount);
+  return listTakenIntakes(entries, { medicineId, firstDate }).some(
     (intake) => intake.date < date && !isIntended(intake),
   );
 }

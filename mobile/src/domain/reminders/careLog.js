@@ -1,10 +1,11 @@
-import { listIntakes } from './intakes';
+import { getStoredRange } from './logRange';
 import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate, toLocalDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
 import { listPossibleValues } from '../record/alternatives';
 import { getSuccessorIds, replaceFormerIds } from '../record/formerIds';
 import { getIntakeTimestamp } from '../record/lastIntake';
+import { listTakenIntakes } from '../record/listIntakes';
 
 /** A launch loads the log of these days. */
 export const RECENT_DAY_COUNT = 28;
@@ -35,14 +36,12 @@ const sortEvents = (events) => sortByKey(events, ({ timestamp }) => timestamp);
 /** @returns {CareEvent[]} The taken doses that match the `filter` of `listIntakes`, the oldest first. */
 export function listTakenDoses(entries, filter) {
   return sortEvents(
-    listIntakes(entries, filter)
-      .filter(({ status }) => status === 'taken')
-      .map((intake) => ({
-        ...intake,
-        kind: 'intake',
-        timestamp: getIntakeTimestamp(intake),
-        medicineName: intake.medicineName ?? getCurrentName(entries, intake.medicineId),
-      })),
+    listTakenIntakes(entries, filter).map((intake) => ({
+      ...intake,
+      kind: 'intake',
+      timestamp: getIntakeTimestamp(intake),
+      medicineName: intake.medicineName ?? getCurrentName(entries, intake.medicineId),
+    })),
   );
 }
 
@@ -58,12 +57,6 @@ function listTemperatures(entries, personId) {
     }))
     .filter((temperature) => temperature.personId === personId);
 }
-
-/** The dates under which the events from `firstDate` to `lastDate` can be stored. */
-export const getStoredRange = ({ firstDate, lastDate }) => ({
-  firstDate: addCalendarDays(firstDate, -1),
-  lastDate: addCalendarDays(lastDate, 1),
-});
 
 /** @returns {CareEvent[]} Those from `firstDate` to `lastDate` in the phone's time zone, the oldest first. */
 export function listCareEvents(entries, { personId, firstDate, lastDate }) {

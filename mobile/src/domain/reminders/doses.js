@@ -18,8 +18,8 @@ import { isSwitchedOn } from '../record/schedules';
  * @property {{ day: number, dayCount: number } | null} courseDay
  * @property {number} gapDayCount The days since the previous day with doses, according to its recurrence.
  * @property {string[]} compatibleIds The schedules whose doses are taken in addition to it.
- * @property {import('./intakes').Intake | null} mark See `addMarks`.
- * @property {import('./intakes').Intake[]} marks
+ * @property {import('../record/listIntakes').Intake | null} mark See `addMarks`.
+ * @property {import('../record/listIntakes').Intake[]} marks
  * @property {boolean} isPossibleDuplicate It is open, but an intake of that day may have been meant for it.
  */
 

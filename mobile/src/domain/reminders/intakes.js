@@ -1,31 +1,6 @@
 import { toCalendarDate } from '../../utils/dates';
 import { listPossibleValues } from '../record/alternatives';
-import { getSuccessorIds, replaceFormerIds } from '../record/formerIds';
 import { getStrengthOn } from '../record/strengths';
-
-/**
- * @typedef {import('zod').infer<typeof import('../record/scheduleSchemas').intakeSchema> &
- *   { id: string, deviceName: string | null }} Intake
- */
-
-/** @returns {Intake[]} Those of the loaded months, in no order, with the ids of merged entries replaced. */
-export function listIntakes(entries, { firstDate, lastDate, medicineId, personId }) {
-  const successorIds = getSuccessorIds(entries);
-  const isMatch = (id, expectedId) => !expectedId || (successorIds.get(id) ?? id) === expectedId;
-  return [...entries.intake.values()]
-    .filter(
-      ({ value }) =>
-        value.date >= firstDate &&
-        (!lastDate || value.date <= lastDate) &&
-        isMatch(value.medicineId, medicineId) &&
-        isMatch(value.personId, personId),
-    )
-    .map(({ id, value, versions }) => ({
-      ...replaceFormerIds(value, successorIds),
-      id,
-      deviceName: versions[0].deviceName,
-    }));
-}
 
 /** Whether the phones disagree on a field of the medicine that is shown with its doses. */
 export function isMedicineDisputed(medicine) {

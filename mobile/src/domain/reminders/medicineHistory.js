@@ -53,7 +53,7 @@ export function summarizeMonth(entries, { medicineId, month, now }) {
 export function hasKnownHistory(entries, medicineId) {
   return (
     listMedicineSchedules(entries, medicineId).length > 0 ||
-    listTakenDoses(entries, { medicineId, firstDate: '' }).length > 0
+    listTakenDoses(entries, { medicineId }).length > 0
   );
 }
 

@@ -1,6 +1,9 @@
 // A stock is its latest count, plus the later packs, minus the later intakes.
 import { listTakenDoses } from './careLog';
+import { getStoredRange } from './logRange';
+import { getFirstMonthDate, getLastMonthDate } from '../../utils/months';
 import { sortByKey } from '../../utils/sortByKey';
+import { getLogPartition, getPartition } from '../record/partitions';
 import { convertAmount } from '../record/quantities';
 
 /**
@@ -40,12 +43,16 @@ export function sumUsage(usage) {
   return [...doseCounts];
 }
 
-/** @returns {Usage} The doses after the supply's count, among those stored in `dateRange`. */
-export function countUsage(entries, { medicineId, count }, dateRange) {
+/** @returns {Usage} The doses after the supply's count, among those stored in `month`. */
+export function countUsage(entries, { medicineId, count }, month) {
+  const range = { firstDate: getFirstMonthDate(month), lastDate: getLastMonthDate(month) };
   const countTimestamp = Date.parse(count.value.recordedAt);
   return sumUsage(
-    listTakenDoses(entries, { medicineId, ...dateRange })
-      .filter(({ timestamp }) => timestamp > countTimestamp)
+    listTakenDoses(entries, { medicineId, ...getStoredRange(range) })
+      .filter(
+        ({ id, timestamp }) =>
+          timestamp > countTimestamp && getPartition(id) === getLogPartition(month),
+      )
       .map(({ amount }) => [amount, 1]),
   );
 }

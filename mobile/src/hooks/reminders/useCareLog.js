@@ -1,15 +1,16 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLogMonths } from './useLogMonths';
+import { useLogDays } from './useLogMonths';
 import {
   addExceededLimits,
-  getCheckedRange,
   getDoseStatus,
   listAsNeededMedicines,
 } from '../../domain/reminders/asNeeded';
 import { listCareEvents, listEpisodes } from '../../domain/reminders/careLog';
 import { createCareLabels } from '../../domain/reminders/createCareLabels';
+import { addCalendarDays } from '../../utils/calendar';
 import { useAllEntries } from '../record/useRecord';
 import { useCurrentTime } from '../useCurrentTime';
 import { useFormatters } from '../useFormatters';
@@ -35,8 +36,9 @@ export function useAsNeededMedicines(personId) {
   );
 }
 
-/** Loads the log that `useDoseStatus` and the check of a dose on `date` read. */
-export const useCheckedLog = (date) => useLogMonths(getCheckedRange(date));
+/** Loads the log within the longest interval of `date`. A launch has loaded the last four weeks. */
+export const useCheckedLog = (date) =>
+  useLogDays({ firstDate: addCalendarDays(date, -daysInWeek), lastDate: date });
 
 export function useDoseStatus(asNeededMedicine) {
   const entries = useAllEntries();

@@ -1,9 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { getLogPartition } from '../../domain/record/partitions';
+import { getStoredRange } from '../../domain/reminders/logRange';
+import { addCalendarDays, getEarliestDate } from '../../utils/calendar';
 import { listMonths } from '../../utils/months';
 import { useRecordStatus, useRecordStore } from '../record/useRecord';
 import { useServices } from '../useServices';
+import { useToday } from '../useToday';
 
 /** Loads the record, and the months of its log from `firstDate` to `lastDate`. */
 export function useLogMonths({ firstDate, lastDate }) {
@@ -30,4 +33,12 @@ export function useLogMonths({ firstDate, lastDate }) {
     error: recordStatus.error ?? error,
     retryLoad: recordStatus.error ? recordStatus.retryLoad : () => setFailure(null),
   };
+}
+
+/** Loads every month that can hold a dose or a temperature of `range`, corrected ones included. */
+export function useLogDays(range) {
+  const { firstDate, lastDate } = getStoredRange(range);
+  // The clock of another phone can be past midnight already.
+  const tomorrow = addCalendarDays(useToday(), 1);
+  return useLogMonths({ firstDate, lastDate: getEarliestDate([lastDate, tomorrow]) });
 }

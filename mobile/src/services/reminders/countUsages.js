@@ -1,16 +1,13 @@
 import { getSuccessorIds } from '../../domain/record/formerIds';
 import { getLogPartition, listLogMonths } from '../../domain/record/partitions';
+import { getStoredRange } from '../../domain/reminders/logRange';
 import { countUsage, sumUsage } from '../../domain/reminders/stock';
-import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
-import { getFirstMonthDate, getLastMonthDate, getMonth } from '../../utils/months';
-
-// A dose can be taken the day after its date, and another phone's time zone can be a day behind.
-const COUNT_MARGIN_DAYS = 2;
+import { getMonth } from '../../utils/months';
 
 function getFirstMonth({ count }) {
   const countDate = toCalendarDate(new Date(count.value.recordedAt));
-  return getMonth(addCalendarDays(countDate, -COUNT_MARGIN_DAYS));
+  return getMonth(getStoredRange({ firstDate: countDate, lastDate: countDate }).firstDate);
 }
 
 /**
@@ -36,8 +33,7 @@ export async function countUsages({ supplies, recordState, readLogMonth }) {
       let monthUsage = supply.cachedMonths?.[month];
       if (monthUsage?.cacheKey !== cacheKey) {
         monthEntries ??= { ...entries, intake: (await readLogMonth(partition)).intake };
-        const range = { firstDate: getFirstMonthDate(month), lastDate: getLastMonthDate(month) };
-        monthUsage = { cacheKey, usage: countUsage(monthEntries, supply, range) };
+        monthUsage = { cacheKey, usage: countUsage(monthEntries, supply, month) };
         results[index].hasReadMonth ||= !isLoaded;
       }
       results[index].cachedMonths[month] = monthUsage;

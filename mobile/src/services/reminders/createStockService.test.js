@@ -60,6 +60,17 @@ describe('on one phone', () => {
     expect((await readStock()).remainingQuantity).toBe(30);
   });
 
+  it.each([
+    ['into the previous month', '2027-02-01T00:20', '2027-01-31T23:50'],
+    ['into the next month', '2027-01-31T23:50', '2027-02-01T00:20'],
+  ])('deducts a dose once that was corrected %s', async (_name, time, correctedTime) => {
+    await restartAt('2027-02-01T09:00');
+    const dose = await addDose(services, medicine, time, TABLET);
+    await services.careLog.correctIntake(dose, { ...TABLET, instant: new Date(correctedTime) });
+
+    expect((await restartAt('2027-06-01T09:00')).remainingQuantity).toBe(29);
+  });
+
   it.each(['5 ml', 'a few', ''])('has no figure after a dose of %j', async (amount) => {
     await addDose(services, medicine, '2027-01-12T08:00', { amount });
 

@@ -11,10 +11,10 @@ export const intakeKind = {
   schema: intakeSchema,
   partition: 'log',
   // Corrections of two phones are never a question. The later time leaves the shorter interval to
-  // the next dose.
+  // the next dose. A slash would turn the amounts 1 and 2 into a half.
   fieldCombiners: {
     takenAt: (instants) => [...instants].sort().pop(),
-    amount: (amounts) => [...amounts].sort().join(' / '),
+    amount: (amounts) => amounts.filter(Boolean).sort().join(' | '),
   },
   listReferencedIds: () => [],
   getDate: ({ date }) => date,

@@ -12,6 +12,7 @@ export const temperatureKind = {
   ...PERSONAL_ENTRY,
   schema: z.object({
     personId: entryIdSchema,
+    /** The local day of `measuredAt` before any correction. */
     date: calendarDateSchema,
     measuredAt: z.iso.datetime(),
     celsius: z.number(),

@@ -25,7 +25,7 @@ import { useCanSeeDoctor } from '../../../hooks/record/useCanSeeDoctor';
 import { useLoadedEntry, usePersonName } from '../../../hooks/record/useRecord';
 import { useCareEvents, useCareLabels, useEpisodes } from '../../../hooks/reminders/useCareLog';
 import { useDoseCheck } from '../../../hooks/reminders/useDoseSync';
-import { useLogMonths } from '../../../hooks/reminders/useLogMonths';
+import { useLogDays } from '../../../hooks/reminders/useLogMonths';
 import { useSyncSummary } from '../../../hooks/sync/useSyncSummary';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useMutationWithErrorToast } from '../../../hooks/useMutationWithErrorToast';
@@ -105,10 +105,7 @@ export function CareLogScreen({ navigation, route: { params } }) {
   const firstDate = params.firstDate ?? getCurrentFirstDate(recentEpisodes, today);
   // The clock of another phone can be past midnight already.
   const lastDate = params.lastDate ?? recentRange.lastDate;
-  const log = useLogMonths({
-    firstDate: isCurrent ? recentRange.firstDate : addCalendarDays(firstDate, -1),
-    lastDate: addCalendarDays(params.lastDate ?? today, 1),
-  });
+  const log = useLogDays({ firstDate, lastDate });
   const events = useCareEvents({ personId, firstDate, lastDate });
   const items = useMemo(() => listTimelineItems(events), [events]);
   const checkStatus = useDoseCheck(isCurrent);

@@ -12,7 +12,7 @@ import { listLogMonths } from '../../../domain/record/partitions';
 import { RECENT_DAY_COUNT } from '../../../domain/reminders/careLog';
 import { useRecordStore } from '../../../hooks/record/useRecord';
 import { useCareLabels, useEpisodes } from '../../../hooks/reminders/useCareLog';
-import { useLogMonths } from '../../../hooks/reminders/useLogMonths';
+import { useLogDays } from '../../../hooks/reminders/useLogMonths';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import { addCalendarDays } from '../../../utils/calendar';
@@ -29,7 +29,7 @@ export function EarlierEpisodes({ personId, lastDate }) {
   const today = useToday();
   const [firstMonth, setFirstMonth] = useState(getMonth(addCalendarDays(today, -RECENT_DAY_COUNT)));
   const firstDate = getFirstMonthDate(firstMonth);
-  const log = useLogMonths({ firstDate, lastDate });
+  const log = useLogDays({ firstDate, lastDate });
   const episodes = useEpisodes({ personId, firstDate, lastDate });
   const olderMonths = listLogMonths(useRecordStore((state) => state.partitions)).filter(
     (month) => month < firstMonth,

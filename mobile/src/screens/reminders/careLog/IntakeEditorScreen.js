@@ -15,7 +15,6 @@ import { textSchema } from '../../../domain/record/fieldSchemas';
 import { formatMedicineName } from '../../../domain/record/fieldTexts';
 import { getIntakeTimestamp } from '../../../domain/record/lastIntake';
 import { checkDose, findAsNeededMedicine } from '../../../domain/reminders/asNeeded';
-import { getStoredRange } from '../../../domain/reminders/careLog';
 import { resolveInstant } from '../../../domain/reminders/logTime';
 import { useAllEntries } from '../../../hooks/record/useRecord';
 import { useCheckedLog } from '../../../hooks/reminders/useCareLog';
@@ -23,7 +22,6 @@ import { useDoseCheck } from '../../../hooks/reminders/useDoseSync';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
-import { getEarliestDate } from '../../../utils/calendar';
 import { toClockTime, toLocalDate } from '../../../utils/dates';
 import { joinLabels } from '../../../utils/joinLabels';
 
@@ -50,13 +48,6 @@ function EnteredDoseWarning({ form, medicineId, intakeId, initialInstant }) {
 function getInitialInstant(intake, date) {
   if (intake) return new Date(getIntakeTimestamp(intake));
   return date ? toLocalDate(date, toClockTime(new Date())) : new Date();
-}
-
-/** A scheduled dose is stored under its planned day, and is found only within a day of it. */
-function getDateRange(intake, today) {
-  if (!intake?.occurrence) return undefined;
-  const { firstDate, lastDate } = getStoredRange({ firstDate: intake.date, lastDate: intake.date });
-  return { minimumDate: firstDate, maximumDate: getEarliestDate([lastDate, today]) };
 }
 
 /** Route parameters: the `entryId` to correct, or the `medicineId` and any past `date` of a new dose. */
@@ -88,7 +79,6 @@ export function IntakeEditorScreen({ route: { params } }) {
       schema={formSchema}
       initialValues={{ amount: value?.amount ?? (amounts.length === 1 ? amounts[0] : '') }}
       initialInstant={initialInstant}
-      dateRange={getDateRange(value, today)}
       saveValues={saveValues}
     >
       {(form, { isSaving }) => (

@@ -9,6 +9,8 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { isUnscheduled } from '../../../domain/reminders/careLog';
+import { getCorrectionRange } from '../../../domain/reminders/logRange';
 import { addTimeFields, getIntendedDate, toTimeFields } from '../../../domain/reminders/logTime';
 import { usePersonName } from '../../../hooks/record/useRecord';
 import { showToast } from '../../../hooks/toasts';
@@ -17,6 +19,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useFormGuard } from '../../../hooks/useFormGuard';
 import { useServices } from '../../../hooks/useServices';
 import { useToday } from '../../../hooks/useToday';
+import { getEarliestDate } from '../../../utils/calendar';
 
 function DeleteButton({ entry, description, onDeleted }) {
   const { t } = useTranslation();
@@ -37,8 +40,10 @@ function DeleteButton({ entry, description, onDeleted }) {
   );
 }
 
-function TimeFields({ form, minimumDate, maximumDate }) {
+function TimeFields({ form, entry }) {
   const { t } = useTranslation();
+  const today = useToday();
+  const { firstDate, lastDate = today } = entry ? getCorrectionRange(entry.value) : {};
   const adjustDate = () =>
     form.setFieldValue('date', getIntendedDate(form.state.values, new Date()));
   return (
@@ -50,8 +55,9 @@ function TimeFields({ form, minimumDate, maximumDate }) {
         {(field) => (
           <field.DateField
             label={t('careLog.fields.date')}
-            minimumDate={minimumDate}
-            maximumDate={maximumDate}
+            hint={entry && isUnscheduled(entry.value) && t('careLog.fields.dateHint')}
+            minimumDate={firstDate}
+            maximumDate={getEarliestDate([lastDate, today])}
           />
         )}
       </form.AppField>
@@ -72,14 +78,12 @@ export function LogEntryForm({
   schema,
   initialValues,
   initialInstant,
-  dateRange,
   saveValues,
   children,
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
-  const today = useToday();
   const [defaultValues] = useState({ ...initialValues, ...toTimeFields(initialInstant) });
   const saving = useMutation({
     mutationFn: (values) => saveValues(values),
@@ -126,7 +130,7 @@ export function LogEntryForm({
       }
     >
       {children(form, { isSaving })}
-      <TimeFields form={form} maximumDate={today} {...dateRange} />
+      <TimeFields form={form} entry={entry} />
     </Screen>
   );
 }

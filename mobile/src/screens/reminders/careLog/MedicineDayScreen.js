@@ -16,9 +16,9 @@ import { Text } from '../../../components/Text';
 import { describeName } from '../../../domain/record/alternatives';
 import { listDoseItems } from '../../../domain/reminders/agenda';
 import { addExceededLimits } from '../../../domain/reminders/asNeeded';
-import { getStoredRange, isUnscheduled, listTakenDoses } from '../../../domain/reminders/careLog';
+import { isUnscheduled, listTakenDoses } from '../../../domain/reminders/careLog';
 import { useAllEntries, useLoadedEntry } from '../../../hooks/record/useRecord';
-import { useLogMonths } from '../../../hooks/reminders/useLogMonths';
+import { useLogDays } from '../../../hooks/reminders/useLogMonths';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 
@@ -54,7 +54,7 @@ export function MedicineDayScreen({ navigation, route: { params } }) {
   const medicine = useLoadedEntry('medicine', medicineId);
   const entries = useAllEntries();
   const now = useCurrentTime();
-  const log = useLogMonths(getStoredRange({ firstDate: date, lastDate: date }));
+  const log = useLogDays({ firstDate: date, lastDate: date });
   const day = useMemo(() => {
     const filter = { medicineId, firstDate: date, lastDate: date };
     return {
