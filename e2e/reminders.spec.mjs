@@ -62,7 +62,7 @@ test('an unmarked dose gets a follow-up', async ({ page }) => {
   await page.clock.setFixedTime('2027-01-12T10:12:00+01:00');
 
   await expect(
-    page.getByRole('status').filter({ hasText: 'A dose isn’t marked yet' }),
+    page.getByRole('status').filter({ hasText: 'Has the dose been taken?' }),
   ).toBeVisible();
 });
 

@@ -17,6 +17,8 @@ import {
 import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
+// iOS drops every request beyond the 64th, and Android throws at 500 alarms.
+const MAX_REQUEST_COUNTS = { ios: 64, android: 256 };
 
 setNotificationHandler({
   handleNotification: async () => ({
@@ -62,10 +64,10 @@ async function cancelObsoleteRequests(requests) {
 
 /**
  * Makes `requests` the scheduled notifications. Requests that stay are overwritten under their
- * identifier and never cancelled, so an interruption loses none. All are scheduled again, because
- * Android also lists requests whose alarms are gone.
+ * identifier and never cancelled, so an interruption loses none. All but `unchangedIds` are scheduled
+ * again, because Android also lists requests whose alarms are gone.
  */
-async function replaceRequests(requests, { channelName }) {
+async function replaceRequests(requests, { channelName, unchangedIds = [] }) {
   if (Platform.OS === 'android') {
     await setNotificationChannelAsync(CHANNEL_ID, {
       name: channelName,
@@ -74,7 +76,7 @@ async function replaceRequests(requests, { channelName }) {
   }
   await cancelObsoleteRequests(requests);
   const errors = [];
-  for (const request of requests) {
+  for (const request of requests.filter(({ id }) => !unchangedIds.includes(id))) {
     await scheduleRequest(request).catch((error) => errors.push(error));
   }
   if (errors.length > 0) throw errors[0];
@@ -108,6 +110,7 @@ export function createNotifications() {
   return {
     /** Android 12 (API level 31) and later delay alarms unless the user allows exact ones. */
     needsExactAlarmPermission: Platform.OS === 'android' && Platform.Version >= 31,
+    maxRequestCount: MAX_REQUEST_COUNTS[Platform.OS],
     getPermission: () => getPermissionsAsync(),
     requestPermission,
     replaceRequests,

@@ -117,6 +117,14 @@ describe('scheduling', () => {
     expect(listScheduledRequests()).toMatchObject([{ identifier: 'kept' }]);
   });
 
+  it('leaves an unchanged request scheduled as it is', async () => {
+    const requests = [buildRequest({ id: 'unchanged' }), buildRequest({ id: 'new' })];
+
+    await createNotifications().replaceRequests(requests, { unchangedIds: ['unchanged'] });
+
+    expect(listScheduledRequests()).toMatchObject([{ identifier: 'new' }]);
+  });
+
   it('schedules the remaining requests before it reports a failure', async () => {
     Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Refused'));
 
@@ -150,6 +158,10 @@ describe('on Android', () => {
   });
 
   afterEach(() => platformReplacement.restore());
+
+  it('allows more requests than iOS', () => {
+    expect(createNotifications().maxRequestCount).toBe(256);
+  });
 
   it('creates a channel of high importance before the first request', async () => {
     await replaceRequests(buildRequest());

@@ -1,5 +1,11 @@
-// iOS silently drops every request beyond the 64th.
-export const MAX_REQUEST_COUNT = 64;
+import { addDays } from 'date-fns/addDays';
+
+// iOS silently drops every request beyond the 64th. Android allows more.
+export const DEFAULT_MAX_REQUEST_COUNT = 64;
+// The days after the first omitted notification on which the user is asked to open the app.
+export const CONTINUATION_DAY_OFFSETS = [0, 1, 2, 4, 8, 16, 32, 64];
+// Each mark plans again, so the nearest follow-ups matter more than the most distant doses.
+const RESERVED_FOLLOW_UP_COUNT = 6;
 
 /**
  * @typedef {{ topic: string }} NotificationData `topic` selects the text, and the screen that a tap opens.
@@ -16,7 +22,7 @@ export const MAX_REQUEST_COUNT = 64;
  * @property {RepeatingTrigger[]} [repeatingTriggers] Never omitted, so the area limits their count.
  * @property {NotificationEvent[]} [events]
  * @property {NotificationEvent[]} [lowPriorityEvents] Omitted before any of `events`.
- * @property {NotificationEvent[]} [followUpEvents] Get only the requests that all others leave.
+ * @property {NotificationEvent[]} [followUpEvents] The nearest always fit. The rest get what is left.
  */
 
 const compareTimestamps = (first, second) => first.timestamp - second.timestamp;
@@ -24,17 +30,24 @@ const compareTimestamps = (first, second) => first.timestamp - second.timestamp;
 const listUpcomingEvents = (events, now) =>
   events.filter(({ timestamp }) => timestamp > now.getTime()).sort(compareTimestamps);
 
-/** Asks to open the app at `timestamp`, that of the first notification which is not planned. */
-export const buildContinuationEvent = (timestamp) => ({
-  id: `continuation-${timestamp}`,
-  timestamp,
-  data: { topic: 'continuation' },
-});
+/** Each asks to open the app at one of `timestamps`, those of notifications that are not planned. */
+export function buildContinuationEvents(timestamps) {
+  return [...new Set(timestamps)].map((timestamp) => ({
+    id: `continuation-${timestamp}`,
+    timestamp,
+    data: { topic: 'continuation' },
+  }));
+}
 
 function truncateEvents(events, maxCount) {
   if (events.length <= maxCount) return events;
-  const [firstOmittedEvent] = events.slice(maxCount - 1).sort(compareTimestamps);
-  return [...events.slice(0, maxCount - 1), buildContinuationEvent(firstOmittedEvent.timestamp)];
+  const keptCount = maxCount - CONTINUATION_DAY_OFFSETS.length;
+  const omittedEvents = events.slice(keptCount).sort(compareTimestamps);
+  const timestamps = CONTINUATION_DAY_OFFSETS.flatMap((dayOffset) => {
+    const earliestDate = addDays(omittedEvents[0].timestamp, dayOffset);
+    return omittedEvents.find(({ timestamp }) => timestamp >= earliestDate)?.timestamp ?? [];
+  });
+  return [...events.slice(0, keptCount), ...buildContinuationEvents(timestamps)];
 }
 
 function toRepeatingRequest({ time, weekday, data }) {
@@ -54,13 +67,18 @@ function toDateRequest({ id, timestamp, data, isTimeSensitive = true }) {
 }
 
 /**
- * Limits the notifications of all areas to MAX_REQUEST_COUNT requests, as docs/reminders.md describes.
+ * Limits the notifications of all areas to `maxRequestCount` requests, as docs/reminders.md describes.
  *
  * @param {AreaNotifications[]} areaNotifications
  * @param {Date} now
+ * @param {number} [maxRequestCount]
  * @returns {{ id: string, data: NotificationData, isTimeSensitive: boolean, trigger: Trigger }[]}
  */
-export function buildNotificationRequests(areaNotifications, now) {
+export function buildNotificationRequests(
+  areaNotifications,
+  now,
+  maxRequestCount = DEFAULT_MAX_REQUEST_COUNT,
+) {
   const repeatingTriggers = areaNotifications.flatMap((area) => area.repeatingTriggers ?? []);
   const events = areaNotifications.flatMap((area) => area.events ?? []);
   const lowPriorityEvents = areaNotifications.flatMap((area) => area.lowPriorityEvents ?? []);
@@ -68,12 +86,13 @@ export function buildNotificationRequests(areaNotifications, now) {
     ...listUpcomingEvents(events, now),
     ...listUpcomingEvents(lowPriorityEvents, now),
   ];
-  const maxEventCount = MAX_REQUEST_COUNT - repeatingTriggers.length;
-  const plannedEvents = truncateEvents(eventsByPriority, maxEventCount);
   const followUpEvents = listUpcomingEvents(
     areaNotifications.flatMap((area) => area.followUpEvents ?? []),
     now,
   );
+  const maxEventCount = maxRequestCount - repeatingTriggers.length;
+  const reservedCount = Math.min(followUpEvents.length, RESERVED_FOLLOW_UP_COUNT);
+  const plannedEvents = truncateEvents(eventsByPriority, maxEventCount - reservedCount);
   return [
     ...repeatingTriggers.map(toRepeatingRequest),
     ...[...plannedEvents, ...followUpEvents].slice(0, maxEventCount).map(toDateRequest),

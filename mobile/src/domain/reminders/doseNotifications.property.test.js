@@ -131,14 +131,11 @@ function listExpectedTimestamps(rules, now, horizon) {
     .sort((first, second) => first - second);
 }
 
-/** The plan holds through a request to open the app, and until one that says a dosage has ended. */
+/** Every dose notifies up to the first request to open the app. */
 function getHorizon(requests, now) {
-  const findTimestamp = (topic) =>
-    requests.find(({ data }) => data.topic === topic)?.trigger.timestamp ?? Infinity;
+  const continuation = requests.find(({ data }) => data.topic === 'continuation');
   const simulationEnd = now.getTime() + SIMULATED_DAY_COUNT * DAY_MS;
-  return new Date(
-    Math.min(findTimestamp('continuation'), findTimestamp('dosageEnd') - 1, simulationEnd),
-  );
+  return new Date(Math.min(continuation?.trigger.timestamp ?? Infinity, simulationEnd));
 }
 
 describe.each(CLOCK_CHANGES)('in $timeZone around $date', ({ timeZone, date, shiftMinutes }) => {
@@ -169,13 +166,15 @@ describe.each(CLOCK_CHANGES)('in $timeZone around $date', ({ timeZone, date, shi
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('plans the same first notifications with and without follow-ups', () => {
+  it('never notifies at an instant without a dose, however long the app stays closed', () => {
     const property = fc.property(scenarioArbitrary, (scenario) => {
-      const { buildRequests } = buildScenario(scenario, date);
+      const { now, buildRequests } = buildScenario(scenario, date);
+      const endDate = new Date(now.getTime() + SIMULATED_DAY_COUNT * DAY_MS);
 
-      const requests = buildRequests(true).filter(({ data }) => data.topic !== 'doseFollowUp');
+      const timestamps = listFiringTimestamps(buildRequests(false), now, endDate);
 
-      expect(requests).toEqual(buildRequests(false));
+      const doseTimestamps = new Set(listExpectedTimestamps(scenario.rules, now, endDate));
+      expect(timestamps.filter((timestamp) => !doseTimestamps.has(timestamp))).toEqual([]);
     });
 
     fc.assert(property, PROPERTY_OPTIONS);
@@ -197,7 +196,7 @@ describe.each(CLOCK_CHANGES)('in $timeZone around $date', ({ timeZone, date, shi
   it('notifies exactly once for each scheduled time up to the horizon', () => {
     const property = fc.property(scenarioArbitrary, (scenario) => {
       const { now, buildRequests } = buildScenario(scenario, date);
-      const requests = buildRequests(false);
+      const requests = buildRequests(true).filter(({ data }) => data.topic !== 'doseFollowUp');
       const horizon = getHorizon(requests, now);
 
       expect(listFiringTimestamps(requests, now, horizon)).toEqual(

@@ -5,7 +5,6 @@ const openReminders = ({ navigation }) => navigation.navigate('Reminders', {});
 export const REMINDER_TAP_HANDLERS = {
   dose: openReminders,
   doseFollowUp: openReminders,
-  dosageEnd: openReminders,
   appointment: openReminders,
   checkup: ({ navigation }) => navigation.popTo('Tabs', { screen: 'Record' }),
   stock: ({ navigation }) => navigation.popTo('Tabs', { screen: 'Home' }),

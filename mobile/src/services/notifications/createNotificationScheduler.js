@@ -7,11 +7,18 @@ import { subscribeToSelection } from '../../utils/subscribeToSelection';
 
 /**
  * @typedef {object} NotificationSource The notifications of one area.
- * @property {(context: { now: Date, lastForegroundDate: Date }) =>
+ * @property {(context: { now: Date, lastForegroundDate: Date, maxRequestCount?: number }) =>
  *   import('../../domain/notifications/buildNotificationRequests').AreaNotifications | null
  * } buildNotifications Returns null until the area's data has loaded.
  * @property {(listener: () => void) => () => void} subscribe Calls `listener` when that data changes.
  */
+
+function listUnchangedIds(requests, previousRequests) {
+  const previousById = new Map(previousRequests.map((request) => [request.id, request]));
+  return requests
+    .filter((request) => isEqual(request, previousById.get(request.id)))
+    .map(({ id }) => id);
+}
 
 /** Keeps the system's scheduled notifications equal to those of `sources`, whatever the lock or session. */
 export function createNotificationScheduler({
@@ -39,15 +46,17 @@ export function createNotificationScheduler({
 
   function buildRequests() {
     const now = new Date();
+    const { maxRequestCount } = notifications;
     const context = {
       now,
+      maxRequestCount,
       // A kill in the foreground is not preceded by a reschedule, so it may happen at `now`.
       lastForegroundDate: deviceStatus.store.getState().isForeground ? now : lastForegroundDate,
     };
     const areaNotifications = sources.map((source) => source.buildNotifications(context));
     // Scheduling without a source that has not loaded would cancel all its notifications.
     if (areaNotifications.includes(null)) return null;
-    return buildNotificationRequests(areaNotifications, now).map(addContent);
+    return buildNotificationRequests(areaNotifications, now, maxRequestCount).map(addContent);
   }
 
   async function scheduleRequests({ isForced }) {
@@ -55,7 +64,10 @@ export function createNotificationScheduler({
     try {
       const requests = buildRequests();
       if (!requests || (!isForced && isEqual(requests, scheduledRequests))) return;
-      await notifications.replaceRequests(requests, { channelName: i18n.t('reminders.title') });
+      await notifications.replaceRequests(requests, {
+        channelName: i18n.t('reminders.title'),
+        unchangedIds: isForced ? [] : listUnchangedIds(requests, scheduledRequests ?? []),
+      });
       scheduledRequests = requests;
       store.setState({ hasFailed: false });
     } catch (error) {

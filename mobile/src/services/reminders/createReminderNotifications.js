@@ -19,16 +19,20 @@ export function createReminderNotifications({ preferences, record }) {
     Promise.allSettled(missingDates.map(record.loadLogMonth));
   }
 
-  function buildNotifications({ now }) {
+  function buildNotifications({ now, maxRequestCount }) {
     const { entries, isScheduleLoaded } = record.store.getState();
     if (!isScheduleLoaded) return null;
     const today = toCalendarDate(now);
     loadMissingMonths([addCalendarDays(today, -1), addCalendarDays(today, 1)]);
     const { isFollowUpEnabled } = preferences.store.getState();
-    const doseNotifications = buildDoseNotifications(entries, { now, isFollowUpEnabled });
+    const doseNotifications = buildDoseNotifications(entries, {
+      now,
+      isFollowUpEnabled,
+      maxRequestCount,
+    });
     return {
       ...doseNotifications,
-      events: [...doseNotifications.events, ...listAppointmentEvents(entries, today)],
+      events: listAppointmentEvents(entries, today),
       lowPriorityEvents: [
         ...doseNotifications.lowPriorityEvents,
         ...listCheckupEvents(entries, today),
