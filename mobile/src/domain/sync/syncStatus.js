@@ -21,7 +21,7 @@ const isPausedStatus = (status) => Object.values(PAUSED_STATUS_BY_ERROR_CODE).in
 /**
  * The server's list of files at the `entries` blob's `revision`, with this phone's later transfers.
  *
- * @typedef {{ revision: string, remoteFiles: Record<string, 'listed' | 'unreadable'> }} FileCheck
+ * @typedef {{ revision: string | null, remoteFiles: Record<string, 'listed' | 'unreadable'> }} FileCheck
  */
 
 export function isFileCheckCurrent({ partitions, fileCheck }) {

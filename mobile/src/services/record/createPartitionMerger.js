@@ -2,11 +2,21 @@ import isEqual from 'fast-deep-equal';
 
 import { getRowPartition } from './recordRows';
 import { listLogDeletions, omitDeletedLog } from '../../domain/record/deletions';
+import { readVersion } from '../../domain/record/kinds';
 import { mergeRecords } from '../../domain/record/mergeRecords';
 import { ENTRIES_PARTITION, listLogPartitions } from '../../domain/record/partitions';
-import { yieldToEventLoop } from '../../utils/mapWithoutBlocking';
+import { mapWithoutBlocking, yieldToEventLoop } from '../../utils/mapWithoutBlocking';
 
 const listIds = (items) => items.map(({ id }) => id);
+
+/** Fills the cache of `readVersion`, which a merge would otherwise do in one long task. */
+function parseNewVersions(local, remote) {
+  const localIds = new Set(listIds(local.versions));
+  return mapWithoutBlocking(
+    remote.versions,
+    (version) => localIds.has(version.id) || readVersion(version),
+  );
+}
 
 /** Changes whole partitions: by a merge with the cloud copy, or by removing a deleted person's log. */
 export function createPartitionMerger({ createVersionId, recordState, repository, storage }) {
@@ -68,6 +78,7 @@ export function createPartitionMerger({ createVersionId, recordState, repository
     const current = await readSnapshot(partition);
     const isLog = partition !== ENTRIES_PARTITION;
     const local = isLog ? await addUndoneMarks(current.snapshot, remote) : current.snapshot;
+    await parseNewVersions(local, remote);
     const damagedRows = listDamagedPartitionRows(partition);
     const deletions = isLog ? listLogDeletions(store.getState().entries) : [];
 

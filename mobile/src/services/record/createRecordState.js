@@ -24,6 +24,7 @@ const HOME_DAY_OFFSETS = [-1, 0, 1];
 const RECENT_MONTH_DAY_OFFSETS = [-28, -1, 1];
 // A schedule that ended this long ago has no dose on Home, even with a clock that is days off.
 const ARCHIVE_AGE_DAYS = 28;
+const MAX_CACHED_MONTH_COUNT = 3;
 
 const listDates = (dayOffsets) =>
   dayOffsets.map((offset) => addCalendarDays(toCalendarDate(Date.now()), offset));
@@ -53,6 +54,8 @@ export function createRecordState({ crashReporter, repository, storage }) {
   }));
   const recordFiles = createRecordFiles({ storage, store });
   const homeDates = listDates(HOME_DAY_OFFSETS);
+  /** The entries of the last merged months outside the store. The stock reads each of them next. */
+  const cachedMonths = new Map();
 
   const addEntries = (savedEntries) => updateEntries(store.getState().entries, { savedEntries });
   const addPartitionState = (state) => ({ ...store.getState().partitions, [state.name]: state });
@@ -78,6 +81,7 @@ export function createRecordState({ crashReporter, repository, storage }) {
   async function loadMonth(partition) {
     if (isMonthLoaded(partition)) return;
     const entries = addEntries(await repository.readLogMonth(partition));
+    cachedMonths.delete(partition);
     store.setState(({ loadedMonths }) => ({ entries, loadedMonths: [...loadedMonths, partition] }));
   }
 
@@ -166,8 +170,15 @@ export function createRecordState({ crashReporter, repository, storage }) {
 
   /** Returns only that month's entries, by kind. */
   async function readLogMonth(partition) {
+    if (cachedMonths.has(partition)) return cachedMonths.get(partition);
     const { entryList } = await runExclusive(() => readPartition(partition));
     return updateEntries(EMPTY_ENTRIES, { savedEntries: entryList });
+  }
+
+  function cacheMonth(partition, entries) {
+    cachedMonths.set(partition, entries);
+    const [oldestPartition] = cachedMonths.keys();
+    if (cachedMonths.size > MAX_CACHED_MONTH_COUNT) cachedMonths.delete(oldestPartition);
   }
 
   // Indexing the files reads every entry, so a change that involves none skips it.
@@ -190,6 +201,7 @@ export function createRecordState({ crashReporter, repository, storage }) {
     const hasChanges = changes.savedEntries.length + changes.deletedEntries.length > 0;
     const newState = hasChanges ? { ...state, changeCount: state.changeCount + 1 } : state;
     await repository.writeChanges({ ...changes, state: newState, supersededIds }, otherRows);
+    if (unloadedEntries) cacheMonth(state.name, updateEntries(entries, changes));
     store.setState({ partitions: addPartitionState(newState) });
     if (!unloadedEntries) await publishChanges(changes);
   }

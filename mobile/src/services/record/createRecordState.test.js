@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
-import { addEntry, getEntry, mergeVersions } from '../../../test/factories/record';
+import { addEntry, buildVersion, getEntry, mergeVersions } from '../../../test/factories/record';
 import { addSchedule } from '../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { getPartition } from '../../domain/record/partitions';
@@ -73,6 +73,33 @@ describe('an old month of the log', () => {
     await services.record.loadLogMonth(mark.value.date);
 
     expect(getEntry(services, mark)).toEqual(mark);
+  });
+});
+
+describe('an old month that has just been merged', () => {
+  const version = buildVersion('intake', { date: '2020-03-04' });
+  const countIntakes = async () => (await services.record.readLogMonth('log-2020-03')).intake.size;
+
+  beforeEach(() => mergeVersions(services, [version]));
+
+  it('is not read from its rows again', async () => {
+    const readSpy = jest.spyOn(services.adapters.database, 'readRows');
+
+    expect(await countIntakes()).toBe(1);
+
+    expect(readSpy).not.toHaveBeenCalledWith('recordLog/log-2020-03');
+  });
+
+  it('shows a later merge', async () => {
+    await mergeVersions(services, [buildVersion('intake', { date: '2020-03-05' })]);
+
+    expect(await countIntakes()).toBe(2);
+  });
+
+  it('shows a later edit', async () => {
+    await services.record.deleteEntries('intake', [version.entryId]);
+
+    expect(await countIntakes()).toBe(0);
   });
 });
 

@@ -16,7 +16,9 @@ export function createRowCipher({ crypto, deviceKey }) {
   }
 
   async function encryptValues(values) {
-    const nonces = await Promise.all(values.map(() => crypto.getRandomBytes(nonceLength)));
+    const nonces = await Promise.all(
+      await mapWithoutBlocking(values, () => crypto.getRandomBytes(nonceLength)),
+    );
     return mapWithoutBlocking(values, (value, index) => encryptValue(value, nonces[index]));
   }
 

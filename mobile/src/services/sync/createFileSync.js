@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { createFileTransfers, getRepairRequestId, isFileFailure } from './createFileTransfers';
+import { saveFileCheck } from './fileCheckRows';
 import { ENTRIES_PARTITION } from '../../domain/record/partitions';
 import { isFileCheckCurrent } from '../../domain/sync/syncStatus';
 
@@ -32,6 +33,7 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
   const isMissing = ({ id }) => record.store.getState().missingFileIds.has(id);
 
   function setRemoteState({ id }, remoteState) {
+    if (store.getState().fileCheck.remoteFiles[id] === remoteState) return;
     store.setState(({ fileCheck }) => ({
       fileCheck: { ...fileCheck, remoteFiles: { ...fileCheck.remoteFiles, [id]: remoteState } },
     }));
@@ -146,7 +148,7 @@ export function createFileSync({ crypto, fileTracker, record, storage, syncApi, 
         await deleteFiles(deletedIds, remoteIds, assertActive);
       await transferFiles(files, remoteIds, assertActive);
     } finally {
-      await syncState.saveFileCheck(store.getState().fileCheck);
+      await saveFileCheck(storage, store.getState().fileCheck);
     }
     checkedAt = Date.now();
   }

@@ -73,6 +73,16 @@ it('transfers no file again after an edit', async () => {
   ]);
 });
 
+it('stores nothing about an unchanged file after an edit', async () => {
+  await syncDevices(deviceA);
+  await addEntry(deviceA, 'medicine');
+  const commitSpy = jest.spyOn(deviceA.storage, 'commit');
+
+  await syncDevices(deviceA);
+
+  expect(JSON.stringify(commitSpy.mock.calls)).not.toContain(fileId);
+});
+
 it('has the entry, but is not synced, until the other phone uploads its file', async () => {
   deviceA.connection.interceptOnce('PUT /sync/attachments', () => [503]);
 

@@ -1,13 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
+import { readFileCheck } from './fileCheckRows';
 import { SECRET_NAMES } from '../../constants/secretNames';
 import { ENTRIES_PARTITION } from '../../domain/record/partitions';
 
 const COLLECTION = 'sync';
 const PARTITION_COLLECTION = 'syncPartitions';
-// Two rows, because the blobs and the files sync concurrently.
 const STATE_ROW = { collection: COLLECTION, id: 'blob' };
-const FILE_CHECK_ROW = { collection: COLLECTION, id: 'fileCheck' };
 
 export const DISABLED_STATE = {
   isEnabled: false,
@@ -114,7 +113,7 @@ export function createSyncState({ storage }) {
         needsDownload(partition) ? { ...partition, revision: null } : partition,
       ),
     );
-    store.setState({ fileCheck: await storage.readRow(COLLECTION, FILE_CHECK_ROW.id) });
+    store.setState({ fileCheck: await readFileCheck(storage) });
   }
 
   /** `commit` can add the rows to a larger transaction. Returns its result. */
@@ -141,11 +140,6 @@ export function createSyncState({ storage }) {
       { state, partitions: Object.fromEntries(names.map((name) => [name, UNSYNCED_PARTITION])) },
       commit,
     );
-  }
-
-  async function saveFileCheck(fileCheck) {
-    await storage.commit({ puts: [{ ...FILE_CHECK_ROW, value: fileCheck }] });
-    store.setState({ fileCheck });
   }
 
   /** @param {{ derivedKey: import('./createBlobCipher').DerivedKey, fingerprint: string }} secret */
@@ -177,7 +171,6 @@ export function createSyncState({ storage }) {
     getPartition,
     saveChanges,
     resetState,
-    saveFileCheck,
     getKey: () => derivedKey,
     saveKey,
     deleteKey,
