@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { waitFor } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { buildSubmission } from './factories/submissions';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { openMemoryConnection } from './fakes/sqliteConnection';
 import { createFakeSyncServer } from './fakes/syncServer';
@@ -86,4 +88,20 @@ export async function launchFrozenPhone(name, syncServer = createFrozenSyncServe
   await unlockTestDevice(services);
   await services.record.waitUntilLoaded();
   return { ...services, connection, syncServer };
+}
+
+function acceptUploads({ adapters }) {
+  adapters.server
+    .onPost('/submissions')
+    .reply(({ data }) => [201, buildSubmission({ id: data.get('id') })]);
+}
+
+/** Ends airplane mode, and waits until the queued submissions are sent. */
+export async function connectPhone(phone) {
+  acceptUploads(phone);
+  phone.adapters.network.emit(true);
+  await waitFor(() => {
+    const { submissions } = phone.uploadQueue.store.getState();
+    expect(submissions.filter(({ status }) => status !== 'sent')).toEqual([]);
+  });
 }

@@ -2,9 +2,11 @@ import { addEntry, storeAttachment } from './factories/record';
 import { buildMark } from './factories/reminders';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { createFakeSyncServer } from './fakes/syncServer';
-import { launchSignedInServices } from './launchServices';
+import { launchSignedInServices, restartServices } from './launchServices';
+import { getLogPartition } from '../src/domain/record/partitions';
 
 export const SYNC_KEY = '7KQ4M2XD9HTBW6RAF3ZNC810';
+export const OTHER_KEY = 'ZZZZM2XD9HTBW6RAF3ZNC810';
 
 /** Returns a signed-in phone's services, with its `connection` to `syncServer`. */
 export async function launchDevice(syncServer = createFakeSyncServer()) {
@@ -28,6 +30,26 @@ export async function launchSyncedDevice(syncServer) {
   await syncDevices(device);
   return device;
 }
+
+/** Returns a `syncedDevice` that has Ibuprofen, and a `newDevice` that has Salbutamol and no sync. */
+export async function launchSyncedAndNewDevice() {
+  const syncedDevice = await launchSyncedDevice();
+  await addEntry(syncedDevice, 'medicine', { name: 'Ibuprofen' });
+  await syncDevices(syncedDevice);
+  const { syncServer } = syncedDevice;
+  const newDevice = await launchDevice(syncServer);
+  await addEntry(newDevice, 'medicine', { name: 'Salbutamol' });
+  return { syncedDevice, newDevice, syncServer };
+}
+
+/** Kills and launches the app, and waits for the syncs that it starts by itself. */
+export async function restartDevice(device) {
+  const restartedDevice = await restartServices(device);
+  await restartedDevice.sync.waitUntilIdle();
+  return restartedDevice;
+}
+
+export const getCommand = ({ sync }) => sync.store.getState().command;
 
 export const getSyncState = ({ sync }) => sync.describeState();
 
@@ -54,4 +76,9 @@ export async function readDocument({ storage }, { value }) {
 
 export function addDoseMark(device, date) {
   return addEntry(device, 'intake', buildMark({ date }));
+}
+
+/** Counts the log versions in the month of `date`, which may also be a `YYYY-MM`. */
+export async function countMarks({ record }, date) {
+  return (await record.getSnapshot(getLogPartition(date))).versions.length;
 }

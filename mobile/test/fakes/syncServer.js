@@ -116,3 +116,6 @@ export function dropResponse(respond) {
   respond();
   throw new Error('Network Error');
 }
+
+/** An interceptor: the request never reaches the server. */
+export const failRequest = () => Promise.reject(new Error('Network Error'));

@@ -14,6 +14,7 @@ import { launchSignedInServices, restartServices } from '../../../test/launchSer
 import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
 import {
+  OTHER_KEY,
   addDocument,
   addDoseMark,
   launchSyncedDevice,
@@ -165,7 +166,7 @@ describe('with the record kept and more of it in the cloud copy', () => {
   });
 
   it('proceeds if this phone lacks the current key', async () => {
-    await otherDevice.sync.rotateKey('ZZZZM2XD9HTBW6RAF3ZNC810');
+    await otherDevice.sync.rotateKey(OTHER_KEY);
 
     await deleteAccount();
 

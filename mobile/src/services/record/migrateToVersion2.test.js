@@ -111,7 +111,7 @@ function createKillableAdapters(adapters, killIndex) {
   };
 }
 
-// release1.test.js compares this result with what the released app shows.
+// release1/record.test.js compares this result with what the released app shows.
 let expectedRecord;
 
 beforeEach(async () => {
