@@ -132,7 +132,7 @@ test('restoring and replacing the key', async ({
   await pressRow(firstPage, 'sync.lostKey.action');
   await expect(getHeadline(firstPage, 'sync.lostKey')).toBeVisible();
   await captureScreen(firstPage, 'sync-lost-key-synced-phone');
-  await pressButton(firstPage, 'sync.lostKey.startFresh');
+  await pressButton(firstPage, 'sync.lostKey.createKey');
   await confirmSyncKey(firstPage);
   await expectText(page, 'sync.paused.keyChanged.action');
   await captureScreen(page, 'sync-overview-key-changed');

@@ -62,7 +62,7 @@ test('interrupted setups, restores and key changes', async ({
   await pressButton(page, 'common.continue');
 
   await pressRow(page, 'sync.lostKey.action');
-  await pressButton(page, 'sync.lostKey.startFresh');
+  await pressButton(page, 'sync.lostKey.createKey');
   await page.route('**/sync/blob', (route) => route.fulfill({ status: 503 }));
   await submitNewKey(page);
   await captureOutcome('newKey.pending', 'key-change-pending');

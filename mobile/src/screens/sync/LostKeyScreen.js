@@ -26,6 +26,7 @@ export function LostKeyScreen({ navigation }) {
   const requestConfirmation = useConfirmation();
   const { isEnabled, isPaused } = useSyncState();
   const canReadBlob = isEnabled && !isPaused;
+  const command = canReadBlob ? 'rotateKey' : 'resetBlob';
   const blobExplanation = canReadBlob ? REENCRYPTION_EXPLANATION : DELETION_EXPLANATION;
 
   async function openKeySetup() {
@@ -36,20 +37,23 @@ export function LostKeyScreen({ navigation }) {
         message: t('sync.lostKey.confirmMessage'),
         confirmLabel: t('sync.lostKey.confirm'),
       }));
-    if (isConfirmed) {
-      navigation.navigate('SyncSetup', { command: canReadBlob ? 'rotateKey' : 'resetBlob' });
-    }
+    if (isConfirmed) navigation.navigate('SyncSetup', { command });
   }
 
   return (
     <Screen
       header={<SyncHeader step={1} />}
-      footer={<Button label={t('sync.lostKey.startFresh')} onPress={openKeySetup} />}
+      footer={
+        <Button
+          label={t(canReadBlob ? 'sync.lostKey.createKey' : 'sync.lostKey.startFresh')}
+          onPress={openKeySetup}
+        />
+      }
     >
       <Headline
         title={t('sync.lostKey.title')}
         accent={t('sync.lostKey.titleAccent')}
-        subtitle={t('sync.lostKey.subtitle')}
+        subtitle={t('sync.lostKey.subtitle', { context: command })}
       />
       {!canReadBlob && (
         <Notice

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -84,6 +85,9 @@ export function RestoreScreen({ navigation }) {
   const { t } = useTranslation();
   const openOverview = useOpenSyncOverview();
   const restoreMutation = useRestoreMutation();
+  const { isEnabled } = useSyncState();
+  // A phone that syncs needs a key only after a key change. Read once, since a restore enables sync.
+  const [context] = useState(isEnabled ? 'newKey' : undefined);
   const openLostKey = () => navigation.navigate('SyncLostKey');
   const form = useSchemaForm({
     schema: restoreFormSchema,
@@ -102,7 +106,7 @@ export function RestoreScreen({ navigation }) {
         <Headline
           title={t('sync.restore.title')}
           accent={t('sync.restore.titleAccent')}
-          subtitle={t('sync.restore.subtitle')}
+          subtitle={t('sync.restore.subtitle', { context })}
         />
         <form.AppField name="syncKey">
           {(field) => (

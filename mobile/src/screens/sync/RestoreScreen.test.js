@@ -47,3 +47,11 @@ it('offers a fresh start for a damaged cloud copy', async () => {
   expect(await screen.findByText(/cloud copy is damaged/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Start fresh with a new key' })).toBeVisible();
 });
+
+it('asks a phone with an outdated key for the newest one', async () => {
+  const services = await launchSyncedDevice(syncServer);
+
+  await renderScreen(RestoreScreen, { services });
+
+  expect(screen.getByText(/key that was created last/)).toBeVisible();
+});

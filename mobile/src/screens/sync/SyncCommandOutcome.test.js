@@ -2,11 +2,15 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { SyncScreen } from './SyncScreen';
 import { renderScreen } from '../../../test/renderScreen';
-import { SYNC_KEY, launchDevice, launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
+import {
+  OTHER_KEY,
+  SYNC_KEY,
+  launchDevice,
+  launchSyncedDevice,
+  syncDevices,
+} from '../../../test/syncDevices';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
-
-const OTHER_KEY = 'ZZZZM2XD9HTBW6RAF3ZNC810';
 
 let device;
 
