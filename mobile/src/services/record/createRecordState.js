@@ -170,9 +170,11 @@ export function createRecordState({ crashReporter, repository, storage }) {
 
   /** Returns only that month's entries, by kind. */
   async function readLogMonth(partition) {
-    if (cachedMonths.has(partition)) return cachedMonths.get(partition);
-    const { entryList } = await runExclusive(() => readPartition(partition));
-    return updateEntries(EMPTY_ENTRIES, { savedEntries: entryList });
+    // A merge of this month may hold the lock, and then caches it.
+    const readMonth = async () =>
+      cachedMonths.get(partition) ??
+      updateEntries(EMPTY_ENTRIES, { savedEntries: (await readPartition(partition)).entryList });
+    return cachedMonths.get(partition) ?? runExclusive(readMonth);
   }
 
   function cacheMonth(partition, entries) {

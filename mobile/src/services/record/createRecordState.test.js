@@ -90,6 +90,20 @@ describe('an old month that has just been merged', () => {
     expect(readSpy).not.toHaveBeenCalledWith('recordLog/log-2020-03');
   });
 
+  it('is not read again by a caller that waited for the merge', async () => {
+    const readSpy = jest.spyOn(services.adapters.database, 'readRows');
+
+    const merge = services.record.mergePartition('log-2020-04', {
+      versions: [buildVersion('intake', { date: '2020-04-04' })],
+      supersededIds: [],
+    });
+    const { intake } = await services.record.readLogMonth('log-2020-04');
+    await merge;
+
+    expect(intake.size).toBe(1);
+    expect(readSpy.mock.calls.filter(([name]) => name === 'recordLog/log-2020-04')).toHaveLength(1);
+  });
+
   it('shows a later merge', async () => {
     await mergeVersions(services, [buildVersion('intake', { date: '2020-03-05' })]);
 
