@@ -88,16 +88,31 @@ export function createDatabase() {
   const selectRows = (sql, parameters = []) =>
     runExclusive(() => connection.getAllAsync(sql, parameters));
 
+  // `runAsync` would prepare and finalize the statement for each row, which triples the native calls.
+  async function executeForEach(sql, parameterLists) {
+    if (parameterLists.length === 0) return;
+    const statement = await connection.prepareAsync(sql);
+    try {
+      for (const parameters of parameterLists) await statement.executeAsync(parameters);
+    } finally {
+      await statement.finalizeAsync();
+    }
+  }
+
   async function applyChanges({ puts, deletes }) {
-    for (const { collection, id } of deletes) {
-      await connection.runAsync('DELETE FROM encrypted_rows WHERE collection = ? AND id = ?', [
+    await executeForEach(
+      'DELETE FROM encrypted_rows WHERE collection = ? AND id = ?',
+      deletes.map(({ collection, id }) => [collection, id]),
+    );
+    await executeForEach(
+      PUT_ROW_SQL,
+      puts.map(({ collection, id, fileIds, payload }) => [
         collection,
         id,
-      ]);
-    }
-    for (const { collection, id, fileIds, payload } of puts) {
-      await connection.runAsync(PUT_ROW_SQL, [collection, id, JSON.stringify(fileIds), payload]);
-    }
+        JSON.stringify(fileIds),
+        payload,
+      ]),
+    );
   }
 
   return {

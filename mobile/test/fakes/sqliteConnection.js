@@ -10,6 +10,13 @@ export async function openMemoryConnection({ fileBytes } = {}) {
     serializeAsync: async () => sqlite.export(),
     execAsync: async (sql) => sqlite.exec(sql),
     runAsync: async (sql, parameters) => sqlite.run(sql, parameters),
+    async prepareAsync(sql) {
+      const statement = sqlite.prepare(sql);
+      return {
+        executeAsync: async (parameters) => statement.run(parameters),
+        finalizeAsync: async () => statement.free(),
+      };
+    },
     async getAllAsync(sql, parameters) {
       const statement = sqlite.prepare(sql, parameters);
       const rows = [];
