@@ -1,4 +1,7 @@
+import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
+import { sortByKey } from '../../utils/sortByKey';
 import { formatAmountCell, formatDateCell, formatTextCell, serializeCsv } from '../csv';
+import { getUndisputedValue } from '../invoices/invoices';
 import { isDecided } from '../invoices/shares';
 import { describeName } from '../record/alternatives';
 
@@ -50,18 +53,51 @@ const COLUMNS = {
   directory: ({ directory, files }) => (files.length > 0 ? directory : null),
 };
 
+const omitCell = () => null;
+
+/** For an invoice of which the phone has the private details, but not the insurer's submission. */
+const DETAIL_COLUMNS = {
+  ...COLUMNS,
+  type: omitCell,
+  status: (_row, { t }) => t('dataExport.csv.unknownStatus'),
+  invoiced: ({ invoice }) => formatAmountCell(invoice.amountCents ?? invoice.statedAmountCents),
+  reimbursed: ({ invoice }) => formatAmountCell(invoice.postalReimbursementCents),
+  beihilfeReceived: ({ invoice }) => formatAmountCell(invoice.beihilfePaidCents),
+  foreign: omitCell,
+  directory: omitCell,
+};
+
+function listDetailRows(invoices, rows) {
+  const listedIds = new Set(rows.map(({ invoiceId }) => invoiceId));
+  const unlistedEntries = [...invoices.values()].filter(({ id }) => !listedIds.has(id));
+  return sortByKey(unlistedEntries, ({ versions }) => versions[0].createdAt).map((entry) => ({
+    invoice: getUndisputedValue(entry),
+  }));
+}
+
 /**
- * Lists the invoices and prescriptions among `rows` in the notation of a German spreadsheet, in
- * either language. `people` are the record's by id.
+ * Resolves to a list of the invoices and prescriptions among `rows`, and of the record's `invoices`
+ * that no row has, in the notation of a German spreadsheet. `invoices` and `people` are by id.
  */
-export function buildInvoiceCsv(rows, { t, people }) {
-  const hasBeihilfe = rows.some(({ shares }) => shares?.beihilfe);
+export async function buildInvoiceCsv(rows, { t, invoices, people }) {
+  const detailRows = listDetailRows(invoices, rows);
+  const hasBeihilfe =
+    rows.some(({ shares }) => shares?.beihilfe) ||
+    detailRows.some(({ invoice }) => invoice.rates?.beihilfePercent > 0);
   const names = Object.keys(COLUMNS).filter((name) => hasBeihilfe || !name.startsWith('beihilfe'));
-  const context = { t, people, rowsById: new Map(rows.map((row) => [row.id, row])) };
+  const context = {
+    t,
+    people,
+    rowsById: new Map(rows.filter(({ id }) => id).map((row) => [row.id, row])),
+  };
+  const buildLines = (lineRows, columns) =>
+    mapWithoutBlocking(lineRows, (row) => names.map((name) => columns[name](row, context)));
   return serializeCsv([
     names.map((name) => t(`dataExport.csv.columns.${name}`)),
-    ...rows
-      .filter(({ type }) => type !== 'contractDoc')
-      .map((row) => names.map((name) => COLUMNS[name](row, context))),
+    ...(await buildLines(detailRows, DETAIL_COLUMNS)),
+    ...(await buildLines(
+      rows.filter(({ type }) => type !== 'contractDoc'),
+      COLUMNS,
+    )),
   ]);
 }

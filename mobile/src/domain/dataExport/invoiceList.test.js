@@ -9,7 +9,8 @@ import { translateToEnglish } from '../../../test/translateToEnglish';
 
 const people = new Map([['mila', buildEntry('person', { name: 'Mila' }, 'mila')]]);
 
-const joinCsv = (sources) => buildInvoiceCsv(joinRows(sources), { t: translateToEnglish, people });
+const joinCsv = (sources) =>
+  buildInvoiceCsv(joinRows(sources), { t: translateToEnglish, invoices: new Map(), people });
 const buildCsv = (fields, invoice) =>
   joinCsv({
     server: [buildSubmission({ id: 'a', ...fields })],
@@ -18,26 +19,29 @@ const buildCsv = (fields, invoice) =>
 const parseRows = (csv) =>
   Papa.parse(csv, { delimiter: ';', header: true, skipEmptyLines: true }).data;
 
-it('starts with a byte order mark and separates by semicolons', () => {
-  expect(buildCsv()).toMatch(/^\ufeffReference;Type;/);
+it('starts with a byte order mark and separates by semicolons', async () => {
+  expect(await buildCsv()).toMatch(/^\ufeffReference;Type;/);
 });
 
-it('writes amounts and local dates in German notation', () => {
+it('writes amounts and local dates in German notation', async () => {
   const reimbursement = {
     invoicedCents: 123_405,
     reimbursedCents: 0,
     postedAt: '2027-01-31T23:30Z',
   };
 
-  expect(parseRows(buildCsv({ reimbursement }))[0]).toMatchObject({
+  expect(parseRows(await buildCsv({ reimbursement }))[0]).toMatchObject({
     'Invoiced (EUR)': '1234,05',
     'Reimbursed (EUR)': '0,00',
-    'Settled on': '01.02.2027',
+    'Statement date': '01.02.2027',
   });
 });
 
-it('leaves the amounts empty without a reimbursement', () => {
-  expect(parseRows(buildCsv())[0]).toMatchObject({ 'Invoiced (EUR)': '', 'Reimbursed (EUR)': '' });
+it('leaves the amounts empty without a reimbursement', async () => {
+  expect(parseRows(await buildCsv())[0]).toMatchObject({
+    'Invoiced (EUR)': '',
+    'Reimbursed (EUR)': '',
+  });
 });
 
 it.each([
@@ -47,15 +51,15 @@ it.each([
   ['- Mila', "'- Mila"],
   ['0351 123456', "'0351 123456"],
   ['1/2', "'1/2"],
-])('keeps the note %j as text', (note, expected) => {
-  expect(parseRows(buildCsv({ note }))[0].Note).toBe(expected);
+])('keeps the note %j as text', async (note, expected) => {
+  expect(parseRows(await buildCsv({ note }))[0].Note).toBe(expected);
 });
 
-it('leaves out contract documents', () => {
-  expect(parseRows(buildCsv({ type: 'contractDoc' }))).toEqual([]);
+it('leaves out contract documents', async () => {
+  expect(parseRows(await buildCsv({ type: 'contractDoc' }))).toEqual([]);
 });
 
-it('lists the private details as text', () => {
+it('lists the private details as text', async () => {
   const invoice = {
     personId: 'mila',
     provider: '=Dr. X',
@@ -63,7 +67,7 @@ it('lists the private details as text', () => {
     reference: '0042',
   };
 
-  expect(parseRows(buildCsv({}, invoice))[0]).toMatchObject({
+  expect(parseRows(await buildCsv({}, invoice))[0]).toMatchObject({
     Person: 'Mila',
     Provider: "'=Dr. X",
     'Paid on': '06.01.2027',
@@ -71,10 +75,10 @@ it('lists the private details as text', () => {
   });
 });
 
-it('keeps received and expected shares apart', () => {
+it('keeps received and expected shares apart', async () => {
   const invoice = { amountCents: 18_420, rates: BEIHILFE_RATES, beihilfePaidCents: 14_000 };
 
-  expect(parseRows(buildCsv({}, invoice))[0]).toMatchObject({
+  expect(parseRows(await buildCsv({}, invoice))[0]).toMatchObject({
     'Reimbursed (EUR)': '',
     'Still expected from the insurer (EUR)': '36,84',
     'Paid by Beihilfe (EUR)': '140,00',
@@ -83,12 +87,12 @@ it('keeps received and expected shares apart', () => {
   });
 });
 
-it('does not mention Beihilfe to a family without it', () => {
-  expect(buildCsv({}, { amountCents: 100 })).not.toContain('Beihilfe');
+it('does not mention Beihilfe to a family without it', async () => {
+  expect(await buildCsv({}, { amountCents: 100 })).not.toContain('Beihilfe');
 });
 
-it('gives the amount of a resent invoice once', () => {
-  const csv = joinCsv({
+it('gives the amount of a resent invoice once', async () => {
+  const csv = await joinCsv({
     server: [
       buildSubmission({ id: 'a', status: 'rejected', replacedById: 'b', reference: 'S-27-1' }),
       buildSubmission({ id: 'b', replacesId: 'a' }),

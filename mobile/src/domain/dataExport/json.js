@@ -1,3 +1,5 @@
+import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
+
 const FORMAT_VERSION = 1;
 const SUBMISSION_FIELD_NAMES = [
   'id',
@@ -26,16 +28,19 @@ const SUBMISSION_FIELD_NAMES = [
 const isFile = (value) => typeof value?.byteCount === 'number';
 
 /**
- * Serializes `data`. A file, at any depth and in any kind, is reduced to a list of known fields, so
- * that no key leaves the phone. `getPath(file)` returns its path in the archive, or undefined.
+ * Resolves to the JSON of `{ formatVersion, [listName]: items }`. A file, at any depth and in any
+ * kind, is reduced to a list of known fields, so that no key leaves the phone. `getPath(file)` returns
+ * its path in the archive, or undefined.
  */
-export function serializeJson(data, getPath) {
+export async function serializeJsonList(listName, items, getPath) {
   function replaceFile(_name, value) {
     if (!isFile(value)) return value;
     const { name, mediaType, pageCount, byteCount } = value;
     return { name, mediaType, pageCount, byteCount, path: getPath(value) ?? null };
   }
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...data }, replaceFile, 2);
+  // One call for a ten-year record would block the UI.
+  const texts = await mapWithoutBlocking(items, (item) => JSON.stringify(item, replaceFile, 2));
+  return `{"formatVersion": ${FORMAT_VERSION}, "${listName}": [\n${texts.join(',\n')}\n]}\n`;
 }
 
 /** This app cannot merge the versions of a newer app's entry, so it lists their values. */

@@ -1,11 +1,15 @@
 // Where each file goes in the archive. A `context` is `{ t, allocatePath }`.
 import { FILE_EXTENSIONS } from '../../constants/mediaTypes';
 import { toCalendarDate } from '../../utils/dates';
+import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
+import { memoize } from '../../utils/memoize';
 import { sortByKey } from '../../utils/sortByKey';
 import { listEntries } from '../record/entries';
 import { sortPeople } from '../record/people';
 import { getEntryDate, getEntryName, getSection } from '../record/sections';
 import { getProvider } from '../submissions/labels';
+
+const OTHER_FILES_KEY = 'dataExport.names.otherFiles';
 
 const joinWords = (...words) => words.filter(Boolean).join(' ');
 const getExtension = ({ mediaType }) => FILE_EXTENSIONS[mediaType] ?? 'bin';
@@ -18,80 +22,76 @@ function listAttachments({ isSupported, value, disputes, versions }) {
   return [...new Map(attachments.map((attachment) => [attachment.id, attachment])).values()];
 }
 
-function describeEntry(entry, t) {
-  const otherTitle = t('dataExport.names.otherFiles');
-  if (!entry.isSupported) return { sectionTitle: otherTitle, title: entry.kind };
-  if (entry.kind === 'person') {
-    const title = t('dataExport.names.vaccinationBooklet');
-    return { sectionTitle: t('record.sections.vaccination.title'), title };
-  }
-  return {
-    sectionTitle: t(`record.sections.${getSection(entry)}.title`, { defaultValue: otherTitle }),
-    title: joinWords(getEntryDate(entry), getEntryName(entry)),
-  };
+/** Returns the key of the name of the entry's directory. */
+function getDirectoryKey(entry) {
+  if (!entry.isSupported) return OTHER_FILES_KEY;
+  return `record.sections.${entry.kind === 'person' ? 'vaccination' : getSection(entry)}.title`;
 }
 
-function layOutAttachments(entryList, personDirectory, { t, allocatePath }) {
-  const directories = new Map();
-  return sortByKey(entryList, ({ id }) => id).flatMap((entry) => {
-    const { sectionTitle, title } = describeEntry(entry, t);
-    if (!directories.has(sectionTitle))
-      directories.set(
-        sectionTitle,
-        allocatePath({ directory: personDirectory, name: sectionTitle }),
-      );
-    return listAttachments(entry).map((file, index, files) => ({
+function getFileName(entry, t) {
+  if (!entry.isSupported) return entry.kind;
+  return entry.kind === 'person'
+    ? t('dataExport.names.vaccinationBooklet')
+    : joinWords(getEntryDate(entry), getEntryName(entry));
+}
+
+/** Returns a function that gives the `{ file, path }` of each attachment of one person's entry. */
+function createAttachmentLayout(personDirectory, { t, allocatePath }) {
+  const allocateDirectory = memoize(new Map(), (name) =>
+    allocatePath({ directory: personDirectory, name }),
+  );
+  const getDirectory = memoize(new Map(), (key) => allocateDirectory(t([key, OTHER_FILES_KEY])));
+  return (entry) =>
+    listAttachments(entry).map((file, index, files) => ({
       file,
       path: allocatePath({
-        directory: directories.get(sectionTitle),
-        name: joinWords(title, files.length > 1 && `- ${index + 1}`),
+        directory: getDirectory(getDirectoryKey(entry)),
+        name: joinWords(getFileName(entry, t), files.length > 1 && `- ${index + 1}`),
         extension: getExtension(file),
       }),
     }));
-  });
 }
 
 /**
- * Returns the `summaries` and `careLogs` as `{ person, path }` and the `attachments` as
+ * Resolves to the `summaries` and `careLogs` as `{ person, path }` and the `attachments` as
  * `{ file, path }`, except those whose id is a key of `pagePaths`.
  */
-export function layOutRecord(entries, context, pagePaths) {
+export async function layOutRecord(entries, context, pagePaths) {
   const { t, allocatePath } = context;
   const recordDirectory = allocatePath({ name: t('dataExport.names.record') });
   const people = sortPeople([...entries.person.values()]).map((person) => ({
     person,
     directory: allocatePath({ directory: recordDirectory, name: person.value.name }),
   }));
-  const unknownPerson = {
-    directory: allocatePath({ directory: recordDirectory, name: t('dataExport.names.noPerson') }),
-  };
-  const entriesWithFiles = listEntries(entries).filter((entry) => listAttachments(entry).length);
-  const findOwner = ({ id, value }) =>
-    people.find(({ person }) => person.id === (value.personId ?? id)) ?? unknownPerson;
+  const layOutPdfs = (name) =>
+    people.map(({ person, directory }) => ({
+      person,
+      path: allocatePath({ directory, name, extension: 'pdf' }),
+    }));
 
+  const layoutsByPersonId = new Map(
+    people.map(({ person, directory }) => [person.id, createAttachmentLayout(directory, context)]),
+  );
+  const layOutWithoutPerson = createAttachmentLayout(
+    allocatePath({ directory: recordDirectory, name: t('dataExport.names.noPerson') }),
+    context,
+  );
+  const attachmentLists = await mapWithoutBlocking(
+    sortByKey(listEntries(entries), ({ id }) => id),
+    (entry) =>
+      (layoutsByPersonId.get(entry.value.personId ?? entry.id) ?? layOutWithoutPerson)(entry),
+  );
   return {
-    summaries: people.map(({ person, directory }) => ({
-      person,
-      path: allocatePath({ directory, name: t('dataExport.names.summary'), extension: 'pdf' }),
-    })),
-    careLogs: people.map(({ person, directory }) => ({
-      person,
-      path: allocatePath({ directory, name: t('careLog.title'), extension: 'pdf' }),
-    })),
-    attachments: [...people, unknownPerson].flatMap((owner) =>
-      layOutAttachments(
-        entriesWithFiles.filter((entry) => findOwner(entry) === owner),
-        owner.directory,
-        context,
-      ).filter(({ file }) => !pagePaths.has(file.id)),
-    ),
+    summaries: layOutPdfs(t('dataExport.names.summary')),
+    careLogs: layOutPdfs(t('careLog.title')),
+    attachments: attachmentLists.flat().filter(({ file }) => !pagePaths.has(file.id)),
   };
 }
 
-/** Returns each submission with its `directory`, and with a `path` on each of its `files`. */
+/** Resolves to each submission with its `directory`, and with a `path` on each of its `files`. */
 export function layOutSubmissions(submissions, { t, allocatePath }) {
   const parentDirectory = allocatePath({ name: t('dataExport.names.submissions') });
-  return submissions.map((submission) => {
+  return mapWithoutBlocking(submissions, (submission) => {
     const { createdAt, type, reference, files } = submission;
     const name = joinWords(
       createdAt && toCalendarDate(new Date(createdAt)),
@@ -112,10 +112,10 @@ export function layOutSubmissions(submissions, { t, allocatePath }) {
   });
 }
 
-/** Returns each statement with the `path` of its PDF. */
+/** Resolves to each statement with the `path` of its PDF. */
 export function layOutStatements(statements, { t, allocatePath }) {
   const directory = allocatePath({ name: t('dataExport.names.statements') });
-  return statements.map((statement) => ({
+  return mapWithoutBlocking(statements, (statement) => ({
     ...statement,
     path: allocatePath({
       directory,

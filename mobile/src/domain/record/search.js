@@ -5,16 +5,13 @@ import { getSection, LISTED_KINDS, SECTIONS, sortEntries } from './sections';
 import { createFormatters } from '../../i18n/createFormatters';
 import { resources } from '../../i18n/resources';
 import { mapWithoutBlocking } from '../../utils/mapWithoutBlocking';
+import { memoize } from '../../utils/memoize';
 import { includesWord, listSpellings } from '../textSearch';
 import { KINDS } from './kinds';
 
 const SEARCHED_KINDS = ['person', ...LISTED_KINDS, 'checkup'];
 const DATE_FIELD_NAMES = ['date', 'nextDue', 'validFrom', 'validTo'];
 const FORMATTERS = Object.keys(resources).map((language) => createFormatters(language));
-
-// Entries are immutable, so each is normalized once.
-const searchTexts = new WeakMap();
-const dateTexts = new Map();
 
 const SECTION_TEXTS = new Map(
   [...SECTIONS, 'checkup'].map((section) => {
@@ -25,16 +22,13 @@ const SECTION_TEXTS = new Map(
   }),
 );
 
-function getDateText(date) {
-  if (!dateTexts.has(date)) {
-    const texts = FORMATTERS.flatMap(({ formatDate, formatPattern }) => [
-      formatDate(date),
-      formatPattern(date, 'P'),
-    ]);
-    dateTexts.set(date, listSpellings([date, ...texts].join(' ')).join(' '));
-  }
-  return dateTexts.get(date);
-}
+const getDateText = memoize(new Map(), (date) => {
+  const texts = FORMATTERS.flatMap(({ formatDate, formatPattern }) => [
+    formatDate(date),
+    formatPattern(date, 'P'),
+  ]);
+  return listSpellings([date, ...texts].join(' ')).join(' ');
+});
 
 /** The entry's section and dates, in every language. */
 function getMetadataText(entry) {
@@ -44,13 +38,11 @@ function getMetadataText(entry) {
   return [SECTION_TEXTS.get(getSection(entry)), ...dates.map(getDateText)].join(' ');
 }
 
-function getOwnSearchText(entry) {
-  if (!searchTexts.has(entry)) {
-    const text = listPossibleValues(entry).flatMap(KINDS[entry.kind].listSearchTexts).join(' ');
-    searchTexts.set(entry, listSpellings(text).join(' '));
-  }
-  return searchTexts.get(entry);
-}
+// Entries are immutable, so each is normalized once.
+const getOwnSearchText = memoize(new WeakMap(), (entry) => {
+  const text = listPossibleValues(entry).flatMap(KINDS[entry.kind].listSearchTexts).join(' ');
+  return listSpellings(text).join(' ');
+});
 
 /**
  * Returns the people and entries that contain every word of `query`, grouped by kind. An entry is

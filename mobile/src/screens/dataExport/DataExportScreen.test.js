@@ -56,7 +56,7 @@ it('writes nothing after a wrong PIN', async () => {
 it('shares the archive, and does not claim that it was saved', async () => {
   await completeExport();
 
-  await pressButton(view.user, 'Save or share');
+  await pressButton(view.user, 'Share or save');
 
   expect(services.adapters.sharing.shareFile).toHaveBeenCalledWith({
     uri: expect.stringMatching(/Tilia export .+\.zip$/),
@@ -76,7 +76,7 @@ it('deletes an archive that was not shared on leaving', async () => {
 it('leaves a shared archive to the delayed deletion', async () => {
   const deletionSpy = jest.spyOn(services.media, 'deleteSharedCopy');
   await completeExport();
-  await pressButton(view.user, 'Save or share');
+  await pressButton(view.user, 'Share or save');
 
   await pressButton(view.user, 'Back');
 

@@ -4,11 +4,12 @@ import { createExportRun } from './createExportRun';
 import { createPathAllocator } from '../../domain/archivePaths';
 import { groupDamagedRows } from '../../domain/damagedRows';
 import { buildInvoiceCsv } from '../../domain/dataExport/invoiceList';
-import { describeEntry, describeSubmission, serializeJson } from '../../domain/dataExport/json';
+import { describeEntry, describeSubmission, serializeJsonList } from '../../domain/dataExport/json';
 import { layOutRecord, layOutStatements, layOutSubmissions } from '../../domain/dataExport/layout';
 import { buildVisitText } from '../../domain/dataExport/visitList';
-import { listEntries, updateEntries } from '../../domain/record/entries';
-import { ENTRIES_PARTITION, getPartition } from '../../domain/record/partitions';
+import { getInvoices } from '../../domain/invoices/invoices';
+import { listPartitionEntries, updateEntries } from '../../domain/record/entries';
+import { ENTRIES_PARTITION } from '../../domain/record/partitions';
 import { isUnscheduled } from '../../domain/reminders/careLog';
 import { toCalendarDate } from '../../utils/dates';
 import { createTemporaryArchive } from '../media/createTemporaryArchive';
@@ -35,13 +36,13 @@ export function createDataExport({
     const { t } = run;
     const context = { t, allocatePath: createPathAllocator() };
     const { entries, logPartitions } = await sources.loadRecord(run);
-    const submissions = layOutSubmissions(await sources.loadSubmissions(run), context);
-    const statements = layOutStatements(await sources.loadStatements(run), context);
+    const submissions = await layOutSubmissions(await sources.loadSubmissions(run), context);
+    const statements = await layOutStatements(await sources.loadStatements(run), context);
     const visits = await sources.loadVisits(run);
     const pages = submissions.flatMap((item) => item.files);
     // The pages of a kept invoice are attachments of the record too.
     const pagePaths = new Map(pages.filter(({ id }) => id).map(({ id, path }) => [id, path]));
-    const { summaries, careLogs, attachments } = layOutRecord(entries, context, pagePaths);
+    const { summaries, careLogs, attachments } = await layOutRecord(entries, context, pagePaths);
 
     const attachmentPaths = new Map([
       ...pagePaths,
@@ -54,11 +55,17 @@ export function createDataExport({
       byteCount: file.byteCount,
       read: () => sources.readFile(file),
     });
-    const buildJsonItem = (name, loadData) => ({
-      path: `${DATA_DIRECTORY}/${name}.json`,
-      read: async () => strToU8(serializeJson(await loadData(), getFilePath)),
+    const buildJsonItem = (fileName, listName, loadItems) => ({
+      path: `${DATA_DIRECTORY}/${fileName}.json`,
+      read: async () => strToU8(await serializeJsonList(listName, await loadItems(), getFilePath)),
     });
-
+    const invoiceListItem = {
+      path: `${t('dataExport.names.invoices')}.csv`,
+      async read() {
+        const recordContext = { t, invoices: getInvoices(entries), people: entries.person };
+        return strToU8(await buildInvoiceCsv(submissions, recordContext));
+      },
+    };
     const visitTextItem = {
       path: `${t('dataExport.names.visits')}.txt`,
       read: () => strToU8(buildVisitText(visits, { t, account: sources.getAccount() })),
@@ -83,21 +90,16 @@ export function createDataExport({
         path: item.path,
         read: () => sources.readStatementFile(item),
       })),
-      {
-        path: `${t('dataExport.names.invoices')}.csv`,
-        read: () => strToU8(buildInvoiceCsv(submissions, { t, people: entries.person })),
-      },
+      invoiceListItem,
       ...(visits.length > 0 ? [visitTextItem] : []),
-      buildJsonItem('visits', () => ({ visits })),
-      buildJsonItem('record', () => ({
-        entries: listEntries(entries)
-          .filter(({ id }) => getPartition(id) === ENTRIES_PARTITION)
-          .map(describeEntry),
-      })),
+      buildJsonItem('visits', 'visits', () => visits),
+      buildJsonItem('record', 'entries', () =>
+        listPartitionEntries(entries, ENTRIES_PARTITION).map(describeEntry),
+      ),
       ...logPartitions.map((partition) =>
-        buildJsonItem(partition, async () => ({
-          entries: (await readLogEntries(partition)).map(describeEntry),
-        })),
+        buildJsonItem(partition, 'entries', async () =>
+          (await readLogEntries(partition)).map(describeEntry),
+        ),
       ),
       ...careLogs.map(({ person, path }) => ({
         path,
@@ -107,10 +109,10 @@ export function createDataExport({
             updateEntries(entries, { savedEntries: episodeEntries }),
           ),
       })),
-      buildJsonItem('submissions', () => ({ submissions: submissions.map(describeSubmission) })),
-      buildJsonItem('statements', () => ({
-        statements: statements.map((item) => ({ ...item, path: getWrittenPath(item.path) })),
-      })),
+      buildJsonItem('submissions', 'submissions', () => submissions.map(describeSubmission)),
+      buildJsonItem('statements', 'statements', () =>
+        statements.map((item) => ({ ...item, path: getWrittenPath(item.path) })),
+      ),
     ];
   }
 

@@ -183,6 +183,16 @@ describe('submissions and statements', () => {
     ]);
   });
 
+  it('lists an invoice with its private details once', async () => {
+    const submission = buildSubmission();
+    await serveSubmissions(services, [submission]);
+    await addEntry(services, 'invoice', {}, submission.id);
+
+    const archive = await readExport(services);
+
+    expect(archive.readText('Invoices.csv').match(/;Dr\. Sommer;/g)).toHaveLength(1);
+  });
+
   it('lists the sent invoices offline', async () => {
     await serveSubmissions(services, [buildSubmission()]);
     services.adapters.network.emit(false);
@@ -299,6 +309,29 @@ describe('omissions', () => {
       { name: 'Statements', reason },
       { name: 'Doctor visits', reason },
     ]);
+  });
+});
+
+describe('after the deletion of the account', () => {
+  beforeEach(async () => {
+    await services.submissionIndex.clear();
+    await services.session.forgetAccount();
+  });
+
+  it('lists the private details of the invoices that were sent', async () => {
+    await addEntry(services, 'invoice', { personId: person.id, dueDate: '2027-02-01' });
+
+    const archive = await readExport(services);
+
+    expect(archive.readText('Invoices.csv').split('\r\n')[1]).toMatch(
+      /^;;Unknown;;Jörg;Dr\. Sommer;;;01\.02\.2027;;184,20;/,
+    );
+  });
+
+  it('names only the submissions as missing, which the insurer keeps', async () => {
+    const { omissions } = await readExport(services);
+
+    expect(omissions).toEqual([{ name: 'Sent submissions', reason: 'noAccount' }]);
   });
 });
 

@@ -4,6 +4,7 @@ import { AppError } from '../../utils/AppError';
 const OMISSION_REASONS = {
   network_unreachable: 'offline',
   invalid_token: 'signedOut',
+  account_deleted: 'noAccount',
   update_required: 'update',
   file_not_synced: 'notSynced',
   file_unreadable: 'damaged',

@@ -24,15 +24,22 @@ export function createExportSources({
   submissionRows,
   visits,
 }) {
+  function isAccountDeleted() {
+    const { account, wasAccountLost } = session.store.getState();
+    return !account && !wasAccountLost;
+  }
+
   function assertServerAccess() {
+    if (isAccountDeleted()) throw new AppError('account_deleted', 'session account=null');
     const { status } = session.store.getState();
     if (status !== 'signedIn') throw new AppError('invalid_token', `session status=${status}`);
     if (!deviceStatus.store.getState().isOnline)
       throw new AppError('network_unreachable', 'isOnline=false');
   }
 
-  /** Returns the items of every page that arrives. */
+  /** Returns the items of every page that arrives. They are deleted with their account. */
   async function listAllItems(run, name, listPage) {
+    if (isAccountDeleted()) return [];
     const items = [];
     let hasUnsupportedItems = false;
     let cursor;
