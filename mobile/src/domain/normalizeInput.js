@@ -17,7 +17,7 @@ function getDigitValue(digit) {
 }
 
 /** Replaces the decimal digits of every script with ASCII digits, and changes nothing else. */
-export const normalizeDigits = (text) => text.replace(/\p{Nd}/gu, getDigitValue);
+export const normalizeDigits = (text) => text.replace(/(?![0-9])\p{Nd}/gu, getDigitValue);
 
 /** Removes zero-width characters, soft hyphens and bidirectional controls. */
 const removeInvisibleCharacters = (text) => text.replace(INVISIBLE_PATTERN, '');
