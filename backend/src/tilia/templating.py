@@ -1,8 +1,11 @@
 """Renders e-mails and web pages from `templates/` with the texts in `locales/`."""
 
 import tomllib
+from http import HTTPStatus
 from importlib.resources import files
+from typing import Any
 
+from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
 from tilia.accounts.models import Language
@@ -18,6 +21,7 @@ ENVIRONMENT = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+HTML_RESPONSE: dict[str, Any] = {"content": {"text/html": {"schema": {"type": "string"}}}}
 PAGE_HEADERS = {
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
@@ -30,3 +34,9 @@ PAGE_HEADERS = {
 def render_template(name: str, language: Language, **context: object) -> str:
     template = ENVIRONMENT.get_template(f"{name}.jinja")
     return template.render(language=language, texts=TRANSLATIONS[language], **context)
+
+
+def render_page(
+    name: str, language: Language, status: HTTPStatus = HTTPStatus.OK, **context: object
+) -> HTMLResponse:
+    return HTMLResponse(render_template(name, language, **context), status, PAGE_HEADERS)

@@ -14,7 +14,7 @@ from tilia.mailbox.models import MailboxRow
 from tilia.prescriptions.models import PrescriptionRow
 from tilia.registration.models import LetterRow
 from tilia.statements.models import PostalItemRow, ReimbursementItemRow, StatementRow
-from tilia.submission_changes import mark_submissions_changed
+from tilia.submission_changes import lock_submissions, mark_submissions_changed
 from tilia.sync.models import SyncAttachmentRow, SyncBlobRow, SyncMonthRow
 from tilia.sync.quota import lock_sync_data
 from tilia.visits.cancellations import queue_cancellations
@@ -35,14 +35,19 @@ MODELS_WITHOUT_FILES = (
 async def lock_account_data(session: AsyncSession, account_id: UUID) -> AccountRow | None:
     """Block every insert that refers to the account, and return it unless it is deleted.
 
-    Writers take the other locks before such an insert, so the same order avoids a deadlock.
+    Every other writer takes these locks in the same order, which avoids a deadlock.
     """
     await lock_sync_data(session, account_id)
     for model in (MailboxRow, VisitRow):
         await session.execute(
             select(model.account_id).filter_by(account_id=account_id).with_for_update()
         )
-    return await session.get(AccountRow, account_id, with_for_update=True, populate_existing=True)
+    account = await session.get(
+        AccountRow, account_id, with_for_update=True, populate_existing=True
+    )
+    if account:
+        await lock_submissions(session, account.contract_id)
+    return account
 
 
 async def erase_reimbursements(session: AsyncSession, account_id: UUID) -> None:

@@ -12,10 +12,8 @@ from tilia.accounts.models import Language
 from tilia.authentication.schemas import LoginRequest
 from tilia.database import WriteSession
 from tilia.errors import ForbiddenError, TooManyAttemptsError
-from tilia.templating import PAGE_HEADERS, render_template
+from tilia.templating import HTML_RESPONSE, render_page
 from tilia.throttling.service import RequestThrottle
-
-HTML_RESPONSE = {"content": {"text/html": {"schema": {"type": "string"}}}}
 
 router = APIRouter(tags=["account"], responses={200: HTML_RESPONSE})
 
@@ -33,8 +31,7 @@ PageLanguage = Annotated[Language, Depends(select_language)]
 def render_form(
     language: Language, status: HTTPStatus, user_id: str = "", error_name: str | None = None
 ) -> HTMLResponse:
-    html = render_template("delete_account.html", language, user_id=user_id, error_name=error_name)
-    return HTMLResponse(html, status, PAGE_HEADERS)
+    return render_page("delete_account.html", language, status, user_id=user_id, error_name=error_name)
 
 
 @router.get("/delete-account", response_class=Response)
@@ -61,4 +58,4 @@ async def submit_deletion_page(
         response = render_form(language, error.status, user_id, "throttled")
         response.headers.update(error.headers or {})
         return response
-    return HTMLResponse(render_template("account_deleted.html", language), headers=PAGE_HEADERS)
+    return render_page("account_deleted.html", language)

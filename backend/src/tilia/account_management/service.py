@@ -5,7 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.account_management.schemas import Account, ChangePasswordRequest
 from tilia.accounts.models import AccountRow, AccountStatus, Language
 from tilia.accounts.passwords import hash_password, verify_password
-from tilia.accounts.queries import load_account, load_account_for_update, select_accounts
+from tilia.accounts.queries import (
+    find_account_for_update,
+    load_account,
+    load_account_for_update,
+    select_accounts,
+)
 from tilia.authentication.service import revoke_sessions
 from tilia.contracts.service import build_contract, match_policy_number, read_earlier_tariffs
 from tilia.database import Reader
@@ -28,11 +33,15 @@ def build_account(cipher: Cipher, account: AccountRow) -> Account:
     )
 
 
-async def load_account_by_policy_number(session: Reader, policy_number: str) -> AccountRow:
-    account = await session.scalar(select_accounts().where(match_policy_number(policy_number)))
+def require_account(account: AccountRow | None) -> AccountRow:
     if account is None:
         raise NotFoundError("No account is registered for policyNumber")
     return account
+
+
+async def load_account_by_policy_number(session: Reader, policy_number: str) -> AccountRow:
+    query = select_accounts().where(match_policy_number(policy_number))
+    return require_account(await session.scalar(query))
 
 
 async def set_language(session: AsyncSession, account_id: UUID, language: Language) -> AccountRow:
@@ -68,8 +77,9 @@ async def set_status(
     session: AsyncSession, policy_number: str, status: AccountStatus
 ) -> AccountRow:
     async with session.begin():
-        account = await load_account_by_policy_number(session, policy_number)
-        account = await load_account_for_update(session, account.id)
+        account = require_account(
+            await find_account_for_update(session, match_policy_number(policy_number))
+        )
         if status == AccountStatus.LOCKED:
             # The sessions are invalid from now on. Their rows let a refresh name the lock.
             account.status = AccountStatus.LOCKED

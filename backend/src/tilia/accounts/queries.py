@@ -3,7 +3,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, and_, select
+from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -29,16 +29,26 @@ async def load_account(session: Reader, account_id: UUID) -> AccountRow:
     return (await session.scalars(select_accounts().where(AccountRow.id == account_id))).one()
 
 
-async def load_account_for_update(session: AsyncSession, account_id: UUID) -> AccountRow:
-    """Reload the account and hold its row lock until the transaction ends."""
-    accounts = await session.scalars(
+def select_accounts_for_update() -> Select[AccountRow]:
+    """Also reload the accounts, and hold their row locks until the transaction ends."""
+    return (
         select_accounts()
-        .where(AccountRow.id == account_id)
         # FOR NO KEY UPDATE does not block inserts that reference the account.
         .with_for_update(of=AccountRow, key_share=True)
         .execution_options(populate_existing=True)
     )
-    return accounts.one()
+
+
+async def find_account_for_update(
+    session: AsyncSession, condition: ColumnElement[bool]
+) -> AccountRow | None:
+    """Return None also if the account was deleted while this waited for its lock."""
+    return await session.scalar(select_accounts_for_update().where(condition))
+
+
+async def load_account_for_update(session: AsyncSession, account_id: UUID) -> AccountRow:
+    query = select_accounts_for_update().where(AccountRow.id == account_id)
+    return (await session.scalars(query)).one()
 
 
 async def load_own_row(session: Reader, model: type[RowT], account_id: UUID, row_id: UUID) -> RowT:

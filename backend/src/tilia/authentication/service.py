@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.models import AccountRow, AccountStatus
 from tilia.accounts.passwords import verify_password
-from tilia.accounts.queries import load_account_for_update, select_accounts
+from tilia.accounts.queries import find_account_for_update, select_accounts
 from tilia.authentication.schemas import LoginRequest, SessionTokens
 from tilia.contracts.service import check_contract_type
 from tilia.database import Reader
@@ -65,9 +65,9 @@ async def log_in(
         raise mismatch_error
 
     async with session.begin():
-        account = await load_account_for_update(session, account.id)
+        account = await find_account_for_update(session, AccountRow.id == account.id)
         # A password change during the verification must not leave a session for the old password.
-        if account.password_hash != password_hash:
+        if account is None or account.password_hash != password_hash:
             raise mismatch_error
         tokens = start_session(session, secret, account)
     await throttle.reset_attempts("login", request.user_id)

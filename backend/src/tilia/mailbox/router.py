@@ -1,4 +1,4 @@
-from typing import Annotated, Any
+from typing import Annotated
 
 from fastapi import APIRouter, Form, Response
 from fastapi.responses import HTMLResponse
@@ -10,9 +10,8 @@ from tilia.mailbox import service
 from tilia.mailbox.pages import render_invalid_link_page, render_mailbox_page
 from tilia.mailbox.schemas import Mailbox, MailboxUpdate
 from tilia.sessions.dependencies import CurrentPrincipal
+from tilia.templating import HTML_RESPONSE
 from tilia.throttling.service import RequestThrottle
-
-HTML_RESPONSE: dict[str, Any] = {"content": {"text/html": {"schema": {"type": "string"}}}}
 
 router = APIRouter(tags=["mailbox"], responses=describe_errors(401))
 confirmation_router = APIRouter(

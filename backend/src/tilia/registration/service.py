@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.accounts.models import AccountRow, AccountStatus
 from tilia.accounts.passwords import hash_password
-from tilia.accounts.queries import load_account_for_update
+from tilia.accounts.queries import find_account_for_update
 from tilia.authentication.schemas import SessionTokens
 from tilia.authentication.service import check_app_access, revoke_sessions, start_session
 from tilia.contracts.models import ContractRow
@@ -34,7 +34,7 @@ async def register_account(
     await throttle.record_attempt("register", normalize_identifier(request.policy_number))
     async with session.begin():
         contract = await find_contract(session, request)
-        account = await load_account_for_update(session, await ensure_account(session, contract.id))
+        account = await ensure_account(session, contract.id)
         # A refusal also rolls back a new account.
         check_app_access(account)
         # An activated account stays recoverable, for late invoices and its statements.
@@ -64,18 +64,18 @@ async def find_contract(session: Reader, request: RegisterRequest) -> ContractRo
     return contract
 
 
-async def ensure_account(session: AsyncSession, contract_id: UUID) -> UUID:
-    """Return the id of the contract's account, creating it and its mailbox if needed."""
-    query = select(AccountRow.id).where(AccountRow.contract_id == contract_id)
+async def ensure_account(session: AsyncSession, contract_id: UUID) -> AccountRow:
+    """Lock and return the contract's account, creating it and its mailbox if needed."""
+    is_contract_account = AccountRow.contract_id == contract_id
     # The insert does nothing after a concurrent registration or when the user ID is taken.
-    while (account_id := await session.scalar(query)) is None:
+    while (account := await find_account_for_update(session, is_contract_account)) is None:
         await session.execute(
             insert(AccountRow)
             .values(contract_id=contract_id, user_id=generate_user_id())
             .on_conflict_do_nothing()
         )
-    await session.execute(insert(MailboxRow).values(account_id=account_id).on_conflict_do_nothing())
-    return account_id
+    await session.execute(insert(MailboxRow).values(account_id=account.id).on_conflict_do_nothing())
+    return account
 
 
 async def activate_account(
@@ -106,15 +106,12 @@ async def consume_activation_code(
     mismatch_error = UnauthorizedError(
         ErrorCode.INVALID_ACTIVATION_CODE, "userId and activationCode do not match"
     )
-    account_id = await session.scalar(
-        select(AccountRow.id).where(AccountRow.user_id == request.user_id)
-    )
-    if account_id is None:
+    account = await find_account_for_update(session, AccountRow.user_id == request.user_id)
+    if account is None:
         raise mismatch_error
-    account = await load_account_for_update(session, account_id)
     letter = await session.scalar(
         select(LetterRow).where(
-            LetterRow.account_id == account_id,
+            LetterRow.account_id == account.id,
             LetterRow.code_digest == cipher.compute_digest(request.activation_code),
         )
     )
