@@ -56,11 +56,13 @@ class FileEncryptor:
         os.fsync(self._file.fileno())
 
 
-def decrypt_file(file: BinaryIO, cipher: Cipher, key: UUID) -> Iterator[bytes]:
+def decrypt_file(
+    file: BinaryIO, cipher: Cipher, key: UUID, chunk_byte_count: int = CHUNK_BYTE_COUNT
+) -> Iterator[bytes]:
     """Return authenticated, non-empty chunks. This call or the iterator raises DecryptionError."""
     for key_set in cipher.key_sets:
         if has_header(file, build_header(key_set)):
-            return filter(None, decrypt_stream(file, key_set, key))
+            return filter(None, decrypt_stream(file, key_set, key, chunk_byte_count))
     if has_header(file, FORMAT_VERSION):
         for key_set in cipher.key_sets:
             with suppress(InvalidTag):
@@ -68,10 +70,12 @@ def decrypt_file(file: BinaryIO, cipher: Cipher, key: UUID) -> Iterator[bytes]:
     raise DecryptionError(f"No configured key decrypts the file with key={key}")
 
 
-def decrypt_stream(file: BinaryIO, key_set: KeySet, key: UUID) -> Iterator[bytes]:
+def decrypt_stream(
+    file: BinaryIO, key_set: KeySet, key: UUID, chunk_byte_count: int
+) -> Iterator[bytes]:
     decryptor = Cobblestone256Decryptor(key_set.file_key, key.bytes)
     try:
-        while chunk := file.read(CHUNK_BYTE_COUNT):
+        while chunk := file.read(chunk_byte_count):
             yield decryptor.update(chunk)
         yield decryptor.finalize()
     except InvalidTag as error:

@@ -31,7 +31,9 @@ PageLanguage = Annotated[Language, Depends(select_language)]
 def render_form(
     language: Language, status: HTTPStatus, user_id: str = "", error_name: str | None = None
 ) -> HTMLResponse:
-    return render_page("delete_account.html", language, status, user_id=user_id, error_name=error_name)
+    return render_page(
+        "delete_account.html", language, status, user_id=user_id, error_name=error_name
+    )
 
 
 @router.get("/delete-account", response_class=Response)

@@ -56,7 +56,6 @@ class UploadedFile:
 
     def record_chunk(self, chunk: bytes) -> None:
         self.byte_count += len(chunk)
-        self.content_hash.update(chunk)
         self._signature += chunk[: SIGNATURE_BYTE_COUNT - len(self._signature)]
         # The type matters only beyond the smallest limit.
         if self.byte_count > MAX_IMAGE_BYTE_COUNT:
@@ -139,7 +138,7 @@ class FormReceiver:
         self.files.append(file)
         self.values[field_name].append(file)
         check_files(self.files)
-        async with self._storage.open_writer(key) as writer:
+        async with self._storage.open_writer(key, file.content_hash.update) as writer:
             async for chunk in self._reader.read_part():
                 file.record_chunk(chunk)
                 check_files(self.files)

@@ -16,7 +16,7 @@ from anyio.streams.buffered import BufferedByteReceiveStream
 
 from tilia.errors import ApiError, ErrorCode, ServiceUnavailableError
 from tilia.files.forms import UploadedFile
-from tilia.files.inspection import FileProperties, MediaType
+from tilia.files.inspection import MEBIBYTE, FileProperties, MediaType
 from tilia.files.storage import FileStorage
 
 logger = logging.getLogger(__name__)
@@ -27,6 +27,8 @@ MAX_PROCESS_COUNT_PER_CLIENT = 2
 # Wall-clock time. A file that is too complex exceeds the process's CPU limit long before.
 TIMEOUT_SECONDS = 60
 MAX_RESPONSE_BYTE_COUNT = 4096
+# Each chunk costs a thread switch. Unlike downloads, few of these run at once.
+PIPE_CHUNK_BYTE_COUNT = MEBIBYTE
 # The CPU limit, and the crashes that a file or the memory limit causes. Any other exit, such as
 # SIGKILL from the kernel's out-of-memory killer, says nothing about the file.
 FILE_FAILURE_SIGNALS = {
@@ -78,7 +80,7 @@ async def request_inspection(
     assert process.stdout is not None
     try:
         await process.stdin.send(b"%d\n" % file.byte_count)
-        async with storage.open_reader(file.key) as chunks:
+        async with storage.open_reader(file.key, PIPE_CHUNK_BYTE_COUNT) as chunks:
             async for chunk in chunks:
                 await process.stdin.send(chunk)
         output = BufferedByteReceiveStream(process.stdout)

@@ -4,7 +4,7 @@ import asyncio
 import errno
 import os
 import re
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
@@ -15,11 +15,14 @@ import aiofiles.os
 from fastapi import Depends, Request
 
 from tilia.encryption import Cipher, DecryptionError
-from tilia.file_encryption import FileEncryptor, decrypt_file
+from tilia.file_encryption import CHUNK_BYTE_COUNT, FileEncryptor, decrypt_file
 
 MARKER_PREFIX = "installation-"
 PREFIX_PATTERN = re.compile("[0-9a-f]{2}")
 KEY_PATTERN = re.compile("[0-9a-f]{32}")
+
+# Runs in the thread that encrypts the chunk, so that hashing does not block the event loop.
+ChunkObserver = Callable[[bytes], None]
 
 
 def fsync_path(path: Path) -> None:
@@ -36,11 +39,6 @@ def create_subdirectory(path: Path) -> None:
         fsync_path(path.parent)
 
 
-def create_file(path: Path) -> BinaryIO:
-    create_subdirectory(path.parent)
-    return path.open("xb")
-
-
 async def iterate_in_thread(chunks: Iterator[bytes]) -> AsyncIterator[bytes]:
     while chunk := await asyncio.to_thread(next, chunks, b""):
         yield chunk
@@ -49,9 +47,14 @@ async def iterate_in_thread(chunks: Iterator[bytes]) -> AsyncIterator[bytes]:
 @dataclass(frozen=True)
 class FileWriter:
     encryptor: FileEncryptor
+    observe_chunk: ChunkObserver
 
     async def write(self, chunk: bytes) -> None:
-        await asyncio.to_thread(self.encryptor.write, chunk)
+        def write_chunk() -> None:
+            self.observe_chunk(chunk)
+            self.encryptor.write(chunk)
+
+        await asyncio.to_thread(write_chunk)
 
 
 @dataclass
@@ -83,24 +86,37 @@ class FileStorage:
 
         return await asyncio.to_thread(scan_directory)
 
-    async def check_health(self) -> None:
+    def check_marker(self) -> None:
         """Raise OSError unless this installation's volume is mounted and writable."""
-        if not await aiofiles.os.access(self.marker_path, os.W_OK):
+        if not os.access(self.marker_path, os.W_OK):
             raise OSError(errno.EIO, "STORAGE_DIRECTORY lacks its marker or is read-only")
 
+    async def check_health(self) -> None:
+        await asyncio.to_thread(self.check_marker)
+
     @asynccontextmanager
-    async def open_writer(self, key: UUID) -> AsyncIterator[FileWriter]:
+    async def open_writer(
+        self, key: UUID, observe_chunk: ChunkObserver = lambda _: None
+    ) -> AsyncIterator[FileWriter]:
         """Create a file. It is on disk after a clean exit, and removed after an exception."""
-        await self.check_health()
         path = self.get_path(key)
-        file = await asyncio.to_thread(create_file, path)
+
+        def create_file() -> BinaryIO:
+            self.check_marker()
+            create_subdirectory(path.parent)
+            return path.open("xb")
+
+        def persist_file(encryptor: FileEncryptor) -> None:
+            encryptor.finalize()
+            fsync_path(path.parent)
+            self.check_marker()
+
+        file = await asyncio.to_thread(create_file)
         try:
             with file:
                 encryptor = await asyncio.to_thread(FileEncryptor, file, self.cipher, key)
-                yield FileWriter(encryptor)
-                await asyncio.to_thread(encryptor.finalize)
-            await asyncio.to_thread(fsync_path, path.parent)
-            await self.check_health()
+                yield FileWriter(encryptor, observe_chunk)
+                await asyncio.to_thread(persist_file, encryptor)
         except BaseException:
             # Not awaited, so that it also runs in a cancelled task.
             with suppress(OSError):
@@ -108,14 +124,17 @@ class FileStorage:
             raise
 
     @asynccontextmanager
-    async def open_reader(self, key: UUID) -> AsyncIterator[AsyncIterator[bytes]]:
+    async def open_reader(
+        self, key: UUID, chunk_byte_count: int = CHUNK_BYTE_COUNT
+    ) -> AsyncIterator[AsyncIterator[bytes]]:
         """Yield the file's authenticated chunks.
 
         Entry raises FileNotFoundError for a missing file. Entry or iteration raises
         DecryptionError for a damaged one.
         """
         with await asyncio.to_thread(self.open_ciphertext, key) as file:
-            yield iterate_in_thread(await asyncio.to_thread(decrypt_file, file, self.cipher, key))
+            chunks = await asyncio.to_thread(decrypt_file, file, self.cipher, key, chunk_byte_count)
+            yield iterate_in_thread(chunks)
 
     async def is_file_intact(self, key: UUID) -> bool:
         """Authenticate the whole file. Raise OSError if the storage itself is unavailable."""

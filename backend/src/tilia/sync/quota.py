@@ -7,10 +7,10 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.errors import ContentTooLargeError, ErrorCode
+from tilia.files.inspection import MEBIBYTE
 from tilia.sync.models import SyncAttachmentRow, SyncBlobRow, SyncMonthRow, SyncOrphanedFileRow
 from tilia.throttling.uploads import UploadLimit, UploadLimitExceededError
 
-MEBIBYTE = 1024 * 1024
 MAX_BLOB_BYTE_COUNT = 16 * MEBIBYTE
 # The app's 20 MiB limit, with room for its encryption envelope.
 MAX_ATTACHMENT_BYTE_COUNT = 21 * MEBIBYTE

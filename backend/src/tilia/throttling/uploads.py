@@ -13,10 +13,12 @@ from starlette.types import Message
 
 from tilia.database import Database
 from tilia.errors import ApiError, ErrorCode
+from tilia.files.inspection import MEBIBYTE
 from tilia.throttling.models import UploadCounterRow
 
 UPLOAD_WINDOW = timedelta(days=1)
-CHARGE_STEP_BYTE_COUNT = 1024 * 1024
+MIN_STEP_BYTE_COUNT = MEBIBYTE
+MAX_STEP_BYTE_COUNT = 8 * MEBIBYTE
 # Bounds the number of uploads, each of which costs a file and a row.
 MIN_CHARGE_BYTE_COUNT = 64 * 1024
 
@@ -37,6 +39,14 @@ class UploadLimitExceededError(ApiError):
         super().__init__(ErrorCode.UPLOAD_LIMIT_EXCEEDED, detail, headers)
 
 
+def get_step_byte_count(charged_byte_count: int, remaining_byte_count: int) -> int:
+    """Each step costs a transaction, so the steps double, up to the body's declared end."""
+    byte_count = min(max(charged_byte_count, MIN_STEP_BYTE_COUNT), MAX_STEP_BYTE_COUNT)
+    if 0 < remaining_byte_count < byte_count:
+        return max(remaining_byte_count, MIN_CHARGE_BYTE_COUNT)
+    return byte_count
+
+
 def meter_upload(request: Request, account_id: UUID, limit: UploadLimit) -> Request:
     """Return a copy of `request` that charges its body to `limit` while it is read.
 
@@ -54,9 +64,7 @@ def meter_upload(request: Request, account_id: UUID, limit: UploadLimit) -> Requ
         received_byte_count += len(message.get("body", b""))
         while charged_byte_count < received_byte_count:
             remaining_byte_count = declared_byte_count - charged_byte_count
-            step_byte_count = CHARGE_STEP_BYTE_COUNT
-            if 0 < remaining_byte_count < CHARGE_STEP_BYTE_COUNT:
-                step_byte_count = max(remaining_byte_count, MIN_CHARGE_BYTE_COUNT)
+            step_byte_count = get_step_byte_count(charged_byte_count, remaining_byte_count)
             await charge_upload(database, account_id, limit, step_byte_count, remaining_byte_count)
             charged_byte_count += step_byte_count
         return message
