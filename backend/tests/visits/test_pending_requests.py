@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from fastapi import Response
@@ -9,6 +10,7 @@ from fastapi import Response
 from tests.support.api import read_error, read_ids, read_json
 from tests.support.database import backdate_column, dump_database
 from tests.support.partner import SLOT, build_refusal
+from tests.support.servers import wait_until
 from tests.support.visits import (
     COMPLETED_VISIT_FIELDS,
     IN_CALL_VISIT_FIELDS,
@@ -113,6 +115,22 @@ async def test_booking_that_is_refused_at_once_leaves_no_visit(policyholder, par
 
     assert read_error(await request_visit(policyholder)) == (409, "partner_refused")
     assert read_ids(await policyholder.client.get("/visits")) == []
+
+
+async def test_refusal_after_a_repeated_request_ends_the_booking(
+    policyholder, partner, poll_after, get_state
+):
+    fields = {"id": str(uuid4()), **SCHEDULED}
+    partner.free_slots, partner.is_stalled = [], True
+    first_attempt = asyncio.create_task(request_visit(policyholder, **fields))
+    await wait_until(lambda: partner.request_bodies)
+    visit = read_json(await request_visit(policyholder, **fields))
+    partner.is_stalled = False
+    await first_attempt
+
+    await poll_after()
+
+    assert await get_state(visit) == ("cancelled", None, "slotUnavailable")
 
 
 async def test_slot_that_was_taken_meanwhile_ends_the_booking(

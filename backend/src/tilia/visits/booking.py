@@ -40,19 +40,40 @@ async def request_visit(
     request: VisitRequest,
 ) -> None:
     async with session.begin():
-        # The lock keeps two phones from booking for one patient at once.
-        account = await load_account_for_update(session, account_id)
-        if await session.scalar(select(VisitRow).filter_by(id=request.id, account_id=account_id)):
-            return
-        check_telemed_eligibility(account.contract)
-        visit = build_visit_row(cipher, account, request)
-        await record_consent(session, account_id, request)
-        await check_no_competing_visit(session, account_id, request)
-        # The poller leaves the first attempt to this request, unless its worker stops.
-        visit.next_poll_at = datetime.now(UTC) + timedelta(seconds=partner.timeout_seconds)
-        session.add(visit)
-        await publish_event(session, account_id, EventType.VISIT_UPDATED, visit.id)
+        visit = await store_visit(session, cipher, account_id, request, partner.timeout_seconds)
+    if visit:
+        await send_first_attempt(session, cipher, partner, visit)
+    # A repeated request also does this, so that a refusal does not discard the visit it returns.
+    async with session.begin():
+        await resume_polling(session, VisitRow, request.id)
 
+
+async def store_visit(
+    session: AsyncSession,
+    cipher: Cipher,
+    account_id: UUID,
+    request: VisitRequest,
+    poll_delay_seconds: float,
+) -> VisitRow | None:
+    """Return None for a repeated `request.id`."""
+    # The lock keeps two phones from booking for one patient at once.
+    account = await load_account_for_update(session, account_id)
+    if await session.scalar(select(VisitRow).filter_by(id=request.id, account_id=account_id)):
+        return None
+    check_telemed_eligibility(account.contract)
+    visit = build_visit_row(cipher, account, request)
+    await record_consent(session, account_id, request)
+    await check_no_competing_visit(session, account_id, request)
+    # The poller leaves the first attempt to this request, unless its worker stops.
+    visit.next_poll_at = datetime.now(UTC) + timedelta(seconds=poll_delay_seconds)
+    session.add(visit)
+    await publish_event(session, account_id, EventType.VISIT_UPDATED, visit.id)
+    return visit
+
+
+async def send_first_attempt(
+    session: AsyncSession, cipher: Cipher, partner: PartnerClient, visit: VisitRow
+) -> None:
     try:
         with suppress(PartnerUnavailableError):
             await synchronize_visit(session, cipher, partner, visit)
@@ -61,8 +82,6 @@ async def request_visit(
         is_slot_taken = error.code == RefusalCode.SLOT_UNAVAILABLE
         code = ErrorCode.SLOT_UNAVAILABLE if is_slot_taken else ErrorCode.PARTNER_REFUSED
         raise ConflictError(code, str(error)) from error
-    async with session.begin():
-        await resume_polling(session, VisitRow, visit.id)
 
 
 def build_visit_row(cipher: Cipher, account: AccountRow, request: VisitRequest) -> VisitRow:
@@ -136,9 +155,12 @@ async def check_no_competing_visit(
 
 
 async def discard_visit(session: AsyncSession, visit: VisitRow) -> None:
+    """Keep a visit that another request has rescheduled for the poller, which records its end."""
     async with session.begin():
         await publish_event(session, visit.account_id, EventType.VISIT_UPDATED, visit.id)
-        await session.execute(delete(VisitRow).filter_by(id=visit.id, partner_id=None))
+        await session.execute(
+            delete(VisitRow).filter_by(id=visit.id, next_poll_at=visit.next_poll_at)
+        )
 
 
 async def cancel_visit(
