@@ -25,8 +25,8 @@ def run_cleanup_after(app, connection):
 async def test_file_of_an_unfinished_upload_is_deleted_after_a_day(
     app, storage_directory, run_cleanup_after, hour_count, expected_file_count
 ):
-    async with app.state.database.open_session() as session:
-        key = await reserve_file_key(session)
+    async with app.state.database.open_session.begin() as session:
+        key = reserve_file_key(session)
     async with app.state.storage.open_writer(key) as writer:
         await writer.write(JPEG)
 

@@ -12,7 +12,20 @@ from typing import Annotated, NoReturn, Protocol, TypeVar, TypeVarTuple
 from urllib.parse import parse_qsl, urlencode
 
 from fastapi import Depends, Request
-from sqlalchemy import DateTime, Enum, MetaData, Result, ScalarResult, Select, Text, event, func
+from sqlalchemy import (
+    Date,
+    DateTime,
+    Enum,
+    MetaData,
+    Result,
+    ScalarResult,
+    Select,
+    Text,
+    cast,
+    event,
+    func,
+    select,
+)
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -37,6 +50,8 @@ NAMING_CONVENTION = {
 
 ValueT = TypeVar("ValueT")
 ColumnsT = TypeVarTuple("ColumnsT")
+
+BERLIN_TODAY = cast(func.timezone("Europe/Berlin", func.now()), Date)
 
 InsertTimestamp = Annotated[datetime, mapped_column(server_default=func.now())]
 
@@ -91,6 +106,11 @@ def create_database_engine(
         # Keeps personal data out of logged exceptions.
         hide_parameters=True,
     )
+
+
+async def acquire_advisory_lock(session: AsyncSession, name: str) -> None:
+    """Wait for the lock `name`, and hold it until the transaction ends."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 class Reader(Protocol):

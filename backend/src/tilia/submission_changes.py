@@ -11,6 +11,8 @@ from uuid import UUID
 from sqlalchemy import DateTime, Text, Uuid, column, func, select, table, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.database import acquire_advisory_lock
+
 # The columns that the packages which `submissions` imports need.
 SUBMISSIONS = table(
     "submissions",
@@ -25,8 +27,7 @@ SUBMISSIONS = table(
 
 async def lock_submissions(session: AsyncSession, contract_id: UUID) -> None:
     """Serialize changes to the contract's submissions. Call it before updating any of them."""
-    lock_key = func.hashtextextended(f"submissions:{contract_id}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"submissions:{contract_id}")
 
 
 async def mark_submissions_changed(

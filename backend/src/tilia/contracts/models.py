@@ -2,12 +2,11 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import Date, Uuid, cast, column, func, table
+from sqlalchemy import Uuid, column, func, table
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
-from tilia.database import Base
+from tilia.database import BERLIN_TODAY, Base
 
-INSURER_TODAY = cast(func.timezone("Europe/Berlin", func.now()), Date)
 # The columns that a contract's event needs. `accounts` imports this package, not the reverse.
 ACCOUNTS = table("accounts", column("id", Uuid), column("contract_id", Uuid))
 
@@ -34,7 +33,7 @@ class ContractRow(Base):
     telemed_eligible: Mapped[bool]
     # The last day of cover.
     ends_on: Mapped[date | None] = mapped_column()
-    has_cover_ended: Mapped[bool] = column_property(func.coalesce(ends_on < INSURER_TODAY, False))
+    has_cover_ended: Mapped[bool] = column_property(func.coalesce(ends_on < BERLIN_TODAY, False))
     encrypted_tariff: Mapped[bytes | None]
     encrypted_co_insured_persons: Mapped[bytes | None]
     encrypted_earlier_tariffs: Mapped[bytes | None]

@@ -133,7 +133,8 @@ class FormReceiver:
         self.values[part.field_name].append(decode_text(content))
 
     async def _receive_file(self, field_name: str, name: str, check_files: FileCheck) -> None:
-        key = await reserve_file_key(self._session)
+        async with self._session.begin():
+            key = reserve_file_key(self._session)
         file = UploadedFile(key, name, f"{field_name}.{len(self.values[field_name])}")
         self.files.append(file)
         self.values[field_name].append(file)

@@ -21,11 +21,10 @@ ORPHAN_GRACE_PERIOD = timedelta(hours=1)
 RESERVATION_PERIOD = timedelta(days=1)
 
 
-async def reserve_file_key(session: AsyncSession) -> UUID:
-    """Commit a new key as orphaned. Pass it to `retain_files` once its file is written."""
+def reserve_file_key(session: AsyncSession) -> UUID:
+    """Record a new key as orphaned. Commit it, write its file, then pass it to `retain_files`."""
     key = uuid4()
-    async with session.begin():
-        session.add(OrphanedFileRow(key=key, expires_at=datetime.now(UTC) + RESERVATION_PERIOD))
+    session.add(OrphanedFileRow(key=key, expires_at=datetime.now(UTC) + RESERVATION_PERIOD))
     return key
 
 

@@ -1,5 +1,4 @@
 import asyncio
-import hmac
 import logging
 from dataclasses import dataclass
 from typing import Annotated
@@ -8,9 +7,10 @@ from fastapi import APIRouter, Depends, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from prometheus_client import CONTENT_TYPE_PLAIN_0_0_4, Metric, generate_latest
 
+from tilia.api_keys import check_api_key
 from tilia.database import ReadSession
 from tilia.error_handlers import INFRASTRUCTURE_ERRORS
-from tilia.errors import ErrorCode, NotFoundError, UnauthorizedError, describe_errors
+from tilia.errors import NotFoundError, describe_errors
 from tilia.instruments import collect_worker_metrics
 from tilia.metrics.backlog import collect_backlog_metrics
 from tilia.settings import AppSettings
@@ -29,12 +29,7 @@ async def require_api_key(
 ) -> None:
     if settings.metrics_api_key is None:
         raise NotFoundError("Not Found")
-    api_key = credentials.credentials if credentials else ""
-    expected_key = settings.metrics_api_key.get_secret_value()
-    if not hmac.compare_digest(api_key.encode(), expected_key.encode()):
-        raise UnauthorizedError(
-            ErrorCode.INVALID_TOKEN, "The bearer token does not match METRICS_API_KEY"
-        )
+    check_api_key(credentials, "METRICS_API_KEY", settings.metrics_api_key)
 
 
 router = APIRouter(tags=["metrics"], dependencies=[Depends(require_api_key)])

@@ -3,10 +3,10 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import ColumnElement, Date, cast, func, update
+from sqlalchemy import ColumnElement, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tilia.database import Database
+from tilia.database import BERLIN_TODAY, Database
 from tilia.encryption import Cipher
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
@@ -18,7 +18,6 @@ from tilia.prescriptions.schemas import RedeemRequest
 from tilia.prescriptions.service import decrypt_content
 from tilia.settings import Settings
 
-PARTNER_TODAY = cast(func.timezone("Europe/Berlin", func.now()), Date)
 # Counts from `valid_until`. The partner must answer and report the handover within it.
 REDEMPTION_TIMEOUT = timedelta(days=30)
 
@@ -175,7 +174,7 @@ async def expire_overdue_prescriptions(
         session,
         None,
         PrescriptionRow.redemption == RedemptionStatus.OPEN,
-        PrescriptionRow.valid_until < PARTNER_TODAY,
+        PrescriptionRow.valid_until < BERLIN_TODAY,
         PrescriptionRow.next_poll_at.is_(None),
         *conditions,
     )
@@ -190,5 +189,5 @@ async def expire_prescriptions(database: Database) -> None:
             PrescriptionRow.redemption.in_(
                 [RedemptionStatus.OPEN, RedemptionStatus.PHARMACY, RedemptionStatus.DELIVERY]
             ),
-            PrescriptionRow.valid_until < PARTNER_TODAY - REDEMPTION_TIMEOUT.days,
+            PrescriptionRow.valid_until < BERLIN_TODAY - REDEMPTION_TIMEOUT.days,
         )

@@ -8,9 +8,7 @@ from tilia.contracts.models import ContractRow
 from tilia.database import Database
 from tilia.errors import ErrorCode, UnauthorizedError
 from tilia.sessions.models import DeviceSessionRow
-from tilia.sessions.tokens import (
-    Principal,
-)
+from tilia.sessions.tokens import Principal
 
 IS_SESSION_VALID = and_(
     DeviceSessionRow.expires_at > func.now(),

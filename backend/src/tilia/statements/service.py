@@ -13,11 +13,7 @@ from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.normalization import normalize_spelling
 from tilia.pagination import Keyset
-from tilia.statements.models import (
-    ReimbursementItemRow,
-    StatementDeliveryRow,
-    StatementRow,
-)
+from tilia.statements.models import ReimbursementItemRow, StatementDeliveryRow, StatementRow
 from tilia.statements.reimbursements import read_reason
 from tilia.statements.schemas import (
     Statement,

@@ -7,14 +7,12 @@ second one, which repeats the first one's checks.
 from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.errors import ErrorCode, InvalidInputError
-from tilia.files.models import OrphanedFileRow
-from tilia.files.service import RESERVATION_PERIOD, discard_files, release_files
+from tilia.files.service import discard_files, release_files, reserve_file_key
 from tilia.files.storage import FileStorage
 from tilia.sync.models import SyncOrphanedFileRow
 from tilia.sync.quota import check_disk_usage
@@ -47,8 +45,7 @@ async def reserve_file(
     """Return a new key, which counts against the account with the upload's maximum size."""
     byte_count = upload.max_byte_count
     await check_disk_usage(session, account_id, byte_count, max_disk_byte_count)
-    file_key = uuid4()
-    session.add(OrphanedFileRow(key=file_key, expires_at=func.now() + RESERVATION_PERIOD))
+    file_key = reserve_file_key(session)
     await session.flush()
     session.add(
         SyncOrphanedFileRow(file_key=file_key, account_id=account_id, byte_count=byte_count)

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.database import acquire_advisory_lock
 from tilia.errors import ContentTooLargeError, ErrorCode
 from tilia.files.inspection import MEBIBYTE
 from tilia.sync.models import SyncAttachmentRow, SyncBlobRow, SyncMonthRow, SyncOrphanedFileRow
@@ -24,8 +25,7 @@ DISK_RETRY_DELAY = timedelta(minutes=15)
 
 async def lock_sync_data(session: AsyncSession, account_id: UUID) -> None:
     """Serialize the account's sync writes, including those before it has a blob."""
-    lock_key = func.hashtextextended(f"sync:{account_id}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"sync:{account_id}")
 
 
 async def sum_byte_counts(

@@ -12,19 +12,10 @@ from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.pagination import Keyset
 from tilia.partner.client import PartnerClient
-from tilia.partner.schemas import (
-    SlotList,
-    VisitMode,
-)
+from tilia.partner.schemas import SlotList, VisitMode
 from tilia.prescriptions.service import list_visit_prescriptions
 from tilia.visits.models import OPEN_STATUSES, VisitConsentRow, VisitRow, VisitStatus
-from tilia.visits.schemas import (
-    PendingRequest,
-    Visit,
-    VisitDetail,
-    VisitFilter,
-    VisitListPage,
-)
+from tilia.visits.schemas import PendingRequest, Visit, VisitDetail, VisitFilter, VisitListPage
 from tilia.visits.tracking import decrypt_content
 
 NEWEST_FIRST = Keyset(VisitRow.created_at, VisitRow.id, descending=True)
