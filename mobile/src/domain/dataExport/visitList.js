@@ -2,13 +2,14 @@ import { format } from 'date-fns/format';
 
 import { getFullName } from '../getFullName';
 import { getPrescriptionTitle, getRedemptionState } from '../visits/prescriptions';
-import { getPatientTextOptions, getVisitTime } from '../visits/visits';
+import { getPatientTextOptions, getStatusName, getVisitTime } from '../visits/visits';
 
 const joinParts = (...parts) => parts.filter(Boolean).join(', ');
 
-function describeStatus({ status, pendingRequest }, t) {
+function describeStatus(visit, t) {
+  const { pendingRequest } = visit;
   if (pendingRequest) return t(`visits.pending.${pendingRequest}.label`);
-  return t(`visits.status.${status}`, { defaultValue: t('visits.status.requested') });
+  return t(`visits.status.${getStatusName(visit)}`, { defaultValue: t('visits.status.requested') });
 }
 
 function describePrescription(prescription, t) {

@@ -1,6 +1,11 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 const FINAL_STATUSES = ['completed', 'referredInPerson', 'cancelled'];
+const STATUS_NAMES_BY_REASON = {
+  slotUnavailable: 'notBooked',
+  notConfirmed: 'notBooked',
+  notEnded: 'noSummary',
+};
 
 /** The time between a scheduled visit's first reminder and its slot. */
 export const VISIT_LEAD_MINUTES = 15;
@@ -16,9 +21,16 @@ export function isVisitFinal({ status }) {
   return FINAL_STATUSES.includes(status);
 }
 
+/** The visit has ended, or will as soon as the partner answers. */
+export const isVisitOver = (visit) => isVisitFinal(visit) || isBeingCancelled(visit);
+
+/** Returns `status`, or a more exact name for a visit that ended without anyone cancelling it. */
+export const getStatusName = ({ status, cancellationReason }) =>
+  STATUS_NAMES_BY_REASON[cancellationReason] ?? status;
+
 /** The policyholder is expected in the waiting room or in the call. */
 export function isVisitActive(visit) {
-  return !isVisitScheduled(visit) && !isVisitFinal(visit) && !isBeingCancelled(visit);
+  return !isVisitScheduled(visit) && !isVisitOver(visit);
 }
 
 /** The call has not started, and the visit is queued or within VISIT_LEAD_MINUTES of its slot. */
@@ -27,6 +39,10 @@ export function isCallImminent(visit, now) {
     ? Date.parse(visit.slotAt) - now <= VISIT_LEAD_MINUTES * millisecondsInMinute
     : isVisitActive(visit) && visit.status !== 'inCall';
 }
+
+/** At `fetchedAt`, the partner had left this scheduled visit closed for a minute past its slot. */
+export const isVisitLate = ({ slotAt, isPartnerUnavailable }, fetchedAt) =>
+  !isPartnerUnavailable && fetchedAt - Date.parse(slotAt) > millisecondsInMinute;
 
 /** Returns the open ones of `visits` that are not active, earliest first. */
 export function listInactiveVisits(visits) {

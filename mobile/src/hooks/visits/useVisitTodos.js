@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { usePatientLabel } from './usePatientLabel';
 import { useCurrentVisits } from './useVisits';
 import { canBookVisits } from '../../domain/record/patients';
+import { getVisitTime } from '../../domain/visits/visits';
 import { joinLabels } from '../../utils/joinLabels';
+import { useFormatters } from '../useFormatters';
 import { useSession } from '../useSession';
 
 const STYLES_BY_STATUS = {
@@ -20,13 +22,15 @@ const STYLES_BY_STATUS = {
 export function useVisitTodos() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatDateTime } = useFormatters();
   const getPatientLabel = usePatientLabel();
   const visits = useCurrentVisits().data?.items ?? [];
   const canBook = canBookVisits(useSession().account, new Date());
 
   return visits
     .filter(({ isOutcomeUnread }) => isOutcomeUnread)
-    .map(({ id, status, cancellationReason, patient }) => {
+    .map((visit) => {
+      const { id, status, cancellationReason, patient } = visit;
       const keyPrefix = cancellationReason
         ? `visits.cancelled.${cancellationReason}`
         : `visits.outcome.${status}`;
@@ -37,7 +41,11 @@ export function useVisitTodos() {
         ...STYLES_BY_STATUS[status],
         isUrgent: true,
         title: t(`${keyPrefix}.title`),
-        subtitle: joinLabels(getPatientLabel(patient), t(nextStepKey)),
+        subtitle: joinLabels(
+          getPatientLabel(patient),
+          formatDateTime(getVisitTime(visit)),
+          t(nextStepKey),
+        ),
         onPress: () => navigation.navigate('Visit', { id }),
       };
     });

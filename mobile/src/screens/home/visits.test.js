@@ -25,6 +25,18 @@ it.each([
   expect(getCurrentRoute()).toEqual({ name: 'Visit', params: { id: visit.id } });
 });
 
+it('names the time of a visit that the partner cancelled', async () => {
+  const visit = buildScheduledVisit({
+    status: 'cancelled',
+    cancellationReason: 'partner',
+    isOutcomeUnread: true,
+  });
+
+  await renderVisitScreen(HomeScreen, { visits: [visit] });
+
+  expect(await screen.findByRole('button', { name: /13 January, 16:30/ })).toBeOnTheScreen();
+});
+
 it('suggests no new booking to a contract that allows none', async () => {
   const visit = buildVisit({
     status: 'cancelled',

@@ -28,7 +28,7 @@ function PastVisitRow({ visit, onPress }) {
         getPatientLabel(visit.patient),
         visit.doctor?.name,
       )}
-      badge={<VisitStatusChip status={visit.status} />}
+      badge={<VisitStatusChip visit={visit} />}
       trailing={null}
       onPress={onPress}
     />

@@ -1,5 +1,7 @@
+import { screen } from '@testing-library/react-native';
+
 import { PastVisitsScreen } from './PastVisitsScreen';
-import { buildCompletedVisit } from '../../../test/factories/visits';
+import { buildCompletedVisit, buildVisit } from '../../../test/factories/visits';
 import { renderVisitScreen } from '../../../test/renderVisitScreen';
 
 afterEach(() => jest.useRealTimers());
@@ -13,4 +15,16 @@ it('opens a past visit', async () => {
   await pressButton(/Dr. Aylin Demir/);
 
   expect(getCurrentRoute()).toEqual({ name: 'Visit', params: { id: visit.id } });
+});
+
+it.each([
+  ['partner', 'Cancelled'],
+  ['slotUnavailable', 'Not booked'],
+  ['notEnded', 'No summary'],
+])('labels cancellationReason=%s as "%s"', async (cancellationReason, expectedLabel) => {
+  const visit = buildVisit({ status: 'cancelled', cancellationReason });
+
+  await renderVisitScreen(PastVisitsScreen, { visits: [visit] });
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });

@@ -15,7 +15,11 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { getFullName } from '../../../domain/getFullName';
 import { doesVisitMatchRequest } from '../../../domain/visits/booking';
-import { getPatientTextOptions, isVisitScheduled } from '../../../domain/visits/visits';
+import {
+  getPatientTextOptions,
+  isVisitOver,
+  isVisitScheduled,
+} from '../../../domain/visits/visits';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useSlotFormatter } from '../../../hooks/visits/useSlotFormatter';
@@ -84,7 +88,7 @@ export function BookingConsent({ booking, onSlotUnavailable }) {
     booking.openVisit(mutation.data.id);
   }
 
-  if (mutation.isSuccess) {
+  if (mutation.isSuccess && !isVisitOver(mutation.data)) {
     return (
       <BookingConfirmation
         visit={mutation.data}

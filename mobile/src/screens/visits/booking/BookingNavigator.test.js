@@ -50,7 +50,7 @@ describe('time', () => {
 
     await pressRadio('Schedule');
 
-    expect(await screen.findByText('No free times this week')).toBeOnTheScreen();
+    expect(await screen.findByText('No free times in the next seven days')).toBeOnTheScreen();
   });
 
   it('loads the slots on a retry after an outage', async () => {
@@ -173,6 +173,21 @@ describe('consent', () => {
     await pressButton('View appointment');
 
     expect(getCurrentRoute()).toEqual({ name: 'Visit', params: { id: visit.id } });
+  });
+
+  it.each([
+    { status: 'cancelled', cancellationReason: 'slotUnavailable' },
+    { pendingRequest: 'cancellation' },
+  ])('does not confirm a retry whose visit has %j', async (overrides) => {
+    const { server, pressButton, getCurrentRoute } = await openConsentForSlot();
+    const visit = buildScheduledVisit(overrides);
+    server.onPost('/visits').reply(201, visit);
+
+    await pressButton('Agree and book');
+
+    await waitFor(() =>
+      expect(getCurrentRoute()).toEqual({ name: 'Visit', params: { id: visit.id } }),
+    );
   });
 
   it('requests the notification permission for the reminder of a booked slot', async () => {

@@ -25,6 +25,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useSession } from '../../../hooks/useSession';
 import { EmergencyNumbers } from '../EmergencyNumbers';
 
@@ -118,6 +119,7 @@ function ContinueButton({ booking, onPress }) {
 
 export function TimeScreen({ navigation, booking }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <Screen
       header={
@@ -126,7 +128,7 @@ export function TimeScreen({ navigation, booking }) {
       footer={
         <>
           <ContinueButton booking={booking} onPress={() => navigation.navigate('VisitSymptoms')} />
-          <HistoryLinks />
+          {!hasLargeText && <HistoryLinks />}
         </>
       }
     >
@@ -174,6 +176,7 @@ export function TimeScreen({ navigation, booking }) {
         </>
       )}
       <ScopeNotice />
+      {hasLargeText && <HistoryLinks />}
     </Screen>
   );
 }

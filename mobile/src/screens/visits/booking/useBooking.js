@@ -7,6 +7,7 @@ import { getCoverage } from '../../../domain/record/coverage';
 import { isMinor, listChildPatients } from '../../../domain/record/patients';
 import { findCompetingVisit, getInitialInput } from '../../../domain/visits/booking';
 import { symptomsSchema } from '../../../domain/visits/schemas';
+import { isVisitOver } from '../../../domain/visits/visits';
 import { useEntry } from '../../../hooks/record/useRecord';
 import { useServices } from '../../../hooks/useServices';
 import { useSession } from '../../../hooks/useSession';
@@ -71,6 +72,10 @@ export function useBooking(params = {}) {
 
   function sendRequest({ onSlotUnavailable }) {
     mutation.mutate(consentRequest, {
+      // A retry returns the first attempt's visit, which may have ended since.
+      onSuccess(visit) {
+        if (isVisitOver(visit)) openVisit(visit.id);
+      },
       onError(error) {
         if (!isSlotError(error)) return;
         setSelectedSlot(null);

@@ -24,11 +24,15 @@ function RedemptionNotice({ prescription }) {
   const { t } = useTranslation();
   const { patient, redemption, pendingMethod, redemptionFailure } = prescription;
   const state = getRedemptionState(prescription);
+  const destinationContext =
+    prescription.pharmacy || prescription.deliveryAddress ? null : 'elsewhere';
   const bookingAction = useBookingAction(t('visits.seeDoctor'), { patientId: patient?.id ?? null });
   return (
     <Notice
       title={t(`visits.redemption.${state}.title`, { context: pendingMethod })}
-      message={t(`visits.redemption.${state}.message`, { context: redemptionFailure })}
+      message={t(`visits.redemption.${state}.message`, {
+        context: redemptionFailure ?? destinationContext,
+      })}
       actions={redemption === 'expired' && bookingAction ? [bookingAction] : []}
       {...REDEMPTION_STYLES[state]}
     />

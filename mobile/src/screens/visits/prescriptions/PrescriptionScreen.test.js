@@ -43,6 +43,15 @@ it('shows the status of a prescription that was sent to a pharmacy', async () =>
   expect(await screen.findByText('Sent to the pharmacy')).toBeOnTheScreen();
 });
 
+it.each([
+  ['at its pharmacy', buildPharmacy(), /has been handed over/],
+  ['outside Tilia', null, /was already redeemed/],
+])('explains a prescription that was redeemed %s', async (_description, pharmacy, text) => {
+  await renderPrescription({ redemption: 'redeemed', pharmacy });
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
 it('opens a new booking from an expired prescription', async () => {
   const { pressButton, getCurrentRoute } = await renderPrescription({ redemption: 'expired' });
 
@@ -82,7 +91,7 @@ describe('adding the medicine', () => {
     const { services, pressButton, getCurrentRoute } = await renderPrescription();
 
     await pressButton('Add to my medicines');
-    await pressButton('Set up a schedule');
+    await pressButton('Add a dosage');
 
     const [{ id: medicineId }] = listMedicines(services);
     expect(getCurrentRoute()).toEqual({ name: 'ScheduleEditor', params: { medicineId } });

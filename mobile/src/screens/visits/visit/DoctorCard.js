@@ -17,7 +17,7 @@ export function DoctorCard({ visit }) {
         leading={<Avatar name={removeAcademicTitles(name)} tone="info" size={44} />}
         title={name}
         subtitle={visit.doctor?.specialty}
-        badge={<VisitStatusChip status={visit.status} />}
+        badge={<VisitStatusChip visit={visit} />}
       />
       {visit.summary ? (
         <Text userSelect="text" paddingBottom="$card">

@@ -18,7 +18,7 @@ import { PendingScreen } from '../../../components/PendingScreen';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
-import { isCallImminent, isVisitScheduled } from '../../../domain/visits/visits';
+import { isCallImminent, isVisitLate, isVisitScheduled } from '../../../domain/visits/visits';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
@@ -33,6 +33,7 @@ function ScheduledVisit({ visit, query }) {
   const getPatientLabel = usePatientLabel();
   const now = useCurrentTime();
   const { slotAt } = visit;
+  const isLate = isVisitLate(visit, query.dataUpdatedAt);
 
   return (
     <Screen
@@ -50,7 +51,7 @@ function ScheduledVisit({ visit, query }) {
         )}
         title={t('visits.scheduled.title')}
         accent={t('visits.scheduled.titleAccent', { time: formatTime(slotAt) })}
-        subtitle={t('visits.scheduled.subtitle')}
+        subtitle={t(`visits.scheduled.${isLate ? 'lateSubtitle' : 'subtitle'}`)}
       />
       <DoctorCard visit={visit} />
       <Section title={t('visits.scheduled.checklist')}>

@@ -70,6 +70,12 @@ describe('scheduled visit', () => {
     expect(await screen.findByText('Waiting room')).toBeOnTheScreen();
   });
 
+  it('says so when the waiting room is late', async () => {
+    await renderVisit(buildScheduledVisit({ slotAt: '2027-01-12T07:30:00Z' }));
+
+    expect(await screen.findByText(/running late/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['09:15', 'unlocked'],
     ['12:00', 'locked'],
@@ -102,6 +108,16 @@ describe('waiting room', () => {
     await advanceTime(IDLE_TIMEOUT_MS);
 
     expect(getLockStatus(services)).toBe('locked');
+  });
+
+  it('drops the estimate while the server is unreachable', async () => {
+    const { server, advanceTime } = await renderWaitingRoom();
+    server.onGet(/^\/visits\//).networkError();
+
+    await advanceTime(ACTIVE_POLL_INTERVAL_MS);
+
+    await screen.findByText(/You keep your place/);
+    expect(screen.queryByText(/About 4 minutes/)).toBeNull();
   });
 
   it.each([

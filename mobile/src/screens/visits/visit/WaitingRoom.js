@@ -19,6 +19,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePatientLabel } from '../../../hooks/visits/usePatientLabel';
 import { EmergencyNumbers } from '../EmergencyNumbers';
 
@@ -46,8 +47,8 @@ function getQueueKey(queuePosition) {
 export function WaitingRoom({ visit, query }) {
   const { t } = useTranslation();
   const getPatientLabel = usePatientLabel();
-  // During an outage, the last position and estimate are out of date.
-  const { queuePosition, estimatedWaitMinutes } = visit.isPartnerUnavailable ? {} : visit;
+  const isOutOfDate = !useIsOnline() || query.isError || visit.isPartnerUnavailable;
+  const { queuePosition, estimatedWaitMinutes } = isOutOfDate ? {} : visit;
   const title = t(`${getQueueKey(queuePosition)}.title`);
   const accent = t(`${getQueueKey(queuePosition)}.accent`, { queuePosition });
   useAnnouncement(`${title} ${accent}`);
