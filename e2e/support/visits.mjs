@@ -27,6 +27,11 @@ export async function openBooking(page) {
   await pressRow(page, 'visits.title');
 }
 
+export async function startBooking(page, policyholder) {
+  await signIn(page, policyholder);
+  await openBooking(page);
+}
+
 /** Selects the last slot of the week, which is never imminent, and returns its time as `HH:mm`. */
 export async function selectLastSlot(page) {
   await page.getByRole('radio', { name: translate('visits.mode.scheduled') }).click();
