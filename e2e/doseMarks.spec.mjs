@@ -22,7 +22,7 @@ test('a dose marked offline and a minute later on another phone warns on both', 
 
   for (const device of [page, secondPage]) {
     await expect(getDoseRow(device)).toContainText(
-      /phone: taken 20:07\s.*phone: taken 20:08\sMay have been given twice$/,
+      /phone\)?: taken\s20:07\s.*phone\)?: taken\s20:08\sMay have been given twice$/,
     );
   }
 });

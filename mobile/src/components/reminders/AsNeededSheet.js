@@ -10,6 +10,7 @@ import { LimitWarning } from './LimitWarning';
 import { PendingAgenda } from './PendingAgenda';
 import { describeAlternatives } from '../../domain/record/alternatives';
 import { formatMedicineName } from '../../domain/record/fieldTexts';
+import { describeNotes } from '../../domain/record/medication';
 import { usePersonName } from '../../hooks/record/useRecord';
 import {
   useAsNeededMedicines,
@@ -87,7 +88,8 @@ function DoseActions({ asNeededMedicine, onNavigate, onClose }) {
   const { t } = useTranslation();
   const { careLog } = useServices();
   const { medicine, amounts, limits } = asNeededMedicine;
-  const { personId, notes } = medicine.value;
+  const { personId } = medicine.value;
+  const notes = describeNotes(medicine, t);
   const liveStatus = useDoseStatus(asNeededMedicine);
   const recording = useMutationWithErrorToast(
     ({ amount }) => careLog.addIntake({ medicineId: medicine.id, amount }),

@@ -7,7 +7,7 @@ import {
   buildAsNeededDosage,
   listValues,
 } from '../../../test/factories/careLog';
-import { addEntry } from '../../../test/factories/record';
+import { addEntry, editEntry } from '../../../test/factories/record';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';
@@ -30,6 +30,15 @@ describe('without sync', () => {
   beforeEach(async () => {
     services = await launchSignedInServices();
     medicine = await addAsNeededMedicine(services);
+  });
+
+  it('shows both of two disputed notes', async () => {
+    for (const notes of ['With food', 'Before meals'])
+      await editEntry(services, medicine, { notes });
+
+    await openSheet();
+
+    expect(await screen.findByText(/With food/)).toHaveTextContent(/Before meals/);
   });
 
   it('records the amount of the only as-needed medicine', async () => {

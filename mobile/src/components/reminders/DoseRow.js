@@ -8,7 +8,7 @@ import { WarningLine } from './WarningLine';
 import { isMarkable, needsConfirmation } from '../../domain/reminders/agenda';
 import { getMarkWarning, isTakenOrSkipped } from '../../domain/reminders/marks';
 import { useDoseActions } from '../../hooks/reminders/useDoseActions';
-import { useUploadStatus } from '../../hooks/reminders/useDoseSync';
+import { useMarkDevices, useUploadStatus } from '../../hooks/reminders/useDoseSync';
 import { useIsContradicted, useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { joinLabels } from '../../utils/joinLabels';
@@ -25,6 +25,7 @@ const SKIPPED_CHECK_MARK_PROPS = { icon: Minus, color: '$textMuted' };
 function DoseSummary({ dose, listDate, isUnchecked, isSending }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
+  const { getDeviceLabel } = useMarkDevices();
   const { status, courseDay } = dose;
   // The status of a due dose names its time.
   const prefix = joinLabels(
@@ -32,7 +33,9 @@ function DoseSummary({ dose, listDate, isUnchecked, isSending }) {
     status !== 'due' && labels.formatDoseTime(dose, listDate),
   );
   if (getMarkWarning(dose)) {
-    return [prefix, ...dose.marks.map((mark) => labels.formatMark(mark, listDate))].join('\n');
+    const formatMark = (mark) =>
+      labels.formatMark(mark, { deviceLabel: getDeviceLabel(mark), listDate });
+    return [prefix, ...dose.marks.map(formatMark)].join('\n');
   }
 
   // A slow upload shows after the tap, so it replaces the status rather than move the rows below.

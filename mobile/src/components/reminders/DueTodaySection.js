@@ -7,8 +7,9 @@ import { AgendaCard } from './AgendaCard';
 import { AsNeededDoseButton } from './AsNeededDoseButton';
 import { DeliveryNotice } from './DeliveryNotice';
 import { PendingAgenda } from './PendingAgenda';
-import { isSwitchedOn, listUnsupportedSchedules } from '../../domain/record/schedules';
+import { listUnsupportedSchedules } from '../../domain/record/schedules';
 import { countDoses, truncateAgenda } from '../../domain/reminders/agenda';
+import { hasNotifications } from '../../domain/reminders/listReminders';
 import { useAllEntries } from '../../hooks/record/useRecord';
 import { useAgenda } from '../../hooks/reminders/useAgenda';
 import { useAsNeededMedicines } from '../../hooks/reminders/useCareLog';
@@ -41,7 +42,7 @@ function TodayAgenda({ items, maxRowCount, onOpenAll }) {
   );
   return (
     <>
-      {reminders.some(isSwitchedOn) && <DeliveryNotice />}
+      {reminders.some((entry) => hasNotifications(entry, today)) && <DeliveryNotice />}
       {hasUnsupportedSchedule && <UpdateNotice message={t('reminders.unsupportedSchedule')} />}
       <AgendaCard
         date={today}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { DueTodaySection } from './DueTodaySection';
 import { addEntry, buildVersion, mergeVersions } from '../../../test/factories/record';
@@ -8,6 +8,7 @@ import {
   listTodaysAgenda,
   onWeekdays,
 } from '../../../test/factories/reminders';
+import { NOTIFICATION_PERMISSIONS } from '../../../test/fakes/notifications';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 import { launchSyncedDevice } from '../../../test/syncDevices';
@@ -38,6 +39,19 @@ it('shows a message when nothing is due', async () => {
   await renderScreen(DueTodayScreen, { services });
 
   expect(await screen.findByText('Nothing is due today')).toBeOnTheScreen();
+});
+
+it.each([
+  [1, 'a daily dosage', {}],
+  [0, 'an as-needed dosage', { recurrence: { type: 'asNeeded', amount: '5 ml' } }],
+])('warns %i times of denied notifications with only %s', async (count, _name, fields) => {
+  services.adapters.notifications.permission = NOTIFICATION_PERMISSIONS.denied;
+  await addSchedule(services, fields);
+
+  await renderScreen(DueTodayScreen, { services });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+
+  expect(screen.queryAllByText('Notifications are off')).toHaveLength(count);
 });
 
 it('says whose dose it is, since when it is due and the day of its course', async () => {

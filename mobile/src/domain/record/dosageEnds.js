@@ -6,6 +6,8 @@ export const getEndingDate = (dosage) => dosage.stoppedOn ?? getDosageRange(dosa
 
 export const stopDosage = (dosage, today) => ({ ...dosage, stoppedOn: dosage.stoppedOn ?? today });
 
+export const resumeDosage = (dosage) => ({ ...dosage, stoppedOn: null });
+
 /** Returns `dosage` without the days after `lastDate`. With none left, it is stopped. */
 export function truncateDosage(dosage, lastDate, today) {
   const periods = listRemainingPeriods(

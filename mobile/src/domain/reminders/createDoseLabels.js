@@ -9,6 +9,7 @@ import {
 import { createReminderLabels } from '../record/createReminderLabels';
 import { describeDosage } from '../record/describeDosage';
 import { formatMedicineName } from '../record/fieldTexts';
+import { describeNotes } from '../record/medication';
 import { getStrengthOn } from '../record/strengths';
 
 /** Extends `createReminderLabels` with the labels of doses. They name every option of a dispute. */
@@ -32,11 +33,6 @@ export function createDoseLabels(context) {
     return mark?.medicineName && mark.status !== 'snoozed'
       ? formatMedicineName({ name: mark.medicineName, strength: mark.strength })
       : getMedicineName(medicineId, date);
-  }
-
-  function getMedicineNotes(medicineId) {
-    const notesList = listValues(medicineId).map(({ notes }) => notes);
-    return stackAlternatives(notesList.filter(Boolean), t);
   }
 
   /** States the amount of one of a dose's `options`, and whatever else differs among them. */
@@ -102,9 +98,9 @@ export function createDoseLabels(context) {
   }
 
   /** States one of several marks of a dose: "Anna’s phone: taken 08:04". */
-  function formatMark(mark, listDate) {
+  function formatMark(mark, { deviceLabel, listDate }) {
     const text = formatMarkStatus(mark, listDate);
-    return mark.deviceName ? `${mark.deviceName}: ${text}` : text;
+    return deviceLabel ? `${deviceLabel}: ${text}` : text;
   }
 
   /** `isQuestioned` adds a question mark, because another phone may have marked the open dose. */
@@ -152,7 +148,7 @@ export function createDoseLabels(context) {
     getMedicineName,
     getDoseMedicineName,
     getDoseTitle,
-    getMedicineNotes,
+    getMedicineNotes: (medicineId) => describeNotes(entries.medicine.get(medicineId), t),
     formatDoseOption,
     formatDoseAmount,
     formatDoseTime,

@@ -1,7 +1,7 @@
 import { sortByKey } from '../../utils/sortByKey';
 import { listPossibleValues } from '../record/alternatives';
 import { getCurrentPeriod } from '../record/dosages';
-import { isRunning } from '../record/medication';
+import { isRunning, willNotify } from '../record/medication';
 import { isSwitchedOn } from '../record/schedules';
 
 const GROUP_ORDER = { appointment: 0, timed: 1, asNeeded: 2, pastAppointment: 3 };
@@ -24,6 +24,12 @@ export function listReminders(entries, today) {
     getSortKey(entry, today),
   );
 }
+
+/** An as-needed dosage and a past appointment have nothing to notify of. */
+export const hasNotifications = (entry, today) =>
+  entry.kind === 'schedule'
+    ? willNotify(entry, today)
+    : isSwitchedOn(entry) && entry.value.date >= today;
 
 /** Lists the active appointments. A disputed one is listed once for each of its values. */
 export function listPossibleAppointments(entries) {

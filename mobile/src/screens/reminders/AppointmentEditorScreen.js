@@ -41,13 +41,13 @@ export function AppointmentEditorScreen({ route }) {
   const { t } = useTranslation();
   const labels = useReminderLabels();
   const today = useToday();
-  const [firstPerson] = usePeople();
+  const people = usePeople();
   const editor = useReminderEditor({
     reminderId,
     type: newType,
     schema: appointmentFormSchema,
     defaultValues: {
-      personId: firstPerson.id,
+      personId: people[0].id,
       refId: null,
       [APPOINTMENT_SUBJECT_FIELDS[newType]]: '',
       date: null,
@@ -59,7 +59,7 @@ export function AppointmentEditorScreen({ route }) {
   });
   const { form, openedReminder } = editor;
   const { type, personId, checkupName } = openedReminder.value;
-  const isPersonFixed = Boolean(reminderId ?? prefill);
+  const isPersonFixed = Boolean(reminderId ?? prefill) || people.length === 1;
   const headlineProps = {
     title: t(`reminders.editor.${type}.title`, { checkupName }),
     accent: t(`reminders.editor.${type}.accent`),

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { EntryFrame } from './EntryFrame';
 import { FieldCard } from './FieldCard';
 import { ScheduleCard } from './ScheduleCard';
+import { StopOrResumeButton } from './StopOrResumeButton';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
 import { Headline } from '../../../components/Headline';
@@ -21,14 +21,10 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { describeMedicine } from '../../../domain/record/alternatives';
 import { describeLastTaken, findLastTakenDate } from '../../../domain/record/lastIntake';
-import { canNotify, getMedication } from '../../../domain/record/medication';
-import { buildChangeSave } from '../../../domain/record/saves';
+import { getMedication, listLastSchedules, willNotify } from '../../../domain/record/medication';
 import { useRecordViews, useTextContext } from '../../../hooks/record/useRecordViews';
-import { useStopMedicine } from '../../../hooks/record/useStopMedicine';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
-import { useMutationWithErrorToast } from '../../../hooks/useMutationWithErrorToast';
-import { useServices } from '../../../hooks/useServices';
 import { EntryRow } from '../EntryRow';
 
 // A longer name would wrap beside the icon at the title size.
@@ -72,41 +68,6 @@ function NoDosageCard({ medicine, isStopped, onAdd }) {
   );
 }
 
-function StopOrResumeButton({ medicine, medication }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { record } = useServices();
-  const stop = useStopMedicine();
-  const resumption = useMutationWithErrorToast(() =>
-    record.saveEntry(buildChangeSave(medicine, { stoppedOn: null })),
-  );
-  const { isCurrent, runningSchedules, pastSchedules } = medication;
-  const [lastSchedule] = pastSchedules;
-  // Stopping would reach only one of a disputed schedule's dosages.
-  if (runningSchedules.some(({ isConflicted }) => isConflicted)) return null;
-  if (isCurrent) {
-    return (
-      <Button
-        variant="link"
-        icon={CirclePause}
-        label={t('medicines.stop.action')}
-        onPress={() => stop.mutate({ medicine, schedules: runningSchedules })}
-      />
-    );
-  }
-  // A course that ran out is not resumed: the next one is a new dosage.
-  if (lastSchedule && !lastSchedule.value.dosage.stoppedOn) return null;
-  const resumeSchedule = () => navigation.navigate('ScheduleEditor', { entryId: lastSchedule.id });
-  return (
-    <Button
-      variant="link"
-      icon={CirclePlay}
-      label={t('medicines.resume')}
-      onPress={lastSchedule ? resumeSchedule : resumption.mutate}
-    />
-  );
-}
-
 export function MedicineDetail({ entry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -116,14 +77,13 @@ export function MedicineDetail({ entry }) {
   const takenDate = findLastTakenDate(entries, entry.id, today);
   const medication = getMedication(entries, entry, today);
   const { runningSchedules, pastSchedules, hasUnsupportedSchedule, isCurrent } = medication;
-  const isNotifying = runningSchedules.some(
-    (schedule) => schedule.value.isNotifying && canNotify(schedule, today),
-  );
+  const isNotifying = runningSchedules.some((schedule) => willNotify(schedule, today));
   const plans = [
     ...new Set(runningSchedules.map(({ value }) => entries.plan.get(value.planId))),
   ].filter(Boolean);
-  // Without a running dosage, the last one says how the medicine ended.
-  const shownSchedules = runningSchedules.length > 0 ? runningSchedules : pastSchedules.slice(0, 1);
+  // Without a running dosage, the last ones say how the medicine ended.
+  const shownSchedules =
+    runningSchedules.length > 0 ? runningSchedules : listLastSchedules(pastSchedules, today);
   const earlierSchedules = pastSchedules.filter((schedule) => !shownSchedules.includes(schedule));
   const addSchedule = () =>
     navigation.navigate('ScheduleEditor', { medicineId: entry.id, isAdditional: true });

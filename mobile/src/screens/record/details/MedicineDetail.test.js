@@ -8,6 +8,7 @@ import {
   editEntry,
   getEntry,
 } from '../../../../test/factories/record';
+import { onWeekdays } from '../../../../test/factories/reminders';
 import { launchSignedInServices } from '../../../../test/launchServices';
 import { pressButtons } from '../../../../test/recordScreens';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -106,4 +107,14 @@ it('opens a stopped dosage for a check before it is resumed', async () => {
   await pressButtons(user, 'Resume');
 
   expect(getCurrentRoute()).toEqual({ name: 'ScheduleEditor', params: { entryId: schedule.id } });
+});
+
+it('resumes the dosages for weekdays and weekends together', async () => {
+  await addSchedule(onWeekdays(1, 2, 3, 4, 5));
+  await addSchedule({ ...onWeekdays(6, 0), amount: '½ tablet' });
+  const { user } = await renderMedicine();
+
+  await pressButtons(user, 'Stop taking', 'Stop medicine', 'Resume', 'Resume all');
+
+  await waitFor(() => expect(screen.getAllByRole('switch')).toHaveLength(2));
 });

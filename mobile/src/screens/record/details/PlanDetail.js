@@ -18,7 +18,7 @@ import {
   describeName,
   listPossibleValues,
 } from '../../../domain/record/alternatives';
-import { canNotify, describeSchedule, isRunning } from '../../../domain/record/medication';
+import { describeSchedule, isRunning, willNotify } from '../../../domain/record/medication';
 import { describeValidity, getPlanStatus } from '../../../domain/record/plans';
 import { listPlanSchedules, listUnsupportedSchedules } from '../../../domain/record/schedules';
 import { useAllEntries, useEntries } from '../../../hooks/record/useRecord';
@@ -96,9 +96,7 @@ export function PlanDetail({ entry }) {
   );
   const isEmpty = schedules.length === 0 && !hasUnsupportedSchedule;
   const statuses = listPossibleValues(entry).map((value) => getPlanStatus(value, today));
-  const isNotifying = schedules.some(
-    (schedule) => schedule.value.isNotifying && canNotify(schedule, today),
-  );
+  const isNotifying = schedules.some((schedule) => willNotify(schedule, today));
   return (
     <EntryFrame
       entry={entry}

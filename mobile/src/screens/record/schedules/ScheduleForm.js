@@ -21,6 +21,7 @@ import { Text } from '../../../components/Text';
 import { describeAlternatives } from '../../../domain/record/alternatives';
 import { scheduleFormSchema } from '../../../domain/record/dosageForm';
 import { formatMedicineName } from '../../../domain/record/fieldTexts';
+import { describeNotes } from '../../../domain/record/medication';
 import { createEntry } from '../../../domain/record/versions';
 import { useEntry, usePersonName } from '../../../hooks/record/useRecord';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -69,6 +70,7 @@ export function ScheduleForm({
   const { medicineId } = draft.values;
   const schedule = useEntry('schedule', openedEntry?.id);
   const medicine = useEntry('medicine', medicineId);
+  const notes = describeNotes(medicine, t);
   const personName = usePersonName(useSelector(form.store, (state) => state.values.personId));
   const isSubmitted = submission.mutation.isPending || isFinished;
   const openedDosage = openedEntry?.value.dosage;
@@ -106,9 +108,9 @@ export function ScheduleForm({
       <Screen header={header} footer={footer}>
         <Headline title={t(`${headlineKey}.title`)} accent={t(`${headlineKey}.accent`)} />
         {/* A prescription's instructions are in the notes, and the dosage is typed from them. */}
-        {medicine?.value.notes && (
+        {notes !== '' && (
           <Text color="$textMuted" numberOfLines={4}>
-            {medicine.value.notes}
+            {notes}
           </Text>
         )}
         {draft.isChanged && <RestoredDraftNotice onDiscard={onDiscardRestoredDraft} />}

@@ -42,7 +42,7 @@ describe('the editor', () => {
 
   it.each([
     ['1.000', /without a thousands separator/],
-    ['100 ml', /another unit/],
+    ['100 ml', /same unit as the stock/],
     ['0', /more than 0/],
     ['100001', /at most 100000/],
   ])('refuses a pack of %j', async (text, message) => {
