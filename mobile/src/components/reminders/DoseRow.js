@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AgendaRow } from './AgendaRow';
 import { DoseSheet } from './DoseSheet';
 import { WarningLine } from './WarningLine';
-import { isMarkable, needsConfirmation } from '../../domain/reminders/agenda';
+import { isMarkable, isOpenDose, needsConfirmation } from '../../domain/reminders/doseItems';
 import { getMarkWarning, isTakenOrSkipped } from '../../domain/reminders/marks';
 import { useDoseActions } from '../../hooks/reminders/useDoseActions';
 import { useMarkDevices, useUploadStatus } from '../../hooks/reminders/useDoseSync';
@@ -18,7 +18,6 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const DOSE_STATUS_COLORS = { due: '$accent', snoozed: '$warning', unrecorded: '$warning' };
-const OPEN_STATUSES = ['upcoming', 'due', 'snoozed'];
 const SKIPPED_CHECK_MARK_PROPS = { icon: Minus, color: '$textMuted' };
 
 /** "Emil · due since 08:00 · day 3 of 7". `isUnchecked` questions an open dose. */
@@ -108,7 +107,7 @@ export function DoseRow({ dose, listDate = dose.date, isUnchecked }) {
   const labels = useReminderLabels();
   const now = useCurrentTime();
   const actions = useDoseActions(dose);
-  const isContradicted = useIsContradicted(dose.scheduleId) && OPEN_STATUSES.includes(dose.status);
+  const isContradicted = useIsContradicted(dose.scheduleId) && isOpenDose(dose);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const rowProps = {
     personId: dose.personId,

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DoseMarks, hasSeveralMarks } from './DoseMarks';
 import { findLastTakenDate } from '../../domain/record/lastIntake';
-import { isEarlyDose, isMarkable, listSnoozeDates } from '../../domain/reminders/agenda';
+import { isEarlyDose, isMarkable, listSnoozeDates } from '../../domain/reminders/doseItems';
 import { isMedicineDisputed } from '../../domain/reminders/intakes';
 import { isTakenOrSkipped } from '../../domain/reminders/marks';
 import { useAllEntries, useEntry } from '../../hooks/record/useRecord';

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AsNeededSheet } from './AsNeededSheet';
-import { listDoseItems } from '../../domain/reminders/agenda';
 import { findAsNeededMedicine } from '../../domain/reminders/asNeeded';
+import { listDoseItems } from '../../domain/reminders/doseItems';
 import { useAllEntries } from '../../hooks/record/useRecord';
 import { useToday } from '../../hooks/useToday';
 import { Button } from '../Button';

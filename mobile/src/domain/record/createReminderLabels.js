@@ -1,15 +1,15 @@
-import { APPOINTMENT_SUBJECT_FIELDS, getAppointmentSubject } from './appointments';
-import { addCalendarDays } from '../../utils/calendar';
-import { joinLabels } from '../../utils/joinLabels';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+import { APPOINTMENT_SUBJECT_FIELDS, getAppointmentSubject } from './appointments';
+import { formatDay } from './describeDosage';
+import { joinLabels } from '../../utils/joinLabels';
 
 const getFirstWord = (name) => name.split(/\s/)[0];
 
 /** Returns the label formatters for people, days and appointments. Relative days refer to `today`. */
-export function createReminderLabels({ t, formatters, entries, today }) {
-  const { formatDate, formatShortDate } = formatters;
+export function createReminderLabels(context) {
+  const { t, formatters, entries, today } = context;
+  const { formatDate } = formatters;
 
   /** The first name, unless somebody else in the family shares it. */
   function getPersonName(personId) {
@@ -20,27 +20,20 @@ export function createReminderLabels({ t, formatters, entries, today }) {
     return isAmbiguous ? name : getFirstWord(name);
   }
 
-  function formatDay(date) {
-    if (date === today) return t('reminders.day.today');
-    if (date === addCalendarDays(today, -1)) return t('reminders.day.yesterday');
-    if (date === addCalendarDays(today, 1)) return t('reminders.day.tomorrow');
-    return formatShortDate(date);
-  }
-
   function formatLeadTime(minutes) {
     if (minutes === 0) return t('reminders.lead.none');
-    if (minutes < MINUTES_PER_HOUR) return t('reminders.lead.minutes', { minutes });
-    if (minutes < MINUTES_PER_DAY) {
-      return t('reminders.lead.hours', { hours: minutes / MINUTES_PER_HOUR });
+    if (minutes < minutesInHour) return t('reminders.lead.minutes', { minutes });
+    if (minutes < minutesInDay) {
+      return t('reminders.lead.hours', { hours: minutes / minutesInHour });
     }
-    return t('reminders.lead.days', { count: minutes / MINUTES_PER_DAY });
+    return t('reminders.lead.days', { count: minutes / minutesInDay });
   }
 
   /** Returns the `title` and the `summary` of a reminder's value. */
   function describeAppointment(value) {
     const { type, date, time, leadMinutes } = value;
     const summary = joinLabels(
-      `${formatDay(date)} ${time}`,
+      `${formatDay(date, context)} ${time}`,
       date < today
         ? t('reminders.appointment.past')
         : leadMinutes > 0 && formatLeadTime(leadMinutes),
@@ -65,5 +58,11 @@ export function createReminderLabels({ t, formatters, entries, today }) {
     }));
   }
 
-  return { getPersonName, formatDay, formatLeadTime, describeAppointment, listFields };
+  return {
+    getPersonName,
+    formatDay: (date) => formatDay(date, context),
+    formatLeadTime,
+    describeAppointment,
+    listFields,
+  };
 }

@@ -6,11 +6,11 @@ import {
   getCourseDates,
   getFrequencyChanges,
   getIntervalStartDate,
-  listDosageErrors,
   toDosage,
   toDosageFields,
 } from './dosageForm';
 import { listDosageDoses, summarizeCourse } from './dosages';
+import { listDosageErrors } from './dosageValidation';
 import { resizeRows } from './doseRows';
 import { dosageSchema } from './scheduleSchemas';
 

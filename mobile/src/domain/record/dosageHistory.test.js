@@ -9,7 +9,7 @@ import { createEntry } from './versions';
 import { buildAuthor, buildDosage, buildEntries, buildEntry } from '../../../test/factories/record';
 import { buildSchedule, onWeekdays } from '../../../test/factories/reminders';
 import { addCalendarDays } from '../../utils/calendar';
-import { listDoseItems } from '../reminders/agenda';
+import { listDoseItems } from '../reminders/doseItems';
 
 const PROPERTY_OPTIONS = { seed: 20270113, numRuns: 150 };
 const SCHEDULE_ID = 'schedule-1';

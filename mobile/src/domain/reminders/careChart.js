@@ -18,7 +18,7 @@ const MIN_DURATION_MS = 6 * millisecondsInHour;
 const MAX_LINE_GAP_MS = 24 * millisecondsInHour;
 
 /** Returns, for each of `names`, its initial, with a second character if another has the same. */
-export function abbreviateNames(names) {
+export function listInitials(names) {
   const getPrefix = (name, length) => [...name.trim()].slice(0, length).join('');
   const isUnique = (name, length) =>
     names.filter(
@@ -61,7 +61,7 @@ function layOutDoses(doses, getX, top) {
   const firstDoses = doses.filter(
     (dose, index) => doses.findIndex(({ medicineId }) => medicineId === dose.medicineId) === index,
   );
-  const abbreviations = abbreviateNames(firstDoses.map(({ medicineName }) => medicineName));
+  const abbreviations = listInitials(firstDoses.map(({ medicineName }) => medicineName));
   const positions = doses.map(({ timestamp }) => getX(timestamp));
   const hasLanes = positions.slice(1).some((x, index) => x - positions[index] < MARKER_DIAMETER);
   const medicines = firstDoses.map(({ medicineId, medicineName }, index) => ({

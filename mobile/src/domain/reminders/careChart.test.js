@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { abbreviateNames, layOutCareChart } from './careChart';
+import { listInitials, layOutCareChart } from './careChart';
 
 const WIDTH = 300;
 const HOUR_MS = 3_600_000;
@@ -34,7 +34,7 @@ it.each([
     ['I1', 'I2'],
   ],
 ])('abbreviates %j as %j', (names, expected) => {
-  expect(abbreviateNames(names)).toEqual(expected);
+  expect(listInitials(names)).toEqual(expected);
 });
 
 it('draws no line across more than a day without a measurement', () => {

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { getDueDate, listDoseItems } from './agenda';
+import { getDueDate, listDoseItems } from './doseItems';
 import {
   hasTrigger,
   isInstantCovered,

@@ -2,7 +2,7 @@
 /* global setTimeZone */
 import fc from 'fast-check';
 
-import { listDoseItems } from './agenda';
+import { listDoseItems } from './doseItems';
 import { buildDoseNotifications } from './doseNotifications';
 import { buildEntries, buildEntry, buildPeriod } from '../../../test/factories/record';
 import { buildSchedule } from '../../../test/factories/reminders';

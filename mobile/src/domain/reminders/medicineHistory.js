@@ -1,5 +1,5 @@
-import { listDoseItems } from './agenda';
 import { isUnscheduled, listTakenDoses } from './careLog';
+import { isOpenDose, listDoseItems } from './doseItems';
 import { getEarliestDate } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { getFirstMonthDate, getLastMonthDate, getMonth } from '../../utils/months';
@@ -7,8 +7,6 @@ import { listLogMonths } from '../record/partitions';
 import { listMedicineSchedules } from '../record/schedules';
 
 /** @typedef {'taken' | 'partial' | 'skipped' | 'unrecorded' | 'open' | 'none'} DayStatus */
-
-const CLOSED_STATUSES = ['taken', 'skipped', 'unrecorded'];
 
 const countStatus = (doses, status) => doses.filter((dose) => dose.status === status).length;
 
@@ -45,7 +43,7 @@ export function summarizeMonth(entries, { medicineId, month, now }) {
     days: dates.map(summarizeDay),
     takenCount: countStatus(doses, 'taken'),
     /** Doses that can still be taken in time do not count against the month. */
-    closedCount: doses.filter(({ status }) => CLOSED_STATUSES.includes(status)).length,
+    closedCount: doses.filter((dose) => !isOpenDose(dose)).length,
     extraCount: extraDoses.length,
   };
 }

@@ -1,4 +1,4 @@
-import { listDoseItems } from './agenda';
+import { isOpenDose, listDoseItems } from './doseItems';
 import { roundQuantity } from './stock';
 import { addCalendarDays, getDayDifference, getLatestDate } from '../../utils/calendar';
 import { toCalendarDate, toLocalDate } from '../../utils/dates';
@@ -10,7 +10,6 @@ import { listMedicineSchedules, listUnsupportedSchedules } from '../record/sched
 /** Leaves time for an appointment, a weekend and the pharmacy. */
 export const NOTICE_DAY_COUNT = 10;
 const NOTICE_TIME = '09:00';
-const OPEN_STATUSES = ['due', 'upcoming', 'snoozed'];
 
 /**
  * `shortage`: the stock lacks a dose on `shortageDate`, and lasts `dayCount` days until then.
@@ -42,7 +41,7 @@ function listOpenDoses(entries, { medicineId, dosages, now, lastDate }) {
   const tomorrow = addCalendarDays(today, 1);
   const range = { firstDate: addCalendarDays(today, -1), lastDate: tomorrow };
   const doses = listDoseItems(entries, { medicineId, now, ...range })
-    .filter(({ status }) => OPEN_STATUSES.includes(status))
+    .filter(isOpenDose)
     .map(({ date, amount }) => ({ date: getLatestDate([date, today]), amount }));
   for (let date = addCalendarDays(tomorrow, 1); date <= lastDate; date = addCalendarDays(date, 1)) {
     for (const dosage of dosages)

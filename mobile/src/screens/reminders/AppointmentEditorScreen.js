@@ -1,18 +1,24 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
-import { ReminderEditorFrame } from './ReminderEditorFrame';
-import { useReminderEditor } from './useReminderEditor';
+import { DeleteReminderButton } from './DeleteReminderButton';
+import { useAppointmentEditor } from './useAppointmentEditor';
+import { CardList } from '../../components/Card';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Headline } from '../../components/Headline';
 import { Notice } from '../../components/Notice';
+import { ConflictNotice } from '../../components/record/ConflictNotice';
 import { PersonField } from '../../components/record/PersonField';
 import { SuggestedTextField } from '../../components/record/SuggestedTextField';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SwitchRow } from '../../components/Switch';
 import {
   APPOINTMENT_SUBJECT_FIELDS,
   LEAD_MINUTE_OPTIONS,
   getAppointmentReminderDate,
   getEffectiveLeadMinutes,
 } from '../../domain/record/appointments';
-import { appointmentFormSchema } from '../../domain/record/reminderSchemas';
 import { usePeople } from '../../hooks/record/useRecord';
 import { useReminderLabels } from '../../hooks/reminders/useReminders';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -42,10 +48,9 @@ export function AppointmentEditorScreen({ route }) {
   const labels = useReminderLabels();
   const today = useToday();
   const people = usePeople();
-  const editor = useReminderEditor({
+  const { form, openedReminder, reminder, saveMutation, closeEditor } = useAppointmentEditor({
     reminderId,
     type: newType,
-    schema: appointmentFormSchema,
     defaultValues: {
       personId: people[0].id,
       refId: null,
@@ -57,28 +62,35 @@ export function AppointmentEditorScreen({ route }) {
       ...prefill,
     },
   });
-  const { form, openedReminder } = editor;
   const { type, personId, checkupName } = openedReminder.value;
   const isPersonFixed = Boolean(reminderId ?? prefill) || people.length === 1;
-  const headlineProps = {
-    title: t(`reminders.editor.${type}.title`, { checkupName }),
-    accent: t(`reminders.editor.${type}.accent`),
-    subtitle: isPersonFixed && labels.getPersonName(personId),
-  };
   const leadOptions = LEAD_MINUTE_OPTIONS.map((value) => ({
     value,
     label: labels.formatLeadTime(value),
   }));
   // Below its field, the notice would be outside the viewport of a small phone. Without a change,
   // nothing is saved and the notification stays as it is.
-  const footerNotice = (
-    <form.Subscribe selector={(state) => !state.isDefaultValue && state.values}>
-      {(appointment) => appointment && <LeadTimeNotice appointment={appointment} />}
-    </form.Subscribe>
+  const footer = (
+    <form.AppForm>
+      <form.Subscribe selector={(state) => !state.isDefaultValue && state.values}>
+        {(appointment) => appointment && <LeadTimeNotice appointment={appointment} />}
+      </form.Subscribe>
+      <ErrorNotice error={saveMutation.error} />
+      <form.SubmitButton label={t('common.save')} isBusy={saveMutation.isPending} />
+    </form.AppForm>
+  );
+  const deleteButton = reminder && (
+    <DeleteReminderButton reminder={reminder} onDeleted={closeEditor} />
   );
 
   return (
-    <ReminderEditorFrame editor={editor} footerNotice={footerNotice} headlineProps={headlineProps}>
+    <Screen header={<ScreenHeader navigationType="close" actions={deleteButton} />} footer={footer}>
+      <Headline
+        title={t(`reminders.editor.${type}.title`, { checkupName })}
+        accent={t(`reminders.editor.${type}.accent`)}
+        subtitle={isPersonFixed && labels.getPersonName(personId)}
+      />
+      <ConflictNotice entry={reminder} />
       {!isPersonFixed && <form.AppField name="personId">{() => <PersonField />}</form.AppField>}
       {type === 'vaccination' && (
         <form.AppField name="vaccine">
@@ -107,6 +119,18 @@ export function AppointmentEditorScreen({ route }) {
           <field.SelectField label={t('reminders.fields.leadMinutes')} options={leadOptions} />
         )}
       </form.AppField>
-    </ReminderEditorFrame>
+      <form.AppField name="isActive">
+        {(field) => (
+          <CardList>
+            <SwitchRow
+              title={t('reminders.fields.isActive')}
+              subtitle={t('reminders.editor.privacy')}
+              isOn={field.state.value}
+              onChange={field.handleChange}
+            />
+          </CardList>
+        )}
+      </form.AppField>
+    </Screen>
   );
 }

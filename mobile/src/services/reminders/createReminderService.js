@@ -1,4 +1,4 @@
-import { isCurrentDose } from '../../domain/reminders/agenda';
+import { isCurrentDose } from '../../domain/reminders/doseItems';
 import { copyMedicine } from '../../domain/reminders/intakes';
 
 /** Appointments and the marks of doses, which are entries of the health record. */

@@ -7,7 +7,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useFormContext } from '../../../components/form/formContext';
 import { Notice } from '../../../components/Notice';
-import { listDosageErrors, scheduleFormSchema, toDosage } from '../../../domain/record/dosageForm';
+import { toDosage } from '../../../domain/record/dosageForm';
+import { listDosageErrors, scheduleFormSchema } from '../../../domain/record/dosageValidation';
 import { findEqualMedicine } from '../../../domain/record/medicineNames';
 import { describePreviousDose, summarizeDosage } from '../../../domain/record/summarizeDosage';
 import { useTextContext } from '../../../hooks/record/useRecordViews';

@@ -19,7 +19,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { describeAlternatives } from '../../../domain/record/alternatives';
-import { scheduleFormSchema } from '../../../domain/record/dosageForm';
+import { scheduleFormSchema } from '../../../domain/record/dosageValidation';
 import { formatMedicineName } from '../../../domain/record/fieldTexts';
 import { describeNotes } from '../../../domain/record/medication';
 import { createEntry } from '../../../domain/record/versions';

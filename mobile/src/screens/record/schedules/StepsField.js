@@ -15,7 +15,8 @@ import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/layout';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { MIN_STEP_COUNT, findStepError } from '../../../domain/record/dosageForm';
+import { MIN_STEP_COUNT } from '../../../domain/record/dosageForm';
+import { findStepError } from '../../../domain/record/dosageValidation';
 import { listStepAmounts, removeStepAmounts, setRowAmount } from '../../../domain/record/doseRows';
 import { MAX_PERIOD_COUNT } from '../../../domain/record/scheduleSchemas';
 

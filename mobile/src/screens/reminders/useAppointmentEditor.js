@@ -5,14 +5,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { appointmentFormSchema } from '../../domain/record/reminderSchemas';
 import { useEntry } from '../../hooks/record/useRecord';
 import { showToast } from '../../hooks/toasts';
+import { useFormGuard } from '../../hooks/useFormGuard';
 import { useNotificationRequest } from '../../hooks/useNotificationRequest';
 import { useServices } from '../../hooks/useServices';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 
-/** The form for the reminder `reminderId`, or for a new one with `type` and `defaultValues`. */
-export function useReminderEditor({ reminderId, type, schema, defaultValues }) {
+/** The form for the appointment `reminderId`, or for a new one with `type` and `defaultValues`. */
+export function useAppointmentEditor({ reminderId, type, defaultValues }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { adapters, reminders } = useServices();
@@ -33,13 +34,12 @@ export function useReminderEditor({ reminderId, type, schema, defaultValues }) {
     },
   });
   const form = useSchemaForm({
-    schema,
+    schema: appointmentFormSchema,
     defaultValues: openedReminder.value,
     onSubmit: saveMutation.mutate,
   });
   const isTouched = useSelector(form.store, (state) => state.isTouched);
-  const hasChanges = useSelector(form.store, (state) => !state.isDefaultValue);
-  const disableGuard = useUnsavedChangesGuard(hasChanges);
+  const disableGuard = useFormGuard(form);
 
   function closeEditor() {
     disableGuard();
