@@ -6,7 +6,7 @@ import { toCalendarDate, toLocalDate } from '../../utils/dates';
 // Older months of the log are not always loaded, so an older intake may not be the latest.
 const LAST_TAKEN_DAY_COUNT = 28;
 
-/** A scheduled dose that was marked days later has no `takenAt`, and counts at its planned time. */
+/** A scheduled dose that was marked after it had lapsed has no `takenAt`, and counts at its planned time. */
 export function getIntakeTimestamp({ takenAt, date, occurrence }) {
   return takenAt ? Date.parse(takenAt) : toLocalDate(date, occurrence?.time).getTime();
 }

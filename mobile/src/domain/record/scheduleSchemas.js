@@ -99,7 +99,7 @@ export const intakeSchema = z.object({
   date: calendarDateSchema,
   status: z.enum(['taken', 'skipped', 'snoozed']),
   amount: z.string(),
-  /** Null unless status=taken, and for a dose of an earlier day that was marked afterwards. */
+  /** Null unless status=taken, and for a dose that was marked after it had lapsed. */
   takenAt: z.iso.datetime().nullable().default(null),
   markedAt: z.iso.datetime(),
   snoozedUntil: z.iso.datetime().nullable().default(null),

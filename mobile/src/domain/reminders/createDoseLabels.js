@@ -89,7 +89,7 @@ export function createDoseLabels(context) {
     );
   }
 
-  /** "taken 08:04". A dose that was marked on a later day has no time. */
+  /** "taken 08:04". A dose that was marked after it had lapsed has no time. */
   function formatMarkStatus({ status, takenAt, markedAt }, listDate) {
     const instant = status === 'taken' ? takenAt : markedAt;
     return instant

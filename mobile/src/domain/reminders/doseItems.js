@@ -42,7 +42,7 @@ export function isMarkable(dose, now) {
   return dose.date <= toCalendarDate(now) || !isEarlyDose(dose, now);
 }
 
-/** Whether a mark made at `now` also tells when the dose was taken. */
+/** Whether the dose is of today or later, or was due shortly before midnight. */
 export function isCurrentDose(dose, now) {
   return (
     dose.date >= toCalendarDate(now) || differenceInHours(now, getDueDate(dose)) < CARRY_OVER_HOURS

@@ -45,7 +45,11 @@ describe('a weekly dose on Tuesday', () => {
 
   it.each([
     [true, 'yesterday, before its weekday was moved', { date: YESTERDAY }],
-    [true, 'on Saturday as an extra dose', { date: '2027-01-09', occurrence: null }],
+    [
+      true,
+      'on Saturday as an extra dose',
+      { date: '2027-01-09', markedAt: '2027-01-09T07:00:00.000Z', occurrence: null },
+    ],
     [true, 'on Friday under a replaced schedule', { date: '2027-01-08', scheduleId: 'schedule-2' }],
     [false, 'a week ago', { date: '2027-01-05' }],
   ])('has isTooSoon=%s if the medicine was taken %s', (isTooSoon, _name, markFields) => {

@@ -12,6 +12,9 @@ export function createReminderService({ deviceName, record }) {
   async function addMark(dose, { status, snoozedUntil = null }) {
     const { scheduleId, doseId, medicineId, date, time, amount } = dose;
     const now = new Date();
+    // Nobody is to take a lapsed dose, so its mark says that it was taken earlier.
+    const isTakenNow =
+      status === 'taken' && dose.status !== 'unrecorded' && isCurrentDose(dose, now);
     const deviceId = await deviceName.getOrCreateId();
     await record.saveEntry({
       kind: 'intake',
@@ -20,7 +23,7 @@ export function createReminderService({ deviceName, record }) {
         date,
         status,
         amount,
-        takenAt: status === 'taken' && isCurrentDose(dose, now) ? now.toISOString() : null,
+        takenAt: isTakenNow ? now.toISOString() : null,
         markedAt: now.toISOString(),
         snoozedUntil,
         deviceId,

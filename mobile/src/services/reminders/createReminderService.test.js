@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { editEntry, getEntry } from '../../../test/factories/record';
-import { addSchedule, listTodaysAgenda } from '../../../test/factories/reminders';
+import { addSchedule, editDosage, listTodaysAgenda } from '../../../test/factories/reminders';
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 import { listAgenda } from '../../domain/reminders/agenda';
 
@@ -92,6 +92,15 @@ describe('a mark', () => {
     await firstDevice.reminders.markDose(listDay('2027-01-10')[0], 'taken');
 
     expect(listDay('2027-01-10')).toMatchObject([{ status: 'taken', mark: { takenAt: null } }]);
+  });
+
+  it('has no time if its dose has lapsed, as when the morning is marked at night', async () => {
+    await editDosage(firstDevice, schedule, { times: ['08:00', '20:00'] });
+    jest.setSystemTime(new Date('2027-01-12T20:05'));
+
+    await markDose(firstDevice, 'taken');
+
+    expect(getDose(firstDevice)).toMatchObject({ time: '08:00', mark: { takenAt: null } });
   });
 
   it('has the strength of its day if it is added after a change of strength', async () => {
