@@ -34,6 +34,9 @@ test('care log', async ({ page }) => {
   await openCareLog(page, 'Emil');
   await expect(getButton(page, /^Ibuprofen/)).toBeVisible();
   await captureScreen(page, 'care-log');
+  await getButton(page, /^07:40/).click();
+  await captureScreen(page, 'care-log-correction');
+  await pressButton(page, 'common.close');
   await pressButton(page, 'careLog.temperature.addLabel');
   await fillField(page, 'careLog.temperature.field', '389');
   await pressButton(page, 'common.save');
@@ -61,7 +64,16 @@ test('stock and history', async ({ page }) => {
   await pressButton(page, 'common.save');
   await getButton(page, /^109/).click();
   await captureScreen(page, 'stock-details');
-  for (let count = 0; count < 4; count += 1) await pressButton(page, 'common.back');
+  await pressButton(page, 'common.back');
+  await pressButton(page, 'careLog.intake.log');
+  await pressButton(page, 'careLog.intake.logExtra');
+  await fillField(page, 'careLog.fields.amount', '1–2');
+  await pressButton(page, 'common.save');
+  await expect(getText(page, 'careLog.history.unscheduled')).toBeVisible();
+  await pressButton(page, 'common.back');
+  await getText(page, 'stock.unknown.title').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'stock-unknown');
+  for (let count = 0; count < 3; count += 1) await pressButton(page, 'common.back');
 
   await openMedicine(page, 'Mila', 'Cetirizine');
   await pressRow(page, 'stock.start.title');

@@ -68,3 +68,25 @@ test('doses on two phones', async ({ page, context, createDevice, createPolicyho
   await getDoseCheckbox(page, '19:00').click();
   await captureScreen(page, 'doses-disputed-sheet');
 });
+
+test('a dose that one phone skips and another takes', async ({
+  page,
+  context,
+  createDevice,
+  createPolicyholder,
+}) => {
+  const { page: secondPage } = await createDevice();
+  await openRemindersOnTwoPhones([page, secondPage], await createPolicyholder());
+  await context.setOffline(true);
+  await page
+    .getByRole('button', { name: /^Cetirizine/ })
+    .first()
+    .click();
+  await pressButton(page, 'reminders.dose.skip');
+  await getDoseCheckbox(secondPage, 'Cetirizine').click();
+  await context.setOffline(false);
+
+  await expect(getText(page, 'reminders.marks.takenAndSkipped.title')).toBeVisible();
+  await getDoseCheckbox(page, 'Cetirizine').click();
+  await captureScreen(page, 'doses-taken-and-skipped-sheet');
+});

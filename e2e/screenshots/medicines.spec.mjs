@@ -1,5 +1,6 @@
 import { fillField } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
+import { openMedicine } from '../support/careLog.mjs';
 import { pickDateOrTime, pressButton, pressButtonContaining } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import {
@@ -80,6 +81,9 @@ test('a course from its first dosage to its stop', async ({ page }) => {
   await fillAmount(page, '08:00', '5 ml');
   await chooseOption(page, translate('medicines.editor.duration.days', { count: 7 }));
   await captureScreen(page, 'medicines-editor-course');
+  await chooseOption(page, '20:00');
+  await captureScreen(page, 'medicines-editor-first-dose');
+  await chooseOption(page, '08:00');
   await saveSchedule(page);
   await captureScreen(page, 'medicines-detail-course');
 
@@ -136,9 +140,7 @@ test('a plan with a taper and a weekly medicine', async ({ page }) => {
 });
 
 test('a change from a later day', async ({ page }) => {
-  await openPerson(page, 'Hanna');
-  await openSection(page, 'medicine');
-  await pressButtonContaining(page, 'Levothyroxine');
+  await openMedicine(page, 'Hanna', 'Levothyroxine');
   await pressButtonContaining(page, '08:00');
   await fillAmount(page, '08:00', '1½ tablets');
   await pickDateOrTime(
@@ -150,10 +152,25 @@ test('a change from a later day', async ({ page }) => {
   await captureScreen(page, 'medicines-editor-later-change');
 });
 
+test('another amount at weekends', async ({ page }) => {
+  await openMedicine(page, 'Hanna', 'Levothyroxine');
+  await pressButton(page, 'medicines.addAnother');
+  await chooseFrequency(page, 'weekdays');
+  const weekdays = page.getByRole('group', { name: translate('medicines.editor.weekdays') });
+  for (const index of [5, 6]) await weekdays.getByRole('checkbox').nth(index).click();
+  await fillAmount(page, '08:00', '½ tablet');
+  await submitSchedule(page);
+  await captureScreen(page, 'medicines-editor-weekend-question');
+  await pressButtonContaining(page, translate('medicines.questions.exception.title'));
+
+  await pressButton(page, 'medicines.stop.action');
+  await pressButton(page, 'medicines.stop.confirm');
+  await pressButton(page, 'medicines.resume');
+  await captureScreen(page, 'medicines-confirm-resumption');
+});
+
 test('two dosages after an ended plan is extended', async ({ page }) => {
-  await openPerson(page, 'Jonas');
-  await openSection(page, 'medicine');
-  await pressButtonContaining(page, 'Pantoprazole');
+  await openMedicine(page, 'Jonas', 'Pantoprazole');
   await pressButtonContaining(page, translate('medicines.add'));
   await fillAmount(page, '08:00', '2 tablets');
   await saveSchedule(page);

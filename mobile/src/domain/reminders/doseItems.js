@@ -1,6 +1,6 @@
 // The status of each dose at a given time, and what the user can do with it.
 import { addMinutes } from 'date-fns/addMinutes';
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { listDoses } from './doses';
@@ -91,7 +91,7 @@ function getOpenStatus(dose, lapseTimestamp, now) {
  * Whether the medicine was taken on a day that the dose's recurrence leaves out, as after a weekly
  * dose was moved. The intakes of another schedule that still applies are intended.
  */
-function isTooSoon(entries, { medicineId, scheduleId, date, gapDayCount }) {
+function isTakenWithinGap(entries, { medicineId, scheduleId, date, gapDayCount }) {
   if (gapDayCount === 1) return false;
   function isIntended({ occurrence }) {
     const schedule = entries.schedule.get(occurrence?.scheduleId);
@@ -101,6 +101,17 @@ function isTooSoon(entries, { medicineId, scheduleId, date, gapDayCount }) {
   return listTakenIntakes(entries, { medicineId, firstDate }).some(
     (intake) => intake.date < date && !isIntended(intake),
   );
+}
+
+/** Whether an earlier dose was taken so late that its mark may have been meant for the one at `timestamp`. */
+function followsLateIntake({ medicineId }, timestamp, intakes) {
+  return intakes.some(({ medicineId: takenMedicineId, takenAt, date, occurrence }) => {
+    if (takenMedicineId !== medicineId || !takenAt || !occurrence) return false;
+    const distanceMs = timestamp - Date.parse(takenAt);
+    if (distanceMs >= EARLY_DOSE_HOURS * millisecondsInHour) return false;
+    const gapMs = timestamp - toLocalDate(date, occurrence.time);
+    return gapMs > 0 && distanceMs < gapMs / 2;
+  });
 }
 
 /** Ten years leave hundreds of ended schedules, which no listed day needs to look at. */
@@ -119,7 +130,7 @@ export function listDoseItems(entries, { firstDate, lastDate, now, medicineId })
   // The next day's first dose decides when the last one lapses.
   const range = { firstDate, lastDate: addCalendarDays(lastDate, 1), medicineId };
   const schedules = listSchedules(entries, range);
-  const allIntakes = listIntakes(entries, range);
+  const allIntakes = listIntakes(entries, { ...range, firstDate: addCalendarDays(firstDate, -1) });
   const doses = Array.from(
     { length: getDayDifference(range.lastDate, firstDate) + 1 },
     (_, index) => addCalendarDays(firstDate, index),
@@ -135,7 +146,9 @@ export function listDoseItems(entries, { firstDate, lastDate, now, medicineId })
     if (dose.date < yesterday) return { status: 'unrecorded' };
     const lapseTimestamp = getLapseTimestamp(dose, doses, getTimestamp);
     const status = getOpenStatus(dose, lapseTimestamp, now);
-    return { status, lapseTimestamp, isTooSoon: isTooSoon(entries, dose) };
+    const isTooSoon =
+      isTakenWithinGap(entries, dose) || followsLateIntake(dose, getTimestamp(dose), allIntakes);
+    return { status, lapseTimestamp, isTooSoon };
   }
   return sortByKey(doses, getSortKey)
     .filter(({ date }) => date <= lastDate)

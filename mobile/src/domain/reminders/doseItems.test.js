@@ -58,9 +58,39 @@ describe('a weekly dose on Tuesday', () => {
 
   it('is not too soon after the dose of a schedule for the other days', () => {
     const otherSchedule = buildScheduleEntry(onWeekdays(3, 4, 5, 6, 0, 1), 'schedule-2');
-    const mark = buildMarkEntry({ date: YESTERDAY, scheduleId: 'schedule-2' });
+    const mark = buildMarkEntry({
+      date: YESTERDAY,
+      markedAt: '2027-01-11T07:04:00.000Z',
+      scheduleId: 'schedule-2',
+    });
 
     expect(listItems([schedule, otherSchedule, mark])).toMatchObject([{ isTooSoon: false }]);
+  });
+});
+
+describe('a dose after a late one', () => {
+  it.each([
+    [true, ['08:00', '20:00'], '19:55'],
+    [false, ['08:00', '20:00'], '17:30'],
+    [false, ['08:00', '09:00'], '08:10'],
+  ])(
+    'has isTooSoon=%s with the times %j if the first was taken at %s',
+    (isTooSoon, times, time) => {
+      const mark = buildMarkEntry({ markedAt: new Date(`${TODAY}T${time}`).toISOString() });
+
+      expect(listItems([buildScheduleEntry({ times }), mark], { time })[1]).toMatchObject({
+        isTooSoon,
+      });
+    },
+  );
+
+  it('is too soon at 00:15 if that of the night before was taken at 23:58', () => {
+    const markedAt = new Date(`${YESTERDAY}T23:58`).toISOString();
+    const mark = buildMarkEntry({ date: YESTERDAY, time: '00:15', markedAt });
+
+    const items = listItems([buildScheduleEntry({ times: ['00:15'] }), mark], { time: '00:15' });
+
+    expect(items).toMatchObject([{ status: 'due', isTooSoon: true }]);
   });
 });
 
