@@ -8,6 +8,7 @@ import { isMedicineDisputed } from '../../domain/reminders/intakes';
 import { useEntry } from '../../hooks/record/useRecord';
 import { useReminderSwitch } from '../../hooks/record/useReminderSwitch';
 import { useIsContradicted, useReminderLabels } from '../../hooks/reminders/useReminders';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
 import { Column, Row } from '../layout';
@@ -26,6 +27,8 @@ export function ReminderRow({ reminder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  // Beside the switch, an avatar would leave the dosage a third of a narrow screen.
+  const isCompact = useIsCompactLayout();
   const labels = useReminderLabels();
   const { isOn, setIsOn } = useReminderSwitch(reminder);
   const warning = useReminderWarning(reminder);
@@ -42,7 +45,7 @@ export function ReminderRow({ reminder }) {
     <Row gap="$sm">
       <Column flex={1}>
         <AgendaRow
-          personId={value.personId}
+          personId={isCompact ? undefined : value.personId}
           title={title}
           subtitle={
             <>

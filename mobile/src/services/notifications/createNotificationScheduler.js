@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
 import { buildNotificationRequests } from '../../domain/notifications/buildNotificationRequests';
+import { memoize } from '../../utils/memoize';
 import { subscribeToSelection } from '../../utils/subscribeToSelection';
 
 /**
@@ -35,13 +36,12 @@ export function createNotificationScheduler({
   let queuedRun = null;
   let lastForegroundDate = new Date();
 
-  function addContent(request) {
-    const { topic } = request.data;
-    return {
-      ...request,
+  function addContents(requests) {
+    const getContent = memoize(new Map(), (topic) => ({
       title: i18n.t(`reminders.notification.${topic}.title`),
       body: i18n.t(`reminders.notification.${topic}.body`),
-    };
+    }));
+    return requests.map((request) => ({ ...request, ...getContent(request.data.topic) }));
   }
 
   function buildRequests() {
@@ -56,7 +56,7 @@ export function createNotificationScheduler({
     const areaNotifications = sources.map((source) => source.buildNotifications(context));
     // Scheduling without a source that has not loaded would cancel all its notifications.
     if (areaNotifications.includes(null)) return null;
-    return buildNotificationRequests(areaNotifications, now, maxRequestCount).map(addContent);
+    return addContents(buildNotificationRequests(areaNotifications, now, maxRequestCount));
   }
 
   async function scheduleRequests({ isForced }) {

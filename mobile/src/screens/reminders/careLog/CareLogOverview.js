@@ -22,10 +22,12 @@ function LatestTemperature({ personId, temperature }) {
   return (
     <Row justifyContent="space-between" flexWrap="wrap" columnGap="$md" marginVertical={-6}>
       {temperature ? (
-        <Text variant="heading" fontSize={26} lineHeight={34} flexShrink={1}>
-          {labels.formatCelsius(temperature.celsius)}
-          <Text variant="caption">{`  ${labels.formatInstant(temperature.timestamp)}`}</Text>
-        </Text>
+        <Row flexShrink={1} flexWrap="wrap" alignItems="baseline" columnGap="$sm">
+          <Text variant="heading" fontSize={26} lineHeight={34}>
+            {labels.formatCelsius(temperature.celsius)}
+          </Text>
+          <Text variant="caption">{labels.formatInstant(temperature.timestamp)}</Text>
+        </Row>
       ) : (
         <Text variant="heading">{t('careLog.temperature.title')}</Text>
       )}
