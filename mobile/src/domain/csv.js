@@ -6,21 +6,23 @@ import Papa from 'papaparse';
 // Without it, Excel reads the file as Windows-1252.
 const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
-const NUMBER_OR_DATE_PATTERN = /^[\d\s.,:/%€()e+-]+$/i;
-// "März 2027", "JAN-27" and "1 May" become dates, and "WAHR" a boolean.
-const MONTH_PATTERN =
-  /^(?=.*\d)[\d\s.,/-]*(?:jan|feb|m[aä]r|mrz|apr|ma[iy]|ju[ln]|aug|sep|o[ck]t|nov|de[cz])\p{L}{0,6}[\d\s.,/-]*$/iu;
-const BOOLEAN_PATTERN = /^\s*(?:true|false|wahr|falsch)\s*$/i;
-const CONVERTED_PATTERNS = [
-  FORMULA_PATTERN,
-  NUMBER_OR_DATE_PATTERN,
-  MONTH_PATTERN,
-  BOOLEAN_PATTERN,
+// "WAHR" becomes a boolean, and "#N/A" an error.
+const CONSTANT_PATTERN = /^\s*(?:true|false|wahr|falsch|#\S+)\s*$/i;
+// The words that a number, date or time can contain, as in "1e5", "Mo 1. März" and "10:30 AM".
+const VALUE_WORD_PATTERNS = [
+  /^(?:e|t|z|[ap]m?)$/i,
+  /^(?:jan|feb|m[aä]r|mrz|apr|ma[iy]|ju[ln]|aug|sep|o[ck]t|nov|de[cz])\p{L}{0,6}$/iu,
+  /^(?:mo|di|mi|do|fr|sa|so|mon|tue|wed|thu|fri|sat|sun|mittwoch|\p{L}+(?:day|tag))$/iu,
 ];
 
+const isValueWord = (word) => VALUE_WORD_PATTERNS.some((pattern) => pattern.test(word));
+const resemblesValue = (text) =>
+  /\d/.test(text) && (text.match(/\p{L}+/gu) ?? []).every(isValueWord);
+const isConverted = (text) =>
+  FORMULA_PATTERN.test(text) || CONSTANT_PATTERN.test(text) || resemblesValue(text);
+
 /** Quotes do not keep a spreadsheet from evaluating or converting a cell. An apostrophe does. */
-export const formatTextCell = (text) =>
-  text && CONVERTED_PATTERNS.some((pattern) => pattern.test(text)) ? `'${text}` : text;
+export const formatTextCell = (text) => (text && isConverted(text) ? `'${text}` : text);
 
 /** Takes a calendar date, an ISO timestamp or null. */
 export const formatDateCell = (date) => date && format(parseISO(date), 'dd.MM.yyyy');

@@ -1,14 +1,8 @@
+import { chooseFontSize } from './printFontSize';
 import colors from '../../constants/colors.json';
 import { escapeHtml } from '../../utils/escapeHtml';
 
 const { text, textMuted, brand, border, accent, accentMuted, warningMuted } = colors.light;
-
-// A long record gets a smaller font so that it fits one page. No row is ever left out.
-const FONT_SIZES = [
-  { maxRowCount: 14, points: 10 },
-  { maxRowCount: 22, points: 8.5 },
-  { maxRowCount: Infinity, points: 7 },
-];
 
 const STYLES = `
   @page { size: A4; margin: 48pt; }
@@ -28,6 +22,7 @@ const STYLES = `
   td { white-space: pre-line; }
   td:first-child { font-weight: 600; }
   .figures { table-layout: auto; }
+  .figures:has(th:nth-child(7)) { font-size: 7pt; }
   .figures th { width: auto; }
   .figures td { font-weight: normal; overflow-wrap: anywhere; }
   .figures td:first-child, .figures td.figure { white-space: nowrap; }
@@ -46,6 +41,21 @@ const STYLES = `
   .note { margin-top: 1em; padding: 0.6em 0.9em; background: ${warningMuted}; }`;
 
 /** @typedef {string | string[]} PrintText Plain text, or the alternatives of a disputed value. */
+
+/** Escapes every character that could end a CSS string or its style element. */
+const escapeCssString = (value) =>
+  value.replace(/["\\<\n\r\f]/g, (character) => `\\${character.charCodeAt(0).toString(16)} `);
+
+/** Says on every sheet whose it is and whether one is missing. iOS ignores these margin boxes. */
+function buildPageFooterStyle(...printTexts) {
+  const label = printTexts.map((printText) => [printText].flat().join(' / ')).join(' · ');
+  const font = `color: ${textMuted}; font: 7.5pt sans-serif;`;
+  return `
+  @page {
+    @bottom-left { content: "${escapeCssString(label)}"; ${font} }
+    @bottom-right { content: counter(page) " / " counter(pages); white-space: nowrap; ${font} }
+  }`;
+}
 
 function renderText(printText, orLabel) {
   const [first, ...others] = [printText].flat().map((part) => escapeHtml(part || '–'));
@@ -83,7 +93,8 @@ function renderSection(section, render) {
  * Returns a printable HTML page from `PrintText`s. A section is `{ heading, columns, rows }`, and
  * shows its `items` as a paragraph when it has no rows. Its last `figureColumnCount` columns hold
  * amounts, which a `totalRow` can sum, and `columnPercents` sets all widths. Its `chartHtml` is
- * inserted unescaped. `conflictNote` appears with alternatives.
+ * inserted unescaped. An optional `warning` precedes the sections, as
+ * does `conflictNote` if there are alternatives.
  */
 export function renderPrintPage({
   overline,
@@ -93,10 +104,9 @@ export function renderPrintPage({
   footer,
   orLabel,
   conflictNote,
+  warning,
 }) {
   const render = (printText) => renderText(printText, orLabel);
-  const rowCount = sections.flatMap((section) => section.rows ?? []).length;
-  const { points } = FONT_SIZES.find(({ maxRowCount }) => rowCount <= maxRowCount);
   const header = `<header>
           <p class="overline">${render(overline)}</p>
           <h1>${render(title)}</h1>
@@ -104,12 +114,13 @@ export function renderPrintPage({
         </header>`;
   const content = sections.map((section) => renderSection(section, render)).join('');
   const hasAlternatives = `${header}${content}`.includes('<mark>');
+  const notes = [warning, hasAlternatives && conflictNote].filter(Boolean);
   return `<!DOCTYPE html>
     <html>
-      <head><meta charset="utf-8"><title>${escapeHtml(overline)}</title><style>${STYLES}</style></head>
-      <body style="font-size: ${points}pt">
+      <head><meta charset="utf-8"><title>${escapeHtml(overline)}</title><style>${STYLES}${buildPageFooterStyle(title, subtitle)}</style></head>
+      <body style="font-size: ${chooseFontSize(sections)}pt">
         ${header}
-        ${hasAlternatives ? `<p class="note">${escapeHtml(conflictNote)}</p>` : ''}
+        ${notes.map((note) => `<p class="note">${escapeHtml(note)}</p>`).join('')}
         ${content}
         <footer>${escapeHtml(footer)}</footer>
       </body>

@@ -55,7 +55,7 @@ function buildTable(rows, entries, { t }) {
       t('medicines.fields.dosage'),
       t('record.fields.notes'),
     ],
-    columnPercents: [23, 59, 18],
+    columnPercents: [27, 50, 23],
     rows: rows.map(buildCells),
   };
 }

@@ -8,9 +8,7 @@ import { sortEntries } from './sections';
 import { listSeriesAlternatives } from './vaccinations';
 import { joinLabels } from '../../utils/joinLabels';
 
-const MAX_EARLIER_DOSE_COUNT = 3;
-
-/** @typedef {{ t: Function, formatters: object, today: string }} PrintContext */
+/** @typedef {{ t: Function, formatters: object, today: string, hasDamagedEntries?: boolean }} PrintContext */
 
 const listPersonEntries = (entries, kind, personId) =>
   listEntries(entries, [kind]).filter((entry) =>
@@ -26,13 +24,7 @@ function buildVaccinationTable(vaccinations, { t, formatters, today }) {
     date && joinLabels(formatDate(date), date < today && t('record.due.overdue'));
   const describeDose = ({ date, dose }) => joinLabels(formatDate(date), dose);
 
-  function describeEarlierDoses({ doses }) {
-    // Two entries of one date are one dose, which two phones or merged people both recorded.
-    const dates = [...new Set(doses.map(({ value }) => formatDate(value.date)))];
-    const omittedCount = dates.length - 1 - MAX_EARLIER_DOSE_COUNT;
-    const listedDates = dates.slice(1, 1 + MAX_EARLIER_DOSE_COUNT);
-    return (omittedCount > 0 ? [...listedDates, `+${omittedCount}`] : listedDates).join(', ');
-  }
+  const describeEarlierDoses = ({ dates }) => dates.slice(1).map(formatDate).join(', ');
 
   function buildCells({ alternatives }) {
     const values = alternatives.map((series) => series?.latest.value);
@@ -50,6 +42,7 @@ function buildVaccinationTable(vaccinations, { t, formatters, today }) {
       t('record.print.earlierDoses'),
       t('record.fields.nextDue'),
     ],
+    columnPercents: [27, 21, 34, 18],
     rows: listSeriesAlternatives(vaccinations).map(buildCells),
   };
 }
@@ -65,7 +58,7 @@ function buildCheckupSections(entries, person, { t, formatters, today }) {
 
 export function renderPersonPage(
   person,
-  { overline, sections },
+  { overline, sections, warning },
   { t, formatters: { formatDate }, today },
 ) {
   const allergies = listTexts(person, (value) => value.allergies, t);
@@ -80,10 +73,19 @@ export function renderPersonPage(
     title: listTexts(person, ({ name }) => name, t),
     subtitle: listTexts(person, describeBirth, t),
     sections: [allergySection, ...sections],
+    warning,
     footer: t('record.print.footer', { date: formatDate(today) }),
     orLabel: t('record.conflict.or'),
     conflictNote: t('record.conflict.printNote'),
   });
+}
+
+/** A doctor must not take an entry that this phone cannot read for one that does not exist. */
+function describeUnreadableEntries(entries, personId, { t, hasDamagedEntries }) {
+  const hasUnsupportedEntries = [...entries.unsupported.values()].some(
+    ({ value }) => value.personId === personId,
+  );
+  return hasDamagedEntries || hasUnsupportedEntries ? t('record.print.incomplete') : null;
 }
 
 /** @param {PrintContext} context */
@@ -101,7 +103,12 @@ export function renderSummaryPage(entries, person, context) {
     },
     ...buildCheckupSections(entries, person, context),
   ];
-  return renderPersonPage(person, { overline: t('record.print.summary'), sections }, context);
+  const warning = describeUnreadableEntries(entries, person.id, context);
+  return renderPersonPage(
+    person,
+    { overline: t('record.print.summary'), sections, warning },
+    context,
+  );
 }
 
 /** @param {PrintContext} context */
@@ -115,7 +122,11 @@ export function renderPlanPage(entries, plan, context) {
   };
   return renderPersonPage(
     entries.person.get(plan.value.personId),
-    { overline: t('record.sections.plan.one'), sections: [planSection] },
+    {
+      overline: t('record.sections.plan.one'),
+      sections: [planSection],
+      warning: describeUnreadableEntries(entries, plan.value.personId, context),
+    },
     context,
   );
 }

@@ -159,13 +159,38 @@ describe('the summary', () => {
     expect(renderSummaryText(...checkups)).toContain('|Check-ups|U6, U7 (02/04/2019)|');
   });
 
-  it('counts the earlier doses that it does not list', () => {
+  it('lists every earlier dose', () => {
     const doses = [2020, 2021, 2022, 2023, 2024, 2025].map((year) =>
       buildEntry('vaccination', { date: `${year}-10-01` }),
     );
 
     expect(renderSummaryText(...doses)).toContain(
-      '01/10/2025|01/10/2024, 01/10/2023, 01/10/2022, +2|',
+      '01/10/2025|01/10/2024, 01/10/2023, 01/10/2022, 01/10/2021, 01/10/2020|',
+    );
+  });
+
+  it.each([
+    [SELF_PERSON_ID, true],
+    ['other', false],
+  ])("with a newer app's medicine of personId=%s, warns=%s", (personId, isWarningExpected) => {
+    const newerMedicine = buildEntry('medicine', { personId, name: { brand: 'Insulin' } });
+
+    expect(renderSummaryText(newerMedicine).includes('may be incomplete')).toBe(isWarningExpected);
+  });
+
+  it('warns while entries are damaged', () => {
+    const context = { ...CONTEXT, hasDamagedEntries: true };
+
+    expect(renderSummaryPage(buildEntries([person]), person, context)).toContain(
+      'may be incomplete',
+    );
+  });
+
+  it('names the person on every sheet, as text', () => {
+    const namedPerson = buildEntry('person', { name: 'Mila "</style>' });
+
+    expect(renderSummaryPage(buildEntries([namedPerson]), namedPerson, CONTEXT)).toContain(
+      'content: "Mila \\22 \\3c /style> · Born 3 May 2017";',
     );
   });
 

@@ -1,4 +1,5 @@
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
+import { ENTRIES_PARTITION } from '../../domain/record/partitions';
 import { renderPlanPage, renderSummaryPage } from '../../domain/record/printPages';
 import { createFormatters } from '../../i18n/createFormatters';
 import { AppError } from '../../utils/AppError';
@@ -12,6 +13,7 @@ export function createRecordSharing({ files, localization: { i18n }, media, prin
       t: i18n.t,
       formatters: createFormatters(i18n.language),
       today: toCalendarDate(new Date()),
+      hasDamagedEntries: record.isIncomplete(ENTRIES_PARTITION),
     });
 
   async function printHtml(html) {
