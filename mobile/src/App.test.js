@@ -27,31 +27,42 @@ it('offers Retry when the database cannot be opened', async () => {
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
-it('leads to sign-in for a restore when rows exist but the keystore has no key', async () => {
-  const { adapters, lifecycle } = await launchSignedInServices();
-  lifecycle.stop();
-  adapters.secureStore.items.clear();
-  render(<App adapters={adapters} />);
+describe('with rows but no key in the keystore', () => {
+  async function acknowledgeErasure() {
+    const { adapters, lifecycle } = await launchSignedInServices();
+    lifecycle.stop();
+    adapters.secureStore.items.clear();
+    render(<App adapters={adapters} />);
+    await pressButton('Sign in and restore');
+    await userEvent.press(await screen.findByRole('checkbox', { name: /lost for good/ }));
+    return adapters;
+  }
 
-  await pressButton('Sign in and restore');
-  await userEvent.press(await screen.findByRole('checkbox', { name: /lost for good/ }));
-  await pressButton('Remove and sign in');
+  it('leads to sign-in for a restore', async () => {
+    await acknowledgeErasure();
 
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+    await pressButton('Remove and sign in');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+  });
+
+  it('says so if the rows cannot be removed', async () => {
+    const { database } = await acknowledgeErasure();
+    jest.spyOn(database, 'deleteAllRows').mockRejectedValue(new Error('SQLITE_IOERR'));
+
+    await pressButton('Remove and sign in');
+
+    expect(await screen.findByText('Something went wrong. Please try again.')).toBeVisible();
+  });
 });
 
-it('shows why the unreadable data could not be removed', async () => {
-  const { adapters, lifecycle } = await launchSignedInServices();
-  lifecycle.stop();
-  adapters.secureStore.items.clear();
+it('names the support contacts when the launch fails', async () => {
+  const adapters = createFakeAdapters();
+  jest.spyOn(adapters.database, 'readRow').mockRejectedValue(new Error('SQLITE_CORRUPT'));
+
   render(<App adapters={adapters} />);
-  await pressButton('Sign in and restore');
-  await userEvent.press(await screen.findByRole('checkbox', { name: /lost for good/ }));
-  jest.spyOn(adapters.secureStore, 'deleteItem').mockRejectedValue(new Error('Keystore failed'));
 
-  await pressButton('Remove and sign in');
-
-  expect(await screen.findByText('Something went wrong. Please try again.')).toBeVisible();
+  expect(await screen.findByText(adapters.config.supportPhone, { exact: false })).toBeVisible();
 });
 
 it('reports a render error and offers a new start', async () => {

@@ -53,7 +53,7 @@ export function ToastOutlet() {
   return (
     <Card
       role="alert"
-      marginHorizontal="$md"
+      marginHorizontal="$screen"
       marginVertical="$sm"
       paddingVertical={0}
       borderColor="$inputBorder"

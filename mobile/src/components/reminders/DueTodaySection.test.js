@@ -38,7 +38,7 @@ afterEach(() => jest.useRealTimers());
 it('shows a message when nothing is due', async () => {
   await renderScreen(DueTodayScreen, { services });
 
-  expect(await screen.findByText('Nothing is due today')).toBeOnTheScreen();
+  expect(await screen.findByText('No reminders today')).toBeOnTheScreen();
 });
 
 it.each([
@@ -93,7 +93,7 @@ it('only counts a dose that was taken over an hour ago', async () => {
   await renderScreen(DueTodayScreen, { services });
 
   expect(screen.getByText('1 taken')).toBeOnTheScreen();
-  expect(screen.getByText('Nothing more is due today')).toBeOnTheScreen();
+  expect(screen.getByText('No more reminders today')).toBeOnTheScreen();
 });
 
 it('leads to the doses that do not fit', async () => {
@@ -271,7 +271,7 @@ it('shows an error instead of an empty list when the record cannot be read', asy
   await renderScreen(DueTodayScreen, { services: await restartServices(services) });
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  expect(screen.queryByText('Nothing is due today')).not.toBeOnTheScreen();
+  expect(screen.queryByText('No reminders today')).not.toBeOnTheScreen();
 });
 
 it('warns that doses marked on other phones may be missing while offline', async () => {

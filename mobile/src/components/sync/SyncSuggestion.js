@@ -12,14 +12,16 @@ import { Notice } from '../Notice';
 const selectHasUserEntries = ({ entries }) =>
   Object.values(entries).reduce((count, entriesById) => count + entriesById.size, 0) > 1;
 
-export function SyncSuggestion() {
+/** Renders `fallback` while there is no reason to suggest cloud sync. */
+export function SyncSuggestion({ fallback = null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasUserEntries = useRecordStore(selectHasUserEntries);
   const { wasEverEnabled, command } = useSyncState();
   const { isOffered: isRestoreOffered } = useRestoreOffer();
   const [isDeclined, setIsDeclined] = useFlag('syncSuggestionDeclined');
-  if (!hasUserEntries || wasEverEnabled || command || isRestoreOffered || isDeclined) return null;
+  if (!hasUserEntries || wasEverEnabled || command || isRestoreOffered || isDeclined)
+    return fallback;
   return (
     <Notice
       tone="info"

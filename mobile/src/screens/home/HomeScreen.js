@@ -1,10 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { LocalAgenda, SignedInAgenda } from './Agenda';
 import { BlockedUploadNotice } from './BlockedUploadNotice';
 import { DamageNotices } from './DamageNotices';
-import { TodoSection, useLocalTodos, useTodos } from './TodoSection';
 import { SessionNotice } from '../../components/access/SessionNotice';
 import { Headline } from '../../components/Headline';
 import { Column } from '../../components/layout';
@@ -14,7 +13,6 @@ import { OfflineNotice } from '../../components/OfflineNotice';
 import { CheckupNotices } from '../../components/record/CheckupNotices';
 import { RecordNotices } from '../../components/record/RecordNotices';
 import { RecordTile } from '../../components/record/RecordTile';
-import { DueTodaySection } from '../../components/reminders/DueTodaySection';
 import { Screen } from '../../components/Screen';
 import { SubmitCard } from '../../components/submissions/SubmitCard';
 import { UnsentNotice } from '../../components/submissions/UnsentNotice';
@@ -23,22 +21,13 @@ import { SyncCommandNotice, useVisibleCommand } from '../../components/sync/Sync
 import { SyncSuggestion } from '../../components/sync/SyncSuggestion';
 import { OpenVisitCards } from '../../components/visits/OpenVisitCards';
 import { VisitTile } from '../../components/visits/VisitTile';
-import { truncateAgenda } from '../../domain/reminders/agenda';
-import { useAgenda } from '../../hooks/reminders/useAgenda';
 import { useUnsentSubmissionCount } from '../../hooks/submissions/useSubmissions';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
-
-// From this window height, DOSE_ROW_COUNT doses and a to-do fit below the greeting and the card.
-const MIN_TALL_HEIGHT = 780;
-const DOSE_ROW_COUNT = 2;
-const TAP_BLOCK_DURATION_MS = 600;
 
 function getDayPeriod(hour) {
   if (hour < 4 || hour >= 18) return 'evening';
@@ -76,30 +65,6 @@ function SyncNotice() {
   );
 }
 
-/** Keeps both on the first screen: the to-dos precede doses that would push them out of view. */
-function DosesAndTodos({ todos }) {
-  const { height, fontScale } = useWindowDimensions();
-  const { items } = useAgenda(useToday());
-  const { visibleItems } = truncateAgenda(items ?? [], DOSE_ROW_COUNT, useCurrentTime());
-  const hasRoomBelow =
-    height / fontScale >= MIN_TALL_HEIGHT && visibleItems.length <= DOSE_ROW_COUNT;
-  const layoutKey = todos.length > 0 && (hasRoomBelow ? 'below' : 'above');
-  // To-dos that arrive late move the dose rows, so a tap under way would mark another dose.
-  const hasMoved = useDebouncedValue(layoutKey, TAP_BLOCK_DURATION_MS) !== layoutKey;
-  return (
-    <>
-      {!hasRoomBelow && <TodoSection todos={todos} maxRowCount={1} />}
-      <Column pointerEvents={hasMoved ? 'none' : 'auto'}>
-        <DueTodaySection maxRowCount={todos.length > 0 ? DOSE_ROW_COUNT : undefined} />
-      </Column>
-      {hasRoomBelow && <TodoSection todos={todos} maxRowCount={3} />}
-    </>
-  );
-}
-
-const SignedInAgenda = () => <DosesAndTodos todos={useTodos()} />;
-const LocalAgenda = () => <DosesAndTodos todos={useLocalTodos()} />;
-
 export function HomeScreen() {
   const queryClient = useQueryClient();
   const { submissionIndex } = useServices();
@@ -126,12 +91,7 @@ export function HomeScreen() {
         {isSignedIn && <VisitTile />}
       </Column>
       <CheckupNotices />
-      {isSignedIn && (
-        <>
-          <SyncSuggestion />
-          <MailboxSuggestion />
-        </>
-      )}
+      {isSignedIn && <SyncSuggestion fallback={<MailboxSuggestion />} />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { Dimensions } from 'react-native';
 import { HomeScreen } from './HomeScreen';
 import { refuseSession, relaunchAsRooted } from '../../../test/accessScenarios';
 import { addScheduledMedicine } from '../../../test/factories/careLog';
+import { buildMailbox } from '../../../test/factories/mailbox';
 import { buildDosage } from '../../../test/factories/record';
 import { addSchedule } from '../../../test/factories/reminders';
 import {
@@ -88,6 +89,7 @@ it('offers only past visits after the cover has ended', async () => {
 });
 
 it.each([
+  [0, ['To do', 'Due today']],
   [1, ['Due today', 'To do']],
   [3, ['To do', 'Due today']],
 ])('keeps a rejection in view with %i due doses', async (doseCount, expectedHeadings) => {
@@ -119,4 +121,17 @@ it('ignores taps on the doses for a moment after a to-do has moved them', async 
   await act(() => jest.advanceTimersByTimeAsync(600));
   pressLink();
   expect(getCurrentRoute().name).toBe('Reminders');
+});
+
+it('makes one suggestion at a time', async () => {
+  const services = await launchSignedInServices();
+  services.adapters.server.onGet('/mailbox').reply(200, buildMailbox({ enabled: false }));
+  await addSchedule(services);
+  const { user } = await renderScreen(HomeScreen, { services });
+  await screen.findByText('Switched off');
+  expect(screen.queryByText('Get your statements sooner')).toBeNull();
+
+  await user.press(screen.getByRole('button', { name: 'No, thanks' }));
+
+  expect(await screen.findByText('Get your statements sooner')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 
+import { SupportHint } from './SupportHint';
 import { EmptyView } from '../../components/EmptyView';
 import { Screen } from '../../components/Screen';
 
@@ -15,6 +16,7 @@ export function CrashScreen({ resetErrorBoundary }) {
         message={t('common.crash.message')}
         action={{ label: t('common.crash.restart'), onPress: resetErrorBoundary }}
       />
+      <SupportHint />
     </Screen>
   );
 }

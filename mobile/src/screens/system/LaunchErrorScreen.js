@@ -1,6 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
+import { SupportHint } from './SupportHint';
 import { Button } from '../../components/Button';
 import { EmptyView } from '../../components/EmptyView';
 import { ErrorView } from '../../components/ErrorView';
@@ -59,6 +60,7 @@ export function LaunchErrorScreen({ error, onRetry }) {
             ) : (
               <ErrorView error={error} onRetry={onRetry} />
             )}
+            <SupportHint />
           </Screen>
         </SheetProvider>
       </ToastHost>
