@@ -1,16 +1,24 @@
-import { expectText, getHeadline, signIn } from '../support/app.mjs';
+import { expectText, getHeadline, pressRow, signIn } from '../support/app.mjs';
 import { captureScreen } from '../support/captureScreen.mjs';
 import { openCareLog, openMedicine } from '../support/careLog.mjs';
 import { openTab, pressButton, pressButtonContaining } from '../support/controls.mjs';
 import { openBeihilfe, openCosts, openSendOrKeep } from '../support/costs.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { openStatement } from '../support/mailbox.mjs';
-import { openPerson, SAMPLE_TIME, signInWithSampleRecord } from '../support/record.mjs';
+import {
+  openPerson,
+  openSection,
+  SAMPLE_TIME,
+  signInWithSampleRecord,
+} from '../support/record.mjs';
 import { findReducedStatement, showInvoices } from '../support/statements.mjs';
 import { photographPages } from '../support/submissions.mjs';
+import { openSync } from '../support/sync.mjs';
 import { translate } from '../support/translate.mjs';
 import {
+  CALL_ENDED,
   continueToConsent,
+  createVisit,
   DOCTOR_ABSENT,
   openBooking,
   selectLastSlot,
@@ -54,7 +62,12 @@ test('tabs and the record', async ({ page, createSeededPolicyholder }) => {
 
   await openPerson(page, 'Mila');
   await capturePages(page, 'person');
-  await goBack(page);
+  await openSection(page, 'vaccination');
+  await capturePages(page, 'vaccinations');
+  await pressButton(page, 'record.sections.vaccination.add');
+  await capturePages(page, 'entry-editor');
+  await pressButton(page, 'common.close');
+  await goBack(page, 2);
 
   await openMedicine(page, 'Hanna', 'Levothyroxine');
   await capturePages(page, 'medicine');
@@ -121,7 +134,40 @@ test('a doctor visit', async ({ page, partner, createPolicyholder }) => {
 
   await page.getByRole('radio', { name: translate('visits.mode.now') }).click();
   await continueToConsent(page);
+  await captureScreen(page, 'large-text-consent');
   await pressButton(page, 'visits.consent.agree.now');
   await expectText(page, 'visits.waiting.keepOpen');
   await capturePages(page, 'waiting-room');
+});
+
+test('the summary of a visit', async ({ page, partner, createPolicyholder }) => {
+  const policyholder = await createPolicyholder();
+  await partner.updateScenario({ ...CALL_ENDED, outcome: 'prescription' });
+  await createVisit(policyholder, 'completed');
+  await signIn(page, policyholder);
+  await pressRow(page, 'visits.outcome.completed.title');
+  await expectText(page, 'visits.prescription.deliver');
+  await capturePages(page, 'visit-summary');
+});
+
+test('access, help and settings', async ({ page, createPolicyholder }) => {
+  await page.goto('/');
+  await expectText(page, 'auth.welcome.activate');
+  await capturePages(page, 'welcome');
+  for (const [key, name] of [
+    ['auth.welcome.register', 'register'],
+    ['auth.welcome.activate', 'activate'],
+    ['auth.welcome.signIn', 'sign-in'],
+    ['help.faq.link', 'faq'],
+  ]) {
+    await pressButton(page, key);
+    await capturePages(page, name);
+    await goBack(page);
+  }
+
+  await signIn(page, await createPolicyholder());
+  await openSync(page);
+  await capturePages(page, 'sync');
+  await pressButton(page, 'sync.introduction.createKey');
+  await capturePages(page, 'sync-key');
 });

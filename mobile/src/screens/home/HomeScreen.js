@@ -67,11 +67,11 @@ function SyncNotice() {
 
 export function HomeScreen() {
   const queryClient = useQueryClient();
-  const { submissionIndex } = useServices();
+  const { submissionIndex, sync } = useServices();
   const isCompact = useIsCompactLayout();
   const { account, isSignedIn } = useSession();
   const refresh = () =>
-    Promise.all([queryClient.invalidateQueries(), isSignedIn && submissionIndex.refresh()]);
+    Promise.all([queryClient.invalidateQueries(), isSignedIn && submissionIndex.refresh(), sync.syncNow()]);
 
   return (
     <Screen onRefresh={refresh}>

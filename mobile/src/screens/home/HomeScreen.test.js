@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, RefreshControl } from 'react-native';
 
 import { HomeScreen } from './HomeScreen';
 import { refuseSession, relaunchAsRooted } from '../../../test/accessScenarios';
 import { addScheduledMedicine } from '../../../test/factories/careLog';
-import { buildMailbox } from '../../../test/factories/mailbox';
+import { UNUSED_MAILBOX } from '../../../test/factories/mailbox';
 import { buildDosage } from '../../../test/factories/record';
 import { addSchedule } from '../../../test/factories/reminders';
 import {
@@ -13,6 +13,7 @@ import {
   serveSubmissions,
 } from '../../../test/factories/submissions';
 import { launchSignedInServices } from '../../../test/launchServices';
+import { renderMailboxScreen } from '../../../test/renderMailbox';
 import { renderScreen } from '../../../test/renderScreen';
 import { unlockTestDevice } from '../../../test/signInTestAccount';
 
@@ -124,14 +125,24 @@ it('ignores taps on the doses for a moment after a to-do has moved them', async 
 });
 
 it('makes one suggestion at a time', async () => {
-  const services = await launchSignedInServices();
-  services.adapters.server.onGet('/mailbox').reply(200, buildMailbox({ enabled: false }));
-  await addSchedule(services);
-  const { user } = await renderScreen(HomeScreen, { services });
+  const { pressButton } = await renderMailboxScreen(HomeScreen, {
+    mailbox: UNUSED_MAILBOX,
+    prepareServices: (services) => addSchedule(services),
+  });
   await screen.findByText('Switched off');
   expect(screen.queryByText('Get your statements sooner')).toBeNull();
 
-  await user.press(screen.getByRole('button', { name: 'No, thanks' }));
+  await pressButton('No, thanks');
 
   expect(await screen.findByText('Get your statements sooner')).toBeVisible();
+});
+
+it('syncs the record on a pull to refresh', async () => {
+  const services = await launchSignedInServices();
+  const syncNow = jest.spyOn(services.sync, 'syncNow');
+  await renderScreen(HomeScreen, { services });
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(syncNow).toHaveBeenCalledTimes(1);
 });
