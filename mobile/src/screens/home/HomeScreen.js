@@ -71,7 +71,11 @@ export function HomeScreen() {
   const isCompact = useIsCompactLayout();
   const { account, isSignedIn } = useSession();
   const refresh = () =>
-    Promise.all([queryClient.invalidateQueries(), isSignedIn && submissionIndex.refresh(), sync.syncNow()]);
+    Promise.all([
+      queryClient.invalidateQueries(),
+      isSignedIn && submissionIndex.refresh(),
+      sync.syncNow(),
+    ]);
 
   return (
     <Screen onRefresh={refresh}>
