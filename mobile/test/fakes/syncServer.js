@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 const NOT_FOUND = [404, { code: 'not_found' }];
 
@@ -46,7 +46,7 @@ export function createFakeSyncServer() {
   function listPartitions({ headers }) {
     const blobs = server.blob ? [['entries', server.blob], ...server.months] : [];
     const items = blobs.map(([name, { etag }]) => ({ name, revision: etag.replaceAll('"', '') }));
-    const etag = JSON.stringify(items);
+    const etag = `"${createHash('sha256').update(JSON.stringify(items)).digest('hex')}"`;
     return headers['If-None-Match'] === etag ? [304] : [200, { items }, { etag }];
   }
 
