@@ -3,8 +3,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useRecoveryActions } from '../../hooks/access/useRecoveryActions';
+import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { Notice } from '../Notice';
 
@@ -12,11 +14,16 @@ import { Notice } from '../Notice';
 export function SessionNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isRooted, denialCode } = useSession();
+  const { account, isRooted, denialCode } = useSession();
+  const isSyncEnabled = useStore(useServices().sync.store, (state) => state.isEnabled);
   const { supportAction } = useRecoveryActions();
   const signInAction = {
     label: t('auth.welcome.signIn'),
     onPress: () => navigation.navigate('SignIn'),
+  };
+  const registerAction = {
+    label: t('auth.welcome.register'),
+    onPress: () => navigation.navigate('Register'),
   };
 
   if (denialCode) {
@@ -43,8 +50,10 @@ export function SessionNotice() {
       tone="info"
       icon={KeyRound}
       title={t('auth.sessionNotice.signedOutTitle')}
-      message={t('auth.sessionNotice.signedOutMessage')}
-      actions={[signInAction]}
+      message={t('auth.sessionNotice.signedOutMessage', {
+        context: isSyncEnabled ? 'sync' : undefined,
+      })}
+      actions={account ? [signInAction] : [signInAction, registerAction]}
     />
   );
 }

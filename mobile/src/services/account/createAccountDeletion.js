@@ -51,7 +51,7 @@ export function createAccountDeletion({
   /** The account is dropped last, so that `checkDeletion` resumes an interrupted run. */
   async function removeAccountData() {
     if (isErasureRequested()) return lifecycle.eraseLocalData();
-    await sync.disable({ isBlobGone: true });
+    await sync.resetAfterAccountDeletion();
     await scheduledVisits.replaceVisits([]);
     await visitDraft.deleteDraft();
     await emptyUploadQueue();

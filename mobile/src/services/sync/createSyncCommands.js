@@ -99,7 +99,14 @@ export function createSyncCommands({
       await runCommand((assertActive) => pullCloudCopy(assertActive, isPausingError));
   }
 
-  async function disableSync({ shouldDeleteBlob, isBlobGone = false }, assertActive) {
+  async function deleteSyncData() {
+    await syncState.deleteCommand();
+    const deletes = await fileTracker.listRowKeys();
+    await syncState.resetState(DISABLED_STATE, ({ puts }) => storage.commit({ puts, deletes }));
+    await syncState.deleteKey();
+  }
+
+  async function disableSync({ shouldDeleteBlob }, assertActive) {
     const hasPendingDownloads =
       record.store.getState().missingFileIds.size > 0 &&
       !isPausingError(store.getState().blobError);
@@ -107,13 +114,10 @@ export function createSyncCommands({
       // An earlier attempt may have deleted the blob and lost the response.
       await pullCloudCopy(assertActive, ({ code }) => code === 'sync_blob_missing');
       await syncApi.deleteBlob();
-    } else if (hasPendingDownloads && !isBlobGone) {
+    } else if (hasPendingDownloads) {
       await fileSync.downloadMissingFiles(assertActive);
     }
-    await syncState.deleteCommand();
-    const deletes = await fileTracker.listRowKeys();
-    await syncState.resetState(DISABLED_STATE, ({ puts }) => storage.commit({ puts, deletes }));
-    await syncState.deleteKey();
+    await deleteSyncData();
   }
 
   return {
@@ -133,6 +137,8 @@ export function createSyncCommands({
     allowBlobReplacement: () =>
       runCommand(() => syncState.saveChanges({ state: { canReplaceBlob: true } })),
     pullBeforeAccountDeletion,
+    /** The next account starts as on a phone that has never synced, so it is offered a restore. */
+    resetAfterAccountDeletion: () => runCommand(() => deleteSyncData().then(syncState.deleteState)),
     disable: (options) => runCommand((assertActive) => disableSync(options, assertActive)),
   };
 }

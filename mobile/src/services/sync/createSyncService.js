@@ -89,6 +89,7 @@ export function createSyncService({
     dismissOutcome: commands.dismissOutcome,
     allowBlobReplacement: commands.allowBlobReplacement,
     pullBeforeAccountDeletion: commands.pullBeforeAccountDeletion,
+    resetAfterAccountDeletion: commands.resetAfterAccountDeletion,
     disable: commands.disable,
   };
 }

@@ -142,6 +142,12 @@ export function createSyncState({ storage }) {
     );
   }
 
+  /** Follows `resetState` with DISABLED_STATE. */
+  async function deleteState() {
+    await storage.commit({ deletes: [STATE_ROW] });
+    store.setState({ wasEverEnabled: false });
+  }
+
   /** @param {{ derivedKey: import('./createBlobCipher').DerivedKey, fingerprint: string }} secret */
   async function saveKey(secret) {
     await storage.secrets.setItem(SECRET_NAMES.syncKey, JSON.stringify(secret));
@@ -171,6 +177,7 @@ export function createSyncState({ storage }) {
     getPartition,
     saveChanges,
     resetState,
+    deleteState,
     getKey: () => derivedKey,
     saveKey,
     deleteKey,

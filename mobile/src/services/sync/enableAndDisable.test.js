@@ -112,6 +112,13 @@ describe('disable', () => {
     expect(syncServer.blob).not.toBeNull();
   });
 
+  it('counts as never enabled once the account is deleted, also after a restart', async () => {
+    await syncedDevice.sync.resetAfterAccountDeletion();
+
+    for (const { sync } of [syncedDevice, await restartDevice(syncedDevice)])
+      expect(sync.store.getState().wasEverEnabled).toBe(false);
+  });
+
   it('deletes the derived key', async () => {
     await syncedDevice.sync.disable({ shouldDeleteBlob: false });
 
@@ -169,12 +176,12 @@ describe('disable', () => {
       expect(syncServer.blob).toBeNull();
     });
 
-    it('turns off without a download if the cloud copy is gone', async () => {
+    it('turns off without a download if the account is deleted', async () => {
       syncedDevice.connection.interceptOnce('GET /sync/attachments/', () => [503]);
       await syncDevices(syncedDevice);
       syncedDevice.connection.interceptOnce('GET /sync/attachments/', () => [503]);
 
-      await syncedDevice.sync.disable({ isBlobGone: true });
+      await syncedDevice.sync.resetAfterAccountDeletion();
 
       expect(getStatus(syncedDevice)).toBe('off');
     });
