@@ -6,7 +6,7 @@ const ONE_PAGE_FONT_SIZES = [10, 9, 8, 7];
 const MULTI_PAGE_FONT_SIZE = 8.5;
 const CHART_HEIGHT = 170;
 // In multiples of the font size. The character's width includes the gaps that wrapping leaves.
-const CHARACTER_WIDTH = 0.52;
+const CHARACTER_WIDTH = 0.56;
 const LINE_HEIGHT = 1.35;
 const ROW_PADDING = 0.7;
 const HEADING_HEIGHT = 4.2;
