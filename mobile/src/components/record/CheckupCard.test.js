@@ -20,7 +20,7 @@ it('shows the period of the check-up that is due', async () => {
   await renderCard('2021-12-20');
 
   expect(screen.getByRole('heading', { name: 'U9 check-up' })).toBeOnTheScreen();
-  expect(screen.getByText('Between 20 November 2026 and 19 April')).toBeOnTheScreen();
+  expect(screen.getByText('Between 20 Nov 2026 and 19 Apr 2027')).toBeOnTheScreen();
   expect(screen.getByText('Due now')).toBeOnTheScreen();
 });
 

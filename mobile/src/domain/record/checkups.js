@@ -77,7 +77,7 @@ export const findCurrentCheckup = (checkups) =>
   checkups.find(({ status }) => status === 'due') ?? checkups.find(isOpenCheckup);
 
 /** Returns the sentence that says when `checkup` is, or was done. */
-export function describeCheckup(checkup, { t, formatters: { formatShortDate } }) {
+export function describeCheckup(checkup, { t, formatters: { formatPattern, formatShortDate } }) {
   const { status, entry, startDate, endDate, toleranceEndDate } = checkup;
   if (status === 'done') {
     const { date } = entry.value;
@@ -88,5 +88,8 @@ export function describeCheckup(checkup, { t, formatters: { formatShortDate } })
   }
   return startDate === endDate
     ? t('checkups.atBirth')
-    : t('checkups.between', { start: formatShortDate(startDate), end: formatShortDate(endDate) });
+    : t('checkups.between', {
+        start: formatPattern(startDate, 'PP'),
+        end: formatPattern(endDate, 'PP'),
+      });
 }

@@ -85,11 +85,11 @@ function PinStep({ onComplete, onBack }) {
   );
 }
 
-function ExportProgress({ state: { stage, progress, fileNumber, fileCount }, onCancel }) {
+function ExportProgress({ state: { stage, progress }, onCancel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const label = t(`dataExport.running.${stage}`, { fileNumber, fileCount });
+  const label = t(`dataExport.running.${stage}`, { percent: Math.floor(progress * 100) });
   useAnnouncement(t('dataExport.running.subtitle'));
 
   usePreventRemove(true, async ({ data }) => {

@@ -21,9 +21,7 @@ export function DueChip({ dueDates }) {
     overdueCount > 0
       ? t('record.due.overdueCount', { count: overdueCount })
       : t(`record.due.${status}`, { month: formatPattern(nextDue, 'MMM yyyy') });
-  const labels = dueDates.map((dueDate) =>
-    dueDate ? describeDueDate(dueDate) : t('record.conflict.nothingDue'),
-  );
+  const label = joinAlternatives(dueDates.filter(Boolean).map(describeDueDate), t);
   const mostUrgentStatus = Object.keys(STATUS_TONES).find((status) =>
     dueDates.some((dueDate) => dueDate?.status === status),
   );
@@ -31,7 +29,7 @@ export function DueChip({ dueDates }) {
     <StatusChip
       icon={Syringe}
       tone={STATUS_TONES[mostUrgentStatus]}
-      label={joinAlternatives(labels, t)}
+      label={dueDates.every(Boolean) ? label : t('record.conflict.dueOnOnePhone', { label })}
     />
   );
 }

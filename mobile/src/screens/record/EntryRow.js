@@ -6,7 +6,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { AttachmentThumbnail } from '../../components/record/AttachmentThumbnail';
 import { StatusChip } from '../../components/StatusChip';
-import { useRecordStore } from '../../hooks/record/useRecord';
+import { useEntries, useRecordStore } from '../../hooks/record/useRecord';
 import { useRecordNavigation } from '../../hooks/record/useRecordNavigation';
 import { useEntryAppearance, useRowDescription } from '../../hooks/record/useRecordViews';
 
@@ -15,7 +15,11 @@ function useBadge(entry) {
   const hasMissingFile = useRecordStore(({ missingFileIds }) =>
     entry.value.attachments.some(({ id }) => missingFileIds.has(id)),
   );
-  if (entry.isConflicted) return <ConflictChip />;
+  const hasDisputedDosage = useEntries('schedule', entry.value.personId).some(
+    ({ isConflicted, value }) =>
+      isConflicted && [value.medicineId, value.planId].includes(entry.id),
+  );
+  if (entry.isConflicted || hasDisputedDosage) return <ConflictChip />;
   if (hasMissingFile)
     return (
       <StatusChip

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { PersonScreen } from './PersonScreen';
+import { addEntry } from '../../../test/factories/record';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';
@@ -35,4 +36,13 @@ it('shows an error when the PDF cannot be created', async () => {
   await shareSummary();
 
   expect(await screen.findByText(/The PDF couldn’t be created/)).toBeOnTheScreen();
+});
+
+it('names only the medicines that the person takes', async () => {
+  await addEntry(services, 'medicine', { name: 'Amoxicillin', stoppedOn: '2020-01-01' });
+  await addEntry(services, 'medicine', { name: 'Insulin' });
+
+  await renderScreen(PersonScreen, { services, params: { personId: SELF_PERSON_ID } });
+
+  expect(screen.getByRole('button', { name: /^Medicines\W*Insulin/ })).toBeOnTheScreen();
 });

@@ -6,7 +6,12 @@ import { EntryListScreen } from './EntryListScreen';
 import { PeopleScreen } from './PeopleScreen';
 import { PersonScreen } from './PersonScreen';
 import { buildMergedEntry } from '../../../test/factories/conflicts';
-import { buildAttachment, buildDosage, mergeVersions } from '../../../test/factories/record';
+import {
+  buildAttachment,
+  buildDosage,
+  buildEntry,
+  mergeVersions,
+} from '../../../test/factories/record';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { renderScreen } from '../../../test/renderScreen';
 
@@ -52,7 +57,7 @@ async function renderWithEntries(
 const getParams = ({ kind, id }) => ({ kind, entryId: id });
 
 it.each([
-  ['the people list', PeopleScreen, {}, ['Milla or Mia', 'Nothing due or 1 overdue']],
+  ['the people list', PeopleScreen, {}, ['Milla or Mia', '1 overdue on one phone']],
   ['a person', PersonScreen, { personId }, ['Pollen or Penicillin', /2099 or 1 overdue/]],
   [
     'a list',
@@ -88,4 +93,16 @@ it('a vaccination keeps the file that each phone added, with no question', async
 
   expect(screen.getAllByText(/^(Front|Back)\.jpg$/)).toHaveLength(2);
   expect(screen.queryByText('Changed on two phones')).not.toBeOnTheScreen();
+});
+
+it('marks a medicine whose dosage alone is disputed', async () => {
+  const agreedMedicine = buildEntry('medicine', { personId }, medicine.id);
+
+  await renderWithEntries(EntryListScreen, { personId, section: 'medicine' }, [
+    agreedMedicine,
+    plan,
+    schedule,
+  ]);
+
+  expect(screen.getByText('Choose which is right')).toBeOnTheScreen();
 });

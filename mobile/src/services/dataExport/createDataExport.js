@@ -140,9 +140,7 @@ export function createDataExport({
     assertWithinZipLimits({ entryCount: items.length, byteCount: knownByteCount });
 
     for (const [index, { path, read }] of items.entries()) {
-      const fileCount = items.length;
-      const progress = index / fileCount;
-      run.reportProgress({ stage: 'writing', progress, fileNumber: index + 1, fileCount });
+      run.reportProgress({ stage: 'writing', progress: index / items.length });
       const bytes = await run.attempt(path, read);
       if (!bytes) continue;
       await writer.addFile(path, bytes);

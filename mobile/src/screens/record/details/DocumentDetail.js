@@ -22,25 +22,18 @@ export function DocumentDetail({ entry }) {
     t(`record.sections.${kind}.one`),
     describeAlternatives(entry, ({ date }) => formatDate(date), t),
   );
-  const previewedAttachment = firstAttachment ?? attachments[0];
-  // A PDF has no thumbnail, and its row opens it.
-  if (!previewedAttachment?.thumbnail) return <EntryFrame entry={entry} headline={{ overline }} />;
-  const preview = (
-    <Center padding="$screen" borderRadius="$card" backgroundColor="$surfaceMuted">
-      <AttachmentThumbnail attachment={previewedAttachment} width={PREVIEW_WIDTH} />
-    </Center>
-  );
+  // A PDF has no thumbnail, and the row of a missing file says where it is.
   return (
     <EntryFrame entry={entry} headline={{ overline }}>
-      {firstAttachment ? (
+      {firstAttachment?.thumbnail && (
         <Touchable
           label={t('record.attachments.open')}
           onPress={() => openAttachment(firstAttachment)}
         >
-          {preview}
+          <Center padding="$screen" borderRadius="$card" backgroundColor="$surfaceMuted">
+            <AttachmentThumbnail attachment={firstAttachment} width={PREVIEW_WIDTH} />
+          </Center>
         </Touchable>
-      ) : (
-        preview
       )}
     </EntryFrame>
   );

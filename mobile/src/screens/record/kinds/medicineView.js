@@ -1,11 +1,19 @@
 import Pill from 'lucide-react-native/icons/pill';
 
 import { getMedicineAppearance } from '../../../components/record/medicineAppearance';
-import { describeMedication } from '../../../domain/record/medication';
+import { describeMedication, getMedication } from '../../../domain/record/medication';
 import { abbreviateNames, getEntryName } from '../../../domain/record/sections';
 import { joinLabels } from '../../../utils/joinLabels';
 import { MedicineDetail } from '../details/MedicineDetail';
 import { MedicineEditorScreen } from '../editors/MedicineEditorScreen';
+
+/** Names only what the person takes, so that a course of years ago does not pass for current. */
+function summarizeEntries(medicines, { t, entries, today }) {
+  const currentMedicines = medicines.filter(
+    (medicine) => getMedication(entries, medicine, today).isCurrent,
+  );
+  return abbreviateNames(currentMedicines.map(getEntryName)) || t('record.noneCurrent');
+}
 
 /** @type {import('../../../hooks/record/useRecordViews').KindView} */
 export const medicineView = {
@@ -16,6 +24,6 @@ export const medicineView = {
     subtitle: joinLabels(strength, form),
   }),
   describeNote: describeMedication,
-  summarizeEntries: (medicines) => abbreviateNames(medicines.map(getEntryName)),
+  summarizeEntries,
   Detail: MedicineDetail,
 };

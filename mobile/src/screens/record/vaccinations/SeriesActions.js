@@ -44,7 +44,7 @@ export function MergeSeriesButton({ entry }) {
   return (
     <>
       <Button
-        variant="outline"
+        variant="link"
         icon={Merge}
         label={t('record.series.merge')}
         isBusy={merge.isPending}
@@ -73,7 +73,7 @@ export function SeparateSeriesButton({ entry }) {
   if (names.length < 2) return null;
   return (
     <Button
-      variant="outline"
+      variant="link"
       icon={Split}
       label={t('record.series.separate', { vaccine })}
       isBusy={separation.isPending}
