@@ -34,6 +34,8 @@ const TEXTS = {
 const CHILD_TEXTS = {
   en: {
     specialty: 'Paediatrics',
+    referral:
+      'Your child’s symptoms need a physical examination. Please visit a practice near you today or tomorrow.',
     strength: '20 mg/ml',
     form: 'Oral suspension',
     instructions: '5 ml for fever, at least six hours apart and up to three times a day.',

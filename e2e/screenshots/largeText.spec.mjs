@@ -138,6 +138,13 @@ test('a doctor visit', async ({ page, partner, createPolicyholder }) => {
   await pressButton(page, 'visits.consent.agree.now');
   await expectText(page, 'visits.waiting.keepOpen');
   await capturePages(page, 'waiting-room');
+
+  await partner.updateScenario(CALL_ENDED);
+  await expectText(page, 'visits.prescription.deliver');
+  await capturePages(page, 'visit-summary');
+  await pressButtonContaining(page, 'Ibuprofen');
+  await expectText(page, 'visits.redemption.open.title');
+  await capturePages(page, 'prescription');
 });
 
 test('the summary of a visit', async ({ page, partner, createPolicyholder }) => {

@@ -15,11 +15,7 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { getFullName } from '../../../domain/getFullName';
 import { doesVisitMatchRequest } from '../../../domain/visits/booking';
-import {
-  getPatientTextOptions,
-  isVisitOver,
-  isVisitScheduled,
-} from '../../../domain/visits/visits';
+import { getPatientTextOptions, isVisitScheduled } from '../../../domain/visits/visits';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { useSlotFormatter } from '../../../hooks/visits/useSlotFormatter';
@@ -75,7 +71,7 @@ export function BookingConsent({ booking, onSlotUnavailable }) {
   const formatSlot = useSlotFormatter();
   const notificationPermission = useNotificationPermission();
   const { formatDate } = useFormatters();
-  const { consentRequest, mutation, patient, competingVisit } = booking;
+  const { consentRequest, mutation, bookedVisit, patient, competingVisit } = booking;
   const { mode, slotAt } = consentRequest;
   const textOptions = getPatientTextOptions(patient);
   const returnAction = {
@@ -84,14 +80,14 @@ export function BookingConsent({ booking, onSlotUnavailable }) {
   };
 
   function openBookedVisit() {
-    if (isVisitScheduled(mutation.data)) notificationPermission.request.mutate();
-    booking.openVisit(mutation.data.id);
+    if (isVisitScheduled(bookedVisit)) notificationPermission.request.mutate();
+    booking.openVisit(bookedVisit.id);
   }
 
-  if (mutation.isSuccess && !isVisitOver(mutation.data)) {
+  if (bookedVisit) {
     return (
       <BookingConfirmation
-        visit={mutation.data}
+        visit={bookedVisit}
         request={consentRequest}
         onContinue={openBookedVisit}
       />

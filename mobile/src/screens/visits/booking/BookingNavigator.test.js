@@ -164,6 +164,18 @@ describe('consent', () => {
     expect(secondRequest.id).toBe(firstRequest.id);
   });
 
+  it('confirms a booking whose response was lost', async () => {
+    const { server, serverState, pressButton } = await openConsentForSlot();
+    server.onPost('/visits').reply(({ data }) => {
+      serverState.visits = [buildScheduledVisit({ id: JSON.parse(data).id })];
+      return [504];
+    });
+
+    await pressButton('Agree and book');
+
+    expect(await screen.findByRole('heading', { name: 'Consent given' })).toBeOnTheScreen();
+  });
+
   it('opens the booked visit', async () => {
     const { server, pressButton, getCurrentRoute } = await openConsentForSlot();
     const visit = buildScheduledVisit();

@@ -16,6 +16,12 @@ import { useBookVisit, useCurrentVisits } from '../../../hooks/visits/useVisits'
 
 const isSlotError = (error) => error?.code === 'slot_unavailable';
 
+/** After a lost response, the refetched `visits` show that the partner has confirmed the booking. */
+function findBookedVisit({ data, isError }, visits, id) {
+  const visit = isError ? visits.find((item) => item.id === id && !item.pendingRequest) : data;
+  return visit && !isVisitOver(visit) ? visit : null;
+}
+
 /** The children and the input that the booking opens with. Neither changes while it is open. */
 function useInitialState({ personId, ...params }) {
   const { visitDraft } = useServices();
@@ -107,6 +113,7 @@ export function useBooking(params = {}) {
     consentRequest,
     declineConsent: () => setConsentRequest(null),
     mutation,
+    bookedVisit: findBookedVisit(mutation, visits, id),
     slotError: isSlotError(mutation.error) && !selectedSlot ? mutation.error : null,
     sendRequest,
     openVisit,

@@ -28,15 +28,13 @@ export function DeliveryScreen({ route }) {
   const { account } = useSession();
   const { street, postcode, city } = account;
   const inputRefs = useRef([]);
-  const { redeemPrescription, isPending, error } = useRedemption(route.params.id);
+  const { redeemPrescription, isPending, error } = useRedemption(route.params.id, {
+    onBeforeNavigate: () => disableGuard(),
+  });
   const form = useSchemaForm({
     schema: deliveryAddressSchema,
     defaultValues: { name: getFullName(account), street, postcode, city },
-    onSubmit: (deliveryAddress) =>
-      redeemPrescription(
-        { method: 'delivery', deliveryAddress },
-        { onBeforeNavigate: disableGuard },
-      ),
+    onSubmit: (deliveryAddress) => redeemPrescription({ method: 'delivery', deliveryAddress }),
   });
   const isEdited = useSelector(form.store, (state) => !state.isDefaultValue);
   const disableGuard = useUnsavedChangesGuard(isEdited);

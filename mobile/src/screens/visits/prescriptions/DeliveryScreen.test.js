@@ -41,6 +41,17 @@ it('keeps the address when the partner is unavailable', async () => {
   expect(screen.getByLabelText('Street and number')).toHaveDisplayValue('Elbweg 7');
 });
 
+it('opens the ordered prescription after a lost response', async () => {
+  const { server, serverState, user, pressButton, getCurrentRoute } = await renderDelivery();
+  server.onPost(REDEEM_URL).networkError();
+  await user.paste(screen.getByLabelText('Street and number'), 'Elbweg 7');
+  serverState.prescriptions = [buildPrescription({ redemption: 'delivery' })];
+
+  await pressButton('Order delivery');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Prescription'));
+});
+
 describe('when another phone redeemed the prescription first', () => {
   async function orderRedeemedPrescription() {
     const view = await renderDelivery();

@@ -1,25 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { notificationAsync } from 'expo-haptics';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { getRedemptionState, isFinalRedemptionError } from '../../../domain/visits/prescriptions';
+import {
+  getRedemptionState,
+  isFinalRedemptionError,
+  isRedeemable,
+} from '../../../domain/visits/prescriptions';
 import { useShowError } from '../../../hooks/useShowError';
-import { useRedeemPrescription } from '../../../hooks/visits/usePrescriptions';
+import { usePrescription, useRedeemPrescription } from '../../../hooks/visits/usePrescriptions';
 
 /** Redeems the prescription, then calls `onBeforeNavigate` and replaces the screen with its detail. */
-export function useRedemption(id) {
+export function useRedemption(id, { onBeforeNavigate } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showError = useShowError();
   const { mutate, reset, isPending, error } = useRedeemPrescription(id);
+  const { data: storedPrescription } = usePrescription(id);
 
-  function redeemPrescription(request, { onBeforeNavigate } = {}) {
-    function openPrescription() {
-      onBeforeNavigate?.();
-      navigation.popTo('Prescription', { id });
-    }
+  function openPrescription() {
+    onBeforeNavigate?.();
+    navigation.popTo('Prescription', { id });
+  }
 
+  // After a lost response, the refetched prescription shows that the request took effect.
+  const isErrorObsolete = Boolean(
+    error &&
+    !isFinalRedemptionError(error) &&
+    storedPrescription &&
+    !isRedeemable(storedPrescription),
+  );
+  const handleObsoleteError = useEffectEvent(openPrescription);
+  useEffect(() => {
+    if (isErrorObsolete) handleObsoleteError();
+  }, [isErrorObsolete]);
+
+  function redeemPrescription(request) {
     mutate(request, {
       onSuccess(prescription) {
         const state = getRedemptionState(prescription);
