@@ -23,8 +23,9 @@ await i18n.init({
   interpolation: { escapeValue: false },
 });
 
+export const getProjectLanguage = () => test.info().project.use.locale.split('-')[0];
+
 /** Returns the app's text for `key` in the running project's language. */
 export function translate(key, values) {
-  const [language] = test.info().project.use.locale.split('-');
-  return i18n.t(key, { ...values, lng: language });
+  return i18n.t(key, { ...values, lng: getProjectLanguage() });
 }

@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 
 import { pressRow, signIn } from './app.mjs';
 import { pressButton, pressButtonContaining } from './controls.mjs';
-import { translate } from './translate.mjs';
+import { getProjectLanguage, translate } from './translate.mjs';
 
 export const SYMPTOMS = 'Sore throat since Sunday, 38.2 °C';
 
@@ -58,6 +58,7 @@ export async function endCall(page) {
 /** Books a visit through the API and waits until the partner's scenario brings it to `status`. */
 export async function createVisit({ api }, status, fields) {
   const id = randomUUID();
+  await api.patch('/account', { language: getProjectLanguage() });
   await api.post('/visits', {
     id,
     mode: 'now',

@@ -37,6 +37,18 @@ it('names the time of a visit that the partner cancelled', async () => {
   expect(await screen.findByRole('button', { name: /13 January, 16:30/ })).toBeOnTheScreen();
 });
 
+it('shows a referral before a newer summary', async () => {
+  const visits = [
+    buildCompletedVisit({ id: '5f0c2b7e-9a41-4c36-8d0e-27b1f6a3c954', isOutcomeUnread: true }),
+    buildVisit({ status: 'referredInPerson', isOutcomeUnread: true }),
+  ];
+
+  await renderVisitScreen(HomeScreen, { visits });
+
+  const [firstRow] = await screen.findAllByText(/advises an examination|summary is ready/);
+  expect(firstRow).toHaveTextContent('The doctor advises an examination');
+});
+
 it('suggests no new booking to a contract that allows none', async () => {
   const visit = buildVisit({
     status: 'cancelled',
