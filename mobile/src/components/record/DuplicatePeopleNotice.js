@@ -46,6 +46,7 @@ function MergePreview({ pair: { keptPerson, duplicate }, plan }) {
     ({ value }) => `${value.name} (${formatDate(value.birthDate)})`,
   );
   const warnings = [
+    ...(plan.isBlocked ? [t('people.merge.blocked')] : []),
     ...(first === second ? [] : [t('people.merge.differentDetails', { first, second })]),
     ...oversizedEntries.map(({ kind, value }) =>
       t(`people.merge.tooLong.${kind}`, { name: value.name }),
@@ -103,7 +104,7 @@ function MergeSheet({ pair, onClose }) {
   const { record } = useServices();
   const { name } = pair.keptPerson.value;
   const plan = planPeopleMerge(entries, pair, today);
-  const hasContradictions = plan.contradictorySchedules.length > 0;
+  const hasContradictions = !plan.isBlocked && plan.contradictorySchedules.length > 0;
   const merging = useMutationWithErrorToast(() => mergePeople(record, pair), {
     onSuccess: () => showToast({ title: t('people.merge.done', { name }) }),
   });

@@ -81,9 +81,10 @@ function listDetailRows(invoices, rows) {
  */
 export async function buildInvoiceCsv(rows, { t, invoices, people }) {
   const detailRows = listDetailRows(invoices, rows);
-  const hasBeihilfe =
-    rows.some(({ shares }) => shares?.beihilfe) ||
-    detailRows.some(({ invoice }) => invoice.rates?.beihilfePercent > 0);
+  const hasBeihilfe = [...detailRows, ...rows].some(
+    ({ shares, invoice }) =>
+      shares?.beihilfe || invoice?.beihilfeFiledDate || invoice?.beihilfePaidCents,
+  );
   const names = Object.keys(COLUMNS).filter((name) => hasBeihilfe || !name.startsWith('beihilfe'));
   const context = {
     t,

@@ -1,5 +1,5 @@
 import { buildDeletion, listEntryChanges } from './edits';
-import { isRunning } from './medication';
+import { canNotify, isRunning } from './medication';
 import { listPlanSchedules } from './schedules';
 import { getSection, SECTIONS } from './sections';
 import { toCalendarDate } from '../../utils/dates';
@@ -7,6 +7,7 @@ import { toCalendarDate } from '../../utils/dates';
 /** Returns the confirmation message for deleting `entry`, which counts its dependent entries. */
 export function describeDeletion(entries, entry, t) {
   const now = new Date();
+  const today = toCalendarDate(now);
   const author = { createVersionId: () => 'preview', savedAt: now.toISOString(), deviceName: null };
   const { deletedEntries } = listEntryChanges(entries, buildDeletion(entries, [entry], author));
   const dependentEntries = deletedEntries.filter(
@@ -19,7 +20,11 @@ export function describeDeletion(entries, entry, t) {
     planItem: dependentEntries.filter(({ value }) => value.planId && value.medicineId === entry.id)
       .length,
     checkup: countDependents('checkup'),
-    reminder: countDependents('reminder') + countDependents('schedule'),
+    reminder:
+      countDependents('reminder') +
+      dependentEntries.filter(
+        (dependent) => dependent.kind === 'schedule' && canNotify(dependent, today),
+      ).length,
     file: deletedEntries.flatMap(({ value }) => value.attachments ?? []).length,
   };
   const lines = Object.entries(counts)
@@ -32,7 +37,7 @@ export function describeDeletion(entries, entry, t) {
     ownIds.includes(value.personId),
   ).length;
   const stoppedCount = listPlanSchedules(entries, entry.id).filter((schedule) =>
-    isRunning(schedule, toCalendarDate(now)),
+    isRunning(schedule, today),
   ).length;
   const warning = [
     ...(stoppedCount > 0 ? [t('medicines.plan.deletion', { count: stoppedCount })] : []),

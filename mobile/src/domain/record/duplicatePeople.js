@@ -28,10 +28,12 @@ const isSamePerson = (first, second) =>
   !isDeclaredDistinct(second, first);
 
 /** A merge would drop a dispute's other options, and cannot rewrite a newer app's entry. */
-const isMergeable = (entries, personId) =>
-  listEntries(entries)
-    .filter(({ id, value }) => id === personId || value.personId === personId)
+export function isMergeable(entries, { keptPerson, duplicate }) {
+  const personIds = [keptPerson.id, duplicate.id];
+  return listEntries(entries)
+    .filter(({ id, value }) => personIds.includes(id) || personIds.includes(value.personId))
     .every(({ isSupported, isConflicted }) => isSupported && !isConflicted);
+}
 
 /** @returns {PersonPair[]} */
 export function listDuplicatePeople(entries) {
@@ -42,12 +44,7 @@ export function listDuplicatePeople(entries) {
     .flatMap((keptPerson, index) =>
       people.slice(index + 1).map((duplicate) => ({ keptPerson, duplicate })),
     )
-    .filter(
-      ({ keptPerson, duplicate }) =>
-        isSamePerson(keptPerson, duplicate) &&
-        isMergeable(entries, keptPerson.id) &&
-        isMergeable(entries, duplicate.id),
-    );
+    .filter(({ keptPerson, duplicate }) => isSamePerson(keptPerson, duplicate));
 }
 
 /** Returns the current state of `pair`, or undefined if it is no longer offered. */

@@ -1,3 +1,4 @@
+import { isMergeable } from './duplicatePeople';
 import { buildUpdate, combineEdits } from './edits';
 import { listEntries } from './entries';
 import { replaceFormerIds } from './formerIds';
@@ -49,8 +50,9 @@ function combinePeople(entries, { keptPerson: kept, duplicate: { id, value } }, 
 
 /**
  * Works out what merging `pair` does. An entry that both have is kept once, except a plan or document.
- * It is not `isPossible` while the two have `contradictorySchedules`, because only the user knows
- * which dosage is right, or while `oversizedEntries` have a joined text over their schema's limit.
+ * It is not `isPossible` while it `isBlocked` by a disputed or a newer app's entry, while the two have
+ * `contradictorySchedules`, because only the user knows which dosage is right, or while
+ * `oversizedEntries` have a joined text over their schema's limit.
  *
  * @param {import('./duplicatePeople').PersonPair} pair
  */
@@ -92,6 +94,7 @@ export function planPeopleMerge(entries, pair, today) {
   const oversizedEntries = [person, ...sharedMedicines].filter(
     ({ kind, value }) => !KINDS[kind].schema.safeParse(value).success,
   );
+  const isBlocked = !isMergeable(entries, pair);
   const hasOpenPlan = (owner) =>
     listOwnEntries(owner, ['plan']).some(({ value }) => getPlanStatus(value, today) !== 'ended');
 
@@ -113,7 +116,8 @@ export function planPeopleMerge(entries, pair, today) {
     hasTwoPlans: hasOpenPlan(keptPerson) && hasOpenPlan(duplicate),
     contradictorySchedules,
     oversizedEntries,
-    isPossible: contradictorySchedules.length === 0 && oversizedEntries.length === 0,
+    isBlocked,
+    isPossible: !isBlocked && contradictorySchedules.length === 0 && oversizedEntries.length === 0,
   };
 }
 

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildMergedEntry } from '../../../test/factories/conflicts';
 import { mergeFirstPair } from '../../../test/factories/duplicatePeople';
-import { addEntry } from '../../../test/factories/record';
+import { addEntry, mergeVersions } from '../../../test/factories/record';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { openRecord } from '../../../test/recordScreens';
 
@@ -28,4 +29,16 @@ it('shows the kept person on the open screen of the one who is merged away', asy
   await act(() => mergeFirstPair(services));
 
   expect(await screen.findByText('Penicillin')).toBeOnTheScreen();
+});
+
+it('keeps warning of the duplicate while a dispute delays the merge', async () => {
+  const { versions } = buildMergedEntry('medicine', [{ strength: '5 mg' }, { strength: '20 mg' }], {
+    fields: { personId: 'b' },
+  });
+  await mergeVersions(services, versions);
+
+  await openRecord(services, 'Review and merge');
+
+  expect(await screen.findByText(/choose the right value or update the app/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Merge' })).toBeDisabled();
 });

@@ -328,6 +328,12 @@ describe('after the deletion of the account', () => {
     );
   });
 
+  it('lists what Beihilfe has paid, although the rates went with the account', async () => {
+    await addEntry(services, 'invoice', { beihilfePaidCents: 14_736 });
+
+    expect((await readExport(services)).readText('Invoices.csv')).toContain(';147,36;');
+  });
+
   it('names only the submissions as missing, which the insurer keeps', async () => {
     const { omissions } = await readExport(services);
 

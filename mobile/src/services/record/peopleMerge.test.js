@@ -66,7 +66,7 @@ describe('on one phone', () => {
     expect(listPairs(services)).toHaveLength(expectedCount);
   });
 
-  it('makes no offer while a schedule of the pair is disputed', async () => {
+  it('refuses while a schedule of the pair is disputed', async () => {
     const [, { schedule }] = await addPair();
     const [version] = schedule.versions;
     await editDosage(services, schedule, { amount: '2 tablets' });
@@ -75,15 +75,15 @@ describe('on one phone', () => {
       buildRevision(version, { dosage: buildDosage({ amount: '3 tablets' }) }),
     ]);
 
-    expect(listPairs(services)).toEqual([]);
+    await expect(mergeFirstPair(services)).rejects.toMatchObject({ code: 'people_merge_outdated' });
   });
 
-  it("makes no offer while one of the pair has a newer app's entry", async () => {
+  it("refuses while one of the pair has a newer app's entry", async () => {
     await addPair();
 
     await mergeVersions(services, [buildVersion('bloodTest', { personId: 'b' })]);
 
-    expect(listPairs(services)).toEqual([]);
+    await expect(mergeFirstPair(services)).rejects.toMatchObject({ code: 'people_merge_outdated' });
   });
 
   it('keeps self, even while it is only prefilled', async () => {
