@@ -42,7 +42,7 @@ function buildVaccinationTable(vaccinations, { t, formatters, today }) {
       t('record.print.earlierDoses'),
       t('record.fields.nextDue'),
     ],
-    columnPercents: [27, 21, 34, 18],
+    columnPercents: [27, 23, 32, 18],
     rows: listSeriesAlternatives(vaccinations).map(buildCells),
   };
 }

@@ -38,6 +38,8 @@ function ExportIntroduction({ error, onContinue }) {
   const { t } = useTranslation();
   const { account, isSignedIn } = useSession();
   const isOnline = useIsOnline();
+  const isHidden = { statements: !account, visits: !account?.telemedEligible };
+  const signedOutKey = account ? 'signedOut' : 'noAccount';
   return (
     <Screen
       header={<ScreenHeader />}
@@ -50,20 +52,18 @@ function ExportIntroduction({ error, onContinue }) {
           tone="info"
           icon={Info}
           title={t('dataExport.localOnly.title')}
-          message={t(`dataExport.localOnly.${isSignedIn ? 'offline' : 'signedOut'}`)}
+          message={t(`dataExport.localOnly.${isSignedIn ? 'offline' : signedOutKey}`)}
         />
       )}
       <CardList>
-        {CONTENTS.filter(({ name }) => name !== 'visits' || account?.telemedEligible).map(
-          ({ name, ...iconProps }) => (
-            <ListRow
-              key={name}
-              {...iconProps}
-              title={t(`dataExport.names.${name}`)}
-              subtitle={t(`dataExport.contents.${name}`)}
-            />
-          ),
-        )}
+        {CONTENTS.filter(({ name }) => !isHidden[name]).map(({ name, ...iconProps }) => (
+          <ListRow
+            key={name}
+            {...iconProps}
+            title={t(`dataExport.names.${name}`)}
+            subtitle={t(`dataExport.contents.${name}`)}
+          />
+        ))}
       </CardList>
       <Notice
         tone="warning"
