@@ -43,7 +43,11 @@ export function seedHistory(endpoints, policyholder, language = 'en') {
   return withDatabaseClient(endpoints.databaseUrl, async (database) => {
     const backoffice = createBackofficeClient(endpoints);
     const contract = await backoffice.getContract(policyholder.policyNumber);
-    await backoffice.putContract({ ...contract, ...FAMILY_COVERAGE });
+    await backoffice.putContract({
+      ...contract,
+      ...FAMILY_COVERAGE,
+      tariffsValidFrom: '2020-01-01',
+    });
     const seedContext = { backoffice, database, policyholder, language };
     const submissions = await seedSubmissions(seedContext);
     const { emailVerified } = await policyholder.api.patch('/mailbox', {

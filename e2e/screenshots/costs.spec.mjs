@@ -11,6 +11,7 @@ import {
   openSendOrKeep,
 } from '../support/costs.mjs';
 import { expect, test } from '../support/fixtures.mjs';
+import { saveDetails } from '../support/invoices.mjs';
 import { signInWithSampleRecord } from '../support/record.mjs';
 import { draftPdf, selectFilter } from '../support/submissions.mjs';
 import { translate } from '../support/translate.mjs';
@@ -108,6 +109,31 @@ test('reduced and kept invoices', async ({
     .click();
   await expectText(page, 'costs.sendOrKeep.summaries.noneKept');
   await captureScreen(page, 'send-or-keep-sent');
+});
+
+test('claims on paper', async ({ page, backoffice, createSeededPolicyholder, captureScreen }) => {
+  const policyholder = await createSeededPolicyholder();
+  await backoffice.postStatement({
+    policyNumber: policyholder.policyNumber,
+    reimbursementItems: [
+      { invoicedCents: 70_000, reimbursedCents: 10_000 },
+      { invoicedCents: 9500, reimbursedCents: 1900 },
+    ],
+  });
+  await signInWithSampleRecord(page, policyholder);
+  await openSendOrKeep(page, 'Radiologie Vogel');
+  await expectText(page, 'costs.paperClaim.notice', { count: 2 });
+  await captureScreen(page, 'send-or-keep-paper-claims');
+
+  await pressButton(page, 'costs.shares.actions.details');
+  await captureScreen(page, 'paper-claim-choice');
+  await page.getByRole('dialog').getByRole('button', { name: '700' }).click();
+  await page.getByRole('radio', { name: 'Jonas' }).click();
+  await captureScreen(page, 'paper-claim');
+
+  await saveDetails(page, { treatmentDate: `${SAMPLE_YEAR}-01-01` });
+  await expectText(page, 'costs.sendOrKeep.refundGone', { year: SAMPLE_YEAR });
+  await captureScreen(page, 'send-or-keep-refund-gone');
 });
 
 test('a statement by post', async ({

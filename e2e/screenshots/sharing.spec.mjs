@@ -1,4 +1,11 @@
-import { expectText, fillField, getHeadline, signIn } from '../support/app.mjs';
+import {
+  expectText,
+  fillField,
+  getHeadline,
+  pressRow,
+  restartApp,
+  signIn,
+} from '../support/app.mjs';
 import { fillAddress, openChangeNotice } from '../support/changeNotices.mjs';
 import { pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
@@ -15,7 +22,8 @@ test('shared files', async ({ page, createPolicyholder, files, captureScreen }) 
   await captureScreen(page, 'shared-refused');
 
   await pressButton(page, 'common.done');
-  await shareFiles(page, [await files.createInvoicePdf({ name: 'Rechnung 2027-0042.pdf' })]);
+  const pdf = await files.createInvoicePdf({ name: 'Rechnung 2027-0042.pdf' });
+  await shareFiles(page, [pdf]);
   await expectText(page, 'sharedFiles.hint');
   await waitForImport(page);
   await captureScreen(page, 'shared-one');
@@ -31,6 +39,10 @@ test('shared files', async ({ page, createPolicyholder, files, captureScreen }) 
   await expectText(page, 'sharedFiles.grouping.question');
   await waitForImport(page);
   await captureScreen(page, 'shared-several');
+
+  await shareFiles(page, [pdf]);
+  await expectText(page, 'invoices.duplicateFile.inDraft');
+  await captureScreen(page, 'shared-duplicate');
 });
 
 test('notice of change', async ({ page, createPolicyholder, captureScreen }) => {
@@ -54,4 +66,9 @@ test('notice of change', async ({ page, createPolicyholder, captureScreen }) => 
   await pressButton(page, 'changeNotice.preview');
   await expectText(page, 'media.pageOfCount', { pageNumber: 1, pageCount: 1 });
   await captureScreen(page, 'change-notice-review');
+
+  await restartApp(page);
+  await pressRow(page, 'changeNotice.header');
+  await expectText(page, 'record.draft.restoredTitle');
+  await captureScreen(page, 'change-notice-restored');
 });

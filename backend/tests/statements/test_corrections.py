@@ -247,12 +247,12 @@ async def test_statement_by_post_publishes_an_event(policyholder, connection, po
     assert event_types == ["reimbursementsUpdated"]
 
 
-async def test_summary_sums_the_current_items_without_a_submission(
+async def test_summary_lists_the_current_items_without_a_submission(
     policyholder, submission, create_statement
 ):
     item = {"invoicedCents": 1000, "reimbursedCents": 300}
     original = await create_statement(items=[item])
-    items = [item, item, item | {"submissionId": submission["id"]}]
+    items = [item, item | {"submissionId": submission["id"]}, item]
 
     replacement = await create_statement(items=items, replacesId=original["id"])
 
@@ -260,9 +260,10 @@ async def test_summary_sums_the_current_items_without_a_submission(
         {
             "statementId": replacement["id"],
             "issuedAt": "2027-01-11",
-            "invoicedCents": 2000,
-            "reimbursedCents": 600,
+            "itemIndex": index,
+            **item,
         }
+        for index in (0, 2)
     ]
 
 

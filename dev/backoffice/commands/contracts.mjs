@@ -44,6 +44,7 @@ function addContractCommand(program, backoffice) {
     .option('--no-ends-on', 'remove the stored last day')
     .option(TARIFF_FLAGS, `${TARIFF_DESCRIPTION} (default: the stored one)`, parseTariff)
     .option('--no-tariff', 'remove the stored tariff')
+    .option('--tariffs-valid-from <date>', 'the first day of the tariffs (default: today)')
     .option('--no-telemed', 'exclude online doctor visits from a full contract')
     .action(async (policyNumber, { type, telemed, endsOn, tariff, ...policyholder }) => {
       await backoffice.putContract({

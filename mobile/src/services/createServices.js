@@ -58,6 +58,8 @@ import { createVisitDraft } from './visits/createVisitDraft';
 import { createVisitNotifications } from './visits/createVisitNotifications';
 import { createVisitService } from './visits/createVisitService';
 import { createApiClient } from '../api/createApiClient';
+import { createInvoiceDeletion } from './submissions/createInvoiceDeletion';
+import { createUnlinkedItems } from './submissions/createUnlinkedItems';
 
 /** Builds every service from `adapters`, in dependency order. `lifecycle.launch` runs them. */
 export function createServices(adapters, { pendingSignIn } = {}) {
@@ -184,7 +186,22 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     uploadQueue,
   });
   const invoices = createInvoiceService({ getSentAt: submissionIndex.getSentAt, record, session });
-  const submissionRows = createSubmissionRows({ record, session, submissionIndex, uploadQueue });
+  const invoiceDeletion = createInvoiceDeletion({
+    crashReporter,
+    invoices,
+    record,
+    serverAccess,
+    storage,
+    submissionIndex,
+  });
+  const unlinkedItems = createUnlinkedItems({ crashReporter, storage });
+  const submissionRows = createSubmissionRows({
+    record,
+    session,
+    submissionIndex,
+    unlinkedItems,
+    uploadQueue,
+  });
   const openItems = createOpenItems({ crashReporter, storage, submissionIndex, submissionRows });
   const keptInvoices = createKeptInvoices({
     crashReporter,
@@ -219,10 +236,12 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   });
   const changeNotices = createChangeNotices({
     attachmentImporter,
+    crashReporter,
     crypto,
     localization,
     printer,
     session,
+    storage,
     uploadQueue,
   });
   const uploader = createSubmissionUploader({ api, files, media });
@@ -235,7 +254,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   });
 
   const mailbox = createMailboxService({ api });
-  const statements = createStatementService({ api });
+  const statements = createStatementService({ api, unlinkedItems });
   const readReceiptQueue = createReadReceiptQueue({
     api,
     crashReporter,
@@ -312,7 +331,9 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       paymentNotifications.load,
       submissionDraft.load,
       sharedFiles.load,
+      changeNotices.load,
       uploadQueue.load,
+      unlinkedItems.load,
       openItems.load,
       scheduledVisits.load,
       visitDraft.load,
@@ -338,6 +359,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       openItems.start,
       record.start,
       submissionIndex.start,
+      invoiceDeletion.start,
       sync.start,
       stock.start,
       notificationScheduler.start,
@@ -348,6 +370,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
   const accountDeletion = createAccountDeletion({
     api,
     auth,
+    changeNotices,
     flags,
     invoices,
     lifecycle,
@@ -380,6 +403,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
     deviceStatus,
     flags,
     idleLock,
+    invoiceDeletion,
     invoices,
     keptInvoices,
     lifecycle,

@@ -1,6 +1,7 @@
 import { migrateToVersion2 } from './record/migrateToVersion2';
 import { OPEN_ITEMS_COLLECTION } from './submissions/createOpenItems';
 import { SUBMISSION_INDEX_COLLECTIONS } from './submissions/createSubmissionIndex';
+import { UNLINKED_ITEMS_COLLECTION } from './submissions/createUnlinkedItems';
 
 /**
  * The device storage's migrations, in ascending order of `version`. A released one never changes.
@@ -17,8 +18,10 @@ const STATEMENT_QUERY_ID = /^tanstack-query-\["(mailbox|statements)"/;
 export const STORAGE_CACHES = [
   { collection: 'cachedQueries', isRetained: (id) => STATEMENT_QUERY_ID.test(id) },
   { collection: 'downloads', isRetained: (id) => STATEMENT_DOWNLOAD_ID.test(id) },
-  ...[...SUBMISSION_INDEX_COLLECTIONS, OPEN_ITEMS_COLLECTION].map((collection) => ({
-    collection,
-    isRetained: () => false,
-  })),
+  ...[...SUBMISSION_INDEX_COLLECTIONS, OPEN_ITEMS_COLLECTION, UNLINKED_ITEMS_COLLECTION].map(
+    (collection) => ({
+      collection,
+      isRetained: () => false,
+    }),
+  ),
 ];

@@ -22,7 +22,7 @@ export const buildLocalSubmission = (overrides) => ({
 
 /** Joins the `server`'s and the `local` submissions with `invoices`, which holds fields by id. */
 export function joinRows({ server = [], local = [], invoices = {}, isIndexComplete = true }) {
-  return buildSubmissionRows({
+  const { rows } = buildSubmissionRows({
     serverSubmissions: server,
     localSubmissions: local,
     invoices: new Map(
@@ -35,4 +35,5 @@ export function joinRows({ server = [], local = [], invoices = {}, isIndexComple
     rateTable: buildRateTable(null, []),
     today: SHARES_TODAY,
   });
+  return rows;
 }

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppError } from '../../src/utils/AppError';
 
 /** Returns bytes for which the fake viewer reports `pageCount`, or fails with `errorCode`. */
-export function buildPdfBytes({ pageCount = 1, errorCode } = {}) {
-  const properties = JSON.stringify({ pageCount, errorCode });
+export function buildPdfBytes({ pageCount = 1, errorCode, title } = {}) {
+  const properties = JSON.stringify({ pageCount, errorCode, title });
   return new TextEncoder().encode(`%PDF-1.7\n${properties}\nstartxref\n0\n%%EOF\n`);
 }
 

@@ -17,7 +17,7 @@ class Account(Contract):
     language: Language
     created_at: datetime
     earlier_tariffs: list[EarlierTariffs] = Field(
-        description="The replaced tariffs under which submissions were sent, oldest first."
+        description="The tariffs that applied before the present ones, oldest first."
     )
 
 

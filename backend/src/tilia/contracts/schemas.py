@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date
 from enum import StrEnum, auto
 from typing import Annotated, Self
 
@@ -81,7 +81,7 @@ class ContractTariffs(Schema):
 
 
 class EarlierTariffs(ContractTariffs):
-    replaced_at: datetime
+    replaced_on: date = Field(description="The first day on which they no longer apply.")
 
 
 class EarlierTariffsList(RootModel[list[EarlierTariffs]]):
@@ -105,6 +105,9 @@ class ContractRequest(ContractFields):
     tariff: Tariff | None = Field(None, description="If omitted, the stored one is kept.")
     co_insured_persons: list[CoInsuredPerson] | None = Field(
         None, max_length=MAX_CO_INSURED_COUNT, description="If omitted, the stored ones are kept."
+    )
+    tariffs_valid_from: CalendarDate | None = Field(
+        None, description="The first day on which the tariffs apply: today, or an earlier one."
     )
 
     @model_validator(mode="after")

@@ -1,7 +1,8 @@
 import logging
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,13 +18,13 @@ from tilia.contracts.schemas import (
     EarlierTariffsList,
     Tariff,
 )
-from tilia.database import Reader
+from tilia.contracts.tariff_history import truncate_history
+from tilia.database import BERLIN_TODAY, Reader
 from tilia.encryption import Cipher, DecryptionError, ModelT
 from tilia.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from tilia.events.schemas import EventType
 from tilia.events.service import publish_event
 from tilia.normalization import normalize_identifier
-from tilia.submission_changes import SUBMISSIONS
 
 logger = logging.getLogger(__name__)
 
@@ -114,8 +115,9 @@ async def save_contract(
         contract = contracts.one()
         previous_tariffs = read_tariffs(cipher, contract)
         update_encrypted_fields(cipher, contract, request)
-        if read_tariffs(cipher, contract) != previous_tariffs:
-            await keep_earlier_tariffs(session, cipher, contract, previous_tariffs)
+        valid_from = request.tariffs_valid_from
+        if valid_from or read_tariffs(cipher, contract) != previous_tariffs:
+            await update_earlier_tariffs(session, cipher, contract, previous_tariffs, valid_from)
         await publish_contract_event(session, contract.id, EventType.CONTRACT_UPDATED)
     return build_contract(cipher, contract)
 
@@ -124,22 +126,27 @@ def read_tariffs(cipher: Cipher, contract: ContractRow) -> ContractTariffs:
     return ContractTariffs.model_validate(build_contract(cipher, contract))
 
 
-async def keep_earlier_tariffs(
-    session: AsyncSession, cipher: Cipher, contract: ContractRow, tariffs: ContractTariffs
+async def update_earlier_tariffs(
+    session: AsyncSession,
+    cipher: Cipher,
+    contract: ContractRow,
+    previous_tariffs: ContractTariffs,
+    valid_from: date | None,
 ) -> None:
-    """Append `tariffs` to the contract's earlier ones if a submission was sent under them."""
-    earlier_tariffs = read_earlier_tariffs(cipher, contract)
-    result = await session.execute(
-        select(func.max(SUBMISSIONS.c.created_at), func.now()).where(
-            SUBMISSIONS.c.contract_id == contract.id
+    """Make the contract's present tariffs apply from `valid_from`, which defaults to today."""
+    today = (await session.execute(select(BERLIN_TODAY))).scalar_one()
+    if valid_from and valid_from > today:
+        raise InvalidInputError(
+            ErrorCode.VALIDATION_FAILED, f"tariffsValidFrom={valid_from} is after today={today}"
         )
-    )
-    last_sent_at, now = result.one()
-    if last_sent_at is None or (earlier_tariffs and last_sent_at < earlier_tariffs[-1].replaced_at):
+    history = read_earlier_tariffs(cipher, contract)
+    # Before the first registration, no invoice can depend on the previous tariffs.
+    if not history and not await find_account_id(session, contract.id):
         return
-    earlier_tariffs.append(EarlierTariffs(**tariffs.model_dump(), replaced_at=now))
-    contract.encrypted_earlier_tariffs = cipher.encrypt_model(
-        EarlierTariffsList(earlier_tariffs), contract.id
+    history.append(EarlierTariffs(**previous_tariffs.model_dump(), replaced_on=today))
+    history = truncate_history(history, read_tariffs(cipher, contract), valid_from or today)
+    contract.encrypted_earlier_tariffs = (
+        cipher.encrypt_model(EarlierTariffsList(history), contract.id) if history else None
     )
 
 
@@ -157,10 +164,15 @@ def update_encrypted_fields(
         )
 
 
+async def find_account_id(session: AsyncSession, contract_id: UUID) -> UUID | None:
+    query = select(ACCOUNTS.c.id).where(ACCOUNTS.c.contract_id == contract_id)
+    account_id: UUID | None = await session.scalar(query)
+    return account_id
+
+
 async def publish_contract_event(
     session: AsyncSession, contract_id: UUID, event_type: EventType
 ) -> None:
     """Publish the event to the contract's account, if it has one."""
-    query = select(ACCOUNTS.c.id).where(ACCOUNTS.c.contract_id == contract_id)
-    if account_id := await session.scalar(query):
+    if account_id := await find_account_id(session, contract_id):
         await publish_event(session, account_id, event_type, account_id)

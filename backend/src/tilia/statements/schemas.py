@@ -120,11 +120,15 @@ class StatementAmounts(Schema):
     reimbursed_cents: int
 
 
+class UnlinkedItem(StatementAmounts):
+    item_index: int = Field(description="The index in the statement's items.")
+
+
 class StatementSummary(Schema):
     unread_count: int
     years: list[YearTotals] = Field(description="Every year with a statement, newest first.")
-    unlinked_items: list[StatementAmounts] = Field(
-        description="For each statement, the sums of its items without a submission."
+    unlinked_items: list[UnlinkedItem] = Field(
+        description="The items without a submission, oldest first."
     )
 
 

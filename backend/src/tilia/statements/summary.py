@@ -12,7 +12,7 @@ from tilia.statements.models import (
     StatementDeliveryRow,
     StatementRow,
 )
-from tilia.statements.schemas import StatementAmounts, StatementSummary, YearTotals
+from tilia.statements.schemas import StatementSummary, UnlinkedItem, YearTotals
 
 IS_CURRENT = ~StatementRow.replaced
 
@@ -25,7 +25,7 @@ async def get_summary(session: Reader, account_id: UUID) -> StatementSummary:
     return StatementSummary(
         unread_count=sum(year_totals.unread_count for year_totals in years),
         years=years,
-        unlinked_items=await sum_unlinked_items(session, account_id),
+        unlinked_items=await list_unlinked_items(session, account_id),
     )
 
 
@@ -63,21 +63,21 @@ async def count_postal_statements(session: Reader, account_id: UUID) -> dict[int
     return {int(issue_year): postal_count for issue_year, postal_count in result}
 
 
-async def sum_unlinked_items(session: Reader, account_id: UUID) -> list[StatementAmounts]:
+async def list_unlinked_items(session: Reader, account_id: UUID) -> list[UnlinkedItem]:
     result = await session.execute(
         select(
-            StatementRow.id.label("statement_id"),
+            ReimbursementItemRow.statement_id,
+            ReimbursementItemRow.index.label("item_index"),
             StatementRow.issued_at,
-            func.sum(ReimbursementItemRow.invoiced_cents).label("invoiced_cents"),
-            func.sum(ReimbursementItemRow.reimbursed_cents).label("reimbursed_cents"),
+            ReimbursementItemRow.invoiced_cents,
+            ReimbursementItemRow.reimbursed_cents,
         )
-        .join(StatementRow.items)
+        .join(StatementRow)
         .where(
             StatementRow.account_id == account_id,
             IS_CURRENT,
             ReimbursementItemRow.submission_id.is_(None),
         )
-        .group_by(StatementRow.id)
-        .order_by(StatementRow.issued_at, StatementRow.posted_at)
+        .order_by(StatementRow.issued_at, StatementRow.posted_at, ReimbursementItemRow.index)
     )
-    return [StatementAmounts.model_validate(row) for row in result]
+    return [UnlinkedItem.model_validate(row) for row in result]

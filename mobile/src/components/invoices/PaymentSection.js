@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 
 import { formatIban } from '../../domain/invoices/iban';
-import { isPaymentDueSoon } from '../../domain/invoices/invoices';
+import { getUndisputedValue, isPaymentDueSoon } from '../../domain/invoices/invoices';
 import {
   describeAlternatives,
   listPossibleValues,
@@ -149,7 +149,7 @@ function PaidCard({ invoice: { id, value } }) {
 export function PaymentSection({ invoice, isToPay, children }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const { value } = invoice;
+  const value = getUndisputedValue(invoice);
   if (value.paidDate) return <PaidCard invoice={invoice} />;
   if (!isToPay) return null;
 

@@ -20,7 +20,7 @@ const COLUMNS = {
 };
 
 /** Returns the archive's `pages` as `{ file, path }`, numbered like the lines of its `list`. */
-export function layOutBeihilfeArchive(rows, { t, namesById }) {
+export function buildBeihilfeArchive(rows, { t, namesById }) {
   const allocatePath = createPathAllocator();
   const listPath = allocatePath({ name: t('beihilfe.archive.list'), extension: 'csv' });
   const padNumber = (number) => String(number).padStart(2, '0');

@@ -13,13 +13,14 @@ import {
 import { translateToEnglish } from '../../../test/translateToEnglish';
 import { createFormatters } from '../../i18n/createFormatters';
 import { buildRateTable } from '../invoices/rates';
+import { buildPaperRows } from '../submissions/paperClaims';
 
 const PAID_INVOICE = { provider: 'Dr. Sommer', amountCents: 123_456, paidDate: '2027-01-08' };
 
 function runExport(build, fieldsList, { tariff = BEIHILFE_RATES, unlinkedItems = [] } = {}) {
   const rateTable = buildRateTable({ tariff }, []);
   const rows = addShares(fieldsList.map(buildClaimRow), { rateTable });
-  return build(listCostItems(rows, unlinkedItems), 2027, {
+  return build(listCostItems(rows, buildPaperRows(unlinkedItems, new Map())), 2027, {
     t: translateToEnglish,
     formatters: createFormatters('en'),
     namesById: new Map([['self', 'Erika Müller']]),

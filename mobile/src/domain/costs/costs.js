@@ -5,9 +5,10 @@ import { isPaidAtPharmacy } from '../invoices/invoices';
 import { getYear, isInvoice } from '../invoices/shares';
 
 /**
- * @typedef {object} CostItem An invoice, or a statement's items that belong to no submission.
- * @property {string} id The id of its row or statement.
+ * @typedef {object} CostItem An invoice, or a statement's item that belongs to no submission.
+ * @property {string} id The id of its row or paper row.
  * @property {object | null} row
+ * @property {string} [statementId] Set in place of `row`.
  * @property {string} date The invoice date, or the closest date that is known.
  * @property {string | null} paidDate
  * @property {string | null} personId
@@ -30,12 +31,17 @@ const buildInvoiceItem = (row) => ({
   figures: toFigures(row.shares),
 });
 
-const buildStatementItem = ({ statementId, issuedAt, invoicedCents, reimbursedCents }) => ({
-  id: statementId,
+const buildPaperItem = ({
+  id,
+  invoice,
+  item: { statementId, issuedAt, invoicedCents, reimbursedCents },
+}) => ({
+  id,
+  statementId,
   row: null,
-  date: issuedAt,
+  date: invoice?.treatmentDate ?? issuedAt,
   paidDate: null,
-  personId: null,
+  personId: invoice?.personId ?? null,
   figures: {
     ...ZERO_FIGURES,
     amountCents: invoicedCents,
@@ -44,11 +50,11 @@ const buildStatementItem = ({ statementId, issuedAt, invoicedCents, reimbursedCe
   },
 });
 
-/** @returns {CostItem[]} Newest first. `unlinkedItems` come from the statements' summary. */
-export function listCostItems(rows, unlinkedItems) {
+/** @returns {CostItem[]} Newest first. */
+export function listCostItems(rows, paperRows) {
   const items = [
     ...rows.filter(({ shares }) => shares && isInvoice(shares)).map(buildInvoiceItem),
-    ...unlinkedItems.map(buildStatementItem),
+    ...paperRows.map(buildPaperItem),
   ];
   return sortByKey(items, ({ date, id }) => `${date}/${id}`).reverse();
 }
@@ -56,10 +62,10 @@ export function listCostItems(rows, unlinkedItems) {
 /** Returns the summed `Figures`, with the `invoiceCount` of the invoices that have an amount. */
 export function sumFigures(items) {
   const totals = { ...ZERO_FIGURES, invoiceCount: 0 };
-  for (const { row, figures } of items) {
+  for (const { figures } of items) {
     if (!figures) continue;
     for (const name of FIGURE_NAMES) totals[name] += figures[name];
-    if (row) totals.invoiceCount += 1;
+    totals.invoiceCount += 1;
   }
   return totals;
 }

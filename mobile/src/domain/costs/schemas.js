@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { amountTextSchema } from '../invoices/amounts';
 import { normalizeInput } from '../normalizeInput';
 import { calendarDateSchema } from '../record/fieldSchemas';
+import { invoiceKind } from '../record/kinds/invoice';
 import { MAX_BEIHILFE_DEADLINE_MONTHS } from '../record/kinds/person';
 
 export const CLAIM_STAGES = ['toFile', 'filed', 'paid', 'waived'];
@@ -55,3 +56,5 @@ export const beihilfeSettingsSchema = z.object({
     'costs.validation.months',
   ),
 });
+
+export const paperClaimSchema = invoiceKind.schema.pick({ personId: true, treatmentDate: true });

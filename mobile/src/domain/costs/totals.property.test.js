@@ -97,6 +97,7 @@ const unlinkedItem = fc
   .map(([reimbursedCents, unpaidCents, issuedAt]) => ({
     statementId: STATEMENT_IDS[0],
     submissionId: null,
+    itemIndex: 0,
     issuedAt,
     invoicedCents: reimbursedCents + unpaidCents,
     reimbursedCents,
@@ -128,9 +129,14 @@ function buildSources(sample, index) {
 }
 
 const family = fc
-  .tuple(fc.tuple(tariff, tariff, tariff), fc.array(invoice, { maxLength: 12 }), unlinkedItem)
-  .map(([tariffs, samples, unlinked]) => {
-    const coInsuredPersons = [1, 2].map((index) => ({
+  .tuple(
+    fc.tuple(tariff, tariff, tariff),
+    fc.array(invoice, { maxLength: 12 }),
+    unlinkedItem,
+    fc.boolean(),
+  )
+  .map(([tariffs, samples, unlinked, isFamily]) => {
+    const coInsuredPersons = (isFamily ? [1, 2] : []).map((index) => ({
       id: PERSON_IDS[index],
       tariff: tariffs[index],
     }));
@@ -139,7 +145,8 @@ const family = fc
     const submissions = sources
       .map(({ submission }) => submission)
       .filter(({ status }) => status !== 'draft');
-    const rows = buildSubmissionRows({
+    const { rows, paperRows } = buildSubmissionRows({
+      unlinkedItems: [unlinked],
       serverSubmissions: submissions,
       localSubmissions: [],
       invoices: new Map(sources.map(({ entry }) => [entry.id, entry])),
@@ -147,9 +154,10 @@ const family = fc
       rateTable,
       today: SHARES_TODAY,
     });
-    const items = listCostItems(rows, [unlinked]);
+    const items = listCostItems(rows, paperRows);
     return {
       rows,
+      paperRows,
       rateTable,
       items,
       unlinked,
@@ -252,13 +260,27 @@ it("adds up a year's months, and its people, to the year", () => {
 });
 
 it('takes the remaining deductible once from the kept invoices', () => {
-  assertForEveryFamily(({ rows, rateTable, years }) => {
-    const comparisons = years.flatMap((year) => listComparisons(rows, { year, rateTable }));
+  assertForEveryFamily(({ rows, paperRows, rateTable, years }) => {
+    const comparisons = years.flatMap((year) =>
+      listComparisons(rows, { year, rateTable, paperRows }),
+    );
     for (const { rates, keptRows, deductibleCents, sendCents } of comparisons) {
       const coveredCents = sumBy(keptRows, ({ amountCents }) =>
         Math.round((amountCents * rates.coveragePercent) / 100),
       );
       expect(sendCents).toBe(Math.max(0, coveredCents - deductibleCents));
+    }
+  });
+});
+
+it("takes at most one deductible from a person's invoices and claims on paper of a year", () => {
+  assertForEveryFamily(({ rows, paperRows }) => {
+    const allShares = [...rows, ...paperRows].map(({ shares }) => shares);
+    const getKey = ({ insuredId, treatmentDate }) => `${insuredId}/${treatmentDate.slice(0, 4)}`;
+    for (const shares of allShares) {
+      const yearShares = allShares.filter((other) => getKey(other) === getKey(shares));
+      const deductedCents = sumBy(yearShares, ({ insurer }) => insurer.deductedCents);
+      expect(deductedCents).toBeLessThanOrEqual(shares.rates?.deductibleCents ?? 0);
     }
   });
 });

@@ -1,5 +1,6 @@
-import { addCalendarDays } from '../../utils/calendar';
+import { addCalendarDays, getEarliestDate } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
+import { listPossibleValues } from '../record/alternatives';
 import { getSuccessorIds } from '../record/formerIds';
 import { invoiceKind } from '../record/kinds/invoice';
 
@@ -12,6 +13,8 @@ const FIGURE_FIELD_NAMES = [
   'postalReimbursementCents',
   'beihilfePaidCents',
 ];
+
+const DATE_FIELD_NAMES = ['invoiceDate', 'treatmentDate', 'dueDate'];
 
 /** The value of a submission without details. */
 export const BLANK_INVOICE = invoiceKind.schema.parse({});
@@ -51,16 +54,27 @@ export const getInvoiceTitle = invoiceKind.getName;
 export const isKept = ({ keptAt }) => keptAt !== null;
 
 /**
- * Returns the entry's `value` with null in each field that the figures depend on and the phones
- * dispute. Without such a field, it is `value` itself.
+ * Returns the entry's `value` with null in each figure that the phones dispute, and the earliest
+ * option of a disputed date, so that no deadline is missed. Without either, it is `value` itself.
  */
-export function getUndisputedValue({ value, disputes }) {
-  const disputedNames = disputes
+export function getUndisputedValue(invoice) {
+  const findEarliestOption = (name) =>
+    getEarliestDate(listPossibleValues(invoice).flatMap((value) => value[name] ?? []));
+  const replacements = invoice.disputes
     .flatMap(({ fieldNames }) => fieldNames)
-    .filter((name) => FIGURE_FIELD_NAMES.includes(name));
-  if (disputedNames.length === 0) return value;
-  return { ...value, ...Object.fromEntries(disputedNames.map((name) => [name, null])) };
+    .flatMap((name) => {
+      if (FIGURE_FIELD_NAMES.includes(name)) return [[name, null]];
+      return DATE_FIELD_NAMES.includes(name) ? [[name, findEarliestOption(name)]] : [];
+    });
+  if (replacements.length === 0) return invoice.value;
+  return { ...invoice.value, ...Object.fromEntries(replacements) };
 }
+
+/** Returns the undisputed values of those `invoiceIds` that exist, each with its `invoiceId`. */
+export const listUndisputedValues = (invoices, invoiceIds) =>
+  invoiceIds
+    .filter((invoiceId) => invoices.has(invoiceId))
+    .map((invoiceId) => ({ ...getUndisputedValue(invoices.get(invoiceId)), invoiceId }));
 
 /** Each date falls back to the other, then to the earliest day on which the invoice existed. */
 export function getInvoiceDates(invoice, enteredAt) {
@@ -68,7 +82,7 @@ export function getInvoiceDates(invoice, enteredAt) {
   const fallbackDate =
     invoiceDate ??
     treatmentDate ??
-    [paidDate, dueDate, toCalendarDate(new Date(enteredAt))].filter(Boolean).sort()[0];
+    getEarliestDate([paidDate, dueDate, toCalendarDate(new Date(enteredAt))].filter(Boolean));
   return { invoiceDate: fallbackDate, treatmentDate: treatmentDate ?? fallbackDate };
 }
 

@@ -1,3 +1,4 @@
+import { getUndisputedValue } from './invoices';
 import { addCalendarDays } from '../../utils/calendar';
 import { toLocalDate } from '../../utils/dates';
 
@@ -8,7 +9,7 @@ const NOTIFICATION_TIME = '09:00';
 /** Returns the distinct due dates of the unpaid `invoices`, in ascending order. */
 export function listDueDates(invoices) {
   const unpaidValues = [...invoices.values()]
-    .map(({ value }) => value)
+    .map(getUndisputedValue)
     .filter(({ dueDate, paidDate }) => dueDate !== null && paidDate === null);
   return [...new Set(unpaidValues.map(({ dueDate }) => dueDate))].sort();
 }

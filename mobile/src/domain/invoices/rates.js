@@ -8,17 +8,18 @@ const DEFAULT_BEIHILFE_DEADLINE_MONTHS = 12;
 /**
  * @typedef {object} Rates The terms of one person's tariff. 0 means that it has no such term.
  * @property {number} coveragePercent
- * @property {number} beihilfePercent
+ * @property {number} beihilfePercent The user's own rate, or else `tariffBeihilfePercent`.
+ * @property {number} tariffBeihilfePercent
  * @property {number} deductibleCents
  * @property {number} premiumRefundCents
  */
 
-/** The person's own `beihilfePercent` takes precedence over the tariff's. */
 function buildRates(tariff, person) {
   if (!tariff) return null;
   return {
     coveragePercent: tariff.coveragePercent,
     beihilfePercent: person?.value.beihilfePercent ?? tariff.beihilfePercent,
+    tariffBeihilfePercent: tariff.beihilfePercent,
     deductibleCents: tariff.deductibleCents,
     premiumRefundCents: tariff.premiumRefundCents,
   };
@@ -60,6 +61,7 @@ function buildContractRates(contract, people) {
     /** Whose yearly terms count for an invoice without a person. */
     soleInsuredId: coInsuredRates.length === 0 ? SELF_PERSON_ID : null,
     hasTariff: contractRates.some(Boolean),
+    hasYearlyTerms: contractRates.some(hasYearlyTerms),
     hasBeihilfe: [...listTariffs(contract), ...contractRates].some(
       (rates) => rates?.beihilfePercent > 0,
     ),
@@ -73,8 +75,12 @@ export function buildRateTable(account, people) {
     ...buildContractRates(account, people),
     earlierTables: (account?.earlierTariffs ?? []).map((contract) => ({
       ...buildContractRates(contract, people),
-      replacedAtMs: Date.parse(contract.replacedAt),
+      replacedOn: contract.replacedOn,
     })),
+    /** The co-insured persons whom no person of the record is linked to. */
+    unlinkedPersons: listCoInsuredPersons(account).filter(
+      ({ id }) => !people.some(({ value }) => value.coInsuredId === id),
+    ),
     beihilfeDeadlineMonths: self?.value.beihilfeDeadlineMonths ?? DEFAULT_BEIHILFE_DEADLINE_MONTHS,
   };
 }
@@ -85,12 +91,12 @@ export function getRates({ ratesByPersonId, commonRates }, personId) {
 }
 
 /**
- * Returns the `rates` and the `insuredId` that applied at `sentAt`, or now if it is null. If the
- * contract had no tariff for the invoice then, they are the first later ones and `isLaterTariff`.
+ * Returns the `rates` and the `insuredId` that applied on `treatmentDate`. If the contract had no
+ * tariff for the invoice then, they are the first later ones and `isLaterTariff`.
  */
-export function findTerms(rateTable, { personId, sentAt }) {
+export function findTerms(rateTable, { personId, treatmentDate }) {
   const earlierTables = rateTable.earlierTables.filter(
-    ({ replacedAtMs }) => sentAt && Date.parse(sentAt) < replacedAtMs,
+    ({ replacedOn }) => treatmentDate < replacedOn,
   );
   const table =
     earlierTables.find((candidate) =>
@@ -100,5 +106,19 @@ export function findTerms(rateTable, { personId, sentAt }) {
     rates: getRates(table, personId),
     insuredId: personId ?? table.soleInsuredId,
     isLaterTariff: earlierTables.length > 0 && table !== earlierTables[0],
+  };
+}
+
+/**
+ * Returns the rates of an invoice. The contract's win, because the insurer can correct them. Of
+ * `storedRates`, only the user's own Beihilfe rate counts, or all once the contract has none.
+ */
+export function combineRates(contractRates, storedRates) {
+  if (!contractRates || !storedRates) return contractRates ?? storedRates ?? null;
+  const { beihilfePercent, tariffBeihilfePercent } = storedRates;
+  const isOwnRate = beihilfePercent !== tariffBeihilfePercent;
+  return {
+    ...contractRates,
+    beihilfePercent: isOwnRate ? beihilfePercent : contractRates.tariffBeihilfePercent,
   };
 }

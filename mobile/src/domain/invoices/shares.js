@@ -1,6 +1,6 @@
 import { getAmountCents, readInsurerPayment } from './insurerPayments';
 import { getInvoiceDates } from './invoices';
-import { findTerms } from './rates';
+import { combineRates, findTerms } from './rates';
 import { addCalendarMonths } from '../../utils/calendar';
 import { sortByKey } from '../../utils/sortByKey';
 
@@ -58,13 +58,14 @@ function decideShare(expectedCents, receivedCents) {
 }
 
 function buildClaim(row, rateTable) {
-  const { invoice, enteredAt, firstSentAt } = row;
+  const { invoice, enteredAt } = row;
   const personId = invoice?.personId ?? null;
-  const terms = findTerms(rateTable, { personId, sentAt: firstSentAt });
+  const { invoiceDate, treatmentDate } = getInvoiceDates(invoice, enteredAt);
+  const terms = findTerms(rateTable, { personId, treatmentDate });
   // Nothing confirms that a later tariff applied, or says what the family claimed from Beihilfe.
   const isTariffAssumed = terms.isLaterTariff && invoice === null;
   const isShareUnknown = isTariffAssumed && terms.rates?.beihilfePercent > 0;
-  const rates = isShareUnknown ? null : (invoice?.rates ?? terms.rates);
+  const rates = isShareUnknown ? null : combineRates(terms.rates, invoice?.rates);
   const amountCents = getAmountCents(row);
   const hasEstimate = rates !== null && amountCents !== null;
   return {
@@ -75,7 +76,8 @@ function buildClaim(row, rateTable) {
     isTariffAssumed,
     amountCents,
     coveredCents: hasEstimate ? applyPercent(amountCents, rates.coveragePercent) : null,
-    ...getInvoiceDates(invoice, enteredAt),
+    invoiceDate,
+    treatmentDate,
     ...readInsurerPayment(row),
   };
 }

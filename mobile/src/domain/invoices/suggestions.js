@@ -6,10 +6,10 @@ import { includesWord, listSpellings } from '../textSearch';
 const MAX_SUGGESTION_COUNT = 8;
 
 /** "Dr. Müller" equals "dr mueller". */
-const toComparisonKeyName = (name) => normalizeIdentifier(listSpellings(name)[1]);
+const toComparisonKey = (name) => normalizeIdentifier(listSpellings(name)[1]);
 
 const isSameName = (first, second) =>
-  first !== null && second !== null && toComparisonKeyName(first) === toComparisonKeyName(second);
+  first !== null && second !== null && toComparisonKey(first) === toComparisonKey(second);
 
 /** Returns `{ name, searchText, payee, iban }` for each provider of `invoices`, the latest first. */
 export function listProviders(invoices) {
@@ -23,7 +23,7 @@ export function listProviders(invoices) {
     const name = getInvoiceTitle(value);
     if (seenNames.has(name)) continue;
     seenNames.add(name);
-    const key = toComparisonKeyName(name);
+    const key = toComparisonKey(name);
     if (providers.has(key)) continue;
     const { payee, iban } = value;
     providers.set(key, { name, searchText: listSpellings(name).join(' '), payee, iban });

@@ -1,8 +1,9 @@
 import { sumBy } from '../../utils/sumBy';
-import { getShortfallCents } from '../invoices/shares';
+import { getShortfallCents, getYear } from '../invoices/shares';
+import { getPaperClaimId } from '../submissions/paperClaims';
 
 export function getStatementYear({ issuedAt }) {
-  return Number(issuedAt.slice(0, 4));
+  return getYear(issuedAt);
 }
 
 /** The server does not count a replaced statement as unread either. */
@@ -33,16 +34,20 @@ function getBalance(row, statementId) {
   return { laterCents, shortfallCents: Math.min(shortfallCents, ownShortfallCents) };
 }
 
+const isDeductedShare = (share) => share?.state === 'paid' && share.deductedCents > 0;
+
 /**
  * Joins the statement's items with their submissions' rows. `shortfallCents` and `laterCents` are
  * on a submission's last item only, so that they add up. A replaced statement has neither.
+ * An item without a submission has its `paperRow`.
  *
  * @param {Map<string, import('../submissions/rows').SubmissionRow>} rowsById
  */
-export function joinStatementItems({ id, items, replaced }, rowsById) {
+export function joinStatementItems({ id, items, replaced }, rowsById, paperRows = []) {
   const lastIndexes = new Map(items.map(({ submissionId }, index) => [submissionId, index]));
   return items.map((item, index) => {
     const row = rowsById.get(item.submissionId) ?? null;
+    const paperRow = paperRows.find((other) => other.id === getPaperClaimId(id, index)) ?? null;
     const insurerShare = replaced ? undefined : row?.shares?.insurer;
     const hasBalance = insurerShare && lastIndexes.get(item.submissionId) === index;
     return {
@@ -50,8 +55,9 @@ export function joinStatementItems({ id, items, replaced }, rowsById) {
       ...(hasBalance ? getBalance(row, id) : { laterCents: 0, shortfallCents: 0 }),
       id: String(index),
       row,
+      paperRow,
       outcome: getOutcome(item),
-      isDeducted: insurerShare?.state === 'paid' && insurerShare.deductedCents > 0,
+      isDeducted: isDeductedShare(insurerShare ?? paperRow?.shares.insurer),
     };
   });
 }

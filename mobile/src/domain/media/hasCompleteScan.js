@@ -1,6 +1,8 @@
 // Counts the blocks of a JPEG scan without computing pixels (ITU-T T.81, annexes B, C and F.2). The
 // phone's decoders do not report missing blocks, and JavaScript decoders block the thread.
 
+import { yieldToEventLoop } from '../../utils/mapWithoutBlocking';
+
 const SEQUENTIAL_FRAME_MARKERS = [0xc0, 0xc1];
 const HUFFMAN_TABLE_MARKER = 0xc4;
 const RESTART_INTERVAL_MARKER = 0xdd;
@@ -12,7 +14,6 @@ const COEFFICIENT_COUNT = 64;
 const MCUS_PER_TASK = 256;
 
 const readUint16 = (bytes, index) => bytes[index] * 256 + bytes[index + 1];
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Returns tables by id. A table maps the next 16 bits to `codeLength * 256 + symbol`, or to 0. */
 function readHuffmanTables(segments) {

@@ -37,7 +37,7 @@ export function listHistoryEvents(row, replacement) {
 
 /** Returns the statuses that are expected to follow. A statement makes a receipt unnecessary. */
 export function listPendingStatuses(row) {
-  const isAnswered =
+  const hasDecision =
     listStatementEvents(row).length > 0 || (row.shares && isDecided(row.shares.insurer));
-  return row.status === 'sent' && isAnswered ? [] : (PENDING_STATUSES[row.status] ?? []);
+  return row.status === 'sent' && hasDecision ? [] : (PENDING_STATUSES[row.status] ?? []);
 }

@@ -1,3 +1,4 @@
+import { buildPaperRows, isPaperClaimId } from './paperClaims';
 import { countPages } from './submissions';
 import { sumBy } from '../../utils/sumBy';
 import { getAmountCents } from '../invoices/insurerPayments';
@@ -18,7 +19,6 @@ import { computeShares, isBeihilfeAwaited, isShort } from '../invoices/shares';
  * @property {object | null} invoice The value of that entry, without disputed figures.
  * @property {boolean} isDisputed The phones disagree on a figure, which counts as not entered.
  * @property {string} enteredAt When the invoice was first kept, queued or sent.
- * @property {string | null} firstSentAt
  * @property {number | null} amountCents
  * @property {import('../invoices/shares').Shares | null} shares
  *   Null for a contract document and a row that is not counted.
@@ -67,7 +67,7 @@ function mergeSources({ serverSubmissions, localSubmissions, invoices, isIndexCo
   serverSubmissions.forEach((submission) => rowsById.set(submission.id, submission));
   localSubmissions.forEach(addRow);
   for (const entry of invoices.values()) {
-    const isListed = isKept(entry.value) || isIndexComplete;
+    const isListed = isKept(entry.value) || (isIndexComplete && !isPaperClaimId(entry.id));
     if (isListed && !rowsById.has(entry.id)) addRow(buildEntrySubmission(entry));
   }
   return rowsById;
@@ -128,7 +128,6 @@ function joinInvoice(row, rowsById, invoices) {
     isDisputed: invoice !== null && invoice !== entry.value,
     isToPay: isCounted && invoice !== null && isToPay(entry.value, row.type),
     enteredAt: getEnteredAt(firstRow, entry),
-    firstSentAt: firstRow.sentAt,
     reimbursement,
     amountCents: getAmountCents({ invoice, reimbursement }),
   };
@@ -181,15 +180,20 @@ function sortNewestFirst(rows) {
  * Joins the server's submissions, the upload queue and the record's `invoices` (a map by id). Every
  * list, total and export of invoices derives from the result.
  *
- * @returns {SubmissionRow[]} Newest first.
+ * @returns {{ rows: SubmissionRow[], paperRows: object[] }} The `rows` are newest first. The
+ *   `paperRows` are those of `buildPaperRows` with their `shares`, and use up the same deductibles.
  */
-export function buildSubmissionRows({ rateTable, today, ...sources }) {
+export function buildSubmissionRows({ rateTable, today, unlinkedItems = [], ...sources }) {
   const rowsById = mergeSources(sources);
   linkLocalReplacements(rowsById, sources.localSubmissions);
   const rows = [...rowsById.values()].map((row) => joinInvoice(row, rowsById, sources.invoices));
   const countedRows = rows.filter(({ isCounted }) => isCounted);
-  const sharesById = computeShares(countedRows, { rateTable, today });
-  return sortNewestFirst(
-    rows.map((row) => Object.assign(row, deriveProgress(row, sharesById.get(row.id) ?? null))),
-  );
+  const paperRows = buildPaperRows(unlinkedItems, sources.invoices);
+  const sharesById = computeShares([...countedRows, ...paperRows], { rateTable, today });
+  return {
+    rows: sortNewestFirst(
+      rows.map((row) => Object.assign(row, deriveProgress(row, sharesById.get(row.id) ?? null))),
+    ),
+    paperRows: paperRows.map((row) => ({ ...row, shares: sharesById.get(row.id) })),
+  };
 }

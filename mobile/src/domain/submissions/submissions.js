@@ -1,9 +1,10 @@
 import { MAX_PAGE_COUNT, MAX_SUBMISSION_BYTE_COUNT } from './limits';
 import { AppError } from '../../utils/AppError';
+import { sumBy } from '../../utils/sumBy';
 
-export const countPages = (files) => files.reduce((sum, file) => sum + file.pageCount, 0);
+export const countPages = (files) => sumBy(files, ({ pageCount }) => pageCount);
 
-export const countBytes = (files) => files.reduce((sum, file) => sum + file.byteCount, 0);
+export const countBytes = (files) => sumBy(files, ({ byteCount }) => byteCount);
 
 export const isUnsent = ({ status }) => status === 'queued' || status === 'uploading';
 

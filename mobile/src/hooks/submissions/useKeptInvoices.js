@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDuplicateConfirmation } from './useDuplicateConfirmation';
 import { useRefundWarning } from './useRefundWarning';
-import { getUndisputedValue } from '../../domain/invoices/invoices';
+import { listUndisputedValues } from '../../domain/invoices/invoices';
 import { isDraftOf } from '../../domain/submissions/drafts';
 import { useInvoices } from '../invoices/useInvoices';
 import { showToast } from '../toasts';
@@ -38,9 +38,7 @@ export function useKeptInvoiceSending() {
       showToast({ type: 'info', title: t('invoices.kept.unsavedChanges') });
       return false;
     }
-    const values = invoiceIds
-      .filter((invoiceId) => invoices.has(invoiceId))
-      .map((invoiceId) => ({ ...getUndisputedValue(invoices.get(invoiceId)), invoiceId }));
+    const values = listUndisputedValues(invoices, invoiceIds);
     if (values.length > 1 && !(await confirmSeveral(values))) return false;
     const files = values.flatMap(({ attachments }) => attachments);
     if (!(await confirmNewFiles(files))) return false;

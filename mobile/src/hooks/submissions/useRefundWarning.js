@@ -14,13 +14,17 @@ import { useToday } from '../useToday';
 export function useRefundWarning() {
   const { t } = useTranslation();
   const { formatShortMoney } = useFormatters();
-  const rows = useSubmissionRowStore(({ countedRows }) => countedRows);
+  const { countedRows: rows, paperRows } = useSubmissionRowStore((state) => state);
   const rateTable = useRateTable();
   const names = useShortNames();
   const today = useToday();
 
-  function describeRisk({ personId, year, keepCents, isPersonKnown, returnCents }) {
-    const values = { name: names.get(personId), year, amount: formatShortMoney(keepCents) };
+  function describeRisk({ personId, givenName, year, keepCents, isPersonKnown, returnCents }) {
+    const values = {
+      name: givenName ?? names.get(personId),
+      year,
+      amount: formatShortMoney(keepCents),
+    };
     const warning = t(`costs.refundNote.${isPersonKnown ? 'known' : 'possible'}`, values);
     if (returnCents === null) return warning;
     const returnKey = returnCents > 0 ? 'returns' : 'returnsNothing';
@@ -29,7 +33,7 @@ export function useRefundWarning() {
   }
 
   return function describeRefundRisks(invoices) {
-    const risks = listRefundRisks(invoices, { rows, rateTable, today });
+    const risks = listRefundRisks(invoices, { rows, paperRows, rateTable, today });
     const knownRisks = risks.filter(({ isPersonKnown }) => isPersonKnown);
     const hasSeveralCandidates = risks.length - knownRisks.length > 1;
     const sentences = hasSeveralCandidates

@@ -12,7 +12,7 @@ export const returnsToKept = ({ id, invoiceId, invoice }) =>
 /** A mutation that takes `row` out of the queue after a confirmation, and resolves to whether it did. */
 export function useSubmissionDeletion(row) {
   const { t } = useTranslation();
-  const { invoices, submissionIndex, uploadQueue } = useServices();
+  const { invoiceDeletion, submissionIndex, uploadQueue } = useServices();
   const requestConfirmation = useConfirmation();
   const textKey = returnsToKept(row) ? 'submissions.cancellation' : 'submissions.deletion';
 
@@ -30,7 +30,7 @@ export function useSubmissionDeletion(row) {
     if (mayHaveArrived) await submissionIndex.refresh();
     await uploadQueue.cancelSubmission(row.id, { isAttemptExpected: mayHaveArrived });
     const ownsInvoice = row.invoice !== null && row.id === row.invoiceId;
-    if (ownsInvoice && !returnsToKept(row)) await invoices.deleteInvoice(row.invoiceId);
+    if (ownsInvoice && !returnsToKept(row)) await invoiceDeletion.deleteInvoice(row.invoiceId);
     return true;
   });
 }

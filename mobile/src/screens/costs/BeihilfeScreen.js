@@ -33,6 +33,7 @@ import { useCompleteRows } from '../../hooks/costs/useCompleteRows';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { useShortNames } from '../../hooks/record/useShortNames';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useToday } from '../../hooks/useToday';
 
 const OVERDUE_HEADING = { id: 'overdue' };
@@ -95,7 +96,7 @@ function ExpectedTotal({ rows }) {
   );
 }
 
-function SelectionFooter({ selection: { selectedRows, sharing, filing } }) {
+function SelectionSharing({ selection: { selectedRows, sharing } }) {
   const { t } = useTranslation();
   return (
     <>
@@ -107,13 +108,19 @@ function SelectionFooter({ selection: { selectedRows, sharing, filing } }) {
         isBusy={sharing.isPending}
         onPress={() => sharing.mutate(selectedRows)}
       />
-      <Button
-        icon={Check}
-        label={t('beihilfe.markFiled', { count: selectedRows.length })}
-        isBusy={filing.isPending}
-        onPress={() => filing.mutate(selectedRows.map(({ invoiceId }) => invoiceId))}
-      />
     </>
+  );
+}
+
+function FilingButton({ selection: { selectedRows, filing } }) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      icon={Check}
+      label={t('beihilfe.markFiled', { count: selectedRows.length })}
+      isBusy={filing.isPending}
+      onPress={() => filing.mutate(selectedRows.map(({ invoiceId }) => invoiceId))}
+    />
   );
 }
 
@@ -142,11 +149,14 @@ function ClaimLists({ rows, query }) {
   const { formatDate } = useFormatters();
   const names = useShortNames();
   const today = useToday();
+  // With large text, a footer of several parts would leave no room for the list.
+  const hasLargeText = useHasLargeText();
   const [view, setView] = useState('toFile');
   const { toFileRows, overdueRows, waitingRows } = useMemo(() => groupBeihilfeClaims(rows), [rows]);
   const urgentRows = listUrgentClaims(toFileRows, today);
   const selection = useBeihilfeSelection({ toFileRows, overdueRows });
   const isFiling = view === 'toFile';
+  const hasSelection = selection.selectedRows.length > 0;
   const overdueItems = overdueRows.length > 0 ? [OVERDUE_HEADING, ...toListItems(overdueRows)] : [];
 
   function renderItem({ item }) {
@@ -174,8 +184,14 @@ function ClaimLists({ rows, query }) {
 
   function renderFooter() {
     if (!isFiling) return waitingRows.length > 0 && <ExpectedTotal rows={waitingRows} />;
-    if (selection.selectedRows.length > 0) return <SelectionFooter selection={selection} />;
-    return selection.filedIds.length > 0 && <FilingNotice selection={selection} />;
+    if (!hasSelection)
+      return selection.filedIds.length > 0 && <FilingNotice selection={selection} />;
+    return (
+      <>
+        {!hasLargeText && <SelectionSharing selection={selection} />}
+        <FilingButton selection={selection} />
+      </>
+    );
   }
 
   const settingsButton = (
@@ -220,7 +236,14 @@ function ClaimLists({ rows, query }) {
           )}
         </>
       }
-      listFooter={isFiling && <UnassignedNotice rows={rows} />}
+      listFooter={
+        isFiling && (
+          <>
+            {hasLargeText && hasSelection && <SelectionSharing selection={selection} />}
+            <UnassignedNotice rows={rows} />
+          </>
+        )
+      }
       emptyView={
         <EmptyView
           icon={Landmark}

@@ -7,11 +7,12 @@ import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useThemeColors } from '../../hooks/useThemeColors';
+import { sumBy } from '../../utils/sumBy';
 
 const CHART_HEIGHT = 96;
 const MIN_SEGMENT_HEIGHT = 1;
 
-const sumCents = (segments) => segments.reduce((sum, { cents }) => sum + cents, 0);
+const sumCents = (segments) => sumBy(segments, ({ cents }) => cents);
 
 function MonthBar({ segments, maxCents }) {
   const colors = useThemeColors();

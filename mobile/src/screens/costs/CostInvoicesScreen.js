@@ -15,12 +15,17 @@ import { Text } from '../../components/Text';
 import { listUnassignedRows } from '../../domain/costs/beihilfe';
 import { filterByPeriod, findGap, sumByMonth, sumFigures } from '../../domain/costs/costs';
 import { buildRemark, getItemName } from '../../domain/costs/labels';
+import { getYear } from '../../domain/invoices/shares';
 import { useCosts } from '../../hooks/costs/useCosts';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { useShortNames } from '../../hooks/record/useShortNames';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../utils/joinLabels';
+
+// The costs go by the invoice date, and "Send or keep?" by the treatment date.
+const concernsYear = ({ row: { shares } }, year) =>
+  [shares.invoiceDate, shares.treatmentDate].map(getYear).includes(year);
 
 /** By `params.filter`. Each returns the list's `title` and `items`, and the props of a `summary`. */
 const FILTERS = {
@@ -39,7 +44,7 @@ const FILTERS = {
   },
   incomplete: ({ year }, { t, allItems, rateTable }) => ({
     title: t('costs.overview.incomplete'),
-    items: filterByPeriod(allItems, year).filter((item) => findGap(item, rateTable)),
+    items: allItems.filter((item) => findGap(item, rateTable) && concernsYear(item, year)),
   }),
   unassigned(_params, { t, allItems, rows, rateTable, today }) {
     const unassignedRows = new Set(listUnassignedRows(rows, rateTable, today));
@@ -62,7 +67,7 @@ export function CostInvoicesScreen({ navigation, route: { params } }) {
   const { title, items, summary } = FILTERS[params.filter](params, context);
 
   function renderItem({ item, index }) {
-    const { id, row, date, personId, figures } = item;
+    const { id, row, statementId, date, personId, figures } = item;
     const label = joinLabels(
       params.filter !== 'person' && names.get(personId),
       buildRemark(item, context),
@@ -79,7 +84,9 @@ export function CostInvoicesScreen({ navigation, route: { params } }) {
             figures && <Text variant="figure">{formatters.formatMoney(figures.amountCents)}</Text>
           }
           trailing={null}
-          onPress={() => navigation.push(row ? 'SubmissionDetail' : 'Statement', { id })}
+          onPress={() =>
+            navigation.push(row ? 'SubmissionDetail' : 'Statement', { id: statementId ?? id })
+          }
         />
       </CardListItem>
     );

@@ -25,7 +25,7 @@ function PayerTotal({ payer, totals, rateTable }) {
             {payer === 'unassigned' ? getUnassignedLabel(rateTable, t) : t(`costs.payers.${payer}`)}
           </Text>
         </Row>
-        <Text variant="figure">
+        <Text variant="figure" marginLeft="auto">
           {formatMoney(totals[isFamily ? `${payer}Cents` : `${payer}ReceivedCents`])}
         </Text>
       </Row>

@@ -47,7 +47,8 @@ function GapNotice({ items, year, summary }) {
   const unlinkedCents = sumFigures(items.filter(({ row }) => !row)).amountCents;
   const sentences = [
     ...[...gapCounts].map(([gap, count]) => t(`costs.gaps.${gap}`, { count })),
-    postalCount > 0 && t('costs.gaps.postal', { count: postalCount }),
+    postalCount > (gapCounts.get('postalPayment') ?? 0) &&
+      t('costs.gaps.postal', { count: postalCount }),
     unlinkedCents > 0 && t('costs.gaps.unlinked', { amount: formatMoney(unlinkedCents) }),
     !summary && t('costs.gaps.statements'),
   ].filter(Boolean);
@@ -74,7 +75,7 @@ function GapNotice({ items, year, summary }) {
 }
 
 /** Leads to Beihilfe and to "Send or keep?", for a family that has a use for them. */
-function PayerLinks({ rows, year }) {
+function PayerLinks({ rows, paperRows, year }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatShortMoney } = useFormatters();
@@ -82,7 +83,7 @@ function PayerLinks({ rows, year }) {
   const names = useShortNames();
   const { toFileRows, waitingRows } = groupBeihilfeClaims(rows);
   const hasBeihilfe = rateTable.hasBeihilfe || toFileRows.length + waitingRows.length > 0;
-  const comparisons = listComparisons(rows, { year, rateTable });
+  const comparisons = listComparisons(rows, { year, rateTable, paperRows });
   if (!hasBeihilfe && comparisons.length === 0) return null;
 
   return (
@@ -119,7 +120,7 @@ function PayerLinks({ rows, year }) {
 
 export function CostsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { items, rows, summary, isLoaded, query, refresh } = useCosts();
+  const { items, rows, paperRows, summary, isLoaded, query, refresh } = useCosts();
   const currentYear = getYear(useToday());
   const isFamily = useShortNames().size > 1;
   const [chosenYear, setChosenYear] = useState(route.params?.year);
@@ -162,7 +163,7 @@ export function CostsScreen({ navigation, route }) {
           action={{ label: t('costs.overview.emptyAction'), onPress: navigation.goBack }}
         />
       )}
-      <PayerLinks rows={rows} year={year} />
+      <PayerLinks rows={rows} paperRows={paperRows} year={year} />
       <GapNotice items={yearItems} year={year} summary={summary} />
       <PersonCosts items={yearItems} year={year} />
       <MonthCosts months={months} />

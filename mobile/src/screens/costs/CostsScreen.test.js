@@ -72,6 +72,7 @@ it('includes the items of a statement that belong to no submission', async () =>
   const unlinkedItems = [
     {
       statementId: randomUUID(),
+      itemIndex: 0,
       issuedAt: '2027-01-11',
       invoicedCents: 9000,
       reimbursedCents: 1800,

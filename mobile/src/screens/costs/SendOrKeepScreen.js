@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import Info from 'lucide-react-native/icons/info';
 import Scale from 'lucide-react-native/icons/scale';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
+import { ComparisonNotices } from './ComparisonNotices';
 import { Button } from '../../components/Button';
 import { Card, CardList } from '../../components/Card';
 import { DateColumn } from '../../components/DateColumn';
@@ -13,7 +12,6 @@ import { Headline } from '../../components/Headline';
 import { HeroCard } from '../../components/HeroCard';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -23,7 +21,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { compareSendAndKeep } from '../../domain/invoices/sendOrKeep';
 import { getRowName } from '../../domain/submissions/labels';
-import { useCompleteRows } from '../../hooks/costs/useCompleteRows';
+import { useCosts } from '../../hooks/costs/useCosts';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { useShortNames } from '../../hooks/record/useShortNames';
 import { useKeptInvoiceSending } from '../../hooks/submissions/useKeptInvoices';
@@ -59,24 +57,6 @@ function Verdict({ comparison }) {
         </Text>
       )}
     </HeroCard>
-  );
-}
-
-function UnknownInvoicesNotice({ comparison: { refundState, unknownCount, year } }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  if (refundState !== 'intact' || unknownCount === 0) return null;
-  const action = {
-    label: t('costs.gaps.show'),
-    onPress: () => navigation.navigate('CostInvoices', { filter: 'incomplete', year }),
-  };
-  return (
-    <Notice
-      tone="warning"
-      icon={Info}
-      message={t('costs.sendOrKeep.unknown', { count: unknownCount, year })}
-      actions={[action]}
-    />
   );
 }
 
@@ -185,13 +165,13 @@ function KeptInvoices({ rows, onOpen }) {
 export function SendOrKeepScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { personId, year } = route.params;
-  const { countedRows, isLoaded, query } = useCompleteRows();
+  const { rows, paperRows, isLoaded, query, refresh } = useCosts();
   const rateTable = useRateTable();
   const sending = useKeptInvoiceSending();
   const header = <ScreenHeader title={joinLabels(useShortNames().get(personId), year)} />;
   if (!isLoaded) return <PendingScreen header={header} query={query} />;
 
-  const comparison = compareSendAndKeep(countedRows, { personId, year, rateTable });
+  const comparison = compareSendAndKeep(rows, { personId, year, rateTable, paperRows });
   if (!comparison) {
     return (
       <Screen header={header}>
@@ -210,9 +190,9 @@ export function SendOrKeepScreen({ navigation, route }) {
   );
   if (keptRows.length === 0) {
     return (
-      <Screen header={header} onRefresh={query.refetch}>
+      <Screen header={header} onRefresh={refresh}>
         {headline}
-        <UnknownInvoicesNotice comparison={comparison} />
+        <ComparisonNotices comparison={comparison} />
         <NothingKeptView comparison={comparison} />
       </Screen>
     );
@@ -232,11 +212,11 @@ export function SendOrKeepScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen header={header} footer={footer} onRefresh={query.refetch}>
+    <Screen header={header} footer={footer} onRefresh={refresh}>
       {headline}
       <OfflineNotice query={query} />
       <Verdict comparison={comparison} />
-      <UnknownInvoicesNotice comparison={comparison} />
+      <ComparisonNotices comparison={comparison} />
       <Outcomes comparison={comparison} />
       <KeptInvoices
         rows={keptRows}

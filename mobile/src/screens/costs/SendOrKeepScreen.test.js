@@ -51,6 +51,14 @@ it('says that a reimbursed invoice without a person may have cost the refund', a
   expect(await screen.findByText(/The refund may be gone already/)).toBeVisible();
 });
 
+it('says that a kept invoice without a person is not counted', async () => {
+  await keepInvoice(74_000, { personId: null });
+
+  await renderComparison();
+
+  expect(await screen.findByText(/One kept invoice names no person/)).toBeVisible();
+});
+
 it('says what the sent invoices return once none is kept', async () => {
   await family.addSent({ personId: 'jonas', amountCents: 74_000, invoiceDate: '2026-03-14' });
 

@@ -36,11 +36,11 @@ function ShortfallNotice({ items }) {
 export function StatementInvoices({ query, header, intro }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rowsById } = useSubmissionRows();
+  const { rowsById, paperRows } = useSubmissionRows();
   const statement = query.data;
   const items = useMemo(
-    () => (statement.items ? joinStatementItems(statement, rowsById) : []),
-    [statement, rowsById],
+    () => (statement.items ? joinStatementItems(statement, rowsById, paperRows) : []),
+    [statement, rowsById, paperRows],
   );
 
   return (

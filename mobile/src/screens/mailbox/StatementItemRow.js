@@ -11,6 +11,7 @@ import { TYPE_ICONS } from '../../components/submissions/submissionLabels';
 import { Text } from '../../components/Text';
 import { applyPercent } from '../../domain/invoices/shares';
 import { getProvider } from '../../domain/submissions/labels';
+import { useRateTable } from '../../hooks/invoices/useRateTable';
 import { useEntry, useShortPersonName } from '../../hooks/record/useRecord';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
@@ -52,9 +53,11 @@ export function StatementItemRow({ item, statement }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
+  const { hasYearlyTerms } = useRateTable();
   const isCompact = useIsCompactLayout();
-  const { row, submissionId, reference, reason, outcome, shortfallCents, isDeducted } = item;
-  const personId = row?.invoice?.personId;
+  const { row, paperRow, submissionId, reference, reason, outcome, shortfallCents, isDeducted } =
+    item;
+  const personId = (row ?? paperRow)?.invoice?.personId;
   const person = useEntry('person', personId);
   const personName = useShortPersonName(personId);
   const type = row?.type ?? 'invoice';
@@ -64,6 +67,9 @@ export function StatementItemRow({ item, statement }) {
     title: statement.title,
     date: formatters.formatDate(statement.issuedAt),
   });
+  const route = submissionId
+    ? ['SubmissionDetail', { id: submissionId }]
+    : paperRow && hasYearlyTerms && ['PaperClaim', { id: paperRow.id }];
   const notes = [!provider && reference, describeLaterChange(item, t, formatters)];
 
   return (
@@ -82,11 +88,7 @@ export function StatementItemRow({ item, statement }) {
         note={notes.filter(Boolean).join('\n')}
         badge={<ItemAmount item={item} />}
         isBadgeBelow={outcome === 'unpaid'}
-        onPress={
-          submissionId
-            ? () => navigation.navigate('SubmissionDetail', { id: submissionId })
-            : undefined
-        }
+        onPress={route ? () => navigation.navigate(...route) : undefined}
       />
       {(reason !== null || shortfallCents > 0 || isCut) && (
         <Column paddingLeft={isCompact ? 0 : AVATAR_SIZE + AVATAR_GAP} paddingBottom="$card">

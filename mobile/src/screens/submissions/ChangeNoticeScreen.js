@@ -1,14 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSelector } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Headline } from '../../components/Headline';
 import { IbanField } from '../../components/invoices/IbanField';
+import { InputPersistence, RestoredInputNotice } from '../../components/invoices/InputPersistence';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
@@ -66,7 +69,11 @@ export function ChangeNoticeScreen({ navigation }) {
   const { changeNotices } = useServices();
   const { account } = useSession();
   const today = useToday();
-  const [defaultValues] = useState(() => buildChangeNoticeDefaults(account, today));
+  const unsavedInput = useStore(changeNotices.store, ({ input }) => input);
+  const [openedInput] = useState(() => buildChangeNoticeDefaults(account, today));
+  const [defaultValues] = useState({ ...openedInput, ...unsavedInput });
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  const isFocused = useIsFocused();
   const preparation = useMutation({
     mutationFn: (notice) => changeNotices.prepareSubmission(notice),
     onSuccess: (submission) => navigation.navigate('ChangeNoticeReview', { submission }),
@@ -77,9 +84,14 @@ export function ChangeNoticeScreen({ navigation }) {
     onSubmit: preparation.mutate,
   });
   const subject = useSelector(form.store, (state) => state.values.subject);
-  const isEdited = useSelector(form.store, (state) => !state.isDefaultValue);
+  const isEdited = useSelector(form.store, ({ values }) => !isEqual(values, openedInput));
   // Sending removes this screen from below the review screen.
-  useUnsavedChangesGuard(useIsFocused() && isEdited);
+  useUnsavedChangesGuard(isFocused && isEdited, { onDiscard: discardInput });
+
+  function discardInput() {
+    setIsDiscarded(true);
+    changeNotices.discardInput();
+  }
 
   const footer = (
     <form.SubmitButton label={t('changeNotice.preview')} isBusy={preparation.isPending} />
@@ -87,8 +99,17 @@ export function ChangeNoticeScreen({ navigation }) {
 
   return (
     <form.AppForm>
+      {isFocused && !isDiscarded && (
+        <InputPersistence
+          form={form}
+          openedInput={openedInput}
+          unsavedInput={unsavedInput}
+          saveInput={changeNotices.saveInput}
+        />
+      )}
       <Screen header={<ScreenHeader title={t('changeNotice.header')} />} footer={footer}>
         <Headline title={t('changeNotice.title')} accent={t('changeNotice.titleAccent')} />
+        {!isEqual(defaultValues, openedInput) && <RestoredInputNotice />}
         <ErrorNotice error={preparation.error} />
         <form.AppField name="subject">
           {(field) => (

@@ -31,12 +31,12 @@ function DuplicateFileNotice({ file, duplicate: { location, createdAt } }) {
   );
 }
 
-/** Warns of each PDF of the draft that this phone already knows. The server is asked on sending. */
-export function DuplicateFileNotices() {
+/** Warns of each PDF of `files` that this phone already knows. The server is asked on sending. */
+export function DuplicateFileNotices({ files }) {
   const draft = useSubmissionDraft();
   const localSubmissions = useLocalSubmissions();
   const invoices = useInvoices();
-  return draft.files.map((file) => {
+  return files.map((file) => {
     const duplicate = findDuplicateFile(file, { draft, localSubmissions, invoices });
     return duplicate && <DuplicateFileNotice key={file.id} file={file} duplicate={duplicate} />;
   });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import Files from 'lucide-react-native/icons/files';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +9,7 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { FooterNote } from '../../components/FooterNote';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { isDraftOf } from '../../domain/submissions/drafts';
-import { listUnsentPages } from '../../domain/submissions/keptInvoices';
-import { countPages } from '../../domain/submissions/submissions';
 import { useKeptInvoiceSending } from '../../hooks/submissions/useKeptInvoices';
 import { useDraftDiscardConfirmation } from '../../hooks/submissions/useSubmissionDraft';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
@@ -63,9 +59,9 @@ function EditPagesRow({ row }) {
 export function DeleteInvoiceButton({ row, message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { invoices } = useServices();
+  const { invoiceDeletion } = useServices();
   const { confirmDeletion, isPending } = useConfirmedDeletion({
-    deleteEntry: () => invoices.deleteInvoice(row.invoiceId),
+    deleteEntry: () => invoiceDeletion.deleteInvoice(row.invoiceId),
     successMessage: t('invoices.kept.deleted'),
     onDeleted: navigation.goBack,
   });
@@ -90,32 +86,5 @@ export function KeptInvoiceActions({ row }) {
         message={t('invoices.kept.deleteMessage', { count: row.pageCount })}
       />
     </>
-  );
-}
-
-/** Tells of pages that one phone added to a kept invoice while another sent it. */
-export function UnsentPagesNotice({ row }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { keptInvoices } = useServices();
-  const count = countPages(listUnsentPages(row));
-  const separation = useMutationWithErrorToast(() => keptInvoices.separateUnsentPages(row), {
-    onSuccess: (id) => navigation.push('SubmissionDetail', { id }),
-  });
-  if (count === 0) return null;
-  return (
-    <Notice
-      tone="warning"
-      icon={FileExclamationPoint}
-      title={t('invoices.unsentPages.title', { count })}
-      message={t('invoices.unsentPages.message', { count })}
-      actions={[
-        {
-          label: t('invoices.unsentPages.separate', { count }),
-          isBusy: separation.isPending,
-          onPress: separation.mutate,
-        },
-      ]}
-    />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RefundNote } from './RefundNote';
 import { Button } from '../../components/Button';
+import { listUndisputedValues } from '../../domain/invoices/invoices';
 import { useInvoices } from '../../hooks/invoices/useInvoices';
 import { useKeptInvoiceSending } from '../../hooks/submissions/useKeptInvoices';
 
@@ -31,7 +32,7 @@ export function SelectionFooter({ selection: { selectedIds, end }, onSent }) {
 
   return (
     <>
-      <RefundNote invoices={selectedIds.flatMap((id) => invoices.get(id)?.value ?? [])} />
+      <RefundNote invoices={listUndisputedValues(invoices, selectedIds)} />
       <Button
         variant="accent"
         icon={Send}

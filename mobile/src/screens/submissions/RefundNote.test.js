@@ -50,6 +50,22 @@ it('names the person at risk while none is chosen', async () => {
   expect(screen.getByText(/^If this is for Jonas/)).toBeVisible();
 });
 
+it('names an insured person at risk who is not in the record', async () => {
+  await family.services.record.deleteEntries('person', ['jonas']);
+
+  await renderReview({});
+
+  expect(screen.getByText(/^If this is for Jonas/)).toBeVisible();
+});
+
+it('offers to add the insured family while the record has only the policyholder', async () => {
+  await family.services.record.deleteEntries('person', ['jonas', 'mila']);
+
+  await renderReview({});
+
+  expect(screen.getByRole('button', { name: 'Add your family' })).toBeVisible();
+});
+
 it('is absent for a person without a refund', async () => {
   await renderReview({ personId: 'mila' });
 

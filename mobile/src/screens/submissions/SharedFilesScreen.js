@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { DuplicateFileNotices } from './DuplicateFileNotices';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -187,6 +188,7 @@ export function SharedFilesScreen({ navigation }) {
       {refusedFiles.map(({ id, name, error }) => (
         <ErrorNotice key={id} title={name} error={error} isBackground />
       ))}
+      <DuplicateFileNotices files={files.flatMap(({ attachment }) => attachment ?? [])} />
       {files.length > 1 && (
         <GroupingQuestion
           fileCount={files.length}

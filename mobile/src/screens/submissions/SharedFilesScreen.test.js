@@ -8,10 +8,10 @@ import { unlockTestDevice } from '../../../test/signInTestAccount';
 let services;
 let user;
 
-const buildPdf = (name, options) => ({
+const buildPdf = (name) => ({
   name,
   mediaType: 'application/pdf',
-  bytes: buildPdfBytes(options),
+  bytes: buildPdfBytes({ title: name }),
 });
 const getButton = (name) => screen.getByRole('button', { name });
 const queryHeadline = () =>
@@ -74,6 +74,24 @@ it('leaves a draft that has only a note as it is', async () => {
     note: 'From the holiday',
     files: [],
   });
+});
+
+it('lists a PDF once that is shared again while it waits', async () => {
+  await sharePdfs('a.pdf');
+
+  await sharePdfs('a.pdf', 'b.pdf');
+
+  expect(screen.getAllByRole('button', { name: 'Remove a.pdf' })).toHaveLength(1);
+});
+
+it('warns of a PDF that is shared again after it was kept', async () => {
+  await sharePdfs('a.pdf');
+  await user.press(getButton('Keep for later'));
+  await screen.findByText('Invoice kept, not sent yet');
+
+  await sharePdfs('a.pdf');
+
+  expect(screen.getByText(/You already kept this PDF/)).toBeOnTheScreen();
 });
 
 it('lists a file on Home after the screen is closed', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { SubmissionDetailScreen } from './SubmissionDetailScreen';
 import { pressButton } from '../../../test/accessActions';
@@ -10,6 +10,7 @@ import {
 } from '../../../test/factories/submissions';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { PREVIOUS_ROUTE, renderScreen } from '../../../test/renderScreen';
+import { DELETED_DETAILS_COLLECTION } from '../../services/submissions/createInvoiceDeletion';
 
 let services;
 let server;
@@ -87,6 +88,44 @@ describe('deleting a queued submission', () => {
 
     await waitFor(() => expect(getCurrentRoute()).toEqual(PREVIOUS_ROUTE));
     expect(listRows()).toEqual([]);
+  });
+
+  describe('offline after an interrupted upload', () => {
+    let id;
+
+    beforeEach(async () => {
+      await queueAndFailUpload();
+      [{ id }] = getQueue();
+      await services.invoices.updateInvoice(id, { provider: 'Dr. Sommer' });
+      services.adapters.network.emit(false);
+      server.onGet('/submissions/changes').networkError();
+    });
+
+    async function deleteAndReconnect(serverSubmissions) {
+      const { user, getCurrentRoute } = await renderDetail({ id });
+      await pressButton(user, 'Delete submission');
+      await pressButton(user, 'Delete');
+      await waitFor(() => expect(getCurrentRoute()).toEqual(PREVIOUS_ROUTE));
+      await serveSubmissions({ adapters: services.adapters }, serverSubmissions);
+      await act(() => services.adapters.network.emit(true));
+    }
+
+    it('returns with its private details if it had arrived', async () => {
+      await deleteAndReconnect([buildSubmission({ id })]);
+
+      await waitFor(() =>
+        expect(listRows()).toMatchObject([{ status: 'sent', invoice: { provider: 'Dr. Sommer' } }]),
+      );
+    });
+
+    it('leaves no copy of its private details if it had not arrived', async () => {
+      await deleteAndReconnect([]);
+
+      await waitFor(async () =>
+        expect(await services.storage.listRowIds(DELETED_DETAILS_COLLECTION)).toEqual([]),
+      );
+      expect(listRows()).toEqual([]);
+    });
   });
 
   it('returns a kept invoice to the kept ones', async () => {

@@ -5,18 +5,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  DeleteInvoiceButton,
-  KeptInvoiceActions,
-  SendKeptButton,
-  UnsentPagesNotice,
-} from './KeptInvoiceActions';
+import { DeleteInvoiceButton, KeptInvoiceActions, SendKeptButton } from './KeptInvoiceActions';
 import { SharesCard } from './SharesCard';
 import { SubmissionActions, hasSubmissionActions } from './SubmissionActions';
 import { SubmissionHistory } from './SubmissionHistory';
 import { CoverPage, PageShareButton, PagesSection } from './SubmissionPages';
 import { SubmissionStatusChip } from './SubmissionStatusChip';
 import { SubmissionStatusNotices } from './SubmissionStatusNotices';
+import { UnsentPagesNotice } from './UnsentPagesNotice';
 import { CardList } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { EmptyView } from '../../components/EmptyView';

@@ -36,6 +36,7 @@ import {
 import { useSubmissionRow } from '../../hooks/submissions/useSubmissionRows';
 import { showToast } from '../../hooks/toasts';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMutationWithErrorToast } from '../../hooks/useMutationWithErrorToast';
@@ -143,6 +144,7 @@ export function SubmitReviewScreen({ navigation }) {
   const rejectedRow = useRejectedRow(draft);
   const picker = usePagePicker();
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const [isNoteOpen, setIsNoteOpen] = useState(draft.note !== '');
   const noteChange = useMutationWithErrorToast(submissionDraft.setNote);
@@ -163,25 +165,28 @@ export function SubmitReviewScreen({ navigation }) {
     onPress: () => !completion.isPending && form.handleSubmit({ action }),
   });
 
+  // With large text these two follow the content, for which the footer would leave no room.
+  const offlineNote = !isOnline && <FooterNote>{t('submissions.review.offlineHint')}</FooterNote>;
+  const keepButton = canKeep && (
+    <Button
+      variant="link"
+      label={t(isKept ? 'invoices.review.saveKept' : 'invoices.review.keep')}
+      {...getButtonProps('keep')}
+    />
+  );
   const footer = (
     <>
       {canHaveDetails(draft.type) && (
         <RefundNote invoices={[{ ...invoice, invoiceId: draft.invoiceId }]} />
       )}
-      {!isOnline && <FooterNote>{t('submissions.review.offlineHint')}</FooterNote>}
+      {!hasLargeText && offlineNote}
       <form.SubmitButton
         variant="accent"
         icon={Send}
         label={t('submissions.review.send')}
         {...getButtonProps('send')}
       />
-      {canKeep && (
-        <Button
-          variant="link"
-          label={t(isKept ? 'invoices.review.saveKept' : 'invoices.review.keep')}
-          {...getButtonProps('keep')}
-        />
-      )}
+      {!hasLargeText && keepButton}
     </>
   );
   const header = isKept ? (
@@ -219,7 +224,7 @@ export function SubmitReviewScreen({ navigation }) {
           }
         />
         <AttachmentFailures failures={picker.failures} />
-        <DuplicateFileNotices />
+        <DuplicateFileNotices files={draft.files} />
         {isNoteOpen && (
           <form.AppField
             name="note"
@@ -237,6 +242,8 @@ export function SubmitReviewScreen({ navigation }) {
         )}
         {draft.foreign && !rejectedRow?.originalPosted && <ForeignInvoiceNotice />}
         {canHaveDetails(draft.type) && <DraftDetails />}
+        {hasLargeText && offlineNote}
+        {hasLargeText && keepButton}
       </Screen>
       <AttachmentSourceSheet
         isOpen={isSourceSheetOpen}

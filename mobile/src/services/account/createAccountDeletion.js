@@ -11,6 +11,7 @@ export const ERASURE_FLAG_NAME = 'erasureAfterAccountDeletion';
 export function createAccountDeletion({
   api,
   auth,
+  changeNotices,
   flags,
   invoices,
   lifecycle,
@@ -54,6 +55,7 @@ export function createAccountDeletion({
     await sync.resetAfterAccountDeletion();
     await scheduledVisits.replaceVisits([]);
     await visitDraft.deleteDraft();
+    await changeNotices.discardInput();
     await emptyUploadQueue();
     // Another contract may use the same ids for other people.
     await unlinkAllPeople(record);

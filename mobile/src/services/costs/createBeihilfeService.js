@@ -52,14 +52,14 @@ export function createBeihilfeService({ invoices, record, session, submissionRow
     const unfiledRows = listUnfiledRows(rows);
     const isConfirmed = unfiledRows.length > 0 && (await confirmForUnfiled(unfiledRows.length));
 
-    // A submission without stored rates would follow the new ones. Any save stores the present ones.
+    // A submission without stored rates would follow the new rate. Any save stores the present ones.
     await invoices.updateInvoices(
       listInvoiceIds(rows.filter(({ invoice }) => !invoice?.rates)),
       {},
     );
     if (!isConfirmed) return;
-    await invoices.updateInvoices(listInvoiceIds(unfiledRows), ({ rates }, invoiceId) => {
-      const { insuredId } = unfiledRows.find((row) => row.invoiceId === invoiceId).shares;
+    await invoices.updateInvoices(listInvoiceIds(unfiledRows), (_value, invoiceId) => {
+      const { insuredId, rates } = unfiledRows.find((row) => row.invoiceId === invoiceId).shares;
       return { rates: { ...rates, beihilfePercent: percentsByPersonId.get(insuredId) } };
     });
   }

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { CSV_MEDIA_TYPE, ZIP_MEDIA_TYPE } from '../../constants/mediaTypes';
-import { layOutBeihilfeArchive } from '../../domain/costs/beihilfeArchive';
+import { buildBeihilfeArchive } from '../../domain/costs/beihilfeArchive';
 import { buildCostCsv, renderCostPage } from '../../domain/costs/costExports';
 import { buildRateTable } from '../../domain/invoices/rates';
 import { describeName } from '../../domain/record/alternatives';
@@ -59,7 +59,7 @@ export function createCostSharing({
   async function shareBeihilfeArchive(rows) {
     rows.forEach(assertHasPages);
     const context = buildContext();
-    const { list, pages } = layOutBeihilfeArchive(rows, context);
+    const { list, pages } = buildBeihilfeArchive(rows, context);
     async function writeFiles(writer) {
       await writer.addFile(list.path, strToU8(list.text));
       for (const { file, path } of pages)

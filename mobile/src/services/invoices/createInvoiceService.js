@@ -1,4 +1,4 @@
-import { BLANK_INVOICE, getInvoices } from '../../domain/invoices/invoices';
+import { BLANK_INVOICE, getInvoiceDates, getInvoices } from '../../domain/invoices/invoices';
 import { buildRateTable, findTerms } from '../../domain/invoices/rates';
 import { buildSave, combineEdits } from '../../domain/record/edits';
 import { KINDS } from '../../domain/record/kinds';
@@ -6,13 +6,15 @@ import { toCalendarDate } from '../../utils/dates';
 
 const KIND = 'invoice';
 
-/** An invoice keeps its rates for as long as it keeps its person. */
+/** An invoice keeps its stored rates for as long as it keeps its person. */
 function applyRates(entries, { invoiceId, value, sentAt }, rateTable) {
   const previousValue = getInvoices(entries).get(invoiceId)?.value ?? value;
   const storedPersonId = entries.invoice.get(invoiceId)?.value.personId;
   const isSamePerson = [previousValue.personId, storedPersonId].includes(value.personId);
   if (value.rates && isSamePerson) return value;
-  return { ...value, rates: findTerms(rateTable, { personId: value.personId, sentAt }).rates };
+  const { treatmentDate } = getInvoiceDates(value, sentAt ?? Date.now());
+  const { rates } = findTerms(rateTable, { personId: value.personId, treatmentDate });
+  return { ...value, rates };
 }
 
 function buildInvoiceEdit(entries, { invoiceId, changes, sentAt, rateTable }, author) {

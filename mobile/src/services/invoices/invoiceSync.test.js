@@ -7,6 +7,7 @@ import { buildSubmission, serveSubmissions } from '../../../test/factories/submi
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 import { translateToEnglish } from '../../../test/translateToEnglish';
 import { findGap } from '../../domain/costs/costs';
+import { listDueDates } from '../../domain/invoices/paymentNotifications';
 import { describeDeletion } from '../../domain/record/describeDeletion';
 
 const invoiceId = randomUUID();
@@ -43,6 +44,18 @@ describe('a figure that two phones dispute', () => {
   it('is named in the costs', async () => {
     expect(findGap({ row: await disputeField('amountCents') }, {})).toBe('dispute');
   });
+});
+
+it.each([
+  ['2027-01-20', '2027-02-20'],
+  ['2027-02-20', '2027-01-20'],
+])('reminds of the earlier of the disputed due dates %s and %s', async (firstDate, secondDate) => {
+  await addInvoice(phoneA, { dueDate: firstDate }, invoiceId);
+  await addInvoice(phoneB, { dueDate: secondDate }, invoiceId);
+
+  await syncBoth();
+
+  expect(listDueDates(phoneA.record.store.getState().entries.invoice)).toEqual(['2027-01-20']);
 });
 
 describe('two phones that first add details to one submission', () => {

@@ -5,9 +5,15 @@ import {
 } from '../../api/generated/schemas';
 import { MEDIA_TYPES } from '../../constants/mediaTypes';
 
-export function createStatementService({ api }) {
+export function createStatementService({ api, unlinkedItems }) {
+  async function fetchSummary() {
+    const summary = await api.requestJson(zStatementSummary, { url: '/statements/summary' });
+    await unlinkedItems.saveValue(summary.unlinkedItems);
+    return summary;
+  }
+
   return {
-    fetchSummary: () => api.requestJson(zStatementSummary, { url: '/statements/summary' }),
+    fetchSummary,
     fetchStatement: (id) => api.requestJson(zStatementDetail, { url: `/statements/${id}` }),
     listStatements: ({ year, cursor }) =>
       api.requestJson(zStatementListPage, { url: '/statements', params: { year, cursor } }),

@@ -94,29 +94,35 @@ export function createSharedFiles({
       : attachmentImporter.importPhoto({ uri, mediaType }, PHOTO_PROFILES.document);
   }
 
+  async function deleteFiles(deletedFiles) {
+    const ids = deletedFiles.map(({ id }) => id);
+    await storage.commit({ deletes: ids.map((id) => ({ collection: COLLECTION, id })) });
+    store.setState({ sharedFiles: listFiles().filter(({ id }) => !ids.includes(id)) });
+  }
+
+  const isAlreadyWaiting = ({ attachment }) =>
+    Boolean(attachment?.sha256) &&
+    listFiles().some((other) => other.attachment?.sha256 === attachment.sha256);
+
   async function importFile({ source, ...file }) {
     const importedFile = await importSource({ ...file, source }).then(
       (attachment) => ({ ...file, attachment }),
       (error) => ({ ...file, error: serializeError(error) }),
     );
+    if (isAlreadyWaiting(importedFile)) return deleteFiles([file]);
     await storage.commit({ puts: [buildRow(importedFile)] });
     store.setState({
       sharedFiles: listFiles().map((other) => (other.id === file.id ? importedFile : other)),
     });
   }
 
-  /** Gives every file an `attachment` or an `error`. It needs a mounted `PdfInspector`. */
+  /** Gives every file an `attachment` or an `error`, and drops a repeated PDF. It needs a mounted `PdfInspector`. */
   const importFiles = () =>
     importMutex.runExclusive(async () => {
       for (const file of listFiles().filter(({ source }) => source)) await importFile(file);
     });
 
-  const removeFiles = (removedFiles) =>
-    importMutex.runExclusive(async () => {
-      const ids = removedFiles.map(({ id }) => id);
-      await storage.commit({ deletes: ids.map((id) => ({ collection: COLLECTION, id })) });
-      store.setState({ sharedFiles: listFiles().filter(({ id }) => !ids.includes(id)) });
-    });
+  const removeFiles = (removedFiles) => importMutex.runExclusive(() => deleteFiles(removedFiles));
 
   const listAttachments = (importedFiles) => importedFiles.map(({ attachment }) => attachment);
 

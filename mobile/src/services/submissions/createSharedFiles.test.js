@@ -7,9 +7,10 @@ const PHOTO = { name: 'page.jpg', mediaType: 'image/jpeg', bytes: new Uint8Array
 const buildPdf = (overrides) => ({
   name: 'Rechnung.pdf',
   mediaType: 'application/pdf',
-  bytes: buildPdfBytes(),
+  bytes: buildPdfBytes({ title: overrides?.name }),
   ...overrides,
 });
+const buildPdfs = (...names) => names.map((name) => buildPdf({ name }));
 
 let services;
 
@@ -78,7 +79,7 @@ it('appends to the draft', async () => {
 });
 
 it('adds nothing to the draft if the files together have too many pages', async () => {
-  const files = await importFiles([buildPdf(), buildPdf()], 11);
+  const files = await importFiles(buildPdfs('a.pdf', 'b.pdf'), 11);
 
   await expect(services.sharedFiles.addToDraft(files)).rejects.toMatchObject({
     code: 'pdf_too_long',
@@ -88,13 +89,13 @@ it('adds nothing to the draft if the files together have too many pages', async 
 });
 
 it('keeps each group as an invoice with readable pages', async () => {
-  const [first, ...others] = await importFiles([buildPdf(), buildPdf(), buildPdf()]);
+  const [first, ...others] = await importFiles(buildPdfs('a.pdf', 'b.pdf', 'c.pdf'));
 
   const ids = await services.sharedFiles.keepAsInvoices([[first], others]);
 
   const pages = ids.map((id) => getInvoice(id).attachments);
   expect(pages.map((attachments) => attachments.length)).toEqual([1, 2]);
-  expect(await services.media.readBytes(pages[0][0])).toEqual(buildPdfBytes());
+  expect(await services.media.readBytes(pages[0][0])).toEqual(buildPdfBytes({ title: 'a.pdf' }));
 });
 
 it("fills in a kept photo's payment code", async () => {

@@ -1,11 +1,11 @@
 import { addHours } from 'date-fns/addHours';
 
+import { isUnsent } from '../../domain/submissions/submissions';
 import { subscribeToSelection } from '../../utils/subscribeToSelection';
 
 const UNSENT_SUBMISSION_DELAY_HOURS = 1;
 
-const selectHasUnsentSubmission = (state) =>
-  state.submissions.some(({ status }) => status === 'queued' || status === 'uploading');
+const selectHasUnsentSubmission = (state) => state.submissions.some(isUnsent);
 
 const buildUnsentSubmissionEvent = (lastForegroundDate) => ({
   id: 'unsent-submission',

@@ -5,18 +5,17 @@ import { buildRateTable } from '../../domain/invoices/rates';
 import { buildSubmissionRows } from '../../domain/submissions/rows';
 import { toCalendarDate } from '../../utils/dates';
 
-function buildState({ index, localSubmissions, invoices, people, account, isRecordRead, today }) {
-  const rows = buildSubmissionRows({
+function buildState({ index, people, account, isRecordRead, ...sources }) {
+  const { rows, paperRows } = buildSubmissionRows({
+    ...sources,
     serverSubmissions: index.submissions,
     isIndexComplete: index.isComplete,
-    localSubmissions,
-    invoices,
     rateTable: buildRateTable(account, [...people.values()]),
-    today,
   });
   return {
     rows,
-    invoices,
+    paperRows,
+    invoices: sources.invoices,
     countedRows: rows.filter(({ isCounted }) => isCounted),
     rowsById: new Map(rows.map((row) => [row.id, row])),
     isLoaded: index.isComplete && isRecordRead,
@@ -27,7 +26,13 @@ function buildState({ index, localSubmissions, invoices, people, account, isReco
  * A read-only store of the joined rows. They are built on the first read after a change, once for
  * all readers. Until `isLoaded`, rows or their private details may be missing.
  */
-export function createSubmissionRows({ record, session, submissionIndex, uploadQueue }) {
+export function createSubmissionRows({
+  record,
+  session,
+  submissionIndex,
+  unlinkedItems,
+  uploadQueue,
+}) {
   let inputs = null;
   let state = null;
 
@@ -36,6 +41,7 @@ export function createSubmissionRows({ record, session, submissionIndex, uploadQ
     return {
       index: submissionIndex.store.getState(),
       localSubmissions: uploadQueue.store.getState().submissions,
+      unlinkedItems: unlinkedItems.getValue(),
       invoices: getInvoices(entries),
       people: entries.person,
       account: session.store.getState().account,
@@ -54,9 +60,8 @@ export function createSubmissionRows({ record, session, submissionIndex, uploadQ
   }
 
   function subscribe(listener) {
-    const unsubscribeFunctions = [record, session, submissionIndex, uploadQueue].map(({ store }) =>
-      store.subscribe(() => listener()),
-    );
+    const services = [record, session, submissionIndex, unlinkedItems, uploadQueue];
+    const unsubscribeFunctions = services.map(({ store }) => store.subscribe(() => listener()));
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 

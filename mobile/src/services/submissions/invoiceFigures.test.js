@@ -14,9 +14,7 @@ const launchAfterChange = (earlierTariff, account) =>
   launchInsuredFamily({
     account: {
       ...account,
-      earlierTariffs: [
-        { replacedAt: '2027-01-06T10:00:00Z', tariff: earlierTariff, coInsuredPersons: [] },
-      ],
+      earlierTariffs: [{ replacedOn: '2027-01-06', tariff: earlierTariff, coInsuredPersons: [] }],
     },
   });
 
@@ -43,6 +41,14 @@ describe('after a tariff change', () => {
     expect(family.getRow(id).shares.insurer).toMatchObject({ state: 'paid', expectedCents: 3000 });
   });
 
+  it('judges an earlier treatment that is sent later by the earlier tariff', async () => {
+    const invoice = { treatmentDate: '2026-12-18' };
+
+    const id = await family.addSent(invoice, buildPaid(AFTER_CHANGE, [10_000, 3000]));
+
+    expect(family.getRow(id).shares.insurer).toMatchObject({ state: 'paid', expectedCents: 3000 });
+  });
+
   it('judges a later submission by the new tariff', async () => {
     const id = await family.addSent(null, buildPaid(AFTER_CHANGE, [10_000, 3000]));
 
@@ -60,6 +66,45 @@ it("leaves a submission without a person the policyholder's after a child joins"
   const id = await family.addSent(null, buildPaid(BEFORE_CHANGE, [40_000, 0]));
 
   expect(family.getRow(id).shares).toMatchObject({ insuredId: 'self', insurer: { state: 'paid' } });
+});
+
+describe('after the insurer corrects a mistyped tariff', () => {
+  const MISTYPED_TARIFF = buildTariff({ coveragePercent: 3, beihilfePercent: 7 });
+
+  async function getCorrectedShares(changeInvoice) {
+    const { services, addSent, getRow } = await launchInsuredFamily({
+      account: { tariff: MISTYPED_TARIFF },
+    });
+    const id = await addSent({ amountCents: 10_000 });
+    await changeInvoice?.(services, getRow(id));
+    const { account } = services.session.store.getState();
+    services.session.store.setState({ account: { ...account, tariff: buildTariff() } });
+    return getRow(id).shares;
+  }
+
+  it('expects the corrected shares of an earlier invoice', async () => {
+    expect(await getCorrectedShares()).toMatchObject({
+      insurer: { expectedCents: 3000 },
+      beihilfe: { expectedCents: 7000 },
+    });
+  });
+
+  it('keeps the Beihilfe rate that the user set for an invoice', async () => {
+    const shares = await getCorrectedShares(({ beihilfe }, row) =>
+      beihilfe.saveClaim(row, { stage: 'toFile', percent: 50 }),
+    );
+
+    expect(shares.rates).toMatchObject({ coveragePercent: 30, beihilfePercent: 50 });
+  });
+});
+
+it("keeps an invoice's rates after its person is deleted", async () => {
+  const { services, addSent, getRow } = await launchInsuredFamily();
+  const id = await addSent({ personId: 'mila', amountCents: 10_000 });
+
+  await services.record.deleteEntries('person', ['mila']);
+
+  expect(getRow(id).shares.beihilfe.expectedCents).toBe(8000);
 });
 
 describe('a submission from before the contract had a tariff', () => {

@@ -25,6 +25,7 @@ const getEarliestKnown = (values) => values.filter(Boolean).sort()[0] ?? null;
 const ratesSchema = z.looseObject({
   coveragePercent: percentSchema,
   beihilfePercent: percentSchema,
+  tariffBeihilfePercent: percentSchema.optional(),
   deductibleCents: centsSchema,
   premiumRefundCents: centsSchema,
 });
@@ -59,7 +60,7 @@ export const invoiceKind = {
     reference: createOptionalTextSchema(MAX_REFERENCE_LENGTH),
     privateNote: optionalNotesSchema,
 
-    /** The person's rates when the invoice was entered. A later tariff does not change them. */
+    /** The person's rates when the invoice was entered. `combineRates` says how they count. */
     rates: withNullDefault(ratesSchema),
     /** The amount that the user copied from a payer's statement. It makes no invoice one to pay. */
     statedAmountCents: withNullDefault(centsSchema),
