@@ -62,7 +62,7 @@ export function StockCard({ medicine: { id: medicineId }, isOffered }) {
   return (
     <Card paddingVertical="$xs">
       <Row justifyContent="space-between" flexWrap="wrap" columnGap="$md" minHeight="$target">
-        <Text variant="heading" flexShrink={1}>
+        <Text variant="heading" flexShrink={1} paddingVertical="$sm">
           {title}
         </Text>
         <Button

@@ -1,5 +1,5 @@
 // What a day's list and Home show: the family's doses and appointments.
-import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import {
   getScheduledDate,
@@ -13,6 +13,9 @@ import { getMarkWarning, isTakenOrSkipped } from './marks';
 import { addCalendarDays } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { sortByKey } from '../../utils/sortByKey';
+
+const RECENT_MARK_MINUTES = 10;
+const APPOINTMENT_MINUTES = 60;
 
 /** Yesterday's dose stays listed if it was pending at midnight, or the user would mark today's instead. */
 function isCarriedOver(dose, now) {
@@ -62,18 +65,21 @@ export function countDoses(items, date) {
 }
 
 /**
- * Returns what Home shows of `items`. It omits taken and skipped doses, and towards `maxCount` the
- * past and then the latest ones, which `omittedCount` counts. It keeps status=due, every
- * warning, and doses marked within the last hour, or a second tap would hit the next row.
+ * Returns what Home shows of `items`. It omits taken and skipped doses and finished appointments,
+ * and towards `maxCount` the past and then the latest ones, which `omittedCount` counts. It keeps
+ * status=due, every warning, and doses that were just marked, or a second tap would hit the next row.
  */
 export function truncateAgenda(items, maxCount, now) {
-  const isRecentlyMarked = ({ mark }) => mark && differenceInHours(now, mark.markedAt) === 0;
+  const isRecentlyMarked = ({ mark }) =>
+    mark && Math.abs(differenceInMinutes(now, mark.markedAt)) < RECENT_MARK_MINUTES;
+  const isFinished = (item) =>
+    item.type === 'dose'
+      ? isTakenOrSkipped(item)
+      : differenceInMinutes(now, getScheduledDate(item)) >= APPOINTMENT_MINUTES;
   const hasWarning = (item) =>
     item.type === 'dose' && (item.isDisputed || item.isTooSoon || getMarkWarning(item));
   const isPinned = (item) => item.status === 'due' || hasWarning(item) || isRecentlyMarked(item);
-  const openItems = items.filter(
-    (item) => isPinned(item) || !['taken', 'skipped'].includes(item.status),
-  );
+  const openItems = items.filter((item) => isPinned(item) || !isFinished(item));
   const candidates = openItems.filter((item) => !isPinned(item));
   const isPast = (item) => item.status !== 'snoozed' && getScheduledDate(item) < now;
   const omittedItems = [

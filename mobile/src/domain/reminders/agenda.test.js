@@ -93,6 +93,24 @@ describe('truncateAgenda', () => {
     expect(truncateAgenda(items, 1, now).visibleItems).toMatchObject([{ status: 'taken' }]);
   });
 
+  it('prefers an open dose to one that was marked half an hour ago', () => {
+    const items = listItems([
+      buildScheduleEntry({ times: ['08:00', '20:00'] }),
+      buildMarkEntry({ markedAt: new Date(`${TODAY}T11:30`).toISOString() }),
+    ]);
+
+    expect(truncateAgenda(items, 1, now).visibleItems).toMatchObject([{ status: 'upcoming' }]);
+  });
+
+  it.each([
+    ['11:30', 1],
+    ['11:00', 0],
+  ])('lists an appointment of %s %i times at noon', (time, count) => {
+    const items = listItems([buildEntry('reminder', buildVaccinationReminder({ time }))]);
+
+    expect(truncateAgenda(items, 3, now).visibleItems).toHaveLength(count);
+  });
+
   it.each([
     ['omits taken doses', 5, ['09:00', '10:00', '18:00', '20:00']],
     ['omits the latest doses next', 3, ['09:00', '10:00', '18:00']],

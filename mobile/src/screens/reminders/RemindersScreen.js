@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { WeekPicker } from './WeekPicker';
 import { ActionSheet } from '../../components/ActionSheet';
@@ -37,6 +38,7 @@ import { useAgenda } from '../../hooks/reminders/useAgenda';
 import { useReminderLabels, useReminders } from '../../hooks/reminders/useReminders';
 import { useExactAlarmSetting } from '../../hooks/useExactAlarmSetting';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 
 const NEW_REMINDER_TYPES = [
@@ -155,6 +157,8 @@ export function RemindersScreen({ navigation, route }) {
   const people = usePeople();
   const labels = useReminderLabels();
   const today = useToday();
+  const { sync } = useServices();
+  const isSyncEnabled = useStore(sync.store, (state) => state.isEnabled);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!isScheduleLoaded) return <PendingRemindersScreen />;
 
@@ -202,6 +206,7 @@ export function RemindersScreen({ navigation, route }) {
     <>
       <ListScreen
         header={<ScreenHeader actions={headerActions} />}
+        onRefresh={isSyncEnabled ? sync.syncNow : undefined}
         listHeader={
           hasReminders || hasDoseLog ? (
             agenda

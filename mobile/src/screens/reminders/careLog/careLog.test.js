@@ -205,7 +205,7 @@ describe('the dose editor', () => {
     await waitFor(() => expect(listValues(services, 'intake')).toEqual([]));
   });
 
-  it('says so when another phone has changed the dose meanwhile', async () => {
+  it('says so when another phone has deleted the dose meanwhile', async () => {
     const { user } = await renderEditor();
     await act(() => services.careLog.deleteEntry(dose));
 
