@@ -147,7 +147,8 @@ export function listDoseItems(entries, { firstDate, lastDate, now, medicineId })
     const lapseTimestamp = getLapseTimestamp(dose, doses, getTimestamp);
     const status = getOpenStatus(dose, lapseTimestamp, now);
     const isTooSoon =
-      isTakenWithinGap(entries, dose) || followsLateIntake(dose, getTimestamp(dose), allIntakes);
+      isTakenWithinGap(entries, dose) ||
+      (!dose.isPossibleDuplicate && followsLateIntake(dose, getTimestamp(dose), allIntakes));
     return { status, lapseTimestamp, isTooSoon };
   }
   return sortByKey(doses, getSortKey)
