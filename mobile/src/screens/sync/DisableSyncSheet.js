@@ -21,11 +21,11 @@ const BLOB_OPTIONS = ['keep', 'delete'];
 
 /** Lists what stays on one phone only. Nothing is downloaded while `isPaused`. */
 function listWarnings(summary, shouldDeleteBlob, t) {
-  const { isPaused, pendingDownloadCount, unavailableFileCount, unsentItems } = summary;
+  const { status, isPaused, pendingDownloadCount, unavailableFileCount, unsentItems } = summary;
   const missingCount = unavailableFileCount + (isPaused ? pendingDownloadCount : 0);
   const unsentKey = shouldDeleteBlob ? 'sync.switchOff.unsentBeforeDeletion' : 'sync.unsent';
   return [
-    unsentItems && t(unsentKey, { items: unsentItems }),
+    unsentItems && status !== 'blobMissing' && t(unsentKey, { items: unsentItems }),
     missingCount > 0 && t('sync.switchOff.missingFiles', { count: missingCount }),
   ].filter(Boolean);
 }

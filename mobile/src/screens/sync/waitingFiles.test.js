@@ -106,3 +106,15 @@ describe('a file that only the other phone has', () => {
     expect(screen.getByText(/^Not on this phone\. Look on “Jonas’s phone”/)).toBeOnTheScreen();
   });
 });
+
+it('does not say what a deleted cloud copy lacks', async () => {
+  await addDocument(deviceA);
+  deviceA.syncServer.blob = null;
+  await syncDevices(deviceA);
+  const { user } = await renderScreen(SyncOverview, { services: deviceA });
+
+  await user.press(screen.getByRole('button', { name: 'Switch off cloud sync' }));
+
+  expect(screen.getByText('Your health record stays on this phone.')).toBeOnTheScreen();
+  expect(screen.queryByText(/still lacks/)).toBeNull();
+});

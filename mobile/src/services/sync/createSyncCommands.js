@@ -99,6 +99,15 @@ export function createSyncCommands({
       await runCommand((assertActive) => pullCloudCopy(assertActive, isPausingError));
   }
 
+  async function deleteCloudCopy() {
+    try {
+      await syncApi.deleteBlob();
+    } catch (error) {
+      // Only the response may have been lost.
+      if (await syncApi.hasBlob()) throw error;
+    }
+  }
+
   async function deleteSyncData() {
     await syncState.deleteCommand();
     const deletes = await fileTracker.listRowKeys();
@@ -113,7 +122,7 @@ export function createSyncCommands({
     if (shouldDeleteBlob) {
       // An earlier attempt may have deleted the blob and lost the response.
       await pullCloudCopy(assertActive, ({ code }) => code === 'sync_blob_missing');
-      await syncApi.deleteBlob();
+      await deleteCloudCopy();
     } else if (hasPendingDownloads) {
       await fileSync.downloadMissingFiles(assertActive);
     }

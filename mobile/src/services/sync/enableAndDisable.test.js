@@ -1,4 +1,4 @@
-import { dropResponse } from '../../../test/fakes/syncServer';
+import { dropResponse, failRequest } from '../../../test/fakes/syncServer';
 import { launchServices, restartServices } from '../../../test/launchServices';
 import {
   OTHER_KEY,
@@ -149,8 +149,27 @@ describe('disable', () => {
     expect(await countMarks(syncedDevice, TODAY)).toBe(1);
   });
 
-  it('succeeds on a retry after the response to the deletion was lost', async () => {
+  it('succeeds although the response to the deletion is lost', async () => {
     syncedDevice.connection.interceptOnce('DELETE /sync/blob', dropResponse);
+
+    await syncedDevice.sync.disable({ shouldDeleteBlob: true });
+
+    expect(getStatus(syncedDevice)).toBe('off');
+  });
+
+  it('stays on if the deletion does not reach the server', async () => {
+    syncedDevice.connection.interceptOnce('DELETE /sync/blob', failRequest);
+
+    await expect(syncedDevice.sync.disable({ shouldDeleteBlob: true })).rejects.toThrow(
+      'Network Error',
+    );
+
+    expect(syncedDevice.sync.store.getState().isEnabled).toBe(true);
+  });
+
+  it('succeeds on a retry after a deletion of unknown outcome', async () => {
+    syncedDevice.connection.interceptOnce('DELETE /sync/blob', dropResponse);
+    syncedDevice.connection.interceptOnce('HEAD /sync/blob', failRequest);
     await expect(syncedDevice.sync.disable({ shouldDeleteBlob: true })).rejects.toThrow(
       'Network Error',
     );
