@@ -201,6 +201,16 @@ test.describe('German at 320 dp and 150% text', () => {
     });
   }
 
+  test('keeps the days of a week 44 dp wide', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Start' }).click();
+    await page.getByRole('button', { name: 'Online-Arzt' }).click();
+
+    await page.getByRole('radio', { name: 'Mit Termin' }).click();
+
+    const day = page.getByRole('radio', { name: /^Montag/ });
+    expect((await day.boundingBox()).width).toBeGreaterThanOrEqual(44);
+  });
+
   test('shows a slot after the choice of Schedule', async ({ page }) => {
     await page.getByRole('tab', { name: 'Start' }).click();
     await page.getByRole('button', { name: 'Online-Arzt' }).click();

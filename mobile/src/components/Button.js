@@ -10,7 +10,7 @@ const LINK_FRAME = {
   minHeight: '$target',
   minWidth: '$target',
   paddingHorizontal: 0,
-  paddingVertical: 0,
+  paddingVertical: '$sm',
 };
 const PILL_FRAME = { minHeight: '$target', borderRadius: '$round', paddingVertical: '$sm' };
 

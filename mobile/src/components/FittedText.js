@@ -16,7 +16,7 @@ const LETTER_WIDTH = 0.55;
 const MIN_SCALE_RATIO = 0.7;
 const WORD_PATTERN = /[a-zäöüß]+/gi;
 
-const getLongestWordLength = (text) =>
+export const getLongestWordLength = (text) =>
   Math.max(1, ...(text.match(WORD_PATTERN) ?? []).map(({ length }) => length));
 
 /**

@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { FittedText } from './FittedText';
+import { FittedText, getLongestWordLength } from './FittedText';
 import { Column } from './layout';
 import { IsHyphenatedContext, Text } from './Text';
 import { useScreenTitle } from '../hooks/useScreenTitle';
@@ -16,7 +16,7 @@ const MARGINS_WIDTH = 40;
 function useNeedsHyphenation(text) {
   const isHyphenated = useContext(IsHyphenatedContext);
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  return isHyphenated && text.split(' ').some(({ length }) => length * scale > LINE_LETTER_COUNT);
+  return isHyphenated && getLongestWordLength(text) * scale > LINE_LETTER_COUNT;
 }
 
 /**
