@@ -1,13 +1,16 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 
+import { FAMILY_COVERAGE } from '../../dev/seed/contracts.mjs';
 import { expectText, fillField, signIn } from '../support/app.mjs';
 import { openTab, pressButton, pressButtonContaining } from '../support/controls.mjs';
+import { openBeihilfe } from '../support/costs.mjs';
 import { GIRO_CODE_PAYMENT } from '../support/files.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { expectSentDetail, openInvoice, saveDetails } from '../support/invoices.mjs';
 import { signInWithSampleRecord } from '../support/record.mjs';
 import { draftPhotos } from '../support/submissions.mjs';
+import { enableSync, restoreRecord } from '../support/sync.mjs';
 import { translate } from '../support/translate.mjs';
 
 const getRelativeDate = (dayCount) => format(addDays(new Date(), dayCount), 'yyyy-MM-dd');
@@ -95,4 +98,40 @@ test('a submission without details', async ({ page, createPolicyholder, files, c
   });
   await expectText(page, 'invoices.payment.markPaid');
   await captureScreen(page, 'invoice-overdue');
+});
+
+test('a disputed amount', async ({
+  page,
+  context,
+  createDevice,
+  createPolicyholder,
+  files,
+  captureScreen,
+}) => {
+  test.slow();
+  const policyholder = await createPolicyholder({ tariff: FAMILY_COVERAGE.tariff });
+  await policyholder.sendSubmission({ files: [await files.createInvoicePdf()] });
+  await signIn(page, policyholder);
+  const syncKey = await enableSync(page);
+  await pressButton(page, 'common.back');
+  const second = await createDevice();
+  await signIn(second.page, policyholder);
+  await restoreRecord(second.page, syncKey);
+  const devices = [
+    { page, context, amountCents: '184,20' },
+    { ...second, amountCents: '148,20' },
+  ];
+  for (const device of devices) {
+    await openInvoice(device.page, translate('media.pageCount', { count: 1 }));
+    await device.context.setOffline(true);
+    await pressButton(device.page, 'invoices.details.edit');
+    await saveDetails(device.page, { provider: 'Dr. Sommer', amountCents: device.amountCents });
+  }
+  await Promise.all(devices.map((device) => device.context.setOffline(false)));
+  await expectText(page, 'record.conflict.title');
+  await captureScreen(page, 'invoice-disputed');
+
+  await pressButton(page, 'common.back');
+  await openBeihilfe(page);
+  await captureScreen(page, 'beihilfe-disputed');
 });

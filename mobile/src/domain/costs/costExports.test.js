@@ -20,13 +20,17 @@ const PAID_INVOICE = { provider: 'Dr. Sommer', amountCents: 123_456, paidDate: '
 function runExport(build, fieldsList, { tariff = BEIHILFE_RATES, unlinkedItems = [] } = {}) {
   const rateTable = buildRateTable({ tariff }, []);
   const rows = addShares(fieldsList.map(buildClaimRow), { rateTable });
-  return build(listCostItems(rows, buildPaperRows(unlinkedItems, new Map())), 2027, {
-    t: translateToEnglish,
-    formatters: createFormatters('en'),
-    namesById: new Map([['self', 'Erika Müller']]),
-    rateTable,
-    today: SHARES_TODAY,
-  });
+  return build(
+    listCostItems(rows, addShares(buildPaperRows(unlinkedItems, new Map()), { rateTable })),
+    2027,
+    {
+      t: translateToEnglish,
+      formatters: createFormatters('en'),
+      namesById: new Map([['self', 'Erika Müller']]),
+      rateTable,
+      today: SHARES_TODAY,
+    },
+  );
 }
 
 const listLines = (...parameters) =>

@@ -31,24 +31,25 @@ const buildInvoiceItem = (row) => ({
   figures: toFigures(row.shares),
 });
 
-const buildPaperItem = ({
-  id,
-  invoice,
-  item: { statementId, issuedAt, invoicedCents, reimbursedCents },
-}) => ({
-  id,
-  statementId,
-  row: null,
-  date: invoice?.treatmentDate ?? issuedAt,
-  paidDate: null,
-  personId: invoice?.personId ?? null,
-  figures: {
-    ...ZERO_FIGURES,
-    amountCents: invoicedCents,
-    insurerReceivedCents: reimbursedCents,
-    unassignedCents: invoicedCents - reimbursedCents,
-  },
-});
+/** Tilia does not know what the family claimed from Beihilfe for an invoice on paper. */
+function buildPaperItem({ id, invoice, item, shares }) {
+  const { statementId, issuedAt, invoicedCents, reimbursedCents } = item;
+  const remainderName = shares.rates?.beihilfePercent === 0 ? 'ownCents' : 'unassignedCents';
+  return {
+    id,
+    statementId,
+    row: null,
+    date: invoice?.treatmentDate ?? issuedAt,
+    paidDate: null,
+    personId: shares.personId,
+    figures: {
+      ...ZERO_FIGURES,
+      amountCents: invoicedCents,
+      insurerReceivedCents: reimbursedCents,
+      [remainderName]: invoicedCents - reimbursedCents,
+    },
+  };
+}
 
 /** @returns {CostItem[]} Newest first. */
 export function listCostItems(rows, paperRows) {

@@ -5,6 +5,9 @@ import { getRowName } from '../submissions/labels';
 export const getItemName = ({ row }, t) =>
   row ? getRowName(row, t) : t('costs.overview.unlinked');
 
+export const getMissingAmountKey = ({ isDisputed }) =>
+  isDisputed ? 'costs.gaps.labels.dispute' : 'costs.overview.noAmount';
+
 /** Says why the figures of `item` may still change. */
 export function buildRemark(item, { t, rateTable }) {
   const gap = findGap(item, rateTable);

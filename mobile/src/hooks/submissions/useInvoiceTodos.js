@@ -7,6 +7,7 @@ import { useOpenItems } from './useOpenItems';
 import { getShortName } from '../../domain/record/people';
 import { listDuePayments } from '../../domain/submissions/openItems';
 import { getDayDifference } from '../../utils/calendar';
+import { capitalizeText } from '../../utils/capitalizeText';
 import { joinLabels } from '../../utils/joinLabels';
 import { usePeople } from '../record/useRecord';
 import { useFormatters } from '../useFormatters';
@@ -42,9 +43,11 @@ export function useInvoiceTodos() {
       icon: Banknote,
       tone: dueDate < today ? 'danger' : 'warning',
       title: provider ? t('invoices.todo.pay', { provider }) : t('invoices.todo.payInvoice'),
-      subtitle: joinLabels(
-        person && getShortName(person, people, t),
-        describeDueDate(dueDate, { t, formatters, today }),
+      subtitle: capitalizeText(
+        joinLabels(
+          person && getShortName(person, people, t),
+          describeDueDate(dueDate, { t, formatters, today }),
+        ),
       ),
       amountCents,
       dueDate,

@@ -4,6 +4,7 @@ import { CardListItem } from '../../components/Card';
 import { CheckMark } from '../../components/CheckMark';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { getMissingAmountKey } from '../../domain/costs/labels';
 import { getRowName } from '../../domain/submissions/labels';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinLabels } from '../../utils/joinLabels';
@@ -24,7 +25,7 @@ export function BeihilfeRow({
   const { amountCents, rates, beihilfe } = row.shares;
   const rateText =
     beihilfe.expectedCents === null
-      ? t('costs.overview.noAmount')
+      ? t(getMissingAmountKey(row))
       : t('beihilfe.rateOf', { percent: rates.beihilfePercent, amount: formatMoney(amountCents) });
   const checkboxProps = isSelected !== undefined && {
     role: 'checkbox',

@@ -31,6 +31,7 @@ import {
 import { getRowName } from '../../domain/submissions/labels';
 import { useCompleteRows } from '../../hooks/costs/useCompleteRows';
 import { useRateTable } from '../../hooks/invoices/useRateTable';
+import { useSumFormatter } from '../../hooks/invoices/useSumFormatter';
 import { useShortNames } from '../../hooks/record/useShortNames';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
@@ -45,6 +46,10 @@ const toListItems = (rows) =>
     isFirst: index === 0,
     isLast: index === rows.length - 1,
   }));
+
+// Without a date, the deadline counts from the day of sending, which follows the invoice's.
+const getDeadlineKey = ({ invoice }) =>
+  invoice?.invoiceDate || invoice?.treatmentDate ? 'beihilfe.fileBy' : 'beihilfe.fileByUndated';
 
 function DeadlineNotice({ urgentRows }) {
   const { t } = useTranslation();
@@ -83,14 +88,15 @@ function UnassignedNotice({ rows }) {
 
 function ExpectedTotal({ rows }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const formatSum = useSumFormatter();
+  const isPartial = rows.some(({ shares }) => shares.beihilfe.expectedCents === null);
   return (
     <Row justifyContent="space-between" gap="$md">
       <Text color="$textMuted" flexShrink={1} maxFontSizeMultiplier={1.3}>
         {t('beihilfe.expectedFor', { count: rows.length })}
       </Text>
       <Text variant="heading" maxFontSizeMultiplier={1.3}>
-        {formatMoney(sumExpectedBeihilfe(rows))}
+        {formatSum({ cents: sumExpectedBeihilfe(rows), isPartial }) ?? '–'}
       </Text>
     </Row>
   );
@@ -163,7 +169,7 @@ function ClaimLists({ rows, query }) {
     if (item === OVERDUE_HEADING) return <OverdueHeading />;
     const { row, isFirst, isLast } = item;
     const { state, deadline } = row.shares.beihilfe;
-    const noteKey = state === 'toFile' ? 'beihilfe.fileBy' : `costs.shares.states.${state}`;
+    const noteKey = state === 'toFile' ? getDeadlineKey(row) : `costs.shares.states.${state}`;
     return (
       <BeihilfeRow
         row={row}

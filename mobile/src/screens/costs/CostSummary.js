@@ -51,6 +51,14 @@ export function CostSummary({ period, totals, months }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const rateTable = useRateTable();
+  if (totals.invoiceCount === 0) {
+    return (
+      <Card>
+        <Text variant="caption">{t('costs.overview.invoicedIn', { period })}</Text>
+        <Text variant="heading">{t('costs.overview.noAmounts')}</Text>
+      </Card>
+    );
+  }
   return (
     <Card gap="$sm" paddingBottom="$sm">
       <Column>

@@ -68,6 +68,15 @@ it("counts kept invoices as the person's own share", async () => {
   expect(within(personRow).getByText('€740.00')).toBeVisible();
 });
 
+it('shows no sum of zero while no invoice has an amount', async () => {
+  const insuredFamily = await launchInsuredFamily();
+  await insuredFamily.addSent({ personId: 'mila' });
+
+  await renderCosts(insuredFamily);
+
+  expect(await screen.findByText('No amounts yet')).toBeVisible();
+});
+
 it('includes the items of a statement that belong to no submission', async () => {
   const unlinkedItems = [
     {

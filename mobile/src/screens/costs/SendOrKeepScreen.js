@@ -19,6 +19,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { getMissingAmountKey } from '../../domain/costs/labels';
 import { compareSendAndKeep } from '../../domain/invoices/sendOrKeep';
 import { getRowName } from '../../domain/submissions/labels';
 import { useCosts } from '../../hooks/costs/useCosts';
@@ -144,7 +145,7 @@ function KeptInvoices({ rows, onOpen }) {
             isClamped
             leading={<DateColumn date={row.shares.treatmentDate} />}
             title={getRowName(row, t)}
-            subtitle={row.amountCents === null && t('costs.overview.noAmount')}
+            subtitle={row.amountCents === null && t(getMissingAmountKey(row))}
             badge={
               row.amountCents !== null && (
                 <Text variant="figure">{formatMoney(row.amountCents)}</Text>

@@ -45,6 +45,23 @@ describe('the list', () => {
     expect(await screen.findByText('€315.36')).toBeVisible();
   });
 
+  it('marks a sum that lacks an amount', async () => {
+    await family.addSent(OPTICIAN);
+    await family.addSent({ ...DOCTOR, amountCents: null });
+
+    await render(BeihilfeScreen);
+
+    expect(await screen.findByText('over €168.00')).toBeVisible();
+  });
+
+  it('says that the deadline of an invoice without dates may be earlier', async () => {
+    await family.addSent({ ...DOCTOR, invoiceDate: null });
+
+    await render(BeihilfeScreen);
+
+    expect(await screen.findByText(/the deadline may end before/)).toBeVisible();
+  });
+
   it('warns of a near deadline', async () => {
     await family.addSent(OPTICIAN);
 

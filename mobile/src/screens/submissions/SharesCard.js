@@ -91,6 +91,7 @@ function RemainderRow({ row: { invoiceId, isDisputed, shares } }) {
           unassignedCents > 0 &&
           t('costs.overview.amountUnclear', { amount: formatMoney(unassignedCents) }),
         ownCents < 0 && t('costs.shares.overpaid'),
+        isDisputed && t('costs.shares.hints.dispute'),
         missingDetail && t(`costs.shares.hints.${missingDetail}`),
       ]}
       links={missingDetail ? [link] : []}

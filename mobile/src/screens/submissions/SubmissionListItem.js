@@ -15,6 +15,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useToday } from '../../hooks/useToday';
+import { capitalizeText } from '../../utils/capitalizeText';
 import { joinLabels } from '../../utils/joinLabels';
 
 /** The line for what the status does not say, such as a rejection's reason or a due payment. */
@@ -72,7 +73,7 @@ function RowContent({ row, isSelected }) {
           {getRowName(row, t)}
         </Text>
         <Text variant="caption" numberOfLines={isCompact ? 3 : 2}>
-          {subtitle}
+          {capitalizeText(subtitle)}
         </Text>
         <Remarks row={row} />
         {isCompact && (

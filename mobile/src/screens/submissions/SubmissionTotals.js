@@ -7,19 +7,10 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SUBMISSION_FILTERS } from '../../domain/submissions/filters';
 import { sumAmounts, sumPendingCents } from '../../domain/submissions/totals';
+import { useSumFormatter } from '../../hooks/invoices/useSumFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { joinLabels } from '../../utils/joinLabels';
-
-/** Formats a result of `sumAmounts`. Returns null if none of its invoices has an amount. */
-function useSumFormatter() {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  return ({ cents, isPartial }) => {
-    if (!isPartial) return formatMoney(cents);
-    return cents > 0 ? t('submissions.totals.atLeast', { amount: formatMoney(cents) }) : null;
-  };
-}
 
 function Total({ figure, caption, onPress }) {
   return (

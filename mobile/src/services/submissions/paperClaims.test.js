@@ -64,6 +64,14 @@ describe('on a contract with one person', () => {
     ]);
   });
 
+  it("counts what the insurer left as the person's own share", async () => {
+    const { services } = await launchWithPaperClaim({ account: SOLE_ACCOUNT });
+
+    const [{ figures }] = listCostItems([], getRowState(services).paperRows);
+
+    expect(figures).toMatchObject({ ownCents: 40_000, unassignedCents: 0 });
+  });
+
   it('asks for the year of a reimbursement before it calls the refund lost', async () => {
     const { compare } = await launchWithPaperClaim({ account: SOLE_ACCOUNT, ...REIMBURSED_ITEM });
 
