@@ -18,6 +18,7 @@ it.each([
 it.each([
   'at 07:00 and 19:00',
   'in 2027 alone',
+  'Page 2 is unreadable',
   '€36.00 less',
   'U9 check-up',
   'DE89 3704 0044',
