@@ -123,7 +123,7 @@ test('recording the next dose clears an overdue vaccination', async ({
   await pressButton(page, 'common.back');
 
   await expect(page.getByText('Next dose given')).toBeVisible();
-  await expect(page.getByText(/^(1 o|O)verdue$/).filter({ visible: true })).toHaveCount(0);
+  await expect(page.getByText(/^(1\so|O)verdue$/).filter({ visible: true })).toHaveCount(0);
 });
 
 test('the summary is shared as a named PDF', async ({ page, createPolicyholder }) => {
