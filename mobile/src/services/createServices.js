@@ -295,6 +295,7 @@ export function createServices(adapters, { pendingSignIn } = {}) {
       submissionDraft,
       submissionIndex,
       submissionRows,
+      sync,
       visits,
     }),
     storage,

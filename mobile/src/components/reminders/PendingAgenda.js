@@ -1,5 +1,7 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
 
+import { MISSING_LOG_ERROR } from '../../hooks/reminders/useMissingLog';
 import { ErrorNotice } from '../ErrorNotice';
 import { ListSkeleton } from '../Skeleton';
 
@@ -11,6 +13,7 @@ export function PendingAgenda({ error, retryLoad }) {
     <ErrorNotice
       isBackground
       error={error}
+      {...(error === MISSING_LOG_ERROR && { tone: 'info', icon: CloudDownload })}
       actions={[{ label: t('common.retry'), onPress: retryLoad }]}
     />
   );

@@ -1,7 +1,8 @@
 // A stock is its latest count, plus the later packs, minus the later intakes.
 import { listTakenDoses } from './careLog';
 import { getStoredRange } from './logRange';
-import { getFirstMonthDate, getLastMonthDate } from '../../utils/months';
+import { toCalendarDate } from '../../utils/dates';
+import { getFirstMonthDate, getLastMonthDate, getMonth } from '../../utils/months';
 import { sortByKey } from '../../utils/sortByKey';
 import { getLogPartition, getPartition } from '../record/partitions';
 import { convertAmount } from '../record/quantities';
@@ -84,4 +85,10 @@ export function computeBalance({ count, packs }, usage) {
     usedQuantity: roundQuantity(usedQuantity),
     remainingQuantity: roundQuantity(suppliedQuantity - usedQuantity),
   };
+}
+
+/** Returns the first month of the log that can hold a dose taken since the supply's count. */
+export function getFirstUsageMonth({ count }) {
+  const countDate = toCalendarDate(new Date(count.value.recordedAt));
+  return getMonth(getStoredRange({ firstDate: countDate, lastDate: countDate }).firstDate);
 }

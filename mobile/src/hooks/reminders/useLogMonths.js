@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { useMissingLog } from './useMissingLog';
 import { getLogPartition } from '../../domain/record/partitions';
 import { getStoredRange } from '../../domain/reminders/logRange';
 import { addCalendarDays, getEarliestDate } from '../../utils/calendar';
@@ -13,6 +14,7 @@ export function useLogMonths({ firstDate, lastDate }) {
   const { record, adapters } = useServices();
   const recordStatus = useRecordStatus();
   const months = useMemo(() => listMonths(firstDate, lastDate), [firstDate, lastDate]);
+  const missingLog = useMissingLog(months[0], months.at(-1));
   const areMonthsLoaded = useRecordStore(({ loadedMonths }) =>
     months.every((month) => loadedMonths.includes(getLogPartition(month))),
   );
@@ -27,6 +29,7 @@ export function useLogMonths({ firstDate, lastDate }) {
     });
   }, [record, adapters, months, recordStatus.isLoaded, areMonthsLoaded, error]);
 
+  if (missingLog) return { ...missingLog, areMonthsLoaded: false };
   return {
     areMonthsLoaded,
     isLoaded: recordStatus.isLoaded && areMonthsLoaded,

@@ -4,8 +4,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useMissingLog } from './useMissingLog';
 import { describeName } from '../../domain/record/alternatives';
 import { describeDaysLeft } from '../../domain/reminders/describeStock';
+import { getFirstUsageMonth } from '../../domain/reminders/stock';
 import { forecastStock, isStockLow } from '../../domain/reminders/stockForecast';
 import { joinLabels } from '../../utils/joinLabels';
 import { useAllEntries } from '../record/useRecord';
@@ -27,6 +29,8 @@ export function useStock(medicineId) {
     const options = { now, horizonDayCount: HORIZON_DAY_COUNT };
     return { ...derivedStock, forecast: forecastStock(entries, derivedStock, options) };
   }, [derivedStock, entries, now]);
+  const missingLog = useMissingLog(stock && getFirstUsageMonth(stock), useToday());
+  if (missingLog) return missingLog;
   return { stock, isLoaded: stocks !== null && !error, error, retryLoad: service.refreshStocks };
 }
 

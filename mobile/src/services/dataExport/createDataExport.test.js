@@ -267,6 +267,14 @@ describe('omissions', () => {
     expect(findEntry(archive, letter.id).value.attachments[0].path).toBeNull();
   });
 
+  it('names the log while a restore lacks some of its months', async () => {
+    services.sync.store.setState({ missingPartitions: ['log-2026-03'] });
+
+    expect((await readExport(services)).omissions).toEqual([
+      { name: 'Older doses and temperatures', reason: 'notSynced' },
+    ]);
+  });
+
   it('names a damaged file', async () => {
     const attachment = await storeAttachment(services);
     await addLetter(attachment);

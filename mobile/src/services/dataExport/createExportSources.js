@@ -22,6 +22,7 @@ export function createExportSources({
   submissionDraft,
   submissionIndex,
   submissionRows,
+  sync,
   visits,
 }) {
   function isAccountDeleted() {
@@ -100,6 +101,8 @@ export function createExportSources({
     const loadedRecord = await run.attempt(run.t('dataExport.names.record'), async () => {
       await record.retryLoad();
       await record.waitUntilLoaded();
+      if (sync.store.getState().missingPartitions.length > 0)
+        run.addOmission({ name: run.t('dataExport.parts.olderLog'), reason: 'notSynced' });
       return {
         entries: record.store.getState().entries,
         logPartitions: listLogPartitions(record.listPartitions()).reverse(),

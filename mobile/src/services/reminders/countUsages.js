@@ -1,14 +1,6 @@
 import { getSuccessorIds } from '../../domain/record/formerIds';
 import { getLogPartition, listLogMonths } from '../../domain/record/partitions';
-import { getStoredRange } from '../../domain/reminders/logRange';
-import { countUsage, sumUsage } from '../../domain/reminders/stock';
-import { toCalendarDate } from '../../utils/dates';
-import { getMonth } from '../../utils/months';
-
-function getFirstMonth({ count }) {
-  const countDate = toCalendarDate(new Date(count.value.recordedAt));
-  return getMonth(getStoredRange({ firstDate: countDate, lastDate: countDate }).firstDate);
-}
+import { countUsage, getFirstUsageMonth, sumUsage } from '../../domain/reminders/stock';
 
 /**
  * Returns the `usage` of each of `supplies`, and the `cachedMonths` to pass with it next time. A
@@ -20,7 +12,7 @@ export async function countUsages({ supplies, recordState, readLogMonth }) {
   // After a merge of people, the intakes of a former medicine count too.
   const successorCount = getSuccessorIds(entries).size;
   const results = supplies.map(() => ({ cachedMonths: {}, hasReadMonth: false }));
-  const firstMonths = supplies.map(getFirstMonth);
+  const firstMonths = supplies.map(getFirstUsageMonth);
 
   for (const month of listLogMonths(partitions)) {
     const partition = getLogPartition(month);

@@ -24,8 +24,11 @@ export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
 
   /** Until an upload succeeds, no revision equals the merged partition. */
   function mergeSnapshot(partition, snapshot, { state, puts = [] } = {}) {
+    const missingPartitions = store
+      .getState()
+      .missingPartitions.filter((name) => name !== partition);
     return syncState.saveChanges(
-      { state, partitions: { [partition]: { revision: null } } },
+      { state: { missingPartitions, ...state }, partitions: { [partition]: { revision: null } } },
       (rows) =>
         record.mergePartition(partition, snapshot, { ...rows, puts: [...rows.puts, ...puts] }),
     );
@@ -204,7 +207,9 @@ export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
   function syncPartitions() {
     return retryOnConflict(async (revisions) => {
       await syncMonths(revisions, await syncEntries(revisions.get(ENTRIES_PARTITION)));
-      await syncState.saveChanges({ state: { lastSyncAt: new Date().toISOString() } });
+      await syncState.saveChanges({
+        state: { lastSyncAt: new Date().toISOString(), missingPartitions: [] },
+      });
     });
   }
 
@@ -214,6 +219,10 @@ export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
       addCalendarDays(toCalendarDate(Date.now()), -RECENT_DAY_COUNT),
     );
     return retryOnConflict(async (revisions) => {
+      const missingPartitions = listLogPartitions(revisions.keys()).filter(
+        (partition) => partition < firstMonth && !isSynced(partition, revisions.get(partition)),
+      );
+      await syncState.saveChanges({ state: { missingPartitions } });
       const entriesRevision = await syncEntries(revisions.get(ENTRIES_PARTITION));
       try {
         await syncMonths(revisions, entriesRevision, (partition) => partition >= firstMonth);

@@ -15,6 +15,8 @@ export const DISABLED_STATE = {
   canReplaceBlob: false,
   /** The keys of the months' blobs, as the `entries` blob lists them: the current one first. */
   logKeys: [],
+  /** The older months of the cloud copy that a restore has not merged yet. */
+  missingPartitions: [],
 };
 
 /** The blob `revision` equalled the partition when the partition's `editCount` was `syncedEditCount`. */

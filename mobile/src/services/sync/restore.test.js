@@ -9,6 +9,7 @@ import {
   countMarks,
   getCommand,
   getStatus,
+  getSyncState,
   launchSyncedAndNewDevice,
   launchSyncedDevice,
   listMedicines,
@@ -123,6 +124,20 @@ describe('with doses and a file', () => {
     );
 
     await expect(newDevice.sync.restore(SYNC_KEY)).resolves.toBe(expectedStatus);
+  });
+
+  it('stores which months have not arrived', async () => {
+    newDevice.connection.interceptOnce(
+      `GET /sync/partitions/${getLogPartition(OLD_DATE)}`,
+      failRequest,
+    );
+    await newDevice.sync.restore(SYNC_KEY);
+    await newDevice.sync.waitUntilIdle();
+    newDevice.connection.interceptOnce('GET /sync/partitions', failRequest);
+
+    const restartedDevice = await restartDevice(newDevice);
+
+    expect(getSyncState(restartedDevice).missingPartitions).toEqual([getLogPartition(OLD_DATE)]);
   });
 
   it('deletes the typed key once it has opened the blob', async () => {
