@@ -17,8 +17,6 @@ import {
 import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
-// iOS drops every request beyond the 64th, and Android throws at 500 alarms.
-const MAX_REQUEST_COUNTS = { ios: 64, android: 256 };
 
 setNotificationHandler({
   handleNotification: async () => ({
@@ -110,7 +108,6 @@ export function createNotifications() {
   return {
     /** Android 12 (API level 31) and later delay alarms unless the user allows exact ones. */
     needsExactAlarmPermission: Platform.OS === 'android' && Platform.Version >= 31,
-    maxRequestCount: MAX_REQUEST_COUNTS[Platform.OS],
     getPermission: () => getPermissionsAsync(),
     requestPermission,
     replaceRequests,

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
 // iOS silently drops every request beyond the 64th. Android allows more.
-export const DEFAULT_MAX_REQUEST_COUNT = 64;
+export const MAX_REQUEST_COUNT = 64;
 // The days after the first omitted notification on which the user is asked to open the app.
 export const CONTINUATION_DAY_OFFSETS = [0, 1, 2, 4, 8, 16, 32, 64];
 // Each mark plans again, so the nearest follow-ups matter more than the most distant doses.
@@ -67,18 +67,13 @@ function toDateRequest({ id, timestamp, data, isTimeSensitive = true }) {
 }
 
 /**
- * Limits the notifications of all areas to `maxRequestCount` requests, as docs/reminders.md describes.
+ * Limits the notifications of all areas to MAX_REQUEST_COUNT requests, as docs/reminders.md describes.
  *
  * @param {AreaNotifications[]} areaNotifications
  * @param {Date} now
- * @param {number} [maxRequestCount]
  * @returns {{ id: string, data: NotificationData, isTimeSensitive: boolean, trigger: Trigger }[]}
  */
-export function buildNotificationRequests(
-  areaNotifications,
-  now,
-  maxRequestCount = DEFAULT_MAX_REQUEST_COUNT,
-) {
+export function buildNotificationRequests(areaNotifications, now) {
   const repeatingTriggers = areaNotifications.flatMap((area) => area.repeatingTriggers ?? []);
   const events = areaNotifications.flatMap((area) => area.events ?? []);
   const lowPriorityEvents = areaNotifications.flatMap((area) => area.lowPriorityEvents ?? []);
@@ -90,7 +85,7 @@ export function buildNotificationRequests(
     areaNotifications.flatMap((area) => area.followUpEvents ?? []),
     now,
   );
-  const maxEventCount = maxRequestCount - repeatingTriggers.length;
+  const maxEventCount = MAX_REQUEST_COUNT - repeatingTriggers.length;
   const reservedCount = Math.min(followUpEvents.length, RESERVED_FOLLOW_UP_COUNT);
   const plannedEvents = truncateEvents(eventsByPriority, maxEventCount - reservedCount);
   return [

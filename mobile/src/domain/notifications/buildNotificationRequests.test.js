@@ -1,4 +1,4 @@
-import { DEFAULT_MAX_REQUEST_COUNT, buildNotificationRequests } from './buildNotificationRequests';
+import { MAX_REQUEST_COUNT, buildNotificationRequests } from './buildNotificationRequests';
 
 const NOW = new Date('2027-01-12T12:00');
 
@@ -23,7 +23,7 @@ it('omits an event that has passed', () => {
 
 it('omits low-priority events before a later event', () => {
   const areaNotifications = [
-    { lowPriorityEvents: buildEvents(DEFAULT_MAX_REQUEST_COUNT) },
+    { lowPriorityEvents: buildEvents(MAX_REQUEST_COUNT) },
     { events: [buildEvent('distant', 1000)] },
   ];
 
@@ -33,7 +33,7 @@ it('omits low-priority events before a later event', () => {
 it('counts repeating triggers towards the limit', () => {
   const areaNotifications = [
     { repeatingTriggers: [{ time: '08:00', weekday: null, data: {} }] },
-    { events: buildEvents(DEFAULT_MAX_REQUEST_COUNT) },
+    { events: buildEvents(MAX_REQUEST_COUNT) },
   ];
 
   expect(listRequestIds(areaNotifications).at(-1)).toMatch(/^continuation-/);

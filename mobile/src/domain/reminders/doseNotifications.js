@@ -12,7 +12,7 @@ import { addCalendarDays, getEarliestDate, getWeekday } from '../../utils/calend
 import { toCalendarDate, toLocalDate } from '../../utils/dates';
 import {
   CONTINUATION_DAY_OFFSETS,
-  DEFAULT_MAX_REQUEST_COUNT,
+  MAX_REQUEST_COUNT,
   buildContinuationEvents,
 } from '../notifications/buildNotificationRequests';
 import { listPossibleValues } from '../record/alternatives';
@@ -80,13 +80,13 @@ function* iterateUncoveredDays({ periods, triggers, isOpen, needsRequest }, firs
   }
 }
 
-/** Returns the uncovered doses up to `maxRequestCount` or the horizon, and the `omittedDate` of the next. */
-function listDoseTimestamps(plan, { today, maxRequestCount }) {
+/** Returns the uncovered doses up to MAX_REQUEST_COUNT or the horizon, and the `omittedDate` of the next. */
+function listDoseTimestamps(plan, today) {
   const horizonDate = addCalendarDays(today, HORIZON_DAY_COUNT);
   const timestamps = [];
   for (const day of iterateUncoveredDays(plan, today)) {
     const isBeyondHorizon = day.date > horizonDate && timestamps.length >= MIN_EVENT_COUNT;
-    if (isBeyondHorizon || timestamps.length > maxRequestCount)
+    if (isBeyondHorizon || timestamps.length > MAX_REQUEST_COUNT)
       return { timestamps, omittedDate: day.date };
     timestamps.push(...day.timestamps);
   }
@@ -125,7 +125,7 @@ function listFollowUpTimestamps({ periods, recentDoses }, laterDate) {
 
 /** @returns {import('../notifications/buildNotificationRequests').AreaNotifications} */
 export function buildDoseNotifications(entries, options) {
-  const { now, isFollowUpEnabled, maxRequestCount = DEFAULT_MAX_REQUEST_COUNT } = options;
+  const { now, isFollowUpEnabled } = options;
   const today = toCalendarDate(now);
   const recentRange = {
     firstDate: addCalendarDays(today, -1),
@@ -140,7 +140,7 @@ export function buildDoseNotifications(entries, options) {
   const needsRequest = (timestamp) =>
     timestamp > now.getTime() && !isInstantCovered(triggers, timestamp);
   const plan = { periods, triggers, isOpen, needsRequest };
-  const { timestamps, omittedDate } = listDoseTimestamps(plan, { today, maxRequestCount });
+  const { timestamps, omittedDate } = listDoseTimestamps(plan, today);
   const firstTimestamps = [
     ...timestamps,
     ...listSnoozeTimestamps(recentDoses).filter(needsRequest),

@@ -8,7 +8,7 @@ import { subscribeToSelection } from '../../utils/subscribeToSelection';
 
 /**
  * @typedef {object} NotificationSource The notifications of one area.
- * @property {(context: { now: Date, lastForegroundDate: Date, maxRequestCount?: number }) =>
+ * @property {(context: { now: Date, lastForegroundDate: Date }) =>
  *   import('../../domain/notifications/buildNotificationRequests').AreaNotifications | null
  * } buildNotifications Returns null until the area's data has loaded.
  * @property {(listener: () => void) => () => void} subscribe Calls `listener` when that data changes.
@@ -46,17 +46,15 @@ export function createNotificationScheduler({
 
   function buildRequests() {
     const now = new Date();
-    const { maxRequestCount } = notifications;
     const context = {
       now,
-      maxRequestCount,
       // A kill in the foreground is not preceded by a reschedule, so it may happen at `now`.
       lastForegroundDate: deviceStatus.store.getState().isForeground ? now : lastForegroundDate,
     };
     const areaNotifications = sources.map((source) => source.buildNotifications(context));
     // Scheduling without a source that has not loaded would cancel all its notifications.
     if (areaNotifications.includes(null)) return null;
-    return addContents(buildNotificationRequests(areaNotifications, now, maxRequestCount));
+    return addContents(buildNotificationRequests(areaNotifications, now));
   }
 
   async function scheduleRequests({ isForced }) {

@@ -19,17 +19,13 @@ export function createReminderNotifications({ preferences, record }) {
     Promise.allSettled(missingDates.map(record.loadLogMonth));
   }
 
-  function buildNotifications({ now, maxRequestCount }) {
+  function buildNotifications({ now }) {
     const { entries, isScheduleLoaded } = record.store.getState();
     if (!isScheduleLoaded) return null;
     const today = toCalendarDate(now);
     loadMissingMonths([addCalendarDays(today, -1), addCalendarDays(today, 1)]);
     const { isFollowUpEnabled } = preferences.store.getState();
-    const doseNotifications = buildDoseNotifications(entries, {
-      now,
-      isFollowUpEnabled,
-      maxRequestCount,
-    });
+    const doseNotifications = buildDoseNotifications(entries, { now, isFollowUpEnabled });
     return {
       ...doseNotifications,
       events: listAppointmentEvents(entries, today),
