@@ -1,14 +1,19 @@
-import { getHeadline, pressRow, signIn } from '../support/app.mjs';
+import { expectText, getHeadline, pressRow, signIn } from '../support/app.mjs';
+import { openMedicine } from '../support/careLog.mjs';
 import { openTab, pressButton } from '../support/controls.mjs';
+import { delayRequests } from '../support/delayRequests.mjs';
 import { expect, test } from '../support/fixtures.mjs';
+import { SAMPLE_TIME, signInWithSampleRecord } from '../support/record.mjs';
 import {
   WRONG_SYNC_KEY,
   enableSync,
+  expectSyncStatus,
   openSync,
   readSyncKey,
   submitSyncKey,
   typeRequestedCharacters,
 } from '../support/sync.mjs';
+import { translate } from '../support/translate.mjs';
 
 async function submitNewKey(page) {
   const syncKey = await readSyncKey(page);
@@ -68,4 +73,30 @@ test('interrupted setups, restores and key changes', async ({
   await captureOutcome('newKey.pending', 'key-change-pending');
   await page.unroute('**/sync/blob');
   await captureOutcome('newKey.succeeded', 'key-change-succeeded');
+});
+
+test('a restore that still lacks a month', async ({
+  page,
+  createDevice,
+  createPolicyholder,
+  captureScreen,
+}) => {
+  const policyholder = await createPolicyholder();
+  const { page: otherPage } = await createDevice();
+  await otherPage.clock.setSystemTime(SAMPLE_TIME);
+  await signInWithSampleRecord(otherPage, policyholder);
+  const syncKey = await enableSync(otherPage);
+  await page.clock.setSystemTime('2027-04-12T09:41:00+02:00');
+  await signIn(page, policyholder);
+  const resumeRequests = await delayRequests(page, '**/sync/partitions/log-2027-01');
+  await pressButton(page, 'sync.restore.action');
+  await submitSyncKey(page, syncKey);
+  await expectSyncStatus(page, 'syncing');
+  await pressButton(page, 'common.back');
+
+  await openMedicine(page, 'Hanna', 'Levothyroxine');
+  await expectText(page, 'sync.errors.log_not_synced');
+  await captureScreen(page, 'sync-command-restore-missing-month');
+  resumeRequests();
+  await expect(page.getByText(translate('sync.errors.log_not_synced'))).toBeHidden();
 });

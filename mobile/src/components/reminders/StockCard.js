@@ -54,7 +54,7 @@ export function StockCard({ medicine: { id: medicineId }, isOffered }) {
       )
     );
   }
-  if (!isLoaded || !stock) return <PendingAgenda {...loading} />;
+  if (!isLoaded || !stock) return <PendingAgenda title={t('stock.title')} {...loading} />;
 
   const { title, caption } = describeStock(stock, context);
   const isKnown = stock.unknownAmount === null;

@@ -12,7 +12,7 @@ import { SYNC_KEY, launchDevice, launchSyncedDevice, syncDevices } from '../../.
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
 
 const MARK_DATE = '2027-01-12';
-const NOTICE = /hasn’t reached this phone yet/;
+const NOTICE = /haven’t reached this phone yet/;
 
 let services;
 let medicineId;

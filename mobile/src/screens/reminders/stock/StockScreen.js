@@ -118,7 +118,7 @@ export function StockScreen({ navigation, route: { params } }) {
   );
   return (
     <Screen header={<ScreenHeader title={describeName(medicine, t)} />} footer={footer}>
-      {!isLoaded && <PendingAgenda {...loading} />}
+      {!isLoaded && <PendingAgenda title={t('stock.title')} {...loading} />}
       {isLoaded && !stock && (
         <Headline title={t('stock.start.title')} subtitle={t('stock.start.subtitle')} />
       )}
