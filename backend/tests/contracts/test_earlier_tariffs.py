@@ -41,6 +41,15 @@ async def test_first_tariff_records_that_there_was_none(api, policyholder):
     assert [earlier["tariff"] for earlier in await list_earlier_tariffs(policyholder)] == [None]
 
 
+async def test_change_before_the_registration_keeps_the_tariffs(api):
+    number = (await api.save_contract(tariff=TARIFF))["policyNumber"]
+    await api.save_contract(number, tariff=FULL_TARIFF)
+
+    policyholder = await api.create_policyholder(policy_number=number)
+
+    assert [earlier["tariff"] for earlier in await list_earlier_tariffs(policyholder)] == [TARIFF]
+
+
 async def test_second_change_of_a_day_replaces_the_first(api, family):
     await api.save_contract(family.policy_number, tariff=MISTYPED_TARIFF)
 

@@ -28,6 +28,8 @@ from tilia.normalization import normalize_identifier
 
 logger = logging.getLogger(__name__)
 
+NO_TARIFFS = ContractTariffs(tariff=None, co_insured_persons=[])
+
 
 def match_policy_number(policy_number: str) -> ColumnElement[bool]:
     return ContractRow.normalized_policy_number == normalize_identifier(policy_number)
@@ -140,8 +142,9 @@ async def update_earlier_tariffs(
             ErrorCode.VALIDATION_FAILED, f"tariffsValidFrom={valid_from} is after today={today}"
         )
     history = read_earlier_tariffs(cipher, contract)
-    # Before the first registration, no invoice can depend on the previous tariffs.
-    if not history and not await find_account_id(session, contract.id):
+    is_first_tariff = not history and previous_tariffs == NO_TARIFFS
+    # Only an account can have sent something while the contract had no tariff.
+    if is_first_tariff and not await find_account_id(session, contract.id):
         return
     history.append(EarlierTariffs(**previous_tariffs.model_dump(), replaced_on=today))
     history = truncate_history(history, read_tariffs(cipher, contract), valid_from or today)
