@@ -1,6 +1,7 @@
 import { addCalendarDays, getEarliestDate } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { listPossibleValues } from '../record/alternatives';
+import { SELF_PERSON_ID } from '../record/entries';
 import { getSuccessorIds } from '../record/formerIds';
 import { invoiceKind } from '../record/kinds/invoice';
 
@@ -26,17 +27,18 @@ function resolvePeople(entries) {
   function resolvePerson(invoice) {
     const { personId } = invoice.value;
     if (personId === null || entries.person.has(personId)) return invoice;
-    return {
-      ...invoice,
-      value: { ...invoice.value, personId: successorIds.get(personId) ?? null },
-    };
+    const personFields = successorIds.has(personId)
+      ? { personId: successorIds.get(personId) }
+      : { personId: null, isPersonDeleted: personId !== SELF_PERSON_ID };
+    return { ...invoice, value: { ...invoice.value, ...personFields } };
   }
   return new Map([...entries.invoice].map(([id, invoice]) => [id, resolvePerson(invoice)]));
 }
 
 /**
  * Returns the invoice entries by id. A `personId` is that of a present person: the successor of a
- * merged one, and null for a deleted one. The result changes only with the invoices or the people.
+ * merged one, and null for a deleted one, in which case the value has `isPersonDeleted`. The result
+ * changes only with the invoices or the people.
  */
 export function getInvoices(entries) {
   if (resolvedInvoices.get(entries.invoice)?.people !== entries.person) {

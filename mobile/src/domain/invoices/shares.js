@@ -8,6 +8,8 @@ import { sortByKey } from '../../utils/sortByKey';
 const ROUNDING_TOLERANCE_CENTS = 1;
 const INSURER_STATES_BY_STATUS = { draft: 'kept', rejected: 'rejected' };
 const DECIDED_STATES = ['paid', 'reduced', 'refused'];
+// The contract's terms for an invoice without a person may be the policyholder's.
+const DELETED_PERSON_TERMS = { rates: null, insuredId: null, isLaterTariff: false };
 
 /**
  * @typedef {object} PayerShare
@@ -61,7 +63,9 @@ function buildClaim(row, rateTable) {
   const { invoice, enteredAt } = row;
   const personId = invoice?.personId ?? null;
   const { invoiceDate, treatmentDate } = getInvoiceDates(invoice, enteredAt);
-  const terms = findTerms(rateTable, { personId, treatmentDate });
+  const terms = invoice?.isPersonDeleted
+    ? DELETED_PERSON_TERMS
+    : findTerms(rateTable, { personId, treatmentDate });
   // Nothing confirms that a later tariff applied, or says what the family claimed from Beihilfe.
   const isTariffAssumed = terms.isLaterTariff && invoice === null;
   const isShareUnknown = isTariffAssumed && terms.rates?.beihilfePercent > 0;

@@ -107,6 +107,39 @@ it("keeps an invoice's rates after its person is deleted", async () => {
   expect(getRow(id).shares.beihilfe.expectedCents).toBe(8000);
 });
 
+describe("a deleted child's invoice from before the contract listed the child", () => {
+  let family;
+  let id;
+
+  beforeEach(async () => {
+    const tariff = buildTariff({ coveragePercent: 20, beihilfePercent: 80 });
+    family = await launchAfterChange(REFUND_TARIFF, {
+      tariff: REFUND_TARIFF,
+      coInsuredPersons: [buildCoInsuredPerson({ id: 'mila', tariff })],
+    });
+    const invoice = { personId: 'mila', amountCents: 10_000, treatmentDate: '2027-01-04' };
+    id = await family.addSent(invoice);
+    await family.services.record.deleteEntries('person', ['mila']);
+  });
+
+  it('keeps its rates', () => {
+    expect(family.getRow(id).shares.rates).toMatchObject({ coveragePercent: 20 });
+  });
+
+  it('keeps its rates after an edit', async () => {
+    await family.services.invoices.updateInvoice(id, { personId: null, provider: 'Dr. Sommer' });
+
+    expect(family.getRow(id).shares.rates).toMatchObject({ coveragePercent: 20 });
+  });
+
+  it("does not count towards the policyholder's deductible", () => {
+    expect(family.getRow(id).shares).toMatchObject({
+      insuredId: null,
+      insurer: { deductedCents: 0 },
+    });
+  });
+});
+
 describe('a submission from before the contract had a tariff', () => {
   it('is not awaited from Beihilfe', async () => {
     const family = await launchAfterChange(null, { tariff: buildTariff() });
