@@ -8,17 +8,22 @@ import { hasSameMedicineName, matchItems } from './sharedEntries';
 import { getLatestDate } from '../../utils/calendar';
 
 function describeRemainingDoses({ dosage }, today) {
-  return listRemainingPeriods(dosage, today).map(({ startDate, endDate, recurrence, doses }) => ({
-    // An interval counts from its start.
-    startDate: recurrence.type === 'interval' ? startDate : getLatestDate([startDate, today]),
-    endDate,
-    recurrence: {
-      ...recurrence,
-      weekdays: [...(recurrence.weekdays ?? [])].sort(),
-      amount: toComparisonKey(recurrence.amount),
-    },
-    doses: doses.map(({ time, amount }) => `${time}/${toComparisonKey(amount)}`).sort(),
-  }));
+  return listRemainingPeriods(dosage, today).map((period) => {
+    const { startDate, endDate, recurrence, doses } = period;
+    return {
+      // An interval counts from its start.
+      startDate: recurrence.type === 'interval' ? startDate : getLatestDate([startDate, today]),
+      endDate,
+      firstDoseIndex: startDate < today ? 0 : (period.firstDoseIndex ?? 0),
+      lastDoseIndex: period.lastDoseIndex ?? doses.length - 1,
+      recurrence: {
+        ...recurrence,
+        weekdays: [...(recurrence.weekdays ?? [])].sort(),
+        amount: toComparisonKey(recurrence.amount),
+      },
+      doses: doses.map(({ time, amount }) => `${time}/${toComparisonKey(amount)}`).sort(),
+    };
+  });
 }
 
 const hasListedDoses = ({ value }) =>
