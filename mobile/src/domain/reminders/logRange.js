@@ -1,5 +1,7 @@
 import { addCalendarDays, getEarliestDate } from '../../utils/calendar';
-import { getFirstMonthDate } from '../../utils/months';
+import { toCalendarDate } from '../../utils/dates';
+import { getFirstMonthDate, getMonth } from '../../utils/months';
+import { listIntakes } from '../record/listIntakes';
 import { listLogMonths } from '../record/partitions';
 
 // A corrected entry stays stored under its first `date`, so this bounds the months that can hold a day.
@@ -16,6 +18,17 @@ export const getCorrectionRange = ({ date, occurrence }) =>
 
 /** Returns the dates under which the entries of `range` can be stored, in any time zone. */
 export const getStoredRange = (range) => extendRange(range, MAX_CORRECTION_DAY_COUNT + 1);
+
+/** Returns the stored months, and those into which a loaded entry was corrected, the latest first. */
+export function listEventMonths({ entries, partitions }) {
+  const dates = [
+    ...listIntakes(entries, {}).map(({ date }) => date),
+    ...[...entries.temperature.values()].map(({ value }) =>
+      toCalendarDate(new Date(value.measuredAt)),
+    ),
+  ];
+  return [...new Set([...listLogMonths(partitions), ...dates.map(getMonth)])].sort().reverse();
+}
 
 /** Returns the first day of the log's oldest month, or of an earlier appointment or schedule. */
 export function getFirstLogDate({ entries, partitions }, today) {

@@ -1,9 +1,9 @@
 import { isUnscheduled, listTakenDoses } from './careLog';
 import { isOpenDose, listDoseItems } from './doseItems';
+import { listEventMonths } from './logRange';
 import { getEarliestDate } from '../../utils/calendar';
 import { toCalendarDate } from '../../utils/dates';
 import { getFirstMonthDate, getLastMonthDate, getMonth } from '../../utils/months';
-import { listLogMonths } from '../record/partitions';
 import { listMedicineSchedules } from '../record/schedules';
 
 /** @typedef {'taken' | 'partial' | 'skipped' | 'unrecorded' | 'open' | 'none'} DayStatus */
@@ -63,6 +63,6 @@ export function getFirstHistoryMonth({ entries, partitions }, medicineId, now) {
   const scheduleDates = listMedicineSchedules(entries, medicineId).flatMap(({ value }) =>
     value.history.map(({ fromDate }) => fromDate),
   );
-  const logDates = listLogMonths(partitions).map(getFirstMonthDate);
+  const logDates = listEventMonths({ entries, partitions }).map(getFirstMonthDate);
   return getMonth(getEarliestDate([toCalendarDate(now), ...scheduleDates, ...logDates]));
 }

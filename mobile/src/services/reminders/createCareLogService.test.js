@@ -12,6 +12,7 @@ import { launchSignedInServices, restartServices } from '../../../test/launchSer
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 import { checkDose } from '../../domain/reminders/asNeeded';
 import { listTakenDoses } from '../../domain/reminders/careLog';
+import { getFirstHistoryMonth } from '../../domain/reminders/medicineHistory';
 
 const NOW = new Date('2027-02-01T00:20');
 const LAST_MONTH_INSTANT = new Date('2027-01-31T23:50');
@@ -45,6 +46,17 @@ describe('on one phone', () => {
     expect(listDoses(services)).toMatchObject([
       { id: dose.id, date, amount: '4 ml', takenAt: new Date(time).toISOString() },
     ]);
+  });
+
+  it("starts the medicine's history in the month into which a dose was corrected", async () => {
+    const otherMedicine = await addEntry(services, 'medicine');
+    const dose = await addDose(services, otherMedicine, NOW);
+
+    await services.careLog.correctIntake(dose, { amount: '5 ml', instant: LAST_MONTH_INSTANT });
+
+    expect(getFirstHistoryMonth(services.record.store.getState(), otherMedicine.id, NOW)).toBe(
+      '2027-01',
+    );
   });
 
   it('refuses a correction by more than seven days', async () => {

@@ -8,9 +8,9 @@ import { ListRow } from '../../../components/ListRow';
 import { PendingAgenda } from '../../../components/reminders/PendingAgenda';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { listLogMonths } from '../../../domain/record/partitions';
 import { RECENT_DAY_COUNT } from '../../../domain/reminders/careLog';
-import { useRecordStore } from '../../../hooks/record/useRecord';
+import { listEventMonths } from '../../../domain/reminders/logRange';
+import { useAllEntries, useRecordStore } from '../../../hooks/record/useRecord';
 import { useCareLabels, useEpisodes } from '../../../hooks/reminders/useCareLog';
 import { useLogDays } from '../../../hooks/reminders/useLogMonths';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -31,7 +31,9 @@ export function EarlierEpisodes({ personId, lastDate }) {
   const firstDate = getFirstMonthDate(firstMonth);
   const log = useLogDays({ firstDate, lastDate });
   const episodes = useEpisodes({ personId, firstDate, lastDate });
-  const olderMonths = listLogMonths(useRecordStore((state) => state.partitions)).filter(
+  const entries = useAllEntries();
+  const partitions = useRecordStore((state) => state.partitions);
+  const olderMonths = listEventMonths({ entries, partitions }).filter(
     (month) => month < firstMonth,
   );
   if (log.isLoaded && episodes.length === 0 && olderMonths.length === 0) return null;
