@@ -20,8 +20,10 @@ let services;
 let user;
 
 beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-12T09:41'), advanceTimers: true });
   services = await launchSignedInServices();
 });
+afterEach(() => jest.useRealTimers());
 
 async function openConflicts(...entryList) {
   await mergeVersions(

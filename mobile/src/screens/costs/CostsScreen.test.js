@@ -69,10 +69,10 @@ it("counts kept invoices as the person's own share", async () => {
 });
 
 it('shows no sum of zero while no invoice has an amount', async () => {
-  const insuredFamily = await launchInsuredFamily();
-  await insuredFamily.addSent({ personId: 'mila' });
+  const family = await launchInsuredFamily();
+  await family.addSent({ personId: 'mila' });
 
-  await renderCosts(insuredFamily);
+  await renderCosts(family);
 
   expect(await screen.findByText('No amounts yet')).toBeVisible();
 });

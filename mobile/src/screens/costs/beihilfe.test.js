@@ -24,7 +24,7 @@ const DOCTOR = {
 const FILED = { beihilfeFiledDate: '2027-01-05' };
 
 let family;
-const render = (Component, params) =>
+const renderFamilyScreen = (Component, params) =>
   renderScreen(Component, { services: family.services, params });
 const getBeihilfe = (id) => family.getRow(id).shares.beihilfe;
 
@@ -40,7 +40,7 @@ describe('the list', () => {
     await family.addSent(OPTICIAN);
     await family.addKept(DOCTOR);
 
-    await render(BeihilfeScreen);
+    await renderFamilyScreen(BeihilfeScreen);
 
     expect(await screen.findByText('€315.36')).toBeVisible();
   });
@@ -49,7 +49,7 @@ describe('the list', () => {
     await family.addSent(OPTICIAN);
     await family.addSent({ ...DOCTOR, amountCents: null });
 
-    await render(BeihilfeScreen);
+    await renderFamilyScreen(BeihilfeScreen);
 
     expect(await screen.findByText('over €168.00')).toBeVisible();
   });
@@ -57,7 +57,7 @@ describe('the list', () => {
   it('says that the deadline of an invoice without dates may be earlier', async () => {
     await family.addSent({ ...DOCTOR, invoiceDate: null });
 
-    await render(BeihilfeScreen);
+    await renderFamilyScreen(BeihilfeScreen);
 
     expect(await screen.findByText(/the deadline may end before/)).toBeVisible();
   });
@@ -65,7 +65,7 @@ describe('the list', () => {
   it('warns of a near deadline', async () => {
     await family.addSent(OPTICIAN);
 
-    await render(BeihilfeScreen);
+    await renderFamilyScreen(BeihilfeScreen);
 
     expect(await screen.findByText('File Optik Lenz by 2 February.')).toBeVisible();
   });
@@ -73,13 +73,13 @@ describe('the list', () => {
   it('lists an overdue invoice without selecting it', async () => {
     await family.addSent({ ...OPTICIAN, invoiceDate: '2025-12-01' });
 
-    await render(BeihilfeScreen);
+    await renderFamilyScreen(BeihilfeScreen);
 
     expect(await screen.findByRole('checkbox', { name: /deadline passed/ })).not.toBeChecked();
   });
 
   it('does not select an invoice that arrives while it is open', async () => {
-    await render(BeihilfeScreen);
+    await renderFamilyScreen(BeihilfeScreen);
 
     await act(() => family.addKept(DOCTOR));
 
@@ -89,14 +89,14 @@ describe('the list', () => {
   it('says that an invoice without a person is not listed', async () => {
     await family.addSent({ amountCents: 100 });
 
-    await render(BeihilfeScreen);
+    await renderFamilyScreen(BeihilfeScreen);
 
     expect(await screen.findByText(/One invoice isn’t listed/)).toBeVisible();
   });
 
   it('marks only the selected invoices as filed', async () => {
     const [opticianId, doctorId] = [await family.addSent(OPTICIAN), await family.addSent(DOCTOR)];
-    const { user } = await render(BeihilfeScreen);
+    const { user } = await renderFamilyScreen(BeihilfeScreen);
     await user.press(await screen.findByRole('checkbox', { name: /Dr. Sommer/ }));
 
     await pressButton(user, 'Mark 1 as filed');
@@ -107,7 +107,7 @@ describe('the list', () => {
 
   it('undoes the marking', async () => {
     const id = await family.addSent(OPTICIAN);
-    const { user } = await render(BeihilfeScreen);
+    const { user } = await renderFamilyScreen(BeihilfeScreen);
     await pressButton(user, 'Mark 1 as filed');
 
     await pressButton(user, 'Undo');
@@ -117,7 +117,7 @@ describe('the list', () => {
 
   it('opens the payment of a waiting invoice', async () => {
     const id = await family.addSent({ ...DOCTOR, ...FILED });
-    const { user, getCurrentRoute } = await render(BeihilfeScreen);
+    const { user, getCurrentRoute } = await renderFamilyScreen(BeihilfeScreen);
     await user.press(await screen.findByRole('tab', { name: 'Waiting · 1' }));
 
     await pressButton(user, /Dr. Sommer/);
@@ -128,7 +128,7 @@ describe('the list', () => {
 
 describe('the archive', () => {
   async function shareArchive() {
-    const { user } = await render(BeihilfeScreen);
+    const { user } = await renderFamilyScreen(BeihilfeScreen);
     await pressButton(user, 'Share the documents');
     await waitFor(() => expect(family.services.adapters.sharing.shareFile).toHaveBeenCalled());
     return unzipSync(readSharedFile(family.services));
@@ -159,7 +159,7 @@ describe('the archive', () => {
     await family.addSent(OPTICIAN);
     const { files, server, sharing } = family.services.adapters;
     server.onGet(/\/submissions\/.+\/files\/\d+/).networkError();
-    const { user } = await render(BeihilfeScreen);
+    const { user } = await renderFamilyScreen(BeihilfeScreen);
 
     await pressButton(user, 'Share the documents');
 
@@ -170,7 +170,7 @@ describe('the archive', () => {
 
   it('names an invoice whose pages are on another phone', async () => {
     await family.services.invoices.updateInvoice('queued-elsewhere', DOCTOR);
-    const { user } = await render(BeihilfeScreen);
+    const { user } = await renderFamilyScreen(BeihilfeScreen);
 
     await pressButton(user, 'Share the documents');
 
@@ -181,7 +181,7 @@ describe('the archive', () => {
 describe("an invoice's claim", () => {
   it('saves the expected payment unless it is changed', async () => {
     const id = await family.addSent({ ...DOCTOR, ...FILED });
-    const { user } = await render(BeihilfeClaimScreen, { id, stage: 'paid' });
+    const { user } = await renderFamilyScreen(BeihilfeClaimScreen, { id, stage: 'paid' });
 
     await pressButton(user, 'Save');
 
@@ -191,7 +191,7 @@ describe("an invoice's claim", () => {
 
   it('corrects a payment', async () => {
     const id = await family.addSent({ ...DOCTOR, ...FILED, beihilfePaidCents: 14_736 });
-    const { user } = await render(BeihilfeClaimScreen, { id });
+    const { user } = await renderFamilyScreen(BeihilfeClaimScreen, { id });
     await fillFields(user, { 'Paid by Beihilfe': '140,-' });
 
     await pressButton(user, 'Save');
@@ -205,7 +205,7 @@ describe("an invoice's claim", () => {
     ['Not claiming', 'waived'],
   ])('returns a paid claim to "%s"', async (name, state) => {
     const id = await family.addSent({ ...DOCTOR, ...FILED, beihilfePaidCents: 14_736 });
-    const { user } = await render(BeihilfeClaimScreen, { id });
+    const { user } = await renderFamilyScreen(BeihilfeClaimScreen, { id });
     await user.press(await screen.findByRole('radio', { name }));
 
     await pressButton(user, 'Save');
@@ -215,7 +215,7 @@ describe("an invoice's claim", () => {
 
   it('keeps a payment that arrives while only the rate is being changed', async () => {
     const id = await family.addSent({ ...DOCTOR, ...FILED });
-    const { user } = await render(BeihilfeClaimScreen, { id });
+    const { user } = await renderFamilyScreen(BeihilfeClaimScreen, { id });
     await fillFields(user, { 'Rate for this invoice, in %': '50' });
     await act(() => family.services.invoices.updateInvoice(id, { beihilfePaidCents: 9210 }));
 
@@ -227,7 +227,7 @@ describe("an invoice's claim", () => {
 
   it('changes the rate of this invoice', async () => {
     const id = await family.addSent(DOCTOR);
-    const { user } = await render(BeihilfeClaimScreen, { id });
+    const { user } = await renderFamilyScreen(BeihilfeClaimScreen, { id });
     await fillFields(user, { 'Rate for this invoice, in %': '50' });
 
     await pressButton(user, 'Save');
@@ -238,7 +238,7 @@ describe("an invoice's claim", () => {
 
 describe('the settings', () => {
   async function saveSettings(valuesByLabel, answer) {
-    const { user } = await render(BeihilfeSettingsScreen);
+    const { user } = await renderFamilyScreen(BeihilfeSettingsScreen);
     await fillFields(user, valuesByLabel);
     await pressButton(user, 'Save');
     if (answer) await pressButton(user, answer);

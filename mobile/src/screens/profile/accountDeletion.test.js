@@ -43,7 +43,7 @@ async function submitPassword(recordOption = 'keep') {
   return rendered;
 }
 
-async function refuseSession() {
+async function restartWithoutTokens() {
   await services.api.clearTokens();
   services = await restartServices(services);
 }
@@ -215,7 +215,7 @@ it('finishes a requested erasure after a restart', async () => {
   await submitPassword('erase');
   await screen.findByText(/can’t tell yet/);
   screen.unmount();
-  await refuseSession();
+  await restartWithoutTokens();
   server.onPost(STATUS_URL).reply(200, { isDeleted: true });
 
   await renderApp(services);
@@ -225,7 +225,7 @@ it('finishes a requested erasure after a restart', async () => {
 
 it('reports a deletion from another phone', async () => {
   server.onPost(STATUS_URL).reply(200, { isDeleted: true });
-  await refuseSession();
+  await restartWithoutTokens();
 
   await renderApp(services);
 
@@ -243,7 +243,7 @@ it('forgets that a deleted account was locked', async () => {
 
 it('keeps the account of a session that was only revoked', async () => {
   server.onPost(STATUS_URL).reply(200, { isDeleted: false });
-  await refuseSession();
+  await restartWithoutTokens();
 
   await renderApp(services);
 

@@ -71,6 +71,7 @@ it.each([
 it('cancels the notification of a reminder that is switched off', async () => {
   await addSchedule(services);
   const { user } = await renderScreen(RemindersScreen, { services });
+  await waitFor(() => expect(listTriggers()).not.toEqual([]));
 
   await user.press(screen.getByRole('switch', { name: /^Reminder for Cetirizine/ }));
 

@@ -30,8 +30,10 @@ async function search(user, text) {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-12T09:41'), advanceTimers: true });
   services = await launchSignedInServices();
 });
+afterEach(() => jest.useRealTimers());
 
 it('shows the empty state without submissions', async () => {
   await serveSubmissions(services, []);

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { ScheduleEditorScreen } from './ScheduleEditorScreen';
+import { listValues } from '../../../../test/factories/careLog';
 import { addEntry, buildDosage, editEntry, getEntry } from '../../../../test/factories/record';
 import { NOTIFICATION_PERMISSIONS } from '../../../../test/fakes/notifications';
 import { launchSignedInServices } from '../../../../test/launchServices';
@@ -14,8 +15,6 @@ let medicine;
 
 const renderEditor = (params) =>
   renderScreen(ScheduleEditorScreen, { services, name: 'ScheduleEditor', params });
-const listValues = (kind) =>
-  [...services.record.store.getState().entries[kind].values()].map(({ value }) => value);
 const addSchedule = (fields) =>
   addEntry(services, 'schedule', { medicineId: medicine.id, dosage: buildDosage(fields) });
 const fillField = (user, label, text) => user.paste(screen.getByLabelText(label), text);
@@ -93,7 +92,7 @@ describe('a new schedule', () => {
     await fillField(editor.user, 'Name', 'Amoxicillin');
     await finishEditor(editor, 'Save');
 
-    const [{ medicineId }] = listValues('schedule');
+    const [{ medicineId }] = listValues(services, 'schedule');
     expect(getEntry(services, { kind: 'medicine', id: medicineId }).value.name).toBe('Amoxicillin');
   });
 
@@ -103,7 +102,7 @@ describe('a new schedule', () => {
     await chooseOptions(editor.user, 'Cetirizine 10 mg');
     await finishEditor(editor, 'Save');
 
-    expect(listValues('schedule')).toMatchObject([{ medicineId: medicine.id }]);
+    expect(listValues(services, 'schedule')).toMatchObject([{ medicineId: medicine.id }]);
   });
 
   it('requires the name of a medicine', async () => {
@@ -131,7 +130,7 @@ describe('a new schedule', () => {
     await chooseOptions(editor.user, 'Daily');
     await finishEditor(editor, 'Save');
 
-    expect(listValues('schedule')).toHaveLength(1);
+    expect(listValues(services, 'schedule')).toHaveLength(1);
   });
 
   it('names the step that lacks an amount', async () => {
@@ -222,7 +221,7 @@ describe('a medicine with a running schedule', () => {
     await pressButtons(user, 'Save');
 
     await screen.findByText('This medicine already has a dosage');
-    expect(listValues('schedule')).toHaveLength(1);
+    expect(listValues(services, 'schedule')).toHaveLength(1);
   });
 
   it('stops the first dosage when the second replaces it', async () => {
@@ -246,7 +245,7 @@ describe('a medicine with a running schedule', () => {
 
     await finishEditor(editor, 'Delete dosage', 'Delete');
 
-    expect(listValues('schedule')).toEqual([]);
+    expect(listValues(services, 'schedule')).toEqual([]);
   });
 
   it('shows the chosen time after a conflict is resolved', async () => {
