@@ -2,9 +2,10 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useMissingLog } from './useMissingLog';
 import { getLogPartition } from '../../domain/record/partitions';
+import { RECENT_DAY_COUNT } from '../../domain/reminders/careLog';
 import { getStoredRange } from '../../domain/reminders/logRange';
 import { addCalendarDays, getEarliestDate } from '../../utils/calendar';
-import { listMonths } from '../../utils/months';
+import { getMonth, listMonths } from '../../utils/months';
 import { useRecordStatus, useRecordStore } from '../record/useRecord';
 import { useServices } from '../useServices';
 import { useToday } from '../useToday';
@@ -14,7 +15,11 @@ export function useLogMonths({ firstDate, lastDate }) {
   const { record, adapters } = useServices();
   const recordStatus = useRecordStatus();
   const months = useMemo(() => listMonths(firstDate, lastDate), [firstDate, lastDate]);
-  const missingLog = useMissingLog(months[0], months.at(-1));
+  const today = useToday();
+  // A dose can be recorded during a restore, so a view of today does not wait for the recent months.
+  const firstRecentMonth = getMonth(addCalendarDays(today, -RECENT_DAY_COUNT));
+  const neededMonths = months.filter((month) => lastDate < today || month < firstRecentMonth);
+  const missingLog = useMissingLog(neededMonths[0], neededMonths.at(-1));
   const areMonthsLoaded = useRecordStore(({ loadedMonths }) =>
     months.every((month) => loadedMonths.includes(getLogPartition(month))),
   );

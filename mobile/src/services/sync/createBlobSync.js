@@ -220,7 +220,7 @@ export function createBlobSync({ blobCipher, record, syncApi, syncState }) {
     );
     return retryOnConflict(async (revisions) => {
       const missingPartitions = listLogPartitions(revisions.keys()).filter(
-        (partition) => partition < firstMonth && !isSynced(partition, revisions.get(partition)),
+        (partition) => syncState.getPartition(partition).revision !== revisions.get(partition),
       );
       await syncState.saveChanges({ state: { missingPartitions } });
       const entriesRevision = await syncEntries(revisions.get(ENTRIES_PARTITION));

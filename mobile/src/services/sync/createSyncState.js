@@ -15,7 +15,7 @@ export const DISABLED_STATE = {
   canReplaceBlob: false,
   /** The keys of the months' blobs, as the `entries` blob lists them: the current one first. */
   logKeys: [],
-  /** The older months of the cloud copy that a restore has not merged yet. */
+  /** The months of the cloud copy that a restore has not merged yet. */
   missingPartitions: [],
 };
 
