@@ -271,7 +271,7 @@ describe('omissions', () => {
     services.sync.store.setState({ missingPartitions: ['log-2026-03'] });
 
     expect((await readExport(services)).omissions).toEqual([
-      { name: 'Older doses and temperatures', reason: 'notSynced' },
+      { name: 'Some doses and temperatures', reason: 'notSynced' },
     ]);
   });
 

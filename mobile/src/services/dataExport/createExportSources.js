@@ -102,7 +102,7 @@ export function createExportSources({
       await record.retryLoad();
       await record.waitUntilLoaded();
       if (sync.store.getState().missingPartitions.length > 0)
-        run.addOmission({ name: run.t('dataExport.parts.olderLog'), reason: 'notSynced' });
+        run.addOmission({ name: run.t('dataExport.parts.missingLog'), reason: 'notSynced' });
       return {
         entries: record.store.getState().entries,
         logPartitions: listLogPartitions(record.listPartitions()).reverse(),
