@@ -6,6 +6,7 @@ import {
 } from '../../../test/factories/duplicatePeople';
 import { buildValue } from '../../../test/factories/record';
 import { listTodaysAgenda } from '../../../test/factories/reminders';
+import { freezeDate } from '../../../test/frozenPhones';
 import { restartServices } from '../../../test/launchServices';
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 
@@ -16,12 +17,15 @@ let second;
 let duplicate;
 
 beforeEach(async () => {
+  freezeDate();
   first = await launchSyncedDevice();
   second = await launchSyncedDevice(first.syncServer);
   await addChildWithSchedule(first, 'a');
   duplicate = await addChildWithSchedule(second, 'b');
   await syncDevices(first, second, first);
 });
+
+afterEach(() => jest.useRealTimers());
 
 async function mergeAndSync() {
   await mergeFirstPair(first);

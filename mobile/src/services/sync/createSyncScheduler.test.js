@@ -1,5 +1,6 @@
 import { addEntry } from '../../../test/factories/record';
 import { addDoseMark, getStatus, launchSyncedDevice } from '../../../test/syncDevices';
+import { getLogPartition } from '../../domain/record/partitions';
 import { toCalendarDate } from '../../utils/dates';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
@@ -35,11 +36,12 @@ it('uploads a series of edits once', async () => {
 });
 
 it('uploads a marked dose at once', async () => {
-  await addDoseMark(device, toCalendarDate(new Date()));
+  const today = toCalendarDate(new Date());
+  await addDoseMark(device, today);
 
   await jest.advanceTimersByTimeAsync(10);
 
-  expect(requests).toContain('PUT /sync/partitions/log-2027-01 204');
+  expect(requests).toContain(`PUT /sync/partitions/${getLogPartition(today)} 204`);
 });
 
 it('uploads an offline edit on reconnect', async () => {

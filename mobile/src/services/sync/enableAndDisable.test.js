@@ -1,4 +1,5 @@
 import { dropResponse, failRequest } from '../../../test/fakes/syncServer';
+import { FROZEN_DATE, freezeDate } from '../../../test/frozenPhones';
 import { launchServices, restartServices } from '../../../test/launchServices';
 import {
   OTHER_KEY,
@@ -20,7 +21,7 @@ import { toCalendarDate } from '../../utils/dates';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
 
-const TODAY = toCalendarDate(new Date());
+const TODAY = toCalendarDate(FROZEN_DATE);
 const OLD_DATE = '2020-03-04';
 
 let syncedDevice;
@@ -28,8 +29,11 @@ let newDevice;
 let syncServer;
 
 beforeEach(async () => {
+  freezeDate();
   ({ syncedDevice, newDevice, syncServer } = await launchSyncedAndNewDevice());
 });
+
+afterEach(() => jest.useRealTimers());
 
 describe('enable', () => {
   it('fails if another phone creates the blob during its upload', async () => {

@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { addEntry } from '../../../test/factories/record';
+import { freezeDate } from '../../../test/frozenPhones';
 import { restartServices } from '../../../test/launchServices';
 import {
   OTHER_KEY,
@@ -21,11 +22,12 @@ let deviceB;
 let syncServer;
 
 beforeEach(async () => {
+  freezeDate();
   deviceA = await launchSyncedDevice();
   ({ syncServer } = deviceA);
   deviceB = await launchSyncedDevice(syncServer);
 });
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.useRealTimers());
 
 describe('the log', () => {
   beforeEach(async () => {
@@ -55,7 +57,7 @@ describe('the log', () => {
   });
 
   it('outlasts a launch with a date far ahead', async () => {
-    jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2028-03-12T09:00Z'));
+    jest.setSystemTime(new Date('2028-03-12T09:00Z'));
 
     await syncDevices(await restartServices(deviceA));
 
@@ -87,7 +89,7 @@ describe('the log', () => {
     expect(await countMarks(await launchSyncedDevice(syncServer), '2026-03')).toBe(1);
   });
 
-  it('opens whole with a changed key', async () => {
+  it('restores every month with a changed key', async () => {
     await deviceA.sync.rotateKey(OTHER_KEY);
     await addDoseMark(deviceA, '2027-01-13');
     await syncDevices(deviceA);
@@ -140,7 +142,7 @@ describe('when one phone deletes a child', () => {
     ['before', () => [deviceA, deviceB]],
     ['after', () => [deviceB, deviceA]],
   ])(
-    'returns him whole if the deletion syncs %s a new entry for him',
+    'restores all of their entries if the deletion syncs %s a new entry for them',
     async (_order, listDevices) => {
       await addEntry(deviceB, 'vaccination', { personId: child.id });
 

@@ -1,5 +1,6 @@
 import { addEntry, editEntry, getEntry } from '../../../test/factories/record';
 import { failRequest } from '../../../test/fakes/syncServer';
+import { FROZEN_DATE, freezeDate } from '../../../test/frozenPhones';
 import { restartServices } from '../../../test/launchServices';
 import {
   OTHER_KEY,
@@ -23,7 +24,7 @@ import { toCalendarDate } from '../../utils/dates';
 
 jest.mock('@noble/hashes/argon2.js', () => require('../../../test/fakes/argon2'));
 
-const TODAY = toCalendarDate(new Date());
+const TODAY = toCalendarDate(FROZEN_DATE);
 const OLD_DATE = '2020-03-04';
 
 let syncedDevice;
@@ -31,8 +32,11 @@ let newDevice;
 let syncServer;
 
 beforeEach(async () => {
+  freezeDate();
   ({ syncedDevice, newDevice, syncServer } = await launchSyncedAndNewDevice());
 });
+
+afterEach(() => jest.useRealTimers());
 
 it('keeps the entries that are already on the phone', async () => {
   await newDevice.sync.restore(SYNC_KEY);
