@@ -8,7 +8,7 @@ import { SubmissionDetailScreen } from './screens/submissions/SubmissionDetailSc
 import { SubmissionsScreen } from './screens/submissions/SubmissionsScreen';
 import { SubmitReviewScreen } from './screens/submissions/SubmitReviewScreen';
 import { buildTariff } from '../test/factories/account';
-import { buildRates, buildReimbursementFromItems as reimburse } from '../test/factories/shares';
+import { buildRates, buildReimbursementFromItems } from '../test/factories/shares';
 import { addDraftFile } from '../test/factories/submissions';
 import { launchInsuredFamily } from '../test/insuredFamily';
 import { renderScreen } from '../test/renderScreen';
@@ -34,7 +34,7 @@ describe.each([
     const { services, addSent, addKept } = await launchInsuredFamily({ account: { tariff } });
     const id = await addSent(
       { provider: 'Dr. Sommer' },
-      { reimbursement: reimburse([9000, 4500]) },
+      { reimbursement: buildReimbursementFromItems([9000, 4500]) },
     );
     await addKept({ personId: 'self', amountCents: 74_000 });
     await addDraftFile(services);

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { waitFor } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { buildSubmission } from './factories/submissions';
+import { acceptUpload } from './factories/submissions';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { openMemoryConnection } from './fakes/sqliteConnection';
 import { createFakeSyncServer } from './fakes/syncServer';
@@ -90,15 +90,9 @@ export async function launchFrozenPhone(name, syncServer = createFrozenSyncServe
   return { ...services, connection, syncServer };
 }
 
-function acceptUploads({ adapters }) {
-  adapters.server
-    .onPost('/submissions')
-    .reply(({ data }) => [201, buildSubmission({ id: data.get('id') })]);
-}
-
 /** Ends airplane mode, and waits until the queued submissions are sent. */
 export async function connectPhone(phone) {
-  acceptUploads(phone);
+  phone.adapters.server.onPost('/submissions').reply(acceptUpload);
   phone.adapters.network.emit(true);
   await waitFor(() => {
     const { submissions } = phone.uploadQueue.store.getState();

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from './accessActions';
 import { renderApp } from './renderApp';
 
 /** Presses the buttons with the given `names`, one after the other. */
 export async function pressButtons(user, ...names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
+  for (const name of names) await pressButton(user, name);
 }
 
 /** Renders the app, opens the Record tab and presses the buttons with the given `names`. */

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from './accessActions';
 import { LINK_EXPIRES_AT, buildMailbox } from './factories/mailbox';
 import { buildPdfBytes } from './fakes/PdfView';
 import { launchSignedInServices } from './launchServices';
@@ -80,7 +81,7 @@ async function launchWithMailbox({
 
 const createActions = (services, user) => ({
   emitEvent: (event) => act(async () => services.adapters.pushGateway.emit(event)),
-  pressButton: async (name) => user.press(await screen.findByRole('button', { name })),
+  pressButton: (name) => pressButton(user, name),
 });
 
 /** Renders the whole app on the tab `tabName`. Takes the options of `launchWithMailbox`. */

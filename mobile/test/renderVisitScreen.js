@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from './accessActions';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { launchSignedInServices } from './launchServices';
 import { renderScreen } from './renderScreen';
@@ -60,7 +61,7 @@ export async function renderVisitScreen(Component, { params, account, ...initial
     serverState,
     user,
     getCurrentRoute,
-    pressButton: async (name) => user.press(await screen.findByRole('button', { name })),
+    pressButton: (name) => pressButton(user, name),
     pressRadio: async (name) => user.press(await screen.findByRole('radio', { name })),
     advanceTime: (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs)),
     getPostedBodies: (url) =>

@@ -19,7 +19,7 @@ const REQUEST_PREFIXES = ['PUT /sync/blob', 'PUT /sync/p', 'PUT /sync/a', 'GET /
 // An open editor keeps its files, as its draft does.
 const EDITOR_ROW = { collection: 'editor', id: 'files', value: true };
 
-const select = (items, choice) => items[choice % items.length];
+const selectItem = (items, choice) => items[choice % items.length];
 
 export const listPhoneEntries = ({ record }) =>
   listEntries(record.store.getState().entries).filter(({ versions }) => versions.length > 0);
@@ -35,7 +35,7 @@ function listKinds({ device, entryIds }, ...kinds) {
 }
 
 const selectPersonId = (phone, choice) =>
-  select([...listKinds(phone, 'person').map(({ id }) => id), SELF_PERSON_ID], choice);
+  selectItem([...listKinds(phone, 'person').map(({ id }) => id), SELF_PERSON_ID], choice);
 
 async function addNewEntry({ device, entryIds }, kind, fields) {
   const entry = await addEntry(device, kind, fields);
@@ -58,7 +58,7 @@ async function saveFields({ device }, openedEntry, fields) {
 }
 
 const editText = (phone, entry, choice, text) =>
-  saveFields(phone, entry, { [select(TEXT_FIELDS[entry.kind], choice)]: text });
+  saveFields(phone, entry, { [selectItem(TEXT_FIELDS[entry.kind], choice)]: text });
 
 async function deleteEntry({ device }, entry) {
   const previousEntries = listPhoneEntries(device);
@@ -76,7 +76,7 @@ async function deleteEntry({ device }, entry) {
 /** Makes an edit of the entry that `choice` selects among `kinds`, if there is one. */
 const withEntry = (kinds, runEdit) => (phone, choice, text) => {
   const entries = listKinds(phone, ...kinds);
-  const entry = select(entries, choice);
+  const entry = selectItem(entries, choice);
   return entry ? runEdit(phone, entry, Math.floor(choice / entries.length), text) : [];
 };
 
@@ -119,7 +119,7 @@ export const EDITS = {
   deletePerson: withEntry(['person'], deleteEntry),
   async markDose(phone, choice) {
     const personId = selectPersonId(phone, choice);
-    const mark = buildMark({ personId, date: select(LOG_DATES, Math.floor(choice / 2)) });
+    const mark = buildMark({ personId, date: selectItem(LOG_DATES, Math.floor(choice / 2)) });
     const [action] = await addNewEntry(phone, 'intake', mark);
     return [{ ...action, ownerId: personId }];
   },
@@ -178,7 +178,7 @@ export async function createSyncSimulation() {
     sync: syncPhone,
     syncConcurrently: () => Promise.all(phones.map(syncPhone)),
     async syncWithLostResponse(phone, choice) {
-      phone.connection.interceptOnce(select(REQUEST_PREFIXES, choice), dropResponse);
+      phone.connection.interceptOnce(selectItem(REQUEST_PREFIXES, choice), dropResponse);
       phone.device.adapters.network.emit(true);
       await phone.device.sync.waitUntilIdle();
       phone.device.adapters.network.emit(false);
@@ -193,9 +193,9 @@ export async function createSyncSimulation() {
     },
     restart: restartPhone,
     setWrongClock(phone, choice) {
-      phone.clockErrorMs = select(CLOCK_ERRORS_MS, choice);
+      phone.clockErrorMs = selectItem(CLOCK_ERRORS_MS, choice);
     },
-    rollBackServer: (_phone, choice) => select(backups, choice)(),
+    rollBackServer: (_phone, choice) => selectItem(backups, choice)(),
     async damageRow(phone, choice) {
       const { adapters } = phone.device;
       const rowKeys = [...adapters.database.rows.keys()].filter((key) =>
@@ -203,7 +203,7 @@ export async function createSyncSimulation() {
       );
       // Half of the choices select the row of an entry.
       const entryRowKeys = entryIds.flatMap((id) => rowKeys.filter((key) => key.endsWith(id)));
-      const rowKey = select(choice % 2 ? entryRowKeys : rowKeys, Math.floor(choice / 2));
+      const rowKey = selectItem(choice % 2 ? entryRowKeys : rowKeys, Math.floor(choice / 2));
       if (!rowKey) return;
       damageRow(adapters, rowKey);
       history.discardUnsentActions(phone, rowKey);

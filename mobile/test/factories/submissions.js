@@ -26,6 +26,9 @@ export function buildSubmission(overrides) {
   };
 }
 
+/** A handler of `POST /submissions` that accepts the upload. */
+export const acceptUpload = ({ data }) => [201, buildSubmission({ id: data.get('id') })];
+
 /**
  * Returns a handler of `GET /submissions/changes` that notices changes to `submissions`. A removal
  * counts as the restore of a backup.

@@ -3,7 +3,7 @@ import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID }
 const NONCE_LENGTH = 12;
 const TAG_LENGTH = 16;
 
-const concatenate = (...parts) => new Uint8Array(Buffer.concat(parts));
+const concatenateBytes = (...parts) => new Uint8Array(Buffer.concat(parts));
 
 /** The crypto adapter on Node's implementation, with the same byte layout. */
 export const crypto = {
@@ -14,14 +14,14 @@ export const crypto = {
   async encryptBytes(plaintext, key, additionalData = new Uint8Array()) {
     const nonce = randomBytes(NONCE_LENGTH);
     const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(additionalData);
-    return concatenate(nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag());
+    return concatenateBytes(nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag());
   },
 
   async decryptBytes(ciphertext, key, additionalData = new Uint8Array()) {
     const decipher = createDecipheriv('aes-256-gcm', key, ciphertext.subarray(0, NONCE_LENGTH))
       .setAAD(additionalData)
       .setAuthTag(ciphertext.subarray(-TAG_LENGTH));
-    return concatenate(
+    return concatenateBytes(
       decipher.update(ciphertext.subarray(NONCE_LENGTH, -TAG_LENGTH)),
       decipher.final(),
     );

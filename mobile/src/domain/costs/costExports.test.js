@@ -7,7 +7,7 @@ import {
   BEIHILFE_RATES,
   buildClaimRow,
   buildRates,
-  buildReimbursementFromItems as reimburse,
+  buildReimbursementFromItems,
   SHARES_TODAY,
 } from '../../../test/factories/shares';
 import { translateToEnglish } from '../../../test/translateToEnglish';
@@ -41,7 +41,9 @@ const listLines = (...parameters) =>
   }).data;
 
 it('writes German dates and amounts, received and expected apart', () => {
-  const [line] = listLines([{ ...PAID_INVOICE, reimbursement: reimburse([123_456, 24_691]) }]);
+  const [line] = listLines([
+    { ...PAID_INVOICE, reimbursement: buildReimbursementFromItems([123_456, 24_691]) },
+  ]);
 
   expect(line).toMatchObject({
     'Paid on': '08.01.2027',

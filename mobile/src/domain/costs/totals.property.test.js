@@ -29,11 +29,11 @@ const PEOPLE = PERSON_IDS.map((id) => ({ id, value: { coInsuredId: id } }));
 const STATEMENT_IDS = ['first', 'adjustment'];
 const PARAMETERS = { seed: 1, numRuns: 200 };
 
-const optional = (arbitrary) => fc.option(arbitrary, { freq: 3 });
+const makeNullable = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const percent = fc.oneof(fc.constantFrom(0, 20, 30, 50, 70, 80, 100), fc.nat(100));
 const date = fc.constantFrom('2025-11-30', '2026-01-12', '2026-06-15', '2026-12-31', '2027-01-04');
 
-const tariff = optional(
+const tariff = makeNullable(
   fc.record({
     coveragePercent: percent,
     beihilfePercent: percent,
@@ -45,17 +45,17 @@ const tariff = optional(
 // The payers together pay at most the invoice.
 const invoice = fc.record({
   status: fc.constantFrom('draft', 'sent', 'received', 'rejected'),
-  personId: optional(fc.constantFrom(...PERSON_IDS)),
+  personId: makeNullable(fc.constantFrom(...PERSON_IDS)),
   cents: fc.integer({ min: 1, max: 200_000 }),
   isAmountEntered: fc.boolean(),
-  invoiceDate: optional(date),
-  treatmentDate: optional(date),
-  paidDate: optional(date),
-  beihilfeFiledDate: optional(date),
+  invoiceDate: makeNullable(date),
+  treatmentDate: makeNullable(date),
+  paidDate: makeNullable(date),
+  beihilfeFiledDate: makeNullable(date),
   isBeihilfeWaived: fc.boolean(),
   insurerSource: fc.constantFrom(null, 'statement', 'furtherPayment', 'reclaim', 'post'),
   insurerPercent: percent,
-  beihilfePercentOfRest: optional(percent),
+  beihilfePercentOfRest: makeNullable(percent),
 });
 
 /** The second statement brings the first one's payment to `totalCents`. */

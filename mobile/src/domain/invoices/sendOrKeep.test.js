@@ -5,7 +5,7 @@ import {
   BEIHILFE_RATES,
   buildClaimRow,
   buildRates,
-  buildReimbursementFromItems as reimburse,
+  buildReimbursementFromItems,
   REFUND_RATES,
   SHARES_TODAY,
 } from '../../../test/factories/shares';
@@ -22,16 +22,18 @@ function buildContext(fieldsList, tariff = REFUND_RATES) {
   return { rows: addShares(claimRows, { rateTable }), rateTable, today: SHARES_TODAY };
 }
 
-function compare(fieldsList, tariff) {
+function compareInvoices(fieldsList, tariff) {
   const { rows, rateTable } = buildContext(fieldsList, tariff);
   return compareSendAndKeep(rows, { personId: 'jonas', year: 2027, rateTable });
 }
 
-const keep = (amountCents, fields) => ({ status: 'draft', amountCents, ...fields });
+const buildKept = (amountCents, fields) => ({ status: 'draft', amountCents, ...fields });
 
 describe('compareSendAndKeep', () => {
   it('puts keeping €740 ahead by €760, until €1,500', () => {
-    expect(compare([keep(31_200), keep(28_650), keep(14_150)])).toMatchObject({
+    expect(
+      compareInvoices([buildKept(31_200), buildKept(28_650), buildKept(14_150)]),
+    ).toMatchObject({
       keptCents: 74_000,
       sendCents: 14_000,
       verdict: 'keep',
@@ -41,7 +43,7 @@ describe('compareSendAndKeep', () => {
   });
 
   it('puts sending €1,620 ahead by €120', () => {
-    expect(compare([keep(162_000)])).toMatchObject({
+    expect(compareInvoices([buildKept(162_000)])).toMatchObject({
       sendCents: 102_000,
       verdict: 'send',
       leadCents: 12_000,
@@ -51,14 +53,19 @@ describe('compareSendAndKeep', () => {
   it('is even at the break-even amount of a partial cover', () => {
     const tariff = { ...REFUND_RATES, coveragePercent: 50 };
 
-    expect(compare([keep(300_000)], tariff)).toMatchObject({
+    expect(compareInvoices([buildKept(300_000)], tariff)).toMatchObject({
       verdict: 'even',
       breakEvenCents: 300_000,
     });
   });
 
   it('costs no refund once the year has a reimbursement', () => {
-    expect(compare([{ reimbursement: reimburse([70_000, 10_000]) }, keep(20_000)])).toMatchObject({
+    expect(
+      compareInvoices([
+        { reimbursement: buildReimbursementFromItems([70_000, 10_000]) },
+        buildKept(20_000),
+      ]),
+    ).toMatchObject({
       refundState: 'lost',
       keepCents: 0,
       sendCents: 20_000,
@@ -66,38 +73,48 @@ describe('compareSendAndKeep', () => {
   });
 
   it('costs no further refund while a reimbursement is awaited', () => {
-    expect(compare([{ amountCents: 70_000 }]).refundState).toBe('claimed');
+    expect(compareInvoices([{ amountCents: 70_000 }]).refundState).toBe('claimed');
   });
 
   it('keeps the refund and lowers the break-even after an invoice within the deductible', () => {
-    expect(compare([{ reimbursement: reimburse([40_000, 0]) }])).toMatchObject({
+    expect(
+      compareInvoices([{ reimbursement: buildReimbursementFromItems([40_000, 0]) }]),
+    ).toMatchObject({
       refundState: 'intact',
       breakEvenCents: 110_000,
     });
   });
 
   it('costs no further refund after an invoice without an amount, if no deductible is left', () => {
-    expect(compare([{}], { ...REFUND_RATES, deductibleCents: 0 }).refundState).toBe('claimed');
+    expect(compareInvoices([{}], { ...REFUND_RATES, deductibleCents: 0 }).refundState).toBe(
+      'claimed',
+    );
   });
 
   it.each([
     ['without an amount', {}, 1],
-    ['reimbursed without a person', { personId: null, reimbursement: reimburse([9000, 9000]) }, 1],
+    [
+      'reimbursed without a person',
+      { personId: null, reimbursement: buildReimbursementFromItems([9000, 9000]) },
+      1,
+    ],
     ['of another person', { personId: 'self' }, 0],
     ['within the deductible', { amountCents: 9000 }, 0],
   ])(
     'counts whether a sent invoice %s may have cost the refund',
     (_name, fields, expectedCount) => {
-      expect(compare([fields]).unknownCount).toBe(expectedCount);
+      expect(compareInvoices([fields]).unknownCount).toBe(expectedCount);
     },
   );
 
   it('counts an invoice in the year of its treatment', () => {
-    expect(compare([keep(74_000, { treatmentDate: '2026-12-30' })]).keptRows).toEqual([]);
+    expect(compareInvoices([buildKept(74_000, { treatmentDate: '2026-12-30' })]).keptRows).toEqual(
+      [],
+    );
   });
 
   it('has nothing to compare without a deductible or refund', () => {
-    expect(compare([keep(74_000)], buildRates())).toBeNull();
+    expect(compareInvoices([buildKept(74_000)], buildRates())).toBeNull();
   });
 });
 
@@ -116,7 +133,7 @@ describe('listRefundRisks', () => {
   });
 
   it('names the year in which an invoice without dates was kept', () => {
-    const context = buildContext([keep(74_000)]);
+    const context = buildContext([buildKept(74_000)]);
     const [row] = context.rows;
     row.enteredAt = '2026-12-20T10:00:00Z';
 
@@ -133,7 +150,7 @@ describe('listRefundRisks', () => {
     ['2027-01-02', 0],
     ['2026-12-30', 1],
   ])('after a reimbursement for 2027, a treatment on %s has %i', (treatmentDate, riskCount) => {
-    const sentFields = [{ reimbursement: reimburse([70_000, 10_000]) }];
+    const sentFields = [{ reimbursement: buildReimbursementFromItems([70_000, 10_000]) }];
 
     expect(listRisks({ personId: 'jonas', treatmentDate }, sentFields)).toHaveLength(riskCount);
   });

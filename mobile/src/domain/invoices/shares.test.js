@@ -4,7 +4,7 @@ import {
   BEIHILFE_RATES,
   buildClaimRow,
   buildRates,
-  buildReimbursementFromItems as reimburse,
+  buildReimbursementFromItems,
 } from '../../../test/factories/shares';
 
 const DEDUCTIBLE_RATES = buildRates({ deductibleCents: 60_000 });
@@ -71,7 +71,7 @@ describe('estimates', () => {
 describe("the insurer's payment", () => {
   it('is €36.00 short when 30% of €620.00 is paid as €150.00', () => {
     const rates = buildRates({ coveragePercent: 30, beihilfePercent: 70 });
-    const reimbursement = reimburse([62_000, 15_000]);
+    const reimbursement = buildReimbursementFromItems([62_000, 15_000]);
 
     expect(getShares({ amountCents: 62_000, rates, reimbursement })).toMatchObject({
       insurer: { state: 'reduced', shortfallCents: 3600 },
@@ -82,7 +82,9 @@ describe("the insurer's payment", () => {
   it('leaves exactly its shortfall to the family when both shares round up', () => {
     const rates = buildRates({ coveragePercent: 30, beihilfePercent: 70 });
 
-    expect(getShares({ rates, reimbursement: reimburse([59_425, 14_228]) })).toMatchObject({
+    expect(
+      getShares({ rates, reimbursement: buildReimbursementFromItems([59_425, 14_228]) }),
+    ).toMatchObject({
       insurer: { shortfallCents: 3600 },
       ownCents: 3600,
     });
@@ -91,30 +93,35 @@ describe("the insurer's payment", () => {
   it('is not short by a cent of rounding', () => {
     const rates = buildRates({ coveragePercent: 50 });
 
-    expect(getShares({ rates, reimbursement: reimburse([10_001, 5000]) }).insurer.state).toBe(
-      'paid',
-    );
+    expect(
+      getShares({ rates, reimbursement: buildReimbursementFromItems([10_001, 5000]) }).insurer
+        .state,
+    ).toBe('paid');
   });
 
   it.each([
     ['with', buildRates()],
     ['without', null],
   ])('is refused when nothing is paid, %s a tariff', (_name, rates) => {
-    expect(getShares({ rates, reimbursement: reimburse([9000, 0]) }).insurer.state).toBe('refused');
+    expect(
+      getShares({ rates, reimbursement: buildReimbursementFromItems([9000, 0]) }).insurer.state,
+    ).toBe('refused');
   });
 
   it("takes the statement's amount when none was entered", () => {
-    expect(getShares({ reimbursement: reimburse([9000, 4500]) }).amountCents).toBe(9000);
+    expect(
+      getShares({ reimbursement: buildReimbursementFromItems([9000, 4500]) }).amountCents,
+    ).toBe(9000);
   });
 
   it("prefers the entered amount to the statement's", () => {
-    const reimbursement = reimburse([9000, 4500]);
+    const reimbursement = buildReimbursementFromItems([9000, 4500]);
 
     expect(getShares({ amountCents: 9500, reimbursement }).amountCents).toBe(9500);
   });
 
   it('is complete after a further payment', () => {
-    const reimbursement = reimburse([2734, 2187], [0, 547]);
+    const reimbursement = buildReimbursementFromItems([2734, 2187], [0, 547]);
 
     expect(getShares({ rates: buildRates(), reimbursement })).toMatchObject({
       amountCents: 2734,
@@ -123,25 +130,35 @@ describe("the insurer's payment", () => {
   });
 
   it('is short after a reclaim', () => {
-    const reimbursement = reimburse([10_000, 10_000], [0, -2000]);
+    const reimbursement = buildReimbursementFromItems([10_000, 10_000], [0, -2000]);
 
     expect(getShares({ rates: buildRates(), reimbursement }).insurer.shortfallCents).toBe(2000);
   });
 
   it('adds a further payment to an amount that came by post', () => {
-    const fields = { postalReimbursementCents: 2187, reimbursement: reimburse([0, 547]) };
+    const fields = {
+      postalReimbursementCents: 2187,
+      reimbursement: buildReimbursementFromItems([0, 547]),
+    };
 
     expect(getShares(fields).insurer).toMatchObject({ state: 'paid', receivedCents: 2734 });
   });
 
   it('stays pending while only a further payment is known', () => {
-    const fields = { amountCents: 2734, rates: buildRates(), reimbursement: reimburse([0, 547]) };
+    const fields = {
+      amountCents: 2734,
+      rates: buildRates(),
+      reimbursement: buildReimbursementFromItems([0, 547]),
+    };
 
     expect(getShares(fields).insurer).toMatchObject({ state: 'pending', pendingCents: 2187 });
   });
 
   it('ignores an entered payment once the mailbox has the statement', () => {
-    const fields = { postalReimbursementCents: 9000, reimbursement: reimburse([10_000, 8000]) };
+    const fields = {
+      postalReimbursementCents: 9000,
+      reimbursement: buildReimbursementFromItems([10_000, 8000]),
+    };
 
     expect(getShares(fields).insurer.receivedCents).toBe(8000);
   });
@@ -158,8 +175,8 @@ describe('the deductible', () => {
     [30_000, 0],
   ])('explains payments of %i on €400.00 and %i on €500.00', (firstCents, secondCents) => {
     const shares = listInsurerShares([
-      { reimbursement: reimburse([40_000, firstCents]) },
-      { reimbursement: reimburse([50_000, secondCents]) },
+      { reimbursement: buildReimbursementFromItems([40_000, firstCents]) },
+      { reimbursement: buildReimbursementFromItems([50_000, secondCents]) },
     ]);
 
     expect(shares).toMatchObject([
@@ -170,8 +187,14 @@ describe('the deductible', () => {
 
   it('leaves the shortfall on the invoice that has a reason', () => {
     const shares = listInsurerShares([
-      { reimbursement: reimburse([40_000, 0, 'Cosmetic treatment is not covered.']) },
-      { reimbursement: reimburse([70_000, 10_000]) },
+      {
+        reimbursement: buildReimbursementFromItems([
+          40_000,
+          0,
+          'Cosmetic treatment is not covered.',
+        ]),
+      },
+      { reimbursement: buildReimbursementFromItems([70_000, 10_000]) },
     ]);
 
     expect(shares).toMatchObject([{ state: 'refused', shortfallCents: 40_000 }, { state: 'paid' }]);
@@ -179,7 +202,7 @@ describe('the deductible', () => {
 
   it('is not used up by an invoice that was paid in full', () => {
     const shares = listInsurerShares([
-      { reimbursement: reimburse([40_000, 40_000]) },
+      { reimbursement: buildReimbursementFromItems([40_000, 40_000]) },
       { amountCents: 70_000 },
     ]);
 
@@ -240,7 +263,7 @@ describe('Beihilfe', () => {
   ])(
     'settles an invoice that the insurer paid only with its own payment: %j',
     (fields, expected) => {
-      const reimbursement = reimburse([10_000, 2000]);
+      const reimbursement = buildReimbursementFromItems([10_000, 2000]);
 
       expect(getBeihilfeShares({ reimbursement, ...fields }).isSettled).toBe(expected);
     },

@@ -29,7 +29,7 @@ it.each([
   expect(getStatus(listChildCheckups(today), 'U9')).toBe(expectedStatus);
 });
 
-it('passes over a period that ended before the child was added', () => {
+it('skips a period that ended before the child was added', () => {
   const checkups = listChildCheckups('2027-04-25', { addedDate: '2027-04-20' });
 
   expect(getStatus(checkups, 'U9')).toBe('unrecorded');

@@ -6,7 +6,7 @@ const TODAY = '2027-01-12';
 const AS_NEEDED = { recurrence: { type: 'asNeeded', amount: '1 puff' } };
 const WEEKLY_EVENING_ITEM = { planId: 'plan', times: ['20:00'], ...onWeekdays(4) };
 
-const everyOtherDay = (startDate) => ({
+const buildAlternateDays = (startDate) => ({
   startDate,
   recurrence: { type: 'interval', count: 2, unit: 'day' },
 });
@@ -29,8 +29,8 @@ it.each([
   [1, 'are weekly in one plan', { planId: 'plan', ...onWeekdays(1) }, WEEKLY_EVENING_ITEM],
   [0, 'divide the week', onWeekdays(1, 2, 3, 4, 5), onWeekdays(6, 0)],
   [1, 'fill the week and share a day', onWeekdays(1, 2, 3, 4, 5), onWeekdays(5, 6, 0)],
-  [0, 'alternate', everyOtherDay('2027-01-11'), everyOtherDay('2027-01-12')],
-  [1, 'fall on the same days', everyOtherDay('2027-01-10'), everyOtherDay('2027-01-12')],
+  [0, 'alternate', buildAlternateDays('2027-01-11'), buildAlternateDays('2027-01-12')],
+  [1, 'fall on the same days', buildAlternateDays('2027-01-10'), buildAlternateDays('2027-01-12')],
   [0, 'are regular and as needed', {}, AS_NEEDED],
   [0, 'follow each other', { endDate: '2027-01-20' }, { startDate: '2027-01-21' }],
   [0, 'overlapped only in the past', { endDate: '2027-01-11' }, {}],

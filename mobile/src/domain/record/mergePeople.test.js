@@ -16,17 +16,17 @@ import {
 
 const TODAY = '2027-01-12';
 
-const subsetOf = (values, fields) => fc.tuple(fc.subarray(values), fc.record(fields));
+const buildSubsetArbitrary = (values, fields) => fc.tuple(fc.subarray(values), fc.record(fields));
 const personData = fc.record({
-  vaccines: subsetOf(['TBE', 'FSME', 'Polio'], {
+  vaccines: buildSubsetArbitrary(['TBE', 'FSME', 'Polio'], {
     date: fc.constantFrom('2020-03-02', '2021-03-02'),
     nextDue: fc.constantFrom(null, '2030-01-01', '2031-01-01'),
   }),
-  medicines: subsetOf(['Insulin', 'Cetirizine'], {
+  medicines: buildSubsetArbitrary(['Insulin', 'Cetirizine'], {
     isNotifying: fc.boolean(),
     isInPlan: fc.boolean(),
   }),
-  checkups: subsetOf(['U8', 'U9'], { isDismissed: fc.boolean() }),
+  checkups: buildSubsetArbitrary(['U8', 'U9'], { isDismissed: fc.boolean() }),
 });
 
 function buildPersonEntries(personId, { vaccines, medicines, checkups }) {

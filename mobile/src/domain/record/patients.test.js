@@ -16,16 +16,21 @@ it.each([
 describe('canSeeDoctor', () => {
   const self = { id: SELF_PERSON_ID, value: {} };
   const child = { id: 'mila', value: { coInsuredId: 'P-03' } };
-  const withChild = (overrides) => ({ coInsuredPersons: [buildCoInsuredPerson(overrides)] });
+  const buildChildFields = (overrides) => ({ coInsuredPersons: [buildCoInsuredPerson(overrides)] });
 
   it.each([
     ['the policyholder', self, {}, true],
     ['the policyholder after the cover has ended', self, { endsOn: '2026-12-31' }, false],
-    ['an eligible child', child, withChild(), true],
-    ['an ineligible child', child, withChild({ telemedEligible: false }), false],
-    ['a child of age', child, withChild({ birthDate: '2009-01-12' }), false],
+    ['an eligible child', child, buildChildFields(), true],
+    ['an ineligible child', child, buildChildFields({ telemedEligible: false }), false],
+    ['a child of age', child, buildChildFields({ birthDate: '2009-01-12' }), false],
     ['a child who has left the contract', child, {}, false],
-    ['a child on an ineligible contract', child, { ...withChild(), telemedEligible: false }, false],
+    [
+      'a child on an ineligible contract',
+      child,
+      { ...buildChildFields(), telemedEligible: false },
+      false,
+    ],
   ])('decides for %s', (_description, person, accountFields, expected) => {
     expect(canSeeDoctor(buildAccount(accountFields), person, NOW)).toBe(expected);
   });

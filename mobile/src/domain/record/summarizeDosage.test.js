@@ -1,15 +1,13 @@
 import { describePreviousDose, summarizeDosage } from './summarizeDosage';
 import { buildDosage, buildEntries, buildEntry, buildPeriod } from '../../../test/factories/record';
-import { buildMark } from '../../../test/factories/reminders';
+import { buildMark, onWeekdays } from '../../../test/factories/reminders';
 import { translateToEnglish } from '../../../test/translateToEnglish';
 import { createFormatters } from '../../i18n/createFormatters';
 
 const TUESDAY = '2027-01-12';
 const CONTEXT = { t: translateToEnglish, formatters: createFormatters('en'), today: TUESDAY };
 
-const onWeekday = (weekday) => ({ recurrence: { type: 'weekdays', weekdays: [weekday] } });
-
-function summarize(fields, options = {}) {
+function summarizeFields(fields, options = {}) {
   const dosage = buildDosage({ startDate: TUESDAY, ...fields });
   const { title, lines } = summarizeDosage(dosage, options, CONTEXT);
   return [title, ...lines];
@@ -40,7 +38,7 @@ it.each([
   ],
   [
     'a weekly medicine',
-    onWeekday(5),
+    onWeekdays(5),
     [
       '1 tablet once a week on Friday at 08:00',
       'The first dose is on Friday, 15 January at 08:00. No end date.',
@@ -67,42 +65,44 @@ it.each([
     ['1 tablet once a day for 1 day', 'It already ended on Monday, 4 January.'],
   ],
 ])('states %s', (_name, fields, expectedTexts) => {
-  expect(summarize(fields)).toEqual(expectedTexts);
+  expect(summarizeFields(fields)).toEqual(expectedTexts);
 });
 
 it('says when an edit removes the dose of today', () => {
-  expect(summarize(onWeekday(5), { openedDosage: buildDosage() })).toContainEqual(
+  expect(summarizeFields(onWeekdays(5), { openedDosage: buildDosage() })).toContainEqual(
     expect.stringContaining('No dose is planned for today'),
   );
 });
 
 describe('a medicine that was weekly on Monday', () => {
-  const schedule = buildEntry('schedule', { dosage: buildDosage(onWeekday(1)) });
+  const schedule = buildEntry('schedule', { dosage: buildDosage(onWeekdays(1)) });
   const intake = buildEntry('intake', {
     date: '2027-01-11',
     takenAt: new Date('2027-01-11T08:04').toISOString(),
   });
 
   it.each([
-    [onWeekday(3), [intake], 'Last taken yesterday at 08:04. The next dose is tomorrow at 08:00.'],
-    [onWeekday(3), [], 'The previous dose was due yesterday. The next dose is tomorrow at 08:00.'],
+    [onWeekdays(3), [intake], 'Last taken yesterday at 08:04. The next dose is tomorrow at 08:00.'],
+    [onWeekdays(3), [], 'The previous dose was due yesterday. The next dose is tomorrow at 08:00.'],
     [{}, [intake], 'Last taken yesterday at 08:04. The next dose is today at 08:00.'],
   ])('sets its last dose beside the next one of %j (%#)', (fields, intakes, expectedText) => {
     const entries = buildEntries([schedule, ...intakes]);
     const previousDose = describePreviousDose(schedule.value.medicineId, { ...CONTEXT, entries });
 
-    expect(summarize(fields, { previousDose })[1]).toContain(expectedText);
+    expect(summarizeFields(fields, { previousDose })[1]).toContain(expectedText);
   });
 });
 
 describe('a weekly dose that was taken this morning', () => {
-  const openedDosage = buildDosage(onWeekday(2));
+  const openedDosage = buildDosage(onWeekdays(2));
   const schedule = buildEntry('schedule', { dosage: openedDosage }, 'schedule-1');
   const entries = buildEntries([schedule, buildEntry('intake', buildMark())]);
 
   function summarizeEdit(fields) {
     const previousDose = describePreviousDose(schedule.value.medicineId, { ...CONTEXT, entries });
-    return summarize({ ...onWeekday(2), ...fields }, { openedDosage, previousDose }).join(' ');
+    return summarizeFields({ ...onWeekdays(2), ...fields }, { openedDosage, previousDose }).join(
+      ' ',
+    );
   }
 
   it.each([

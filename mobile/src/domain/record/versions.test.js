@@ -181,7 +181,8 @@ describe('a conflict', () => {
     { strength: '5 mg', form: 'drops' },
     { strength: '20 mg', form: 'syrup' },
   );
-  const resolve = (optionIndexes) => resolveDisputes(conflict.versions, optionIndexes, laterAuthor);
+  const resolveConflict = (optionIndexes) =>
+    resolveDisputes(conflict.versions, optionIndexes, laterAuthor);
 
   it('outlasts an edit of another field', () => {
     const edit = reviseVersions(
@@ -196,18 +197,23 @@ describe('a conflict', () => {
   });
 
   it('is resolved field by field', () => {
-    expect(applyEdit(conflict, resolve([1, 0]))).toMatchObject({
+    expect(applyEdit(conflict, resolveConflict([1, 0]))).toMatchObject({
       value: { strength: '5 mg', form: 'syrup' },
       isConflicted: false,
     });
   });
 
   it('stays open for a field without a choice', () => {
-    expect(applyEdit(conflict, resolve([1])).disputes).toMatchObject([{ fieldNames: ['form'] }]);
+    expect(applyEdit(conflict, resolveConflict([1])).disputes).toMatchObject([
+      { fieldNames: ['form'] },
+    ]);
   });
 
   it('returns if two phones choose differently', () => {
-    const entry = createEntry([...resolve([0, 0]).newVersions, ...resolve([1, 0]).newVersions]);
+    const entry = createEntry([
+      ...resolveConflict([0, 0]).newVersions,
+      ...resolveConflict([1, 0]).newVersions,
+    ]);
 
     expect(entry.disputes).toMatchObject([{ fieldNames: ['strength'] }]);
   });

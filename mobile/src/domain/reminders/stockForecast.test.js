@@ -8,7 +8,7 @@ import { getDayDifference } from '../../utils/calendar';
 const NOW = new Date('2027-01-12T07:00');
 const MEDICINE_ID = 'medicine-1';
 
-function forecast(remainingQuantity, dosages, otherEntries = []) {
+function forecastQuantity(remainingQuantity, dosages, otherEntries = []) {
   const entries = buildEntries([
     buildEntry('medicine', {}, MEDICINE_ID),
     ...[dosages]
@@ -45,13 +45,13 @@ it.each([
   ['a taper', 10, TAPER, '2027-01-20', 8],
   ['an empty stock', 0, buildDosage(), '2027-01-12', 0],
 ])('finds the shortage of %s', (_name, quantity, dosage, shortageDate, dayCount) => {
-  expect(forecast(quantity, dosage)).toEqual({ type: 'shortage', shortageDate, dayCount });
+  expect(forecastQuantity(quantity, dosage)).toEqual({ type: 'shortage', shortageDate, dayCount });
 });
 
 it('does not deduct a dose that is already taken', () => {
   const occurrence = { scheduleId: 'schedule-0', doseId: '08:00', time: '08:00' };
 
-  expect(forecast(9, buildDosage(), [buildEntry('intake', { occurrence })])).toEqual({
+  expect(forecastQuantity(9, buildDosage(), [buildEntry('intake', { occurrence })])).toEqual({
     type: 'shortage',
     shortageDate: '2027-01-22',
     dayCount: 9,
@@ -66,7 +66,7 @@ it.each([
   ['a range', 9, buildDosage({ amount: '1-2' }), { type: 'unknown', amount: '1-2' }],
   ['two dosages', 9, [buildDosage(), buildDosage({ amount: '2' })], { type: 'disputed' }],
 ])('gives no days left for %s', (_name, quantity, dosage, expected) => {
-  expect(forecast(quantity, dosage)).toEqual(expected);
+  expect(forecastQuantity(quantity, dosage)).toEqual(expected);
 });
 
 it('lasts exactly as many days as it holds daily amounts', () => {
@@ -77,7 +77,7 @@ it('lasts exactly as many days as it holds daily amounts', () => {
       (tenths, dayCount) => {
         const dosage = buildDosage({ amount: String(tenths / 10) });
 
-        const { shortageDate } = forecast((tenths * dayCount) / 10, dosage);
+        const { shortageDate } = forecastQuantity((tenths * dayCount) / 10, dosage);
 
         expect(getDayDifference(shortageDate, '2027-01-12')).toBe(dayCount);
       },

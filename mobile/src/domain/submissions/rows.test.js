@@ -5,7 +5,7 @@ import { sumAmounts, sumPendingCents } from './totals';
 import {
   BEIHILFE_RATES,
   buildRates,
-  buildReimbursementFromItems as reimburse,
+  buildReimbursementFromItems,
 } from '../../../test/factories/shares';
 import { buildLocalSubmission, joinRows } from '../../../test/factories/submissionRows';
 import { buildSubmission } from '../../../test/factories/submissions';
@@ -96,11 +96,14 @@ describe('a resend', () => {
     ['ignores a refusal', 0, { invoicedCents: 10_000, reimbursedCents: 8000 }],
   ])('%s on the rejected submission', (_name, paidCents, expectedReimbursement) => {
     const server = [
-      buildRejection({ replacedById: 'second', reimbursement: reimburse([10_000, paidCents]) }),
+      buildRejection({
+        replacedById: 'second',
+        reimbursement: buildReimbursementFromItems([10_000, paidCents]),
+      }),
       buildSubmission({
         id: 'second',
         replacesId: 'first',
-        reimbursement: reimburse([10_000, 8000]),
+        reimbursement: buildReimbursementFromItems([10_000, 8000]),
       }),
     ];
 
@@ -111,7 +114,10 @@ describe('a resend', () => {
 });
 
 describe('progress', () => {
-  const paidByInsurer = { status: 'received', reimbursement: reimburse([10_000, 2000]) };
+  const paidByInsurer = {
+    status: 'received',
+    reimbursement: buildReimbursementFromItems([10_000, 2000]),
+  };
   const withBeihilfe = { rates: BEIHILFE_RATES };
 
   it.each([
@@ -121,7 +127,7 @@ describe('progress', () => {
     ['settled', false, paidByInsurer, { ...withBeihilfe, beihilfePaidCents: 8000 }],
     ['reduced', false, paidByInsurer, { ...withBeihilfe, beihilfePaidCents: 7000 }],
     ['reduced', false, paidByInsurer, { rates: buildRates() }],
-    ['refused', false, { reimbursement: reimburse([10_000, 0]) }, undefined],
+    ['refused', false, { reimbursement: buildReimbursementFromItems([10_000, 0]) }, undefined],
     ['settled', false, { status: 'received' }, { postalReimbursementCents: 500 }],
     ['sent', true, { type: 'contractDoc' }, undefined],
     ['received', false, { type: 'contractDoc', status: 'received' }, undefined],
@@ -134,7 +140,7 @@ describe('progress', () => {
     [true, {}],
     [false, { originalPosted: true }],
     [false, { status: 'rejected' }],
-    [false, { reimbursement: reimburse([100, 100]) }],
+    [false, { reimbursement: buildReimbursementFromItems([100, 100]) }],
   ])('has isOriginalDue=%s for a foreign invoice with %j', (isOriginalDue, fields) => {
     expect(joinRow({ foreign: true, ...fields }).isOriginalDue).toBe(isOriginalDue);
   });

@@ -244,22 +244,22 @@ describe('after a lock', () => {
 describe('a password change', () => {
   const PASSWORDS = { currentPassword: 'old password 1', newPassword: 'new password 2' };
   const UNCHANGED_RESPONSE = [422, { code: 'password_unchanged' }];
-  let auth, onChange;
+  let auth, mockChangeRoute;
   beforeEach(async () => {
     const services = await launchSignedInServices();
     auth = services.auth;
-    onChange = () => services.adapters.server.onPost('/account/password');
+    mockChangeRoute = () => services.adapters.server.onPost('/account/password');
   });
 
   it('succeeds if its repetition finds the new password set', async () => {
-    onChange().networkErrorOnce();
-    onChange().reply(...UNCHANGED_RESPONSE);
+    mockChangeRoute().networkErrorOnce();
+    mockChangeRoute().reply(...UNCHANGED_RESPONSE);
 
     await expect(auth.changePassword(PASSWORDS)).resolves.toBeUndefined();
   });
 
   it('is unconfirmed while no response arrives', async () => {
-    onChange().networkError();
+    mockChangeRoute().networkError();
 
     await expect(auth.changePassword(PASSWORDS)).rejects.toMatchObject({
       code: 'password_change_unconfirmed',
@@ -267,7 +267,7 @@ describe('a password change', () => {
   });
 
   it('to the current password is refused', async () => {
-    onChange().reply(...UNCHANGED_RESPONSE);
+    mockChangeRoute().reply(...UNCHANGED_RESPONSE);
 
     await expect(auth.changePassword(PASSWORDS)).rejects.toMatchObject({
       code: 'password_unchanged',

@@ -25,10 +25,12 @@ it.each([
 it('sends no receipt while offline', async () => {
   const services = await launchSignedInServices();
   services.adapters.network.emit(false);
+  const requestSpy = jest.spyOn(services.api, 'request');
+  await waitFor(() => expect(services.serverAccess.store.getState().isAvailable).toBe(false));
 
   await services.readReceiptQueue.markAsRead(STATEMENT_ID);
 
-  expect(listReceiptRequests(services)).toEqual([]);
+  expect(requestSpy).not.toHaveBeenCalledWith(expect.objectContaining({ url: STATEMENT_URL }));
 });
 
 it('sends a stored receipt on the first connection after a restart', async () => {

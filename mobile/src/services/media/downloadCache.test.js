@@ -1,5 +1,5 @@
 import { MAX_CACHE_BYTE_COUNT } from './downloadCache';
-import { buildSubmission, queueSubmission } from '../../../test/factories/submissions';
+import { acceptUpload, queueSubmission } from '../../../test/factories/submissions';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { getSubmissionFileUrl } from '../submissions/createSubmissionApi';
 
@@ -29,9 +29,7 @@ const getQueuedSubmission = () => services.uploadQueue.store.getState().submissi
 const readText = async (file) => new TextDecoder().decode(await services.media.readBytes(file));
 
 async function sendSubmission() {
-  services.adapters.server
-    .onPost('/submissions')
-    .reply(({ data }) => [201, buildSubmission({ id: data.get('id') })]);
+  services.adapters.server.onPost('/submissions').reply(acceptUpload);
   await queueSubmission(services);
   await jest.advanceTimersByTimeAsync(0);
   return getQueuedSubmission();

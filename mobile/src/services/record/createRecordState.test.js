@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { addEntry, buildVersion, getEntry, mergeVersions } from '../../../test/factories/record';
 import { addSchedule } from '../../../test/factories/reminders';
+import { damageRow } from '../../../test/flipBit';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { getPartition } from '../../domain/record/partitions';
 import { toCalendarDate } from '../../utils/dates';
@@ -120,7 +121,7 @@ describe('an old month that has just been merged', () => {
 it('opens the other entries when one row is damaged', async () => {
   const medicine = await addEntry(services, 'medicine');
   const vaccination = await addEntry(services, 'vaccination');
-  services.adapters.database.rows.get(`recordEntries/${medicine.id}`).payload[30] ^= 1;
+  damageRow(services.adapters, `recordEntries/${medicine.id}`);
 
   const { record } = await restartServices(services);
 

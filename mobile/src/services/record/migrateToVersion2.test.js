@@ -81,8 +81,8 @@ const damageRow = ({ sqlite }, row) =>
   flipBit(sqlite, { ...row, column: 'payload', bitIndex: 240 });
 
 /**
- * Returns adapters that stop for good at a database write or sync request, and the promise of that
- * kill. The step `killIndex` takes effect but never succeeds, and no later step starts.
+ * Returns adapters that stop permanently at a database write or sync request, and the promise of
+ * that kill. The step `killIndex` takes effect but never succeeds, and no later step starts.
  */
 function createKillableAdapters(adapters, killIndex) {
   let stepCount = 0;

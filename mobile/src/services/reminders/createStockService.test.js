@@ -79,7 +79,7 @@ describe('on one phone', () => {
     expect([unknownAmount, remainingQuantity]).toEqual([amount, undefined]);
   });
 
-  it('starts afresh with a new count, even if the clock was set back', async () => {
+  it('resets the quantity with a new count, even if the clock was set back', async () => {
     await services.stock.addPack(medicine, toTablets(20));
     setTime('2027-01-11T07:00');
 

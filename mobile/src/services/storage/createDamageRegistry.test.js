@@ -2,6 +2,7 @@ import { base64 } from '@scure/base';
 
 import { createStorage } from './createStorage';
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
+import { damageRow } from '../../../test/flipBit';
 import { SECRET_NAMES } from '../../constants/secretNames';
 
 const ROW = { collection: 'notes', id: 'first' };
@@ -16,12 +17,6 @@ async function openStorage(migrations = []) {
   const openedStorage = createStorage({ ...adapters, migrations, caches: CACHES });
   await openedStorage.open();
   return openedStorage;
-}
-
-function damageRow(key) {
-  const { payload } = adapters.database.rows.get(key);
-  payload[30] ^= 1;
-  return payload;
 }
 
 const getRows = (openedStorage) => openedStorage.damageStore.getState().rows;
@@ -43,7 +38,8 @@ describe('a damaged row', () => {
   let payload;
 
   beforeEach(() => {
-    payload = damageRow('notes/first');
+    damageRow(adapters, 'notes/first');
+    ({ payload } = adapters.database.rows.get('notes/first'));
   });
 
   it('is absent for readRow', async () => {
@@ -99,7 +95,7 @@ describe('a damaged row', () => {
 
 describe('a row that was set aside', () => {
   beforeEach(async () => {
-    damageRow('notes/first');
+    damageRow(adapters, 'notes/first');
     await storage.readRows('notes');
   });
 
@@ -108,7 +104,7 @@ describe('a row that was set aside', () => {
   });
 
   it('is listed after damage to its registry row', async () => {
-    damageRow(REGISTRY_KEY);
+    damageRow(adapters, REGISTRY_KEY);
 
     expect(getRows(await openStorage())).toEqual([{ ...ROW, isChecked: false }]);
   });
@@ -151,7 +147,7 @@ describe('a row that was set aside', () => {
 });
 
 it('deletes a damaged row of a cache without listing it', async () => {
-  damageRow('cache/query');
+  damageRow(adapters, 'cache/query');
 
   await storage.readRow('cache', 'query');
 
@@ -159,7 +155,7 @@ it('deletes a damaged row of a cache without listing it', async () => {
 });
 
 describe.each([
-  ['damaged', () => damageRow('storage/format')],
+  ['damaged', () => damageRow(adapters, 'storage/format')],
   ['missing', () => adapters.database.rows.delete('storage/format')],
 ])('a %s format row', (_, damageFormatRow) => {
   it('leaves the other rows readable', async () => {

@@ -24,7 +24,7 @@ beforeEach(async () => {
   phone.adapters.server.onPost('/submissions').reply(503);
 });
 
-it('leaves the draft alone when files are kept', async () => {
+it('does not change the draft when files are kept', async () => {
   const draftFile = await addDraftFile(phone);
 
   await addKeptInvoice(phone);

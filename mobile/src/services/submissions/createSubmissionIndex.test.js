@@ -74,7 +74,8 @@ it('continues from its cursor after a restart', async () => {
 
   await restartAndRefresh();
 
-  expect(listRequests().map(({ params }) => params.cursor)).not.toContain(null);
+  const cursors = new Set(listRequests().map(({ params }) => params.cursor));
+  expect([...cursors]).toEqual([expect.any(String)]);
 });
 
 it('fetches a damaged row again', async () => {

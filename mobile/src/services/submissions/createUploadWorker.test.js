@@ -1,8 +1,4 @@
-import {
-  addDraftFile,
-  buildSubmission,
-  queueSubmission,
-} from '../../../test/factories/submissions';
+import { acceptUpload, addDraftFile, queueSubmission } from '../../../test/factories/submissions';
 import {
   launchServices,
   launchSignedInServices,
@@ -15,7 +11,6 @@ let services;
 let adapters;
 
 const mockUpload = () => adapters.server.onPost('/submissions');
-const acceptUpload = ({ data }) => [201, buildSubmission({ id: data.get('id') })];
 const hangUntilAborted = ({ signal }) =>
   new Promise((_resolve, reject) =>
     signal.addEventListener('abort', () => reject(new Error('Aborted'))),

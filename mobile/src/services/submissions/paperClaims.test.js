@@ -29,7 +29,7 @@ async function launchWithPaperClaim({ account, ...fields } = {}) {
   await services.statements.fetchSummary();
   const [{ id }] = getRowState(services).paperRows;
 
-  function compare(personId, year = 2026) {
+  function compareYear(personId, year = 2026) {
     const { countedRows, paperRows } = getRowState(services);
     const people = [...services.record.store.getState().entries.person.values()];
     const rateTable = buildRateTable(services.session.store.getState().account, people);
@@ -37,7 +37,7 @@ async function launchWithPaperClaim({ account, ...fields } = {}) {
   }
 
   const assignClaim = (details) => services.invoices.updateInvoice(id, details);
-  return { ...family, assignClaim, compare };
+  return { ...family, assignClaim, compareYear };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: FAMILY_NOW, advanceTimers: true }));
@@ -55,11 +55,11 @@ describe('on a contract with one person', () => {
   );
 
   it('counts in the year that the user gives it', async () => {
-    const { assignClaim, compare } = await launchWithPaperClaim({ account: SOLE_ACCOUNT });
+    const { assignClaim, compareYear } = await launchWithPaperClaim({ account: SOLE_ACCOUNT });
 
     await assignClaim({ treatmentDate: '2025-10-01' });
 
-    expect([2025, 2026].map((year) => compare('self', year).deductibleCents)).toEqual([
+    expect([2025, 2026].map((year) => compareYear('self', year).deductibleCents)).toEqual([
       20_000, 60_000,
     ]);
   });
@@ -73,9 +73,12 @@ describe('on a contract with one person', () => {
   });
 
   it('asks for the year of a reimbursement before it calls the refund lost', async () => {
-    const { compare } = await launchWithPaperClaim({ account: SOLE_ACCOUNT, ...REIMBURSED_ITEM });
+    const { compareYear } = await launchWithPaperClaim({
+      account: SOLE_ACCOUNT,
+      ...REIMBURSED_ITEM,
+    });
 
-    expect(compare('self')).toMatchObject({ refundState: 'intact', unassignedPaperRows: [{}] });
+    expect(compareYear('self')).toMatchObject({ refundState: 'intact', unassignedPaperRows: [{}] });
   });
 });
 
@@ -83,17 +86,20 @@ describe("on a family's contract", () => {
   const DETAILS = { personId: 'jonas', treatmentDate: '2026-06-01' };
 
   it("counts towards nobody's deductible and asks whose it is", async () => {
-    const { compare } = await launchWithPaperClaim();
+    const { compareYear } = await launchWithPaperClaim();
 
-    expect(compare('jonas')).toMatchObject({ deductibleCents: 60_000, unassignedPaperRows: [{}] });
+    expect(compareYear('jonas')).toMatchObject({
+      deductibleCents: 60_000,
+      unassignedPaperRows: [{}],
+    });
   });
 
   it('ends the refund of the person whom the user names', async () => {
-    const { assignClaim, compare } = await launchWithPaperClaim(REIMBURSED_ITEM);
+    const { assignClaim, compareYear } = await launchWithPaperClaim(REIMBURSED_ITEM);
 
     await assignClaim(DETAILS);
 
-    expect(compare('jonas')).toMatchObject({
+    expect(compareYear('jonas')).toMatchObject({
       refundState: 'lost',
       deductibleCents: 0,
       unassignedPaperRows: [],
@@ -101,11 +107,11 @@ describe("on a family's contract", () => {
   });
 
   it("asks no more once it is another person's", async () => {
-    const { assignClaim, compare } = await launchWithPaperClaim();
+    const { assignClaim, compareYear } = await launchWithPaperClaim();
 
     await assignClaim({ personId: 'mila' });
 
-    expect(compare('jonas').unassignedPaperRows).toEqual([]);
+    expect(compareYear('jonas').unassignedPaperRows).toEqual([]);
   });
 
   it("counts in that person's costs, and is no submission", async () => {

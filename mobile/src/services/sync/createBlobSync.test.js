@@ -6,6 +6,7 @@ import {
   mergeVersions,
 } from '../../../test/factories/record';
 import { dropResponse } from '../../../test/fakes/syncServer';
+import { damageRow } from '../../../test/flipBit';
 import { restartServices } from '../../../test/launchServices';
 import {
   addDoseMark,
@@ -190,7 +191,7 @@ describe.each([
 
 describe('with a damaged row', () => {
   async function restartWithDamage(device, rowKey) {
-    device.adapters.database.rows.get(rowKey).payload[30] ^= 1;
+    damageRow(device.adapters, rowKey);
     return restartServices(device);
   }
 

@@ -75,7 +75,7 @@ it('keeps isSyncingBlob between a sync and the one queued behind it', async () =
   device.sync.syncNow();
   await jest.advanceTimersByTimeAsync(10);
 
-  expect(values).not.toContain(false);
+  expect(new Set(values)).toEqual(new Set([true]));
 });
 
 describe.each([

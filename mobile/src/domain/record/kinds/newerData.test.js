@@ -60,7 +60,7 @@ it.each([
   ['an unknown kind', buildEntry('growth', { personId: SELF_PERSON_ID })],
   ['an unknown type of reminder', buildEntry('reminder', { type: 'lunar' })],
   ['an unknown type of document', buildEntry('document', { kind: 'ultrasound' })],
-])('sets an entry of %s apart', (_name, entry) => {
+])('stores an entry of %s as unsupported', (_name, entry) => {
   const entries = buildEntries([entry]);
 
   expect(Object.keys(entries).filter((name) => entries[name].has(entry.id))).toEqual([
