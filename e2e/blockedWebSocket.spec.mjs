@@ -1,6 +1,6 @@
 import { openTab, pressButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { signInWithSampleRecord } from './support/record.mjs';
+import { SAMPLE_EVENING_TIME, signInWithSampleRecord } from './support/record.mjs';
 import { enableSync, restoreRecord } from './support/sync.mjs';
 
 // Exceeds the longest interval between two polls.
@@ -22,7 +22,7 @@ test('a dose marked on one phone shows on another whose WebSocket is blocked', a
     return socket.close();
   });
   for (const device of [page, secondPage]) {
-    await device.clock.setSystemTime('2027-01-12T19:55+01:00');
+    await device.clock.setSystemTime(SAMPLE_EVENING_TIME);
   }
   await signInWithSampleRecord(page, policyholder);
   const syncKey = await enableSync(page);

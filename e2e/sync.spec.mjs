@@ -8,6 +8,8 @@ import {
   fillLetter,
   openNewEditor,
   openPerson,
+  SAMPLE_EVENING_TIME,
+  SAMPLE_TIME,
   signInWithSampleRecord,
 } from './support/record.mjs';
 import {
@@ -109,11 +111,14 @@ test('an attachment arrives intact on the second device', async ({
 test('restored reminders are scheduled on the second device', async ({
   page,
   policyholder,
-  signInOnSecondDevice,
+  createDevice,
 }) => {
+  const { page: secondPage } = await createDevice();
+  for (const device of [page, secondPage]) await device.clock.setSystemTime(SAMPLE_TIME);
   await signInWithSampleRecord(page, policyholder);
   const syncKey = await enableSync(page);
-  const secondPage = await signInOnSecondDevice();
+
+  await signIn(secondPage, policyholder);
 
   await restoreRecord(secondPage, syncKey);
 
@@ -128,7 +133,7 @@ test.describe('two phones with the same entries', () => {
   test.beforeEach(async ({ page, policyholder, createDevice }) => {
     ({ page: secondPage } = await createDevice());
     for (const device of [page, secondPage]) {
-      await device.clock.setSystemTime('2027-01-12T19:55+01:00');
+      await device.clock.setSystemTime(SAMPLE_EVENING_TIME);
     }
     await signInWithSampleRecord(page, policyholder);
     const syncKey = await enableSync(page);

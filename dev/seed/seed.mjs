@@ -38,8 +38,11 @@ async function seedAccount(endpoints, database, { contract, userId, email }) {
   return { ...contract, ...(await signInPolicyholder(endpoints, userId, PASSWORD)), email };
 }
 
-/** Gives `policyholder` the family's tariffs, a year of documents, and a mailbox at its `email`. */
-export function seedHistory(endpoints, policyholder, language = 'en') {
+/**
+ * Gives `policyholder` the family's tariffs, the documents of the year before `now`, and a mailbox
+ * at its `email`.
+ */
+export function seedHistory(endpoints, policyholder, { language = 'en', now = new Date() } = {}) {
   return withDatabaseClient(endpoints.databaseUrl, async (database) => {
     const backoffice = createBackofficeClient(endpoints);
     const contract = await backoffice.getContract(policyholder.policyNumber);
@@ -48,7 +51,7 @@ export function seedHistory(endpoints, policyholder, language = 'en') {
       ...FAMILY_COVERAGE,
       tariffsValidFrom: '2020-01-01',
     });
-    const seedContext = { backoffice, database, policyholder, language };
+    const seedContext = { backoffice, database, policyholder, language, now };
     const submissions = await seedSubmissions(seedContext);
     const { emailVerified } = await policyholder.api.patch('/mailbox', {
       notifyOnStatement: false,

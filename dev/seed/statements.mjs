@@ -8,13 +8,13 @@ import { CORRECTION_LABEL, STATEMENT_TITLE, STATEMENTS } from './history.mjs';
 import { deriveId } from './ids.mjs';
 import { sumItemCents } from '../documents/invoice.mjs';
 
-function getPostedAt({ daysAgo }) {
-  return set(subDays(new Date(), daysAgo), { hours: 9, minutes: 25 });
+function getPostedAt({ daysAgo }, now) {
+  return set(subDays(now, daysAgo), { hours: 9, minutes: 25 });
 }
 
-function buildTitle(statement, language) {
+function buildTitle(statement, { language, now }) {
   const statementsOfYear = STATEMENTS.filter((other) =>
-    isSameYear(getPostedAt(other), getPostedAt(statement)),
+    isSameYear(getPostedAt(other, now), getPostedAt(statement, now)),
   );
   return `${STATEMENT_TITLE[language]} ${statementsOfYear.indexOf(statement) + 1}`;
 }
@@ -67,9 +67,9 @@ function listItems(statement, submissions, language) {
 
 const halvePayment = (item) => ({ ...item, reimbursedCents: Math.round(item.reimbursedCents / 2) });
 
-async function postStatement({ backoffice, database, policyholder }, statement) {
+async function postStatement({ backoffice, database, policyholder, now }, statement) {
   const { id, read } = statement;
-  const postedAt = getPostedAt(statement);
+  const postedAt = getPostedAt(statement, now);
   await backoffice.postStatement({
     ...statement,
     policyNumber: policyholder.policyNumber,
@@ -83,7 +83,7 @@ export async function seedStatements(seedContext, submissions) {
   const { policyholder, language } = seedContext;
   for (const [index, statement] of STATEMENTS.entries()) {
     const id = deriveId(policyholder.policyNumber, 'statement', index);
-    const title = buildTitle(statement, language);
+    const title = buildTitle(statement, seedContext);
     const reimbursementItems = listItems(statement, submissions, language);
     const replacesId = statement.replacesDaysAgo && deriveId(id, 'replaced');
     if (replacesId) {

@@ -9,7 +9,7 @@ import { buildLetterPages, getPolicyholderAddress, INSURER } from '../documents/
 
 const RESEND_DAY_COUNT = 2;
 
-function buildPages(contract, submission, number) {
+function buildPages(contract, submission, number, now) {
   const { type, title, lines, daysAgo, patient = contract.givenName } = submission;
   if (type === 'contractDoc') {
     const sender = getPolicyholderAddress(contract);
@@ -24,7 +24,7 @@ function buildPages(contract, submission, number) {
     contract,
     number,
     patientName: `${patient} ${contract.surname}`,
-    date: subDays(new Date(), daysAgo + 1 + (submission.firstRejectReason ? RESEND_DAY_COUNT : 0)),
+    date: subDays(now, daysAgo + 1 + (submission.firstRejectReason ? RESEND_DAY_COUNT : 0)),
   });
 }
 
@@ -35,10 +35,10 @@ function blurPage(drawPage) {
   };
 }
 
-function renderFiles(contract, submission) {
+function renderFiles({ policyholder, now }, submission) {
   const { title = 'Rechnung', fileFormat, blurredPageIndex } = submission;
   const number = getInvoiceNumber(submission);
-  const pages = buildPages(contract, submission, number);
+  const pages = buildPages(policyholder, submission, number, now);
   if (fileFormat === 'pdf') return [renderPdf(pages, `${title} ${number}.pdf`)];
   return Promise.all(
     pages.map((page, index) =>
@@ -47,10 +47,10 @@ function renderFiles(contract, submission) {
   );
 }
 
-async function backdateSubmission(database, id, daysAgo) {
+async function backdateSubmission({ database, now }, id, daysAgo) {
   const minutes = (daysAgo * 7) % 60;
-  const sentAt = set(subDays(new Date(), daysAgo), { hours: 18, minutes });
-  const decidedAt = set(subDays(new Date(), daysAgo - 1), { hours: 8, minutes: 59 - minutes });
+  const sentAt = set(subDays(now, daysAgo), { hours: 18, minutes });
+  const decidedAt = set(subDays(now, daysAgo - 1), { hours: 8, minutes: 59 - minutes });
   await database.query(
     `UPDATE submissions
      SET created_at = $2,
@@ -62,27 +62,28 @@ async function backdateSubmission(database, id, daysAgo) {
 }
 
 /** Sends a blurred photo of `submission` ahead of it, rejects that, and returns its id. */
-async function seedRejectedAttempt({ backoffice, database, policyholder, language }, submission) {
+async function seedRejectedAttempt(seedContext, submission) {
+  const { backoffice, policyholder, language } = seedContext;
   const id = deriveId(submission.id, 'rejected');
   const attempt = { ...submission, id, fileFormat: 'jpeg', blurredPageIndex: 0 };
   await policyholder.sendSubmission({
     ...attempt,
-    files: await renderFiles(policyholder, attempt),
+    files: await renderFiles(seedContext, attempt),
   });
   await backoffice.rejectSubmission(id, submission.firstRejectReason[language]);
-  await backdateSubmission(database, id, submission.daysAgo + RESEND_DAY_COUNT);
+  await backdateSubmission(seedContext, id, submission.daysAgo + RESEND_DAY_COUNT);
   return id;
 }
 
 /** Sends SUBMISSIONS in order, and returns them with their ids. */
 export async function seedSubmissions(seedContext) {
-  const { backoffice, database, policyholder, language } = seedContext;
+  const { backoffice, policyholder, language } = seedContext;
   const submissions = await Promise.all(
     SUBMISSIONS.map(async (submission, index) => ({
       ...submission,
       id: deriveId(policyholder.policyNumber, 'submission', index),
       note: submission.note?.[language],
-      files: await renderFiles(policyholder, submission),
+      files: await renderFiles(seedContext, submission),
     })),
   );
   for (const submission of submissions) {
@@ -93,7 +94,7 @@ export async function seedSubmissions(seedContext) {
     if (status === 'received') await backoffice.receiveSubmission(id);
     if (status === 'rejected') await backoffice.rejectSubmission(id, rejectReason[language]);
     if (foreign) await policyholder.api.patch(`/submissions/${id}`, { originalPosted: true });
-    await backdateSubmission(database, id, daysAgo);
+    await backdateSubmission(seedContext, id, daysAgo);
   }
   return submissions;
 }

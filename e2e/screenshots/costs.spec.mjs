@@ -1,6 +1,3 @@
-import { format } from 'date-fns/format';
-import { subDays } from 'date-fns/subDays';
-
 import { FAMILY_COVERAGE } from '../../dev/seed/contracts.mjs';
 import { expectText, fillField, pressRow, signIn } from '../support/app.mjs';
 import { getHeading, openTab, pressButton, pressButtonContaining } from '../support/controls.mjs';
@@ -12,18 +9,19 @@ import {
 } from '../support/costs.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { saveDetails } from '../support/invoices.mjs';
-import { signInWithSampleRecord } from '../support/record.mjs';
+import { SAMPLE_DATE, SAMPLE_TIME, signInWithSampleRecord } from '../support/record.mjs';
 import { draftPdf, selectFilter } from '../support/submissions.mjs';
 import { translate } from '../support/translate.mjs';
 
-// The year that holds most of the sample invoices.
-const SAMPLE_YEAR = format(subDays(new Date(), 182), 'yyyy');
+// At SAMPLE_TIME, this year holds both invoices of the radiologist.
+const SAMPLE_YEAR = '2026';
 
 const scrollToHeading = (page, key) =>
   getHeading(page, translate(key)).evaluate((element) => element.scrollIntoView());
 const goBack = (page) => pressButton(page, 'common.back');
 
 test('costs', async ({ page, createSeededPolicyholder, captureScreen }) => {
+  await page.clock.setSystemTime(SAMPLE_TIME);
   await signInWithSampleRecord(page, await createSeededPolicyholder());
   await openCosts(page);
   await page.getByRole('radio', { name: SAMPLE_YEAR }).click();
@@ -44,6 +42,7 @@ test('costs', async ({ page, createSeededPolicyholder, captureScreen }) => {
 });
 
 test('Beihilfe', async ({ page, createSeededPolicyholder, captureScreen }) => {
+  await page.clock.setSystemTime(SAMPLE_TIME);
   await signInWithSampleRecord(page, await createSeededPolicyholder());
   await openBeihilfe(page);
   await captureScreen(page, 'beihilfe-to-file');
@@ -77,6 +76,7 @@ test('reduced and kept invoices', async ({
   files,
   captureScreen,
 }) => {
+  await page.clock.setSystemTime(SAMPLE_TIME);
   await signInWithSampleRecord(page, await createSeededPolicyholder());
   await openTab(page, 'Submissions');
   await selectFilter(page, 'open');
@@ -112,9 +112,11 @@ test('reduced and kept invoices', async ({
 });
 
 test('claims on paper', async ({ page, backoffice, createSeededPolicyholder, captureScreen }) => {
+  await page.clock.setSystemTime(SAMPLE_TIME);
   const policyholder = await createSeededPolicyholder();
   await backoffice.postStatement({
     policyNumber: policyholder.policyNumber,
+    issuedAt: SAMPLE_DATE,
     reimbursementItems: [
       { invoicedCents: 70_000, reimbursedCents: 10_000 },
       { invoicedCents: 9500, reimbursedCents: 1900 },

@@ -90,6 +90,7 @@ test('tabs and the record', async ({ page, createSeededPolicyholder }) => {
 });
 
 test('invoices and costs', async ({ page, createSeededPolicyholder }) => {
+  await page.clock.setSystemTime(SAMPLE_TIME);
   const policyholder = await createSeededPolicyholder();
   const statement = await findReducedStatement(policyholder);
   await signInWithSampleRecord(page, policyholder);

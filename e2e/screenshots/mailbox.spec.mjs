@@ -8,6 +8,7 @@ import {
   openStatement,
 } from '../support/mailbox.mjs';
 import { setNotificationPermission } from '../support/notifications.mjs';
+import { SAMPLE_DATE, SAMPLE_TIME } from '../support/record.mjs';
 import { translate } from '../support/translate.mjs';
 
 const SEEDED_TITLE_PATTERN = /Benefit statement|Leistungsabrechnung/;
@@ -20,6 +21,7 @@ test('statements', async ({
   createSeededPolicyholder,
   captureScreen,
 }) => {
+  await page.clock.setSystemTime(SAMPLE_TIME);
   const policyholder = await createSeededPolicyholder();
   const { policyNumber } = policyholder;
   await backoffice.postStatement({
@@ -38,7 +40,7 @@ test('statements', async ({
   await captureScreen(page, 'mailbox-statement');
   await pressButton(page, 'common.back');
 
-  await backoffice.postStatement({ policyNumber, title: LONG_TITLE });
+  await backoffice.postStatement({ policyNumber, title: LONG_TITLE, issuedAt: SAMPLE_DATE });
   await expect(getStatementRow(page, LONG_TITLE)).toBeVisible();
   await captureScreen(page, 'mailbox-list-toast');
   await expect(page.getByRole('alert')).toHaveCount(0);

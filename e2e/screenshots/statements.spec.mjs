@@ -4,12 +4,13 @@ import { expectText, signIn } from '../support/app.mjs';
 import { openTab, pressButton, pressButtonContaining } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { getStatementRow, openStatement } from '../support/mailbox.mjs';
-import { addChild, signInWithSampleRecord } from '../support/record.mjs';
+import { addChild, SAMPLE_TIME, signInWithSampleRecord } from '../support/record.mjs';
 import { findReducedStatement, openContract, showInvoices } from '../support/statements.mjs';
 
 const REASON = 'Die Zahnaufhellung (120,00 €) ist in Ihrem Tarif nicht enthalten.';
 
 test("a statement's invoices", async ({ page, createSeededPolicyholder, captureScreen }) => {
+  await page.clock.setSystemTime(SAMPLE_TIME);
   const policyholder = await createSeededPolicyholder();
   const { title, items } = await findReducedStatement(policyholder);
   await signInWithSampleRecord(page, policyholder);

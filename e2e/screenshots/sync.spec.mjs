@@ -2,7 +2,7 @@ import { expectText, getHeadline, pressRow, signIn } from '../support/app.mjs';
 import { openTab, pressButton } from '../support/controls.mjs';
 import { delayRequests } from '../support/delayRequests.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import { signInWithSampleRecord } from '../support/record.mjs';
+import { SAMPLE_EVENING_TIME, signInWithSampleRecord } from '../support/record.mjs';
 import {
   WRONG_SYNC_KEY,
   confirmSyncKey,
@@ -28,7 +28,7 @@ test('setting up and switching off sync', async ({
   createPolicyholder,
   captureScreen,
 }) => {
-  await page.clock.setSystemTime('2027-01-12T19:55+01:00');
+  await page.clock.setSystemTime(SAMPLE_EVENING_TIME);
   await signInWithSampleRecord(page, await createPolicyholder());
   await getText(page, 'sync.suggestion.accept').scrollIntoViewIfNeeded();
   await captureScreen(page, 'sync-home-suggestion');

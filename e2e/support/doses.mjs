@@ -2,19 +2,16 @@ import { expect } from '@playwright/test';
 
 import { signIn } from './app.mjs';
 import { openTab, pressButton } from './controls.mjs';
-import { signInWithSampleRecord } from './record.mjs';
+import { SAMPLE_EVENING_TIME, signInWithSampleRecord } from './record.mjs';
 import { enableSync, restoreRecord } from './sync.mjs';
 import { translate } from './translate.mjs';
-
-/** Five minutes before the sample family's Cetirizine is due. */
-const EVENING_TIME = '2027-01-12T19:55+01:00';
 
 export const getDoseCheckbox = (page, medicine) => page.getByRole('checkbox', { name: medicine });
 
 /** Gives both pages the synced sample record, and ends on their Reminders screens. */
 export async function openRemindersOnTwoPhones(pages, policyholder) {
   const [firstPage, secondPage] = pages;
-  for (const page of pages) await page.clock.setSystemTime(EVENING_TIME);
+  for (const page of pages) await page.clock.setSystemTime(SAMPLE_EVENING_TIME);
   await signInWithSampleRecord(firstPage, policyholder);
   const syncKey = await enableSync(firstPage);
   await pressButton(firstPage, 'common.back');

@@ -38,6 +38,15 @@ export const test = baseTest.extend({
   fontScale: [null, { option: true }],
   cameraImage: [null, { option: true, scope: 'worker' }],
 
+  // The dates that a test computes must fall on the same day as those of the page.
+  processTimeZone: [
+    async ({}, provide, { project }) => {
+      process.env.TZ = project.use.timezoneId;
+      await provide(process.env.TZ);
+    },
+    { auto: true, scope: 'worker' },
+  ],
+
   launchOptions: async ({ launchOptions, cameraImage }, provide, workerInfo) => {
     const cameraArguments = cameraImage
       ? [await createCameraArgument(cameraImage, workerInfo)]
@@ -121,10 +130,13 @@ export const test = baseTest.extend({
     });
   },
 
-  createSeededPolicyholder: async ({ endpoints, createPolicyholder, locale }, provide) => {
+  createSeededPolicyholder: async ({ endpoints, createPolicyholder, locale, page }, provide) => {
     await provide(async (overrides) => {
       const policyholder = await createPolicyholder(overrides);
-      await seedHistory(endpoints, policyholder, new Intl.Locale(locale).language);
+      await seedHistory(endpoints, policyholder, {
+        language: new Intl.Locale(locale).language,
+        now: await page.evaluate(() => new Date()),
+      });
       return policyholder;
     });
   },

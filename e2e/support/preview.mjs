@@ -14,7 +14,7 @@ import { EXPO_ENVIRONMENT } from '../../dev/stack/settings.mjs';
 
 const EXPORT_DIRECTORY = path.join(DATA_DIRECTORY, 'preview');
 const FINGERPRINT_PATH = path.join(EXPORT_DIRECTORY, 'fingerprint');
-const UNBUNDLED_NAME_PATTERN = /^(\..*|node_modules|dist|ios|android)$|\.(test\.js|mjs|md)$/;
+const UNBUNDLED_NAME_PATTERN = /^(\..*|node_modules|dist|ios|android)$|\.(test\.js|md)$/;
 
 function listSourceFiles(directory) {
   return readdirSync(directory, { withFileTypes: true })

@@ -11,8 +11,11 @@ import {
 } from './controls.mjs';
 import { translate } from './translate.mjs';
 
-/** The sample record's due dates and doses are relative to the page's clock. */
-export const SAMPLE_TIME = '2027-01-12T09:41:00+01:00';
+// The sample record and the seeded documents are relative to the page's clock.
+export const SAMPLE_DATE = '2027-01-12';
+export const SAMPLE_TIME = `${SAMPLE_DATE}T09:41:00+01:00`;
+/** Five minutes before the sample family's Cetirizine is due. */
+export const SAMPLE_EVENING_TIME = `${SAMPLE_DATE}T19:55:00+01:00`;
 
 /** Signs in with the sample family of dev/preview/sampleRecord, and ends on Home. */
 export async function signInWithSampleRecord(page, policyholder, options = {}) {
