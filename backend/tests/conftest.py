@@ -17,6 +17,7 @@ from tests.support.partner import PartnerMock
 from tests.support.process import run_server
 from tests.support.servers import serve_in_thread
 from tests.support.smtp import SmtpServer
+from tests.support.submissions import create_submission
 from tests.support.visits import COMPLETED_VISIT_FIELDS, request_visit, run_visit_poll
 from tilia.database import Base
 from tilia.lifespan import manage_resources
@@ -186,6 +187,11 @@ async def mailbox_policyholder(policyholder, flush_outbox):
     [message] = await flush_outbox()
     await confirm_email(policyholder.client, message)
     return policyholder
+
+
+@pytest.fixture
+async def submission(policyholder):
+    return await create_submission(policyholder)
 
 
 @pytest.fixture

@@ -6,7 +6,7 @@ from tests.support.database import backdate_column, count_rows
 from tests.support.documents import JPEG, list_stored_files
 from tests.support.statements import post_statement
 from tests.support.submissions import create_submission
-from tests.support.sync import create_blob
+from tests.support.sync import create_blob, upload_attachment
 from tilia.cleanup import delete_expired_data
 from tilia.files.service import reserve_file_key
 
@@ -42,7 +42,7 @@ async def test_file_of_a_deleted_attachment_is_deleted(
     policyholder, storage_directory, run_cleanup_after, path, remaining_file_count
 ):
     await create_blob(policyholder)
-    (await policyholder.client.put("/sync/attachments/a", content=b"ciphertext")).raise_for_status()
+    (await upload_attachment(policyholder, "a")).raise_for_status()
     await policyholder.client.delete(path)
 
     await run_cleanup_after(timedelta(days=1))
@@ -56,7 +56,7 @@ async def test_referenced_files_are_kept(
     await create_submission(mailbox_policyholder)
     await post_statement(api, mailbox_policyholder.policy_number)
     await create_blob(mailbox_policyholder)
-    await mailbox_policyholder.client.put("/sync/attachments/a", content=b"ciphertext")
+    await upload_attachment(mailbox_policyholder, "a")
 
     await run_cleanup_after(timedelta(days=365))
 

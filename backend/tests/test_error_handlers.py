@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import text
 
 from tests.support.api import build_contract, read_error
+from tests.support.database import reject_contract_writes
 from tilia.error_handlers import INFRASTRUCTURE_ERRORS, is_outage
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -40,11 +41,8 @@ async def test_json_syntax_error_names_its_offset(client):
 
 
 async def test_integrity_error_is_an_internal_error(backoffice, connection):
-    await connection.execute("ALTER TABLE contracts ADD CONSTRAINT ck_test CHECK (false)")
-    try:
+    async with reject_contract_writes(connection):
         response = await backoffice.put("/backoffice/contracts/KV-1", json=build_contract())
-    finally:
-        await connection.execute("ALTER TABLE contracts DROP CONSTRAINT ck_test")
 
     assert read_error(response) == (500, "internal_error")
 

@@ -7,6 +7,7 @@ import pytest
 import websockets
 
 from tests.support.api import build_contract
+from tests.support.database import reject_contract_writes
 from tests.support.environment import BACKOFFICE_API_KEY
 from tests.support.events import open_event_stream
 from tests.support.mailbox import EMAIL_ADDRESS, update_mailbox
@@ -29,12 +30,9 @@ def api(server):
 @pytest.fixture
 async def failed_response(api, connection):
     """The response to a request that violates a constraint, whose DETAIL quotes the row."""
-    await connection.execute("ALTER TABLE contracts ADD CONSTRAINT ck_test CHECK (false)")
-    try:
+    async with reject_contract_writes(connection):
         path = f"/backoffice/contracts/{POLICY_NUMBER}"
         return await api.backoffice.put(path, json=build_contract())
-    finally:
-        await connection.execute("ALTER TABLE contracts DROP CONSTRAINT ck_test")
 
 
 async def read_log(server):

@@ -1,23 +1,22 @@
 import json
-import os
 import sys
 
 import anyio
 import pytest
 
+from tests.support.environment import build_process_environment
 from tests.support.metrics import METRICS_API_KEY
 
 
 async def read_startup_error(setting_values, *options):
     """Start a server that must fail, and return the events of its error records."""
-    environment = {name.upper(): str(value) for name, value in setting_values.items()}
     with anyio.fail_after(60):
         result = await anyio.run_process(
             [
                 *(sys.executable, "-m", "uvicorn", "tilia.main:create_app", "--factory"),
                 *("--port=0", "--log-config=log-config.json", *options),
             ],
-            env=os.environ | environment,
+            env=build_process_environment(setting_values),
             check=False,
         )
     records = map(json.loads, result.stderr.splitlines())

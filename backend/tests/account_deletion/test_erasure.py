@@ -5,10 +5,11 @@ from fastapi import Response
 
 from tests.support.api import PASSWORD, read_ids, read_json
 from tests.support.database import backdate_column, count_rows, dump_database
+from tests.support.documents import list_stored_files
 from tests.support.mailbox import EMAIL_ADDRESS, update_mailbox
 from tests.support.statements import post_statement
-from tests.support.submissions import create_submission
-from tests.support.sync import create_blob, upload_month
+from tests.support.submissions import REJECTED_DECISION, decide_submission
+from tests.support.sync import create_blob, upload_attachment, upload_month
 from tests.support.visits import IN_CALL_VISIT_FIELDS, request_visit
 from tilia.cleanup import delete_expired_data
 from tilia.database import Base
@@ -48,11 +49,6 @@ def run_jobs(app, connection):
     return run_jobs
 
 
-@pytest.fixture
-async def submission(policyholder):
-    return await create_submission(policyholder)
-
-
 def build_items(submission):
     return [{"submissionId": submission["id"], "invoicedCents": 900, "reimbursedCents": 700}]
 
@@ -66,35 +62,49 @@ async def used_account(api, mailbox_policyholder, prescription, submission):
     read_json(await post_statement(api, policyholder.policy_number, items=build_items(submission)))
     await upload_month(policyholder, (await create_blob(policyholder)).headers["ETag"])
     for name in ("x-ray", "letter"):
-        await policyholder.client.put(f"/sync/attachments/{name}", content=b"ciphertext")
+        await upload_attachment(policyholder, name)
     await policyholder.client.delete("/sync/attachments/letter")
     read_json(await request_visit(policyholder))
     return read_json(await policyholder.client.get("/account"))
 
 
 async def test_the_used_account_has_rows_in_every_table(connection, used_account):
-    """A new table fails this until `used_account` fills it, so the next test covers it."""
+    """A new table fails this until `used_account` fills it, so the next tests cover it."""
     assert ALL_TABLES - await list_used_tables(connection) == {
         "visit_cancellations",
         "deleted_accounts",
     }
 
 
-async def test_only_the_contract_and_the_sent_documents_stay(
-    app, connection, used_account, delete_account, run_jobs
+async def test_only_the_tables_of_the_insurer_keep_rows(
+    connection, used_account, delete_account, run_jobs
 ):
-    submitted_keys = {
-        row[0] for row in await connection.fetch("SELECT file_key FROM submission_files")
-    }
-
     await delete_account()
     await run_jobs()
 
     assert await list_used_tables(connection) == SERVER_TABLES | INSURER_TABLES | {
         "deleted_accounts"
     }
-    stored_names = {path.name for path in app.state.storage.directory.rglob("*") if path.is_file()}
-    assert stored_names == {key.hex for key in submitted_keys}
+
+
+async def test_only_the_submitted_files_stay(
+    storage_directory, connection, used_account, delete_account, run_jobs
+):
+    rows = await connection.fetch("SELECT file_key FROM submission_files")
+
+    await delete_account()
+    await run_jobs()
+
+    stored_names = {path.name for path in list_stored_files(storage_directory)}
+    assert stored_names == {row["file_key"].hex for row in rows}
+
+
+async def test_no_identifier_of_the_account_stays(
+    connection, used_account, delete_account, run_jobs
+):
+    await delete_account()
+    await run_jobs()
+
     dump = await dump_database(connection)
     for value in (used_account["id"], used_account["userId"], EMAIL_ADDRESS):
         assert value.encode() not in dump
@@ -109,24 +119,43 @@ async def test_another_account_keeps_its_data(connection, used_account, other_po
     assert await list_used_tables(connection) == used_tables | {"deleted_accounts"}
 
 
-async def test_the_back_office_still_processes_a_submission(
-    api, backoffice, policyholder, submission, delete_account
+async def test_the_back_office_still_lists_a_submission(
+    backoffice, policyholder, submission, delete_account
 ):
     await delete_account()
-    path = f"/backoffice/submissions/{submission['id']}"
-    policy_number = policyholder.policy_number
 
-    listing = await backoffice.get(
-        "/backoffice/submissions", params={"policyNumber": policy_number}
+    params = {"policyNumber": policyholder.policy_number}
+    response = await backoffice.get("/backoffice/submissions", params=params)
+
+    assert read_ids(response) == [submission["id"]]
+
+
+async def test_the_back_office_still_downloads_a_submission(backoffice, submission, delete_account):
+    await delete_account()
+
+    response = await backoffice.get(f"/backoffice/submissions/{submission['id']}/files/0")
+
+    assert response.status_code == 200
+
+
+async def test_the_back_office_still_rejects_a_submission(api, submission, delete_account):
+    await delete_account()
+
+    response = await decide_submission(api, submission, REJECTED_DECISION)
+
+    assert read_json(response)["status"] == "rejected"
+
+
+async def test_a_later_statement_for_a_submission_goes_by_post(
+    api, mailbox_policyholder, submission, delete_account
+):
+    await delete_account()
+
+    response = await post_statement(
+        api, mailbox_policyholder.policy_number, items=build_items(submission)
     )
-    download = await backoffice.get(f"{path}/files/0")
-    decision = await backoffice.patch(path, json={"status": "rejected", "rejectReason": "Blurred"})
-    delivery = await post_statement(api, policy_number, items=build_items(submission))
 
-    assert read_ids(listing) == [submission["id"]]
-    assert download.status_code == 200
-    assert read_json(decision)["status"] == "rejected"
-    assert read_json(delivery)["delivery"] == "post"
+    assert read_json(response)["delivery"] == "post"
 
 
 async def test_a_new_account_of_the_contract_sees_its_submissions(

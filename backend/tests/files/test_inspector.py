@@ -10,7 +10,9 @@ from tests.support.submissions import create_submission, upload_submission
 from tilia.files import inspector
 from tilia.files.inspection import MEBIBYTE
 
-linux_only = pytest.mark.skipif(sys.platform != "linux", reason="The limit exists only on Linux")
+requires_linux = pytest.mark.skipif(
+    sys.platform != "linux", reason="The limit exists only on Linux"
+)
 
 
 @pytest.fixture
@@ -71,7 +73,7 @@ async def test_file_that_ends_its_process_is_refused(
     assert read_error(await upload_submission(policyholder, [content])) == (422, expected_code)
 
 
-@linux_only
+@requires_linux
 async def test_pdf_with_millions_of_arrays_is_refused_alone(policyholder, other_policyholder):
     bomb_response, response = await asyncio.gather(
         upload_submission(policyholder, [build_array_bomb_pdf(20_000_000)]),

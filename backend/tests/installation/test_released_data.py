@@ -1,7 +1,6 @@
 """`release_1_0_0` holds the rows and files that version 1.0.0 wrote through its API."""
 
 import json
-import os
 import shutil
 import sys
 from base64 import b64encode
@@ -15,7 +14,7 @@ import pytest
 from tests.support.api import read_json
 from tests.support.database import create_temporary_database, upgrade_database
 from tests.support.documents import list_stored_files
-from tests.support.environment import OTHER_ENCRYPTION_KEY
+from tests.support.environment import OTHER_ENCRYPTION_KEY, build_process_environment
 from tests.support.mailbox import confirm_email
 from tests.support.statements import post_statement
 from tilia.installation.checks import InstallationError
@@ -49,14 +48,18 @@ async def setting_values(setting_values, template_url, storage_directory):
 async def run_reencrypt_command(setting_values):
     await anyio.run_process(
         [sys.executable, "-m", "tilia.reencrypt"],
-        env=os.environ | {name.upper(): str(value) for name, value in setting_values.items()},
+        env=build_process_environment(setting_values),
         stderr=None,
     )
 
 
+async def create_signed_in_client(api):
+    return api.create_client(read_json(await api.log_in(EXPECTED["userId"]))["accessToken"])
+
+
 async def read_all_data(api, smtp_server):
     """Use each encrypted column, each kind of file and each kind of digest."""
-    client = api.create_client(read_json(await api.log_in(EXPECTED["userId"]))["accessToken"])
+    client = await create_signed_in_client(api)
     submission_path = f"/submissions/{EXPECTED['submissionId']}"
     submission = read_json(await client.get(submission_path))
     page = await client.get(f"{submission_path}/files/0")
@@ -109,7 +112,7 @@ async def test_data_opens_without_manual_steps(run_worker, smtp_server):
 
 async def test_released_submission_is_listed_as_a_change(run_worker):
     async with run_worker() as api:
-        client = api.create_client(read_json(await api.log_in(EXPECTED["userId"]))["accessToken"])
+        client = await create_signed_in_client(api)
 
         changes = read_json(await client.get("/submissions/changes"))
 
@@ -118,7 +121,7 @@ async def test_released_submission_is_listed_as_a_change(run_worker):
 
 async def test_released_statement_can_be_replaced(run_worker):
     async with run_worker() as api:
-        client = api.create_client(read_json(await api.log_in(EXPECTED["userId"]))["accessToken"])
+        client = await create_signed_in_client(api)
         policy_number = read_json(await client.get("/account"))["policyNumber"]
 
         read_json(await post_statement(api, policy_number, replacesId=EXPECTED["statementId"]))

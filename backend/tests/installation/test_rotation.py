@@ -28,7 +28,7 @@ NOTE = "Physiotherapy"
 PHONE_CIPHERTEXT_COLUMNS = {"sync_blobs.content"}
 
 
-async def reencrypt(api):
+async def run_reencryption(api):
     return await reencrypt_installation(api.state.database, api.state.storage)
 
 
@@ -54,12 +54,15 @@ def test_every_binary_column_is_reencrypted_or_a_digest():
     assert ciphertext_names - PHONE_CIPHERTEXT_COLUMNS == set(OWNER_COLUMN_NAMES)
 
 
-async def test_worker_reads_the_data_of_a_worker_one_step_ahead(run_worker):
-    async with run_worker(**NEW_KEY_ADDED) as behind, run_worker(**NEW_KEY_ACTIVE) as ahead:
-        policyholder = await ahead.create_policyholder()
+async def test_worker_reads_the_data_of_a_worker_at_the_next_rotation_step(run_worker):
+    async with (
+        run_worker(**NEW_KEY_ADDED) as old_key_api,
+        run_worker(**NEW_KEY_ACTIVE) as new_key_api,
+    ):
+        policyholder = await new_key_api.create_policyholder()
         submission = await create_submission(policyholder, note=NOTE)
 
-        assert await read_submission(behind, policyholder, submission) == (NOTE, [JPEG])
+        assert await read_submission(old_key_api, policyholder, submission) == (NOTE, [JPEG])
 
 
 async def test_start_refuses_a_key_that_a_running_worker_lacks(run_worker, start_worker):
@@ -81,7 +84,7 @@ async def test_digests_stay_the_same_through_a_rotation(run_worker):
     async with run_worker() as api:
         expected_digest = api.state.cipher.compute_digest("code")
     async with run_worker(**NEW_KEY_ACTIVE) as api:
-        await reencrypt(api)
+        await run_reencryption(api)
 
     async with run_worker(**OLD_KEY_REMOVED) as api:
         assert api.state.cipher.compute_digest("code") == expected_digest
@@ -90,7 +93,7 @@ async def test_digests_stay_the_same_through_a_rotation(run_worker):
 async def test_reencryption_refuses_while_a_worker_encrypts_with_the_old_key(run_worker):
     async with run_worker(**NEW_KEY_ADDED), run_worker(**NEW_KEY_ACTIVE) as api:
         with pytest.raises(InstallationError, match="restart every worker"):
-            await reencrypt(api)
+            await run_reencryption(api)
 
 
 async def test_reencryption_keeps_the_old_key_if_a_worker_used_it_meanwhile(
@@ -105,7 +108,7 @@ async def test_reencryption_keeps_the_old_key_if_a_worker_used_it_meanwhile(
 
     async with run_worker(**NEW_KEY_ACTIVE) as api:
         with pytest.raises(InstallationError, match="run it again"):
-            await reencrypt(api)
+            await run_reencryption(api)
 
 
 async def test_reencryption_covers_more_rows_than_one_batch(run_worker, monkeypatch):
@@ -116,7 +119,7 @@ async def test_reencryption_covers_more_rows_than_one_batch(run_worker, monkeypa
         submission = await create_submission(policyholder, [JPEG] * 5, fileNames=names)
 
     async with run_worker(**NEW_KEY_ACTIVE) as api:
-        await reencrypt(api)
+        await run_reencryption(api)
 
     async with run_worker(**OLD_KEY_REMOVED) as api:
         submission = await get_submission(await api.add_device(policyholder), submission)
@@ -132,7 +135,7 @@ async def test_reencryption_covers_the_coverage_and_the_reasons(run_worker):
         delivery = read_json(await post_statement(api, policyholder.policy_number, items=items))
 
     async with run_worker(**NEW_KEY_ACTIVE) as api:
-        await reencrypt(api)
+        await run_reencryption(api)
 
     async with run_worker(**OLD_KEY_REMOVED) as api:
         client = (await api.add_device(policyholder)).client
@@ -144,9 +147,9 @@ async def test_reencryption_covers_the_coverage_and_the_reasons(run_worker):
 
 async def test_second_reencryption_rewrites_nothing(run_worker, old_submission):
     async with run_worker(**NEW_KEY_ACTIVE) as api:
-        await reencrypt(api)
+        await run_reencryption(api)
 
-        assert set(await reencrypt(api)) == {Outcome.SKIPPED}
+        assert set(await run_reencryption(api)) == {Outcome.SKIPPED}
 
 
 @pytest.fixture
@@ -160,7 +163,7 @@ async def interrupted_reencryption(run_worker, old_submission):
         with pytest.MonkeyPatch.context() as monkeypatch:
             monkeypatch.setattr(reencryption.FileEncryptor, "finalize", fail_write)
             with pytest.raises(OSError, match="No space"):
-                await reencrypt(api)
+                await run_reencryption(api)
 
 
 async def test_interrupted_reencryption_keeps_the_old_key(start_worker, interrupted_reencryption):
@@ -172,7 +175,7 @@ async def test_interrupted_reencryption_resumes(
     run_worker, old_submission, interrupted_reencryption
 ):
     async with run_worker(**NEW_KEY_ACTIVE) as api:
-        await reencrypt(api)
+        await run_reencryption(api)
 
     async with run_worker(**OLD_KEY_REMOVED) as api:
         assert await read_submission(api, *old_submission) == (NOTE, [JPEG, JPEG])
@@ -180,15 +183,15 @@ async def test_interrupted_reencryption_resumes(
 
 async def test_reencryption_keeps_a_concurrent_write(run_worker, old_submission, connection):
     policyholder, submission = old_submission
-    is_blocking = (
+    blocking_query = (
         "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
     )
     async with run_worker(**NEW_KEY_ACTIVE) as api:
         new_note = api.state.cipher.encrypt_text("Changed", UUID(submission["id"]))
         async with connection.transaction():
             await connection.execute("UPDATE submissions SET encrypted_note = $1", new_note)
-            task = asyncio.create_task(reencrypt(api))
-            await wait_until(lambda: connection.fetchval(is_blocking))
+            task = asyncio.create_task(run_reencryption(api))
+            await wait_until(lambda: connection.fetchval(blocking_query))
         await task
 
         assert await read_submission(api, policyholder, submission) == ("Changed", [JPEG, JPEG])
@@ -202,7 +205,7 @@ async def test_reencryption_reports_damaged_data_and_continues(
     damaged_path.write_bytes(damaged_path.read_bytes()[:-1])
 
     async with run_worker(**NEW_KEY_ACTIVE) as api:
-        outcomes = await reencrypt(api)
+        outcomes = await run_reencryption(api)
 
     # The digest key, both file names and the intact file are rewritten.
     assert outcomes == {Outcome.UNREADABLE: 2, Outcome.REWRITTEN: 4}
@@ -214,7 +217,7 @@ async def test_reencryption_covers_a_file_that_no_row_references(run_worker):
         await writer.write(b"orphan")
 
     async with run_worker(**NEW_KEY_ACTIVE) as api:
-        await reencrypt(api)
+        await run_reencryption(api)
 
     async with run_worker(**OLD_KEY_REMOVED) as api, api.state.storage.open_reader(key) as chunks:
         assert await anext(chunks) == b"orphan"

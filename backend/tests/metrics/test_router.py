@@ -101,7 +101,7 @@ async def test_failed_partner_call_is_counted(start_server, partner):
 
 async def test_request_metrics_remain_during_a_database_outage(api, connection):
     await api.anonymous.get("/health")
-    await terminate_connections(connection, await connection.fetchval("SELECT current_database()"))
+    await terminate_connections(connection)
 
     labels = {"method": "GET", "route": "/health", "status": "200"}
     assert await read_sample(api, REQUEST_COUNT, **labels) >= 1

@@ -13,10 +13,6 @@ from tests.support.submissions import create_submission, download_pages, upload_
 from tests.support.visits import COMPLETED_VISIT_FIELDS, request_visit
 
 
-async def terminate_server_connections(connection):
-    await terminate_connections(connection, await connection.fetchval("SELECT current_database()"))
-
-
 async def test_uploads_survive_terminated_database_connections(server, policyholder, connection):
     submissions, failures = [], []
 
@@ -31,7 +27,7 @@ async def test_uploads_survive_terminated_database_connections(server, policyhol
     while len(failures) < 10:
         uploads = [asyncio.create_task(upload_with_retries()) for _ in range(15)]
         await asyncio.wait(uploads, return_when=asyncio.FIRST_COMPLETED)
-        await terminate_server_connections(connection)
+        await terminate_connections(connection)
         await asyncio.gather(*uploads)
     # A new process has no terminated connection in its pool, and reads only committed data.
     await server.kill_process()
@@ -46,7 +42,7 @@ async def test_event_listener_recovers_from_a_terminated_connection(
     server, policyholder, connection
 ):
     async with open_event_stream(server.url, policyholder) as stream:
-        await terminate_server_connections(connection)
+        await terminate_connections(connection)
         assert await receive_close_code(stream) == 1013
     await wait_until(server.is_healthy)
 

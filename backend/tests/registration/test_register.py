@@ -93,10 +93,13 @@ async def test_registering_again_keeps_the_status(api, policyholder, request_let
     assert await api.get_account_status(policyholder.contract) == "active"
 
 
-async def test_registering_again_keeps_user_id_and_password(
-    api, policyholder, request_letter_next_day
-):
+async def test_registering_again_keeps_the_user_id(policyholder, request_letter_next_day):
     letter = await request_letter_next_day(policyholder.contract)
 
     assert letter["userId"] == policyholder.user_id
+
+
+async def test_registering_again_keeps_the_password(api, policyholder, request_letter_next_day):
+    await request_letter_next_day(policyholder.contract)
+
     assert (await api.log_in(policyholder.user_id)).status_code == 200

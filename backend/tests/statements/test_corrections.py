@@ -10,14 +10,9 @@ from tests.support.documents import PDF
 from tests.support.events import record_event_types
 from tests.support.mailbox import update_mailbox
 from tests.support.statements import post_statement
-from tests.support.submissions import create_submission, get_submission
+from tests.support.submissions import get_submission
 
 REASON = "Tooth whitening is not part of your tariff."
-
-
-@pytest.fixture
-async def submission(policyholder):
-    return await create_submission(policyholder)
 
 
 @pytest.fixture
@@ -143,13 +138,18 @@ async def test_replaced_statement_counts_nowhere(policyholder, submission, post_
     assert summary["unreadCount"] == 1
 
 
-async def test_replaced_statement_stays_readable_and_is_marked(policyholder, post_item):
+async def test_replaced_statement_is_marked_in_the_list(policyholder, post_item):
+    await post_item(10000, 8000, replacesId=await post_item(10000, 9000))
+
+    statements = read_json(await policyholder.client.get("/statements"))["items"]
+    assert [statement["replaced"] for statement in statements] == [False, True]
+
+
+async def test_replaced_statement_keeps_its_file(policyholder, post_item):
     original_id = await post_item(10000, 9000)
 
     await post_item(10000, 8000, replacesId=original_id)
 
-    statements = read_json(await policyholder.client.get("/statements"))["items"]
-    assert [statement["replaced"] for statement in statements] == [False, True]
     assert (await policyholder.client.get(f"/statements/{original_id}/file")).content == PDF
 
 

@@ -23,6 +23,8 @@ async def create_temporary_database(template_url=None):
     connection = await asyncpg.connect(build_database_url("postgres"))
     template_name = make_url(template_url).database if template_url else "DEFAULT"
     await connection.execute(f"CREATE DATABASE {database_name} TEMPLATE {template_name}")
+    # In a zone with daylight saving time, interval '1 day' can last 23 or 25 hours.
+    await connection.execute(f"ALTER DATABASE {database_name} SET timezone = 'UTC'")
     try:
         yield build_database_url(database_name)
     finally:
@@ -59,10 +61,21 @@ async def count_rows(connection, table):
     return await connection.fetchval(f"SELECT count(*) FROM {table}")
 
 
-async def terminate_connections(connection, database_name):
-    """Terminate this role's connections to database_name, except `connection` itself."""
+@asynccontextmanager
+async def reject_contract_writes(connection):
+    """Make every write to `contracts` violate the constraint `ck_test`."""
+    await connection.execute("ALTER TABLE contracts ADD CONSTRAINT ck_test CHECK (false)")
+    try:
+        yield
+    finally:
+        await connection.execute("ALTER TABLE contracts DROP CONSTRAINT ck_test")
+
+
+async def terminate_connections(connection, database_name=None):
+    """Terminate this role's other connections to `database_name`, by default the current one."""
     await connection.execute(
         "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-        " WHERE datname = $1 AND usename = current_user AND pid <> pg_backend_pid()",
+        " WHERE datname = coalesce($1, current_database())"
+        " AND usename = current_user AND pid <> pg_backend_pid()",
         database_name,
     )

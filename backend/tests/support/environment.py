@@ -1,5 +1,6 @@
-"""Secrets that exist only for the duration of a test run."""
+"""The secrets of one test run, and the environment of its child processes."""
 
+import os
 import secrets
 from base64 import b64encode
 
@@ -12,3 +13,7 @@ SECRET_SETTINGS = {
     "jwt_secret": JWT_SECRET,
 }
 OTHER_ENCRYPTION_KEY = b64encode(secrets.token_bytes(32)).decode()
+
+
+def build_process_environment(setting_values):
+    return os.environ | {name.upper(): str(value) for name, value in setting_values.items()}

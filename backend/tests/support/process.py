@@ -7,6 +7,7 @@ from pathlib import Path
 from httpx import AsyncHTTPTransport, Limits
 
 from tests.support.api import Api
+from tests.support.environment import build_process_environment
 from tests.support.servers import open_loopback_socket
 
 JOB_INTERVALS = {
@@ -24,9 +25,7 @@ class ServerProcess:
         self.log_path = log_path
         self.api = Api(AsyncHTTPTransport(limits=Limits(max_keepalive_connections=0)), url)
         self._descriptor = server_socket.fileno()
-        self._environment = os.environ | {
-            name.upper(): str(value) for name, value in (setting_values | JOB_INTERVALS).items()
-        }
+        self._environment = build_process_environment(setting_values | JOB_INTERVALS)
         self._process = None
 
     async def start_process(self):

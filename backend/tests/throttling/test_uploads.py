@@ -12,7 +12,7 @@ LIMIT_ERROR = (429, "upload_limit_exceeded")
 
 
 @pytest.fixture(autouse=True)
-async def leave_two_mebibytes(policyholder, connection):
+async def two_mebibytes_of_remaining_limit(policyholder, connection):
     await create_blob(policyholder)
     byte_count = DAILY_UPLOAD_LIMIT.max_daily_byte_count - 2 * MEBIBYTE
     await connection.execute("UPDATE upload_counters SET byte_count = $1", byte_count)
@@ -25,7 +25,7 @@ async def test_upload_past_the_limit_is_refused_until_the_window_ends(policyhold
     assert 86_000 < int(response.headers["Retry-After"]) <= 86_400
 
 
-async def test_upload_that_does_not_fit_leaves_room_for_a_smaller_one(policyholder):
+async def test_refused_upload_does_not_count_against_the_limit(policyholder):
     await upload_attachment(policyholder, "a", bytes(3 * MEBIBYTE))
 
     assert (await upload_attachment(policyholder, "b", bytes(2 * MEBIBYTE))).status_code == 204

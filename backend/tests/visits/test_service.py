@@ -7,7 +7,7 @@ import pytest
 from tests.support.api import read_error, read_ids, read_json
 from tests.support.partner import SLOT
 from tests.support.servers import wait_until
-from tests.support.visits import IN_CALL_VISIT_FIELDS, request_visit
+from tests.support.visits import IN_CALL_VISIT_FIELDS, cancel_visit, request_visit
 
 
 async def test_slots_come_from_the_partner(policyholder):
@@ -141,7 +141,7 @@ async def test_id_of_another_account_reveals_no_visit(other_policyholder, visit)
 
 
 async def test_waiting_visit_can_be_cancelled(policyholder, visit):
-    response = await policyholder.client.post(f"/visits/{visit['id']}/cancel")
+    response = await cancel_visit(policyholder, visit)
 
     assert read_json(response)["status"] == "cancelled"
 
@@ -149,13 +149,13 @@ async def test_waiting_visit_can_be_cancelled(policyholder, visit):
 async def test_started_call_cannot_be_cancelled(policyholder, visit, update_partner_visit):
     await update_partner_visit(IN_CALL_VISIT_FIELDS)
 
-    response = await policyholder.client.post(f"/visits/{visit['id']}/cancel")
+    response = await cancel_visit(policyholder, visit)
 
     assert read_error(response) == (409, "visit_not_cancellable")
 
 
 async def test_list_separates_open_from_past_visits(policyholder, visit):
-    await policyholder.client.post(f"/visits/{visit['id']}/cancel")
+    await cancel_visit(policyholder, visit)
     open_visit = read_json(await request_visit(policyholder))
 
     assert read_ids(await policyholder.client.get("/visits?open=true")) == [open_visit["id"]]
