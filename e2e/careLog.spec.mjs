@@ -8,6 +8,7 @@ import { openTab, pickDateOrTime, pressButton } from './support/controls.mjs';
 import { openRemindersOnTwoPhones } from './support/doses.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { SAMPLE_TIME, signInWithSampleRecord } from './support/record.mjs';
+import { waitForSharedFile } from './support/sharing.mjs';
 
 const getButton = (page, name) => page.getByRole('button', { name });
 const getSheetButton = (page, name) => getButton(page.getByRole('dialog'), name);
@@ -40,9 +41,7 @@ test.describe('on one phone', () => {
     await pressButton(page, 'common.save');
     await expect(getButton(page, /^09:4\d.*39\.1\s°C/)).toBeVisible();
 
-    const pendingDownload = page.waitForEvent('download');
-    await pressButton(page, 'record.sharePdf');
-    const download = await pendingDownload;
+    const download = await waitForSharedFile(page, () => pressButton(page, 'record.sharePdf'));
 
     expect(download.suggestedFilename()).toBe('Care log.pdf');
     expect((await PDFDocument.load(await readFile(await download.path()))).getPageCount()).toBe(1);

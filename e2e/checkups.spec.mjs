@@ -2,8 +2,8 @@ import { addChildWithDueCheckup, getCheckupRow } from './support/checkups.mjs';
 import { chooseFiles, openTab, pressButton, pressButtonContaining } from './support/controls.mjs';
 import { createInvoicePdf } from './support/files.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { connectPhones, setOffline } from './support/people.mjs';
 import { SAMPLE_TIME } from './support/record.mjs';
+import { connectPhones, setOffline } from './support/sync.mjs';
 
 test('a check-up done on one phone and dismissed on the other is done on both', async ({
   page,

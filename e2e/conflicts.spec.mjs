@@ -1,8 +1,8 @@
-import { fillField, signIn } from './support/app.mjs';
+import { fillField } from './support/app.mjs';
 import { openTab, pressButton, pressButtonContaining } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { openPerson } from './support/record.mjs';
-import { enableSync, restoreRecord } from './support/sync.mjs';
+import { connectPhones, setOffline } from './support/sync.mjs';
 
 async function enterAllergies(page, allergies) {
   await openPerson(page, 'Hanna');
@@ -18,18 +18,14 @@ test('allergies from two phones both show until one phone chooses', async ({
   createPolicyholder,
 }) => {
   const policyholder = await createPolicyholder();
-  await signIn(page, policyholder);
-  const syncKey = await enableSync(page);
-  await pressButton(page, 'common.back');
   const { page: secondPage } = await createDevice();
-  await signIn(secondPage, policyholder);
-  await restoreRecord(secondPage, syncKey);
+  await connectPhones([page, secondPage], policyholder);
   const pages = [page, secondPage];
-  for (const device of pages) await device.context().setOffline(true);
+  await setOffline(pages, true);
   await enterAllergies(page, 'Penicillin');
   await enterAllergies(secondPage, 'Pollen');
 
-  for (const device of pages) await device.context().setOffline(false);
+  await setOffline(pages, false);
   await expect(secondPage.getByText('Pollen or Penicillin')).toBeVisible();
   await pressButton(page, 'common.back');
   await openTab(page, 'Home');

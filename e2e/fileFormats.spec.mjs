@@ -3,9 +3,9 @@ import { createCipheriv } from 'node:crypto';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 
 import { signIn } from './support/app.mjs';
-import { chooseFiles, pressButton } from './support/controls.mjs';
+import { pressButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { draftPdf, getSubmissionRows, openCapture } from './support/submissions.mjs';
+import { draftLibraryPhoto, draftPdf, getSubmissionRows } from './support/submissions.mjs';
 
 let policyholder;
 
@@ -62,12 +62,6 @@ async function measurePicture(buffer) {
   return { width, darkRatio: darkPixelCount / (width * height) };
 }
 
-async function draftPhoto(page, photo) {
-  await openCapture(page);
-  await chooseFiles(page, 'media.choosePhotos', photo);
-  await pressButton(page, 'submissions.capture.review', { pageCount: 1 });
-}
-
 /** Sends the draft and returns its first file as the back office downloads it. */
 async function sendDraft(page, backoffice) {
   await pressButton(page, 'submissions.review.send');
@@ -87,7 +81,7 @@ for (const [name, createPicture, minWidth] of [
   ['a scrolling screenshot', createScrollingScreenshot, 500],
 ]) {
   test(`${name} arrives readable`, async ({ page, backoffice }) => {
-    await draftPhoto(page, await createPicture());
+    await draftLibraryPhoto(page, await createPicture());
 
     const { width, darkRatio } = await measurePicture(await sendDraft(page, backoffice));
 
@@ -103,7 +97,7 @@ test('a JPEG with a vendor trailer in place of its end marker arrives', async ({
 }) => {
   const photo = await encodeFile(drawText(1240, 1754, 'white'), 'jpeg');
   const buffer = Buffer.concat([photo.buffer.subarray(0, -2), Buffer.from('\0\0SEFHSEFT')]);
-  await draftPhoto(page, { ...photo, buffer });
+  await draftLibraryPhoto(page, { ...photo, buffer });
 
   expect(await measurePicture(await sendDraft(page, backoffice))).toMatchObject({ width: 1240 });
 });

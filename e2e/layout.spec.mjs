@@ -7,7 +7,7 @@ import { addFiles, draftPdf, getSubmissionRows } from './support/submissions.mjs
 import { openBooking } from './support/visits.mjs';
 
 // Fractional scroll offsets leave less than a pixel outside.
-const WHOLE = { ratio: 0.98 };
+const FULLY_VISIBLE = { ratio: 0.98 };
 
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).last();
 
@@ -76,7 +76,7 @@ test.describe('a toast', () => {
 
     await backoffice.receiveSubmission(submission.id);
 
-    await expect(page.getByRole('dialog').getByRole('alert')).toBeInViewport(WHOLE);
+    await expect(page.getByRole('dialog').getByRole('alert')).toBeInViewport(FULLY_VISIBLE);
   });
 });
 
@@ -92,7 +92,7 @@ test.describe('an error is in view', () => {
     await addFiles(page, 'media.attachPdf', await files.createProtectedPdf());
 
     await expect(page.getByRole('alert')).toContainText('This PDF needs a password.');
-    await expect(page.getByRole('alert')).toBeInViewport(WHOLE);
+    await expect(page.getByRole('alert')).toBeInViewport(FULLY_VISIBLE);
   });
 
   test('for a protected PDF in an editor of the record', async ({ page, files }) => {
@@ -100,7 +100,7 @@ test.describe('an error is in view', () => {
 
     await fillLetter(page, 'Findings', await files.createProtectedPdf());
 
-    await expect(page.getByRole('alert')).toBeInViewport(WHOLE);
+    await expect(page.getByRole('alert')).toBeInViewport(FULLY_VISIBLE);
   });
 
   test('for the first invalid field after each submit', async ({ page }) => {
@@ -113,7 +113,7 @@ test.describe('an error is in view', () => {
       await expect(error).not.toBeInViewport();
       await pressButton(page, 'common.save');
 
-      await expect(error).toBeInViewport(WHOLE);
+      await expect(error).toBeInViewport(FULLY_VISIBLE);
     }
   });
 });
@@ -217,6 +217,8 @@ test.describe('German at 320 dp and 150% text', () => {
 
     await page.getByRole('radio', { name: 'Mit Termin' }).click();
 
-    await expect(page.getByRole('radio', { name: /^\d\d:\d\d$/ }).first()).toBeInViewport(WHOLE);
+    await expect(page.getByRole('radio', { name: /^\d\d:\d\d$/ }).first()).toBeInViewport(
+      FULLY_VISIBLE,
+    );
   });
 });

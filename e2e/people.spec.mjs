@@ -1,14 +1,9 @@
 import { fillField, pressRow } from './support/app.mjs';
 import { openTab, pressButton } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import {
-  addChildWithReminder,
-  connectPhones,
-  deleteChildDuringEdit,
-  getNoticeTitle,
-  setOffline,
-} from './support/people.mjs';
+import { addChildWithReminder, deleteChildDuringEdit, getNoticeTitle } from './support/people.mjs';
 import { openPerson } from './support/record.mjs';
+import { connectPhones, setOffline } from './support/sync.mjs';
 
 let pages;
 

@@ -21,6 +21,7 @@ import {
   SAMPLE_TIME,
   signInWithSampleRecord,
 } from './support/record.mjs';
+import { waitForSharedFile } from './support/sharing.mjs';
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(SAMPLE_TIME));
 
@@ -130,9 +131,7 @@ test('the summary is shared as a named PDF', async ({ page, createPolicyholder }
   await signInWithSampleRecord(page, await createPolicyholder());
   await openPerson(page, 'Mila');
 
-  const pendingDownload = page.waitForEvent('download');
-  await pressButton(page, 'record.sharePdf');
-  const download = await pendingDownload;
+  const download = await waitForSharedFile(page, () => pressButton(page, 'record.sharePdf'));
 
   expect(download.suggestedFilename()).toBe('health-summary.pdf');
   expect((await PDFDocument.load(await readFile(await download.path()))).getPageCount()).toBe(1);

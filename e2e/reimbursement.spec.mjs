@@ -4,16 +4,12 @@ import Papa from 'papaparse';
 
 import { expectText, fillField, pressRow, signIn } from './support/app.mjs';
 import { pressButton } from './support/controls.mjs';
-import {
-  markSelectionAsFiled,
-  openBeihilfe,
-  openCosts,
-  waitForSharedFile,
-} from './support/costs.mjs';
+import { markSelectionAsFiled, openBeihilfe, openCosts } from './support/costs.mjs';
 import { readSharedExport } from './support/dataExport.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { openInvoice, saveDetails } from './support/invoices.mjs';
-import { enableSync, restoreRecord } from './support/sync.mjs';
+import { waitForSharedFile } from './support/sharing.mjs';
+import { connectPhones } from './support/sync.mjs';
 import { FAMILY_COVERAGE } from '../dev/seed/contracts.mjs';
 
 const goBack = (page) => pressButton(page, 'common.back');
@@ -33,12 +29,8 @@ test('one phone files an invoice with Beihilfe, and the other enters its payment
     policyNumber: policyholder.policyNumber,
     reimbursementItems: [{ submissionId: id, invoicedCents: 62_000, reimbursedCents: 18_600 }],
   });
-  await signIn(page, policyholder);
-  const syncKey = await enableSync(page);
-  await goBack(page);
   const { page: otherPage } = await createDevice();
-  await signIn(otherPage, policyholder);
-  await restoreRecord(otherPage, syncKey);
+  await connectPhones([page, otherPage], policyholder);
 
   await openBeihilfe(page);
   const archive = await readSharedExport(page, 'beihilfe.share');

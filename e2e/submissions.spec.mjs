@@ -1,9 +1,10 @@
 import { restartApp, signIn } from './support/app.mjs';
-import { chooseFiles, openTab, pressButton } from './support/controls.mjs';
+import { openTab, pressButton } from './support/controls.mjs';
 import { createOrientedPhoto, describePhoto } from './support/exifPhoto.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import {
   addFiles,
+  draftLibraryPhoto,
   draftPdf,
   draftPhotos,
   getSubmissionRows,
@@ -19,12 +20,6 @@ async function sendDraft(page, backoffice) {
   await expect(getSubmissionRows(page, 'sent')).toBeVisible();
   const [{ id }] = await policyholder.api.listItems('/submissions');
   return backoffice.getSubmission(id);
-}
-
-async function draftLibraryPhoto(page, photo) {
-  await openCapture(page);
-  await chooseFiles(page, 'media.choosePhotos', photo);
-  await pressButton(page, 'submissions.capture.review', { pageCount: 1 });
 }
 
 test.beforeEach(async ({ page, createPolicyholder }) => {

@@ -12,6 +12,7 @@ import {
   SAMPLE_TIME,
   signInWithSampleRecord,
 } from './support/record.mjs';
+import { waitForSharedFile } from './support/sharing.mjs';
 import {
   WRONG_SYNC_KEY,
   confirmSyncKey,
@@ -102,9 +103,10 @@ test('an attachment arrives intact on the second device', async ({
   await openPerson(secondPage, 'Hanna');
   await pressButtonContaining(secondPage, 'Spirometry');
   await pressButtonContaining(secondPage, 'letter.pdf');
-  const pendingDownload = secondPage.waitForEvent('download');
-  await pressButton(secondPage, 'media.share');
-  const sharedBytes = await readFile(await (await pendingDownload).path());
+  const download = await waitForSharedFile(secondPage, () =>
+    pressButton(secondPage, 'media.share'),
+  );
+  const sharedBytes = await readFile(await download.path());
   expect(sharedBytes.equals(file.buffer)).toBe(true);
 });
 

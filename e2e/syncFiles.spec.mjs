@@ -4,6 +4,7 @@ import { restartApp, signIn } from './support/app.mjs';
 import { pressButton, pressButtonContaining } from './support/controls.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { openPerson } from './support/record.mjs';
+import { waitForSharedFile } from './support/sharing.mjs';
 import { enableSync, expectSyncStatus, submitSyncKey } from './support/sync.mjs';
 import { addLetter, returnToTabs } from './support/syncFiles.mjs';
 
@@ -38,8 +39,9 @@ test('a file that is damaged on the server is replaced from the phone that has i
   await openPerson(secondPage, 'Hanna');
   await pressButtonContaining(secondPage, 'Spirometry');
   await pressButtonContaining(secondPage, 'letter.pdf');
-  const pendingDownload = secondPage.waitForEvent('download');
-  await pressButton(secondPage, 'media.share');
-  const sharedBytes = await readFile(await (await pendingDownload).path());
+  const download = await waitForSharedFile(secondPage, () =>
+    pressButton(secondPage, 'media.share'),
+  );
+  const sharedBytes = await readFile(await download.path());
   expect(sharedBytes.equals(file.buffer)).toBe(true);
 });

@@ -16,7 +16,7 @@ const FAULTS = ['dropRequest', 'dropResponse', 'errorBeforeServer', 'errorAfterS
 const getSeededFault = (requestIndex) =>
   FAULTS[createHash('sha256').update(`${SEED}${requestIndex}`).digest()[0] % 16];
 
-test('200 submissions arrive once each despite connection faults, 5xx answers and restarts', async ({
+test('200 submissions arrive once each despite connection faults, 5xx responses and restarts', async ({
   endpoints,
   createPolicyholder,
   files,

@@ -10,7 +10,7 @@ import { expect, test } from '../support/fixtures.mjs';
 import { expectSentDetail, openInvoice, saveDetails } from '../support/invoices.mjs';
 import { signInWithSampleRecord } from '../support/record.mjs';
 import { draftPhotos } from '../support/submissions.mjs';
-import { enableSync, restoreRecord } from '../support/sync.mjs';
+import { connectPhones } from '../support/sync.mjs';
 import { translate } from '../support/translate.mjs';
 
 const getRelativeDate = (dayCount) => format(addDays(new Date(), dayCount), 'yyyy-MM-dd');
@@ -111,12 +111,8 @@ test('a disputed amount', async ({
   test.slow();
   const policyholder = await createPolicyholder({ tariff: FAMILY_COVERAGE.tariff });
   await policyholder.sendSubmission({ files: [await files.createInvoicePdf()] });
-  await signIn(page, policyholder);
-  const syncKey = await enableSync(page);
-  await pressButton(page, 'common.back');
   const second = await createDevice();
-  await signIn(second.page, policyholder);
-  await restoreRecord(second.page, syncKey);
+  await connectPhones([page, second.page], policyholder);
   const devices = [
     { page, context, amountCents: '184,20' },
     { ...second, amountCents: '148,20' },

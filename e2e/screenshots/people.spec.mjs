@@ -1,12 +1,8 @@
 import { fillField, pressRow, signIn } from '../support/app.mjs';
 import { openTab, pressButton } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
-import {
-  addChildWithReminder,
-  connectPhones,
-  deleteChildDuringEdit,
-  getNoticeTitle,
-} from '../support/people.mjs';
+import { addChildWithReminder, deleteChildDuringEdit, getNoticeTitle } from '../support/people.mjs';
+import { connectPhones } from '../support/sync.mjs';
 
 test('merging people', async ({ page, createPolicyholder, captureScreen }) => {
   await signIn(page, await createPolicyholder());

@@ -6,7 +6,7 @@ import { signInWithSampleRecord } from '../support/record.mjs';
 import { draftPdf, getSubmissionRows, selectFilter } from '../support/submissions.mjs';
 import { translate } from '../support/translate.mjs';
 
-async function search(page, text) {
+async function searchSubmissions(page, text) {
   const searchField = page.getByRole('searchbox');
   if (!(await searchField.isVisible())) await pressButton(page, 'submissions.search.open');
   await searchField.fill(text);
@@ -29,10 +29,10 @@ test('a year of invoices', async ({ page, context, createSeededPolicyholder, cap
 
   await pressButton(page, 'common.cancel');
   await selectFilter(page, 'all');
-  await search(page, 'mila');
+  await searchSubmissions(page, 'mila');
   await captureScreen(page, 'submissions-search');
 
-  await search(page, 'xyz');
+  await searchSubmissions(page, 'xyz');
   await expectText(page, 'submissions.empty.search.title');
   await captureScreen(page, 'submissions-search-empty');
 

@@ -9,18 +9,10 @@ import {
   enableSync,
   expectSyncStatus,
   openSync,
-  readSyncKey,
+  submitNewKey,
   submitSyncKey,
-  typeRequestedCharacters,
 } from '../support/sync.mjs';
 import { translate } from '../support/translate.mjs';
-
-async function submitNewKey(page) {
-  const syncKey = await readSyncKey(page);
-  await pressButton(page, 'sync.key.continue');
-  await typeRequestedCharacters(page, syncKey);
-  await pressButton(page, 'sync.confirmation.submit');
-}
 
 test('interrupted setups, restores and key changes', async ({
   page,

@@ -1,8 +1,8 @@
-import { expectText, pressRow, restartApp, signIn } from '../support/app.mjs';
+import { expectText, pressRow, restartApp } from '../support/app.mjs';
 import { openTab, pressButton, pressButtonContaining } from '../support/controls.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 import { openPerson } from '../support/record.mjs';
-import { enableSync, expectSyncStatus, openSync, restoreRecord } from '../support/sync.mjs';
+import { connectPhones, expectSyncStatus, openSync } from '../support/sync.mjs';
 import { addLetter, damageStoredFiles, returnToTabs } from '../support/syncFiles.mjs';
 import { translate } from '../support/translate.mjs';
 
@@ -24,12 +24,8 @@ test('files that wait, are on another phone or are damaged', async ({
 
   const policyholder = await createPolicyholder();
   const file = await files.createOversizedPdf({ byteCount: 100_000, name: 'letter.pdf' });
-  await signIn(page, policyholder);
-  const syncKey = await enableSync(page);
-  await pressButton(page, 'common.back');
   const { page: secondPage } = await createDevice();
-  await signIn(secondPage, policyholder);
-  await restoreRecord(secondPage, syncKey);
+  await connectPhones([page, secondPage], policyholder);
 
   await page.route('**/sync/**', (route) => route.abort());
   await addLetter(page, 'Spirometry', file);

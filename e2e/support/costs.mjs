@@ -31,10 +31,3 @@ export async function openSendOrKeep(page, provider) {
   await pressButtonContaining(page, provider);
   await pressButton(page, 'costs.sendOrKeep.name');
 }
-
-/** Returns the download that stands in for the share sheet that `share` opens. */
-export async function waitForSharedFile(page, share) {
-  const pendingDownload = page.waitForEvent('download');
-  await share();
-  return pendingDownload;
-}

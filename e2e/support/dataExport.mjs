@@ -6,6 +6,7 @@ import { expect } from '@playwright/test';
 
 import { enterPin, getHeadline, pressRow } from './app.mjs';
 import { openTab, pressButton } from './controls.mjs';
+import { waitForSharedFile } from './sharing.mjs';
 import { findBackendPython } from '../../dev/stack/python.mjs';
 
 const READER_PATH = path.join(import.meta.dirname, 'readZip.py');
@@ -27,9 +28,8 @@ export const waitForExport = (page, outcome) =>
 
 /** Shares a ZIP and reads it with Python's zipfile. Returns `{ sha256, isPdf, text }` by path. */
 export async function readSharedExport(page, buttonKey = 'dataExport.share') {
-  const pendingDownload = page.waitForEvent('download');
-  await pressButton(page, buttonKey);
-  const zipPath = await (await pendingDownload).path();
+  const download = await waitForSharedFile(page, () => pressButton(page, buttonKey));
+  const zipPath = await download.path();
   const { stdout } = await promisify(execFile)(await findBackendPython(), [READER_PATH, zipPath], {
     maxBuffer: Infinity,
   });

@@ -1,26 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { fillField, signIn } from './app.mjs';
+import { fillField } from './app.mjs';
 import { openTab, pressButton, pressButtonContaining } from './controls.mjs';
 import { addMedicine, openPerson } from './record.mjs';
-import { enableSync, restoreRecord } from './sync.mjs';
+import { setOffline } from './sync.mjs';
 import { translate } from './translate.mjs';
 
 /** Home and the record tab both stay mounted, and show the same notices. */
 export const getNoticeTitle = (page, key) =>
   page.getByText(translate(key, { name: 'Mila' })).first();
-
-/** Signs both pages in and syncs them. Both end on a tab. */
-export async function connectPhones([page, secondPage], policyholder) {
-  await signIn(page, policyholder);
-  const syncKey = await enableSync(page);
-  await pressButton(page, 'common.back');
-  await signIn(secondPage, policyholder);
-  await restoreRecord(secondPage, syncKey);
-}
-
-export const setOffline = (pages, isOffline) =>
-  Promise.all(pages.map((page) => page.context().setOffline(isOffline)));
 
 /** Starts and ends on the record tab. The reminder is for 08:00. */
 export async function addChildWithReminder(page, { allergies, dose }) {

@@ -13,3 +13,10 @@ export function shareFiles(page, files) {
     document.dispatchEvent(new DragEvent('drop', { dataTransfer }));
   }, sources);
 }
+
+/** Returns the download that stands in for the share sheet that `share` opens. */
+export async function waitForSharedFile(page, share) {
+  const pendingDownload = page.waitForEvent('download');
+  await share();
+  return pendingDownload;
+}

@@ -49,3 +49,10 @@ export function getSubmissionRows(page, status) {
 export function selectFilter(page, filterName) {
   return page.getByRole('radio', { name: translate(`submissions.filters.${filterName}`) }).click();
 }
+
+/** From Home to the review screen. */
+export async function draftLibraryPhoto(page, photo) {
+  await openCapture(page);
+  await chooseFiles(page, 'media.choosePhotos', photo);
+  await pressButton(page, 'submissions.capture.review', { pageCount: 1 });
+}
