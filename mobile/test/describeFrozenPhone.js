@@ -2,6 +2,7 @@
 import { addDays } from 'date-fns/addDays';
 import isEqual from 'fast-deep-equal';
 
+import { getEntries } from './factories/record';
 import { FROZEN_DATE } from './frozenPhones';
 import { listFiringTimestamps } from './listFiringTimestamps';
 import { listPossibleValues } from '../src/domain/record/alternatives';
@@ -10,7 +11,6 @@ import { WEEKDAYS } from '../src/utils/calendar';
 
 const NOTIFICATION_END_DATE = addDays(FROZEN_DATE, 14);
 
-export const getEntries = ({ record }) => record.store.getState().entries;
 const listVersionValues = ({ versions }) =>
   versions
     .map(({ value }) => value)

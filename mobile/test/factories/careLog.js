@@ -52,6 +52,3 @@ export async function addTemperature(services, time, celsius, personId = 'self')
   const id = await services.careLog.addTemperature({ personId, celsius, instant: new Date(time) });
   return getEntry(services, { kind: 'temperature', id });
 }
-
-export const listValues = ({ record }, kind) =>
-  [...record.store.getState().entries[kind].values()].map(({ value }) => value);

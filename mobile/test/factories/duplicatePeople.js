@@ -1,11 +1,8 @@
-import { addEntry } from './record';
+import { addEntry, getEntries } from './record';
 import { addSchedule } from './reminders';
 import { listDuplicatePeople } from '../../src/domain/record/duplicatePeople';
 import { mergePeople } from '../../src/services/record/peopleMerge';
 
-export const getEntries = ({ record }) => record.store.getState().entries;
-export const listValues = (services, kind) =>
-  [...getEntries(services)[kind].values()].map(({ value }) => value);
 export const listPairs = (services) => listDuplicatePeople(getEntries(services));
 export const mergeFirstPair = (services) => mergePeople(services.record, listPairs(services)[0]);
 

@@ -167,6 +167,11 @@ export function buildEntries(savedEntries) {
   return updateEntries(EMPTY_ENTRIES, { savedEntries });
 }
 
+export const getEntries = ({ record }) => record.store.getState().entries;
+
+export const listValues = (services, kind) =>
+  [...getEntries(services)[kind].values()].map(({ value }) => value);
+
 export function getEntry({ record }, { kind, id }) {
   return record.store.getState().entries[kind].get(id);
 }

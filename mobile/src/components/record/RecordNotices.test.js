@@ -1,13 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { RecordNotices } from './RecordNotices';
-import {
-  addChildWithSchedule,
-  getEntries,
-  listPairs,
-  listValues,
-} from '../../../test/factories/duplicatePeople';
-import { addEntry, editEntry } from '../../../test/factories/record';
+import { addChildWithSchedule, listPairs } from '../../../test/factories/duplicatePeople';
+import { addEntry, editEntry, getEntries, listValues } from '../../../test/factories/record';
 import { addSchedule, editDosage } from '../../../test/factories/reminders';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';

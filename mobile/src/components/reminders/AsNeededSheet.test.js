@@ -1,13 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { AsNeededDoseButton } from './AsNeededDoseButton';
-import {
-  addAsNeededMedicine,
-  addDose,
-  buildAsNeededDosage,
-  listValues,
-} from '../../../test/factories/careLog';
-import { addEntry, editEntry } from '../../../test/factories/record';
+import { addAsNeededMedicine, addDose, buildAsNeededDosage } from '../../../test/factories/careLog';
+import { addEntry, editEntry, listValues } from '../../../test/factories/record';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { MedicineHistory } from './MedicineHistory';
-import { addDose, addScheduledMedicine, listValues } from '../../../test/factories/careLog';
-import { buildDosage } from '../../../test/factories/record';
+import { addDose, addScheduledMedicine } from '../../../test/factories/careLog';
+import { buildDosage, listValues } from '../../../test/factories/record';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { pressButtons } from '../../../test/recordScreens';
 import { renderScreen } from '../../../test/renderScreen';

@@ -1,9 +1,11 @@
-import { getEntries, listValues, mergeFirstPair } from '../../../test/factories/duplicatePeople';
+import { mergeFirstPair } from '../../../test/factories/duplicatePeople';
 import {
   addEntry,
   buildAttachment,
   buildVersion,
   editEntry,
+  getEntries,
+  listValues,
   mergeVersions,
 } from '../../../test/factories/record';
 import { addReminder, buildVaccinationReminder } from '../../../test/factories/reminders';

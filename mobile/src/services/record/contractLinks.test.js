@@ -1,12 +1,13 @@
 import { linkCoInsuredPersons, unlinkCoInsuredPerson } from './contractLinks';
 import { buildCoInsuredPerson } from '../../../test/factories/account';
+import { listPairs, mergeFirstPair } from '../../../test/factories/duplicatePeople';
 import {
+  addEntry,
+  editEntry,
   getEntries,
-  listPairs,
+  getEntry,
   listValues,
-  mergeFirstPair,
-} from '../../../test/factories/duplicatePeople';
-import { addEntry, editEntry, getEntry } from '../../../test/factories/record';
+} from '../../../test/factories/record';
 import { launchSignedInServices } from '../../../test/launchServices';
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 

@@ -1,10 +1,5 @@
-import {
-  addChildWithSchedule,
-  getEntries,
-  listValues,
-  mergeFirstPair,
-} from '../../../test/factories/duplicatePeople';
-import { buildValue } from '../../../test/factories/record';
+import { addChildWithSchedule, mergeFirstPair } from '../../../test/factories/duplicatePeople';
+import { buildValue, getEntries, listValues } from '../../../test/factories/record';
 import { listTodaysAgenda } from '../../../test/factories/reminders';
 import { freezeDate } from '../../../test/frozenPhones';
 import { restartServices } from '../../../test/launchServices';

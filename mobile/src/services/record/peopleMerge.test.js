@@ -1,9 +1,7 @@
 import { declinePeopleMerge, mergePeople } from './peopleMerge';
 import {
   addChildWithSchedule,
-  getEntries,
   listPairs,
-  listValues,
   mergeFirstPair,
 } from '../../../test/factories/duplicatePeople';
 import {
@@ -12,7 +10,9 @@ import {
   buildRevision,
   buildVersion,
   editEntry,
+  getEntries,
   getEntry,
+  listValues,
   mergeVersions,
   storeAttachment,
 } from '../../../test/factories/record';

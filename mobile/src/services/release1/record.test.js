@@ -2,10 +2,10 @@ import {
   describeAgenda,
   describeEntries,
   describeFiles,
-  getEntries,
   getExpectedEntries,
   listFirings,
 } from '../../../test/describeFrozenPhone';
+import { getEntries } from '../../../test/factories/record';
 import {
   connectPhone,
   createFrozenSyncServer,

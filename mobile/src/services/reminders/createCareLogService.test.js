@@ -5,9 +5,14 @@ import {
   addDose,
   addTemperature,
   buildDoseFields,
-  listValues,
 } from '../../../test/factories/careLog';
-import { addEntry, buildVersion, getEntry, mergeVersions } from '../../../test/factories/record';
+import {
+  addEntry,
+  buildVersion,
+  getEntry,
+  listValues,
+  mergeVersions,
+} from '../../../test/factories/record';
 import { launchSignedInServices, restartServices } from '../../../test/launchServices';
 import { launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 import { checkDose } from '../../domain/reminders/asNeeded';

@@ -1,5 +1,5 @@
 import { addPrescribedMedicine } from './addPrescribedMedicine';
-import { addEntry } from '../../../test/factories/record';
+import { addEntry, getEntries } from '../../../test/factories/record';
 import { CHILD_PATIENT, buildPrescription } from '../../../test/factories/visits';
 import { launchDevice, launchSyncedDevice, syncDevices } from '../../../test/syncDevices';
 import { SELF_PERSON_ID } from '../../domain/record/entries';
@@ -8,7 +8,6 @@ import { getPatientLink } from '../../domain/visits/prescribedMedicine';
 
 const CHILD_PRESCRIPTION = buildPrescription({ patient: CHILD_PATIENT });
 
-const getEntries = ({ record }) => record.store.getState().entries;
 const listEntries = (device, kind) => [...getEntries(device)[kind].values()];
 
 async function addMedicine(device, prescription, dateLabel = 'Prescription of 12 January 2027') {

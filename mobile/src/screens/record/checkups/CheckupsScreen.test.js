@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { listValues } from '../../../../test/factories/duplicatePeople';
-import { addEntry, storeAttachment } from '../../../../test/factories/record';
+import { addEntry, listValues, storeAttachment } from '../../../../test/factories/record';
 import { addReminder, buildVaccinationReminder } from '../../../../test/factories/reminders';
 import { launchSignedInServices } from '../../../../test/launchServices';
 import { pickDateOrTime } from '../../../../test/pickDateOrTime';

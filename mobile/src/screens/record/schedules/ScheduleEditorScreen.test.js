@@ -2,8 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { ScheduleEditorScreen } from './ScheduleEditorScreen';
-import { listValues } from '../../../../test/factories/careLog';
-import { addEntry, buildDosage, editEntry, getEntry } from '../../../../test/factories/record';
+import {
+  addEntry,
+  buildDosage,
+  editEntry,
+  getEntry,
+  listValues,
+} from '../../../../test/factories/record';
 import { NOTIFICATION_PERMISSIONS } from '../../../../test/fakes/notifications';
 import { launchSignedInServices } from '../../../../test/launchServices';
 import { pickDateOrTime } from '../../../../test/pickDateOrTime';

@@ -1,8 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMergedEntry } from '../../../../test/factories/conflicts';
-import { getEntries, mergeFirstPair } from '../../../../test/factories/duplicatePeople';
-import { addEntry, buildAttachment, storeAttachment } from '../../../../test/factories/record';
+import { mergeFirstPair } from '../../../../test/factories/duplicatePeople';
+import {
+  addEntry,
+  buildAttachment,
+  getEntries,
+  storeAttachment,
+} from '../../../../test/factories/record';
 import { buildVaccinationReminder } from '../../../../test/factories/reminders';
 import { launchSignedInServices, restartServices } from '../../../../test/launchServices';
 import { pickDateOrTime } from '../../../../test/pickDateOrTime';

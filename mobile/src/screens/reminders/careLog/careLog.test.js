@@ -9,9 +9,13 @@ import {
   addDose,
   addTemperature,
   buildDoseFields,
-  listValues,
 } from '../../../../test/factories/careLog';
-import { addEntry, buildVersion, mergeVersions } from '../../../../test/factories/record';
+import {
+  addEntry,
+  buildVersion,
+  listValues,
+  mergeVersions,
+} from '../../../../test/factories/record';
 import { launchSignedInServices, restartServices } from '../../../../test/launchServices';
 import { pickDateOrTime } from '../../../../test/pickDateOrTime';
 import { pressButtons } from '../../../../test/recordScreens';

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { StockEditorScreen } from './StockEditorScreen';
 import { StockScreen } from './StockScreen';
-import { addDose, addScheduledMedicine, listValues } from '../../../../test/factories/careLog';
-import { buildDosage } from '../../../../test/factories/record';
+import { addDose, addScheduledMedicine } from '../../../../test/factories/careLog';
+import { buildDosage, listValues } from '../../../../test/factories/record';
 import { launchSignedInServices } from '../../../../test/launchServices';
 import { pressButtons } from '../../../../test/recordScreens';
 import { renderApp } from '../../../../test/renderApp';
