@@ -14,17 +14,26 @@ const getTakenDate = memoize(new WeakMap(), ({ takenAt }) => toCalendarDate(new 
 const getIntakeDate = (value) =>
   value.occurrence || !value.takenAt ? value.date : getTakenDate(value);
 
+// One dose mark lists some days' intakes about twenty times, and a loaded month can have hundreds.
+const groupByDate = memoize(new WeakMap(), (intakesById) => {
+  const intakesByDate = new Map();
+  for (const intake of intakesById.values()) {
+    const date = getIntakeDate(intake.value);
+    if (!intakesByDate.has(date)) intakesByDate.set(date, []);
+    intakesByDate.get(date).push(intake);
+  }
+  return intakesByDate;
+});
+
 /** @returns {Intake[]} Those of the loaded months, in no order, with the ids of merged entries replaced. */
 export function listIntakes(entries, { firstDate, lastDate, medicineId, personId }) {
   const successorIds = getSuccessorIds(entries);
   const isMatch = (id, expectedId) => !expectedId || (successorIds.get(id) ?? id) === expectedId;
   const isInRange = (date) => (!firstDate || date >= firstDate) && (!lastDate || date <= lastDate);
-  return [...entries.intake.values()]
+  return [...groupByDate(entries.intake)]
+    .flatMap(([date, intakes]) => (isInRange(date) ? intakes : []))
     .filter(
-      ({ value }) =>
-        isInRange(getIntakeDate(value)) &&
-        isMatch(value.medicineId, medicineId) &&
-        isMatch(value.personId, personId),
+      ({ value }) => isMatch(value.medicineId, medicineId) && isMatch(value.personId, personId),
     )
     .map(({ id, value, versions }) => ({
       ...replaceFormerIds(value, successorIds),

@@ -1,5 +1,6 @@
 import { listPossibleValues } from './alternatives';
 import { listRemainingPeriods } from './dosages';
+import { memoize } from '../../utils/memoize';
 import { sortByKey } from '../../utils/sortByKey';
 
 const listSchedules = (entries, isMatch) =>
@@ -23,8 +24,21 @@ export function listPlanSchedules(entries, planId) {
 }
 
 /** Whether the schedule's `value` can ask for a dose on `firstDate` or later. */
-export const hasDosesFrom = ({ dosage, history }, firstDate) =>
+const hasDosesFrom = ({ dosage, history }, firstDate) =>
   history.at(-1)?.fromDate > firstDate || listRemainingPeriods(dosage, firstDate).length > 0;
+
+// Ten years leave hundreds of ended schedules, and each dose mark lists the others several times.
+const getScheduleLister = memoize(new WeakMap(), (schedulesById) =>
+  memoize(new Map(), (firstDate) =>
+    [...schedulesById.values()].filter((schedule) =>
+      listPossibleValues(schedule).some((value) => hasDosesFrom(value, firstDate)),
+    ),
+  ),
+);
+
+/** Returns the schedules that can have a dose on `firstDate` or later. */
+export const listSchedulesFrom = (entries, firstDate) =>
+  getScheduleLister(entries.schedule)(firstDate);
 
 /** Returns the undisputed schedules that ended before `date`. */
 export function listEndedSchedules(entries, date) {

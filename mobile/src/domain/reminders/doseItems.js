@@ -12,7 +12,7 @@ import { sortByKey } from '../../utils/sortByKey';
 import { listPossibleValues } from '../record/alternatives';
 import { findPeriod } from '../record/dosages';
 import { listIntakes, listTakenIntakes } from '../record/listIntakes';
-import { hasDosesFrom } from '../record/schedules';
+import { listSchedulesFrom } from '../record/schedules';
 
 const CARRY_OVER_HOURS = 6;
 const EARLY_DOSE_HOURS = 2;
@@ -114,12 +114,9 @@ function followsLateIntake({ medicineId }, timestamp, intakes) {
   });
 }
 
-/** Ten years leave hundreds of ended schedules, which no listed day needs to look at. */
 function listSchedules(entries, { firstDate, medicineId }) {
-  return [...entries.schedule.values()].filter((schedule) =>
-    listPossibleValues(schedule).some(
-      (value) => (!medicineId || value.medicineId === medicineId) && hasDosesFrom(value, firstDate),
-    ),
+  return listSchedulesFrom(entries, firstDate).filter((schedule) =>
+    listPossibleValues(schedule).some((value) => !medicineId || value.medicineId === medicineId),
   );
 }
 

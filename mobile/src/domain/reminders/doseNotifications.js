@@ -17,7 +17,7 @@ import {
 } from '../notifications/buildNotificationRequests';
 import { listPossibleValues } from '../record/alternatives';
 import { findNextPeriodDate, isAsNeeded, listRemainingPeriods } from '../record/dosages';
-import { isSwitchedOn } from '../record/schedules';
+import { isSwitchedOn, listSchedulesFrom } from '../record/schedules';
 
 export const FOLLOW_UP_MINUTES = 30;
 const FOLLOW_UP_DAY_COUNT = 7;
@@ -27,7 +27,7 @@ const MIN_EVENT_COUNT = 8;
 
 /** Lists the remaining periods that notify, of every option of a disputed dosage. */
 function listPeriods(entries, today) {
-  return [...entries.schedule.values()]
+  return listSchedulesFrom(entries, today)
     .filter(isSwitchedOn)
     .flatMap(listPossibleValues)
     .filter(({ medicineId, history }) => history.length > 0 && entries.medicine.has(medicineId))

@@ -1,3 +1,6 @@
+import isEqual from 'fast-deep-equal/es6';
+
+import { listIntakes } from '../../domain/record/listIntakes';
 import { getLogPartition } from '../../domain/record/partitions';
 import { listAppointmentEvents, listCheckupEvents } from '../../domain/reminders/dateNotifications';
 import { buildDoseNotifications } from '../../domain/reminders/doseNotifications';
@@ -6,7 +9,14 @@ import { toCalendarDate } from '../../utils/dates';
 import { subscribeToSelection } from '../../utils/subscribeToSelection';
 
 // An edit of any other kind changes no notification, and planning them takes a while.
-const NOTIFYING_KINDS = ['person', 'medicine', 'schedule', 'intake', 'reminder', 'checkup'];
+const NOTIFYING_KINDS = ['person', 'medicine', 'schedule', 'reminder', 'checkup'];
+
+/** Only the marks since yesterday affect a notification, so opening an older month changes none. */
+function haveRecentMarksChanged({ entries }, { entries: previousEntries }) {
+  if (entries.intake === previousEntries.intake) return false;
+  const filter = { firstDate: addCalendarDays(toCalendarDate(new Date()), -1) };
+  return !isEqual(listIntakes(entries, filter), listIntakes(previousEntries, filter));
+}
 
 /** @returns {import('../notifications/createNotificationScheduler').NotificationSource} */
 export function createReminderNotifications({ preferences, record }) {
@@ -41,6 +51,9 @@ export function createReminderNotifications({ preferences, record }) {
       ...NOTIFYING_KINDS.map((kind) =>
         subscribeToSelection(record.store, (state) => state.entries[kind], listener),
       ),
+      record.store.subscribe((state, previousState) => {
+        if (haveRecentMarksChanged(state, previousState)) listener();
+      }),
       subscribeToSelection(record.store, (state) => state.isScheduleLoaded, listener),
       subscribeToSelection(record.store, (state) => state.isLoaded, listener),
       subscribeToSelection(preferences.store, (state) => state.isFollowUpEnabled, listener),
