@@ -35,6 +35,13 @@ const HERMES_RESTRICTED_SELECTORS = [
   'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
 ];
 
+// React Native refuses a string outside a Text, which the browser and Jest render without an error.
+const RAW_TEXT_RESTRICTION = {
+  selector:
+    'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/^(Template)?Literal$/])',
+  message: 'A string must be inside a Text.',
+};
+
 const DEV_ZONE = { target: './mobile', from: './dev' };
 const restrictPaths = (zones) => ['error', { basePath: __dirname, zones }];
 
@@ -81,6 +88,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         ...HERMES_RESTRICTED_SELECTORS.map((selector) => ({ selector, message: HERMES_MESSAGE })),
+        RAW_TEXT_RESTRICTION,
       ],
       'no-restricted-imports': [
         'error',

@@ -52,7 +52,6 @@ export function LaunchErrorScreen({ error, onRetry }) {
   return (
     <ThemedNavigationContainer>
       <ToastHost>
-        {' '}
         <SheetProvider>
           <Screen>
             {UNDECRYPTABLE_DATA_CODES.includes(error.code) ? (

@@ -13,7 +13,7 @@ const INITIAL_WIDTH = 250;
 // Moves a label's baseline down so that the label is centred on its position.
 const BASELINE_OFFSET = 4;
 
-function Label({ y, color = '$textMuted', ...props }) {
+function ChartText({ y, color = '$textMuted', ...props }) {
   return (
     <SvgText
       y={y + BASELINE_OFFSET}
@@ -32,9 +32,9 @@ function DoseMarker({ marker: { x, y, radius, abbreviation }, tone, hasLabel }) 
     <>
       <Circle cx={x} cy={y} r={radius} fill={fill} />
       {hasLabel && (
-        <Label x={x} y={y} color={color} textAnchor="middle">
+        <ChartText x={x} y={y} color={color} textAnchor="middle">
           {abbreviation}
-        </Label>
+        </ChartText>
       )}
     </>
   );
@@ -47,7 +47,7 @@ function TemperaturePlot({ chart: { gridLines, lines, points, left, width } }) {
     <>
       {gridLines.map(({ celsius, y }) => (
         <Fragment key={celsius}>
-          <Label x={0} y={y}>{`${celsius}°`}</Label>
+          <ChartText x={0} y={y}>{`${celsius}°`}</ChartText>
           <Line x1={left} x2={width} y1={y} y2={y} stroke={colors.border} />
         </Fragment>
       ))}
@@ -79,9 +79,9 @@ export function CareChart({ events, getTone }) {
           <TemperaturePlot chart={chart} />
           {chart.hasLanes &&
             chart.medicines.map(({ medicineId, abbreviation, y }) => (
-              <Label key={medicineId} x={0} y={y} color={TONES[getTone(medicineId)].color}>
+              <ChartText key={medicineId} x={0} y={y} color={TONES[getTone(medicineId)].color}>
                 {abbreviation}
-              </Label>
+              </ChartText>
             ))}
           {chart.markers.map((marker) => (
             <DoseMarker
@@ -92,9 +92,9 @@ export function CareChart({ events, getTone }) {
             />
           ))}
           {chart.ticks.map((tick) => (
-            <Label key={tick.timestamp} x={tick.x} y={chart.tickY} textAnchor="middle">
+            <ChartText key={tick.timestamp} x={tick.x} y={chart.tickY} textAnchor="middle">
               {labels.formatTick(tick)}
-            </Label>
+            </ChartText>
           ))}
         </Svg>
       </View>
