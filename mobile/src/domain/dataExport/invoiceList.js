@@ -4,6 +4,7 @@ import { formatAmountCell, formatDateCell, formatTextCell, serializeCsv } from '
 import { getUndisputedValue } from '../invoices/invoices';
 import { isDecided } from '../invoices/shares';
 import { describeName } from '../record/alternatives';
+import { isPaperClaimId } from '../submissions/paperClaims';
 
 const formatBoolean = (value, t) => t(value ? 'dataExport.csv.yes' : 'dataExport.csv.no');
 
@@ -69,7 +70,9 @@ const DETAIL_COLUMNS = {
 
 function listDetailRows(invoices, rows) {
   const listedIds = new Set(rows.map(({ invoiceId }) => invoiceId));
-  const unlistedEntries = [...invoices.values()].filter(({ id }) => !listedIds.has(id));
+  const unlistedEntries = [...invoices.values()].filter(
+    ({ id }) => !listedIds.has(id) && !isPaperClaimId(id),
+  );
   return sortByKey(unlistedEntries, ({ versions }) => versions[0].createdAt).map((entry) => ({
     invoice: getUndisputedValue(entry),
   }));

@@ -6,6 +6,7 @@ import { BEIHILFE_RATES } from '../../../test/factories/shares';
 import { joinRows } from '../../../test/factories/submissionRows';
 import { buildSubmission } from '../../../test/factories/submissions';
 import { translateToEnglish } from '../../../test/translateToEnglish';
+import { getPaperClaimId } from '../submissions/paperClaims';
 
 const people = new Map([['mila', buildEntry('person', { name: 'Mila' }, 'mila')]]);
 
@@ -104,4 +105,13 @@ it('gives the amount of a resent invoice once', async () => {
     { Status: 'Resent', 'Invoiced (EUR)': '' },
     { Replaces: 'S-27-1', 'Invoiced (EUR)': '62,40' },
   ]);
+});
+
+it('adds no line for the answers about a claim on paper', async () => {
+  const id = getPaperClaimId('statement', 0);
+  const invoices = new Map([[id, buildEntry('invoice', { personId: 'mila' }, id)]]);
+
+  const csv = await buildInvoiceCsv([], { t: translateToEnglish, invoices, people });
+
+  expect(parseRows(csv)).toEqual([]);
 });
