@@ -14,6 +14,7 @@ import {
 } from '../../domain/reminders/medicineHistory';
 import { useAllEntries, useRecordStore } from '../../hooks/record/useRecord';
 import { useLogDays } from '../../hooks/reminders/useLogMonths';
+import { useMissingLog } from '../../hooks/reminders/useMissingLog';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
@@ -133,7 +134,9 @@ function MonthCalendar({ medicineId }) {
   const today = useToday();
   const [month, setMonth] = useState(getMonth(today));
   const firstDate = getFirstMonthDate(month);
-  const log = useLogDays({ firstDate, lastDate: getLastMonthDate(month) });
+  const storedLog = useLogDays({ firstDate, lastDate: getLastMonthDate(month) });
+  // Unlike today's list, the current month's calendar is not needed to record a dose.
+  const log = useMissingLog(month, month) ?? storedLog;
   const summary = useMemo(
     () => (log.isLoaded ? summarizeMonth(entries, { medicineId, month, now }) : null),
     [log.isLoaded, entries, medicineId, month, now],

@@ -10,15 +10,15 @@ import { useRecordStatus, useRecordStore } from '../record/useRecord';
 import { useServices } from '../useServices';
 import { useToday } from '../useToday';
 
-/** Loads the record, and the months of its log from `firstDate` to `lastDate`. */
-export function useLogMonths({ firstDate, lastDate }) {
+/** Loads the record and its log from `firstDate` to `lastDate`, for a view that ends on `lastShownDate`. */
+export function useLogMonths({ firstDate, lastDate, lastShownDate = lastDate }) {
   const { record, adapters } = useServices();
   const recordStatus = useRecordStatus();
   const months = useMemo(() => listMonths(firstDate, lastDate), [firstDate, lastDate]);
   const today = useToday();
   // A dose can be recorded during a restore, so a view of today does not wait for the recent months.
   const firstRecentMonth = getMonth(addCalendarDays(today, -RECENT_DAY_COUNT));
-  const neededMonths = months.filter((month) => lastDate < today || month < firstRecentMonth);
+  const neededMonths = months.filter((month) => lastShownDate < today || month < firstRecentMonth);
   const missingLog = useMissingLog(neededMonths[0], neededMonths.at(-1));
   const areMonthsLoaded = useRecordStore(({ loadedMonths }) =>
     months.every((month) => loadedMonths.includes(getLogPartition(month))),
@@ -48,5 +48,9 @@ export function useLogDays(range) {
   const { firstDate, lastDate } = getStoredRange(range);
   // The clock of another phone can be past midnight already.
   const tomorrow = addCalendarDays(useToday(), 1);
-  return useLogMonths({ firstDate, lastDate: getEarliestDate([lastDate, tomorrow]) });
+  return useLogMonths({
+    firstDate,
+    lastDate: getEarliestDate([lastDate, tomorrow]),
+    lastShownDate: range.lastDate,
+  });
 }
