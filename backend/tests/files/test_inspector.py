@@ -10,10 +10,6 @@ from tests.support.submissions import create_submission, upload_submission
 from tilia.files import inspector
 from tilia.files.inspection import MEBIBYTE
 
-requires_linux = pytest.mark.skipif(
-    sys.platform != "linux", reason="The limit exists only on Linux"
-)
-
 
 @pytest.fixture
 def replace_parser(monkeypatch):
@@ -73,7 +69,6 @@ async def test_file_that_ends_its_process_is_refused(
     assert read_error(await upload_submission(policyholder, [content])) == (422, expected_code)
 
 
-@requires_linux
 async def test_pdf_with_millions_of_arrays_is_refused_alone(policyholder, other_policyholder):
     bomb_response, response = await asyncio.gather(
         upload_submission(policyholder, [build_array_bomb_pdf(20_000_000)]),

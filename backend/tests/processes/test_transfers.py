@@ -1,7 +1,6 @@
 """Slow and stalled transfers. Their pauses are real, because the kernel measures them."""
 
 import asyncio
-import sys
 from contextlib import ExitStack, closing
 from urllib.parse import urlsplit
 
@@ -13,8 +12,6 @@ from tilia.connections import SHUTDOWN_GRACE_PERIOD_SECONDS
 
 # Larger than the socket buffers of both ends.
 BLOB = bytes(16 * 1024 * 1024)
-
-requires_linux = pytest.mark.skipif(sys.platform != "linux", reason="TCP_USER_TIMEOUT")
 
 
 @pytest.fixture
@@ -71,7 +68,6 @@ async def test_slow_download_outlasts_the_timeout(download):
     assert content + await download.readexactly(len(BLOB) - len(content)) == BLOB
 
 
-@requires_linux
 @pytest.mark.settings(transfer_idle_timeout_seconds=1)
 async def test_stalled_download_releases_its_file_and_connection(
     server, download, storage_directory
