@@ -1,6 +1,7 @@
 import { addEntry, getEntries } from './record';
 import { addSchedule } from './reminders';
 import { listDuplicatePeople } from '../../src/domain/record/duplicatePeople';
+import { SELF_PERSON_ID } from '../../src/domain/record/entries';
 import { mergePeople } from '../../src/services/record/peopleMerge';
 
 export const listPairs = (services) => listDuplicatePeople(getEntries(services));
@@ -18,3 +19,6 @@ export async function addChildWithSchedule(services, personId, fields = {}) {
   });
   return { person, medicine, schedule };
 }
+
+export const listChildIds = (device) =>
+  [...getEntries(device).person.keys()].filter((id) => id !== SELF_PERSON_ID).sort();
