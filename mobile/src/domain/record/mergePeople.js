@@ -49,7 +49,7 @@ function combinePeople(entries, { keptPerson: kept, duplicate: { id, value } }, 
 }
 
 /**
- * Works out what merging `pair` does. An entry that both have is kept once, except a plan or document.
+ * Returns the changes that merge `pair`. An entry that both have is kept once, except a plan or document.
  * It is not `isPossible` while it `isBlocked` by a disputed or a newer app's entry, while the two have
  * `contradictorySchedules`, because only the user knows which dosage is right, or while
  * `oversizedEntries` have a joined text over their schema's limit.

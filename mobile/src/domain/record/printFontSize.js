@@ -34,8 +34,8 @@ function estimateSectionHeight(section, fontSize) {
 }
 
 /**
- * Returns the largest font size in points at which `sections` are estimated to fit one page. What
- * needs several pages anyway gets a comfortable size.
+ * Returns the largest font size in points at which `sections` are estimated to fit one page. If
+ * none fits, returns MULTI_PAGE_FONT_SIZE.
  */
 export function chooseFontSize(sections) {
   const rowCount = sumBy(sections, ({ rows = [] }) => rows.length);

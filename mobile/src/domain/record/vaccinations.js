@@ -14,7 +14,7 @@ const DUE_SOON_DAY_COUNT = 30;
  * @typedef {{ keys: string[], names: string[], doses: Entry[], dates: string[], latest: Entry }} Series
  */
 
-// Of two entries of one date, the one that says more counts as the later.
+// Entries of one date sort by nextDue, then by whether they have a `dose`.
 const getRecencyKey = ({ id, value }) =>
   `${value.date}/${value.nextDue ?? '0'}/${value.dose ? 1 : 0}/${id}`;
 

@@ -9,7 +9,7 @@ import { useFormatters } from '../useFormatters';
 import { useServices } from '../useServices';
 import { useShowError } from '../useShowError';
 
-/** Returns a function that offers to switch off a `reminder` whose purpose the user has just settled. */
+/** Returns a function that offers to switch off the `reminder` of a recorded vaccination or check-up. */
 export function useAppointmentEnding() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();

@@ -11,7 +11,7 @@ function applyRates(entries, { invoiceId, value, sentAt }, rateTable) {
   const previousValue = getInvoices(entries).get(invoiceId)?.value ?? value;
   const storedPersonId = entries.invoice.get(invoiceId)?.value.personId;
   const isSamePerson = [previousValue.personId, storedPersonId].includes(value.personId);
-  // Without the deleted person's id, the invoice could pass for the policyholder's.
+  // With personId=null, the invoice could get the policyholder's rates and deductible.
   if (previousValue.isPersonDeleted && isSamePerson) return { ...value, personId: storedPersonId };
   if (value.rates && isSamePerson) return value;
   const { treatmentDate } = getInvoiceDates(value, sentAt ?? Date.now());

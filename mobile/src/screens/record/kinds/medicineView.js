@@ -7,7 +7,7 @@ import { joinLabels } from '../../../utils/joinLabels';
 import { MedicineDetail } from '../details/MedicineDetail';
 import { MedicineEditorScreen } from '../editors/MedicineEditorScreen';
 
-/** Names only what the person takes, so that a course of years ago does not pass for current. */
+/** Names only the current medicines, because the row does not show which have ended. */
 function summarizeEntries(medicines, { t, entries, today }) {
   const currentMedicines = medicines.filter(
     (medicine) => getMedication(entries, medicine, today).isCurrent,
